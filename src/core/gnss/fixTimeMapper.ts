@@ -1,0 +1,96 @@
+/** The wall clock is trusted when it implies that the earliest delivery took at most this long. */
+const MAX_PLAUSIBLE_LATENCY_MS = 1500;
+/** Absorbs the rounding of two clocks that are read one after the other. */
+const CLOCK_READ_TOLERANCE_MS = 5;
+/** A smaller change of an offset cannot be told from delivery jitter. */
+const MIN_CLOCK_STEP_MS = 250;
+/** Fixes that stay this late for this long indicate a step of the source's clock, not a stalled thread. */
+const MAX_SUSTAINED_LATENCY_MS = 3000;
+/** Fixes stamped before a wall-clock step can still be in flight; after this many, the source did not follow it. */
+const MAX_IN_FLIGHT_FIX_COUNT = 3;
+/** A fix that seems to be measured this long after its arrival proves the offset wrong. */
+const MAX_NEGATIVE_LATENCY_MS = 750;
+const ARRIVAL_WINDOW_SIZE = 16;
+
+export type EstimateReason = 'clockStep' | 'recordingStart' | 'resume';
+
+/** Both of the phone's clocks at the arrival of a fix. */
+export interface ArrivalTime {
+  monotonicMs: number;
+  epochMs: number;
+}
+
+/**
+ * Maps one source's timestamps to the monotonic clock with a constant offset, so that delivery jitter never
+ * enters an interval between fixes.
+ */
+export interface FixTimeMapper {
+  mapFixTime: (fixEpochMs: number, arrival: ArrivalTime) => number;
+  /** Estimates the offset again at the next fix. */
+  requestEstimate: (reason: EstimateReason) => void;
+}
+
+export function createFixTimeMapper(): FixTimeMapper {
+  /** Every offset here is monotonic time minus epoch time. */
+  let offsetMs = NaN;
+  let knownWallOffsetMs = NaN;
+  let arrivalOffsetsMs: number[] = [];
+  let estimateReason: EstimateReason | null = 'clockStep';
+  let lateSinceMs: number | null = null;
+  let fixCountSinceWallStep = 0;
+
+  function estimateOffsetMs(wallOffsetMs: number): number {
+    const earliestArrivalOffsetMs = Math.min(...arrivalOffsetsMs);
+    const latencyMs = earliestArrivalOffsetMs - wallOffsetMs;
+    const isWallClockPlausible = latencyMs >= -CLOCK_READ_TOLERANCE_MS && latencyMs <= MAX_PLAUSIBLE_LATENCY_MS;
+    return Math.round(isWallClockPlausible ? wallOffsetMs : earliestArrivalOffsetMs);
+  }
+
+  /** iOS stamps fixes with the wall clock, so they step with it. Satellite time does not. */
+  function followWallClockStep(arrivalOffsetMs: number, wallOffsetMs: number): void {
+    const stepMs = wallOffsetMs - knownWallOffsetMs;
+    if (Math.abs(stepMs) >= MIN_CLOCK_STEP_MS) {
+      const sourceStepMs = arrivalOffsetMs - Math.min(...arrivalOffsetsMs);
+      if (Math.abs(sourceStepMs - stepMs) < Math.abs(sourceStepMs)) {
+        offsetMs += Math.round(stepMs);
+        arrivalOffsetsMs = arrivalOffsetsMs.map((previousOffsetMs) => previousOffsetMs + stepMs);
+      } else if (++fixCountSinceWallStep < MAX_IN_FLIGHT_FIX_COUNT) {
+        return;
+      }
+    }
+    knownWallOffsetMs = wallOffsetMs;
+    fixCountSinceWallStep = 0;
+  }
+
+  function detectSourceClockStep(latencyMs: number, nowMs: number): boolean {
+    lateSinceMs = latencyMs > MAX_SUSTAINED_LATENCY_MS ? (lateSinceMs ?? nowMs) : null;
+    const isFromFuture = latencyMs < -MAX_NEGATIVE_LATENCY_MS;
+    if (lateSinceMs === null || nowMs - lateSinceMs < MAX_SUSTAINED_LATENCY_MS) return isFromFuture;
+    lateSinceMs = null;
+    return true;
+  }
+
+  return {
+    mapFixTime(fixEpochMs, arrival) {
+      const wallOffsetMs = arrival.monotonicMs - arrival.epochMs;
+      const arrivalOffsetMs = arrival.monotonicMs - fixEpochMs;
+      followWallClockStep(arrivalOffsetMs, wallOffsetMs);
+      if (detectSourceClockStep(arrivalOffsetMs - offsetMs, arrival.monotonicMs)) {
+        arrivalOffsetsMs = [];
+        estimateReason = 'clockStep';
+      }
+      if (arrivalOffsetsMs.push(arrivalOffsetMs) > ARRIVAL_WINDOW_SIZE) arrivalOffsetsMs.shift();
+      if (estimateReason !== null) {
+        // On resume a lap may be running, so an offset that is still plausible is kept.
+        const latencyMs = Math.min(...arrivalOffsetsMs) - offsetMs;
+        const isOffsetKept = estimateReason === 'resume' && latencyMs <= MAX_SUSTAINED_LATENCY_MS;
+        if (!isOffsetKept) offsetMs = estimateOffsetMs(wallOffsetMs);
+        estimateReason = null;
+      }
+      return Math.round(fixEpochMs) + offsetMs;
+    },
+    requestEstimate(reason) {
+      estimateReason = reason;
+    },
+  };
+}

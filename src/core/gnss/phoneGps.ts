@@ -1,0 +1,74 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { AppLifecycle } from '../runtime/devicePorts';
+import type { Logger } from '../runtime/logger';
+import { createDemand, subscribeWhile, type Demand, type ReadonlyStore } from '../runtime/store';
+import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
+import type { FixFeed } from './fixFeed';
+import type { LocationPermission, LocationSource } from './ports';
+
+/** Runs the phone's receiver while the sensors are in demand and precise location is granted. */
+export interface PhoneGps {
+  permissionStore: ReadonlyStore<LocationPermission>;
+  requestPermission: () => Promise<LocationPermission>;
+  openSystemSettings: () => void;
+  /** Keeps fixes arriving while the app is in the background. */
+  acquireBackgroundUpdates: () => Unsubscribe;
+  dispose: Unsubscribe;
+}
+
+interface PhoneGpsDependencies {
+  location: LocationSource;
+  lifecycle: AppLifecycle;
+  fixFeed: FixFeed;
+  sensorDemand: Demand;
+  logger: Logger;
+}
+
+export function createPhoneGps({ location, lifecycle, fixFeed, sensorDemand, logger }: PhoneGpsDependencies): PhoneGps {
+  const permissionStore = createStore<LocationPermission>(() => 'undetermined');
+  const backgroundDemand = createDemand();
+
+  async function updatePermission(query: Promise<LocationPermission>): Promise<LocationPermission> {
+    try {
+      permissionStore.setState(await query);
+    } catch (error) {
+      logger.error('Location permission query failed', error);
+    }
+    return permissionStore.getState();
+  }
+
+  function handleLocationError(error: unknown): void {
+    logger.error('Location updates failed', error);
+    void updatePermission(location.getPermission());
+  }
+
+  const dispose = combineSubscriptions(
+    // An approximate position is kilometers off, so it is never recorded.
+    subscribeWhile(
+      permissionStore,
+      (permission) => permission === 'granted',
+      () =>
+        combineSubscriptions(
+          sensorDemand.subscribeWhileAcquired(() =>
+            location.watchFixes((rawFix) => fixFeed.pushRawFix('phone', rawFix), handleLocationError),
+          ),
+          backgroundDemand.subscribeWhileAcquired(() => location.enableBackgroundUpdates(handleLocationError)),
+        ),
+    ),
+    lifecycle.subscribe(({ isForeground }) => {
+      if (!isForeground) return;
+      fixFeed.requestClockEstimate('resume');
+      void updatePermission(location.getPermission());
+    }),
+  );
+  void updatePermission(location.getPermission());
+
+  return {
+    permissionStore,
+    requestPermission: () => updatePermission(location.requestPermission()),
+    openSystemSettings: location.openSystemSettings,
+    acquireBackgroundUpdates: backgroundDemand.acquire,
+    dispose,
+  };
+}

@@ -1,0 +1,26 @@
+const INITIAL_CAPACITY = 1024;
+
+/** A Float64Array that grows by doubling. */
+export class ColumnBuilder {
+  length = 0;
+  private values = new Float64Array(INITIAL_CAPACITY);
+
+  pushValue(value: number): void {
+    if (this.length === this.values.length) {
+      const grownValues = new Float64Array(this.length * 2);
+      grownValues.set(this.values);
+      this.values = grownValues;
+    }
+    this.values[this.length++] = value;
+  }
+
+  /** NaN when the column is empty. */
+  getLastValue(): number {
+    return this.length === 0 ? NaN : this.values[this.length - 1];
+  }
+
+  /** A view of the values so far, without a copy. */
+  getValues(): Float64Array {
+    return this.values.subarray(0, this.length);
+  }
+}

@@ -1,0 +1,33 @@
+import { METERS_PER_FOOT, type SpeedUnit } from './units';
+
+/** Shown for an absent value. */
+export const ABSENT_TEXT = '–';
+
+export function padInteger(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
+/** `m:ss`, or `h:mm:ss` from one hour. Truncates. */
+export function formatDuration(durationMs: number): string {
+  const totalSeconds = Math.floor(durationMs / 1000);
+  const totalMinutes = Math.floor(totalSeconds / 60);
+  const seconds = padInteger(totalSeconds % 60, 2);
+  if (totalMinutes < 60) return `${totalMinutes}:${seconds}`;
+  return `${Math.floor(totalMinutes / 60)}:${padInteger(totalMinutes % 60, 2)}:${seconds}`;
+}
+
+/** `m:ss.hh`, rounded. Neither a glove nor a phone's GPS supports a third decimal. */
+export function formatLapTime(durationMs: number): string {
+  const hundredths = Math.round(durationMs / 10);
+  return `${formatDuration(hundredths * 10)}.${padInteger(hundredths % 100, 2)}`;
+}
+
+/** `m:ss.t`, truncated like a stopwatch. */
+export function formatRunningTime(elapsedMs: number): string {
+  return `${formatDuration(elapsedMs)}.${Math.floor(elapsedMs / 100) % 10}`;
+}
+
+/** Feet for a rider who uses mph, otherwise meters. */
+export function formatDistance(distanceM: number, speedUnit: SpeedUnit): string {
+  return speedUnit === 'mph' ? `${Math.round(distanceM / METERS_PER_FOOT)} ft` : `${Math.round(distanceM)} m`;
+}

@@ -1,0 +1,40 @@
+import type { GeoPoint } from './geodesy';
+
+/**
+ * Only a `timed` lap can be the best. `partial` is a lap that FINISH closed within the minimum lap time.
+ * A kind's array index is its `last_lap_kind` code in SRT files: append, never reorder.
+ */
+export const LAP_KINDS = ['timed', 'out', 'in', 'pit', 'gpsGap', 'partial', 'excluded'] as const;
+export type LapKind = (typeof LAP_KINDS)[number];
+
+/** A source's array index is its `last_lap_source` code in SRT files: append, never reorder. */
+export const LAP_SOURCES = ['manual', 'automatic'] as const;
+export type LapSource = (typeof LAP_SOURCES)[number];
+
+/** A complete lap. Times are integers: monotonic in the live timer, recording time everywhere else. */
+export interface Lap {
+  /** Starts at 1. */
+  index: number;
+  /** Negative in recording time for a lap that began before REC. */
+  startMs: number;
+  durationMs: number;
+  kind: LapKind;
+  source: LapSource;
+}
+
+export type RunningLap = Pick<Lap, 'index' | 'startMs'>;
+
+/** A start/finish line: a segment through the point, perpendicular to the direction of travel. */
+export interface Gate extends GeoPoint {
+  headingDeg: number;
+  halfWidthM: number;
+}
+
+/** Returns the earliest of the shortest `timed` laps. */
+export function findBestLap<AnyLap extends Lap>(laps: readonly AnyLap[]): AnyLap | null {
+  let bestLap: AnyLap | null = null;
+  for (const lap of laps) {
+    if (lap.kind === 'timed' && (bestLap === null || lap.durationMs < bestLap.durationMs)) bestLap = lap;
+  }
+  return bestLap;
+}

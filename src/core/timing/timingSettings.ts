@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+export const MIN_LAP_RANGE_MS = { min: 1000, max: 300_000 } as const;
+
+export const timingSettingsSchema = z.object({
+  /** A LAP press sooner than this after the previous press is a double tap. */
+  minLapMs: z.int().min(MIN_LAP_RANGE_MS.min).max(MIN_LAP_RANGE_MS.max).default(10_000),
+});
+
+export type TimingSettings = z.infer<typeof timingSettingsSchema>;
