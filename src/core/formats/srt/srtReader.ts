@@ -1,0 +1,164 @@
+import { ColumnBuilder } from '../../telemetry/columnBuilder';
+import { isValidPosition } from '../../telemetry/geodesy';
+import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap } from '../../telemetry/lap';
+import { hasAnyValue, LOG_CHANNELS, type LogChannel, type TelemetryLog } from '../../telemetry/telemetryLog';
+import { FormatError } from '../formatError';
+import { SRT_KEY_INDEXES } from './srtKeys';
+import { SrtScanner } from './srtScanner';
+
+const KEY = SRT_KEY_INDEXES;
+
+const VALUE_INDEX_BY_CHANNEL: Record<LogChannel, number> = {
+  speedKmh: KEY.speed,
+  leanDeg: KEY.lean,
+  rpm: KEY.rpm,
+  throttlePct: KEY.throttle,
+  speedObdKmh: KEY.speed_obd,
+  coolantC: KEY.coolant,
+  intakeC: KEY.intake,
+};
+
+/** In a file without `fix_age_ms`, an unchanged position counts as a new fix after this long. */
+const REPEATED_POSITION_INTERVAL_MS = 2000;
+const WALL_CLOCK_PATTERN = /(\d{4})-(\d\d)-(\d\d)[ T](\d\d):(\d\d):(\d\d)(?:[.,](\d{3}))?/;
+
+export interface SrtReader {
+  /** A chunk can end at any byte. */
+  pushChunk: (chunk: Uint8Array) => void;
+  /** Returns every whole block. The log is empty when there is none. */
+  finishLog: () => TelemetryLog;
+}
+
+function parseWallClockAsUtcMs(line: string): number | null {
+  const match = WALL_CLOCK_PATTERN.exec(line);
+  if (match === null) return null;
+  const [year, month, day, hour, minute, second] = match.slice(1, 7).map(Number);
+  return Date.UTC(year, month - 1, day, hour, minute, second, Number(match[7] ?? 0));
+}
+
+function readGate(values: Float64Array): Gate | null {
+  const gate: Gate = {
+    latitudeDeg: values[KEY.gate_lat],
+    longitudeDeg: values[KEY.gate_lon],
+    headingDeg: values[KEY.gate_heading],
+    halfWidthM: values[KEY.gate_half_width],
+  };
+  const isValid = isValidPosition(gate.latitudeDeg, gate.longitudeDeg) && gate.headingDeg >= 0 && gate.halfWidthM > 0;
+  return isValid ? gate : null;
+}
+
+function readLap(values: Float64Array, index: number): Lap {
+  return {
+    index,
+    startMs: values[KEY.last_lap_start_ms],
+    durationMs: values[KEY.last_lap_ms],
+    // A kind from a later release must not become a best lap.
+    kind: LAP_KINDS[values[KEY.last_lap_kind] || 0] ?? 'excluded',
+    source: LAP_SOURCES[values[KEY.last_lap_source]] ?? 'manual',
+  };
+}
+
+export function createSrtReader(): SrtReader {
+  const timeMs = new ColumnBuilder();
+  const channelColumns = LOG_CHANNELS.map((channel) => ({
+    channel,
+    valueIndex: VALUE_INDEX_BY_CHANNEL[channel],
+    column: new ColumnBuilder(),
+  }));
+  const fixes = {
+    timeMs: new ColumnBuilder(),
+    latitudeDeg: new ColumnBuilder(),
+    longitudeDeg: new ColumnBuilder(),
+    speedKmh: new ColumnBuilder(),
+    headingDeg: new ColumnBuilder(),
+    altitudeM: new ColumnBuilder(),
+    accuracyM: new ColumnBuilder(),
+  };
+  const laps: Lap[] = [];
+  const flashTimesMs: number[] = [];
+  let firstWallClockMs: number | null = null;
+  let utcOffsetMin: number | null = null;
+  let gate: Gate | null = null;
+  let durationMs = 0;
+
+  function handleFirstBlockLine(line: string): void {
+    if (/\bGPS ?\(/.test(line)) {
+      throw new FormatError(
+        'unsupportedDialect',
+        'the older DJI "GPS(...)" SRT dialect is not supported, because its coordinate order differs between models',
+      );
+    }
+    firstWallClockMs ??= parseWallClockAsUtcMs(line);
+  }
+
+  function readFix(blockTimeMs: number, values: Float64Array): void {
+    const latitudeDeg = values[KEY.latitude];
+    const longitudeDeg = values[KEY.longitude];
+    const fixAgeMs = values[KEY.fix_age_ms];
+    const fixTimeMs = blockTimeMs - (fixAgeMs || 0);
+    const intervalMs = fixTimeMs - fixes.timeMs.getLastValue();
+    if (intervalMs <= 0 || !isValidPosition(latitudeDeg, longitudeDeg)) return;
+    const isUnchanged =
+      latitudeDeg === fixes.latitudeDeg.getLastValue() && longitudeDeg === fixes.longitudeDeg.getLastValue();
+    if (Number.isNaN(fixAgeMs) && isUnchanged && intervalMs < REPEATED_POSITION_INTERVAL_MS) return;
+    fixes.timeMs.pushValue(fixTimeMs);
+    fixes.latitudeDeg.pushValue(latitudeDeg);
+    fixes.longitudeDeg.pushValue(longitudeDeg);
+    fixes.speedKmh.pushValue(values[KEY.speed]);
+    fixes.headingDeg.pushValue(values[KEY.heading]);
+    fixes.altitudeM.pushValue(values[KEY.abs_alt]);
+    fixes.accuracyM.pushValue(values[KEY.fix_accuracy]);
+  }
+
+  function handleBlock(startMs: number, endMs: number, values: Float64Array): void {
+    if (startMs <= timeMs.getLastValue()) return;
+    if (timeMs.length === 0) {
+      utcOffsetMin = Number.isNaN(values[KEY.utc_offset_min]) ? null : values[KEY.utc_offset_min];
+      gate = readGate(values);
+    }
+    timeMs.pushValue(startMs);
+    durationMs = Math.max(startMs, endMs);
+    for (let index = 0; index < channelColumns.length; index++) {
+      channelColumns[index].column.pushValue(values[channelColumns[index].valueIndex]);
+    }
+    readFix(startMs, values);
+    if (values[KEY.flash] === 1) flashTimesMs.push(Number.isNaN(values[KEY.flash_ms]) ? startMs : values[KEY.flash_ms]);
+    if (values[KEY.last_lap_ms] >= 0 && !Number.isNaN(values[KEY.last_lap_start_ms])) {
+      laps.push(readLap(values, laps.length + 1));
+    }
+  }
+
+  const scanner = new SrtScanner({ handleBlock, handleFirstBlockLine });
+
+  return {
+    pushChunk: (chunk) => scanner.pushChunk(chunk),
+    finishLog() {
+      scanner.finishInput();
+      const channels: TelemetryLog['channels'] = {};
+      for (const { channel, column } of channelColumns) {
+        if (hasAnyValue(column.getValues())) channels[channel] = column.getValues();
+      }
+      const firstBlockMs = timeMs.getValues()[0] ?? 0;
+      return {
+        format: 'srt',
+        startEpochMs: firstWallClockMs === null ? null : firstWallClockMs - firstBlockMs - (utcOffsetMin ?? 0) * 60_000,
+        utcOffsetMin,
+        durationMs,
+        timeMs: timeMs.getValues(),
+        channels,
+        fixes: {
+          timeMs: fixes.timeMs.getValues(),
+          latitudeDeg: fixes.latitudeDeg.getValues(),
+          longitudeDeg: fixes.longitudeDeg.getValues(),
+          speedKmh: fixes.speedKmh.getValues(),
+          headingDeg: fixes.headingDeg.getValues(),
+          altitudeM: fixes.altitudeM.getValues(),
+          accuracyM: fixes.accuracyM.getValues(),
+        },
+        laps,
+        flashTimesMs,
+        gate,
+      };
+    },
+  };
+}
