@@ -1,0 +1,80 @@
+import { createSrtFormatter, type RecordingStart } from '../formats/srt/srtWriter';
+import type { Lap, RunningLap } from '../telemetry/lap';
+import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
+import type { Sample } from '../telemetry/sampler';
+import type { FileSummary } from './sessionIndexer';
+
+/**
+ * Turns samples, laps and flashes on the monotonic clock into SRT text in recording time.
+ * It holds the latest sample back, so that a flash can mark the nearest block.
+ */
+export interface BlockSequencer {
+  pushSample: (sample: Sample, runningLap: RunningLap | null) => void;
+  pushLap: (lap: Lap) => void;
+  pushFlash: (onsetMs: number) => void;
+  /** Releases the held sample, and with it every lap and flash that no block carries yet. */
+  finishBlocks: (stopMs: number) => FileSummary;
+  /** Returns the whole blocks released since the last call. */
+  takeText: () => string;
+}
+
+interface HeldSample extends Sample {
+  runningLap: RunningLap | null;
+}
+
+export function createBlockSequencer(originMs: number, start: RecordingStart): BlockSequencer {
+  const formatBlock = createSrtFormatter(start);
+  const laps: Lap[] = [];
+  const pendingLaps: Lap[] = [];
+  const pendingFlashesMs: number[] = [];
+  let heldSample: HeldSample | null = null;
+  let blockCount = 0;
+  let flashCount = 0;
+  let text = '';
+
+  function releaseBlock({ values, runningLap }: HeldSample, isFinal: boolean): void {
+    const timeMs = blockCount * SAMPLE_INTERVAL_MS;
+    const isLapDue = pendingLaps.length > 0 && (isFinal || pendingLaps[0].startMs + pendingLaps[0].durationMs < timeMs);
+    const isFlashDue =
+      pendingFlashesMs.length > 0 && (isFinal || pendingFlashesMs[0] < timeMs + SAMPLE_INTERVAL_MS / 2);
+    text += formatBlock({
+      index: blockCount++,
+      values,
+      fixAgeMs: values.fix === null ? null : originMs + timeMs - values.fix.timeMs,
+      runningLap: runningLap === null ? null : { index: runningLap.index, startMs: runningLap.startMs - originMs },
+      closedLap: isLapDue ? (pendingLaps.shift() ?? null) : null,
+      flashMs: isFlashDue ? (pendingFlashesMs.shift() ?? null) : null,
+    });
+  }
+
+  return {
+    pushSample({ timeMs, values }, runningLap) {
+      if (heldSample !== null) releaseBlock(heldSample, false);
+      heldSample = { timeMs, values, runningLap };
+    },
+    pushLap(lap) {
+      const recordedLap = { ...lap, index: laps.length + 1, startMs: lap.startMs - originMs };
+      laps.push(recordedLap);
+      pendingLaps.push(recordedLap);
+    },
+    pushFlash(onsetMs) {
+      flashCount++;
+      pendingFlashesMs.push(onsetMs - originMs);
+    },
+    finishBlocks(stopMs) {
+      if (heldSample !== null) {
+        // A block that starts exactly at the stop covers none of the recording.
+        if (heldSample.timeMs < stopMs || blockCount === 0) releaseBlock(heldSample, true);
+        while (pendingLaps.length + pendingFlashesMs.length > 0)
+          releaseBlock({ ...heldSample, runningLap: null }, true);
+        heldSample = null;
+      }
+      return { durationMs: blockCount * SAMPLE_INTERVAL_MS, sampleCount: blockCount, flashCount, laps };
+    },
+    takeText() {
+      const releasedText = text;
+      text = '';
+      return releasedText;
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import type { Clock } from '../runtime/clock';
+import type { FileStore } from '../runtime/fileStore';
+import type { Logger } from '../runtime/logger';
+import type { SettingsGroup } from '../runtime/settings';
+import type { SessionRepository } from './session';
+import {
+  buildNewSession,
+  getRecordingPath,
+  getSessionDirectory,
+  SESSIONS_DIRECTORY,
+  UNINDEXED_DIRECTORY,
+} from './sessionFiles';
+import { summarizeLog, type SessionIndexer } from './sessionIndexer';
+import type { ReadSessionLog } from './sessionLogReader';
+
+/** A new database has no such group, which is how its loss is detected without listing the sessions at each launch. */
+export const indexStatusSchema = z.object({ isComplete: z.boolean().default(false) });
+
+/** Every block is shorter than this, so a larger file without a whole block is damaged, and is kept. */
+const MAX_EMPTY_RECORDING_BYTES = 1024;
+
+interface RecoveryDependencies {
+  clock: Clock;
+  fileStore: FileStore;
+  sessions: SessionRepository;
+  sessionIndexer: SessionIndexer;
+  indexStatus: SettingsGroup<z.infer<typeof indexStatusSchema>>;
+  readSessionLog: ReadSessionLog;
+  logger: Logger;
+}
+
+/** Returns false when the session turns out to hold nothing, or to have been indexed already. */
+async function indexSessionFile(
+  { clock, fileStore, sessions, sessionIndexer, readSessionLog }: RecoveryDependencies,
+  sessionId: string,
+  stateIfOpen: 'finished' | 'failed',
+): Promise<boolean> {
+  const storedSession = sessions.findSession(sessionId);
+  const filePath = storedSession?.filePath ?? getRecordingPath(sessionId);
+  const fileSizeBytes = fileStore.getFileSize(filePath) ?? 0;
+  const log = fileSizeBytes === 0 ? null : await readSessionLog(filePath);
+  if (log === null || (log.timeMs.length === 0 && fileSizeBytes <= MAX_EMPTY_RECORDING_BYTES)) {
+    fileStore.deletePath(getSessionDirectory(sessionId));
+    sessionIndexer.removeSession(sessionId);
+    return false;
+  }
+  const start = { startEpochMs: log.startEpochMs ?? clock.getEpochMs(), utcOffsetMin: log.utcOffsetMin ?? 0 };
+  const session = storedSession ?? buildNewSession(sessionId, start);
+  const state = session.state === 'recording' ? stateIfOpen : session.state;
+  await sessionIndexer.closeSession(session, summarizeLog(log), state);
+  return session.state === 'recording';
+}
+
+/**
+ * Indexes the recordings that a kill interrupted, and every session if the database is new. Call at launch, before
+ * a recording can start. Returns the ids of the interrupted recordings; a failure is retried at the next launch.
+ */
+export async function recoverSessions(dependencies: RecoveryDependencies): Promise<string[]> {
+  const { fileStore, sessions, indexStatus, logger } = dependencies;
+  const recoveredIds: string[] = [];
+  try {
+    const { isComplete } = indexStatus.store.getState();
+    const interruptedIds = fileStore.listDirectory(UNINDEXED_DIRECTORY);
+    const unlistedIds = isComplete
+      ? []
+      : fileStore.listDirectory(SESSIONS_DIRECTORY).filter((sessionId) => sessions.findSession(sessionId) === null);
+    let hasFailed = false;
+    for (const sessionId of new Set([...interruptedIds, ...unlistedIds])) {
+      const wasInterrupted = interruptedIds.includes(sessionId);
+      try {
+        const wasIndexed = await indexSessionFile(dependencies, sessionId, wasInterrupted ? 'failed' : 'finished');
+        if (wasIndexed && wasInterrupted) recoveredIds.push(sessionId);
+      } catch (error) {
+        hasFailed = true;
+        logger.error(`Recovering session ${sessionId} failed`, error);
+      }
+    }
+    if (!isComplete && !hasFailed) indexStatus.updateValues({ isComplete: true });
+  } catch (error) {
+    logger.error('Session recovery failed', error);
+  }
+  return recoveredIds;
+}

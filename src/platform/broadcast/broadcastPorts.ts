@@ -1,0 +1,5 @@
+import type { BroadcastPorts } from '../../services/broadcastServices';
+
+export function createBroadcastPorts(): BroadcastPorts {
+  return {};
+}

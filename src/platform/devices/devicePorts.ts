@@ -1,0 +1,5 @@
+import type { DevicePorts } from '../../services/deviceServices';
+
+export function createDevicePorts(): DevicePorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ExchangePorts } from '../../services/exchangeServices';
+
+export function createExchangePorts(): ExchangePorts {
+  return {};
+}

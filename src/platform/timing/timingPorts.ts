@@ -1,0 +1,5 @@
+import type { TimingPorts } from '../../services/timingServices';
+
+export function createTimingPorts(): TimingPorts {
+  return {};
+}

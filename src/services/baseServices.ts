@@ -1,0 +1,106 @@
+import type { ZodType } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { createFixFeed, type FixFeed } from '../core/gnss/fixFeed';
+import { createPhoneGps, type PhoneGps } from '../core/gnss/phoneGps';
+import type { LocationSource } from '../core/gnss/ports';
+import type { Clock } from '../core/runtime/clock';
+import type {
+  AppLifecycle,
+  Display,
+  Haptics,
+  PowerMonitor,
+  PowerStatus,
+  ShareSheet,
+} from '../core/runtime/devicePorts';
+import type { FileStore } from '../core/runtime/fileStore';
+import { openSettingsGroup, type SettingsGroup } from '../core/runtime/settings';
+import { createDemand, type Demand, type ReadonlyStore } from '../core/runtime/store';
+import type { Unsubscribe } from '../core/runtime/subscription';
+import type { MotionSource } from '../core/telemetry/motion';
+import { createSampler, type Sampler } from '../core/telemetry/sampler';
+import { unitSettingsSchema, type UnitSettings } from '../core/telemetry/units';
+import { createVehicles, vehicleSettingsSchema, type Vehicles } from '../core/vehicles/vehicles';
+import { migrateDatabase } from '../storage/migrations';
+import { createRollingLog, type RollingLog } from '../storage/rollingLog';
+import { createSettingsRepository } from '../storage/settingsRepository';
+import type { SqlDatabase } from '../storage/sqlDatabase';
+
+export interface BasePorts {
+  clock: Clock;
+  database: SqlDatabase;
+  fileStore: FileStore;
+  lifecycle: AppLifecycle;
+  location: LocationSource;
+  motion: MotionSource;
+  display: Display;
+  haptics: Haptics;
+  shareSheet: ShareSheet;
+  powerMonitor: PowerMonitor;
+}
+
+/** What every feature builds on. */
+export interface BaseServices extends Pick<BasePorts, 'clock' | 'lifecycle' | 'haptics'> {
+  logger: RollingLog;
+  openSettings: <Values extends object>(groupName: string, schema: ZodType<Values>) => SettingsGroup<Values>;
+  unitSettings: SettingsGroup<UnitSettings>;
+  vehicles: Vehicles;
+  powerStore: ReadonlyStore<PowerStatus>;
+  /** While acquired, the GPS receiver, the motion sensors and the sampler run. */
+  sensorDemand: Demand;
+  /** While acquired, the screen stays awake and the system bars are hidden. */
+  sessionModeDemand: Demand;
+  sampler: Sampler;
+  fixFeed: FixFeed;
+  phoneGps: PhoneGps;
+  /** Registers timers and port subscriptions that `dispose` ends. */
+  addDisposers: (...disposers: Unsubscribe[]) => void;
+  dispose: () => void;
+}
+
+export function createBaseServices(ports: BasePorts): BaseServices {
+  const { clock, database, lifecycle, haptics } = ports;
+  const logger = createRollingLog(ports);
+  logger.info('App launched');
+  migrateDatabase(database);
+  const settingsRepository = createSettingsRepository(database);
+  const openSettings: BaseServices['openSettings'] = (groupName, schema) =>
+    openSettingsGroup(settingsRepository, groupName, schema);
+  const powerStore = createStore<PowerStatus>(() => ({
+    batteryLevel: null,
+    isCharging: false,
+    thermalState: 'nominal',
+  }));
+  const sensorDemand = createDemand();
+  const sessionModeDemand = createDemand();
+  const sampler = createSampler({ clock, sensorDemand });
+  const fixFeed = createFixFeed({ clock, sampler });
+  const phoneGps = createPhoneGps({ ...ports, fixFeed, sensorDemand, logger });
+  const disposers = [
+    phoneGps.dispose,
+    sessionModeDemand.subscribeWhileAcquired(ports.display.enterSessionMode),
+    ports.powerMonitor.watchStatus((status) => powerStore.setState(status)),
+  ];
+
+  return {
+    clock,
+    lifecycle,
+    haptics,
+    logger,
+    openSettings,
+    unitSettings: openSettings('units', unitSettingsSchema),
+    vehicles: createVehicles(openSettings('vehicles', vehicleSettingsSchema)),
+    powerStore,
+    sensorDemand,
+    sessionModeDemand,
+    sampler,
+    fixFeed,
+    phoneGps,
+    addDisposers: (...newDisposers) => disposers.push(...newDisposers),
+    dispose: () =>
+      disposers
+        .splice(0)
+        .reverse()
+        .forEach((dispose) => dispose()),
+  };
+}

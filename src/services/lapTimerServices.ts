@@ -1,0 +1,19 @@
+import type { SettingsGroup } from '../core/runtime/settings';
+import { subscribeWhile } from '../core/runtime/store';
+import { createLapTimer, type LapTimer } from '../core/timing/lapTimer';
+import { timingSettingsSchema, type TimingSettings } from '../core/timing/timingSettings';
+import type { BaseServices } from './baseServices';
+
+export interface LapTimerServices {
+  timingSettings: SettingsGroup<TimingSettings>;
+  lapTimer: LapTimer;
+}
+
+export function createLapTimerServices(services: BaseServices): LapTimerServices {
+  const timingSettings = services.openSettings('timing', timingSettingsSchema);
+  const lapTimer = createLapTimer(services.sampler, timingSettings.store);
+  services.addDisposers(
+    subscribeWhile(lapTimer.store, ({ runningLap }) => runningLap !== null, services.sessionModeDemand.acquire),
+  );
+  return { timingSettings, lapTimer };
+}

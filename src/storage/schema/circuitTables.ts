@@ -1,0 +1,1 @@
+export const CIRCUIT_TABLES: readonly string[] = [];

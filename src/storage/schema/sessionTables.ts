@@ -1,0 +1,35 @@
+export const SESSION_TABLES: readonly string[] = [
+  `CREATE TABLE sessions (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    startedAt TEXT NOT NULL,
+    endedAt TEXT,
+    utcOffsetMin INTEGER NOT NULL,
+    state TEXT NOT NULL,
+    origin TEXT NOT NULL,
+    filePath TEXT NOT NULL,
+    fileSizeBytes INTEGER NOT NULL,
+    durationMs INTEGER NOT NULL,
+    sampleCount INTEGER NOT NULL,
+    flashCount INTEGER NOT NULL,
+    lapCount INTEGER NOT NULL,
+    bestLapMs INTEGER,
+    leanZeroOffsetDeg REAL,
+    obdAdapterId TEXT,
+    vehicleId TEXT,
+    circuitId TEXT,
+    note TEXT NOT NULL
+  )`,
+  'CREATE INDEX sessionsByStart ON sessions (startedAt, id)',
+  'CREATE INDEX sessionsByCircuit ON sessions (circuitId, bestLapMs)',
+  `CREATE TABLE laps (
+    sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+    "index" INTEGER NOT NULL,
+    startMs INTEGER NOT NULL,
+    durationMs INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    source TEXT NOT NULL,
+    isBest INTEGER NOT NULL,
+    PRIMARY KEY (sessionId, "index")
+  )`,
+];

@@ -1,0 +1,3 @@
+export const SETTINGS_TABLES: readonly string[] = [
+  'CREATE TABLE settings (groupName TEXT PRIMARY KEY, valuesJson TEXT NOT NULL)',
+];

@@ -1,0 +1,16 @@
+import type { SettingsRepository } from '../core/runtime/settings';
+import type { SqlDatabase } from './sqlDatabase';
+
+export function createSettingsRepository({ executeSql }: SqlDatabase): SettingsRepository {
+  return {
+    readGroup(groupName) {
+      const rows = executeSql<{ valuesJson: string }>('SELECT valuesJson FROM settings WHERE groupName = ?', [
+        groupName,
+      ]);
+      return rows.length === 0 ? undefined : (JSON.parse(rows[0].valuesJson) as unknown);
+    },
+    writeGroup(groupName, values) {
+      executeSql('INSERT OR REPLACE INTO settings VALUES (?, ?)', [groupName, JSON.stringify(values)]);
+    },
+  };
+}
