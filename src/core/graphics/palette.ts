@@ -1,0 +1,19 @@
+/** Every text color has a contrast of 7:1 or more on `background` and on `surface`. Each hue has one meaning. */
+export const PALETTE = {
+  background: '#000000',
+  surface: '#141414',
+  /** Rules, inactive tracks and disabled outlines. Never text. */
+  rule: '#454545',
+  text: '#FFFFFF',
+  secondaryText: '#B4B4B4',
+  best: '#DC94FF',
+  faster: '#3DF07A',
+  slower: '#FF9A3C',
+  warning: '#FFE53D',
+  /** Recording or live. */
+  recording: '#FF7A70',
+  /** The second lap of a comparison. */
+  reference: '#5CD3FF',
+} as const;
+
+export type PaletteColor = keyof typeof PALETTE;

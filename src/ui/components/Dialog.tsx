@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from './AppText';
+
+interface DialogProps {
+  title: string;
+  /** Called for Android's back button. A touch outside does nothing, because a glove makes many. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Blocks the screen while it is mounted. */
+export function Dialog({ title, onDismiss, children }: DialogProps): ReactNode {
+  return (
+    <Modal transparent aria-label={title} supportedOrientations={['portrait', 'landscape']} onRequestClose={onDismiss}>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View style={styles.panel}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View style={styles.content}>
+              <AppText variant="title" role="heading">
+                {title}
+              </AppText>
+              {children}
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, space, borderWidth, cornerRadius }) => ({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: '#000000D0' },
+  panel: {
+    width: '90%',
+    maxWidth: 480,
+    maxHeight: '88%',
+    borderWidth,
+    borderRadius: cornerRadius,
+    borderColor: colors.secondaryText,
+    backgroundColor: colors.background,
+  },
+  content: { gap: space.lg, padding: space.lg },
+}));

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from './AppText';
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  isLabelHidden?: boolean;
+  /** Maps each offered value to its text, in display order. */
+  options: Partial<Record<Value, string>>;
+  value: Value;
+  onChange: (value: Value) => unknown;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  isLabelHidden = false,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <AppText>{label}</AppText>}
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {(Object.entries(options) as [Value, string][]).map(([optionValue, text]) => (
+          <Pressable
+            key={optionValue}
+            role="radio"
+            aria-label={text}
+            aria-checked={optionValue === value}
+            onPress={() => void onChange(optionValue)}
+            style={({ pressed }) => styles.segment(optionValue === value, pressed)}
+          >
+            <AppText variant="strong" color={optionValue === value ? 'background' : 'text'} style={styles.text}>
+              {text}
+            </AppText>
+          </Pressable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  field: { gap: theme.space.xs },
+  group: { flexDirection: 'row', gap: theme.space.xs },
+  segment: (isSelected: boolean, isPressed: boolean) => ({
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: theme.minTouchSize,
+    padding: theme.space.xs,
+    borderWidth: 1,
+    borderRadius: theme.cornerRadius,
+    borderColor: isSelected ? theme.colors.text : theme.colors.rule,
+    backgroundColor: isSelected ? theme.colors.text : theme.colors.surface,
+    opacity: isPressed ? theme.pressedOpacity : 1,
+  }),
+  text: { textAlign: 'center' },
+}));

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { PaletteColor } from '../../core/graphics/palette';
+import { AppText } from './AppText';
+
+export function Statistic({ label, value, color }: { label: string; value: string; color?: PaletteColor }): ReactNode {
+  return (
+    <View accessible role="group" aria-label={label} aria-valuetext={value}>
+      <AppText variant="label">{label}</AppText>
+      <AppText variant="value" color={color}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+export function StatisticRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create(({ space }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.md },
+}));

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from './AppText';
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => unknown;
+}
+
+/** The whole row is the touch target, and the state is a word as well as a position. */
+export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps): ReactNode {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      accessibilityHint={description}
+      onPress={() => void onChange(!isOn)}
+      style={({ pressed }) => styles.row(pressed)}
+    >
+      <View style={styles.texts}>
+        <AppText>{label}</AppText>
+        {description !== undefined && <AppText variant="caption">{description}</AppText>}
+      </View>
+      <View style={styles.track(isOn)}>
+        <View style={styles.thumb(isOn)} />
+        <AppText
+          variant="label"
+          color={isOn ? 'background' : 'secondaryText'}
+          allowFontScaling={false}
+          style={styles.state}
+        >
+          {isOn ? 'ON' : 'OFF'}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: (isPressed: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    minHeight: theme.minTouchSize,
+    opacity: isPressed ? theme.pressedOpacity : 1,
+  }),
+  texts: { flex: 1 },
+  track: (isOn: boolean) => ({
+    flexDirection: isOn ? 'row-reverse' : 'row',
+    alignItems: 'center',
+    width: 68,
+    padding: 3,
+    borderWidth: 1,
+    borderRadius: theme.cornerRadius,
+    borderColor: theme.colors.secondaryText,
+    backgroundColor: isOn ? theme.colors.text : theme.colors.surface,
+  }),
+  thumb: (isOn: boolean) => ({
+    width: 22,
+    height: 26,
+    borderRadius: 2,
+    backgroundColor: isOn ? theme.colors.background : theme.colors.secondaryText,
+  }),
+  state: { flex: 1, textAlign: 'center' },
+}));

@@ -1,0 +1,48 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '../components/AppText';
+import { Icon, type IconName } from '../components/Icon';
+
+const LINKS: { label: string; icon: IconName; href: Href }[] = [
+  { label: 'Sessions', icon: 'format-list-numbered', href: '/sessions' },
+  { label: 'Sync', icon: 'flare', href: '/sync' },
+  { label: 'Devices', icon: 'bluetooth', href: '/devices' },
+  { label: 'Blackout', icon: 'dark-mode', href: '/blackout' },
+  { label: 'Settings', icon: 'tune', href: '/settings' },
+];
+
+export function ConsoleLinks(): ReactNode {
+  return (
+    <View role="navigation" style={styles.links}>
+      {LINKS.map(({ label, icon, href }) => (
+        <Pressable
+          key={label}
+          role="link"
+          aria-label={label}
+          onPress={() => router.navigate(href)}
+          style={({ pressed }) => styles.link(pressed)}
+        >
+          <Icon name={icon} />
+          <AppText variant="label" allowFontScaling={false} style={styles.label}>
+            {label}
+          </AppText>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ minTouchSize, pressedOpacity }) => ({
+  links: { flex: 1, flexDirection: 'row' },
+  link: (isPressed: boolean) => ({
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: minTouchSize,
+    opacity: isPressed ? pressedOpacity : 1,
+  }),
+  label: { fontSize: 13, letterSpacing: 0 },
+}));

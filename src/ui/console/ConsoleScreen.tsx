@@ -1,0 +1,137 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { BroadcastControls } from '../broadcast/BroadcastControls';
+import { EngineReadouts } from '../devices/EngineReadouts';
+import { ObdStatus } from '../devices/ObdStatus';
+import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useWhileVisible } from '../hooks/useWhileVisible';
+import { LeanIndicator } from '../lean/LeanIndicator';
+import { RecordButton } from '../recording/RecordButton';
+import { useServices } from '../servicesContext';
+import { LapButtons } from '../timing/LapButtons';
+import { LapDisplay } from '../timing/LapDisplay';
+import { RecentLaps } from '../timing/RecentLaps';
+import { ConsoleLinks } from './ConsoleLinks';
+import { GpsStatus } from './GpsStatus';
+import { SpeedReadout } from './SpeedReadout';
+
+function StatusRow(): ReactNode {
+  return (
+    <View style={styles.statusRow}>
+      <GpsStatus />
+      <ObdStatus />
+    </View>
+  );
+}
+
+function SpeedAndLean(): ReactNode {
+  return (
+    <>
+      <View style={styles.cell(2)}>
+        <SpeedReadout />
+      </View>
+      <View style={styles.cell(3)}>
+        <LeanIndicator />
+      </View>
+    </>
+  );
+}
+
+function PortraitLayout(): ReactNode {
+  return (
+    <>
+      <View style={styles.bar}>
+        <RecordButton />
+        <BroadcastControls />
+      </View>
+      <View style={styles.bar}>
+        <ConsoleLinks />
+      </View>
+      <StatusRow />
+      <View style={styles.engine}>
+        <EngineReadouts />
+      </View>
+      <View style={styles.cell(1)}>
+        <LapDisplay />
+      </View>
+      <View style={styles.instruments}>
+        <View style={styles.cell(11)}>
+          <SpeedAndLean />
+        </View>
+        <View style={styles.cell(10)}>
+          <RecentLaps />
+        </View>
+      </View>
+    </>
+  );
+}
+
+function LandscapeLayout(): ReactNode {
+  return (
+    <>
+      <View style={styles.bar}>
+        <RecordButton />
+        <View style={styles.cell(3)}>
+          <BroadcastControls />
+        </View>
+        <View style={styles.cell(5)}>
+          <ConsoleLinks />
+        </View>
+      </View>
+      <StatusRow />
+      <View style={styles.instruments}>
+        <View style={styles.cell(10)}>
+          <SpeedAndLean />
+        </View>
+        <View style={styles.cell(20)}>
+          <View style={styles.engine}>
+            <EngineReadouts />
+          </View>
+          <LapDisplay />
+        </View>
+        <View style={styles.cell(9)}>
+          <RecentLaps />
+        </View>
+      </View>
+    </>
+  );
+}
+
+/** Only lays out its instruments. Each subscribes to its own value, so a tick does not render the screen. */
+export function ConsoleScreen(): ReactNode {
+  useWhileVisible(useServices().sensorDemand.acquire);
+  return (
+    <View style={styles.screen}>
+      {useIsLandscape() ? <LandscapeLayout /> : <PortraitLayout />}
+      <LapButtons />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, space, minTouchSize }, { insets, screen }) => ({
+  screen: {
+    flex: 1,
+    gap: space.xs,
+    backgroundColor: colors.background,
+    paddingTop: Math.max(insets.top, 6),
+    paddingRight: Math.max(insets.right, space.sm),
+    paddingBottom: Math.max(insets.bottom, 6),
+    paddingLeft: Math.max(insets.left, space.sm),
+    userSelect: 'none',
+  },
+  bar: { flexDirection: 'row', gap: space.sm, height: Math.max(minTouchSize, Math.round(screen.height * 0.065)) },
+  statusRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingVertical: 1,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  engine: { height: Math.max(40, Math.round(screen.height * 0.062)) },
+  instruments: { flex: 1, flexDirection: 'row', gap: space.md },
+  cell: (flex: number) => ({ flex }),
+}));

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
+import { Dialog } from '../components/Dialog';
+import { useServices } from '../servicesContext';
+
+const NOTICES = {
+  recovered: {
+    title: 'Recording recovered',
+    text: 'Trackside closed while it was recording. The session is saved up to that moment, and you can share it.',
+  },
+  storageFull: {
+    title: 'Recording stopped',
+    text: 'The phone ran out of storage. The session is saved up to that moment. Free some space before you record again.',
+  },
+} as const;
+
+/** Tells the rider, on any screen, about a recording that they did not end themselves. */
+export function RecordingNotices(): ReactNode {
+  const { recorder, recoveredSessionIds } = useServices();
+  const [notice, setNotice] = useState<{ kind: keyof typeof NOTICES; sessionId: string } | null>(null);
+
+  useEffect(() => {
+    void recoveredSessionIds.then(([sessionId]) => {
+      if (sessionId !== undefined) setNotice({ kind: 'recovered', sessionId });
+    });
+    return recorder.onFailure(({ id }) => setNotice({ kind: 'storageFull', sessionId: id }));
+  }, [recorder, recoveredSessionIds]);
+
+  if (notice === null) return null;
+  const closeNotice = (): void => setNotice(null);
+  const openSession = (): void => {
+    closeNotice();
+    router.push(`/sessions/${notice.sessionId}`);
+  };
+  return (
+    <Dialog title={NOTICES[notice.kind].title} onDismiss={closeNotice}>
+      <AppText>{NOTICES[notice.kind].text}</AppText>
+      <ButtonRow>
+        <Button label="Open session" onPress={openSession} />
+        <Button variant="filled" label="OK" onPress={closeNotice} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

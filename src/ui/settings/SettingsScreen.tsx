@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { SPEED_UNIT_LABELS, TEMP_UNIT_LABELS } from '../../core/telemetry/units';
+import { BroadcastSettings } from '../broadcast/BroadcastSettings';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { useRunAction } from '../hooks/useRunAction';
+import { useUnits } from '../hooks/useUnits';
+import { RawLogSwitch } from '../lean/RawLogSwitch';
+import { useServices } from '../servicesContext';
+import { TimingSettings } from '../timing/TimingSettings';
+import { VehicleSettings } from '../vehicles/VehicleSettings';
+
+export function SettingsScreen(): ReactNode {
+  const { unitSettings, logger } = useServices();
+  const units = useUnits();
+  const runAction = useRunAction();
+  return (
+    <Screen title="Settings">
+      <Section title="Units">
+        <SegmentedControl
+          label="Speed"
+          options={SPEED_UNIT_LABELS}
+          value={units.speedUnit}
+          onChange={(speedUnit) => runAction(() => unitSettings.updateValues({ speedUnit }))}
+        />
+        <SegmentedControl
+          label="Temperature"
+          options={TEMP_UNIT_LABELS}
+          value={units.tempUnit}
+          onChange={(tempUnit) => runAction(() => unitSettings.updateValues({ tempUnit }))}
+        />
+      </Section>
+      <VehicleSettings />
+      <TimingSettings />
+      <BroadcastSettings />
+      <Section title="Diagnostics">
+        <RawLogSwitch />
+        <Button icon="share" label="Share log" onPress={() => runAction(logger.shareLog, 'Could not share the log.')} />
+        <AppText variant="caption">
+          The log lists sensor, OBD and stream errors. It holds no positions, and leaves the phone only if you share it.
+        </AppText>
+      </Section>
+    </Screen>
+  );
+}

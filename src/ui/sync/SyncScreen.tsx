@@ -1,0 +1,68 @@
+import { useCallback, useLayoutEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+
+import { FLASH_INTERVAL_MS } from '../../core/recording/syncFlasher';
+import { combineSubscriptions } from '../../core/runtime/subscription';
+import { AppText } from '../components/AppText';
+import { FittedText } from '../components/FittedText';
+import { Screen } from '../components/Screen';
+import { useLiveSample } from '../hooks/useLiveStore';
+import { useWhileVisible } from '../hooks/useWhileVisible';
+import { useServices } from '../servicesContext';
+
+function Countdown(): ReactNode {
+  const nextFlashMs = useStore(useServices().syncFlasher.store, (state) => state.nextFlashMs);
+  const remainingSeconds = useLiveSample(({ timeMs }) =>
+    Math.ceil(Math.min(FLASH_INTERVAL_MS, Math.max(0, (nextFlashMs ?? Infinity) - timeMs)) / 1000),
+  );
+  return <AppText variant="value">Next flash in {remainingSeconds} s</AppText>;
+}
+
+function WhiteFlash(): ReactNode {
+  const { syncFlasher } = useServices();
+  const isWhite = useStore(syncFlasher.store, (state) => state.isWhite);
+  useLayoutEffect(() => {
+    if (!isWhite) return undefined;
+    // The first frame after this commit is the one that displays white.
+    const frameId = requestAnimationFrame(syncFlasher.confirmWhiteShown);
+    return () => cancelAnimationFrame(frameId);
+  }, [isWhite, syncFlasher]);
+  return isWhite && <View role="img" aria-label="Flash" style={styles.flash} />;
+}
+
+export function SyncScreen(): ReactNode {
+  const { syncFlasher, recorder, sensorDemand, sessionModeDemand } = useServices();
+  const { recording, flashCount: recordedFlashCount } = useStore(recorder.store);
+  const shownFlashCount = useStore(syncFlasher.store, (state) => state.flashCount);
+  useWhileVisible(
+    useCallback(
+      () => combineSubscriptions(sensorDemand.acquire(), sessionModeDemand.acquire(), syncFlasher.startFlashing()),
+      [sensorDemand, sessionModeDemand, syncFlasher],
+    ),
+  );
+  return (
+    <>
+      <Screen title="Sync" isScrollable={false}>
+        <View style={styles.content}>
+          <AppText variant="label">Flashes so far</AppText>
+          <FittedText label="Flash count" text={String(recording === null ? shownFlashCount : recordedFlashCount)} />
+          <Countdown />
+          <AppText color={recording === null ? 'warning' : 'secondaryText'} style={styles.hint}>
+            {recording === null
+              ? 'Not recording, so flashes are not saved. Press REC on the Console first.'
+              : 'Hold this screen close to the camera’s lens until it flashes.'}
+          </AppText>
+        </View>
+      </Screen>
+      <WhiteFlash />
+    </>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, space }) => ({
+  content: { flex: 1, alignItems: 'center', gap: space.sm, padding: space.lg },
+  hint: { textAlign: 'center' },
+  flash: { position: 'absolute', width: '100%', height: '100%', backgroundColor: colors.text },
+}));
