@@ -1,0 +1,48 @@
+import { statSync } from 'node:fs';
+
+import { InvalidArgumentError, type Command } from 'commander';
+
+import { getErrorMessage } from '../src/core/runtime/errors';
+
+/** Runs the command. An error becomes one line on stderr and exit code 1. */
+export function runCommand(command: Command): void {
+  // npm runs scripts in the project's root, but the user's paths are relative to where they typed the command.
+  process.chdir(process.env.INIT_CWD ?? '.');
+  command.parseAsync().catch((error: unknown) => {
+    console.error(`error: ${getErrorMessage(error).replace(/\s*\n\s*/g, ' ')}`);
+    process.exitCode = 1;
+  });
+}
+
+/** Prefixes the message of any error with `filePath`. */
+export async function nameFileInErrors<Result>(
+  filePath: string,
+  accessFile: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await accessFile();
+  } catch (error) {
+    // Node's form is "ENOENT: no such file or directory, open '<path>'".
+    const cause = getErrorMessage(error).replace(/^E[A-Z]+: (.*?), \w+(?: '.*)?$/s, '$1');
+    throw new Error(`${filePath}: ${cause}`, { cause: error });
+  }
+}
+
+/** Throws when `outputPath` is one of the inputs, under any name. */
+export function assertDistinctFiles(inputPaths: readonly string[], outputPath: string): void {
+  const output = statSync(outputPath, { throwIfNoEntry: false, bigint: true });
+  for (const inputPath of output === undefined ? [] : inputPaths) {
+    const input = statSync(inputPath, { throwIfNoEntry: false, bigint: true });
+    if (input?.ino === output?.ino && input?.dev === output?.dev) {
+      throw new Error(`${outputPath}: the output would overwrite the input ${inputPath}`);
+    }
+  }
+}
+
+export function createNumberParser(minValue: number, maxValue: number): (text: string) => number {
+  return (text) => {
+    const value = text.trim() === '' ? NaN : Number(text);
+    if (value >= minValue && value <= maxValue) return value;
+    throw new InvalidArgumentError(`Expected a number from ${minValue} to ${maxValue}.`);
+  };
+}

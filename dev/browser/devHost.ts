@@ -1,0 +1,76 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createServices } from '../../src/services/createServices';
+import { createBrowserBroadcastPorts } from '../broadcast/browserBroadcastPorts';
+import { createBrowserExchangePorts } from '../exchange/browserExchangePorts';
+import { generateRide, type GeneratedRide } from '../ride/generateRide';
+import { createSimulator, type SimulatedApp } from '../simulator/createSimulator';
+import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
+import { createVirtualClock, followRealTime } from '../simulator/virtualClock';
+import { createBrowserTimingPorts } from '../timing/browserTimingPorts';
+import { openBrowserStorage } from './browserStorage';
+import { presentSharedItem } from './shareAsDownload';
+
+/** Long enough for the first fix to arrive. */
+const WARM_UP_MS = 1000;
+
+export interface DevHost extends SimulatedApp {
+  builtInRide: GeneratedRide;
+  /** Simulated seconds per real second. */
+  playbackSpeed: StoreApi<number>;
+  eraseStorage: () => Promise<void>;
+}
+
+declare global {
+  /** For the browser's console and for browser tests. */
+  var devHost: DevHost;
+}
+
+/** Unlike a timer, a message is not throttled in a hidden tab or held by a test's fake clock. */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => resolve();
+    port2.postMessage(null);
+  });
+}
+
+export async function createDevHost(): Promise<DevHost> {
+  const { fileStore, database, eraseStorage } = await openBrowserStorage();
+  const builtInRide = generateRide();
+  const clock = createVirtualClock({
+    startEpochMs: Date.now() - WARM_UP_MS,
+    utcOffsetMin: -new Date().getTimezoneOffset(),
+    yieldToEventLoop,
+  });
+  const simulator = createSimulator({
+    clock,
+    ride: builtInRide.ride,
+    gpsDelivery: PHONE_GPS_DELIVERY,
+    fileStore,
+    database,
+  });
+  const updateRotation = (): void =>
+    simulator.phone.store.setState({ screenRotationDeg: innerWidth > innerHeight ? 90 : 0 });
+  updateRotation();
+  addEventListener('resize', updateRotation);
+  simulator.phone.onShare((item) => presentSharedItem(fileStore, item));
+
+  const services = createServices({
+    ...simulator.platform,
+    ...createBrowserTimingPorts(simulator),
+    ...createBrowserBroadcastPorts(simulator),
+    ...createBrowserExchangePorts(simulator),
+  });
+  services.recorder.addParticipant(() => clock.setTimer(simulator.player.startRide, 0));
+  await services.phoneGps.requestPermission();
+  const releaseSensors = services.sensorDemand.acquire();
+  clock.advanceBy(WARM_UP_MS);
+  releaseSensors();
+
+  const playbackSpeed = createStore<number>(() => 1);
+  // A press gets its own time instead of the last step's.
+  addEventListener('pointerdown', followRealTime(clock, playbackSpeed.getState).catchUp, true);
+  globalThis.devHost = { services, simulator, builtInRide, playbackSpeed, eraseStorage };
+  return globalThis.devHost;
+}

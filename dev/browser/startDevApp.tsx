@@ -1,0 +1,27 @@
+import { Toaster } from 'burnt/web';
+import { registerRootComponent } from 'expo';
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../src/App';
+import { SimulatorPanel } from '../panel/SimulatorPanel';
+import { findPanelContainer } from './desktopPage';
+import { createDevHost } from './devHost';
+
+// Like a phone's toast, it does not intercept touches.
+const TOAST_OPTIONS = { style: { fontSize: 17, pointerEvents: 'none' } } as const;
+
+export async function startDevApp(): Promise<void> {
+  const host = await createDevHost();
+  registerRootComponent(() => (
+    <>
+      <App services={host.services} />
+      <Toaster position="top-center" toastOptions={TOAST_OPTIONS} />
+    </>
+  ));
+  const panelContainer = findPanelContainer();
+  if (panelContainer === null) return;
+  // The container outlives a reload of the frame, so each load gets a new root element.
+  const panelRoot = panelContainer.ownerDocument.createElement('div');
+  panelContainer.replaceChildren(panelRoot);
+  createRoot(panelRoot).render(<SimulatorPanel host={host} />);
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { DevHost } from '../browser/devHost';
+
+export function LeanPanel(_props: { host: DevHost }): ReactNode {
+  return null;
+}

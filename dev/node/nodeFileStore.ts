@@ -1,0 +1,23 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { openFileReader } from '../../companion/files/nodeFileReader';
+import type { FileStore } from '../../src/core/runtime/fileStore';
+
+export function createNodeFileStore(rootDirectory: string): FileStore {
+  const resolvePath = (relativePath: string): string => path.join(rootDirectory, relativePath);
+  return {
+    openWriter(filePath) {
+      fs.mkdirSync(path.dirname(resolvePath(filePath)), { recursive: true });
+      const descriptor = fs.openSync(resolvePath(filePath), 'a');
+      return { writeBytes: (bytes) => fs.appendFileSync(descriptor, bytes), close: () => fs.closeSync(descriptor) };
+    },
+    openReader: (filePath) => openFileReader(resolvePath(filePath)),
+    getFileSize: (filePath) => fs.statSync(resolvePath(filePath), { throwIfNoEntry: false })?.size ?? null,
+    listDirectory: (directoryPath) =>
+      fs.existsSync(resolvePath(directoryPath)) ? fs.readdirSync(resolvePath(directoryPath)) : [],
+    renameFile: (sourcePath, targetPath) => fs.renameSync(resolvePath(sourcePath), resolvePath(targetPath)),
+    deletePath: (deletedPath) => fs.rmSync(resolvePath(deletedPath), { recursive: true, force: true }),
+    getFreeBytes: () => null,
+  };
+}

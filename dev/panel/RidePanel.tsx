@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { parseRideCsv } from '../../src/core/formats/rideCsvReader';
+import { getErrorMessage } from '../../src/core/runtime/errors';
+import { formatDuration } from '../../src/core/telemetry/formatting';
+import { runDemo } from '../browser/demo';
+import type { DevHost } from '../browser/devHost';
+import { NATIVE_GPS_DELIVERY } from '../simulator/locationStandIn';
+import { PanelSection, Select } from './controls';
+
+const SPEED_OPTIONS = Object.fromEntries([1, 2, 5, 10, 30, 100].map((speed) => [speed, `${speed}×`]));
+
+function readFileText(file: File): Promise<string> {
+  return file.name.endsWith('.gz')
+    ? new Response(file.stream().pipeThrough(new DecompressionStream('gzip'))).text()
+    : file.text();
+}
+
+export function RidePanel({ host }: { host: DevHost }): ReactNode {
+  const { player, location } = host.simulator;
+  const { isRiding, ride } = useStore(player.store);
+  const speed = useStore(host.playbackSpeed);
+  const [fileName, setFileName] = useState('');
+  const [errorText, setErrorText] = useState('');
+
+  function reportOutcome(actionName: string, action: Promise<void>): void {
+    action.then(
+      () => setErrorText(''),
+      (error: unknown) => setErrorText(`${actionName}: ${getErrorMessage(error)}`),
+    );
+  }
+
+  async function loadRideFile(file: File): Promise<void> {
+    player.loadRide(parseRideCsv(await readFileText(file)));
+    location.store.setState(NATIVE_GPS_DELIVERY);
+    setFileName(file.name);
+  }
+
+  return (
+    <PanelSection title="Bike">
+      <button onClick={() => reportOutcome('Demo', runDemo(host))}>Demo</button>
+      <button disabled={isRiding} onClick={player.startRide}>
+        Ride
+      </button>
+      <button disabled={!isRiding} onClick={player.parkBike}>
+        Park
+      </button>
+      <p role="status">
+        {ride === host.builtInRide.ride ? 'Built-in ride' : fileName}, {formatDuration(ride.t_ms[ride.t_ms.length - 1])}
+        : {isRiding ? 'riding' : 'parked'}
+      </p>
+      <Select
+        label="Playback speed"
+        options={SPEED_OPTIONS}
+        value={String(speed)}
+        onChange={(text) => host.playbackSpeed.setState(Number(text))}
+      />
+      <label>
+        Load ride CSV
+        <input
+          type="file"
+          accept=".csv,.gz"
+          onChange={({ target }) => {
+            const file = target.files?.[0];
+            if (file !== undefined) reportOutcome(file.name, loadRideFile(file));
+          }}
+        />
+      </label>
+      {errorText !== '' && <p role="alert">{errorText}</p>}
+    </PanelSection>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { BroadcastPanel } from '../broadcast/BroadcastPanel';
+import type { DevHost } from '../browser/devHost';
+import { DevicePanel } from '../devices/DevicePanel';
+import { LeanPanel } from '../lean/LeanPanel';
+import { TimingPanel } from '../timing/TimingPanel';
+import { PhonePanel } from './PhonePanel';
+import { RidePanel } from './RidePanel';
+
+export function SimulatorPanel({ host }: { host: DevHost }): ReactNode {
+  return (
+    <>
+      <h1>Trackside simulator</h1>
+      <RidePanel host={host} />
+      <PhonePanel host={host} />
+      <LeanPanel host={host} />
+      <DevicePanel host={host} />
+      <BroadcastPanel host={host} />
+      <TimingPanel host={host} />
+    </>
+  );
+}

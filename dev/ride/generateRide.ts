@@ -1,0 +1,152 @@
+import { createEmptyRide, type Ride } from '../../src/core/formats/ride';
+import { computeHeadingDeg, createLocalProjection, type GeoPoint } from '../../src/core/telemetry/geodesy';
+import type { Gate } from '../../src/core/telemetry/lap';
+import { findFloorIndex } from '../../src/core/telemetry/telemetryLog';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '../../src/core/telemetry/units';
+import { buildCenterline, BUILT_IN_CORNERS, type Corner } from './circuit';
+import { createRandom } from './random';
+import { buildTrajectory, type GetCornerPace, type Trajectory } from './trajectory';
+
+const ROW_INTERVAL_MS = 10;
+const FIX_INTERVAL_MS = 40;
+const ENGINE_INTERVAL_MS = 50;
+const STANDSTILL_S = 2;
+
+/** The chassis rolls further than the balance angle, because the contact patch moves inward on a wide tire. */
+const CHASSIS_ROLL_FACTOR = 1.1;
+const RPM_PER_MPS_BY_GEAR = [470, 345, 280, 240, 212, 192];
+const SHIFT_RPM = 12_800;
+export const IDLE_RPM = 1400;
+
+const NOISE = { accelMps2: 0.3, gyroRadPerSec: 0.012, speedMps: 0.08, headingDeg: 0.3, positionDriftM: 0.6 } as const;
+const POSITION_DRIFT_TIME_MS = 60_000;
+const GYRO_BIAS_RAD_PER_SEC = [0.002, -0.001, 0.003];
+
+export interface RideOptions {
+  seed?: number;
+  /** Whole laps, between the out lap and the in lap. */
+  lapCount?: number;
+  corners?: readonly Corner[];
+  origin?: GeoPoint;
+  /** Replaces the random variation between laps. */
+  getCornerPace?: GetCornerPace;
+}
+
+export interface GeneratedRide {
+  /** Motion at 100 Hz from a phone that lies flat with its top forward, GPS at 25 Hz, and the engine at 20 Hz. */
+  ride: Ride;
+  gate: Gate;
+  /** The true times at which the bike passes `gate`. */
+  crossingTimesMs: number[];
+  apexes: GeoPoint[];
+}
+
+interface BikeState {
+  eastM: number;
+  northM: number;
+  headingDeg: number;
+  speedMps: number;
+  accelerationMps2: number;
+  headingRateRadPerSec: number;
+}
+
+/** Acceleration is constant between the trajectory's points. */
+function interpolateState(trajectory: Trajectory, requestedTimeS: number): BikeState {
+  const { timeS, speedMps, eastM, northM, curvaturePerM } = trajectory;
+  const index = Math.min(timeS.length - 2, Math.max(0, findFloorIndex(timeS, requestedTimeS)));
+  const stepS = timeS[index + 1] - timeS[index];
+  const elapsedS = Math.min(stepS, Math.max(0, requestedTimeS - timeS[index]));
+  const accelerationMps2 = (speedMps[index + 1] - speedMps[index]) / stepS;
+  const currentMps = Math.max(0, speedMps[index] + accelerationMps2 * elapsedS);
+  const fraction = ((speedMps[index] + currentMps) * elapsedS) / ((speedMps[index] + speedMps[index + 1]) * stepS);
+  const interpolateColumn = (column: Float64Array): number =>
+    column[index] + fraction * (column[index + 1] - column[index]);
+  const isMoving = requestedTimeS >= 0 && requestedTimeS <= timeS[timeS.length - 1];
+  return {
+    eastM: interpolateColumn(eastM),
+    northM: interpolateColumn(northM),
+    headingDeg: computeHeadingDeg(eastM[index + 1] - eastM[index], northM[index + 1] - northM[index]),
+    speedMps: currentMps,
+    accelerationMps2: isMoving ? accelerationMps2 : 0,
+    headingRateRadPerSec: currentMps * interpolateColumn(curvaturePerM),
+  };
+}
+
+function computeRpm(speedMps: number): number {
+  const gearRpms = RPM_PER_MPS_BY_GEAR.map((rpmPerMps) => rpmPerMps * speedMps);
+  return Math.max(IDLE_RPM, gearRpms.find((rpm) => rpm <= SHIFT_RPM) ?? Math.min(...gearRpms));
+}
+
+function computeThrottlePct({ speedMps, accelerationMps2 }: BikeState): number {
+  return Math.min(100, Math.max(0, 0.9 * speedMps + (8 + 0.25 * speedMps) * accelerationMps2));
+}
+
+export function generateRide(options: RideOptions = {}): GeneratedRide {
+  const {
+    seed = 1,
+    lapCount = 8,
+    corners = BUILT_IN_CORNERS,
+    origin = { latitudeDeg: 47.21, longitudeDeg: 2.43 },
+  } = options;
+  const random = createRandom(seed);
+  const { drawNormal } = random;
+  const centerline = buildCenterline(corners);
+  const trajectory = buildTrajectory(centerline, lapCount, random, options.getCornerPace);
+  const { getGeoPoint } = createLocalProjection(origin);
+  const durationS = Math.ceil(trajectory.timeS[trajectory.timeS.length - 1]) + 2 * STANDSTILL_S;
+  const ride = createEmptyRide((durationS * 1000) / ROW_INTERVAL_MS + 1);
+
+  const driftDecay = Math.exp(-FIX_INTERVAL_MS / POSITION_DRIFT_TIME_MS);
+  const advanceDrift = (driftM: number): number =>
+    driftM * driftDecay + drawNormal(NOISE.positionDriftM * Math.sqrt(1 - driftDecay ** 2));
+  let [eastDriftM, northDriftM, previousRollRad] = [0, 0, 0];
+
+  for (let row = 0; row < ride.t_ms.length; row++) {
+    const timeMs = row * ROW_INTERVAL_MS;
+    const state = interpolateState(trajectory, timeMs / 1000 - STANDSTILL_S);
+    const lateralMps2 = state.speedMps * state.headingRateRadPerSec;
+    const balanceRad = Math.atan2(lateralMps2, GRAVITY_MPS2);
+    const rollRad = CHASSIS_ROLL_FACTOR * balanceRad;
+    const [sinRoll, cosRoll] = [Math.sin(rollRad), Math.cos(rollRad)];
+    const rollRateRadPerSec = ((rollRad - previousRollRad) * 1000) / ROW_INTERVAL_MS;
+    previousRollRad = rollRad;
+
+    ride.t_ms[row] = timeMs;
+    ride.reference_lean_deg[row] = balanceRad / RAD_PER_DEG;
+    ride.accel_x_mps2[row] = lateralMps2 * cosRoll - GRAVITY_MPS2 * sinRoll + drawNormal(NOISE.accelMps2);
+    ride.accel_y_mps2[row] = state.accelerationMps2 + drawNormal(NOISE.accelMps2);
+    ride.accel_z_mps2[row] = lateralMps2 * sinRoll + GRAVITY_MPS2 * cosRoll + drawNormal(NOISE.accelMps2);
+    ride.gyro_x_rad_s[row] =
+      state.headingRateRadPerSec * sinRoll + GYRO_BIAS_RAD_PER_SEC[0] + drawNormal(NOISE.gyroRadPerSec);
+    ride.gyro_y_rad_s[row] = rollRateRadPerSec + GYRO_BIAS_RAD_PER_SEC[1] + drawNormal(NOISE.gyroRadPerSec);
+    ride.gyro_z_rad_s[row] =
+      -state.headingRateRadPerSec * cosRoll + GYRO_BIAS_RAD_PER_SEC[2] + drawNormal(NOISE.gyroRadPerSec);
+
+    if (timeMs % FIX_INTERVAL_MS === 0) {
+      eastDriftM = advanceDrift(eastDriftM);
+      northDriftM = advanceDrift(northDriftM);
+      const position = getGeoPoint(state.eastM + eastDriftM, state.northM + northDriftM);
+      ride.latitude_deg[row] = position.latitudeDeg;
+      ride.longitude_deg[row] = position.longitudeDeg;
+      ride.speed_mps[row] = Math.abs(state.speedMps + drawNormal(NOISE.speedMps));
+      ride.heading_deg[row] = (state.headingDeg + drawNormal(NOISE.headingDeg) + 360) % 360;
+      ride.altitude_m[row] = 180 + 0.01 * state.eastM - 0.02 * state.northM;
+    }
+    if (timeMs % ENGINE_INTERVAL_MS === 0) {
+      ride.rpm[row] = Math.round(computeRpm(state.speedMps));
+      ride.throttle_pct[row] = computeThrottlePct(state);
+    }
+  }
+
+  const { eastM, northM } = centerline;
+  return {
+    ride,
+    gate: {
+      ...getGeoPoint(eastM[0], northM[0]),
+      headingDeg: computeHeadingDeg(eastM[1] - eastM[0], northM[1] - northM[0]),
+      halfWidthM: 12,
+    },
+    crossingTimesMs: trajectory.crossingTimesS.map((timeS) => (timeS + STANDSTILL_S) * 1000),
+    apexes: centerline.apexIndexes.map((index) => getGeoPoint(eastM[index], northM[index])),
+  };
+}

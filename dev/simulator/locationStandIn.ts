@@ -1,0 +1,98 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LocationPermission, LocationSource, RawFix } from '../../src/core/gnss/ports';
+import type { Clock } from '../../src/core/runtime/clock';
+import type { AppLifecycle } from '../../src/core/runtime/devicePorts';
+import { createEmitter } from '../../src/core/runtime/subscription';
+import { createRandom } from '../ride/random';
+import type { RidePlayer } from './ridePlayer';
+
+/** How the phone's receiver delivers a ride's fixes. */
+export interface GpsDelivery {
+  /** Null delivers every fix of the ride. */
+  rateHz: number | null;
+  latencyMs: number;
+  /** A delivery is up to this much earlier or later. */
+  jitterMs: number;
+  accuracyM: number | null;
+}
+
+export const PHONE_GPS_DELIVERY: GpsDelivery = { rateHz: 1, latencyMs: 300, jitterMs: 80, accuracyM: 3 };
+export const NATIVE_GPS_DELIVERY: GpsDelivery = { rateHz: null, latencyMs: 0, jitterMs: 0, accuracyM: null };
+
+export interface LocationState extends GpsDelivery {
+  permission: LocationPermission;
+  hasFix: boolean;
+  isBackgroundEnabled: boolean;
+}
+
+export interface LocationStandIn {
+  port: LocationSource;
+  store: StoreApi<LocationState>;
+  getWatcherCount: () => number;
+}
+
+export function createLocationStandIn(
+  clock: Clock,
+  player: RidePlayer,
+  lifecycle: AppLifecycle,
+  delivery: GpsDelivery,
+): LocationStandIn {
+  const store = createStore<LocationState>(() => ({
+    ...delivery,
+    permission: 'granted',
+    hasFix: true,
+    isBackgroundEnabled: false,
+  }));
+  const fixes = createEmitter<RawFix>();
+  const random = createRandom(1);
+  let nextFixMs = -Infinity;
+  let previousSourceFixMs = 0;
+
+  /** Keeps the fix nearest to each due time, so that a ride that is already at `rateHz` loses none to its own jitter. */
+  function selectFix(rateHz: number, nowMs: number): boolean {
+    const intervalMs = 1000 / rateHz;
+    const toleranceMs = Math.min(intervalMs, nowMs - previousSourceFixMs) / 2;
+    previousSourceFixMs = nowMs;
+    if (nowMs <= nextFixMs - toleranceMs) return false;
+    const isOnSchedule = Math.abs(nowMs - nextFixMs) <= toleranceMs && toleranceMs < intervalMs / 4;
+    nextFixMs = (isOnSchedule ? nextFixMs : nowMs) + intervalMs;
+    return true;
+  }
+
+  function deliverFix(fix: RawFix): void {
+    const { permission, isBackgroundEnabled, accuracyM } = store.getState();
+    if (permission === 'granted' && (isBackgroundEnabled || lifecycle.getState().isForeground))
+      fixes.emit({ ...fix, accuracyM });
+  }
+
+  player.store.subscribe(() => {
+    nextFixMs = -Infinity;
+  });
+  player.onFix((fix) => {
+    const { rateHz, latencyMs, jitterMs, hasFix } = store.getState();
+    if (!hasFix || (rateHz !== null && !selectFix(rateHz, clock.getMonotonicMs()))) return;
+    const delayMs = latencyMs + Math.round(jitterMs * (2 * random.drawUniform() - 1));
+    if (delayMs > 0) clock.setTimer(() => deliverFix(fix), delayMs);
+    else deliverFix(fix);
+  });
+
+  const getPermission = (): Promise<LocationPermission> => Promise.resolve(store.getState().permission);
+  return {
+    store,
+    getWatcherCount: fixes.getListenerCount,
+    port: {
+      getPermission,
+      requestPermission() {
+        if (store.getState().permission === 'undetermined') store.setState({ permission: 'granted' });
+        return getPermission();
+      },
+      openSystemSettings: () => store.setState({ permission: 'granted' }),
+      watchFixes: fixes.subscribe,
+      enableBackgroundUpdates() {
+        store.setState({ isBackgroundEnabled: true });
+        return () => store.setState({ isBackgroundEnabled: false });
+      },
+    },
+  };
+}
