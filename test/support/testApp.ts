@@ -1,0 +1,51 @@
+import { onTestFinished } from 'vitest';
+
+import { createHeadlessSimulator, type HeadlessOptions } from '../../dev/node/headlessSimulator';
+import { generateRide } from '../../dev/ride/generateRide';
+import { createSrtReader } from '../../src/core/formats/srt/srtReader';
+import { createServices } from '../../src/services/createServices';
+
+let shortRide;
+
+/** The built-in circuit with three whole laps. */
+export function getShortRide() {
+  return (shortRide ??= generateRide({ lapCount: 3 }));
+}
+
+/** The real services on stand-ins and a virtual clock. The bike is parked until `simulator.player.startRide()`. */
+export async function createTestApp(options: HeadlessOptions = {}, replacePorts = (platform) => platform) {
+  const simulator = await createHeadlessSimulator({ ride: options.ride ?? getShortRide().ride, ...options });
+  const services = createServices(replacePorts(simulator.platform));
+  const sharedItems = [];
+  simulator.phone.onShare((item) => sharedItems.push(item));
+  onTestFinished(services.dispose);
+  await services.recoveredSessionIds;
+  await simulator.clock.runFor(0);
+  const { fileStore, database } = simulator.platform;
+
+  return {
+    services,
+    simulator,
+    clock: simulator.clock,
+    fileStore,
+    sharedItems,
+    readText: (filePath) =>
+      new TextDecoder().decode(fileStore.openReader(filePath).readBytes(fileStore.getFileSize(filePath))),
+    /** Rides and records, and returns the stored session. */
+    async recordSession(durationMs) {
+      simulator.player.startRide();
+      services.recorder.startRecording();
+      await simulator.clock.runFor(durationMs);
+      return services.sessions.findSession((await services.recorder.stopRecording()).id);
+    },
+    /** A new process on the same storage, as after a kill. */
+    relaunchApp: (overrides: HeadlessOptions = {}) =>
+      createTestApp({ ...options, clock: undefined, fileStore, database, ...overrides }),
+  };
+}
+
+export function parseSrt(content) {
+  const reader = createSrtReader();
+  reader.pushChunk(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+  return reader.finishLog();
+}
