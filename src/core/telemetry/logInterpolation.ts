@@ -1,0 +1,73 @@
+import { wrapAngleDeg, type GeoPoint } from './geodesy';
+import { MAX_DISPLAYED_AGE_MS, MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from './sample';
+import { findFloorIndex, hasAnyValue, type FixColumns, type LogChannel, type TelemetryLog } from './telemetryLog';
+
+/** Returns null where the log has no value. */
+export type Interpolator<Value> = (timeMs: number) => Value | null;
+
+/** Linear between the nearest values on each side, when they are at most `maxGapMs` apart. Skips NaN. */
+export function interpolateColumn(
+  timesMs: Float64Array,
+  values: Float64Array,
+  timeMs: number,
+  maxGapMs: number,
+): number | null {
+  let beforeIndex = findFloorIndex(timesMs, timeMs);
+  let afterIndex = beforeIndex + 1;
+  while (beforeIndex > 0 && Number.isNaN(values[beforeIndex]) && timeMs - timesMs[beforeIndex] <= maxGapMs)
+    beforeIndex--;
+  if (beforeIndex < 0 || Number.isNaN(values[beforeIndex])) return null;
+  const beforeMs = timesMs[beforeIndex];
+  for (; afterIndex < timesMs.length && timesMs[afterIndex] - beforeMs <= maxGapMs; afterIndex++) {
+    if (Number.isNaN(values[afterIndex])) continue;
+    const fraction = (timeMs - beforeMs) / (timesMs[afterIndex] - beforeMs);
+    return values[beforeIndex] + fraction * (values[afterIndex] - values[beforeIndex]);
+  }
+  // The last value before a gap covers its own sample.
+  return timeMs - beforeMs < SAMPLE_INTERVAL_MS ? values[beforeIndex] : null;
+}
+
+/** Speed comes from the fixes at their own times where they exist, because samples repeat a late fix. */
+export function createChannelInterpolator(log: TelemetryLog, channel: LogChannel): Interpolator<number> {
+  const values = log.channels[channel];
+  const maxGapMs = channel === 'speedKmh' ? MAX_FIX_GAP_MS : MAX_DISPLAYED_AGE_MS[channel];
+  const interpolateSamples: Interpolator<number> = (timeMs) =>
+    values === undefined ? null : interpolateColumn(log.timeMs, values, timeMs, maxGapMs);
+  if (channel !== 'speedKmh' || !hasAnyValue(log.fixes.speedKmh)) return interpolateSamples;
+  return (timeMs) =>
+    interpolateColumn(log.fixes.timeMs, log.fixes.speedKmh, timeMs, maxGapMs) ?? interpolateSamples(timeMs);
+}
+
+/** A cubic Hermite spline through fix `index` and the next, with tangents from their neighbors. */
+function interpolateCoordinate(
+  timesMs: Float64Array,
+  coordinatesDeg: Float64Array,
+  index: number,
+  timeMs: number,
+): number {
+  const computeSlope = (fromIndex: number, toIndex: number): number =>
+    wrapAngleDeg(coordinatesDeg[toIndex] - coordinatesDeg[fromIndex]) / (timesMs[toIndex] - timesMs[fromIndex]);
+  const previousIndex = timesMs[index] - timesMs[index - 1] <= MAX_FIX_GAP_MS ? index - 1 : index;
+  const followingIndex = timesMs[index + 2] - timesMs[index + 1] <= MAX_FIX_GAP_MS ? index + 2 : index + 1;
+  const elapsedMs = timeMs - timesMs[index];
+  const fraction = elapsedMs / (timesMs[index + 1] - timesMs[index]);
+  const meanSlope =
+    computeSlope(previousIndex, index + 1) * (1 - fraction) ** 2 +
+    computeSlope(index, index + 1) * fraction * (3 - 2 * fraction) +
+    computeSlope(index, followingIndex) * fraction * (fraction - 1);
+  return wrapAngleDeg(coordinatesDeg[index] + meanSlope * elapsedMs);
+}
+
+/** A smooth path through the fixes. Null before the first fix, after the last, and in a gap of more than 2.5 s. */
+export function interpolatePosition(fixes: FixColumns, timeMs: number): GeoPoint | null {
+  const index = findFloorIndex(fixes.timeMs, timeMs);
+  if (index < 0) return null;
+  if (fixes.timeMs[index + 1] - fixes.timeMs[index] <= MAX_FIX_GAP_MS) {
+    return {
+      latitudeDeg: interpolateCoordinate(fixes.timeMs, fixes.latitudeDeg, index, timeMs),
+      longitudeDeg: interpolateCoordinate(fixes.timeMs, fixes.longitudeDeg, index, timeMs),
+    };
+  }
+  const isWithinSample = timeMs - fixes.timeMs[index] < SAMPLE_INTERVAL_MS;
+  return isWithinSample ? { latitudeDeg: fixes.latitudeDeg[index], longitudeDeg: fixes.longitudeDeg[index] } : null;
+}
