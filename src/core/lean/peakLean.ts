@@ -1,0 +1,95 @@
+import { MAX_FIX_GAP_MS } from '../telemetry/sample';
+import { findFloorIndex, type TelemetryLog } from '../telemetry/telemetryLog';
+
+/** Lean is clamped here. No tire holds this angle, so the bike has fallen or the phone has left its mount. */
+export const MAX_LEAN_DEG = 70;
+
+/** A peak is the smallest lean within this long, so a bump's spike is not one. */
+const MIN_HOLD_MS = 200;
+/** A peak counts once the bike has ridden on for this long, which is longer than a fall takes. */
+const CONFIRMATION_DELAY_MS = 2000;
+/** Slower than this, lean comes from a side stand, a push through the paddock or a phone in the hand. */
+const MIN_SPEED_KMH = 18;
+/** After a clamped reading, peaks count again once lean has stayed under this for CONFIRMATION_DELAY_MS. */
+const MAX_UPRIGHT_LEAN_DEG = 15;
+
+/** Magnitudes. Null when the bike did not lean to that side. */
+export interface PeakLean {
+  leftDeg: number | null;
+  rightDeg: number | null;
+}
+
+export const NO_PEAK_LEAN: PeakLean = { leftDeg: null, rightDeg: null };
+
+interface TimedLean {
+  timeMs: number;
+  leanDeg: number;
+}
+
+/** Returns `peak` itself unless `leanDeg` exceeds it. */
+export function extendPeakLean(peak: PeakLean, leanDeg: number): PeakLean {
+  if (-leanDeg > (peak.leftDeg ?? 0)) return { ...peak, leftDeg: -leanDeg };
+  return leanDeg > (peak.rightDeg ?? 0) ? { ...peak, rightDeg: leanDeg } : peak;
+}
+
+/** The value nearest to upright, or 0 when the values are on both sides. */
+function findHeldLeanDeg(window: readonly TimedLean[]): number {
+  let heldDeg = window[0].leanDeg;
+  for (const { leanDeg } of window) {
+    if (leanDeg * heldDeg <= 0) return 0;
+    if (Math.abs(leanDeg) < Math.abs(heldDeg)) heldDeg = leanDeg;
+  }
+  return heldDeg;
+}
+
+/**
+ * Returns a function that takes samples in time order, with NaN for an absent value. `acceptLean` receives, after
+ * CONFIRMATION_DELAY_MS, each lean that may count as a peak.
+ */
+export function createPeakFilter(
+  acceptLean: (leanDeg: number, timeMs: number) => void,
+): (timeMs: number, leanDeg: number, speedKmh: number) => void {
+  const holdWindow: TimedLean[] = [];
+  const candidates: TimedLean[] = [];
+  let lastSlowMs = -Infinity;
+  let suspendedUntilMs = -Infinity;
+
+  return (timeMs, leanDeg, speedKmh) => {
+    if (!Number.isNaN(speedKmh)) lastSlowMs = speedKmh < MIN_SPEED_KMH ? timeMs : -Infinity;
+    const limitDeg = timeMs < suspendedUntilMs ? MAX_UPRIGHT_LEAN_DEG : MAX_LEAN_DEG;
+    if (Math.abs(leanDeg) >= limitDeg) suspendedUntilMs = timeMs + CONFIRMATION_DELAY_MS;
+    if (Number.isNaN(leanDeg) || timeMs < suspendedUntilMs || timeMs - lastSlowMs <= MAX_FIX_GAP_MS) {
+      holdWindow.length = candidates.length = 0;
+      return;
+    }
+    holdWindow.push({ timeMs, leanDeg });
+    while (holdWindow.length > 1 && timeMs - holdWindow[1].timeMs >= MIN_HOLD_MS) holdWindow.shift();
+    if (timeMs - holdWindow[0].timeMs >= MIN_HOLD_MS) {
+      candidates.push({ timeMs: (holdWindow[0].timeMs + timeMs) / 2, leanDeg: findHeldLeanDeg(holdWindow) });
+    }
+    while (candidates.length > 0 && timeMs - candidates[0].timeMs >= CONFIRMATION_DELAY_MS) {
+      acceptLean(candidates[0].leanDeg, candidates[0].timeMs);
+      candidates.shift();
+    }
+  };
+}
+
+/** The peaks of a lap, a corner or any other time range, by the same rule as the dial's. */
+export function findPeakLean(
+  { timeMs, channels: { leanDeg, speedKmh } }: Pick<TelemetryLog, 'timeMs' | 'channels'>,
+  startMs: number,
+  endMs: number,
+): PeakLean {
+  let peak = NO_PEAK_LEAN;
+  if (leanDeg === undefined) return peak;
+  const pushSample = createPeakFilter((acceptedDeg, acceptedMs) => {
+    if (acceptedMs >= startMs && acceptedMs < endMs) peak = extendPeakLean(peak, acceptedDeg);
+  });
+  // A fall shortly before the range, or just after it, disqualifies lean inside it.
+  const firstIndex = Math.max(0, findFloorIndex(timeMs, startMs - 5 * CONFIRMATION_DELAY_MS));
+  const lastIndex = findFloorIndex(timeMs, endMs + 2 * CONFIRMATION_DELAY_MS);
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    pushSample(timeMs[index], leanDeg[index], speedKmh?.[index] ?? NaN);
+  }
+  return peak;
+}
