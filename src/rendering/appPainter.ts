@@ -2,7 +2,9 @@ import { RobotoCondensed_700Bold } from '@expo-google-fonts/roboto-condensed/700
 import { Skia } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 
+import type { OverlayRasterizer } from '../core/broadcast/ports';
 import { createSkiaPainter, type PaintDisplayList } from './skiaPainter';
+import { createSkiaRasterizer } from './skiaRasterizer';
 
 let painter: Promise<PaintDisplayList> | undefined;
 
@@ -18,4 +20,8 @@ async function createAppPainter(): Promise<PaintDisplayList> {
 export function loadAppPainter(): Promise<PaintDisplayList> {
   painter ??= createAppPainter();
   return painter;
+}
+
+export async function loadOverlayRasterizer(): Promise<OverlayRasterizer> {
+  return createSkiaRasterizer(Skia, await loadAppPainter());
 }

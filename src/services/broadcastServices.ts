@@ -1,7 +1,13 @@
+import type { CapturePermissions, OverlayRasterizer, SecureStorage, StreamPublisher } from '../core/broadcast/ports';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
 
-export interface BroadcastPorts {}
+export interface BroadcastPorts {
+  streamPublisher?: StreamPublisher;
+  secureStorage?: SecureStorage;
+  capturePermissions?: CapturePermissions;
+  loadOverlayRasterizer?: () => Promise<OverlayRasterizer>;
+}
 
 export interface BroadcastServices {}
 
