@@ -37,3 +37,47 @@ export type DrawCommand =
 
 /** Painted in order. */
 export type DisplayList = readonly DrawCommand[];
+
+function scaleCommand(command: DrawCommand, scale: number): DrawCommand {
+  const scaled = { ...command };
+  if (scaled.strokeWidth !== undefined) scaled.strokeWidth *= scale;
+  if (scaled.kind === 'polyline') {
+    const points: number[] = [];
+    for (let index = 0; index < scaled.points.length; index++) points.push(scaled.points[index] * scale);
+    scaled.points = points;
+    return scaled;
+  }
+  scaled.x *= scale;
+  scaled.y *= scale;
+  if (scaled.kind === 'rect') {
+    scaled.width *= scale;
+    scaled.height *= scale;
+    if (scaled.cornerRadius !== undefined) scaled.cornerRadius *= scale;
+  } else if (scaled.kind === 'text') {
+    scaled.fontSize *= scale;
+  } else {
+    scaled.radius *= scale;
+  }
+  return scaled;
+}
+
+/** Scales about the origin. */
+export function scaleDisplayList(displayList: DisplayList, scale: number): DisplayList {
+  return scale === 1 ? displayList : displayList.map((command) => scaleCommand(command, scale));
+}
+
+function areValuesEqual(first: unknown, second: unknown): boolean {
+  if (first === second) return true;
+  if (typeof first !== 'object' || typeof second !== 'object' || first === null || second === null) return false;
+  const firstValues: unknown[] = Object.values(first);
+  const secondValues: unknown[] = Object.values(second);
+  return (
+    firstValues.length === secondValues.length &&
+    firstValues.every((value, index) => areValuesEqual(value, secondValues[index]))
+  );
+}
+
+/** Compares two results of one function, whose commands list their properties in the same order. */
+export function areDisplayListsEqual(first: DisplayList, second: DisplayList): boolean {
+  return areValuesEqual(first, second);
+}

@@ -1,0 +1,51 @@
+import type { GeoPoint } from '../../telemetry/geodesy';
+import type { SpeedUnit } from '../../telemetry/units';
+import type { DisplayList, Rect, Size } from '../displayList';
+import type { GeoPath } from '../trackMap';
+
+export const GAUGE_IDS = ['speed', 'rpm', 'lapTimer', 'delta', 'lean', 'map'] as const;
+export type GaugeId = (typeof GAUGE_IDS)[number];
+
+/** One instant. Null is absent, and is drawn as a dash. Shapes follow fractional values; only text is rounded. */
+export interface GaugeValues {
+  speedKmh: number | null;
+  rpm: number | null;
+  /** Left is negative. */
+  leanDeg: number | null;
+  position: GeoPoint | null;
+  /** The running lap's number. */
+  lapIndex: number | null;
+  lapElapsedMs: number | null;
+  lastLapMs: number | null;
+  bestLapMs: number | null;
+  /** Negative is faster than the reference lap. */
+  deltaMs: number | null;
+}
+
+/** What the static layers depend on. */
+export interface GaugeOptions {
+  speedUnit: SpeedUnit;
+  maxRpm: number;
+  redlineRpm: number;
+  /** A whole circuit, or the path ridden so far. It can be empty. */
+  track: GeoPath;
+}
+
+/** Coordinates are relative to the gauge's top left corner. */
+export interface GaugeLayers {
+  staticLayer: DisplayList;
+  /** Painted over `staticLayer`. */
+  buildDynamicLayer: (values: GaugeValues) => DisplayList;
+}
+
+/** A gauge in the pixels of a 1080p frame. */
+export interface GaugeDesign extends Size {
+  createLayers: (options: GaugeOptions) => GaugeLayers;
+}
+
+/** A gauge in the pixels of the actual frame. */
+export interface Gauge extends GaugeLayers {
+  id: GaugeId;
+  /** Even integers, as 4:2:0 video requires. The bounds of a frame's gauges never overlap. */
+  bounds: Rect;
+}
