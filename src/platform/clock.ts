@@ -1,0 +1,21 @@
+import { SystemCalls } from '../../modules/system-calls';
+import type { Clock } from '../core/runtime/clock';
+
+/** Without a timeout, React Native can postpone an idle callback for five minutes. */
+const IDLE_CALLBACK_OPTIONS = { timeout: 1 };
+
+export function createClock(): Clock {
+  const launchMs = SystemCalls.getMonotonicMs();
+  return {
+    getMonotonicMs: () => SystemCalls.getMonotonicMs() - launchMs,
+    getEpochMs: () => Date.now(),
+    getUtcOffsetMin: () => -new Date().getTimezoneOffset(),
+    setTimer(callback, delayMs) {
+      const timerId = setTimeout(callback, Math.max(0, Math.ceil(delayMs)));
+      return () => clearTimeout(timerId);
+    },
+    // setImmediate is a microtask in React Native, and setTimeout stops in Android's background. An idle callback is
+    // a task of the C++ scheduler, which depends on neither timers nor frames.
+    yieldToEventLoop: () => new Promise((resolve) => requestIdleCallback(() => resolve(), IDLE_CALLBACK_OPTIONS)),
+  };
+}

@@ -1,0 +1,43 @@
+import { Platform as ReactNativePlatform } from 'react-native';
+
+import type { Platform } from '../services/createServices';
+import { createBroadcastPorts } from './broadcast/broadcastPorts';
+import { createClock } from './clock';
+import { createDevicePorts } from './devices/devicePorts';
+import { createDisplay } from './display/display';
+import { createExchangePorts } from './exchange/exchangePorts';
+import { createHaptics } from './haptics';
+import { createLifecycle } from './lifecycle';
+import { createLocationSource } from './location/locationSource';
+import { createMotionSource } from './motion/motionSource';
+import { createPowerMonitor } from './powerMonitor';
+import { createShareSheet } from './shareSheet';
+import { openDatabase } from './storage/database';
+import { createFileStore } from './storage/fileStore';
+import { prepareStorageRoots } from './storage/storageRoots';
+import { createTimingPorts } from './timing/timingPorts';
+
+/** Throws when the storage is unusable. Storage is opened first, so that such a failure leaves no subscription. */
+export function createPlatform(): Platform {
+  const os = ReactNativePlatform.OS === 'ios' ? 'ios' : 'android';
+  const storageRoots = prepareStorageRoots(os);
+  const fileStore = createFileStore(storageRoots);
+  const database = openDatabase(storageRoots, fileStore);
+  const lifecycle = createLifecycle(['background']);
+  return {
+    clock: createClock(),
+    database,
+    fileStore,
+    lifecycle,
+    location: createLocationSource(os, lifecycle),
+    motion: createMotionSource(os, lifecycle),
+    display: createDisplay(os, lifecycle),
+    haptics: createHaptics(os),
+    shareSheet: createShareSheet(storageRoots),
+    powerMonitor: createPowerMonitor(),
+    ...createDevicePorts(),
+    ...createTimingPorts(),
+    ...createBroadcastPorts(),
+    ...createExchangePorts(),
+  };
+}

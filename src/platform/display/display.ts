@@ -1,0 +1,45 @@
+import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
+
+import type { AppLifecycle, Display } from '../../core/runtime/devicePorts';
+import { createLifecycle } from '../lifecycle';
+import { ignoreRejection } from '../nativeCalls';
+import type { PhoneOs } from '../phoneOs';
+import { subscribeWhileForeground } from '../whileForeground';
+import { createBrightnessOverride, type BrightnessControl } from './brightnessOverride';
+
+const KEEP_AWAKE_TAG = 'session-mode';
+
+function setSessionMode(os: PhoneOs, isEnabled: boolean): void {
+  // Also before activating: a tag that outlived an Android activity would keep the flag off the new window.
+  ignoreRejection(deactivateKeepAwake(KEEP_AWAKE_TAG));
+  if (isEnabled) ignoreRejection(activateKeepAwakeAsync(KEEP_AWAKE_TAG));
+  StatusBar.setHidden(isEnabled, 'none');
+  if (os === 'android') NavigationBar.setHidden(isEnabled);
+}
+
+function createBrightnessControl(os: PhoneOs): BrightnessControl {
+  return {
+    setBrightness: setBrightnessAsync,
+    async saveBrightness() {
+      if (os === 'android') return restoreSystemBrightnessAsync;
+      const level = await getBrightnessAsync();
+      return () => setBrightnessAsync(level);
+    },
+  };
+}
+
+export function createDisplay(os: PhoneOs, lifecycle: AppLifecycle): Display {
+  // iOS ignores a brightness change from the background, so it is restored as soon as the app is inactive.
+  const brightnessLifecycle = createLifecycle(['inactive', 'background']);
+  return {
+    enterSessionMode: () =>
+      subscribeWhileForeground(lifecycle, () => {
+        setSessionMode(os, true);
+        return () => setSessionMode(os, false);
+      }),
+    overrideBrightness: createBrightnessOverride(createBrightnessControl(os), brightnessLifecycle),
+  };
+}

@@ -1,0 +1,37 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import { SystemCalls } from '../../../modules/system-calls';
+import type { FileStore } from '../../core/runtime/fileStore';
+import { convertUriToPath, resolveFileUri, type StorageRoots } from './fileUris';
+
+export function createFileStore(roots: StorageRoots): FileStore {
+  const resolveFile = (path: string): File => new File(resolveFileUri(roots, path));
+  const resolveDirectory = (path: string): Directory => new Directory(resolveFileUri(roots, path));
+  const resolveAbsolutePath = (path: string): string => convertUriToPath(resolveFileUri(roots, path));
+
+  return {
+    openWriter(filePath) {
+      const file = resolveFile(filePath);
+      if (!file.exists) file.create({ intermediates: true });
+      const handle = file.open(FileMode.Append);
+      return { writeBytes: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
+    },
+    openReader(filePath) {
+      const handle = resolveFile(filePath).open(FileMode.ReadOnly);
+      return { readBytes: (maxByteCount) => handle.readBytes(maxByteCount), close: () => handle.close() };
+    },
+    getFileSize(filePath) {
+      const file = resolveFile(filePath);
+      return file.exists ? file.size : null;
+    },
+    listDirectory(directoryPath) {
+      const directory = resolveDirectory(directoryPath);
+      return directory.exists ? directory.list().map(({ name }) => name) : [];
+    },
+    renameFile: (sourcePath, targetPath) =>
+      SystemCalls.renameFile(resolveAbsolutePath(sourcePath), resolveAbsolutePath(targetPath)),
+    // `exists` is false for an entry of the other type.
+    deletePath: (path) => [resolveFile(path), resolveDirectory(path)].find(({ exists }) => exists)?.delete(),
+    getFreeBytes: () => Paths.availableDiskSpace ?? null,
+  };
+}
