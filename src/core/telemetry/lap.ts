@@ -1,14 +1,18 @@
 import type { GeoPoint } from './geodesy';
 
 /**
- * Only a `timed` lap can be the best. `partial` is a lap that FINISH closed within the minimum lap time.
+ * Only a `timed` lap can be the best. `partial` is a lap that FINISH closed within the minimum lap time, or one that
+ * left out part of the circuit. `poorGps` is a whole lap whose start or end has too inaccurate a position.
  * A kind's array index is its `last_lap_kind` code in SRT files: append, never reorder.
  */
-export const LAP_KINDS = ['timed', 'out', 'in', 'pit', 'gpsGap', 'partial', 'excluded'] as const;
+export const LAP_KINDS = ['timed', 'out', 'in', 'pit', 'gpsGap', 'partial', 'excluded', 'poorGps'] as const;
 export type LapKind = (typeof LAP_KINDS)[number];
 
-/** A source's array index is its `last_lap_source` code in SRT files: append, never reorder. */
-export const LAP_SOURCES = ['manual', 'automatic'] as const;
+/**
+ * `replaced` is a manual lap of a session that was then timed from its positions: the file keeps it, but it is not
+ * one of the session's laps. A source's array index is its `last_lap_source` code in SRT files: append, never reorder.
+ */
+export const LAP_SOURCES = ['manual', 'automatic', 'replaced'] as const;
 export type LapSource = (typeof LAP_SOURCES)[number];
 
 /** A complete lap. Times are integers: monotonic in the live timer, recording time everywhere else. */
@@ -28,6 +32,16 @@ export type RunningLap = Pick<Lap, 'index' | 'startMs'>;
 export interface Gate extends GeoPoint {
   headingDeg: number;
   halfWidthM: number;
+}
+
+/** Where a gate was put. Without `halfWidthM`, timing centers it on the line that is ridden, and sizes it. */
+export interface GatePlacement extends GeoPoint {
+  headingDeg: number;
+  halfWidthM?: number;
+}
+
+export function getLapEndMs({ startMs, durationMs }: Pick<Lap, 'startMs' | 'durationMs'>): number {
+  return startMs + durationMs;
 }
 
 /** Returns the earliest of the shortest `timed` laps. */

@@ -9,4 +9,5 @@ export const LAP_KIND_LABELS: Record<LapKind, string> = {
   gpsGap: 'No GPS',
   partial: 'Short',
   excluded: 'Excluded',
+  poorGps: 'Poor GPS',
 };

@@ -1,0 +1,99 @@
+import type { GatePlacement } from '../../telemetry/lap';
+import { RAD_PER_DEG } from '../../telemetry/units';
+import { findSegmentIndex, type LapPath } from './lapPath';
+
+/** A position further than this from a lap's line is not on the same piece of track. */
+export const MAX_LINE_OFFSET_M = 30;
+
+/** A search of the whole path picks the wrong section where a circuit crosses or approaches itself. */
+const WINDOW_HALF_LENGTH_M = 30;
+/** Weighs the squared distance from the expected point against the squared offset, to keep to one leg of a hairpin. */
+const CONTINUITY_WEIGHT = 0.1;
+/** The matched distance advances by the ridden distance, give or take this fraction of it. */
+const MAX_CORRECTION_FRACTION = 0.35;
+const MIN_HEADING_COSINE = Math.cos(60 * RAD_PER_DEG);
+
+/** Matches positions, in `path.projection`, to a reference lap, which it treats as a closed loop. Allocates nothing. */
+export class PathMatcher {
+  /** Along the path. It is not wrapped: it exceeds `path.lengthM` after the end, and is negative before the start. */
+  distanceM: number;
+  /** From the last position to the path. Infinity when no segment qualified. */
+  offsetM = 0;
+  private readonly path: LapPath;
+
+  constructor(path: LapPath, startDistanceM = 0) {
+    this.path = path;
+    this.distanceM = startDistanceM;
+  }
+
+  /** Searches the whole path for the nearest point ridden within 60° of `headingDeg`; NaN accepts any direction. */
+  locatePosition(eastM: number, northM: number, headingDeg: number): number {
+    const halfLengthM = this.path.lengthM / 2;
+    this.distanceM = this.searchWindow(eastM, northM, headingDeg, halfLengthM, halfLengthM, 0);
+    return this.distanceM;
+  }
+
+  /** Continues from the last match. `advanceM` is the distance ridden since then. Never moves backward or jumps. */
+  followPosition(eastM: number, northM: number, advanceM: number): number {
+    const expectedM = this.distanceM + advanceM;
+    const maxCorrectionM = MAX_CORRECTION_FRACTION * advanceM;
+    const halfLengthM = Math.max(WINDOW_HALF_LENGTH_M, maxCorrectionM);
+    const correctionM = this.searchWindow(eastM, northM, NaN, expectedM, halfLengthM, CONTINUITY_WEIGHT) - expectedM;
+    this.distanceM = expectedM + Math.max(-maxCorrectionM, Math.min(maxCorrectionM, correctionM));
+    return this.distanceM;
+  }
+
+  /** Sets `offsetM`, and returns the distance of the best point, or `centerM` without one. */
+  private searchWindow(
+    positionEastM: number,
+    positionNorthM: number,
+    headingDeg: number,
+    centerM: number,
+    halfLengthM: number,
+    continuityWeight: number,
+  ): number {
+    const { eastM, northM, distanceM, lengthM } = this.path;
+    const segmentCount = distanceM.length - 1;
+    const headingEast = Math.sin(headingDeg * RAD_PER_DEG);
+    const headingNorth = Math.cos(headingDeg * RAD_PER_DEG);
+    let loopStartM = Math.floor((centerM - halfLengthM) / lengthM) * lengthM;
+    let index = findSegmentIndex(this.path, centerM - halfLengthM - loopStartM);
+    let bestCost = Infinity;
+    let bestSquaredOffset = Infinity;
+    let bestDistanceM = centerM;
+    for (let count = 0; count < segmentCount && loopStartM + distanceM[index] <= centerM + halfLengthM; count++) {
+      const segmentM = distanceM[index + 1] - distanceM[index];
+      const unitEast = (eastM[index + 1] - eastM[index]) / segmentM;
+      const unitNorth = (northM[index + 1] - northM[index]) / segmentM;
+      if (segmentM > 0 && !(unitEast * headingEast + unitNorth * headingNorth < MIN_HEADING_COSINE)) {
+        const relativeEastM = positionEastM - eastM[index];
+        const relativeNorthM = positionNorthM - northM[index];
+        const projectedM = relativeEastM * unitEast + relativeNorthM * unitNorth;
+        const alongM = projectedM < 0 ? 0 : projectedM > segmentM ? segmentM : projectedM;
+        const acrossM = relativeEastM * unitNorth - relativeNorthM * unitEast;
+        const squaredOffset = acrossM * acrossM + (projectedM - alongM) * (projectedM - alongM);
+        const candidateM = loopStartM + distanceM[index] + alongM;
+        const cost = squaredOffset + continuityWeight * (candidateM - centerM) * (candidateM - centerM);
+        if (cost < bestCost) {
+          bestCost = cost;
+          bestSquaredOffset = squaredOffset;
+          bestDistanceM = candidateM;
+        }
+      }
+      if (++index === segmentCount) {
+        index = 0;
+        loopStartM += lengthM;
+      }
+    }
+    this.offsetM = Math.sqrt(bestSquaredOffset);
+    return bestDistanceM;
+  }
+}
+
+/** The nearest point of `path` that is ridden in the placement's direction, or in any direction for a NaN heading. */
+export function locatePlacement(path: LapPath, placement: GatePlacement): { distanceM: number; offsetM: number } {
+  const { getEastM, getNorthM } = path.projection;
+  const matcher = new PathMatcher(path);
+  matcher.locatePosition(getEastM(placement.longitudeDeg), getNorthM(placement.latitudeDeg), placement.headingDeg);
+  return matcher;
+}
