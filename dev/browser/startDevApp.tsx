@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../src/App';
+import { BrowserStreamPreview } from '../broadcast/BrowserStreamPreview';
 import { SimulatorPanel } from '../panel/SimulatorPanel';
 import { findPanelContainer } from './desktopPage';
 import { createDevHost } from './devHost';
@@ -14,7 +15,7 @@ export async function startDevApp(): Promise<void> {
   const host = await createDevHost();
   registerRootComponent(() => (
     <>
-      <App services={host.services} />
+      <App services={host.services} StreamPreview={BrowserStreamPreview} />
       <Toaster position="top-center" toastOptions={TOAST_OPTIONS} />
     </>
   ));
