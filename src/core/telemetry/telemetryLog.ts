@@ -40,6 +40,8 @@ export interface TelemetryLog {
   fixes: FixColumns;
   /** The complete laps that the file itself records, in order. */
   laps: Lap[];
+  /** Manual laps that the file keeps after it was timed from its positions. */
+  replacedLaps?: Lap[];
   flashTimesMs: number[];
   gate: Gate | null;
 }
