@@ -1,8 +1,9 @@
 import { ColumnBuilder } from '../../telemetry/columnBuilder';
 import { isValidPosition } from '../../telemetry/geodesy';
-import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap } from '../../telemetry/lap';
+import { LAP_KINDS, LAP_SOURCES, type Gate } from '../../telemetry/lap';
 import { hasAnyValue, LOG_CHANNELS, type LogChannel, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
+import { numberLaps, type LapRecord } from '../lapRecord';
 import { SRT_KEY_INDEXES } from './srtKeys';
 import { SrtScanner } from './srtScanner';
 
@@ -47,9 +48,8 @@ function readGate(values: Float64Array): Gate | null {
   return isValid ? gate : null;
 }
 
-function readLap(values: Float64Array, index: number): Lap {
+function readLap(values: Float64Array): LapRecord {
   return {
-    index,
     startMs: values[KEY.last_lap_start_ms],
     durationMs: values[KEY.last_lap_ms],
     // A kind from a later release must not become a best lap.
@@ -74,7 +74,7 @@ export function createSrtReader(): SrtReader {
     altitudeM: new ColumnBuilder(),
     accuracyM: new ColumnBuilder(),
   };
-  const laps: Lap[] = [];
+  const laps: LapRecord[] = [];
   const flashTimesMs: number[] = [];
   let firstWallClockMs: number | null = null;
   let utcOffsetMin: number | null = null;
@@ -123,9 +123,7 @@ export function createSrtReader(): SrtReader {
     }
     readFix(startMs, values);
     if (values[KEY.flash] === 1) flashTimesMs.push(Number.isNaN(values[KEY.flash_ms]) ? startMs : values[KEY.flash_ms]);
-    if (values[KEY.last_lap_ms] >= 0 && !Number.isNaN(values[KEY.last_lap_start_ms])) {
-      laps.push(readLap(values, laps.length + 1));
-    }
+    if (values[KEY.last_lap_ms] >= 0 && !Number.isNaN(values[KEY.last_lap_start_ms])) laps.push(readLap(values));
   }
 
   const scanner = new SrtScanner({ handleBlock, handleFirstBlockLine });
@@ -155,7 +153,8 @@ export function createSrtReader(): SrtReader {
           altitudeM: fixes.altitudeM.getValues(),
           accuracyM: fixes.accuracyM.getValues(),
         },
-        laps,
+        laps: numberLaps(laps.filter(({ source }) => source !== 'replaced')),
+        replacedLaps: numberLaps(laps.filter(({ source }) => source === 'replaced')),
         flashTimesMs,
         gate,
       };

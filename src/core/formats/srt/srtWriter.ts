@@ -33,7 +33,7 @@ function formatDecimal(value: number, decimalCount: number): string {
 }
 
 /** Other readers take an exact zero for a missing coordinate, so it becomes the smallest nonzero value (0.11 m). */
-function formatCoordinate(coordinateDeg: number): string {
+export function formatCoordinate(coordinateDeg: number): string {
   const text = formatDecimal(coordinateDeg, 6);
   return text === '0.000000' ? '0.000001' : text;
 }
