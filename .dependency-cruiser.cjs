@@ -12,7 +12,7 @@ const PURE_LIBRARIES = [
   'zod',
   'zustand',
   'papaparse',
-  'fast-xml-parser',
+  'saxen',
   'gps',
   'uqr',
   'date-fns',
