@@ -122,7 +122,7 @@ export interface CapturePermissionStatus {
 
 export interface CapturePermissions {
   /** Never prompts. */
-  getStatus: () => Promise<CapturePermissionStatus>;
+  getStatus?: () => Promise<CapturePermissionStatus>;
   /** Prompts for what is missing. On Android it also asks for notifications, whose denial changes nothing. */
   requestPermissions: () => Promise<CapturePermissionStatus>;
   openSystemSettings: () => void;
