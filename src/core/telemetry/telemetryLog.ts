@@ -1,4 +1,4 @@
-import type { Gate, Lap } from './lap';
+import type { Gate, Lap, RunningLap } from './lap';
 
 /** `speedKmh` is GPS speed, else OBD speed. */
 export const LOG_CHANNELS = [
@@ -42,6 +42,8 @@ export interface TelemetryLog {
   laps: Lap[];
   /** Manual laps that the file keeps after it was timed from its positions. */
   replacedLaps?: Lap[];
+  /** The lap timer as the samples show it, in order, including a lap that was still running at STOP. */
+  runningLaps?: (RunningLap & { endMs: number })[];
   flashTimesMs: number[];
   gate: Gate | null;
 }
