@@ -1,10 +1,19 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { ReadonlyStore } from '../../src/core/runtime/store';
 import type { TimingPorts } from '../../src/services/timingServices';
 import type { SimulatedWorld } from '../simulator/world';
 
 export interface TimingStandIns {
   ports: TimingPorts;
+  /** Everything that was spoken, oldest first. */
+  spokenTexts: ReadonlyStore<readonly string[]>;
 }
 
 export function createTimingStandIns(_world: SimulatedWorld): TimingStandIns {
-  return { ports: {} };
+  const spokenTexts = createStore<readonly string[]>(() => []);
+  return {
+    ports: { speech: { speakText: (text) => spokenTexts.setState((texts) => [...texts, text], true) } },
+    spokenTexts,
+  };
 }

@@ -4,6 +4,11 @@ import type { GatePlacement } from '../core/telemetry/lap';
 import type { Circuit, CircuitRepository, PersonalBest } from '../core/timing/circuits/circuit';
 import { runTransaction, type SqlDatabase } from './sqlDatabase';
 
+/** The laps that count for a personal best. Parameters: circuitId, vehicleId. */
+export const PERSONAL_LAPS_SQL = `FROM sessions JOIN laps ON sessionId = id
+  WHERE circuitId = ? AND (vehicleId IS NULL OR vehicleId = ?)
+    AND origin = 'recorded' AND kind = 'timed' AND source = 'automatic'`;
+
 type CircuitRow = Pick<Circuit, 'id' | 'name' | 'lengthM'> & GatePlacement & { checkpointsJson: string };
 
 function parseCircuitRow({ id, name, lengthM, checkpointsJson, ...gate }: CircuitRow): Circuit {
@@ -56,10 +61,7 @@ export function createCircuitRepository(database: SqlDatabase): CircuitRepositor
     },
     findPersonalBest: (circuitId, vehicleId) =>
       executeSql<PersonalBest>(
-        `SELECT sessionId, "index", startMs, laps.durationMs AS durationMs, kind, source
-         FROM sessions JOIN laps ON sessionId = id
-         WHERE circuitId = ? AND (vehicleId IS NULL OR vehicleId = ?) AND origin = 'recorded'
-           AND kind = 'timed' AND source = 'automatic'
+        `SELECT sessionId, "index", startMs, laps.durationMs AS durationMs, kind, source ${PERSONAL_LAPS_SQL}
          ORDER BY laps.durationMs, startedAt, "index" LIMIT 1`,
         [circuitId, vehicleId],
       )[0] ?? null,

@@ -23,6 +23,8 @@ export interface SessionIndexer {
   openSession: (session: Session) => void;
   /** Stores the summary, runs the processors, and sets the final state. */
   closeSession: (session: Session, summary: FileSummary, state: 'finished' | 'failed') => Promise<void>;
+  /** Runs `changeFile`, which also updates the row, in the session's task queue, unless the session is open or gone. */
+  changeSessionFile: (sessionId: string, changeFile: (session: Session) => Promise<void>) => Promise<void>;
   /** Call after the session's files are deleted. */
   removeSession: (sessionId: string) => void;
   addProcessor: (processor: SessionProcessor) => void;
@@ -66,13 +68,23 @@ export function createSessionIndexer({
         if (sessions.findSession(session.id) === null) sessions.insertSession(session);
         const endedAt = new Date(Date.parse(session.startedAt) + counts.durationMs).toISOString();
         sessions.replaceLaps(session.id, laps, { ...counts, fileSizeBytes, endedAt });
+        let hasFailed = false;
         for (const processSession of processors) {
-          await processSession(sessions.findSession(session.id) ?? session).catch((error: unknown) =>
-            logger.error(`Processing session ${session.id} failed`, error),
-          );
+          await processSession(sessions.findSession(session.id) ?? session).catch((error: unknown) => {
+            hasFailed = true;
+            logger.error(`Processing session ${session.id} failed; the next launch repeats it`, error);
+          });
         }
         sessions.updateSession(session.id, { state });
-        deleteMarker(session.id);
+        if (!hasFailed) deleteMarker(session.id);
+      }),
+    changeSessionFile: (sessionId, changeFile) =>
+      enqueueSessionTask(sessionId, async () => {
+        const session = sessions.findSession(sessionId);
+        if (session === null || session.state === 'recording') return;
+        createMarker(sessionId);
+        await changeFile(session);
+        deleteMarker(sessionId);
       }),
     removeSession(sessionId) {
       runIsolated(logger, `Marking session ${sessionId}`, () => createMarker(sessionId));

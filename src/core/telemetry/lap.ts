@@ -44,6 +44,11 @@ export function getLapEndMs({ startMs, durationMs }: Pick<Lap, 'startMs' | 'dura
   return startMs + durationMs;
 }
 
+/** True for one uninterrupted time around, whether or not it counts. */
+export function isWholeLap({ kind }: Lap): boolean {
+  return kind === 'timed' || kind === 'poorGps' || kind === 'excluded';
+}
+
 /** Returns the earliest of the shortest `timed` laps. */
 export function findBestLap<AnyLap extends Lap>(laps: readonly AnyLap[]): AnyLap | null {
   let bestLap: AnyLap | null = null;

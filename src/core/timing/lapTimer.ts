@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '../runtime/store';
 import { createEmitter, type Subscribe } from '../runtime/subscription';
-import type { Lap } from '../telemetry/lap';
+import { getLapEndMs, type Lap } from '../telemetry/lap';
 import type { Sampler } from '../telemetry/sampler';
 import { applyButtonPress, IDLE_LAP_TIMER_STATE, type LapButton, type LapTimerState } from './lapTimerState';
 import type { TimingSettings } from './timingSettings';
@@ -11,6 +11,8 @@ export interface LapTimer {
   store: ReadonlyStore<LapTimerState>;
   /** Returns false for a press that is ignored. */
   pressButton: (button: LapButton) => boolean;
+  /** Switches to automatic mode. `laps` can revise earlier ones, which does not close them again. */
+  setAutomaticLaps: (timing: Omit<LapTimerState, 'mode'>) => void;
   onLapClosed: Subscribe<Lap>;
 }
 
@@ -27,6 +29,13 @@ export function createLapTimer(sampler: Sampler, settings: ReadonlyStore<TimingS
       store.setState(state, true);
       if (button !== 'start') closedLaps.emit(state.laps[state.laps.length - 1]);
       return true;
+    },
+    setAutomaticLaps({ runningLap, laps }) {
+      const previousLap = store.getState().laps.at(-1);
+      const lastLap = laps.at(-1);
+      store.setState({ mode: 'automatic', runningLap, laps }, true);
+      const closedUntilMs = previousLap === undefined ? -Infinity : getLapEndMs(previousLap);
+      if (lastLap !== undefined && lastLap.startMs + lastLap.durationMs / 2 > closedUntilMs) closedLaps.emit(lastLap);
     },
     onLapClosed: closedLaps.subscribe,
   };

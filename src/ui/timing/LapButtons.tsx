@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import type { LapButton } from '../../core/timing/lapTimerState';
+import { isManualLapRunning, type LapButton } from '../../core/timing/lapTimerState';
 import { AppText } from '../components/AppText';
 import { useServices } from '../servicesContext';
 
@@ -56,7 +56,7 @@ function TimerButton({ button, emphasis }: { button: LapButton; emphasis: Emphas
 }
 
 export function LapButtons(): ReactNode {
-  const isRunning = useStore(useServices().lapTimer.store, ({ runningLap }) => runningLap !== null);
+  const isRunning = useStore(useServices().lapTimer.store, isManualLapRunning);
   return (
     <View style={styles.row}>
       <TimerButton button="start" emphasis={isRunning ? 'disabled' : 'primary'} />

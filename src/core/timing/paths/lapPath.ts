@@ -37,7 +37,12 @@ function estimateVelocity(fixes: PathFixes, index: number, { getEastM, getNorthM
 }
 
 /** A cubic Hermite curve minus its chord, along one axis. The tangents are velocity × the chord's duration. */
-function computeCurveOffsetM(fraction: number, chordM: number, startTangentM: number, endTangentM: number): number {
+export function computeCurveOffsetM(
+  fraction: number,
+  chordM: number,
+  startTangentM: number,
+  endTangentM: number,
+): number {
   return fraction * (1 - fraction) * ((1 - fraction) * (startTangentM - chordM) - fraction * (endTangentM - chordM));
 }
 

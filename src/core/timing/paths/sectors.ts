@@ -48,21 +48,26 @@ function splitLap(fixes: PathFixes, lap: Lap, referencePath: LapPath): SectorTim
   return timesMs.every((timeMs) => timeMs > 0) ? timesMs : null;
 }
 
-/** Splits each lap where it passes one third and two thirds of the best lap's length. */
-export function computeSectors(fixes: PathFixes, laps: readonly Lap[]): SessionSectors {
+/** Returns a function that splits a lap where it passes one third and two thirds of the best lap's length. */
+export function createLapSplitter(fixes: PathFixes, laps: readonly Lap[]): (lap: Lap) => SectorTimesMs | null {
   const bestLap = findBestLap(laps);
   const referencePath = bestLap && buildLapPath(fixes, bestLap);
-  const sectorTimesMs = laps.map((lap) => referencePath && splitLap(fixes, lap, referencePath));
+  return (lap) => referencePath && splitLap(fixes, lap, referencePath);
+}
+
+export function findBestSectors(
+  laps: readonly Lap[],
+  sectorTimesMs: SessionSectors['sectorTimesMs'],
+): Pick<SessionSectors, 'bestSectorTimesMs' | 'optimalLapMs'> {
+  const bestLap = findBestLap(laps);
   const countedTimesMs = sectorTimesMs
     .filter((_, index) => laps[index].kind === 'timed')
     .filter((timesMs) => timesMs !== null);
-  if (bestLap === null || countedTimesMs.length === 0)
-    return { sectorTimesMs, bestSectorTimesMs: null, optimalLapMs: null };
+  if (bestLap === null || countedTimesMs.length === 0) return { bestSectorTimesMs: null, optimalLapMs: null };
   const [firstMs, secondMs, thirdMs] = [0, 1, 2].map((sectorIndex) =>
     Math.min(...countedTimesMs.map((timesMs) => timesMs[sectorIndex])),
   );
   return {
-    sectorTimesMs,
     bestSectorTimesMs: [firstMs, secondMs, thirdMs],
     // The best lap itself has no sectors when a GPS gap covers a boundary.
     optimalLapMs: Math.min(bestLap.durationMs, firstMs + secondMs + thirdMs),

@@ -1,0 +1,36 @@
+import { getLapEndMs, isWholeLap, type Lap } from '../../telemetry/lap';
+import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
+import { findFloorIndex } from '../../telemetry/telemetryLog';
+import { buildLapPath, getPlacementAtDistance, type LapPath, type PathFixes } from '../paths/lapPath';
+import { buildCircuitShape, isLapOfCircuit, type Circuit, type CircuitRepository } from './circuit';
+
+function hasGap({ timeMs }: PathFixes, lap: Lap): boolean {
+  const endIndex = findFloorIndex(timeMs, getLapEndMs(lap));
+  for (let index = findFloorIndex(timeMs, lap.startMs); index < endIndex; index++) {
+    if (timeMs[index + 1] - timeMs[index] > MAX_FIX_GAP_MS) return true;
+  }
+  return false;
+}
+
+/** The path of the whole lap with the median time, among those without a GPS gap if there are any. */
+export function buildTypicalLapPath(fixes: PathFixes, laps: readonly Lap[]): LapPath | null {
+  const wholeLaps = laps.filter((lap) => lap.source === 'automatic' && isWholeLap(lap));
+  const unbrokenLaps = wholeLaps.filter((lap) => !hasGap(fixes, lap));
+  const candidates = (unbrokenLaps.length > 0 ? unbrokenLaps : wholeLaps).sort(
+    (first, second) => first.durationMs - second.durationMs,
+  );
+  const path = candidates.length === 0 ? null : buildLapPath(fixes, candidates[candidates.length >> 1]);
+  return path !== null && path.lengthM > 0 ? path : null;
+}
+
+/** Returns the saved circuit that `path` is a lap of. An unknown one is saved, with its gate at the path's start. */
+export function findOrInsertCircuit(
+  circuits: CircuitRepository,
+  path: LapPath,
+  gate = getPlacementAtDistance(path, 0),
+): Circuit {
+  const savedCircuit = circuits
+    .listNearbyCircuits(gate, path.lengthM / 2)
+    .find((circuit) => isLapOfCircuit(path, circuit));
+  return savedCircuit ?? circuits.insertCircuit(gate, buildCircuitShape(path));
+}

@@ -1,0 +1,127 @@
+import { wrapAngleDeg } from '../../telemetry/geodesy';
+import { isWholeLap, type Gate, type GatePlacement, type Lap, type RunningLap } from '../../telemetry/lap';
+import { DEFAULT_HALF_WIDTH_M, fitGate } from './fitGate';
+import { createGateLine, measurePass, type CrossingStep, type GatePass } from './gateLine';
+import { classifyLap, estimateNorms, type LapNorms, type LapSpan } from './lapClassifier';
+import { computeSeparationM, MIN_MOVING_SPEED_MPS, type TrackPoint } from './trackPoint';
+
+/** A gate can be placed 20 m beside the racing line, which itself varies. The next straight can be 31 m away. */
+const SEARCH_HALF_WIDTH_M = 30;
+/** Rejects a road that crosses the track at the gate. Real passes of a gate in a corner are measured up to 40°. */
+const MAX_HEADING_ERROR_DEG = 65;
+/** Two passes make a lap only with this much riding between them, which also went this far from the first. */
+const MIN_LAP_LENGTH_M = 100;
+const MIN_DEPARTURE_M = 20;
+const MAX_PIT_LANE_SPEED_MPS = 20;
+/** After this many whole laps, the gate, the norms and those laps are final, which bounds the work per pass. */
+const CALIBRATION_LAP_COUNT = 8;
+
+export interface GateTiming {
+  gate: Gate;
+  laps: readonly Lap[];
+  runningLap: RunningLap | null;
+}
+
+/** Times laps at one gate. An early pass can move the gate onto the racing line, which revises the laps before it. */
+export interface GateTimer {
+  /** Takes each pair of consecutive points. Returns true when the timing has changed. */
+  pushStep: (before: TrackPoint, after: TrackPoint) => boolean;
+  /** True once the vehicle has passed through the gate or beside it. */
+  hasPass: () => boolean;
+  getTiming: () => GateTiming;
+}
+
+interface RecordedStep extends CrossingStep {
+  /** How many times the vehicle had left the line's surroundings before this step. */
+  departureCount: number;
+}
+
+/** `lastIndex` is that of the pass that began the running lap, or -1. */
+function pairPasses(
+  gate: Gate,
+  steps: readonly RecordedStep[],
+): { spans: LapSpan[]; passes: GatePass[]; lastIndex: number } {
+  const line = createGateLine(gate);
+  const passes = steps.map((step) => measurePass(line, step));
+  const spans: LapSpan[] = [];
+  let lastIndex = -1;
+  passes.forEach((end, index) => {
+    if (Math.abs(end.offsetM) > gate.halfWidthM) return;
+    if (lastIndex >= 0) {
+      const start = passes[lastIndex];
+      const hasDeparted = steps[index].departureCount > steps[lastIndex].departureCount;
+      if (!hasDeparted || end.totalDistanceM - start.totalDistanceM < MIN_LAP_LENGTH_M) return;
+      spans.push({ start, end, bypasses: passes.slice(lastIndex + 1, index) });
+    }
+    lastIndex = index;
+  });
+  return { spans, passes, lastIndex };
+}
+
+export function createGateTimer(placement: GatePlacement): GateTimer {
+  const placedLine = createGateLine(placement);
+  const searchHalfWidthM = Math.max(SEARCH_HALF_WIDTH_M, placement.halfWidthM ?? 0);
+  let timing: GateTiming = { gate: fitGate(placement, []), laps: [], runningLap: null };
+  let calibration: { gate: Gate; norms: LapNorms; laps: readonly Lap[] } | null = null;
+  let steps: RecordedStep[] = [];
+  let departureCount = 0;
+  let departureOrigin: TrackPoint | null = null;
+  let previousAlongM: number | undefined;
+
+  function isForwardPass(step: CrossingStep): boolean {
+    const { offsetM, headingDeg, speedMps, isInGap } = measurePass(placedLine, step);
+    // One step's direction is noisy, and that of the last few meters lags in a corner.
+    const isOblique = [headingDeg, step.after.headingDeg].every(
+      (estimateDeg) => Math.abs(wrapAngleDeg(estimateDeg - placement.headingDeg)) > MAX_HEADING_ERROR_DEG,
+    );
+    const isJump = step.after.jumpCount > step.before.jumpCount;
+    return (
+      Math.abs(offsetM) <= searchHalfWidthM && speedMps >= MIN_MOVING_SPEED_MPS && !isJump && (isInGap || !isOblique)
+    );
+  }
+
+  /** With nothing to compare it to yet, a slow pass well beside the placement is most likely the pit exit. */
+  function isLeavingPits({ speedMps, after }: GatePass): boolean {
+    const halfWidthM = placement.halfWidthM ?? DEFAULT_HALF_WIDTH_M;
+    return speedMps < MAX_PIT_LANE_SPEED_MPS && Math.abs(placedLine.getOffsetM(after)) > halfWidthM;
+  }
+
+  function updateTiming(): void {
+    const gate = calibration?.gate ?? fitGate(placement, steps);
+    const { spans, passes, lastIndex } = pairPasses(gate, steps);
+    const norms = calibration?.norms ?? estimateNorms(spans);
+    const laps = [...(calibration?.laps ?? [])];
+    for (const span of spans) {
+      const times = { startMs: span.start.timeMs, durationMs: span.end.timeMs - span.start.timeMs };
+      laps.push({ index: laps.length + 1, ...times, kind: classifyLap(span, norms), source: 'automatic' });
+    }
+    const isRunning = lastIndex >= 0 && (laps.length > 0 || !isLeavingPits(passes[lastIndex]));
+    timing = {
+      gate,
+      laps,
+      runningLap: isRunning ? { index: laps.length + 1, startMs: passes[lastIndex].timeMs } : null,
+    };
+    if (calibration !== null || laps.filter(isWholeLap).length >= CALIBRATION_LAP_COUNT) {
+      calibration = { gate, norms, laps };
+      steps = steps.slice(lastIndex);
+    }
+  }
+
+  return {
+    pushStep(before, after) {
+      if (departureOrigin !== null && computeSeparationM(departureOrigin, after) > MIN_DEPARTURE_M) {
+        departureOrigin = null;
+        departureCount++;
+      }
+      const beforeM = previousAlongM ?? placedLine.getAlongM(before);
+      previousAlongM = placedLine.getAlongM(after);
+      if (!(beforeM < 0 && previousAlongM >= 0) || !isForwardPass({ before, after })) return false;
+      steps.push({ before, after, departureCount });
+      departureOrigin ??= after;
+      updateTiming();
+      return true;
+    },
+    hasPass: () => steps.length > 0,
+    getTiming: () => timing,
+  };
+}

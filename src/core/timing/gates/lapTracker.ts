@@ -1,0 +1,117 @@
+import { isWholeLap, type GatePlacement } from '../../telemetry/lap';
+import { isLapOfCircuit, type Circuit, type CircuitRepository } from '../circuits/circuit';
+import { createGateTimer, type GateTimer, type GateTiming } from './gateTimer';
+import { createLoopDetector } from './loopDetector';
+import { createTrackHistory, type TrackHistory } from './trackHistory';
+import { computeSeparationM, createTrackPointBuilder, type TimingFix, type TrackPoint } from './trackPoint';
+
+/** Saved circuits are looked up within this range, and again after moving half of it. */
+const CIRCUIT_SEARCH_RANGE_M = 2000;
+/** Another gate takes over when it explains this much more of the ride, so that two on one lap do not alternate. */
+const TAKEOVER_FACTOR = 1.4;
+/** Makes a recognized circuit's own gate take over from any other on the same laps. */
+const RECOGNIZED_CIRCUIT_WEIGHT = 3;
+
+export interface LapTrackerOptions {
+  /** The only gate to time at. Without it, the tracker recognizes a saved circuit or detects a loop. */
+  gate?: GatePlacement;
+  listNearbyCircuits?: CircuitRepository['listNearbyCircuits'];
+}
+
+/** Times laps from fixes, live or from a file. */
+export interface LapTracker {
+  /** Times must strictly increase. */
+  pushFix: (fix: TimingFix) => TrackPoint;
+  /** Null until there is a gate. The same object until the timing changes. */
+  getTiming: () => GateTiming | null;
+  /** The saved circuit whose gate is in use, unless the laps so far have another shape. */
+  getCircuit: () => Circuit | null;
+  history: TrackHistory;
+}
+
+/** A gate that may be the session's: a saved circuit's, or that of a loop, which can be one around the paddock. */
+interface Candidate {
+  timer: GateTimer;
+  circuit: Circuit | null;
+  /** Whether a lap has matched the circuit's shape. Null before the first whole lap. */
+  isRecognized: boolean | null;
+}
+
+function createCandidate(gate: GatePlacement, circuit: Circuit | null = null): Candidate {
+  return { timer: createGateTimer(gate), circuit, isRecognized: null };
+}
+
+function computeScore({ timer, isRecognized }: Candidate): number {
+  const totalMs = timer
+    .getTiming()
+    .laps.filter(isWholeLap)
+    .reduce((sumMs, { durationMs }) => sumMs + durationMs, 0);
+  return totalMs * (isRecognized ? RECOGNIZED_CIRCUIT_WEIGHT : 1);
+}
+
+export function createLapTracker({ gate, listNearbyCircuits }: LapTrackerOptions = {}): LapTracker {
+  const buildTrackPoint = createTrackPointBuilder();
+  const history = createTrackHistory();
+  const loopDetector = createLoopDetector();
+  let active = gate === undefined ? null : createCandidate(gate);
+  let candidates = active === null ? [] : [active];
+  let previousPoint: TrackPoint | null = null;
+  let searchPoint: TrackPoint | null = null;
+
+  function updateNearbyCircuits(point: TrackPoint): void {
+    if (searchPoint !== null && computeSeparationM(searchPoint, point) < CIRCUIT_SEARCH_RANGE_M / 2) return;
+    searchPoint = point;
+    candidates = candidates.filter(({ timer }) => timer.hasPass());
+    for (const circuit of listNearbyCircuits?.(point, CIRCUIT_SEARCH_RANGE_M) ?? []) {
+      if (!candidates.some((candidate) => candidate.circuit?.id === circuit.id))
+        candidates.push(createCandidate(circuit.gate, circuit));
+    }
+  }
+
+  function handlePass(candidate: Candidate, before: TrackPoint): void {
+    const { laps, runningLap } = candidate.timer.getTiming();
+    if (runningLap === null || runningLap.startMs < Math.floor(before.timeMs)) return;
+    // Only a loop that goes through no known gate needs a new one.
+    loopDetector.clearPath();
+    const lastLap = laps.at(-1);
+    if (candidate.circuit !== null && !candidate.isRecognized && lastLap !== undefined && isWholeLap(lastLap)) {
+      const path = history.buildPath(lastLap);
+      candidate.isRecognized = path !== null && isLapOfCircuit(path, candidate.circuit);
+    }
+    if (active === null || (candidate !== active && computeScore(candidate) > TAKEOVER_FACTOR * computeScore(active)))
+      active = candidate;
+  }
+
+  function addDetectedGate(loopStartMs: number): void {
+    loopDetector.clearPath();
+    const placement = history.findFastestPlacement(loopStartMs);
+    if (placement === null) return;
+    const candidate = createCandidate(placement);
+    const points = history.listPoints(-Infinity);
+    for (let index = 1; index < points.length; index++) candidate.timer.pushStep(points[index - 1], points[index]);
+    candidates = [...candidates.filter((other) => other.circuit !== null || computeScore(other) > 0), candidate];
+    if (active === null || computeScore(active) === 0) active = candidate;
+  }
+
+  function pushStep(before: TrackPoint, after: TrackPoint): void {
+    if (gate === undefined) updateNearbyCircuits(after);
+    for (let index = 0; index < candidates.length; index++) {
+      if (candidates[index].timer.pushStep(before, after)) handlePass(candidates[index], before);
+    }
+    const loopStartMs = gate === undefined ? loopDetector.pushStep(before, after) : null;
+    if (loopStartMs !== null) addDetectedGate(loopStartMs);
+  }
+
+  return {
+    pushFix(fix) {
+      const point = buildTrackPoint(fix);
+      history.pushPoint(point);
+      if (previousPoint !== null) pushStep(previousPoint, point);
+      previousPoint = point;
+      return point;
+    },
+    getTiming: () => active?.timer.getTiming() ?? null,
+    getCircuit: () => (active === null || active.isRecognized === false ? null : active.circuit),
+    history,
+  };
+}

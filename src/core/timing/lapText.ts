@@ -1,0 +1,12 @@
+import { formatDuration, formatLapTime } from '../telemetry/formatting';
+import type { Lap } from '../telemetry/lap';
+
+/** `m:ss.hh`, or `~m:ss` when the GPS at the gate does not support a precise time. */
+export function formatLapDuration({ kind, durationMs }: Pick<Lap, 'kind' | 'durationMs'>): string {
+  return kind === 'poorGps' || kind === 'gpsGap' ? `~${formatDuration(durationMs + 500)}` : formatLapTime(durationMs);
+}
+
+/** The difference of the two times as they are displayed, which can be 10 ms from the exact one. */
+export function computeDisplayedGapMs(durationMs: number, referenceMs: number): number {
+  return 10 * (Math.round(durationMs / 10) - Math.round(referenceMs / 10));
+}
