@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { useState, type ReactNode } from 'react';
 
 import { App } from './src/App';
+import { StreamPreview } from './src/platform/broadcast/StreamPreview';
 import { createPlatform } from './src/platform/createPlatform';
 import { defineLocationTask } from './src/platform/location/locationTask';
 import { createServices, type Platform, type Services } from './src/services/createServices';
@@ -29,7 +30,7 @@ function Root(): ReactNode {
   if (startup.status === 'failed') {
     return <StartupFailureScreen error={startup.error} onRetry={() => setStartup(startServices())} />;
   }
-  return <App services={startup.services} />;
+  return <App services={startup.services} StreamPreview={StreamPreview} />;
 }
 
 defineLocationTask();

@@ -1,0 +1,49 @@
+import { EventEmitter } from 'node:events';
+import { expect, test } from 'vitest';
+
+import { createStreamPublisher } from '../../../src/platform/broadcast/streamPublisher';
+
+const DESTINATION = { ingestUrl: 'rtmps://ingest.example/live', streamKey: 'key?a=1&b=2' };
+const FAILURE = { kind: 'failed', failure: 'dropped', detail: 'Broken pipe' };
+
+function createFixture() {
+  const emitter = new EventEmitter();
+  const connections = [];
+  const publisher = createStreamPublisher({
+    addListener(eventName, listener) {
+      emitter.on(eventName, listener);
+      return { remove: () => emitter.off(eventName, listener) };
+    },
+    openConnection(attemptId, ingestUrl, streamKey) {
+      const sendEvent = (event) => emitter.emit('onConnectionEvent', { attemptId, ...event });
+      connections.push({ ingestUrl, streamKey, sendEvent, isOpen: true });
+    },
+    closeConnection: () => (connections.at(-1).isOpen = false),
+  });
+  return function startAttempt() {
+    const events = [];
+    const closeAttempt = publisher.publish(DESTINATION, (event) => events.push(event));
+    return { events, closeAttempt, connection: connections.at(-1) };
+  };
+}
+
+test('neither a late event nor a repeated close of one attempt affects the next', () => {
+  const startAttempt = createFixture();
+  const first = startAttempt();
+  first.closeAttempt();
+  const second = startAttempt();
+  first.connection.sendEvent(FAILURE);
+  first.closeAttempt();
+  second.connection.sendEvent({ kind: 'published' });
+
+  expect(first).toMatchObject({ events: [], connection: { isOpen: false } });
+  expect(second).toMatchObject({ events: [{ kind: 'published' }], connection: { ...DESTINATION, isOpen: true } });
+});
+
+test("the first failure is an attempt's last event", () => {
+  const { events, connection } = createFixture()();
+  connection.sendEvent(FAILURE);
+  connection.sendEvent({ ...FAILURE, detail: 'End of stream' });
+  connection.sendEvent({ kind: 'statistics', bufferSeconds: 0, sentBitrateBps: 0 });
+  expect(events).toEqual([FAILURE]);
+});
