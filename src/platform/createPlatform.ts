@@ -23,14 +23,15 @@ export function createPlatform(): Platform {
   const storageRoots = prepareStorageRoots(os);
   const fileStore = createFileStore(storageRoots);
   const database = openDatabase(storageRoots, fileStore);
+  const clock = createClock();
   const lifecycle = createLifecycle(['background']);
   return {
-    clock: createClock(),
+    clock,
     database,
     fileStore,
     lifecycle,
     location: createLocationSource(os, lifecycle),
-    motion: createMotionSource(os, lifecycle),
+    motion: createMotionSource(os, clock, lifecycle),
     display: createDisplay(os, lifecycle),
     haptics: createHaptics(os),
     shareSheet: createShareSheet(storageRoots),

@@ -1,24 +1,20 @@
 import { Accelerometer, Gyroscope } from 'expo-sensors';
 
+import type { Clock } from '../../core/runtime/clock';
 import type { AppLifecycle } from '../../core/runtime/devicePorts';
-import type { Unsubscribe } from '../../core/runtime/subscription';
+import { combineSubscriptions, type Unsubscribe } from '../../core/runtime/subscription';
 import type { MotionSample, MotionSource } from '../../core/telemetry/motion';
-import { combineNativeSubscriptions } from '../nativeCalls';
 import type { PhoneOs } from '../phoneOs';
 import { subscribeWhileForeground } from '../whileForeground';
 import { convertMotionReadings, type SensorReading } from './motionConversion';
 import { createScreenRotationReader } from './screenRotation';
+import { watchSensor } from './watchSensor';
 
-/** Both give at most 100 Hz: Android passes an event only after more whole milliseconds than the interval. */
-const UPDATE_INTERVAL_MS: Record<PhoneOs, number> = { android: 9, ios: 10 };
-
-function watchSensors(os: PhoneOs, listener: (sample: MotionSample) => void): Unsubscribe {
+function watchSensors(os: PhoneOs, clock: Clock, listener: (sample: MotionSample) => void): Unsubscribe {
   let accel: SensorReading | null = null;
-  Accelerometer.setUpdateInterval(UPDATE_INTERVAL_MS[os]);
-  Gyroscope.setUpdateInterval(UPDATE_INTERVAL_MS[os]);
-  return combineNativeSubscriptions(
-    Accelerometer.addListener((reading) => (accel = reading)),
-    Gyroscope.addListener((gyro) => {
+  return combineSubscriptions(
+    watchSensor(Accelerometer, { os, clock }, (reading) => (accel = reading)),
+    watchSensor(Gyroscope, { os, clock }, (gyro) => {
       const sample = accel && convertMotionReadings(os, accel, gyro);
       if (sample !== null) listener(sample);
     }),
@@ -31,13 +27,13 @@ async function assertSensorsAvailable(): Promise<void> {
   if (!(await Gyroscope.isAvailableAsync())) throw new Error('The device has no gyroscope');
 }
 
-export function createMotionSource(os: PhoneOs, lifecycle: AppLifecycle): MotionSource {
+export function createMotionSource(os: PhoneOs, clock: Clock, lifecycle: AppLifecycle): MotionSource {
   return {
     watchMotion(listener, onError) {
       assertSensorsAvailable().catch(onError);
-      if (os === 'ios') return watchSensors(os, listener);
+      if (os === 'ios') return watchSensors(os, clock, listener);
       // expo-sensors drops its subscriptions when Android destroys the activity.
-      return subscribeWhileForeground(lifecycle, () => watchSensors(os, listener));
+      return subscribeWhileForeground(lifecycle, () => watchSensors(os, clock, listener));
     },
     getScreenRotationDeg: createScreenRotationReader(os),
   };

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { createVirtualClock } from '../../../dev/simulator/virtualClock';
 import { convertIosOrientation, convertMotionReadings } from '../../../src/platform/motion/motionConversion';
+import { watchSensor } from '../../../src/platform/motion/watchSensor';
 
 const SIN_30 = 0.5;
 const COS_30 = Math.sqrt(3) / 2;
@@ -30,4 +32,38 @@ test.each([
   ['LANDSCAPE_RIGHT', 4, 90],
 ])('orientation %s (%i) is a counterclockwise rotation of %i°', (_name, orientation, expectedRotationDeg) => {
   expect(convertIosOrientation(orientation)).toBe(expectedRotationDeg);
+});
+
+test('an Android sensor delivers 100 Hz, and resumes within 0.5 s of a wall clock step backwards', () => {
+  const clock = createVirtualClock();
+  // The throttle of expo-sensors' SensorSubscription.kt, on a 500 Hz sensor.
+  const throttle = { intervalMs: 100, lastEventEpochMs: 0, listener: null };
+  let epochMs = 1_800_000_000_000;
+  let readingCount = 0;
+  function countReadingsForOneSecond() {
+    readingCount = 0;
+    for (let step = 0; step < 500; step++) {
+      clock.advanceBy(2);
+      epochMs += 2;
+      if (epochMs - throttle.lastEventEpochMs <= throttle.intervalMs) continue;
+      throttle.lastEventEpochMs = epochMs;
+      throttle.listener?.(GYRO);
+    }
+    return readingCount;
+  }
+  const sensor = {
+    setUpdateInterval: (intervalMs) => (throttle.intervalMs = intervalMs),
+    addListener(listener) {
+      throttle.listener = listener;
+      return { remove: () => (throttle.listener = null) };
+    },
+  };
+
+  const stopWatching = watchSensor(sensor, { os: 'android', clock }, () => readingCount++);
+  expect(countReadingsForOneSecond()).toBe(100);
+  epochMs -= 3_600_000;
+  expect(countReadingsForOneSecond()).toBeGreaterThanOrEqual(50);
+  expect(countReadingsForOneSecond()).toBe(100);
+  stopWatching();
+  expect(countReadingsForOneSecond()).toBe(0);
 });
