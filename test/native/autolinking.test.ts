@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+
+import { runAutolinking } from './expoCli';
+
+test.each([
+  ['android', ['app.trackside.streampublisher.StreamPublisherModule', 'app.trackside.systemcalls.SystemCallsModule']],
+  ['apple', ['StreamPublisherModule', 'SystemCallsModule']],
+])('%s links the local modules', async (platform, expectedClassNames) => {
+  const { modules } = await runAutolinking('resolve', platform);
+  const classNames = modules
+    .flatMap((module) => module.projects ?? module)
+    .flatMap((project) => project.modules ?? [])
+    .map((moduleClass) => moduleClass.classifier ?? moduleClass.class);
+  expect(classNames).toEqual(expect.arrayContaining(expectedClassNames));
+});
+
+test.each(['android', 'ios'])('%s links the libraries that the adapters call', async (platform) => {
+  const { dependencies } = await runAutolinking('react-native-config', platform);
+  expect(Object.keys(dependencies)).toEqual(
+    expect.arrayContaining([
+      '@op-engineering/op-sqlite',
+      '@shopify/react-native-skia',
+      'react-native-ble-manager',
+      'react-native-share',
+    ]),
+  );
+});

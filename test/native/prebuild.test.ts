@@ -1,0 +1,118 @@
+import { XMLParser } from 'fast-xml-parser';
+import fs from 'node:fs';
+import path from 'node:path';
+import { beforeAll, describe, expect, test } from 'vitest';
+
+import { createTemporaryDirectory, runAutolinking, runLocalTool } from './expoCli';
+
+/** Declared by Maven dependencies, whose manifests exist only in a Gradle build. */
+const MAVEN_PERMISSIONS = {
+  'com.herohan:UVCAndroid': [
+    'CAMERA',
+    'RECORD_AUDIO',
+    'MANAGE_EXTERNAL_STORAGE',
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+    'FOREGROUND_SERVICE',
+  ],
+  'androidx.biometric:biometric': ['USE_BIOMETRIC', 'USE_FINGERPRINT'],
+};
+
+const projectDirectory = createTemporaryDirectory();
+const readProjectFile = (relativePath) => fs.readFileSync(path.resolve(projectDirectory, relativePath), 'utf8');
+
+beforeAll(async () => {
+  for (const name of ['app.json', 'package.json', 'index.tsx', 'assets', 'modules', 'plugins']) {
+    fs.cpSync(name, path.join(projectDirectory, name), { recursive: true });
+  }
+  fs.symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
+  await runLocalTool({ cwd: projectDirectory })`expo prebuild --no-install`;
+});
+
+describe('Android', () => {
+  const APP_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+  const parser = new XMLParser({
+    ignoreAttributes: false,
+    attributeNamePrefix: '',
+    removeNSPrefix: true,
+    isArray: (name) => name.startsWith('uses-permission'),
+  });
+  const readManifest = (manifestPath) => parser.parse(readProjectFile(manifestPath)).manifest;
+
+  async function listLibraryManifestPaths() {
+    const { modules } = await runAutolinking('resolve', 'android');
+    const { dependencies } = await runAutolinking('react-native-config', 'android');
+    const projects = [
+      ...modules.flatMap((module) => module.projects ?? []),
+      ...Object.values(dependencies).map((dependency) => dependency.platforms.android),
+    ];
+    return projects.map(({ sourceDir }) => path.join(sourceDir, 'src/main/AndroidManifest.xml')).filter(fs.existsSync);
+  }
+
+  test('the merged manifest has exactly the permissions that docs/building.md explains', async () => {
+    const declarations = [APP_MANIFEST_PATH, ...(await listLibraryManifestPaths())]
+      .map(readManifest)
+      .flatMap((manifest) => [...(manifest['uses-permission'] ?? []), ...(manifest['uses-permission-sdk-23'] ?? [])])
+      .map(({ name, node }) => ({ name: name.replace('android.permission.', ''), isRemoved: node === 'remove' }));
+    const permissions = new Set([...declarations.map(({ name }) => name), ...Object.values(MAVEN_PERMISSIONS).flat()]);
+    for (const { name, isRemoved } of declarations) if (isRemoved) permissions.delete(name);
+
+    const [permissionTable] = fs.readFileSync('docs/building.md', 'utf8').match(/^\| Android permission.*?\n\n/ms);
+    expect([...permissions].sort()).toEqual(permissionTable.match(/(?<=`)[A-Z_]+(?=`)/g).sort());
+  });
+
+  test('the Bluetooth plugin does not limit location to old Android versions', () => {
+    const manifest = readManifest(APP_MANIFEST_PATH);
+    expect(manifest['uses-permission']).toContainEqual({ name: 'android.permission.ACCESS_FINE_LOCATION' });
+    expect(manifest['uses-permission-sdk-23']).toBeUndefined();
+  });
+
+  test('backup is off, and a rotation does not recreate the activity', () => {
+    const { application } = readManifest(APP_MANIFEST_PATH);
+    expect(application.allowBackup).toBe('false');
+    expect(application.activity.screenOrientation).toBe('unspecified');
+    expect(application.activity.configChanges.split('|')).toEqual(
+      expect.arrayContaining(['orientation', 'screenSize']),
+    );
+  });
+
+  test("Gradle uses RootEncoder's Kotlin version, and R8 optimizes release builds", () => {
+    expect(readProjectFile('android/gradle.properties')).toContain('android.kotlinVersion=2.2.21');
+    expect(readProjectFile('android/build.gradle')).toContain('kotlin-gradle-plugin:2.2.21');
+    expect(readProjectFile('android/build.gradle')).toContain('jitpack.io');
+    expect(readProjectFile('android/gradle.properties')).toContain('android.enableMinifyInReleaseBuilds=true');
+    expect(readProjectFile('android/app/build.gradle')).toContain('proguard-android-optimize.txt');
+  });
+});
+
+describe('iOS', () => {
+  let infoPlist;
+
+  beforeAll(async () => {
+    const { stdout } = await runLocalTool({ cwd: projectDirectory })`expo config --type introspect --json`;
+    infoPlist = JSON.parse(stdout).ios.infoPlist;
+  });
+
+  test("Info.plist has exactly the usage descriptions that the app needs, in the app's own words", () => {
+    const keys = readProjectFile('ios/Trackside/Info.plist').match(/NS\w+UsageDescription/g);
+    expect(keys.sort()).toEqual([
+      'NSBluetoothAlwaysUsageDescription',
+      'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSMicrophoneUsageDescription',
+      'NSMotionUsageDescription',
+    ]);
+    for (const key of keys) expect(infoPlist[key]).toMatch(/^Trackside /);
+  });
+
+  test('Bluetooth and location are the only background modes, and there is no entitlement', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['bluetooth-central', 'location']);
+    expect(readProjectFile('ios/Trackside/Trackside.entitlements')).not.toContain('<key>');
+  });
+
+  test('the app is dark, supports every orientation and controls the status bar', () => {
+    expect(infoPlist).toMatchObject({ UIUserInterfaceStyle: 'Dark', UIViewControllerBasedStatusBarAppearance: false });
+    expect(infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
+  });
+});
