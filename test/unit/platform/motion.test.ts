@@ -35,7 +35,7 @@ test.each([
 });
 
 test('an Android sensor delivers 100 Hz, and resumes within 0.5 s of a wall clock step backwards', () => {
-  const clock = createVirtualClock();
+  const clock = createVirtualClock({ startEpochMs: 0, utcOffsetMin: 0 });
   // The throttle of expo-sensors' SensorSubscription.kt, on a 500 Hz sensor.
   const throttle = { intervalMs: 100, lastEventEpochMs: 0, listener: null };
   let epochMs = 1_800_000_000_000;
