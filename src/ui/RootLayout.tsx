@@ -6,7 +6,11 @@ import { BroadcastNotices } from './broadcast/BroadcastNotices';
 import { DeviceNotices } from './devices/DeviceNotices';
 import { RecordingNotices } from './recording/RecordingNotices';
 
-const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: PALETTE.background } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  autoHideHomeIndicator: true,
+  contentStyle: { backgroundColor: PALETTE.background },
+};
 
 export function RootLayout(): ReactNode {
   return (

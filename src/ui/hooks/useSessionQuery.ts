@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import type { Unsubscribe } from '../../core/runtime/subscription';
+import { combineSubscriptions, type Unsubscribe } from '../../core/runtime/subscription';
 import type { Services } from '../../services/createServices';
 import { useServices } from '../servicesContext';
 
@@ -13,16 +13,20 @@ function createQueryCache<Result>(
     subscribe(onChange) {
       // A write may have happened between the render and this subscription.
       cached = null;
-      return services.sessions.onChange(() => {
+      const invalidateResult = (): void => {
         cached = null;
         onChange();
-      });
+      };
+      return combineSubscriptions(
+        services.sessions.onChange(invalidateResult),
+        services.circuits.onChange(invalidateResult),
+      );
     },
     getResult: () => (cached ??= { result: runQuery(services) }).result,
   };
 }
 
-/** Runs a database query, and again after each change to a session. `runQuery` must be memoized. */
+/** Runs a database query, and again after each change to a session or a circuit. `runQuery` must be memoized. */
 export function useSessionQuery<Result>(runQuery: (services: Services) => Result): Result {
   const services = useServices();
   const { subscribe, getResult } = useMemo(() => createQueryCache(services, runQuery), [services, runQuery]);
