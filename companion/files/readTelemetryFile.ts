@@ -1,19 +1,27 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { FormatError } from '../../src/core/formats/formatError';
-import { createSrtReader } from '../../src/core/formats/srt/srtReader';
-import { readChunks } from '../../src/core/runtime/fileStore';
+import type { InputFormat, LogReader, TelemetryFile } from '../../src/core/formats/logReader';
+import { readTelemetry } from '../../src/core/formats/readTelemetry';
+import { createSrtFileReader } from '../../src/core/formats/srt/srtReader';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { nameFileInErrors } from '../commandLine';
-import { openFileReader } from './nodeFileReader';
+import { openTelemetrySource } from './nodeFileReader';
 
-/** An error's message names the file and the cause. */
-export function readTelemetryFile(filePath: string): Promise<TelemetryLog> {
-  return nameFileInErrors(filePath, async () => {
-    const srtReader = createSrtReader();
-    await readChunks(openFileReader(filePath), { yieldToEventLoop: () => setImmediate() }, srtReader.pushChunk);
-    const log = srtReader.finishLog();
-    if (log.timeMs.length === 0) throw new FormatError('unknownFormat', 'no telemetry blocks were found');
-    return log;
-  });
+export const NODE_CLOCK = { yieldToEventLoop: (): Promise<void> => setImmediate() };
+
+/** An SRT file does not wait for the CSV, XML and NMEA libraries to load. */
+async function loadLogReader(format: InputFormat): Promise<LogReader> {
+  if (format === 'srt') return createSrtFileReader();
+  return (await import('../../src/core/formats/logReaders')).createLogReader(format);
+}
+
+/** Reads any supported format, gzipped when the name ends in `.gz`. An error's message names the file and the cause. */
+export function readNamedTelemetryFile(filePath: string): Promise<TelemetryFile> {
+  return nameFileInErrors(filePath, () =>
+    readTelemetry(openTelemetrySource(filePath), { clock: NODE_CLOCK, createLogReader: loadLogReader }),
+  );
+}
+
+export async function readTelemetryFile(filePath: string): Promise<TelemetryLog> {
+  return (await readNamedTelemetryFile(filePath)).log;
 }

@@ -1,36 +1,40 @@
-import Papa from 'papaparse';
-
+import type { CsvColumn } from './csv/csvHeader';
+import { createCsvTableReader } from './csv/csvTable';
 import { FormatError } from './formatError';
-import { createEmptyRide, RIDE_COLUMNS, type Ride } from './ride';
+import { RIDE_COLUMNS, type Ride, type RideColumn } from './ride';
 
+/** Parsing in slices keeps only one slice's cells in memory. */
+const SLICE_LENGTH = 256 * 1024;
+
+function selectColumns(labels: string[]): (CsvColumn & { name: RideColumn })[] | null {
+  const names = labels.map((label) =>
+    label
+      .split('(')[0]
+      .trim()
+      .toLowerCase()
+      .replace(/[\s-]+/g, '_'),
+  );
+  if (!names.includes('t_ms')) return null;
+  return RIDE_COLUMNS.map((name) => ({ name, cellIndex: names.indexOf(name) })).filter(
+    ({ cellIndex }) => cellIndex >= 0,
+  );
+}
+
+/** Reads every column of a ride CSV, in its own units, for a replay. Unlike an import, it reorders no rows. */
 export function parseRideCsv(text: string): Ride {
-  const rows = Papa.parse<string[]>(text, { skipEmptyLines: 'greedy' }).data;
-  const normalizeNames = (row: string[]): string[] => row.map((cell) => cell.trim().toLowerCase());
-  const headerIndex = rows.findIndex((row) => normalizeNames(row).includes('t_ms'));
-  if (headerIndex < 0) throw new FormatError('unknownFormat', 'not a ride CSV: no header row has a t_ms column');
-  const header = normalizeNames(rows[headerIndex]);
-  const dataRows = rows.slice(headerIndex + 1);
-  if (dataRows.length === 0) throw new FormatError('invalidContent', 'the ride CSV has no rows after its header');
-
-  const ride = createEmptyRide(dataRows.length);
-  for (const column of RIDE_COLUMNS) {
-    const cellIndex = header.indexOf(column);
-    dataRows.forEach((row, rowIndex) => {
-      const cell = row[cellIndex]?.trim() ?? '';
-      if (cell === '' && column !== 't_ms') return;
-      const value = cell === '' ? NaN : Number(cell);
-      if (!Number.isFinite(value)) {
-        throw new FormatError(
-          'invalidContent',
-          `${column} is "${cell}" in data row ${rowIndex + 1}, expected a number`,
-        );
-      }
-      ride[column][rowIndex] = value;
-    });
+  const noHeaderMessage = 'not a ride CSV: no header row has a t_ms column';
+  const tableReader = createCsvTableReader({ selectColumns, noHeaderMessage });
+  let offset = 0;
+  for (let lineEnd; (lineEnd = text.indexOf('\n', offset + SLICE_LENGTH)) >= 0; offset = lineEnd + 1) {
+    tableReader.pushLines(text.slice(offset, lineEnd + 1));
   }
-  const disorderedIndex = ride.t_ms.findIndex((timeMs, rowIndex) => timeMs < (ride.t_ms[rowIndex - 1] ?? 0));
+  const { columns } = tableReader.finishTable(text.slice(offset));
+  const timesMs = columns[0].values;
+  const disorderedIndex = timesMs.findIndex((timeMs, rowIndex) => timeMs < (timesMs[rowIndex - 1] ?? 0));
   if (disorderedIndex >= 0) {
     throw new FormatError('invalidContent', `t_ms is negative or decreases in data row ${disorderedIndex + 1}`);
   }
-  return ride;
+  const getValues = (name: RideColumn): Float64Array =>
+    columns.find((column) => column.name === name)?.values ?? new Float64Array(timesMs.length).fill(NaN);
+  return Object.fromEntries(RIDE_COLUMNS.map((name) => [name, getValues(name)])) as Ride;
 }

@@ -4,6 +4,7 @@ import { LAP_KINDS, LAP_SOURCES, type Gate } from '../../telemetry/lap';
 import { hasAnyValue, LOG_CHANNELS, type LogChannel, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
 import { numberLaps, type LapRecord } from '../lapRecord';
+import type { LogReader } from '../logReader';
 import { SRT_KEY_INDEXES } from './srtKeys';
 import { SrtScanner } from './srtScanner';
 
@@ -158,6 +159,19 @@ export function createSrtReader(): SrtReader {
         flashTimesMs,
         gate,
       };
+    },
+  };
+}
+
+/** For a file from elsewhere, which must have at least one whole block. */
+export function createSrtFileReader(): LogReader {
+  const { pushChunk, finishLog } = createSrtReader();
+  return {
+    pushChunk,
+    finishFile() {
+      const log = finishLog();
+      if (log.timeMs.length === 0) throw new FormatError('unknownFormat', 'the SRT file has no telemetry blocks');
+      return { log, name: null, isStartLocal: log.utcOffsetMin === null };
     },
   };
 }

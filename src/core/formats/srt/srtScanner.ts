@@ -1,3 +1,4 @@
+import { concatenateBytes } from '../bytes';
 import { KEY_HASH_MASK, KEY_HASH_MULTIPLIER, LOWERCASE_BIT, SRT_VALUE_COUNT, VALUE_INDEX_BY_KEY_HASH } from './srtKeys';
 
 const LINE_FEED = 10;
@@ -45,13 +46,6 @@ function parseDigits(bytes: Uint8Array, offset: number, digitCount: number): num
 function parseTimecode(bytes: Uint8Array, offset: number): number {
   const minutes = parseDigits(bytes, offset, 2) * 60 + parseDigits(bytes, offset + 3, 2);
   return (minutes * 60 + parseDigits(bytes, offset + 6, 2)) * 1000 + parseDigits(bytes, offset + 9, 3);
-}
-
-function concatenateBytes(head: Uint8Array, tail: Uint8Array): Uint8Array {
-  const bytes = new Uint8Array(head.length + tail.length);
-  bytes.set(head);
-  bytes.set(tail, head.length);
-  return bytes;
 }
 
 /**

@@ -1,0 +1,57 @@
+import { parseClockTimeMs, parseIsoTimeMs } from '../timeText';
+
+const ABSENT_PATTERN = /^(|-|nan|n\/a|null|none)$/i;
+const COMMA_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
+const POINT_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
+const COMMA_DECIMAL_PATTERN = /^[+-]?\d*,\d+(e[+-]?\d+)?$/i;
+const POINT_DECIMAL_PATTERN = /^[+-]?\d*\.\d+(e[+-]?\d+)?$/i;
+
+/** Returns NaN for an absent value, and undefined for a cell that is invalid or ambiguous. */
+export type CellParser = (cell: string) => number | undefined;
+
+type DecimalMark = 'point' | 'comma' | 'unknown';
+
+/** Only a number that cannot be a grouped integer, as "4,120" can, shows the mark. */
+function detectDecimalMark(cells: readonly string[]): DecimalMark {
+  const hasPoint = cells.some((cell) => POINT_DECIMAL_PATTERN.test(cell) && !POINT_GROUPED_PATTERN.test(cell));
+  const hasComma = cells.some((cell) => COMMA_DECIMAL_PATTERN.test(cell) && !COMMA_GROUPED_PATTERN.test(cell));
+  if (hasPoint === hasComma) return 'unknown';
+  return hasPoint ? 'point' : 'comma';
+}
+
+/** Returns the text in JavaScript's notation, or null. */
+function normalizeNumber(text: string, decimalMark: DecimalMark): string | null {
+  if (decimalMark === 'comma') {
+    if (POINT_GROUPED_PATTERN.test(text)) return text.replace(/\./g, '').replace(',', '.');
+    return text.includes('.') ? null : text.replace(',', '.');
+  }
+  if (COMMA_GROUPED_PATTERN.test(text)) return decimalMark === 'point' ? text.replace(/,/g, '') : null;
+  return text.replace(',', '.');
+}
+
+/** `sampleCells` are numbers from the same file. They decide whether "4,120" is 4120 or 4.12. */
+export function createNumberParser(sampleCells: readonly string[]): CellParser {
+  const decimalMark = detectDecimalMark(sampleCells.map((cell) => cell.trim()));
+  return (cell) => {
+    if (cell === '') return NaN;
+    if (decimalMark !== 'comma') {
+      const value = Number(cell);
+      // Number() reads blank text as 0.
+      if (value === 0 ? cell[0] > ' ' : Number.isFinite(value)) return value;
+    }
+    const text = cell.trim().replace('\u2212', '-');
+    if (ABSENT_PATTERN.test(text)) return NaN;
+    const value = Number(normalizeNumber(text, decimalMark) ?? NaN);
+    return Number.isFinite(value) ? value : undefined;
+  };
+}
+
+/** Also reads a date and time, or a clock time, which it returns in the column's unit of `msPerUnit`. */
+export function createTimeParser(parseNumber: CellParser, msPerUnit: number): CellParser {
+  return (cell) => {
+    if (!cell.includes(':')) return parseNumber(cell);
+    const isoTimeMs = parseIsoTimeMs(cell.trim());
+    const timeMs = Number.isNaN(isoTimeMs) ? parseClockTimeMs(cell.trim()) : isoTimeMs;
+    return Number.isNaN(timeMs) ? undefined : timeMs / msPerUnit;
+  };
+}

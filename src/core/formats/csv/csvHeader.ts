@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+
+const DELIMITERS = [',', ';', '\t'];
+/** AiM's Race Studio 2 has the most: the names again, units, channel numbers and a blank row. */
+const MAX_ANNOTATION_ROW_COUNT = 5;
+
+export interface CsvColumn {
+  cellIndex: number;
+  /** Set for a column of times: the milliseconds in its unit. */
+  msPerUnit?: number;
+}
+
+/** Returns the columns to read, with the one that every data row has first. Null when `labels` is not a header. */
+export type SelectColumns<Column extends CsvColumn> = (labels: string[]) => Column[] | null;
+
+export interface CsvHeader<Column extends CsvColumn> {
+  delimiter: string;
+  names: string[];
+  columns: Column[];
+  /** The rows before this index are metadata. */
+  rowIndex: number;
+  firstDataRowIndex: number;
+  /** The selected cells of the first data rows. */
+  sampleCells: string[];
+}
+
+export function parseRows(text: string, delimiter: string): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+}
+
+export function isComment(row: readonly string[]): boolean {
+  return row[0][0] === '#';
+}
+
+/** The rows between the names and the data, which give units and sources. */
+function listAnnotationRows(followingRows: string[][], timeCellIndex: number): string[][] {
+  const rows = followingRows.slice(0, MAX_ANNOTATION_ROW_COUNT);
+  const endIndex = rows.findIndex((row) => isComment(row) || /\d/.test(row[timeCellIndex] ?? ''));
+  return endIndex < 0 ? rows : rows.slice(0, endIndex);
+}
+
+/** Appends each annotation in parentheses: "speed (m/s) (100: gps)". */
+function annotateNames(names: string[], annotationRows: string[][]): string[] {
+  return names.map((name, cellIndex) => {
+    const annotations = annotationRows.map((row) => row[cellIndex] ?? '').filter((cell) => cell !== name);
+    return name + annotations.map((cell) => ` (${cell.trim()})`).join('');
+  });
+}
+
+/** Finds the delimiter with which a row of `headText`, the file's first lines, is a header. */
+export function findHeader<Column extends CsvColumn>(
+  headText: string,
+  selectColumns: SelectColumns<Column>,
+): CsvHeader<Column> | null {
+  for (const delimiter of DELIMITERS) {
+    const rows = parseRows(headText, delimiter).data;
+    for (const [rowIndex, names] of rows.entries()) {
+      const namedColumns = selectColumns(names);
+      if (namedColumns === null) continue;
+      const annotationRows = listAnnotationRows(rows.slice(rowIndex + 1), namedColumns[0].cellIndex);
+      const columns = selectColumns(annotateNames(names, annotationRows)) ?? namedColumns;
+      const firstDataRowIndex = rowIndex + 1 + annotationRows.length;
+      const dataRows = rows.slice(firstDataRowIndex).filter((row) => !isComment(row));
+      const sampleCells = dataRows.flatMap((row) => columns.map(({ cellIndex }) => row[cellIndex] ?? ''));
+      return { delimiter, names, columns, rowIndex, firstDataRowIndex, sampleCells };
+    }
+  }
+  return null;
+}

@@ -1,0 +1,66 @@
+import { Parser } from 'saxen';
+
+import type { GeoPoint } from '../../telemetry/geodesy';
+import { FormatError } from '../formatError';
+import type { LogReader } from '../logReader';
+import { orientGate } from '../table/loggedGate';
+import { addMetadataLine, type MetadataEntries } from '../table/metadata';
+import { MPS } from '../table/quantities';
+import { buildTelemetryFile } from '../table/telemetryFile';
+import { createTextChunker } from '../textChunker';
+import { createPointCollector } from './pointCollector';
+
+const GREATER_THAN = 62;
+/** RaceBox stores its start/finish line as a waypoint. */
+const GATE_NAME_PATTERN = /^start\W*(finish)?$/i;
+
+/** Reads GPX 1.0 and 1.1. The points of every track and segment are joined. */
+export function createGpxReader(): LogReader {
+  const chunker = createTextChunker((bytes) => bytes.lastIndexOf(GREATER_THAN));
+  const parser = new Parser();
+  const points = createPointCollector();
+  const entries: MetadataEntries = new Map();
+  let isInTrackPoint = false;
+  let waypoint: GeoPoint | null = null;
+  let gatePoint: GeoPoint | null = null;
+  let elementText = '';
+  const removePrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
+
+  parser.on('openTag', (qualifiedName, getAttributes) => {
+    const name = removePrefix(qualifiedName);
+    elementText = '';
+    if (name !== 'trkpt' && name !== 'wpt') return;
+    const { lat = '', lon = '' } = getAttributes();
+    isInTrackPoint = name === 'trkpt';
+    if (isInTrackPoint) points.startPoint(lat, lon);
+    else waypoint = { latitudeDeg: Number(lat), longitudeDeg: Number(lon) };
+  });
+  parser.on('text', (text, decodeEntities) => (elementText += isInTrackPoint ? text : decodeEntities(text)));
+  parser.on('cdata', (text) => (elementText += text));
+  parser.on('closeTag', (qualifiedName) => {
+    const name = removePrefix(qualifiedName);
+    if (name === 'trkpt') isInTrackPoint = false;
+    else if (isInTrackPoint) points.setValue(name, elementText);
+    else if (name === 'wpt') waypoint = null;
+    else if (name === 'name' && GATE_NAME_PATTERN.test(elementText.trim())) gatePoint ??= waypoint;
+    else if (name === 'desc') for (const line of elementText.split(/[\r\n]/)) addMetadataLine(entries, line);
+    elementText = '';
+  });
+  parser.on('error', ({ message }) => {
+    throw new FormatError('invalidContent', `invalid XML after ${points.getPointCount()} track points: ${message}`);
+  });
+
+  return {
+    pushChunk: (chunk) => parser.write(chunker.decodeChunk(chunk)),
+    finishFile() {
+      parser.write(chunker.decodeRemainder()).end();
+      return buildTelemetryFile({
+        format: 'gpx',
+        columns: points.finishColumns(),
+        entries,
+        usualSpeedUnit: MPS,
+        findGate: (fixes) => gatePoint && orientGate(fixes, gatePoint),
+      });
+    },
+  };
+}

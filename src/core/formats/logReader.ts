@@ -1,0 +1,18 @@
+import type { TelemetryLog } from '../telemetry/telemetryLog';
+
+export type InputFormat = 'srt' | 'csv' | 'gpx' | 'vbo' | 'nmea';
+
+export interface TelemetryFile {
+  log: TelemetryLog;
+  /** The name of the session or its circuit, when the file has one. */
+  name: string | null;
+  /** True when `log.startEpochMs` is a local time of an unknown zone, read as UTC. */
+  isStartLocal: boolean;
+}
+
+/** Both methods throw a FormatError. */
+export interface LogReader {
+  /** A chunk can end at any byte. */
+  pushChunk: (chunk: Uint8Array) => void;
+  finishFile: () => TelemetryFile;
+}

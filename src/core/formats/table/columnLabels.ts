@@ -1,0 +1,97 @@
+import { DIMENSIONS, QUANTITIES, type Dimension, type Quantity, type Unit } from './quantities';
+
+const MAX_LABEL_LENGTH = 200;
+
+const SOURCE_BY_WORD = new Map([
+  ...['gps', 'gnss'].map((word) => [word, 'gps'] as const),
+  ...['obd', 'obdii', 'canbus', 'can', 'ecu'].map((word) => [word, 'vehicle'] as const),
+  ['calc', 'calculated'] as const,
+]);
+
+const MEANING_BY_NAME = new Map(
+  Object.entries(QUANTITIES).flatMap(([quantity, { names }]) =>
+    names.split(' ').map((name, rank) => [name, { quantity: quantity as Quantity, rank }] as const),
+  ),
+);
+
+/** The units that a format implies for a label that states none. */
+export type ImpliedUnits = Partial<Record<Dimension, Unit>>;
+
+export interface LabeledColumn {
+  quantity: Quantity;
+  cellIndex: number;
+  /** Null for a speed or an altitude whose unit must follow from the data. */
+  unit: Unit | null;
+}
+
+interface LabelParts {
+  nameWords: string[];
+  source: string | undefined;
+  /** From the first bracket that has one; otherwise empty. */
+  unitName: string;
+}
+
+/** Numbers are left out: they are device and channel indexes. */
+function splitWords(text: string): string[] {
+  return text
+    .replace(/\//g, 'p')
+    .replace(/%/g, 'pct')
+    .replace(/^°$/, 'deg')
+    .split(/[^a-z0-9]+/)
+    .filter((word) => /[a-z]/.test(word));
+}
+
+/** Covers "Engine Speed (RPM) *OBD", "GPS_Speed [km/h]", "speed (m/s) (100: gps)" and "velocity-calc". */
+function splitLabel(label: string): LabelParts {
+  const pieces = label.toLowerCase().split(/[([](.*?)[)\]]/);
+  const outerWords = splitWords(pieces.filter((_, index) => index % 2 === 0).join(' '));
+  const bracketWords = pieces.filter((_, index) => index % 2 === 1).map(splitWords);
+  const isSource = (word: string): boolean => SOURCE_BY_WORD.has(word);
+  return {
+    nameWords: outerWords.filter((word) => !isSource(word)),
+    source: SOURCE_BY_WORD.get([...outerWords, ...bracketWords.flat()].find(isSource) ?? ''),
+    unitName: bracketWords.find((words) => words.length > 0 && !words.some(isSource))?.join('') ?? '',
+  };
+}
+
+function findMeaning(nameWords: string[], source?: string): { quantity: Quantity; rank: number } | undefined {
+  const name = nameWords.join('');
+  const meaning = MEANING_BY_NAME.get(name);
+  if (source === undefined) return meaning;
+  // "Lean angle *calc" ranks after "Lean angle".
+  return MEANING_BY_NAME.get(`${source}:${name}`) ?? (meaning && { ...meaning, rank: meaning.rank + 0.5 });
+}
+
+function findUnit(quantity: Quantity, unitName: string): Unit | undefined {
+  return DIMENSIONS[QUANTITIES[quantity].dimension].units.find(({ names }) => names.includes(unitName));
+}
+
+function interpretLabel(
+  label: string,
+  impliedUnits: ImpliedUnits,
+): { quantity: Quantity; unit: Unit | null; rank: number } | null {
+  const { nameWords, source, unitName } = splitLabel(label.slice(0, MAX_LABEL_LENGTH));
+  const wholeNameMeaning = findMeaning(nameWords, source);
+  const meaning = wholeNameMeaning ?? findMeaning(nameWords.slice(0, -1), source);
+  if (meaning === undefined) return null;
+  const { quantity } = meaning;
+  // The last word can be the unit, as in "speed_mps" and "KPH".
+  const suffixUnit = findUnit(quantity, nameWords[nameWords.length - 1]);
+  if (wholeNameMeaning === undefined && suffixUnit === undefined) return null;
+  const { dimension } = QUANTITIES[quantity];
+  const impliedUnit = unitName === '' ? impliedUnits[dimension] : undefined;
+  const unit = suffixUnit ?? findUnit(quantity, unitName) ?? impliedUnit ?? DIMENSIONS[dimension].defaultUnit ?? null;
+  return unit !== null || quantity === 'speedKmh' || quantity === 'altitudeM' ? { ...meaning, unit } : null;
+}
+
+/** Returns the best column of each quantity that `labels` name, in the order of QUANTITIES. */
+export function findColumns(labels: readonly string[], impliedUnits: ImpliedUnits = {}): LabeledColumn[] {
+  const bestColumns = new Map<string, LabeledColumn & { rank: number }>();
+  labels.forEach((label, cellIndex) => {
+    const column = interpretLabel(label, impliedUnits);
+    if (column !== null && column.rank < (bestColumns.get(column.quantity)?.rank ?? Infinity)) {
+      bestColumns.set(column.quantity, { ...column, cellIndex });
+    }
+  });
+  return Object.keys(QUANTITIES).flatMap((quantity) => bestColumns.get(quantity) ?? []);
+}

@@ -1,0 +1,94 @@
+import { isValidPosition } from '../../telemetry/geodesy';
+import type { FixColumns } from '../../telemetry/telemetryLog';
+import { KMH_PER_MPS } from '../../telemetry/units';
+import { measureChordM, projectPath, type Path } from './path';
+import { MAX_SPEED_KMH } from './quantities';
+import type { SampleTable } from './sampleTable';
+
+/** An unchanged position is a held value, unless the speed in any unit is below this or it is this old. */
+const MAX_STANDSTILL_SPEED = 10;
+const MAX_HELD_POSITION_MS = 2000;
+const MAX_POSITION_ERROR_M = 100;
+
+export function pickValues(values: Float64Array | undefined, rowIndexes: Uint32Array): Float64Array {
+  const pickedValues = new Float64Array(rowIndexes.length);
+  if (values === undefined) return pickedValues.fill(NaN);
+  for (let index = 0; index < rowIndexes.length; index++) pickedValues[index] = values[rowIndexes[index]];
+  return pickedValues;
+}
+
+function getFixTimeMs({ timeMs, columns }: SampleTable, rowIndex: number): number {
+  return timeMs[rowIndex] - (columns.fixAgeMs?.[rowIndex] || 0);
+}
+
+export function pickPositions(
+  table: SampleTable,
+  rowIndexes: Uint32Array,
+): Pick<FixColumns, 'timeMs' | 'latitudeDeg' | 'longitudeDeg'> {
+  const timeMs = new Float64Array(rowIndexes.length);
+  for (let index = 0; index < timeMs.length; index++) timeMs[index] = getFixTimeMs(table, rowIndexes[index]);
+  return {
+    timeMs,
+    latitudeDeg: pickValues(table.columns.latitudeDeg, rowIndexes),
+    longitudeDeg: pickValues(table.columns.longitudeDeg, rowIndexes),
+  };
+}
+
+function findNewPositionRows(table: SampleTable): Uint32Array {
+  const { latitudeDeg, longitudeDeg, isNewFix, speedKmh } = table.columns;
+  if (latitudeDeg === undefined || longitudeDeg === undefined) return new Uint32Array(0);
+  const rowIndexes = new Uint32Array(latitudeDeg.length);
+  let fixCount = 0;
+  let lastTimeMs = -Infinity;
+  let lastRowIndex = 0;
+  for (let rowIndex = 0; rowIndex < latitudeDeg.length; rowIndex++) {
+    if (Number.isNaN(isNewFix?.[rowIndex]) || !isValidPosition(latitudeDeg[rowIndex], longitudeDeg[rowIndex])) continue;
+    const timeMs = getFixTimeMs(table, rowIndex);
+    const isHeld =
+      isNewFix === undefined &&
+      latitudeDeg[rowIndex] === latitudeDeg[lastRowIndex] &&
+      longitudeDeg[rowIndex] === longitudeDeg[lastRowIndex] &&
+      timeMs - lastTimeMs < MAX_HELD_POSITION_MS &&
+      !((speedKmh?.[rowIndex] ?? NaN) < MAX_STANDSTILL_SPEED);
+    if (isHeld || timeMs <= lastTimeMs) continue;
+    rowIndexes[fixCount++] = rowIndex;
+    lastRowIndex = rowIndex;
+    lastTimeMs = timeMs;
+  }
+  return rowIndexes.subarray(0, fixCount);
+}
+
+function isReachable(path: Path, fromIndex: number, toIndex: number): boolean {
+  const intervalS = Math.abs(path.timeMs[toIndex] - path.timeMs[fromIndex]) / 1000;
+  return measureChordM(path, fromIndex, toIndex) <= (MAX_SPEED_KMH / KMH_PER_MPS) * intervalS + MAX_POSITION_ERROR_M;
+}
+
+/** The longest sequence of fixes without an impossible step. */
+function findLongestSequence(path: Path): { startIndex: number; fixCount: number } {
+  const longest = { startIndex: 0, fixCount: 0 };
+  let startIndex = 0;
+  for (let index = 1; index <= path.timeMs.length; index++) {
+    if (index < path.timeMs.length && isReachable(path, index - 1, index)) continue;
+    if (index - startIndex > longest.fixCount) Object.assign(longest, { startIndex, fixCount: index - startIndex });
+    startIndex = index;
+  }
+  return longest;
+}
+
+/** Returns the rows that hold a new fix, without positions that no vehicle could have reached. */
+export function findFixRows(table: SampleTable): Uint32Array {
+  const rowIndexes = findNewPositionRows(table);
+  const path = projectPath(pickPositions(table, rowIndexes));
+  const { startIndex, fixCount } = findLongestSequence(path);
+  if (fixCount === rowIndexes.length) return rowIndexes;
+  const isAccepted = new Uint8Array(rowIndexes.length);
+  for (const step of [1, -1]) {
+    let acceptedIndex = startIndex;
+    for (let index = startIndex; index >= 0 && index < rowIndexes.length; index += step) {
+      if (!isReachable(path, acceptedIndex, index)) continue;
+      isAccepted[index] = 1;
+      acceptedIndex = index;
+    }
+  }
+  return rowIndexes.filter((_, index) => isAccepted[index] === 1);
+}

@@ -1,0 +1,56 @@
+import { computeHeadingDeg, createLocalProjection, type GeoPoint } from '../../telemetry/geodesy';
+import type { Gate } from '../../telemetry/lap';
+import { interpolatePosition } from '../../telemetry/logInterpolation';
+import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
+import type { FixColumns } from '../../telemetry/telemetryLog';
+import type { LapRecord } from '../lapRecord';
+
+/** Covers a circuit's width and leaves out its pit lane. */
+const DEFAULT_HALF_WIDTH_M = 12;
+const MAX_PASS_DISTANCE_M = 30;
+/** Passes within about this distance of a point weigh alike. */
+const RACING_LINE_SPREAD_M = 3;
+
+/** A gate at `point` in the direction of the fast passes nearest to it. Null when the path stays away from it. */
+export function orientGate(fixes: FixColumns, point: GeoPoint): Gate | null {
+  const { timeMs, latitudeDeg, longitudeDeg } = fixes;
+  const { getEastM, getNorthM } = createLocalProjection(point);
+  let [eastSum, northSum] = [0, 0];
+  let [eastM, northM] = [getEastM(longitudeDeg[0]), getNorthM(latitudeDeg[0])];
+  for (let index = 1; index < timeMs.length; index++) {
+    const eastStepM = getEastM(longitudeDeg[index]) - eastM;
+    const northStepM = getNorthM(latitudeDeg[index]) - northM;
+    const squaredStep = eastStepM * eastStepM + northStepM * northStepM;
+    const nearestFraction = Math.min(1, Math.max(0, -(eastM * eastStepM + northM * northStepM) / squaredStep));
+    const squaredDistance = (eastM + nearestFraction * eastStepM) ** 2 + (northM + nearestFraction * northStepM) ** 2;
+    const intervalMs = timeMs[index] - timeMs[index - 1];
+    if (squaredDistance <= MAX_PASS_DISTANCE_M ** 2 && intervalMs <= MAX_FIX_GAP_MS) {
+      const weight = Math.sqrt(squaredStep) / intervalMs / (squaredDistance + RACING_LINE_SPREAD_M ** 2) ** 2;
+      eastSum += weight * eastStepM;
+      northSum += weight * northStepM;
+    }
+    eastM += eastStepM;
+    northM += northStepM;
+  }
+  if (eastSum === 0 && northSum === 0) return null;
+  return { ...point, headingDeg: computeHeadingDeg(eastSum, northSum), halfWidthM: DEFAULT_HALF_WIDTH_M };
+}
+
+/** Null for a point-to-point run, which ends away from its start. */
+function findClosingPoint(fixes: FixColumns, { startMs, durationMs }: LapRecord): GeoPoint | null {
+  const startPoint = interpolatePosition(fixes, startMs);
+  const endPoint = interpolatePosition(fixes, startMs + durationMs);
+  if (startPoint === null || endPoint === null) return null;
+  const { getEastM, getNorthM } = createLocalProjection(startPoint);
+  const distanceM = Math.hypot(getEastM(endPoint.longitudeDeg), getNorthM(endPoint.latitudeDeg));
+  return distanceM <= MAX_PASS_DISTANCE_M ? endPoint : null;
+}
+
+/** The line at which a logger closed its laps, for a file that has the laps but not the line. */
+export function locateGate(fixes: FixColumns, laps: readonly LapRecord[]): Gate | null {
+  const points = laps.filter(({ kind }) => kind === 'timed').flatMap((lap) => findClosingPoint(fixes, lap) ?? []);
+  if (points.length === 0) return null;
+  const findMedian = (key: keyof GeoPoint): number =>
+    points.map((point) => point[key]).sort((a, b) => a - b)[points.length >> 1];
+  return orientGate(fixes, { latitudeDeg: findMedian('latitudeDeg'), longitudeDeg: findMedian('longitudeDeg') });
+}

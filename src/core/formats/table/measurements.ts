@@ -1,0 +1,82 @@
+import { wrapAngleDeg } from '../../telemetry/geodesy';
+import { findMaxValue, hasAnyValue, LOG_CHANNELS, type TelemetryLog } from '../../telemetry/telemetryLog';
+import { FormatError } from '../formatError';
+import { findFixRows, pickPositions, pickValues } from './fixRows';
+import { deriveMotion, projectPath, type Motion, type Path } from './path';
+import { FEET, KMH, METERS, MPH, type Unit } from './quantities';
+import { convertColumn, type SampleTable } from './sampleTable';
+import { inferSpeedUnit } from './speedUnit';
+
+const SOUTH_SECTOR_DEG = 20;
+
+export interface Measurements extends Pick<TelemetryLog, 'channels' | 'fixes'> {
+  path: Path;
+}
+
+/** Converts the speed and the altitude in place when their labels had no unit. */
+function resolveUnits({ columns, statedUnits }: SampleTable, findSpeedUnit: () => Unit | undefined): void {
+  let speedUnit = statedUnits.speedKmh;
+  if (columns.speedKmh !== undefined && speedUnit === null) {
+    speedUnit = findMaxValue(columns.speedKmh) === 0 ? KMH : findSpeedUnit();
+    if (speedUnit === undefined) {
+      const cause = 'the unit of the speed column is ambiguous, and the positions do not show it';
+      throw new FormatError('ambiguousUnit', `${cause}: name it "Speed (km/h)", "Speed (mph)" or "Speed (m/s)"`);
+    }
+    convertColumn(columns.speedKmh, 'speedKmh', speedUnit);
+  }
+  // RaceBox has one setting for both.
+  if (columns.altitudeM !== undefined && statedUnits.altitudeM === null) {
+    convertColumn(columns.altitudeM, 'altitudeM', speedUnit === MPH ? FEET : METERS);
+  }
+}
+
+/** Phones write −1 for no heading. AiM writes ±180°, and interpolates across that wrap when travelling south. */
+function normalizeHeadings(headingsDeg: Float64Array, getMotion: () => Motion): Float64Array {
+  const isSigned = headingsDeg.some((headingDeg) => headingDeg < -1);
+  if (!isSigned) return headingsDeg.map((headingDeg) => (headingDeg < 0 ? NaN : headingDeg));
+  const derivedHeadingsDeg = getMotion().headingDeg;
+  return headingsDeg.map((headingDeg, index) => {
+    const derivedDeg = derivedHeadingsDeg[index];
+    const isAcrossWrap =
+      Math.abs(derivedDeg - 180) < SOUTH_SECTOR_DEG &&
+      Math.abs(wrapAngleDeg(headingDeg - derivedDeg)) > SOUTH_SECTOR_DEG;
+    return isAcrossWrap ? derivedDeg : (headingDeg + 360) % 360;
+  });
+}
+
+function scatterValues(values: Float64Array, rowIndexes: Uint32Array, rowCount: number): Float64Array {
+  const column = new Float64Array(rowCount).fill(NaN);
+  for (let index = 0; index < rowIndexes.length; index++) column[rowIndexes[index]] = values[index];
+  return column;
+}
+
+/**
+ * Splits a table into fixes and channels, on its own time axis. A missing speed or heading comes from the positions.
+ * `usualSpeedUnit` applies to a speed without a unit when the positions do not show it.
+ */
+export function extractMeasurements(table: SampleTable, usualSpeedUnit?: Unit): Measurements {
+  const { columns } = table;
+  const fixRows = findFixRows(table);
+  const positions = pickPositions(table, fixRows);
+  const path = projectPath(positions);
+  let motion: Motion | undefined;
+  const getMotion = (): Motion => (motion ??= deriveMotion(path));
+  const pick = (values: Float64Array | undefined): Float64Array => pickValues(values, fixRows);
+  resolveUnits(table, () => inferSpeedUnit(pick(columns.speedKmh), getMotion().speedKmh) ?? usualSpeedUnit);
+
+  const fixes = {
+    ...positions,
+    speedKmh: columns.speedKmh ? pick(columns.speedKmh) : getMotion().speedKmh,
+    headingDeg: columns.headingDeg ? normalizeHeadings(pick(columns.headingDeg), getMotion) : getMotion().headingDeg,
+    altitudeM: pick(columns.altitudeM),
+    accuracyM: pick(columns.accuracyM),
+  };
+  columns.speedKmh ??=
+    fixRows.length > 0 ? scatterValues(fixes.speedKmh, fixRows, table.timeMs.length) : columns.speedObdKmh;
+  const channels: TelemetryLog['channels'] = {};
+  for (const channel of LOG_CHANNELS) {
+    const values = columns[channel];
+    if (values !== undefined && hasAnyValue(values)) channels[channel] = values;
+  }
+  return { fixes, channels, path };
+}

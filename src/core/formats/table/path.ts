@@ -1,0 +1,86 @@
+import { computeHeadingDeg, createLocalProjection } from '../../telemetry/geodesy';
+import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
+import type { FixColumns } from '../../telemetry/telemetryLog';
+import { GRAVITY_MPS2, KMH_PER_MPS } from '../../telemetry/units';
+import { MAX_SPEED_KMH } from './quantities';
+
+/** Within this distance north or south of its origin, a local projection's scale is right to about 0.1 %. */
+const MAX_PROJECTED_NORTH_M = 5000;
+/** A chord spans about twice this, so that position noise at 25 Hz does not dominate it. */
+const HALF_CHORD_MS = 200;
+const MAX_SPARSE_INTERVAL_MS = 15_000;
+const MIN_HEADING_SPEED_KMH = 3;
+
+/** Positions in meters, summed step by step, so that steps keep their length on a trip of any extent. */
+export interface Path {
+  timeMs: Float64Array;
+  eastM: Float64Array;
+  northM: Float64Array;
+}
+
+export type Motion = Pick<FixColumns, 'speedKmh' | 'headingDeg'>;
+
+export function projectPath(fixes: Pick<FixColumns, 'timeMs' | 'latitudeDeg' | 'longitudeDeg'>): Path {
+  const { timeMs, latitudeDeg, longitudeDeg } = fixes;
+  const eastM = new Float64Array(timeMs.length);
+  const northM = new Float64Array(timeMs.length);
+  let originIndex = 0;
+  let projection = createLocalProjection({ latitudeDeg: latitudeDeg[0], longitudeDeg: longitudeDeg[0] });
+  for (let index = 1; index < timeMs.length; index++) {
+    eastM[index] = eastM[originIndex] + projection.getEastM(longitudeDeg[index]);
+    northM[index] = northM[originIndex] + projection.getNorthM(latitudeDeg[index]);
+    if (Math.abs(northM[index] - northM[originIndex]) > MAX_PROJECTED_NORTH_M) {
+      originIndex = index;
+      projection = createLocalProjection({ latitudeDeg: latitudeDeg[index], longitudeDeg: longitudeDeg[index] });
+    }
+  }
+  return { timeMs, eastM, northM };
+}
+
+export function measureChordM({ eastM, northM }: Path, fromIndex: number, toIndex: number): number {
+  const eastStepM = eastM[toIndex] - eastM[fromIndex];
+  const northStepM = northM[toIndex] - northM[fromIndex];
+  return Math.sqrt(eastStepM * eastStepM + northStepM * northStepM);
+}
+
+/** A jump in the positions appears as a speed that takes more than 1 g both to reach and to lose again. */
+function removeSpeedSpikes(timeMs: Float64Array, speedKmh: Float64Array, neighborOffset: number): Float64Array {
+  const maxKmhPerMs = (GRAVITY_MPS2 * KMH_PER_MPS) / 1000;
+  const isReachable = (index: number, neighborIndex: number): boolean =>
+    speedKmh[index] - speedKmh[neighborIndex] <= maxKmhPerMs * Math.abs(timeMs[index] - timeMs[neighborIndex]);
+  if (timeMs.length < 2 * neighborOffset) return speedKmh;
+  return speedKmh.map((speed, index) =>
+    isReachable(index, index - neighborOffset) || isReachable(index, index + neighborOffset) ? speed : NaN,
+  );
+}
+
+/** Speed and heading from the chord around each fix. No chord spans a gap in the fixes. */
+export function deriveMotion(path: Path): Motion {
+  const { timeMs, eastM, northM } = path;
+  const fixCount = timeMs.length;
+  const meanIntervalMs = (timeMs[fixCount - 1] - timeMs[0]) / (fixCount - 1);
+  const maxIntervalMs = Math.min(MAX_SPARSE_INTERVAL_MS, Math.max(MAX_FIX_GAP_MS, 3 * meanIntervalMs));
+  const speedKmh = new Float64Array(fixCount).fill(NaN);
+  const headingDeg = new Float64Array(fixCount).fill(NaN);
+  let maxStepCount = 0;
+  for (let index = 0; index < fixCount; index++) {
+    let from = index;
+    let to = index;
+    while (from > 0 && timeMs[index] - timeMs[from] < HALF_CHORD_MS && timeMs[from] - timeMs[from - 1] <= maxIntervalMs)
+      from--;
+    while (
+      to < fixCount - 1 &&
+      timeMs[to] - timeMs[index] < HALF_CHORD_MS &&
+      timeMs[to + 1] - timeMs[to] <= maxIntervalMs
+    )
+      to++;
+    const speed = (measureChordM(path, from, to) / (timeMs[to] - timeMs[from])) * 1000 * KMH_PER_MPS;
+    if (!(speed <= MAX_SPEED_KMH)) continue;
+    maxStepCount = Math.max(maxStepCount, to - from);
+    speedKmh[index] = speed;
+    if (speed >= MIN_HEADING_SPEED_KMH) {
+      headingDeg[index] = computeHeadingDeg(eastM[to] - eastM[from], northM[to] - northM[from]);
+    }
+  }
+  return { speedKmh: removeSpeedSpikes(timeMs, speedKmh, maxStepCount + 1), headingDeg };
+}

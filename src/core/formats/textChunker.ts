@@ -1,0 +1,43 @@
+import { concatenateBytes } from './bytes';
+import { FormatError } from './formatError';
+
+const LINE_FEED = 10;
+const CARRIAGE_RETURN = 13;
+const MAX_PENDING_BYTES = 1_000_000;
+
+export interface TextChunker {
+  /** Returns the text up to the last boundary so far, and keeps the remainder. */
+  decodeChunk: (chunk: Uint8Array) => string;
+  decodeRemainder: () => string;
+}
+
+/**
+ * `findLastBoundary` returns the offset of an ASCII byte after which the text can be cut, or -1. Cutting there
+ * splits no character, so the decoder needs no `stream` option, which is Expo's slow path.
+ */
+export function createTextChunker(findLastBoundary: (bytes: Uint8Array) => number): TextChunker {
+  const decoder = new TextDecoder();
+  let pendingBytes: Uint8Array = new Uint8Array(0);
+  return {
+    decodeChunk(chunk) {
+      const bytes = concatenateBytes(pendingBytes, chunk);
+      const endOffset = findLastBoundary(bytes) + 1;
+      pendingBytes = bytes.subarray(endOffset);
+      if (pendingBytes.length > MAX_PENDING_BYTES) {
+        throw new FormatError('unknownFormat', `unknown format: a line is longer than ${MAX_PENDING_BYTES} bytes`);
+      }
+      return decoder.decode(bytes.subarray(0, endOffset));
+    },
+    decodeRemainder: () => decoder.decode(pendingBytes),
+  };
+}
+
+/** Never splits a CRLF. */
+export function findLastLineEnd(bytes: Uint8Array): number {
+  const lineFeedOffset = bytes.lastIndexOf(LINE_FEED);
+  return lineFeedOffset >= 0 ? lineFeedOffset : bytes.subarray(0, -1).lastIndexOf(CARRIAGE_RETURN);
+}
+
+export function normalizeLineEnds(text: string): string {
+  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+}
