@@ -4,16 +4,22 @@ import type { Clock } from '../runtime/clock';
 import type { AppLifecycle, Display } from '../runtime/devicePorts';
 import type { ReadonlyStore } from '../runtime/store';
 import type { Unsubscribe } from '../runtime/subscription';
-import type { Recorder } from './recorder';
+import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
+import type { ActiveRecording, Recorder } from './recorder';
+import { formatSyncCode } from './syncCode';
 
 export const FLASH_INTERVAL_MS = 30_000;
 export const FLASH_DURATION_MS = 200;
 /** A flash that a stall has delayed by more than this is skipped, so that flashes stay periodic. */
 const MAX_FLASH_DELAY_MS = 1000;
+/** The code is hidden this long before and after a flash's onset, so any 2 s of the screen still include a code. */
+const CODE_HIDDEN_MARGIN_MS = 750;
 
 export interface SyncFlasherState {
   /** Monotonic. Null while the flasher is stopped. */
   nextFlashMs: number | null;
+  /** Monotonic onset of the latest flash. Null before the first. */
+  lastFlashMs: number | null;
   isWhite: boolean;
   /** Since the flasher started. */
   flashCount: number;
@@ -34,7 +40,19 @@ interface SyncFlasherDependencies {
   recorder: Pick<Recorder, 'markFlash'>;
 }
 
-const STOPPED_STATE: SyncFlasherState = { nextFlashMs: null, isWhite: false, flashCount: 0 };
+const STOPPED_STATE: SyncFlasherState = { nextFlashMs: null, lastFlashMs: null, isWhite: false, flashCount: 0 };
+
+/** The text of the QR code from the tick at monotonic `tickMs` until the next tick. Null while the code is hidden. */
+export function getSyncCodeText(
+  { originMs, startEpochMs }: Pick<ActiveRecording, 'originMs' | 'startEpochMs'>,
+  { lastFlashMs, nextFlashMs }: Pick<SyncFlasherState, 'lastFlashMs' | 'nextFlashMs'>,
+  tickMs: number,
+): string | null {
+  const isBeforeFlash = nextFlashMs !== null && tickMs + SAMPLE_INTERVAL_MS > nextFlashMs - CODE_HIDDEN_MARGIN_MS;
+  const isAfterFlash = lastFlashMs !== null && tickMs < lastFlashMs + CODE_HIDDEN_MARGIN_MS;
+  if (isBeforeFlash || isAfterFlash || tickMs < originMs) return null;
+  return formatSyncCode({ startEpochMs, elapsedMs: tickMs - originMs });
+}
 
 export function createSyncFlasher({ clock, display, lifecycle, recorder }: SyncFlasherDependencies): SyncFlasher {
   const store = createStore<SyncFlasherState>(() => STOPPED_STATE);
@@ -69,7 +87,7 @@ export function createSyncFlasher({ clock, display, lifecycle, recorder }: SyncF
       if (!isConfirmationPending) return;
       isConfirmationPending = false;
       recorder.markFlash();
-      store.setState(({ flashCount }) => ({ flashCount: flashCount + 1 }));
+      store.setState(({ flashCount }) => ({ flashCount: flashCount + 1, lastFlashMs: clock.getMonotonicMs() }));
       cancelWhiteTimer = clock.setTimer(() => store.setState({ isWhite: false }), FLASH_DURATION_MS);
     },
   };

@@ -8,9 +8,11 @@ import { combineSubscriptions } from '../../core/runtime/subscription';
 import { AppText } from '../components/AppText';
 import { FittedText } from '../components/FittedText';
 import { Screen } from '../components/Screen';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useLiveSample } from '../hooks/useLiveStore';
 import { useWhileVisible } from '../hooks/useWhileVisible';
 import { useServices } from '../servicesContext';
+import { SyncCodeView } from './SyncCodeView';
 
 function Countdown(): ReactNode {
   const nextFlashMs = useStore(useServices().syncFlasher.store, (state) => state.nextFlashMs);
@@ -36,6 +38,7 @@ export function SyncScreen(): ReactNode {
   const { syncFlasher, recorder, sensorDemand, sessionModeDemand } = useServices();
   const { recording, flashCount: recordedFlashCount } = useStore(recorder.store);
   const shownFlashCount = useStore(syncFlasher.store, (state) => state.flashCount);
+  const isLandscape = useIsLandscape();
   useWhileVisible(
     useCallback(
       () => combineSubscriptions(sensorDemand.acquire(), sessionModeDemand.acquire(), syncFlasher.startFlashing()),
@@ -46,13 +49,21 @@ export function SyncScreen(): ReactNode {
     <>
       <Screen title="Sync" isScrollable={false}>
         <View style={styles.content}>
-          <AppText variant="label">Flashes so far</AppText>
-          <FittedText label="Flash count" text={String(recording === null ? shownFlashCount : recordedFlashCount)} />
+          <View style={styles.marks(isLandscape)}>
+            {recording !== null && <SyncCodeView recording={recording} />}
+            <View style={styles.flashCount}>
+              <AppText variant="label">Flashes so far</AppText>
+              <FittedText
+                label="Flash count"
+                text={String(recording === null ? shownFlashCount : recordedFlashCount)}
+              />
+            </View>
+          </View>
           <Countdown />
           <AppText color={recording === null ? 'warning' : 'secondaryText'} style={styles.hint}>
             {recording === null
               ? 'Not recording, so flashes are not saved. Press REC on the Console first.'
-              : 'Hold this screen close to the camera’s lens until it flashes.'}
+              : 'Show this code to the camera for two seconds. Film a flash too, to be exact to the frame.'}
           </AppText>
         </View>
       </Screen>
@@ -61,8 +72,16 @@ export function SyncScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create(({ colors, space }) => ({
+const styles = StyleSheet.create(({ colors, space, maxContentWidth }) => ({
   content: { flex: 1, alignItems: 'center', gap: space.sm, padding: space.lg },
+  marks: (isLandscape: boolean) => ({
+    flex: 1,
+    width: '100%',
+    maxWidth: maxContentWidth,
+    flexDirection: isLandscape ? 'row' : 'column',
+    gap: space.lg,
+  }),
+  flashCount: { flex: 1, alignItems: 'center' },
   hint: { textAlign: 'center' },
   flash: { position: 'absolute', width: '100%', height: '100%', backgroundColor: colors.text },
 }));
