@@ -1,0 +1,84 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import type { Readable, Writable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+import { CodedError } from '../../src/core/runtime/errors';
+
+const MAX_LOG_LENGTH = 8192;
+const DISK_FULL_PATTERN = /No space left on device|Disk quota exceeded/;
+/** ffmpeg 5 exits with code 0 after these. */
+const WRITE_FAILURE_PATTERN = /Error (writing trailer|closing file)/;
+
+export class FfmpegError extends CodedError<'notInstalled' | 'diskFull' | 'failed'> {}
+
+export interface FfmpegPipes {
+  stdin: Writable;
+  stdout: Readable;
+  /** `pipe:3` and up. */
+  extraOutputs: Readable[];
+}
+
+interface FfmpegOptions {
+  program?: 'ffmpeg' | 'ffprobe';
+  extraOutputCount?: number;
+  signal?: AbortSignal;
+}
+
+/** With the protocol spelled out, a colon or a leading dash in the name means nothing to ffmpeg. */
+export function formatFileUrl(filePath: string): string {
+  return `file:${path.resolve(filePath)}`;
+}
+
+/** The last few distinct lines, without the component and file names that ffmpeg puts before them. */
+function summarizeLog(log: string): string {
+  const lines = log.split('\n').map((line) => line.replace(/^(\[.*? @ \w+\] )+|file:.*: | -- *$/g, '').trim());
+  return [...new Set(lines.filter((line) => line !== '' && !line.startsWith('Last message')))].slice(-3).join('; ');
+}
+
+/**
+ * Runs ffmpeg while `transferData` serves its pipes. The process has ended by the time that the promise settles.
+ * Rejects with the signal's reason, the error of `transferData`, or an FfmpegError of one line.
+ */
+export async function runFfmpeg<Result>(
+  args: readonly string[],
+  { program = 'ffmpeg', extraOutputCount = 0, signal }: FfmpegOptions,
+  transferData: (pipes: FfmpegPipes) => Promise<Result>,
+): Promise<Result> {
+  signal?.throwIfAborted();
+  const child = spawn(program, ['-loglevel', 'error', ...args], {
+    stdio: Array<'pipe'>(3 + extraOutputCount).fill('pipe'),
+    windowsHide: true,
+  });
+  await once(child, 'spawn').catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') throw error;
+    throw new FfmpegError('notInstalled', `${program} was not found on the PATH; install ffmpeg 5.1 or later`);
+  });
+  const closed = once(child, 'close');
+  const killChild = (): boolean => child.kill('SIGKILL');
+  let log = '';
+  child.stderr.setEncoding('utf8').on('data', (text: string) => (log = (log + text).slice(-MAX_LOG_LENGTH)));
+  // EPIPE only says that ffmpeg has ended. Its exit code and its log say why.
+  child.stdin.on('error', () => undefined);
+  signal?.addEventListener('abort', killChild);
+  if (signal?.aborted) killChild();
+
+  const extraOutputs = child.stdio.slice(3) as Readable[];
+  const transfer = transferData({ stdin: child.stdin, stdout: child.stdout, extraOutputs });
+  await transfer.catch(() => {
+    killChild();
+    for (const output of [child.stdout, ...extraOutputs]) output.destroy();
+  });
+  await closed;
+  signal?.removeEventListener('abort', killChild);
+  signal?.throwIfAborted();
+  if (child.killed && child.signalCode === 'SIGKILL') return transfer;
+  if (DISK_FULL_PATTERN.test(log)) throw new FfmpegError('diskFull', 'no space left on the disk');
+  if (child.exitCode === 0 && !WRITE_FAILURE_PATTERN.test(log)) return transfer;
+  throw new FfmpegError('failed', summarizeLog(log) || `${program} ended with ${child.signalCode ?? child.exitCode}`);
+}
+
+export function readFfmpegOutput(args: readonly string[], options: FfmpegOptions = {}): Promise<Buffer> {
+  return runFfmpeg(args, options, ({ stdout }) => buffer(stdout));
+}
