@@ -1,0 +1,64 @@
+import { formatLapTime } from '../../src/core/telemetry/formatting';
+import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
+import { nameFileInErrors } from '../commandLine';
+import { readTelemetryFile } from '../files/readTelemetryFile';
+import { printWarning, runTerminalTask } from '../terminalTask';
+import { openFootage, type Footage } from '../video/footage';
+import { alignFootage } from './alignFootage';
+import type { Alignment, AlignmentStatus, Candidate, Evidence } from './alignment';
+
+const FAILURE_CAUSES: Record<Exclude<AlignmentStatus, 'aligned'>, string> = {
+  ambiguous: 'ambiguous: several offsets fit, and no sync code says which flash was filmed',
+  discontinuous: 'several offsets fit, because the footage has a discontinuity (a cut or lost frames)',
+  noFlashFound: 'no flash found, and no sync code',
+  noFlashLogged: 'no offset fits: the footage shows a flash, but no flash found in the telemetry file',
+  otherRecording: 'the sync code in the footage belongs to another recording',
+  speedChanged: 'the footage is sped up or slowed down, so no offset fits',
+};
+
+export async function alignInTerminal(log: TelemetryLog, footage: Footage): Promise<Alignment> {
+  const alignment = await nameFileInErrors(footage.chapters[0].filePath, () =>
+    runTerminalTask({ label: 'Aligning', isLogged: false }, (controls) => alignFootage(log, footage, controls)),
+  );
+  alignment.warnings.forEach(printWarning);
+  return alignment;
+}
+
+/** Throws, with the cause and the candidates, unless exactly one offset fits. */
+export function requireCandidate({ status, candidates }: Alignment, footage: Footage): Candidate {
+  if (status === 'aligned') return candidates[0];
+  const offsets = candidates.map(({ offsetMs }) => offsetMs).join(', ');
+  const advice = offsets === '' ? '' : `; candidates for --offset-ms: ${offsets}`;
+  throw new Error(`${footage.chapters[0].filePath}: ${FAILURE_CAUSES[status]}${advice}`);
+}
+
+function formatEvidence(evidence: Evidence): string {
+  const name = evidence.kind === 'qr' ? 'Sync code' : `Flash ${evidence.flashNumber}`;
+  return `${name.padEnd(10)} ${formatLapTime(evidence.videoMs)} in the video, ${formatLapTime(evidence.telemetryMs)} in the file`;
+}
+
+function formatCandidate({ offsetMs, driftPpm, method, evidence }: Candidate): string {
+  return [
+    `Offset     ${offsetMs} ms`,
+    `Drift      ${driftPpm} ppm`,
+    `Method     ${method}`,
+    ...evidence.map(formatEvidence),
+  ].join('\n');
+}
+
+export async function runAlignCommand(
+  telemetryPath: string,
+  videoPaths: string[],
+  { json }: { json?: boolean },
+): Promise<void> {
+  const [footage, log] = await Promise.all([openFootage(videoPaths), readTelemetryFile(telemetryPath)]);
+  footage.warnings.forEach(printWarning);
+  const alignment = await alignInTerminal(log, footage);
+  if (json) {
+    const result =
+      alignment.status === 'aligned' ? alignment.candidates[0] : { offsetMs: null, driftPpm: null, method: null };
+    console.log(JSON.stringify({ ...result, ...alignment, warnings: [...footage.warnings, ...alignment.warnings] }));
+  }
+  const candidate = requireCandidate(alignment, footage);
+  if (!json) console.log(formatCandidate(candidate));
+}

@@ -1,0 +1,49 @@
+import type { Candidate, Evidence } from './alignment';
+
+/** Several times the error of a camera's crystal. A larger difference is a discontinuity. */
+const MAX_DRIFT_PPM = 500;
+/** Over a shorter span, one frame of error looks like more drift than clocks have. */
+const MIN_DRIFT_SPAN_MS = 120_000;
+/** Of the footage. Extrapolating further would multiply the error of the evidence. */
+const MIN_DRIFT_SPAN_FRACTION = 0.5;
+/** Enough for footage of any length. */
+const SUFFICIENT_DRIFT_SPAN_MS = 600_000;
+
+export function getOffsetMs({ telemetryMs, videoMs }: Evidence): number {
+  return telemetryMs - videoMs;
+}
+
+/** True when drift and a measurement error of `toleranceMs` explain the difference between the two offsets. */
+export function isConsistent(a: Evidence, b: Evidence, toleranceMs: number): boolean {
+  const maxDriftMs = (Math.abs(a.videoMs - b.videoMs) * MAX_DRIFT_PPM) / 1e6;
+  return Math.abs(getOffsetMs(a) - getOffsetMs(b)) <= toleranceMs + maxDriftMs;
+}
+
+function computeMean(evidence: readonly Evidence[], getValue: (item: Evidence) => number): number {
+  return evidence.reduce((sum, item) => sum + getValue(item), 0) / evidence.length;
+}
+
+/** The least-squares slope of the offset. Null when the evidence spans too little of the footage. */
+function fitDriftPpm(evidence: readonly Evidence[], footageDurationMs: number): number | null {
+  if (evidence.length < 2) return null;
+  const spanMs = evidence[evidence.length - 1].videoMs - evidence[0].videoMs;
+  const minSpanMs = Math.min(SUFFICIENT_DRIFT_SPAN_MS, MIN_DRIFT_SPAN_FRACTION * footageDurationMs);
+  if (spanMs < Math.max(MIN_DRIFT_SPAN_MS, minSpanMs)) return null;
+  const meanVideoMs = computeMean(evidence, ({ videoMs }) => videoMs);
+  const covariance = computeMean(evidence, (item) => (item.videoMs - meanVideoMs) * getOffsetMs(item));
+  return (covariance / computeMean(evidence, ({ videoMs }) => (videoMs - meanVideoMs) ** 2)) * 1e6;
+}
+
+/** Flashes are more exact than codes and have another latency, so the two kinds are never averaged together. */
+export function fitCandidate(unorderedEvidence: readonly Evidence[], footageDurationMs: number): Candidate {
+  const evidence = unorderedEvidence.toSorted((a, b) => a.videoMs - b.videoMs);
+  const flashes = evidence.filter(({ kind }) => kind === 'flash');
+  const codes = evidence.filter(({ kind }) => kind === 'qr');
+  const driftPpm = fitDriftPpm(flashes, footageDurationMs) ?? fitDriftPpm(codes, footageDurationMs) ?? 0;
+  const offsetMs = computeMean(
+    flashes.length > 0 ? flashes : codes,
+    (item) => getOffsetMs(item) - (item.videoMs * driftPpm) / 1e6,
+  );
+  const method = codes.length === 0 ? 'flash' : flashes.length === 0 ? 'qr' : 'qr+flash';
+  return { offsetMs: Math.round(offsetMs), driftPpm: Math.round(driftPpm * 10) / 10, method, evidence };
+}

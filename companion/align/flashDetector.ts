@@ -1,0 +1,130 @@
+import type { Size } from '../../src/core/graphics/displayList';
+import { findLargestRegion, isNearRegion, type Region } from './gridRegions';
+
+// Times from the first bright frame. A flash is 200 ms, plus the phone's latency in removing it.
+const BRIGHT_UNTIL_MS = 130;
+const DARK_FROM_MS = 310;
+/** The code is hidden for longer than this on each side, and dashed road markings repeat sooner. */
+const DARK_MARGIN_MS = 500;
+const MIN_DURATION_MS = 145;
+const MIN_LUMA_STEP = 24;
+const MIN_CELL_COUNT = 6;
+const MIN_CLEAR_LUMA_STEP = 50;
+const MIN_CLEAR_CELL_COUNT = 40;
+/** A bright object that moves gives a series of pulses, each within this time of the next. */
+const MAX_MOTION_GAP_MS = 200;
+
+/** A downscaled frame with one byte of luma per cell. */
+export interface GridFrame {
+  timeMs: number;
+  luma: Uint8Array;
+}
+
+/** Part of the picture was bright for about 200 ms, and darker before and after. */
+export interface Pulse {
+  onsetMs: number;
+  region: Region;
+  /** Large and bright enough to be taken for a flash without a second one. */
+  isClear: boolean;
+}
+
+export interface FlashDetector {
+  /** Frames must be in order. Only about one second of them is retained. */
+  pushFrame: (frame: GridFrame) => void;
+  finishPulses: () => Pulse[];
+}
+
+function measureLumaRange(frames: readonly GridFrame[], cellIndex: number): { min: number; max: number } {
+  let min = 255;
+  let max = 0;
+  for (const { luma } of frames) {
+    min = Math.min(min, luma[cellIndex]);
+    max = Math.max(max, luma[cellIndex]);
+  }
+  return { min, max };
+}
+
+function findRisingCells(previousLuma: Uint8Array, luma: Uint8Array): number[] {
+  const cellIndexes: number[] = [];
+  for (let index = 0; index < luma.length; index++) {
+    if (luma[index] - previousLuma[index] >= MIN_LUMA_STEP / 2) cellIndexes.push(index);
+  }
+  return cellIndexes;
+}
+
+/** The cells with a flat pulse that passes half its height at `onsetIndex`. The frames at its edges can be mixed. */
+function findPulsingCells(frames: readonly GridFrame[], onsetIndex: number): number[] {
+  const [previous, onset] = [frames[onsetIndex - 1], frames[onsetIndex]];
+  const risingCells = findRisingCells(previous.luma, onset.luma);
+  if (risingCells.length < MIN_CELL_COUNT) return [];
+  const selectFrames = (fromMs: number, toMs: number): GridFrame[] =>
+    frames.filter(({ timeMs }) => timeMs > fromMs && timeMs < toMs);
+  const brightFrames = selectFrames(onset.timeMs, onset.timeMs + BRIGHT_UNTIL_MS);
+  const framesBefore = selectFrames(onset.timeMs - DARK_MARGIN_MS, previous.timeMs);
+  const framesAfter = selectFrames(onset.timeMs + DARK_FROM_MS, onset.timeMs + DARK_MARGIN_MS);
+  if (brightFrames.length === 0 || framesBefore.length === 0 || framesAfter.length === 0) return [];
+  const darkFrames = [...framesBefore, ...framesAfter];
+  return risingCells.filter((index) => {
+    if (brightFrames[0].luma[index] - framesAfter[0].luma[index] < MIN_LUMA_STEP) return false;
+    const bright = measureLumaRange(brightFrames, index);
+    const dark = measureLumaRange(darkFrames, index);
+    const halfLuma = (bright.min + dark.max) / 2;
+    const noise = bright.max - bright.min + dark.max - dark.min;
+    const isOnset = previous.luma[index] < halfLuma && onset.luma[index] >= halfLuma;
+    return isOnset && bright.min - dark.max >= Math.max(MIN_LUMA_STEP, noise);
+  });
+}
+
+function findPulse(frames: readonly GridFrame[], onsetIndex: number, gridSize: Size): Pulse | null {
+  const largest = findLargestRegion(findPulsingCells(frames, onsetIndex), gridSize);
+  if (largest === null) return null;
+  const { region, cellIndexes } = largest;
+  if (region.cellCount < MIN_CELL_COUNT || Math.min(region.width, region.height) < 2) return null;
+  const meanLumas = frames.map(
+    ({ luma }) => cellIndexes.reduce((sum, index) => sum + luma[index], 0) / region.cellCount,
+  );
+  const darkLuma = meanLumas[onsetIndex - 2];
+  const lumaStep = meanLumas[onsetIndex + 1] - darkLuma;
+  const endIndex = meanLumas.findIndex((luma, index) => index > onsetIndex && luma < darkLuma + lumaStep / 2);
+  // An edge is somewhere between two frames.
+  const getEdgeMs = (index: number): number => (frames[index - 1].timeMs + frames[index].timeMs) / 2;
+  if (endIndex < 0 || getEdgeMs(endIndex) - getEdgeMs(onsetIndex) < MIN_DURATION_MS) return null;
+  const isClear = region.cellCount >= MIN_CLEAR_CELL_COUNT && lumaStep >= MIN_CLEAR_LUMA_STEP;
+  return { onsetMs: getEdgeMs(onsetIndex), region, isClear };
+}
+
+/** A rolling shutter splits a flash over two frames, and the larger part is kept. A longer series is motion. */
+function isIsolatedPulse(pulse: Pulse, pulses: readonly Pulse[], frameIntervalMs: number): boolean {
+  return pulses.every((other) => {
+    const gapMs = Math.abs(other.onsetMs - pulse.onsetMs);
+    if (other === pulse || gapMs > MAX_MOTION_GAP_MS || !isNearRegion(pulse.region, other.region)) return true;
+    if (gapMs > 1.5 * frameIntervalMs) return pulse.region.cellCount > 3 * other.region.cellCount;
+    return (pulse.region.cellCount - other.region.cellCount || other.onsetMs - pulse.onsetMs) > 0;
+  });
+}
+
+export function createFlashDetector(gridSize: Size, frameIntervalMs: number): FlashDetector {
+  const frames: GridFrame[] = [];
+  const pulses: Pulse[] = [];
+  let onsetIndex = 2;
+
+  function examineFramesUntil(timeMs: number): void {
+    for (; onsetIndex < frames.length && frames[onsetIndex].timeMs <= timeMs; onsetIndex++) {
+      for (; onsetIndex > 2 && frames[0].timeMs < frames[onsetIndex].timeMs - DARK_MARGIN_MS; onsetIndex--)
+        frames.shift();
+      const pulse = findPulse(frames, onsetIndex, gridSize);
+      if (pulse !== null) pulses.push(pulse);
+    }
+  }
+
+  return {
+    pushFrame(frame) {
+      frames.push(frame);
+      examineFramesUntil(frame.timeMs - DARK_MARGIN_MS);
+    },
+    finishPulses() {
+      examineFramesUntil(Infinity);
+      return pulses.filter((pulse) => isIsolatedPulse(pulse, pulses, frameIntervalMs));
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { formatDuration } from '../../src/core/telemetry/formatting';
+import type { VideoProperties } from '../video/probe';
+import type { Alignment, AlignmentStatus, Candidate, Evidence, Observations, SyncLog } from './alignment';
+import { isSpeedChanged, listCodeSequences, selectFreshestReadings } from './codeEvidence';
+import { fitCandidate, isConsistent } from './fitCandidate';
+import type { Pulse } from './flashDetector';
+import { findLargestMatches, listFlashPairings, selectLikelyFlashes } from './flashEvidence';
+
+const CODE_TOLERANCE_MS = 200;
+/** Offsets that differ by less than this are not a flash interval apart, so they indicate lost frames. */
+const MAX_DISCONTINUITY_MS = 10_000;
+
+type Video = Pick<VideoProperties, 'durationMs' | 'creationEpochMs'>;
+
+function buildFailure(status: AlignmentStatus, candidates: Candidate[] = []): Alignment {
+  return { status, candidates, warnings: [] };
+}
+
+/** A camera writes UTC or local time, at the start or at the end of the video. This takes the closest reading. */
+function computeClockErrorMs({ offsetMs }: Candidate, log: SyncLog, { creationEpochMs, durationMs }: Video): number {
+  if (creationEpochMs === null || log.startEpochMs === null) return Math.abs(offsetMs);
+  const errorMs = creationEpochMs - log.startEpochMs - offsetMs;
+  const zoneMs = (log.utcOffsetMin ?? 0) * 60_000;
+  return Math.min(...[0, zoneMs, durationMs, zoneMs + durationMs].map((shiftMs) => Math.abs(errorMs - shiftMs)));
+}
+
+/** A flash that `match` leaves unexplained in both the footage and the file, with a slightly different offset. */
+function findDisplacedFlash(match: readonly Evidence[], pairings: readonly Evidence[]): Evidence | undefined {
+  return pairings.find(
+    (pairing) =>
+      isConsistent(pairing, match[0], MAX_DISCONTINUITY_MS) &&
+      match.every(({ videoMs, telemetryMs }) => videoMs !== pairing.videoMs && telemetryMs !== pairing.telemetryMs),
+  );
+}
+
+function buildSuccess(match: readonly Evidence[], pairings: readonly Evidence[], video: Video): Alignment {
+  const warnings: string[] = [];
+  const displacedFlash = findDisplacedFlash(match, pairings);
+  if (displacedFlash !== undefined) {
+    const time = formatDuration(displacedFlash.videoMs);
+    warnings.push(`The flash at ${time} does not fit: the footage may have a discontinuity (a cut or lost frames).`);
+  }
+  if (match.length === 1 && match[0].kind === 'flash') {
+    warnings.push(`Only one flash was found. Check that the phone flashes at ${formatDuration(match[0].videoMs)}.`);
+  }
+  return { status: 'aligned', candidates: [fitCandidate(match, video.durationMs)], warnings };
+}
+
+function matchCodes(readings: readonly Evidence[], pulses: readonly Pulse[], log: SyncLog, video: Video): Alignment {
+  const segments: Evidence[][] = [];
+  readings.forEach((reading, index) => {
+    if (index === 0 || !isConsistent(reading, readings[index - 1], CODE_TOLERANCE_MS)) segments.push([]);
+    segments[segments.length - 1].push(reading);
+  });
+  const pairings = listFlashPairings(selectLikelyFlashes(pulses), log.flashTimesMs);
+  const matches = segments.map((segment) => [
+    ...segment,
+    ...pairings.filter((pairing) => segment.every((reading) => isConsistent(pairing, reading, CODE_TOLERANCE_MS))),
+  ]);
+  if (matches.length === 1) return buildSuccess(matches[0], pairings, video);
+  return buildFailure(
+    'discontinuous',
+    matches.map((match) => fitCandidate(match, video.durationMs)),
+  );
+}
+
+function matchFlashes(pulses: readonly Pulse[], log: SyncLog, video: Video): Alignment {
+  const flashes = selectLikelyFlashes(pulses);
+  if (flashes.length === 0) return buildFailure('noFlashFound');
+  if (log.flashTimesMs.length === 0) return buildFailure('noFlashLogged');
+  const pairings = listFlashPairings(flashes, log.flashTimesMs);
+  const matches = findLargestMatches(pairings);
+  if (matches.length === 1) return buildSuccess(matches[0], pairings, video);
+  const isDiscontinuous = matches.some((match) => findDisplacedFlash(match, pairings) !== undefined);
+  const candidates = matches
+    .map((match) => fitCandidate(match, video.durationMs))
+    .sort((a, b) => computeClockErrorMs(a, log, video) - computeClockErrorMs(b, log, video));
+  return buildFailure(isDiscontinuous ? 'discontinuous' : 'ambiguous', candidates);
+}
+
+/** Codes say which flash is which. Without them, an offset is accepted only when no other explains as many flashes. */
+export function matchObservations({ pulses, codes }: Observations, log: SyncLog, video: Video): Alignment {
+  if (codes.length === 0) return matchFlashes(pulses, log, video);
+  const sequences = listCodeSequences(codes, log.startEpochMs);
+  if (sequences.length === 0) return buildFailure('otherRecording');
+  if (sequences.some(isSpeedChanged)) return buildFailure('speedChanged');
+  return matchCodes(sequences.flatMap(selectFreshestReadings), pulses, log, video);
+}
