@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { accessSync, constants, statSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { assertDistinctFiles, nameFileInErrors } from '../commandLine';
+
+/** Refuses an output that is an input, a directory or a device, or whose directory cannot be written. */
+export async function checkOutputPath(outputPath: string, inputPaths: readonly string[]): Promise<void> {
+  assertDistinctFiles(inputPaths, outputPath);
+  await nameFileInErrors(outputPath, () => {
+    if (statSync(outputPath, { throwIfNoEntry: false })?.isFile() === false) throw new Error('not a regular file');
+    if (path.extname(outputPath) === '') throw new Error('the name needs an extension, such as .mp4');
+    accessSync(path.dirname(outputPath), constants.W_OK);
+  });
+}
+
+/** `writeFile` gets a temporary path with the same extension. A failure leaves `outputPath` as it was. */
+export async function writeAtomically(
+  outputPath: string,
+  writeFile: (temporaryPath: string) => Promise<void>,
+): Promise<void> {
+  const temporaryPath = path.join(path.dirname(outputPath), `.trackside-${randomUUID()}${path.extname(outputPath)}`);
+  try {
+    await writeFile(temporaryPath);
+    await rename(temporaryPath, outputPath);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
+}
