@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import { ABSENT_TEXT, formatLapTime } from '../../core/telemetry/formatting';
+import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { findBestLap, type Lap } from '../../core/telemetry/lap';
+import { formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useServices } from '../servicesContext';
@@ -14,7 +15,7 @@ const RECENT_LAP_COUNT = 5;
 
 function LapRow({ lap, isBest, fontSize }: { lap: Lap; isBest: boolean; fontSize: number }): ReactNode {
   const note = isBest ? 'Best' : LAP_KIND_LABELS[lap.kind];
-  const timeText = formatLapTime(lap.durationMs);
+  const timeText = formatLapDuration(lap);
   const labelColor = isBest ? 'background' : 'secondaryText';
   return (
     <View

@@ -1,26 +1,55 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { AUTOMATIC_STOP_DELAY_MS } from '../../core/timing/live/automaticRecording';
 import { Section } from '../components/Section';
+import { SegmentedControl } from '../components/SegmentedControl';
 import { Stepper } from '../components/Stepper';
+import { SwitchRow } from '../components/SwitchRow';
 import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../servicesContext';
 
 const MIN_LAP_STEPS_MS = [1, 2, 3, 5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 300].map((seconds) => seconds * 1000);
 
 export function TimingSettings(): ReactNode {
-  const { timingSettings } = useServices();
-  const { minLapMs } = useStore(timingSettings.store);
+  const { timingSettings, speech } = useServices();
+  const settings = useStore(timingSettings.store);
   const runAction = useRunAction();
+  const saveSettings = (patch: Partial<typeof settings>): Promise<boolean> =>
+    runAction(() => timingSettings.updateValues(patch));
+
+  async function saveVoiceSetting(isVoiceEnabled: boolean): Promise<void> {
+    // Lets the rider check the intercom and its volume before riding.
+    if ((await saveSettings({ isVoiceEnabled })) && isVoiceEnabled) speech.speakText('Lap times will be spoken.');
+  }
+
   return (
     <Section title="Lap timer">
+      <SegmentedControl
+        label="Live delta against"
+        options={{ session: 'Session best', allTime: 'All-time best' }}
+        value={settings.deltaReference}
+        onChange={(deltaReference) => saveSettings({ deltaReference })}
+      />
+      <SwitchRow
+        label="Spoken lap times"
+        description="Reads each lap out, for a helmet intercom."
+        isOn={settings.isVoiceEnabled}
+        onChange={saveVoiceSetting}
+      />
+      <SwitchRow
+        label="Automatic recording"
+        description={`Starts when you ride off, and stops after ${AUTOMATIC_STOP_DELAY_MS / 60_000} minutes at rest. Leave Trackside open: it keeps the screen and GPS on.`}
+        isOn={settings.isAutomaticRecordingEnabled}
+        onChange={(isAutomaticRecordingEnabled) => saveSettings({ isAutomaticRecordingEnabled })}
+      />
       <Stepper
         label="Minimum lap time"
         description="A quicker LAP press is a double tap, and is ignored."
         steps={MIN_LAP_STEPS_MS}
-        value={minLapMs}
+        value={settings.minLapMs}
         formatValue={(valueMs) => `${valueMs / 1000} s`}
-        onChange={(valueMs) => runAction(() => timingSettings.updateValues({ minLapMs: valueMs }))}
+        onChange={(valueMs) => saveSettings({ minLapMs: valueMs })}
       />
     </Section>
   );

@@ -1,3 +1,4 @@
+import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { isGpsPoor } from '../gates/lapClassifier';
 import type { TrackPoint } from '../gates/trackPoint';
 import { interpolateAtDistance, type LapPath } from '../paths/lapPath';
@@ -7,6 +8,20 @@ import { MAX_LINE_OFFSET_M, PathMatcher } from '../paths/pathMatcher';
 const SEARCH_INTERVAL_MS = 1000;
 /** A larger delta is a stop, and says nothing about pace. */
 const MAX_DELTA_MS = 99_000;
+const SPEED_BASELINE_M = 5;
+
+/**
+ * The time that will be lost between the lap's last fix and the line, if the speed stays in the same ratio to the
+ * reference's. At 1 Hz, a rider who shuts off early loses half a second there. 0 while another fix will come first.
+ */
+function predictFinalLossMs(reference: LapPath, distanceM: number, speedMps: number, fixIntervalMs: number): number {
+  const remainingM = reference.lengthM - distanceM;
+  if (remainingM <= 0 || remainingM >= (speedMps * Math.min(fixIntervalMs, MAX_FIX_GAP_MS)) / 1000) return 0;
+  const referenceMs = interpolateAtDistance(reference, reference.elapsedMs, distanceM);
+  const baselineMs = referenceMs - interpolateAtDistance(reference, reference.elapsedMs, distanceM - SPEED_BASELINE_M);
+  const referenceSpeedMps = (1000 * SPEED_BASELINE_M) / baselineMs;
+  return (reference.durationMs - referenceMs) * (referenceSpeedMps / speedMps - 1);
+}
 
 /**
  * Returns a function that takes each point of the lap that began at `startMs`, and returns its time minus the
@@ -15,10 +30,13 @@ const MAX_DELTA_MS = 99_000;
 export function createDeltaFollower(reference: LapPath, startMs: number): (point: TrackPoint) => number | null {
   const matcher = new PathMatcher(reference);
   let previousDistanceM: number | undefined;
+  let previousTimeMs = startMs;
   let nextSearchMs = -Infinity;
 
   return (point) => {
     const elapsedMs = point.timeMs - startMs;
+    const fixIntervalMs = point.timeMs - previousTimeMs;
+    previousTimeMs = point.timeMs;
     const eastM = reference.projection.getEastM(point.longitudeDeg);
     const northM = reference.projection.getNorthM(point.latitudeDeg);
     previousDistanceM ??= point.totalDistanceM - (point.speedMps * elapsedMs) / 1000;
@@ -34,7 +52,10 @@ export function createDeltaFollower(reference: LapPath, startMs: number): (point
       return null;
     }
     if (matcher.offsetM > MAX_LINE_OFFSET_M || followedM > reference.lengthM + MAX_LINE_OFFSET_M) return null;
-    const deltaMs = Math.round(elapsedMs - interpolateAtDistance(reference, reference.elapsedMs, followedM));
+    const finalLossMs = predictFinalLossMs(reference, followedM, point.speedMps, fixIntervalMs);
+    const deltaMs = Math.round(
+      elapsedMs - interpolateAtDistance(reference, reference.elapsedMs, followedM) + finalLossMs,
+    );
     return Math.abs(deltaMs) > MAX_DELTA_MS || isGpsPoor(point.accuracyM, point.speedMps) ? null : deltaMs;
   };
 }

@@ -1,0 +1,72 @@
+import { useCallback, useMemo, type ReactNode } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { buildGateMarker, GATE_MARKER_RADIUS } from '../../core/graphics/gateMarker';
+import { PALETTE } from '../../core/graphics/palette';
+import { buildTrackOutline, fitMapProjection, type GeoPath } from '../../core/graphics/trackMap';
+import { snapToPath } from '../../core/timing/circuits/gatePlacement';
+import { getPlacementAtDistance, type LapPath } from '../../core/timing/paths/lapPath';
+import { DisplayListView } from '../components/DisplayListView';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+
+interface GateMapProps {
+  path: LapPath;
+  distanceM: number;
+  onChange: (distanceM: number) => void;
+}
+
+function convertToGeoPath({ projection, eastM, northM }: LapPath): GeoPath {
+  return {
+    latitudeDeg: northM.map((pointNorthM) => projection.getGeoPoint(0, pointNorthM).latitudeDeg),
+    longitudeDeg: eastM.map((pointEastM) => projection.getGeoPoint(pointEastM, 0).longitudeDeg),
+  };
+}
+
+/** The outline, with the gate at `distanceM` along it. A tap or a drag moves the gate to the nearest point. */
+export function GateMap({ path, distanceM, onChange }: GateMapProps): ReactNode {
+  const [size, onLayout] = useLayoutSize();
+  const geoPath = useMemo(() => convertToGeoPath(path), [path]);
+  const projection = useMemo(() => {
+    const margin = GATE_MARKER_RADIUS;
+    return (
+      size &&
+      fitMapProjection(geoPath, {
+        x: margin,
+        y: margin,
+        width: size.width - 2 * margin,
+        height: size.height - 2 * margin,
+      })
+    );
+  }, [geoPath, size]);
+  const buildOutline = useCallback(
+    () =>
+      projection === null
+        ? []
+        : buildTrackOutline(geoPath, projection, { color: PALETTE.secondaryText, strokeWidth: 4 }),
+    [geoPath, projection],
+  );
+  const moveGate = ({ nativeEvent }: GestureResponderEvent): void => {
+    if (projection !== null)
+      onChange(snapToPath(path, projection.getGeoPoint(nativeEvent.locationX, nativeEvent.locationY)));
+  };
+  return (
+    <DisplayListView
+      accessible
+      role="img"
+      aria-label="Start/finish line on the track outline"
+      onLayout={onLayout}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={moveGate}
+      onResponderMove={moveGate}
+      buildStaticLayer={buildOutline}
+      buildDynamicLayer={() =>
+        projection === null ? [] : buildGateMarker(getPlacementAtDistance(path, distanceM), projection)
+      }
+      style={styles.map}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 1, minHeight: 160 } });

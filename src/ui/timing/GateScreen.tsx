@@ -1,0 +1,140 @@
+import { Stack, useNavigation } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { Session } from '../../core/recording/session';
+import { formatDistance } from '../../core/telemetry/formatting';
+import { buildPlacementPath, snapFixToPath } from '../../core/timing/circuits/gatePlacement';
+import { getPlacementAtDistance, type LapPath } from '../../core/timing/paths/lapPath';
+import { locatePlacement } from '../../core/timing/paths/pathMatcher';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
+import { EmptyState } from '../components/EmptyState';
+import { ProgressBar } from '../components/ProgressBar';
+import { navigateBack, Screen, ScreenContent } from '../components/Screen';
+import { showToast } from '../components/toasts';
+import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useRunAction } from '../hooks/useRunAction';
+import { useUnits } from '../hooks/useUnits';
+import { useWhileVisible } from '../hooks/useWhileVisible';
+import { useServices } from '../servicesContext';
+import { useRouteSession } from '../sessions/useRouteSession';
+import { useSessionLog } from '../sessions/useSessionLog';
+import { GateMap } from './GateMap';
+import { useCircuit } from './useCircuit';
+
+const STEP_M = 10;
+/** A drag across the map must not swipe the screen away. */
+const SCREEN_OPTIONS = { gestureEnabled: false };
+
+function GateEditor({ session, path }: { session: Session; path: LapPath }): ReactNode {
+  const { circuitEditor, sessionTiming, sampler, sensorDemand } = useServices();
+  const navigation = useNavigation();
+  const circuit = useCircuit(session.circuitId);
+  const isLandscape = useIsLandscape();
+  const runAction = useRunAction();
+  const stepText = formatDistance(STEP_M, useUnits().speedUnit);
+  const [distanceM, setDistanceM] = useState(() =>
+    circuit === null ? path.lengthM / 2 : locatePlacement(path, circuit.gate).distanceM,
+  );
+  const [problemText, setProblemText] = useState<string | null>(null);
+  const [savedFraction, setSavedFraction] = useState<number | null>(null);
+  useWhileVisible(sensorDemand.acquire);
+
+  function moveGate(newDistanceM: number): void {
+    if (savedFraction === null) setDistanceM((newDistanceM + path.lengthM) % path.lengthM);
+    setProblemText(null);
+  }
+
+  function moveGateToRider(): void {
+    const { fix } = sampler.displayStore.getState().values;
+    if (fix === null) return setProblemText('No GPS fix yet. Stand in the open and try again.');
+    const riderDistanceM = snapFixToPath(path, fix);
+    if (riderDistanceM === null)
+      setProblemText('You are too far from the track. Stand in the pit lane, level with the line.');
+    else moveGate(riderDistanceM);
+  }
+
+  async function saveGate(): Promise<void> {
+    const gate = getPlacementAtDistance(path, distanceM);
+    setSavedFraction(0);
+    await runAction(async () => {
+      if (circuit !== null) await circuitEditor.moveGate(circuit.id, gate, setSavedFraction);
+      else if (!(await sessionTiming.timeFromPositions(session.id, gate)))
+        return setProblemText('This ride does not pass that line twice, so it has no lap there.');
+      showToast('Laps retimed');
+      if (navigation.isFocused()) navigateBack();
+    }, 'Could not retime every session. Free some storage and save again.');
+    setSavedFraction(null);
+  }
+
+  return (
+    <View style={styles.editor(isLandscape)}>
+      <GateMap path={path} distanceM={distanceM} onChange={moveGate} />
+      <View style={styles.controls(isLandscape)}>
+        <ScrollView>
+          <View style={styles.controlColumn}>
+            <AppText variant="caption" aria-live="polite" color={problemText === null ? undefined : 'warning'}>
+              {problemText ??
+                `Tap or drag on the track to place the line. Saving retimes ${circuit === null ? 'this session' : `every session at ${circuit.name}`}.`}
+            </AppText>
+            <ButtonRow>
+              <Button label={`${stepText} earlier`} onPress={() => moveGate(distanceM - STEP_M)} />
+              <Button label={`${stepText} later`} onPress={() => moveGate(distanceM + STEP_M)} />
+            </ButtonRow>
+            <Button icon="my-location" label="Use my position" onPress={moveGateToRider} />
+            {savedFraction === null ? (
+              <Button variant="filled" label="Save and retime" onPress={saveGate} />
+            ) : (
+              <ProgressBar label="Retiming laps" fraction={savedFraction} />
+            )}
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+function SessionGate({ session }: { session: Session }): ReactNode {
+  const logState = useSessionLog(session.filePath);
+  const path = useMemo(() => (logState.status === 'loaded' ? buildPlacementPath(logState.log) : null), [logState]);
+  if (logState.status === 'failed')
+    return <EmptyState icon="error-outline" text="This session’s file could not be read." />;
+  if (logState.status === 'loading') {
+    return (
+      <ScreenContent>
+        <ProgressBar label="Reading the session" fraction={logState.fraction} />
+      </ScreenContent>
+    );
+  }
+  if (path === null)
+    return (
+      <EmptyState
+        icon="gps-off"
+        text="This session has no track to put a line on. Open one in which you rode with GPS."
+      />
+    );
+  return <GateEditor session={session} path={path} />;
+}
+
+export function GateScreen(): ReactNode {
+  const session = useRouteSession();
+  return (
+    <Screen title="Start/finish line" isScrollable={false}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      {session === null ? (
+        <EmptyState icon="search-off" text="This session is no longer on the phone." />
+      ) : (
+        <SessionGate session={session} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create(({ space }) => ({
+  editor: (isLandscape: boolean) => ({ flex: 1, flexDirection: isLandscape ? 'row' : 'column', userSelect: 'none' }),
+  controls: (isLandscape: boolean) => ({ flexShrink: 1, width: isLandscape ? 290 : '100%' }),
+  controlColumn: { gap: space.sm, padding: space.lg },
+}));
