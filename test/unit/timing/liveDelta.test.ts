@@ -1,0 +1,67 @@
+import { expect, test } from 'vitest';
+
+import { createLapTracker } from '../../../src/core/timing/gates/lapTracker';
+import { createLiveDelta } from '../../../src/core/timing/live/liveDelta';
+import { createFigureOfEight, createOval, generateFixes, OVAL, placeGate } from './syntheticRide';
+
+/** The delta at each fix of lap 2, which is compared with lap 1. */
+function followSecondLap(fixes, gate = placeGate()) {
+  const tracker = createLapTracker({ gate });
+  const computeDelta = createLiveDelta({
+    tracker,
+    getPreferredReference: () => 'session',
+    loadPersonalBestPath: async () => null,
+  });
+  const states = fixes.flatMap((fix) => {
+    const state = computeDelta(tracker.pushFix(fix));
+    return tracker.getTiming().runningLap?.index === 2 ? [state] : [];
+  });
+  return { states, deltasMs: states.map(({ deltaMs }) => deltaMs), laps: tracker.getTiming().laps };
+}
+
+const findLargestStep = (values) => Math.max(...values.slice(1).map((value, index) => Math.abs(value - values[index])));
+
+test.each([100, 1000])(
+  'with a fix every %i ms, the prediction follows a loss in the last 5 s to the line',
+  (intervalMs) => {
+    const getSpeedMps = (distanceM) => (distanceM > 2 * OVAL.lengthM - 135 ? 27 : 30);
+    const { states, laps } = followSecondLap(generateFixes({ lapCount: 2, intervalMs, getSpeedMps }));
+    const predictionsMs = states.slice(-4).map(({ predictedLapMs }) => predictedLapMs);
+    expect(laps[1].durationMs - laps[0].durationMs).toBeCloseTo(500, -1);
+    expect(new Set(predictionsMs).size).toBe(4);
+    expect(Math.abs(predictionsMs[3] - laps[1].durationMs)).toBeLessThan(15);
+  },
+);
+
+test.each([100, 1000])('with a fix every %i ms, the delta stays continuous on a figure of eight', (intervalMs) => {
+  const track = createFigureOfEight();
+  const getErrorM = (_distanceM, timeMs) => [0, 2 * Math.sin(timeMs / 13_000)];
+  const { deltasMs } = followSecondLap(generateFixes({ track, intervalMs, getErrorM }), placeGate(0, 200, 270));
+  expect(deltasMs).not.toContain(null);
+  expect(findLargestStep(deltasMs)).toBeLessThan(0.1 * intervalMs);
+});
+
+test.each([100, 1000])(
+  'with a fix every %i ms, 8 m of drift does not move the match to a hairpin’s other leg',
+  (intervalMs) => {
+    const track = createOval(300, 7.5);
+    const getErrorM = (distanceM) => [0, Math.max(0, Math.min(8, (distanceM - track.lengthM) / 10))];
+    const { deltasMs } = followSecondLap(generateFixes({ track, intervalMs, getErrorM, getSpeedMps: () => 10 }));
+    expect(deltasMs).not.toContain(null);
+    expect(findLargestStep(deltasMs)).toBeLessThan(0.4 * intervalMs);
+    expect(Math.max(...deltasMs.map(Math.abs))).toBeLessThan(800);
+    expect(Math.abs(deltasMs.at(-1))).toBeLessThan(20);
+  },
+);
+
+test('the delta is absent off the circuit, and returns with the rider', () => {
+  const getErrorM = (distanceM) => [0, Math.max(0, 60 - Math.abs(distanceM - 1.5 * OVAL.lengthM) / 3)];
+  const { deltasMs } = followSecondLap(generateFixes({ getErrorM }));
+  expect(deltasMs).toContain(null);
+  expect(Math.abs(deltasMs.at(-1) ?? Infinity)).toBeLessThan(20);
+});
+
+test('the delta resumes after a GPS gap', () => {
+  const { deltasMs } = followSecondLap(generateFixes().filter(({ timeMs }) => timeMs < 48_000 || timeMs > 62_000));
+  expect(Math.max(...deltasMs.map((deltaMs) => Math.abs(deltaMs ?? Infinity)))).toBeLessThan(30);
+});
