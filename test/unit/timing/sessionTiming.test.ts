@@ -74,6 +74,7 @@ describe('a circuit', () => {
     app.simulator.storage.store.setState({ level: 'full' });
     await expect(app.services.circuitEditor.moveGate(circuitId, BACK_STRAIGHT_GATE)).rejects.toThrow(id);
     expect(getStoredLaps(app, id)).toHaveLength(3);
+    app.simulator.storage.store.setState({ level: 'ample' });
     const relaunched = await app.relaunchApp();
     await relaunched.clock.runFor(500);
     expect(getStoredLaps(relaunched, id)).toHaveLength(2);

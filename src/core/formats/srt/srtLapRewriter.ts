@@ -29,10 +29,10 @@ export interface SrtLapRewriter {
 }
 
 /** A record goes in the first free block after its lap's end, or in an earlier one where the file ends too soon. */
-function assignRecordBlocks(blockTimesMs: ArrayLike<number>, laps: Lap[]): Map<number, Lap> {
+export function assignRecordBlocks(blockTimesMs: ArrayLike<number>, laps: readonly Lap[]): Map<number, Lap> {
   let blockIndex = -1;
   return new Map(
-    laps
+    [...laps]
       .sort((first, second) => getLapEndMs(first) - getLapEndMs(second) || first.index - second.index)
       .map((lap, lapIndex) => {
         const dueIndex = Math.max(blockIndex, findFloorIndex(blockTimesMs, getLapEndMs(lap))) + 1;

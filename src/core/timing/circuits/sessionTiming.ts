@@ -83,6 +83,8 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
       return linkCircuit(session, log, fileLaps);
     }
     const isFinal = log.gate !== null && session.origin === 'recorded';
+    // At launch, a resumed retiming can change the file after recovery has read it.
+    if (isFinal) sessions.replaceLaps(session.id, log.laps);
     if (isFinal && hasAutomaticLaps) return linkCircuit(session, log, log);
     const timing = liveResult?.timing ?? timeSession(session, log);
     if (timing === null) return;

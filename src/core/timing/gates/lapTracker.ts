@@ -1,5 +1,6 @@
 import { isWholeLap, type GatePlacement } from '../../telemetry/lap';
 import { isLapOfCircuit, type Circuit, type CircuitRepository } from '../circuits/circuit';
+import { chooseGatePlacement } from './chooseGatePlacement';
 import { createGateTimer, type GateTimer, type GateTiming } from './gateTimer';
 import { createLoopDetector } from './loopDetector';
 import { createTrackHistory, type TrackHistory } from './trackHistory';
@@ -84,7 +85,7 @@ export function createLapTracker({ gate, listNearbyCircuits }: LapTrackerOptions
 
   function addDetectedGate(loopStartMs: number): void {
     loopDetector.clearPath();
-    const placement = history.findFastestPlacement(loopStartMs);
+    const placement = chooseGatePlacement(history.listPoints(loopStartMs));
     if (placement === null) return;
     const candidate = createCandidate(placement);
     const points = history.listPoints(-Infinity);

@@ -1,11 +1,12 @@
-import { getLapEndMs, type GatePlacement, type Lap } from '../../telemetry/lap';
+import { getLapEndMs, type Lap } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
 import { buildLapPath, type LapPath } from '../paths/lapPath';
 import type { TrackPoint } from './trackPoint';
 
-/** 15 minutes at 10 Hz, which is longer than a lap of any circuit. */
+const MIN_INTERVAL_MS = 100;
+/** At least 15 minutes, which is longer than a lap of any permanent circuit. */
 const KEPT_POINT_COUNT = 9000;
 const TRIM_BATCH_SIZE = 1000;
 
@@ -16,8 +17,6 @@ export interface TrackHistory {
   listPoints: (startMs: number, endMs?: number) => TrackPoint[];
   /** Null for a lap that began before the oldest point. */
   buildPath: (lap: Lap) => LapPath | null;
-  /** A gate at the fastest point since `startMs`, where a position error costs the least time. */
-  findFastestPlacement: (startMs: number) => GatePlacement | null;
 }
 
 export function createTrackHistory(): TrackHistory {
@@ -30,6 +29,11 @@ export function createTrackHistory(): TrackHistory {
 
   return {
     pushPoint(point) {
+      // The latest point is always present, but it gives way to the next while it is too close to the one before.
+      if (timesMs[timesMs.length - 1] - timesMs[timesMs.length - 2] < MIN_INTERVAL_MS) {
+        points.pop();
+        timesMs.pop();
+      }
       timesMs.push(point.timeMs);
       if (points.push(point) < KEPT_POINT_COUNT + TRIM_BATCH_SIZE) return;
       points.splice(0, TRIM_BATCH_SIZE);
@@ -47,26 +51,6 @@ export function createTrackHistory(): TrackHistory {
         speedKmh: lapPoints.map(({ speedMps }) => speedMps * KMH_PER_MPS),
       };
       return buildLapPath(fixes, lap);
-    },
-    findFastestPlacement(startMs) {
-      const loopPoints = listPoints(startMs);
-      let fastest: TrackPoint | null = null;
-      let topSpeedMps = 0;
-      for (let index = 1; index < loopPoints.length - 1; index++) {
-        const [previous, point, next] = [loopPoints[index - 1], loopPoints[index], loopPoints[index + 1]];
-        const isMeasured = next.totalGapMs === previous.totalGapMs && next.jumpCount === previous.jumpCount;
-        // The least of three speeds ignores a single wrong one.
-        const speedMps = Math.min(previous.speedMps, point.speedMps, next.speedMps);
-        if (isMeasured && speedMps > topSpeedMps && !Number.isNaN(point.headingDeg))
-          [fastest, topSpeedMps] = [point, speedMps];
-      }
-      return (
-        fastest && {
-          latitudeDeg: fastest.latitudeDeg,
-          longitudeDeg: fastest.longitudeDeg,
-          headingDeg: fastest.headingDeg,
-        }
-      );
     },
   };
 }

@@ -1,0 +1,41 @@
+import { wrapAngleDeg } from '../../telemetry/geodesy';
+import type { GatePlacement } from '../../telemetry/lap';
+import { computeSeparationM, type TrackPoint } from './trackPoint';
+
+const CLEARANCE_M = 40;
+/** Points that are closer than this along the loop belong to one pass. */
+const SAME_PASS_M = 100;
+const POINT_SPACING_M = 10;
+
+/**
+ * Puts the gate at the fastest point of a loop, where a position error costs the least time. Avoids a crossover or a
+ * neighboring straight that would go through the same gate.
+ */
+export function chooseGatePlacement(loopPoints: readonly TrackPoint[]): GatePlacement | null {
+  const getBinIndex = (index: number): number => Math.floor(loopPoints[index]?.totalDistanceM / POINT_SPACING_M);
+  const points = loopPoints.filter((_, index) => getBinIndex(index) !== getBinIndex(index - 1));
+  const candidates = points
+    .slice(1, -1)
+    .flatMap((point, index) => {
+      const [previous, next] = [points[index], points[index + 2]];
+      const isMeasured = next.totalGapMs === previous.totalGapMs && next.jumpCount === previous.jumpCount;
+      // The least of three speeds ignores a single wrong one.
+      const speedMps = Math.min(previous.speedMps, point.speedMps, next.speedMps);
+      return isMeasured && !Number.isNaN(point.headingDeg) ? [{ point, speedMps }] : [];
+    })
+    .sort((first, second) => second.speedMps - first.speedMps);
+  if (candidates.length === 0) return null;
+
+  const loopLengthM = points[points.length - 1].totalDistanceM - points[0].totalDistanceM;
+  function isSecondPass(point: TrackPoint, other: TrackPoint): boolean {
+    const alongLoopM = Math.abs(other.totalDistanceM - point.totalDistanceM);
+    return (
+      Math.min(alongLoopM, loopLengthM - alongLoopM) > SAME_PASS_M &&
+      computeSeparationM(point, other) < CLEARANCE_M &&
+      Math.abs(wrapAngleDeg(other.headingDeg - point.headingDeg)) < 90
+    );
+  }
+  const clearCandidate = candidates.find(({ point }) => !points.some((other) => isSecondPass(point, other)));
+  const { latitudeDeg, longitudeDeg, headingDeg } = (clearCandidate ?? candidates[0]).point;
+  return { latitudeDeg, longitudeDeg, headingDeg };
+}
