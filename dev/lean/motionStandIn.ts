@@ -1,16 +1,113 @@
-import type { MotionSource } from '../../src/core/telemetry/motion';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { addScaled, clampValue } from '../../src/core/lean/vector';
+import { createEmitter } from '../../src/core/runtime/subscription';
+import type { MotionSample, MotionSource, ScreenRotationDeg, Vector3 } from '../../src/core/telemetry/motion';
+import { RAD_PER_DEG } from '../../src/core/telemetry/units';
+import { IDLE_RPM } from '../ride/generateRide';
 import type { SimulatedWorld } from '../simulator/world';
+import { FLAT_AXES, rotateFrame } from './rotation';
+
+const TILT_RATE_DEG_PER_SEC = 90;
+const SLIP_DEG = 40;
+const SHAKE = { frequencyHz: 1.5, amplitudeDeg: 8 } as const;
+/** Amplitudes about the right, forward and up axes. The rate's is 13°/s, well above the limit for a zero. */
+const IDLE_VIBRATION = { accelMps2: [0.2, 1.5, 2.5], gyroRadPerSec: [0.2, 0.06, 0.09] } as const;
+
+/** `pitchDeg` raises the screen toward the rider. Gravity decides the screen's rotation unless the phone lies flat. */
+const MOUNTS = {
+  flat: { pitchDeg: 0, screenRotationDeg: null },
+  upright: { pitchDeg: 90, screenRotationDeg: 0 },
+  landscape: { pitchDeg: 70, screenRotationDeg: 90 },
+} as const;
+
+export interface MotionState {
+  mount: keyof typeof MOUNTS;
+  /** The phone has tipped forward in its mount. */
+  hasSlipped: boolean;
+  /** The lean toward which the parked bike moves. Left is negative. */
+  tiltDeg: number;
+  isShaking: boolean;
+  isEngineIdling: boolean;
+  hasSensorData: boolean;
+}
 
 export interface MotionStandIn {
   port: MotionSource;
+  store: StoreApi<MotionState>;
+  getWatcherCount: () => number;
+}
+
+/** Returns a function that adds tilt, shake and vibration to consecutive samples of an upright, parked bike. */
+function createParkedMotion(): (sample: MotionSample, state: MotionState) => MotionSample {
+  let rollDeg = 0;
+  let previousTimeMs: number | null = null;
+  return ({ sensorTimeMs, accelMps2, gyroRadPerSec }, { tiltDeg, isShaking, isEngineIdling }) => {
+    const computeSine = (frequencyHz: number): number => Math.sin((2 * Math.PI * frequencyHz * sensorTimeMs) / 1000);
+    const intervalS = (sensorTimeMs - (previousTimeMs ?? sensorTimeMs)) / 1000;
+    const targetDeg = tiltDeg + (isShaking ? SHAKE.amplitudeDeg * computeSine(SHAKE.frequencyHz) : 0);
+    const rateDegPerSec =
+      intervalS > 0 ? clampValue((targetDeg - rollDeg) / intervalS, -TILT_RATE_DEG_PER_SEC, TILT_RATE_DEG_PER_SEC) : 0;
+    previousTimeMs = sensorTimeMs;
+    rollDeg += rateDegPerSec * intervalS;
+    const vibration = isEngineIdling ? computeSine(IDLE_RPM / 60) : 0;
+    const rateRadPerSec = addScaled(gyroRadPerSec, FLAT_AXES.forward, rateDegPerSec * RAD_PER_DEG);
+    return {
+      sensorTimeMs,
+      accelMps2: addScaled(rotateFrame(accelMps2, FLAT_AXES.forward, rollDeg), IDLE_VIBRATION.accelMps2, vibration),
+      gyroRadPerSec: addScaled(rateRadPerSec, IDLE_VIBRATION.gyroRadPerSec, vibration),
+    };
+  };
 }
 
 export function createMotionStandIn({ player, phone }: SimulatedWorld): MotionStandIn {
+  const store = createStore<MotionState>(() => ({
+    mount: 'flat',
+    hasSlipped: false,
+    tiltDeg: 0,
+    isShaking: false,
+    isEngineIdling: true,
+    hasSensorData: true,
+  }));
+  const samples = createEmitter<MotionSample>();
+  let addParkedMotion = createParkedMotion();
+  /**
+   * The rider lays a flat phone so that its screen reads correctly whenever the app asks for the rotation, which it
+   * does to set a zero. At other times the screen rotates without the phone moving, as it does in a corner.
+   */
+  let flatRotationDeg: ScreenRotationDeg | null = null;
+
+  function convertToDeviceFrame(vector: Vector3, { mount, hasSlipped }: MotionState): Vector3 {
+    const { pitchDeg, screenRotationDeg } = MOUNTS[mount];
+    flatRotationDeg ??= phone.store.getState().screenRotationDeg;
+    const pitchedVector = rotateFrame(vector, FLAT_AXES.right, pitchDeg - (hasSlipped ? SLIP_DEG : 0));
+    return rotateFrame(pitchedVector, FLAT_AXES.up, screenRotationDeg ?? flatRotationDeg);
+  }
+
+  player.store.subscribe(() => {
+    addParkedMotion = createParkedMotion();
+  });
+  player.onMotion((rideSample) => {
+    const state = store.getState();
+    if (samples.getListenerCount() === 0 || !state.hasSensorData || !phone.lifecycle.getState().isForeground) return;
+    const sample = player.store.getState().isRiding ? rideSample : addParkedMotion(rideSample, state);
+    samples.emit({
+      sensorTimeMs: sample.sensorTimeMs,
+      accelMps2: convertToDeviceFrame(sample.accelMps2, state),
+      gyroRadPerSec: convertToDeviceFrame(sample.gyroRadPerSec, state),
+    });
+  });
+  store.subscribe(({ mount }, previous) => {
+    const { screenRotationDeg } = MOUNTS[mount];
+    if (mount !== previous.mount && screenRotationDeg !== null) phone.store.setState({ screenRotationDeg });
+  });
+
   return {
+    store,
+    getWatcherCount: samples.getListenerCount,
     port: {
-      watchMotion: (listener) =>
-        player.onMotion((sample) => phone.lifecycle.getState().isForeground && listener(sample)),
-      getScreenRotationDeg: () => phone.store.getState().screenRotationDeg,
+      watchMotion: samples.subscribe,
+      getScreenRotationDeg: () => (flatRotationDeg = phone.store.getState().screenRotationDeg),
     },
   };
 }

@@ -1,24 +1,126 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { ReadonlyStore } from '../runtime/store';
-import type { Unsubscribe } from '../runtime/subscription';
-import type { Vehicles } from '../vehicles/vehicles';
+import type { FixFeed } from '../gnss/fixFeed';
+import type { Clock } from '../runtime/clock';
+import { runIsolated, type Logger } from '../runtime/logger';
+import { subscribeWhile, type Demand, type ReadonlyStore } from '../runtime/store';
+import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../runtime/subscription';
+import type { MotionSample, Vector3 } from '../telemetry/motion';
+import type { Sample, Sampler } from '../telemetry/sampler';
+import {
+  selectActiveLeanZero,
+  selectActiveVehicle,
+  selectHasLean,
+  type LeanZero,
+  type Vehicles,
+  type VehicleSettings,
+} from '../vehicles/vehicles';
+import { LeanEstimator } from './leanEstimator';
+import { isolateListener } from './motionFeed';
+import { createPeakFilter, extendPeakLean, NO_PEAK_LEAN, type PeakLean } from './peakLean';
 
 export interface LeanStatus {
   /** True when the active vehicle is a motorcycle without a zero. */
   isZeroMissing: boolean;
+  /** True when lean is clamped, or the phone is not where it was zeroed. */
+  isMountSuspect: boolean;
+  /** Since the latest REC, zero or change of vehicle. */
+  peak: PeakLean;
 }
 
+/** Publishes the active motorcycle's lean to the sampler while the sensors are in demand. */
 export interface LeanMonitor {
   store: ReadonlyStore<LeanStatus>;
+  /** Stores a zero that was measured just now. Throws, and changes nothing, when it cannot be saved. */
+  setZero: (zero: LeanZero) => void;
+  resetPeak: () => void;
   dispose: Unsubscribe;
 }
 
-export function createLeanMonitor({ vehicles }: { vehicles: Vehicles }): LeanMonitor {
-  function readStatus(): LeanStatus {
-    const { kind, leanZero } = vehicles.getActiveVehicle();
-    return { isZeroMissing: kind === 'motorcycle' && leanZero === null };
+interface LeanMonitorDependencies {
+  clock: Clock;
+  onMotion: Subscribe<MotionSample>;
+  fixFeed: FixFeed;
+  sampler: Sampler;
+  sensorDemand: Demand;
+  vehicles: Vehicles;
+  logger: Logger;
+}
+
+/** Changes when the estimator must start again, which a stored forward axis or a new name does not require. */
+function selectCalibrationKey(settings: VehicleSettings): string {
+  const { id, kind, leanZero } = selectActiveVehicle(settings);
+  return JSON.stringify([id, kind, leanZero?.up]);
+}
+
+export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMonitor {
+  const { clock, onMotion, fixFeed, sampler, sensorDemand, vehicles, logger } = dependencies;
+  const store = createStore<LeanStatus>(() => ({ isZeroMissing: false, isMountSuspect: false, peak: NO_PEAK_LEAN }));
+  let estimator: LeanEstimator | null = null;
+  let pushPeakSample = createPeakFilter(extendPeak);
+
+  function extendPeak(leanDeg: number): void {
+    const peak = extendPeakLean(store.getState().peak, leanDeg);
+    if (peak !== store.getState().peak) store.setState({ peak });
   }
-  const store = createStore<LeanStatus>(readStatus);
-  return { store, dispose: vehicles.store.subscribe(() => store.setState(readStatus())) };
+
+  function resetPeak(): void {
+    pushPeakSample = createPeakFilter(extendPeak);
+    store.setState({ peak: NO_PEAK_LEAN });
+  }
+
+  function storeForward(zero: LeanZero, forward: Vector3): void {
+    const { id } = vehicles.getActiveVehicle();
+    runIsolated(logger, `Storing the forward axis of vehicle ${id}`, () =>
+      vehicles.updateVehicle(id, { leanZero: { ...zero, forward, isForwardLearned: true } }),
+    );
+  }
+
+  function restartEstimator({ isUpright }: { isUpright: boolean }): void {
+    const settings = vehicles.store.getState();
+    const zero = selectActiveLeanZero(settings);
+    estimator = zero && new LeanEstimator(zero, { isUpright, onForwardLearned: (axis) => storeForward(zero, axis) });
+    sampler.setChannel('leanDeg', zero !== null && isUpright ? 0 : null);
+    store.setState({ isZeroMissing: selectHasLean(settings) && zero === null, isMountSuspect: false });
+    resetPeak();
+  }
+
+  function handleMotion(sample: MotionSample): void {
+    if (estimator === null) return;
+    const leanDeg = estimator.pushMotion(sample, clock.getMonotonicMs());
+    const { isMountSuspect } = estimator;
+    sampler.setChannel('leanDeg', leanDeg);
+    if (isMountSuspect !== store.getState().isMountSuspect) store.setState({ isMountSuspect });
+  }
+
+  function handleTick({ timeMs, values: { leanDeg, speedKmh, speedObdKmh } }: Sample): void {
+    if (estimator === null) return;
+    // The sampler substitutes OBD speed only without GPS, and never a saturated one.
+    if (speedKmh !== null && speedKmh === speedObdKmh) estimator.pushObdSpeed(speedKmh, timeMs);
+    pushPeakSample(timeMs, leanDeg ?? NaN, estimator.isRiding ? (speedKmh ?? NaN) : 0);
+  }
+
+  function subscribeToInputs(): Unsubscribe {
+    return combineSubscriptions(
+      onMotion(isolateListener(logger, 'Estimating lean', handleMotion)),
+      fixFeed.onFix(isolateListener(logger, 'Applying a fix to lean', (fix) => estimator?.pushFix(fix))),
+      sampler.onSample(isolateListener(logger, 'Applying a tick to lean', handleTick)),
+    );
+  }
+
+  restartEstimator({ isUpright: false });
+  return {
+    store,
+    setZero(leanZero) {
+      vehicles.updateVehicle(vehicles.getActiveVehicle().id, { leanZero });
+      restartEstimator({ isUpright: true });
+    },
+    resetPeak,
+    dispose: combineSubscriptions(
+      vehicles.store.subscribe((settings, previous) => {
+        if (selectCalibrationKey(settings) !== selectCalibrationKey(previous)) restartEstimator({ isUpright: false });
+      }),
+      subscribeWhile(vehicles.store, selectHasLean, () => sensorDemand.subscribeWhileAcquired(subscribeToInputs)),
+    ),
+  };
 }

@@ -68,6 +68,15 @@ export function selectActiveVehicle({ vehicles, activeVehicleId }: VehicleSettin
   return vehicles.find(({ id }) => id === activeVehicleId) ?? vehicles[0];
 }
 
+/** A car or kart shows and records no lean. */
+export function selectHasLean(settings: VehicleSettings): boolean {
+  return selectActiveVehicle(settings).kind === 'motorcycle';
+}
+
+export function selectActiveLeanZero(settings: VehicleSettings): LeanZero | null {
+  return selectHasLean(settings) ? selectActiveVehicle(settings).leanZero : null;
+}
+
 /** Every method that changes something throws, and changes nothing, when it cannot be saved. */
 export interface Vehicles {
   store: ReadonlyStore<VehicleSettings>;

@@ -1,0 +1,88 @@
+import type { Vector3 } from '../telemetry/motion';
+import { GRAVITY_MPS2 } from '../telemetry/units';
+import {
+  addScaled,
+  clampValue,
+  computeCross,
+  computeDot,
+  computeLowPassWeight,
+  computeNorm,
+  interpolateVector,
+  projectOntoPlane,
+  scaleVector,
+  ZERO_VECTOR,
+} from './vector';
+
+/** Removes bumps and keeps the rider's inputs. */
+const RATE_TIME_CONSTANT_S = 0.25;
+/** Slower than this, the steering turns far enough to move a phone on the handlebar. */
+const MIN_SPEED_MPS = 5;
+/** The largest |v·r/g| that a balanced bike produces. */
+const MAX_YAW_LOAD_G = 0.8;
+
+/** Lengths of the evidence vector, in rad²/s. One corner adds about 0.5. */
+export const EVIDENCE = {
+  /** The error across the vector. Divided by its length, it is the standard deviation of its direction. */
+  noise: 0.01,
+  /** Reached in the first bend. */
+  usable: 0.02,
+  /** The weight of a stored axis: the first corner outweighs it if the phone was turned since. */
+  stored: 0.1,
+  /** The limit while the mount seems to have moved. */
+  maxAfterSlip: 0.3,
+  /** Enough to store the axis. */
+  settled: 1.5,
+  /** The limit, at which new corners replace old ones. */
+  max: 4,
+} as const;
+
+export function computeImpliedLeanRad(speedMps: number, yawRateRadPerSec: number): number {
+  return Math.asin(clampValue((-speedMps * yawRateRadPerSec) / GRAVITY_MPS2, -MAX_YAW_LOAD_G, MAX_YAW_LOAD_G));
+}
+
+/**
+ * Finds the bike's forward axis from the gyroscope and the up axis alone. Let h be the rate perpendicular to up, and
+ * α = asin(−v·r/g) the lean that the yaw rate implies. Two terms then point forward, and are summed as evidence:
+ *
+ *   h·Δα                    the bike rolls about its forward axis as α changes
+ *   (up × h)·|r·tan α|·dt   a leaned bike always pitches nose-up through a corner
+ */
+export class ForwardLearner {
+  evidence: Vector3;
+  /** α, which needs no forward axis. */
+  impliedLeanRad = 0;
+  private smoothedRateRadPerSec: Vector3 | null = null;
+
+  constructor(storedForward: Vector3 | null) {
+    this.evidence = scaleVector(storedForward ?? ZERO_VECTOR, EVIDENCE.stored);
+  }
+
+  addStep(rateRadPerSec: Vector3, up: Vector3, speedMps: number, durationS: number): void {
+    const weight = computeLowPassWeight(durationS, RATE_TIME_CONSTANT_S);
+    // A filter that started from 0 in mid-corner would look like a roll about the pitch axis.
+    const previousRate = this.smoothedRateRadPerSec ?? rateRadPerSec;
+    this.smoothedRateRadPerSec = interpolateVector(previousRate, rateRadPerSec, weight);
+    const yawRateRadPerSec = computeDot(this.smoothedRateRadPerSec, up);
+    const leanRad = (this.impliedLeanRad = computeImpliedLeanRad(speedMps, yawRateRadPerSec));
+    if (speedMps < MIN_SPEED_MPS) return;
+
+    // Both at the same speed, so that the jump at each new fix is not taken for a roll.
+    const leanChangeRad = leanRad - computeImpliedLeanRad(speedMps, computeDot(previousRate, up));
+    const horizontalRate = projectOntoPlane(this.smoothedRateRadPerSec, up);
+    const pitchChangeRad = Math.abs(yawRateRadPerSec * Math.tan(leanRad)) * durationS;
+    this.evidence = addScaled(this.evidence, horizontalRate, leanChangeRad);
+    this.evidence = addScaled(this.evidence, computeCross(up, horizontalRate), pitchChangeRad);
+  }
+
+  /** Call when the next step will not follow the previous one. */
+  skipStep(): void {
+    this.smoothedRateRadPerSec = null;
+  }
+
+  /** Returns the length of the evidence, after shortening it to at most `maxLength`. */
+  limitEvidence(maxLength: number): number {
+    const length = computeNorm(this.evidence);
+    if (length > maxLength) this.evidence = scaleVector(this.evidence, maxLength / length);
+    return Math.min(length, maxLength);
+  }
+}

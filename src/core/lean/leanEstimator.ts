@@ -1,0 +1,181 @@
+import type { MotionSample, Vector3 } from '../telemetry/motion';
+import type { GnssFix } from '../telemetry/sample';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '../telemetry/units';
+import type { LeanZero } from '../vehicles/vehicles';
+import { computeImpliedLeanRad, EVIDENCE, ForwardLearner } from './forwardLearner';
+import { CHASSIS_ROLL_FACTOR, LeanModel, MIN_BALANCE_SPEED_MPS, UNMEASURED_SPEED } from './leanModel';
+import { INITIAL_SIGMA } from './leanNoise';
+import { isValidMotionSample, MotionAverager, type MotionStep } from './motionAverager';
+import { MAX_LEAN_DEG } from './peakLean';
+import { SlipDetector } from './slipDetector';
+import { advanceStandstillRollRad, computeGravityRollRad, isNearOneG, StandstillDetector } from './standstill';
+import { addScaled, clampValue, computeDot, computeNorm } from './vector';
+import { VelocityAiding } from './velocityAiding';
+
+/** Roll is integrated at every sample, and corrected once per step. Shorter steps are no more accurate. */
+const MIN_STEP_DURATION_S = 0.075;
+/** One sample says nothing about a longer interval, so that is not integrated. */
+const MAX_SAMPLE_INTERVAL_S = 0.25;
+/** After a longer gap, the previous roll is no better than a guess. */
+const MAX_BRIDGED_GAP_S = 1;
+/** Twice the rate of the quickest change of direction. The bike is tumbling, or the phone is loose. */
+const MAX_RIDING_RATE_RAD_PER_SEC = 5;
+/** More than a zero that was set on the side stand, which the filter corrects without a warning. */
+const MIN_MOUNT_SHIFT_COSINE = Math.cos(20 * RAD_PER_DEG);
+/** The forward axis is stored only under this roll, so never at the start of a fall. */
+const MAX_UPRIGHT_ROLL_RAD = 10 * RAD_PER_DEG;
+
+export interface LeanEstimatorOptions {
+  /** True directly after zeroing, when lean is known to be 0. */
+  isUpright?: boolean;
+  /** Called at most once, and only if the zero has no learned axis yet. */
+  onForwardLearned?: (forward: Vector3) => void;
+}
+
+/** Estimates lean with LeanModel while the bike is ridden, and from gravity otherwise. Times are monotonic. */
+export class LeanEstimator {
+  /** True while the balance equations apply. */
+  isRiding = false;
+  /** True when lean is clamped, or the phone is not where it was zeroed. */
+  isMountSuspect = false;
+  private readonly zeroUp: Vector3;
+  private readonly model: LeanModel;
+  private readonly aiding: VelocityAiding;
+  private readonly forwardLearner: ForwardLearner;
+  private readonly averager = new MotionAverager();
+  private readonly standstillDetector = new StandstillDetector();
+  private readonly slipDetector = new SlipDetector();
+  private onForwardLearned: LeanEstimatorOptions['onForwardLearned'];
+  private previousSensorTimeMs: number | null = null;
+  private isRollKnown: boolean;
+  private rollBiasRadPerSec = 0;
+  private hasMountShifted = false;
+
+  constructor(zero: LeanZero, { isUpright = false, onForwardLearned }: LeanEstimatorOptions = {}) {
+    this.zeroUp = zero.up;
+    this.model = new LeanModel(zero.up, zero.forward);
+    this.aiding = new VelocityAiding(this.model);
+    this.forwardLearner = new ForwardLearner(zero.isForwardLearned ? zero.forward : null);
+    this.isRollKnown = isUpright;
+    if (zero.isForwardLearned) this.model.setForward(zero.forward, EVIDENCE.noise / EVIDENCE.stored);
+    else this.onForwardLearned = onForwardLearned;
+  }
+
+  /** Returns lean within ±MAX_LEAN_DEG, negative to the left, or null when it is unknown. */
+  pushMotion(sample: MotionSample, nowMs: number): number | null {
+    if (!isValidMotionSample(sample)) return null;
+    const intervalS = (sample.sensorTimeMs - (this.previousSensorTimeMs ?? sample.sensorTimeMs)) / 1000;
+    if (Math.abs(intervalS) > MAX_SAMPLE_INTERVAL_S) this.skipGap(Math.abs(intervalS));
+    else if (intervalS < 0) return this.readLeanDeg();
+    else this.averager.addSample(sample, intervalS);
+    this.previousSensorTimeMs = sample.sensorTimeMs;
+    if (this.averager.durationS >= MIN_STEP_DURATION_S) this.applyStep(this.averager.takeStep(), nowMs);
+    return this.readLeanDeg();
+  }
+
+  pushFix(fix: GnssFix): void {
+    this.aiding.applyFix(fix);
+  }
+
+  pushObdSpeed(speedKmh: number, timeMs: number): void {
+    this.aiding.applyObdSpeed(speedKmh, timeMs);
+  }
+
+  private readLeanDeg(): number | null {
+    const { model, averager } = this;
+    const rollSinceStepRad =
+      this.isRiding && model.isForwardKnown
+        ? computeDot(averager.rotationRad, model.axes.forward) - this.rollBiasRadPerSec * averager.durationS
+        : 0;
+    const leanDeg = (model.getRollRad() + rollSinceStepRad) / RAD_PER_DEG;
+    const isUnusable = this.isRiding ? this.slipDetector.isLeanUnusable : this.standstillDetector.isPitched;
+    this.isMountSuspect = isUnusable || this.hasMountShifted || Math.abs(leanDeg) > MAX_LEAN_DEG;
+    return this.isRollKnown && !isUnusable ? clampValue(leanDeg, -MAX_LEAN_DEG, MAX_LEAN_DEG) : null;
+  }
+
+  private skipGap(gapS: number): void {
+    this.averager.clearSamples();
+    this.restartRiding(this.model.getRollRad(), Math.min(1, gapS / MAX_BRIDGED_GAP_S) * INITIAL_SIGMA.unknownRollRad);
+    if (gapS > MAX_BRIDGED_GAP_S) this.isRollKnown = false;
+  }
+
+  /** Sets the roll from which the next riding step starts, after rotation that the model did not integrate. */
+  private restartRiding(rollRad: number, sigmaRad: number): void {
+    this.model.resetRoll(rollRad, sigmaRad);
+    this.aiding.invalidateHeading();
+    this.forwardLearner.skipStep();
+  }
+
+  private applyStep(step: MotionStep, nowMs: number): void {
+    const { model, aiding } = this;
+    const biasRadPerSec = model.getBiasRadPerSec();
+    step.gyroRadPerSec = addScaled(step.gyroRadPerSec, biasRadPerSec, -1);
+    aiding.predictSpeed(nowMs, step.durationS);
+    if (!this.isRollKnown) this.initializeRoll(step);
+    this.standstillDetector.addStep(step, model.axes, model.getRollRad());
+    const isMoving = this.isMoving();
+    this.isRiding = isMoving && !this.isFalling(step);
+    if (this.isRiding) this.applyRidingStep(step);
+    else this.applyStandstillStep(step, isMoving ? 0 : (aiding.getMeasuredSpeedMps() ?? 0));
+    this.rollBiasRadPerSec = computeDot(biasRadPerSec, model.axes.forward);
+  }
+
+  private initializeRoll(step: MotionStep): void {
+    const { axes } = this.model;
+    const yawRateRadPerSec = computeDot(step.gyroRadPerSec, axes.up);
+    const rollRad = isNearOneG(step)
+      ? computeGravityRollRad(step, axes, 0)
+      : CHASSIS_ROLL_FACTOR * computeImpliedLeanRad(this.getUnfilteredSpeedMps(), yawRateRadPerSec);
+    this.restartRiding(rollRad, INITIAL_SIGMA.unknownRollRad);
+    this.isRollKnown = true;
+  }
+
+  /** Independent of the model, so that a wrong forward axis cannot confirm itself through the model's speed. */
+  private getUnfilteredSpeedMps(): number {
+    return this.aiding.getMeasuredSpeedMps() ?? UNMEASURED_SPEED.meanMps;
+  }
+
+  private isMoving(): boolean {
+    const measuredSpeedMps = this.aiding.getMeasuredSpeedMps();
+    if (measuredSpeedMps === null) return !this.standstillDetector.isStandstill();
+    // The prediction overshoots at the end of hard braking, and the measurement lags at a launch.
+    return Math.max(measuredSpeedMps, this.model.getSpeedMps()) > MIN_BALANCE_SPEED_MPS;
+  }
+
+  private isFalling({ gyroRadPerSec, durationS }: MotionStep): boolean {
+    const rollRad = this.model.getRollRad() + computeDot(gyroRadPerSec, this.model.axes.forward) * durationS;
+    return Math.abs(rollRad) > MAX_LEAN_DEG * RAD_PER_DEG || computeNorm(gyroRadPerSec) > MAX_RIDING_RATE_RAD_PER_SEC;
+  }
+
+  /** Changes neither the axes nor the bias, so handling the phone or dropping the bike cannot corrupt them. */
+  private applyStandstillStep(step: MotionStep, speedMps: number): void {
+    const rollRad = advanceStandstillRollRad(this.model.getRollRad(), step, this.model.axes, speedMps);
+    this.restartRiding(rollRad, INITIAL_SIGMA.gravityRollRad);
+    this.slipDetector.addStep(0, 0, 1, step.durationS);
+  }
+
+  private applyRidingStep(step: MotionStep): void {
+    const { model, slipDetector } = this;
+    const mountNoiseRadPerSqrtS = slipDetector.getMountNoiseRadPerSqrtS();
+    model.addMountNoise(mountNoiseRadPerSqrtS, step.durationS);
+    model.applyRidingStep(step.gyroRadPerSec, step.durationS);
+    this.aiding.recordTurn(step.durationS);
+    const upLoadG = computeDot(step.accelMps2, model.axes.up) / GRAVITY_MPS2;
+    slipDetector.addStep(model.yawResidualG, model.pitchResidualG, upLoadG, step.durationS);
+    this.hasMountShifted = computeDot(model.axes.up, this.zeroUp) < MIN_MOUNT_SHIFT_COSINE;
+    this.learnForward(step, mountNoiseRadPerSqrtS > 0 ? EVIDENCE.maxAfterSlip : EVIDENCE.max);
+  }
+
+  private learnForward({ gyroRadPerSec, durationS }: MotionStep, maxEvidence: number): void {
+    const { model, forwardLearner, onForwardLearned } = this;
+    forwardLearner.addStep(gyroRadPerSec, model.axes.up, this.getUnfilteredSpeedMps(), durationS);
+    const evidence = forwardLearner.limitEvidence(maxEvidence);
+    if (evidence >= EVIDENCE.usable) model.setForward(forwardLearner.evidence, EVIDENCE.noise / evidence);
+    else if (!model.isForwardKnown)
+      model.resetRoll(CHASSIS_ROLL_FACTOR * forwardLearner.impliedLeanRad, INITIAL_SIGMA.impliedRollRad);
+    if (evidence < EVIDENCE.settled || this.isMountSuspect || Math.abs(model.getRollRad()) > MAX_UPRIGHT_ROLL_RAD)
+      return;
+    this.onForwardLearned = undefined;
+    onForwardLearned?.(model.axes.forward);
+  }
+}

@@ -1,0 +1,31 @@
+import type { Logger } from '../runtime/logger';
+import { createDemand } from '../runtime/store';
+import { combineSubscriptions, createEmitter, type Subscribe } from '../runtime/subscription';
+import type { MotionSample, MotionSource } from '../telemetry/motion';
+
+/** Keeps a listener's exceptions out of a sensor, fix or tick callback. Logs only the first, as they would repeat. */
+export function isolateListener<Event>(
+  logger: Logger,
+  listenerName: string,
+  listener: (event: Event) => void,
+): (event: Event) => void {
+  let hasFailed = false;
+  return (event) => {
+    try {
+      listener(event);
+    } catch (error) {
+      if (!hasFailed) logger.error(`${listenerName} failed`, error);
+      hasFailed = true;
+    }
+  };
+}
+
+/** Shares one subscription to the sensors, which is open only while there is a listener. */
+export function createMotionFeed(motion: MotionSource, logger: Logger): Subscribe<MotionSample> {
+  const samples = createEmitter<MotionSample>();
+  const demand = createDemand();
+  demand.subscribeWhileAcquired(() =>
+    motion.watchMotion(samples.emit, (error) => logger.error('Motion updates failed', error)),
+  );
+  return (listener) => combineSubscriptions(samples.subscribe(listener), demand.acquire());
+}

@@ -1,0 +1,88 @@
+/** Lean from gravity, for a bike that is parked, at walking pace or on its side. */
+import { wrapAngleDeg } from '../telemetry/geodesy';
+import type { Vector3 } from '../telemetry/motion';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '../telemetry/units';
+import { MAX_BIAS_RAD_PER_SEC, type BikeAxes } from './leanModel';
+import type { MotionStep } from './motionAverager';
+import { computeDot, computeLowPassWeight, computeNorm, interpolateVector } from './vector';
+
+/** Averages out an idling engine, and still settles within 2 s. */
+const GRAVITY_TIME_CONSTANT_S = 0.3;
+/** Further than this from 1 g, a step shows a launch, braking or a saturated sensor instead of gravity. */
+const MAX_STEP_GRAVITY_ERROR_G = 0.1;
+/** The same limit for the low-passed magnitude. A corner at 18° exceeds it. */
+const MAX_MEAN_GRAVITY_ERROR_G = 0.05;
+/** A parked bike's gyroscope and accelerometer agree on roll to within this: 3°. */
+const MAX_ROLL_DISAGREEMENT_RAD = 0.05;
+/** A balanced bike never sustains this much lateral force, which is a static tilt of 12°. */
+const MIN_TILT_MPS2 = 2;
+/** How long a moving bike can meet each test by chance. */
+const MIN_STILL_DURATION_S = 0.5;
+const MIN_TILT_DURATION_S = 0.3;
+/** A pitch of 28°, which is steeper than any paddock, for longer than gentle braking can imitate it. */
+const MAX_PITCH_MPS2 = 4.6;
+const MIN_PITCH_DURATION_S = 2;
+
+/** Removes the centripetal force at `speedMps` from the accelerometer. */
+export function computeGravityRollRad(step: MotionStep, { left, up }: BikeAxes, speedMps: number): number {
+  return Math.atan2(
+    computeDot(step.accelMps2, left) - speedMps * computeDot(step.gyroRadPerSec, up),
+    computeDot(step.accelMps2, up) + speedMps * computeDot(step.gyroRadPerSec, left),
+  );
+}
+
+export function isNearOneG({ accelMps2 }: MotionStep): boolean {
+  return Math.abs(computeNorm(accelMps2) / GRAVITY_MPS2 - 1) < MAX_STEP_GRAVITY_ERROR_G;
+}
+
+function wrapAngleRad(angleRad: number): number {
+  return wrapAngleDeg(angleRad / RAD_PER_DEG) * RAD_PER_DEG;
+}
+
+/** One step of a complementary filter. */
+export function advanceStandstillRollRad(rollRad: number, step: MotionStep, axes: BikeAxes, speedMps: number): number {
+  const rollRateRadPerSec = computeDot(step.gyroRadPerSec, axes.forward);
+  const isRolling = Math.abs(rollRateRadPerSec) > MAX_BIAS_RAD_PER_SEC;
+  const predictedRad = rollRad + (isRolling ? rollRateRadPerSec * step.durationS : 0);
+  const errorRad = isNearOneG(step) ? wrapAngleRad(computeGravityRollRad(step, axes, speedMps) - predictedRad) : 0;
+  return wrapAngleRad(predictedRad + computeLowPassWeight(step.durationS, GRAVITY_TIME_CONSTANT_S) * errorRad);
+}
+
+/** Recognizes a parked bike without a speed. Nothing is latched, because a smooth straight can pass for one. */
+export class StandstillDetector {
+  /** True when gravity lies far along the forward axis, so the phone is not where it was zeroed. */
+  isPitched = false;
+  private meanAccelMps2: Vector3 | null = null;
+  private meanLoadG = 1;
+  private stillDurationS = MIN_STILL_DURATION_S;
+  private tiltDurationS = 0;
+
+  addStep(step: MotionStep, axes: BikeAxes, rollRad: number): void {
+    const { accelMps2, durationS } = step;
+    const weight = computeLowPassWeight(durationS, GRAVITY_TIME_CONSTANT_S);
+    this.meanAccelMps2 = interpolateVector(this.meanAccelMps2 ?? accelMps2, accelMps2, weight);
+    this.meanLoadG += weight * (computeNorm(accelMps2) / GRAVITY_MPS2 - this.meanLoadG);
+    const isGravity = Math.abs(this.meanLoadG - 1) < MAX_MEAN_GRAVITY_ERROR_G;
+    const isTilted = isGravity && Math.abs(computeDot(this.meanAccelMps2, axes.left)) > MIN_TILT_MPS2;
+    this.stillDurationS = isGravity && !isTurning(step, axes, rollRad) ? this.stillDurationS + durationS : 0;
+    this.tiltDurationS = isTilted ? this.tiltDurationS + durationS : 0;
+    this.isPitched =
+      this.stillDurationS >= MIN_PITCH_DURATION_S &&
+      Math.abs(computeDot(this.meanAccelMps2, axes.forward)) > MAX_PITCH_MPS2;
+  }
+
+  isStandstill(): boolean {
+    return this.stillDurationS >= MIN_STILL_DURATION_S || this.tiltDurationS >= MIN_TILT_DURATION_S;
+  }
+}
+
+/** Gravity follows the roll of a parked bike, but not of one that turns in. */
+function isTurning(step: MotionStep, axes: BikeAxes, rollRad: number): boolean {
+  const { gyroRadPerSec, durationS } = step;
+  const rollRateRadPerSec = computeDot(gyroRadPerSec, axes.forward);
+  const squaredRate = computeDot(gyroRadPerSec, gyroRadPerSec);
+  if (squaredRate < MAX_BIAS_RAD_PER_SEC ** 2) return false;
+  if (squaredRate - rollRateRadPerSec ** 2 > MAX_BIAS_RAD_PER_SEC ** 2) return true;
+  const disagreementRad = rollRad + rollRateRadPerSec * durationS - computeGravityRollRad(step, axes, 0);
+  return Math.abs(disagreementRad) > MAX_ROLL_DISAGREEMENT_RAD;
+}
