@@ -1,5 +1,53 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+
+import { DEFAULT_RPM_RANGES, selectActiveVehicle, type VehicleProfile } from '../../core/vehicles/vehicles';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Section } from '../components/Section';
+import { useServices } from '../servicesContext';
+import { VehicleDialog } from './VehicleDialog';
+import { VehicleRow } from './VehicleRow';
+
+const NEW_PROFILE: VehicleProfile = { name: '', kind: 'motorcycle', ...DEFAULT_RPM_RANGES.motorcycle };
 
 export function VehicleSettings(): ReactNode {
-  return null;
+  const { vehicles, recorder } = useServices();
+  const settings = useStore(vehicles.store);
+  // A session belongs to one vehicle.
+  const isRecording = useStore(recorder.store, ({ recording }) => recording !== null);
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <Section title="Vehicles">
+      <View role="radiogroup" aria-label="Vehicle" style={styles.list}>
+        {settings.vehicles.map((vehicle) => (
+          <VehicleRow
+            key={vehicle.id}
+            vehicle={vehicle}
+            isActive={vehicle === selectActiveVehicle(settings)}
+            isDeletable={settings.vehicles.length > 1}
+            isLocked={isRecording}
+          />
+        ))}
+      </View>
+      <Button icon="add" label="Add vehicle" isDisabled={isRecording} onPress={() => setIsAdding(true)} />
+      <AppText variant="caption">
+        {isRecording
+          ? 'Stop the recording to change vehicles.'
+          : 'Each vehicle keeps its own lean zero, rpm range, OBD adapter and best laps. A car or kart has no lean.'}
+      </AppText>
+      {isAdding && (
+        <VehicleDialog
+          title="Add vehicle"
+          initialProfile={NEW_PROFILE}
+          onSave={(profile) => vehicles.activateVehicle(vehicles.addVehicle(profile))}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </Section>
+  );
 }
+
+const styles = StyleSheet.create(({ space }) => ({ list: { gap: space.sm } }));
