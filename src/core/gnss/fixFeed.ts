@@ -1,39 +1,101 @@
 import type { Clock } from '../runtime/clock';
+import { createRateMeter, type RateMeter } from '../runtime/rateMeter';
 import { createEmitter, type Subscribe } from '../runtime/subscription';
 import { isValidPosition } from '../telemetry/geodesy';
-import type { GnssFix, GnssSource } from '../telemetry/sample';
+import { MAX_FIX_GAP_MS, type GnssFix, type GnssSource } from '../telemetry/sample';
 import type { Sampler } from '../telemetry/sampler';
 import { createFixTimeMapper, type EstimateReason, type FixTimeMapper } from './fixTimeMapper';
+import { computeHandoverShiftMs, type StampedFix } from './handover';
 import type { RawFix } from './ports';
 
-/** Turns the sources' raw fixes into one stream with strictly increasing monotonic times. */
+/** The external receiver has stopped once it misses this many fixes, within the two limits below. */
+const MAX_MISSED_FIX_COUNT = 3;
+const MIN_EXTERNAL_TIMEOUT_MS = 700;
+const MAX_EXTERNAL_TIMEOUT_MS = 1500;
+
+/**
+ * Turns the sources' raw fixes into one stream with strictly increasing monotonic times.
+ * The external receiver's fixes replace the phone's for as long as they arrive.
+ */
 export interface FixFeed {
   pushRawFix: (source: GnssSource, rawFix: RawFix) => void;
   /** Fires after the sampler has the fix. */
   onFix: Subscribe<GnssFix>;
+  /** Measured from the source's latest timestamps. */
+  getRateHz: (source: GnssSource) => number | null;
   requestClockEstimate: (reason: EstimateReason) => void;
+}
+
+interface SourceState {
+  timeMapper: FixTimeMapper;
+  rateMeter: RateMeter;
+  /** Added to each mapped time, to continue the other source's timeline. */
+  shiftMs: number;
+  lastArrivalMs: number;
+}
+
+function createSourceState(source: GnssSource): SourceState {
+  return {
+    timeMapper: createFixTimeMapper(source),
+    rateMeter: createRateMeter(MAX_FIX_GAP_MS),
+    shiftMs: 0,
+    lastArrivalMs: -Infinity,
+  };
 }
 
 export function createFixFeed({ clock, sampler }: { clock: Clock; sampler: Sampler }): FixFeed {
   const fixes = createEmitter<GnssFix>();
-  const timeMappers: Record<GnssSource, FixTimeMapper> = {
-    phone: createFixTimeMapper(),
-    external: createFixTimeMapper(),
-  };
-  let lastFixTimeMs = -Infinity;
+  const sources = { phone: createSourceState('phone'), external: createSourceState('external') };
+  let lastPublished: StampedFix | null = null;
+  /** The phone's latest replaced fix. With it, a handover need not wait for the phone's next one. */
+  let standby: StampedFix | null = null;
+
+  function isExternalActive(nowMs: number): boolean {
+    const { rateMeter, lastArrivalMs } = sources.external;
+    const timeoutMs = (MAX_MISSED_FIX_COUNT * 1000) / (rateMeter.getRateHz() ?? 1);
+    return nowMs - lastArrivalMs <= Math.min(MAX_EXTERNAL_TIMEOUT_MS, Math.max(MIN_EXTERNAL_TIMEOUT_MS, timeoutMs));
+  }
+
+  function publishFix(stampedFix: StampedFix): void {
+    const { fix } = stampedFix;
+    if (lastPublished !== null) {
+      const shiftMs = fix.source === lastPublished.fix.source ? 0 : computeHandoverShiftMs(lastPublished, stampedFix);
+      fix.timeMs += shiftMs;
+      if (fix.timeMs <= lastPublished.fix.timeMs) return;
+      sources[fix.source].shiftMs += shiftMs;
+    }
+    lastPublished = stampedFix;
+    sampler.setFix(fix);
+    fixes.emit(fix);
+  }
+
+  sampler.displayStore.subscribe(({ timeMs }) => {
+    const standbyFix = standby;
+    if (standbyFix === null || isExternalActive(timeMs)) return;
+    standby = null;
+    if (timeMs - sources.phone.lastArrivalMs <= MAX_EXTERNAL_TIMEOUT_MS) publishFix(standbyFix);
+  });
 
   return {
     pushRawFix(source, { epochMs, latitudeDeg, longitudeDeg, altitudeM, speedKmh, headingDeg, accuracyM }) {
       if (!isValidPosition(latitudeDeg, longitudeDeg) || !Number.isFinite(epochMs)) return;
+      const state = sources[source];
       const arrival = { monotonicMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
-      const timeMs = timeMappers[source].mapFixTime(epochMs, arrival);
-      if (timeMs <= lastFixTimeMs) return;
-      lastFixTimeMs = timeMs;
+      const timeMs = state.timeMapper.mapFixTime(epochMs, arrival) + state.shiftMs;
+      state.lastArrivalMs = arrival.monotonicMs;
+      state.rateMeter.pushEvent(epochMs);
       const fix: GnssFix = { timeMs, source, latitudeDeg, longitudeDeg, altitudeM, speedKmh, headingDeg, accuracyM };
-      sampler.setFix(fix);
-      fixes.emit(fix);
+      const isReplaced = source === 'phone' && isExternalActive(arrival.monotonicMs);
+      if (source === 'phone') standby = isReplaced ? { fix, epochMs } : null;
+      if (!isReplaced) publishFix({ fix, epochMs });
     },
     onFix: fixes.subscribe,
-    requestClockEstimate: (reason) => Object.values(timeMappers).forEach((mapper) => mapper.requestEstimate(reason)),
+    getRateHz: (source) => sources[source].rateMeter.getRateHz(),
+    requestClockEstimate(reason) {
+      for (const state of Object.values(sources)) {
+        state.timeMapper.requestEstimate(reason);
+        if (reason !== 'resume') state.shiftMs = 0;
+      }
+    },
   };
 }

@@ -1,5 +1,7 @@
+import type { GnssSource } from '../telemetry/sample';
+
 /** The wall clock is trusted when it implies that the earliest delivery took at most this long. */
-const MAX_PLAUSIBLE_LATENCY_MS = 1500;
+const MAX_PLAUSIBLE_LATENCY_MS: Record<GnssSource, number> = { phone: 1500, external: 400 };
 /** Absorbs the rounding of two clocks that are read one after the other. */
 const CLOCK_READ_TOLERANCE_MS = 5;
 /** A smaller change of an offset cannot be told from delivery jitter. */
@@ -30,7 +32,7 @@ export interface FixTimeMapper {
   requestEstimate: (reason: EstimateReason) => void;
 }
 
-export function createFixTimeMapper(): FixTimeMapper {
+export function createFixTimeMapper(source: GnssSource): FixTimeMapper {
   /** Every offset here is monotonic time minus epoch time. */
   let offsetMs = NaN;
   let knownWallOffsetMs = NaN;
@@ -42,7 +44,7 @@ export function createFixTimeMapper(): FixTimeMapper {
   function estimateOffsetMs(wallOffsetMs: number): number {
     const earliestArrivalOffsetMs = Math.min(...arrivalOffsetsMs);
     const latencyMs = earliestArrivalOffsetMs - wallOffsetMs;
-    const isWallClockPlausible = latencyMs >= -CLOCK_READ_TOLERANCE_MS && latencyMs <= MAX_PLAUSIBLE_LATENCY_MS;
+    const isWallClockPlausible = latencyMs >= -CLOCK_READ_TOLERANCE_MS && latencyMs <= MAX_PLAUSIBLE_LATENCY_MS[source];
     return Math.round(isWallClockPlausible ? wallOffsetMs : earliestArrivalOffsetMs);
   }
 

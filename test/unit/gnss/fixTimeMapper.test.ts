@@ -10,7 +10,7 @@ const stepArbitrary = fc.oneof(fc.integer({ min: 1000, max: 1e9 }), fc.integer({
 
 /** Maps one fix per second, and returns the intervals between the mapped times. */
 function mapIntervals(latenciesMs, { wallErrorMs = 0, wallStepMs = 0, sourceStepMs = 0 }) {
-  const mapper = createFixTimeMapper();
+  const mapper = createFixTimeMapper('phone');
   const timesMs = latenciesMs.map((latencyMs, index) => {
     const measuredMs = index * 1000;
     const monotonicMs = measuredMs + latencyMs;
