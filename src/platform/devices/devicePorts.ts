@@ -1,5 +1,8 @@
+import { Platform } from 'react-native';
+
 import type { DevicePorts } from '../../services/deviceServices';
+import { createBleCentral } from './bleCentral';
 
 export function createDevicePorts(): DevicePorts {
-  return {};
+  return { bleCentral: createBleCentral(Platform.OS === 'ios' ? 'ios' : 'android') };
 }
