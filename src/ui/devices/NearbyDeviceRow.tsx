@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { NearbyDevice } from '../../core/bluetooth/deviceScanner';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { DEVICE_KIND_LABELS } from './statusText';
+
+const KIND_ICONS = { obd: 'speed', gnss: 'satellite-alt' } as const;
+/** Each bar is lit at or above its signal strength. */
+const BAR_THRESHOLDS_DBM = [-Infinity, -80, -70, -60];
+
+function SignalBars({ rssiDbm }: { rssiDbm: number }): ReactNode {
+  return (
+    <View style={styles.bars}>
+      {BAR_THRESHOLDS_DBM.map((thresholdDbm, index) => (
+        <View key={thresholdDbm} style={styles.bar(index, rssiDbm >= thresholdDbm)} />
+      ))}
+    </View>
+  );
+}
+
+export function NearbyDeviceRow({ device, onPress }: { device: NearbyDevice; onPress: () => void }): ReactNode {
+  const { name, kind, rssiDbm } = device;
+  const kindLabel = kind === null ? 'Other device' : DEVICE_KIND_LABELS[kind];
+  const signalText = `${String(rssiDbm).replace('-', '−')} dBm`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Connect ${name}`}
+      accessibilityHint={`${kindLabel}, signal ${signalText}`}
+      onPress={onPress}
+      style={({ pressed }) => styles.row(pressed)}
+    >
+      <Icon name={kind === null ? 'bluetooth' : KIND_ICONS[kind]} color={kind === null ? 'secondaryText' : 'text'} />
+      <View style={styles.identity}>
+        <AppText variant="strong" numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppText variant="caption">{kindLabel} · Tap to connect</AppText>
+      </View>
+      <View style={styles.signal}>
+        <SignalBars rssiDbm={rssiDbm} />
+        <AppText variant="label">{signalText}</AppText>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, space, minTouchSize, pressedOpacity }) => ({
+  row: (isPressed: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: minTouchSize,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+    opacity: isPressed ? pressedOpacity : 1,
+  }),
+  identity: { flex: 1 },
+  signal: { alignItems: 'flex-end', gap: space.xs },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  bar: (index: number, isLit: boolean) => ({
+    width: 5,
+    height: 6 + 4 * index,
+    backgroundColor: isLit ? colors.text : colors.rule,
+  }),
+}));
