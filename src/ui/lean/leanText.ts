@@ -11,10 +11,14 @@ export const ZERO_OUTCOME_TEXTS: Record<ZeroOutcome, string> = {
   notSaved: 'Could not save the zero. Free some storage.',
 };
 
+export function roundLean(leanDeg: number): number {
+  return Math.round(leanDeg * 10) / 10;
+}
+
 /** Signed, to 0.1°. A value that rounds to 0 has no sign. */
 export function formatLean(leanDeg: number | null): string {
   if (leanDeg === null) return ABSENT_TEXT;
-  const roundedDeg = Math.round(leanDeg * 10) / 10;
+  const roundedDeg = roundLean(leanDeg);
   return `${roundedDeg > 0 ? '+' : ''}${roundedDeg.toFixed(1)}°`;
 }
 
