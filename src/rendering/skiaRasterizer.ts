@@ -24,9 +24,9 @@ export function createSkiaRasterizer(skia: typeof Skia, paintDisplayList: PaintD
 
       return {
         setStaticLayer(displayList) {
-          staticImage?.dispose();
           canvas.clear(transparent);
           paintDisplayList(canvas, displayList);
+          staticImage?.dispose();
           staticImage = surface.makeImageSnapshot();
         },
         renderPixels(dynamicLayer) {

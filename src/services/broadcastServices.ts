@@ -1,19 +1,35 @@
+import { createBroadcaster, type Broadcaster } from '../core/broadcast/broadcaster';
 import type { CapturePermissions, OverlayRasterizer, SecureStorage, StreamPublisher } from '../core/broadcast/ports';
+import { createStreamProfile, type StreamProfile } from '../core/broadcast/streamProfile';
+import { streamSettingsSchema, type StreamSettings } from '../core/broadcast/streamSettings';
+import type { SettingsGroup } from '../core/runtime/settings';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
+import type { TimingServices } from './timingServices';
 
 export interface BroadcastPorts {
-  streamPublisher?: StreamPublisher;
-  secureStorage?: SecureStorage;
-  capturePermissions?: CapturePermissions;
-  loadOverlayRasterizer?: () => Promise<OverlayRasterizer>;
+  streamPublisher: StreamPublisher;
+  secureStorage: SecureStorage;
+  capturePermissions: CapturePermissions;
+  loadOverlayRasterizer: () => Promise<OverlayRasterizer>;
 }
 
-export interface BroadcastServices {}
+export interface BroadcastServices {
+  streamSettings: SettingsGroup<StreamSettings>;
+  streamProfile: StreamProfile;
+  broadcaster: Broadcaster;
+}
 
 export function createBroadcastServices(
-  _ports: BasePorts & BroadcastPorts,
-  _services: SharedServices,
+  ports: BasePorts & BroadcastPorts,
+  services: SharedServices & TimingServices,
 ): BroadcastServices {
-  return {};
+  const streamSettings = services.openSettings('stream', streamSettingsSchema);
+  const dependencies = { ...ports, ...services, streamSettings };
+  const broadcaster = createBroadcaster({
+    ...dependencies,
+    getDeltaMs: () => services.liveDeltaStore.getState().deltaMs,
+  });
+  services.addDisposers(broadcaster.dispose);
+  return { streamSettings, streamProfile: createStreamProfile(dependencies), broadcaster };
 }

@@ -86,7 +86,7 @@ export interface StreamPublisher {
   selectVideoSource: (source: VideoSource) => Promise<void>;
   /** Opens `source`, even if it is already selected. Rejects when it is absent. */
   selectAudioSource: (source: AudioSource) => Promise<void>;
-  /** A muted stream keeps a silent audio track. */
+  /** A muted stream keeps a silent audio track, and stays muted when the audio source changes. */
   setMuted: (isMuted: boolean) => void;
   /** Applies to the running encoder and to later connections. */
   setVideoBitrate: (bitrateBps: number) => void;
@@ -121,8 +121,6 @@ export interface CapturePermissionStatus {
 }
 
 export interface CapturePermissions {
-  /** Never prompts. */
-  getStatus?: () => Promise<CapturePermissionStatus>;
   /** Prompts for what is missing. On Android it also asks for notifications, whose denial changes nothing. */
   requestPermissions: () => Promise<CapturePermissionStatus>;
   openSystemSettings: () => void;

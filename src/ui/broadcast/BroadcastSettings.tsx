@@ -1,5 +1,47 @@
 import type { ReactNode } from 'react';
 
+import { MAX_OUTAGE_MS } from '../../core/broadcast/connectionState';
+import { GAUGE_IDS, type GaugeId } from '../../core/graphics/gauges/gauge';
+import { Section } from '../components/Section';
+import { SwitchRow } from '../components/SwitchRow';
+import { AudioSourceControl, ResolutionControl } from './SourceControls';
+import { useStreamSettings } from './useStreamSettings';
+
+const GAUGE_TEXTS: Record<GaugeId, { label: string; description?: string }> = {
+  speed: { label: 'Speed' },
+  rpm: { label: 'RPM', description: 'Needs an OBD adapter.' },
+  lapTimer: { label: 'Lap timer' },
+  delta: { label: 'Delta' },
+  lean: { label: 'Lean angle', description: 'Motorcycles only.' },
+  map: { label: 'Track map' },
+};
+
 export function BroadcastSettings(): ReactNode {
-  return null;
+  const [{ overlayGauges, shouldKeepTrying }, saveSettings] = useStreamSettings();
+  const setGaugeShown = (gaugeId: GaugeId, isShown: boolean): unknown =>
+    saveSettings({ overlayGauges: GAUGE_IDS.filter((id) => (id === gaugeId ? isShown : overlayGauges.includes(id))) });
+  return (
+    <>
+      <Section title="Stream">
+        <ResolutionControl label="Default resolution" />
+        <AudioSourceControl label="Default audio source" />
+        <SwitchRow
+          label="Keep trying"
+          description={`Reconnect for as long as it takes, instead of giving up after ${MAX_OUTAGE_MS / 1000} s.`}
+          isOn={shouldKeepTrying}
+          onChange={(isOn) => saveSettings({ shouldKeepTrying: isOn })}
+        />
+      </Section>
+      <Section title="Overlay gauges">
+        {GAUGE_IDS.map((id) => (
+          <SwitchRow
+            key={id}
+            {...GAUGE_TEXTS[id]}
+            isOn={overlayGauges.includes(id)}
+            onChange={(isShown) => setGaugeShown(id, isShown)}
+          />
+        ))}
+      </Section>
+    </>
+  );
 }

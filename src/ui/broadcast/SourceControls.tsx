@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { SegmentedControl } from '../components/SegmentedControl';
+import { useBroadcast } from './useBroadcast';
+import { useStreamSettings } from './useStreamSettings';
+
+export function VideoSourceControl(): ReactNode {
+  const [settings, saveSettings] = useStreamSettings();
+  const hasUsbCamera = useBroadcast(({ usbDevices }) => usbDevices.hasCamera);
+  return (
+    <SegmentedControl
+      label="Video source"
+      options={{ back: 'Back camera', front: 'Front camera', ...(hasUsbCamera && { usb: 'USB camera' }) }}
+      value={settings.videoSource === 'usb' && !hasUsbCamera ? 'back' : settings.videoSource}
+      onChange={(videoSource) => saveSettings({ videoSource })}
+    />
+  );
+}
+
+export function ResolutionControl({ label }: { label: string }): ReactNode {
+  const [settings, saveSettings] = useStreamSettings();
+  return (
+    <SegmentedControl
+      label={label}
+      options={{ '480p': '480p', '720p': '720p', '1080p': '1080p' }}
+      value={settings.resolution}
+      onChange={(resolution) => saveSettings({ resolution })}
+    />
+  );
+}
+
+export function AudioSourceControl({ label }: { label: string }): ReactNode {
+  const [settings, saveSettings] = useStreamSettings();
+  return (
+    <SegmentedControl
+      label={label}
+      options={{ phone: 'Phone', camera: 'Camera' }}
+      value={settings.audioSource}
+      onChange={(audioSource) => saveSettings({ audioSource })}
+    />
+  );
+}

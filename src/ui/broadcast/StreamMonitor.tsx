@@ -1,0 +1,87 @@
+import { createElement, useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useShallow } from 'zustand/react/shallow';
+
+import { isBroadcasting } from '../../core/broadcast/broadcastState';
+import { ABSENT_TEXT } from '../../core/telemetry/formatting';
+import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
+import { Button } from '../components/Button';
+import { Statistic } from '../components/Statistic';
+import { useServices } from '../servicesContext';
+import { formatBitrate, listNotices, STATUS_LABELS, WEAK_CONNECTION_TEXT } from './broadcastText';
+import { StreamPreviewContext } from './streamPreviewContext';
+import { useBroadcast, useElapsedText } from './useBroadcast';
+
+function StatusBadge(): ReactNode {
+  return (
+    <View role="status" aria-label="Stream state">
+      <Badge {...STATUS_LABELS[useBroadcast(({ status }) => status)]} />
+    </View>
+  );
+}
+
+function StreamStatistics(): ReactNode {
+  const sentBitrateBps = useBroadcast((state) => state.sentBitrateBps);
+  return (
+    <>
+      <Statistic label="Bitrate" value={sentBitrateBps === null ? ABSENT_TEXT : formatBitrate(sentBitrateBps)} />
+      <Statistic label="Elapsed" value={useElapsedText() ?? ABSENT_TEXT} />
+    </>
+  );
+}
+
+function StatusRow(): ReactNode {
+  const { broadcaster } = useServices();
+  const isActive = useBroadcast(isBroadcasting);
+  const isConnectionWeak = useBroadcast((state) => state.isConnectionWeak);
+  return (
+    <View style={styles.statusRow}>
+      <View style={styles.badges}>
+        <StatusBadge />
+        {isConnectionWeak && <Badge text={WEAK_CONNECTION_TEXT} color="warning" />}
+      </View>
+      {isActive ? <StreamStatistics /> : <Button label="Close preview" onPress={broadcaster.stopPreview} />}
+    </View>
+  );
+}
+
+export function StreamNotices(): ReactNode {
+  return useBroadcast(useShallow(listNotices)).map((notice) => (
+    <AppText key={notice} variant="caption" color="warning" role="alert">
+      {notice}
+    </AppText>
+  ));
+}
+
+/** The picture that viewers get, with the stream's state below it. */
+export function StreamMonitor(): ReactNode {
+  const { broadcaster } = useServices();
+  const streamPreview = createElement(useContext(StreamPreviewContext));
+  if (!useBroadcast(({ isCameraOpen }) => isCameraOpen)) {
+    return (
+      <View style={[styles.frame, styles.closedFrame]}>
+        <StatusBadge />
+        <Button icon="videocam" label="Preview" onPress={broadcaster.startPreview} />
+        <AppText variant="caption">Aim the camera. Nothing is sent.</AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.monitor}>
+      <View accessible role="img" aria-label="Stream preview" style={styles.frame}>
+        {streamPreview}
+      </View>
+      <StatusRow />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, space }) => ({
+  monitor: { gap: space.sm },
+  frame: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden', backgroundColor: colors.surface },
+  closedFrame: { alignItems: 'center', justifyContent: 'center', gap: space.md },
+  statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
+  badges: { flexGrow: 1, alignItems: 'flex-start', gap: space.xs },
+}));

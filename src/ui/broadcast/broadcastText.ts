@@ -1,0 +1,51 @@
+import type { BroadcastError, BroadcastState, BroadcastStatus } from '../../core/broadcast/broadcastState';
+import { MAX_OUTAGE_MS } from '../../core/broadcast/connectionState';
+import type { PaletteColor } from '../../core/graphics/palette';
+
+export const STATUS_LABELS: Record<BroadcastStatus, { text: string; color: PaletteColor }> = {
+  idle: { text: 'Not live', color: 'secondaryText' },
+  connecting: { text: 'Connecting', color: 'text' },
+  live: { text: 'Live', color: 'recording' },
+  reconnecting: { text: 'Reconnecting', color: 'warning' },
+  ended: { text: 'Stream ended', color: 'secondaryText' },
+  error: { text: 'Stream error', color: 'warning' },
+};
+
+export const WEAK_CONNECTION_TEXT = 'Weak connection';
+
+export const ERROR_TEXTS: Record<BroadcastError, { title: string; advice: string }> = {
+  keyRejected: { title: 'Stream key rejected', advice: 'Copy the key again from your live dashboard.' },
+  unreachable: { title: 'Cannot reach the server', advice: 'Check the ingest URL and your mobile signal.' },
+  timedOut: { title: 'The server did not answer', advice: 'Check your signal, the ingest URL and the key.' },
+  connectionLost: {
+    title: 'Connection lost',
+    advice: `It did not return in ${MAX_OUTAGE_MS / 1000} s. To wait longer, turn on Keep trying in Settings.`,
+  },
+  overheated: { title: 'Phone too hot to stream', advice: 'Recording still works. Let the phone cool, then retry.' },
+  batteryEmpty: { title: 'Battery too low to stream', advice: 'Recording still works. Plug the phone in, then retry.' },
+  cameraDenied: { title: 'Camera is not allowed', advice: 'Allow it for Trackside in the phone’s settings.' },
+  microphoneDenied: {
+    title: 'Microphone is not allowed',
+    advice: 'A stream needs a sound track, even when muted. Allow it in the phone’s settings.',
+  },
+  captureFailed: {
+    title: 'The camera did not start',
+    advice: 'Close other apps that use the camera or microphone, or choose a lower resolution.',
+  },
+};
+
+/** What the rider should know about the running picture, most important first. */
+export function listNotices({ isInterrupted, videoFallback, audioFallback, videoReducedBy }: BroadcastState): string[] {
+  return [
+    isInterrupted && 'Stream paused: the camera or microphone is in use',
+    videoFallback === 'unplugged' && 'USB camera unplugged: using the phone camera',
+    videoFallback === 'failed' && 'No picture from the USB camera: using the phone camera',
+    audioFallback !== null && 'No camera audio: using the phone microphone',
+    videoReducedBy === 'heat' && 'Phone is hot: video quality reduced',
+    videoReducedBy === 'battery' && 'Battery low: video quality reduced',
+  ].filter((notice) => notice !== false);
+}
+
+export function formatBitrate(bitrateBps: number): string {
+  return `${(bitrateBps / 1e6).toFixed(1)} Mbps`;
+}
