@@ -1,4 +1,5 @@
 import { CIRCUIT_TABLES } from './schema/circuitTables';
+import { CORNER_TABLES } from './schema/cornerTables';
 import { DEVICE_TABLES } from './schema/deviceTables';
 import { SESSION_TABLES } from './schema/sessionTables';
 import { SETTINGS_TABLES } from './schema/settingsTables';
@@ -8,7 +9,7 @@ type Migration = readonly string[];
 
 /** Entry n takes the schema from version n to n + 1. Never edit a released entry: append one. */
 export const MIGRATIONS: readonly Migration[] = [
-  [...SESSION_TABLES, ...SETTINGS_TABLES, ...DEVICE_TABLES, ...CIRCUIT_TABLES],
+  [...SESSION_TABLES, ...SETTINGS_TABLES, ...DEVICE_TABLES, ...CIRCUIT_TABLES, ...CORNER_TABLES],
 ];
 
 /** Each migration commits together with its version, so an interrupted one runs again from its start. */
