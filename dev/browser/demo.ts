@@ -1,23 +1,26 @@
+import { connectFastAdapter } from '../devices/deviceStandIns';
+import { setDemoZero } from '../lean/demoZero';
 import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
 import type { DevHost } from './devHost';
 
 const DEMO_LAP_COUNT = 3;
-const TIME_INTO_NEXT_LAP_MS = 12_000;
+const TIME_INTO_NEXT_LAP_MS = 30_000;
 const FAST_FORWARD_STEP_MS = 4000;
 
-/** Records the built-in ride, and fast-forwards until three laps are complete. */
-export async function runDemo({ services, simulator, builtInRide, playbackSpeed }: DevHost): Promise<void> {
-  const { clock, player, location } = simulator;
+/** Zeroes lean, connects an adapter, records the built-in ride, and fast-forwards until three laps are complete. */
+export async function runDemo(host: DevHost): Promise<void> {
+  const { services, builtInRide, playbackSpeed } = host;
+  const { clock, player, location } = host.simulator;
   await services.recorder.stopRecording();
   services.lapTimer.pressButton('finish');
   playbackSpeed.setState(1);
   location.store.setState(PHONE_GPS_DELIVERY);
   player.loadRide(builtInRide.ride);
+  setDemoZero(host);
+  connectFastAdapter(services);
   services.recorder.startRecording();
-  const endMs = clock.getMonotonicMs() + builtInRide.crossingTimesMs[DEMO_LAP_COUNT] + TIME_INTO_NEXT_LAP_MS;
-  builtInRide.crossingTimesMs.slice(0, DEMO_LAP_COUNT + 1).forEach((crossingMs, index) => {
-    clock.setTimer(() => services.lapTimer.pressButton(index === 0 ? 'start' : 'lap'), crossingMs);
-  });
+  // The detected gate lies beyond the pit exit, so the ride's out lap is the first timed lap.
+  const endMs = clock.getMonotonicMs() + builtInRide.crossingTimesMs[DEMO_LAP_COUNT - 1] + TIME_INTO_NEXT_LAP_MS;
   while (clock.getMonotonicMs() < endMs) {
     clock.advanceBy(Math.ceil(Math.min(FAST_FORWARD_STEP_MS, endMs - clock.getMonotonicMs())));
     await clock.yieldToEventLoop();
