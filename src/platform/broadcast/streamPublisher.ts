@@ -1,5 +1,7 @@
+import { shallow } from 'zustand/shallow';
+
 import type { StreamPublisherModule } from '../../../modules/stream-publisher';
-import type { StreamPublisher } from '../../core/broadcast/ports';
+import type { StreamPublisher, UsbDevices } from '../../core/broadcast/ports';
 import { combineSubscriptions } from '../../core/runtime/subscription';
 import { combineNativeSubscriptions } from '../nativeCalls';
 
@@ -25,7 +27,13 @@ export function createStreamPublisher(nativeModule: StreamPublisherModule): Stre
   let captureSubscription: { remove: () => void } | undefined;
   return {
     watchUsbDevices(listener) {
-      const subscription = nativeModule.addListener('onUsbDevicesChange', listener);
+      let reportedDevices: UsbDevices | undefined;
+      // The native event also fires for unrelated devices, such as a Bluetooth headset.
+      const subscription = nativeModule.addListener('onUsbDevicesChange', (devices) => {
+        if (shallow(devices, reportedDevices)) return;
+        reportedDevices = devices;
+        listener(devices);
+      });
       nativeModule.reportUsbDevices();
       return () => subscription.remove();
     },

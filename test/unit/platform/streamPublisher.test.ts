@@ -18,17 +18,19 @@ function createFixture() {
       const sendEvent = (event) => emitter.emit('onConnectionEvent', { attemptId, ...event });
       connections.push({ ingestUrl, streamKey, sendEvent, isOpen: true });
     },
+    reportUsbDevices: () => emitter.emit('onUsbDevicesChange', { hasCamera: false, hasMicrophone: false }),
     closeConnection: () => (connections.at(-1).isOpen = false),
   });
-  return function startAttempt() {
+  function startAttempt() {
     const events = [];
     const closeAttempt = publisher.publish(DESTINATION, (event) => events.push(event));
     return { events, closeAttempt, connection: connections.at(-1) };
-  };
+  }
+  return { publisher, emitter, startAttempt };
 }
 
 test('neither a late event nor a repeated close of one attempt affects the next', () => {
-  const startAttempt = createFixture();
+  const { startAttempt } = createFixture();
   const first = startAttempt();
   first.closeAttempt();
   const second = startAttempt();
@@ -41,9 +43,17 @@ test('neither a late event nor a repeated close of one attempt affects the next'
 });
 
 test("the first failure is an attempt's last event", () => {
-  const { events, connection } = createFixture()();
+  const { events, connection } = createFixture().startAttempt();
   connection.sendEvent(FAILURE);
   connection.sendEvent({ ...FAILURE, detail: 'End of stream' });
   connection.sendEvent({ kind: 'statistics', bufferSeconds: 0, sentBitrateBps: 0 });
   expect(events).toEqual([FAILURE]);
+});
+
+test('USB devices are reported at once, and then only when they change', () => {
+  const { publisher, emitter } = createFixture();
+  const reports = [];
+  publisher.watchUsbDevices(({ hasCamera }) => reports.push(hasCamera));
+  for (const hasCamera of [false, true, true]) emitter.emit('onUsbDevicesChange', { hasCamera, hasMicrophone: false });
+  expect(reports).toEqual([false, true]);
 });
