@@ -1,8 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { createVirtualClock } from '../../../dev/simulator/virtualClock';
+import { setRepeatingTimer } from '../../../src/core/runtime/clock';
+import { RAD_PER_DEG } from '../../../src/core/telemetry/units';
 import { convertIosOrientation, convertMotionReadings } from '../../../src/platform/motion/motionConversion';
 import { watchSensor } from '../../../src/platform/motion/watchSensor';
+import { createTestApp } from '../../support/testApp';
 
 const SIN_30 = 0.5;
 const COS_30 = Math.sqrt(3) / 2;
@@ -18,6 +21,38 @@ test.each([
     accelMps2: [expect.closeTo(4.903), expect.closeTo(8.493), expect.closeTo(0)],
     gyroRadPerSec: [0, 0, 0.5],
   });
+});
+
+test.each([
+  ['android', 1, 0],
+  ['android', 1, 90],
+  ['ios', -1, 0],
+  ['ios', -1, 270],
+])('on %s (sign %i) at a rotation of %i°, a zero and a 30° left tilt read -30°', async (os, sign, rotationDeg) => {
+  let tiltStartMs = Infinity;
+  function readSample(timeMs) {
+    const tiltDeg = Math.max(0, Math.min(30, (timeMs - tiltStartMs) * 0.03));
+    const angleRad = (rotationDeg + tiltDeg) * RAD_PER_DEG;
+    const timestamp = timeMs / 1000;
+    const accel = { x: sign * Math.sin(angleRad), y: sign * Math.cos(angleRad), z: 0, timestamp };
+    const gyro = { x: 0, y: 0, z: tiltDeg > 0 && tiltDeg < 30 ? 30 * RAD_PER_DEG : 0, timestamp };
+    return convertMotionReadings(os, accel, gyro);
+  }
+  const { services, clock } = await createTestApp({}, (platform) => ({
+    ...platform,
+    motion: {
+      getScreenRotationDeg: () => rotationDeg,
+      watchMotion: (listener) =>
+        setRepeatingTimer(platform.clock, () => listener(readSample(platform.clock.getMonotonicMs())), 10),
+    },
+  }));
+
+  services.sensorDemand.acquire();
+  services.zeroHold.startHold(() => {});
+  await clock.runFor(1500);
+  tiltStartMs = clock.getMonotonicMs();
+  await clock.runFor(3000);
+  expect(services.sampler.displayStore.getState().values.leanDeg).toBeCloseTo(-30, 0);
 });
 
 test('a stale accelerometer reading is not paired with a new gyroscope reading', () => {
