@@ -2,6 +2,7 @@ import './theme';
 
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { getErrorMessage } from '../core/runtime/errors';
 import { AppText } from './components/AppText';
@@ -19,9 +20,11 @@ export function StartupFailureScreen({ error, onRetry }: { error: unknown; onRet
       text="Trackside could not start. Your sessions are still on this phone. If its storage is full, free some space and try again."
     >
       <Button variant="filled" label="Try again" onPress={onRetry} />
-      <AppText color="secondaryText" numberOfLines={4} selectable>
+      <AppText variant="caption" numberOfLines={4} selectable style={styles.detail}>
         {getErrorMessage(error)}
       </AppText>
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ detail: { maxWidth: 420, textAlign: 'center' } });
