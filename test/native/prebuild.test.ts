@@ -76,6 +76,13 @@ describe('Android', () => {
     );
   });
 
+  test("expo-camera is built from source, without Google's ML Kit", async () => {
+    const { configuration } = await runAutolinking('resolve', 'android');
+    expect(configuration.buildFromSource).toContain('expo-camera');
+    expect(readProjectFile('android/gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
+    expect(readProjectFile('android/app/proguard-rules.pro')).toContain('-dontwarn com.google.mlkit.**');
+  });
+
   test("Gradle uses RootEncoder's Kotlin version, and R8 optimizes release builds", () => {
     expect(readProjectFile('android/gradle.properties')).toContain('android.kotlinVersion=2.2.21');
     expect(readProjectFile('android/build.gradle')).toContain('kotlin-gradle-plugin:2.2.21');
