@@ -1,3 +1,26 @@
+import path from 'node:path';
+
 import type { Command } from 'commander';
 
-export function addConvertCommand(_program: Command): void {}
+import { assertDistinctFiles } from '../commandLine';
+import { readNamedTelemetryFile } from '../files/readTelemetryFile';
+
+async function convertFile(inputPath: string, outputPath: string, { json }: { json?: boolean }): Promise<void> {
+  const { getOutputFormat, writeTelemetryFile } = await import('../files/writeTelemetryFile');
+  const format = getOutputFormat(outputPath);
+  assertDistinctFiles([inputPath], outputPath);
+  const { log, name } = await readNamedTelemetryFile(inputPath);
+  await writeTelemetryFile(outputPath, log, name ?? path.parse(inputPath.replace(/\.gz$/i, '')).name);
+  if (json) console.log(JSON.stringify({ outputPath, format }));
+  else console.error(`Wrote ${outputPath}`);
+}
+
+export function addConvertCommand(program: Command): void {
+  program
+    .command('convert')
+    .description('convert a telemetry file to SRT, CSV, GPX or VBO')
+    .argument('<IN>', 'an SRT, CSV, GPX, VBO or NMEA file, or a gzipped one')
+    .argument('<OUT>', 'the file to write; its extension selects the format')
+    .option('--json', 'print one JSON object')
+    .action(convertFile);
+}

@@ -59,7 +59,7 @@ export function addInspectCommand(program: Command): void {
   program
     .command('inspect')
     .description('print what a telemetry file holds')
-    .argument('<FILE>', 'a telemetry file')
+    .argument('<FILE>', 'an SRT, CSV, GPX, VBO or NMEA file, or a gzipped one')
     .option('--json', 'print one JSON object')
     .action(async (filePath: string, { json }: { json?: boolean }) => {
       const inspection = inspectLog(await readTelemetryFile(filePath));

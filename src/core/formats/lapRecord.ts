@@ -1,4 +1,5 @@
-import type { Lap } from '../telemetry/lap';
+import { getLapEndMs, type Lap, type RunningLap } from '../telemetry/lap';
+import type { TelemetryLog } from '../telemetry/telemetryLog';
 
 /** A lap as a file stores it. */
 export type LapRecord = Omit<Lap, 'index'>;
@@ -11,4 +12,14 @@ export function numberLaps(laps: readonly LapRecord[]): Lap[] {
     kind,
     source,
   }));
+}
+
+/** Returns a function that finds the lap in progress. It must be called with increasing times. */
+export function createRunningLapFinder(log: TelemetryLog): (timeMs: number) => RunningLap | null {
+  const laps = log.runningLaps?.length ? log.runningLaps : log.laps.map((lap) => ({ ...lap, endMs: getLapEndMs(lap) }));
+  let lapIndex = 0;
+  return (timeMs) => {
+    while (lapIndex < laps.length && laps[lapIndex].endMs <= timeMs) lapIndex++;
+    return lapIndex < laps.length && laps[lapIndex].startMs <= timeMs ? laps[lapIndex] : null;
+  };
 }

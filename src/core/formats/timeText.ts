@@ -1,3 +1,5 @@
+import { formatFixed } from './numberText';
+
 const ISO_TIME_PATTERN =
   /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d?):(\d\d):(\d\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d(?::?\d\d)?))?$/i;
 const CLOCK_TIME_PATTERN = /^(?:(?:(\d+):)?(\d+):)?(\d+)(?:[.,](\d+))?$/;
@@ -60,4 +62,17 @@ export function parseHeaderTimeMs(text: string, isDayFirst: boolean): number | n
   if (match === null) return dateMs;
   const hour = match[4] === undefined ? Number(match[1]) : (Number(match[1]) % 12) + (match[4] === 'pm' ? 12 : 0);
   return dateMs + ((hour * 60 + Number(match[2])) * 60 + Number(match[3] ?? 0)) * 1000;
+}
+
+/** Returns a function like `toISOString` that is quick for times in the same minute as the one before. */
+export function createIsoTimeFormatter(): (epochMs: number) => string {
+  let minuteStartMs = NaN;
+  let minuteText = '';
+  return (epochMs) => {
+    if (!(epochMs >= minuteStartMs && epochMs < minuteStartMs + 60_000)) {
+      minuteStartMs = Math.floor(epochMs / 60_000) * 60_000;
+      minuteText = new Date(minuteStartMs).toISOString().slice(0, -'00.000Z'.length);
+    }
+    return `${minuteText}${formatFixed(Math.floor(epochMs - minuteStartMs) / 1000, 3).padStart(6, '0')}Z`;
+  };
 }

@@ -5,10 +5,14 @@ import { addMetadataLine, type MetadataEntries } from '../table/metadata';
 import { createNumberParser, createTimeParser } from './cellParsers';
 import { isComment, type CsvColumn, type CsvHeader } from './csvHeader';
 
+const LOCAL_TIME_PATTERN = /\d[T ]\d+:[\d:.,]+\s*$/;
+
 export interface CsvTable<Column extends CsvColumn> {
   /** NaN is an empty cell. */
   columns: (Column & { values: Float64Array })[];
   entries: MetadataEntries;
+  /** True when the time column has dates without a zone. */
+  hasLocalTimes: boolean;
 }
 
 /** Sorts a file's rows, from its first, into metadata and columns of numbers. */
@@ -88,7 +92,7 @@ export function createRowCollector<Column extends CsvColumn>(header: CsvHeader<C
         ...column,
         values: readers[index].builder.getValues(),
       }));
-      return { columns, entries };
+      return { columns, entries, hasLocalTimes: LOCAL_TIME_PATTERN.test(header.sampleCells[0] ?? '') };
     },
   };
 }

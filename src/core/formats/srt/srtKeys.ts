@@ -27,6 +27,10 @@ export const SRT_KEY_INDEXES = {
   gate_lon: 21,
   gate_heading: 22,
   gate_half_width: 23,
+  lap: 24,
+  laptime_ms: 25,
+  // HH:MM:SS.mmm, which the scanner converts to milliseconds.
+  laptime: 26,
 } as const;
 
 export const SRT_VALUE_COUNT = Math.max(...Object.values(SRT_KEY_INDEXES)) + 1;

@@ -1,11 +1,11 @@
 import { ColumnBuilder } from '../../telemetry/columnBuilder';
 import { isValidPosition } from '../../telemetry/geodesy';
-import { LAP_KINDS, LAP_SOURCES, type Gate } from '../../telemetry/lap';
+import type { Gate } from '../../telemetry/lap';
 import { hasAnyValue, LOG_CHANNELS, type LogChannel, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
-import { numberLaps, type LapRecord } from '../lapRecord';
 import type { LogReader } from '../logReader';
 import { SRT_KEY_INDEXES } from './srtKeys';
+import { createSrtLapCollector } from './srtLapCollector';
 import { SrtScanner } from './srtScanner';
 
 const KEY = SRT_KEY_INDEXES;
@@ -22,6 +22,9 @@ const VALUE_INDEX_BY_CHANNEL: Record<LogChannel, number> = {
 
 /** In a file without `fix_age_ms`, an unchanged position counts as a new fix after this long. */
 const REPEATED_POSITION_INTERVAL_MS = 2000;
+const MAX_BLOCK_STEP_MS = 2000;
+const MAX_FALSE_BLOCK_COUNT = 100;
+const MINUTES_PER_DAY = 1440;
 const WALL_CLOCK_PATTERN = /(\d{4})-(\d\d)-(\d\d)[ T](\d\d):(\d\d):(\d\d)(?:[.,](\d{3}))?/;
 
 export interface SrtReader {
@@ -49,16 +52,6 @@ function readGate(values: Float64Array): Gate | null {
   return isValid ? gate : null;
 }
 
-function readLap(values: Float64Array): LapRecord {
-  return {
-    startMs: values[KEY.last_lap_start_ms],
-    durationMs: values[KEY.last_lap_ms],
-    // A kind from a later release must not become a best lap.
-    kind: LAP_KINDS[values[KEY.last_lap_kind] || 0] ?? 'excluded',
-    source: LAP_SOURCES[values[KEY.last_lap_source]] ?? 'manual',
-  };
-}
-
 export function createSrtReader(): SrtReader {
   const timeMs = new ColumnBuilder();
   const channelColumns = LOG_CHANNELS.map((channel) => ({
@@ -75,8 +68,11 @@ export function createSrtReader(): SrtReader {
     altitudeM: new ColumnBuilder(),
     accuracyM: new ColumnBuilder(),
   };
-  const laps: LapRecord[] = [];
-  const flashTimesMs: number[] = [];
+  const flashTimesMs = new ColumnBuilder();
+  const lapCollector = createSrtLapCollector();
+  const allColumns = [timeMs, flashTimesMs, ...channelColumns.map(({ column }) => column), ...Object.values(fixes)];
+  /** The columns' lengths before the last jump forward in time. */
+  let lengthsBeforeJump: number[] | null = null;
   let firstWallClockMs: number | null = null;
   let utcOffsetMin: number | null = null;
   let gate: Gate | null = null;
@@ -111,11 +107,25 @@ export function createSrtReader(): SrtReader {
     fixes.accuracyM.pushValue(values[KEY.fix_accuracy]);
   }
 
+  /** A few blocks with a wrong, later time would otherwise hide every block up to that time. */
+  function undoFalseJump(nextStartMs: number): boolean {
+    if (lengthsBeforeJump === null || timeMs.getLastValue() - nextStartMs <= MAX_BLOCK_STEP_MS) return false;
+    const [blockCount] = lengthsBeforeJump;
+    const timesMs = timeMs.getValues();
+    const isInsideJump = !(nextStartMs <= timesMs[blockCount - 1]) && nextStartMs < timesMs[blockCount];
+    if (!isInsideJump || timeMs.length - blockCount > MAX_FALSE_BLOCK_COUNT) return false;
+    lengthsBeforeJump.forEach((length, index) => (allColumns[index].length = length));
+    lengthsBeforeJump = null;
+    return true;
+  }
+
   function handleBlock(startMs: number, endMs: number, values: Float64Array): void {
-    if (startMs <= timeMs.getLastValue()) return;
+    const stepMs = startMs - timeMs.getLastValue();
+    if (stepMs <= 0 && !undoFalseJump(startMs)) return;
+    if (!(stepMs <= MAX_BLOCK_STEP_MS)) lengthsBeforeJump = allColumns.map(({ length }) => length);
     if (timeMs.length === 0) {
-      utcOffsetMin = Number.isNaN(values[KEY.utc_offset_min]) ? null : values[KEY.utc_offset_min];
-      gate = readGate(values);
+      utcOffsetMin ??= Math.abs(values[KEY.utc_offset_min]) < MINUTES_PER_DAY ? values[KEY.utc_offset_min] : null;
+      gate ??= readGate(values);
     }
     timeMs.pushValue(startMs);
     durationMs = Math.max(startMs, endMs);
@@ -123,8 +133,9 @@ export function createSrtReader(): SrtReader {
       channelColumns[index].column.pushValue(values[channelColumns[index].valueIndex]);
     }
     readFix(startMs, values);
-    if (values[KEY.flash] === 1) flashTimesMs.push(Number.isNaN(values[KEY.flash_ms]) ? startMs : values[KEY.flash_ms]);
-    if (values[KEY.last_lap_ms] >= 0 && !Number.isNaN(values[KEY.last_lap_start_ms])) laps.push(readLap(values));
+    if (values[KEY.flash] === 1)
+      flashTimesMs.pushValue(Number.isNaN(values[KEY.flash_ms]) ? startMs : values[KEY.flash_ms]);
+    lapCollector.readBlock(startMs, durationMs, values);
   }
 
   const scanner = new SrtScanner({ handleBlock, handleFirstBlockLine });
@@ -154,9 +165,8 @@ export function createSrtReader(): SrtReader {
           altitudeM: fixes.altitudeM.getValues(),
           accuracyM: fixes.accuracyM.getValues(),
         },
-        laps: numberLaps(laps.filter(({ source }) => source !== 'replaced')),
-        replacedLaps: numberLaps(laps.filter(({ source }) => source === 'replaced')),
-        flashTimesMs,
+        ...lapCollector.finishLaps(durationMs),
+        flashTimesMs: [...flashTimesMs.getValues()],
         gate,
       };
     },

@@ -1,5 +1,12 @@
 import { concatenateBytes } from '../bytes';
-import { KEY_HASH_MASK, KEY_HASH_MULTIPLIER, LOWERCASE_BIT, SRT_VALUE_COUNT, VALUE_INDEX_BY_KEY_HASH } from './srtKeys';
+import {
+  KEY_HASH_MASK,
+  KEY_HASH_MULTIPLIER,
+  LOWERCASE_BIT,
+  SRT_KEY_INDEXES,
+  SRT_VALUE_COUNT,
+  VALUE_INDEX_BY_KEY_HASH,
+} from './srtKeys';
 
 const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
@@ -141,6 +148,7 @@ export class SrtScanner {
     // Module bindings are property reads after bundling, which would cost more than the loop itself.
     const [multiplier, lowercaseBit, hashMask] = [KEY_HASH_MULTIPLIER, LOWERCASE_BIT, KEY_HASH_MASK];
     const valueIndexByKeyHash = VALUE_INDEX_BY_KEY_HASH;
+    const lapTimeIndex = SRT_KEY_INDEXES.laptime;
     const { values } = this;
     let offset = startOffset;
     let byte = bytes[offset];
@@ -165,6 +173,10 @@ export class SrtScanner {
       for (; byte >= DIGIT_ZERO && byte <= DIGIT_NINE; byte = bytes[++offset])
         mantissa = mantissa * 10 + byte - DIGIT_ZERO;
       if (offset === digitsOffset) continue;
+      if (valueIndex === lapTimeIndex) {
+        values[valueIndex] = parseTimecode(bytes, digitsOffset);
+        continue;
+      }
       if (byte === DOT) {
         for (byte = bytes[++offset]; byte >= DIGIT_ZERO && byte <= DIGIT_NINE; byte = bytes[++offset]) {
           mantissa = mantissa * 10 + byte - DIGIT_ZERO;

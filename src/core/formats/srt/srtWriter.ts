@@ -74,7 +74,10 @@ export function formatGatePairs(gate: Gate): string {
 }
 
 /** Returns a function that formats one recording's blocks, which it must be given in order. */
-export function createSrtFormatter({ startEpochMs, utcOffsetMin }: RecordingStart): (block: SrtBlock) => string {
+export function createSrtFormatter(
+  { startEpochMs, utcOffsetMin }: RecordingStart,
+  gate: Gate | null = null,
+): (block: SrtBlock) => string {
   const localStartMs = startEpochMs + utcOffsetMin * 60_000;
   let firstAltitudeM: number | undefined;
 
@@ -111,6 +114,7 @@ export function createSrtFormatter({ startEpochMs, utcOffsetMin }: RecordingStar
       formatPair('fix_age_ms', block.fixAgeMs) +
       formatPair('fix_accuracy', values.fix?.accuracyM ?? null, 1) +
       (flashMs === null ? '' : `[flash: 1] [flash_ms: ${flashMs}] `) +
+      (index === 0 && gate !== null ? formatGatePairs(gate) : '') +
       '</font>\n\n'
     );
   };

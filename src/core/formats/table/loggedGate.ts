@@ -4,6 +4,7 @@ import { interpolatePosition } from '../../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import type { LapRecord } from '../lapRecord';
+import { findMedian } from './median';
 
 /** Covers a circuit's width and leaves out its pit lane. */
 const DEFAULT_HALF_WIDTH_M = 12;
@@ -50,7 +51,8 @@ function findClosingPoint(fixes: FixColumns, { startMs, durationMs }: LapRecord)
 export function locateGate(fixes: FixColumns, laps: readonly LapRecord[]): Gate | null {
   const points = laps.filter(({ kind }) => kind === 'timed').flatMap((lap) => findClosingPoint(fixes, lap) ?? []);
   if (points.length === 0) return null;
-  const findMedian = (key: keyof GeoPoint): number =>
-    points.map((point) => point[key]).sort((a, b) => a - b)[points.length >> 1];
-  return orientGate(fixes, { latitudeDeg: findMedian('latitudeDeg'), longitudeDeg: findMedian('longitudeDeg') });
+  return orientGate(fixes, {
+    latitudeDeg: findMedian(points.map(({ latitudeDeg }) => latitudeDeg)),
+    longitudeDeg: findMedian(points.map(({ longitudeDeg }) => longitudeDeg)),
+  });
 }

@@ -2,6 +2,7 @@ import type { LapKind } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import type { LapRecord } from '../lapRecord';
+import { findMedian } from './median';
 import type { Metadata } from './metadata';
 import { measureChordM, type Path } from './path';
 import type { SampleTable } from './sampleTable';
@@ -72,9 +73,11 @@ export function listLoggedLaps(table: SampleTable, metadata: Metadata, path: Pat
   const laps = listIntervals(table, metadata)
     .filter(({ durationMs }) => durationMs >= MIN_LAP_MS)
     .map((interval) => ({ interval, ...measureLap(path, interval) }));
-  const medianDistanceM = laps.map(({ distanceM }) => distanceM).sort((a, b) => a - b)[(laps.length - 1) >> 1];
+  const medianDistanceM = findMedian(laps.map(({ distanceM }) => distanceM));
+  const medianDurationMs = findMedian(laps.map(({ interval }) => interval.durationMs));
   return laps.map(({ interval, distanceM, hasGap }) => {
-    const kind: LapKind = distanceM < MIN_DISTANCE_FRACTION * medianDistanceM ? 'partial' : 'timed';
+    const isShort = distanceM < MIN_DISTANCE_FRACTION * medianDistanceM && interval.durationMs < medianDurationMs;
+    const kind: LapKind = isShort ? 'partial' : 'timed';
     return { ...interval, kind: hasGap ? 'gpsGap' : kind, source: 'automatic' };
   });
 }

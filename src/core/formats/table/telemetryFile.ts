@@ -18,6 +18,7 @@ export interface FileContent {
   format: InputFormat;
   columns: readonly RawColumn[];
   entries: MetadataEntries;
+  hasLocalTimes?: boolean;
   usualSpeedUnit?: Unit;
   /** Interprets the format's own record of the start/finish line. */
   findGate?: (fixes: FixColumns) => Gate | null;
@@ -74,7 +75,8 @@ function shiftTimes(timesMs: Float64Array, offsetMs: number): Float64Array {
 }
 
 /** The part of reading that every format but SRT shares. Overwrites the values of `columns`. */
-export function buildTelemetryFile({ format, columns, entries, usualSpeedUnit, findGate }: FileContent): TelemetryFile {
+export function buildTelemetryFile(content: FileContent): TelemetryFile {
+  const { format, columns, entries, hasLocalTimes = false, usualSpeedUnit, findGate } = content;
   const metadata = parseMetadata(entries);
   const { recording, headerTime } = metadata;
   const table = buildSampleTable(columns);
@@ -89,7 +91,7 @@ export function buildTelemetryFile({ format, columns, entries, usualSpeedUnit, f
       : buildOwnTimeline(table, recording);
   const axisEpochMs = table.axisEpochMs === 0 ? 0 : (recording?.startEpochMs ?? table.axisEpochMs);
   const statedTime = recording === null ? headerTime : null;
-  const startTime = axisEpochMs === null ? statedTime : { epochMs: axisEpochMs + startMs, isLocal: false };
+  const startTime = axisEpochMs === null ? statedTime : { epochMs: axisEpochMs + startMs, isLocal: hasLocalTimes };
   return {
     name: metadata.name,
     isStartLocal: startTime?.isLocal ?? false,

@@ -1,0 +1,59 @@
+import { createChannelInterpolator } from '../../telemetry/logInterpolation';
+import { SAMPLE_INTERVAL_MS, type ChannelValues, type GnssFix } from '../../telemetry/sample';
+import { LOG_CHANNELS, type FixColumns, type TelemetryLog } from '../../telemetry/telemetryLog';
+import { createFixSchedule } from '../fixSchedule';
+import { createRunningLapFinder } from '../lapRecord';
+import type { TextDocument } from '../textDocument';
+import { assignRecordBlocks } from './srtLapRewriter';
+import { createSrtFormatter } from './srtWriter';
+
+/** A little over one block, so that 10 Hz fixes with jitter all get a block. */
+const MAX_FIX_WAIT_MS = 120;
+
+function getFix(fixes: FixColumns, index: number): GnssFix {
+  const getValue = (column: Float64Array): number | null => (Number.isNaN(column[index]) ? null : column[index]);
+  return {
+    timeMs: fixes.timeMs[index],
+    latitudeDeg: fixes.latitudeDeg[index],
+    longitudeDeg: fixes.longitudeDeg[index],
+    altitudeM: getValue(fixes.altitudeM),
+    speedKmh: getValue(fixes.speedKmh),
+    headingDeg: getValue(fixes.headingDeg),
+    accuracyM: getValue(fixes.accuracyM),
+    source: 'external',
+  };
+}
+
+/** Resamples a log's channels to 100 ms blocks. Positions are not resampled: each keeps its time in `fix_age_ms`. */
+export function buildSrtDocument(log: TelemetryLog): TextDocument {
+  const lastSampleMs = log.timeMs[log.timeMs.length - 1] ?? 0;
+  const blockCount = Math.ceil(Math.max(log.durationMs, lastSampleMs + 1) / SAMPLE_INTERVAL_MS);
+  const blockTimesMs = new Float64Array(blockCount).map((_, index) => index * SAMPLE_INTERVAL_MS);
+  const start = { startEpochMs: log.startEpochMs ?? 0, utcOffsetMin: log.utcOffsetMin ?? 0 };
+  const formatBlock = createSrtFormatter(start, log.gate);
+  const scheduleFix = createFixSchedule(log.fixes, MAX_FIX_WAIT_MS);
+  const findRunningLap = createRunningLapFinder(log);
+  const lapByBlock = assignRecordBlocks(blockTimesMs, [...log.laps, ...(log.replacedLaps ?? [])]);
+  const flashMsByBlock = new Map(
+    log.flashTimesMs.map((flashMs) => [Math.min(blockCount - 1, Math.round(flashMs / SAMPLE_INTERVAL_MS)), flashMs]),
+  );
+  const interpolators = LOG_CHANNELS.map((channel) => createChannelInterpolator(log, channel));
+
+  function formatRecord(index: number): string {
+    const timeMs = blockTimesMs[index];
+    const fixIndex = scheduleFix(timeMs);
+    const fix = fixIndex < 0 ? null : getFix(log.fixes, fixIndex);
+    const values = { fix, speedKmh: fix?.speedKmh } as ChannelValues;
+    LOG_CHANNELS.forEach((channel, channelIndex) => (values[channel] ??= interpolators[channelIndex](timeMs)));
+    return formatBlock({
+      index,
+      values,
+      fixAgeMs: fix && timeMs - fix.timeMs,
+      runningLap: findRunningLap(timeMs),
+      closedLap: lapByBlock.get(index) ?? null,
+      flashMs: flashMsByBlock.get(index) ?? null,
+    });
+  }
+
+  return { head: '', recordCount: blockCount, formatRecord, tail: '' };
+}
