@@ -1,10 +1,33 @@
+import type { PickedDocument } from '../../src/core/exchange/ports';
+import { createByteReader } from '../../src/core/formats/bytes';
 import type { ExchangePorts } from '../../src/services/exchangeServices';
 import type { SimulatedWorld } from '../simulator/world';
 
 export interface ExchangeStandIns {
   ports: ExchangePorts;
+  /** The rider picks this file the next time the picker opens. Without one, the rider cancels. */
+  offerDocument: (fileName: string, bytes: Uint8Array) => void;
+  /** The picked documents that the app has not released. */
+  getCopyCount: () => number;
+}
+
+export function createMemoryDocument(fileName: string, bytes: Uint8Array, release: () => void): PickedDocument {
+  return { fileName, sizeBytes: bytes.length, openReader: () => createByteReader(bytes), release };
 }
 
 export function createExchangeStandIns(_world: SimulatedWorld): ExchangeStandIns {
-  return { ports: {} };
+  const offeredDocuments: PickedDocument[] = [];
+  let copyCount = 0;
+  return {
+    ports: {
+      documentPicker: {
+        pickDocument() {
+          if (offeredDocuments.length > 0) copyCount++;
+          return Promise.resolve(offeredDocuments.shift() ?? null);
+        },
+      },
+    },
+    offerDocument: (fileName, bytes) => offeredDocuments.push(createMemoryDocument(fileName, bytes, () => copyCount--)),
+    getCopyCount: () => copyCount,
+  };
 }

@@ -24,8 +24,9 @@ export function getSessionDirectory(sessionId: string): string {
   return `${SESSIONS_DIRECTORY}/${sessionId}`;
 }
 
-export function getRecordingPath(sessionId: string): string {
-  return `${getSessionDirectory(sessionId)}/recording.SRT`;
+/** The name holds the origin, so that a rebuilt database still tells a friend's session from the rider's own. */
+export function getRecordingPath(sessionId: string, origin: Session['origin'] = 'recorded'): string {
+  return `${getSessionDirectory(sessionId)}/${origin === 'imported' ? 'imported' : 'recording'}.SRT`;
 }
 
 /** Holds the copies and exports that were made for the share sheet. */
@@ -54,7 +55,11 @@ export function allocateSessionId(fileStore: FileStore, start: RecordingStart): 
   return sessionId;
 }
 
-export function buildNewSession(sessionId: string, start: RecordingStart): Session {
+export function buildNewSession(
+  sessionId: string,
+  start: RecordingStart,
+  origin: Session['origin'] = 'recorded',
+): Session {
   const localTime = formatLocalIsoTime(start);
   return {
     id: sessionId,
@@ -63,8 +68,8 @@ export function buildNewSession(sessionId: string, start: RecordingStart): Sessi
     endedAt: null,
     utcOffsetMin: start.utcOffsetMin,
     state: 'recording',
-    origin: 'recorded',
-    filePath: getRecordingPath(sessionId),
+    origin,
+    filePath: getRecordingPath(sessionId, origin),
     fileSizeBytes: 0,
     durationMs: 0,
     sampleCount: 0,

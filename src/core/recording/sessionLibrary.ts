@@ -4,6 +4,7 @@ import type { Clock } from '../runtime/clock';
 import type { ShareSheet } from '../runtime/devicePorts';
 import { readChunks, replaceFile, type FileStore, type FileWriter } from '../runtime/fileStore';
 import type { EnqueueTask } from '../runtime/taskQueue';
+import { MIN_FREE_BYTES_TO_START, RecordingError } from './recorder';
 import type { Session, SessionRepository } from './session';
 import { buildSharedFileName, getSessionCacheDirectory, getSessionDirectory, sessionNameSchema } from './sessionFiles';
 import type { SessionIndexer } from './sessionIndexer';
@@ -35,10 +36,20 @@ interface SessionLibraryDependencies {
   getRecordingSessionId: () => string | undefined;
 }
 
+/** Throws when a file of `sizeBytes` would leave too little space to record. */
+export function assertRoomBesideRecording(fileStore: FileStore, sizeBytes: number): void {
+  const freeBytes = fileStore.getFreeBytes() ?? Infinity;
+  const requiredBytes = sizeBytes + MIN_FREE_BYTES_TO_START;
+  if (freeBytes >= requiredBytes) return;
+  throw new RecordingError('insufficientStorage', `freeBytes is ${freeBytes}, expected at least ${requiredBytes}`);
+}
+
 export function createSessionLibrary(dependencies: SessionLibraryDependencies): SessionLibrary {
   const { clock, fileStore, shareSheet, sessions, sessionIndexer, enqueueSessionTask } = dependencies;
 
   async function shareCopy(session: Session, { extension, mimeType, writeContent }: SharedCopy): Promise<void> {
+    // A copy is at most about as large as the recording.
+    if (dependencies.getRecordingSessionId() !== undefined) assertRoomBesideRecording(fileStore, session.fileSizeBytes);
     const copyPath = `${getSessionCacheDirectory(session.id)}/${buildSharedFileName(session.name, extension)}`;
     await enqueueSessionTask(session.id, () => replaceFile(fileStore, copyPath, writeContent));
     await shareSheet.shareFile(copyPath, mimeType);

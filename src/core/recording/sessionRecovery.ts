@@ -31,14 +31,15 @@ interface RecoveryDependencies {
   logger: Logger;
 }
 
-/** Returns false when the session turns out to hold nothing, or to have been indexed already. */
+/** Returns true for a recording that a kill cut short. A session that holds nothing is removed. */
 async function indexSessionFile(
   { clock, fileStore, sessions, sessionIndexer, readSessionLog }: RecoveryDependencies,
   sessionId: string,
-  stateIfOpen: 'finished' | 'failed',
+  wasInterrupted: boolean,
 ): Promise<boolean> {
   const storedSession = sessions.findSession(sessionId);
-  const filePath = storedSession?.filePath ?? getRecordingPath(sessionId);
+  const origin = fileStore.getFileSize(getRecordingPath(sessionId, 'imported')) === null ? 'recorded' : 'imported';
+  const filePath = storedSession?.filePath ?? getRecordingPath(sessionId, origin);
   const fileSizeBytes = fileStore.getFileSize(filePath) ?? 0;
   const log = fileSizeBytes === 0 ? null : await readSessionLog(filePath);
   if (log === null || (log.timeMs.length === 0 && fileSizeBytes <= MAX_EMPTY_RECORDING_BYTES)) {
@@ -47,10 +48,12 @@ async function indexSessionFile(
     return false;
   }
   const start = { startEpochMs: log.startEpochMs ?? clock.getEpochMs(), utcOffsetMin: log.utcOffsetMin ?? 0 };
-  const session = storedSession ?? buildNewSession(sessionId, start);
-  const state = session.state === 'recording' ? stateIfOpen : session.state;
+  const session = storedSession ?? buildNewSession(sessionId, start, origin);
+  // An import's file appears only once it is whole.
+  const isCutShort = session.state === 'recording' && wasInterrupted && origin === 'recorded';
+  const state = isCutShort || session.state === 'failed' ? 'failed' : 'finished';
   await sessionIndexer.closeSession(session, summarizeLog(log), state);
-  return session.state === 'recording';
+  return isCutShort;
 }
 
 /**
@@ -68,10 +71,9 @@ export async function recoverSessions(dependencies: RecoveryDependencies): Promi
       : fileStore.listDirectory(SESSIONS_DIRECTORY).filter((sessionId) => sessions.findSession(sessionId) === null);
     let hasFailed = false;
     for (const sessionId of new Set([...interruptedIds, ...unlistedIds])) {
-      const wasInterrupted = interruptedIds.includes(sessionId);
       try {
-        const wasIndexed = await indexSessionFile(dependencies, sessionId, wasInterrupted ? 'failed' : 'finished');
-        if (wasIndexed && wasInterrupted) recoveredIds.push(sessionId);
+        const isCutShort = await indexSessionFile(dependencies, sessionId, interruptedIds.includes(sessionId));
+        if (isCutShort) recoveredIds.push(sessionId);
       } catch (error) {
         hasFailed = true;
         logger.error(`Recovering session ${sessionId} failed`, error);

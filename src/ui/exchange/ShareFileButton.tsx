@@ -1,20 +1,25 @@
-import { useTransition, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../components/Button';
-import { useRunAction } from '../hooks/useRunAction';
-import { useServices } from '../servicesContext';
+import { ProgressBar } from '../components/ProgressBar';
 import type { SessionViewProps } from '../sessions/useSessionLog';
+import { useSessionShare } from './useSessionShare';
 
-export function ShareFileButton({ session }: SessionViewProps): ReactNode {
-  const { sessionLibrary } = useServices();
-  const runAction = useRunAction();
-  const [isSharing, startTransition] = useTransition();
-  const shareFile = (): void =>
-    startTransition(async () => {
-      await runAction(
-        () => sessionLibrary.shareRecording(session),
-        'Could not share. Free some storage and try again.',
-      );
-    });
-  return <Button variant="filled" icon="share" label="Share file" isDisabled={isSharing} onPress={shareFile} />;
+export function ShareFileButton({ session, log, laps }: SessionViewProps): ReactNode {
+  const { shareSession, progressFraction, trimDialog } = useSessionShare();
+  return (
+    <>
+      <Button
+        variant="filled"
+        icon="share"
+        label="Share file"
+        isDisabled={progressFraction !== null}
+        onPress={() => shareSession(session, 'srt', log && { ...log, laps: [...laps] })}
+      />
+      {progressFraction !== null && progressFraction > 0 && (
+        <ProgressBar label="Preparing" fraction={progressFraction} />
+      )}
+      {trimDialog}
+    </>
+  );
 }
