@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
 
+import { selectHasLean } from '../../core/vehicles/vehicles';
 import { BroadcastControls } from '../broadcast/BroadcastControls';
 import { EngineReadouts } from '../devices/EngineReadouts';
 import { ObdStatus } from '../devices/ObdStatus';
@@ -27,14 +29,17 @@ function StatusRow(): ReactNode {
 }
 
 function SpeedAndLean(): ReactNode {
+  const hasLean = useStore(useServices().vehicles.store, selectHasLean);
   return (
     <>
       <View style={styles.cell(2)}>
         <SpeedReadout />
       </View>
-      <View style={styles.cell(3)}>
-        <LeanIndicator />
-      </View>
+      {hasLean && (
+        <View style={styles.cell(3)}>
+          <LeanIndicator />
+        </View>
+      )}
     </>
   );
 }

@@ -8,8 +8,8 @@ import { formatDuration } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
+import { useSessionShare } from '../exchange/useSessionShare';
 import { useLiveSample } from '../hooks/useLiveStore';
-import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../servicesContext';
 import { LocationDialog, type MissingPermission } from './LocationDialog';
 
@@ -35,9 +35,9 @@ function RecordingTime({ originMs }: { originMs: number }): ReactNode {
 
 /** The REC / STOP toggle, with the permission and storage dialogs that can precede a recording. */
 export function RecordButton(): ReactNode {
-  const { recorder, phoneGps, sampler, sessionLibrary, haptics, logger } = useServices();
+  const { recorder, phoneGps, sampler, haptics, logger } = useServices();
   const recording = useStore(recorder.store, (state) => state.recording);
-  const runAction = useRunAction();
+  const { shareSession, trimDialog } = useSessionShare('Saved, but not shared. Try again in Sessions.');
   const [missingPermission, setMissingPermission] = useState<MissingPermission | null>(null);
   const [refusalCode, setRefusalCode] = useState<RecordingError['code'] | null>(null);
 
@@ -63,8 +63,7 @@ export function RecordButton(): ReactNode {
   async function stopAndShare(): Promise<void> {
     haptics.playImpact();
     const session = await recorder.stopRecording();
-    if (session === null) return;
-    await runAction(() => sessionLibrary.shareRecording(session), 'Saved, but not shared. Try again in Sessions.');
+    if (session !== null) await shareSession(session, 'srt');
   }
 
   const isRecording = recording !== null;
@@ -83,6 +82,7 @@ export function RecordButton(): ReactNode {
         </AppText>
         {isRecording && <RecordingTime originMs={recording.originMs} />}
       </Pressable>
+      {trimDialog}
       {missingPermission !== null && (
         <LocationDialog
           permission={missingPermission}
