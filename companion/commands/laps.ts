@@ -35,9 +35,8 @@ export function createGateOption(defaultText: string): Option {
 }
 
 export async function timeFileLaps(filePath: string, gate?: GatePlacement): Promise<LapReport> {
-  const { getFileGate, timeLaps } = await import('../../src/core/timing/gates/timeLaps');
-  const log = await readTelemetryFile(filePath);
-  const timing = timeLaps(log.fixes, { gate: gate ?? getFileGate(log) });
+  const { timeLogLaps } = await import('../../src/core/timing/gates/timeLaps');
+  const timing = timeLogLaps(await readTelemetryFile(filePath), { gate });
   return { gate: timing?.gate ?? null, laps: timing?.laps ?? [] };
 }
 

@@ -47,6 +47,7 @@ export function DeltaPanel({ deltaMs, noteLabel, noteText, noteColor }: DeltaPan
           templateText="+0.00"
           color={color}
           align="left"
+          style={styles.number}
         />
         <View accessible role="group" aria-label={noteLabel} aria-valuetext={noteText} style={styles.note}>
           <AppText variant="label" allowFontScaling={false} style={styles.noteLabel}>
@@ -87,6 +88,7 @@ const styles = StyleSheet.create(({ colors, space }, { screen }) => {
   const noteFontSize = Math.max(22, Math.round(screen.height * 0.036));
   return {
     row: { flex: 3, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    number: { marginVertical: -5 },
     note: { alignItems: 'flex-end' },
     noteLabel: { lineHeight: 14, letterSpacing: 0 },
     noteText: { fontSize: noteFontSize, lineHeight: noteFontSize + 2 },

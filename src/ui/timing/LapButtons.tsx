@@ -56,10 +56,13 @@ function TimerButton({ button, emphasis }: { button: LapButton; emphasis: Emphas
 }
 
 export function LapButtons(): ReactNode {
-  const isRunning = useStore(useServices().lapTimer.store, isManualLapRunning);
+  const { lapTimer, recorder } = useServices();
+  const isRunning = useStore(lapTimer.store, isManualLapRunning);
+  // While recording, laps are timed without START.
+  const startEmphasis = useStore(recorder.store, ({ recording }) => (recording === null ? 'primary' : 'available'));
   return (
     <View style={styles.row}>
-      <TimerButton button="start" emphasis={isRunning ? 'disabled' : 'primary'} />
+      <TimerButton button="start" emphasis={isRunning ? 'disabled' : startEmphasis} />
       <TimerButton button="lap" emphasis={isRunning ? 'primary' : 'disabled'} />
       <TimerButton button="finish" emphasis={isRunning ? 'available' : 'disabled'} />
     </View>

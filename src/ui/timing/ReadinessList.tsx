@@ -16,7 +16,7 @@ const STORAGE_CHECK_INTERVAL_MS = 2000;
 
 const PROBLEM_LINES: Record<Exclude<ReadinessProblem, 'noPermission'>, { icon: IconName; text: string }> = {
   noFix: { icon: 'gps-not-fixed', text: 'Waiting for GPS' },
-  noZero: { icon: 'two-wheeler', text: 'No lean zero: hold the dial' },
+  noZero: { icon: 'two-wheeler', text: 'No lean zero' },
   lowBattery: { icon: 'battery-alert', text: 'Low battery' },
   lowStorage: { icon: 'sd-card-alert', text: 'Low storage' },
 };

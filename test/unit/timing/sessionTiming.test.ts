@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { createMemoryDatabase } from '../../../dev/node/headlessSimulator';
 import { NATIVE_GPS_DELIVERY, PHONE_GPS_DELIVERY } from '../../../dev/simulator/locationStandIn';
-import { getFileGate, timeLaps } from '../../../src/core/timing/gates/timeLaps';
+import { timeLogLaps } from '../../../src/core/timing/gates/timeLaps';
 import { parseSrt } from '../../support/testApp';
 import { createOvalApp, getStoredLaps, TRACK } from './ovalApp';
 import { createOval, placeGate } from './syntheticRide';
@@ -29,7 +29,7 @@ describe('a recording', () => {
   test('from a phone gives the same laps when it is timed again from its positions', async () => {
     const app = await createOvalApp();
     const log = parseSrt(app.readText((await app.recordRide()).filePath));
-    expect(timeLaps(log.fixes, { gate: getFileGate(log) }).laps).toEqual(log.laps);
+    expect(timeLogLaps(log).laps).toEqual(log.laps);
   });
 
   test('that a kill interrupted gets its laps and its circuit at the next launch', async () => {

@@ -7,7 +7,7 @@ import { readChunks, replaceFile, writeText, type FileStore } from '../../runtim
 import { isWholeLap, type GatePlacement } from '../../telemetry/lap';
 import type { TelemetryLog } from '../../telemetry/telemetryLog';
 import type { GateTiming } from '../gates/gateTimer';
-import { getFileGate, timeLaps } from '../gates/timeLaps';
+import { timeLogLaps } from '../gates/timeLaps';
 import type { LiveResult } from '../live/automaticTiming';
 import type { CircuitRepository } from './circuit';
 import { buildTypicalLapPath, findOrInsertCircuit } from './circuitRecognition';
@@ -20,6 +20,9 @@ import {
   setLapExclusion,
 } from './lapRevision';
 import { adoptLoggerLaps } from './loggerLaps';
+
+/** A rewrite's temporary file leaves this much for a recording in progress. */
+const RESERVED_BYTES = 5_000_000;
 
 /** Changes the laps of stored sessions: first in the file, then in the database. */
 export interface SessionTiming {
@@ -47,6 +50,9 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
   const { clock, fileStore, sessions, circuits, sessionIndexer, readSessionLog } = dependencies;
 
   async function storeLaps({ id, filePath }: Session, log: TelemetryLog, fileLaps: FileLaps): Promise<void> {
+    const freeBytes = fileStore.getFreeBytes() ?? Infinity;
+    const requiredBytes = (fileStore.getFileSize(filePath) ?? 0) + RESERVED_BYTES;
+    if (freeBytes < requiredBytes) throw new Error(`freeBytes is ${freeBytes}, expected at least ${requiredBytes}`);
     await replaceFile(fileStore, filePath, async (writer) => {
       const rewriter = createSrtLapRewriter(log.timeMs, fileLaps, (text) => writeText(writer, text));
       await readChunks(fileStore.openReader(filePath), clock, rewriter.pushChunk);
@@ -63,10 +69,7 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
 
   function timeSession({ circuitId }: Session, log: TelemetryLog, gate?: GatePlacement): GateTiming | null {
     const circuitGate = circuitId === null ? undefined : circuits.findCircuit(circuitId)?.gate;
-    return timeLaps(log.fixes, {
-      gate: gate ?? circuitGate ?? getFileGate(log),
-      listNearbyCircuits: circuits.listNearbyCircuits,
-    });
+    return timeLogLaps(log, { gate: gate ?? circuitGate, listNearbyCircuits: circuits.listNearbyCircuits });
   }
 
   async function processSession(session: Session): Promise<void> {

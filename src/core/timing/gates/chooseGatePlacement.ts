@@ -6,6 +6,8 @@ const CLEARANCE_M = 40;
 /** Points that are closer than this along the loop belong to one pass. */
 const SAME_PASS_M = 100;
 const POINT_SPACING_M = 10;
+/** Of the loop's top speed. A slower point could be in the pit lane. */
+const MIN_SPEED_FRACTION = 0.7;
 
 /**
  * Puts the gate at the fastest point of a loop, where a position error costs the least time. Avoids a crossover or a
@@ -35,7 +37,9 @@ export function chooseGatePlacement(loopPoints: readonly TrackPoint[]): GatePlac
       Math.abs(wrapAngleDeg(other.headingDeg - point.headingDeg)) < 90
     );
   }
-  const clearCandidate = candidates.find(({ point }) => !points.some((other) => isSecondPass(point, other)));
+  const clearCandidate = candidates
+    .filter(({ speedMps }) => speedMps >= MIN_SPEED_FRACTION * candidates[0].speedMps)
+    .find(({ point }) => !points.some((other) => isSecondPass(point, other)));
   const { latitudeDeg, longitudeDeg, headingDeg } = (clearCandidate ?? candidates[0]).point;
   return { latitudeDeg, longitudeDeg, headingDeg };
 }

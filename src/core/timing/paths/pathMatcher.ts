@@ -11,6 +11,8 @@ const WINDOW_HALF_LENGTH_M = 30;
 const CONTINUITY_WEIGHT = 0.1;
 /** The matched distance advances by the ridden distance, give or take this fraction of it. */
 const MAX_CORRECTION_FRACTION = 0.35;
+/** A followed match can run this far past its segment. Otherwise it would stick where the lap's end misses its start. */
+const MAX_OVERRUN_M = 5;
 const MIN_HEADING_COSINE = Math.cos(60 * RAD_PER_DEG);
 
 /** Matches positions, in `path.projection`, to a reference lap, which it treats as a closed loop. Allocates nothing. */
@@ -58,6 +60,7 @@ export class PathMatcher {
     const headingNorth = Math.cos(headingDeg * RAD_PER_DEG);
     let loopStartM = Math.floor((centerM - halfLengthM) / lengthM) * lengthM;
     let index = findSegmentIndex(this.path, centerM - halfLengthM - loopStartM);
+    const maxOverrunM = continuityWeight > 0 ? MAX_OVERRUN_M : 0;
     let bestCost = Infinity;
     let bestSquaredOffset = Infinity;
     let bestDistanceM = centerM;
@@ -77,7 +80,7 @@ export class PathMatcher {
         if (cost < bestCost) {
           bestCost = cost;
           bestSquaredOffset = squaredOffset;
-          bestDistanceM = candidateM;
+          bestDistanceM = candidateM + Math.max(-maxOverrunM, Math.min(maxOverrunM, projectedM - alongM));
         }
       }
       if (++index === segmentCount) {
