@@ -1,5 +1,17 @@
 import { formatDuration, formatLapTime } from '../telemetry/formatting';
-import type { Lap } from '../telemetry/lap';
+import type { Lap, LapKind } from '../telemetry/lap';
+
+/** Why a lap cannot be the best, short enough for the Console. */
+export const LAP_KIND_LABELS: Record<LapKind, string> = {
+  timed: '',
+  out: 'Out',
+  in: 'In',
+  pit: 'Pit',
+  gpsGap: 'No GPS',
+  partial: 'Short',
+  excluded: 'Excluded',
+  poorGps: 'Poor GPS',
+};
 
 /** `m:ss.hh`, or `~m:ss` when the GPS at the gate does not support a precise time. */
 export function formatLapDuration({ kind, durationMs }: Pick<Lap, 'kind' | 'durationMs'>): string {

@@ -31,11 +31,11 @@ export function createLapTimer(sampler: Sampler, settings: ReadonlyStore<TimingS
       return true;
     },
     setAutomaticLaps({ runningLap, laps }) {
-      const previousLap = store.getState().laps.at(-1);
-      const lastLap = laps.at(-1);
+      const previousLaps = store.getState().laps;
+      const closedUntilMs = previousLaps.length === 0 ? -Infinity : getLapEndMs(previousLaps[previousLaps.length - 1]);
+      const lastLap = laps[laps.length - 1];
       store.setState({ mode: 'automatic', runningLap, laps }, true);
-      const closedUntilMs = previousLap === undefined ? -Infinity : getLapEndMs(previousLap);
-      if (lastLap !== undefined && lastLap.startMs + lastLap.durationMs / 2 > closedUntilMs) closedLaps.emit(lastLap);
+      if (laps.length > 0 && lastLap.startMs + lastLap.durationMs / 2 > closedUntilMs) closedLaps.emit(lastLap);
     },
     onLapClosed: closedLaps.subscribe,
   };

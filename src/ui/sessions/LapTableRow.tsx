@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Lap } from '../../core/telemetry/lap';
-import { computeDisplayedGapMs, formatDelta, formatLapDuration } from '../../core/timing/lapText';
+import { computeDisplayedGapMs, formatDelta, formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
 import { LapPeakLean } from '../lean/LapPeakLean';
 import { LapDialog } from '../timing/LapDialog';
-import { LAP_KIND_LABELS } from '../timing/lapKindLabels';
 import type { SessionViewProps } from './useSessionLog';
 
 interface LapTableRowProps extends SessionViewProps {

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { formatRunningTime } from '../../core/telemetry/formatting';
 import { findBestLap, getLapEndMs, type Lap, type RunningLap } from '../../core/telemetry/lap';
-import { computeDisplayedGapMs, formatLapDuration } from '../../core/timing/lapText';
+import { computeDisplayedGapMs, formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
 import type { LapTimerState } from '../../core/timing/lapTimerState';
 import { AppText } from '../components/AppText';
 import { FittedText } from '../components/FittedText';
@@ -13,7 +13,6 @@ import { StatusLine } from '../components/StatusLine';
 import { useLiveSample } from '../hooks/useLiveStore';
 import { useServices } from '../servicesContext';
 import { DeltaPanel, LiveDelta } from './DeltaPanel';
-import { LAP_KIND_LABELS } from './lapKindLabels';
 import { ReadinessList, useReadinessProblems } from './ReadinessList';
 import { TimingHint } from './TimingHint';
 

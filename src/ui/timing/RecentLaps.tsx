@@ -5,11 +5,10 @@ import { useStore } from 'zustand';
 
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { findBestLap, type Lap } from '../../core/telemetry/lap';
-import { formatLapDuration } from '../../core/timing/lapText';
+import { formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useServices } from '../servicesContext';
-import { LAP_KIND_LABELS } from './lapKindLabels';
 
 const RECENT_LAP_COUNT = 5;
 

@@ -9,7 +9,7 @@ const MAX_HEADING_DEVIATION_DEG = 60;
 const CURVE_ITERATION_COUNT = 4;
 
 /** The unbounded line on which a gate lies. */
-export interface GateLine {
+interface GateLine {
   headingDeg: number;
   /** Negative before the line. */
   getAlongM: (point: GeoPoint) => number;

@@ -74,8 +74,8 @@ export function createLapTracker({ gate, listNearbyCircuits }: LapTrackerOptions
     if (runningLap === null || runningLap.startMs < Math.floor(before.timeMs)) return;
     // Only a loop that goes through no known gate needs a new one.
     loopDetector.clearPath();
-    const lastLap = laps.at(-1);
-    if (candidate.circuit !== null && !candidate.isRecognized && lastLap !== undefined && isWholeLap(lastLap)) {
+    const lastLap = laps[laps.length - 1];
+    if (candidate.circuit !== null && !candidate.isRecognized && laps.length > 0 && isWholeLap(lastLap)) {
       const path = history.buildPath(lastLap);
       candidate.isRecognized = path !== null && isLapOfCircuit(path, candidate.circuit);
     }

@@ -19,14 +19,16 @@ export function timeLaps(fixes: FixColumns, options: LapTrackerOptions = {}): Ga
   return tracker.getTiming();
 }
 
+/** A file's own gate. It keeps its width only when Trackside timed the file's laps at it; any other gets centered. */
+export function getFileGate({ gate, format, laps }: TelemetryLog): GatePlacement | undefined {
+  if (gate === null) return undefined;
+  return format === 'srt' && laps.length > 0 ? gate : { ...gate, halfWidthM: undefined };
+}
+
 /** Times at `options.gate`, else at the file's own gate, else at a recognized or detected one. */
-export function timeLogLaps(
-  { fixes, gate, format, laps }: TelemetryLog,
-  options: LapTrackerOptions = {},
-): GateTiming | null {
-  if (options.gate !== undefined || gate === null) return timeLaps(fixes, options);
-  if (format === 'srt' && laps.length > 0) return timeLaps(fixes, { gate });
-  // Another logger's gate can lie in the pit lane, or nowhere near the line that was ridden.
-  const timing = timeLaps(fixes, { gate: { ...gate, halfWidthM: undefined } });
-  return timing !== null && timing.laps.length > 0 ? timing : (timeLaps(fixes, options) ?? timing);
+export function timeLogLaps(log: TelemetryLog, options: LapTrackerOptions = {}): GateTiming | null {
+  if (options.gate !== undefined || log.gate === null) return timeLaps(log.fixes, options);
+  const timing = timeLaps(log.fixes, { gate: getFileGate(log) });
+  // Another logger's gate can be nowhere near the line that was ridden.
+  return timing !== null && timing.laps.length > 0 ? timing : (timeLaps(log.fixes, options) ?? timing);
 }

@@ -8,7 +8,7 @@ const LOW_FREE_BYTES = 10 * MIN_FREE_BYTES_TO_START;
 
 export type ReadinessProblem = 'noPermission' | 'noFix' | 'noZero' | 'lowBattery' | 'lowStorage';
 
-export interface ReadinessInputs extends Pick<PowerStatus, 'batteryLevel' | 'isCharging'> {
+interface ReadinessInputs extends Pick<PowerStatus, 'batteryLevel' | 'isCharging'> {
   hasFix: boolean;
   permission: LocationPermission;
   isZeroMissing: boolean;

@@ -14,21 +14,17 @@ export interface SessionSectors {
   optimalLapMs: number | null;
 }
 
-function computeSeparationM(path: LapPath, otherPath: LapPath, index: 0 | -1): number {
-  const getDifferenceM = (axis: 'eastM' | 'northM'): number =>
-    Number(path[axis].at(index)) - Number(otherPath[axis].at(index));
-  return Math.hypot(getDifferenceM('eastM'), getDifferenceM('northM'));
+/** A manual lap can start and end anywhere. */
+function hasSameEnds(path: LapPath, otherPath: LapPath): boolean {
+  const isSamePoint = (index: number, otherIndex: number): boolean =>
+    Math.hypot(path.eastM[index] - otherPath.eastM[otherIndex], path.northM[index] - otherPath.northM[otherIndex]) <=
+    MAX_LINE_OFFSET_M;
+  return isSamePoint(0, 0) && isSamePoint(path.eastM.length - 1, otherPath.eastM.length - 1);
 }
 
 function splitLap(fixes: PathFixes, lap: Lap, referencePath: LapPath): SectorTimesMs | null {
   const path = buildLapPath(fixes, lap, referencePath.projection);
-  if (path === null) return null;
-  // A manual lap can start and end anywhere.
-  if (
-    Math.max(computeSeparationM(path, referencePath, 0), computeSeparationM(path, referencePath, -1)) >
-    MAX_LINE_OFFSET_M
-  )
-    return null;
+  if (path === null || !hasSameEnds(path, referencePath)) return null;
   const [firstSplitMs, secondSplitMs] = [1 / 3, 2 / 3].map((fraction) => {
     const { distanceM, offsetM } = locatePlacement(
       path,
