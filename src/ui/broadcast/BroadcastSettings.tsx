@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { MAX_OUTAGE_MS } from '../../core/broadcast/connectionState';
-import { GAUGE_IDS, type GaugeId } from '../../core/graphics/gauges/gauge';
+import { GAUGE_IDS, GAUGE_LABELS, type GaugeId } from '../../core/graphics/gauges/gauge';
 import { Section } from '../components/Section';
 import { SwitchRow } from '../components/SwitchRow';
 import { AudioSourceControl, ResolutionControl } from './SourceControls';
 import { useStreamSettings } from './useStreamSettings';
 
-const GAUGE_TEXTS: Record<GaugeId, { label: string; description?: string }> = {
-  speed: { label: 'Speed' },
-  rpm: { label: 'RPM', description: 'Needs an OBD adapter.' },
-  lapTimer: { label: 'Lap timer' },
-  delta: { label: 'Delta' },
-  lean: { label: 'Lean angle', description: 'Motorcycles only.' },
-  map: { label: 'Track map' },
+const GAUGE_DESCRIPTIONS: Partial<Record<GaugeId, string>> = {
+  rpm: 'Needs an OBD adapter.',
+  delta: 'Time gained or lost against your best lap.',
+  lean: 'Motorcycles only.',
 };
 
 export function BroadcastSettings(): ReactNode {
@@ -36,7 +33,8 @@ export function BroadcastSettings(): ReactNode {
         {GAUGE_IDS.map((id) => (
           <SwitchRow
             key={id}
-            {...GAUGE_TEXTS[id]}
+            label={GAUGE_LABELS[id]}
+            description={GAUGE_DESCRIPTIONS[id]}
             isOn={overlayGauges.includes(id)}
             onChange={(isShown) => setGaugeShown(id, isShown)}
           />

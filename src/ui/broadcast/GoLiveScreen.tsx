@@ -1,72 +1,64 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useCallback, useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { isBroadcasting } from '../../core/broadcast/broadcastState';
-import { findShareableLink, type StreamFields } from '../../core/broadcast/streamFields';
-import { combineSubscriptions } from '../../core/runtime/subscription';
-import { Button } from '../components/Button';
+import type { StreamFields } from '../../core/broadcast/streamFields';
+import { combineSubscriptions, type Unsubscribe } from '../../core/runtime/subscription';
 import { Screen, ScreenContent } from '../components/Screen';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useServices } from '../servicesContext';
-import { MuteButton } from './MuteButton';
-import { StreamError } from './StreamError';
+import { StreamActions } from './StreamActions';
 import { StreamFieldSections } from './StreamFieldSections';
-import { StreamMonitor, StreamNotices } from './StreamMonitor';
+import { StreamMonitor } from './StreamMonitor';
 import { useBroadcast } from './useBroadcast';
-import { useStreamForm, type StreamForm } from './useStreamForm';
+import { useStreamForm } from './useStreamForm';
 
-function StreamActions({ form, onStart }: { form: StreamForm; onStart: () => void }): ReactNode {
-  const { broadcaster } = useServices();
-  const isActive = useBroadcast(isBroadcasting);
-  const hasError = useBroadcast(({ error }) => error !== null);
-  const hasWatchLink = useWatch({ control: form.control, compute: (fields) => findShareableLink(fields) !== null });
-  return (
-    <View style={styles.footer}>
-      <StreamNotices />
-      <StreamError />
-      <View style={styles.buttons}>
-        <Button icon="share" label="Share" isDisabled={!hasWatchLink} onPress={form.shareWatchLink} />
-        {isActive && <MuteButton />}
-        {isActive ? (
-          <Button variant="filled" label="Stop" onPress={broadcaster.stopBroadcast} style={styles.fill} />
-        ) : (
-          <Button variant="filled" label={hasError ? 'Retry' : 'Start'} onPress={onStart} style={styles.fill} />
-        )}
-      </View>
-    </View>
-  );
+/** Where the preview, the stream's error and the fields that can be invalid are. */
+const TOP_POSITION = { y: 0, animated: false };
+
+function subscribeToKeyboard(onChange: () => void): Unsubscribe {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
 function GoLiveContent({ initialFields }: { initialFields: StreamFields }): ReactNode {
   const form = useStreamForm(initialFields);
   const isLandscape = useIsLandscape();
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const hasRoomForActions = !isLandscape || !isKeyboardVisible;
+  const error = useBroadcast((state) => state.error);
   const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (error !== null) scrollView.current?.scrollTo(TOP_POSITION);
+  }, [error]);
 
   function startBroadcast(): void {
     void form.startBroadcast();
-    // The preview and the fields that can be invalid are at the top.
     Keyboard.dismiss();
-    scrollView.current?.scrollTo({ y: 0, animated: false });
+    scrollView.current?.scrollTo(TOP_POSITION);
   }
 
   return (
     <View style={styles.columns}>
       {isLandscape && (
         <View style={styles.monitorColumn}>
-          <StreamMonitor />
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <StreamMonitor />
+          </ScrollView>
         </View>
       )}
-      <View style={styles.fill}>
+      <View style={styles.formColumn}>
         <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled">
           <ScreenContent>
             {!isLandscape && <StreamMonitor />}
             <StreamFieldSections form={form} />
           </ScreenContent>
         </ScrollView>
-        <StreamActions form={form} onStart={startBroadcast} />
+        {hasRoomForActions && <StreamActions form={form} onStart={startBroadcast} />}
       </View>
     </View>
   );
@@ -86,17 +78,9 @@ export function GoLiveScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create(({ colors, space }, { screen }) => ({
-  fill: { flex: 1 },
+const styles = StyleSheet.create(({ space }, { screen }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   // A 16:9 picture no wider than the screen's height leaves room for the header and the status row.
   monitorColumn: { flex: 1, maxWidth: screen.height, paddingTop: space.lg, paddingLeft: space.lg },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderColor: colors.rule,
-  },
-  buttons: { flexDirection: 'row', gap: space.sm },
+  formColumn: { flex: 1 },
 }));

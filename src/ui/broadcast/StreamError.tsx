@@ -2,35 +2,34 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { BroadcastError } from '../../core/broadcast/broadcastState';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
 import { useServices } from '../servicesContext';
 import { ERROR_TEXTS } from './broadcastText';
-import { useBroadcast } from './useBroadcast';
 
-export function StreamError(): ReactNode {
+export function StreamError({ error }: { error: BroadcastError }): ReactNode {
   const { broadcaster } = useServices();
-  const error = useBroadcast((state) => state.error);
-  if (error === null) return null;
   return (
-    <>
-      <View style={styles.row}>
-        <View role="alert" style={styles.texts}>
-          <AppText variant="strong" color="warning">
-            {ERROR_TEXTS[error].title}
-          </AppText>
-          <AppText variant="caption">{ERROR_TEXTS[error].advice}</AppText>
-        </View>
-        <Button variant="icon" icon="close" label="Dismiss" onPress={broadcaster.stopBroadcast} />
+    <View style={styles.panel}>
+      <View role="alert" style={styles.texts}>
+        <AppText variant="value" color="warning">
+          {ERROR_TEXTS[error].title}
+        </AppText>
+        <AppText>{ERROR_TEXTS[error].advice}</AppText>
       </View>
-      {(error === 'cameraDenied' || error === 'microphoneDenied') && (
-        <Button label="Open phone settings" onPress={broadcaster.openSystemSettings} />
-      )}
-    </>
+      <ButtonRow>
+        <Button label="Dismiss" onPress={broadcaster.stopBroadcast} />
+        {(error === 'cameraDenied' || error === 'microphoneDenied') && (
+          <Button label="Open phone settings" onPress={broadcaster.openSystemSettings} />
+        )}
+      </ButtonRow>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  texts: { flex: 1 },
-});
+const styles = StyleSheet.create(({ colors, space }) => ({
+  panel: { gap: space.md, padding: space.md, backgroundColor: colors.surface },
+  texts: { gap: space.xs },
+}));

@@ -1,7 +1,6 @@
 import { createElement, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useShallow } from 'zustand/react/shallow';
 
 import { isBroadcasting } from '../../core/broadcast/broadcastState';
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
@@ -10,7 +9,8 @@ import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
 import { Statistic } from '../components/Statistic';
 import { useServices } from '../servicesContext';
-import { formatBitrate, listNotices, STATUS_LABELS, WEAK_CONNECTION_TEXT } from './broadcastText';
+import { formatBitrate, STATUS_LABELS, WEAK_CONNECTION_TEXT } from './broadcastText';
+import { StreamError } from './StreamError';
 import { StreamPreviewContext } from './streamPreviewContext';
 import { useBroadcast, useElapsedText } from './useBroadcast';
 
@@ -47,19 +47,14 @@ function StatusRow(): ReactNode {
   );
 }
 
-export function StreamNotices(): ReactNode {
-  return useBroadcast(useShallow(listNotices)).map((notice) => (
-    <AppText key={notice} variant="caption" color="warning" role="alert">
-      {notice}
-    </AppText>
-  ));
-}
-
-/** The picture that viewers get, with the stream's state below it. */
+/** The picture that viewers get, with the stream's state below it, or the reason that there is none. */
 export function StreamMonitor(): ReactNode {
   const { broadcaster } = useServices();
   const streamPreview = createElement(useContext(StreamPreviewContext));
-  if (!useBroadcast(({ isCameraOpen }) => isCameraOpen)) {
+  const isCameraOpen = useBroadcast((state) => state.isCameraOpen);
+  const error = useBroadcast((state) => state.error);
+  if (error !== null) return <StreamError error={error} />;
+  if (!isCameraOpen) {
     return (
       <View style={[styles.frame, styles.closedFrame]}>
         <StatusBadge />

@@ -6,6 +6,15 @@ import type { GeoPath } from '../trackMap';
 export const GAUGE_IDS = ['speed', 'rpm', 'lapTimer', 'delta', 'lean', 'map'] as const;
 export type GaugeId = (typeof GAUGE_IDS)[number];
 
+export const GAUGE_LABELS: Record<GaugeId, string> = {
+  speed: 'Speed',
+  rpm: 'RPM',
+  lapTimer: 'Lap timer',
+  delta: 'Delta',
+  lean: 'Lean angle',
+  map: 'Track map',
+};
+
 /** One instant. Null is absent, and is drawn as a dash. Shapes follow fractional values; only text is rounded. */
 export interface GaugeValues {
   speedKmh: number | null;
