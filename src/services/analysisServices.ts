@@ -1,8 +1,18 @@
+import { createSessionAnalyzer, type AnalyzeStoredSession } from '../core/analysis/sessionAnalyzer';
+import type { SessionHistory } from '../core/analysis/sessionHistory';
+import { createCornerRepository } from '../storage/cornerRepository';
+import { createSessionHistoryRepository } from '../storage/sessionHistoryRepository';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
 
-export interface AnalysisServices {}
+export interface AnalysisServices {
+  analyzeStoredSession: AnalyzeStoredSession;
+  sessionHistory: SessionHistory;
+}
 
-export function createAnalysisServices(_ports: BasePorts, _services: SharedServices): AnalysisServices {
-  return {};
+export function createAnalysisServices({ database }: BasePorts, services: SharedServices): AnalysisServices {
+  return {
+    analyzeStoredSession: createSessionAnalyzer({ ...services, cornerRepository: createCornerRepository(database) }),
+    sessionHistory: createSessionHistoryRepository(database),
+  };
 }

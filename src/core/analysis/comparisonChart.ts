@@ -1,0 +1,66 @@
+import type { ChartLane, DistanceChart } from '../graphics/distanceChart';
+import { PALETTE } from '../graphics/palette';
+import { findExtent, sliceRange } from '../graphics/pointRange';
+import { convertSpeed, type SpeedUnit } from '../telemetry/units';
+import type { ComparedLap, LapComparison, SeriesName } from './lapComparison';
+
+export type LaneName = SeriesName | 'deltaS';
+
+/** In display order. A lane's scale covers at least `minSpan`, so that noise is not magnified into a trace. */
+const LANE_SHAPES: Record<LaneName, { weight: number; minSpan: number }> = {
+  speedKmh: { weight: 1.6, minSpan: 10 },
+  deltaS: { weight: 1, minSpan: 0.3 },
+  leanDeg: { weight: 1, minSpan: 20 },
+  throttlePct: { weight: 1, minSpan: 20 },
+  rpm: { weight: 1, minSpan: 1000 },
+};
+
+/** Values are in the displayed unit. The delta is a `selectedValues` without `referenceValues`. */
+export interface ComparisonLane extends ChartLane {
+  name: LaneName;
+  selectedValues: Float64Array | undefined;
+  referenceValues: Float64Array | undefined;
+}
+
+export interface ComparisonChart extends DistanceChart {
+  lanes: readonly ComparisonLane[];
+}
+
+/** Has a lane for each series that either lap has. */
+export function buildComparisonChart(comparison: LapComparison, speedUnit: SpeedUnit): ComparisonChart {
+  const { layout, selected, reference, range, deltaMs } = comparison;
+
+  function getValues(comparedLap: ComparedLap | null, name: LaneName): Float64Array | undefined {
+    if (name === 'deltaS') return comparedLap === selected ? deltaMs?.map((pointMs) => pointMs / 1000) : undefined;
+    const values = comparedLap?.series[name];
+    return name === 'speedKmh' ? values?.map((speedKmh) => convertSpeed(speedKmh, speedUnit)) : values;
+  }
+
+  function buildLane(name: LaneName): ComparisonLane {
+    const [selectedValues, referenceValues] = [getValues(selected, name), getValues(reference, name)];
+    const lines = [
+      ...(referenceValues ? [{ values: referenceValues, color: PALETTE.reference }] : []),
+      ...(selectedValues ? [{ values: selectedValues, color: PALETTE.text }] : []),
+    ];
+    const extent = findExtent(lines.map(({ values }) => sliceRange(values, range)));
+    const { minValue, maxValue } = extent.minValue <= extent.maxValue ? extent : { minValue: 0, maxValue: 0 };
+    const { weight, minSpan } = LANE_SHAPES[name];
+    const padding = Math.max(0, minSpan - (maxValue - minValue)) / 2;
+    return {
+      name,
+      selectedValues,
+      referenceValues,
+      lines,
+      weight,
+      minValue: minValue - padding,
+      maxValue: maxValue + padding,
+      areaColors: name === 'deltaS' ? { positive: PALETTE.slower, negative: PALETTE.faster } : undefined,
+    };
+  }
+
+  return {
+    range,
+    lanes: (Object.keys(LANE_SHAPES) as LaneName[]).map(buildLane).filter(({ lines }) => lines.length > 0),
+    turns: layout.corners.map(({ number, arc, apexIndex }) => ({ label: String(number), arc, apexIndex })),
+  };
+}
