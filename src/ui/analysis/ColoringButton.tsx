@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { MapColoring } from '../../core/analysis/mapColoring';
+import type { SpeedUnit } from '../../core/telemetry/units';
+import { AppText } from '../components/AppText';
+import { useUnits } from '../hooks/useUnits';
+import { formatInteger, formatSpeed } from './analysisText';
+
+function getLegendTexts(
+  { name, minValue, maxValue }: MapColoring,
+  speedUnit: SpeedUnit,
+): [title: string, low: string, high: string] {
+  switch (name) {
+    case 'time':
+      return ['Time', 'Gained', 'Lost'];
+    case 'speed':
+      return ['Speed', formatSpeed(minValue, speedUnit), formatSpeed(maxValue, speedUnit)];
+    case 'lean':
+      return ['Lean', `${formatInteger(minValue)}°`, `${formatInteger(maxValue)}°`];
+  }
+}
+
+/** The map's legend. A press changes what the map is colored by. */
+export function ColoringButton({ coloring, onPress }: { coloring: MapColoring; onPress: () => void }): ReactNode {
+  const [title, lowText, highText] = getLegendTexts(coloring, useUnits().speedUnit);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Map color: ${title}`}
+      onPress={onPress}
+      style={({ pressed }) => styles.legend(pressed)}
+    >
+      <AppText variant="label" color="text" allowFontScaling={false} style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="label" allowFontScaling={false}>
+        {highText}
+      </AppText>
+      <View style={styles.ramp}>
+        {coloring.ramp.map(({ color, strokeWidth }) => (
+          <View key={color} style={styles.level(color, strokeWidth)} />
+        ))}
+      </View>
+      <AppText variant="label" allowFontScaling={false}>
+        {lowText}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, space, cornerRadius, pressedOpacity }) => ({
+  legend: (isPressed: boolean) => ({
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    width: 64,
+    paddingVertical: space.xs,
+    paddingLeft: space.sm,
+    opacity: isPressed ? pressedOpacity : 1,
+  }),
+  title: {
+    alignSelf: 'stretch',
+    marginBottom: 2,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: cornerRadius,
+    borderColor: colors.text,
+    textAlign: 'center',
+  },
+  ramp: { flexDirection: 'column-reverse', flexShrink: 1, alignItems: 'center', height: 50 },
+  level: (color: string, strokeWidth: number) => ({ flex: 1, width: 2 * strokeWidth, backgroundColor: color }),
+}));

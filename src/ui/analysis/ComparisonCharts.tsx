@@ -1,0 +1,133 @@
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+
+import { buildComparisonChart, type ComparisonLane, type LaneName } from '../../core/analysis/comparisonChart';
+import type { ComparisonCursor } from '../../core/analysis/comparisonCursor';
+import type { LapComparison } from '../../core/analysis/lapComparison';
+import type { Size } from '../../core/graphics/displayList';
+import {
+  buildChartCursor,
+  buildDistanceChart,
+  CHART_AXIS_HEIGHT,
+  findChartIndex,
+} from '../../core/graphics/distanceChart';
+import type { PaletteColor } from '../../core/graphics/palette';
+import { interpolateAtIndex } from '../../core/graphics/pointRange';
+import { formatDistance } from '../../core/telemetry/formatting';
+import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
+import { formatDelta } from '../../core/timing/lapText';
+import { AppText } from '../components/AppText';
+import { DisplayListView } from '../components/DisplayListView';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useUnits } from '../hooks/useUnits';
+import { formatInteger, getLossColor } from './analysisText';
+import { useDragHandlers } from './useDragHandlers';
+
+const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const SCREEN_READER_STEP_COUNT = 40;
+
+function formatLean(leanDeg: number): string {
+  return `${formatInteger(Math.abs(leanDeg))}°${[' L', '', ' R'][Math.sign(Math.round(leanDeg)) + 1]}`;
+}
+
+const LANE_TEXTS: Record<LaneName, { label: string; formatValue: (value: number) => string }> = {
+  speedKmh: { label: 'Speed', formatValue: formatInteger },
+  deltaS: { label: 'Delta', formatValue: (deltaS) => formatDelta(deltaS * 1000) },
+  leanDeg: { label: 'Lean', formatValue: formatLean },
+  throttlePct: { label: 'Throttle', formatValue: (throttlePct) => `${formatInteger(throttlePct)} %` },
+  rpm: { label: 'RPM', formatValue: formatInteger },
+};
+
+function LaneReadout({ lane, cursorIndex }: { lane: ComparisonLane; cursorIndex: number }): ReactNode {
+  const { speedUnit } = useUnits();
+  const { label, formatValue } = LANE_TEXTS[lane.name];
+  function renderValue(values: Float64Array | undefined, color: PaletteColor): ReactNode {
+    if (values === undefined) return null;
+    const value = interpolateAtIndex(values, cursorIndex);
+    return (
+      <AppText
+        variant="strong"
+        color={lane.name === 'deltaS' ? getLossColor(value * 1000) : color}
+        allowFontScaling={false}
+        style={styles.value}
+      >
+        {Number.isNaN(value) ? formatInteger(value) : formatValue(value)}
+      </AppText>
+    );
+  }
+  return (
+    <View accessible role="group" aria-label={label} style={styles.readout(lane.weight)}>
+      <AppText variant="label" allowFontScaling={false} style={styles.label}>
+        {lane.name === 'speedKmh' ? `${label}\n${SPEED_UNIT_LABELS[speedUnit]}` : label}
+      </AppText>
+      {renderValue(lane.selectedValues, 'text')}
+      {renderValue(lane.referenceValues, 'reference')}
+    </View>
+  );
+}
+
+/** A move of the cursor records only the cursor's own layer: the series and their picture are memoized. */
+export function ComparisonCharts({
+  comparison,
+  cursor,
+}: {
+  comparison: LapComparison;
+  cursor: ComparisonCursor;
+}): ReactNode {
+  const { speedUnit } = useUnits();
+  const cursorIndex = useStore(cursor.store, ({ index }) => index);
+  const chart = useMemo(() => buildComparisonChart(comparison, speedUnit), [comparison, speedUnit]);
+  const buildLines = useCallback((size: Size) => buildDistanceChart(chart, size), [chart]);
+  const [plotSize, onLayout] = useLayoutSize();
+  const dragHandlers = useDragHandlers(
+    ({ x }) => plotSize && cursor.moveCursor(findChartIndex(chart.range, plotSize.width, x)),
+  );
+  const distanceText = formatDistance(cursorIndex * comparison.layout.stepM, speedUnit);
+  const screenReaderStep = (chart.range.endIndex - chart.range.startIndex) / SCREEN_READER_STEP_COUNT;
+  return (
+    <View style={styles.charts}>
+      <View style={styles.readouts}>
+        <AppText variant="label" allowFontScaling={false} numberOfLines={1} style={styles.distance}>
+          {distanceText}
+        </AppText>
+        {chart.lanes.map((lane) => (
+          <LaneReadout key={lane.name} lane={lane} cursorIndex={cursorIndex} />
+        ))}
+      </View>
+      <DisplayListView
+        accessible
+        role="slider"
+        aria-label="Cursor"
+        aria-valuetext={distanceText}
+        accessibilityActions={SCREEN_READER_ACTIONS}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          cursor.moveCursor(cursorIndex + (actionName === 'increment' ? screenReaderStep : -screenReaderStep))
+        }
+        buildStaticLayer={buildLines}
+        buildDynamicLayer={(size) => buildChartCursor(chart, size, cursorIndex)}
+        onLayout={onLayout}
+        style={styles.plot}
+        {...dragHandlers}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, space }) => ({
+  charts: { flex: 1, flexDirection: 'row', paddingRight: space.sm },
+  readouts: { width: 64 },
+  distance: { paddingLeft: space.sm, lineHeight: CHART_AXIS_HEIGHT, letterSpacing: 0 },
+  readout: (weight: number) => ({
+    flex: weight,
+    justifyContent: 'center',
+    paddingLeft: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    overflow: 'hidden',
+  }),
+  label: { lineHeight: 14, letterSpacing: 0 },
+  value: { fontSize: 17, lineHeight: 17 },
+  plot: { flex: 1 },
+}));

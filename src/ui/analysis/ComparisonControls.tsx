@@ -1,0 +1,66 @@
+import { useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+
+import type { ComparisonCursor } from '../../core/analysis/comparisonCursor';
+import type { Corner } from '../../core/analysis/corners';
+import type { LapComparison } from '../../core/analysis/lapComparison';
+import { formatDelta } from '../../core/timing/lapText';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { useWhileVisible } from '../hooks/useWhileVisible';
+import { getLossColor } from './analysisText';
+
+interface ComparisonControlsProps {
+  comparison: LapComparison;
+  cursor: ComparisonCursor;
+  /** Null is the whole lap. */
+  onSelectCorner: (corner: Corner | null) => void;
+}
+
+/** Playback, and steps from the whole lap through each corner. */
+export function ComparisonControls({ comparison, cursor, onSelectCorner }: ComparisonControlsProps): ReactNode {
+  const { layout, corner, range, deltaMs } = comparison;
+  const isPlaying = useStore(cursor.store, (state) => state.isPlaying);
+  useWhileVisible(useCallback(() => cursor.pausePlayback, [cursor]));
+
+  const stops = [null, ...layout.corners];
+  const stepCorner = (step: 1 | -1): void => onSelectCorner(stops.at(stops.indexOf(corner) + step) ?? null);
+  const zoomToCursor = (): void =>
+    onSelectCorner(layout.corners.find(({ segment }) => cursor.store.getState().index <= segment.endIndex) ?? null);
+  return (
+    <View style={styles.controls}>
+      {isPlaying ? (
+        <Button variant="icon" icon="pause" label="Pause" onPress={cursor.pausePlayback} />
+      ) : (
+        <Button variant="icon" icon="play-arrow" label="Play" onPress={cursor.startPlayback} />
+      )}
+      <View style={styles.stepper}>
+        <Button variant="icon" icon="chevron-left" label="Previous turn" onPress={() => stepCorner(-1)} />
+        <View accessible role="status" aria-live="polite" style={styles.name}>
+          <AppText variant="strong" allowFontScaling={false} numberOfLines={1}>
+            {corner === null ? 'Lap' : `Turn ${corner.number}`}
+          </AppText>
+          {deltaMs && (
+            <AppText variant="strong" color={getLossColor(deltaMs[range.endIndex])} allowFontScaling={false}>
+              {formatDelta(deltaMs[range.endIndex])}
+            </AppText>
+          )}
+        </View>
+        <Button variant="icon" icon="chevron-right" label="Next turn" onPress={() => stepCorner(1)} />
+      </View>
+      {corner === null ? (
+        <Button variant="icon" icon="zoom-in" label="Zoom to the cursor’s turn" onPress={zoomToCursor} />
+      ) : (
+        <Button variant="icon" icon="zoom-out" label="Show the whole lap" onPress={() => onSelectCorner(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, space }) => ({
+  controls: { flexDirection: 'row', justifyContent: 'space-around', borderTopWidth: 1, borderColor: colors.rule },
+  stepper: { flex: 1, flexDirection: 'row', alignItems: 'center', maxWidth: 230 },
+  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
+}));

@@ -1,0 +1,123 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
+import type { PaletteColor } from '../../core/graphics/palette';
+import type { Session } from '../../core/recording/session';
+import { formatLapDuration } from '../../core/timing/lapText';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { ProgressBar } from '../components/ProgressBar';
+import { LapPicker, ReferencePicker } from './LapPickers';
+import type { LapSelection } from './useLapSelection';
+import type { SessionLap } from './usePersonalBest';
+
+interface SelectorProps {
+  label: string;
+  value: string;
+  color: PaletteColor;
+  /** Without it, the selector only shows its texts. */
+  onPress?: () => void;
+}
+
+function Selector({ label, value, color, onPress }: SelectorProps): ReactNode {
+  return (
+    <Pressable
+      role={onPress && 'button'}
+      disabled={!onPress}
+      onPress={onPress}
+      style={({ pressed }) => styles.selector(pressed)}
+    >
+      <AppText variant="label" numberOfLines={1}>
+        {label}
+      </AppText>
+      <View style={styles.valueRow}>
+        <AppText variant="strong" color={color} numberOfLines={1} style={styles.value}>
+          {value}
+        </AppText>
+        {onPress && <Icon name="arrow-drop-down" color={color} />}
+      </View>
+    </Pressable>
+  );
+}
+
+interface LapSelectorsProps {
+  session: Session;
+  analysis: SessionAnalysis;
+  selection: LapSelection;
+  /** False in the debrief, which compares each corner with a lap of its own. */
+  hasReference: boolean;
+}
+
+export function LapSelectors({ session, analysis, selection, hasReference }: LapSelectorsProps): ReactNode {
+  const [openPicker, setOpenPicker] = useState<'lap' | 'reference' | null>(null);
+  const { selected, referenceChoice } = selection;
+  const pickerProps = { session, analysis, selection, onClose: () => setOpenPicker(null) };
+  function describeLap({ lap, session: { id, name } }: SessionLap): string {
+    if (id !== session.id) return `${lap.index} · ${name}`;
+    return lap === analysis.lapTable.bestLap ? `${lap.index} · Best` : String(lap.index);
+  }
+  return (
+    <View style={styles.row}>
+      <Selector
+        label={`Lap ${describeLap({ session, lap: selected.lap })}`}
+        value={formatLapDuration(selected.lap)}
+        color="text"
+        onPress={() => setOpenPicker('lap')}
+      />
+      <View style={styles.divider} />
+      {hasReference ? (
+        <Selector
+          label={referenceChoice ? `Against lap ${describeLap(referenceChoice)}` : 'Against'}
+          value={referenceChoice ? formatLapDuration(referenceChoice.lap) : 'Choose'}
+          color="reference"
+          onPress={() => setOpenPicker('reference')}
+        />
+      ) : (
+        <Selector label="Against your" value="best corners" color="secondaryText" />
+      )}
+      {openPicker === 'lap' && <LapPicker {...pickerProps} />}
+      {openPicker === 'reference' && <ReferencePicker {...pickerProps} />}
+    </View>
+  );
+}
+
+/** Says why a lap from another session is not shown. */
+export function ReferenceNotice({
+  selection: { reference, referenceLogState },
+}: {
+  selection: LapSelection;
+}): ReactNode {
+  if (referenceLogState === null || reference !== null) return null;
+  return (
+    <View style={styles.notice}>
+      {referenceLogState.status === 'loading' ? (
+        <ProgressBar label="Reading the other session" fraction={referenceLogState.fraction} />
+      ) : (
+        <AppText variant="caption" color="warning" role="alert">
+          {referenceLogState.status === 'failed'
+            ? 'The other session’s file could not be read. Choose another lap.'
+            : 'That is not a whole lap of this circuit, in this layout and direction. Choose another lap.'}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, space, minTouchSize, pressedOpacity }) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.rule },
+  selector: (isPressed: boolean) => ({
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: minTouchSize,
+    paddingVertical: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    opacity: isPressed ? pressedOpacity : 1,
+  }),
+  valueRow: { flexDirection: 'row', alignItems: 'center' },
+  value: { flexShrink: 1, fontSize: 21 },
+  divider: { width: 1, backgroundColor: colors.rule },
+  notice: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
+}));

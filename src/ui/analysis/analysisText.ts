@@ -1,0 +1,27 @@
+import type { PaletteColor } from '../../core/graphics/palette';
+import { ABSENT_TEXT } from '../../core/telemetry/formatting';
+import { convertSpeed, METERS_PER_FOOT, type SpeedUnit } from '../../core/telemetry/units';
+
+export const DISTANCE_UNIT_LABELS: Record<SpeedUnit, string> = { kmh: 'm', mph: 'ft' };
+
+export function convertDistance(distanceM: number, speedUnit: SpeedUnit): number {
+  return speedUnit === 'mph' ? distanceM / METERS_PER_FOOT : distanceM;
+}
+
+/** Null and NaN are absent. */
+export function formatInteger(value: number | null): string {
+  return value === null || Number.isNaN(value) ? ABSENT_TEXT : String(Math.round(value)).replace('-', '−');
+}
+
+export function formatSpeed(speedKmh: number | null, speedUnit: SpeedUnit): string {
+  return formatInteger(convertSpeed(speedKmh ?? NaN, speedUnit));
+}
+
+export function getLossColor(lossMs: number): PaletteColor {
+  return (['faster', 'text', 'slower'] as const)[Math.sign(Math.round(lossMs / 10)) + 1];
+}
+
+/** "a", "a and b", or "a, b and c". */
+export function joinPhrases(phrases: readonly string[]): string {
+  return phrases.length < 2 ? phrases.join('') : `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
+}
