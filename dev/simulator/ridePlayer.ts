@@ -16,6 +16,8 @@ import { IDLE_RPM } from '../ride/generateRide';
 
 const PARKED_MOTION_INTERVAL_MS = 10;
 const PARKED_FIX_INTERVAL_MS = 40;
+const MAX_UPRIGHT_RATE_RAD_PER_SEC = 0.05;
+const MAX_UPRIGHT_ACCEL_ERROR_MPS2 = 0.2;
 
 export interface EngineState {
   rpm: number;
@@ -46,11 +48,23 @@ function readCell(column: Float64Array, row: number): number | null {
   return Number.isNaN(column[row]) ? null : column[row];
 }
 
-/** A motorcycle's specific force points along its own up axis on average, even in corners. */
+/** Null for a row without all six motion cells. */
+export function readMotionSample(ride: Ride, row: number, sensorTimeMs = ride.t_ms[row]): MotionSample | null {
+  const accelMps2: Vector3 = [ride.accel_x_mps2[row], ride.accel_y_mps2[row], ride.accel_z_mps2[row]];
+  const gyroRadPerSec: Vector3 = [ride.gyro_x_rad_s[row], ride.gyro_y_rad_s[row], ride.gyro_z_rad_s[row]];
+  const sum = accelMps2[0] + accelMps2[1] + accelMps2[2] + gyroRadPerSec[0] + gyroRadPerSec[1] + gyroRadPerSec[2];
+  return Number.isNaN(sum) ? null : { sensorTimeMs, accelMps2, gyroRadPerSec };
+}
+
+/** The mean of the samples at about 1 g without rotation, in which the bike is upright. */
 function estimateRestingAccelMps2(ride: Ride): Vector3 {
-  const [x, y, z] = [ride.accel_x_mps2, ride.accel_y_mps2, ride.accel_z_mps2].map((column) =>
-    column.reduce((sum, value) => sum + (value || 0), 0),
-  );
+  let [x, y, z] = [0, 0, 0];
+  for (let row = 0; row < ride.t_ms.length; row++) {
+    const sample = readMotionSample(ride, row);
+    if (sample === null || Math.hypot(...sample.gyroRadPerSec) > MAX_UPRIGHT_RATE_RAD_PER_SEC) continue;
+    if (Math.abs(Math.hypot(...sample.accelMps2) - GRAVITY_MPS2) > MAX_UPRIGHT_ACCEL_ERROR_MPS2) continue;
+    [x, y, z] = [x + sample.accelMps2[0], y + sample.accelMps2[1], z + sample.accelMps2[2]];
+  }
   const scale = GRAVITY_MPS2 / Math.hypot(x, y, z);
   return Number.isFinite(scale) ? [x * scale, y * scale, z * scale] : [0, 0, GRAVITY_MPS2];
 }
@@ -88,13 +102,8 @@ export function createRidePlayer(clock: Clock, initialRide: Ride): RidePlayer {
   }
 
   function playRow(row: number): void {
-    const accelMps2: Vector3 = [ride.accel_x_mps2[row], ride.accel_y_mps2[row], ride.accel_z_mps2[row]];
-    const gyroRadPerSec: Vector3 = [ride.gyro_x_rad_s[row], ride.gyro_y_rad_s[row], ride.gyro_z_rad_s[row]];
-    if (
-      !Number.isNaN(accelMps2[0] + accelMps2[1] + accelMps2[2] + gyroRadPerSec[0] + gyroRadPerSec[1] + gyroRadPerSec[2])
-    ) {
-      motionSamples.emit({ sensorTimeMs: clock.getMonotonicMs(), accelMps2, gyroRadPerSec });
-    }
+    const motionSample = readMotionSample(ride, row, clock.getMonotonicMs());
+    if (motionSample !== null) motionSamples.emit(motionSample);
     if (!Number.isNaN(ride.latitude_deg[row] + ride.longitude_deg[row])) {
       lastFixRow = row;
       emitFix(row, readCell(ride.speed_mps, row));
