@@ -1,0 +1,124 @@
+import { connectFastAdapter, connectGpsReceiver } from '../../../../dev/devices/deviceStandIns';
+import { UPLINKS_BPS } from '../../../../dev/broadcast/streamConditions';
+
+export const STREAM_KEY = 'secret-stream-key';
+
+const IMPORTED_FILE = new TextEncoder().encode(
+  ['t_ms,latitude_deg,longitude_deg,speed_mps', '0,10,20,11', '1000,10.0001,20,11', '2000,10.0002,20,11', ''].join(
+    '\n',
+  ),
+);
+
+export function pickItem({ random }, items) {
+  return items[Math.floor(random.drawUniform() * items.length)];
+}
+
+/** Sets a fault now, and clears it after a random time. */
+function injectTemporarily(scenario, setFault, faultyValues, healthyValue) {
+  setFault(pickItem(scenario, faultyValues));
+  scenario.faultClearers.push(() => setFault(healthyValue));
+  const durationMs = pickItem(scenario, [200, 1500, 4000, 12_000, 70_000]) * scenario.random.drawUniform();
+  scenario.simulator.clock.setTimer(() => setFault(healthyValue), Math.round(durationMs));
+}
+
+const createStoreFault = (getStore, faultyValues, healthyValue) => (scenario) =>
+  injectTemporarily(scenario, getStore(scenario.simulator).setState, faultyValues, healthyValue);
+
+/** Runs `action` on a random session that the screens would offer it for. */
+const createSessionAction = (action) => (scenario, services) => {
+  const recordingId = services.recorder.store.getState().recording?.session.id;
+  const session = pickItem(
+    scenario,
+    services.sessions.listSessions(10).filter(({ id }) => id !== recordingId),
+  );
+  return session && action(session, services, scenario);
+};
+
+async function toggleRecording(_scenario, { recorder, sessionExporter }) {
+  if (recorder.store.getState().recording === null) return recorder.startRecording();
+  const session = await recorder.stopRecording();
+  if (session !== null) await (await sessionExporter.prepareShare(session, 'srt')).shareWhole();
+}
+
+const pressLapButton = (scenario, { lapTimer }) =>
+  lapTimer.pressButton(pickItem(scenario, ['start', 'lap', 'lap', 'lap', 'finish']));
+
+/** What a rider can do while the app is in the foreground. */
+export const RIDER_ACTIONS = {
+  toggleRecording,
+  pressLapButton,
+  pressRapidly: (scenario, services) =>
+    Promise.all(
+      Array.from({ length: 6 }, () => pickItem(scenario, [toggleRecording, pressLapButton])(scenario, services)),
+    ),
+  startRecording: (_scenario, { recorder }) => recorder.startRecording(),
+  markFlash: (_scenario, { recorder }) => recorder.markFlash(),
+  holdZero: (_scenario, { zeroHold }) => zeroHold.startHold(() => undefined),
+  connectAdapter: (_scenario, services) => connectFastAdapter(services),
+  connectReceiver: (_scenario, services) => connectGpsReceiver(services),
+  startBroadcast: (_scenario, { broadcaster }) =>
+    broadcaster.startBroadcast({ ingestUrl: 'rtmp://127.0.0.1/live', streamKey: STREAM_KEY }),
+  stopBroadcast: (_scenario, { broadcaster }) => broadcaster.stopBroadcast(),
+  enableRawLog: (_scenario, { rawLogSettings }) => rawLogSettings.updateValues({ isEnabled: true }),
+  enableAutomaticRecording: (_scenario, { timingSettings }) =>
+    timingSettings.updateValues({ isAutomaticRecordingEnabled: true }),
+  importFile({ simulator }, { sessionImporter }) {
+    simulator.exchange.offerDocument('friend.csv', IMPORTED_FILE);
+    return sessionImporter.importSession();
+  },
+  exportSession: createSessionAction(async (session, { sessionExporter }) =>
+    (await sessionExporter.prepareShare(session, 'csv')).shareWhole(),
+  ),
+  deleteSession: createSessionAction(({ id }, { sessionLibrary }, { recordings, deletedIds }) => {
+    deletedIds.push(id);
+    recordings.delete(id);
+    return sessionLibrary.deleteSession(id);
+  }),
+  excludeLap: createSessionAction(({ id }, { sessionTiming }) => sessionTiming.setLapExclusion(id, 1, true)),
+  timeFromPositions: createSessionAction(({ id }, { sessionTiming }) => sessionTiming.timeFromPositions(id)),
+  moveGate: createSessionAction(
+    ({ circuitId }, { circuitEditor }, { gate }) => circuitId && circuitEditor.moveGate(circuitId, gate),
+  ),
+};
+
+export const FAULTS = {
+  killProcess: ({ appProcess }) => appProcess.killProcess(),
+  killDuringStorage: ({ faults, random }) => (faults.operationsUntilKill = Math.ceil(random.drawUniform() * 30)),
+  loseDatabase(scenario) {
+    scenario.isDatabaseLost = true;
+    scenario.appProcess.killProcess();
+  },
+  shortenWrite: ({ faults }) => (faults.isNextWriteShort = true),
+  failDatabase: (scenario) =>
+    injectTemporarily(scenario, (probability) => (scenario.faults.databaseErrorProbability = probability), [0.1, 1], 0),
+  stallTimers: ({ faults, simulator, random }) =>
+    (faults.timersStalledUntilMs = simulator.clock.getMonotonicMs() + random.drawUniform() * 15_000),
+  stepWallClock: (scenario) =>
+    scenario.simulator.clock.stepWallClock(
+      pickItem(scenario, [-86_400_000, -3_600_000, -5000, -900, 900, 60_000, 3_600_000]),
+    ),
+  changeTimeZone: (scenario) => scenario.simulator.clock.setUtcOffsetMin(pickItem(scenario, [-480, 0, 60, 345])),
+  enterBackground: createStoreFault(({ phone }) => phone.lifecycle, [{ isForeground: false }], { isForeground: true }),
+  fillDisk: createStoreFault(({ storage }) => storage.store, [{ level: 'low' }, { level: 'full' }], { level: 'ample' }),
+  revokeLocation: createStoreFault(
+    ({ location }) => location.store,
+    [{ permission: 'denied' }, { permission: 'approximate' }],
+    { permission: 'granted' },
+  ),
+  loseGps: createStoreFault(({ location }) => location.store, [{ hasFix: false }], { hasFix: true }),
+  loseSensors: createStoreFault(({ motion }) => motion.store, [{ hasSensorData: false }], { hasSensorData: true }),
+  loseBluetooth: createStoreFault(({ devices }) => devices.ble.stateStore, ['off', 'denied'], 'on'),
+  loseAdapter: createStoreFault(({ devices }) => devices.adapterPower, [false], true),
+  loseIgnition: createStoreFault(({ devices }) => devices.ignition, [false], true),
+  loseReceiver: createStoreFault(({ devices }) => devices.receiverPower, [false], true),
+  disturbStream: createStoreFault(
+    ({ broadcast }) => broadcast.conditions,
+    [{ isNetworkLost: true }, { uplinkBps: UPLINKS_BPS.weak }, { isCameraInUse: true }, { isCameraGranted: false }],
+    { isNetworkLost: false, uplinkBps: UPLINKS_BPS.good, isCameraInUse: false, isCameraGranted: true },
+  ),
+  limitPower: createStoreFault(
+    ({ phone }) => phone.power,
+    [{ thermalState: 'serious' }, { thermalState: 'critical' }, { batteryLevel: 0.04 }],
+    { thermalState: 'nominal', batteryLevel: 0.9 },
+  ),
+};
