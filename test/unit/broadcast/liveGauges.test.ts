@@ -42,15 +42,22 @@ test('static layers are painted once, and only changed gauges are sent', async (
   expect(app.onStaticLayer).not.toHaveBeenCalled();
 });
 
-test('the map draws itself as the bike rides', async () => {
+test('on the built-in ride, the map draws itself, and is complete once a lap is timed', async () => {
   const app = await createStreamingApp();
   await app.services.phoneGps.requestPermission();
   await app.startBroadcast();
   app.simulator.player.startRide();
+  app.services.recorder.startRecording();
   await app.clock.runFor(20_000);
   const pointCount = app.readGauge('map')[0].points.length;
   await app.clock.runFor(20_000);
   expect(app.readGauge('map')[0].points.length).toBeGreaterThan(pointCount + 20);
+
+  await app.clock.runFor(170_000);
+  app.onStaticLayer.mockClear();
+  await app.clock.runFor(5000);
+  expect(app.onStaticLayer).not.toHaveBeenCalled();
+  expect(app.readGaugeTexts('delta').at(-1)).toMatch(/^[+−]\d\.\d\d$/);
 });
 
 test('the first lap that ends where it began replaces the path, which then no longer changes', () => {
