@@ -1,13 +1,22 @@
-import { findBestLap, type Lap } from '../../telemetry/lap';
+import { findBestLap, type Gate, type Lap } from '../../telemetry/lap';
+import { createGateLine } from '../gates/gateLine';
 import type { GateTiming } from '../gates/gateTimer';
 import type { LapTracker } from '../gates/lapTracker';
 import type { TrackPoint } from '../gates/trackPoint';
-import type { LapPath } from '../paths/lapPath';
+import { getPlacementAtDistance, type LapPath } from '../paths/lapPath';
+import { MAX_LINE_OFFSET_M } from '../paths/pathMatcher';
 import { createDeltaFollower } from './deltaFollower';
 import { NO_DELTA, type DeltaReference, type LiveDeltaState } from './liveDeltaState';
 
 /** Centering the gate moves a lap's start by a few milliseconds. */
 const SAME_LAP_TOLERANCE_MS = 500;
+const SAME_GATE_TOLERANCE_M = 5;
+
+interface CircuitBest {
+  circuitId: string;
+  /** Null while it loads, and when there is none. */
+  path: LapPath | null;
+}
 
 interface LiveDeltaDependencies {
   tracker: LapTracker;
@@ -16,12 +25,18 @@ interface LiveDeltaDependencies {
   loadPersonalBestPath: (circuitId: string) => Promise<LapPath | null>;
 }
 
+function startsAtGate(path: LapPath, gate: Gate): boolean {
+  const { getAlongM, getOffsetM } = createGateLine(gate);
+  const start = getPlacementAtDistance(path, 0);
+  return Math.abs(getAlongM(start)) <= SAME_GATE_TOLERANCE_M && Math.abs(getOffsetM(start)) <= MAX_LINE_OFFSET_M;
+}
+
 /** Returns a function that takes each point that `tracker` returns during one recording. */
 export function createLiveDelta(dependencies: LiveDeltaDependencies): (point: TrackPoint) => LiveDeltaState {
   const { tracker, getPreferredReference, loadPersonalBestPath } = dependencies;
   let timing: GateTiming | null = null;
   let sessionBest: { lap: Lap; path: LapPath | null } | null = null;
-  let personalBest: { circuitId: string; path: LapPath | null } | null = null;
+  let personalBest: CircuitBest | null = null;
   let comparison: { path: LapPath; startMs: number; followPoint: ReturnType<typeof createDeltaFollower> } | null = null;
 
   function updateBestLaps(): void {
@@ -36,9 +51,13 @@ export function createLiveDelta(dependencies: LiveDeltaDependencies): (point: Tr
     const circuitId = tracker.getCircuit()?.id;
     if (circuitId === personalBest?.circuitId) return;
     personalBest = circuitId === undefined ? null : { circuitId, path: null };
-    const pendingBest = personalBest;
-    if (pendingBest !== null)
-      void loadPersonalBestPath(pendingBest.circuitId).then((path) => (pendingBest.path = path));
+    if (personalBest !== null && timing !== null) void loadPersonalBest(personalBest, timing.gate);
+  }
+
+  async function loadPersonalBest(best: CircuitBest, gate: Gate): Promise<void> {
+    const path = await loadPersonalBestPath(best.circuitId);
+    // A session that still awaits retiming has its laps at an earlier gate.
+    if (path !== null && startsAtGate(path, gate)) best.path = path;
   }
 
   function selectPath(preferredReference: DeltaReference): LapPath | null {
