@@ -19,8 +19,7 @@ export async function runDemo(host: DevHost): Promise<void> {
   setDemoZero(host);
   connectFastAdapter(services);
   services.recorder.startRecording();
-  // The detected gate lies beyond the pit exit, so the ride's out lap is the first timed lap.
-  const endMs = clock.getMonotonicMs() + builtInRide.crossingTimesMs[DEMO_LAP_COUNT - 1] + TIME_INTO_NEXT_LAP_MS;
+  const endMs = clock.getMonotonicMs() + builtInRide.crossingTimesMs[DEMO_LAP_COUNT] + TIME_INTO_NEXT_LAP_MS;
   while (clock.getMonotonicMs() < endMs) {
     clock.advanceBy(Math.ceil(Math.min(FAST_FORWARD_STEP_MS, endMs - clock.getMonotonicMs())));
     await clock.yieldToEventLoop();
