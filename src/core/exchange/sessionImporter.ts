@@ -49,7 +49,8 @@ interface SessionImporterDependencies {
 /** A file without a zone gets the phone's, and a file without a date gets the time of the import. */
 function resolveStart({ log, isStartLocal }: TelemetryFile, clock: Clock): RecordingStart {
   const utcOffsetMin = log.utcOffsetMin ?? clock.getUtcOffsetMin();
-  if (!log.startEpochMs) return { startEpochMs: Math.floor(clock.getEpochMs()), utcOffsetMin: clock.getUtcOffsetMin() };
+  if (log.startEpochMs === null)
+    return { startEpochMs: Math.floor(clock.getEpochMs()), utcOffsetMin: clock.getUtcOffsetMin() };
   return { startEpochMs: log.startEpochMs - (isStartLocal ? utcOffsetMin * 60_000 : 0), utcOffsetMin };
 }
 

@@ -9,13 +9,21 @@ const POINT_DECIMAL_PATTERN = /^[+-]?\d*\.\d+(e[+-]?\d+)?$/i;
 /** Returns NaN for an absent value, and undefined for a cell that is invalid or ambiguous. */
 export type CellParser = (cell: string) => number | undefined;
 
-type DecimalMark = 'point' | 'comma' | 'unknown';
+type DecimalMark = 'point' | 'comma' | 'both' | 'unknown';
+
+/** Handles padding, the typographic minus sign, and grouping by spaces or apostrophes. */
+function removeTypography(cell: string): string {
+  return cell
+    .trim()
+    .replace('\u2212', '-')
+    .replace(/(\d)[\s'’](?=\d{3}\b)/g, '$1');
+}
 
 /** Only a number that cannot be a grouped integer, as "4,120" can, shows the mark. */
 function detectDecimalMark(cells: readonly string[]): DecimalMark {
   const hasPoint = cells.some((cell) => POINT_DECIMAL_PATTERN.test(cell) && !POINT_GROUPED_PATTERN.test(cell));
   const hasComma = cells.some((cell) => COMMA_DECIMAL_PATTERN.test(cell) && !COMMA_GROUPED_PATTERN.test(cell));
-  if (hasPoint === hasComma) return 'unknown';
+  if (hasPoint === hasComma) return hasPoint ? 'both' : 'unknown';
   return hasPoint ? 'point' : 'comma';
 }
 
@@ -25,13 +33,13 @@ function normalizeNumber(text: string, decimalMark: DecimalMark): string | null 
     if (POINT_GROUPED_PATTERN.test(text)) return text.replace(/\./g, '').replace(',', '.');
     return text.includes('.') ? null : text.replace(',', '.');
   }
-  if (COMMA_GROUPED_PATTERN.test(text)) return decimalMark === 'point' ? text.replace(/,/g, '') : null;
-  return text.replace(',', '.');
+  if (decimalMark === 'both' || !COMMA_GROUPED_PATTERN.test(text)) return text.replace(',', '.');
+  return decimalMark === 'point' ? text.replace(/,/g, '') : null;
 }
 
 /** `sampleCells` are numbers from the same file. They decide whether "4,120" is 4120 or 4.12. */
 export function createNumberParser(sampleCells: readonly string[]): CellParser {
-  const decimalMark = detectDecimalMark(sampleCells.map((cell) => cell.trim()));
+  const decimalMark = detectDecimalMark(sampleCells.map(removeTypography));
   return (cell) => {
     if (cell === '') return NaN;
     if (decimalMark !== 'comma') {
@@ -39,7 +47,7 @@ export function createNumberParser(sampleCells: readonly string[]): CellParser {
       // Number() reads blank text as 0.
       if (value === 0 ? cell[0] > ' ' : Number.isFinite(value)) return value;
     }
-    const text = cell.trim().replace('\u2212', '-');
+    const text = removeTypography(cell);
     if (ABSENT_PATTERN.test(text)) return NaN;
     const value = Number(normalizeNumber(text, decimalMark) ?? NaN);
     return Number.isFinite(value) ? value : undefined;

@@ -28,14 +28,17 @@ export function parseRows(text: string, delimiter: string): Papa.ParseResult<str
   return Papa.parse<string[]>(text, { delimiter, newline: '\n' });
 }
 
+/** A spreadsheet's error value, such as "#DIV/0!", is not a comment. */
 export function isComment(row: readonly string[]): boolean {
-  return row[0][0] === '#';
+  return row[0][0] === '#' && !/^#([A-Z/0]+[!?]|N\/A)$/.test(row[0]);
 }
 
 /** The rows between the names and the data, which give units and sources. */
 function listAnnotationRows(followingRows: string[][], timeCellIndex: number): string[][] {
   const rows = followingRows.slice(0, MAX_ANNOTATION_ROW_COUNT);
-  const endIndex = rows.findIndex((row) => isComment(row) || /\d/.test(row[timeCellIndex] ?? ''));
+  const isData = (row: string[]): boolean =>
+    /\d/.test(row[timeCellIndex] ?? '') || row.some((cell) => /\d[.,]\d/.test(cell));
+  const endIndex = rows.findIndex((row) => isComment(row) || isData(row));
   return endIndex < 0 ? rows : rows.slice(0, endIndex);
 }
 

@@ -181,7 +181,12 @@ export function createSrtFileReader(): LogReader {
     finishFile() {
       const log = finishLog();
       if (log.timeMs.length === 0) throw new FormatError('unknownFormat', 'the SRT file has no telemetry blocks');
-      return { log, name: null, isStartLocal: log.utcOffsetMin === null };
+      // A log without a date is written with the Unix epoch as its start.
+      return {
+        log: { ...log, startEpochMs: log.startEpochMs || null },
+        name: null,
+        isStartLocal: log.utcOffsetMin === null,
+      };
     },
   };
 }

@@ -43,7 +43,7 @@ function splitWords(text: string): string[] {
 
 /** Covers "Engine Speed (RPM) *OBD", "GPS_Speed [km/h]", "speed (m/s) (100: gps)" and "velocity-calc". */
 function splitLabel(label: string): LabelParts {
-  const pieces = label.toLowerCase().split(/[([](.*?)[)\]]/);
+  const pieces = label.toLowerCase().split(/[([（](.*?)[)\]）]/);
   const outerWords = splitWords(pieces.filter((_, index) => index % 2 === 0).join(' '));
   const bracketWords = pieces.filter((_, index) => index % 2 === 1).map(splitWords);
   const isSource = (word: string): boolean => SOURCE_BY_WORD.has(word);

@@ -4,7 +4,6 @@ import { interpolatePosition } from '../../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import type { LapRecord } from '../lapRecord';
-import { findMedian } from './median';
 
 /** Covers a circuit's width and leaves out its pit lane. */
 const DEFAULT_HALF_WIDTH_M = 12;
@@ -35,6 +34,10 @@ export function orientGate(fixes: FixColumns, point: GeoPoint): Gate | null {
   }
   if (eastSum === 0 && northSum === 0) return null;
   return { ...point, headingDeg: computeHeadingDeg(eastSum, northSum), halfWidthM: DEFAULT_HALF_WIDTH_M };
+}
+
+function findMedian(values: number[]): number {
+  return values.sort((a, b) => a - b)[values.length >> 1];
 }
 
 /** Null for a point-to-point run, which ends away from its start. */

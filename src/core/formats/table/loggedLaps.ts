@@ -1,8 +1,7 @@
-import type { LapKind } from '../../telemetry/lap';
+import { getLapEndMs, type LapKind } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import type { LapRecord } from '../lapRecord';
-import { findMedian } from './median';
 import type { Metadata } from './metadata';
 import { measureChordM, type Path } from './path';
 import type { SampleTable } from './sampleTable';
@@ -12,11 +11,13 @@ const MAX_LAP_COLUMN_DELAY_MS = MAX_FIX_GAP_MS;
 /** AiM's last marker is the end of the session, rounded. */
 const SESSION_END_TOLERANCE_MS = 1000;
 const MIN_LAP_MS = 1000;
+const MAX_GROUP_RATIO = 1.03;
 const MIN_DISTANCE_FRACTION = 0.94;
 /** A gap at the line makes a lap time uncertain. Elsewhere, a gap this long can be a step of the logger's clock. */
 const MAX_INNER_GAP_MS = 20_000;
 
 type Interval = Pick<LapRecord, 'startMs' | 'durationMs'>;
+type MeasuredLap = Interval & { distanceM: number; hasGap: boolean };
 
 function listBeaconIntervals(timeMs: Float64Array, beaconTimesMs: readonly number[]): Interval[] {
   const endMs = timeMs[timeMs.length - 1] - SESSION_END_TOLERANCE_MS;
@@ -54,7 +55,7 @@ function listIntervals({ timeMs, columns }: SampleTable, metadata: Metadata): In
   });
 }
 
-function measureLap(path: Path, { startMs, durationMs }: Interval): { distanceM: number; hasGap: boolean } {
+function measureLap(path: Path, { startMs, durationMs }: Interval): MeasuredLap {
   const { timeMs } = path;
   const endMs = startMs + durationMs;
   let distanceM = 0;
@@ -65,19 +66,36 @@ function measureLap(path: Path, { startMs, durationMs }: Interval): { distanceM:
     const isAtLine = timeMs[index] < startMs || timeMs[index + 1] >= endMs;
     if (timeMs[index + 1] - timeMs[index] > (isAtLine ? MAX_FIX_GAP_MS : MAX_INNER_GAP_MS)) hasGap = true;
   }
-  return { distanceM, hasGap };
+  return { startMs, durationMs, distanceM, hasGap };
+}
+
+/** The shortest lap of the largest group of laps that are about equally long. */
+function findTypicalLap(laps: readonly MeasuredLap[]): MeasuredLap {
+  const sortedLaps = [...laps].sort((a, b) => a.distanceM - b.distanceM);
+  const distancesM = sortedLaps.map(({ distanceM }) => distanceM);
+  const groupSizes = distancesM.map(
+    (distanceM, index) => findFloorIndex(distancesM, distanceM * MAX_GROUP_RATIO) - index,
+  );
+  return sortedLaps[groupSizes.indexOf(groupSizes.reduce((a, b) => Math.max(a, b), 0))];
+}
+
+function classifyLap(lap: MeasuredLap, typicalLap: MeasuredLap, clockStepTimesMs: readonly number[]): LapKind {
+  const hasClockStep = clockStepTimesMs.some((timeMs) => timeMs > lap.startMs && timeMs < getLapEndMs(lap));
+  if (lap.hasGap || hasClockStep) return 'gpsGap';
+  const isShort = lap.distanceM < MIN_DISTANCE_FRACTION * typicalLap.distanceM;
+  return isShort && lap.durationMs < typicalLap.durationMs ? 'partial' : 'timed';
 }
 
 /** The complete laps that another logger recorded, on the table's time axis. A false trigger gives no best lap. */
 export function listLoggedLaps(table: SampleTable, metadata: Metadata, path: Path): LapRecord[] {
   const laps = listIntervals(table, metadata)
     .filter(({ durationMs }) => durationMs >= MIN_LAP_MS)
-    .map((interval) => ({ interval, ...measureLap(path, interval) }));
-  const medianDistanceM = findMedian(laps.map(({ distanceM }) => distanceM));
-  const medianDurationMs = findMedian(laps.map(({ interval }) => interval.durationMs));
-  return laps.map(({ interval, distanceM, hasGap }) => {
-    const isShort = distanceM < MIN_DISTANCE_FRACTION * medianDistanceM && interval.durationMs < medianDurationMs;
-    const kind: LapKind = isShort ? 'partial' : 'timed';
-    return { ...interval, kind: hasGap ? 'gpsGap' : kind, source: 'automatic' };
-  });
+    .map((interval) => measureLap(path, interval));
+  const typicalLap = findTypicalLap(laps);
+  return laps.map((lap) => ({
+    startMs: lap.startMs,
+    durationMs: lap.durationMs,
+    kind: classifyLap(lap, typicalLap, table.clockStepTimesMs),
+    source: 'automatic',
+  }));
 }

@@ -1,5 +1,6 @@
 import { hasAnyValue } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
+import { removeClockSteps } from './clockSteps';
 import { QUANTITIES, TIME_QUANTITIES, type Quantity, type Unit } from './quantities';
 import { orderRows } from './rowOrder';
 
@@ -23,6 +24,8 @@ export interface SampleTable {
   timeMs: Float64Array;
   /** The UTC time of the axis's zero, when a column tells it. */
   axisEpochMs: number | null;
+  /** Where the time axis was corrected. */
+  clockStepTimesMs: number[];
   columns: QuantityColumns;
   statedUnits: Partial<Record<Quantity, Unit | null>>;
 }
@@ -91,6 +94,9 @@ export function buildSampleTable(rawColumns: readonly RawColumn[]): SampleTable 
   const columns = convertColumns(rawColumns);
   const timeColumns = TIME_QUANTITIES.map((quantity) => columns[quantity]).filter((column) => column !== undefined);
   const axisMs = selectTimeAxis(timeColumns);
+  const { latitudeDeg: latitudesDeg, longitudeDeg: longitudesDeg } = columns;
+  const clockStepTimesMs =
+    latitudesDeg && longitudesDeg ? removeClockSteps({ timesMs: axisMs, latitudesDeg, longitudesDeg }) : [];
   const rowIndexes = orderRows(axisMs);
   const epochColumn = [axisMs, ...timeColumns].find((column) => column[rowIndexes[0]] >= MIN_EPOCH_MS);
   const isInOrder =
@@ -98,6 +104,7 @@ export function buildSampleTable(rawColumns: readonly RawColumn[]): SampleTable 
   const arrange = (values: Float64Array): Float64Array => (isInOrder ? values : mergeRows(values, axisMs, rowIndexes));
   return {
     timeMs: arrange(axisMs),
+    clockStepTimesMs,
     statedUnits: Object.fromEntries(rawColumns.map(({ quantity, unit }) => [quantity, unit])),
     axisEpochMs: epochColumn === undefined ? null : epochColumn[rowIndexes[0]] - axisMs[rowIndexes[0]],
     columns: Object.fromEntries(
