@@ -214,3 +214,33 @@ test('the copy of a cut file ends after its last whole block, for any split into
     ),
   );
 });
+
+describe('lap keys', () => {
+  const RUNNING_LAPS = [
+    null,
+    ...Array(3).fill({ index: 1, startMs: 40 }),
+    ...Array(2).fill({ index: 2, startMs: 375 }),
+  ];
+  const TEXT = formatFile(RUNNING_LAPS.map((runningLap) => ({ runningLap })));
+
+  test('give the running laps, and without a record no complete lap', () => {
+    expect(parseSrt(TEXT)).toMatchObject({
+      laps: [],
+      runningLaps: [
+        { index: 1, startMs: 40, endMs: 400 },
+        { index: 2, startMs: 375, endMs: 600 },
+      ],
+    });
+  });
+
+  test('give complete laps in a file with only lap and laptime', () => {
+    const { laps } = parseSrt(TEXT.replace(/\[laptime_ms: \d+\] /g, ''));
+    expect(laps).toEqual([{ index: 1, startMs: 40, durationMs: 335, kind: 'timed', source: 'manual' }]);
+  });
+});
+
+test.each([0, 3])('a wrong, later time in block %i costs that block alone', (blockIndex) => {
+  const text = formatFile(Array(8).fill({ values: { fix: FIX }, fixAgeMs: 0 }));
+  const log = parseSrt(text.replace(`00:00:00,${blockIndex}00 --> 00`, `09:00:00,${blockIndex}00 --> 09`));
+  expect([log.timeMs.length, log.fixes.timeMs.length, log.durationMs]).toEqual([7, 7, 800]);
+});

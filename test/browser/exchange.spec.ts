@@ -1,0 +1,29 @@
+import { formatRaceBoxCsv, logRide } from '../../dev/exchange/loggerFiles';
+import { generateRide } from '../../dev/ride/generateRide';
+import { addTripHome } from '../support/tripHome';
+import { expect, test } from './support/fixtures';
+
+test('imports a logger’s file after a refused one, and shares it without the trip home', async ({ app, page }) => {
+  async function importFile(name, text) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressControl('Import')]);
+    await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+  }
+  await app.pressControl('Sessions');
+  await importFile('contacts.csv', 'name,email\n');
+  await expect(app.getText('Trackside cannot read this file')).toBeVisible();
+  await app.pressControl('OK');
+  await expect(app.getText('No sessions yet')).toBeVisible();
+
+  await importFile('Track day.csv', formatRaceBoxCsv(addTripHome(logRide(generateRide({ lapCount: 2 }), 5))));
+  await expect(app.getControl('Share file')).toBeVisible();
+  await app.pressControl('Share file');
+  await expect(app.getText('Share only the circuit?')).toBeVisible();
+  const trimmedFile = await app.shareFile('Circuit only');
+  expect(trimmedFile.fileName).toBe('Track day.SRT');
+
+  await app.settleLayout();
+  await app.pressControl('Export CSV');
+  const wholeFile = await app.shareFile('Whole recording');
+  expect(wholeFile.fileName).toBe('Track day.csv');
+  expect(wholeFile.text.match(/^\d/gm).length - trimmedFile.text.match(/-->/g).length).toBeGreaterThan(1000);
+});

@@ -1,0 +1,37 @@
+import { logRide } from '../../dev/exchange/loggerFiles';
+import { createByteReader } from '../../src/core/formats/bytes';
+import { createLogReader } from '../../src/core/formats/logReaders';
+import { LOG_WRITERS } from '../../src/core/formats/logWriters';
+import { readTelemetry } from '../../src/core/formats/readTelemetry';
+import { getShortRide } from './testApp';
+
+let loggedRide;
+
+/** The short ride at 5 Hz, for the formatters of other loggers' files. */
+export function getLoggedRide() {
+  return (loggedRide ??= logRide(getShortRide(), 5));
+}
+
+export function readTelemetryText(content) {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  const clock = { yieldToEventLoop: () => Promise.resolve() };
+  return readTelemetry({ reader: createByteReader(bytes), sizeBytes: bytes.length }, { clock, createLogReader });
+}
+
+export async function readLog(content) {
+  return (await readTelemetryText(content)).log;
+}
+
+export function formatLog(log, format, sessionName = 'Morning') {
+  const { head, recordCount, formatRecord, tail } = LOG_WRITERS[format].buildDocument(log, sessionName);
+  return head + Array.from({ length: recordCount }, (_, index) => formatRecord(index)).join('') + tail;
+}
+
+/** Infinite when the columns differ in length, or only one has a value at some index. */
+export function findMaxDifference(actualValues, expectedValues) {
+  if (actualValues.length !== expectedValues.length) return Infinity;
+  return [...actualValues].reduce((maxDifference, value, index) => {
+    if (Number.isNaN(value) !== Number.isNaN(expectedValues[index])) return Infinity;
+    return Math.max(maxDifference, Math.abs(value - expectedValues[index]) || 0);
+  }, 0);
+}

@@ -1,0 +1,165 @@
+import fc from 'fast-check';
+import { describe, expect, test, vi } from 'vitest';
+
+import {
+  formatGpx,
+  formatNmea,
+  formatRaceBoxCsv,
+  formatRaceChronoCsv,
+  formatVbo,
+} from '../../../dev/exchange/loggerFiles';
+import { FormatError } from '../../../src/core/formats/formatError';
+import { createLogReader } from '../../../src/core/formats/logReaders';
+import { readTelemetry } from '../../../src/core/formats/readTelemetry';
+import { findMaxValue } from '../../../src/core/telemetry/telemetryLog';
+import { chunkSizesArbitrary, splitBytes } from '../../support/splitBytes';
+import { formatLog, getLoggedRide, readLog } from '../../support/telemetryFiles';
+
+const RIDE = getLoggedRide();
+const ROWS = RIDE.rows;
+const DURATION_MS = ROWS.at(-1).timeMs;
+const MAX_SPEED_KMH = Math.max(...ROWS.map(({ speedKmh }) => speedKmh));
+const MID_LAP_INDEX = ROWS.findIndex(({ lapNumber }) => lapNumber === 2) + 100;
+
+const changeRows = (startIndex, endIndex, getPatch) =>
+  ROWS.map((row, index) => (index >= startIndex && index < endIndex ? { ...row, ...getPatch(row) } : row));
+const shiftRows = (startIndex, endIndex, offsetMs) =>
+  changeRows(startIndex, endIndex, ({ timeMs }) => ({ timeMs: timeMs + offsetMs }));
+
+describe.each([
+  ['CSV', formatRaceBoxCsv],
+  ['GPX, whose speed is derived', formatGpx],
+])('disordered %s', (_name, formatFile) => {
+  const readRows = (rows) => readLog(formatFile({ ...RIDE, rows }));
+
+  test.each([
+    ['duplicate rows', ROWS.flatMap((row) => [row, row])],
+    ['swapped neighbors', ROWS.map((row, index) => ROWS[index ^ 1] ?? row)],
+    ['swapped blocks', [...ROWS.slice(0, 200), ...ROWS.slice(300, 450), ...ROWS.slice(200, 300), ...ROWS.slice(450)]],
+    ['reversed rows', [...ROWS].reverse()],
+  ])('%s give the same log', async (_description, rows) => {
+    expect(await readRows(rows)).toEqual(await readRows(ROWS));
+  });
+
+  test.each([
+    ['a block that is 65,536 ms late', shiftRows(300, 330, 65_536)],
+    ['a late block that passes the end', shiftRows(ROWS.length - 60, ROWS.length - 30, 65_536)],
+    ['one row from another year', shiftRows(500, 501, 4e10)],
+    ['one row from the day before', shiftRows(500, 501, -86_400_000)],
+    ['a position 2 km off', changeRows(500, 503, ({ latitudeDeg }) => ({ latitudeDeg: latitudeDeg + 0.02 }))],
+    ['a position 30 m off', changeRows(500, 501, ({ latitudeDeg }) => ({ latitudeDeg: latitudeDeg + 0.0003 }))],
+  ])('%s changes neither the duration nor the top speed', async (_description, rows) => {
+    const log = await readRows(rows);
+    expect(log.durationMs).toBe(DURATION_MS);
+    expect(Math.abs(findMaxValue(log.channels.speedKmh) - MAX_SPEED_KMH)).toBeLessThan(5);
+  });
+});
+
+test.each([65_536, -10_000, -2000])('a lasting clock step of %i ms is removed, and flags its lap', async (stepMs) => {
+  const log = await readLog(formatRaceBoxCsv({ ...RIDE, rows: shiftRows(MID_LAP_INDEX, Infinity, stepMs) }));
+  expect([...log.timeMs]).toEqual(ROWS.map(({ timeMs }) => timeMs));
+  expect(log.laps.map(({ kind }) => kind)).toEqual(['timed', 'gpsGap', 'timed']);
+});
+
+test('a real gap keeps its duration, and flags its lap', async () => {
+  const rows = ROWS.filter((_, index) => index < MID_LAP_INDEX || index > MID_LAP_INDEX + 110);
+  const log = await readLog(formatRaceBoxCsv({ ...RIDE, rows }));
+  expect([log.durationMs, ...log.laps.map(({ kind }) => kind)]).toEqual([DURATION_MS, 'timed', 'gpsGap', 'timed']);
+});
+
+test('without positions, a late block is dropped where it overlaps other rows', async () => {
+  const lines = Array.from(
+    { length: 200 },
+    (_, index) => `${index + (index >= 20 && index < 25 ? 65.536 : 0)},${index}`,
+  );
+  const { timeMs, channels } = await readLog(`Time,RPM\n${lines.join('\n')}`);
+  expect(timeMs).toHaveLength(195);
+  expect(channels.rpm).toEqual(timeMs.map((rowTimeMs) => rowTimeMs / 1000));
+});
+
+test.each([
+  ['CSV', formatRaceBoxCsv(RIDE), 60],
+  ['VBO', formatVbo(RIDE, 'racebox'), 30],
+])('a %s file that ends inside a row gives the rows before it', async (_name, text, cutLength) => {
+  expect((await readLog(text.slice(0, -cutLength))).timeMs).toHaveLength(ROWS.length - 1);
+});
+
+describe('refusals', () => {
+  const lapLines = Array.from({ length: 60 }, (_, index) => `${index},9000\n`).join('');
+
+  test.each([
+    ['an empty file', '\n', 'unknownFormat', 'empty'],
+    ['a ZIP archive', 'PK\x03\x04\0\0', 'unknownFormat', 'binary'],
+    ['another table', 'name,email\nA,B\n', 'unknownFormat', 'expected SRT, GPX, VBO, NMEA, or CSV'],
+    ['a header alone', 'Time,RPM\n', 'invalidContent', 'no data rows'],
+    ['a speed without a unit or positions', 'Time,Speed\n0,50\n1,60\n', 'ambiguousUnit', 'Speed (mph)'],
+    ['a speed that fits no unit', formatRaceBoxCsv(RIDE, { kmhPerUnit: 1.852 }), 'ambiguousUnit', 'ambiguous'],
+    ['coordinates in minutes', 'Time,Lat,Lon\n0,2883.3,1054.2\n', 'ambiguousUnit', 'decimal degrees'],
+    ['a comma that can group or divide', 'Time;RPM\n0;4,120\n', 'invalidContent', '"4,120", whose comma is ambiguous'],
+    ['an unquoted grouping comma', 'Time,RPM\n0.1,4,120\n', 'invalidContent', 'row 2 has 3 cells'],
+    ['text in a number', 'Time,RPM\n0,1\n1,#VALUE!\n', 'invalidContent', '"RPM" in row 3 is "#VALUE!"'],
+    ['an error value as the first time', 'Time,RPM\n#DIV/0!,1.5\n1,2\n', 'invalidContent', '"Time" in row 2'],
+    ['an unclosed quote', 'Time,RPM\n0,1\n1,"2\n2,3\n', 'invalidContent', 'row 3 has a quotation mark'],
+    ['a time that restarts on each lap', `Time,RPM\n${lapLines.repeat(3)}`, 'invalidContent', 'restart'],
+    ['rounded Unix times', `Time,RPM\n${'1.76715E+09,9000\n'.repeat(100)}`, 'invalidContent', 'rounded'],
+    ['two days', 'Time,RPM\n0,1\n172800,2\n', 'tooLarge', '48.0 hours'],
+    [
+      'a planned route',
+      '<gpx><trk><trkseg><trkpt lat="1" lon="2"/></trkseg></trk></gpx>',
+      'invalidContent',
+      'with a time',
+    ],
+    ['cut XML', formatGpx(RIDE).slice(0, 5000), 'invalidContent', 'invalid XML'],
+    ['NMEA without a fix', '$GPRMC,,V,,,,,,,,,,N*53\n', 'invalidContent', 'no RMC sentence with a fix'],
+  ])('%s', async (_description, text, code, message) => {
+    await expect(readLog(text)).rejects.toMatchObject({ code, message: expect.stringContaining(message) });
+  });
+
+  test('a file over the size limit is closed unread', async () => {
+    const reader = { readBytes: vi.fn(), close: vi.fn() };
+    await expect(readTelemetry({ reader, sizeBytes: 500_000_001 }, { createLogReader })).rejects.toThrow('500 MB');
+    expect([reader.readBytes.mock.calls.length, reader.close.mock.calls.length]).toEqual([0, 1]);
+  });
+});
+
+const SHORT_RIDE = { ...RIDE, rows: ROWS.slice(200, 215) };
+
+describe.each([
+  ['csv', formatRaceChronoCsv(SHORT_RIDE, 3)],
+  ['vbo', formatVbo(SHORT_RIDE, 'racelogic').replaceAll('\n', '\r\n')],
+  ['gpx', formatGpx(SHORT_RIDE)],
+  ['nmea', formatNmea(SHORT_RIDE)],
+])('%s reader', (format, text) => {
+  const bytes = new TextEncoder().encode(text);
+
+  test('gives the same log for any split into chunks', async () => {
+    const expectedLog = await readLog(bytes);
+    fc.assert(
+      fc.property(chunkSizesArbitrary, (chunkSizes) => {
+        const reader = createLogReader(format);
+        for (const chunk of splitBytes(bytes, chunkSizes)) reader.pushChunk(chunk);
+        expect(reader.finishFile().log).toEqual(expectedLog);
+      }),
+      { numRuns: 20 },
+    );
+  });
+
+  test('gives a FormatError or a possible, writable log for corrupted bytes', async () => {
+    const ownBytes = new TextEncoder().encode(formatLog(await readLog(bytes), format === 'nmea' ? 'srt' : format));
+    const byteArbitrary = fc.oneof(fc.nat(255), fc.constantFrom(...new TextEncoder().encode('0159-.,e "\n<')));
+    const editsArbitrary = fc.array(fc.tuple(fc.noBias(fc.nat(99_999)), byteArbitrary), { minLength: 1, maxLength: 4 });
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(bytes, ownBytes), editsArbitrary, async (originalBytes, edits) => {
+        const corruptedBytes = originalBytes.slice();
+        for (const [offset, byte] of edits) corruptedBytes[offset % corruptedBytes.length] = byte;
+        const log = await readLog(corruptedBytes).catch((error) => expect(error).toBeInstanceOf(FormatError) && null);
+        if (!log) return;
+        for (const timesMs of [log.timeMs, log.fixes.timeMs]) {
+          expect(timesMs.every((timeMs, index) => index === 0 || timeMs > timesMs[index - 1])).toBe(true);
+        }
+        expect(log.durationMs).toBeGreaterThanOrEqual(log.timeMs.at(-1));
+        expect(formatLog(log, 'csv')).not.toMatch(/NaN|Infinity|undefined/);
+      }),
+    );
+  });
+});
