@@ -40,6 +40,7 @@ export function createFixTimeMapper(source: GnssSource): FixTimeMapper {
   let estimateReason: EstimateReason | null = 'clockStep';
   let lateSinceMs: number | null = null;
   let fixCountSinceWallStep = 0;
+  let previousFixEpochMs = -Infinity;
 
   function estimateOffsetMs(wallOffsetMs: number): number {
     const earliestArrivalOffsetMs = Math.min(...arrivalOffsetsMs);
@@ -48,14 +49,26 @@ export function createFixTimeMapper(source: GnssSource): FixTimeMapper {
     return Math.round(isWallClockPlausible ? wallOffsetMs : earliestArrivalOffsetMs);
   }
 
+  function applyStep(stepMs: number): void {
+    offsetMs += Math.round(stepMs);
+    arrivalOffsetsMs = arrivalOffsetsMs.map((previousOffsetMs) => previousOffsetMs + stepMs);
+  }
+
+  /** Minutes after a cold start, a receiver can learn of leap seconds and set its UTC back by whole seconds. */
+  function followLeapSeconds(fixEpochMs: number, arrivalOffsetMs: number): void {
+    if (fixEpochMs <= previousFixEpochMs) {
+      applyStep(1000 * Math.round((arrivalOffsetMs - Math.min(...arrivalOffsetsMs)) / 1000));
+    }
+    previousFixEpochMs = fixEpochMs;
+  }
+
   /** iOS stamps fixes with the wall clock, so they step with it. Satellite time does not. */
   function followWallClockStep(arrivalOffsetMs: number, wallOffsetMs: number): void {
     const stepMs = wallOffsetMs - knownWallOffsetMs;
     if (Math.abs(stepMs) >= MIN_CLOCK_STEP_MS) {
       const sourceStepMs = arrivalOffsetMs - Math.min(...arrivalOffsetsMs);
       if (Math.abs(sourceStepMs - stepMs) < Math.abs(sourceStepMs)) {
-        offsetMs += Math.round(stepMs);
-        arrivalOffsetsMs = arrivalOffsetsMs.map((previousOffsetMs) => previousOffsetMs + stepMs);
+        applyStep(stepMs);
       } else if (++fixCountSinceWallStep < MAX_IN_FLIGHT_FIX_COUNT) {
         return;
       }
@@ -76,6 +89,8 @@ export function createFixTimeMapper(source: GnssSource): FixTimeMapper {
     mapFixTime(fixEpochMs, arrival) {
       const wallOffsetMs = arrival.monotonicMs - arrival.epochMs;
       const arrivalOffsetMs = arrival.monotonicMs - fixEpochMs;
+      // Unlike the phone, a serial link never repeats or reorders fixes.
+      if (source === 'external') followLeapSeconds(fixEpochMs, arrivalOffsetMs);
       followWallClockStep(arrivalOffsetMs, wallOffsetMs);
       if (detectSourceClockStep(arrivalOffsetMs - offsetMs, arrival.monotonicMs)) {
         arrivalOffsetsMs = [];

@@ -57,3 +57,24 @@ test.each([3_600_000, -3_600_000])(
     expect(Math.abs(intervalsMs.reduce((sumMs, intervalMs) => sumMs + intervalMs) - 29_000)).toBeLessThanOrEqual(300);
   },
 );
+
+test('at 25 Hz, delivery in bursts, a wall-clock step and a leap-second correction leave every interval exact', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 300 }),
+      stepArbitrary,
+      fc.nat(3),
+      (burstIntervalMs, wallStepMs, leapSecondCount) => {
+        const mapper = createFixTimeMapper('external');
+        const errorsMs = Array.from({ length: 500 }, (_, index) => {
+          const measuredMs = index * 40;
+          const monotonicMs = Math.ceil((measuredMs + 20) / burstIntervalMs) * burstIntervalMs;
+          const epochMs = EPOCH_MS + monotonicMs + (monotonicMs > STEP_TIME_MS ? wallStepMs : 0);
+          const fixEpochMs = EPOCH_MS + measuredMs + (index < 100 ? leapSecondCount * 1000 : 0);
+          return mapper.mapFixTime(fixEpochMs, { monotonicMs, epochMs }) - measuredMs;
+        });
+        expect(new Set(errorsMs).size).toBe(1);
+      },
+    ),
+  );
+});
