@@ -33,9 +33,10 @@ export function formatChannelValue(channel: ObdChannel, value: number | null, un
   return value === null ? ABSENT_TEXT : String(Math.round(convertChannelValue(channel, value, units)));
 }
 
-/** Only a slow rate gets a decimal, so that the text does not flicker. */
+/** Only a slow rate gets decimals, so that the text does not flicker. */
 export function formatRate(rateHz: number | null): string | null {
-  return rateHz === null ? null : `${Number(rateHz.toFixed(rateHz < 2 ? 1 : 0))} Hz`;
+  if (rateHz === null) return null;
+  return `${rateHz < 0.9 ? Number(rateHz.toFixed(2)) : Math.round(rateHz)} Hz`;
 }
 
 export function formatAccuracy(accuracyM: number | null, speedUnit: SpeedUnit): string | null {

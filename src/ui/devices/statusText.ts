@@ -72,7 +72,7 @@ export const ECU_STATUS_TEXTS: Record<EcuStatus, StatusText> = {
   live: CONNECTED_TEXT,
   ignitionOff: createWarning(
     'Adapter connected, ignition off',
-    'Turn the ignition on, and the data starts by itself. If it is on, check the cable: many bikes from before 2017 have no OBD-II.',
+    'Turn the ignition on, and the data starts within a minute or so. If it is on, check the cable: many bikes from before 2017 have no OBD-II.',
   ),
   noChannels: createWarning('No engine data', 'The vehicle answers, but reports none of these channels.'),
 };
