@@ -59,11 +59,14 @@ export function createPollSchedule({ expectedChannels, hasAnswered, startMs }: P
     return !isUntried(channel) && states[channel].missCount === 0;
   }
 
+  function findDueProbe(nowMs: number): ObdChannel | undefined {
+    return OBD_CHANNELS.find((channel) => nowMs >= (states[channel].nextProbeMs ?? Infinity));
+  }
+
   function selectSecondaryChannel(nowMs: number): ObdChannel {
-    const isProbeDue = (channel: ObdChannel): boolean => nowMs >= (states[channel].nextProbeMs ?? Infinity);
     return (
       activeChannels.find(isUntried) ??
-      (turn % 4 === 0 ? OBD_CHANNELS.find(isProbeDue) : undefined) ??
+      (turn % 4 === 0 ? findDueProbe(nowMs) : undefined) ??
       activeChannels[Math.min(countTrailingZeroBits(turn), activeChannels.length - 1)]
     );
   }

@@ -244,7 +244,8 @@ describe('recovery', () => {
         app.simulator.player.dispose();
         app.services.sessionModeDemand.acquire();
         pendingFaults.push(...faults);
-        app.clock.advanceBy(150_000);
+        for (let step = 0; step < 150 && pendingFaults.length > 0; step++) app.clock.advanceBy(2000);
+        app.clock.advanceBy(35_000);
         expect(listWrongValues(app)).toEqual([]);
         expect(app.getValues()).toMatchObject(PLAIN_VALUES);
       }),
