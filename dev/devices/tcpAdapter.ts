@@ -6,7 +6,7 @@ import { BleError } from '../../src/core/bluetooth/ports';
 import { FAST_ADAPTER } from './adapterModels';
 import type { SimulatedPeripheral } from './bleStandIn';
 
-export interface TcpAdapter extends SimulatedPeripheral {
+interface TcpAdapter extends SimulatedPeripheral {
   /** Why the socket last closed, or null if it never has. */
   getCloseReason: () => string | null;
 }

@@ -14,7 +14,7 @@ import type { SerialProfile } from './serialProfiles';
 /** `lost` follows `connected`. `notFound` and `unresponsive` describe a device that has not connected yet. */
 export type LinkStatus = 'none' | 'connecting' | 'connected' | 'lost' | 'notFound' | 'unresponsive' | 'pairingRequired';
 
-export interface LinkState {
+interface LinkState {
   /** Null exactly when `status` is `none`. */
   device: DeviceIdentity | null;
   status: LinkStatus;

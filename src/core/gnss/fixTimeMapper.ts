@@ -17,7 +17,7 @@ const ARRIVAL_WINDOW_SIZE = 16;
 export type EstimateReason = 'clockStep' | 'recordingStart' | 'resume';
 
 /** Both of the phone's clocks at the arrival of a fix. */
-export interface ArrivalTime {
+interface ArrivalTime {
   monotonicMs: number;
   epochMs: number;
 }

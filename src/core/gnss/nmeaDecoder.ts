@@ -13,7 +13,7 @@ const MAX_GGA_AGE_MS = 2000;
 /** NMEA reports no accuracy in meters. This is a consumer receiver's nominal horizontal error at an HDOP of 1. */
 const ACCURACY_M_PER_HDOP = 2.5;
 
-export interface NmeaDecoder {
+interface NmeaDecoder {
   /** `bytes` can end anywhere. */
   pushBytes: (bytes: Uint8Array) => void;
   /** Call at the end of the input: the last fix may be waiting for its second sentence. */

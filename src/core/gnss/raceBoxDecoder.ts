@@ -27,7 +27,7 @@ export const RACEBOX_OFFSETS = {
 const FIX_TYPE_3D = 3;
 const DATE_AND_TIME_VALID = 0b11;
 
-export interface RaceBoxDecoder {
+interface RaceBoxDecoder {
   /** `bytes` can end anywhere. */
   pushBytes: (bytes: Uint8Array) => void;
   /** Frames with a valid checksum, with or without a position. */

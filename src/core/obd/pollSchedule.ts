@@ -5,7 +5,7 @@ const MAX_MISS_COUNT = 5;
 const MIN_PROBE_DELAY_MS = 1000;
 const MAX_PROBE_DELAY_MS = 60_000;
 
-export interface PollSchedule {
+interface PollSchedule {
   /** One channel, or with `canPair` the first-priority channel and another. */
   selectChannels: (nowMs: number, canPair: boolean) => ObdChannel[];
   recordResult: (channels: readonly ObdChannel[], hasValues: boolean, nowMs: number) => void;

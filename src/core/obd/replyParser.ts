@@ -22,7 +22,7 @@ const ERROR_PATTERNS = [
 ] as const;
 
 /** `unexpectedReply` answers an earlier command. `lateReply` and `timeout` come from the command channel. */
-export type ReplyError =
+type ReplyError =
   | (typeof ERROR_PATTERNS)[number][0]
   | 'negativeResponse'
   | 'malformedReply'

@@ -34,7 +34,7 @@ export interface RequestForms {
   /** The command that changes the adapter's timing mode, when a change is due. */
   getTimingCommand: () => string | null;
   recordTimingReply: (reply: Reply) => void;
-  /** The scores outlast a reset, so a form that crashes the adapter is not tried again. */
+  /** A form that once worked reliably is probed again. One that never did is not, because it may crash the adapter. */
   recordAdapterReset: () => void;
 }
 
@@ -58,8 +58,14 @@ export function createRequestForms(): RequestForms {
   };
   /** By base command, because each PID has its own set of ECUs. */
   const responseCounts = new Map<string, number>();
+  const provenForms = new Set<RequestForm>();
   let isShortTimeoutSet = false;
   let wasLastReplyComplete = false;
+
+  function changeScore(form: RequestForm, change: number): void {
+    scores[form] = Math.min(MAX_SCORE, scores[form] + change);
+    if (scores[form] === MAX_SCORE) provenForms.add(form);
+  }
 
   return {
     canPairPids: () => scores.pidPair > 0,
@@ -84,7 +90,7 @@ export function createRequestForms(): RequestForms {
       const { baseCommand, form } = request;
       const outcome = classifyReply(request, reply);
       wasLastReplyComplete = outcome === 'complete';
-      if (form !== null) scores[form] = Math.min(MAX_SCORE, scores[form] + SCORE_CHANGES[outcome]);
+      if (form !== null) changeScore(form, SCORE_CHANGES[outcome]);
       if (!wasLastReplyComplete) responseCounts.delete(baseCommand);
       else if (reply.kind === 'values' && form !== 'responseCount' && reply.responseCount <= MAX_ECU_COUNT) {
         responseCounts.set(baseCommand, reply.responseCount);
@@ -100,6 +106,7 @@ export function createRequestForms(): RequestForms {
       if (!isShortTimeoutSet) scores.shortTimeout = 0;
     },
     recordAdapterReset() {
+      for (const form of provenForms) scores[form] = MAX_SCORE;
       responseCounts.clear();
       isShortTimeoutSet = false;
       wasLastReplyComplete = false;

@@ -109,6 +109,26 @@ describe('faster request forms', () => {
     expect(app.getValues()).toMatchObject(PLAIN_VALUES);
   });
 
+  test('a form that had worked returns after the next reset', async () => {
+    const replies = {
+      '010C11': '41 0C 1A F8 11 FF',
+      '010C0D': '410C1AF80D40',
+      '010C05': '410C1AF8057B',
+      '010C0F': '410C1AF80F4B',
+    };
+    let faults = [];
+    const app = await runScriptedAdapter((command) =>
+      command in replies ? (faults.shift() ?? replies[command]) : undefined,
+    );
+    faults = Array(4).fill('DATA ERROR');
+    app.clock.advanceBy(10_000);
+    expect(app.services.obdAdapter.getRateHz('rpm')).toBe(10);
+    replies['010C'] = '41 0C 1A F8';
+    faults = ['LV RESET'];
+    app.clock.advanceBy(10_000);
+    expect(app.services.obdAdapter.getRateHz('rpm')).toBe(20);
+  });
+
   test('a timeout that is too short for the ECU is set back', async () => {
     let isShort = false;
     const app = await runScriptedAdapter((command) => {
