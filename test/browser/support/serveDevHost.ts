@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { execa } from 'execa';
@@ -14,6 +15,6 @@ export default async function serveDevHost() {
     .use((_request, response) => response.sendFile('index.html', { root }))
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
-  process.env.DEV_HOST_URL = `http://127.0.0.1:${server.address().port}`;
+  process.env.DEV_HOST_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   return () => server.close();
 }
