@@ -1,22 +1,22 @@
 import { connectFastAdapter } from '../devices/deviceStandIns';
 import { setDemoZero } from '../lean/demoZero';
+import type { GeneratedRide } from '../ride/generateRide';
+import type { SimulatedApp } from '../simulator/createSimulator';
 import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
-import type { DevHost } from './devHost';
 
 const DEMO_LAP_COUNT = 3;
 const TIME_INTO_NEXT_LAP_MS = 30_000;
 const FAST_FORWARD_STEP_MS = 4000;
 
 /** Zeroes lean, connects an adapter, records the built-in ride, and fast-forwards until three laps are complete. */
-export async function runDemo(host: DevHost): Promise<void> {
-  const { services, builtInRide, playbackSpeed } = host;
-  const { clock, player, location } = host.simulator;
+export async function runDemo(app: SimulatedApp, builtInRide: GeneratedRide): Promise<void> {
+  const { services } = app;
+  const { clock, player, location } = app.simulator;
   await services.recorder.stopRecording();
   services.lapTimer.pressButton('finish');
-  playbackSpeed.setState(1);
   location.store.setState(PHONE_GPS_DELIVERY);
   player.loadRide(builtInRide.ride);
-  setDemoZero(host);
+  setDemoZero(app);
   connectFastAdapter(services);
   services.recorder.startRecording();
   const endMs = clock.getMonotonicMs() + builtInRide.crossingTimesMs[DEMO_LAP_COUNT] + TIME_INTO_NEXT_LAP_MS;

@@ -9,6 +9,7 @@ import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
 import { createVirtualClock, followRealTime } from '../simulator/virtualClock';
 import { createBrowserTimingPorts } from '../timing/browserTimingPorts';
 import { openBrowserStorage } from './browserStorage';
+import { runDemo } from './demo';
 import { presentSharedItem } from './shareAsDownload';
 
 /** Long enough for the first fix to arrive. */
@@ -18,6 +19,7 @@ export interface DevHost extends SimulatedApp {
   builtInRide: GeneratedRide;
   /** Simulated seconds per real second. */
   playbackSpeed: StoreApi<number>;
+  runDemo: () => Promise<void>;
   eraseStorage: () => Promise<void>;
 }
 
@@ -71,6 +73,13 @@ export async function createDevHost(): Promise<DevHost> {
   const playbackSpeed = createStore<number>(() => 1);
   // A press gets its own time instead of the last step's.
   addEventListener('pointerdown', followRealTime(clock, playbackSpeed.getState).catchUp, true);
-  globalThis.devHost = { services, simulator, builtInRide, playbackSpeed, eraseStorage };
+  globalThis.devHost = {
+    services,
+    simulator,
+    builtInRide,
+    playbackSpeed,
+    eraseStorage,
+    runDemo: () => runDemo({ services, simulator }, builtInRide),
+  };
   return globalThis.devHost;
 }

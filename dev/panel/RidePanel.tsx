@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { parseRideCsv } from '../../src/core/formats/rideCsvReader';
 import { getErrorMessage } from '../../src/core/runtime/errors';
 import { formatDuration } from '../../src/core/telemetry/formatting';
-import { runDemo } from '../browser/demo';
 import type { DevHost } from '../browser/devHost';
 import { NATIVE_GPS_DELIVERY } from '../simulator/locationStandIn';
 import { PanelSection, Select } from './controls';
@@ -39,7 +38,7 @@ export function RidePanel({ host }: { host: DevHost }): ReactNode {
 
   return (
     <PanelSection title="Bike">
-      <button onClick={() => reportOutcome('Demo', runDemo(host))}>Demo</button>
+      <button onClick={() => reportOutcome('Demo', host.runDemo())}>Demo</button>
       <button disabled={isRiding} onClick={player.startRide}>
         Ride
       </button>
