@@ -7,11 +7,10 @@ import type { LapRow, LapTable } from '../../core/analysis/lapTable';
 import { ABSENT_TEXT, formatLapTime } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
-import { formatLapDuration } from '../../core/timing/lapText';
+import { formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
 import { Badge } from '../components/Badge';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { useUnits } from '../hooks/useUnits';
-import { LAP_KIND_LABELS } from '../timing/lapKindLabels';
 import { formatInteger, formatSpeed } from './analysisText';
 import { CellText, TableCell, TableHeader, TableNote, TableRow } from './Table';
 
