@@ -27,6 +27,12 @@ export function formatRunningTime(elapsedMs: number): string {
   return `${formatDuration(elapsedMs)}.${Math.floor(elapsedMs / 100) % 10}`;
 }
 
+/** Signed seconds with two decimals, or with one from 10 s so that the width stays the same. */
+export function formatDelta(deltaMs: number): string {
+  const hundredths = Math.round(Math.abs(deltaMs) / 10);
+  return `${deltaMs < 0 && hundredths > 0 ? '−' : '+'}${(hundredths / 100).toFixed(hundredths < 1000 ? 2 : 1)}`;
+}
+
 /** Feet for a rider who uses mph, otherwise meters. */
 export function formatDistance(distanceM: number, speedUnit: SpeedUnit): string {
   return speedUnit === 'mph' ? `${Math.round(distanceM / METERS_PER_FOOT)} ft` : `${Math.round(distanceM)} m`;

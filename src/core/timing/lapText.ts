@@ -23,8 +23,4 @@ export function computeDisplayedGapMs(durationMs: number, referenceMs: number): 
   return 10 * (Math.round(durationMs / 10) - Math.round(referenceMs / 10));
 }
 
-/** Signed seconds with two decimals, or with one from 10 s so that the width stays the same. */
-export function formatDelta(deltaMs: number): string {
-  const hundredths = Math.round(Math.abs(deltaMs) / 10);
-  return `${deltaMs < 0 && hundredths > 0 ? '−' : '+'}${(hundredths / 100).toFixed(hundredths < 1000 ? 2 : 1)}`;
-}
+export { formatDelta } from '../telemetry/formatting';

@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { formatDelta } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
-import { computeDisplayedGapMs, formatDelta, formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
+import { computeDisplayedGapMs, formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';

@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { PaletteColor } from '../../core/graphics/palette';
-import { ABSENT_TEXT, formatRunningTime } from '../../core/telemetry/formatting';
+import { ABSENT_TEXT, formatDelta, formatRunningTime } from '../../core/telemetry/formatting';
 import { KMH_PER_MPS } from '../../core/telemetry/units';
 import { isGpsPoor } from '../../core/timing/gates/lapClassifier';
-import { formatDelta } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { FittedText } from '../components/FittedText';
 import { useLiveSample, useLiveStore } from '../hooks/useLiveStore';

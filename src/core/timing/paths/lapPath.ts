@@ -31,7 +31,7 @@ function estimateVelocity(fixes: PathFixes, index: number, { getEastM, getNorthM
   const nextIndex = timeMs[index + 1] - timeMs[index] <= MAX_FIX_GAP_MS ? index + 1 : index;
   const eastM = getEastM(longitudeDeg[nextIndex]) - getEastM(longitudeDeg[previousIndex]);
   const northM = getNorthM(latitudeDeg[nextIndex]) - getNorthM(latitudeDeg[previousIndex]);
-  const speedScale = speedKmh[index] / KMH_PER_MPS / Math.hypot(eastM, northM);
+  const speedScale = speedKmh[index] / KMH_PER_MPS / Math.sqrt(eastM * eastM + northM * northM);
   const scale = Number.isFinite(speedScale) ? speedScale : 1000 / (timeMs[nextIndex] - timeMs[previousIndex]);
   return [eastM * scale, northM * scale];
 }
@@ -49,24 +49,27 @@ export function computeCurveOffsetM(
 function fillPositions({ projection, eastM, northM, elapsedMs }: LapPath, fixes: PathFixes, startMs: number): void {
   const { timeMs, latitudeDeg, longitudeDeg } = fixes;
   const { getEastM, getNorthM } = projection;
-  let fixIndex = Math.max(0, Math.min(timeMs.length - 2, findFloorIndex(timeMs, startMs)));
-  for (let index = 0; index < elapsedMs.length; index++) {
-    const pointMs = startMs + elapsedMs[index];
-    while (fixIndex < timeMs.length - 2 && timeMs[fixIndex + 1] <= pointMs) fixIndex++;
+  const lastFixIndex = timeMs.length - 2;
+  let fixIndex = Math.max(0, Math.min(lastFixIndex, findFloorIndex(timeMs, startMs)));
+  for (let index = 0; index < elapsedMs.length;) {
+    while (fixIndex < lastFixIndex && timeMs[fixIndex + 1] <= startMs + elapsedMs[index]) fixIndex++;
     const intervalMs = timeMs[fixIndex + 1] - timeMs[fixIndex];
-    const fraction = Math.max(0, Math.min(1, (pointMs - timeMs[fixIndex]) / intervalMs));
     const fixEastM = getEastM(longitudeDeg[fixIndex]);
     const fixNorthM = getNorthM(latitudeDeg[fixIndex]);
     const chordEastM = getEastM(longitudeDeg[fixIndex + 1]) - fixEastM;
     const chordNorthM = getNorthM(latitudeDeg[fixIndex + 1]) - fixNorthM;
-    eastM[index] = fixEastM + fraction * chordEastM;
-    northM[index] = fixNorthM + fraction * chordNorthM;
-    if (intervalMs <= POINT_INTERVAL_MS || intervalMs > MAX_FIX_GAP_MS) continue;
-    const start = estimateVelocity(fixes, fixIndex, projection);
-    const end = estimateVelocity(fixes, fixIndex + 1, projection);
+    const isCurved = intervalMs > POINT_INTERVAL_MS && intervalMs <= MAX_FIX_GAP_MS;
+    const start = isCurved ? estimateVelocity(fixes, fixIndex, projection) : null;
+    const end = isCurved ? estimateVelocity(fixes, fixIndex + 1, projection) : null;
     const intervalS = intervalMs / 1000;
-    eastM[index] += computeCurveOffsetM(fraction, chordEastM, start[0] * intervalS, end[0] * intervalS);
-    northM[index] += computeCurveOffsetM(fraction, chordNorthM, start[1] * intervalS, end[1] * intervalS);
+    do {
+      const fraction = Math.max(0, Math.min(1, (startMs + elapsedMs[index] - timeMs[fixIndex]) / intervalMs));
+      eastM[index] = fixEastM + fraction * chordEastM;
+      northM[index] = fixNorthM + fraction * chordNorthM;
+      if (start === null || end === null) continue;
+      eastM[index] += computeCurveOffsetM(fraction, chordEastM, start[0] * intervalS, end[0] * intervalS);
+      northM[index] += computeCurveOffsetM(fraction, chordNorthM, start[1] * intervalS, end[1] * intervalS);
+    } while (++index < elapsedMs.length && startMs + elapsedMs[index] < timeMs[fixIndex + 1]);
   }
 }
 
