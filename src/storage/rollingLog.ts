@@ -56,9 +56,9 @@ export function createRollingLog({ clock, fileStore, shareSheet }: RollingLogDep
   });
 
   return {
-    info: logger.info,
-    warn: logger.warn,
-    error: logger.error,
+    info: (message) => void logger.info(message),
+    warn: (message, cause) => void logger.warn(message, cause),
+    error: (message, cause) => void logger.error(message, cause),
     async shareLog() {
       await replaceFile(fileStore, SHARED_LOG_PATH, async (writer) => {
         for (const logPath of [PREVIOUS_LOG_PATH, CURRENT_LOG_PATH]) {
