@@ -19,7 +19,8 @@ import { createDemand, type Demand, type ReadonlyStore } from '../core/runtime/s
 import type { Unsubscribe } from '../core/runtime/subscription';
 import type { MotionSource } from '../core/telemetry/motion';
 import { createSampler, type Sampler } from '../core/telemetry/sampler';
-import { unitSettingsSchema, type UnitSettings } from '../core/telemetry/units';
+import type { UnitSettings } from '../core/telemetry/units';
+import { unitSettingsSchema } from '../core/telemetry/unitSettings';
 import { createVehicles, vehicleSettingsSchema, type Vehicles } from '../core/vehicles/vehicles';
 import { migrateDatabase } from '../storage/migrations';
 import { createRollingLog, type RollingLog } from '../storage/rollingLog';

@@ -74,5 +74,5 @@ const styles = StyleSheet.create(({ colors, space, maxContentWidth }, { insets }
     borderColor: colors.rule,
   },
   fill: { flex: 1 },
-  content: { width: '100%', maxWidth: maxContentWidth, alignSelf: 'center', gap: space.xl, padding: space.lg },
+  content: { width: '100%', maxWidth: maxContentWidth, marginHorizontal: 'auto', gap: space.xl, padding: space.lg },
 }));
