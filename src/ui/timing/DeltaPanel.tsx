@@ -87,7 +87,7 @@ const styles = StyleSheet.create(({ colors, space }, { screen }) => {
   const noteFontSize = Math.max(22, Math.round(screen.height * 0.036));
   return {
     row: { flex: 3, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    number: { marginVertical: -5 },
+    number: { marginVertical: -3 },
     note: { alignItems: 'flex-end' },
     noteLabel: { lineHeight: 14, letterSpacing: 0 },
     noteText: { fontSize: noteFontSize, lineHeight: noteFontSize + 2 },

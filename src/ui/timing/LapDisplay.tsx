@@ -108,6 +108,6 @@ const styles = StyleSheet.create(({ space }) => ({
   display: { flex: 1, paddingBottom: space.xs },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
   // Digits fill only 71 % of their line, so the readout can overlap its neighbors.
-  clock: { flex: 5, marginVertical: -9, pointerEvents: 'none' },
+  clock: { flex: 5, marginVertical: -6, pointerEvents: 'none' },
   panel: { flex: 4, justifyContent: 'center' },
 }));
