@@ -19,20 +19,11 @@ import { ConsoleLinks } from './ConsoleLinks';
 import { GpsStatus } from './GpsStatus';
 import { SpeedReadout } from './SpeedReadout';
 
-function StatusRow(): ReactNode {
-  return (
-    <View style={styles.statusRow}>
-      <GpsStatus />
-      <ObdStatus />
-    </View>
-  );
-}
-
 function SpeedAndLean(): ReactNode {
   const hasLean = useStore(useServices().vehicles.store, selectHasLean);
   return (
     <>
-      <View style={styles.cell(2)}>
+      <View style={styles.cell(1.6)}>
         <SpeedReadout />
       </View>
       {hasLean && (
@@ -54,11 +45,14 @@ function PortraitLayout(): ReactNode {
       <View style={styles.bar}>
         <ConsoleLinks />
       </View>
-      <StatusRow />
+      <View style={styles.statusRow}>
+        <GpsStatus />
+        <ObdStatus />
+      </View>
       <View style={styles.engine}>
         <EngineReadouts />
       </View>
-      <View style={styles.cell(1)}>
+      <View style={styles.cell(1.15)}>
         <LapDisplay />
       </View>
       <View style={styles.instruments}>
@@ -85,15 +79,20 @@ function LandscapeLayout(): ReactNode {
           <ConsoleLinks />
         </View>
       </View>
-      <StatusRow />
+      <View style={styles.statusRow}>
+        <View style={styles.statusColumn}>
+          <GpsStatus />
+          <ObdStatus />
+        </View>
+        <View style={[styles.engine, styles.cell(1)]}>
+          <EngineReadouts />
+        </View>
+      </View>
       <View style={styles.instruments}>
         <View style={styles.cell(10)}>
           <SpeedAndLean />
         </View>
         <View style={styles.cell(20)}>
-          <View style={styles.engine}>
-            <EngineReadouts />
-          </View>
           <LapDisplay />
         </View>
         <View style={styles.cell(9)}>
@@ -131,11 +130,12 @@ const styles = StyleSheet.create(({ colors, space, minTouchSize }, { insets, scr
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: space.sm,
-    paddingVertical: 1,
+    paddingVertical: 2,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  statusColumn: { width: 200, justifyContent: 'center' },
   engine: { height: Math.max(40, Math.round(screen.height * 0.062)) },
   instruments: { flex: 1, flexDirection: 'row', gap: space.md },
   cell: (flex: number) => ({ flex }),
