@@ -1,4 +1,4 @@
-import type { CanvasKit } from 'canvaskit-wasm';
+import type { CanvasKit, Surface } from 'canvaskit-wasm';
 
 /**
  * Makes `Skia.Surface.Make` return what it returns on a phone: a premultiplied raster surface. CanvasKit's default is
@@ -10,7 +10,8 @@ export function installPremultipliedSurfaces(canvasKit: CanvasKit): void {
     alphaType: canvasKit.AlphaType.Premul,
     colorSpace: canvasKit.ColorSpace.SRGB,
   };
-  canvasKit.MakeSurface = (width, height) => {
+
+  function createSurface(width: number, height: number): Surface | null {
     const pixels = canvasKit.Malloc(Uint8Array, width * height * 4);
     const surface = canvasKit.MakeRasterDirectSurface({ width, height, ...format }, pixels, width * 4);
     if (surface === null) return null;
@@ -19,5 +20,7 @@ export function installPremultipliedSurfaces(canvasKit: CanvasKit): void {
       canvasKit.Free(pixels);
     };
     return surface;
-  };
+  }
+
+  canvasKit.MakeSurface = createSurface;
 }

@@ -16,7 +16,7 @@ const NEAREST_DISTANCE_M = 6;
 const HEADING_TIME_CONSTANT_S = 0.5;
 
 /** A view along a track that moves and turns with the simulated ride. */
-export interface SimulatedCamera {
+interface SimulatedCamera {
   /** A null source is black. */
   buildPicture: (size: Size, source: VideoSource | null) => DisplayList;
   dispose: Unsubscribe;

@@ -23,7 +23,7 @@ interface CaptureRequest {
 }
 
 /** Runs the camera, the microphone and the gauges. Close one capture before opening the next. */
-export type OpenCapture = (request: CaptureRequest) => Unsubscribe;
+type OpenCapture = (request: CaptureRequest) => Unsubscribe;
 
 function followMute({ store, streamPublisher, logger }: CaptureDependencies): Unsubscribe {
   streamPublisher.setMuted(store.getState().isMuted);

@@ -22,7 +22,7 @@ import { getVideoBudget } from './videoBudget';
 const WEAK_BUFFER_SECONDS = 3;
 const TICK_INPUT = { kind: 'tick' } as const;
 
-export interface ConnectionDependencies {
+interface ConnectionDependencies {
   store: BroadcastStore;
   streamPublisher: StreamPublisher;
   streamSettings: SettingsGroup<StreamSettings>;

@@ -19,7 +19,7 @@ interface Outage {
 }
 
 /** Times are monotonic. An attempt without an outage is the broadcast's first. */
-export type ConnectionState =
+type ConnectionState =
   | { phase: 'attempting'; deadlineMs: number; outage: Outage | null }
   | { phase: 'publishing'; deadlineMs: number; outage: Outage | null; publishedAtMs: number }
   | { phase: 'waiting'; deadlineMs: number; outage: Outage }
@@ -29,7 +29,7 @@ type ActiveState = Exclude<ConnectionState, { phase: 'failed' }>;
 
 export type ConnectionInput = ConnectionEvent | { kind: 'tick' };
 
-export interface ConnectionContext {
+interface ConnectionContext {
   nowMs: number;
   shouldKeepTrying: boolean;
   /** An interrupted camera gives the connection nothing to send. */

@@ -13,7 +13,7 @@ const MIN_PATH_INTERVAL_MS = 1000;
 const MAX_CLOSING_GAP = { distanceM: 200, lengthRatio: 0.15 };
 
 /** Returns the path to draw. It is the same object until the path changes. */
-export type UpdateLiveTrack = (fix: GnssFix | null, lastLap: Lap | undefined) => GeoPath;
+type UpdateLiveTrack = (fix: GnssFix | null, lastLap: Lap | undefined) => GeoPath;
 
 function measureDistanceM(from: GeoPoint, to: GeoPoint): number {
   const projection = createLocalProjection(from);

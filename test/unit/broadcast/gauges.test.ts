@@ -56,7 +56,7 @@ test('an absent value is a dash, and zero is a number', () => {
     speed: ['0'],
     rpm: ['0'],
     lean: ['0°'],
-    delta: ['0.00'],
+    delta: ['+0.00'],
   });
 });
 

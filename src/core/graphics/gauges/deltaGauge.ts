@@ -1,4 +1,4 @@
-import { ABSENT_TEXT } from '../../telemetry/formatting';
+import { ABSENT_TEXT, formatDelta } from '../../telemetry/formatting';
 import { PALETTE } from '../palette';
 import type { GaugeDesign } from './gauge';
 import { buildLabel, buildPanel, buildStripe, buildText, clampMagnitude, GAUGE_COLORS } from './gaugeStyle';
@@ -8,7 +8,7 @@ const BAR = { centerX: 184, halfWidth: 82, y: 14, height: 18 };
 const FULL_SCALE_MS = 2000;
 const READOUT = { x: 384, y: 36, fontSize: 36, align: 'right' } as const;
 /** A larger delta does not fit, and says only that the lap is lost. */
-const MAX_DISPLAYED_MS = 99_990;
+const MAX_DISPLAYED_MS = 999_900;
 
 export const DELTA_GAUGE: GaugeDesign = {
   ...SIZE,
@@ -21,13 +21,12 @@ export const DELTA_GAUGE: GaugeDesign = {
     ],
     buildDynamicLayer({ deltaMs }) {
       if (deltaMs === null) return [buildText(ABSENT_TEXT, READOUT)];
-      const hundredths = Math.round(clampMagnitude(deltaMs, MAX_DISPLAYED_MS) / 10);
-      if (hundredths === 0) return [buildText('0.00', READOUT)];
-      const color = hundredths < 0 ? PALETTE.faster : PALETTE.slower;
+      const text = formatDelta(clampMagnitude(deltaMs, MAX_DISPLAYED_MS));
+      const color = text.startsWith('−') ? PALETTE.faster : PALETTE.slower;
       const offsetX = clampMagnitude(deltaMs / FULL_SCALE_MS, 1) * BAR.halfWidth;
       return [
         buildStripe({ ...BAR, x: BAR.centerX + Math.min(0, offsetX), width: Math.abs(offsetX) }, color),
-        buildText(`${hundredths < 0 ? '−' : '+'}${(Math.abs(hundredths) / 100).toFixed(2)}`, READOUT, color),
+        buildText(text, READOUT, color),
       ];
     },
   }),

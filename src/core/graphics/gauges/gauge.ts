@@ -41,7 +41,7 @@ export interface GaugeOptions {
 }
 
 /** Coordinates are relative to the gauge's top left corner. */
-export interface GaugeLayers {
+interface GaugeLayers {
   staticLayer: DisplayList;
   /** Painted over `staticLayer`. */
   buildDynamicLayer: (values: GaugeValues) => DisplayList;
