@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { addScaled, clampValue } from '../../src/core/lean/vector';
 import { createEmitter } from '../../src/core/runtime/subscription';
-import type { MotionSample, MotionSource, ScreenRotationDeg, Vector3 } from '../../src/core/telemetry/motion';
+import type { MotionSample, MotionSource, ScreenRotationDeg } from '../../src/core/telemetry/motion';
 import { RAD_PER_DEG } from '../../src/core/telemetry/units';
 import { IDLE_RPM } from '../ride/generateRide';
 import type { SimulatedWorld } from '../simulator/world';
-import { FLAT_AXES, rotateFrame } from './rotation';
+import { FLAT_AXES, rotateFrame, rotateSample } from './rotation';
 
 const TILT_RATE_DEG_PER_SEC = 90;
 const SLIP_DEG = 40;
@@ -77,11 +77,11 @@ export function createMotionStandIn({ player, phone }: SimulatedWorld): MotionSt
    */
   let flatRotationDeg: ScreenRotationDeg | null = null;
 
-  function convertToDeviceFrame(vector: Vector3, { mount, hasSlipped }: MotionState): Vector3 {
+  function convertToDeviceFrame(sample: MotionSample, { mount, hasSlipped }: MotionState): MotionSample {
     const { pitchDeg, screenRotationDeg } = MOUNTS[mount];
     flatRotationDeg ??= phone.store.getState().screenRotationDeg;
-    const pitchedVector = rotateFrame(vector, FLAT_AXES.right, pitchDeg - (hasSlipped ? SLIP_DEG : 0));
-    return rotateFrame(pitchedVector, FLAT_AXES.up, screenRotationDeg ?? flatRotationDeg);
+    const pitchedSample = rotateSample(sample, FLAT_AXES.right, pitchDeg - (hasSlipped ? SLIP_DEG : 0));
+    return rotateSample(pitchedSample, FLAT_AXES.up, screenRotationDeg ?? flatRotationDeg);
   }
 
   player.store.subscribe(() => {
@@ -91,11 +91,7 @@ export function createMotionStandIn({ player, phone }: SimulatedWorld): MotionSt
     const state = store.getState();
     if (samples.getListenerCount() === 0 || !state.hasSensorData || !phone.lifecycle.getState().isForeground) return;
     const sample = player.store.getState().isRiding ? rideSample : addParkedMotion(rideSample, state);
-    samples.emit({
-      sensorTimeMs: sample.sensorTimeMs,
-      accelMps2: convertToDeviceFrame(sample.accelMps2, state),
-      gyroRadPerSec: convertToDeviceFrame(sample.gyroRadPerSec, state),
-    });
+    samples.emit(convertToDeviceFrame(sample, state));
   });
   store.subscribe(({ mount }, previous) => {
     const { screenRotationDeg } = MOUNTS[mount];

@@ -9,7 +9,7 @@ import { isValidMotionSample, MotionAverager, type MotionStep } from './motionAv
 import { MAX_LEAN_DEG } from './peakLean';
 import { SlipDetector } from './slipDetector';
 import { advanceStandstillRollRad, computeGravityRollRad, isNearOneG, StandstillDetector } from './standstill';
-import { addScaled, clampValue, computeDot, computeNorm } from './vector';
+import { addScaled, clampValue, computeAngleRad, computeDot, computeNorm } from './vector';
 import { VelocityAiding } from './velocityAiding';
 
 /** Roll is integrated at every sample, and corrected once per step. Shorter steps are no more accurate. */
@@ -20,8 +20,12 @@ const MAX_SAMPLE_INTERVAL_S = 0.25;
 const MAX_BRIDGED_GAP_S = 1;
 /** Twice the rate of the quickest change of direction. The bike is tumbling, or the phone is loose. */
 const MAX_RIDING_RATE_RAD_PER_SEC = 5;
+/** Without a speed, a phone in the hand passes for a ride. Picking one up turns it faster than this. */
+const MIN_HANDLING_RATE_RAD_PER_SEC = 1;
 /** More than a zero that was set on the side stand, which the filter corrects without a warning. */
-const MIN_MOUNT_SHIFT_COSINE = Math.cos(20 * RAD_PER_DEG);
+const SUSPECT_MOUNT_SHIFT_RAD = 20 * RAD_PER_DEG;
+/** Further than this from the zero, the filter can settle on the mirror image of the true axes. */
+const UNUSABLE_MOUNT_SHIFT_RAD = 60 * RAD_PER_DEG;
 /** The forward axis is stored only under this roll, so never at the start of a fall. */
 const MAX_UPRIGHT_ROLL_RAD = 10 * RAD_PER_DEG;
 
@@ -38,6 +42,8 @@ export class LeanEstimator {
   isRiding = false;
   /** True when lean is clamped, or the phone is not where it was zeroed. */
   isMountSuspect = false;
+  /** True once the phone rests in its mount again after a fall or handling, which can corrupt the bias and axes. */
+  needsRestart = false;
   private readonly zeroUp: Vector3;
   private readonly model: LeanModel;
   private readonly aiding: VelocityAiding;
@@ -48,8 +54,11 @@ export class LeanEstimator {
   private onForwardLearned: LeanEstimatorOptions['onForwardLearned'];
   private previousSensorTimeMs: number | null = null;
   private isRollKnown: boolean;
+  private wasDisturbed = false;
   private rollBiasRadPerSec = 0;
-  private hasMountShifted = false;
+  private rollRateRadPerSec = 0;
+  /** The angle between the estimated up axis and the zero's. */
+  private mountShiftRad = 0;
 
   constructor(zero: LeanZero, { isUpright = false, onForwardLearned }: LeanEstimatorOptions = {}) {
     this.zeroUp = zero.up;
@@ -66,11 +75,12 @@ export class LeanEstimator {
     if (!isValidMotionSample(sample)) return null;
     const intervalS = (sample.sensorTimeMs - (this.previousSensorTimeMs ?? sample.sensorTimeMs)) / 1000;
     if (Math.abs(intervalS) > MAX_SAMPLE_INTERVAL_S) this.skipGap(Math.abs(intervalS));
-    else if (intervalS < 0) return this.readLeanDeg();
+    else if (intervalS < 0) return this.readLeanDeg(0);
     else this.averager.addSample(sample, intervalS);
     this.previousSensorTimeMs = sample.sensorTimeMs;
     if (this.averager.durationS >= MIN_STEP_DURATION_S) this.applyStep(this.averager.takeStep(), nowMs);
-    return this.readLeanDeg();
+    // The value stands until the next sample, so it is for the middle of that interval.
+    return this.readLeanDeg(clampValue(intervalS, 0, MIN_STEP_DURATION_S) / 2);
   }
 
   pushFix(fix: GnssFix): void {
@@ -81,15 +91,20 @@ export class LeanEstimator {
     this.aiding.applyObdSpeed(speedKmh, timeMs);
   }
 
-  private readLeanDeg(): number | null {
+  private readLeanDeg(leadS: number): number | null {
     const { model, averager } = this;
     const rollSinceStepRad =
       this.isRiding && model.isForwardKnown
-        ? computeDot(averager.rotationRad, model.axes.forward) - this.rollBiasRadPerSec * averager.durationS
+        ? computeDot(averager.rotationRad, model.axes.forward) -
+          this.rollBiasRadPerSec * averager.durationS +
+          this.rollRateRadPerSec * leadS
         : 0;
     const leanDeg = (model.getRollRad() + rollSinceStepRad) / RAD_PER_DEG;
-    const isUnusable = this.isRiding ? this.slipDetector.isLeanUnusable : this.standstillDetector.isPitched;
-    this.isMountSuspect = isUnusable || this.hasMountShifted || Math.abs(leanDeg) > MAX_LEAN_DEG;
+    const isUnusable =
+      this.mountShiftRad > UNUSABLE_MOUNT_SHIFT_RAD ||
+      (this.isRiding ? this.slipDetector.isLeanUnusable : this.standstillDetector.isPitched);
+    this.isMountSuspect =
+      isUnusable || this.mountShiftRad > SUSPECT_MOUNT_SHIFT_RAD || Math.abs(leanDeg) > MAX_LEAN_DEG;
     return this.isRollKnown && !isUnusable ? clampValue(leanDeg, -MAX_LEAN_DEG, MAX_LEAN_DEG) : null;
   }
 
@@ -109,15 +124,26 @@ export class LeanEstimator {
   private applyStep(step: MotionStep, nowMs: number): void {
     const { model, aiding } = this;
     const biasRadPerSec = model.getBiasRadPerSec();
+    const rawRateRadPerSec = computeNorm(step.gyroRadPerSec);
     step.gyroRadPerSec = addScaled(step.gyroRadPerSec, biasRadPerSec, -1);
     aiding.predictSpeed(nowMs, step.durationS);
     if (!this.isRollKnown) this.initializeRoll(step);
-    this.standstillDetector.addStep(step, model.axes, model.getRollRad());
+    this.standstillDetector.addStep(step, model.axes, model.getRollRad(), rawRateRadPerSec);
     const isMoving = this.isMoving();
     this.isRiding = isMoving && !this.isFalling(step);
+    const mayBeHandled = rawRateRadPerSec > MIN_HANDLING_RATE_RAD_PER_SEC && aiding.getMeasuredSpeedMps() === null;
+    if (mayBeHandled || (isMoving && !this.isRiding)) this.wasDisturbed = true;
     if (this.isRiding) this.applyRidingStep(step);
     else this.applyStandstillStep(step, isMoving ? 0 : (aiding.getMeasuredSpeedMps() ?? 0));
     this.rollBiasRadPerSec = computeDot(biasRadPerSec, model.axes.forward);
+    this.rollRateRadPerSec = computeDot(step.gyroRadPerSec, model.axes.forward);
+    this.needsRestart = this.wasDisturbed && this.isRestingInMount();
+  }
+
+  private isRestingInMount(): boolean {
+    const accelMps2 = this.standstillDetector.getRestingAccelMps2();
+    if (accelMps2 === null || (this.aiding.getMeasuredSpeedMps() ?? 0) > MIN_BALANCE_SPEED_MPS) return false;
+    return computeAngleRad(accelMps2, this.zeroUp) < SUSPECT_MOUNT_SHIFT_RAD;
   }
 
   private initializeRoll(step: MotionStep): void {
@@ -147,7 +173,7 @@ export class LeanEstimator {
     return Math.abs(rollRad) > MAX_LEAN_DEG * RAD_PER_DEG || computeNorm(gyroRadPerSec) > MAX_RIDING_RATE_RAD_PER_SEC;
   }
 
-  /** Changes neither the axes nor the bias, so handling the phone or dropping the bike cannot corrupt them. */
+  /** Changes neither the axes nor the bias. */
   private applyStandstillStep(step: MotionStep, speedMps: number): void {
     const rollRad = advanceStandstillRollRad(this.model.getRollRad(), step, this.model.axes, speedMps);
     this.restartRiding(rollRad, INITIAL_SIGMA.gravityRollRad);
@@ -157,24 +183,29 @@ export class LeanEstimator {
   private applyRidingStep(step: MotionStep): void {
     const { model, slipDetector } = this;
     const mountNoiseRadPerSqrtS = slipDetector.getMountNoiseRadPerSqrtS();
+    if (mountNoiseRadPerSqrtS > 0) this.wasDisturbed = true;
     model.addMountNoise(mountNoiseRadPerSqrtS, step.durationS);
     model.applyRidingStep(step.gyroRadPerSec, step.durationS);
     this.aiding.recordTurn(step.durationS);
     const upLoadG = computeDot(step.accelMps2, model.axes.up) / GRAVITY_MPS2;
     slipDetector.addStep(model.yawResidualG, model.pitchResidualG, upLoadG, step.durationS);
-    this.hasMountShifted = computeDot(model.axes.up, this.zeroUp) < MIN_MOUNT_SHIFT_COSINE;
+    this.mountShiftRad = computeAngleRad(model.axes.up, this.zeroUp);
     this.learnForward(step, mountNoiseRadPerSqrtS > 0 ? EVIDENCE.maxAfterSlip : EVIDENCE.max);
   }
 
   private learnForward({ gyroRadPerSec, durationS }: MotionStep, maxEvidence: number): void {
-    const { model, forwardLearner, onForwardLearned } = this;
+    const { model, forwardLearner } = this;
     forwardLearner.addStep(gyroRadPerSec, model.axes.up, this.getUnfilteredSpeedMps(), durationS);
     const evidence = forwardLearner.limitEvidence(maxEvidence);
+    const impliedRollRad = CHASSIS_ROLL_FACTOR * forwardLearner.impliedLeanRad;
     if (evidence >= EVIDENCE.usable) model.setForward(forwardLearner.evidence, EVIDENCE.noise / evidence);
-    else if (!model.isForwardKnown)
-      model.resetRoll(CHASSIS_ROLL_FACTOR * forwardLearner.impliedLeanRad, INITIAL_SIGMA.impliedRollRad);
-    if (evidence < EVIDENCE.settled || this.isMountSuspect || Math.abs(model.getRollRad()) > MAX_UPRIGHT_ROLL_RAD)
-      return;
+    else if (!model.isForwardKnown) model.resetRoll(impliedRollRad, INITIAL_SIGMA.impliedRollRad);
+    if (evidence >= EVIDENCE.settled) this.reportForward();
+  }
+
+  private reportForward(): void {
+    const { model, onForwardLearned } = this;
+    if (this.wasDisturbed || Math.abs(model.getRollRad()) > MAX_UPRIGHT_ROLL_RAD) return;
     this.onForwardLearned = undefined;
     onForwardLearned?.(model.axes.forward);
   }

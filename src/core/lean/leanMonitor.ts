@@ -76,19 +76,26 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
     );
   }
 
-  function restartEstimator({ isUpright }: { isUpright: boolean }): void {
-    const settings = vehicles.store.getState();
-    const zero = selectActiveLeanZero(settings);
-    estimator = zero && new LeanEstimator(zero, { isUpright, onForwardLearned: (axis) => storeForward(zero, axis) });
-    sampler.setChannel('leanDeg', zero !== null && isUpright ? 0 : null);
-    store.setState({ isZeroMissing: selectHasLean(settings) && zero === null, isMountSuspect: false });
+  function createEstimator(isUpright: boolean): LeanEstimator | null {
+    const zero = selectActiveLeanZero(vehicles.store.getState());
+    return zero && new LeanEstimator(zero, { isUpright, onForwardLearned: (forward) => storeForward(zero, forward) });
+  }
+
+  function applyZero({ isUpright }: { isUpright: boolean }): void {
+    estimator = createEstimator(isUpright);
+    sampler.setChannel('leanDeg', estimator !== null && isUpright ? 0 : null);
+    store.setState({
+      isZeroMissing: selectHasLean(vehicles.store.getState()) && estimator === null,
+      isMountSuspect: false,
+    });
     resetPeak();
   }
 
   function handleMotion(sample: MotionSample): void {
     if (estimator === null) return;
     const leanDeg = estimator.pushMotion(sample, clock.getMonotonicMs());
-    const { isMountSuspect } = estimator;
+    const { isMountSuspect, needsRestart } = estimator;
+    if (needsRestart) estimator = createEstimator(false);
     sampler.setChannel('leanDeg', leanDeg);
     if (isMountSuspect !== store.getState().isMountSuspect) store.setState({ isMountSuspect });
   }
@@ -108,17 +115,17 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
     );
   }
 
-  restartEstimator({ isUpright: false });
+  applyZero({ isUpright: false });
   return {
     store,
     setZero(leanZero) {
       vehicles.updateVehicle(vehicles.getActiveVehicle().id, { leanZero });
-      restartEstimator({ isUpright: true });
+      applyZero({ isUpright: true });
     },
     resetPeak,
     dispose: combineSubscriptions(
       vehicles.store.subscribe((settings, previous) => {
-        if (selectCalibrationKey(settings) !== selectCalibrationKey(previous)) restartEstimator({ isUpright: false });
+        if (selectCalibrationKey(settings) !== selectCalibrationKey(previous)) applyZero({ isUpright: false });
       }),
       subscribeWhile(vehicles.store, selectHasLean, () => sensorDemand.subscribeWhileAcquired(subscribeToInputs)),
     ),

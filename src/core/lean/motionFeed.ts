@@ -3,7 +3,7 @@ import { createDemand } from '../runtime/store';
 import { combineSubscriptions, createEmitter, type Subscribe } from '../runtime/subscription';
 import type { MotionSample, MotionSource } from '../telemetry/motion';
 
-/** Keeps a listener's exceptions out of a sensor, fix or tick callback. Logs only the first, as they would repeat. */
+/** Keeps an exception out of a sensor, fix or tick callback, and disables the listener, whose state may be corrupt. */
 export function isolateListener<Event>(
   logger: Logger,
   listenerName: string,
@@ -12,9 +12,9 @@ export function isolateListener<Event>(
   let hasFailed = false;
   return (event) => {
     try {
-      listener(event);
+      if (!hasFailed) listener(event);
     } catch (error) {
-      if (!hasFailed) logger.error(`${listenerName} failed`, error);
+      logger.error(`${listenerName} failed`, error);
       hasFailed = true;
     }
   };

@@ -14,14 +14,17 @@ const MAX_STEP_GRAVITY_ERROR_G = 0.1;
 const MAX_MEAN_GRAVITY_ERROR_G = 0.05;
 /** A parked bike's gyroscope and accelerometer agree on roll to within this: 3°. */
 const MAX_ROLL_DISAGREEMENT_RAD = 0.05;
+/** The most roll that bias alone makes the model report: 8°. More is a fast curve with a low yaw rate. */
+const MAX_ROLL_FROM_BIAS_RAD = 0.14;
 /** A balanced bike never sustains this much lateral force, which is a static tilt of 12°. */
 const MIN_TILT_MPS2 = 2;
 /** How long a moving bike can meet each test by chance. */
 const MIN_STILL_DURATION_S = 0.5;
 const MIN_TILT_DURATION_S = 0.3;
-/** A pitch of 28°, which is steeper than any paddock, for longer than gentle braking can imitate it. */
+/** A pitch of 28°, which is steeper than any paddock. */
 const MAX_PITCH_MPS2 = 4.6;
-const MIN_PITCH_DURATION_S = 2;
+/** Longer than gentle braking can imitate a pitched phone at rest. */
+const MIN_REST_DURATION_S = 2;
 
 /** Removes the centripetal force at `speedMps` from the accelerometer. */
 export function computeGravityRollRad(step: MotionStep, { left, up }: BikeAxes, speedMps: number): number {
@@ -56,8 +59,10 @@ export class StandstillDetector {
   private meanLoadG = 1;
   private stillDurationS = MIN_STILL_DURATION_S;
   private tiltDurationS = 0;
+  /** Uses neither the filter's roll nor its bias, so it stays right when they are wrong. */
+  private restDurationS = 0;
 
-  addStep(step: MotionStep, axes: BikeAxes, rollRad: number): void {
+  addStep(step: MotionStep, axes: BikeAxes, rollRad: number, rawRateRadPerSec: number): void {
     const { accelMps2, durationS } = step;
     const weight = computeLowPassWeight(durationS, GRAVITY_TIME_CONSTANT_S);
     this.meanAccelMps2 = interpolateVector(this.meanAccelMps2 ?? accelMps2, accelMps2, weight);
@@ -66,9 +71,15 @@ export class StandstillDetector {
     const isTilted = isGravity && Math.abs(computeDot(this.meanAccelMps2, axes.left)) > MIN_TILT_MPS2;
     this.stillDurationS = isGravity && !isTurning(step, axes, rollRad) ? this.stillDurationS + durationS : 0;
     this.tiltDurationS = isTilted ? this.tiltDurationS + durationS : 0;
+    this.restDurationS = isGravity && rawRateRadPerSec < MAX_BIAS_RAD_PER_SEC ? this.restDurationS + durationS : 0;
     this.isPitched =
-      this.stillDurationS >= MIN_PITCH_DURATION_S &&
+      this.restDurationS >= MIN_REST_DURATION_S &&
       Math.abs(computeDot(this.meanAccelMps2, axes.forward)) > MAX_PITCH_MPS2;
+  }
+
+  /** Null unless the phone is at rest. */
+  getRestingAccelMps2(): Vector3 | null {
+    return this.restDurationS >= MIN_REST_DURATION_S ? this.meanAccelMps2 : null;
   }
 
   isStandstill(): boolean {
@@ -76,13 +87,14 @@ export class StandstillDetector {
   }
 }
 
-/** Gravity follows the roll of a parked bike, but not of one that turns in. */
+/** Gravity follows the roll of a parked bike, but not of one that turns. */
 function isTurning(step: MotionStep, axes: BikeAxes, rollRad: number): boolean {
   const { gyroRadPerSec, durationS } = step;
   const rollRateRadPerSec = computeDot(gyroRadPerSec, axes.forward);
   const squaredRate = computeDot(gyroRadPerSec, gyroRadPerSec);
-  if (squaredRate < MAX_BIAS_RAD_PER_SEC ** 2) return false;
   if (squaredRate - rollRateRadPerSec ** 2 > MAX_BIAS_RAD_PER_SEC ** 2) return true;
-  const disagreementRad = rollRad + rollRateRadPerSec * durationS - computeGravityRollRad(step, axes, 0);
-  return Math.abs(disagreementRad) > MAX_ROLL_DISAGREEMENT_RAD;
+  const gravityRollRad = computeGravityRollRad(step, axes, 0);
+  return squaredRate < MAX_BIAS_RAD_PER_SEC ** 2
+    ? Math.abs(rollRad) - Math.abs(gravityRollRad) > MAX_ROLL_FROM_BIAS_RAD
+    : Math.abs(rollRad + rollRateRadPerSec * durationS - gravityRollRad) > MAX_ROLL_DISAGREEMENT_RAD;
 }

@@ -1,7 +1,7 @@
 import type { Vehicle } from '../../core/vehicles/vehicles';
 
 export const VEHICLE_KIND_LABELS: Record<Vehicle['kind'], string> = {
-  motorcycle: 'Motorcycle',
+  motorcycle: 'Bike',
   car: 'Car',
   kart: 'Kart',
 };
