@@ -4,7 +4,7 @@ import type { EnqueueTask } from '../runtime/taskQueue';
 import type { Lap } from '../telemetry/lap';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { Session, SessionRepository } from './session';
-import { UNINDEXED_DIRECTORY } from './sessionFiles';
+import { getSessionCacheDirectory, getSessionDirectory, UNINDEXED_DIRECTORY } from './sessionFiles';
 
 /** What the database holds of a file's content. */
 export interface FileSummary {
@@ -25,7 +25,7 @@ export interface SessionIndexer {
   closeSession: (session: Session, summary: FileSummary, state: 'finished' | 'failed') => Promise<void>;
   /** Runs `changeFile`, which also updates the row, in the session's task queue, unless the session is open or gone. */
   changeSessionFile: (sessionId: string, changeFile: (session: Session) => Promise<void>) => Promise<void>;
-  /** Call after the session's files are deleted. */
+  /** Deletes the session's files, its cached copies and its row. */
   removeSession: (sessionId: string) => void;
   addProcessor: (processor: SessionProcessor) => void;
 }
@@ -75,6 +75,8 @@ export function createSessionIndexer({
             logger.error(`Processing session ${session.id} failed; the next launch repeats it`, error);
           });
         }
+        // A session that is being rebuilt after the loss of the database has no marker yet.
+        if (hasFailed) createMarker(session.id);
         sessions.updateSession(session.id, { state });
         if (!hasFailed) deleteMarker(session.id);
       }),
@@ -87,7 +89,10 @@ export function createSessionIndexer({
         deleteMarker(sessionId);
       }),
     removeSession(sessionId) {
+      // On a full disk, neither the marker nor the database can be written until the files are gone.
       runIsolated(logger, `Marking session ${sessionId}`, () => createMarker(sessionId));
+      fileStore.deletePath(getSessionCacheDirectory(sessionId));
+      fileStore.deletePath(getSessionDirectory(sessionId));
       sessions.deleteSession(sessionId);
       deleteMarker(sessionId);
     },

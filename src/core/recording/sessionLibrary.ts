@@ -6,7 +6,7 @@ import { readChunks, replaceFile, type FileStore, type FileWriter } from '../run
 import type { EnqueueTask } from '../runtime/taskQueue';
 import { MIN_FREE_BYTES_TO_START, RecordingError } from './recorder';
 import type { Session, SessionRepository } from './session';
-import { buildSharedFileName, getSessionCacheDirectory, getSessionDirectory, sessionNameSchema } from './sessionFiles';
+import { buildSharedFileName, getSessionCacheDirectory, sessionNameSchema } from './sessionFiles';
 import type { SessionIndexer } from './sessionIndexer';
 
 export interface SharedCopy {
@@ -61,9 +61,6 @@ export function createSessionLibrary(dependencies: SessionLibraryDependencies): 
       enqueueSessionTask(sessionId, () => {
         if (sessionId === dependencies.getRecordingSessionId())
           throw new Error(`Session ${sessionId} is being recorded`);
-        // Files first: on a full disk, the database cannot write until they are gone.
-        fileStore.deletePath(getSessionCacheDirectory(sessionId));
-        fileStore.deletePath(getSessionDirectory(sessionId));
         sessionIndexer.removeSession(sessionId);
       }),
     shareRecording: (session) =>

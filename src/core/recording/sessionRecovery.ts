@@ -5,13 +5,7 @@ import type { FileStore } from '../runtime/fileStore';
 import type { Logger } from '../runtime/logger';
 import type { SettingsGroup } from '../runtime/settings';
 import type { SessionRepository } from './session';
-import {
-  buildNewSession,
-  getRecordingPath,
-  getSessionDirectory,
-  SESSIONS_DIRECTORY,
-  UNINDEXED_DIRECTORY,
-} from './sessionFiles';
+import { buildNewSession, getRecordingPath, SESSIONS_DIRECTORY, UNINDEXED_DIRECTORY } from './sessionFiles';
 import { summarizeLog, type SessionIndexer } from './sessionIndexer';
 import type { ReadSessionLog } from './sessionLogReader';
 
@@ -43,7 +37,6 @@ async function indexSessionFile(
   const fileSizeBytes = fileStore.getFileSize(filePath) ?? 0;
   const log = fileSizeBytes === 0 ? null : await readSessionLog(filePath);
   if (log === null || (log.timeMs.length === 0 && fileSizeBytes <= MAX_EMPTY_RECORDING_BYTES)) {
-    fileStore.deletePath(getSessionDirectory(sessionId));
     sessionIndexer.removeSession(sessionId);
     return false;
   }
@@ -66,9 +59,9 @@ export async function recoverSessions(dependencies: RecoveryDependencies): Promi
   try {
     const { isComplete } = indexStatus.store.getState();
     const interruptedIds = fileStore.listDirectory(UNINDEXED_DIRECTORY);
-    const unlistedIds = isComplete
-      ? []
-      : fileStore.listDirectory(SESSIONS_DIRECTORY).filter((sessionId) => sessions.findSession(sessionId) === null);
+    const isUnindexed = (sessionId: string): boolean =>
+      (sessions.findSession(sessionId)?.state ?? 'recording') === 'recording';
+    const unlistedIds = isComplete ? [] : fileStore.listDirectory(SESSIONS_DIRECTORY).filter(isUnindexed);
     let hasFailed = false;
     for (const sessionId of new Set([...interruptedIds, ...unlistedIds])) {
       try {

@@ -49,7 +49,7 @@ function observeRecordings({ appProcess, recordings, simulator }) {
     const recording = { originMs, endMs: originMs, manualLaps: [] };
     recordings.set(session.id, recording);
     return combineSubscriptions(
-      sampler.onSample(({ timeMs }) => appProcess.killedAtMs === null && (recording.endMs = timeMs)),
+      sampler.displayStore.subscribe(({ timeMs }) => appProcess.killedAtMs === null && (recording.endMs = timeMs)),
       lapTimer.onLapClosed((lap) => lap.source === 'manual' && recording.manualLaps.push(lap)),
       () => {
         // While neither a timer nor an input runs the app, it cannot write: the loss then counts from its last tick.
