@@ -1,3 +1,4 @@
+import type { CourseLine } from '../graphics/courseProjection';
 import { computeHeadingDeg, wrapAngleDeg } from '../telemetry/geodesy';
 import { RAD_PER_DEG } from '../telemetry/units';
 import { wrapCornerShape, type CornerShape } from './corners';
@@ -13,9 +14,6 @@ const MAX_VALLEY_FRACTION = 0.3;
 /** The fraction of a bend's angle, at each end, that its arc leaves out. */
 const ARC_TAIL_FRACTION = 0.05;
 
-/** By course point. */
-type Line = Record<'eastM' | 'northM', Float64Array>;
-
 /** Consecutive points that turn the same way. It can continue past the line. */
 interface Bend {
   startIndex: number;
@@ -29,7 +27,7 @@ function sumValues(values: readonly number[]): number {
 }
 
 /** The heading change at each point, positive to the right, under a triangular window that wraps around the loop. */
-function computeTurnsDeg({ eastM, northM }: Line, halfWindowCount: number): Float64Array {
+function computeTurnsDeg({ eastM, northM }: CourseLine, halfWindowCount: number): Float64Array {
   const count = eastM.length - 1;
   const headingsDeg = new Float64Array(count).map((_, index) =>
     computeHeadingDeg(eastM[index + 1] - eastM[index], northM[index + 1] - northM[index]),
@@ -95,10 +93,14 @@ function measureBend({ startIndex, direction, turnsDeg }: Bend): CornerShape {
 }
 
 /** The corners follow from the line's shape alone, so they do not depend on the rider's pace. */
-export function detectCorners(line: Line, { path, stepM, stepCount }: Course): CornerShape[] {
+export function detectCorners(line: CourseLine, { path, stepM, stepCount }: Course): CornerShape[] {
   const smoothingM = Math.min(SMOOTHING.maxM, Math.max(SMOOTHING.minM, SMOOTHING.lengthFraction * path.lengthM));
   const turnsDeg = computeTurnsDeg(line, Math.round((2 * smoothingM) / stepM));
-  return findBends(turnsDeg, stepM / (MAX_RADIUS_FACTOR * smoothingM) / RAD_PER_DEG)
+  const corners = findBends(turnsDeg, stepM / (MAX_RADIUS_FACTOR * smoothingM) / RAD_PER_DEG)
     .flatMap(splitBend)
     .map((bend) => wrapCornerShape(measureBend(bend), stepCount));
+  if (corners.length > 0) return corners;
+  // A circle has no straight to separate corners, so the whole lap is one.
+  const direction = turnsDeg.reduce((sum, turnDeg) => sum + turnDeg) > 0 ? 'right' : 'left';
+  return [{ direction, apexIndex: stepCount >> 1, arc: { startIndex: 0, endIndex: stepCount } }];
 }

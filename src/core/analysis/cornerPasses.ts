@@ -5,7 +5,6 @@ import {
   sliceRange,
   type PointRange,
 } from '../graphics/pointRange';
-import { findPeakLean } from '../lean/peakLean';
 import { KMH_PER_MPS } from '../telemetry/units';
 import { createPickupFinder, findBrakingOnset } from './controlPoints';
 import type { Corner } from './corners';
@@ -15,7 +14,10 @@ import { getLoopDistanceM, type LapTrace } from './lapTrace';
 
 const MIN_STRAIGHT_M = 80;
 
-/** Null is a value that the pass lacks, such as the braking point of a flat-out bend. */
+/**
+ * What a debrief can state. Lean is absent on purpose: a debrief must never suggest more of it.
+ * Null is a value that the pass lacks, such as the braking point of a flat-out bend.
+ */
 export interface PassMeasures {
   /** At the start of the segment. */
   approachSpeedKmh: number;
@@ -23,8 +25,9 @@ export interface PassMeasures {
   brakingPointM: number | null;
   /** At the start of the arc. */
   entrySpeedKmh: number;
+  /** In the arc. */
   minSpeedKmh: number;
-  peakLeanDeg: number | null;
+  apexSpeedKmh: number;
   /** Distance after the apex; negative before it. */
   throttlePickupM: number | null;
   /** At the end of the arc. */
@@ -58,25 +61,14 @@ function roundOutward({ startIndex, endIndex }: PointRange): PointRange {
 }
 
 /** The range has the arc's fractional sample indexes. */
-function measureArc(
-  { log, samples }: LapTrace,
+function measureArcSpeeds(
+  speedKmh: Float64Array,
   { startIndex, endIndex }: PointRange,
-  direction: Corner['direction'],
-): Pick<PassMeasures, 'entrySpeedKmh' | 'minSpeedKmh' | 'exitSpeedKmh' | 'peakLeanDeg'> {
-  const entrySpeedKmh = interpolateAtIndex(samples.speedKmh, startIndex);
-  const exitSpeedKmh = interpolateAtIndex(samples.speedKmh, endIndex);
-  const { minValue } = findExtent([samples.speedKmh.subarray(Math.ceil(startIndex), Math.floor(endIndex) + 1)]);
-  const { leftDeg, rightDeg } = findPeakLean(
-    log,
-    getSampleTimeMs(samples, startIndex),
-    getSampleTimeMs(samples, endIndex),
-  );
-  return {
-    entrySpeedKmh,
-    minSpeedKmh: Math.min(entrySpeedKmh, minValue, exitSpeedKmh),
-    exitSpeedKmh,
-    peakLeanDeg: direction === 'left' ? leftDeg : rightDeg,
-  };
+): Pick<PassMeasures, 'entrySpeedKmh' | 'minSpeedKmh' | 'exitSpeedKmh'> {
+  const entrySpeedKmh = interpolateAtIndex(speedKmh, startIndex);
+  const exitSpeedKmh = interpolateAtIndex(speedKmh, endIndex);
+  const { minValue } = findExtent([speedKmh.subarray(Math.ceil(startIndex), Math.floor(endIndex) + 1)]);
+  return { entrySpeedKmh, minSpeedKmh: Math.min(entrySpeedKmh, minValue, exitSpeedKmh), exitSpeedKmh };
 }
 
 /** Parallel to `corners`. */
@@ -84,13 +76,13 @@ export function measureCornerPasses(course: Course, corners: readonly Corner[], 
   const { samples, elapsedMs } = trace;
   const findPickup = createPickupFinder(trace);
 
-  function measurePass({ apexIndex, arc, segment, direction }: Corner, previousApexIndex: number): PassMeasures | null {
+  function measurePass({ apexIndex, arc, segment }: Corner, previousApexIndex: number): PassMeasures | null {
     const apexM = getLoopDistanceM(course, trace.loopStartM, apexIndex);
     const findSamples = ({ startIndex, endIndex }: PointRange): PointRange => ({
       startIndex: findFractionalIndex(samples.distanceM, apexM + (startIndex - apexIndex) * course.stepM),
       endIndex: findFractionalIndex(samples.distanceM, apexM + (endIndex - apexIndex) * course.stepM),
     });
-    const segmentSamples = findSamples(segment);
+    const [segmentSamples, arcSamples] = [findSamples(segment), findSamples(arc)];
     if (sliceRange(samples.speedKmh, roundOutward(segmentSamples)).includes(NaN)) return null;
 
     const brakingIndex = findBrakingOnset(
@@ -98,16 +90,17 @@ export function measureCornerPasses(course: Course, corners: readonly Corner[], 
       roundOutward(findSamples({ startIndex: previousApexIndex, endIndex: apexIndex })),
     );
     const pickupIndex = findPickup(
-      roundOutward({ ...segmentSamples, startIndex: brakingIndex ?? segmentSamples.startIndex }),
+      roundOutward({ ...segmentSamples, startIndex: brakingIndex ?? arcSamples.startIndex }),
     );
     const hasStraight = (segment.endIndex - arc.endIndex) * course.stepM >= MIN_STRAIGHT_M;
     return {
-      ...measureArc(trace, findSamples(arc), direction),
       approachSpeedKmh: interpolateAtIndex(samples.speedKmh, segmentSamples.startIndex),
+      apexSpeedKmh: interpolateAtIndex(samples.speedKmh, findFractionalIndex(samples.distanceM, apexM)),
       brakingPointM: brakingIndex === null ? null : apexM - interpolateAtIndex(samples.distanceM, brakingIndex),
       throttlePickupM: pickupIndex === null ? null : interpolateAtIndex(samples.distanceM, pickupIndex) - apexM,
       straightSpeedKmh: hasStraight ? interpolateAtIndex(samples.speedKmh, segmentSamples.endIndex) : null,
       lineLengthM: integrateDistanceM(samples, segmentSamples),
+      ...measureArcSpeeds(samples.speedKmh, arcSamples),
     };
   }
 

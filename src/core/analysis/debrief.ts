@@ -10,15 +10,13 @@ const MAX_DIFFERENCE_COUNT = 3;
 const MIN_LOSS_MS = 50;
 /** The interval between two throttle readings on a slow OBD adapter. */
 const THROTTLE_NOISE_S = 0.4;
-const LINE_LENGTH_NOISE_FRACTION = 0.01;
+/** Two standard deviations of the sum of four position errors: one at each end of a segment, on each of two laps. */
+const MAX_DRIFT_FACTOR = 4;
 /** Where speed changes, a position error is also a speed error. */
 const SPEED_GRADIENT_KMH_PER_M = { accelerating: 0.5, braking: 1.2 } as const;
 
-/** Lean is absent on purpose: a debrief must never suggest more of it. */
-export type DebriefMeasure = Exclude<keyof PassMeasures, 'peakLeanDeg'>;
-
-export interface Difference {
-  measure: DebriefMeasure;
+interface Difference {
+  measure: keyof PassMeasures;
   /** The lap's value minus the best pass's, in the measure's unit. */
   amount: number;
 }
@@ -41,27 +39,51 @@ export interface Debrief {
   unmeasuredCorners: Corner[];
 }
 
+/** False for a bend that is ridden accelerating or braking throughout, whose minimum speed is at one of its ends. */
+function hasSlowestPoint({ entrySpeedKmh, minSpeedKmh, exitSpeedKmh }: PassMeasures): boolean {
+  return minSpeedKmh < Math.min(entrySpeedKmh, exitSpeedKmh);
+}
+
 /** The differences that exceed the noise. Those that can only gain time are left out, because they explain no loss. */
-export function listDifferences(pass: PassMeasures, bestPass: PassMeasures, noise: GpsNoise): Difference[] {
+function listDifferences(pass: PassMeasures, bestPass: PassMeasures, noise: GpsNoise): Difference[] {
   const computeNoiseM = (speedKmh: number, noiseS: number): number =>
     noise.positionM + (speedKmh / KMH_PER_MPS) * noiseS;
   const brakingNoiseM = computeNoiseM(pass.approachSpeedKmh, noise.onsetS);
   const acceleratingNoiseKmh = noise.speedKmh + SPEED_GRADIENT_KMH_PER_M.accelerating * noise.positionM;
   const brakingNoiseKmh = noise.speedKmh + SPEED_GRADIENT_KMH_PER_M.braking * noise.positionM;
-  const omittedRanges: [DebriefMeasure, minAmount: number, maxAmount: number][] = [
+  const omittedRanges: [measure: keyof PassMeasures, minAmount: number, maxAmount: number][] = [
     ['brakingPointM', -brakingNoiseM, brakingNoiseM],
-    ['minSpeedKmh', -noise.speedKmh, noise.speedKmh],
+    [pass, bestPass].every(hasSlowestPoint)
+      ? ['minSpeedKmh', -noise.speedKmh, noise.speedKmh]
+      : ['apexSpeedKmh', -acceleratingNoiseKmh, acceleratingNoiseKmh],
     ['throttlePickupM', -Infinity, computeNoiseM(pass.minSpeedKmh, THROTTLE_NOISE_S)],
     ['exitSpeedKmh', -acceleratingNoiseKmh, Infinity],
-    ['straightSpeedKmh', -acceleratingNoiseKmh, Infinity],
-    ['approachSpeedKmh', -acceleratingNoiseKmh, Infinity],
+    ['straightSpeedKmh', -brakingNoiseKmh, Infinity],
+    ['approachSpeedKmh', -brakingNoiseKmh, Infinity],
     ['entrySpeedKmh', -brakingNoiseKmh, Infinity],
-    ['lineLengthM', -Infinity, noise.positionM + LINE_LENGTH_NOISE_FRACTION * pass.lineLengthM],
+    ['lineLengthM', -Infinity, MAX_DRIFT_FACTOR * noise.positionM],
   ];
   return omittedRanges.flatMap(([measure, minAmount, maxAmount]) => {
     const amount = (pass[measure] ?? NaN) - (bestPass[measure] ?? NaN);
     return amount < minAmount || amount > maxAmount ? [{ measure, amount }] : [];
   });
+}
+
+/**
+ * Position drift moves a segment's ends. That looks like a longer line, because a line's length comes from the speed,
+ * which does not drift. The time of as much `extraLengthM` as drift can explain is therefore noise too.
+ */
+function computeLossNoiseMs(
+  meanSpeedKmh: Float64Array,
+  { segment }: Corner,
+  extraLengthM: number,
+  { positionM }: GpsNoise,
+): number {
+  const [startMsPerM, endMsPerM] = [segment.startIndex, segment.endIndex].map(
+    (index) => (1000 * KMH_PER_MPS) / meanSpeedKmh[index],
+  );
+  const driftM = Math.min(MAX_DRIFT_FACTOR * positionM, Math.max(0, extraLengthM));
+  return positionM * Math.hypot(startMsPerM, endMsPerM) + (driftM * (startMsPerM + endMsPerM)) / 2;
 }
 
 function findLoss({ layout, laps }: SessionAnalysis, analyzedLap: AnalyzedLap, cornerIndex: number): Finding | null {
@@ -81,9 +103,8 @@ function findLoss({ layout, laps }: SessionAnalysis, analyzedLap: AnalyzedLap, c
 
   const corner = layout.corners[cornerIndex];
   const noise = estimateGpsNoise([analyzedLap, bestLap]);
-  const getPaceMsPerM = (pointIndex: number): number => (1000 * KMH_PER_MPS) / layout.meanSpeedKmh[pointIndex];
-  const { startIndex, endIndex } = corner.segment;
-  const noiseMs = noise.positionM * Math.hypot(getPaceMsPerM(startIndex), getPaceMsPerM(endIndex));
+  const extraLengthM = pass.measures.lineLengthM - bestPass.measures.lineLengthM;
+  const noiseMs = computeLossNoiseMs(layout.meanSpeedKmh, corner, extraLengthM, noise);
   if (!(lossMs >= Math.max(MIN_LOSS_MS, noiseMs))) return null;
   const differences = listDifferences(pass.measures, bestPass.measures, noise).slice(0, MAX_DIFFERENCE_COUNT);
   return { corner, lossMs, bestLap, differences };

@@ -3,7 +3,7 @@ import type { LapTrace } from './lapTrace';
 
 /** Each term is its value for a fast receiver, plus what one second between fixes adds. */
 const NOISE_TERMS = {
-  positionM: [1.5, 1],
+  positionM: [1, 1.5],
   speedKmh: [1.5, 1.5],
   onsetS: [0.1, 0.15],
 } as const;

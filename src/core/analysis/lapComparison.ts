@@ -1,4 +1,5 @@
 import { findFractionalIndex, interpolateAtIndex, type PointRange } from '../graphics/pointRange';
+import { findPeakLean } from '../lean/peakLean';
 import { createChannelInterpolator } from '../telemetry/logInterpolation';
 import { hasAnyValue } from '../telemetry/telemetryLog';
 import type { Corner } from './corners';
@@ -14,6 +15,8 @@ export type SeriesName = 'speedKmh' | (typeof SENSOR_SERIES)[number];
 export interface ComparedLap extends AnalyzedLap {
   /** By course point, with NaN for an absent value. A series without any value is omitted. */
   series: { speedKmh: Float64Array } & Partial<Record<SeriesName, Float64Array>>;
+  /** Parallel to the layout's corners. */
+  peakLeansDeg: (number | null)[];
 }
 
 export interface LapComparison {
@@ -30,7 +33,16 @@ export interface LapComparison {
   deltaMs: Float64Array | null;
 }
 
-function addSeries(analyzedLap: AnalyzedLap): ComparedLap {
+function findCornerLeanDeg(
+  { log, samples, sampleIndexes, elapsedMs }: AnalyzedLap,
+  { apexIndex, arc, direction }: Corner,
+): number | null {
+  const lineMs = getSampleTimeMs(samples, sampleIndexes[apexIndex]) - elapsedMs[apexIndex];
+  const { leftDeg, rightDeg } = findPeakLean(log, lineMs + elapsedMs[arc.startIndex], lineMs + elapsedMs[arc.endIndex]);
+  return direction === 'left' ? leftDeg : rightDeg;
+}
+
+function buildComparedLap({ corners }: CourseLayout, analyzedLap: AnalyzedLap): ComparedLap {
   const { log, samples, sampleIndexes } = analyzedLap;
   const series: ComparedLap['series'] = {
     speedKmh: sampleIndexes.map((sampleIndex) => interpolateAtIndex(samples.speedKmh, sampleIndex)),
@@ -40,7 +52,7 @@ function addSeries(analyzedLap: AnalyzedLap): ComparedLap {
     const values = sampleIndexes.map((sampleIndex) => getValue(getSampleTimeMs(samples, sampleIndex)) ?? NaN);
     if (hasAnyValue(values)) series[name] = values;
   }
-  return { ...analyzedLap, series };
+  return { ...analyzedLap, series, peakLeansDeg: corners.map((corner) => findCornerLeanDeg(analyzedLap, corner)) };
 }
 
 /** Compares the whole laps, or their passes through `corner`. */
@@ -55,8 +67,8 @@ export function compareLaps(
     elapsedMs[index] - elapsedMs[originIndex];
   return {
     layout,
-    selected: addSeries(selected),
-    reference: reference && addSeries(reference),
+    selected: buildComparedLap(layout, selected),
+    reference: reference && buildComparedLap(layout, reference),
     corner,
     range: { startIndex: Math.max(0, originIndex - APPROACH_POINT_COUNT), endIndex },
     originIndex,

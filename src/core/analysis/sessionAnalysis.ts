@@ -1,3 +1,4 @@
+import type { CourseLine } from '../graphics/courseProjection';
 import type { Clock } from '../runtime/clock';
 import type { Lap } from '../telemetry/lap';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
@@ -16,9 +17,7 @@ const MEAN_LAP_COUNT = 8;
 const STEPS_PER_LAP = 3;
 
 /** A course with the session's mean line and the corners on it. */
-export interface CourseLayout extends Course {
-  latitudeDeg: Float64Array;
-  longitudeDeg: Float64Array;
+export interface CourseLayout extends Course, CourseLine {
   meanSpeedKmh: Float64Array;
   corners: Corner[];
 }
@@ -59,14 +58,7 @@ function buildLayout(
   const northM = averageByPoint(meanTraces, 'northM');
   const speedKmh = averageByPoint(meanTraces, 'speedKmh');
   const shapes = (savedCorners && locateSavedCorners(course, savedCorners)) ?? detectCorners({ eastM, northM }, course);
-  const { getGeoPoint } = course.path.projection;
-  return {
-    ...course,
-    latitudeDeg: northM.map((pointM) => getGeoPoint(0, pointM).latitudeDeg),
-    longitudeDeg: eastM.map((pointM) => getGeoPoint(pointM, 0).longitudeDeg),
-    meanSpeedKmh: speedKmh,
-    corners: buildCorners(shapes, speedKmh),
-  };
+  return { ...course, eastM, northM, meanSpeedKmh: speedKmh, corners: buildCorners(shapes, speedKmh) };
 }
 
 function addCornerPasses(layout: CourseLayout, trace: LapTrace): AnalyzedLap {

@@ -1,17 +1,27 @@
-import type { Color, DisplayList, DrawCommand, Size } from './displayList';
-import { buildOutlinedText, estimateTextWidth } from './outlinedText';
+import type { Point, ProjectedCourse } from './courseProjection';
+import type { Color, DisplayList, DrawCommand } from './displayList';
 import { PALETTE } from './palette';
-import { interpolateAtIndex, isInRange, sliceRange, type PointRange } from './pointRange';
-import { fitMapProjection } from './trackMap';
+import { interpolateAtIndex, isInRange } from './pointRange';
+import { estimateTextWidth } from './textWidth';
 
-const MARGIN = 24;
 const LABEL_OFFSET = 14;
 const LABEL_FONT_SIZE = 15;
 const LABEL_DIRECTION_COUNT = 12;
 /** A label keeps clear of this many points of the course. */
 const OBSTACLE_COUNT = 200;
-const CROSS_LINE_HALF_LENGTH = 9;
 const MARKER_RADIUS = 6;
+
+/** Vertices in pixels, along the direction of travel and across it. */
+type TrackSymbol = readonly (readonly [along: number, across: number])[];
+const CROSS_LINE: TrackSymbol = [
+  [0, -8],
+  [0, 8],
+];
+const DIRECTION_ARROW: TrackSymbol = [
+  [7, -5],
+  [13, 0],
+  [7, 5],
+];
 
 export interface Stroke {
   color: Color;
@@ -20,22 +30,10 @@ export interface Stroke {
 
 const INACTIVE_STROKE: Stroke = { color: PALETTE.rule, strokeWidth: 2 };
 
-interface Point {
-  x: number;
-  y: number;
-}
-
 /** Something at a fractional point index of the course. */
 export interface CourseMark {
   index: number;
   color: Color;
-}
-
-/** The course in pixels, scaled so that `range` fills the view. */
-export interface ProjectedCourse {
-  x: Float64Array;
-  y: Float64Array;
-  range: PointRange;
 }
 
 export interface CourseMap {
@@ -46,34 +44,12 @@ export interface CourseMap {
   crossLines: readonly CourseMark[];
 }
 
-export function projectCourse(
-  { latitudeDeg, longitudeDeg }: Record<'latitudeDeg' | 'longitudeDeg', Float64Array>,
-  range: PointRange,
-  { width, height }: Size,
-): ProjectedCourse {
-  const { getX, getY } = fitMapProjection(
-    { latitudeDeg: sliceRange(latitudeDeg, range), longitudeDeg: sliceRange(longitudeDeg, range) },
-    { x: MARGIN, y: MARGIN, width: Math.max(1, width - 2 * MARGIN), height: Math.max(1, height - 2 * MARGIN) },
-  );
-  return { x: longitudeDeg.map(getX), y: latitudeDeg.map(getY), range };
-}
-
-export function findNearestIndex({ x, y, range }: ProjectedCourse, point: Point): number {
-  let [nearestIndex, minSquaredDistance] = [range.startIndex, Infinity];
-  for (let index = range.startIndex; index <= range.endIndex; index++) {
-    const squaredDistance = (x[index] - point.x) ** 2 + (y[index] - point.y) ** 2;
-    if (squaredDistance < minSquaredDistance) [nearestIndex, minSquaredDistance] = [index, squaredDistance];
-  }
-  return nearestIndex;
-}
-
 /** Wider strokes are painted last, so that a narrow one never cuts into their ends. */
 function buildStrokes({ x, y, range }: ProjectedCourse, { getStroke }: CourseMap): DrawCommand[] {
   const lines: (Stroke & { kind: 'polyline'; points: number[] })[] = [];
   let previousStroke: Stroke | undefined;
   for (let index = 0; index < x.length - 1; index++) {
-    const isInRange = index >= range.startIndex && index < range.endIndex;
-    const stroke = (isInRange ? getStroke(index) : null) ?? INACTIVE_STROKE;
+    const stroke = (isInRange(index + 0.5, range) ? getStroke(index) : null) ?? INACTIVE_STROKE;
     if (stroke !== previousStroke) lines.push({ kind: 'polyline', points: [x[index], y[index]], ...stroke });
     lines[lines.length - 1].points.push(x[index + 1], y[index + 1]);
     previousStroke = stroke;
@@ -81,15 +57,16 @@ function buildStrokes({ x, y, range }: ProjectedCourse, { getStroke }: CourseMap
   return lines.sort((first, second) => first.strokeWidth - second.strokeWidth);
 }
 
-function buildCrossLine({ x, y }: ProjectedCourse, { index, color }: CourseMark): DrawCommand[] {
+function buildSymbol({ x, y }: ProjectedCourse, { index, color }: CourseMark, symbol: TrackSymbol): DrawCommand[] {
   const fromIndex = Math.min(Math.floor(index), x.length - 2);
-  const [stepX, stepY] = [x[fromIndex + 1] - x[fromIndex], y[fromIndex + 1] - y[fromIndex]];
-  const scale = CROSS_LINE_HALF_LENGTH / Math.hypot(stepX, stepY);
-  const [centerX, centerY] = [interpolateAtIndex(x, index), interpolateAtIndex(y, index)];
-  const points = [centerX - stepY * scale, centerY + stepX * scale, centerX + stepY * scale, centerY - stepX * scale];
+  const angleRad = Math.atan2(y[fromIndex + 1] - y[fromIndex], x[fromIndex + 1] - x[fromIndex]);
+  const points = symbol.flatMap(([along, across]) => [
+    interpolateAtIndex(x, index) + along * Math.cos(angleRad) - across * Math.sin(angleRad),
+    interpolateAtIndex(y, index) + along * Math.sin(angleRad) + across * Math.cos(angleRad),
+  ]);
   return [
-    { kind: 'polyline', points, color: PALETTE.background, strokeWidth: 6 },
-    { kind: 'polyline', points, color, strokeWidth: 3 },
+    { kind: 'polyline', points, color: PALETTE.background, strokeWidth: 5 },
+    { kind: 'polyline', points, color, strokeWidth: 2.5 },
   ];
 }
 
@@ -124,7 +101,9 @@ function buildLabels(course: ProjectedCourse, labels: CourseMap['labels']): Draw
       { x, y: y - radius },
       { x, y: y + radius },
     );
-    return buildOutlinedText({ text, x, y: y + radius, fontSize: LABEL_FONT_SIZE, align: 'center', color });
+    const label = { kind: 'text', text, x, y: y + radius, fontSize: LABEL_FONT_SIZE, align: 'center', color } as const;
+    // The dark outline keeps it legible where it lies on the track.
+    return [{ ...label, color: PALETTE.background, strokeWidth: 3 }, label];
   });
 }
 
@@ -132,7 +111,8 @@ export function buildCourseMap(course: ProjectedCourse, map: CourseMap): Display
   const isShown = ({ index }: CourseMark): boolean => isInRange(index, course.range);
   return [
     ...buildStrokes(course, map),
-    ...map.crossLines.filter(isShown).flatMap((mark) => buildCrossLine(course, mark)),
+    ...map.crossLines.filter(isShown).flatMap((mark) => buildSymbol(course, mark, CROSS_LINE)),
+    ...buildSymbol(course, { index: course.range.endIndex, color: PALETTE.text }, DIRECTION_ARROW),
     ...buildLabels(course, map.labels.filter(isShown)),
   ];
 }

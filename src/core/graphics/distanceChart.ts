@@ -1,18 +1,20 @@
 import type { Color, DisplayList, DrawCommand, Size } from './displayList';
-import { buildOutlinedText, estimateTextWidth } from './outlinedText';
+import { estimateTextWidth } from './textWidth';
 import { PALETTE } from './palette';
 import { clampToRange, interpolateAtIndex, isInRange, type PointRange } from './pointRange';
 
 /** The strip above the lanes, which holds the turn numbers. */
 export const CHART_AXIS_HEIGHT = 22;
 
-const HORIZONTAL_PADDING = 5;
-const LANE_PADDING = 5;
+const LEFT_PADDING = 5;
+/** The strip right of the lanes, which holds their scales. */
+const SCALE_WIDTH = 30;
+const LANE_PADDING = 6;
 const LINE_WIDTH = 1.75;
 const CURSOR_RADIUS = 3.5;
 const TURN_FONT_SIZE = 14;
 const TICK_FONT_SIZE = 12;
-const MIN_TICK_SPACING = 26;
+const TICK_SPACING = { min: 14, max: 28, heightFraction: 0.25 } as const;
 /** Appended to a color. */
 const AREA_ALPHA = '70';
 
@@ -42,12 +44,12 @@ interface LaneLayout {
 }
 
 function computeX({ startIndex, endIndex }: PointRange, width: number, index: number): number {
-  return HORIZONTAL_PADDING + ((index - startIndex) / (endIndex - startIndex)) * (width - 2 * HORIZONTAL_PADDING);
+  return LEFT_PADDING + ((index - startIndex) / (endIndex - startIndex)) * (width - LEFT_PADDING - SCALE_WIDTH);
 }
 
 /** The fractional point index under `x`, within the chart's range. */
 export function findChartIndex(range: PointRange, width: number, x: number): number {
-  const fraction = (x - HORIZONTAL_PADDING) / (width - 2 * HORIZONTAL_PADDING);
+  const fraction = (x - LEFT_PADDING) / (width - LEFT_PADDING - SCALE_WIDTH);
   return clampToRange(range.startIndex + fraction * (range.endIndex - range.startIndex), range);
 }
 
@@ -82,9 +84,10 @@ function buildTurnBands({ range, turns }: DistanceChart, { width, height }: Size
   return [...bands, ...labels];
 }
 
-/** Multiples of 1, 2 or 5 times a power of ten, at least MIN_TICK_SPACING apart. */
+/** Multiples of 1, 2 or 5 times a power of ten. They are closer together in a low lane. */
 function listTicks({ lane: { minValue, maxValue }, height }: LaneLayout): number[] {
-  const minStep = ((maxValue - minValue) * MIN_TICK_SPACING) / Math.max(MIN_TICK_SPACING, height);
+  const spacing = Math.min(TICK_SPACING.max, Math.max(TICK_SPACING.min, TICK_SPACING.heightFraction * height));
+  const minStep = ((maxValue - minValue) * spacing) / Math.max(spacing, height - 2 * LANE_PADDING);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
   const firstMultiple = Math.ceil(minValue / step);
@@ -93,26 +96,17 @@ function listTicks({ lane: { minValue, maxValue }, height }: LaneLayout): number
 }
 
 function buildGrid(layout: LaneLayout, width: number): DrawCommand[] {
-  const buildRule = (y: number, color: Color): DrawCommand => ({ kind: 'rect', x: 0, y, width, height: 1, color });
-  return [
-    buildRule(layout.top, PALETTE.rule),
-    ...listTicks(layout).map((tick) => buildRule(layout.getY(tick) - 0.5, PALETTE.rule + AREA_ALPHA)),
-  ];
-}
-
-function buildTickLabels(layout: LaneLayout, width: number): DrawCommand[] {
-  return listTicks(layout).flatMap((tick) => {
-    const y = Math.min(layout.top + layout.height - 2, Math.max(layout.top + TICK_FONT_SIZE, layout.getY(tick) + 4));
-    const text = String(tick).replace('-', '−');
-    return buildOutlinedText({
-      text,
-      x: width - 2,
-      y,
-      fontSize: TICK_FONT_SIZE,
-      align: 'right',
-      color: PALETTE.secondaryText,
-    });
+  const plotWidth = width - SCALE_WIDTH;
+  const ticks = listTicks(layout).flatMap((tick): DrawCommand[] => {
+    const y = layout.getY(tick);
+    const text = tick >= 1000 ? `${tick / 1000}k` : String(tick).replace('-', '−');
+    const color = PALETTE.secondaryText;
+    return [
+      { kind: 'rect', x: 0, y: y - 0.5, width: plotWidth, height: 1, color: PALETTE.rule + AREA_ALPHA },
+      { kind: 'text', text, x: plotWidth + 4, y: y + 4, fontSize: TICK_FONT_SIZE, align: 'left', color },
+    ];
   });
+  return [{ kind: 'rect', x: 0, y: layout.top, width, height: 1, color: PALETTE.rule }, ...ticks];
 }
 
 /** Returns the alternating x and y coordinates of each run of values between gaps. */
@@ -147,7 +141,6 @@ export function buildDistanceChart(chart: DistanceChart, size: Size): DisplayLis
         { kind: 'polyline', points, color, strokeWidth: LINE_WIDTH },
       ]),
     ),
-    ...buildTickLabels(layout, size.width),
   ]);
   return [...buildTurnBands(chart, size), ...laneCommands];
 }
@@ -161,5 +154,8 @@ export function buildChartCursor({ range, lanes }: DistanceChart, size: Size, cu
       return Number.isNaN(y) ? [] : [{ kind: 'circle', x, y, radius: CURSOR_RADIUS, color }];
     }),
   );
-  return [{ kind: 'rect', x: x - 0.75, y: 0, width: 1.5, height: size.height, color: PALETTE.text }, ...dots];
+  return [
+    { kind: 'rect', x: x - 0.75, y: CHART_AXIS_HEIGHT, width: 1.5, height: size.height, color: PALETTE.text },
+    ...dots,
+  ];
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { MapColoring } from '../../core/analysis/mapColoring';
 import type { SpeedUnit } from '../../core/telemetry/units';
 import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
 import { useUnits } from '../hooks/useUnits';
 import { formatInteger, formatSpeed } from './analysisText';
 
@@ -32,9 +33,12 @@ export function ColoringButton({ coloring, onPress }: { coloring: MapColoring; o
       onPress={onPress}
       style={({ pressed }) => styles.legend(pressed)}
     >
-      <AppText variant="label" color="text" allowFontScaling={false} style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText variant="label" color="text" allowFontScaling={false}>
+          {title}
+        </AppText>
+        <Icon name="unfold-more" size={14} />
+      </View>
       <AppText variant="label" allowFontScaling={false}>
         {highText}
       </AppText>
@@ -55,19 +59,21 @@ const styles = StyleSheet.create(({ colors, space, cornerRadius, pressedOpacity 
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    width: 64,
+    width: 70,
     paddingVertical: space.xs,
     paddingLeft: space.sm,
     opacity: isPressed ? pressedOpacity : 1,
   }),
   title: {
+    flexDirection: 'row',
     alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
     marginBottom: 2,
     paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: cornerRadius,
     borderColor: colors.text,
-    textAlign: 'center',
   },
   ramp: { flexDirection: 'column-reverse', flexShrink: 1, alignItems: 'center', height: 50 },
   level: (color: string, strokeWidth: number) => ({ flex: 1, width: 2 * strokeWidth, backgroundColor: color }),

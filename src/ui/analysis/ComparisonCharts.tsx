@@ -116,7 +116,7 @@ export function ComparisonCharts({
 }
 
 const styles = StyleSheet.create(({ colors, space }) => ({
-  charts: { flex: 1, flexDirection: 'row', paddingRight: space.sm },
+  charts: { flex: 1, flexDirection: 'row' },
   readouts: { width: 64 },
   distance: { paddingLeft: space.sm, lineHeight: CHART_AXIS_HEIGHT, letterSpacing: 0 },
   readout: (weight: number) => ({

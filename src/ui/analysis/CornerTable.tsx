@@ -4,7 +4,12 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { PassMeasures } from '../../core/analysis/cornerPasses';
 import type { Corner } from '../../core/analysis/corners';
-import { listCornerLosses, type CornerLoss, type LapComparison } from '../../core/analysis/lapComparison';
+import {
+  listCornerLosses,
+  type ComparedLap,
+  type CornerLoss,
+  type LapComparison,
+} from '../../core/analysis/lapComparison';
 import { convertSpeed, SPEED_UNIT_LABELS, type SpeedUnit } from '../../core/telemetry/units';
 import { formatDelta } from '../../core/timing/lapText';
 import { Icon } from '../components/Icon';
@@ -16,24 +21,56 @@ const TURN_COLUMN: TableColumn = { title: 'Turn', weight: 0.9 };
 const LOSS_COLUMN: TableColumn = { title: 'Lost', subtitle: 's', weight: 1.2 };
 
 interface MeasureColumn extends TableColumn {
-  measure: keyof PassMeasures;
-  /** Converts the measure to the displayed unit. */
-  factor: number;
+  explanation?: string;
+  /** In the displayed unit. NaN when the lap has no value. */
+  getValue: (comparedLap: ComparedLap, cornerIndex: number) => number;
 }
 
 /** The columns for which either lap has a value. */
-function listMeasureColumns({ selected, reference }: LapComparison, speedUnit: SpeedUnit): MeasureColumn[] {
-  const distance = { subtitle: DISTANCE_UNIT_LABELS[speedUnit], factor: convertDistance(1, speedUnit), weight: 1 };
-  const speed = { subtitle: SPEED_UNIT_LABELS[speedUnit], factor: convertSpeed(1, speedUnit), weight: 1 };
+function listMeasureColumns({ layout, selected, reference }: LapComparison, speedUnit: SpeedUnit): MeasureColumn[] {
+  const createGetter =
+    (measure: keyof PassMeasures, convertValue: typeof convertSpeed): MeasureColumn['getValue'] =>
+    ({ passes }, cornerIndex) =>
+      convertValue(passes[cornerIndex].measures?.[measure] ?? NaN, speedUnit);
+  const distanceUnit = DISTANCE_UNIT_LABELS[speedUnit];
   const columns: MeasureColumn[] = [
-    { measure: 'brakingPointM', title: 'Brake', ...distance },
-    { measure: 'minSpeedKmh', title: 'Min', ...speed },
-    { measure: 'peakLeanDeg', title: 'Lean', subtitle: 'deg', factor: 1, weight: 1 },
-    { measure: 'throttlePickupM', title: 'Throttle', ...distance },
+    {
+      title: 'Brake',
+      explanation: 'Brake is the distance before the apex.',
+      subtitle: distanceUnit,
+      weight: 1,
+      getValue: createGetter('brakingPointM', convertDistance),
+    },
+    {
+      title: 'Min',
+      subtitle: SPEED_UNIT_LABELS[speedUnit],
+      weight: 1,
+      getValue: createGetter('minSpeedKmh', convertSpeed),
+    },
+    { title: 'Lean', subtitle: 'deg', weight: 1, getValue: ({ peakLeansDeg }, index) => peakLeansDeg[index] ?? NaN },
+    {
+      title: 'Throttle',
+      explanation: 'Throttle is the distance after the apex, or before it with a minus sign.',
+      subtitle: distanceUnit,
+      weight: 1,
+      getValue: createGetter('throttlePickupM', convertDistance),
+    },
   ];
-  const passes = [...selected.passes, ...(reference?.passes ?? [])];
-  return columns.filter(({ measure }) =>
-    passes.some(({ measures }) => measures !== null && measures[measure] !== null),
+  return columns.filter(({ getValue }) =>
+    [selected, reference].some(
+      (comparedLap) => comparedLap && layout.corners.some((_, index) => !Number.isNaN(getValue(comparedLap, index))),
+    ),
+  );
+}
+
+function TurnCell({ corner: { number, direction } }: { corner: Corner }): ReactNode {
+  return (
+    <TableCell weight={TURN_COLUMN.weight}>
+      <View role="group" aria-label={`Turn ${number}, ${direction}`} style={styles.turn}>
+        <Icon name={direction === 'left' ? 'turn-left' : 'turn-right'} size={18} color="secondaryText" />
+        <CellText>{number}</CellText>
+      </View>
+    </TableCell>
   );
 }
 
@@ -57,31 +94,28 @@ export function CornerTable({ comparison, onOpenCorner }: CornerTableProps): Rea
   const { layout, selected, reference } = comparison;
   const measureColumns = listMeasureColumns(comparison, useUnits().speedUnit);
   const losses = reference && listCornerLosses(selected, reference);
-  const hasThrottle = measureColumns.some(({ measure }) => measure === 'throttlePickupM');
   const hasManualLap = [selected, reference].some(
     (compared) => compared !== null && compared.lap.source !== 'automatic',
   );
+  const explanations = [
+    reference && 'A turn’s time includes the straight after it.',
+    ...measureColumns.map(({ explanation }) => explanation),
+    reference &&
+      hasManualLap &&
+      'These times are measured by GPS position, so an early or late LAP press is not in them.',
+  ];
   return (
     <>
       <TableHeader columns={[TURN_COLUMN, ...(losses ? [LOSS_COLUMN] : []), ...measureColumns]} />
       <ScrollView>
         {layout.corners.map((corner, index) => (
           <TableRow key={corner.number} onPress={() => onOpenCorner(corner)}>
-            <TableCell weight={TURN_COLUMN.weight}>
-              <View role="group" aria-label={`Turn ${corner.number}, ${corner.direction}`} style={styles.turn}>
-                <Icon name={corner.direction === 'left' ? 'turn-left' : 'turn-right'} size={18} color="secondaryText" />
-                <CellText>{corner.number}</CellText>
-              </View>
-            </TableCell>
+            <TurnCell corner={corner} />
             {losses && <LossCell {...losses[index]} />}
-            {measureColumns.map(({ measure, factor, weight }) => (
-              <TableCell key={measure} weight={weight}>
-                <CellText>{formatInteger(factor * (selected.passes[index].measures?.[measure] ?? NaN))}</CellText>
-                {reference && (
-                  <CellText color="reference">
-                    {formatInteger(factor * (reference.passes[index].measures?.[measure] ?? NaN))}
-                  </CellText>
-                )}
+            {measureColumns.map(({ title, weight, getValue }) => (
+              <TableCell key={title} weight={weight}>
+                <CellText>{formatInteger(getValue(selected, index))}</CellText>
+                {reference && <CellText color="reference">{formatInteger(getValue(reference, index))}</CellText>}
               </TableCell>
             ))}
           </TableRow>
@@ -95,11 +129,7 @@ export function CornerTable({ comparison, onOpenCorner }: CornerTableProps): Rea
             <TableCell weight={measureColumns.length} />
           </TableRow>
         )}
-        <TableNote>
-          A turn’s time includes the straight after it. Brake is the distance before the apex.
-          {hasThrottle && ' Throttle is the distance after the apex, or before it with a minus sign.'}
-          {hasManualLap && ' These times are measured by GPS position, so an early or late LAP press is not in them.'}
-        </TableNote>
+        <TableNote>{explanations.filter(Boolean).join(' ')} </TableNote>
       </ScrollView>
     </>
   );

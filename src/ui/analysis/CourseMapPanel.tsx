@@ -8,11 +8,16 @@ import { buildComparisonMap, buildDebriefMap, listPositionMarks } from '../../co
 import type { Debrief } from '../../core/analysis/debrief';
 import type { LapComparison } from '../../core/analysis/lapComparison';
 import { listMapColorings, type ColoringName } from '../../core/analysis/mapColoring';
-import { buildCourseMap, buildPositionMarkers, findNearestIndex, projectCourse } from '../../core/graphics/courseMap';
+import { buildCourseMap, buildPositionMarkers } from '../../core/graphics/courseMap';
+import { findBestRotationDeg, findNearestIndex, projectCourse } from '../../core/graphics/courseProjection';
 import { DisplayListView } from '../components/DisplayListView';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { ColoringButton } from './ColoringButton';
 import { useDragHandlers } from './useDragHandlers';
+
+/** Typical shapes of the map, and not its measured one, so that it keeps its rotation from tab to tab. */
+const ASPECT_RATIOS = { portrait: 2.2, landscape: 1 };
 
 interface CourseMapPanelProps {
   comparison: LapComparison;
@@ -28,8 +33,14 @@ export function CourseMapPanel({ comparison, debrief, cursor, isCursorShown }: C
   const coloring = colorings.find(({ name }) => name === coloringName) ?? colorings[0];
   const nextColoring = colorings[(colorings.indexOf(coloring) + 1) % colorings.length];
 
+  const { layout, range } = comparison;
+  const aspectRatio = useIsLandscape() ? ASPECT_RATIOS.landscape : ASPECT_RATIOS.portrait;
+  const rotationDeg = useMemo(() => findBestRotationDeg(layout, aspectRatio), [layout, aspectRatio]);
   const [size, onLayout] = useLayoutSize();
-  const course = useMemo(() => size && projectCourse(comparison.layout, comparison.range, size), [comparison, size]);
+  const course = useMemo(
+    () => size && projectCourse(layout, range, size, rotationDeg),
+    [layout, range, size, rotationDeg],
+  );
   const buildMap = useCallback(() => {
     const map = debrief ? buildDebriefMap(comparison.layout, debrief) : buildComparisonMap(comparison, coloring);
     return course ? buildCourseMap(course, map) : [];

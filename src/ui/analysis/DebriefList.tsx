@@ -9,12 +9,13 @@ import { useUnits } from '../hooks/useUnits';
 import { joinPhrases } from './analysisText';
 import { describeDifferences, formatTotalLoss } from './debriefText';
 import { ListRow } from './ListRow';
+import { TableNote } from './Table';
 
 function Headline({ debrief: { findings, hasOtherLaps } }: { debrief: Debrief }): ReactNode {
   if (findings.length > 0) {
     return (
       <AppText variant="title" role="heading" style={styles.paragraph}>
-        {formatTotalLoss(findings)} to find in {findings.length === 1 ? '1 corner' : `${findings.length} corners`}
+        {formatTotalLoss(findings)} to find in {findings.length === 1 ? '1 turn' : `${findings.length} turns`}
       </AppText>
     );
   }
@@ -25,7 +26,7 @@ function Headline({ debrief: { findings, hasOtherLaps } }: { debrief: Debrief })
       </AppText>
       <AppText>
         {hasOtherLaps
-          ? 'Through every corner, this lap is your best of the session or within the GPS noise of it. Choose another lap, or compare it with another session.'
+          ? 'Through every turn, this lap is your best of the session or within the GPS noise of it. Choose another lap, or compare it with another session.'
           : 'The debrief needs a second whole lap in the same session. Open Compare to set this lap against another session.'}
       </AppText>
     </View>
@@ -65,6 +66,11 @@ export function DebriefList({ debrief, onOpenFinding }: DebriefListProps): React
       {debrief.findings.map((finding) => (
         <FindingRow key={finding.corner.number} finding={finding} onPress={() => onOpenFinding(finding)} />
       ))}
+      {debrief.findings.length > 0 && (
+        <TableNote>
+          Each turn is measured against your best time through it in this session. Tap one to see both laps.
+        </TableNote>
+      )}
       {unmeasuredNames.length > 0 && (
         <AppText variant="caption" color="warning" style={styles.paragraph}>
           Left out, because the GPS was missing or off the track: {joinPhrases(unmeasuredNames)}.

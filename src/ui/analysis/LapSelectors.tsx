@@ -54,14 +54,12 @@ export function LapSelectors({ session, analysis, selection, hasReference }: Lap
   const [openPicker, setOpenPicker] = useState<'lap' | 'reference' | null>(null);
   const { selected, referenceChoice } = selection;
   const pickerProps = { session, analysis, selection, onClose: () => setOpenPicker(null) };
-  function describeLap({ lap, session: { id, name } }: SessionLap): string {
-    if (id !== session.id) return `${lap.index} · ${name}`;
-    return lap === analysis.lapTable.bestLap ? `${lap.index} · Best` : String(lap.index);
-  }
+  const describeReference = ({ lap, session: { id, name } }: SessionLap): string =>
+    id === session.id ? `Against lap ${lap.index}` : `${name} · Lap ${lap.index}`;
   return (
     <View style={styles.row}>
       <Selector
-        label={`Lap ${describeLap({ session, lap: selected.lap })}`}
+        label={`Lap ${selected.lap.index}${selected.lap === analysis.lapTable.bestLap ? ' · Best' : ''}`}
         value={formatLapDuration(selected.lap)}
         color="text"
         onPress={() => setOpenPicker('lap')}
@@ -69,13 +67,13 @@ export function LapSelectors({ session, analysis, selection, hasReference }: Lap
       <View style={styles.divider} />
       {hasReference ? (
         <Selector
-          label={referenceChoice ? `Against lap ${describeLap(referenceChoice)}` : 'Against'}
+          label={referenceChoice ? describeReference(referenceChoice) : 'Against'}
           value={referenceChoice ? formatLapDuration(referenceChoice.lap) : 'Choose'}
           color="reference"
           onPress={() => setOpenPicker('reference')}
         />
       ) : (
-        <Selector label="Against your" value="best corners" color="secondaryText" />
+        <Selector label="Against your" value="best turns" color="secondaryText" />
       )}
       {openPicker === 'lap' && <LapPicker {...pickerProps} />}
       {openPicker === 'reference' && <ReferencePicker {...pickerProps} />}

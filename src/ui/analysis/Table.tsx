@@ -7,7 +7,7 @@ import { AppText } from '../components/AppText';
 import { ListRow } from './ListRow';
 
 /** Seven columns share a phone's width, so their text cannot follow the system's size far. */
-export const MAX_DENSE_FONT_SCALE = 1.1;
+const MAX_DENSE_FONT_SCALE = 1.1;
 
 export interface TableColumn {
   title: string;

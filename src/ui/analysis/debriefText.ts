@@ -1,4 +1,5 @@
-import type { DebriefMeasure, Finding } from '../../core/analysis/debrief';
+import type { PassMeasures } from '../../core/analysis/cornerPasses';
+import type { Finding } from '../../core/analysis/debrief';
 import { formatDistance } from '../../core/telemetry/formatting';
 import { SPEED_UNIT_LABELS, type SpeedUnit } from '../../core/telemetry/units';
 import { formatSpeed, joinPhrases } from './analysisText';
@@ -7,16 +8,21 @@ function describeSpeed(amountKmh: number, speedUnit: SpeedUnit): string {
   return `${formatSpeed(Math.abs(amountKmh), speedUnit)} ${SPEED_UNIT_LABELS[speedUnit]} ${amountKmh < 0 ? 'slower' : 'faster'}`;
 }
 
+function describeApexSpeed(amountKmh: number, speedUnit: SpeedUnit): string {
+  return `were ${describeSpeed(amountKmh, speedUnit)} at the apex`;
+}
+
 function describeDelay(delayM: number, speedUnit: SpeedUnit): string {
   return `${formatDistance(Math.abs(delayM), speedUnit)} ${delayM < 0 ? 'earlier' : 'later'}`;
 }
 
 /** In the order in which they happen in a corner. */
-const PHRASE_BUILDERS: Record<DebriefMeasure, (amount: number, speedUnit: SpeedUnit) => string> = {
+const PHRASE_BUILDERS: Record<keyof PassMeasures, (amount: number, speedUnit: SpeedUnit) => string> = {
   approachSpeedKmh: (amount, speedUnit) => `arrived ${describeSpeed(amount, speedUnit)}`,
   brakingPointM: (amount, speedUnit) => `braked ${describeDelay(-amount, speedUnit)}`,
   entrySpeedKmh: (amount, speedUnit) => `turned in ${describeSpeed(amount, speedUnit)}`,
-  minSpeedKmh: (amount, speedUnit) => `were ${describeSpeed(amount, speedUnit)} at the apex`,
+  minSpeedKmh: describeApexSpeed,
+  apexSpeedKmh: describeApexSpeed,
   throttlePickupM: (amount, speedUnit) => `opened the throttle ${describeDelay(amount, speedUnit)}`,
   exitSpeedKmh: (amount, speedUnit) => `came out ${describeSpeed(amount, speedUnit)}`,
   straightSpeedKmh: (amount, speedUnit) => `ended the next straight ${describeSpeed(amount, speedUnit)}`,
