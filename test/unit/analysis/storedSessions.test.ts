@@ -1,0 +1,86 @@
+import { expect, test } from 'vitest';
+
+import { createSessionAnalyzer } from '../../../src/core/analysis/sessionAnalyzer';
+import { buildNewSession } from '../../../src/core/recording/sessionFiles';
+import { timeLaps } from '../../../src/core/timing/gates/timeLaps';
+import { getPlacementAtDistance } from '../../../src/core/timing/paths/lapPath';
+import { createCornerRepository } from '../../../src/storage/cornerRepository';
+import { createTestApp } from '../../support/testApp';
+import { buildLog, RIDE } from './analysisFixtures';
+
+const log = buildLog();
+
+async function createAppWithCircuits() {
+  const { services, simulator } = await createTestApp({ ride: RIDE.ride });
+  const circuitIds = [1, 2].map(
+    () => services.circuits.insertCircuit(RIDE.gate, { lengthM: 2300, checkpoints: [] }).id,
+  );
+  return { services, circuitIds, cornerRepository: createCornerRepository(simulator.platform.database) };
+}
+
+test('a circuit keeps the corners of its first analysis with three laps, also after its gate moves', async () => {
+  const { services, circuitIds, cornerRepository } = await createAppWithCircuits();
+  await services.analyzeStoredSession({ circuitId: circuitIds[0], log, laps: log.laps.slice(0, 2) });
+  expect(cornerRepository.findCorners(circuitIds[0])).toBeNull();
+  const { layout } = await services.analyzeStoredSession({ circuitId: circuitIds[0], log, laps: log.laps });
+  expect(cornerRepository.findCorners(circuitIds[0])).toHaveLength(9);
+
+  // Detection would find the two omitted corners again.
+  cornerRepository.insertCorners(circuitIds[1], cornerRepository.findCorners(circuitIds[0]).slice(0, 7));
+  const gate = getPlacementAtDistance(layout.path, layout.corners[2].segment.startIndex * layout.stepM);
+  const moved = await services.analyzeStoredSession({
+    circuitId: circuitIds[1],
+    log,
+    laps: timeLaps(log.fixes, { gate }).laps,
+  });
+  expect(moved.layout.corners.map(({ number, direction }) => number + direction[0]).join(' ')).toBe(
+    '1l 2r 3r 4l 5r 6r 7r',
+  );
+});
+
+test('a full disk does not prevent the analysis', async () => {
+  const { services, circuitIds, cornerRepository } = await createAppWithCircuits();
+  cornerRepository.insertCorners = () => {
+    throw new Error('database or disk is full');
+  };
+  const analysis = await createSessionAnalyzer({ ...services, cornerRepository })({
+    circuitId: circuitIds[0],
+    log,
+    laps: log.laps,
+  });
+  expect(analysis.layout.corners).toHaveLength(9);
+});
+
+test('the history has only laps that count, and sessions of the same circuit are offered first', async () => {
+  const { services, circuitIds } = await createAppWithCircuits();
+  let startEpochMs = 0;
+  function insertSession(id, sessionPatch, lapPatch = {}) {
+    const session = buildNewSession(id, { startEpochMs: (startEpochMs += 3_600_000), utcOffsetMin: 0 });
+    services.sessions.insertSession({
+      ...session,
+      state: 'finished',
+      circuitId: circuitIds[0],
+      vehicleId: 'bike',
+      ...sessionPatch,
+    });
+    services.sessions.replaceLaps(id, [
+      { ...log.laps[0], durationMs: 1000, kind: 'excluded' },
+      { ...log.laps[1], ...lapPatch },
+    ]);
+  }
+  insertSession('first', {}, { durationMs: 80_000 });
+  insertSession('friend', { origin: 'imported' });
+  insertSession('manual', {}, { source: 'manual' });
+  insertSession('kart', { vehicleId: 'kart' });
+  insertSession('elsewhere', { circuitId: circuitIds[1] });
+  insertSession('open', { state: 'recording', circuitId: null });
+  insertSession('latest', {}, { durationMs: 79_000 });
+
+  const { listCircuitHistory, listOtherSessions } = services.sessionHistory;
+  expect(listCircuitHistory(circuitIds[0], 'bike', 10)).toMatchObject([
+    { id: 'latest', countedBestLapMs: 79_000 },
+    { id: 'first', countedBestLapMs: 80_000 },
+  ]);
+  const otherSessions = listOtherSessions(services.sessions.findSession('latest'), 10);
+  expect(otherSessions.map(({ id }) => id)).toEqual(['kart', 'manual', 'friend', 'first', 'elsewhere']);
+});
