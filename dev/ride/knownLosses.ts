@@ -10,7 +10,7 @@ export const SLOW_LAP_INDEX = 2;
 /** Maps a corner's index to the factor on its speed in the slow lap. */
 export type SlowCorners = ReadonlyMap<number, number>;
 
-export interface RideWithLosses extends GeneratedRide {
+interface RideWithLosses extends GeneratedRide {
   /** By corner index: what slowing that corner alone adds to the slow lap's time. */
   lossesMs: Map<number, number>;
 }

@@ -9,7 +9,7 @@ import { KMH_PER_MPS } from '../telemetry/units';
 import { createPickupFinder, findBrakingOnset } from './controlPoints';
 import type { Corner } from './corners';
 import type { Course } from './course';
-import { getSampleTimeMs, type LapSamples } from './lapSamples';
+import type { LapSamples } from './lapSamples';
 import { getLoopDistanceM, type LapTrace } from './lapTrace';
 
 const MIN_STRAIGHT_M = 80;

@@ -22,5 +22,3 @@ export function formatLapDuration({ kind, durationMs }: Pick<Lap, 'kind' | 'dura
 export function computeDisplayedGapMs(durationMs: number, referenceMs: number): number {
   return 10 * (Math.round(durationMs / 10) - Math.round(referenceMs / 10));
 }
-
-export { formatDelta } from '../telemetry/formatting';

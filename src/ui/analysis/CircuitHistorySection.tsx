@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { HistoryEntry } from '../../core/analysis/sessionHistory';
 import type { Session } from '../../core/recording/session';
-import { formatLapTime } from '../../core/telemetry/formatting';
-import { computeDisplayedGapMs, formatDelta } from '../../core/timing/lapText';
+import { formatDelta, formatLapTime } from '../../core/telemetry/formatting';
+import { computeDisplayedGapMs } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';

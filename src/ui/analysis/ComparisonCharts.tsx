@@ -15,9 +15,8 @@ import {
 } from '../../core/graphics/distanceChart';
 import type { PaletteColor } from '../../core/graphics/palette';
 import { interpolateAtIndex } from '../../core/graphics/pointRange';
-import { formatDistance } from '../../core/telemetry/formatting';
+import { formatDelta, formatDistance } from '../../core/telemetry/formatting';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
-import { formatDelta } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { DisplayListView } from '../components/DisplayListView';
 import { useLayoutSize } from '../hooks/useLayoutSize';

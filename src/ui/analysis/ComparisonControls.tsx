@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { ComparisonCursor } from '../../core/analysis/comparisonCursor';
 import type { Corner } from '../../core/analysis/corners';
 import type { LapComparison } from '../../core/analysis/lapComparison';
-import { formatDelta } from '../../core/timing/lapText';
+import { formatDelta } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { useWhileVisible } from '../hooks/useWhileVisible';

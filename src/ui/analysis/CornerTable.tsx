@@ -10,8 +10,8 @@ import {
   type CornerLoss,
   type LapComparison,
 } from '../../core/analysis/lapComparison';
+import { formatDelta } from '../../core/telemetry/formatting';
 import { convertSpeed, SPEED_UNIT_LABELS, type SpeedUnit } from '../../core/telemetry/units';
-import { formatDelta } from '../../core/timing/lapText';
 import { Icon } from '../components/Icon';
 import { useUnits } from '../hooks/useUnits';
 import { convertDistance, DISTANCE_UNIT_LABELS, formatInteger, getLossColor } from './analysisText';
