@@ -71,8 +71,9 @@ function matchFlashes(pulses: readonly Pulse[], log: SyncLog, video: Video): Ali
   const pairings = listFlashPairings(flashes, log.flashTimesMs);
   const matches = findLargestMatches(pairings);
   if (matches.length === 1) return buildSuccess(matches[0], pairings, video);
-  const isDiscontinuous = matches.some((match) => findDisplacedFlash(match, pairings) !== undefined);
-  const candidates = matches
+  const displacedMatches = matches.filter((match) => findDisplacedFlash(match, pairings) !== undefined);
+  const isDiscontinuous = displacedMatches.length > 0;
+  const candidates = (isDiscontinuous ? displacedMatches : matches)
     .map((match) => fitCandidate(match, video.durationMs))
     .sort((a, b) => computeClockErrorMs(a, log, video) - computeClockErrorMs(b, log, video));
   return buildFailure(isDiscontinuous ? 'discontinuous' : 'ambiguous', candidates);

@@ -27,7 +27,7 @@ function createLapValueReader(log: TelemetryLog): (timeMs: number) => LapValues 
   function getDeltaMs(lap: DisplayedLap, bestLap: Lap, timeMs: number): number | null {
     const interpolateDelta = deltaInterpolators.get(lap) ?? createDeltaInterpolator(log.fixes, lap, bestLap);
     deltaInterpolators.set(lap, interpolateDelta);
-    return interpolateDelta(timeMs - lap.startMs);
+    return interpolateDelta(timeMs);
   }
 
   return (timeMs) => {

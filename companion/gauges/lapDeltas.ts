@@ -1,27 +1,37 @@
 import type { Lap } from '../../src/core/telemetry/lap';
 import { interpolateColumn, type Interpolator } from '../../src/core/telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../src/core/telemetry/sample';
-import type { FixColumns } from '../../src/core/telemetry/telemetryLog';
-import { buildLapPath, interpolateAtDistance } from '../../src/core/timing/paths/lapPath';
-import { MAX_LINE_OFFSET_M, PathMatcher } from '../../src/core/timing/paths/pathMatcher';
+import { findFloorIndex, type FixColumns } from '../../src/core/telemetry/telemetryLog';
+import { createTrackPointBuilder } from '../../src/core/timing/gates/trackPoint';
+import { createDeltaFollower } from '../../src/core/timing/live/deltaFollower';
+import { buildLapPath } from '../../src/core/timing/paths/lapPath';
 
 type LapInterval = Pick<Lap, 'startMs' | 'durationMs'>;
 
-/** Maps a time from the start of `lap` to its delta against `referenceLap` at the same position. Negative is faster. */
+/** The Console's delta of `lap` against `referenceLap`, interpolated between the fixes and held to the lap's ends. */
 export function createDeltaInterpolator(
   fixes: FixColumns,
   lap: LapInterval,
   referenceLap: LapInterval,
 ): Interpolator<number> {
   const referencePath = buildLapPath(fixes, referenceLap);
-  const path = referencePath && buildLapPath(fixes, lap, referencePath.projection);
-  if (referencePath === null || path === null) return () => null;
-  const matcher = new PathMatcher(referencePath);
-  const deltasMs = path.elapsedMs.map((elapsedMs, index) => {
-    const advanceM = index === 0 ? 0 : path.distanceM[index] - path.distanceM[index - 1];
-    const distanceM = matcher.followPosition(path.eastM[index], path.northM[index], advanceM);
-    if (matcher.offsetM > MAX_LINE_OFFSET_M) return NaN;
-    return elapsedMs - interpolateAtDistance(referencePath, referencePath.elapsedMs, distanceM);
+  const startIndex = findFloorIndex(fixes.timeMs, lap.startMs) + 1;
+  const timesMs = fixes.timeMs.subarray(startIndex, findFloorIndex(fixes.timeMs, lap.startMs + lap.durationMs) + 1);
+  if (referencePath === null || timesMs.length === 0) return () => null;
+  const followPoint = createDeltaFollower(referencePath, lap.startMs);
+  const buildPoint = createTrackPointBuilder();
+  const deltasMs = timesMs.map((timeMs, lapFixIndex) => {
+    const [latitudeDeg, longitudeDeg, speedKmh, headingDeg, accuracyM] = [
+      fixes.latitudeDeg,
+      fixes.longitudeDeg,
+      fixes.speedKmh,
+      fixes.headingDeg,
+      fixes.accuracyM,
+    ].map((column) => column[startIndex + lapFixIndex]);
+    return followPoint(buildPoint({ timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, accuracyM })) ?? NaN;
   });
-  return (elapsedMs) => interpolateColumn(path.elapsedMs, deltasMs, elapsedMs, MAX_FIX_GAP_MS);
+  return (timeMs) => {
+    const clampedMs = Math.max(timesMs[0], Math.min(timesMs[timesMs.length - 1], timeMs));
+    return interpolateColumn(timesMs, deltasMs, clampedMs, MAX_FIX_GAP_MS);
+  };
 }

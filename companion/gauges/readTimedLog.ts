@@ -1,11 +1,11 @@
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
-import { getFileGate, timeLaps } from '../../src/core/timing/gates/timeLaps';
+import { timeLogLaps } from '../../src/core/timing/gates/timeLaps';
 import { readTelemetryFile } from '../files/readTelemetryFile';
 
 /** Reads a telemetry file. One that records no complete lap is timed from its positions. */
 export async function readTimedLog(filePath: string): Promise<TelemetryLog> {
   const log = await readTelemetryFile(filePath);
   if (log.laps.length > 0) return log;
-  const laps = timeLaps(log.fixes, { gate: getFileGate(log) })?.laps ?? [];
+  const laps = timeLogLaps(log)?.laps ?? [];
   return laps.length === 0 ? log : { ...log, laps: [...laps], runningLaps: [] };
 }
