@@ -1,20 +1,15 @@
 import { SingleBar } from 'cli-progress';
 
-const INTERRUPT_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+import { formatDuration } from '../src/core/telemetry/formatting';
+import { createProgressEstimator, type TaskControls } from './progress';
+
+export const INTERRUPT_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 interface ProgressOptions {
   label: string;
   /** Also prints progress when stderr is not a terminal. */
   isLogged: boolean;
 }
-
-interface TaskControls {
-  signal: AbortSignal;
-  onProgress: (fraction: number) => void;
-}
-
-/** A shorter task shows no bar, so that an early error is the only line. */
-const PROGRESS_DELAY_MS = process.stderr.isTTY ? 300 : 2000;
 
 export function printWarning(message: string): void {
   console.error(`warning: ${message}`);
@@ -28,21 +23,18 @@ export async function runTerminalTask<Result>(
   const controller = new AbortController();
   const interruptTask = (): void => controller.abort(new Error('interrupted'));
   const bar = new SingleBar({
-    format: `${label} [{bar}] {percentage}%, {eta_formatted} remaining`,
-    etaBuffer: 200,
+    format: `${label} [{bar}] {percentage}%, {remainingTime} remaining`,
     noTTYOutput: isLogged,
     clearOnComplete: true,
     linewrap: true,
   });
-  const startMs = performance.now();
-  let isBarStarted = false;
-
-  function onProgress(fraction: number): void {
-    if (performance.now() - startMs < PROGRESS_DELAY_MS) return;
-    if (isBarStarted) bar.update(fraction);
-    else bar.start(1, fraction);
-    isBarStarted = true;
-  }
+  // The bar waits for the first estimate, so an early error is the only line.
+  const onProgress = createProgressEstimator(({ fraction, remainingMs }) => {
+    if (remainingMs === null) return;
+    const payload = { remainingTime: formatDuration(remainingMs) };
+    if (bar.isActive) bar.update(fraction, payload);
+    else bar.start(1, fraction, payload);
+  });
 
   for (const name of INTERRUPT_SIGNALS) process.on(name, interruptTask);
   try {

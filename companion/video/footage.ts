@@ -9,7 +9,7 @@ import type { TimeRange } from './timeRange';
 /** ffmpeg would also open text files, and playlists that name other files or URLs. */
 const CONTAINER_FORMATS = 'mov,matroska,avi,mpegts,mpeg,flv,mxf,asf,nut,ogg,yuv4mpegpipe';
 
-export interface Chapter extends TimeRange {
+interface Chapter extends TimeRange, Pick<VideoProperties, 'firstFrameMs'> {
   filePath: string;
 }
 
@@ -70,7 +70,12 @@ export async function openFootage(videoPaths: readonly string[]): Promise<Footag
     if (encoding !== expectedEncoding) {
       throw new Error(`${filePaths[index]}: ${encoding} cannot continue ${filePaths[0]}, which is ${expectedEncoding}`);
     }
-    chapters.push({ filePath: filePaths[index], startMs: durationMs, durationMs: video.durationMs });
+    chapters.push({
+      filePath: filePaths[index],
+      startMs: durationMs,
+      durationMs: video.durationMs,
+      firstFrameMs: video.firstFrameMs,
+    });
     durationMs += video.durationMs;
   }
   // Joining exposes the audio's priming samples, which moves the first frame.
