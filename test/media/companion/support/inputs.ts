@@ -1,0 +1,109 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { execa } from 'execa';
+import { afterAll } from 'vitest';
+
+import { filmPhone } from '../../../../bench/footage/filmPhone';
+import { createSrtFormatter } from '../../../../src/core/formats/srt/srtWriter';
+
+export const START_EPOCH_MS = Date.UTC(2026, 5, 14, 12, 0, 0, 321);
+
+export const LAPS = [
+  { index: 1, startMs: 1000, durationMs: 3000, kind: 'timed', source: 'manual' },
+  { index: 2, startMs: 4000, durationMs: 2000, kind: 'timed', source: 'manual' },
+  { index: 3, startMs: 6000, durationMs: 2500, kind: 'timed', source: 'manual' },
+];
+
+/** Rises by 1 km/h with each frame of 25 fps, so the speed in a frame says which instant it shows. */
+export const getSpeedKmh = (timeMs) => (timeMs % 12_000) / 40;
+
+export function getValues(timeMs) {
+  const angleRad = timeMs / 3000;
+  const speedKmh = getSpeedKmh(timeMs);
+  const position = { latitudeDeg: 47 + 0.001 * Math.sin(angleRad), longitudeDeg: 2 + 0.002 * Math.cos(angleRad) };
+  return {
+    fix: { ...position, speedKmh, altitudeM: null, headingDeg: null, accuracyM: null },
+    speedKmh,
+    rpm: 3000 + 30 * speedKmh,
+    leanDeg: speedKmh / 2.5 - 60,
+    speedObdKmh: null,
+    throttlePct: null,
+    coolantC: null,
+    intakeC: null,
+  };
+}
+
+export function runFfmpeg(...args) {
+  return execa('ffmpeg', ['-loglevel', 'error', '-y', ...args.flat()], {
+    encoding: 'buffer',
+    stripFinalNewline: false,
+  });
+}
+
+/** Its directory is deleted after the test file's last test. */
+export function createWorkspace() {
+  const directory = mkdtempSync(path.join(tmpdir(), 'trackside-companion-'));
+  afterAll(() => rmSync(directory, { recursive: true }));
+  const getPath = (name) => path.join(directory, name);
+
+  return {
+    directory,
+    getPath,
+    /** Runs the real command line in the workspace. */
+    runCompanion: (args, env = {}) =>
+      execa(process.execPath, ['--import', 'tsx', 'companion/main.ts', ...args], {
+        reject: false,
+        env: { INIT_CWD: directory, ...env },
+      }),
+    async listFfmpegProcesses() {
+      const { stdout } = await execa('ps', ['-A', '-ww', '-o', 'args']);
+      return stdout.split('\n').filter((line) => line.startsWith('ffmpeg') && line.includes(directory));
+    },
+    writeSrt(
+      name,
+      { durationMs = 12_000, flashTimesMs = [], laps = [], readValues = getValues, editBlock = (text) => text } = {},
+    ) {
+      const formatBlock = createSrtFormatter({ startEpochMs: START_EPOCH_MS, utcOffsetMin: 60 });
+      const blocks = Array.from({ length: durationMs / 100 }, (_, index) => {
+        const timeMs = index * 100;
+        return formatBlock({
+          index,
+          values: readValues(timeMs),
+          fixAgeMs: 0,
+          flashMs: flashTimesMs.find((flashMs) => Math.round(flashMs / 100) === index) ?? null,
+          runningLap: laps.find((lap) => timeMs >= lap.startMs && timeMs < lap.startMs + lap.durationMs) ?? null,
+          closedLap: laps.find((lap) => timeMs === lap.startMs + lap.durationMs) ?? null,
+        });
+      });
+      writeFileSync(getPath(name), blocks.map(editBlock).join(''));
+      return getPath(name);
+    },
+    /** Plain gray at 25 fps, with a tone. */
+    async writeVideo(name, { size = '640x360', durationS = 2, color = 'gray', args = [] } = {}) {
+      const sources = [`color=${color}:size=${size}:rate=25`, 'sine'].flatMap((source) => [
+        '-f',
+        'lavfi',
+        '-i',
+        source,
+      ]);
+      await runFfmpeg(sources, '-t', String(durationS), '-preset', 'ultrafast', args, `file:${getPath(name)}`);
+      return getPath(name);
+    },
+    /** The Sync screen over a moving pattern. Telemetry time is video time plus `offsetMs`. */
+    async writePhoneVideo(name, { offsetMs = 0, isInView = () => true, ...options }) {
+      await filmPhone({
+        outputPath: getPath(name),
+        backgroundArgs: ['-f', 'lavfi', '-i', 'testsrc2=size=160x90'],
+        width: 640,
+        height: 360,
+        frameRateHz: 30,
+        flashTimesMs: [],
+        getTelemetryMs: (videoMs) => (isInView(videoMs) ? videoMs + offsetMs : null),
+        ...options,
+      });
+      return getPath(name);
+    },
+  };
+}
