@@ -1,3 +1,4 @@
+import type { Rect } from '../../src/core/graphics/displayList';
 import { buildFootageInput, formatSeconds, type Footage } from '../video/footage';
 import { roundUpToFrame, type TimeRange } from '../video/timeRange';
 import type { GaugeAtlas } from './gaugeAtlas';
@@ -10,20 +11,26 @@ function buildAtlasInput({ size, image }: GaugeAtlas, frameRateHz: number): stri
   ];
 }
 
-/** Cuts each tile from `[atlas]` and blends it over `[layer0]`. The atlas is endless, so `[layer0]` sets the duration. */
-function buildOverlayChains({ tiles }: GaugeAtlas, blendFormat: string): string[] {
-  return [
-    `[atlas]split=${tiles.length}${tiles.map((_, index) => `[atlas${index}]`).join('')}`,
-    ...tiles.flatMap(({ gauge, bounds: { x, y, width, height } }, index) => [
-      `[atlas${index}]crop=${width}:${height}:${x}:${y}[tile${index}]`,
-      `[layer${index}][tile${index}]overlay=${gauge.bounds.x}:${gauge.bounds.y}:format=${blendFormat}:shortest=1` +
-        (index === tiles.length - 1 ? '[video]' : `[layer${index + 1}]`),
+/**
+ * `inputChains` must define `[background]` and `[atlas]`. The atlas is endless, so the background sets the duration.
+ * Each overlay filter copies all of its main input. So each gets only the patch under its gauge, and xstack then puts
+ * the patches over the background in one copy. It does that in order because the graph has one thread.
+ */
+function buildFilterArgs({ tiles }: GaugeAtlas, blendFormat: string, inputChains: readonly string[]): string[] {
+  const listLabels = (name: string): string => tiles.map((_, index) => `[${name}${index}]`).join('');
+  const formatCrop = ({ x, y, width, height }: Rect): string => `crop=${width}:${height}:${x}:${y}`;
+  const layout = ['0_0', ...tiles.map(({ gauge: { bounds } }) => `${bounds.x}_${bounds.y}`)].join('|');
+  const chains = [
+    ...inputChains,
+    `[background]split=${tiles.length + 1}[whole]${listLabels('background')}`,
+    `[atlas]split=${tiles.length}${listLabels('atlas')}`,
+    ...tiles.flatMap(({ gauge, bounds }, index) => [
+      `[background${index}]${formatCrop(gauge.bounds)}[under${index}]`,
+      `[atlas${index}]${formatCrop(bounds)}[tile${index}]`,
+      `[under${index}][tile${index}]overlay=format=${blendFormat}:shortest=1[patch${index}]`,
     ]),
+    `[whole]${listLabels('patch')}xstack=inputs=${tiles.length + 1}:layout=${layout}[video]`,
   ];
-}
-
-function buildFilterArgs(chains: readonly string[]): string[] {
-  // The tiles are too small to repay the handover to a thread.
   return ['-filter_complex_threads', '1', '-filter_complex', chains.join(';'), '-map', '[video]'];
 }
 
@@ -42,14 +49,16 @@ export function buildBurnInArgs(footage: Footage, range: TimeRange, atlas: Gauge
   const { size, frameRateHz } = footage;
   const { args: footageArgs, originMs } = buildFootageInput(footage, range);
   const atlasStartMs = roundUpToFrame(range.startMs, frameRateHz) - originMs - 500 / frameRateHz;
+  const scaleFilter = footage.needsScaling ? `scale=${size.width}:${size.height}` : 'null';
+  const [pixelFormats, blendFormat] =
+    color.bitDepth === 8 ? ['yuv420p|yuvj420p', 'yuv420'] : ['yuv420p10le', 'yuv420p10'];
   return [
     ...footageArgs,
     ...buildColorArgs(color),
     ...buildAtlasInput(atlas, frameRateHz),
-    ...buildFilterArgs([
-      `[0:V:0]${footage.needsScaling ? `scale=${size.width}:${size.height},` : ''}setsar=1[layer0]`,
+    ...buildFilterArgs(atlas, blendFormat, [
+      `[0:V:0]${scaleFilter},setsar=1,format=${pixelFormats}[background]`,
       `[1:v]settb=AVTB,setpts=PTS+(${formatSeconds(atlasStartMs)})/TB[atlas]`,
-      ...buildOverlayChains(atlas, color.bitDepth === 8 ? 'yuv420' : 'yuv420p10'),
     ]),
     ...['-fps_mode', 'passthrough', '-enc_time_base:v', footage.timeBase, ...buildColorArgs(color)],
     ...footage.audioStreams.flatMap(({ index }) => ['-map', `0:${index}`]),
@@ -62,10 +71,9 @@ export function buildOverlayOnlyArgs({ size, frameRateHz }: Footage, range: Time
   const background = `color=black@0:size=${size.width}x${size.height}:rate=${frameRateHz}`;
   return [
     ...buildAtlasInput(atlas, frameRateHz),
-    ...buildFilterArgs([
-      `${background},format=argb,trim=end_frame=${Math.round((range.durationMs * frameRateHz) / 1000)}[layer0]`,
+    ...buildFilterArgs(atlas, 'rgb', [
+      `${background},format=argb,trim=end_frame=${Math.round((range.durationMs * frameRateHz) / 1000)}[background]`,
       `[0:v]settb=AVTB,setpts=PTS-${formatSeconds(500 / frameRateHz)}/TB[atlas]`,
-      ...buildOverlayChains(atlas, 'rgb'),
     ]),
   ];
 }
