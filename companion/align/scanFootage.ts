@@ -1,5 +1,6 @@
 import type { Size } from '../../src/core/graphics/displayList';
 import type { Footage } from '../video/footage';
+import { limitSize } from '../video/frameSize';
 import { decodeLumaFrames, type DecodeOptions, type LumaOutput } from '../video/lumaFrames';
 import type { CodeReading, Observations } from './alignment';
 import { readSyncCodes } from './codeReader';
@@ -20,11 +21,6 @@ export interface ScanOptions extends DecodeOptions {
 export interface ScanResult extends Observations {
   /** The number of frames that were searched for a code. */
   searchedFrameCount: number;
-}
-
-function limitSize({ width, height }: Size, maxLongSide: number): Size {
-  const scale = Math.min(1, maxLongSide / Math.max(width, height));
-  return { width: Math.round(width * scale), height: Math.round(height * scale) };
 }
 
 /** Equal ranges leave the luma as it is, which is the scaler's fast path. */

@@ -90,7 +90,7 @@ button:disabled {
   display: flex;
   gap: 8px;
   .option {
-    flex: 1;
+    width: 72px;
   }
 }
 .checkboxes {

@@ -20,10 +20,20 @@ export function Icon({ name }: { name: keyof typeof ICON_PATHS }): ReactNode {
   );
 }
 
-export function Panel({ title, children }: { title: string; children: ReactNode }): ReactNode {
+interface PanelProps {
+  title: string;
+  /** Shown at the end of the title's row. */
+  headerControl?: ReactNode;
+  children: ReactNode;
+}
+
+export function Panel({ title, headerControl, children }: PanelProps): ReactNode {
   return (
     <section className="panel" aria-label={title}>
-      <h2>{title}</h2>
+      <div className="row">
+        <h2 className="fill">{title}</h2>
+        {headerControl}
+      </div>
       {children}
     </section>
   );

@@ -139,7 +139,7 @@ header {
   &:first-child {
     border-top: 0;
   }
-  > h2 {
+  > .row > h2 {
     font-size: 20px;
   }
 }

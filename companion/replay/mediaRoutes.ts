@@ -1,44 +1,51 @@
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import { Router, type Response } from 'express';
+import { Router, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 
 import { runFfmpeg } from '../video/ffmpeg';
-import { buildFootageInput, type Footage } from '../video/footage';
+import { buildFootageInput } from '../video/footage';
+import { limitSize } from '../video/frameSize';
 import type { Project } from './project';
 
 const timeQuerySchema = z.object({ timeMs: z.coerce.number() });
 
-/** VP8 and JPEG are both BT.601. */
-function buildScaleArgs(maxSidePx: number): string[] {
-  const fit = 'force_original_aspect_ratio=decrease:force_divisible_by=2';
-  return ['-map', '0:V:0', '-vf', `scale='min(iw,${maxSidePx})':'min(ih,${maxSidePx})':${fit}:out_color_matrix=bt601`];
+interface Conversion {
+  type: string;
+  maxLongSidePx: number;
+  args: string[];
 }
 
-const THUMBNAIL_ARGS = [...buildScaleArgs(480), '-frames:v', '1', '-q:v', '4', '-f', 'mjpeg'];
-/** WebM plays even in a browser that was built without H.264. */
-const PREVIEW_ARGS = [
-  ...[...buildScaleArgs(960), '-pix_fmt', 'yuv420p', '-colorspace', 'smpte170m'],
-  ...['-c:v', 'libvpx', '-deadline', 'realtime', '-cpu-used', '12', '-b:v', '5M'],
-  ...['-map', '0:a:0?', '-c:a', 'libopus', '-ac', '2', '-cluster_time_limit', '200', '-f', 'webm'],
-];
+const THUMBNAIL: Conversion = {
+  type: 'jpeg',
+  maxLongSidePx: 480,
+  args: ['-frames:v', '1', '-q:v', '4', '-f', 'mjpeg'],
+};
 
-/** ffmpeg waits while the browser does not read, and ends when the browser disconnects. */
-async function sendConverted(
-  response: Response,
-  footage: Footage,
-  startMs: number,
-  outputArgs: string[],
-): Promise<void> {
-  const controller = new AbortController();
-  response.on('close', () => controller.abort());
-  const { args } = buildFootageInput(footage, { startMs, durationMs: Infinity });
-  try {
-    await runFfmpeg([...args, ...outputArgs, 'pipe:1'], controller, ({ stdout }) => pipeline(stdout, response));
-  } catch (error) {
-    if (!controller.signal.aborted) throw error;
-  }
+/** WebM plays even in a browser that was built without H.264. */
+const PREVIEW: Conversion = {
+  type: 'webm',
+  maxLongSidePx: 960,
+  args: [
+    ...['-pix_fmt', 'yuv420p', '-colorspace', 'smpte170m'],
+    ...['-c:v', 'libvpx', '-deadline', 'realtime', '-cpu-used', '12', '-b:v', '5M'],
+    ...['-map', '0:a:0?', '-c:a', 'libopus', '-ac', '2', '-cluster_time_limit', '200', '-f', 'webm'],
+  ],
+};
+
+/** Converts from the query's time. ffmpeg waits while the browser does not read, and ends when it disconnects. */
+function createConversionHandler({ getFootage }: Project, conversion: Conversion): RequestHandler {
+  return async ({ query }, response) => {
+    const range = { startMs: timeQuerySchema.parse(query).timeMs, durationMs: Infinity };
+    const { width, height } = limitSize(getFootage().size, conversion.maxLongSidePx);
+    // VP8 and JPEG are both BT.601.
+    const scaleArgs = ['-map', '0:V:0', '-vf', `scale=${width}:${height}:out_color_matrix=bt601,setsar=1`];
+    const args = [...buildFootageInput(getFootage(), range).args, ...scaleArgs, ...conversion.args, 'pipe:1'];
+    const controller = new AbortController();
+    response.type(conversion.type).on('close', () => controller.abort());
+    await runFfmpeg(args, controller, ({ stdout }) => pipeline(stdout, response));
+  };
 }
 
 function sendChosenFile(response: Response, filePath: string | undefined): void {
@@ -47,7 +54,8 @@ function sendChosenFile(response: Response, filePath: string | undefined): void 
 }
 
 /** No route takes a path: each serves the chosen footage or the finished export. */
-export function createMediaRouter({ getFootage, store }: Project): Router {
+export function createMediaRouter(project: Project): Router {
+  const { getFootage, store } = project;
   return Router()
     .get('/chapters/:index', ({ params }, response) =>
       sendChosenFile(response, getFootage().chapters[Number(params.index)]?.filePath),
@@ -56,10 +64,6 @@ export function createMediaRouter({ getFootage, store }: Project): Router {
       const { exportJob } = store.getState();
       sendChosenFile(response, exportJob?.status === 'done' ? exportJob.result.outputPath : undefined);
     })
-    .get('/thumbnail', ({ query }, response) =>
-      sendConverted(response.type('jpeg'), getFootage(), timeQuerySchema.parse(query).timeMs, THUMBNAIL_ARGS),
-    )
-    .get('/preview', ({ query }, response) =>
-      sendConverted(response.type('webm'), getFootage(), timeQuerySchema.parse(query).timeMs, PREVIEW_ARGS),
-    );
+    .get('/thumbnail', createConversionHandler(project, THUMBNAIL))
+    .get('/preview', createConversionHandler(project, PREVIEW));
 }

@@ -81,7 +81,7 @@ export function FilesPanel({ project, log }: { project: ProjectState; log: Telem
           <ChooseButton project={project} command="openFootage" label="Change video" />
           <ChooseButton project={project} command="appendChapter" label="Add next part" />
           <button className="quiet" onClick={() => void sendCommand('removeFootage')}>
-            Close
+            Close video
           </button>
         </FileRow>
       )}

@@ -17,8 +17,16 @@ export function GaugesPanel({ log, choice, onChange }: GaugesPanelProps): ReactN
     const otherIds = choice.gaugeIds.filter((id) => id !== gaugeId);
     onChange({ ...choice, gaugeIds: isShown ? [...otherIds, gaugeId] : otherIds });
   }
+  const unitControl = (
+    <SegmentedControl
+      label="Speed unit"
+      optionLabels={SPEED_UNIT_LABELS}
+      value={choice.speedUnit}
+      onChange={(speedUnit) => onChange({ ...choice, speedUnit })}
+    />
+  );
   return (
-    <Panel title="Gauges">
+    <Panel title="Gauges" headerControl={unitControl}>
       <div className="checkboxes">
         {listAvailableGaugeIds(log).map((id) => (
           <label key={id}>
@@ -31,12 +39,6 @@ export function GaugesPanel({ log, choice, onChange }: GaugesPanelProps): ReactN
           </label>
         ))}
       </div>
-      <SegmentedControl
-        label="Speed unit"
-        optionLabels={SPEED_UNIT_LABELS}
-        value={choice.speedUnit}
-        onChange={(speedUnit) => onChange({ ...choice, speedUnit })}
-      />
     </Panel>
   );
 }

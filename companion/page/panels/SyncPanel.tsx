@@ -11,6 +11,7 @@ import { LapStartControl, OffsetControl } from './offsetControls';
 
 /** The middle of a flash, which is white at any frame rate. */
 const FLASH_CENTER_MS = 90;
+const AFTER_FLASH_MS = 400;
 /** A nudged offset still belongs to its candidate. */
 const MAX_NUDGE_MS = 500;
 
@@ -34,24 +35,36 @@ interface SyncPanelProps extends PlaybackProps {
   job: JobState<Alignment>;
 }
 
+interface EvidenceFrame {
+  caption: string;
+  timeMs: number;
+}
+
 function nameEvidence(evidence: Evidence): string {
   return evidence.kind === 'qr' ? 'Sync code' : `Flash ${evidence.flashNumber}`;
 }
 
-function Thumbnail({ evidence, footage, player }: SyncPanelProps & { evidence: Evidence }): ReactNode {
-  const timeMs = evidence.videoMs + (evidence.kind === 'flash' ? FLASH_CENTER_MS : 0);
+function Thumbnail({ caption, timeMs, footage, player }: SyncPanelProps & EvidenceFrame): ReactNode {
   return (
     <button className="quiet thumbnail" onClick={() => player.seekTo(timeMs)}>
       <img src={`/media/thumbnail?id=${footage.id}&timeMs=${timeMs}`} alt="" />
-      {evidence.kind === 'qr' ? 'Sync code' : 'Flash'} at {formatLapTime(evidence.videoMs)}
+      {caption}
     </button>
   );
 }
 
-/** The first, and the last of the other kind or else of any kind. */
-function selectShownEvidence([first, ...others]: readonly Evidence[]): Evidence[] {
+function getEvidenceFrame({ kind, videoMs }: Evidence): EvidenceFrame {
+  if (kind === 'qr') return { caption: `Sync code at ${formatLapTime(videoMs)}`, timeMs: videoMs };
+  return { caption: `Flash at ${formatLapTime(videoMs)}`, timeMs: videoMs + FLASH_CENTER_MS };
+}
+
+/** The first and the last evidence, of both kinds if possible. An undecided flash is shown with its number instead. */
+function selectEvidenceFrames([first, ...others]: readonly Evidence[], status: AlignmentStatus): EvidenceFrame[] {
   const last = others.findLast(({ kind }) => kind !== first.kind) ?? others.at(-1);
-  return last === undefined ? [first] : [first, last];
+  if (first.kind === 'flash' && (status === 'ambiguous' || last === undefined)) {
+    return [getEvidenceFrame(first), { caption: 'Just after the flash', timeMs: first.videoMs + AFTER_FLASH_MS }];
+  }
+  return (last === undefined ? [first] : [first, last]).map(getEvidenceFrame);
 }
 
 function AlignmentResult(
@@ -82,8 +95,8 @@ function AlignmentResult(
       ))}
       {shown !== undefined && (
         <div className="columns">
-          {selectShownEvidence(shown.evidence).map((evidence) => (
-            <Thumbnail key={evidence.videoMs} evidence={evidence} {...props} />
+          {selectEvidenceFrames(shown.evidence, status).map((frame) => (
+            <Thumbnail key={frame.timeMs} {...frame} {...props} />
           ))}
         </div>
       )}

@@ -14,7 +14,7 @@ function LapButton({ lap, log, player, mapping }: PlaybackProps & { lap: Lap }):
     player.store,
     ({ timeMs }) => range !== null && timeMs >= range.startMs && timeMs < range.startMs + range.durationMs,
   );
-  const notes = [isBest ? 'Best' : LAP_KIND_LABELS[lap.kind], mapping !== null && range === null ? 'Not filmed' : ''];
+  const notes = [isBest ? 'Best' : LAP_KIND_LABELS[lap.kind], mapping !== null && range === null ? 'No video' : ''];
   return (
     <button
       className={isBest ? 'quiet lap best' : 'quiet lap'}

@@ -62,7 +62,7 @@
 
 .laps {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(112px, 1fr));
   gap: 8px;
   max-height: 160px;
   overflow-y: auto;
@@ -71,7 +71,7 @@
   flex-direction: column;
   align-items: start;
   gap: 0;
-  padding-block: 6px;
+  padding: 6px 0 6px 10px;
   font: 15px TracksideText;
   text-align: left;
   outline-offset: -6px;

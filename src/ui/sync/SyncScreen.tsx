@@ -63,7 +63,7 @@ export function SyncScreen(): ReactNode {
           <AppText color={recording === null ? 'warning' : 'secondaryText'} style={styles.hint}>
             {recording === null
               ? 'Not recording, so flashes are not saved. Press REC on the Console first.'
-              : 'Show this code to the camera for two seconds. Film a flash too, to be exact to the frame.'}
+              : 'Show this code to the camera for two seconds. Film a flash for the best sync.'}
           </AppText>
         </View>
       </Screen>
