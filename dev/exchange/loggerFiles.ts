@@ -4,7 +4,7 @@ import { KMH_PER_MPH, KMH_PER_MPS, METERS_PER_FOOT, RAD_PER_DEG } from '../../sr
 import type { GeneratedRide } from '../ride/generateRide';
 
 /** One fix of a generated ride, with the engine's latest values. */
-export interface LoggerRow extends GeoPoint {
+interface LoggerRow extends GeoPoint {
   timeMs: number;
   altitudeM: number;
   speedKmh: number;

@@ -9,7 +9,7 @@ const PADDOCK_MARGIN_M = 500;
 /** Less time away is a GPS error, not a trip. */
 const MIN_TIME_AWAY_MS = 5000;
 
-export interface TrimmedLog {
+interface TrimmedLog {
   log: TelemetryLog;
   removedMs: number;
 }

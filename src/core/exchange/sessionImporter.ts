@@ -23,7 +23,7 @@ const STEP_FRACTION = 0.45;
 
 type ReportProgress = (fraction: number) => void;
 
-export interface ImportOptions {
+interface ImportOptions {
   /** Receives a fraction from 0 to 1, first when a file has been picked. */
   onProgress?: ReportProgress;
   signal?: Pick<AbortSignal, 'aborted'>;

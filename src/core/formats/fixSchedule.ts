@@ -2,7 +2,7 @@ import { MAX_RECORDED_AGE_MS } from '../telemetry/sample';
 import { findMaxValue, type FixColumns } from '../telemetry/telemetryLog';
 
 /** Returns the index of the fix that a row at `rowTimeMs` carries, or −1. Must be called with increasing times. */
-export type ScheduleFix = (rowTimeMs: number) => number;
+type ScheduleFix = (rowTimeMs: number) => number;
 
 /**
  * Assigns fixes to the rows of a format with one fix per row. Fixes queue for the next rows; one that has waited

@@ -5,7 +5,7 @@ const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
 const MAX_PENDING_BYTES = 1_000_000;
 
-export interface TextChunker {
+interface TextChunker {
   /** Returns the text up to the last boundary so far, and keeps the remainder. */
   decodeChunk: (chunk: Uint8Array) => string;
   decodeRemainder: () => string;

@@ -61,6 +61,15 @@ test.each([65_536, -10_000, -2000])('a lasting clock step of %i ms is removed, a
   expect(log.laps.map(({ kind }) => kind)).toEqual(['timed', 'gpsGap', 'timed']);
 });
 
+test.each([
+  ['a lasting jump forward is kept, because it can be a pause', Infinity, 65_536],
+  ['a late block leaves the duration unchanged', MID_LAP_INDEX + 30, 0],
+])('at 1 Hz, %s', async (_description, endIndex, addedMs) => {
+  const rows = shiftRows(MID_LAP_INDEX, endIndex, 65_536).filter((_, index) => index % 5 === 0);
+  const log = await readLog(formatRaceBoxCsv({ ...RIDE, rows }));
+  expect(log.durationMs).toBe(Math.floor(DURATION_MS / 1000) * 1000 + addedMs);
+});
+
 test('a real gap keeps its duration, and flags its lap', async () => {
   const rows = ROWS.filter((_, index) => index < MID_LAP_INDEX || index > MID_LAP_INDEX + 110);
   const log = await readLog(formatRaceBoxCsv({ ...RIDE, rows }));
@@ -109,6 +118,7 @@ describe('refusals', () => {
       'invalidContent',
       'with a time',
     ],
+    ['an unclosed XML comment', `<gpx><!--${'<a>'.repeat(800_000)}`, 'invalidContent', 'does not end'],
     ['cut XML', formatGpx(RIDE).slice(0, 5000), 'invalidContent', 'invalid XML'],
     ['NMEA without a fix', '$GPRMC,,V,,,,,,,,,,N*53\n', 'invalidContent', 'no RMC sentence with a fix'],
   ])('%s', async (_description, text, code, message) => {

@@ -7,7 +7,7 @@ const COMMA_DECIMAL_PATTERN = /^[+-]?\d*,\d+(e[+-]?\d+)?$/i;
 const POINT_DECIMAL_PATTERN = /^[+-]?\d*\.\d+(e[+-]?\d+)?$/i;
 
 /** Returns NaN for an absent value, and undefined for a cell that is invalid or ambiguous. */
-export type CellParser = (cell: string) => number | undefined;
+type CellParser = (cell: string) => number | undefined;
 
 type DecimalMark = 'point' | 'comma' | 'both' | 'unknown';
 

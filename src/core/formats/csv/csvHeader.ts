@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 const DELIMITERS = [',', ';', '\t'];
 /** AiM's Race Studio 2 has the most: the names again, units, channel numbers and a blank row. */
 const MAX_ANNOTATION_ROW_COUNT = 5;
+const SAMPLE_ROW_COUNT = 300;
 
 export interface CsvColumn {
   cellIndex: number;
@@ -63,7 +64,9 @@ export function findHeader<Column extends CsvColumn>(
       const annotationRows = listAnnotationRows(rows.slice(rowIndex + 1), namedColumns[0].cellIndex);
       const columns = selectColumns(annotateNames(names, annotationRows)) ?? namedColumns;
       const firstDataRowIndex = rowIndex + 1 + annotationRows.length;
-      const dataRows = rows.slice(firstDataRowIndex).filter((row) => !isComment(row));
+      const dataRows = rows
+        .slice(firstDataRowIndex, firstDataRowIndex + SAMPLE_ROW_COUNT)
+        .filter((row) => !isComment(row));
       const sampleCells = dataRows.flatMap((row) => columns.map(({ cellIndex }) => row[cellIndex] ?? ''));
       return { delimiter, names, columns, rowIndex, firstDataRowIndex, sampleCells };
     }

@@ -7,13 +7,13 @@ import { createRowCollector, type CsvTable, type RowCollector } from './rowColle
 const HEAD_LENGTH = 128 * 1024;
 const MAX_PENDING_LENGTH = 4_000_000;
 
-export interface CsvLayout<Column extends CsvColumn> {
+interface CsvLayout<Column extends CsvColumn> {
   selectColumns: SelectColumns<Column>;
   /** The error for a file in which no row is a header. */
   noHeaderMessage: string;
 }
 
-export interface CsvTableReader<Column extends CsvColumn> {
+interface CsvTableReader<Column extends CsvColumn> {
   /** `text` is empty or ends with a line end. */
   pushLines: (text: string) => void;
   /** `remainingText` is the rest of the file. */

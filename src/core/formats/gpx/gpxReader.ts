@@ -11,6 +11,8 @@ import { createTextChunker } from '../textChunker';
 import { createPointCollector } from './pointCollector';
 
 const GREATER_THAN = 62;
+/** The parser buffers an incomplete token, and scans it again with each chunk. */
+const MAX_TOKEN_BYTES = 2_000_000;
 /** RaceBox stores its start/finish line as a waypoint. */
 const GATE_NAME_PATTERN = /^start\W*(finish)?$/i;
 
@@ -24,9 +26,15 @@ export function createGpxReader(): LogReader {
   let waypoint: GeoPoint | null = null;
   let gatePoint: GeoPoint | null = null;
   let elementText = '';
+  let bytesSinceLastTag = 0;
   const removePrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
 
+  function rejectXml(cause: string): never {
+    throw new FormatError('invalidContent', `invalid XML after ${points.getPointCount()} track points: ${cause}`);
+  }
+
   parser.on('openTag', (qualifiedName, getAttributes) => {
+    bytesSinceLastTag = 0;
     const name = removePrefix(qualifiedName);
     elementText = '';
     if (name !== 'trkpt' && name !== 'wpt') return;
@@ -46,12 +54,14 @@ export function createGpxReader(): LogReader {
     else if (name === 'desc') for (const line of elementText.split(/[\r\n]/)) addMetadataLine(entries, line);
     elementText = '';
   });
-  parser.on('error', ({ message }) => {
-    throw new FormatError('invalidContent', `invalid XML after ${points.getPointCount()} track points: ${message}`);
-  });
+  parser.on('error', ({ message }) => rejectXml(message));
 
   return {
-    pushChunk: (chunk) => parser.write(chunker.decodeChunk(chunk)),
+    pushChunk(chunk) {
+      bytesSinceLastTag += chunk.length;
+      parser.write(chunker.decodeChunk(chunk));
+      if (bytesSinceLastTag > MAX_TOKEN_BYTES) rejectXml('a text, comment or attribute does not end');
+    },
     finishFile() {
       parser.write(chunker.decodeRemainder()).end();
       return buildTelemetryFile({

@@ -11,7 +11,7 @@ const IMPLIED_UNITS = { time: MILLISECONDS, length: METERS, temperature: CELSIUS
 const MAX_NAME_COUNT = 1000;
 
 /** Builds columns from track points. A point's children and extensions are matched by name, like a table's columns. */
-export interface PointCollector {
+interface PointCollector {
   startPoint: (latitudeText: string, longitudeText: string) => void;
   setValue: (elementName: string, text: string) => void;
   getPointCount: () => number;

@@ -7,7 +7,7 @@ const KEY = SRT_KEY_INDEXES;
 
 type LogLaps = Required<Pick<TelemetryLog, 'laps' | 'replacedLaps' | 'runningLaps'>>;
 
-export interface SrtLapCollector {
+interface SrtLapCollector {
   readBlock: (startMs: number, endMs: number, values: Float64Array) => void;
   finishLaps: (logDurationMs: number) => LogLaps;
 }

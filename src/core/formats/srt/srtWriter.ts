@@ -1,6 +1,7 @@
 import { padInteger } from '../../telemetry/formatting';
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap, type RunningLap } from '../../telemetry/lap';
 import { SAMPLE_INTERVAL_MS, type ChannelValues } from '../../telemetry/sample';
+import { createIsoTimeFormatter } from '../timeText';
 
 export const SRT_MIME_TYPE = 'application/x-subrip';
 
@@ -79,6 +80,7 @@ export function createSrtFormatter(
   gate: Gate | null = null,
 ): (block: SrtBlock) => string {
   const localStartMs = startEpochMs + utcOffsetMin * 60_000;
+  const formatIsoTime = createIsoTimeFormatter();
   let firstAltitudeM: number | undefined;
 
   function formatPositionPairs({ fix }: ChannelValues): string {
@@ -93,7 +95,7 @@ export function createSrtFormatter(
   return function formatBlock(block) {
     const { index, values, flashMs } = block;
     const timeMs = index * SAMPLE_INTERVAL_MS;
-    const isoTime = new Date(localStartMs + timeMs).toISOString();
+    const isoTime = formatIsoTime(localStartMs + timeMs);
     return (
       `${index + 1}\n${formatTimecode(timeMs, ',')} --> ${formatTimecode(timeMs + SAMPLE_INTERVAL_MS, ',')}\n` +
       `<font size="28">FrameCnt: ${index + 1}, DiffTime: ${SAMPLE_INTERVAL_MS}ms\n` +

@@ -2,6 +2,8 @@ import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 
 /** About 3 m/s. Below it, position noise can look like one more step of the path. */
 const MIN_DEG_PER_MS = 3e-8;
+/** At a lower rate, a jump forward can be a logger's automatic pause at a standstill. */
+const MAX_INTERVAL_BEFORE_FORWARD_STEP_MS = 250;
 const MAX_INTERVAL_VARIATION = 0.25;
 const MAX_DISPLACEMENT_VARIATION = 0.5;
 
@@ -38,16 +40,22 @@ export function removeClockSteps(track: Track): number[] {
   const { timesMs } = track;
   const stepTimesMs: number[] = [];
   let correctionMs = 0;
+  let keptJumpMs = 0;
   for (let index = 2; index < timesMs.length; index++) {
     const previousMs = timesMs[index - 1];
     const intervalMs = previousMs - timesMs[index - 2];
     const jumpMs = timesMs[index] + correctionMs - previousMs;
     if (jumpMs < 0 || jumpMs > MAX_FIX_GAP_MS + intervalMs) {
+      // The return from a jump that was kept is kept too.
+      const canBeStep =
+        jumpMs < 0 ? !isUsualInterval(jumpMs + keptJumpMs) : intervalMs <= MAX_INTERVAL_BEFORE_FORWARD_STEP_MS;
       if (isUsualInterval(timesMs[index] - previousMs)) {
         correctionMs = 0;
-      } else if (isUsualInterval(intervalMs) && isNextSample(track, index, intervalMs)) {
+      } else if (canBeStep && isUsualInterval(intervalMs) && isNextSample(track, index, intervalMs)) {
         correctionMs += intervalMs - jumpMs;
         stepTimesMs.push(previousMs + intervalMs);
+      } else {
+        keptJumpMs = jumpMs;
       }
     }
     timesMs[index] += correctionMs;

@@ -15,7 +15,7 @@ const MEANING_BY_NAME = new Map(
 );
 
 /** The units that a format implies for a label that states none. */
-export type ImpliedUnits = Partial<Record<Dimension, Unit>>;
+type ImpliedUnits = Partial<Record<Dimension, Unit>>;
 
 export interface LabeledColumn {
   quantity: Quantity;

@@ -14,7 +14,7 @@ import { buildSampleTable, type RawColumn, type SampleTable } from './sampleTabl
 const MAX_UNSAMPLED_MARGIN_MS = 5000;
 
 /** What a format's reader takes from a file. */
-export interface FileContent {
+interface FileContent {
   format: InputFormat;
   columns: readonly RawColumn[];
   entries: MetadataEntries;

@@ -20,7 +20,7 @@ const FIXED_UNITS: Partial<Record<Quantity, Unit>> = {
 /** Satellites, time, latitude, longitude, velocity, heading and height, which `[channel units]` leaves out. */
 const STANDARD_COLUMN_COUNT = 7;
 const MAX_PREAMBLE_LINE_COUNT = 20_000;
-const HEADER_UNIT_PATTERN = / (kmh|km\/h|kph|mph|knots|kts|m\/s|ft|feet)$/i;
+const HEADER_UNIT_PATTERN = / (kmh|km\/h|kph|mph|knots|kts|m\/s|ft|feet)$/;
 
 /** The lines before `[data]`, by lowercase section name. */
 type Sections = Map<string, string[]>;
@@ -31,12 +31,12 @@ function selectColumns(sections: Sections): VboColumn[] {
   const headerLines = sections.get('header') ?? [];
   const names = sections.get('column names')?.join(' ').split(/\s+/) ?? headerLines;
   const channelUnits = sections.get('channel units') ?? [];
+  const unitByName = new Map(
+    headerLines.map((line) => line.toLowerCase().split(HEADER_UNIT_PATTERN)).map(([name, unit]) => [name, unit]),
+  );
   const labels = names.map((name, index) => {
-    const headerLine = headerLines.find(
-      (line) => line.replace(HEADER_UNIT_PATTERN, '').toLowerCase() === name.toLowerCase(),
-    );
     const channelUnit = index < STANDARD_COLUMN_COUNT ? '' : channelUnits[index - names.length + channelUnits.length];
-    return `${name} (${HEADER_UNIT_PATTERN.exec(headerLine ?? '')?.[1] ?? channelUnit ?? ''})`;
+    return `${name} (${unitByName.get(name.toLowerCase()) ?? channelUnit ?? ''})`;
   });
   const columns = findColumns(labels, IMPLIED_UNITS);
   if (columns[0]?.quantity !== 'timeMs') {
@@ -50,6 +50,10 @@ function unwrapTimesOfDay(times: Float64Array, startEpochMs: number): void {
   let previousMs = startEpochMs;
   for (let index = 0; index < times.length; index++) {
     const time = times[index];
+    if (!(time >= 0 && time < 240_000)) {
+      times[index] = NaN;
+      continue;
+    }
     const timeOfDayMs = Math.round(
       (Math.floor(time / 10_000) * 3600 + (Math.floor(time / 100) % 100) * 60 + (time % 100)) * 1000,
     );
@@ -77,15 +81,16 @@ export function createVboReader(): LogReader {
   const sections: Sections = new Map();
   let sectionName = '';
   let columns: VboColumn[] | undefined;
-  let cellCount = 0;
+  let previousCellCount = 0;
   let lineNumber = 0;
 
   function readDataLine(line: string): void {
     const cells = line.split(/\s+/);
     columns ??= selectColumns(sections);
-    cellCount ||= cells.length;
     // A logger that loses power leaves a cut line.
-    if (cells.length < cellCount) return;
+    const isCut = cells.length < previousCellCount;
+    previousCellCount = cells.length;
+    if (isCut) return;
     for (let index = 0; index < columns.length; index++) {
       const { name, cellIndex, builder } = columns[index];
       const value = Number(cells[cellIndex]);
