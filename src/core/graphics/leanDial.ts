@@ -19,7 +19,7 @@ export interface LeanDialLayout {
   captionBox: Rect;
 }
 
-export interface LeanDialReading {
+interface LeanDialReading {
   /** Left is negative. */
   leanDeg: number | null;
   /** Signed like `leanDeg`. */

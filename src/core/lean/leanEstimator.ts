@@ -3,7 +3,14 @@ import type { GnssFix } from '../telemetry/sample';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../telemetry/units';
 import type { LeanZero } from '../vehicles/vehicles';
 import { computeImpliedLeanRad, EVIDENCE, ForwardLearner } from './forwardLearner';
-import { CHASSIS_ROLL_FACTOR, LeanModel, MIN_BALANCE_SPEED_MPS, UNMEASURED_SPEED } from './leanModel';
+import {
+  buildAxes,
+  CHASSIS_ROLL_FACTOR,
+  LeanModel,
+  MIN_BALANCE_SPEED_MPS,
+  UNMEASURED_SPEED,
+  type BikeAxes,
+} from './leanModel';
 import { INITIAL_SIGMA } from './leanNoise';
 import { isValidMotionSample, MotionAverager, type MotionStep } from './motionAverager';
 import { MAX_LEAN_DEG } from './peakLean';
@@ -29,7 +36,7 @@ const UNUSABLE_MOUNT_SHIFT_RAD = 60 * RAD_PER_DEG;
 /** The forward axis is stored only under this roll, so never at the start of a fall. */
 const MAX_UPRIGHT_ROLL_RAD = 10 * RAD_PER_DEG;
 
-export interface LeanEstimatorOptions {
+interface LeanEstimatorOptions {
   /** True directly after zeroing, when lean is known to be 0. */
   isUpright?: boolean;
   /** Called at most once, and only if the zero has no learned axis yet. */
@@ -44,7 +51,8 @@ export class LeanEstimator {
   isMountSuspect = false;
   /** True once the phone rests in its mount again after a fall or handling, which can corrupt the bias and axes. */
   needsRestart = false;
-  private readonly zeroUp: Vector3;
+  /** The stored axes. A standstill uses these and the raw gyroscope, so no error of the filter can reach it. */
+  private zeroAxes: BikeAxes;
   private readonly model: LeanModel;
   private readonly aiding: VelocityAiding;
   private readonly forwardLearner: ForwardLearner;
@@ -61,8 +69,8 @@ export class LeanEstimator {
   private mountShiftRad = 0;
 
   constructor(zero: LeanZero, { isUpright = false, onForwardLearned }: LeanEstimatorOptions = {}) {
-    this.zeroUp = zero.up;
-    this.model = new LeanModel(zero.up, zero.forward);
+    this.zeroAxes = buildAxes(zero.up, zero.forward);
+    this.model = new LeanModel(this.zeroAxes);
     this.aiding = new VelocityAiding(this.model);
     this.forwardLearner = new ForwardLearner(zero.isForwardLearned ? zero.forward : null);
     this.isRollKnown = isUpright;
@@ -122,35 +130,32 @@ export class LeanEstimator {
   }
 
   private applyStep(step: MotionStep, nowMs: number): void {
-    const { model, aiding } = this;
-    const biasRadPerSec = model.getBiasRadPerSec();
-    const rawRateRadPerSec = computeNorm(step.gyroRadPerSec);
-    step.gyroRadPerSec = addScaled(step.gyroRadPerSec, biasRadPerSec, -1);
-    aiding.predictSpeed(nowMs, step.durationS);
+    this.aiding.predictSpeed(nowMs, step.durationS);
     if (!this.isRollKnown) this.initializeRoll(step);
-    this.standstillDetector.addStep(step, model.axes, model.getRollRad(), rawRateRadPerSec);
+    this.standstillDetector.addStep(step, this.zeroAxes, this.model.getRollRad());
+    const speedMps = this.aiding.getMeasuredSpeedMps();
     const isMoving = this.isMoving();
-    this.isRiding = isMoving && !this.isFalling(step);
-    const mayBeHandled = rawRateRadPerSec > MIN_HANDLING_RATE_RAD_PER_SEC && aiding.getMeasuredSpeedMps() === null;
-    if (mayBeHandled || (isMoving && !this.isRiding)) this.wasDisturbed = true;
+    const isFalling = isMoving && this.isFalling(step);
+    this.isRiding = isMoving && !isFalling;
     if (this.isRiding) this.applyRidingStep(step);
-    else this.applyStandstillStep(step, isMoving ? 0 : (aiding.getMeasuredSpeedMps() ?? 0));
-    this.rollBiasRadPerSec = computeDot(biasRadPerSec, model.axes.forward);
-    this.rollRateRadPerSec = computeDot(step.gyroRadPerSec, model.axes.forward);
+    else if (isFalling) this.applyStandstillStep(step, this.model.axes, 0);
+    else this.applyStandstillStep(step, this.zeroAxes, speedMps ?? 0);
+
+    const mayBeHandled = speedMps === null && computeNorm(step.gyroRadPerSec) > MIN_HANDLING_RATE_RAD_PER_SEC;
+    if (isFalling || mayBeHandled) this.wasDisturbed = true;
     this.needsRestart = this.wasDisturbed && this.isRestingInMount();
   }
 
   private isRestingInMount(): boolean {
     const accelMps2 = this.standstillDetector.getRestingAccelMps2();
     if (accelMps2 === null || (this.aiding.getMeasuredSpeedMps() ?? 0) > MIN_BALANCE_SPEED_MPS) return false;
-    return computeAngleRad(accelMps2, this.zeroUp) < SUSPECT_MOUNT_SHIFT_RAD;
+    return computeAngleRad(accelMps2, this.zeroAxes.up) < SUSPECT_MOUNT_SHIFT_RAD;
   }
 
   private initializeRoll(step: MotionStep): void {
-    const { axes } = this.model;
-    const yawRateRadPerSec = computeDot(step.gyroRadPerSec, axes.up);
+    const yawRateRadPerSec = computeDot(step.gyroRadPerSec, this.model.axes.up);
     const rollRad = isNearOneG(step)
-      ? computeGravityRollRad(step, axes, 0)
+      ? computeGravityRollRad(step, this.zeroAxes, 0)
       : CHASSIS_ROLL_FACTOR * computeImpliedLeanRad(this.getUnfilteredSpeedMps(), yawRateRadPerSec);
     this.restartRiding(rollRad, INITIAL_SIGMA.unknownRollRad);
     this.isRollKnown = true;
@@ -173,40 +178,46 @@ export class LeanEstimator {
     return Math.abs(rollRad) > MAX_LEAN_DEG * RAD_PER_DEG || computeNorm(gyroRadPerSec) > MAX_RIDING_RATE_RAD_PER_SEC;
   }
 
-  /** Changes neither the axes nor the bias. */
-  private applyStandstillStep(step: MotionStep, speedMps: number): void {
-    const rollRad = advanceStandstillRollRad(this.model.getRollRad(), step, this.model.axes, speedMps);
+  private applyStandstillStep(step: MotionStep, axes: BikeAxes, speedMps: number): void {
+    const rollRad = advanceStandstillRollRad(this.model.getRollRad(), step, axes, speedMps);
     this.restartRiding(rollRad, INITIAL_SIGMA.gravityRollRad);
     this.slipDetector.addStep(0, 0, 1, step.durationS);
   }
 
-  private applyRidingStep(step: MotionStep): void {
+  private applyRidingStep({ gyroRadPerSec, accelMps2, durationS }: MotionStep): void {
     const { model, slipDetector } = this;
+    const biasRadPerSec = model.getBiasRadPerSec();
+    const rateRadPerSec = addScaled(gyroRadPerSec, biasRadPerSec, -1);
     const mountNoiseRadPerSqrtS = slipDetector.getMountNoiseRadPerSqrtS();
+    model.addMountNoise(mountNoiseRadPerSqrtS, durationS);
+    model.applyRidingStep(rateRadPerSec, durationS);
+    this.aiding.recordTurn(durationS);
+
+    const upLoadG = computeDot(accelMps2, model.axes.up) / GRAVITY_MPS2;
+    slipDetector.addStep(model.yawResidualG, model.pitchResidualG, upLoadG, durationS);
+    this.mountShiftRad = computeAngleRad(model.axes.up, this.zeroAxes.up);
     if (mountNoiseRadPerSqrtS > 0) this.wasDisturbed = true;
-    model.addMountNoise(mountNoiseRadPerSqrtS, step.durationS);
-    model.applyRidingStep(step.gyroRadPerSec, step.durationS);
-    this.aiding.recordTurn(step.durationS);
-    const upLoadG = computeDot(step.accelMps2, model.axes.up) / GRAVITY_MPS2;
-    slipDetector.addStep(model.yawResidualG, model.pitchResidualG, upLoadG, step.durationS);
-    this.mountShiftRad = computeAngleRad(model.axes.up, this.zeroUp);
-    this.learnForward(step, mountNoiseRadPerSqrtS > 0 ? EVIDENCE.maxAfterSlip : EVIDENCE.max);
+
+    this.learnForward(rateRadPerSec, durationS, mountNoiseRadPerSqrtS > 0 ? EVIDENCE.maxAfterSlip : EVIDENCE.max);
+    this.rollBiasRadPerSec = computeDot(biasRadPerSec, model.axes.forward);
+    this.rollRateRadPerSec = computeDot(rateRadPerSec, model.axes.forward);
   }
 
-  private learnForward({ gyroRadPerSec, durationS }: MotionStep, maxEvidence: number): void {
+  private learnForward(rateRadPerSec: Vector3, durationS: number, maxEvidence: number): void {
     const { model, forwardLearner } = this;
-    forwardLearner.addStep(gyroRadPerSec, model.axes.up, this.getUnfilteredSpeedMps(), durationS);
+    forwardLearner.addStep(rateRadPerSec, model.axes.up, this.getUnfilteredSpeedMps(), durationS);
     const evidence = forwardLearner.limitEvidence(maxEvidence);
     const impliedRollRad = CHASSIS_ROLL_FACTOR * forwardLearner.impliedLeanRad;
     if (evidence >= EVIDENCE.usable) model.setForward(forwardLearner.evidence, EVIDENCE.noise / evidence);
     else if (!model.isForwardKnown) model.resetRoll(impliedRollRad, INITIAL_SIGMA.impliedRollRad);
-    if (evidence >= EVIDENCE.settled) this.reportForward();
+    if (evidence >= EVIDENCE.settled) this.adoptForward();
   }
 
-  private reportForward(): void {
+  private adoptForward(): void {
     const { model, onForwardLearned } = this;
     if (this.wasDisturbed || Math.abs(model.getRollRad()) > MAX_UPRIGHT_ROLL_RAD) return;
     this.onForwardLearned = undefined;
-    onForwardLearned?.(model.axes.forward);
+    this.zeroAxes = buildAxes(this.zeroAxes.up, model.axes.forward);
+    onForwardLearned?.(this.zeroAxes.forward);
   }
 }

@@ -55,7 +55,7 @@ export interface BikeAxes {
   up: Vector3;
 }
 
-function buildAxes(approximateUp: Vector3, approximateForward: Vector3): BikeAxes {
+export function buildAxes(approximateUp: Vector3, approximateForward: Vector3): BikeAxes {
   const up = normalizeVector(approximateUp);
   const forward = normalizeVector(projectOntoPlane(approximateForward, up));
   return { forward, left: computeCross(up, forward), up };
@@ -76,8 +76,8 @@ export class LeanModel {
   private r = 0;
   private readonly filter = new KalmanFilter(STATE_COUNT);
 
-  constructor(up: Vector3, assumedForward: Vector3) {
-    this.axes = buildAxes(up, assumedForward);
+  constructor(axes: BikeAxes) {
+    this.axes = axes;
     for (const stateIndex of BIAS) this.filter.resetState(stateIndex, 0, INITIAL_SIGMA.biasRadPerSec);
     this.filter.resetState(MOUNT_ROLL, 0, INITIAL_SIGMA.mountRollRad);
     this.filter.resetState(MOUNT_PITCH, 0, INITIAL_SIGMA.mountPitchRad);

@@ -78,7 +78,11 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
 
   function createEstimator(isUpright: boolean): LeanEstimator | null {
     const zero = selectActiveLeanZero(vehicles.store.getState());
-    return zero && new LeanEstimator(zero, { isUpright, onForwardLearned: (forward) => storeForward(zero, forward) });
+    if (zero === null) return null;
+    const newEstimator = new LeanEstimator(zero, { isUpright, onForwardLearned: (axis) => storeForward(zero, axis) });
+    const { fix } = sampler.displayStore.getState().values;
+    if (fix !== null) newEstimator.pushFix(fix);
+    return newEstimator;
   }
 
   function applyZero({ isUpright }: { isUpright: boolean }): void {

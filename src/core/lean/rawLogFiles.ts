@@ -9,7 +9,7 @@ import type { LeanZero } from '../vehicles/vehicles';
 const FILE_NAME_PATTERN = /^sensors((?:\.up_([-\d._]+))?\.csv)$/;
 const LINE_FEED = 10;
 
-export interface RawLog {
+interface RawLog {
   filePath: string;
   fileSizeBytes: number;
   /** Ends the name of the file and of its shared copy. */

@@ -11,7 +11,7 @@ export const RIDE_CSV_HEADER = `${RIDE_COLUMNS.join(',')}\n`;
 export const MAX_ROW_DELAY_MS = 2000;
 
 /** Turns events into ride CSV rows, ordered by the time at which they were measured. Times are monotonic. */
-export interface RideCsvEncoder {
+interface RideCsvEncoder {
   pushMotion: (sample: MotionSample, nowMs: number) => void;
   pushFix: (fix: GnssFix) => void;
   pushEngineValues: (sample: Sample) => void;

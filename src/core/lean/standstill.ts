@@ -14,6 +14,8 @@ const MAX_STEP_GRAVITY_ERROR_G = 0.1;
 const MAX_MEAN_GRAVITY_ERROR_G = 0.05;
 /** A parked bike's gyroscope and accelerometer agree on roll to within this: 3°. */
 const MAX_ROLL_DISAGREEMENT_RAD = 0.05;
+/** A tilt by hand is not exactly about the forward axis. This ratio of the rates allows 27°. */
+const MAX_OFF_AXIS_RATIO = 0.5;
 /** The most roll that bias alone makes the model report: 8°. More is a fast curve with a low yaw rate. */
 const MAX_ROLL_FROM_BIAS_RAD = 0.14;
 /** A balanced bike never sustains this much lateral force, which is a static tilt of 12°. */
@@ -59,10 +61,10 @@ export class StandstillDetector {
   private meanLoadG = 1;
   private stillDurationS = MIN_STILL_DURATION_S;
   private tiltDurationS = 0;
-  /** Uses neither the filter's roll nor its bias, so it stays right when they are wrong. */
+  /** Does not use the filter's roll, so it stays right when that is wrong. */
   private restDurationS = 0;
 
-  addStep(step: MotionStep, axes: BikeAxes, rollRad: number, rawRateRadPerSec: number): void {
+  addStep(step: MotionStep, axes: BikeAxes, rollRad: number): void {
     const { accelMps2, durationS } = step;
     const weight = computeLowPassWeight(durationS, GRAVITY_TIME_CONSTANT_S);
     this.meanAccelMps2 = interpolateVector(this.meanAccelMps2 ?? accelMps2, accelMps2, weight);
@@ -71,7 +73,8 @@ export class StandstillDetector {
     const isTilted = isGravity && Math.abs(computeDot(this.meanAccelMps2, axes.left)) > MIN_TILT_MPS2;
     this.stillDurationS = isGravity && !isTurning(step, axes, rollRad) ? this.stillDurationS + durationS : 0;
     this.tiltDurationS = isTilted ? this.tiltDurationS + durationS : 0;
-    this.restDurationS = isGravity && rawRateRadPerSec < MAX_BIAS_RAD_PER_SEC ? this.restDurationS + durationS : 0;
+    const isAtRest = isGravity && computeNorm(step.gyroRadPerSec) < MAX_BIAS_RAD_PER_SEC;
+    this.restDurationS = isAtRest ? this.restDurationS + durationS : 0;
     this.isPitched =
       this.restDurationS >= MIN_REST_DURATION_S &&
       Math.abs(computeDot(this.meanAccelMps2, axes.forward)) > MAX_PITCH_MPS2;
@@ -92,7 +95,8 @@ function isTurning(step: MotionStep, axes: BikeAxes, rollRad: number): boolean {
   const { gyroRadPerSec, durationS } = step;
   const rollRateRadPerSec = computeDot(gyroRadPerSec, axes.forward);
   const squaredRate = computeDot(gyroRadPerSec, gyroRadPerSec);
-  if (squaredRate - rollRateRadPerSec ** 2 > MAX_BIAS_RAD_PER_SEC ** 2) return true;
+  const maxOffAxisRadPerSec = Math.max(MAX_BIAS_RAD_PER_SEC, MAX_OFF_AXIS_RATIO * Math.abs(rollRateRadPerSec));
+  if (squaredRate - rollRateRadPerSec ** 2 > maxOffAxisRadPerSec ** 2) return true;
   const gravityRollRad = computeGravityRollRad(step, axes, 0);
   return squaredRate < MAX_BIAS_RAD_PER_SEC ** 2
     ? Math.abs(rollRad) - Math.abs(gravityRollRad) > MAX_ROLL_FROM_BIAS_RAD

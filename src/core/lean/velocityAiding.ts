@@ -77,7 +77,7 @@ export class VelocityAiding {
   private applySpeed(speedMps: number, sigmaMps: number, timeMs: number): boolean {
     const ageMs = this.stepTimeMs - timeMs;
     if (!(speedMps >= 0 && speedMps <= MAX_SPEED_MPS && ageMs <= MAX_SPEED_AGE_MS)) return false;
-    const isPredicted = timeMs - this.speedTimeMs <= MAX_SPEED_AGE_MS && ageMs >= -MAX_EXTRAPOLATION_MS;
+    const isPredicted = this.getMeasuredSpeedMps() !== null && ageMs >= -MAX_EXTRAPOLATION_MS;
     if (!isPredicted) this.model.resetSpeed(speedMps);
     else if (this.isSpeedOutlier(speedMps, ageMs / 1000)) return false;
     else this.model.applySpeed(speedMps, sigmaMps, ageMs / 1000);

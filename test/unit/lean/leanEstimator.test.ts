@@ -204,6 +204,16 @@ describe.each([
     expect(findMaxError(sliceSeconds(estimateLean(prepareRide(biasedRide)), 4), () => tiltDeg)).toBeLessThan(0.3);
   });
 
+  test.each([-35, -10, 10, 35])('reads a tilt by hand about an axis that is pitched by %i°', (pitchDeg) => {
+    const getRollDeg = (timeS) => -30 * computeRamp(timeS, 2, 3);
+    const ride = mapMotion(buildManeuver({ durationS: 8, speedMps: 0, getRollDeg }), (sample) => ({
+      ...sample,
+      gyroRadPerSec: rotateFrame(sample.gyroRadPerSec, FLAT_AXES.right, pitchDeg),
+    }));
+    const leanDeg = estimateLean(prepareRide(ride));
+    expect(findMaxError(sliceSeconds(leanDeg, 5), () => -30)).toBeLessThan(0.3);
+  });
+
   test('follows a sweep from −80° to 80°, and flags exactly the clamped readings', () => {
     const getRollDeg = (timeS) => -80 + 5 * timeS;
     const { samples, fixes } = extractLeanInputs(
