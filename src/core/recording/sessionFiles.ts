@@ -20,6 +20,10 @@ export const sessionNameSchema = z
   .min(1, 'Enter a name.')
   .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
 
+export function getMarkerPath(sessionId: string): string {
+  return `${UNINDEXED_DIRECTORY}/${sessionId}`;
+}
+
 export function getSessionDirectory(sessionId: string): string {
   return `${SESSIONS_DIRECTORY}/${sessionId}`;
 }
@@ -45,11 +49,19 @@ function formatLocalIsoTime({ startEpochMs, utcOffsetMin }: RecordingStart): str
   return new Date(startEpochMs + utcOffsetMin * 60_000).toISOString();
 }
 
+/** A marker without files stands for a row that could not be deleted yet. */
+function isSessionIdUsed(fileStore: FileStore, sessionId: string): boolean {
+  return (
+    fileStore.listDirectory(getSessionDirectory(sessionId)).length > 0 ||
+    fileStore.getFileSize(getMarkerPath(sessionId)) !== null
+  );
+}
+
 /** The local start time, with a suffix when a session already has that id. */
 export function allocateSessionId(fileStore: FileStore, start: RecordingStart): string {
   const timestamp = formatLocalIsoTime(start).slice(0, 19).replace(/[-:]/g, '');
   let sessionId = timestamp;
-  for (let suffix = 2; fileStore.listDirectory(getSessionDirectory(sessionId)).length > 0; suffix++) {
+  for (let suffix = 2; isSessionIdUsed(fileStore, sessionId); suffix++) {
     sessionId = `${timestamp}-${suffix}`;
   }
   return sessionId;

@@ -4,7 +4,7 @@ import type { EnqueueTask } from '../runtime/taskQueue';
 import type { Lap } from '../telemetry/lap';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { Session, SessionRepository } from './session';
-import { getSessionCacheDirectory, getSessionDirectory, UNINDEXED_DIRECTORY } from './sessionFiles';
+import { getMarkerPath, getSessionCacheDirectory, getSessionDirectory } from './sessionFiles';
 
 /** What the database holds of a file's content. */
 export interface FileSummary {
@@ -53,8 +53,8 @@ export function createSessionIndexer({
   logger,
 }: SessionIndexerDependencies): SessionIndexer {
   const processors: SessionProcessor[] = [];
-  const createMarker = (sessionId: string): void => fileStore.openWriter(`${UNINDEXED_DIRECTORY}/${sessionId}`).close();
-  const deleteMarker = (sessionId: string): void => fileStore.deletePath(`${UNINDEXED_DIRECTORY}/${sessionId}`);
+  const createMarker = (sessionId: string): void => fileStore.openWriter(getMarkerPath(sessionId)).close();
+  const deleteMarker = (sessionId: string): void => fileStore.deletePath(getMarkerPath(sessionId));
 
   return {
     openSession(session) {
