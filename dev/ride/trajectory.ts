@@ -31,7 +31,9 @@ export interface Trajectory {
 
 function computePitOffsetM(distanceFromLineM: number): number {
   const rampFraction = (Math.abs(distanceFromLineM) - PIT_LANE.halfLengthM) / PIT_LANE.rampLengthM;
-  return (PIT_LANE.offsetM * (1 + Math.cos(Math.PI * Math.min(1, Math.max(0, rampFraction))))) / 2;
+  const fraction = Math.min(1, Math.max(0, rampFraction));
+  // This ramp's curvature is zero at both ends, so the lean does not jump.
+  return PIT_LANE.offsetM * (1 - fraction + Math.sin(2 * Math.PI * fraction) / (2 * Math.PI));
 }
 
 function computeCurvatures(eastM: Float64Array, northM: Float64Array): Float64Array {

@@ -16,6 +16,8 @@ import { IDLE_RPM } from '../ride/generateRide';
 
 const PARKED_MOTION_INTERVAL_MS = 10;
 const PARKED_FIX_INTERVAL_MS = 40;
+const MAX_RESTING_SPEED_MPS = 0.5;
+const MIN_RESTING_SAMPLE_COUNT = 50;
 const MAX_UPRIGHT_RATE_RAD_PER_SEC = 0.05;
 const MAX_UPRIGHT_ACCEL_ERROR_MPS2 = 0.2;
 
@@ -58,13 +60,18 @@ export function readMotionSample(ride: Ride, row: number, sensorTimeMs = ride.t_
 
 /** The mean of the samples at about 1 g without rotation, in which the bike is upright. */
 function estimateRestingAccelMps2(ride: Ride): Vector3 {
-  let [x, y, z] = [0, 0, 0];
+  const uprightAccels: Vector3[] = [];
+  let restingCount = 0;
   for (let row = 0; row < ride.t_ms.length; row++) {
+    // A standstill at the start is the best evidence, because gentle acceleration also passes the limits below.
+    if (ride.speed_mps[row] < MAX_RESTING_SPEED_MPS) restingCount = uprightAccels.length;
+    else if (ride.speed_mps[row] >= MAX_RESTING_SPEED_MPS && restingCount >= MIN_RESTING_SAMPLE_COUNT) break;
     const sample = readMotionSample(ride, row);
     if (sample === null || Math.hypot(...sample.gyroRadPerSec) > MAX_UPRIGHT_RATE_RAD_PER_SEC) continue;
-    if (Math.abs(Math.hypot(...sample.accelMps2) - GRAVITY_MPS2) > MAX_UPRIGHT_ACCEL_ERROR_MPS2) continue;
-    [x, y, z] = [x + sample.accelMps2[0], y + sample.accelMps2[1], z + sample.accelMps2[2]];
+    if (Math.abs(Math.hypot(...sample.accelMps2) - GRAVITY_MPS2) <= MAX_UPRIGHT_ACCEL_ERROR_MPS2)
+      uprightAccels.push(sample.accelMps2);
   }
+  const [x, y, z] = [0, 1, 2].map((axis) => uprightAccels.reduce((sum, accelMps2) => sum + accelMps2[axis], 0));
   const scale = GRAVITY_MPS2 / Math.hypot(x, y, z);
   return Number.isFinite(scale) ? [x * scale, y * scale, z * scale] : [0, 0, GRAVITY_MPS2];
 }
