@@ -4,11 +4,11 @@ import { findLargestRegion, isNearRegion, type Region } from './gridRegions';
 // Times from the first bright frame. A flash is 200 ms, plus the phone's latency in removing it.
 const BRIGHT_UNTIL_MS = 130;
 const DARK_FROM_MS = 310;
-/** The code is hidden for longer than this on each side, and dashed road markings repeat sooner. */
+/** The code is hidden for longer than this on each side, and most road markings repeat sooner. */
 const DARK_MARGIN_MS = 500;
 const MIN_DURATION_MS = 145;
 const MIN_LUMA_STEP = 24;
-const MIN_CELL_COUNT = 6;
+const MIN_CELL_COUNT = 12;
 const MIN_CLEAR_LUMA_STEP = 50;
 const MIN_CLEAR_CELL_COUNT = 40;
 /** A bright object that moves gives a series of pulses, each within this time of the next. */
@@ -44,10 +44,10 @@ function measureLumaRange(frames: readonly GridFrame[], cellIndex: number): { mi
   return { min, max };
 }
 
-function findRisingCells(previousLuma: Uint8Array, luma: Uint8Array): number[] {
+function findRisingCells(previousLuma: Uint8Array, luma: Uint8Array, minRise: number): number[] {
   const cellIndexes: number[] = [];
   for (let index = 0; index < luma.length; index++) {
-    if (luma[index] - previousLuma[index] >= MIN_LUMA_STEP / 2) cellIndexes.push(index);
+    if (luma[index] - previousLuma[index] >= minRise) cellIndexes.push(index);
   }
   return cellIndexes;
 }
@@ -55,7 +55,7 @@ function findRisingCells(previousLuma: Uint8Array, luma: Uint8Array): number[] {
 /** The cells with a flat pulse that passes half its height at `onsetIndex`. The frames at its edges can be mixed. */
 function findPulsingCells(frames: readonly GridFrame[], onsetIndex: number): number[] {
   const [previous, onset] = [frames[onsetIndex - 1], frames[onsetIndex]];
-  const risingCells = findRisingCells(previous.luma, onset.luma);
+  const risingCells = findRisingCells(previous.luma, onset.luma, MIN_LUMA_STEP / 2);
   if (risingCells.length < MIN_CELL_COUNT) return [];
   const selectFrames = (fromMs: number, toMs: number): GridFrame[] =>
     frames.filter(({ timeMs }) => timeMs > fromMs && timeMs < toMs);
@@ -75,6 +75,24 @@ function findPulsingCells(frames: readonly GridFrame[], onsetIndex: number): num
   });
 }
 
+/** The front of a moving object brightens about as many cells in every frame. A flash does so once. */
+function isMovingFront(
+  frames: readonly GridFrame[],
+  onsetIndex: number,
+  region: Region,
+  rise: number,
+  { width }: Size,
+): boolean {
+  // A small object moves by several times its own size. The same search around a large one would find only background.
+  const maxGapCellCount = region.cellCount < 2 * MIN_CLEAR_CELL_COUNT ? 24 : 6;
+  const isNear = (index: number): boolean =>
+    isNearRegion(region, { x: index % width, y: Math.floor(index / width), width: 1, height: 1 }, maxGapCellCount);
+  return [onsetIndex - 2, onsetIndex + 2]
+    .filter((index) => index > 0 && index < frames.length)
+    .map((index) => findRisingCells(frames[index - 1].luma, frames[index].luma, rise / 2).filter(isNear))
+    .some((risingCells) => risingCells.length > region.cellCount / 3);
+}
+
 function findPulse(frames: readonly GridFrame[], onsetIndex: number, gridSize: Size): Pulse | null {
   const largest = findLargestRegion(findPulsingCells(frames, onsetIndex), gridSize);
   if (largest === null) return null;
@@ -89,6 +107,8 @@ function findPulse(frames: readonly GridFrame[], onsetIndex: number, gridSize: S
   // An edge is somewhere between two frames.
   const getEdgeMs = (index: number): number => (frames[index - 1].timeMs + frames[index].timeMs) / 2;
   if (endIndex < 0 || getEdgeMs(endIndex) - getEdgeMs(onsetIndex) < MIN_DURATION_MS) return null;
+  if (isMovingFront(frames, onsetIndex, region, meanLumas[onsetIndex] - meanLumas[onsetIndex - 1], gridSize))
+    return null;
   const isClear = region.cellCount >= MIN_CLEAR_CELL_COUNT && lumaStep >= MIN_CLEAR_LUMA_STEP;
   return { onsetMs: getEdgeMs(onsetIndex), region, isClear };
 }

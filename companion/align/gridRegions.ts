@@ -37,11 +37,9 @@ export function findLargestRegion(
   return { region: { x, y, width, height, cellCount: cellIndexes.length }, cellIndexes };
 }
 
-/** True when the gap between the regions is at most a few cells. */
-export function isNearRegion(a: Rect, b: Rect): boolean {
-  const maxGap = 4;
+export function isNearRegion(a: Rect, b: Rect, maxGapCellCount = 6): boolean {
   return (
-    Math.max(a.x - b.x - b.width, b.x - a.x - a.width) <= maxGap &&
-    Math.max(a.y - b.y - b.height, b.y - a.y - a.height) <= maxGap
+    Math.max(a.x - b.x - b.width, b.x - a.x - a.width) <= maxGapCellCount &&
+    Math.max(a.y - b.y - b.height, b.y - a.y - a.height) <= maxGapCellCount
   );
 }

@@ -110,6 +110,10 @@ describe('the flash detector', () => {
     ['a glint', (x, y, timeMs) => isOnScreen(x, y) && timeMs >= 1000 && timeMs < 1080],
     ['a light that stays on', (x, y, timeMs) => isOnScreen(x, y) && timeMs >= 1000 && timeMs < 1600],
     ['dashed road markings', (x, y, timeMs) => isOnScreen(x, y) && timeMs % 480 < 200],
+    [
+      'a marking that widens as it nears',
+      (x, y, timeMs) => y < (x >= 44 ? 4 : 2) && timeMs > 520 + 10 * x && timeMs <= 720 + 10 * x,
+    ],
     ['a passing white car', (x, _y, timeMs) => timeMs >= 500 + 20 * x && timeMs < 700 + 20 * x],
   ])('ignores %s', (_name, isBright) => {
     expect(detectPulses(isBright)).toEqual([]);
