@@ -4,6 +4,9 @@ import { roundUpToFrame, type TimeRange } from '../video/timeRange';
 import type { GaugeAtlas } from './gaugeAtlas';
 import type { OutputColor } from './videoColor';
 
+/** The transfer functions that ffmpeg's option names differently from ffprobe. */
+const TRANSFER_OPTION_VALUES: Record<string, string | undefined> = { bt470m: 'gamma22', bt470bg: 'gamma28' };
+
 function buildAtlasInput({ size, image }: GaugeAtlas, frameRateHz: number): string[] {
   return [
     ...['-f', 'rawvideo', '-pixel_format', image.pixelFormat, '-video_size', `${size.width}x${size.height}`],
@@ -38,7 +41,7 @@ function buildColorArgs({ tags }: OutputColor): string[] {
   const options = {
     color_range: tags.range,
     colorspace: tags.matrix,
-    color_trc: tags.transfer,
+    color_trc: TRANSFER_OPTION_VALUES[tags.transfer ?? ''] ?? tags.transfer,
     color_primaries: tags.primaries,
   };
   return Object.entries(options).flatMap(([name, value]) => (value === undefined ? [] : [`-${name}`, value]));

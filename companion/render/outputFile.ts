@@ -16,14 +16,15 @@ export async function checkOutputPath(outputPath: string, inputPaths: readonly s
 }
 
 /** `writeFile` gets a temporary path with the same extension. A failure leaves `outputPath` as it was. */
-export async function writeAtomically(
+export async function writeAtomically<Result>(
   outputPath: string,
-  writeFile: (temporaryPath: string) => Promise<void>,
-): Promise<void> {
+  writeFile: (temporaryPath: string) => Promise<Result>,
+): Promise<Result> {
   const temporaryPath = path.join(path.dirname(outputPath), `.trackside-${randomUUID()}${path.extname(outputPath)}`);
   try {
-    await writeFile(temporaryPath);
+    const result = await writeFile(temporaryPath);
     await rename(temporaryPath, outputPath);
+    return result;
   } finally {
     await rm(temporaryPath, { force: true });
   }

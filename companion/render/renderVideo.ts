@@ -2,6 +2,7 @@ import type { Writable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
 import type { Gauge } from '../../src/core/graphics/gauges/gauge';
+import { formatDuration } from '../../src/core/telemetry/formatting';
 import type { Lap } from '../../src/core/telemetry/lap';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { getTelemetryMs, type TimeMapping } from '../align/timeMapping';
@@ -19,7 +20,9 @@ import { checkOutputPath, writeAtomically } from './outputFile';
 import { selectRenderRange } from './renderRange';
 import { selectOutputColor } from './videoColor';
 
-export interface RenderJob extends GaugeChoice, EncoderChoice {
+const DURATION_TOLERANCE_MS = 1000;
+
+interface RenderJob extends GaugeChoice, EncoderChoice {
   telemetryPath: string;
   log: TelemetryLog;
   footage: Footage;
@@ -57,24 +60,29 @@ async function preparePipeline(
   return { atlas, args: [...buildBurnInArgs(footage, range, atlas, color), ...encoderArgs] };
 }
 
-/** Writes until ffmpeg closes the pipe, because a container's duration can be short of its last frame. */
+/**
+ * Writes until ffmpeg closes the pipe, because a container's duration can be short of its last frame.
+ * Returns the duration that was written.
+ */
 async function writeGaugeFrames(
   pipe: Writable,
   atlas: GaugeAtlas,
   { log, footage, mapping }: RenderJob,
   range: TimeRange,
   { onProgress }: RenderControls,
-): Promise<void> {
+): Promise<number> {
   const readGaugeValues = createGaugeValueReader(log);
   const firstFrameMs = roundUpToFrame(range.startMs, footage.frameRateHz);
+  let elapsedMs = 0;
   for (let frameIndex = 0; pipe.writable; frameIndex++) {
-    const elapsedMs = (frameIndex * 1000) / footage.frameRateHz;
+    elapsedMs = (frameIndex * 1000) / footage.frameRateHz;
     atlas.paintValues(readGaugeValues(getTelemetryMs(mapping, firstFrameMs + elapsedMs)));
     await new Promise((resolve) => pipe.write(atlas.image.bytes, resolve));
     // A small write completes without a turn of the event loop, in which the canvas library frees its memory.
     await setImmediate();
     onProgress?.(Math.min(1, elapsedMs / range.durationMs));
   }
+  return elapsedMs;
 }
 
 /** An error's message names the file and the cause. A failed or aborted run leaves no file and no process. */
@@ -85,12 +93,17 @@ export async function renderVideo(job: RenderJob, controls: RenderControls): Pro
   const gauges = createLogGauges(job.log, footage.size, job);
   if (gauges.length === 0) throw new Error(`${telemetryPath}: there is no data for any of the chosen gauges`);
   const range = await nameFileInErrors(videoPaths[0], () => selectRenderRange(job, controls.onWarning));
-  await nameFileInErrors(outputPath, async () => {
+  const renderedMs = await nameFileInErrors(outputPath, async () => {
     const { atlas, args } = await preparePipeline(job, gauges, range, controls);
-    await writeAtomically(outputPath, (temporaryPath) =>
+    return writeAtomically(outputPath, (temporaryPath) =>
       runFfmpeg([...args, formatFileUrl(temporaryPath)], { signal: controls.signal }, ({ stdin }) =>
         writeGaugeFrames(stdin, atlas, job, range, controls),
       ),
     );
   });
+  if (renderedMs < range.durationMs - DURATION_TOLERANCE_MS) {
+    controls.onWarning(
+      `The footage is incomplete: it could be read only until about ${formatDuration(range.startMs + renderedMs)}.`,
+    );
+  }
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { GAUGE_IDS } from '../../src/core/graphics/gauges/gauge';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
-import { unitSettingsSchema } from '../../src/core/telemetry/units';
+import { unitSettingsSchema } from '../../src/core/telemetry/unitSettings';
 import type { Alignment } from '../align/alignment';
 import type { TimeMapping } from '../align/timeMapping';
 import type { TaskProgress } from '../progress';

@@ -136,7 +136,7 @@ test('10-bit HEVC is previewed, synced by hand, and its export can be cancelled'
 
   const namesBefore = readdirSync(directory);
   await pressButton('Export');
-  await expect(page.getByText(/^Exporting \d+ % · \d+:\d\d left$/)).toBeVisible();
+  await expect(page.getByText(/^Exporting \d+ % · [\d:]+ left$/)).toBeVisible();
   await pressButton('Cancel');
   await expect.poll(() => readdirSync(directory)).toEqual(namesBefore);
   expect((await listFfmpegProcesses()).filter((command) => command.includes('libx264'))).toEqual([]);

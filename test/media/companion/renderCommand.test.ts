@@ -5,17 +5,24 @@ import { beforeAll, expect, test } from 'vitest';
 import which from 'which';
 
 import { probeStreams, readDisplayedSpeed } from './support/frames';
-import { createWorkspace, LAPS, START_EPOCH_MS } from './support/inputs';
+import { createWorkspace, LAPS, runFfmpeg, START_EPOCH_MS } from './support/inputs';
 
 const { directory, getPath, listFfmpegProcesses, runCompanion, writePhoneVideo, writeSrt, writeVideo } =
   createWorkspace();
 
-const runRender = (args, env?) =>
+const startRender = (args, env?) =>
   runCompanion(['render', 'ride.SRT', '--offset-ms', '0', '--output', 'out.mp4', ...args], env);
+
+/** Leaves out the progress lines, which depend on the machine's speed. */
+async function runRender(args, env?) {
+  const { exitCode, stderr } = await startRender(args, env);
+  return { exitCode, stderr: stderr.replace(/^Rendering.*/gm, '').trim() };
+}
 
 beforeAll(async () => {
   writeSrt('ride.SRT', { laps: LAPS });
   await writeVideo('in.mp4', { durationS: 7 });
+  await runFfmpeg('-stream_loop', '100', '-i', getPath('in.mp4'), '-c', 'copy', getPath('long.mp4'));
   symlinkSync(getPath('in.mp4'), getPath('link.mp4'));
   writeFileSync(getPath('cut.mp4'), readFileSync(getPath('in.mp4')).subarray(0, 3000));
 });
@@ -84,6 +91,14 @@ test.each([
   expect(readdirSync(directory)).toEqual(namesBefore);
 });
 
+test('footage that was copied only in part gets a warning', async () => {
+  const bytes = readFileSync(await writeVideo('part.mp4', { durationS: 10, args: ['-movflags', 'faststart'] }));
+  writeFileSync(getPath('part.mp4'), bytes.subarray(0, bytes.length >> 2));
+  expect((await runRender(['part.mp4', '--output', 'short.mp4'])).stderr).toContain(
+    'warning: The footage is incomplete',
+  );
+});
+
 test('a missing ffmpeg gets one line', async () => {
   const { stderr } = await runRender(['in.mp4'], { PATH: directory });
   expect(stderr).toMatch(/^error: .* was not found on the PATH; install ffmpeg 5.1 or later$/);
@@ -104,12 +119,11 @@ test.runIf(process.platform === 'linux')('a full disk gets one line, and the ear
 });
 
 test.each(['SIGINT', 'SIGTERM'])('it shows the time remaining, and %s leaves no file and no ffmpeg', async (signal) => {
-  await writeVideo('long.mp4', { durationS: 20, args: ['-vf', 'noise=alls=30:allf=t', '-crf', '30'] });
   const namesBefore = readdirSync(directory);
-  const render = runRender(['long.mp4', '--preset', 'placebo']);
+  const render = startRender(['long.mp4', '--preset', 'placebo']);
   let progressText = '';
   render.stderr.on('data', (chunk) => (progressText += chunk));
-  await expect.poll(() => progressText, { timeout: 60_000 }).toMatch(/Rendering \[.*\] \d+%, \d+:\d\d remaining/);
+  await expect.poll(() => progressText, { timeout: 60_000 }).toMatch(/Rendering \[.*\] \d+%, [\d:]+ remaining/);
   expect(await listFfmpegProcesses()).toHaveLength(1);
   render.kill(signal);
   expect((await render).exitCode).toBe(1);
