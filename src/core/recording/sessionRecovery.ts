@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import type { Clock } from '../runtime/clock';
-import type { FileStore } from '../runtime/fileStore';
+import { getTemporaryPath, type FileStore } from '../runtime/fileStore';
 import type { Logger } from '../runtime/logger';
 import type { SettingsGroup } from '../runtime/settings';
+import type { EnqueueTask } from '../runtime/taskQueue';
 import type { SessionRepository } from './session';
 import { buildNewSession, getRecordingPath, SESSIONS_DIRECTORY, UNINDEXED_DIRECTORY } from './sessionFiles';
 import { summarizeLog, type SessionIndexer } from './sessionIndexer';
@@ -21,19 +22,21 @@ interface RecoveryDependencies {
   sessions: SessionRepository;
   sessionIndexer: SessionIndexer;
   indexStatus: SettingsGroup<z.infer<typeof indexStatusSchema>>;
+  enqueueSessionTask: EnqueueTask;
   readSessionLog: ReadSessionLog;
   logger: Logger;
 }
 
 /** Returns true for a recording that a kill cut short. A session that holds nothing is removed. */
 async function indexSessionFile(
-  { clock, fileStore, sessions, sessionIndexer, readSessionLog }: RecoveryDependencies,
+  { clock, fileStore, sessions, sessionIndexer, enqueueSessionTask, readSessionLog }: RecoveryDependencies,
   sessionId: string,
   wasInterrupted: boolean,
 ): Promise<boolean> {
   const storedSession = sessions.findSession(sessionId);
   const origin = fileStore.getFileSize(getRecordingPath(sessionId, 'imported')) === null ? 'recorded' : 'imported';
   const filePath = storedSession?.filePath ?? getRecordingPath(sessionId, origin);
+  await enqueueSessionTask(sessionId, () => fileStore.deletePath(getTemporaryPath(filePath)));
   const fileSizeBytes = fileStore.getFileSize(filePath) ?? 0;
   const log = fileSizeBytes === 0 ? null : await readSessionLog(filePath);
   if (log === null || (log.timeMs.length === 0 && fileSizeBytes <= MAX_EMPTY_RECORDING_BYTES)) {

@@ -52,13 +52,18 @@ export async function readChunks(
   }
 }
 
+/** Where `replaceFile` writes. A kill can leave this file behind. */
+export function getTemporaryPath(filePath: string): string {
+  return `${filePath}.tmp`;
+}
+
 /** Writes through a temporary file and a rename, so `filePath` has either its old or its whole new content. */
 export async function replaceFile(
   fileStore: FileStore,
   filePath: string,
   writeContent: (writer: FileWriter) => Promise<void>,
 ): Promise<void> {
-  const temporaryPath = `${filePath}.tmp`;
+  const temporaryPath = getTemporaryPath(filePath);
   fileStore.deletePath(temporaryPath);
   try {
     const writer = fileStore.openWriter(temporaryPath);

@@ -7,7 +7,6 @@ import { createHeadlessSimulator } from '../../../../dev/node/headlessSimulator'
 import { generateRide } from '../../../../dev/ride/generateRide';
 import { createRandom } from '../../../../dev/ride/random';
 import { createSqlJsDatabase } from '../../../../dev/simulator/sqlJsDatabase';
-import { CodedError } from '../../../../src/core/runtime/errors';
 import { combineSubscriptions } from '../../../../src/core/runtime/subscription';
 import { createFaults, launchProcess } from './appProcess';
 import { assertNothingIsOpen, assertSensorsAreReleased, assertStorageIsConsistent } from './invariants';
@@ -98,7 +97,7 @@ async function runRiderAction(scenario, action) {
     await action(scenario, appProcess.services);
   } catch (error) {
     const isSessionDeleted = scenario.deletedIds.some((sessionId) => error.message.includes(`/${sessionId}/`));
-    const isExplained = faults.injectedErrorCount > 0 || error instanceof CodedError || isSessionDeleted;
+    const isExplained = faults.injectedErrorCount > 0 || error.message.startsWith('freeBytes is') || isSessionDeleted;
     if (!isExplained) scenario.unexplainedErrors.push(error);
   }
 }
