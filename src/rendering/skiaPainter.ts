@@ -17,7 +17,8 @@ export function createSkiaPainter(skia: typeof Skia, typeface: SkTypeface): Pain
   paint.setAntiAlias(true);
   paint.setStrokeJoin(ROUND_STROKE_JOIN);
   const font = skia.Font(typeface, 1);
-  font.setSubpixel(true);
+  // Skia 2.6's native binding reads this argument as a number, and throws on the boolean that its type declares.
+  font.setSubpixel(1 as unknown as boolean);
   font.setLinearMetrics(true);
   const parsedColors = new Map<Color, SkColor>();
 
