@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { PhoneGps } from '../gnss/phoneGps';
 import type { AppLifecycle } from '../runtime/devicePorts';
 import { runIsolated } from '../runtime/logger';
 import { createDemand, type Demand, type ReadonlyStore } from '../runtime/store';
@@ -40,6 +41,7 @@ export interface Broadcaster {
 interface BroadcasterDependencies extends Omit<CaptureDependencies, 'store'> {
   capturePermissions: CapturePermissions;
   sessionModeDemand: Demand;
+  phoneGps: Pick<PhoneGps, 'acquireBackgroundUpdates'>;
   lifecycle: AppLifecycle;
 }
 
@@ -119,7 +121,7 @@ export function createBroadcaster(dependencies: BroadcasterDependencies): Broadc
       const request = { destination, presetBitrateBps: settings.videoBitrateBps, onError: failBroadcast };
       disposers.push(openConnection({ ...dependencies, store }, request));
     });
-    disposers.push(sessionModeDemand.acquire());
+    disposers.push(sessionModeDemand.acquire(), dependencies.phoneGps.acquireBackgroundUpdates());
     runIsolated(logger, 'Background streaming', () => {
       const logFailure = (error: unknown): void => logger.error('Background streaming failed', error);
       disposers.push(streamPublisher.enableBackgroundStreaming(sampler.emitDueTicks, logFailure));

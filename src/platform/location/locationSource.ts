@@ -55,7 +55,7 @@ export function createLocationSource(os: PhoneOs, lifecycle: AppLifecycle): Loca
         previousFix = fix;
         listener(fix);
       }
-      // During a recording both run in the foreground, so no fix is lost when the app leaves it. The watcher is
+      // With background updates both run in the foreground, so no fix is lost when the app leaves it. The watcher is
       // still needed there, because Android delivers the task's fixes through JobScheduler, with more latency.
       return combineSubscriptions(
         subscribeWhileForeground(lifecycle, () => watchPosition(handleLocation, onError)),

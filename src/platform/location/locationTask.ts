@@ -21,8 +21,8 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
-    notificationTitle: 'Trackside is recording',
-    notificationBody: 'GPS stays on until you press STOP.',
+    notificationTitle: 'Trackside is using GPS',
+    notificationBody: 'It stays on while you record or stream.',
   },
 };
 

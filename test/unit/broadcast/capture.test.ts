@@ -79,6 +79,16 @@ test('a preview shows the gauges, sends nothing and ends in the background', asy
   expect(app.publisher.publish).not.toHaveBeenCalled();
 });
 
+test('a broadcast without a recording keeps its GPS in the background, and releases it at the end', async () => {
+  const app = await createStreamingApp();
+  await app.startBroadcast();
+  app.simulator.phone.lifecycle.setState({ isForeground: false });
+  await app.clock.runFor(10_000);
+  expect(app.readGaugeTexts('speed')).toContain('0');
+  app.broadcaster.stopBroadcast();
+  expect(app.simulator.location.store.getState().isBackgroundEnabled).toBe(false);
+});
+
 test.each([
   ['heat', { thermalState: 'serious' }, 'overheated', { thermalState: 'critical' }],
   ['battery', { batteryLevel: 0.15 }, 'batteryEmpty', { batteryLevel: 0.05 }],
