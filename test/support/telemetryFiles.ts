@@ -1,15 +1,15 @@
 import { logRide } from '../../dev/exchange/loggerFiles';
+import { generateRide } from '../../dev/ride/generateRide';
 import { createByteReader } from '../../src/core/formats/bytes';
 import { createLogReader } from '../../src/core/formats/logReaders';
 import { LOG_WRITERS } from '../../src/core/formats/logWriters';
 import { readTelemetry } from '../../src/core/formats/readTelemetry';
-import { getShortRide } from './testApp';
 
 let loggedRide;
 
-/** The short ride at 5 Hz, for the formatters of other loggers' files. */
+/** Three laps at 5 Hz, for the formatters of other loggers' files. */
 export function getLoggedRide() {
-  return (loggedRide ??= logRide(getShortRide(), 5));
+  return (loggedRide ??= logRide(generateRide({ lapCount: 3 }), 5));
 }
 
 export function readTelemetryText(content) {
