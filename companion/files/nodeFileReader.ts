@@ -1,10 +1,8 @@
-import { closeSync, openSync, readFileSync, readSync, statSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
+import { closeSync, createReadStream, openSync, readSync, statSync } from 'node:fs';
+import { createGunzip } from 'node:zlib';
 
-import { assertFileSize, MAX_FILE_BYTES } from '../../src/core/formats/limits';
-import type { TelemetrySource } from '../../src/core/formats/readTelemetry';
+import { CHUNK_BYTES, type TelemetrySource } from '../../src/core/formats/telemetrySource';
 import type { FileReader } from '../../src/core/runtime/fileStore';
-import { createByteReader } from '../../src/core/formats/bytes';
 
 export function openFileReader(filePath: string): FileReader {
   const descriptor = openSync(filePath, 'r');
@@ -17,24 +15,25 @@ export function openFileReader(filePath: string): FileReader {
   };
 }
 
-function isGzipped(filePath: string): boolean {
-  return filePath.toLowerCase().endsWith('.gz');
+/** Decompresses only as much as is read, so a small file that expands enormously takes little memory. */
+function openGunzipReader(filePath: string): TelemetrySource['reader'] {
+  const gunzip = createGunzip({ chunkSize: CHUNK_BYTES });
+  const input = createReadStream(filePath).on('error', (error) => gunzip.destroy(error));
+  const chunks: AsyncIterator<Uint8Array, undefined> = input.pipe(gunzip).iterator();
+  return {
+    async readBytes() {
+      try {
+        return (await chunks.next()).value ?? new Uint8Array(0);
+      } catch (error) {
+        throw input.errored ?? new Error('the gzip data is damaged or incomplete', { cause: error });
+      }
+    },
+    close: () => [input, gunzip].forEach((stream) => stream.destroy()),
+  };
 }
 
 /** A file whose name ends in `.gz` is gunzipped. The size limit applies to the result. */
-export function readWholeFile(filePath: string): Uint8Array {
-  assertFileSize(statSync(filePath).size);
-  const bytes = readFileSync(filePath);
-  try {
-    return isGzipped(filePath) ? gunzipSync(bytes, { maxOutputLength: MAX_FILE_BYTES }) : bytes;
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE') assertFileSize(Infinity);
-    throw new Error('the gzip data is damaged or incomplete', { cause: error });
-  }
-}
-
 export function openTelemetrySource(filePath: string): TelemetrySource {
-  if (!isGzipped(filePath)) return { sizeBytes: statSync(filePath).size, reader: openFileReader(filePath) };
-  const bytes = readWholeFile(filePath);
-  return { sizeBytes: bytes.length, reader: createByteReader(bytes) };
+  if (/\.gz$/i.test(filePath)) return { sizeBytes: 0, reader: openGunzipReader(filePath) };
+  return { sizeBytes: statSync(filePath).size, reader: openFileReader(filePath) };
 }

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { InputFormat, LogReader, TelemetryFile } from '../../src/core/formats/logReader';
 import { readTelemetry } from '../../src/core/formats/readTelemetry';
-import { createSrtFileReader } from '../../src/core/formats/srt/srtReader';
+import { createSrtFileReader } from '../../src/core/formats/srt/srtFileReader';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { nameFileInErrors } from '../commandLine';
 import { openTelemetrySource } from './nodeFileReader';

@@ -1,10 +1,9 @@
 import { Command } from 'commander';
 
 import { assertDistinctFiles, createNumberParser, runCommand } from '../../companion/commandLine';
+import { MAX_DURATION_MS } from '../../src/core/formats/limits';
 import { readRideFile } from './readRideFile';
 import { SIMULATE_EXTENSIONS, simulateRide, type SimulateOptions } from './simulateRide';
-
-const MAX_DURATION_S = 24 * 3600;
 
 async function runSimulation({
   ride: ridePath,
@@ -12,12 +11,6 @@ async function runSimulation({
 }: Omit<SimulateOptions, 'ride'> & { ride?: string }): Promise<void> {
   if (ridePath !== undefined) assertDistinctFiles([ridePath], options.output);
   const ride = ridePath === undefined ? undefined : await readRideFile(ridePath);
-  const lastTimeMs = ride?.t_ms.at(-1) ?? 0;
-  if (lastTimeMs > MAX_DURATION_S * 1000) {
-    throw new Error(
-      `${ridePath}: the last t_ms is ${lastTimeMs}, expected at most ${MAX_DURATION_S * 1000} (24 hours from 0)`,
-    );
-  }
   await simulateRide({ ...options, ride });
   console.error(`Wrote ${options.output}`);
 }
@@ -29,7 +22,7 @@ const command = new Command('simulate')
   .option(
     '--duration-s <N>',
     'length of the recording (default: the whole ride)',
-    createNumberParser(0.1, MAX_DURATION_S),
+    createNumberParser(0.1, MAX_DURATION_MS / 1000),
   )
   .option(
     '--gps-rate-hz <N>',

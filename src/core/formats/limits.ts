@@ -1,10 +1,15 @@
 import { FormatError } from './formatError';
 
+const MS_PER_HOUR = 3_600_000;
+
 /** Holds our own SRT file of MAX_DURATION_H. */
 export const MAX_FILE_BYTES = 500_000_000;
 export const MAX_DURATION_H = 24;
-/** Bounds a reader's memory. Holds 8 hours at 100 Hz. */
+export const MAX_DURATION_MS = MAX_DURATION_H * MS_PER_HOUR;
+/** Bounds a reader's memory and time. Holds 8 hours at 100 Hz. */
 const MAX_ROW_COUNT = 3_000_000;
+/** Without it, two rows could become an SRT file of 100 MB. */
+const MAX_MEAN_INTERVAL_MS = 60_000;
 
 export function assertFileSize(sizeBytes: number): void {
   if (sizeBytes <= MAX_FILE_BYTES) return;
@@ -16,9 +21,11 @@ export function assertRowCount(rowCount: number): void {
   throw new FormatError('tooLarge', `the file has more than the limit of ${MAX_ROW_COUNT / 1e6} million rows`);
 }
 
-export function assertDuration(durationMs: number): void {
-  const durationH = durationMs / 3_600_000;
-  if (durationH <= MAX_DURATION_H) return;
-  const message = `the timestamps span ${durationH.toFixed(1)} hours, more than the limit of ${MAX_DURATION_H}`;
-  throw new FormatError('tooLarge', message);
+export function assertDuration(durationMs: number, sampleCount: number): void {
+  const span = `the timestamps span ${(durationMs / MS_PER_HOUR).toFixed(1)} hours`;
+  if (durationMs > MAX_DURATION_MS)
+    throw new FormatError('tooLarge', `${span}, more than the limit of ${MAX_DURATION_H}`);
+  if (durationMs <= sampleCount * MAX_MEAN_INTERVAL_MS) return;
+  const message = `${sampleCount} samples span ${Math.round(durationMs / 1000)} s, expected at least one per minute`;
+  throw new FormatError('invalidContent', message);
 }

@@ -1,3 +1,4 @@
+import type { Clock } from '../runtime/clock';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 
 export type InputFormat = 'srt' | 'csv' | 'gpx' | 'vbo' | 'nmea';
@@ -10,9 +11,11 @@ export interface TelemetryFile {
   isStartLocal: boolean;
 }
 
-/** Both methods throw a FormatError. */
+export type YieldToEventLoop = Clock['yieldToEventLoop'];
+
+/** Both methods can throw a FormatError. */
 export interface LogReader {
   /** A chunk can end at any byte. */
   pushChunk: (chunk: Uint8Array) => void;
-  finishFile: () => TelemetryFile;
+  finishFile: (yieldToEventLoop: YieldToEventLoop) => TelemetryFile | Promise<TelemetryFile>;
 }

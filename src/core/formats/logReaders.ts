@@ -2,7 +2,7 @@ import { createCsvReader } from './csv/csvReader';
 import { createGpxReader } from './gpx/gpxReader';
 import type { InputFormat, LogReader } from './logReader';
 import { createNmeaReader } from './nmea/nmeaReader';
-import { createSrtFileReader } from './srt/srtReader';
+import { createSrtFileReader } from './srt/srtFileReader';
 import { createVboReader } from './vbo/vboReader';
 
 const READER_FACTORIES: Record<InputFormat, () => LogReader> = {

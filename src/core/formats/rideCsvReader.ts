@@ -1,10 +1,24 @@
+import { FIX_RANGES, type Range } from '../gnss/fixRanges';
 import type { CsvColumn } from './csv/csvHeader';
 import { createCsvTableReader } from './csv/csvTable';
 import { FormatError } from './formatError';
+import { MAX_DURATION_H, MAX_DURATION_MS } from './limits';
 import { RIDE_COLUMNS, type Ride, type RideColumn } from './ride';
+import { clearValuesOutside, MPS, QUANTITIES } from './table/quantities';
+import { CHUNK_BYTES, readSourceChunks, type TelemetrySource } from './telemetrySource';
 
-/** Parsing in slices keeps only one slice's cells in memory. */
-const SLICE_LENGTH = 256 * 1024;
+/** Wider than the full scale of any phone's accelerometer or gyroscope. */
+const MOTION_RANGE: Range = [-1000, 1000];
+const RANGES: Partial<Record<RideColumn, Range>> = {
+  latitude_deg: QUANTITIES.latitudeDeg.range,
+  longitude_deg: QUANTITIES.longitudeDeg.range,
+  speed_mps: [0, FIX_RANGES.speedKmh[1] / MPS.scale],
+  heading_deg: QUANTITIES.headingDeg.range,
+  altitude_m: QUANTITIES.altitudeM.range,
+  rpm: QUANTITIES.rpm.range,
+  throttle_pct: QUANTITIES.throttlePct.range,
+  reference_lean_deg: QUANTITIES.leanDeg.range,
+};
 
 function selectColumns(labels: string[]): (CsvColumn & { name: RideColumn })[] | null {
   const names = labels.map((label) =>
@@ -20,21 +34,45 @@ function selectColumns(labels: string[]): (CsvColumn & { name: RideColumn })[] |
   );
 }
 
-/** Reads every column of a ride CSV, in its own units, for a replay. Unlike an import, it reorders no rows. */
-export function parseRideCsv(text: string): Ride {
-  const noHeaderMessage = 'not a ride CSV: no header row has a t_ms column';
-  const tableReader = createCsvTableReader({ selectColumns, noHeaderMessage });
-  let offset = 0;
-  for (let lineEnd; (lineEnd = text.indexOf('\n', offset + SLICE_LENGTH)) >= 0; offset = lineEnd + 1) {
-    tableReader.pushLines(text.slice(offset, lineEnd + 1));
-  }
-  const { columns } = tableReader.finishTable(text.slice(offset));
-  const timesMs = columns[0].values;
-  const disorderedIndex = timesMs.findIndex((timeMs, rowIndex) => timeMs < (timesMs[rowIndex - 1] ?? 0));
+const RIDE_LAYOUT = { selectColumns, noHeaderMessage: 'not a ride CSV: no header row has a t_ms column' };
+
+function assertRideTimes(timesMs: Float64Array): void {
+  const disorderedIndex = timesMs.findIndex((timeMs, rowIndex) => timeMs < (rowIndex > 0 ? timesMs[rowIndex - 1] : 0));
   if (disorderedIndex >= 0) {
     throw new FormatError('invalidContent', `t_ms is negative or decreases in data row ${disorderedIndex + 1}`);
   }
-  const getValues = (name: RideColumn): Float64Array =>
-    columns.find((column) => column.name === name)?.values ?? new Float64Array(timesMs.length).fill(NaN);
-  return Object.fromEntries(RIDE_COLUMNS.map((name) => [name, getValues(name)])) as Ride;
+  const lastTimeMs = timesMs[timesMs.length - 1];
+  if (lastTimeMs > MAX_DURATION_MS) {
+    throw new FormatError(
+      'tooLarge',
+      `the last t_ms is ${lastTimeMs}, expected at most ${MAX_DURATION_H} hours from 0`,
+    );
+  }
+}
+
+function buildRide([timeColumn, ...columns]: { name: RideColumn; values: Float64Array }[]): Ride {
+  assertRideTimes(timeColumn.values);
+  const ride = { t_ms: timeColumn.values } as Ride;
+  for (const { name, values } of columns) {
+    clearValuesOutside(values, RANGES[name] ?? MOTION_RANGE);
+    ride[name] = name === 'heading_deg' ? values.map((angleDeg) => (angleDeg < 0 ? angleDeg + 360 : angleDeg)) : values;
+  }
+  for (const name of RIDE_COLUMNS) ride[name] ??= new Float64Array(ride.t_ms.length).fill(NaN);
+  return ride;
+}
+
+/** Reads every column of a ride CSV, in its own units, for a replay. Unlike an import, it reorders no rows. */
+export async function readRideCsv(source: TelemetrySource): Promise<Ride> {
+  const { pushChunk, finishTable } = createCsvTableReader(RIDE_LAYOUT);
+  await readSourceChunks(source, pushChunk);
+  return buildRide(finishTable().columns);
+}
+
+/** Like `readRideCsv`, for a text in memory. */
+export function parseRideCsv(text: string): Ride {
+  const { pushChunk, finishTable } = createCsvTableReader(RIDE_LAYOUT);
+  const bytes = new TextEncoder().encode(text);
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES)
+    pushChunk(bytes.subarray(offset, offset + CHUNK_BYTES));
+  return buildRide(finishTable().columns);
 }

@@ -33,11 +33,20 @@ export function createTextChunker(findLastBoundary: (bytes: Uint8Array) => numbe
 }
 
 /** Never splits a CRLF. */
-export function findLastLineEnd(bytes: Uint8Array): number {
+function findLastLineEnd(bytes: Uint8Array): number {
   const lineFeedOffset = bytes.lastIndexOf(LINE_FEED);
   return lineFeedOffset >= 0 ? lineFeedOffset : bytes.subarray(0, -1).lastIndexOf(CARRIAGE_RETURN);
 }
 
-export function normalizeLineEnds(text: string): string {
+function normalizeLineEnds(text: string): string {
   return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+}
+
+/** Returns whole lines, each ended by LF. */
+export function createLineChunker(): TextChunker {
+  const { decodeChunk, decodeRemainder } = createTextChunker(findLastLineEnd);
+  return {
+    decodeChunk: (chunk) => normalizeLineEnds(decodeChunk(chunk)),
+    decodeRemainder: () => normalizeLineEnds(decodeRemainder()),
+  };
 }

@@ -4,6 +4,7 @@ import { createEmitter, type Subscribe } from '../runtime/subscription';
 import { isValidPosition } from '../telemetry/geodesy';
 import { MAX_FIX_GAP_MS, type GnssFix, type GnssSource } from '../telemetry/sample';
 import type { Sampler } from '../telemetry/sampler';
+import { FIX_RANGES, isInRange, type Range } from './fixRanges';
 import { createFixTimeMapper, type EstimateReason, type FixTimeMapper } from './fixTimeMapper';
 import { computeHandoverShiftMs, type StampedFix } from './handover';
 import type { RawFix } from './ports';
@@ -43,6 +44,23 @@ function createSourceState(source: GnssSource): SourceState {
   };
 }
 
+function keepInRange(value: number | null, range: Range): number | null {
+  return value !== null && isInRange(value, range) ? value : null;
+}
+
+function buildFix(rawFix: RawFix, source: GnssSource, timeMs: number): GnssFix {
+  return {
+    timeMs,
+    source,
+    latitudeDeg: rawFix.latitudeDeg,
+    longitudeDeg: rawFix.longitudeDeg,
+    altitudeM: keepInRange(rawFix.altitudeM, FIX_RANGES.altitudeM),
+    speedKmh: keepInRange(rawFix.speedKmh, FIX_RANGES.speedKmh),
+    headingDeg: keepInRange(rawFix.headingDeg, FIX_RANGES.headingDeg),
+    accuracyM: keepInRange(rawFix.accuracyM, FIX_RANGES.accuracyM),
+  };
+}
+
 export function createFixFeed({ clock, sampler }: { clock: Clock; sampler: Sampler }): FixFeed {
   const fixes = createEmitter<GnssFix>();
   const sources = { phone: createSourceState('phone'), external: createSourceState('external') };
@@ -77,14 +95,15 @@ export function createFixFeed({ clock, sampler }: { clock: Clock; sampler: Sampl
   });
 
   return {
-    pushRawFix(source, { epochMs, latitudeDeg, longitudeDeg, altitudeM, speedKmh, headingDeg, accuracyM }) {
-      if (!isValidPosition(latitudeDeg, longitudeDeg) || !Number.isFinite(epochMs)) return;
+    pushRawFix(source, rawFix) {
+      const { epochMs } = rawFix;
+      if (!isValidPosition(rawFix.latitudeDeg, rawFix.longitudeDeg) || !Number.isFinite(epochMs)) return;
       const state = sources[source];
       const arrival = { monotonicMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
       const timeMs = state.timeMapper.mapFixTime(epochMs, arrival) + state.shiftMs;
       state.lastArrivalMs = arrival.monotonicMs;
       state.rateMeter.pushEvent(epochMs);
-      const fix: GnssFix = { timeMs, source, latitudeDeg, longitudeDeg, altitudeM, speedKmh, headingDeg, accuracyM };
+      const fix = buildFix(rawFix, source, timeMs);
       const isReplaced = source === 'phone' && isExternalActive(arrival.monotonicMs);
       if (source === 'phone') standby = isReplaced ? { fix, epochMs } : null;
       if (!isReplaced) publishFix({ fix, epochMs });

@@ -99,7 +99,9 @@ describe('import', () => {
     expect(await app.services.sessionImporter.importSession()).toBeNull();
     const cancelMidway = (fraction) => fraction > 0.5 && controller.abort();
     expect(await importText(app, text, { signal: controller.signal, onProgress: cancelMidway })).toBeNull();
-    await expect(importText(app, '1\n00:00:01,000 --> 00:00:02,000\n<i>A film</i>\n\n')).rejects.toThrow('no position');
+    await expect(importText(app, '1\n00:00:01,000 --> 00:00:02,000\n<i>A film</i>\n\n')).rejects.toThrow(
+      'no telemetry',
+    );
     const fillDiskMidway = (fraction) => fraction > 0.5 && setStorageLevel('full');
     await expect(importText(app, text, { onProgress: fillDiskMidway })).rejects.toThrow('No space');
     setStorageLevel('low');

@@ -2,7 +2,6 @@ import type { LogReader } from '../logReader';
 import { findColumns, type LabeledColumn } from '../table/columnLabels';
 import { TIME_QUANTITIES } from '../table/quantities';
 import { buildTelemetryFile } from '../table/telemetryFile';
-import { createTextChunker, findLastLineEnd } from '../textChunker';
 import type { CsvColumn } from './csvHeader';
 import { createCsvTableReader } from './csvTable';
 
@@ -17,14 +16,13 @@ function selectColumns(labels: string[]): (LabeledColumn & CsvColumn)[] | null {
 
 /** Reads the CSV of any logger whose columns are in the table of quantities. */
 export function createCsvReader(): LogReader {
-  const chunker = createTextChunker(findLastLineEnd);
-  const tableReader = createCsvTableReader({
+  const { pushChunk, finishTable } = createCsvTableReader({
     selectColumns,
     noHeaderMessage:
       'unknown format: expected SRT, GPX, VBO, NMEA, or CSV with a time column and a position, speed or engine column',
   });
   return {
-    pushChunk: (chunk) => tableReader.pushLines(chunker.decodeChunk(chunk)),
-    finishFile: () => buildTelemetryFile({ format: 'csv', ...tableReader.finishTable(chunker.decodeRemainder()) }),
+    pushChunk,
+    finishFile: (yieldToEventLoop) => buildTelemetryFile({ format: 'csv', ...finishTable() }, yieldToEventLoop),
   };
 }

@@ -1,11 +1,12 @@
 import { FormatError } from '../formatError';
-import { normalizeLineEnds } from '../textChunker';
+import { createLineChunker } from '../textChunker';
 import { findHeader, parseRows, type CsvColumn, type SelectColumns } from './csvHeader';
 import { createRowCollector, type CsvTable, type RowCollector } from './rowCollector';
 
 /** The header must be within this many characters of the start. */
 const HEAD_LENGTH = 128 * 1024;
-const MAX_PENDING_LENGTH = 4_000_000;
+/** Text after an open quote is parsed again with each chunk, up to this length. */
+const MAX_PENDING_LENGTH = 1_000_000;
 
 interface CsvLayout<Column extends CsvColumn> {
   selectColumns: SelectColumns<Column>;
@@ -14,14 +15,14 @@ interface CsvLayout<Column extends CsvColumn> {
 }
 
 interface CsvTableReader<Column extends CsvColumn> {
-  /** `text` is empty or ends with a line end. */
-  pushLines: (text: string) => void;
-  /** `remainingText` is the rest of the file. */
-  finishTable: (remainingText: string) => CsvTable<Column>;
+  /** A chunk can end at any byte. */
+  pushChunk: (chunk: Uint8Array) => void;
+  finishTable: () => CsvTable<Column>;
 }
 
 /** The one CSV reader: it finds the header, the delimiter and the decimal mark, and keeps only the selected columns. */
 export function createCsvTableReader<Column extends CsvColumn>(layout: CsvLayout<Column>): CsvTableReader<Column> {
+  const chunker = createLineChunker();
   let pendingText = '';
   let collector: RowCollector<Column> | undefined;
 
@@ -48,12 +49,12 @@ export function createCsvTableReader<Column extends CsvColumn>(layout: CsvLayout
   }
 
   return {
-    pushLines(text) {
-      pendingText += normalizeLineEnds(text);
+    pushChunk(chunk) {
+      pendingText += chunker.decodeChunk(chunk);
       if (pendingText.length > HEAD_LENGTH) collectRows((collector ??= readHeader()), false);
     },
-    finishTable(remainingText) {
-      pendingText += normalizeLineEnds(remainingText);
+    finishTable() {
+      pendingText += chunker.decodeRemainder();
       collector ??= readHeader();
       return collector.finishTable(collectRows(collector, true));
     },

@@ -78,7 +78,7 @@ export function createRowCollector<Column extends CsvColumn>(header: CsvHeader<C
       if (rowIndex < header.rowIndex || isComment(row)) addMetadataLine(entries, formatMetadataLine(row));
       else if (rowIndex >= header.firstDataRowIndex) readDataRow(row);
     }
-    assertRowCount(timeReader.builder.length);
+    assertRowCount(rowCount);
   }
 
   return {

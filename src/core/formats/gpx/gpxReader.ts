@@ -13,6 +13,8 @@ import { createPointCollector } from './pointCollector';
 const GREATER_THAN = 62;
 /** The parser buffers an incomplete token, and scans it again with each chunk. */
 const MAX_TOKEN_BYTES = 2_000_000;
+/** Bounds the parser's stack of open elements. */
+const MAX_DEPTH = 100;
 /** RaceBox stores its start/finish line as a waypoint. */
 const GATE_NAME_PATTERN = /^start\W*(finish)?$/i;
 
@@ -27,6 +29,7 @@ export function createGpxReader(): LogReader {
   let gatePoint: GeoPoint | null = null;
   let elementText = '';
   let bytesSinceLastTag = 0;
+  let depth = 0;
   const removePrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
 
   function rejectXml(cause: string): never {
@@ -35,6 +38,7 @@ export function createGpxReader(): LogReader {
 
   parser.on('openTag', (qualifiedName, getAttributes) => {
     bytesSinceLastTag = 0;
+    if (++depth > MAX_DEPTH) rejectXml(`elements are nested more than ${MAX_DEPTH} deep`);
     const name = removePrefix(qualifiedName);
     elementText = '';
     if (name !== 'trkpt' && name !== 'wpt') return;
@@ -46,6 +50,7 @@ export function createGpxReader(): LogReader {
   parser.on('text', (text, decodeEntities) => (elementText += isInTrackPoint ? text : decodeEntities(text)));
   parser.on('cdata', (text) => (elementText += text));
   parser.on('closeTag', (qualifiedName) => {
+    depth--;
     const name = removePrefix(qualifiedName);
     if (name === 'trkpt') isInTrackPoint = false;
     else if (isInTrackPoint) points.setValue(name, elementText);
@@ -62,15 +67,18 @@ export function createGpxReader(): LogReader {
       parser.write(chunker.decodeChunk(chunk));
       if (bytesSinceLastTag > MAX_TOKEN_BYTES) rejectXml('a text, comment or attribute does not end');
     },
-    finishFile() {
+    finishFile(yieldToEventLoop) {
       parser.write(chunker.decodeRemainder()).end();
-      return buildTelemetryFile({
-        format: 'gpx',
-        columns: points.finishColumns(),
-        entries,
-        usualSpeedUnit: MPS,
-        findGate: (fixes) => gatePoint && orientGate(fixes, gatePoint),
-      });
+      return buildTelemetryFile(
+        {
+          format: 'gpx',
+          columns: points.finishColumns(),
+          entries,
+          usualSpeedUnit: MPS,
+          findGate: (fixes) => gatePoint && orientGate(fixes, gatePoint),
+        },
+        yieldToEventLoop,
+      );
     },
   };
 }

@@ -31,16 +31,17 @@ export function createNmeaReader(): LogReader {
       decoder.pushBytes(chunk);
       assertRowCount(columns[0].builder.length);
     },
-    finishFile() {
+    finishFile(yieldToEventLoop) {
       decoder.flush();
       if (columns[0].builder.length === 0) {
         throw new FormatError('invalidContent', 'the NMEA log has no RMC sentence with a fix and a valid checksum');
       }
-      return buildTelemetryFile({
-        format: 'nmea',
-        columns: columns.map(({ quantity, builder }) => ({ quantity, unit: OWN_UNIT, values: builder.getValues() })),
-        entries: new Map(),
-      });
+      const rawColumns = columns.map(({ quantity, builder }) => ({
+        quantity,
+        unit: OWN_UNIT,
+        values: builder.getValues(),
+      }));
+      return buildTelemetryFile({ format: 'nmea', columns: rawColumns, entries: new Map() }, yieldToEventLoop);
     },
   };
 }

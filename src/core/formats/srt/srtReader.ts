@@ -1,9 +1,10 @@
+import { FIX_RANGES } from '../../gnss/fixRanges';
 import { ColumnBuilder } from '../../telemetry/columnBuilder';
 import { isValidPosition } from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
 import { hasAnyValue, LOG_CHANNELS, type LogChannel, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
-import type { LogReader } from '../logReader';
+import { clearValuesOutside, QUANTITIES } from '../table/quantities';
 import { SRT_KEY_INDEXES } from './srtKeys';
 import { createSrtLapCollector } from './srtLapCollector';
 import { SrtScanner } from './srtScanner';
@@ -23,6 +24,7 @@ const VALUE_INDEX_BY_CHANNEL: Record<LogChannel, number> = {
 /** In a file without `fix_age_ms`, an unchanged position counts as a new fix after this long. */
 const REPEATED_POSITION_INTERVAL_MS = 2000;
 const MAX_BLOCK_STEP_MS = 2000;
+const MAX_FIX_AGE_MS = QUANTITIES.fixAgeMs.range[1];
 const MAX_FALSE_BLOCK_COUNT = 100;
 const MINUTES_PER_DAY = 1440;
 const WALL_CLOCK_PATTERN = /(\d{4})-(\d\d)-(\d\d)[ T](\d\d):(\d\d):(\d\d)(?:[.,](\d{3}))?/;
@@ -30,6 +32,7 @@ const WALL_CLOCK_PATTERN = /(\d{4})-(\d\d)-(\d\d)[ T](\d\d):(\d\d):(\d\d)(?:[.,]
 export interface SrtReader {
   /** A chunk can end at any byte. */
   pushChunk: (chunk: Uint8Array) => void;
+  getBlockCount: () => number;
   /** Returns every whole block. The log is empty when there is none. */
   finishLog: () => TelemetryLog;
 }
@@ -92,7 +95,9 @@ export function createSrtReader(): SrtReader {
     const latitudeDeg = values[KEY.latitude];
     const longitudeDeg = values[KEY.longitude];
     const fixAgeMs = values[KEY.fix_age_ms];
-    const fixTimeMs = blockTimeMs - (fixAgeMs || 0);
+    const fixTimeMs = blockTimeMs - Math.round(fixAgeMs || 0);
+    // A fix from the future would hide every fix up to its time.
+    if (fixAgeMs > MAX_FIX_AGE_MS || fixAgeMs < -MAX_BLOCK_STEP_MS) return;
     const intervalMs = fixTimeMs - fixes.timeMs.getLastValue();
     if (intervalMs <= 0 || !isValidPosition(latitudeDeg, longitudeDeg)) return;
     const isUnchanged =
@@ -121,14 +126,14 @@ export function createSrtReader(): SrtReader {
 
   function handleBlock(startMs: number, endMs: number, values: Float64Array): void {
     const stepMs = startMs - timeMs.getLastValue();
-    if (stepMs <= 0 && !undoFalseJump(startMs)) return;
+    if (endMs < startMs || (stepMs <= 0 && !undoFalseJump(startMs))) return;
     if (!(stepMs <= MAX_BLOCK_STEP_MS)) lengthsBeforeJump = allColumns.map(({ length }) => length);
     if (timeMs.length === 0) {
       utcOffsetMin ??= Math.abs(values[KEY.utc_offset_min]) < MINUTES_PER_DAY ? values[KEY.utc_offset_min] : null;
       gate ??= readGate(values);
     }
     timeMs.pushValue(startMs);
-    durationMs = Math.max(startMs, endMs);
+    durationMs = Math.min(endMs, startMs + MAX_BLOCK_STEP_MS);
     for (let index = 0; index < channelColumns.length; index++) {
       channelColumns[index].column.pushValue(values[channelColumns[index].valueIndex]);
     }
@@ -142,11 +147,16 @@ export function createSrtReader(): SrtReader {
 
   return {
     pushChunk: (chunk) => scanner.pushChunk(chunk),
+    getBlockCount: () => timeMs.length,
     finishLog() {
       scanner.finishInput();
       const channels: TelemetryLog['channels'] = {};
       for (const { channel, column } of channelColumns) {
+        clearValuesOutside(column.getValues(), QUANTITIES[channel].range);
         if (hasAnyValue(column.getValues())) channels[channel] = column.getValues();
+      }
+      for (const [field, range] of Object.entries(FIX_RANGES)) {
+        clearValuesOutside(fixes[field as keyof typeof FIX_RANGES].getValues(), range);
       }
       const firstBlockMs = timeMs.getValues()[0] ?? 0;
       return {
@@ -168,24 +178,6 @@ export function createSrtReader(): SrtReader {
         ...lapCollector.finishLaps(durationMs),
         flashTimesMs: [...flashTimesMs.getValues()],
         gate,
-      };
-    },
-  };
-}
-
-/** For a file from elsewhere, which must have at least one whole block. */
-export function createSrtFileReader(): LogReader {
-  const { pushChunk, finishLog } = createSrtReader();
-  return {
-    pushChunk,
-    finishFile() {
-      const log = finishLog();
-      if (log.timeMs.length === 0) throw new FormatError('unknownFormat', 'the SRT file has no telemetry blocks');
-      // A log without a date is written with the Unix epoch as its start.
-      return {
-        log: { ...log, startEpochMs: log.startEpochMs || null },
-        name: null,
-        isStartLocal: log.utcOffsetMin === null,
       };
     },
   };

@@ -25,6 +25,7 @@ const CLOSE_BRACKET = 93;
 
 /** A longer line is not telemetry, and is discarded so that the buffer stays bounded. */
 const MAX_LINE_BYTES = 16_384;
+const MAX_FIRST_BLOCK_LINE_COUNT = 20;
 const TIMECODE_LENGTH = 'HH:MM:SS,mmm'.length;
 const ARROW_LENGTH = ' --> '.length;
 
@@ -64,6 +65,7 @@ export class SrtScanner {
   private readonly values = new Float64Array(SRT_VALUE_COUNT);
   private partialLine: Uint8Array = new Uint8Array(0);
   private cueCount = 0;
+  private firstBlockLineCount = 0;
   private startMs = NaN;
   private endMs = NaN;
   private isBlockWhole = false;
@@ -107,7 +109,7 @@ export class SrtScanner {
         offset += 2 * TIMECODE_LENGTH + ARROW_LENGTH;
       } else {
         const lineEnd = this.scanText(bytes, offset);
-        if (this.cueCount === 1) {
+        if (this.cueCount === 1 && this.firstBlockLineCount++ < MAX_FIRST_BLOCK_LINE_COUNT) {
           const line = bytes.subarray(offset, Math.min(lineEnd, offset + MAX_LINE_BYTES));
           this.handlers.handleFirstBlockLine(new TextDecoder().decode(line));
         }

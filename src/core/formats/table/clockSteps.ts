@@ -34,7 +34,7 @@ function isUsualInterval(intervalMs: number): boolean {
 
 /**
  * Where the time jumps while the path goes on by one sample, the logger's clock has stepped. A step back would
- * shorten a lap, so each such step is removed from `timesMs` in place. Returns the corrected times of the steps.
+ * shorten a lap, so each such step is removed from `timesMs` in place. Returns the steps' corrected times, in order.
  */
 export function removeClockSteps(track: Track): number[] {
   const { timesMs } = track;
@@ -60,5 +60,5 @@ export function removeClockSteps(track: Track): number[] {
     }
     timesMs[index] += correctionMs;
   }
-  return stepTimesMs;
+  return stepTimesMs.sort((a, b) => a - b);
 }

@@ -1,8 +1,8 @@
+import { MAX_SPEED_KMH } from '../../gnss/fixRanges';
 import { isValidPosition } from '../../telemetry/geodesy';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
 import { measureChordM, projectPath, type Path } from './path';
-import { MAX_SPEED_KMH } from './quantities';
 import type { SampleTable } from './sampleTable';
 
 /** An unchanged position is a held value, unless the speed in any unit is below this or it is this old. */

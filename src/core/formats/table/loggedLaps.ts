@@ -21,7 +21,9 @@ type MeasuredLap = Interval & { distanceM: number; hasGap: boolean };
 
 function listBeaconIntervals(timeMs: Float64Array, beaconTimesMs: readonly number[]): Interval[] {
   const endMs = timeMs[timeMs.length - 1] - SESSION_END_TOLERANCE_MS;
-  const crossingsMs = beaconTimesMs.filter((beaconMs) => beaconMs > timeMs[0] && beaconMs < endMs);
+  const crossingsMs = beaconTimesMs
+    .filter((beaconMs) => beaconMs > timeMs[0] && beaconMs < endMs)
+    .sort((a, b) => a - b);
   return crossingsMs.slice(1).map((crossingMs, index) => ({
     startMs: crossingsMs[index],
     durationMs: crossingMs - crossingsMs[index],
@@ -80,7 +82,7 @@ function findTypicalLap(laps: readonly MeasuredLap[]): MeasuredLap {
 }
 
 function classifyLap(lap: MeasuredLap, typicalLap: MeasuredLap, clockStepTimesMs: readonly number[]): LapKind {
-  const hasClockStep = clockStepTimesMs.some((timeMs) => timeMs > lap.startMs && timeMs < getLapEndMs(lap));
+  const hasClockStep = clockStepTimesMs[findFloorIndex(clockStepTimesMs, lap.startMs) + 1] < getLapEndMs(lap);
   if (lap.hasGap || hasClockStep) return 'gpsGap';
   const isShort = lap.distanceM < MIN_DISTANCE_FRACTION * typicalLap.distanceM;
   return isShort && lap.durationMs < typicalLap.durationMs ? 'partial' : 'timed';

@@ -1,6 +1,7 @@
 import { wrapAngleDeg } from '../../telemetry/geodesy';
 import { findMaxValue, hasAnyValue, LOG_CHANNELS, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
+import type { YieldToEventLoop } from '../logReader';
 import { findFixRows, pickPositions, pickValues } from './fixRows';
 import { deriveMotion, projectPath, type Motion, type Path } from './path';
 import { FEET, KMH, METERS, MPH, type Unit } from './quantities';
@@ -54,15 +55,22 @@ function scatterValues(values: Float64Array, rowIndexes: Uint32Array, rowCount: 
  * Splits a table into fixes and channels, on its own time axis. A missing speed or heading comes from the positions.
  * `usualSpeedUnit` applies to a speed without a unit when the positions do not show it.
  */
-export function extractMeasurements(table: SampleTable, usualSpeedUnit?: Unit): Measurements {
+export async function extractMeasurements(
+  table: SampleTable,
+  usualSpeedUnit: Unit | undefined,
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<Measurements> {
   const { columns } = table;
   const fixRows = findFixRows(table);
+  await yieldToEventLoop();
   const positions = pickPositions(table, fixRows);
   const path = projectPath(positions);
+  await yieldToEventLoop();
   let motion: Motion | undefined;
   const getMotion = (): Motion => (motion ??= deriveMotion(path));
   const pick = (values: Float64Array | undefined): Float64Array => pickValues(values, fixRows);
   resolveUnits(table, () => inferSpeedUnit(pick(columns.speedKmh), getMotion().speedKmh) ?? usualSpeedUnit);
+  await yieldToEventLoop();
 
   const fixes = {
     ...positions,

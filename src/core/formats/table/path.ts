@@ -1,8 +1,8 @@
+import { MAX_SPEED_KMH } from '../../gnss/fixRanges';
 import { computeHeadingDeg, createLocalProjection } from '../../telemetry/geodesy';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import { GRAVITY_MPS2, KMH_PER_MPS } from '../../telemetry/units';
-import { MAX_SPEED_KMH } from './quantities';
 
 /** Within this distance north or south of its origin, a local projection's scale is right to about 0.1 %. */
 const MAX_PROJECTED_NORTH_M = 5000;

@@ -1,7 +1,5 @@
+import { FIX_RANGES, type Range } from '../../gnss/fixRanges';
 import { KMH_PER_MPH, KMH_PER_MPS, METERS_PER_FOOT, RAD_PER_DEG } from '../../telemetry/units';
-
-const KMH_PER_KNOT = 1.852;
-export const MAX_SPEED_KMH = 540;
 
 /** A value in our unit is (value − `zero`) × `scale`. */
 export interface Unit {
@@ -14,7 +12,7 @@ export interface Unit {
 export const KMH: Unit = { names: ['kmh', 'kmph', 'kph', 'kmphr'], scale: 1 };
 export const MPH: Unit = { names: ['mph', 'miph'], scale: KMH_PER_MPH };
 export const MPS: Unit = { names: ['mps', 'ms'], scale: KMH_PER_MPS };
-export const KNOTS: Unit = { names: ['knots', 'kts', 'kt', 'kn'], scale: KMH_PER_KNOT };
+export const KNOTS: Unit = { names: ['knots', 'kts', 'kt', 'kn'], scale: 1.852 };
 export const METERS: Unit = { names: ['m', 'meters', 'metres'], scale: 1 };
 export const FEET: Unit = { names: ['ft', 'feet'], scale: METERS_PER_FOOT };
 export const CELSIUS: Unit = { names: ['c', 'degc', 'celsius'], scale: 1 };
@@ -41,7 +39,7 @@ export const DIMENSIONS: Record<Dimension, { units: readonly Unit[]; defaultUnit
 interface QuantityDefinition {
   dimension: Dimension;
   /** A value outside this range, in our unit, is absent. Loggers write such values for "no reading". */
-  range: readonly [number, number];
+  range: Range;
   /**
    * Column names in lowercase letters and digits, best first. The prefix `gps:` or `vehicle:` restricts a name to a
    * column whose label names that source.
@@ -63,14 +61,14 @@ export const QUANTITIES = {
   isNewFix: { dimension: 'count', range: [1, 1], names: 'gps:update' },
   latitudeDeg: { dimension: 'angle', range: [-90, 90], names: 'latitude lat' },
   longitudeDeg: { dimension: 'angle', range: [-180, 180], names: 'longitude long lon lng' },
-  altitudeM: { dimension: 'length', range: [-1000, 20_000], names: 'altitude elevation height ele alt' },
+  altitudeM: { dimension: 'length', range: FIX_RANGES.altitudeM, names: 'altitude elevation height ele alt' },
   headingDeg: { dimension: 'angle', range: [-180, 360], names: 'heading bearing course' },
-  accuracyM: { dimension: 'length', range: [0, 100_000], names: 'accuracy posaccuracy horizontalaccuracy' },
+  accuracyM: { dimension: 'length', range: FIX_RANGES.accuracyM, names: 'accuracy posaccuracy horizontalaccuracy' },
   lapNumber: { dimension: 'count', range: [1, 1e6], names: 'lapnumber lap' },
-  speedKmh: { dimension: 'speed', range: [0, MAX_SPEED_KMH], names: 'gps:speed speed velocity kph kmh kmph mph mps' },
+  speedKmh: { dimension: 'speed', range: FIX_RANGES.speedKmh, names: 'gps:speed speed velocity kph kmh kmph mph mps' },
   speedObdKmh: {
     dimension: 'speed',
-    range: [0, MAX_SPEED_KMH],
+    range: FIX_RANGES.speedKmh,
     names: 'vehicle:speed vehiclespeed vehspeed indicatedvehiclespeed wheelspeed',
   },
   leanDeg: { dimension: 'angle', range: [-90, 90], names: 'leanangle lean' },
@@ -100,3 +98,10 @@ export type Quantity = keyof typeof QUANTITIES;
 
 /** The columns that can be a table's time axis, best first. */
 export const TIME_QUANTITIES: readonly Quantity[] = ['timeMs', 'elapsedTimeMs', 'utcTimeMs'];
+
+/** Replaces each value outside the range with NaN, in place. */
+export function clearValuesOutside(values: Float64Array, [minValue, maxValue]: Range): void {
+  for (let index = 0; index < values.length; index++) {
+    if (values[index] < minValue || values[index] > maxValue) values[index] = NaN;
+  }
+}

@@ -1,5 +1,6 @@
 import { hasAnyValue } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
+import type { YieldToEventLoop } from '../logReader';
 import { removeClockSteps } from './clockSteps';
 import { QUANTITIES, TIME_QUANTITIES, type Quantity, type Unit } from './quantities';
 import { orderRows } from './rowOrder';
@@ -42,7 +43,10 @@ export function convertColumn(values: Float64Array, quantity: Quantity, { scale,
   }
 }
 
-function convertColumns(rawColumns: readonly RawColumn[]): QuantityColumns {
+async function convertColumns(
+  rawColumns: readonly RawColumn[],
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<QuantityColumns> {
   const columns: QuantityColumns = {};
   for (const { quantity, unit, values } of rawColumns) {
     const firstValue = values.find((value) => !Number.isNaN(value));
@@ -52,6 +56,7 @@ function convertColumns(rawColumns: readonly RawColumn[]): QuantityColumns {
     } else if (firstValue !== undefined && (quantity === 'latitudeDeg' || quantity === 'longitudeDeg')) {
       throw new FormatError('ambiguousUnit', `a coordinate is ${firstValue}, expected decimal degrees`);
     }
+    await yieldToEventLoop();
   }
   return columns;
 }
@@ -89,28 +94,37 @@ function mergeRows(values: Float64Array, axisMs: Float64Array, rowIndexes: Uint3
   return mergedValues.subarray(0, rowCount);
 }
 
+function isIncreasing(timesMs: Float64Array): boolean {
+  for (let index = 1; index < timesMs.length; index++) if (!(timesMs[index] > timesMs[index - 1])) return false;
+  return true;
+}
+
 /** Overwrites the values of `rawColumns`. */
-export function buildSampleTable(rawColumns: readonly RawColumn[]): SampleTable {
-  const columns = convertColumns(rawColumns);
+export async function buildSampleTable(
+  rawColumns: readonly RawColumn[],
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<SampleTable> {
+  const columns = await convertColumns(rawColumns, yieldToEventLoop);
   const timeColumns = TIME_QUANTITIES.map((quantity) => columns[quantity]).filter((column) => column !== undefined);
   const axisMs = selectTimeAxis(timeColumns);
   const { latitudeDeg: latitudesDeg, longitudeDeg: longitudesDeg } = columns;
   const clockStepTimesMs =
     latitudesDeg && longitudesDeg ? removeClockSteps({ timesMs: axisMs, latitudesDeg, longitudesDeg }) : [];
+  await yieldToEventLoop();
   const rowIndexes = orderRows(axisMs);
   const epochColumn = [axisMs, ...timeColumns].find((column) => column[rowIndexes[0]] >= MIN_EPOCH_MS);
-  const isInOrder =
-    rowIndexes.length === axisMs.length && axisMs.every((timeMs, index) => index === 0 || timeMs > axisMs[index - 1]);
+  const isInOrder = rowIndexes.length === axisMs.length && isIncreasing(axisMs);
   const arrange = (values: Float64Array): Float64Array => (isInOrder ? values : mergeRows(values, axisMs, rowIndexes));
+  const arrangedColumns: QuantityColumns = {};
+  for (const [quantity, values] of Object.entries(columns)) {
+    if (!timeColumns.includes(values)) arrangedColumns[quantity as Quantity] = arrange(values);
+    await yieldToEventLoop();
+  }
   return {
     timeMs: arrange(axisMs),
     clockStepTimesMs,
     statedUnits: Object.fromEntries(rawColumns.map(({ quantity, unit }) => [quantity, unit])),
     axisEpochMs: epochColumn === undefined ? null : epochColumn[rowIndexes[0]] - axisMs[rowIndexes[0]],
-    columns: Object.fromEntries(
-      Object.entries(columns)
-        .filter(([, values]) => !timeColumns.includes(values))
-        .map(([quantity, values]) => [quantity, arrange(values)]),
-    ),
+    columns: arrangedColumns,
   };
 }

@@ -1,4 +1,5 @@
-import { KMH, KNOTS, MAX_SPEED_KMH, MPH, MPS, type Unit } from './quantities';
+import { MAX_SPEED_KMH } from '../../gnss/fixRanges';
+import { KMH, KNOTS, MPH, MPS, type Unit } from './quantities';
 
 /** Slower displacement is mostly position noise. */
 const MIN_EVIDENCE_SPEED_KMH = 3;

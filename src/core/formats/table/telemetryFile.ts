@@ -2,7 +2,7 @@ import type { Gate } from '../../telemetry/lap';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
 import { numberLaps, type LapRecord } from '../lapRecord';
-import type { InputFormat, TelemetryFile } from '../logReader';
+import type { InputFormat, TelemetryFile, YieldToEventLoop } from '../logReader';
 import { locateGate, orientGate } from './loggedGate';
 import { listLoggedLaps } from './loggedLaps';
 import { extractMeasurements, type Measurements } from './measurements';
@@ -74,13 +74,17 @@ function shiftTimes(timesMs: Float64Array, offsetMs: number): Float64Array {
   return timesMs;
 }
 
-/** The part of reading that every format but SRT shares. Overwrites the values of `columns`. */
-export function buildTelemetryFile(content: FileContent): TelemetryFile {
+/** The part of reading that every format but SRT shares. Yields between its passes, and overwrites `columns`. */
+export async function buildTelemetryFile(
+  content: FileContent,
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<TelemetryFile> {
   const { format, columns, entries, hasLocalTimes = false, usualSpeedUnit, findGate } = content;
   const metadata = parseMetadata(entries);
   const { recording, headerTime } = metadata;
-  const table = buildSampleTable(columns);
-  const measurements = extractMeasurements(table, usualSpeedUnit);
+  const table = await buildSampleTable(columns, yieldToEventLoop);
+  const measurements = await extractMeasurements(table, usualSpeedUnit, yieldToEventLoop);
+  await yieldToEventLoop();
   const { fixes, channels } = measurements;
   if (recording === null && fixes.timeMs.length + Object.keys(channels).length === 0) {
     throw new FormatError('invalidContent', 'no row has a position, a speed or an engine value');

@@ -7,7 +7,7 @@ import { addMetadataLine, parseMetadata, type MetadataEntries } from '../table/m
 import { CELSIUS, KMH, METERS, MILLISECONDS, type Quantity, type Unit } from '../table/quantities';
 import type { RawColumn } from '../table/sampleTable';
 import { buildTelemetryFile } from '../table/telemetryFile';
-import { createTextChunker, findLastLineEnd, normalizeLineEnds } from '../textChunker';
+import { createLineChunker } from '../textChunker';
 import { MS_PER_DAY } from '../timeText';
 import { interpretStartLine, MINUTES_PER_DEG_EAST, MINUTES_PER_DEG_NORTH } from './vboGate';
 
@@ -19,7 +19,8 @@ const FIXED_UNITS: Partial<Record<Quantity, Unit>> = {
 };
 /** Satellites, time, latitude, longitude, velocity, heading and height, which `[channel units]` leaves out. */
 const STANDARD_COLUMN_COUNT = 7;
-const MAX_PREAMBLE_LINE_COUNT = 20_000;
+/** In characters. Bounds the memory for the sections other than `[data]`. */
+const MAX_PREAMBLE_LENGTH = 200_000;
 const HEADER_UNIT_PATTERN = / (kmh|km\/h|kph|mph|knots|kts|m\/s|ft|feet)$/;
 
 /** The lines before `[data]`, by lowercase section name. */
@@ -77,12 +78,13 @@ function findStartLine(sections: Sections): number[] | undefined {
 
 /** Reads Racelogic's VBOX text format, as VBOX loggers, RaceBox, RaceChrono and Trackside write it. */
 export function createVboReader(): LogReader {
-  const chunker = createTextChunker(findLastLineEnd);
+  const chunker = createLineChunker();
   const sections: Sections = new Map();
   let sectionName = '';
   let columns: VboColumn[] | undefined;
   let previousCellCount = 0;
   let lineNumber = 0;
+  let preambleLength = 0;
 
   function readDataLine(line: string): void {
     const cells = line.split(/\s+/);
@@ -100,24 +102,23 @@ export function createVboReader(): LogReader {
       }
       builder.pushValue(value);
     }
-    assertRowCount(columns[0].builder.length);
   }
 
   function readLine(paddedLine: string): void {
     const line = paddedLine.trim();
-    lineNumber++;
+    assertRowCount(++lineNumber);
     if (line === '') return;
     if (line[0] === '[' && line.endsWith(']')) sectionName = line.slice(1, -1).toLowerCase();
     else if (sectionName === 'data') readDataLine(line);
-    else if (lineNumber > MAX_PREAMBLE_LINE_COUNT) return;
+    else if ((preambleLength += sectionName.length + line.length) > MAX_PREAMBLE_LENGTH) return;
     else if (sections.has(sectionName)) sections.get(sectionName)?.push(line);
     else sections.set(sectionName, [line]);
   }
 
   return {
-    pushChunk: (chunk) => normalizeLineEnds(chunker.decodeChunk(chunk)).split('\n').slice(0, -1).forEach(readLine),
-    finishFile() {
-      normalizeLineEnds(chunker.decodeRemainder()).split('\n').forEach(readLine);
+    pushChunk: (chunk) => chunker.decodeChunk(chunk).split('\n').slice(0, -1).forEach(readLine),
+    finishFile(yieldToEventLoop) {
+      chunker.decodeRemainder().split('\n').forEach(readLine);
       if (columns === undefined)
         throw new FormatError('invalidContent', 'the VBO file has no rows in a [data] section');
       const rawColumns = columns.map(({ quantity, unit, builder }): RawColumn => ({
@@ -128,12 +129,15 @@ export function createVboReader(): LogReader {
       const entries = listMetadataEntries(sections);
       unwrapTimesOfDay(rawColumns[0].values, parseMetadata(entries).headerTime?.epochMs ?? 0);
       const startLine = findStartLine(sections);
-      return buildTelemetryFile({
-        format: 'vbo',
-        columns: rawColumns,
-        entries,
-        findGate: startLine && ((fixes) => interpretStartLine(fixes, startLine)),
-      });
+      return buildTelemetryFile(
+        {
+          format: 'vbo',
+          columns: rawColumns,
+          entries,
+          findGate: startLine && ((fixes) => interpretStartLine(fixes, startLine)),
+        },
+        yieldToEventLoop,
+      );
     },
   };
 }
