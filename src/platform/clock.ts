@@ -1,9 +1,6 @@
 import { SystemCalls } from '../../modules/system-calls';
 import type { Clock } from '../core/runtime/clock';
 
-/** Without a timeout, React Native can postpone an idle callback for five minutes. */
-const IDLE_CALLBACK_OPTIONS = { timeout: 1 };
-
 export function createClock(): Clock {
   const launchMs = SystemCalls.getMonotonicMs();
   return {
@@ -16,6 +13,6 @@ export function createClock(): Clock {
     },
     // setImmediate is a microtask in React Native, and setTimeout stops in Android's background. An idle callback is
     // a task of the C++ scheduler, which depends on neither timers nor frames.
-    yieldToEventLoop: () => new Promise((resolve) => requestIdleCallback(() => resolve(), IDLE_CALLBACK_OPTIONS)),
+    yieldToEventLoop: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
   };
 }
