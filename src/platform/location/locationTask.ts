@@ -16,6 +16,8 @@ export const LOCATION_OPTIONS = {
 
 const TASK_OPTIONS: Location.LocationTaskOptions = {
   ...LOCATION_OPTIONS,
+  // On Android each fix is a persisted job, and an app that schedules over 250 a minute is restricted.
+  timeInterval: 500,
   // AutomotiveNavigation can snap positions to public roads.
   activityType: Location.ActivityType.OtherNavigation,
   pausesUpdatesAutomatically: false,
