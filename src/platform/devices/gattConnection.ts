@@ -18,7 +18,10 @@ export function openGattConnection(os: PhoneOs, deviceId: string, listener: Gatt
   }
 
   async function connectDevice(): Promise<void> {
-    await BleManager.connect(deviceId);
+    // On Android, a scan that starts just after `connect` discards the peripheral, and its connection could never be
+    // closed. Both start when Bluetooth turns on, so the scan goes first.
+    await Promise.resolve();
+    if (isOpen) await BleManager.connect(deviceId);
     if (!isOpen) return;
     // An earlier disconnection event would belong to the previous connection.
     subscriptions.push(
