@@ -33,6 +33,12 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(expectedPaths.filter((expectedPath) => !bundledPaths.includes(expectedPath))).toEqual([]);
   });
 
+  test("has Unistyles' views, which its Babel plugin substitutes, and no module that needs Node's Buffer", () => {
+    const bundledPaths = readBundledPaths(platform);
+    expect(bundledPaths).toContain('/node_modules/react-native-unistyles/src/components/native/View.tsx');
+    expect(bundledPaths).not.toContain('/node_modules/truncate-utf8-bytes/index.js');
+  });
+
   test('holds no development code and no development dependency', () => {
     const forbiddenPrefixes = [
       ...['dev', 'test', 'bench', 'companion', 'scripts'].map((directory) => `/${directory}/`),
