@@ -44,6 +44,13 @@ test('the logger’s laps are kept, and those of a false trigger are never the b
   expect(getStoredLaps(app, imported.id).map(({ kind }) => kind)).toEqual(['partial', 'partial', 'timed', 'timed']);
 });
 
+test('the logger’s lap from the pit lane is an out lap', async () => {
+  const getSpeedMps = (distanceM) => Math.min(30, Math.max(8, distanceM / 3));
+  const countEveryLap = (laps) => ({ laps: laps.map((lap) => ({ ...lap, kind: 'timed' })) });
+  const { app, imported } = await importRide(countEveryLap, { getSpeedMps, startM: -30 });
+  expect(getStoredLaps(app, imported.id).map(({ kind }) => kind)).toEqual(['out', 'timed', 'timed']);
+});
+
 test('an export of one lap keeps that lap when the gate moves', async () => {
   const { app, imported } = await importRide(() => ({}), { startM: -50, endM: TRACK.lengthM + 70 });
   await app.services.circuitEditor.moveGate(imported.circuitId, placeGate(0, 50, 270));

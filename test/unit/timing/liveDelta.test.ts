@@ -13,7 +13,9 @@ function followSecondLap(fixes, gate = placeGate()) {
     loadPersonalBestPath: async () => null,
   });
   const states = fixes.flatMap((fix) => {
-    const state = computeDelta(tracker.pushFix(fix));
+    const point = tracker.pushFix(fix);
+    if (point === null) return [];
+    const state = computeDelta(point);
     return tracker.getTiming().runningLap?.index === 2 ? [state] : [];
   });
   return { states, deltasMs: states.map(({ deltaMs }) => deltaMs), laps: tracker.getTiming().laps };

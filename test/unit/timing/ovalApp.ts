@@ -45,16 +45,21 @@ export async function createOvalApp(options = {}, replacePorts?) {
     return ride.t_ms.at(-1);
   }
 
+  /** `presses` maps a recording time to a lap button. */
+  async function rideWhileRecording(rideOptions?, presses = {}) {
+    const durationMs = startRide(rideOptions);
+    services.recorder.startRecording();
+    for (const [timeMs, button] of Object.entries(presses))
+      clock.setTimer(() => services.lapTimer.pressButton(button), Number(timeMs));
+    await clock.runFor(durationMs);
+  }
+
   return {
     ...app,
     startRide,
-    /** `presses` maps a recording time to a lap button. */
-    async recordRide(rideOptions?, presses = {}) {
-      const durationMs = startRide(rideOptions);
-      services.recorder.startRecording();
-      for (const [timeMs, button] of Object.entries(presses))
-        clock.setTimer(() => services.lapTimer.pressButton(button), Number(timeMs));
-      await clock.runFor(durationMs);
+    rideWhileRecording,
+    async recordRide(rideOptions?, presses?) {
+      await rideWhileRecording(rideOptions, presses);
       return services.sessions.findSession((await services.recorder.stopRecording()).id);
     },
   };

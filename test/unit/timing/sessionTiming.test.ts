@@ -32,16 +32,33 @@ describe('a recording', () => {
     expect(timeLogLaps(log).laps).toEqual(log.laps);
   });
 
-  test('that a kill interrupted gets its laps and its circuit at the next launch', async () => {
-    const app = await createOvalApp();
-    const durationMs = app.startRide();
-    app.services.recorder.startRecording();
-    await app.clock.runFor(durationMs);
-    const relaunched = await app.relaunchApp();
-    const [session] = relaunched.services.sessions.listSessions(1);
-    expect(session.circuitId).not.toBeNull();
-    expect(listDurationsMs(getStoredLaps(relaunched, session.id))).toEqual(
-      listDurationsMs(app.services.lapTimer.store.getState().laps),
+  /** The laps of the same ride after STOP, and after a kill. */
+  async function recordTwice(gpsDelivery, rideOptions, presses?) {
+    const [stoppedApp, killedApp] = [await createOvalApp({ gpsDelivery }), await createOvalApp({ gpsDelivery })];
+    const { id, circuitId } = await stoppedApp.recordRide(rideOptions, presses);
+    await killedApp.rideWhileRecording(rideOptions, presses);
+    const relaunched = await killedApp.relaunchApp();
+    expect(relaunched.services.sessions.findSession(id)).toMatchObject({ state: 'failed', circuitId });
+    return [getStoredLaps(stoppedApp, id), getStoredLaps(relaunched, id)];
+  }
+
+  test.each([
+    ['automatic laps', {}],
+    ['pressed laps', { 1000: 'start', 16_001: 'lap', 31_003: 'lap' }],
+    ['both kinds of lap', { 25_000: 'start', 37_345: 'lap' }],
+  ])('with %s has the same laps after a kill as after STOP', async (_name, presses) => {
+    const [laps, recoveredLaps] = await recordTwice(PHONE_GPS_DELIVERY, {}, presses);
+    expect(recoveredLaps).toEqual(laps);
+  });
+
+  test('at 25 Hz keeps its gate after a kill, although the file’s rounded speeds have another fastest point', async () => {
+    const getSpeedMps = (distanceM) => 30 + 0.001 * Math.cos((2 * Math.PI * distanceM) / TRACK.lengthM);
+    const [laps, recoveredLaps] = await recordTwice(NATIVE_GPS_DELIVERY, { getSpeedMps });
+    expect(recoveredLaps).toMatchObject(
+      laps.map(({ startMs, durationMs }) => ({
+        startMs: expect.closeTo(startMs, -1),
+        durationMs: expect.closeTo(durationMs, -1),
+      })),
     );
   });
 });

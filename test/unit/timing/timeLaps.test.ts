@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { createRandom } from '../../../dev/ride/random';
 import { findBestLap } from '../../../src/core/telemetry/lap';
 import { createGateLine } from '../../../src/core/timing/gates/gateLine';
-import { timeLaps } from '../../../src/core/timing/gates/timeLaps';
+import { timeLaps, timeLogLaps } from '../../../src/core/timing/gates/timeLaps';
 import { formatLapDuration } from '../../../src/core/timing/lapText';
 import {
   convertToColumns,
@@ -89,6 +90,12 @@ describe('at a placed gate', () => {
     expect(listKinds(fixes, { ...placeGate(), halfWidthM: 25 })).toEqual(['out', 'timed', 'timed', 'in']);
   });
 
+  test('a file’s narrow gate stays narrow when the usual width would include a neighboring lane', () => {
+    const fixes = convertToColumns(generateFixes({ lapCount: 4, ...describePitLane(9, 0, 4 * LAP_M) }));
+    const log = { format: 'vbo', fixes, laps: [], gate: { ...placeGate(), halfWidthM: 5 } };
+    expectWholeLaps(timeLogLaps(log).laps, 2);
+  });
+
   test('one lap from the pit lane back to it is not timed', () => {
     expect(findBestLap(listLaps(generateFixes({ lapCount: 1, ...describePitLane(17, 0, LAP_M) })))).toBeNull();
   });
@@ -144,6 +151,51 @@ describe('at a placed gate', () => {
       listKinds(generateFixes({ track: { getPosition, lengthM: LAP_M + shortcut.lengthM }, lapCount: 1 })),
     ).toEqual(['timed', 'partial']);
   });
+
+  test('a gate 20 m beside the slowest part of the circuit is centered', () => {
+    const getSpeedMps = (distanceM) => 35 - 22 * Math.cos((2 * Math.PI * distanceM) / LAP_M);
+    expect(listKinds(generateFixes({ getSpeedMps }), placeGate(0, -20))).toEqual(['timed', 'timed', 'timed']);
+  });
+
+  test('two laps with a fast pass beside the gate are not one timed lap', () => {
+    const getErrorM = (distanceM) => [0, Math.max(0, 9 - Math.abs(distanceM - LAP_M) / 20)];
+    expect(listKinds(generateFixes({ lapCount: 2, getErrorM }), { ...placeGate(), halfWidthM: 5 })).toEqual(['pit']);
+  });
+});
+
+describe.each([100, 1000])('away from the gate, with a fix every %i ms', (intervalMs) => {
+  const track = createOval(1200);
+  const listExpectedKinds = (lapCount, kind) =>
+    Array.from({ length: lapCount }, (_, index) => (index === 1 ? kind : 'timed'));
+
+  /** Lap 2 slows to 50 km/h on the back straight, `offsetM` beside the line. */
+  function generateSlowLap(lapCount, offsetM) {
+    const getWeight = (distanceM) => Math.max(0, Math.min(1, 3 - Math.abs(distanceM - 1.5 * track.lengthM) / 60));
+    const getSpeedMps = (distanceM) => SPEED_MPS - 16 * getWeight(distanceM);
+    return generateFixes({
+      track,
+      lapCount,
+      intervalMs,
+      getSpeedMps,
+      getErrorM: (distanceM) => [0, offsetM * getWeight(distanceM)],
+    });
+  }
+
+  test.each([2, 3, 10])('a drive through the pit lane is marked among %i laps, and a slow lap is not', (lapCount) => {
+    expect(listKinds(generateSlowLap(lapCount, 17))).toEqual(listExpectedKinds(lapCount, 'pit'));
+    expect(listKinds(generateSlowLap(lapCount, 7))).toEqual(listExpectedKinds(lapCount, 'timed'));
+  });
+
+  test.each([2, 3, 10])('a shortcut of a twentieth of the lap is not the best among %i laps', (lapCount) => {
+    const shortcut = createOval(1060);
+    function getPosition(distanceM) {
+      const fromLineM = distanceM - track.lengthM;
+      if (fromLineM >= shortcut.lengthM / 2) return track.getPosition(distanceM + 140);
+      return (fromLineM < 0 ? track : shortcut).getPosition(fromLineM);
+    }
+    const fixes = generateFixes({ track: { ...track, getPosition }, lapCount, intervalMs });
+    expect(listKinds(fixes)).toEqual(listExpectedKinds(lapCount, 'partial'));
+  });
 });
 
 describe('with faulty GPS', () => {
@@ -166,9 +218,40 @@ describe('with faulty GPS', () => {
     expect(listKinds(fixes)).toEqual(['timed', 'gpsGap', 'timed']);
   });
 
-  test('one stray position beyond the gate does not end the lap', () => {
-    const fixes = generateFixes({ getErrorM: (distanceM) => [isNear(distanceM, 2 * LAP_M - 150, 15) ? 300 : 0, 0] });
-    expectWholeLaps(listLaps(fixes), 3);
+  test('one stray, stale or wrong-speed fix near the gate changes no lap', () => {
+    const faultArbitrary = fc.oneof(
+      fc
+        .constantFrom(-300, -40, -15, 15, 40, 300)
+        .map((errorM) => (fix) => placeGate(fix.distanceM - 2 * LAP_M + errorM)),
+      fc.constantFrom(0, 400).map((speedKmh) => () => ({ speedKmh })),
+      fc.constant(({ timeMs }, previousFix) => ({ ...previousFix, timeMs })),
+    );
+    const rides = [100, 1000].map((intervalMs) => generateFixes({ intervalMs }));
+    fc.assert(
+      fc.property(fc.nat(1), fc.integer({ min: -3, max: 2 }), faultArbitrary, (rideIndex, offset, getFault) => {
+        const fixes = [...rides[rideIndex]];
+        const index = fixes.findIndex(({ distanceM }) => distanceM > 2 * LAP_M) + offset;
+        fixes[index] = { ...fixes[index], ...getFault(fixes[index], fixes[index - 1]) };
+        expectWholeLaps(listLaps(fixes), 3);
+      }),
+    );
+  });
+
+  test('a position that shifts along the track at the gate, and stays, gives no precise time', () => {
+    const fixes = generateFixes({ getErrorM: (distanceM) => [distanceM > LAP_M - 25 ? 25 : 0, 0] });
+    expect(listKinds(fixes)).toEqual(['poorGps', 'poorGps', 'timed']);
+  });
+
+  test('position noise at 10 Hz, without speeds, makes no pass a slow one', () => {
+    const { drawUniform } = createRandom(3);
+    const getErrorM = () => [2 * drawUniform(), 2 * drawUniform()];
+    const fixes = generateFixes({ lapCount: 10, intervalMs: 100, getSpeedMps: () => 15, getErrorM });
+    expectWholeLaps(listLaps(fixes.map((fix) => ({ ...fix, speedKmh: NaN }))), 10, 2 * LAP_MS, 150);
+  });
+
+  test('drift that takes the racing line out of a final gate loses no lap', () => {
+    const getErrorM = (distanceM) => [0, Math.max(0, 5 * (distanceM / LAP_M - 9))];
+    expectWholeLaps(listLaps(generateFixes({ lapCount: 12, getErrorM })), 12);
   });
 
   test('poor accuracy at the gate gives an approximate time that is never the best', () => {
@@ -229,9 +312,9 @@ describe('without a gate', () => {
     expect(detectLaps(generateFixes({ track: createOval(5000, 4), startM: -2400, endM: 7400 }))).toBeNull();
   });
 
-  test('the circuit takes over from a loop around the paddock', () => {
+  test.each([2, 5])('the circuit takes over from %i loops around the paddock', (loopCount) => {
     const paddock = createOval(150, 20);
-    const paddockM = 2 * paddock.lengthM;
+    const paddockM = loopCount * paddock.lengthM;
     function getPosition(distanceM) {
       if (distanceM >= paddockM + 1000) return OVAL.getPosition(distanceM - paddockM - 1000);
       const [eastM, northM] = distanceM < paddockM ? paddock.getPosition(distanceM) : [distanceM - paddockM, 0];

@@ -1,13 +1,10 @@
+import { numberLaps } from '../../formats/lapRecord';
 import type { FileLaps } from '../../formats/srt/srtLapRewriter';
 import { getLapEndMs, type Lap } from '../../telemetry/lap';
 import type { TelemetryLog } from '../../telemetry/telemetryLog';
 import type { GateTiming } from '../gates/gateTimer';
 
 export const isManualLap = ({ source }: Lap): boolean => source === 'manual';
-
-function numberLaps(laps: readonly Lap[]): Lap[] {
-  return laps.map((lap, index) => ({ ...lap, index: index + 1 }));
-}
 
 /** An exclusion passes to the new lap that contains the middle of the old one, and so most of it. */
 function inheritExclusion(lap: Lap, previousLaps: readonly Lap[]): Lap {

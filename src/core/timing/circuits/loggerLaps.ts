@@ -1,24 +1,65 @@
 import type { FileLaps } from '../../formats/srt/srtLapRewriter';
-import type { Lap } from '../../telemetry/lap';
-import type { TelemetryLog } from '../../telemetry/telemetryLog';
+import { getLapEndMs, type GatePlacement, type Lap } from '../../telemetry/lap';
+import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
+import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
 import { fitGate } from '../gates/fitGate';
-import { buildLapPath, getPlacementAtDistance, type LapPath } from '../paths/lapPath';
-import { getFileLaps, isManualLap } from './lapRevision';
+import { createGateLine } from '../gates/gateLine';
+import { classifyLap, estimateNorms, type LapBoundary, type LapSpan } from '../gates/lapClassifier';
+import { createOutlierFilter } from '../gates/outlierFilter';
+import { createTrackHistory } from '../gates/trackHistory';
+import { getTimingFix } from '../gates/trackPoint';
+import { buildLapPath, getPlacementAtDistance } from '../paths/lapPath';
+import { buildTypicalLapPath } from './circuitRecognition';
+import { getFileLaps } from './lapRevision';
 
-const MIN_LENGTH_FRACTION = 0.9;
+/** Estimating the norms takes quadratic time. */
+const MAX_NORM_LAP_COUNT = 100;
+
+/** Returns a function that takes ascending times, and returns null for one that has no fixes around it. */
+function createBoundaryReader(fixes: FixColumns, placement: GatePlacement): (timeMs: number) => LapBoundary | null {
+  const { getOffsetM } = createGateLine(placement);
+  const history = createTrackHistory();
+  const pushFix = createOutlierFilter(history.pushPoint);
+  let fixIndex = 0;
+  return (timeMs) => {
+    while (fixes.timeMs[fixIndex] <= timeMs + MAX_FIX_GAP_MS) pushFix(getTimingFix(fixes, fixIndex++));
+    const points = history.listPoints(timeMs - MAX_FIX_GAP_MS);
+    if (points.length < 2) return null;
+    const afterIndex = 1 + points.slice(1, -1).filter((point) => point.timeMs < timeMs).length;
+    const [before, after] = [points[afterIndex - 1], points[afterIndex]];
+    const { speedMps } = after;
+    const totalDistanceM = after.totalDistanceM - (speedMps * (after.timeMs - timeMs)) / 1000;
+    const isInGap = after.totalGapMs > before.totalGapMs;
+    return { before, after, timeMs, offsetM: getOffsetM(after), speedMps, totalDistanceM, isInGap };
+  };
+}
+
+/** Classifies the laps that the logger counts, by the rules for our own. */
+function classifyLoggerLaps({ fixes, laps }: TelemetryLog, placement: GatePlacement): Lap[] {
+  const readBoundary = createBoundaryReader(fixes, placement);
+  const isCounted = ({ kind, source }: Lap): boolean => kind === 'timed' && source === 'automatic';
+  const spans = new Map<Lap, LapSpan>();
+  for (const lap of laps.filter(isCounted)) {
+    const [start, end] = [readBoundary(lap.startMs), readBoundary(getLapEndMs(lap))];
+    if (start !== null && end !== null) spans.set(lap, { start, end, path: buildLapPath(fixes, lap) });
+  }
+  const norms = estimateNorms([...spans.values()].slice(0, MAX_NORM_LAP_COUNT));
+  return laps.map((lap) => {
+    const span = spans.get(lap);
+    return isCounted(lap) ? { ...lap, kind: span === undefined ? 'gpsGap' : classifyLap(span, norms) } : lap;
+  });
+}
 
 /**
  * Keeps another logger's lap times, because its export can begin and end exactly on its own line. Puts the gate where
- * those laps start, and marks the short laps that a false trigger leaves.
+ * those laps start, and marks those that cannot be the best. Null when the log has no whole lap with positions.
  */
-export function adoptLoggerLaps(log: TelemetryLog, typicalPath: LapPath): FileLaps {
-  const isShort = (lap: Lap): boolean =>
-    (buildLapPath(log.fixes, lap)?.lengthM ?? 0) < MIN_LENGTH_FRACTION * typicalPath.lengthM;
-  return {
-    ...getFileLaps(log),
-    gate: log.gate ?? fitGate(getPlacementAtDistance(typicalPath, 0), []),
-    laps: log.laps.map((lap) =>
-      lap.kind === 'timed' && !isManualLap(lap) && isShort(lap) ? { ...lap, kind: 'partial' } : lap,
-    ),
-  };
+export function adoptLoggerLaps(log: TelemetryLog): FileLaps | null {
+  const typicalPath = buildTypicalLapPath(log.fixes, log.laps);
+  if (typicalPath === null) return null;
+  const placement = getPlacementAtDistance(typicalPath, 0);
+  const laps = classifyLoggerLaps(log, placement);
+  // Runs from a standing start to a separate finish would all be out laps.
+  const isPointToPoint = laps.every(({ kind }) => kind === 'out');
+  return { ...getFileLaps(log), gate: log.gate ?? fitGate(placement, []), laps: isPointToPoint ? log.laps : laps };
 }

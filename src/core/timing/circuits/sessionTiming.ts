@@ -6,9 +6,11 @@ import type { Clock } from '../../runtime/clock';
 import { readChunks, replaceFile, writeText, type FileStore } from '../../runtime/fileStore';
 import { isWholeLap, type GatePlacement } from '../../telemetry/lap';
 import type { TelemetryLog } from '../../telemetry/telemetryLog';
+import { startsAtGate } from '../gates/gateLine';
 import type { GateTiming } from '../gates/gateTimer';
 import { timeLogLaps } from '../gates/timeLaps';
 import type { LiveResult } from '../live/automaticTiming';
+import { getPlacementAtDistance } from '../paths/lapPath';
 import type { CircuitRepository } from './circuit';
 import { buildTypicalLapPath, findOrInsertCircuit } from './circuitRecognition';
 import {
@@ -72,6 +74,17 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
     return timeLogLaps(log, { gate: gate ?? circuitGate, listNearbyCircuits: circuits.listNearbyCircuits });
   }
 
+  /** A killed recording has its live laps but no gate, and detection on the file's fewer fixes can choose another. */
+  function recoverTiming(session: Session, log: TelemetryLog): GateTiming | null {
+    const timing = timeSession(session, log);
+    const livePath = buildTypicalLapPath(
+      log.fixes,
+      log.laps.filter((lap) => !isManualLap(lap) && isWholeLap(lap)).slice(-1),
+    );
+    if (livePath === null || (timing !== null && startsAtGate(livePath, timing.gate))) return timing;
+    return timeSession(session, log, getPlacementAtDistance(livePath, 0));
+  }
+
   async function processSession(session: Session): Promise<void> {
     // Live timing saw every fix, and the file has at most ten a second.
     const liveResult = dependencies.takeLiveResult(session.id);
@@ -79,9 +92,8 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
     const log = await readSessionLog(session.filePath);
     const hasAutomaticLaps = !log.laps.every(isManualLap);
     if (hasAutomaticLaps && session.origin === 'imported') {
-      const typicalPath = buildTypicalLapPath(log.fixes, log.laps);
-      if (typicalPath === null) return;
-      const fileLaps = adoptLoggerLaps(log, typicalPath);
+      const fileLaps = adoptLoggerLaps(log);
+      if (fileLaps === null) return;
       await storeLaps(session, log, fileLaps);
       return linkCircuit(session, log, fileLaps);
     }
@@ -89,7 +101,7 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
     // At launch, a resumed retiming can change the file after recovery has read it.
     if (isFinal) sessions.replaceLaps(session.id, log.laps);
     if (isFinal && hasAutomaticLaps) return linkCircuit(session, log, log);
-    const timing = liveResult?.timing ?? timeSession(session, log);
+    const timing = liveResult?.timing ?? recoverTiming(session, log);
     if (timing === null) return;
     if (!isFinal) await storeLaps(session, log, applyGateTiming(getFileLaps(log), timing, liveResult?.manualStartMs));
     linkCircuit(session, log, timing);

@@ -1,6 +1,6 @@
-import { wrapAngleDeg } from '../../telemetry/geodesy';
+import { computeHeadingDeg } from '../../telemetry/geodesy';
 import type { GatePlacement } from '../../telemetry/lap';
-import { computeSeparationM, type TrackPoint } from './trackPoint';
+import { computeSeparationM, isContinuous, type TrackPoint } from './trackPoint';
 
 const CLEARANCE_M = 40;
 /** Points that are closer than this along the loop belong to one pass. */
@@ -20,10 +20,10 @@ export function chooseGatePlacement(loopPoints: readonly TrackPoint[]): GatePlac
     .slice(1, -1)
     .flatMap((point, index) => {
       const [previous, next] = [points[index], points[index + 2]];
-      const isMeasured = next.totalGapMs === previous.totalGapMs && next.jumpCount === previous.jumpCount;
+      const headingDeg = computeHeadingDeg(next.eastM - previous.eastM, next.northM - previous.northM);
       // The least of three speeds ignores a single wrong one.
       const speedMps = Math.min(previous.speedMps, point.speedMps, next.speedMps);
-      return isMeasured && !Number.isNaN(point.headingDeg) ? [{ point, speedMps }] : [];
+      return isContinuous(previous, next) ? [{ point, speedMps, headingDeg }] : [];
     })
     .sort((first, second) => second.speedMps - first.speedMps);
   if (candidates.length === 0) return null;
@@ -34,12 +34,12 @@ export function chooseGatePlacement(loopPoints: readonly TrackPoint[]): GatePlac
     return (
       Math.min(alongLoopM, loopLengthM - alongLoopM) > SAME_PASS_M &&
       computeSeparationM(point, other) < CLEARANCE_M &&
-      Math.abs(wrapAngleDeg(other.headingDeg - point.headingDeg)) < 90
+      other.eastMps * point.eastMps + other.northMps * point.northMps > 0
     );
   }
   const clearCandidate = candidates
     .filter(({ speedMps }) => speedMps >= MIN_SPEED_FRACTION * candidates[0].speedMps)
     .find(({ point }) => !points.some((other) => isSecondPass(point, other)));
-  const { latitudeDeg, longitudeDeg, headingDeg } = (clearCandidate ?? candidates[0]).point;
-  return { latitudeDeg, longitudeDeg, headingDeg };
+  const { point, headingDeg } = clearCandidate ?? candidates[0];
+  return { latitudeDeg: point.latitudeDeg, longitudeDeg: point.longitudeDeg, headingDeg };
 }

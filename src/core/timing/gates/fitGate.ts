@@ -1,24 +1,25 @@
 import { roundGate } from '../../formats/srt/srtRounding';
 import type { Gate, GatePlacement } from '../../telemetry/lap';
+import { TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
 import { createGateLine, measurePass, type CrossingStep } from './gateLine';
+import { MIN_RACING_SPEED_FRACTION } from './lapClassifier';
 
-/** Racing lines are measured up to 9 m from their center, and pit lanes from 13 m. */
-export const DEFAULT_HALF_WIDTH_M = 12;
 const WIDTH_MARGIN_M = 3;
 /** Fast passes that are further apart belong to different straights. */
 const MAX_LINE_SPREAD_M = 18;
-/** Of the fastest pass. */
-const MIN_PASS_SPEED_FRACTION = 0.7;
 /** Of the ride's top speed. It rejects the pit lane when there is no faster pass yet. */
 const MIN_TOP_SPEED_FRACTION = 1 / 3;
+/** This many passes without a fast one are a slow corner, not the pit lane. */
+const MIN_SLOW_CORNER_PASS_COUNT = 3;
 
 /** The offsets of the fast passes on the straight nearest to the placement, ascending. */
 function listRacingOffsetsM(placement: GatePlacement, steps: readonly CrossingStep[]): number[] {
   const line = createGateLine(placement);
   const passes = steps.map((step) => measurePass(line, step)).filter(({ isInGap }) => !isInGap);
+  const topSpeedFraction = passes.length < MIN_SLOW_CORNER_PASS_COUNT ? MIN_TOP_SPEED_FRACTION : 0;
   const minSpeedMps = Math.max(
     ...passes.map(({ speedMps, after }) =>
-      Math.max(MIN_PASS_SPEED_FRACTION * speedMps, MIN_TOP_SPEED_FRACTION * after.topSpeedMps),
+      Math.max(MIN_RACING_SPEED_FRACTION * speedMps, topSpeedFraction * after.topSpeedMps),
     ),
   );
   const offsetsM = passes.filter(({ speedMps }) => speedMps >= minSpeedMps).map(({ offsetM }) => offsetM);
@@ -40,8 +41,17 @@ export function fitGate(placement: GatePlacement, steps: readonly CrossingStep[]
     ...createGateLine(placement).getPointAtOffset(medianM),
     headingDeg,
     halfWidthM: Math.max(
-      DEFAULT_HALF_WIDTH_M,
+      TRACK_HALF_WIDTH_M,
       ...offsetsM.map((offsetM) => Math.abs(offsetM - medianM) + WIDTH_MARGIN_M),
     ),
   });
+}
+
+/** Widens a fitted gate for a pass at racing speed that GPS drift has put just beside it. */
+export function widenGate(gate: Gate, step: CrossingStep, racingSpeedMps: number): Gate {
+  const { offsetM, speedMps, isInGap } = measurePass(createGateLine(gate), step);
+  const distanceM = Math.abs(offsetM);
+  const isRacing = !isInGap && speedMps >= MIN_RACING_SPEED_FRACTION * racingSpeedMps;
+  const isWithinSpread = distanceM > gate.halfWidthM && distanceM <= MAX_LINE_SPREAD_M;
+  return isRacing && isWithinSpread ? roundGate({ ...gate, halfWidthM: distanceM + WIDTH_MARGIN_M }) : gate;
 }

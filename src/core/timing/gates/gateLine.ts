@@ -1,12 +1,14 @@
 import { computeHeadingDeg, createLocalProjection, wrapAngleDeg, type GeoPoint } from '../../telemetry/geodesy';
 import type { GatePlacement } from '../../telemetry/lap';
 import { RAD_PER_DEG } from '../../telemetry/units';
-import { computeCurveOffsetM } from '../paths/lapPath';
+import { computeCurveOffsetM, getPlacementAtDistance, type LapPath } from '../paths/lapPath';
+import { MAX_LINE_OFFSET_M } from '../paths/pathMatcher';
 import type { TrackPoint } from './trackPoint';
 
 /** A reported heading further than this from the direction between the two fixes is wrong. */
 const MAX_HEADING_DEVIATION_DEG = 60;
 const CURVE_ITERATION_COUNT = 4;
+const SAME_GATE_TOLERANCE_M = 5;
 
 /** The unbounded line on which a gate lies. */
 interface GateLine {
@@ -49,8 +51,17 @@ export function createGateLine(placement: GatePlacement): GateLine {
   };
 }
 
+export function startsAtGate(path: LapPath, gate: GatePlacement): boolean {
+  const { getAlongM, getOffsetM } = createGateLine(gate);
+  const start = getPlacementAtDistance(path, 0);
+  return Math.abs(getAlongM(start)) <= SAME_GATE_TOLERANCE_M && Math.abs(getOffsetM(start)) <= MAX_LINE_OFFSET_M;
+}
+
 /** Returns how far right of the chord the path runs at a fraction of it, per meter of chord. */
-function createBulgeFunction({ before, after }: CrossingStep, chordHeadingDeg: number): (fraction: number) => number {
+function createCurveOffsetFunction(
+  { before, after }: CrossingStep,
+  chordHeadingDeg: number,
+): (fraction: number) => number {
   const deviationsDeg = [before, after].map(({ reportedHeadingDeg }) =>
     wrapAngleDeg(reportedHeadingDeg - chordHeadingDeg),
   );
@@ -68,10 +79,10 @@ export function measurePass(line: GateLine, step: CrossingStep): GatePass {
   const [beforeAlongM, beforeOffsetM] = [line.getAlongM(before), line.getOffsetM(before)];
   const [chordAlongM, chordOffsetM] = [line.getAlongM(after) - beforeAlongM, line.getOffsetM(after) - beforeOffsetM];
   const headingDeg = line.headingDeg + computeHeadingDeg(chordOffsetM, chordAlongM);
-  const getBulge = createBulgeFunction(step, headingDeg);
+  const getCurveOffset = createCurveOffsetFunction(step, headingDeg);
   let fraction = 0;
   for (let count = 0; count <= CURVE_ITERATION_COUNT; count++) {
-    fraction = Math.max(0, Math.min(1, (chordOffsetM * getBulge(fraction) - beforeAlongM) / chordAlongM));
+    fraction = Math.max(0, Math.min(1, (chordOffsetM * getCurveOffset(fraction) - beforeAlongM) / chordAlongM));
   }
   const interpolateValue = (from: number, to: number): number => from + fraction * (to - from);
   const speedMps = Math.sqrt(interpolateValue(before.speedMps ** 2, after.speedMps ** 2));
@@ -80,7 +91,7 @@ export function measurePass(line: GateLine, step: CrossingStep): GatePass {
     before,
     after,
     timeMs: Math.round(before.timeMs + timeFraction * (after.timeMs - before.timeMs)),
-    offsetM: beforeOffsetM + fraction * chordOffsetM + chordAlongM * getBulge(fraction),
+    offsetM: beforeOffsetM + fraction * chordOffsetM + chordAlongM * getCurveOffset(fraction),
     headingDeg,
     speedMps,
     totalDistanceM: interpolateValue(before.totalDistanceM, after.totalDistanceM),

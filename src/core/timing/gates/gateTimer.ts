@@ -1,9 +1,19 @@
 import { wrapAngleDeg } from '../../telemetry/geodesy';
 import { isWholeLap, type Gate, type GatePlacement, type Lap, type RunningLap } from '../../telemetry/lap';
-import { DEFAULT_HALF_WIDTH_M, fitGate } from './fitGate';
+import type { LapPath } from '../paths/lapPath';
+import { TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
+import { fitGate, widenGate } from './fitGate';
 import { createGateLine, measurePass, type CrossingStep, type GatePass } from './gateLine';
-import { classifyLap, estimateNorms, type LapNorms, type LapSpan } from './lapClassifier';
-import { computeSeparationM, MIN_MOVING_SPEED_MPS, type TrackPoint } from './trackPoint';
+import {
+  classifyLap,
+  estimateNorms,
+  getSpanLengthM,
+  MAX_PIT_LANE_SPEED_MPS,
+  type LapNorms,
+  type LapSpan,
+} from './lapClassifier';
+import type { TrackHistory } from './trackHistory';
+import { computeSeparationM, getTravelHeadingDeg, MIN_MOVING_SPEED_MPS, type TrackPoint } from './trackPoint';
 
 /** A gate can be placed 20 m beside the racing line, which itself varies. The next straight can be 31 m away. */
 const SEARCH_HALF_WIDTH_M = 30;
@@ -12,7 +22,6 @@ const MAX_HEADING_ERROR_DEG = 65;
 /** Two passes make a lap only with this much riding between them, which also went this far from the first. */
 const MIN_LAP_LENGTH_M = 100;
 const MIN_DEPARTURE_M = 20;
-const MAX_PIT_LANE_SPEED_MPS = 20;
 /** After this many whole laps, the gate, the norms and those laps are final, which bounds the work per pass. */
 const CALIBRATION_LAP_COUNT = 8;
 
@@ -29,17 +38,26 @@ export interface GateTimer {
   /** True once the vehicle has passed through the gate or beside it. */
   hasPass: () => boolean;
   getTiming: () => GateTiming;
+  /** Of the latest whole lap, or 0. */
+  getLapLengthM: () => number;
 }
 
 interface RecordedStep extends CrossingStep {
   /** How many times the vehicle had left the line's surroundings before this step. */
   departureCount: number;
+  /** Of the lap that ends here. It is kept because the history can be shorter than the calibration. */
+  route?: { startPoint: TrackPoint; path: LapPath | null };
+}
+
+function getInterval({ start, end }: Pick<LapSpan, 'start' | 'end'>): Pick<Lap, 'startMs' | 'durationMs'> {
+  return { startMs: start.timeMs, durationMs: end.timeMs - start.timeMs };
 }
 
 /** `lastIndex` is that of the pass that began the running lap, or -1. */
 function pairPasses(
   gate: Gate,
   steps: readonly RecordedStep[],
+  history: TrackHistory,
 ): { spans: LapSpan[]; passes: GatePass[]; lastIndex: number } {
   const line = createGateLine(gate);
   const passes = steps.map((step) => measurePass(line, step));
@@ -49,29 +67,34 @@ function pairPasses(
     if (Math.abs(end.offsetM) > gate.halfWidthM) return;
     if (lastIndex >= 0) {
       const start = passes[lastIndex];
-      const hasDeparted = steps[index].departureCount > steps[lastIndex].departureCount;
+      const step = steps[index];
+      const hasDeparted = step.departureCount > steps[lastIndex].departureCount;
       if (!hasDeparted || end.totalDistanceM - start.totalDistanceM < MIN_LAP_LENGTH_M) return;
-      spans.push({ start, end, bypasses: passes.slice(lastIndex + 1, index) });
+      if (step.route?.startPoint !== start.before)
+        step.route = { startPoint: start.before, path: history.buildPath(getInterval({ start, end })) };
+      spans.push({ start, end, path: step.route.path });
     }
     lastIndex = index;
   });
   return { spans, passes, lastIndex };
 }
 
-export function createGateTimer(placement: GatePlacement): GateTimer {
+/** `history` must already hold each point that is pushed. */
+export function createGateTimer(placement: GatePlacement, history: TrackHistory): GateTimer {
   const placedLine = createGateLine(placement);
   const searchHalfWidthM = Math.max(SEARCH_HALF_WIDTH_M, placement.halfWidthM ?? 0);
   let timing: GateTiming = { gate: fitGate(placement, []), laps: [], runningLap: null };
   let calibration: { gate: Gate; norms: LapNorms; laps: readonly Lap[] } | null = null;
   let steps: RecordedStep[] = [];
+  let lapLengthM = 0;
   let departureCount = 0;
   let departureOrigin: TrackPoint | null = null;
   let previousAlongM: number | undefined;
 
   function isForwardPass(step: CrossingStep): boolean {
     const { offsetM, headingDeg, speedMps, isInGap } = measurePass(placedLine, step);
-    // One step's direction is noisy, and that of the last few meters lags in a corner.
-    const isOblique = [headingDeg, step.after.headingDeg].every(
+    // One step's direction is noisy, and the smoothed one lags in a corner.
+    const isOblique = [headingDeg, getTravelHeadingDeg(step.after)].every(
       (estimateDeg) => Math.abs(wrapAngleDeg(estimateDeg - placement.headingDeg)) > MAX_HEADING_ERROR_DEG,
     );
     const isJump = step.after.jumpCount > step.before.jumpCount;
@@ -82,18 +105,18 @@ export function createGateTimer(placement: GatePlacement): GateTimer {
 
   /** With nothing to compare it to yet, a slow pass well beside the placement is most likely the pit exit. */
   function isLeavingPits({ speedMps, after }: GatePass): boolean {
-    const halfWidthM = placement.halfWidthM ?? DEFAULT_HALF_WIDTH_M;
+    const halfWidthM = placement.halfWidthM ?? TRACK_HALF_WIDTH_M;
     return speedMps < MAX_PIT_LANE_SPEED_MPS && Math.abs(placedLine.getOffsetM(after)) > halfWidthM;
   }
 
   function updateTiming(): void {
     const gate = calibration?.gate ?? fitGate(placement, steps);
-    const { spans, passes, lastIndex } = pairPasses(gate, steps);
+    const { spans, passes, lastIndex } = pairPasses(gate, steps, history);
     const norms = calibration?.norms ?? estimateNorms(spans);
     const laps = [...(calibration?.laps ?? [])];
     for (const span of spans) {
-      const times = { startMs: span.start.timeMs, durationMs: span.end.timeMs - span.start.timeMs };
-      laps.push({ index: laps.length + 1, ...times, kind: classifyLap(span, norms), source: 'automatic' });
+      laps.push({ index: laps.length + 1, ...getInterval(span), kind: classifyLap(span, norms), source: 'automatic' });
+      if (isWholeLap(laps[laps.length - 1])) lapLengthM = getSpanLengthM(span);
     }
     const isRunning = lastIndex >= 0 && (laps.length > 0 || !isLeavingPits(passes[lastIndex]));
     timing = {
@@ -118,10 +141,13 @@ export function createGateTimer(placement: GatePlacement): GateTimer {
       if (!(beforeM < 0 && previousAlongM >= 0) || !isForwardPass({ before, after })) return false;
       steps.push({ before, after, departureCount });
       departureOrigin ??= after;
+      if (calibration !== null && placement.halfWidthM === undefined)
+        calibration.gate = widenGate(calibration.gate, { before, after }, calibration.norms.fastestPass.speedMps);
       updateTiming();
       return true;
     },
     hasPass: () => steps.length > 0,
     getTiming: () => timing,
+    getLapLengthM: () => lapLengthM,
   };
 }

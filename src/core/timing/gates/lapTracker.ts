@@ -3,12 +3,13 @@ import { isLapOfCircuit, type Circuit, type CircuitRepository } from '../circuit
 import { chooseGatePlacement } from './chooseGatePlacement';
 import { createGateTimer, type GateTimer, type GateTiming } from './gateTimer';
 import { createLoopDetector } from './loopDetector';
+import { createOutlierFilter } from './outlierFilter';
 import { createTrackHistory, type TrackHistory } from './trackHistory';
-import { computeSeparationM, createTrackPointBuilder, type TimingFix, type TrackPoint } from './trackPoint';
+import { computeSeparationM, type TimingFix, type TrackPoint } from './trackPoint';
 
 /** Saved circuits are looked up within this range, and again after moving half of it. */
 const CIRCUIT_SEARCH_RANGE_M = 2000;
-/** Another gate takes over when it explains this much more of the ride, so that two on one lap do not alternate. */
+/** Another gate takes over when its score is this much higher, so that two on one lap do not alternate. */
 const TAKEOVER_FACTOR = 1.4;
 /** Makes a recognized circuit's own gate take over from any other on the same laps. */
 const RECOGNIZED_CIRCUIT_WEIGHT = 3;
@@ -21,8 +22,8 @@ export interface LapTrackerOptions {
 
 /** Times laps from fixes, live or from a file. */
 export interface LapTracker {
-  /** Times must strictly increase. */
-  pushFix: (fix: TimingFix) => TrackPoint;
+  /** Times must strictly increase. Returns the newest point that the outlier filter released, if any. */
+  pushFix: (fix: TimingFix) => TrackPoint | null;
   /** Null until there is a gate. The same object until the timing changes. */
   getTiming: () => GateTiming | null;
   /** The saved circuit whose gate is in use, unless the laps so far have another shape. */
@@ -38,26 +39,24 @@ interface Candidate {
   isRecognized: boolean | null;
 }
 
-function createCandidate(gate: GatePlacement, circuit: Circuit | null = null): Candidate {
-  return { timer: createGateTimer(gate), circuit, isRecognized: null };
-}
-
+/** The distance of the whole laps, weighted by their speed, so that the circuit outweighs a loop in the paddock. */
 function computeScore({ timer, isRecognized }: Candidate): number {
-  const totalMs = timer
-    .getTiming()
-    .laps.filter(isWholeLap)
-    .reduce((sumMs, { durationMs }) => sumMs + durationMs, 0);
-  return totalMs * (isRecognized ? RECOGNIZED_CIRCUIT_WEIGHT : 1);
+  const wholeLaps = timer.getTiming().laps.filter(isWholeLap);
+  const score = wholeLaps.reduce((sum, { durationMs }) => sum + timer.getLapLengthM() ** 2 / durationMs, 0);
+  return score * (isRecognized ? RECOGNIZED_CIRCUIT_WEIGHT : 1);
 }
 
 export function createLapTracker({ gate, listNearbyCircuits }: LapTrackerOptions = {}): LapTracker {
-  const buildTrackPoint = createTrackPointBuilder();
   const history = createTrackHistory();
   const loopDetector = createLoopDetector();
   let active = gate === undefined ? null : createCandidate(gate);
   let candidates = active === null ? [] : [active];
-  let previousPoint: TrackPoint | null = null;
+  let latestPoint: TrackPoint | null = null;
   let searchPoint: TrackPoint | null = null;
+
+  function createCandidate(placement: GatePlacement, circuit: Circuit | null = null): Candidate {
+    return { timer: createGateTimer(placement, history), circuit, isRecognized: null };
+  }
 
   function updateNearbyCircuits(point: TrackPoint): void {
     if (searchPoint !== null && computeSeparationM(searchPoint, point) < CIRCUIT_SEARCH_RANGE_M / 2) return;
@@ -103,13 +102,17 @@ export function createLapTracker({ gate, listNearbyCircuits }: LapTrackerOptions
     if (loopStartMs !== null) addDetectedGate(loopStartMs);
   }
 
+  const filterFix = createOutlierFilter((point) => {
+    history.pushPoint(point);
+    if (latestPoint !== null) pushStep(latestPoint, point);
+    latestPoint = point;
+  });
+
   return {
     pushFix(fix) {
-      const point = buildTrackPoint(fix);
-      history.pushPoint(point);
-      if (previousPoint !== null) pushStep(previousPoint, point);
-      previousPoint = point;
-      return point;
+      const previousPoint = latestPoint;
+      filterFix(fix);
+      return latestPoint === previousPoint ? null : latestPoint;
     },
     getTiming: () => active?.timer.getTiming() ?? null,
     getCircuit: () => (active === null || active.isRecognized === false ? null : active.circuit),

@@ -1,5 +1,5 @@
 import { RAD_PER_DEG } from '../../telemetry/units';
-import { computeSeparationM, type TrackPoint } from './trackPoint';
+import { computeSeparationM, isContinuous, type TrackPoint } from './trackPoint';
 
 const MIN_SPEED_MPS = 5;
 const MAX_SEPARATION_M = 12;
@@ -83,8 +83,7 @@ export function createLoopDetector(): LoopDetector {
 
   return {
     pushStep(before, after) {
-      const isMeasured = after.totalGapMs === before.totalGapMs && after.jumpCount === before.jumpCount;
-      if (!isMeasured || after.speedMps < MIN_SPEED_MPS) return null;
+      if (!isContinuous(before, after) || after.speedMps < MIN_SPEED_MPS) return null;
       const stepM = computeSeparationM(before, after);
       if (stepM > MIN_LOOP_LENGTH_M) return null;
       let loopStartMs: number | null = null;

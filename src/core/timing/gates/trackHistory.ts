@@ -16,7 +16,7 @@ export interface TrackHistory {
   /** The points after `startMs`, up to `endMs`. */
   listPoints: (startMs: number, endMs?: number) => TrackPoint[];
   /** Null for a lap that began before the oldest point. */
-  buildPath: (lap: Lap) => LapPath | null;
+  buildPath: (lap: Pick<Lap, 'startMs' | 'durationMs'>) => LapPath | null;
 }
 
 export function createTrackHistory(): TrackHistory {

@@ -1,11 +1,12 @@
 import { computeHeadingDeg, createLocalProjection, type GeoPoint, type LocalProjection } from '../../telemetry/geodesy';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
+import type { FixColumns } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
 
 /** Below this speed, a change of position is GPS drift. */
 export const MIN_MOVING_SPEED_MPS = 2;
-/** Long enough for position noise not to turn the heading. */
-const HEADING_BASELINE_M = 5;
+/** Long enough for position noise not to dominate a velocity. */
+const VELOCITY_BASELINE_S = 0.5;
 /** A step longer than the speeds explain, by this factor and this margin, is an error of position or time. */
 const JUMP_FACTOR = 1.5;
 const JUMP_MARGIN_M = 30;
@@ -26,9 +27,13 @@ export interface TrackPoint extends GeoPoint {
   /** From the first fix. */
   eastM: number;
   northM: number;
+  /** The velocity from the latest positions. NaN for the first point. */
+  eastMps: number;
+  northMps: number;
+  /** The reported speed, else that of the velocity. */
   speedMps: number;
-  /** From the positions of the last few meters. NaN at a standstill and just after one. */
-  headingDeg: number;
+  /** How much the step to this point differs from the distance that the reported speeds give. */
+  stepErrorM: number;
   topSpeedMps: number;
   totalDistanceM: number;
   totalStoppedMs: number;
@@ -36,52 +41,58 @@ export interface TrackPoint extends GeoPoint {
   jumpCount: number;
 }
 
-/** Returns a function that must be given one recording's fixes in order. */
-export function createTrackPointBuilder(): (fix: TimingFix) => TrackPoint {
-  let projection: LocalProjection | undefined;
-  let previous: TrackPoint | undefined;
-  let headingOrigin: TrackPoint | undefined;
-
-  function updateHeading(point: TrackPoint, previousHeadingDeg: number): void {
-    headingOrigin ??= point;
-    const eastM = point.eastM - headingOrigin.eastM;
-    const northM = point.northM - headingOrigin.northM;
-    if (point.speedMps < MIN_MOVING_SPEED_MPS) {
-      headingOrigin = point;
-    } else if (eastM * eastM + northM * northM < HEADING_BASELINE_M * HEADING_BASELINE_M) {
-      point.headingDeg = previousHeadingDeg;
-    } else {
-      point.headingDeg = computeHeadingDeg(eastM, northM);
-      headingOrigin = point;
-    }
-  }
-
-  return (fix) => {
-    projection ??= createLocalProjection(fix);
-    const point: TrackPoint = {
-      timeMs: fix.timeMs,
-      latitudeDeg: fix.latitudeDeg,
-      longitudeDeg: fix.longitudeDeg,
-      accuracyM: fix.accuracyM,
-      reportedHeadingDeg: fix.headingDeg,
-      eastM: projection.getEastM(fix.longitudeDeg),
-      northM: projection.getNorthM(fix.latitudeDeg),
-      speedMps: fix.speedKmh / KMH_PER_MPS,
-      headingDeg: NaN,
-      topSpeedMps: 0,
-      totalDistanceM: 0,
-      totalStoppedMs: 0,
-      totalGapMs: 0,
-      jumpCount: 0,
-    };
-    if (previous !== undefined) accumulateTotals(previous, point);
-    updateHeading(point, previous?.headingDeg ?? NaN);
-    previous = point;
-    return point;
+export function getTimingFix(fixes: FixColumns, index: number): TimingFix {
+  return {
+    timeMs: fixes.timeMs[index],
+    latitudeDeg: fixes.latitudeDeg[index],
+    longitudeDeg: fixes.longitudeDeg[index],
+    speedKmh: fixes.speedKmh[index],
+    headingDeg: fixes.headingDeg[index],
+    accuracyM: fixes.accuracyM[index],
   };
 }
 
-function accumulateTotals(previous: TrackPoint, point: TrackPoint): void {
+export function buildTrackPoint(fix: TimingFix, previous: TrackPoint | null, projection: LocalProjection): TrackPoint {
+  const point: TrackPoint = {
+    timeMs: fix.timeMs,
+    latitudeDeg: fix.latitudeDeg,
+    longitudeDeg: fix.longitudeDeg,
+    accuracyM: fix.accuracyM,
+    reportedHeadingDeg: fix.headingDeg,
+    eastM: projection.getEastM(fix.longitudeDeg),
+    northM: projection.getNorthM(fix.latitudeDeg),
+    eastMps: NaN,
+    northMps: NaN,
+    speedMps: fix.speedKmh / KMH_PER_MPS,
+    stepErrorM: 0,
+    topSpeedMps: 0,
+    totalDistanceM: 0,
+    totalStoppedMs: 0,
+    totalGapMs: 0,
+    jumpCount: 0,
+  };
+  if (previous !== null) applyStep(previous, point);
+  return point;
+}
+
+/** Returns a function that must be given one recording's fixes in order. */
+export function createTrackPointBuilder(): (fix: TimingFix) => TrackPoint {
+  let projection: LocalProjection | undefined;
+  let previous: TrackPoint | null = null;
+  return (fix) => (previous = buildTrackPoint(fix, previous, (projection ??= createLocalProjection(fix))));
+}
+
+/** `stepScale` converts the step from `previous` to a velocity. */
+function updateVelocity(previous: TrackPoint, point: TrackPoint, intervalS: number, stepScale: number): void {
+  point.eastMps = (point.eastM - previous.eastM) * stepScale;
+  point.northMps = (point.northM - previous.northM) * stepScale;
+  if (intervalS >= VELOCITY_BASELINE_S || Number.isNaN(previous.eastMps)) return;
+  const previousWeight = 1 - intervalS / VELOCITY_BASELINE_S;
+  point.eastMps += previousWeight * (previous.eastMps - point.eastMps);
+  point.northMps += previousWeight * (previous.northMps - point.northMps);
+}
+
+function applyStep(previous: TrackPoint, point: TrackPoint): void {
   const intervalMs = point.timeMs - previous.timeMs;
   const intervalS = intervalMs / 1000;
   const stepM = computeSeparationM(previous, point);
@@ -89,15 +100,28 @@ function accumulateTotals(previous: TrackPoint, point: TrackPoint): void {
   const isGap = intervalMs > MAX_FIX_GAP_MS;
   const explainedM = Math.max(previous.speedMps, point.speedMps || 0) * intervalS;
   const isJump = !isGap && stepM > JUMP_FACTOR * explainedM + JUMP_MARGIN_M;
-  if (Number.isNaN(point.speedMps))
-    point.speedMps = Math.min(stepM, explainedM + JUMP_MARGIN_M * intervalS) / intervalS;
+  const riddenFraction = isJump ? (explainedM + JUMP_MARGIN_M * intervalS) / stepM : 1;
+  updateVelocity(previous, point, intervalS, Math.min(1, riddenFraction) / intervalS);
+  const hasSpeed = !Number.isNaN(point.speedMps);
+  if (!hasSpeed) point.speedMps = Math.hypot(point.eastMps, point.northMps);
   const meanSpeedMps = (previous.speedMps + point.speedMps) / 2;
   const isStopped = meanSpeedMps < MIN_MOVING_SPEED_MPS;
+  if (hasSpeed && !isGap) point.stepErrorM = Math.abs(stepM - meanSpeedMps * intervalS);
   point.topSpeedMps = Math.max(previous.topSpeedMps, Math.min(previous.speedMps, point.speedMps));
   point.totalDistanceM = previous.totalDistanceM + (isStopped ? 0 : meanSpeedMps * intervalS);
   point.totalStoppedMs = previous.totalStoppedMs + (isStopped ? intervalMs : 0);
   point.totalGapMs = previous.totalGapMs + (isGap ? intervalMs : 0);
   point.jumpCount = previous.jumpCount + (isJump ? 1 : 0);
+}
+
+/** From the positions, because a reported heading can be absent or wrong. NaN at a standstill. */
+export function getTravelHeadingDeg({ eastMps, northMps, speedMps }: TrackPoint): number {
+  return speedMps < MIN_MOVING_SPEED_MPS ? NaN : computeHeadingDeg(eastMps, northMps);
+}
+
+/** True when neither a gap nor a jump lies between the two points. */
+export function isContinuous(from: TrackPoint, to: TrackPoint): boolean {
+  return to.totalGapMs === from.totalGapMs && to.jumpCount === from.jumpCount;
 }
 
 type PlanarPoint = Pick<TrackPoint, 'eastM' | 'northM'>;

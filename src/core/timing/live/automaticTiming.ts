@@ -105,7 +105,7 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
       result.timing = tracker.getTiming();
       if (!isAutomatic()) return;
       if (result.timing !== null && result.timing !== previousTiming) showTiming(result.timing, originMs);
-      deltaStore.setState(computeDelta(point), true);
+      if (point !== null) deltaStore.setState(computeDelta(point), true);
     }
 
     if (isAutomatic()) lapTimer.setAutomaticLaps(IDLE_LAP_TIMER_STATE);

@@ -1,6 +1,6 @@
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { isGpsPoor } from '../gates/lapClassifier';
-import type { TrackPoint } from '../gates/trackPoint';
+import { getTravelHeadingDeg, type TrackPoint } from '../gates/trackPoint';
 import { interpolateAtDistance, type LapPath } from '../paths/lapPath';
 import { MAX_LINE_OFFSET_M, PathMatcher } from '../paths/pathMatcher';
 
@@ -43,11 +43,11 @@ export function createDeltaFollower(reference: LapPath, startMs: number): (point
     const followedM = matcher.followPosition(eastM, northM, point.totalDistanceM - previousDistanceM);
     previousDistanceM = point.totalDistanceM;
     if (matcher.offsetM <= MAX_LINE_OFFSET_M) {
-      // One stray position must not start a search, which could match it to another part of the circuit.
+      // One outlier must not start a search, which could match it to another part of the circuit.
       nextSearchMs = point.timeMs + 2 * SEARCH_INTERVAL_MS;
     } else if (point.timeMs >= nextSearchMs) {
       nextSearchMs = point.timeMs + SEARCH_INTERVAL_MS;
-      matcher.locatePosition(eastM, northM, point.headingDeg);
+      matcher.locatePosition(eastM, northM, getTravelHeadingDeg(point));
       if (matcher.offsetM > MAX_LINE_OFFSET_M / 2) matcher.distanceM = followedM;
       return null;
     }

@@ -1,16 +1,14 @@
 import { findBestLap, type Gate, type Lap } from '../../telemetry/lap';
-import { createGateLine } from '../gates/gateLine';
+import { startsAtGate } from '../gates/gateLine';
 import type { GateTiming } from '../gates/gateTimer';
 import type { LapTracker } from '../gates/lapTracker';
 import type { TrackPoint } from '../gates/trackPoint';
-import { getPlacementAtDistance, type LapPath } from '../paths/lapPath';
-import { MAX_LINE_OFFSET_M } from '../paths/pathMatcher';
+import type { LapPath } from '../paths/lapPath';
 import { createDeltaFollower } from './deltaFollower';
 import { NO_DELTA, type DeltaReference, type LiveDeltaState } from './liveDeltaState';
 
 /** Centering the gate moves a lap's start by a few milliseconds. */
 const SAME_LAP_TOLERANCE_MS = 500;
-const SAME_GATE_TOLERANCE_M = 5;
 
 interface CircuitBest {
   circuitId: string;
@@ -23,12 +21,6 @@ interface LiveDeltaDependencies {
   getPreferredReference: () => DeltaReference;
   /** Never rejects. */
   loadPersonalBestPath: (circuitId: string) => Promise<LapPath | null>;
-}
-
-function startsAtGate(path: LapPath, gate: Gate): boolean {
-  const { getAlongM, getOffsetM } = createGateLine(gate);
-  const start = getPlacementAtDistance(path, 0);
-  return Math.abs(getAlongM(start)) <= SAME_GATE_TOLERANCE_M && Math.abs(getOffsetM(start)) <= MAX_LINE_OFFSET_M;
 }
 
 /** Returns a function that takes each point that `tracker` returns during one recording. */

@@ -28,10 +28,10 @@ export class PathMatcher {
     this.distanceM = startDistanceM;
   }
 
-  /** Searches the whole path for the nearest point ridden within 60° of `headingDeg`; NaN accepts any direction. */
-  locatePosition(eastM: number, northM: number, headingDeg: number): number {
-    const halfLengthM = this.path.lengthM / 2;
-    this.distanceM = this.searchWindow(eastM, northM, headingDeg, halfLengthM, halfLengthM, 0);
+  /** Searches from `startM` on for the nearest point ridden within 60° of `headingDeg`; NaN accepts any direction. */
+  locatePosition(eastM: number, northM: number, headingDeg: number, startM = 0): number {
+    const halfLengthM = (this.path.lengthM - startM) / 2;
+    this.distanceM = this.searchWindow(eastM, northM, headingDeg, startM + halfLengthM, halfLengthM, 0);
     return this.distanceM;
   }
 
@@ -94,9 +94,18 @@ export class PathMatcher {
 }
 
 /** The nearest point of `path` that is ridden in the placement's direction, or in any direction for a NaN heading. */
-export function locatePlacement(path: LapPath, placement: GatePlacement): { distanceM: number; offsetM: number } {
+export function locatePlacement(
+  path: LapPath,
+  placement: GatePlacement,
+  startM = 0,
+): { distanceM: number; offsetM: number } {
   const { getEastM, getNorthM } = path.projection;
   const matcher = new PathMatcher(path);
-  matcher.locatePosition(getEastM(placement.longitudeDeg), getNorthM(placement.latitudeDeg), placement.headingDeg);
+  matcher.locatePosition(
+    getEastM(placement.longitudeDeg),
+    getNorthM(placement.latitudeDeg),
+    placement.headingDeg,
+    startM,
+  );
   return matcher;
 }

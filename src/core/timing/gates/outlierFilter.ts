@@ -1,0 +1,60 @@
+import { createLocalProjection, type LocalProjection } from '../../telemetry/geodesy';
+import { KMH_PER_MPS } from '../../telemetry/units';
+import { buildTrackPoint, type TimingFix, type TrackPoint } from './trackPoint';
+
+const MAX_ACCELERATION_MPS2 = 20;
+/** Cornering and a change of acceleration make a step differ from its mean speed's distance by this much. */
+const MAX_STEP_ERROR_MPS2 = 2;
+const POSITION_MARGIN_M = 5;
+const SPEED_MARGIN_MPS = 5;
+
+/** True when a vehicle at `previous` cannot have reached `point`'s position or speed. */
+function isImplausible(previous: TrackPoint, point: TrackPoint): boolean {
+  const intervalS = (point.timeMs - previous.timeMs) / 1000;
+  const maxSpeedChangeMps = MAX_ACCELERATION_MPS2 * intervalS;
+  const eastErrorM = point.eastM - previous.eastM - previous.eastMps * intervalS;
+  const northErrorM = point.northM - previous.northM - previous.northMps * intervalS;
+  // The velocity is half a second old at `previous`.
+  const maxErrorM = POSITION_MARGIN_M + (maxSpeedChangeMps * (intervalS + 1)) / 2;
+  return (
+    eastErrorM * eastErrorM + northErrorM * northErrorM > maxErrorM * maxErrorM ||
+    point.stepErrorM > POSITION_MARGIN_M + MAX_STEP_ERROR_MPS2 * intervalS * intervalS ||
+    Math.abs(point.speedMps - previous.speedMps) > SPEED_MARGIN_MPS + maxSpeedChangeMps
+  );
+}
+
+/** A receiver without a new solution repeats its last position with a new time. */
+function isStale(previous: TrackPoint, { latitudeDeg, longitudeDeg, speedKmh }: TimingFix): boolean {
+  if (latitudeDeg !== previous.latitudeDeg || longitudeDeg !== previous.longitudeDeg) return false;
+  return (Number.isNaN(speedKmh) ? previous.speedMps : speedKmh / KMH_PER_MPS) > SPEED_MARGIN_MPS;
+}
+
+/**
+ * Returns a function that takes one recording's fixes in order, and passes on their points, without stale fixes and
+ * outliers. An implausible fix waits for the next one, which shows whether it was an outlier or a lasting change.
+ */
+export function createOutlierFilter(pushPoint: (point: TrackPoint) => void): (fix: TimingFix) => void {
+  let projection: LocalProjection | undefined;
+  let previous: TrackPoint | null = null;
+  let pendingPoint: TrackPoint | null = null;
+
+  function acceptPoint(point: TrackPoint): void {
+    previous = point;
+    pendingPoint = null;
+    pushPoint(point);
+  }
+
+  return function pushFix(fix) {
+    if (previous !== null && isStale(previous, fix)) return;
+    projection ??= createLocalProjection(fix);
+    const point = buildTrackPoint(fix, previous, projection);
+    if (previous === null || !isImplausible(previous, point)) {
+      acceptPoint(point);
+    } else if (pendingPoint === null) {
+      pendingPoint = point;
+    } else {
+      acceptPoint(pendingPoint);
+      pushFix(fix);
+    }
+  };
+}
