@@ -6,17 +6,19 @@ const PAGE_CSS = `
   body { display: flex; background: #24262a; color: #f2f2f2; font: 14px system-ui, sans-serif; color-scheme: dark; }
   #root { display: none; }
   main { flex: 1; display: flex; overflow: auto; }
-  iframe { flex: none; margin: auto; border: 10px solid #000; border-radius: 22px; outline: 2px solid #5b5f66; background: #000;
+  iframe { flex: none; margin: auto; border: 10px solid #000; border-radius: 10px; outline: 2px solid #5b5f66; background: #000;
     width: ${PHONE_SIZE.shortSide}px; height: clamp(${PHONE_SIZE.minLongSide}px, 100vh - 48px, ${PHONE_SIZE.longSide}px); }
   iframe.landscape { height: ${PHONE_SIZE.shortSide}px;
     width: clamp(${PHONE_SIZE.minLongSide}px, 100vw - ${PANEL_WIDTH + 48}px, ${PHONE_SIZE.longSide}px); }
   aside { box-sizing: border-box; width: ${PANEL_WIDTH}px; padding: 4px 20px 20px; overflow-y: auto; background: #17181b; }
-  h1 { font-size: 18px; }
+  h1 { margin-bottom: 4px; font-size: 18px; }
+  h1 + p { margin-bottom: 16px; }
   fieldset { display: flex; flex-wrap: wrap; gap: 8px; min-width: 0; margin: 0; padding: 8px 0 16px; border: 0; border-top: 1px solid #44474d; }
   legend { padding: 0 8px 0 0; font-weight: 600; }
   label { display: flex; align-items: center; justify-content: space-between; gap: 12px; width: 100%; white-space: nowrap; }
   p { width: 100%; margin: 0; color: #bfc3c9; }
   button, select { min-height: 30px; padding: 0 12px; font: inherit; }
+  button.primary { border: 0; border-radius: 3px; background: #fff; color: #000; font-weight: 600; }
 `;
 
 /** A window that is not phone-sized shows the app in a frame, which gives it a phone's viewport. */

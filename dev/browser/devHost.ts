@@ -14,6 +14,8 @@ import { presentSharedItem } from './shareAsDownload';
 
 /** Long enough for the first fix to arrive. */
 const WARM_UP_MS = 1000;
+/** Fast playback puts the clock ahead of real time. A reload continues from there, so that sessions stay in order. */
+const EPOCH_STORAGE_KEY = 'simulatedEpochMs';
 
 export interface DevHost extends SimulatedApp {
   builtInRide: GeneratedRide;
@@ -41,10 +43,11 @@ export async function createDevHost(): Promise<DevHost> {
   const { fileStore, database, eraseStorage } = await openBrowserStorage();
   const builtInRide = generateRide();
   const clock = createVirtualClock({
-    startEpochMs: Date.now() - WARM_UP_MS,
+    startEpochMs: Math.max(Date.now() - WARM_UP_MS, Number(sessionStorage.getItem(EPOCH_STORAGE_KEY))),
     utcOffsetMin: -new Date().getTimezoneOffset(),
     yieldToEventLoop,
   });
+  addEventListener('pagehide', () => sessionStorage.setItem(EPOCH_STORAGE_KEY, String(clock.getEpochMs())));
   const simulator = createSimulator({
     clock,
     ride: builtInRide.ride,

@@ -3,20 +3,23 @@ import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../src/App';
+import { THEME } from '../../src/ui/theme';
 import { BrowserStreamPreview } from '../broadcast/BrowserStreamPreview';
 import { SimulatorPanel } from '../panel/SimulatorPanel';
 import { findPanelContainer } from './desktopPage';
 import { createDevHost } from './devHost';
 
 // Like a phone's toast, it does not intercept touches.
-const TOAST_OPTIONS = { style: { fontSize: 17, pointerEvents: 'none' } } as const;
+const TOAST_OPTIONS = {
+  style: { fontFamily: THEME.fonts.bold, fontSize: 18, justifyContent: 'center', pointerEvents: 'none' },
+} as const;
 
 export async function startDevApp(): Promise<void> {
   const host = await createDevHost();
   registerRootComponent(() => (
     <>
       <App services={host.services} StreamPreview={BrowserStreamPreview} />
-      <Toaster position="top-center" toastOptions={TOAST_OPTIONS} />
+      <Toaster position="bottom-center" toastOptions={TOAST_OPTIONS} />
     </>
   ));
   const panelContainer = findPanelContainer();

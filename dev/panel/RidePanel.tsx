@@ -38,7 +38,9 @@ export function RidePanel({ host }: { host: DevHost }): ReactNode {
 
   return (
     <PanelSection title="Bike">
-      <button onClick={() => reportOutcome('Demo', host.runDemo())}>Demo</button>
+      <button className="primary" onClick={() => reportOutcome('Demo', host.runDemo())}>
+        Demo
+      </button>
       <button disabled={isRiding} onClick={player.startRide}>
         Ride
       </button>

@@ -12,6 +12,7 @@ export function SimulatorPanel({ host }: { host: DevHost }): ReactNode {
   return (
     <>
       <h1>Trackside simulator</h1>
+      <p>Demo shows a full Console within seconds. REC on the phone, or Ride, starts the bike.</p>
       <RidePanel host={host} />
       <PhonePanel host={host} />
       <LeanPanel host={host} />

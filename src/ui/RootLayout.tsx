@@ -9,6 +9,8 @@ import { RecordingNotices } from './recording/RecordingNotices';
 const SCREEN_OPTIONS = {
   headerShown: false,
   autoHideHomeIndicator: true,
+  // From iOS 26 a drag anywhere goes back by default, which would take over the charts' cursor.
+  fullScreenGestureEnabled: false,
   contentStyle: { backgroundColor: PALETTE.background },
 };
 

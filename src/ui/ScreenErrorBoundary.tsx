@@ -1,16 +1,16 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { Button } from './components/Button';
 import { EmptyState } from './components/EmptyState';
 import { Screen } from './components/Screen';
+import { useIsRecording } from './hooks/useIsRecording';
 import { useServices } from './servicesContext';
 
 /** Replaces a screen that threw. The services are outside React, so a recording continues. */
 export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { logger, recorder } = useServices();
-  const isRecording = useStore(recorder.store, ({ recording }) => recording !== null);
+  const isRecording = useIsRecording();
   useEffect(() => logger.error('A screen failed to render', error), [logger, error]);
   return (
     <Screen title="Something went wrong">

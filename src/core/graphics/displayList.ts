@@ -38,6 +38,10 @@ export type DrawCommand =
 /** Painted in order. */
 export type DisplayList = readonly DrawCommand[];
 
+export function getInsetRect({ width, height }: Size, margin: number): Rect {
+  return { x: margin, y: margin, width: width - 2 * margin, height: height - 2 * margin };
+}
+
 function scaleCommand(command: DrawCommand, scale: number): DrawCommand {
   const scaled = { ...command };
   if (scaled.strokeWidth !== undefined) scaled.strokeWidth *= scale;

@@ -1,16 +1,12 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Session } from '../../core/recording/session';
 import { EmptyState } from '../components/EmptyState';
-import { ProgressBar } from '../components/ProgressBar';
-import { Screen, ScreenContent } from '../components/Screen';
+import { Screen } from '../components/Screen';
+import { MissingSession, UnloadedSession } from '../sessions/SessionStates';
 import { useRouteSession } from '../sessions/useRouteSession';
 import { AnalysisView } from './AnalysisView';
 import { useSessionAnalysis } from './useSessionAnalysis';
-
-/** From iOS 26, a swipe anywhere goes back by default, which would take every drag of the cursor to the right. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 function SessionAnalysisLoader({ session }: { session: Session }): ReactNode {
   const state = useSessionAnalysis(session);
@@ -18,17 +14,13 @@ function SessionAnalysisLoader({ session }: { session: Session }): ReactNode {
     return <AnalysisView session={session} analysis={state.analysis} />;
   return (
     <Screen title="Analysis" isScrollable={false}>
-      {state.status === 'loading' && (
-        <ScreenContent>
-          <ProgressBar label="Analyzing the session" fraction={state.fraction} />
-        </ScreenContent>
-      )}
-      {state.status === 'failed' && <EmptyState icon="error-outline" text="This session’s file could not be read." />}
-      {state.status === 'loaded' && (
+      {state.status === 'loaded' ? (
         <EmptyState
           icon="route"
           text="Analysis needs one whole lap of a circuit with GPS, and this session has none. Press REC before you ride out: the laps are then timed for you."
         />
+      ) : (
+        <UnloadedSession state={state} />
       )}
     </Screen>
   );
@@ -36,16 +28,10 @@ function SessionAnalysisLoader({ session }: { session: Session }): ReactNode {
 
 export function AnalysisScreen(): ReactNode {
   const session = useRouteSession();
+  if (session !== null) return <SessionAnalysisLoader key={session.id} session={session} />;
   return (
-    <>
-      <Stack.Screen options={SCREEN_OPTIONS} />
-      {session === null ? (
-        <Screen title="Analysis" isScrollable={false}>
-          <EmptyState icon="search-off" text="This session is no longer on the phone." />
-        </Screen>
-      ) : (
-        <SessionAnalysisLoader key={session.id} session={session} />
-      )}
-    </>
+    <Screen title="Analysis" isScrollable={false}>
+      <MissingSession />
+    </Screen>
   );
 }

@@ -17,11 +17,12 @@ import { ComparisonControls } from './ComparisonControls';
 import { CornerTable } from './CornerTable';
 import { CourseMapPanel } from './CourseMapPanel';
 import { DebriefList } from './DebriefList';
-import { LapSelectors, ReferenceNotice } from './LapSelectors';
+import { LapSelectors } from './LapSelectors';
+import { ReferenceNotice } from './ReferenceNotice';
 import { SectorTable } from './SectorTable';
 import { useLapSelection } from './useLapSelection';
 
-const TAB_LABELS = { debrief: 'Debrief', laps: 'Laps', corners: 'Corners', compare: 'Compare' };
+const TAB_LABELS = { debrief: 'Debrief', laps: 'Laps', corners: 'Turns', compare: 'Compare' };
 type Tab = keyof typeof TAB_LABELS;
 
 /** The two laps and the map stay in place, and the tab changes what is beside or below them. */

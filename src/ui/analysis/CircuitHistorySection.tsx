@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import type { HistoryEntry } from '../../core/analysis/sessionHistory';
 import type { Session } from '../../core/recording/session';
@@ -10,11 +9,12 @@ import { computeDisplayedGapMs } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
+import { ListRow } from '../components/ListRow';
+import { RowLabel } from '../components/RowLabel';
 import { Section } from '../components/Section';
 import { Statistic } from '../components/Statistic';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { formatSessionDate } from '../sessions/sessionText';
-import { ListRow } from './ListRow';
 import { usePersonalBest, type SessionLap } from './usePersonalBest';
 
 /** One track day. */
@@ -31,16 +31,12 @@ function HistoryRow({ entry, personalBest, isCurrent }: HistoryRowProps): ReactN
   const gapMs = computeDisplayedGapMs(entry.countedBestLapMs, personalBest.lap.durationMs);
   return (
     <ListRow role="link" disabled={isCurrent} onPress={() => router.push(`/sessions/${entry.id}`)}>
-      <View style={styles.texts}>
-        <AppText variant={isCurrent ? 'strong' : 'body'}>
-          {isCurrent ? 'This session' : formatSessionDate(entry)}
-        </AppText>
-        {entry.note !== '' && (
-          <AppText variant="caption" numberOfLines={1}>
-            {entry.note}
-          </AppText>
-        )}
-      </View>
+      <RowLabel
+        variant={isCurrent ? 'strong' : 'body'}
+        title={isCurrent ? 'This session' : formatSessionDate(entry)}
+        caption={entry.note}
+        maxLineCount={1}
+      />
       {isBest ? <Badge text="Best" color="best" /> : <AppText variant="caption">{formatDelta(gapMs)}</AppText>}
       <AppText variant="strong" color={isBest ? 'best' : 'text'}>
         {formatLapTime(entry.countedBestLapMs)}
@@ -84,5 +80,3 @@ export function CircuitHistorySection({ session }: { session: Session }): ReactN
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1 } });

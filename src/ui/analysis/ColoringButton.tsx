@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { MapColoring } from '../../core/analysis/mapColoring';
 import type { SpeedUnit } from '../../core/telemetry/units';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
 import { useUnits } from '../hooks/useUnits';
 import { formatInteger, formatSpeed } from './analysisText';
 
@@ -27,12 +28,7 @@ function getLegendTexts(
 export function ColoringButton({ coloring, onPress }: { coloring: MapColoring; onPress: () => void }): ReactNode {
   const [title, lowText, highText] = getLegendTexts(coloring, useUnits().speedUnit);
   return (
-    <Pressable
-      role="button"
-      aria-label={`Map color: ${title}`}
-      onPress={onPress}
-      style={({ pressed }) => styles.legend(pressed)}
-    >
+    <Touchable aria-label={`Map color: ${title}`} onPress={onPress} style={styles.legend}>
       <View style={styles.title}>
         <AppText variant="label" color="text" allowFontScaling={false}>
           {title}
@@ -50,20 +46,19 @@ export function ColoringButton({ coloring, onPress }: { coloring: MapColoring; o
       <AppText variant="label" allowFontScaling={false}>
         {lowText}
       </AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create(({ colors, space, cornerRadius, pressedOpacity }) => ({
-  legend: (isPressed: boolean) => ({
+const styles = StyleSheet.create(({ colors, space, cornerRadius }) => ({
+  legend: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     width: 70,
     paddingVertical: space.xs,
     paddingLeft: space.sm,
-    opacity: isPressed ? pressedOpacity : 1,
-  }),
+  },
   title: {
     flexDirection: 'row',
     alignSelf: 'stretch',

@@ -19,10 +19,11 @@ import { formatDelta, formatDistance } from '../../core/telemetry/formatting';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
 import { AppText } from '../components/AppText';
 import { DisplayListView } from '../components/DisplayListView';
+import { useDragHandlers } from '../hooks/useDragHandlers';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useUnits } from '../hooks/useUnits';
-import { formatInteger, getLossColor } from './analysisText';
-import { useDragHandlers } from './useDragHandlers';
+import { getDeltaColor } from '../timing/deltaColor';
+import { formatInteger } from './analysisText';
 
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const SCREEN_READER_STEP_COUNT = 40;
@@ -48,7 +49,7 @@ function LaneReadout({ lane, cursorIndex }: { lane: ComparisonLane; cursorIndex:
     return (
       <AppText
         variant="strong"
-        color={lane.name === 'deltaS' ? getLossColor(value * 1000) : color}
+        color={lane.name === 'deltaS' ? getDeltaColor(value * 1000) : color}
         allowFontScaling={false}
         style={styles.value}
       >

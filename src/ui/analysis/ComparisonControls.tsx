@@ -10,7 +10,7 @@ import { formatDelta } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { useWhileVisible } from '../hooks/useWhileVisible';
-import { getLossColor } from './analysisText';
+import { getDeltaColor } from '../timing/deltaColor';
 
 interface ComparisonControlsProps {
   comparison: LapComparison;
@@ -43,7 +43,7 @@ export function ComparisonControls({ comparison, cursor, onSelectCorner }: Compa
             {corner === null ? 'Lap' : `Turn ${corner.number}`}
           </AppText>
           {deltaMs && (
-            <AppText variant="strong" color={getLossColor(deltaMs[range.endIndex])} allowFontScaling={false}>
+            <AppText variant="strong" color={getDeltaColor(deltaMs[range.endIndex])} allowFontScaling={false}>
               {formatDelta(deltaMs[range.endIndex])}
             </AppText>
           )}

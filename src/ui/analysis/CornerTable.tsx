@@ -14,7 +14,8 @@ import { formatDelta } from '../../core/telemetry/formatting';
 import { convertSpeed, SPEED_UNIT_LABELS, type SpeedUnit } from '../../core/telemetry/units';
 import { Icon } from '../components/Icon';
 import { useUnits } from '../hooks/useUnits';
-import { convertDistance, DISTANCE_UNIT_LABELS, formatInteger, getLossColor } from './analysisText';
+import { getDeltaColor } from '../timing/deltaColor';
+import { convertDistance, DISTANCE_UNIT_LABELS, formatInteger } from './analysisText';
 import { CellText, TableCell, TableHeader, TableNote, TableRow, type TableColumn } from './Table';
 
 const TURN_COLUMN: TableColumn = { title: 'Turn', weight: 0.9 };
@@ -77,7 +78,7 @@ function TurnCell({ corner: { number, direction } }: { corner: Corner }): ReactN
 function LossCell({ lossMs, isMeasured }: CornerLoss): ReactNode {
   return (
     <TableCell weight={LOSS_COLUMN.weight}>
-      <CellText color={isMeasured ? getLossColor(lossMs) : 'secondaryText'}>
+      <CellText color={isMeasured ? getDeltaColor(lossMs) : 'secondaryText'}>
         {(isMeasured ? '' : '~') + formatDelta(lossMs)}
       </CellText>
     </TableCell>

@@ -11,10 +11,10 @@ import { listMapColorings, type ColoringName } from '../../core/analysis/mapColo
 import { buildCourseMap, buildPositionMarkers } from '../../core/graphics/courseMap';
 import { findBestRotationDeg, findNearestIndex, projectCourse } from '../../core/graphics/courseProjection';
 import { DisplayListView } from '../components/DisplayListView';
+import { useDragHandlers } from '../hooks/useDragHandlers';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { ColoringButton } from './ColoringButton';
-import { useDragHandlers } from './useDragHandlers';
 
 /** Typical shapes of the map, and not its measured one, so that it keeps its rotation from tab to tab. */
 const ASPECT_RATIOS = { portrait: 2.2, landscape: 1 };

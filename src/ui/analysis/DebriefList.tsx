@@ -5,16 +5,16 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { Debrief, Finding } from '../../core/analysis/debrief';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { ListRow } from '../components/ListRow';
 import { useUnits } from '../hooks/useUnits';
 import { joinPhrases } from './analysisText';
 import { describeDifferences, formatTotalLoss } from './debriefText';
-import { ListRow } from './ListRow';
 import { TableNote } from './Table';
 
 function Headline({ debrief: { findings, hasOtherLaps } }: { debrief: Debrief }): ReactNode {
   if (findings.length > 0) {
     return (
-      <AppText variant="title" role="heading" style={styles.paragraph}>
+      <AppText variant="title" role="heading" style={styles.headline}>
         {formatTotalLoss(findings)} to find in {findings.length === 1 ? '1 turn' : `${findings.length} turns`}
       </AppText>
     );
@@ -81,6 +81,7 @@ export function DebriefList({ debrief, onOpenFinding }: DebriefListProps): React
 }
 
 const styles = StyleSheet.create(({ space }) => ({
+  headline: { paddingHorizontal: space.lg, paddingTop: space.md },
   paragraph: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   finding: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm },
   texts: { flex: 1, gap: 2 },

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
@@ -8,7 +8,7 @@ import type { Session } from '../../core/recording/session';
 import { formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
-import { ProgressBar } from '../components/ProgressBar';
+import { Touchable } from '../components/Touchable';
 import { LapPicker, ReferencePicker } from './LapPickers';
 import type { LapSelection } from './useLapSelection';
 import type { SessionLap } from './usePersonalBest';
@@ -23,12 +23,7 @@ interface SelectorProps {
 
 function Selector({ label, value, color, onPress }: SelectorProps): ReactNode {
   return (
-    <Pressable
-      role={onPress && 'button'}
-      disabled={!onPress}
-      onPress={onPress}
-      style={({ pressed }) => styles.selector(pressed)}
-    >
+    <Touchable role={onPress && 'button'} disabled={!onPress} onPress={onPress} style={styles.selector}>
       <AppText variant="label" numberOfLines={1}>
         {label}
       </AppText>
@@ -38,7 +33,7 @@ function Selector({ label, value, color, onPress }: SelectorProps): ReactNode {
         </AppText>
         {onPress && <Icon name="arrow-drop-down" color={color} />}
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -81,41 +76,17 @@ export function LapSelectors({ session, analysis, selection, hasReference }: Lap
   );
 }
 
-/** Says why a lap from another session is not shown. */
-export function ReferenceNotice({
-  selection: { reference, referenceLogState },
-}: {
-  selection: LapSelection;
-}): ReactNode {
-  if (referenceLogState === null || reference !== null) return null;
-  return (
-    <View style={styles.notice}>
-      {referenceLogState.status === 'loading' ? (
-        <ProgressBar label="Reading the other session" fraction={referenceLogState.fraction} />
-      ) : (
-        <AppText variant="caption" color="warning" role="alert">
-          {referenceLogState.status === 'failed'
-            ? 'The other session’s file could not be read. Choose another lap.'
-            : 'That is not a whole lap of this circuit, in this layout and direction. Choose another lap.'}
-        </AppText>
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create(({ colors, space, minTouchSize, pressedOpacity }) => ({
+const styles = StyleSheet.create(({ colors, space, minTouchSize }) => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.rule },
-  selector: (isPressed: boolean) => ({
+  selector: {
     flex: 1,
     justifyContent: 'center',
     minHeight: minTouchSize,
     paddingVertical: space.xs,
     paddingLeft: space.lg,
     paddingRight: space.xs,
-    opacity: isPressed ? pressedOpacity : 1,
-  }),
+  },
   valueRow: { flexDirection: 'row', alignItems: 'center' },
   value: { flexShrink: 1, fontSize: 21 },
   divider: { width: 1, backgroundColor: colors.rule },
-  notice: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
 }));

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { LapRow, LapTable } from '../../core/analysis/lapTable';
-import { ABSENT_TEXT, formatLapTime } from '../../core/telemetry/formatting';
+import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
 import { formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
 import { Badge } from '../components/Badge';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { useUnits } from '../hooks/useUnits';
+import { LapTimeStatistic } from '../sessions/LapTimeStatistic';
 import { formatInteger, formatSpeed } from './analysisText';
 import { CellText, TableCell, TableHeader, TableNote, TableRow } from './Table';
 
@@ -22,12 +23,8 @@ function LapStatistics({ lapTable: { bestLap, optimalLapMs, consistencyMs } }: {
   return (
     <View style={styles.statistics}>
       <StatisticRow>
-        <Statistic
-          label="Best lap"
-          value={bestLap === null ? ABSENT_TEXT : formatLapTime(bestLap.durationMs)}
-          color={bestLap === null ? 'text' : 'best'}
-        />
-        <Statistic label="Optimal lap" value={optimalLapMs === null ? ABSENT_TEXT : formatLapTime(optimalLapMs)} />
+        <LapTimeStatistic label="Best lap" durationMs={bestLap?.durationMs ?? null} color="best" />
+        <LapTimeStatistic label="Optimal lap" durationMs={optimalLapMs} />
         <Statistic
           label="Consistency"
           value={consistencyMs === null ? ABSENT_TEXT : `±${(consistencyMs / 1000).toFixed(2)} s`}

@@ -1,10 +1,11 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { PaletteColor } from '../../core/graphics/palette';
 import { AppText } from '../components/AppText';
-import { ListRow } from './ListRow';
+import { ListRow } from '../components/ListRow';
+import type { TouchableProps } from '../components/Touchable';
 
 /** Seven columns share a phone's width, so their text cannot follow the system's size far. */
 const MAX_DENSE_FONT_SCALE = 1.1;
@@ -36,7 +37,7 @@ export function TableCell({ weight, children }: { weight: number; children?: Rea
 
 export function TableHeader({ columns }: { columns: readonly TableColumn[] }): ReactNode {
   return (
-    <View style={[styles.row, styles.header]}>
+    <View style={[styles.row(false), styles.header]}>
       {columns.map(({ title, subtitle = '', weight }) => (
         <TableCell key={title + subtitle} weight={weight}>
           <AppText variant="label" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} style={styles.title}>
@@ -48,8 +49,8 @@ export function TableHeader({ columns }: { columns: readonly TableColumn[] }): R
   );
 }
 
-export function TableRow(props: Omit<ComponentProps<typeof ListRow>, 'style'>): ReactNode {
-  return <ListRow {...props} style={[styles.row, props['aria-checked'] === true && styles.checkedRow]} />;
+export function TableRow(props: Omit<TouchableProps, 'style'>): ReactNode {
+  return <ListRow {...props} style={styles.row(props['aria-checked'] === true)} />;
 }
 
 export function TableNote({ children }: { children: ReactNode }): ReactNode {
@@ -61,11 +62,17 @@ export function TableNote({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create(({ colors, space }) => ({
-  row: { gap: 0, paddingRight: space.md, borderLeftWidth: space.xs, borderLeftColor: colors.background },
-  checkedRow: { borderLeftColor: colors.text, backgroundColor: colors.surface },
-  header: { flexDirection: 'row', paddingVertical: space.xs },
+  row: (isChecked: boolean) => ({
+    gap: 0,
+    paddingVertical: space.xs,
+    paddingRight: space.md,
+    borderLeftWidth: space.xs,
+    borderLeftColor: isChecked ? colors.text : colors.background,
+    backgroundColor: isChecked ? colors.surface : colors.background,
+  }),
+  header: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.rule },
   cell: (weight: number) => ({ flex: weight, alignItems: 'flex-end' }),
   text: { fontSize: 17 },
   title: { letterSpacing: 0, textAlign: 'right' },
-  note: { padding: space.lg, borderTopWidth: 1, borderColor: colors.rule },
+  note: { padding: space.lg },
 }));

@@ -1,4 +1,3 @@
-import type { PaletteColor } from '../../core/graphics/palette';
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { convertSpeed, METERS_PER_FOOT, type SpeedUnit } from '../../core/telemetry/units';
 
@@ -15,10 +14,6 @@ export function formatInteger(value: number | null): string {
 
 export function formatSpeed(speedKmh: number | null, speedUnit: SpeedUnit): string {
   return formatInteger(convertSpeed(speedKmh ?? NaN, speedUnit));
-}
-
-export function getLossColor(lossMs: number): PaletteColor {
-  return (['faster', 'text', 'slower'] as const)[Math.sign(Math.round(lossMs / 10)) + 1];
 }
 
 /** "a", "a and b", or "a, b and c". */

@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { isBroadcasting, type BroadcastState } from '../../core/broadcast/broadcastState';
 import type { PaletteColor } from '../../core/graphics/palette';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { Touchable } from '../components/Touchable';
 import { formatBitrate, STATUS_LABELS, WEAK_CONNECTION_TEXT } from './broadcastText';
 import { MuteButton } from './MuteButton';
 import { useBroadcast, useElapsedText } from './useBroadcast';
 
 const LABEL = 'Go Live';
-const TEXT_PROPS = { color: 'background', allowFontScaling: false, numberOfLines: 1 } as const;
+const TEXT_PROPS = { allowFontScaling: false, numberOfLines: 1 } as const;
 
 function openGoLive(): void {
   router.navigate('/go-live');
@@ -25,9 +26,9 @@ function selectDetailText({ status, isConnectionWeak, isMuted, sentBitrateBps }:
   return sentBitrateBps === null ? null : formatBitrate(sentBitrateBps);
 }
 
-function ElapsedTime(): ReactNode {
+function ElapsedTime({ color }: { color: PaletteColor }): ReactNode {
   return (
-    <AppText variant="strong" {...TEXT_PROPS}>
+    <AppText variant="strong" color={color} {...TEXT_PROPS}>
       {useElapsedText()}
     </AppText>
   );
@@ -39,25 +40,19 @@ function StatusButton(): ReactNode {
   const detailText = useBroadcast(selectDetailText);
   const { text } = STATUS_LABELS[status];
   return (
-    <Pressable
-      role="button"
-      aria-label={LABEL}
-      aria-valuetext={text}
-      onPress={openGoLive}
-      style={({ pressed }) => styles.statusButton(color, pressed)}
-    >
+    <Touchable aria-label={LABEL} aria-valuetext={text} onPress={openGoLive} style={styles.statusButton(color)}>
       <View style={styles.statusLine}>
-        <AppText variant="strong" {...TEXT_PROPS}>
+        <AppText variant="strong" color={color} {...TEXT_PROPS}>
           {text}
         </AppText>
-        {status === 'live' && <ElapsedTime />}
+        {status === 'live' && <ElapsedTime color={color} />}
       </View>
       {detailText !== null && (
-        <AppText variant="label" {...TEXT_PROPS}>
+        <AppText variant="label" style={styles.detail} color={color} {...TEXT_PROPS}>
           {detailText}
         </AppText>
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -80,13 +75,14 @@ export function BroadcastControls(): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   controls: { flex: 1, flexDirection: 'row', gap: theme.space.xs },
   fill: { flex: 1 },
-  statusButton: (color: PaletteColor, isPressed: boolean) => ({
+  statusButton: (color: PaletteColor) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: theme.borderWidth,
     borderRadius: theme.cornerRadius,
-    backgroundColor: theme.colors[color],
-    opacity: isPressed ? theme.pressedOpacity : 1,
+    borderColor: theme.colors[color],
   }),
   statusLine: { flexDirection: 'row', gap: 6 },
+  detail: { letterSpacing: 0 },
 }));

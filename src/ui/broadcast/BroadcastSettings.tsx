@@ -4,8 +4,9 @@ import { MAX_OUTAGE_MS } from '../../core/broadcast/connectionState';
 import { GAUGE_IDS, GAUGE_LABELS, type GaugeId } from '../../core/graphics/gauges/gauge';
 import { Section } from '../components/Section';
 import { SwitchRow } from '../components/SwitchRow';
+import { useSettings } from '../hooks/useSettings';
+import { useServices } from '../servicesContext';
 import { AudioSourceControl, ResolutionControl } from './SourceControls';
-import { useStreamSettings } from './useStreamSettings';
 
 const GAUGE_DESCRIPTIONS: Partial<Record<GaugeId, string>> = {
   rpm: 'Needs an OBD adapter.',
@@ -14,7 +15,7 @@ const GAUGE_DESCRIPTIONS: Partial<Record<GaugeId, string>> = {
 };
 
 export function BroadcastSettings(): ReactNode {
-  const [{ overlayGauges, shouldKeepTrying }, saveSettings] = useStreamSettings();
+  const [{ overlayGauges, shouldKeepTrying }, saveSettings] = useSettings(useServices().streamSettings);
   const setGaugeShown = (gaugeId: GaugeId, isShown: boolean): unknown =>
     saveSettings({ overlayGauges: GAUGE_IDS.filter((id) => (id === gaugeId ? isShown : overlayGauges.includes(id))) });
   return (

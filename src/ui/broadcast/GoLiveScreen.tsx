@@ -1,11 +1,12 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { StreamFields } from '../../core/broadcast/streamFields';
-import { combineSubscriptions, type Unsubscribe } from '../../core/runtime/subscription';
+import { combineSubscriptions } from '../../core/runtime/subscription';
 import { Screen, ScreenContent } from '../components/Screen';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useServices } from '../servicesContext';
 import { StreamActions } from './StreamActions';
@@ -17,18 +18,13 @@ import { useStreamForm } from './useStreamForm';
 /** Where the preview, the stream's error and the fields that can be invalid are. */
 const TOP_POSITION = { y: 0, animated: false };
 
-function subscribeToKeyboard(onChange: () => void): Unsubscribe {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
+/** The header, the status row and their margins, in landscape. */
+const NON_PICTURE_HEIGHT = 140;
 
 function GoLiveContent({ initialFields }: { initialFields: StreamFields }): ReactNode {
   const form = useStreamForm(initialFields);
   const isLandscape = useIsLandscape();
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasRoomForActions = !isLandscape || !isKeyboardVisible;
   const error = useBroadcast((state) => state.error);
   const scrollView = useRef<ScrollView>(null);
@@ -80,7 +76,12 @@ export function GoLiveScreen(): ReactNode {
 
 const styles = StyleSheet.create(({ space }, { screen }) => ({
   columns: { flex: 1, flexDirection: 'row' },
-  // A 16:9 picture no wider than the screen's height leaves room for the header and the status row.
-  monitorColumn: { flex: 1, maxWidth: screen.height, paddingTop: space.lg, paddingLeft: space.lg },
+  monitorColumn: {
+    flex: 1.15,
+    maxWidth: ((screen.height - NON_PICTURE_HEIGHT) * 16) / 9,
+    marginTop: space.lg,
+    marginLeft: space.lg,
+    marginRight: space.sm,
+  },
   formColumn: { flex: 1 },
 }));

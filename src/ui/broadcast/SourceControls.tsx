@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useSettings } from '../hooks/useSettings';
+import { useServices } from '../servicesContext';
 import { useBroadcast } from './useBroadcast';
-import { useStreamSettings } from './useStreamSettings';
 
 export function VideoSourceControl(): ReactNode {
-  const [settings, saveSettings] = useStreamSettings();
+  const [settings, saveSettings] = useSettings(useServices().streamSettings);
   const hasUsbCamera = useBroadcast(({ usbDevices }) => usbDevices.hasCamera);
   return (
     <SegmentedControl
@@ -18,7 +19,7 @@ export function VideoSourceControl(): ReactNode {
 }
 
 export function ResolutionControl({ label }: { label: string }): ReactNode {
-  const [settings, saveSettings] = useStreamSettings();
+  const [settings, saveSettings] = useSettings(useServices().streamSettings);
   return (
     <SegmentedControl
       label={label}
@@ -30,7 +31,7 @@ export function ResolutionControl({ label }: { label: string }): ReactNode {
 }
 
 export function AudioSourceControl({ label }: { label: string }): ReactNode {
-  const [settings, saveSettings] = useStreamSettings();
+  const [settings, saveSettings] = useSettings(useServices().streamSettings);
   return (
     <SegmentedControl
       label={label}

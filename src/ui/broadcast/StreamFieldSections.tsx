@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useStore } from 'zustand';
 
 import { isBroadcasting } from '../../core/broadcast/broadcastState';
 import { EXAMPLE_INGEST_URL } from '../../core/broadcast/streamFields';
@@ -7,11 +8,11 @@ import { ENCODER_PRESETS } from '../../core/broadcast/streamSettings';
 import { AppText } from '../components/AppText';
 import { Section } from '../components/Section';
 import { TextField } from '../components/TextField';
+import { useServices } from '../servicesContext';
 import { formatBitrate } from './broadcastText';
 import { AudioSourceControl, ResolutionControl, VideoSourceControl } from './SourceControls';
 import { useBroadcast } from './useBroadcast';
 import type { StreamForm } from './useStreamForm';
-import { useStreamSettings } from './useStreamSettings';
 
 const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 /** A pasted URL is split at once, so that its key is not left on screen. A typed one is split on blur. */
@@ -49,7 +50,8 @@ function DestinationFields({ form: { control, commitFields } }: { form: StreamFo
 }
 
 function ResolutionField(): ReactNode {
-  const { videoBitrateBps, audioBitrateBps } = ENCODER_PRESETS[useStreamSettings()[0].resolution];
+  const { resolution } = useStore(useServices().streamSettings.store);
+  const { videoBitrateBps, audioBitrateBps } = ENCODER_PRESETS[resolution];
   const gigabytesPerHour = (videoBitrateBps + audioBitrateBps) * GIGABYTES_PER_HOUR_PER_BPS;
   return (
     <>

@@ -2,17 +2,29 @@ import { createElement, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { isBroadcasting } from '../../core/broadcast/broadcastState';
+import { isBroadcasting, type BroadcastError } from '../../core/broadcast/broadcastState';
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
+import { ProblemPanel } from '../components/ProblemPanel';
 import { Statistic } from '../components/Statistic';
 import { useServices } from '../servicesContext';
-import { formatBitrate, STATUS_LABELS, WEAK_CONNECTION_TEXT } from './broadcastText';
-import { StreamError } from './StreamError';
+import { ERROR_TEXTS, formatBitrate, STATUS_LABELS, WEAK_CONNECTION_TEXT } from './broadcastText';
 import { StreamPreviewContext } from './streamPreviewContext';
 import { useBroadcast, useElapsedText } from './useBroadcast';
+
+function StreamError({ error }: { error: BroadcastError }): ReactNode {
+  const { broadcaster } = useServices();
+  return (
+    <ProblemPanel {...ERROR_TEXTS[error]}>
+      <Button label="Dismiss" onPress={broadcaster.stopBroadcast} />
+      {(error === 'cameraDenied' || error === 'microphoneDenied') && (
+        <Button label="Open phone settings" onPress={broadcaster.openSystemSettings} />
+      )}
+    </ProblemPanel>
+  );
+}
 
 function StatusBadge(): ReactNode {
   return (

@@ -42,7 +42,7 @@ export function listNotices({ isInterrupted, videoFallback, audioFallback, video
     videoFallback === 'failed' && 'No picture from the USB camera: using the phone camera',
     audioFallback !== null && 'No camera audio: using the phone microphone',
     videoReducedBy === 'heat' && 'Phone is hot: video quality reduced',
-    videoReducedBy === 'battery' && 'Battery low: video quality reduced',
+    videoReducedBy === 'battery' && 'Low battery: video quality reduced',
   ].filter((notice) => notice !== false);
 }
 

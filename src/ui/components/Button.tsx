@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { PaletteColor } from '../../core/graphics/palette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface ButtonProps {
   label: string;
@@ -14,7 +15,7 @@ interface ButtonProps {
   color?: PaletteColor;
   icon?: IconName;
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
+  style?: ViewStyle;
 }
 
 export function Button({
@@ -30,34 +31,31 @@ export function Button({
   const enabledContentColor = isFilled ? 'background' : color;
   const contentColor = isDisabled ? 'secondaryText' : enabledContentColor;
   return (
-    <Pressable role="button" aria-label={label} disabled={isDisabled} onPress={() => void onPress()} style={style}>
-      {({ pressed }) => (
-        <View
-          style={[styles.face(pressed), variant !== 'icon' && styles.outline(isDisabled ? 'rule' : color, isFilled)]}
-        >
-          {icon !== undefined && <Icon name={icon} color={contentColor} size={variant === 'icon' ? 28 : 22} />}
-          {variant !== 'icon' && (
-            <AppText variant="strong" color={contentColor} style={styles.label}>
-              {label}
-            </AppText>
-          )}
-        </View>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, variant !== 'icon' && styles.outline(isDisabled ? 'rule' : color, isFilled), style]}
+    >
+      {icon !== undefined && <Icon name={icon} color={contentColor} size={variant === 'icon' ? 28 : 22} />}
+      {variant !== 'icon' && (
+        <AppText variant="strong" color={contentColor} style={styles.label}>
+          {label}
+        </AppText>
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  face: (isPressed: boolean) => ({
+  button: {
     flexDirection: 'row',
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.space.sm,
     minWidth: theme.minTouchSize,
     minHeight: theme.minTouchSize,
-    opacity: isPressed ? theme.pressedOpacity : 1,
-  }),
+  },
   outline: (color: PaletteColor, isFilled: boolean) => ({
     paddingHorizontal: theme.space.md,
     borderWidth: theme.borderWidth,

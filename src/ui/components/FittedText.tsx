@@ -3,11 +3,14 @@ import { Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { PaletteColor } from '../../core/graphics/palette';
+import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 
 /** Advances of the bold font, in em, rounded up. */
 const DIGIT_WIDTH_EM = 0.52;
 const PUNCTUATION_WIDTH_EM = 0.3;
+/** A digit is 0.71 em high. */
+const TIGHT_HEIGHT_EM = 0.8;
 
 interface FittedTextProps {
   /** A number, possibly with a sign and separators. */
@@ -16,6 +19,8 @@ interface FittedTextProps {
   templateText?: string;
   color?: PaletteColor;
   align?: 'left' | 'center' | 'right';
+  /** Fits the digits to the container's height, instead of their line. */
+  isTight?: boolean;
   /** Names the value for screen readers. */
   label: string;
   style?: StyleProp<ViewStyle>;
@@ -34,12 +39,14 @@ export function FittedText({
   templateText = '',
   color = 'text',
   align = 'center',
+  isTight = false,
   label,
   style,
 }: FittedTextProps): ReactNode {
   const [size, onLayout] = useLayoutSize();
   const widthEm = Math.max(estimateWidthEm(text), estimateWidthEm(templateText));
-  const fontSize = size === null ? 16 : Math.floor(Math.min(size.height, size.width / widthEm));
+  const heightEm = isTight ? TIGHT_HEIGHT_EM : 1;
+  const fontSize = size === null ? 16 : Math.floor(Math.min(size.height / heightEm, size.width / widthEm));
   return (
     <View
       accessible
@@ -49,7 +56,12 @@ export function FittedText({
       onLayout={onLayout}
       style={[styles.container, style]}
     >
-      <Text allowFontScaling={false} numberOfLines={1} ellipsizeMode="clip" style={styles.text(fontSize, color, align)}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        ellipsizeMode="clip"
+        style={styles.text(fontSize, text === ABSENT_TEXT ? 'secondaryText' : color, align)}
+      >
         {text}
       </Text>
     </View>

@@ -1,13 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useStore } from 'zustand';
 
-import { useServices } from '../servicesContext';
+import { useIsRecording } from '../hooks/useIsRecording';
+import { navigateBack } from '../navigation';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Button } from './Button';
+
+const MAX_ONE_LINE_TITLE_LENGTH = 24;
 
 interface ScreenProps {
   title: string;
@@ -18,19 +19,20 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 /** The frame of every screen but the Console: safe area, header with Back, and keyboard avoidance. */
 export function Screen({ title, headerAction, isScrollable = true, children }: ScreenProps): ReactNode {
-  const isRecording = useStore(useServices().recorder.store, ({ recording }) => recording !== null);
+  const isRecording = useIsRecording();
+  const isTitleLong = title.length > MAX_ONE_LINE_TITLE_LENGTH;
   return (
     <View style={styles.screen}>
       <View style={styles.header}>
         <Button variant="icon" icon="arrow-back" label="Back" onPress={navigateBack} />
-        <AppText variant="title" role="heading" numberOfLines={1} style={styles.fill}>
+        <AppText
+          variant="title"
+          role="heading"
+          numberOfLines={isTitleLong ? 2 : 1}
+          style={[styles.fill, isTitleLong && styles.longTitle]}
+        >
           {title}
         </AppText>
         {isRecording && <Badge text="Recording" color="recording" />}
@@ -74,5 +76,6 @@ const styles = StyleSheet.create(({ colors, space, maxContentWidth }, { insets }
     borderColor: colors.rule,
   },
   fill: { flex: 1 },
+  longTitle: { fontSize: 20 },
   content: { width: '100%', maxWidth: maxContentWidth, marginHorizontal: 'auto', gap: space.xl, padding: space.lg },
 }));

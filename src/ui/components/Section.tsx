@@ -4,7 +4,14 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from './AppText';
 
-export function Section({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+interface SectionProps {
+  title: string;
+  /** Shown at the end of the rule. */
+  note?: string;
+  children?: ReactNode;
+}
+
+export function Section({ title, note, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
@@ -12,6 +19,7 @@ export function Section({ title, children }: { title: string; children?: ReactNo
           {title}
         </AppText>
         <View style={styles.rule} />
+        {note !== undefined && <AppText variant="label">{note}</AppText>}
       </View>
       {children}
     </View>

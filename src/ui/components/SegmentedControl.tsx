@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -25,18 +26,18 @@ export function SegmentedControl<Value extends string>({
       {!isLabelHidden && <AppText>{label}</AppText>}
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {(Object.entries(options) as [Value, string][]).map(([optionValue, text]) => (
-          <Pressable
+          <Touchable
             key={optionValue}
             role="radio"
             aria-label={text}
             aria-checked={optionValue === value}
-            onPress={() => void onChange(optionValue)}
-            style={({ pressed }) => styles.segment(optionValue === value, pressed)}
+            onPress={() => onChange(optionValue)}
+            style={styles.segment(optionValue === value)}
           >
             <AppText variant="strong" color={optionValue === value ? 'background' : 'text'} style={styles.text}>
               {text}
             </AppText>
-          </Pressable>
+          </Touchable>
         ))}
       </View>
     </View>
@@ -46,7 +47,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create((theme) => ({
   field: { gap: theme.space.xs },
   group: { flexDirection: 'row', gap: theme.space.xs },
-  segment: (isSelected: boolean, isPressed: boolean) => ({
+  segment: (isSelected: boolean) => ({
     flex: 1,
     justifyContent: 'center',
     minHeight: theme.minTouchSize,
@@ -55,7 +56,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.cornerRadius,
     borderColor: isSelected ? theme.colors.text : theme.colors.rule,
     backgroundColor: isSelected ? theme.colors.text : theme.colors.surface,
-    opacity: isPressed ? theme.pressedOpacity : 1,
   }),
   text: { textAlign: 'center' },
 }));

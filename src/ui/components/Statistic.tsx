@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { PaletteColor } from '../../core/graphics/palette';
+import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { AppText } from './AppText';
 
 export function Statistic({ label, value, color }: { label: string; value: string; color?: PaletteColor }): ReactNode {
   return (
     <View accessible role="group" aria-label={label} aria-valuetext={value}>
       <AppText variant="label">{label}</AppText>
-      <AppText variant="value" color={color}>
+      <AppText variant="value" color={value === ABSENT_TEXT ? 'secondaryText' : color}>
         {value}
       </AppText>
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { RowLabel } from './RowLabel';
 
 interface StepperProps {
   label: string;
@@ -21,10 +22,7 @@ export function Stepper({ label, description, steps, value, formatValue, onChang
   const higherValue = steps.find((step) => step > value) ?? value;
   return (
     <View role="group" aria-label={label} style={styles.row}>
-      <View style={styles.texts}>
-        <AppText>{label}</AppText>
-        {description !== undefined && <AppText variant="caption">{description}</AppText>}
-      </View>
+      <RowLabel variant="body" title={label} caption={description} />
       <View style={styles.control}>
         <Button
           variant="icon"
@@ -50,7 +48,6 @@ export function Stepper({ label, description, steps, value, formatValue, onChang
 
 const styles = StyleSheet.create(({ colors, space, cornerRadius }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  texts: { flex: 1 },
   control: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from './AppText';
+import { RowLabel } from './RowLabel';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   label: string;
@@ -14,18 +16,15 @@ interface SwitchRowProps {
 /** The whole row is the touch target, and the state is a word as well as a position. */
 export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps): ReactNode {
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
       accessibilityHint={description}
-      onPress={() => void onChange(!isOn)}
-      style={({ pressed }) => styles.row(pressed)}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
     >
-      <View style={styles.texts}>
-        <AppText>{label}</AppText>
-        {description !== undefined && <AppText variant="caption">{description}</AppText>}
-      </View>
+      <RowLabel variant="body" title={label} caption={description} />
       <View style={styles.track(isOn)}>
         <View style={styles.thumb(isOn)} />
         <AppText
@@ -37,19 +36,12 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
           {isOn ? 'ON' : 'OFF'}
         </AppText>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: (isPressed: boolean) => ({
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.space.md,
-    minHeight: theme.minTouchSize,
-    opacity: isPressed ? theme.pressedOpacity : 1,
-  }),
-  texts: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md, minHeight: theme.minTouchSize },
   track: (isOn: boolean) => ({
     flexDirection: isOn ? 'row-reverse' : 'row',
     alignItems: 'center',

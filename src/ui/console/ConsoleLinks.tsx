@@ -1,10 +1,11 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
 
 const LINKS: { label: string; icon: IconName; href: Href }[] = [
   { label: 'Sessions', icon: 'format-list-numbered', href: '/sessions' },
@@ -18,31 +19,19 @@ export function ConsoleLinks(): ReactNode {
   return (
     <View role="navigation" style={styles.links}>
       {LINKS.map(({ label, icon, href }) => (
-        <Pressable
-          key={label}
-          role="link"
-          aria-label={label}
-          onPress={() => router.navigate(href)}
-          style={({ pressed }) => styles.link(pressed)}
-        >
+        <Touchable key={label} role="link" aria-label={label} onPress={() => router.navigate(href)} style={styles.link}>
           <Icon name={icon} />
           <AppText variant="label" allowFontScaling={false} style={styles.label}>
             {label}
           </AppText>
-        </Pressable>
+        </Touchable>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create(({ minTouchSize, pressedOpacity }) => ({
+const styles = StyleSheet.create(({ minTouchSize }) => ({
   links: { flex: 1, flexDirection: 'row' },
-  link: (isPressed: boolean) => ({
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: minTouchSize,
-    opacity: isPressed ? pressedOpacity : 1,
-  }),
+  link: { flex: 1, alignItems: 'center', justifyContent: 'center', minWidth: minTouchSize },
   label: { fontSize: 13, letterSpacing: 0 },
 }));

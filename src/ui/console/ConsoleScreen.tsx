@@ -35,24 +35,10 @@ function SpeedAndLean(): ReactNode {
   );
 }
 
-function PortraitLayout(): ReactNode {
+function PortraitInstruments(): ReactNode {
   return (
     <>
-      <View style={styles.bar}>
-        <RecordButton />
-        <BroadcastControls />
-      </View>
-      <View style={styles.bar}>
-        <ConsoleLinks />
-      </View>
-      <View style={styles.statusRow}>
-        <GpsStatus />
-        <ObdStatus />
-      </View>
-      <View style={styles.engine}>
-        <EngineReadouts />
-      </View>
-      <View style={styles.cell(1.15)}>
+      <View style={styles.cell(1.25)}>
         <LapDisplay />
       </View>
       <View style={styles.instruments}>
@@ -67,48 +53,50 @@ function PortraitLayout(): ReactNode {
   );
 }
 
-function LandscapeLayout(): ReactNode {
+function LandscapeInstruments(): ReactNode {
   return (
-    <>
-      <View style={styles.bar}>
-        <RecordButton />
-        <View style={styles.cell(3)}>
-          <BroadcastControls />
-        </View>
-        <View style={styles.cell(5)}>
-          <ConsoleLinks />
-        </View>
+    <View style={styles.instruments}>
+      <View style={styles.cell(9)}>
+        <SpeedAndLean />
       </View>
-      <View style={styles.statusRow}>
-        <View style={styles.statusColumn}>
-          <GpsStatus />
-          <ObdStatus />
-        </View>
-        <View style={[styles.engine, styles.cell(1)]}>
-          <EngineReadouts />
-        </View>
+      <View style={styles.cell(21)}>
+        <LapDisplay />
       </View>
-      <View style={styles.instruments}>
-        <View style={styles.cell(10)}>
-          <SpeedAndLean />
-        </View>
-        <View style={styles.cell(20)}>
-          <LapDisplay />
-        </View>
-        <View style={styles.cell(9)}>
-          <RecentLaps />
-        </View>
+      <View style={styles.cell(9)}>
+        <RecentLaps />
       </View>
-    </>
+    </View>
   );
 }
 
-/** Only lays out its instruments. Each subscribes to its own value, so a tick does not render the screen. */
+/**
+ * Only lays out its parts. Each subscribes to its own value, so a tick does not render the screen.
+ * The controls stay mounted through a rotation, which keeps their dialogs open.
+ */
 export function ConsoleScreen(): ReactNode {
+  const isLandscape = useIsLandscape();
   useWhileVisible(useServices().sensorDemand.acquire);
   return (
     <View style={styles.screen}>
-      {useIsLandscape() ? <LandscapeLayout /> : <PortraitLayout />}
+      <View style={styles.pair(isLandscape)}>
+        <View style={[styles.controls, isLandscape && styles.cell(1.2)]}>
+          <RecordButton />
+          <BroadcastControls />
+        </View>
+        <View style={[styles.controls, isLandscape && styles.cell(1)]}>
+          <ConsoleLinks />
+        </View>
+      </View>
+      <View style={[styles.pair(isLandscape), styles.sensors]}>
+        <View style={isLandscape ? styles.statusColumn : styles.statusRow}>
+          <GpsStatus />
+          <ObdStatus />
+        </View>
+        <View style={[styles.engine, isLandscape && styles.cell(1)]}>
+          <EngineReadouts />
+        </View>
+      </View>
+      {isLandscape ? <LandscapeInstruments /> : <PortraitInstruments />}
       <LapButtons />
     </View>
   );
@@ -125,17 +113,11 @@ const styles = StyleSheet.create(({ colors, space, minTouchSize }, { insets, scr
     paddingLeft: Math.max(insets.left, space.sm),
     userSelect: 'none',
   },
-  bar: { flexDirection: 'row', gap: space.sm, height: Math.max(minTouchSize, Math.round(screen.height * 0.065)) },
-  statusRow: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    paddingVertical: 2,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
-  statusColumn: { width: 200, justifyContent: 'center' },
+  pair: (isLandscape: boolean) => ({ flexDirection: isLandscape ? 'row' : 'column', gap: isLandscape ? space.xs : 2 }),
+  controls: { flexDirection: 'row', gap: space.sm, height: Math.max(minTouchSize, Math.round(screen.height * 0.065)) },
+  sensors: { paddingVertical: 2, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.rule },
+  statusRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  statusColumn: { width: 224, justifyContent: 'center' },
   engine: { height: Math.max(40, Math.round(screen.height * 0.062)) },
   instruments: { flex: 1, flexDirection: 'row', gap: space.md },
   cell: (flex: number) => ({ flex }),

@@ -26,6 +26,6 @@ export function SpeedReadout(): ReactNode {
 
 const styles = StyleSheet.create(({ space }) => ({
   readout: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  number: { flex: 3 },
-  unit: { flex: 1, minWidth: 36, fontSize: 16, letterSpacing: 0 },
+  number: { flex: 1 },
+  unit: { width: 38, fontSize: 16, letterSpacing: 0 },
 }));

@@ -4,6 +4,7 @@ import type { DeviceLink } from '../../core/bluetooth/deviceLink';
 import { combineSubscriptions, type Unsubscribe } from '../../core/runtime/subscription';
 import { showErrorToast, showToast } from '../components/toasts';
 import { useServices } from '../servicesContext';
+import { DEVICE_KIND_LABELS } from './statusText';
 
 function announceLinkChanges(link: DeviceLink, subject: string): Unsubscribe {
   return link.store.subscribe(({ status }, { status: previousStatus }) => {
@@ -21,7 +22,7 @@ export function DeviceNotices(): ReactNode {
     () =>
       combineSubscriptions(
         announceLinkChanges(obdAdapter, 'OBD'),
-        announceLinkChanges(externalReceiver, 'GPS receiver'),
+        announceLinkChanges(externalReceiver, DEVICE_KIND_LABELS.gnss),
       ),
     [obdAdapter, externalReceiver],
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
@@ -7,7 +7,9 @@ import type { DeviceLink } from '../../core/bluetooth/deviceLink';
 import type { DeviceKind } from '../../core/bluetooth/savedDevices';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Section } from '../components/Section';
+import { useIsRecording } from '../hooks/useIsRecording';
 import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../servicesContext';
 import { LINK_STATUS_TEXTS, type StatusText } from './statusText';
@@ -24,6 +26,28 @@ interface DeviceSectionProps {
   children: ReactNode;
 }
 
+/** Asks first only during a recording, which would lose the device's channels. */
+function ForgetButton({ link }: { link: DeviceLink }): ReactNode {
+  const isRecording = useIsRecording();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const runAction = useRunAction();
+  const forgetDevice = (): Promise<boolean> => runAction(link.forgetDevice);
+  return (
+    <>
+      <Button label="Forget" onPress={isRecording ? () => setIsConfirming(true) : forgetDevice} />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Forget this device?"
+          text="You are recording. The rest of this session will not have its data."
+          confirmLabel="Forget"
+          onConfirm={forgetDevice}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
 /** The device of one kind: its name, its state, and what to do about that state. */
 export function DeviceSection({
   title,
@@ -35,7 +59,6 @@ export function DeviceSection({
 }: DeviceSectionProps): ReactNode {
   const { device, status, isSaved } = useStore(link.store);
   const isBluetoothOn = useStore(useServices().bluetooth.stateStore) === 'on';
-  const runAction = useRunAction();
   if (device === null || status === 'none') {
     return (
       <Section title={title}>
@@ -59,7 +82,7 @@ export function DeviceSection({
           </AppText>
         </View>
         {isSaved ? (
-          <Button label="Forget" onPress={() => runAction(link.forgetDevice)} />
+          <ForgetButton link={link} />
         ) : (
           <Button label={isConnected ? 'Disconnect' : 'Cancel'} onPress={link.restoreSavedDevice} />
         )}

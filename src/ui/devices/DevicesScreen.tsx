@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { ProblemPanel } from '../components/ProblemPanel';
 import { Screen } from '../components/Screen';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useRunAction } from '../hooks/useRunAction';
@@ -23,7 +23,7 @@ export function DevicesScreen(): ReactNode {
   const runAction = useRunAction();
   // Once per visit, not per return to the foreground: Android's prompt itself puts the app in the background.
   useEffect(() => {
-    void runAction(bluetooth.requestPermission, 'Could not ask for Bluetooth. Allow it in your phone’s settings.');
+    void runAction(bluetooth.requestPermission, 'Could not ask for Bluetooth. Allow it in the phone’s settings.');
   }, [bluetooth, runAction]);
   useWhileVisible(deviceScanner.startScan);
   useWhileVisible(sensorDemand.acquire);
@@ -32,14 +32,12 @@ export function DevicesScreen(): ReactNode {
     <Screen title="Devices">
       <View style={styles.columns(isLandscape)}>
         {problem !== undefined && (
-          <View role="alert" style={[styles.column(isLandscape), styles.problem]}>
-            <AppText variant="value" color={problem.color}>
-              {problem.title}
-            </AppText>
-            <AppText>{problem.advice}</AppText>
-            {bluetoothState === 'denied' && (
-              <Button variant="filled" label="Open settings" onPress={bluetooth.openSystemSettings} />
-            )}
+          <View style={styles.column(isLandscape)}>
+            <ProblemPanel title={problem.title} advice={problem.advice}>
+              {bluetoothState === 'denied' && (
+                <Button variant="filled" label="Open phone settings" onPress={bluetooth.openSystemSettings} />
+              )}
+            </ProblemPanel>
           </View>
         )}
         <View style={styles.column(isLandscape)}>
@@ -59,5 +57,4 @@ export function DevicesScreen(): ReactNode {
 const styles = StyleSheet.create(({ space }) => ({
   columns: (isLandscape: boolean) => ({ flexDirection: isLandscape ? 'row' : 'column', gap: space.xl }),
   column: (isLandscape: boolean) => ({ flex: isLandscape ? 1 : undefined, gap: space.xl }),
-  problem: { gap: space.md },
 }));

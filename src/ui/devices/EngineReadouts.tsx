@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import type { Size } from '../../core/graphics/displayList';
 import { buildRpmBar, countRpmSegments } from '../../core/graphics/rpmBar';
 import type { ObdChannel } from '../../core/obd/pids';
+import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { selectActiveVehicle } from '../../core/vehicles/vehicles';
 import { AppText } from '../components/AppText';
 import { DisplayListView } from '../components/DisplayListView';
@@ -51,7 +52,12 @@ function Readout({ channel, digitCount, fontSize }: ReadoutProps): ReactNode {
           {label}
         </AppText>
       )}
-      <AppText variant="value" allowFontScaling={false} style={styles.number(fontSize, digitCount)}>
+      <AppText
+        variant="value"
+        color={text === ABSENT_TEXT ? 'secondaryText' : 'text'}
+        allowFontScaling={false}
+        style={styles.number(fontSize, digitCount)}
+      >
         {text}
       </AppText>
       <AppText variant="label" allowFontScaling={false} style={styles.label(fontSize)}>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { NearbyDevice } from '../../core/bluetooth/deviceScanner';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { ListRow } from '../components/ListRow';
+import { RowLabel } from '../components/RowLabel';
 import { DEVICE_KIND_LABELS } from './statusText';
 
 const KIND_ICONS = { obd: 'speed', gnss: 'satellite-alt' } as const;
@@ -26,40 +28,18 @@ export function NearbyDeviceRow({ device, onPress }: { device: NearbyDevice; onP
   const kindLabel = kind === null ? 'Other device' : DEVICE_KIND_LABELS[kind];
   const signalText = `${String(rssiDbm).replace('-', '−')} dBm`;
   return (
-    <Pressable
-      role="button"
-      aria-label={`Connect ${name}`}
-      accessibilityHint={`${kindLabel}, signal ${signalText}`}
-      onPress={onPress}
-      style={({ pressed }) => styles.row(pressed)}
-    >
+    <ListRow aria-label={`Connect ${name}`} accessibilityHint={`${kindLabel}, signal ${signalText}`} onPress={onPress}>
       <Icon name={kind === null ? 'bluetooth' : KIND_ICONS[kind]} color={kind === null ? 'secondaryText' : 'text'} />
-      <View style={styles.identity}>
-        <AppText variant="strong" numberOfLines={1}>
-          {name}
-        </AppText>
-        <AppText variant="caption">{kindLabel} · Tap to connect</AppText>
-      </View>
+      <RowLabel title={name} caption={`${kindLabel} · Tap to connect`} maxLineCount={2} />
       <View style={styles.signal}>
         <SignalBars rssiDbm={rssiDbm} />
         <AppText variant="label">{signalText}</AppText>
       </View>
-    </Pressable>
+    </ListRow>
   );
 }
 
-const styles = StyleSheet.create(({ colors, space, minTouchSize, pressedOpacity }) => ({
-  row: (isPressed: boolean) => ({
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: minTouchSize,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-    opacity: isPressed ? pressedOpacity : 1,
-  }),
-  identity: { flex: 1 },
+const styles = StyleSheet.create(({ colors, space }) => ({
   signal: { alignItems: 'flex-end', gap: space.xs },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   bar: (index: number, isLit: boolean) => ({

@@ -7,21 +7,21 @@ import type { EcuStatus } from '../../core/obd/engineChannels';
 import type { IconName } from '../components/Icon';
 import { StatusLine } from '../components/StatusLine';
 import { useServices } from '../servicesContext';
-import { BLUETOOTH_PROBLEM_TEXTS } from './statusText';
+import { BLUETOOTH_PROBLEM_TEXTS, ECU_STATUS_TEXTS } from './statusText';
 
 type ObdLinkStatus = Exclude<LinkStatus, 'connected'> | EcuStatus;
 
-/** Short forms, which share one line with the GPS status. Devices explains each. */
+/** Devices explains each. */
 const STATUS_LINES: Record<ObdLinkStatus, { icon: IconName; text: string; color: PaletteColor }> = {
   none: { icon: 'bluetooth', text: 'No OBD adapter', color: 'secondaryText' },
   connecting: { icon: 'bluetooth-searching', text: 'OBD connecting…', color: 'secondaryText' },
   searching: { icon: 'bluetooth-searching', text: 'OBD connecting…', color: 'secondaryText' },
   live: { icon: 'bluetooth-connected', text: 'OBD connected', color: 'text' },
-  ignitionOff: { icon: 'key-off', text: 'OBD: ignition off', color: 'warning' },
-  noChannels: { icon: 'bluetooth-connected', text: 'OBD: no data', color: 'warning' },
+  ignitionOff: { icon: 'key-off', text: ECU_STATUS_TEXTS.ignitionOff.title, color: 'warning' },
+  noChannels: { icon: 'bluetooth-connected', text: ECU_STATUS_TEXTS.noChannels.title, color: 'warning' },
   lost: { icon: 'bluetooth-disabled', text: 'OBD lost', color: 'warning' },
   notFound: { icon: 'bluetooth-searching', text: 'OBD not found', color: 'warning' },
-  unresponsive: { icon: 'bluetooth-disabled', text: 'OBD: no answer', color: 'warning' },
+  unresponsive: { icon: 'bluetooth-disabled', text: 'OBD not answering', color: 'warning' },
   pairingRequired: { icon: 'bluetooth-disabled', text: 'OBD needs pairing', color: 'warning' },
 };
 

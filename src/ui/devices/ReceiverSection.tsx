@@ -8,7 +8,7 @@ import { useLiveSample } from '../hooks/useLiveStore';
 import { useUnits } from '../hooks/useUnits';
 import { useServices } from '../servicesContext';
 import { DeviceSection } from './DeviceSection';
-import { formatAccuracy, formatRate } from './readingText';
+import { formatAccuracy, formatFixRate } from './readingText';
 import { CONNECTED_TEXT, DEVICE_KIND_LABELS, type StatusText } from './statusText';
 
 const NO_FIX_TEXT: StatusText = {
@@ -37,7 +37,7 @@ export function ReceiverSection(): ReactNode {
       connectedText={hasFix ? CONNECTED_TEXT : NO_FIX_TEXT}
     >
       <StatisticRow>
-        <FixStatistic label="Rate" formatFix={({ source }) => formatRate(fixFeed.getRateHz(source))} />
+        <FixStatistic label="Rate" formatFix={({ source }) => formatFixRate(fixFeed.getRateHz(source))} />
         <FixStatistic label="Accuracy" formatFix={({ accuracyM }) => formatAccuracy(accuracyM, speedUnit)} />
         <FixStatistic label="GPS speed" formatFix={formatSpeed} />
       </StatisticRow>

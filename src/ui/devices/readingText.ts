@@ -39,6 +39,11 @@ export function formatRate(rateHz: number | null): string | null {
   return `${rateHz < 0.9 ? Number(rateHz.toFixed(2)) : Math.round(rateHz)} Hz`;
 }
 
+/** A 1 Hz receiver that has missed a fix still reads 1 Hz. */
+export function formatFixRate(rateHz: number | null): string | null {
+  return formatRate(rateHz && (Math.round(rateHz) || rateHz));
+}
+
 export function formatAccuracy(accuracyM: number | null, speedUnit: SpeedUnit): string | null {
   if (accuracyM === null) return null;
   const needsDecimal = speedUnit === 'kmh' && accuracyM < 0.95;

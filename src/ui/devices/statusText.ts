@@ -11,7 +11,7 @@ export interface StatusText {
   advice?: string;
 }
 
-export const DEVICE_KIND_LABELS: Record<DeviceKind, string> = { obd: 'OBD adapter', gnss: 'GPS receiver' };
+export const DEVICE_KIND_LABELS: Record<DeviceKind, string> = { obd: 'OBD adapter', gnss: 'External GPS' };
 
 function createWarning(title: string, advice: string): StatusText {
   return { title, color: 'warning', advice };
@@ -20,11 +20,11 @@ function createWarning(title: string, advice: string): StatusText {
 export const BLUETOOTH_PROBLEM_TEXTS: Partial<Record<BluetoothState, StatusText>> = {
   off: createWarning(
     'Bluetooth is off',
-    'Turn on Bluetooth in your phone’s settings. Saved devices then reconnect by themselves.',
+    'Turn on Bluetooth in the phone’s settings. Saved devices then reconnect by themselves.',
   ),
   denied: createWarning(
     'Bluetooth not allowed',
-    'Allow Bluetooth or Nearby devices for Trackside in your phone’s settings. Android 11 and older need Location instead.',
+    'Allow Bluetooth or Nearby devices for Trackside in the phone’s settings. Android 11 and older need Location instead.',
   ),
   unsupported: createWarning(
     'No Bluetooth LE',
@@ -50,16 +50,16 @@ export const LINK_STATUS_TEXTS: Record<DeviceKind, Record<Exclude<LinkStatus, 'n
   obd: {
     ...SHARED_LINK_TEXTS,
     lost: createWarning('OBD lost', ADAPTER_SEARCH_ADVICE),
-    notFound: createWarning('Adapter not found', ADAPTER_SEARCH_ADVICE),
+    notFound: createWarning('OBD not found', ADAPTER_SEARCH_ADVICE),
     unresponsive: createWarning(
-      'No answer',
+      'OBD not answering',
       'It does not answer like an ELM327 adapter. Unplug it for 30 seconds and try again.',
     ),
   },
   gnss: {
     ...SHARED_LINK_TEXTS,
-    lost: createWarning('GPS receiver lost', RECEIVER_SEARCH_ADVICE),
-    notFound: createWarning('Receiver not found', RECEIVER_SEARCH_ADVICE),
+    lost: createWarning('External GPS lost', RECEIVER_SEARCH_ADVICE),
+    notFound: createWarning('External GPS not found', RECEIVER_SEARCH_ADVICE),
     unresponsive: createWarning(
       'No GPS data',
       'It sends neither RaceBox nor NMEA data. Turn on its NMEA output and try again.',

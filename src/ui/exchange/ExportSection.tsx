@@ -7,7 +7,7 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ProgressBar } from '../components/ProgressBar';
 import { Section } from '../components/Section';
-import type { SessionViewProps } from '../sessions/useSessionLog';
+import type { SessionViewProps } from '../sessions/sessionView';
 import { useSessionShare } from './useSessionShare';
 
 const EXPORTS: readonly { format: OutputFormat; purpose: string; needsPosition: boolean }[] = [

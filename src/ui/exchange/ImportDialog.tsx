@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { FormatError } from '../../core/formats/formatError';
 import { MAX_DURATION_H, MAX_FILE_BYTES } from '../../core/formats/limits';
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
+import { MessageDialog } from '../components/MessageDialog';
 import { ProgressBar } from '../components/ProgressBar';
 
 export type ImportProgress =
@@ -34,10 +34,5 @@ export function ImportDialog({ progress, onClose }: { progress: ImportProgress; 
       </Dialog>
     );
   }
-  return (
-    <Dialog title="Nothing was imported" onDismiss={onClose}>
-      <AppText role="alert">{describeFailure(progress.error)}</AppText>
-      <Button variant="filled" label="OK" onPress={onClose} />
-    </Dialog>
-  );
+  return <MessageDialog title="Nothing was imported" text={describeFailure(progress.error)} onClose={onClose} />;
 }

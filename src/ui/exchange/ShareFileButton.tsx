@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../components/Button';
 import { ProgressBar } from '../components/ProgressBar';
-import type { SessionViewProps } from '../sessions/useSessionLog';
+import type { SessionViewProps } from '../sessions/sessionView';
 import { useSessionShare } from './useSessionShare';
 
 export function ShareFileButton({ session, log, laps }: SessionViewProps): ReactNode {
@@ -17,7 +17,7 @@ export function ShareFileButton({ session, log, laps }: SessionViewProps): React
         onPress={() => shareSession(session, 'srt', log && { ...log, laps: [...laps] })}
       />
       {progressFraction !== null && progressFraction > 0 && (
-        <ProgressBar label="Preparing" fraction={progressFraction} />
+        <ProgressBar label="Preparing the file" fraction={progressFraction} />
       )}
       {trimDialog}
     </>

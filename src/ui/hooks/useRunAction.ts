@@ -4,7 +4,7 @@ import { showErrorToast } from '../components/toasts';
 import { useServices } from '../servicesContext';
 
 /** Resolves to whether the action succeeded. Never rejects. */
-export type RunAction = (action: () => unknown, failureText?: string) => Promise<boolean>;
+type RunAction = (action: () => unknown, failureText?: string) => Promise<boolean>;
 
 /** Runs something that the rider asked for. A failure is logged, and `failureText` is shown. */
 export function useRunAction(): RunAction {

@@ -9,8 +9,8 @@ import { ZERO_HOLD_MS } from '../../core/lean/leanZero';
 import { clampValue } from '../../core/lean/vector';
 import type { ZeroOutcome } from '../../core/lean/zeroHold';
 import { SAMPLE_INTERVAL_MS } from '../../core/telemetry/sample';
-import { selectHasLean } from '../../core/vehicles/vehicles';
 import { showErrorToast, showToast } from '../components/toasts';
+import { isRiding } from '../hooks/useGuardedPress';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useLiveSample, useLiveStore } from '../hooks/useLiveStore';
 import { useServices } from '../servicesContext';
@@ -30,8 +30,8 @@ function useHoldFraction(): number | null {
   );
 }
 
-function ZeroableDial(): ReactNode {
-  const { leanMonitor, zeroHold, haptics } = useServices();
+export function LeanIndicator(): ReactNode {
+  const { leanMonitor, zeroHold, haptics, sampler } = useServices();
   const [size, onLayout] = useLayoutSize();
   const layout = useMemo(() => size && layOutLeanDial(size), [size]);
   const status = useLiveStore(leanMonitor.store, (state) => state);
@@ -45,7 +45,8 @@ function ZeroableDial(): ReactNode {
     haptics.playImpact();
     showToast(ZERO_OUTCOME_TEXTS.set);
   }
-  const startHold = (): void => zeroHold.startHold(reportOutcome);
+  // On a smooth straight, the rider's body on the dial could pass for a long-press at rest.
+  const startHold = (): void => (isRiding(sampler) ? reportOutcome('moving') : zeroHold.startHold(reportOutcome));
   const releaseHold = (): void => {
     if (zeroHold.releaseHold()) showToast(ZERO_HINT);
   };
@@ -71,10 +72,6 @@ function ZeroableDial(): ReactNode {
       {layout !== null && <LeanDial layout={layout} status={status} leanDeg={leanDeg} holdFraction={holdFraction} />}
     </View>
   );
-}
-
-export function LeanIndicator(): ReactNode {
-  return useStore(useServices().vehicles.store, selectHasLean) ? <ZeroableDial /> : null;
 }
 
 const styles = StyleSheet.create({ indicator: { flex: 1 } });

@@ -1,4 +1,5 @@
 import prettyBytes from 'pretty-bytes';
+
 import { useCallback, type ReactNode } from 'react';
 
 import { AppText } from '../components/AppText';
@@ -7,7 +8,7 @@ import { Section } from '../components/Section';
 import { useRunAction } from '../hooks/useRunAction';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useServices } from '../servicesContext';
-import type { SessionViewProps } from '../sessions/useSessionLog';
+import type { SessionViewProps } from '../sessions/sessionView';
 
 export function RawLogSection({ session }: SessionViewProps): ReactNode {
   const { shareRawLog } = useServices().rawLogLibrary;

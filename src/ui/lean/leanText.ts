@@ -2,7 +2,7 @@ import type { PeakLean } from '../../core/lean/peakLean';
 import type { ZeroOutcome } from '../../core/lean/zeroHold';
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 
-export const ZERO_HINT = 'Hold for 1 s with the bike upright to set zero';
+export const ZERO_HINT = 'Hold for 1 s to set zero. Keep the bike upright.';
 
 export const ZERO_OUTCOME_TEXTS: Record<ZeroOutcome, string> = {
   set: 'Zero set',

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
-import { Dialog } from '../components/Dialog';
+import { MessageDialog } from '../components/MessageDialog';
 import { useServices } from '../servicesContext';
 
 const NOTICES = {
@@ -18,6 +16,9 @@ const NOTICES = {
   },
 } as const;
 
+/** Outside React, because Android remounts the tree when it recreates the activity. */
+const announcedSessionIds = new Set<string>();
+
 /** Tells the rider, on any screen, about a recording that they did not end themselves. */
 export function RecordingNotices(): ReactNode {
   const { recorder, recoveredSessionIds } = useServices();
@@ -25,7 +26,9 @@ export function RecordingNotices(): ReactNode {
 
   useEffect(() => {
     void recoveredSessionIds.then(([sessionId]) => {
-      if (sessionId !== undefined) setNotice({ kind: 'recovered', sessionId });
+      if (sessionId === undefined || announcedSessionIds.has(sessionId)) return;
+      announcedSessionIds.add(sessionId);
+      setNotice({ kind: 'recovered', sessionId });
     });
     return recorder.onFailure(({ id }) => setNotice({ kind: 'storageFull', sessionId: id }));
   }, [recorder, recoveredSessionIds]);
@@ -37,12 +40,8 @@ export function RecordingNotices(): ReactNode {
     router.push(`/sessions/${notice.sessionId}`);
   };
   return (
-    <Dialog title={NOTICES[notice.kind].title} onDismiss={closeNotice}>
-      <AppText>{NOTICES[notice.kind].text}</AppText>
-      <ButtonRow>
-        <Button label="Open session" onPress={openSession} />
-        <Button variant="filled" label="OK" onPress={closeNotice} />
-      </ButtonRow>
-    </Dialog>
+    <MessageDialog {...NOTICES[notice.kind]} onClose={closeNotice}>
+      <Button label="Open session" onPress={openSession} />
+    </MessageDialog>
   );
 }

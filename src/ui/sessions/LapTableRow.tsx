@@ -1,16 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { formatDelta } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
-import { computeDisplayedGapMs, formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
+import { computeDisplayedGapMs, formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
 import { LapPeakLean } from '../lean/LapPeakLean';
-import { LapDialog } from '../timing/LapDialog';
-import type { SessionViewProps } from './useSessionLog';
+import { getLapColor, getLapNote } from '../timing/lapStanding';
+import type { SessionViewProps } from './sessionView';
 
 interface LapTableRowProps extends SessionViewProps {
   lap: Lap;
@@ -18,22 +18,21 @@ interface LapTableRowProps extends SessionViewProps {
 }
 
 function LapStanding({ lap, bestLap }: Pick<LapTableRowProps, 'lap' | 'bestLap'>): ReactNode {
-  if (lap === bestLap) return <Badge text="Best" color="best" />;
-  if (lap.kind !== 'timed' || bestLap === null) return <Badge text={LAP_KIND_LABELS[lap.kind]} color="secondaryText" />;
+  const note = getLapNote(lap, bestLap);
+  if (note !== '' || bestLap === null) return <Badge text={note} color={getLapColor(lap, bestLap)} />;
   return (
     <AppText color="secondaryText">{formatDelta(computeDisplayedGapMs(lap.durationMs, bestLap.durationMs))}</AppText>
   );
 }
 
-export function LapTableRow({ session, lap, bestLap, log }: LapTableRowProps): ReactNode {
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+export function LapTableRow({ lap, bestLap, log, onOpenDialog }: LapTableRowProps): ReactNode {
   return (
     <View role="row" style={styles.row}>
       <View style={styles.values}>
         <AppText variant="strong" color="secondaryText" style={styles.index}>
           Lap {lap.index}
         </AppText>
-        <AppText variant="value" color={lap === bestLap ? 'best' : lap.kind === 'timed' ? 'text' : 'secondaryText'}>
+        <AppText variant="value" color={getLapColor(lap, bestLap)}>
           {formatLapDuration(lap)}
         </AppText>
         <View style={styles.standing}>
@@ -45,9 +44,8 @@ export function LapTableRow({ session, lap, bestLap, log }: LapTableRowProps): R
         variant="icon"
         icon="more-vert"
         label={`Exclude or count lap ${lap.index}`}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={() => onOpenDialog({ lap })}
       />
-      {isDialogOpen && <LapDialog sessionId={session.id} lap={lap} onClose={() => setIsDialogOpen(false)} />}
     </View>
   );
 }

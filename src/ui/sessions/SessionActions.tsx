@@ -1,59 +1,38 @@
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
-import type { Session } from '../../core/recording/session';
-import { sessionNameSchema } from '../../core/recording/sessionFiles';
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
-import { Dialog } from '../components/Dialog';
-import { NameDialog } from '../components/NameDialog';
-import { navigateBack } from '../components/Screen';
 import { ShareFileButton } from '../exchange/ShareFileButton';
-import { useRunAction } from '../hooks/useRunAction';
-import { useServices } from '../servicesContext';
-import type { SessionViewProps } from './useSessionLog';
-
-function DeleteDialog({ session, onClose }: { session: Session; onClose: () => void }): ReactNode {
-  const { sessionLibrary } = useServices();
-  const runAction = useRunAction();
-  async function deleteSession(): Promise<void> {
-    onClose();
-    if (await runAction(() => sessionLibrary.deleteSession(session.id), 'Could not delete the session.'))
-      navigateBack();
-  }
-  return (
-    <Dialog title="Delete this session?" onDismiss={onClose}>
-      <AppText>“{session.name}” and its file will be removed from this phone. This cannot be undone.</AppText>
-      <ButtonRow>
-        <Button label="Cancel" onPress={onClose} />
-        <Button variant="filled" color="warning" icon="delete" label="Delete" onPress={deleteSession} />
-      </ButtonRow>
-    </Dialog>
-  );
-}
+import type { SessionViewProps } from './sessionView';
 
 export function SessionActions(props: SessionViewProps): ReactNode {
-  const { session } = props;
-  const { sessionLibrary } = useServices();
-  const [openDialog, setOpenDialog] = useState<'rename' | 'delete' | null>(null);
-  const closeDialog = (): void => setOpenDialog(null);
+  const { session, onOpenDialog } = props;
   return (
-    <>
-      <ButtonRow>
+    <View style={styles.grid}>
+      <View style={styles.cell}>
         <ShareFileButton {...props} />
-        <Button label="Rename" onPress={() => setOpenDialog('rename')} />
-        <Button label="Delete" onPress={() => setOpenDialog('delete')} />
-      </ButtonRow>
-      {openDialog === 'rename' && (
-        <NameDialog
-          title="Rename session"
-          initialName={session.name}
-          nameSchema={sessionNameSchema}
-          onSave={(name) => sessionLibrary.renameSession(session.id, name)}
-          onClose={closeDialog}
-        />
-      )}
-      {openDialog === 'delete' && <DeleteDialog session={session} onClose={closeDialog} />}
-    </>
+      </View>
+      <Button
+        icon="insights"
+        label="Analysis"
+        onPress={() => router.navigate(`/sessions/${session.id}/analysis`)}
+        style={styles.cell}
+      />
+      <Button icon="edit" label="Rename" onPress={() => onOpenDialog('rename')} style={styles.cell} />
+      <Button icon="delete-outline" label="Delete" onPress={() => onOpenDialog('delete')} style={styles.cell} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create(({ space }) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    rowGap: space.sm,
+  },
+  cell: { width: '48.8%' },
+}));

@@ -1,29 +1,31 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Session } from '../../core/recording/session';
 import { findBestLap } from '../../core/telemetry/lap';
-import { AnalysisButton } from '../analysis/AnalysisButton';
-import { SessionHistorySections } from '../analysis/SessionHistorySections';
+import { CircuitHistorySection } from '../analysis/CircuitHistorySection';
 import { AppText } from '../components/AppText';
 import { EmptyState } from '../components/EmptyState';
-import { ProgressBar } from '../components/ProgressBar';
 import { Screen, ScreenContent } from '../components/Screen';
 import { Section } from '../components/Section';
 import { ExportSection } from '../exchange/ExportSection';
 import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useIsRecording } from '../hooks/useIsRecording';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { RawLogSection } from '../lean/RawLogSection';
 import { CircuitSection } from '../timing/CircuitSection';
 import { ChannelList } from './ChannelList';
 import { LapTableRow } from './LapTableRow';
+import { NoteSection } from './NoteSection';
 import { SessionActions } from './SessionActions';
-import { SessionSummary, useIsBeingRecorded } from './SessionSummary';
+import { SessionDialogs } from './SessionDialogs';
+import { MissingSession, UnloadedSession } from './SessionStates';
+import { SessionSummary } from './SessionSummary';
+import type { SessionDialog, SessionViewProps } from './sessionView';
 import { TrackOutline } from './TrackOutline';
 import { useRouteSession } from './useRouteSession';
-import { useSessionLog, type SessionLogState, type SessionViewProps } from './useSessionLog';
+import { useSessionLog, type SessionLogState } from './useSessionLog';
 
 const LIST_STYLE = { flex: 1 };
 
@@ -32,25 +34,24 @@ function Overview({ view, logState }: { view: SessionViewProps; logState: Sessio
   return (
     <View style={styles.overview(isLandscape)}>
       <View style={[styles.column(isLandscape), styles.map]}>
-        {logState.status === 'loading' && <ProgressBar label="Reading the session" fraction={logState.fraction} />}
-        {logState.status === 'failed' && (
-          <EmptyState icon="error-outline" text="This session’s file could not be read." />
+        {logState.status === 'loaded' ? (
+          <TrackOutline {...view} log={logState.log} />
+        ) : (
+          <UnloadedSession state={logState} />
         )}
-        {logState.status === 'loaded' && <TrackOutline fixes={logState.log.fixes} />}
       </View>
       <View style={styles.column(isLandscape)}>
         <SessionSummary session={view.session} />
         <SessionActions {...view} />
-        <AnalysisButton {...view} />
       </View>
     </View>
   );
 }
 
-function SessionDetail({ session }: { session: Session }): ReactNode {
+function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'session' | 'onOpenDialog'>): ReactNode {
   const laps = useSessionQuery(useCallback(({ sessions }) => sessions.listLaps(session.id), [session.id]));
   const logState = useSessionLog(session.filePath);
-  const view = { session, laps, log: logState.status === 'loaded' ? logState.log : null };
+  const view = { session, laps, log: logState.status === 'loaded' ? logState.log : null, onOpenDialog };
   const bestLap = findBestLap(laps);
   return (
     <LegendList
@@ -60,12 +61,15 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
       renderItem={({ item }) => <LapTableRow {...view} lap={item} bestLap={bestLap} />}
       estimatedItemSize={48}
       recycleItems={false}
-      keyboardShouldPersistTaps="handled"
+
       style={LIST_STYLE}
       ListHeaderComponent={
         <ScreenContent>
           <Overview view={view} logState={logState} />
-          <Section title="Lap table">
+          <Section
+            title="Lap table"
+            note={laps.length > 0 && view.log?.channels.leanDeg ? 'Peak lean, left and right' : undefined}
+          >
             {laps.length === 0 && <AppText>No laps were timed in this session.</AppText>}
           </Section>
         </ScreenContent>
@@ -74,7 +78,8 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
         <ScreenContent>
           {view.log !== null && <ChannelList log={view.log} />}
           <CircuitSection {...view} />
-          <SessionHistorySections {...view} />
+          <CircuitHistorySection session={session} />
+          <NoteSection {...view} />
           <ExportSection {...view} />
           <RawLogSection {...view} />
         </ScreenContent>
@@ -85,14 +90,18 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
 
 export function SessionDetailScreen(): ReactNode {
   const session = useRouteSession();
-  const isBeingRecorded = useIsBeingRecorded(session?.id ?? '');
+  const isBeingRecorded = useIsRecording(session?.id ?? '');
+  const [openDialog, setOpenDialog] = useState<SessionDialog | null>(null);
   return (
     <Screen title={session?.name ?? 'Session'} isScrollable={false}>
-      {session === null && <EmptyState icon="search-off" text="This session is no longer on the phone." />}
+      {session === null && <MissingSession />}
       {isBeingRecorded && (
         <EmptyState icon="fiber-manual-record" text="Still recording. Press STOP on the Console to see this session." />
       )}
-      {session !== null && !isBeingRecorded && <SessionDetail session={session} />}
+      {session !== null && !isBeingRecorded && <SessionDetail session={session} onOpenDialog={setOpenDialog} />}
+      {session !== null && openDialog !== null && (
+        <SessionDialogs session={session} openDialog={openDialog} onClose={() => setOpenDialog(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,29 +1,30 @@
 import prettyBytes from 'pretty-bytes';
+
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useStore } from 'zustand';
 
 import type { Session } from '../../core/recording/session';
-import { ABSENT_TEXT, formatDuration, formatLapTime } from '../../core/telemetry/formatting';
+import { formatDuration } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Statistic, StatisticRow } from '../components/Statistic';
-import { useServices } from '../servicesContext';
+import { useIsRecording } from '../hooks/useIsRecording';
+import { useCircuit } from '../timing/useCircuit';
+import { LapTimeStatistic } from './LapTimeStatistic';
 import { formatSessionDate } from './sessionText';
 
-export function useIsBeingRecorded(sessionId: string): boolean {
-  return useStore(useServices().recorder.store, ({ recording }) => recording?.session.id === sessionId);
-}
-
-/** Date, state, duration, lap count, best lap and file size, from the database alone. */
+/** Date, circuit, state, duration, lap count, best lap and file size, from the database alone. */
 export function SessionSummary({ session }: { session: Session }): ReactNode {
-  const isBeingRecorded = useIsBeingRecorded(session.id);
-  const { bestLapMs } = session;
+  const isBeingRecorded = useIsRecording(session.id);
+  const circuit = useCircuit(session.circuitId);
   return (
     <View style={styles.summary}>
       <View style={styles.dateRow}>
-        <AppText variant="caption">{formatSessionDate(session)}</AppText>
+        <AppText variant="caption" numberOfLines={1} style={styles.date}>
+          {formatSessionDate(session)}
+          {circuit && ` · ${circuit.name}`}
+        </AppText>
         {isBeingRecorded && <Badge text="Recording" color="recording" />}
         {session.state === 'recording' && !isBeingRecorded && <Badge text="Saving" color="secondaryText" />}
         {session.state === 'failed' && <Badge text="Interrupted" color="warning" />}
@@ -33,11 +34,7 @@ export function SessionSummary({ session }: { session: Session }): ReactNode {
         <StatisticRow>
           <Statistic label="Duration" value={formatDuration(session.durationMs)} />
           <Statistic label="Laps" value={String(session.lapCount)} />
-          <Statistic
-            label="Best lap"
-            value={bestLapMs === null ? ABSENT_TEXT : formatLapTime(bestLapMs)}
-            color={bestLapMs === null ? 'text' : 'best'}
-          />
+          <LapTimeStatistic label="Best lap" durationMs={session.bestLapMs} color="best" />
           <Statistic
             label="File size"
             value={prettyBytes(session.fileSizeBytes, { maximumFractionDigits: session.fileSizeBytes < 1e6 ? 0 : 1 })}
@@ -50,5 +47,6 @@ export function SessionSummary({ session }: { session: Session }): ReactNode {
 
 const styles = StyleSheet.create(({ space }) => ({
   summary: { gap: space.sm },
-  dateRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  dateRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  date: { flexShrink: 1 },
 }));

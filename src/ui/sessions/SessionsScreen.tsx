@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Session } from '../../core/recording/session';
@@ -9,6 +9,7 @@ import { AppText } from '../components/AppText';
 import { EmptyState } from '../components/EmptyState';
 import { Icon } from '../components/Icon';
 import { Screen } from '../components/Screen';
+import { Touchable } from '../components/Touchable';
 import { ImportButton } from '../exchange/ImportButton';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { SessionSummary } from './SessionSummary';
@@ -18,11 +19,7 @@ const LIST_STYLE = { flex: 1 };
 
 function SessionRow({ session }: { session: Session }): ReactNode {
   return (
-    <Pressable
-      role="link"
-      onPress={() => router.navigate(`/sessions/${session.id}`)}
-      style={({ pressed }) => styles.row(pressed)}
-    >
+    <Touchable role="link" onPress={() => router.navigate(`/sessions/${session.id}`)} style={styles.row}>
       <View style={styles.nameRow}>
         <AppText variant="strong" numberOfLines={1} style={styles.name}>
           {session.name}
@@ -30,7 +27,7 @@ function SessionRow({ session }: { session: Session }): ReactNode {
         <Icon name="chevron-right" color="secondaryText" />
       </View>
       <SessionSummary session={session} />
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -56,8 +53,8 @@ export function SessionsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create(({ colors, space, maxContentWidth, pressedOpacity }) => ({
-  row: (isPressed: boolean) => ({
+const styles = StyleSheet.create(({ colors, space, maxContentWidth }) => ({
+  row: {
     width: '100%',
     maxWidth: maxContentWidth,
     marginHorizontal: 'auto',
@@ -65,8 +62,7 @@ const styles = StyleSheet.create(({ colors, space, maxContentWidth, pressedOpaci
     paddingVertical: space.md,
     borderBottomWidth: 1,
     borderColor: colors.rule,
-    opacity: isPressed ? pressedOpacity : 1,
-  }),
+  },
   nameRow: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1, fontSize: 21 },
 }));

@@ -1,22 +1,32 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Size } from '../../core/graphics/displayList';
+import { trimToCircuit } from '../../core/exchange/circuitTrim';
+import { getInsetRect, type Size } from '../../core/graphics/displayList';
+import { buildGateMarker } from '../../core/graphics/gateMarker';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackOutline, fitMapProjection } from '../../core/graphics/trackMap';
-import type { FixColumns } from '../../core/telemetry/telemetryLog';
+import type { TelemetryLog } from '../../core/telemetry/telemetryLog';
 import { DisplayListView } from '../components/DisplayListView';
 import { EmptyState } from '../components/EmptyState';
+import { useCircuit } from '../timing/useCircuit';
+import type { SessionViewProps } from './sessionView';
 
-const MARGIN = 8;
+/** Half the length of the gate's marker, which lies across the track. */
+const MARGIN = 20;
 
-export function TrackOutline({ fixes }: { fixes: FixColumns }): ReactNode {
+/** Leaves out a trip to or from the circuit, which would shrink the circuit to a dot. */
+export function TrackOutline({ session, laps, log }: SessionViewProps & { log: TelemetryLog }): ReactNode {
+  const { fixes } = useMemo(() => trimToCircuit(log)?.log ?? log, [log]);
+  const isTimedAtGate = laps.some(({ source }) => source === 'automatic');
+  const gate = useCircuit(isTimedAtGate ? session.circuitId : null)?.gate;
   const buildOutline = useCallback(
-    ({ width, height }: Size) => {
-      const bounds = { x: MARGIN, y: MARGIN, width: width - 2 * MARGIN, height: height - 2 * MARGIN };
-      return buildTrackOutline(fixes, fitMapProjection(fixes, bounds), { color: PALETTE.text, strokeWidth: 2.5 });
+    (size: Size) => {
+      const projection = fitMapProjection(fixes, getInsetRect(size, MARGIN));
+      const outline = buildTrackOutline(fixes, projection, { color: PALETTE.secondaryText, strokeWidth: 2.5 });
+      return gate === undefined ? outline : [...outline, ...buildGateMarker(gate, projection)];
     },
-    [fixes],
+    [fixes, gate],
   );
   if (fixes.timeMs.length === 0) return <EmptyState icon="gps-off" text="No GPS positions in this session." />;
   return (

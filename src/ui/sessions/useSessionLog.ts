@@ -1,20 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import type { Session } from '../../core/recording/session';
-import type { Lap } from '../../core/telemetry/lap';
 import type { TelemetryLog } from '../../core/telemetry/telemetryLog';
 import { useServices } from '../servicesContext';
 
 export type SessionLogState =
   { status: 'loading'; fraction: number } | { status: 'loaded'; log: TelemetryLog } | { status: 'failed' };
-
-/** What each part of Session detail receives. `laps` is current; `log.laps` is as the file was when it was read. */
-export interface SessionViewProps {
-  session: Session;
-  laps: readonly Lap[];
-  /** Null while the file is being read, and when it cannot be read. */
-  log: TelemetryLog | null;
-}
 
 const INITIAL_STATE: SessionLogState = { status: 'loading', fraction: 0 };
 

@@ -8,7 +8,7 @@ import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useRunAction } from '../hooks/useRunAction';
-import { useUnits } from '../hooks/useUnits';
+import { useSettings } from '../hooks/useSettings';
 import { RawLogSwitch } from '../lean/RawLogSwitch';
 import { useServices } from '../servicesContext';
 import { TimingSettings } from '../timing/TimingSettings';
@@ -16,7 +16,7 @@ import { VehicleSettings } from '../vehicles/VehicleSettings';
 
 export function SettingsScreen(): ReactNode {
   const { unitSettings, logger } = useServices();
-  const units = useUnits();
+  const [units, saveUnits] = useSettings(unitSettings);
   const runAction = useRunAction();
   return (
     <Screen title="Settings">
@@ -25,13 +25,13 @@ export function SettingsScreen(): ReactNode {
           label="Speed"
           options={SPEED_UNIT_LABELS}
           value={units.speedUnit}
-          onChange={(speedUnit) => runAction(() => unitSettings.updateValues({ speedUnit }))}
+          onChange={(speedUnit) => saveUnits({ speedUnit })}
         />
         <SegmentedControl
           label="Temperature"
           options={TEMP_UNIT_LABELS}
           value={units.tempUnit}
-          onChange={(tempUnit) => runAction(() => unitSettings.updateValues({ tempUnit }))}
+          onChange={(tempUnit) => saveUnits({ tempUnit })}
         />
       </Section>
       <VehicleSettings />

@@ -7,16 +7,17 @@ import { useStore } from 'zustand';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
-import { navigateBack } from '../components/Screen';
+import { useIsRecording } from '../hooks/useIsRecording';
 import { useWhileVisible } from '../hooks/useWhileVisible';
+import { navigateBack } from '../navigation';
 import { useServices } from '../servicesContext';
 
 const UNLOCK_HOLD_MS = 2000;
 const SCREEN_OPTIONS = { gestureEnabled: false, animation: 'none' } as const;
 
 function RecordingState(): ReactNode {
-  const { recorder, timingSettings } = useServices();
-  const isRecording = useStore(recorder.store, ({ recording }) => recording !== null);
+  const { timingSettings } = useServices();
+  const isRecording = useIsRecording();
   const startsAutomatically = useStore(timingSettings.store, (settings) => settings.isAutomaticRecordingEnabled);
   if (isRecording) return <AppText color="recording">● REC</AppText>;
   if (startsAutomatically) return <AppText color="secondaryText">Recording starts when you ride off</AppText>;

@@ -3,14 +3,10 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { PaletteColor } from '../../core/graphics/palette';
-import { ABSENT_TEXT, formatDelta, formatRunningTime } from '../../core/telemetry/formatting';
-import { KMH_PER_MPS } from '../../core/telemetry/units';
-import { isGpsPoor } from '../../core/timing/gates/lapClassifier';
+import { ABSENT_TEXT, formatDelta } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { FittedText } from '../components/FittedText';
-import { useLiveSample, useLiveStore } from '../hooks/useLiveStore';
-import { useServices } from '../servicesContext';
-import { TimingHint } from './TimingHint';
+import { getDeltaColor } from './deltaColor';
 
 const FULL_SCALE_MS = 2000;
 
@@ -36,9 +32,9 @@ function DeltaBar({ deltaMs, color }: { deltaMs: number; color: PaletteColor }):
 
 export function DeltaPanel({ deltaMs, noteLabel, noteText, noteColor }: DeltaPanelProps): ReactNode {
   const roundedMs = 10 * Math.round((deltaMs ?? 0) / 10);
-  const color = roundedMs === 0 ? 'text' : roundedMs < 0 ? 'faster' : 'slower';
+  const color = getDeltaColor(roundedMs);
   return (
-    <>
+    <View style={styles.panel}>
       <View style={styles.row}>
         <FittedText
           label="Delta"
@@ -46,7 +42,7 @@ export function DeltaPanel({ deltaMs, noteLabel, noteText, noteColor }: DeltaPan
           templateText="+0.00"
           color={color}
           align="left"
-          style={styles.number}
+          isTight
         />
         <View accessible role="group" aria-label={noteLabel} aria-valuetext={noteText} style={styles.note}>
           <AppText variant="label" allowFontScaling={false} style={styles.noteLabel}>
@@ -58,41 +54,21 @@ export function DeltaPanel({ deltaMs, noteLabel, noteText, noteColor }: DeltaPan
         </View>
       </View>
       <DeltaBar deltaMs={roundedMs} color={color} />
-    </>
+    </View>
   );
 }
 
-export function LiveDelta(): ReactNode {
-  const { liveDeltaStore } = useServices();
-  // Read at each tick, so that a 25 Hz receiver does not render more often than the other instruments.
-  const { deltaMs, predictedLapMs } = useLiveSample(liveDeltaStore.getState);
-  const reference = useLiveStore(liveDeltaStore, (state) => state.reference);
-  const gpsProblem = useLiveSample(({ values: { fix, speedKmh } }) => {
-    if (fix === null) return 'No GPS';
-    return isGpsPoor(fix.accuracyM ?? NaN, (speedKmh ?? 0) / KMH_PER_MPS) ? 'Poor GPS' : null;
-  });
-  if (reference === null && gpsProblem === null)
-    return <TimingHint text="The delta appears after your first timed lap." />;
-  return (
-    <DeltaPanel
-      deltaMs={deltaMs}
-      noteLabel={reference === 'allTime' ? 'Predicted · vs all-time' : 'Predicted'}
-      noteText={gpsProblem ?? (predictedLapMs === null ? ABSENT_TEXT : formatRunningTime(predictedLapMs + 50))}
-      noteColor={gpsProblem === null ? 'text' : 'warning'}
-    />
-  );
+function getNoteFontSize(screenHeight: number): number {
+  return Math.max(22, Math.round(screenHeight * 0.036));
 }
 
-const styles = StyleSheet.create(({ colors, space }, { screen }) => {
-  const noteFontSize = Math.max(22, Math.round(screen.height * 0.036));
-  return {
-    row: { flex: 3, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    number: { marginVertical: -3 },
-    note: { alignItems: 'flex-end' },
-    noteLabel: { lineHeight: 14, letterSpacing: 0 },
-    noteText: { fontSize: noteFontSize, lineHeight: noteFontSize + 2 },
-    track: { flex: 1, alignItems: 'center', backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.rule },
-    fill: (color: PaletteColor) => ({ position: 'absolute', top: -1, bottom: -1, backgroundColor: colors[color] }),
-    center: { flex: 1, width: 2, backgroundColor: colors.text },
-  };
-});
+const styles = StyleSheet.create(({ colors, space }, { screen }) => ({
+  panel: { flex: 0.62, gap: 2 },
+  row: { flex: 3, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  note: { alignItems: 'flex-end' },
+  noteLabel: { lineHeight: 14, letterSpacing: 0 },
+  noteText: { fontSize: getNoteFontSize(screen.height), lineHeight: getNoteFontSize(screen.height) + 2 },
+  track: { flex: 1, alignItems: 'center', backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.rule },
+  fill: (color: PaletteColor) => ({ position: 'absolute', top: -1, bottom: -1, backgroundColor: colors[color] }),
+  center: { flex: 1, width: 2, backgroundColor: colors.text },
+}));

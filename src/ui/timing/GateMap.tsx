@@ -1,13 +1,14 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import type { GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { getInsetRect } from '../../core/graphics/displayList';
 import { buildGateMarker, GATE_MARKER_RADIUS } from '../../core/graphics/gateMarker';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackOutline, fitMapProjection, type GeoPath } from '../../core/graphics/trackMap';
 import { snapToPath } from '../../core/timing/circuits/gatePlacement';
 import { getPlacementAtDistance, type LapPath } from '../../core/timing/paths/lapPath';
 import { DisplayListView } from '../components/DisplayListView';
+import { useDragHandlers } from '../hooks/useDragHandlers';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 
 interface GateMapProps {
@@ -27,18 +28,10 @@ function convertToGeoPath({ projection, eastM, northM }: LapPath): GeoPath {
 export function GateMap({ path, distanceM, onChange }: GateMapProps): ReactNode {
   const [size, onLayout] = useLayoutSize();
   const geoPath = useMemo(() => convertToGeoPath(path), [path]);
-  const projection = useMemo(() => {
-    const margin = GATE_MARKER_RADIUS;
-    return (
-      size &&
-      fitMapProjection(geoPath, {
-        x: margin,
-        y: margin,
-        width: size.width - 2 * margin,
-        height: size.height - 2 * margin,
-      })
-    );
-  }, [geoPath, size]);
+  const projection = useMemo(
+    () => size && fitMapProjection(geoPath, getInsetRect(size, GATE_MARKER_RADIUS)),
+    [geoPath, size],
+  );
   const buildOutline = useCallback(
     () =>
       projection === null
@@ -46,20 +39,16 @@ export function GateMap({ path, distanceM, onChange }: GateMapProps): ReactNode 
         : buildTrackOutline(geoPath, projection, { color: PALETTE.secondaryText, strokeWidth: 4 }),
     [geoPath, projection],
   );
-  const moveGate = ({ nativeEvent }: GestureResponderEvent): void => {
-    if (projection !== null)
-      onChange(snapToPath(path, projection.getGeoPoint(nativeEvent.locationX, nativeEvent.locationY)));
-  };
+  const dragHandlers = useDragHandlers(
+    ({ x, y }) => projection && onChange(snapToPath(path, projection.getGeoPoint(x, y))),
+  );
   return (
     <DisplayListView
       accessible
       role="img"
       aria-label="Start/finish line on the track outline"
       onLayout={onLayout}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={moveGate}
-      onResponderMove={moveGate}
+      {...dragHandlers}
       buildStaticLayer={buildOutline}
       buildDynamicLayer={() =>
         projection === null ? [] : buildGateMarker(getPlacementAtDistance(path, distanceM), projection)

@@ -13,13 +13,15 @@ import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { EmptyState } from '../components/EmptyState';
 import { ProgressBar } from '../components/ProgressBar';
-import { navigateBack, Screen, ScreenContent } from '../components/Screen';
+import { Screen } from '../components/Screen';
 import { showToast } from '../components/toasts';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useRunAction } from '../hooks/useRunAction';
 import { useUnits } from '../hooks/useUnits';
 import { useWhileVisible } from '../hooks/useWhileVisible';
+import { navigateBack } from '../navigation';
 import { useServices } from '../servicesContext';
+import { MissingSession, UnloadedSession } from '../sessions/SessionStates';
 import { useRouteSession } from '../sessions/useRouteSession';
 import { useSessionLog } from '../sessions/useSessionLog';
 import { GateMap } from './GateMap';
@@ -100,15 +102,7 @@ function GateEditor({ session, path }: { session: Session; path: LapPath }): Rea
 function SessionGate({ session }: { session: Session }): ReactNode {
   const logState = useSessionLog(session.filePath);
   const path = useMemo(() => (logState.status === 'loaded' ? buildPlacementPath(logState.log) : null), [logState]);
-  if (logState.status === 'failed')
-    return <EmptyState icon="error-outline" text="This session’s file could not be read." />;
-  if (logState.status === 'loading') {
-    return (
-      <ScreenContent>
-        <ProgressBar label="Reading the session" fraction={logState.fraction} />
-      </ScreenContent>
-    );
-  }
+  if (logState.status !== 'loaded') return <UnloadedSession state={logState} />;
   if (path === null)
     return (
       <EmptyState
@@ -124,11 +118,7 @@ export function GateScreen(): ReactNode {
   return (
     <Screen title="Start/finish line" isScrollable={false}>
       <Stack.Screen options={SCREEN_OPTIONS} />
-      {session === null ? (
-        <EmptyState icon="search-off" text="This session is no longer on the phone." />
-      ) : (
-        <SessionGate session={session} />
-      )}
+      {session === null ? <MissingSession /> : <SessionGate session={session} />}
     </Screen>
   );
 }

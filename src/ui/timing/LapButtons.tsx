@@ -26,8 +26,8 @@ function TimerButton({ button, emphasis }: { button: LapButton; emphasis: Emphas
   };
   const handleUp = (): void => setIsPressed(false);
   return (
-    // A Pressable gets no press while another finger holds the responder; raw events do. A phone sends touch events
-    // and a mouse sends pointer events. Where both arrive, the timer ignores the second press.
+    // A Pressable gets no press while another finger holds the responder; on iOS, raw events do. A phone sends touch
+    // events and a mouse sends pointer events. Where both arrive, the timer ignores the second press.
     <View
       accessible
       role="button"
@@ -56,13 +56,10 @@ function TimerButton({ button, emphasis }: { button: LapButton; emphasis: Emphas
 }
 
 export function LapButtons(): ReactNode {
-  const { lapTimer, recorder } = useServices();
-  const isRunning = useStore(lapTimer.store, isManualLapRunning);
-  // While recording, laps are timed without START.
-  const startEmphasis = useStore(recorder.store, ({ recording }) => (recording === null ? 'primary' : 'available'));
+  const isRunning = useStore(useServices().lapTimer.store, isManualLapRunning);
   return (
     <View style={styles.row}>
-      <TimerButton button="start" emphasis={isRunning ? 'disabled' : startEmphasis} />
+      <TimerButton button="start" emphasis={isRunning ? 'disabled' : 'available'} />
       <TimerButton button="lap" emphasis={isRunning ? 'primary' : 'disabled'} />
       <TimerButton button="finish" emphasis={isRunning ? 'available' : 'disabled'} />
     </View>

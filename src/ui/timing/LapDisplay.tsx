@@ -5,56 +5,81 @@ import { useStore } from 'zustand';
 
 import { formatRunningTime } from '../../core/telemetry/formatting';
 import { findBestLap, getLapEndMs, type Lap, type RunningLap } from '../../core/telemetry/lap';
-import { computeDisplayedGapMs, formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
-import type { LapTimerState } from '../../core/timing/lapTimerState';
+import { computeDisplayedGapMs, formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { FittedText } from '../components/FittedText';
 import { StatusLine } from '../components/StatusLine';
+import { useIsRecording } from '../hooks/useIsRecording';
 import { useLiveSample } from '../hooks/useLiveStore';
 import { useServices } from '../servicesContext';
-import { DeltaPanel, LiveDelta } from './DeltaPanel';
-import { ReadinessList, useReadinessProblems } from './ReadinessList';
+import { DeltaPanel } from './DeltaPanel';
+import { getLapColor, getLapNote } from './lapStanding';
+import { LiveDelta } from './LiveDelta';
+import { ReadinessList } from './ReadinessList';
 import { TimingHint } from './TimingHint';
+import { useReadinessProblems } from './useReadinessProblems';
 
 const FINISHED_LAP_DISPLAY_MS = 5000;
+
+function Header({ title, isManual }: { title: string; isManual: boolean }): ReactNode {
+  return (
+    <View style={styles.header}>
+      <AppText variant="strong" allowFontScaling={false} style={styles.title}>
+        {title}
+      </AppText>
+      <StatusLine
+        icon={isManual ? 'touch-app' : 'sports-score'}
+        text={isManual ? 'Manual timing' : 'Automatic timing'}
+        color="secondaryText"
+      />
+    </View>
+  );
+}
 
 function LapClock({ runningLap }: { runningLap: RunningLap | null }): ReactNode {
   const text = useLiveSample(({ timeMs }) =>
     formatRunningTime(runningLap === null ? 0 : Math.max(0, timeMs - runningLap.startMs)),
   );
-  return <FittedText label="Lap time" text={text} style={styles.clock} />;
+  return <FittedText label="Lap time" text={text} isTight />;
 }
 
 function FinishedLap({ laps }: { laps: readonly Lap[] }): ReactNode {
   const lap = laps[laps.length - 1];
   const previousBestLap = lap.kind === 'timed' ? findBestLap(laps.slice(0, -1)) : null;
-  const isBest = findBestLap(laps) === lap;
-  const color = isBest ? 'best' : lap.kind === 'timed' ? 'text' : 'secondaryText';
+  const bestLap = findBestLap(laps);
+  const color = getLapColor(lap, bestLap);
+  const note = getLapNote(lap, bestLap);
   return (
     <>
-      <FittedText label="Last lap time" text={formatLapDuration(lap)} color={color} style={styles.clock} />
-      <View style={styles.panel}>
+      <FittedText label="Last lap time" text={formatLapDuration(lap)} color={color} isTight />
+      {previousBestLap === null ? (
+        <AppText variant="value" color={color} allowFontScaling={false} style={styles.note}>
+          Last lap · {note}
+        </AppText>
+      ) : (
         <DeltaPanel
-          deltaMs={previousBestLap && computeDisplayedGapMs(lap.durationMs, previousBestLap.durationMs)}
+          deltaMs={computeDisplayedGapMs(lap.durationMs, previousBestLap.durationMs)}
           noteLabel="Last lap"
-          noteText={isBest ? 'Best' : LAP_KIND_LABELS[lap.kind] || 'vs best'}
+          noteText={note || 'vs best'}
           noteColor={color}
         />
-      </View>
+      )}
     </>
   );
 }
 
-function RunningPanel({ mode }: Pick<LapTimerState, 'mode'>): ReactNode {
-  if (mode === 'automatic') return <LiveDelta />;
-  return <TimingHint text="Press LAP at the line. Automatic timing is off until the next REC." />;
+function IdleHint({ isManual }: { isManual: boolean }): ReactNode {
+  const isRecording = useIsRecording();
+  const { isAutomaticRecordingEnabled } = useStore(useServices().timingSettings.store);
+  if (isManual) return <TimingHint text="Press START at the line." />;
+  if (isRecording) return <TimingHint text="Just ride. Timing starts by itself." />;
+  if (isAutomaticRecordingEnabled) return <TimingHint text="Just ride. Recording starts by itself." />;
+  return <TimingHint text="Press REC and ride. Laps are timed by GPS." />;
 }
 
 export function LapDisplay(): ReactNode {
-  const { lapTimer, recorder, timingSettings } = useServices();
-  const { mode, runningLap, laps } = useStore(lapTimer.store);
-  const isRecording = useStore(recorder.store, ({ recording }) => recording !== null);
-  const startsAutomatically = useStore(timingSettings.store, (settings) => settings.isAutomaticRecordingEnabled);
+  const { mode, runningLap, laps } = useStore(useServices().lapTimer.store);
+  const isRecording = useIsRecording();
   const problems = useReadinessProblems();
   const isLapJustFinished = useLiveSample(
     ({ timeMs }) => laps.length > 0 && timeMs - getLapEndMs(laps[laps.length - 1]) < FINISHED_LAP_DISPLAY_MS,
@@ -64,50 +89,39 @@ export function LapDisplay(): ReactNode {
 
   function getTitle(): string {
     if (runningLap !== null) return `Lap ${runningLap.index}`;
-    if (isRecording && !isManual) return 'Out lap';
+    if (isManual) return 'Finished';
+    if (isRecording) return 'Out lap';
     return problems.length > 0 ? 'Before you ride' : 'Ready';
   }
 
-  function getIdleHint(): string {
-    if (isManual) return 'Press START at the line.';
-    if (isRecording) return 'Just ride. Timing starts by itself after the first time around.';
-    return startsAutomatically
-      ? 'Just ride. Recording and timing start by themselves.'
-      : 'Press REC and ride. Laps are timed by GPS.';
+  function renderFooter(): ReactNode {
+    if (runningLap !== null) return isManual ? <TimingHint text="Press LAP at the line." /> : <LiveDelta />;
+    return (
+      <>
+        {problems.length > 0 && <ReadinessList problems={problems} />}
+        <IdleHint isManual={isManual} />
+      </>
+    );
   }
 
   return (
     <View style={styles.display}>
-      <View style={styles.header}>
-        <AppText variant="strong" allowFontScaling={false}>
-          {getTitle()}
-        </AppText>
-        <StatusLine
-          icon={isManual ? 'touch-app' : 'sports-score'}
-          text={isManual ? 'Manual timing' : 'Automatic timing'}
-          color="secondaryText"
-        />
-      </View>
+      <Header title={getTitle()} isManual={isManual} />
       {isLapJustFinished ? (
         <FinishedLap laps={laps} />
       ) : (
         <>
           <LapClock runningLap={runningLap} />
-          <View style={styles.panel}>
-            {runningLap !== null && <RunningPanel mode={mode} />}
-            {runningLap === null &&
-              (problems.length > 0 ? <ReadinessList problems={problems} /> : <TimingHint text={getIdleHint()} />)}
-          </View>
+          {renderFooter()}
         </>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create(({ space }) => ({
+const styles = StyleSheet.create(({ space }, { screen }) => ({
   display: { flex: 1, paddingBottom: space.xs },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-  // Digits fill only 71 % of their line, so the readout can overlap its neighbors.
-  clock: { flex: 5, marginVertical: -6, pointerEvents: 'none' },
-  panel: { flex: 4, justifyContent: 'center' },
+  title: { fontSize: Math.max(19, Math.round(screen.height * 0.03)) },
+  note: { textAlign: 'center' },
 }));

@@ -5,17 +5,18 @@ import { useStore } from 'zustand';
 
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { findBestLap, type Lap } from '../../core/telemetry/lap';
-import { formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
+import { formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useServices } from '../servicesContext';
+import { getLapColor, getLapNote } from './lapStanding';
 
 const RECENT_LAP_COUNT = 5;
 
-function LapRow({ lap, isBest, fontSize }: { lap: Lap; isBest: boolean; fontSize: number }): ReactNode {
-  const note = isBest ? 'Best' : LAP_KIND_LABELS[lap.kind];
+function LapRow({ lap, bestLap, fontSize }: { lap: Lap; bestLap: Lap | null; fontSize: number }): ReactNode {
+  const isBest = lap === bestLap;
+  const note = getLapNote(lap, bestLap);
   const timeText = formatLapDuration(lap);
-  const labelColor = isBest ? 'background' : 'secondaryText';
   return (
     <View
       accessible
@@ -25,7 +26,7 @@ function LapRow({ lap, isBest, fontSize }: { lap: Lap; isBest: boolean; fontSize
     >
       <AppText
         variant="strong"
-        color={labelColor}
+        color={isBest ? 'background' : 'secondaryText'}
         numberOfLines={1}
         allowFontScaling={false}
         style={styles.label(fontSize)}
@@ -34,7 +35,7 @@ function LapRow({ lap, isBest, fontSize }: { lap: Lap; isBest: boolean; fontSize
       </AppText>
       <AppText
         variant="value"
-        color={lap.kind === 'timed' && !isBest ? 'text' : labelColor}
+        color={isBest ? 'background' : getLapColor(lap, bestLap)}
         allowFontScaling={false}
         style={styles.time(fontSize)}
       >
@@ -56,16 +57,11 @@ export function RecentLaps(): ReactNode {
     <View role="list" aria-label="Last laps" onLayout={onLayout} style={styles.list}>
       {Array.from({ length: rowCount }, (_, rowIndex) =>
         rowIndex < shownLaps.length ? (
-          <LapRow
-            key={rowIndex}
-            lap={shownLaps[rowIndex]}
-            isBest={shownLaps[rowIndex] === bestLap}
-            fontSize={fontSize}
-          />
+          <LapRow key={rowIndex} lap={shownLaps[rowIndex]} bestLap={bestLap} fontSize={fontSize} />
         ) : (
           <View key={rowIndex} aria-hidden style={styles.row(false)}>
             <AppText variant="label" allowFontScaling={false}>
-              {ABSENT_TEXT}
+              {rowIndex === 0 ? 'Last laps' : ABSENT_TEXT}
             </AppText>
           </View>
         ),

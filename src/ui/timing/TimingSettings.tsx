@@ -1,22 +1,18 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { AUTOMATIC_STOP_DELAY_MS } from '../../core/timing/live/automaticRecording';
 import { Section } from '../components/Section';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { Stepper } from '../components/Stepper';
 import { SwitchRow } from '../components/SwitchRow';
-import { useRunAction } from '../hooks/useRunAction';
+import { useSettings } from '../hooks/useSettings';
 import { useServices } from '../servicesContext';
 
 const MIN_LAP_STEPS_MS = [1, 2, 3, 5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 300].map((seconds) => seconds * 1000);
 
 export function TimingSettings(): ReactNode {
   const { timingSettings, speech } = useServices();
-  const settings = useStore(timingSettings.store);
-  const runAction = useRunAction();
-  const saveSettings = (patch: Partial<typeof settings>): Promise<boolean> =>
-    runAction(() => timingSettings.updateValues(patch));
+  const [settings, saveSettings] = useSettings(timingSettings);
 
   async function saveVoiceSetting(isVoiceEnabled: boolean): Promise<void> {
     // Lets the rider check the intercom and its volume before riding.
@@ -27,7 +23,7 @@ export function TimingSettings(): ReactNode {
     <Section title="Lap timer">
       <SegmentedControl
         label="Live delta against"
-        options={{ session: 'Session best', allTime: 'All-time best' }}
+        options={{ session: 'Session best', allTime: 'Personal best' }}
         value={settings.deltaReference}
         onChange={(deltaReference) => saveSettings({ deltaReference })}
       />

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Vehicle } from '../../core/vehicles/vehicles';
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
-import { Dialog } from '../components/Dialog';
+import { ConfirmDialog } from '../components/ConfirmDialog';
 import { Icon } from '../components/Icon';
+import { RowLabel } from '../components/RowLabel';
+import { Touchable } from '../components/Touchable';
 import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../servicesContext';
 import { VehicleDialog } from './VehicleDialog';
@@ -20,21 +20,6 @@ interface VehicleRowProps {
   isLocked: boolean;
 }
 
-function DeleteDialog({ vehicle, onClose }: { vehicle: Vehicle; onClose: () => void }): ReactNode {
-  const { vehicles } = useServices();
-  const runAction = useRunAction();
-  const deleteVehicle = (): Promise<boolean> => runAction(() => vehicles.deleteVehicle(vehicle.id));
-  return (
-    <Dialog title="Delete this vehicle?" onDismiss={onClose}>
-      <AppText>“{vehicle.name}” and its settings will be removed. Its sessions stay on this phone.</AppText>
-      <ButtonRow>
-        <Button label="Cancel" onPress={onClose} />
-        <Button variant="filled" color="warning" icon="delete" label="Delete" onPress={deleteVehicle} />
-      </ButtonRow>
-    </Dialog>
-  );
-}
-
 export function VehicleRow({ vehicle, isActive, isDeletable, isLocked }: VehicleRowProps): ReactNode {
   const { vehicles } = useServices();
   const runAction = useRunAction();
@@ -42,26 +27,21 @@ export function VehicleRow({ vehicle, isActive, isDeletable, isLocked }: Vehicle
   const closeDialog = (): void => setOpenDialog(null);
   return (
     <View style={styles.row}>
-      <Pressable
+      <Touchable
         role="radio"
         aria-label={vehicle.name}
         aria-checked={isActive}
         accessibilityHint={describeVehicle(vehicle)}
         disabled={isLocked}
-        onPress={() => void runAction(() => vehicles.activateVehicle(vehicle.id))}
-        style={({ pressed }) => styles.option(pressed)}
+        onPress={() => runAction(() => vehicles.activateVehicle(vehicle.id))}
+        style={styles.option}
       >
         <Icon
           name={isActive ? 'radio-button-checked' : 'radio-button-unchecked'}
           color={isActive ? 'text' : 'secondaryText'}
         />
-        <View style={styles.texts}>
-          <AppText variant="strong" numberOfLines={2}>
-            {vehicle.name}
-          </AppText>
-          <AppText variant="caption">{describeVehicle(vehicle)}</AppText>
-        </View>
-      </Pressable>
+        <RowLabel title={vehicle.name} caption={describeVehicle(vehicle)} />
+      </Touchable>
       {isDeletable && !isLocked && (
         <Button
           variant="icon"
@@ -81,20 +61,20 @@ export function VehicleRow({ vehicle, isActive, isDeletable, isLocked }: Vehicle
           onClose={closeDialog}
         />
       )}
-      {openDialog === 'delete' && <DeleteDialog vehicle={vehicle} onClose={closeDialog} />}
+      {openDialog === 'delete' && (
+        <ConfirmDialog
+          title="Delete this vehicle?"
+          text={`“${vehicle.name}” and its settings will be removed. Its sessions stay on this phone.`}
+          confirmLabel="Delete"
+          onConfirm={() => runAction(() => vehicles.deleteVehicle(vehicle.id))}
+          onClose={closeDialog}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create(({ space, minTouchSize, pressedOpacity }) => ({
+const styles = StyleSheet.create(({ space, minTouchSize }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  option: (isPressed: boolean) => ({
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: minTouchSize,
-    opacity: isPressed ? pressedOpacity : 1,
-  }),
-  texts: { flex: 1 },
+  option: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: minTouchSize },
 }));

@@ -7,6 +7,7 @@ import { DEFAULT_RPM_RANGES, selectActiveVehicle, type VehicleProfile } from '..
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Section } from '../components/Section';
+import { useIsRecording } from '../hooks/useIsRecording';
 import { useServices } from '../servicesContext';
 import { VehicleDialog } from './VehicleDialog';
 import { VehicleRow } from './VehicleRow';
@@ -14,10 +15,10 @@ import { VehicleRow } from './VehicleRow';
 const NEW_PROFILE: VehicleProfile = { name: '', kind: 'motorcycle', ...DEFAULT_RPM_RANGES.motorcycle };
 
 export function VehicleSettings(): ReactNode {
-  const { vehicles, recorder } = useServices();
+  const { vehicles } = useServices();
   const settings = useStore(vehicles.store);
   // A session belongs to one vehicle.
-  const isRecording = useStore(recorder.store, ({ recording }) => recording !== null);
+  const isRecording = useIsRecording();
   const [isAdding, setIsAdding] = useState(false);
   return (
     <Section title="Vehicles">

@@ -10,5 +10,5 @@ export function describeVehicle({ kind, redlineRpm, leanZero, obdAdapterId }: Ve
   const parts = [VEHICLE_KIND_LABELS[kind], `redline ${redlineRpm}`];
   if (kind === 'motorcycle') parts.push(leanZero === null ? 'lean not zeroed' : 'lean zeroed');
   if (obdAdapterId !== null) parts.push('OBD paired');
-  return parts.join(', ');
+  return parts.join(' · ');
 }

@@ -1,21 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native-unistyles';
 import { z } from 'zod';
 
 import { sessionNoteSchema } from '../../core/analysis/sessionHistory';
 import type { Session } from '../../core/recording/session';
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { Dialog } from '../components/Dialog';
-import { Section } from '../components/Section';
 import { TextField } from '../components/TextField';
 import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../servicesContext';
 
-function NoteDialog({ session, onClose }: { session: Session; onClose: () => void }): ReactNode {
+export function NoteDialog({ session, onClose }: { session: Session; onClose: () => void }): ReactNode {
   const { sessions } = useServices();
   const runAction = useRunAction();
   const { control, handleSubmit, formState } = useForm({
@@ -41,22 +39,6 @@ function NoteDialog({ session, onClose }: { session: Session; onClose: () => voi
         <Button variant="filled" label="Save" onPress={saveNote} />
       </ButtonRow>
     </Dialog>
-  );
-}
-
-export function NoteSection({ session }: { session: Session }): ReactNode {
-  const [isEditing, setIsEditing] = useState(false);
-  const hasNote = session.note !== '';
-  return (
-    <Section title="Note">
-      {hasNote && <AppText>{session.note}</AppText>}
-      <Button
-        icon="edit-note"
-        label={hasNote ? 'Edit note' : 'Add tires and settings'}
-        onPress={() => setIsEditing(true)}
-      />
-      {isEditing && <NoteDialog session={session} onClose={() => setIsEditing(false)} />}
-    </Section>
   );
 }
 

@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Unsubscribe } from '../../core/runtime/subscription';
+
+function subscribeToKeyboard(onChange: () => void): Unsubscribe {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export function useIsKeyboardVisible(): boolean {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+
+import type { Session } from '../../core/recording/session';
+import { sessionNameSchema } from '../../core/recording/sessionFiles';
+import { circuitNameSchema } from '../../core/timing/circuits/circuitEditor';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { NameDialog } from '../components/NameDialog';
+import { useRunAction } from '../hooks/useRunAction';
+import { navigateBack } from '../navigation';
+import { useServices } from '../servicesContext';
+import { LapDialog } from '../timing/LapDialog';
+import { useCircuit } from '../timing/useCircuit';
+import { NoteDialog } from './NoteDialog';
+import type { SessionDialog } from './sessionView';
+
+interface SessionDialogsProps {
+  session: Session;
+  openDialog: SessionDialog;
+  onClose: () => void;
+}
+
+/** Render it outside the lap list: on a phone, a scroll view takes a dialog's first tap to close the keyboard. */
+export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsProps): ReactNode {
+  const { sessionLibrary, circuitEditor } = useServices();
+  const circuit = useCircuit(session.circuitId);
+  const runAction = useRunAction();
+
+  async function deleteSession(): Promise<void> {
+    if (await runAction(() => sessionLibrary.deleteSession(session.id), 'Could not delete the session.'))
+      navigateBack();
+  }
+
+  switch (openDialog) {
+    case 'rename':
+      return (
+        <NameDialog
+          title="Rename session"
+          initialName={session.name}
+          nameSchema={sessionNameSchema}
+          onSave={(name) => sessionLibrary.renameSession(session.id, name)}
+          onClose={onClose}
+        />
+      );
+    case 'delete':
+      return (
+        <ConfirmDialog
+          title="Delete this session?"
+          text={`“${session.name}” and its file will be removed from this phone. This cannot be undone.`}
+          confirmLabel="Delete"
+          onConfirm={deleteSession}
+          onClose={onClose}
+        />
+      );
+    case 'circuitName':
+      return (
+        circuit && (
+          <NameDialog
+            title="Name this circuit"
+            initialName={circuit.name}
+            nameSchema={circuitNameSchema}
+            onSave={(name) => circuitEditor.renameCircuit(circuit.id, name)}
+            onClose={onClose}
+          />
+        )
+      );
+    case 'note':
+      return <NoteDialog session={session} onClose={onClose} />;
+    default:
+      return <LapDialog sessionId={session.id} lap={openDialog.lap} onClose={onClose} />;
+  }
+}

@@ -1,0 +1,8 @@
+import type { Sample } from '../../core/telemetry/sampler';
+import { KMH_PER_MPS } from '../../core/telemetry/units';
+import { isGpsPoor } from '../../core/timing/gates/lapClassifier';
+
+export function selectGpsQuality({ values: { fix, speedKmh } }: Sample): 'noFix' | 'poor' | 'good' {
+  if (fix === null) return 'noFix';
+  return isGpsPoor(fix.accuracyM ?? NaN, (speedKmh ?? 0) / KMH_PER_MPS) ? 'poor' : 'good';
+}
