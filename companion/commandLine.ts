@@ -4,12 +4,17 @@ import { InvalidArgumentError, type Command } from 'commander';
 
 import { getErrorMessage } from '../src/core/runtime/errors';
 
+function printError(message: string): void {
+  console.error(message.trim().replace(/[\r\n]\s*/g, ' '));
+}
+
 /** Runs the command. An error becomes one line on stderr and exit code 1. */
 export function runCommand(command: Command): void {
   // npm runs scripts in the project's root, but the user's paths are relative to where they typed the command.
   process.chdir(process.env.INIT_CWD ?? '.');
+  for (const subcommand of [command, ...command.commands]) subcommand.configureOutput({ outputError: printError });
   command.parseAsync().catch((error: unknown) => {
-    console.error(`error: ${getErrorMessage(error).replace(/\s*\n\s*/g, ' ')}`);
+    printError(`error: ${getErrorMessage(error)}`);
     process.exitCode = 1;
   });
 }

@@ -2,13 +2,13 @@ import path from 'node:path';
 
 import type { Command } from 'commander';
 
-import { assertDistinctFiles } from '../commandLine';
+import { checkOutputPath } from '../files/outputFile';
 import { readNamedTelemetryFile } from '../files/readTelemetryFile';
 
 async function convertFile(inputPath: string, outputPath: string, { json }: { json?: boolean }): Promise<void> {
   const { getOutputFormat, writeTelemetryFile } = await import('../files/writeTelemetryFile');
   const format = getOutputFormat(outputPath);
-  assertDistinctFiles([inputPath], outputPath);
+  await checkOutputPath(outputPath, [inputPath]);
   const { log, name } = await readNamedTelemetryFile(inputPath);
   await writeTelemetryFile(outputPath, log, name ?? path.parse(inputPath.replace(/\.gz$/i, '')).name);
   if (json) console.log(JSON.stringify({ outputPath, format }));

@@ -1,10 +1,12 @@
-import { appendFileSync, closeSync, openSync, renameSync, rmSync } from 'node:fs';
+import { appendFileSync, closeSync, openSync } from 'node:fs';
 import path from 'node:path';
 
 import { LOG_WRITERS, type OutputFormat } from '../../src/core/formats/logWriters';
 import { writeDocument } from '../../src/core/formats/textDocument';
+import type { FileWriter } from '../../src/core/runtime/fileStore';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { nameFileInErrors } from '../commandLine';
+import { writeAtomically } from './outputFile';
 import { NODE_CLOCK } from './readTelemetryFile';
 
 export function getOutputFormat(filePath: string): OutputFormat {
@@ -14,22 +16,19 @@ export function getOutputFormat(filePath: string): OutputFormat {
   throw new Error(`${filePath}: unknown output format, expected a name that ends in ${extensions.join(', ')}`);
 }
 
-/** Writes the format of the extension through a temporary file, so that a failure leaves an existing file as it was. */
+function createFileWriter(filePath: string): FileWriter {
+  const descriptor = openSync(filePath, 'wx');
+  return { writeBytes: (bytes) => appendFileSync(descriptor, bytes), close: () => closeSync(descriptor) };
+}
+
+/** Writes the format of the extension. A failure leaves an existing file as it was. */
 export async function writeTelemetryFile(filePath: string, log: TelemetryLog, sessionName: string): Promise<void> {
   const { buildDocument } = LOG_WRITERS[getOutputFormat(filePath)];
-  await nameFileInErrors(filePath, async () => {
-    const document = buildDocument(log, sessionName);
-    const temporaryPath = `${filePath}.${process.pid}.tmp`;
-    const descriptor = openSync(temporaryPath, 'wx');
-    const writer = {
-      writeBytes: (bytes: Uint8Array) => appendFileSync(descriptor, bytes),
-      close: () => closeSync(descriptor),
-    };
-    try {
-      await writeDocument(writer, document, { clock: NODE_CLOCK }).finally(writer.close);
-      renameSync(temporaryPath, filePath);
-    } finally {
-      rmSync(temporaryPath, { force: true });
-    }
-  });
+  await nameFileInErrors(filePath, () =>
+    writeAtomically(filePath, (temporaryPath) => {
+      const document = buildDocument(log, sessionName);
+      const writer = createFileWriter(temporaryPath);
+      return writeDocument(writer, document, { clock: NODE_CLOCK }).finally(writer.close);
+    }),
+  );
 }

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
-import { assertDistinctFiles, createNumberParser, runCommand } from '../../companion/commandLine';
+import { createNumberParser, runCommand } from '../../companion/commandLine';
+import { checkOutputPath } from '../../companion/files/outputFile';
 import { MAX_DURATION_MS } from '../../src/core/formats/limits';
 import { readRideFile } from './readRideFile';
 import { SIMULATE_EXTENSIONS, simulateRide, type SimulateOptions } from './simulateRide';
@@ -9,7 +10,7 @@ async function runSimulation({
   ride: ridePath,
   ...options
 }: Omit<SimulateOptions, 'ride'> & { ride?: string }): Promise<void> {
-  if (ridePath !== undefined) assertDistinctFiles([ridePath], options.output);
+  await checkOutputPath(options.output, ridePath === undefined ? [] : [ridePath]);
   const ride = ridePath === undefined ? undefined : await readRideFile(ridePath);
   await simulateRide({ ...options, ride });
   console.error(`Wrote ${options.output}`);

@@ -1,8 +1,10 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { copyFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { nameFileInErrors } from '../../companion/commandLine';
+import { writeAtomically } from '../../companion/files/outputFile';
 import type { Ride } from '../../src/core/formats/ride';
 import type { Session } from '../../src/core/recording/session';
 import { createServices } from '../../src/services/createServices';
@@ -88,7 +90,11 @@ export async function simulateRide(options: SimulateOptions, observeApp?: (app: 
     for (const { prepareRun } of SIMULATE_EXTENSIONS) await prepareRun?.(options, app);
     observeApp?.(app);
     const { filePath } = await recordRide(app, options, isRealTime);
-    await nameFileInErrors(options.output, () => copyFileSync(path.join(storageDirectory, filePath), options.output));
+    await nameFileInErrors(options.output, () =>
+      writeAtomically(options.output, (temporaryPath) =>
+        copyFile(path.join(storageDirectory, filePath), temporaryPath),
+      ),
+    );
     for (const { finishRun } of SIMULATE_EXTENSIONS) await finishRun?.(options, app);
   } finally {
     for (const dispose of disposers) dispose();
