@@ -1,9 +1,11 @@
-import { formatFixed } from './numberText';
+import { padInteger } from '../telemetry/formatting';
 
 const ISO_TIME_PATTERN =
   /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d?):(\d\d):(\d\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d(?::?\d\d)?))?$/i;
 const CLOCK_TIME_PATTERN = /^(?:(?:(\d+):)?(\d+):)?(\d+)(?:[.,](\d+))?$/;
 const MONTH_PREFIXES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const TWO_DIGIT_TEXTS = Array.from({ length: 100 }, (_, value) => padInteger(value, 2));
+const THREE_DIGIT_TEXTS = Array.from({ length: 1000 }, (_, value) => padInteger(value, 3));
 
 export const MS_PER_DAY = 86_400_000;
 
@@ -64,15 +66,32 @@ export function parseHeaderTimeMs(text: string, isDayFirst: boolean): number | n
   return dateMs + ((hour * 60 + Number(match[2])) * 60 + Number(match[3] ?? 0)) * 1000;
 }
 
-/** Returns a function like `toISOString` that is quick for times in the same minute as the one before. */
-export function createIsoTimeFormatter(): (epochMs: number) => string {
-  let minuteStartMs = NaN;
-  let minuteText = '';
+/** `HH:MM:SS.mmm` for a `timeMs` of 0 or more. Truncates. */
+export function formatClockTime(timeMs: number, decimalSeparator: ',' | '.', fieldSeparator = ':'): string {
+  const totalSeconds = Math.floor(timeMs / 1000);
+  const totalMinutes = Math.floor(totalSeconds / 60);
+  const hours = Math.floor(totalMinutes / 60);
+  return (
+    (TWO_DIGIT_TEXTS[hours] ?? hours) +
+    (fieldSeparator + TWO_DIGIT_TEXTS[totalMinutes % 60]) +
+    (fieldSeparator + TWO_DIGIT_TEXTS[totalSeconds % 60]) +
+    (decimalSeparator + THREE_DIGIT_TEXTS[Math.floor(timeMs - totalSeconds * 1000)])
+  );
+}
+
+export function getTimeOfDayMs(epochMs: number): number {
+  return epochMs - Math.floor(epochMs / MS_PER_DAY) * MS_PER_DAY;
+}
+
+/** Returns a function like `toISOString` without the zone, which is quick for a time on the same day as the last. */
+export function createDateTimeFormatter(separator: 'T' | ' '): (epochMs: number) => string {
+  let formattedDayIndex = NaN;
+  let dateText = '';
   return (epochMs) => {
-    if (!(epochMs >= minuteStartMs && epochMs < minuteStartMs + 60_000)) {
-      minuteStartMs = Math.floor(epochMs / 60_000) * 60_000;
-      minuteText = new Date(minuteStartMs).toISOString().slice(0, -'00.000Z'.length);
-    }
-    return `${minuteText}${formatFixed(Math.floor(epochMs - minuteStartMs) / 1000, 3).padStart(6, '0')}Z`;
+    const dayIndex = Math.floor(epochMs / MS_PER_DAY);
+    if (dayIndex !== formattedDayIndex)
+      dateText = new Date(dayIndex * MS_PER_DAY).toISOString().split('T')[0] + separator;
+    formattedDayIndex = dayIndex;
+    return dateText + formatClockTime(getTimeOfDayMs(epochMs), '.');
   };
 }

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
 import { formatRaceChronoCsv, logRide } from '../../../dev/exchange/loggerFiles';
-import { formatFixed } from '../../../src/core/formats/numberText';
+import { formatFixed, roundFixed } from '../../../src/core/formats/numberText';
 import { createChannelInterpolator } from '../../../src/core/telemetry/logInterpolation';
 import { findMaxValue, listChannelNames } from '../../../src/core/telemetry/telemetryLog';
 import { findMaxDifference, formatLog, getLoggedRide, readLog, readTelemetryText } from '../../support/telemetryFiles';
@@ -147,6 +147,7 @@ test('formatFixed is within half a unit of the value, with the requested decimal
     fc.property(fc.double({ min: -1e6, max: 1e6, noNaN: true }), fc.nat(7), (value, decimalCount) => {
       const text = formatFixed(value, decimalCount);
       expect(text).toBe((Number(text) + 0).toFixed(decimalCount));
+      expect(roundFixed(value, decimalCount)).toBe(Number(text));
       expect(Math.abs(Number(text) - value)).toBeLessThan(0.51 * 10 ** -decimalCount);
     }),
   );

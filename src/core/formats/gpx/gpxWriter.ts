@@ -7,7 +7,7 @@ import { assertHasFixes, listExportedChannels } from '../exportedChannels';
 import { formatFixed } from '../numberText';
 import { flattenName, formatMetadataLines } from '../table/metadata';
 import type { TextDocument } from '../textDocument';
-import { createIsoTimeFormatter } from '../timeText';
+import { createDateTimeFormatter } from '../timeText';
 
 function escapeXml(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
@@ -38,7 +38,7 @@ function formatHead(log: TelemetryLog, sessionName: string): string {
 export function buildGpxDocument(log: TelemetryLog, sessionName: string): TextDocument {
   assertHasFixes(log, 'GPX');
   const { fixes } = log;
-  const formatIsoTime = createIsoTimeFormatter();
+  const formatDateTime = createDateTimeFormatter('T');
   const channels = listExportedChannels(log).map(({ channel, identifier, decimalCount }) => ({
     name: `ts:${identifier}`,
     decimalCount,
@@ -51,7 +51,7 @@ export function buildGpxDocument(log: TelemetryLog, sessionName: string): TextDo
       (index > 0 && timeMs - fixes.timeMs[index - 1] > MAX_FIX_GAP_MS ? '</trkseg>\n<trkseg>\n' : '') +
       `<trkpt ${formatPosition({ latitudeDeg: fixes.latitudeDeg[index], longitudeDeg: fixes.longitudeDeg[index] })}>` +
       formatElement('ele', fixes.altitudeM[index], 1) +
-      `<time>${formatIsoTime((log.startEpochMs ?? 0) + timeMs)}</time>` +
+      `<time>${formatDateTime((log.startEpochMs ?? 0) + timeMs)}Z</time>` +
       // The schema excludes 360.
       formatElement('course', (Math.round(fixes.headingDeg[index] * 10) % 3600) / 10, 1) +
       formatElement('speed', fixes.speedKmh[index] / KMH_PER_MPS, 3) +

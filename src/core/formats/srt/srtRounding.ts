@@ -1,14 +1,17 @@
 import type { Gate } from '../../telemetry/lap';
-import { formatCoordinate } from './srtWriter';
+import { roundFixed } from '../numberText';
 
-/** The coordinate that a reader gets back from the file. */
+/**
+ * The coordinate that a reader gets back from the file. Other readers take an exact zero for a missing coordinate,
+ * so it becomes the smallest nonzero value (0.11 m).
+ */
 export function roundCoordinate(coordinateDeg: number): number {
-  return Number(formatCoordinate(coordinateDeg));
+  return roundFixed(coordinateDeg, 6) || 1e-6;
 }
 
 /** The speed, accuracy, heading or width that a reader gets back from the file. NaN for an absent one. */
 export function roundMeasurement(value: number | null): number {
-  return value === null ? NaN : Number(value.toFixed(1));
+  return value === null ? NaN : roundFixed(value, 1);
 }
 
 /** The gate that a reader gets back from the file. */

@@ -9,7 +9,7 @@ import { assertHasFixes, listExportedChannels } from '../exportedChannels';
 import { formatFixed } from '../numberText';
 import { flattenName, formatMetadataLines } from '../table/metadata';
 import type { TextDocument } from '../textDocument';
-import { createIsoTimeFormatter } from '../timeText';
+import { formatClockTime, getTimeOfDayMs } from '../timeText';
 import { MINUTES_PER_DEG_EAST, MINUTES_PER_DEG_NORTH } from './vboGate';
 
 /** Phones report no satellite count, and VBO readers take a count of 0 for "no fix". */
@@ -130,7 +130,6 @@ export function buildVboDocument(log: TelemetryLog, sessionName: string): TextDo
   const { fixes } = log;
   const rowTimesMs = listRowTimesMs(log);
   const columns = listColumns(log);
-  const formatIsoTime = createIsoTimeFormatter();
   let fixIndex = 0;
 
   function formatRecord(index: number): string {
@@ -140,8 +139,7 @@ export function buildVboDocument(log: TelemetryLog, sessionName: string): TextDo
     const fraction = fixAgeMs && fixAgeMs / (fixes.timeMs[fixIndex + 1] - fixes.timeMs[fixIndex]);
     const fixPosition = { latitudeDeg: fixes.latitudeDeg[fixIndex], longitudeDeg: fixes.longitudeDeg[fixIndex] };
     const position = (fraction > 0 && interpolatePosition(fixes, timeMs)) || fixPosition;
-    const isoTime = formatIsoTime((log.startEpochMs ?? 0) + timeMs);
-    const timeOfDay = isoTime.slice(11, 13) + isoTime.slice(14, 16) + isoTime.slice(17, 23);
+    const timeOfDay = formatClockTime(getTimeOfDayMs((log.startEpochMs ?? 0) + timeMs), '.', '');
     const row = { timeMs, fixIndex, fraction };
     let text = `${NOMINAL_SATELLITE_COUNT} ${timeOfDay} ${formatLatitude(position)} ${formatLongitude(position)}`;
     for (const { formatCell } of columns) text += ` ${formatCell(row)}`;
