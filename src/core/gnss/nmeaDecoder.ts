@@ -32,19 +32,20 @@ interface Epoch {
 
 /** Passes on each `$…*hh`. A `$` always starts a sentence, so a truncated one costs only itself. */
 function createSentenceSplitter(onSentence: (text: string) => void): NmeaDecoder['pushBytes'] {
-  let characterCodes: number[] | null = null;
+  const characterCodes: number[] = [];
+  let length = 0;
   return (bytes) => {
     for (let index = 0; index < bytes.length; index++) {
       const byte = bytes[index];
-      if (byte === DOLLAR_SIGN) characterCodes = [];
-      if (characterCodes === null) continue;
-      const length = characterCodes.push(byte);
+      if (byte === DOLLAR_SIGN) length = 0;
+      else if (length === 0) continue;
+      characterCodes[length++] = byte;
       if (length > 3 && characterCodes[length - 3] === ASTERISK) {
-        const text = String.fromCharCode.apply(null, characterCodes);
-        characterCodes = null;
+        const text = String.fromCharCode.apply(null, characterCodes.slice(0, length));
+        length = 0;
         onSentence(text);
       } else if (length === MAX_SENTENCE_BYTES) {
-        characterCodes = null;
+        length = 0;
       }
     }
   };

@@ -12,7 +12,7 @@ import { createLogReader } from '../../../src/core/formats/logReaders';
 import { readTelemetry } from '../../../src/core/formats/readTelemetry';
 import { findMaxValue } from '../../../src/core/telemetry/telemetryLog';
 import { chunkSizesArbitrary, splitBytes } from '../../support/splitBytes';
-import { getLoggedRide, readLog } from '../../support/telemetryFiles';
+import { formatLog, getLoggedRide, readLog } from '../../support/telemetryFiles';
 
 const RIDE = getLoggedRide();
 const ROWS = RIDE.rows;
@@ -92,6 +92,27 @@ test.each([
   expect((await readLog(text.slice(0, -cutLength))).timeMs).toHaveLength(ROWS.length - 1);
 });
 
+test('beacon markers are read in any order, with grouping, and under a name with a no-break space', async () => {
+  const rows = Array.from({ length: 1200 }, (_, index) => `${index};9000`);
+  const { laps } = await readLog(`Beacon\u00a0Markers;1.071,5;997,25\nTime;RPM\n${rows.join('\n')}`);
+  expect(laps).toMatchObject([{ startMs: 997_250, durationMs: 74_250 }]);
+});
+
+test('an impossible value in an SRT file costs only that value', async () => {
+  const text = formatLog(await readLog(formatRaceChronoCsv(RIDE, 3)), 'srt');
+  const { durationMs, laps, fixes } = await readLog(text);
+  const log = await readLog(
+    text
+      .replace(/speed: [\d.]+/, 'speed: 9999')
+      .replace(/fix_age_ms: 100/, 'fix_age_ms: -90000')
+      .replace(/last_lap_ms: \d+/, 'last_lap_ms: 99999999')
+      .replace(/--> 00(?=[^>]*>[^>]*>\s*$)/, '--> 09'),
+  );
+  expect([log.durationMs, log.fixes.timeMs]).toEqual([durationMs + 1900, fixes.timeMs]);
+  expect(findMaxValue(log.channels.speedKmh)).toBeCloseTo(MAX_SPEED_KMH, 0);
+  expect(log.laps.map(({ startMs }) => startMs)).toEqual(laps.slice(1).map(({ startMs }) => startMs));
+});
+
 describe('refusals', () => {
   const lapLines = Array.from({ length: 60 }, (_, index) => `${index},9000\n`).join('');
 
@@ -104,12 +125,20 @@ describe('refusals', () => {
     ['a speed that fits no unit', formatRaceBoxCsv(RIDE, { kmhPerUnit: 1.852 }), 'ambiguousUnit', 'ambiguous'],
     ['coordinates in minutes', 'Time,Lat,Lon\n0,2883.3,1054.2\n', 'ambiguousUnit', 'decimal degrees'],
     ['a comma that can group or divide', 'Time;RPM\n0;4,120\n', 'invalidContent', '"4,120", whose comma is ambiguous'],
+    [
+      'a point that can group or divide',
+      'Time;Lat;Lon;RPM\n0.5;47,5;2,5;4.120\n',
+      'invalidContent',
+      'point is ambiguous',
+    ],
     ['an unquoted grouping comma', 'Time,RPM\n0.1,4,120\n', 'invalidContent', 'row 2 has 3 cells'],
     ['text in a number', 'Time,RPM\n0,1\n1,#VALUE!\n', 'invalidContent', '"RPM" in row 3 is "#VALUE!"'],
     ['an error value as the first time', 'Time,RPM\n#DIV/0!,1.5\n1,2\n', 'invalidContent', '"Time" in row 2'],
     ['an unclosed quote', 'Time,RPM\n0,1\n1,"2\n2,3\n', 'invalidContent', 'row 3 has a quotation mark'],
     ['a time that restarts on each lap', `Time,RPM\n${lapLines.repeat(3)}`, 'invalidContent', 'restart'],
     ['rounded Unix times', `Time,RPM\n${'1.76715E+09,9000\n'.repeat(100)}`, 'invalidContent', 'rounded'],
+    ['two rows a day apart', 'Time,RPM\n0,1\n86000,2\n', 'invalidContent', '2 samples span 86000 s'],
+    ['deeply nested XML', `<gpx>${'<a>'.repeat(200)}`, 'invalidContent', 'nested more than 100 deep'],
     ['two days', 'Time,RPM\n0,1\n172800,2\n', 'tooLarge', '48.0 hours'],
     [
       'a planned route',

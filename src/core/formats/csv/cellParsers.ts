@@ -20,11 +20,11 @@ function removeTypography(cell: string): string {
 }
 
 /** Only a number that cannot be a grouped integer, as "4,120" can, shows the mark. */
-function detectDecimalMark(cells: readonly string[]): DecimalMark {
+function findDecimalMarks(paddedCells: readonly string[]): { hasPoint: boolean; hasComma: boolean } {
+  const cells = paddedCells.map(removeTypography);
   const hasPoint = cells.some((cell) => POINT_DECIMAL_PATTERN.test(cell) && !POINT_GROUPED_PATTERN.test(cell));
   const hasComma = cells.some((cell) => COMMA_DECIMAL_PATTERN.test(cell) && !COMMA_GROUPED_PATTERN.test(cell));
-  if (hasPoint === hasComma) return hasPoint ? 'both' : 'unknown';
-  return hasPoint ? 'point' : 'comma';
+  return { hasPoint, hasComma };
 }
 
 /** Returns the text in JavaScript's notation, or null. */
@@ -37,9 +37,7 @@ function normalizeNumber(text: string, decimalMark: DecimalMark): string | null 
   return decimalMark === 'point' ? text.replace(/,/g, '') : null;
 }
 
-/** `sampleCells` are numbers from the same file. They decide whether "4,120" is 4120 or 4.12. */
-export function createNumberParser(sampleCells: readonly string[]): CellParser {
-  const decimalMark = detectDecimalMark(sampleCells.map(removeTypography));
+function createNumberParser(decimalMark: DecimalMark): CellParser {
   return (cell) => {
     if (cell === '') return NaN;
     if (decimalMark !== 'comma') {
@@ -52,6 +50,21 @@ export function createNumberParser(sampleCells: readonly string[]): CellParser {
     const value = Number(normalizeNumber(text, decimalMark) ?? NaN);
     return Number.isFinite(value) ? value : undefined;
   };
+}
+
+/** Returns a parser for each column. The columns' first cells decide whether "4,120" is 4120 or 4.12. */
+export function createNumberParsers(sampleColumns: readonly string[][]): CellParser[] {
+  const columnMarks = sampleColumns.map(findDecimalMarks);
+  const pointCount = columnMarks.filter(({ hasPoint }) => hasPoint).length;
+  const commaCount = columnMarks.filter(({ hasComma }) => hasComma).length;
+  if (commaCount === 0) return columnMarks.map(() => createNumberParser(pointCount > 0 ? 'point' : 'unknown'));
+  if (pointCount === 0) return columnMarks.map(() => createNumberParser('comma'));
+  // A spreadsheet leaves the mark unchanged in a column that it took for text.
+  const parseNumber = createNumberParser('both');
+  const ambiguousPattern = pointCount < commaCount ? POINT_GROUPED_PATTERN : COMMA_GROUPED_PATTERN;
+  return columnMarks.map(({ hasPoint, hasComma }) =>
+    hasPoint || hasComma ? parseNumber : (cell) => (ambiguousPattern.test(cell.trim()) ? undefined : parseNumber(cell)),
+  );
 }
 
 /** Also reads a date and time, or a clock time, which it returns in the column's unit of `msPerUnit`. */

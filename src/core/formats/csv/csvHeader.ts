@@ -21,12 +21,23 @@ export interface CsvHeader<Column extends CsvColumn> {
   /** The rows before this index are metadata. */
   rowIndex: number;
   firstDataRowIndex: number;
-  /** The selected cells of the first data rows. */
-  sampleCells: string[];
+  /** The first cells of each of `columns`. */
+  sampleColumns: string[][];
 }
 
-export function parseRows(text: string, delimiter: string): Papa.ParseResult<string[]> {
-  return Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+export function parseRows(text: string, delimiter: string): { rows: string[][]; isQuoteOpen: boolean } {
+  const rows: string[][] = [];
+  let lastErrors: Papa.ParseError[] = [];
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }) {
+      rows.push(data);
+      lastErrors = errors;
+    },
+  });
+  // Rows that the parser's closures still reach survive every minor collection, which takes a third of the time.
+  return { rows: rows.splice(0), isQuoteOpen: lastErrors.some(({ code }) => code === 'MissingQuotes') };
 }
 
 /** A spreadsheet's error value, such as "#DIV/0!", is not a comment. */
@@ -57,7 +68,7 @@ export function findHeader<Column extends CsvColumn>(
   selectColumns: SelectColumns<Column>,
 ): CsvHeader<Column> | null {
   for (const delimiter of DELIMITERS) {
-    const rows = parseRows(headText, delimiter).data;
+    const { rows } = parseRows(headText, delimiter);
     for (const [rowIndex, names] of rows.entries()) {
       const namedColumns = selectColumns(names);
       if (namedColumns === null) continue;
@@ -67,8 +78,8 @@ export function findHeader<Column extends CsvColumn>(
       const dataRows = rows
         .slice(firstDataRowIndex, firstDataRowIndex + SAMPLE_ROW_COUNT)
         .filter((row) => !isComment(row));
-      const sampleCells = dataRows.flatMap((row) => columns.map(({ cellIndex }) => row[cellIndex] ?? ''));
-      return { delimiter, names, columns, rowIndex, firstDataRowIndex, sampleCells };
+      const sampleColumns = columns.map(({ cellIndex }) => dataRows.map((row) => row[cellIndex] ?? ''));
+      return { delimiter, names, columns, rowIndex, firstDataRowIndex, sampleColumns };
     }
   }
   return null;

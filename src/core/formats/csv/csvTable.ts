@@ -35,8 +35,7 @@ export function createCsvTableReader<Column extends CsvColumn>(layout: CsvLayout
 
   /** Collects the pending rows up to the last line end, and returns the cells after it. */
   function collectRows({ delimiter, pushRows, getRowCount }: RowCollector<Column>, isFinal: boolean): string[] {
-    const { data: rows, errors } = parseRows(pendingText, delimiter);
-    const isQuoteOpen = errors.some(({ code }) => code === 'MissingQuotes');
+    const { rows, isQuoteOpen } = parseRows(pendingText, delimiter);
     // A quoted cell can hold line ends, so later lines can still close it.
     if (isQuoteOpen && !isFinal && pendingText.length <= MAX_PENDING_LENGTH) return [];
     pendingText = '';

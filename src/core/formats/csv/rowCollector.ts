@@ -2,10 +2,11 @@ import { ColumnBuilder } from '../../telemetry/columnBuilder';
 import { FormatError, quoteText } from '../formatError';
 import { assertRowCount } from '../limits';
 import { addMetadataLine, type MetadataEntries } from '../table/metadata';
-import { createNumberParser, createTimeParser } from './cellParsers';
+import { createNumberParsers, createTimeParser } from './cellParsers';
 import { isComment, type CsvColumn, type CsvHeader } from './csvHeader';
 
 const LOCAL_TIME_PATTERN = /\d[T ]\d+:[\d:.,]+\s*$/;
+const GROUPED_DECIMAL_PATTERN = /^(\d\d?)[.,\s'’](\d{3}[.,]\d+)$/;
 
 export interface CsvTable<Column extends CsvColumn> {
   /** NaN is an empty cell. */
@@ -26,17 +27,19 @@ export interface RowCollector<Column extends CsvColumn> {
 
 /** "# Key: value" and "Key,value" both become "Key: value". */
 function formatMetadataLine(row: readonly string[]): string {
-  const [firstCell = '', ...otherCells] = row.map((cell) => cell.trim()).filter((cell) => cell !== '');
+  const [firstCell = '', ...otherCells] = row
+    .map((cell) => cell.trim().replace(GROUPED_DECIMAL_PATTERN, '$1$2'))
+    .filter((cell) => cell !== '');
   return isComment(row) ? [firstCell.slice(1), ...otherCells].join(', ') : `${firstCell}: ${otherCells.join(' ')}`;
 }
 
 export function createRowCollector<Column extends CsvColumn>(header: CsvHeader<Column>): RowCollector<Column> {
   const { names } = header;
-  const parseNumber = createNumberParser(header.sampleCells);
-  const readers = header.columns.map(({ cellIndex, msPerUnit }) => ({
+  const numberParsers = createNumberParsers(header.sampleColumns);
+  const readers = header.columns.map(({ cellIndex, msPerUnit }, index) => ({
     cellIndex,
     isTime: msPerUnit !== undefined,
-    parseCell: msPerUnit === undefined ? parseNumber : createTimeParser(parseNumber, msPerUnit),
+    parseCell: msPerUnit === undefined ? numberParsers[index] : createTimeParser(numberParsers[index], msPerUnit),
     builder: new ColumnBuilder(),
   }));
   const [timeReader] = readers;
@@ -46,7 +49,8 @@ export function createRowCollector<Column extends CsvColumn>(header: CsvHeader<C
 
   function rejectCell(row: string[], cellIndex: number, expectation: string): never {
     const cell = (row[cellIndex] ?? '').trim();
-    const problem = /^[+-]?\d+,\d{3}$/.test(cell) ? 'whose comma is ambiguous' : `expected ${expectation}`;
+    const markName = cell.includes(',') ? 'comma' : 'point';
+    const problem = /^[+-]?\d+[.,]\d{3}$/.test(cell) ? `whose ${markName} is ambiguous` : `expected ${expectation}`;
     const message = `${quoteText(names[cellIndex].trim())} in row ${rowCount} is ${quoteText(cell)}, ${problem}`;
     throw new FormatError('invalidContent', message);
   }
@@ -55,7 +59,8 @@ export function createRowCollector<Column extends CsvColumn>(header: CsvHeader<C
     const time = timeReader.parseCell(row[timeReader.cellIndex] ?? '') ?? NaN;
     if (Number.isNaN(time)) {
       // A row without any number is blank, a repeated header or a note.
-      if (readers.every(({ cellIndex }) => Number.isNaN(parseNumber(row[cellIndex] ?? '') ?? NaN))) return;
+      if (readers.every(({ cellIndex }, index) => Number.isNaN(numberParsers[index](row[cellIndex] ?? '') ?? NaN)))
+        return;
       rejectCell(row, timeReader.cellIndex, 'a number or an ISO 8601 time');
     }
     if (row.length > names.length && row.slice(names.length).some((cell) => /^\s*[+-]?\d/.test(cell))) {
@@ -92,7 +97,7 @@ export function createRowCollector<Column extends CsvColumn>(header: CsvHeader<C
         ...column,
         values: readers[index].builder.getValues(),
       }));
-      return { columns, entries, hasLocalTimes: LOCAL_TIME_PATTERN.test(header.sampleCells[0] ?? '') };
+      return { columns, entries, hasLocalTimes: LOCAL_TIME_PATTERN.test(header.sampleColumns[0][0] ?? '') };
     },
   };
 }

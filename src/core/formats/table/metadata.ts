@@ -39,7 +39,7 @@ export interface Metadata {
 /** The first value of a key counts. */
 export function addMetadataLine(entries: MetadataEntries, line: string): void {
   const colonIndex = line.indexOf(':');
-  const key = line.slice(0, colonIndex).trim().toLowerCase();
+  const key = line.slice(0, colonIndex).trim().toLowerCase().replace(/\s+/g, ' ');
   const value = line.slice(colonIndex + 1).trim();
   if (colonIndex > 0 && value !== '' && entries.size < MAX_ENTRY_COUNT && !entries.has(key)) entries.set(key, value);
 }

@@ -76,6 +76,11 @@ function findStartLine(sections: Sections): number[] | undefined {
   return line?.split(/\s+/).slice(1, 5).map(Number);
 }
 
+/** Leaves one space between cells, because splitting each line at a pattern is slow. */
+function splitLines(text: string): string[] {
+  return text.replace(/[ \t]{2,}|\t/g, ' ').split('\n');
+}
+
 /** Reads Racelogic's VBOX text format, as VBOX loggers, RaceBox, RaceChrono and Trackside write it. */
 export function createVboReader(): LogReader {
   const chunker = createLineChunker();
@@ -87,7 +92,7 @@ export function createVboReader(): LogReader {
   let preambleLength = 0;
 
   function readDataLine(line: string): void {
-    const cells = line.split(/\s+/);
+    const cells = line.split(' ');
     columns ??= selectColumns(sections);
     // A logger that loses power leaves a cut line.
     const isCut = cells.length < previousCellCount;
@@ -116,9 +121,9 @@ export function createVboReader(): LogReader {
   }
 
   return {
-    pushChunk: (chunk) => chunker.decodeChunk(chunk).split('\n').slice(0, -1).forEach(readLine),
+    pushChunk: (chunk) => splitLines(chunker.decodeChunk(chunk)).slice(0, -1).forEach(readLine),
     finishFile(yieldToEventLoop) {
-      chunker.decodeRemainder().split('\n').forEach(readLine);
+      splitLines(chunker.decodeRemainder()).forEach(readLine);
       if (columns === undefined)
         throw new FormatError('invalidContent', 'the VBO file has no rows in a [data] section');
       const rawColumns = columns.map(({ quantity, unit, builder }): RawColumn => ({
