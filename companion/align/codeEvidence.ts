@@ -12,7 +12,7 @@ const MAX_OFFSET_STEP_MS = 700;
 const MIN_SPEED_CHANGE_FRACTION = 0.4;
 
 /** Consecutive readings of distinct codes, from one time that the phone was held to the camera. */
-export type CodeSequence = Evidence[];
+type CodeSequence = Evidence[];
 
 function splitSequence(
   readings: readonly Evidence[],

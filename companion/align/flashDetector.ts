@@ -15,7 +15,7 @@ const MIN_CLEAR_CELL_COUNT = 40;
 const MAX_MOTION_GAP_MS = 200;
 
 /** A downscaled frame with one byte of luma per cell. */
-export interface GridFrame {
+interface GridFrame {
   timeMs: number;
   luma: Uint8Array;
 }
@@ -28,7 +28,7 @@ export interface Pulse {
   isClear: boolean;
 }
 
-export interface FlashDetector {
+interface FlashDetector {
   /** Frames must be in order. Only about one second of them is retained. */
   pushFrame: (frame: GridFrame) => void;
   finishPulses: () => Pulse[];

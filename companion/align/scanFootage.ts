@@ -18,7 +18,7 @@ export interface ScanOptions extends DecodeOptions {
   onProgress?: (fraction: number) => void;
 }
 
-export interface ScanResult extends Observations {
+interface ScanResult extends Observations {
   /** The number of frames that were searched for a code. */
   searchedFrameCount: number;
 }

@@ -2,7 +2,7 @@ import { getErrorMessage } from '../../src/core/runtime/errors';
 import { createProgressEstimator, type TaskControls } from '../progress';
 import type { JobState } from './protocol';
 
-export interface JobRunner<Result> {
+interface JobRunner<Result> {
   /** Cancels the running job first. */
   startJob: (runTask: (controls: TaskControls) => Promise<Result>) => void;
   /** Also clears the state of a job that has ended. */

@@ -20,25 +20,36 @@ interface ChooseButtonProps {
   label?: string;
 }
 
-function ChooseButton({ project: { telemetry, footage }, command, label }: ChooseButtonProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+function ChooseDialog({
+  project: { telemetry, footage },
+  command,
+  onClose,
+}: ChooseButtonProps & { onClose: () => void }): ReactNode {
   const { sendCommand, errorMessage } = useCommand();
   const isTelemetry = command === 'openTelemetry';
+  async function openFile(filePath: string): Promise<void> {
+    if (await sendCommand(command, { filePath })) onClose();
+  }
+  return (
+    <FileDialog
+      title={DIALOG_TITLES[command]}
+      kind={isTelemetry ? 'telemetry' : 'video'}
+      directoryPath={(isTelemetry ? telemetry : (footage ?? telemetry))?.directoryPath ?? '.'}
+      errorMessage={errorMessage && `This file can’t be opened. ${errorMessage}`}
+      onChoose={openFile}
+      onClose={onClose}
+    />
+  );
+}
+
+function ChooseButton({ project, command, label }: ChooseButtonProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <button className={label === undefined ? 'primary' : 'quiet'} onClick={() => setIsOpen(true)}>
         {label ?? DIALOG_TITLES[command]}
       </button>
-      {isOpen && (
-        <FileDialog
-          title={DIALOG_TITLES[command]}
-          kind={isTelemetry ? 'telemetry' : 'video'}
-          directoryPath={(isTelemetry ? telemetry : (footage ?? telemetry))?.directoryPath ?? '.'}
-          errorMessage={errorMessage && `This file can’t be opened. ${errorMessage}`}
-          onChoose={async (filePath) => setIsOpen(!(await sendCommand(command, { filePath })))}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <ChooseDialog project={project} command={command} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
