@@ -26,7 +26,14 @@ export interface ComparisonChart extends DistanceChart {
   lanes: readonly ComparisonLane[];
 }
 
-/** Has a lane for each series that either lap has. */
+/** An ECU can report a fixed value for a sensor that it lacks. */
+function isLaneShown({ name, lines }: ComparisonLane): boolean {
+  if (name === 'speedKmh' || name === 'deltaS') return lines.length > 0;
+  const { minValue, maxValue } = findExtent(lines.map(({ values }) => values));
+  return minValue < maxValue;
+}
+
+/** Has a lane for each series that either lap has, except a constant one. */
 export function buildComparisonChart(comparison: LapComparison, speedUnit: SpeedUnit): ComparisonChart {
   const { layout, selected, reference, range, deltaMs } = comparison;
 
@@ -60,7 +67,7 @@ export function buildComparisonChart(comparison: LapComparison, speedUnit: Speed
 
   return {
     range,
-    lanes: (Object.keys(LANE_SHAPES) as LaneName[]).map(buildLane).filter(({ lines }) => lines.length > 0),
+    lanes: (Object.keys(LANE_SHAPES) as LaneName[]).map(buildLane).filter(isLaneShown),
     turns: layout.corners.map(({ number, arc, apexIndex }) => ({ label: String(number), arc, apexIndex })),
   };
 }

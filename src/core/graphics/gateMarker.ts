@@ -4,17 +4,15 @@ import type { DisplayList, DrawCommand } from './displayList';
 import { PALETTE } from './palette';
 import type { MapProjection } from './trackMap';
 
-const SQUARE_SIZE = 6;
 const SQUARES_PER_SIDE = 3;
+const SQUARES_TO_ARROW_TIP = 5;
 
-/** The marker stays within this many pixels of the gate. */
-export const GATE_MARKER_RADIUS = 5 * SQUARE_SIZE;
-
-/** A checkered line across the track, and an arrow in the direction of travel. Its size is independent of the scale. */
-export function buildGateMarker(gate: GatePlacement, projection: MapProjection): DisplayList {
+/** A checkered line across the track, and an arrow in the direction of travel, within `radius` pixels of the gate. */
+export function buildGateMarker(gate: GatePlacement, projection: MapProjection, radius: number): DisplayList {
   const [x, y] = [projection.getX(gate.longitudeDeg), projection.getY(gate.latitudeDeg)];
-  const sine = SQUARE_SIZE * Math.sin(gate.headingDeg * RAD_PER_DEG);
-  const cosine = SQUARE_SIZE * Math.cos(gate.headingDeg * RAD_PER_DEG);
+  const squareSize = radius / SQUARES_TO_ARROW_TIP;
+  const sine = squareSize * Math.sin(gate.headingDeg * RAD_PER_DEG);
+  const cosine = squareSize * Math.cos(gate.headingDeg * RAD_PER_DEG);
   const buildPolygon = (color: string, ...corners: [right: number, ahead: number][]): DrawCommand => ({
     kind: 'polyline',
     points: corners.flatMap(([right, ahead]) => [x + right * cosine + ahead * sine, y + right * sine - ahead * cosine]),
@@ -27,6 +25,6 @@ export function buildGateMarker(gate: GatePlacement, projection: MapProjection):
     ...Array.from({ length: 2 * SQUARES_PER_SIDE }, (_, index) =>
       buildBox(PALETTE.background, index - SQUARES_PER_SIDE, -(index % 2), 1, 1),
     ),
-    buildPolygon(PALETTE.text, [-1.5, 2.4], [1.5, 2.4], [0, 5]),
+    buildPolygon(PALETTE.text, [-1.5, 2.4], [1.5, 2.4], [0, SQUARES_TO_ARROW_TIP]),
   ];
 }

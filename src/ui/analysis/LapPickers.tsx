@@ -40,14 +40,13 @@ export function LapPicker({ analysis, selection, onClose }: PickerProps): ReactN
   }
   const laps = analysis.laps.map(({ lap }) => lap);
   return (
-    <Dialog title="Choose a lap" onDismiss={onClose}>
+    <Dialog title="Choose a lap" onDismiss={onClose} buttons={<Button label="Cancel" onPress={onClose} />}>
       <LapOptions
         laps={laps}
         bestLap={analysis.lapTable.bestLap}
         checkedLap={selection.selected.lap}
         onSelect={selectLap}
       />
-      <Button label="Cancel" onPress={onClose} />
     </Dialog>
   );
 }
@@ -62,17 +61,22 @@ export function ReferencePicker({ session, analysis, selection, onClose }: Picke
   }
   if (openSession !== null) {
     return (
-      <Dialog title={openSession.name} onDismiss={() => setOpenSession(null)}>
+      <Dialog
+        title={openSession.name}
+        onDismiss={() => setOpenSession(null)}
+        buttons={
+          <ButtonRow>
+            <Button label="Other sessions" onPress={() => setOpenSession(null)} />
+            <Button label="Cancel" onPress={onClose} />
+          </ButtonRow>
+        }
+      >
         <OtherSessionLaps session={openSession} onSelect={selectReference} />
-        <ButtonRow>
-          <Button label="Other sessions" onPress={() => setOpenSession(null)} />
-          <Button label="Cancel" onPress={onClose} />
-        </ButtonRow>
       </Dialog>
     );
   }
   return (
-    <Dialog title="Compare against" onDismiss={onClose}>
+    <Dialog title="Compare against" onDismiss={onClose} buttons={<Button label="Cancel" onPress={onClose} />}>
       {ownLaps.length > 0 && (
         <SegmentedControl label="Session" isLabelHidden options={SOURCE_LABELS} value={source} onChange={setSource} />
       )}
@@ -86,7 +90,6 @@ export function ReferencePicker({ session, analysis, selection, onClose }: Picke
       ) : (
         <OtherSessions session={session} onOpenSession={setOpenSession} onSelect={selectReference} />
       )}
-      <Button label="Cancel" onPress={onClose} />
     </Dialog>
   );
 }

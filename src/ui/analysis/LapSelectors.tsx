@@ -50,7 +50,7 @@ export function LapSelectors({ session, analysis, selection, hasReference }: Lap
   const { selected, referenceChoice } = selection;
   const pickerProps = { session, analysis, selection, onClose: () => setOpenPicker(null) };
   const describeReference = ({ lap, session: { id, name } }: SessionLap): string =>
-    id === session.id ? `Against lap ${lap.index}` : `${name} · Lap ${lap.index}`;
+    id === session.id ? `Against lap ${lap.index}` : `Lap ${lap.index} · ${name}`;
   return (
     <View style={styles.row}>
       <Selector

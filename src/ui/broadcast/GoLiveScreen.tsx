@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { StreamFields } from '../../core/broadcast/streamFields';
 import { combineSubscriptions } from '../../core/runtime/subscription';
 import { Screen, ScreenContent } from '../components/Screen';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useHasRoomForFooter } from '../hooks/useHasRoomForFooter';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useServices } from '../servicesContext';
 import { StreamActions } from './StreamActions';
@@ -24,8 +24,7 @@ const NON_PICTURE_HEIGHT = 140;
 function GoLiveContent({ initialFields }: { initialFields: StreamFields }): ReactNode {
   const form = useStreamForm(initialFields);
   const isLandscape = useIsLandscape();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const hasRoomForActions = !isLandscape || !isKeyboardVisible;
+  const hasRoomForFooter = useHasRoomForFooter();
   const error = useBroadcast((state) => state.error);
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
@@ -54,7 +53,7 @@ function GoLiveContent({ initialFields }: { initialFields: StreamFields }): Reac
             <StreamFieldSections form={form} />
           </ScreenContent>
         </ScrollView>
-        {hasRoomForActions && <StreamActions form={form} onStart={startBroadcast} />}
+        {hasRoomForFooter && <StreamActions form={form} onStart={startBroadcast} />}
       </View>
     </View>
   );

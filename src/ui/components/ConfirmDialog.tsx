@@ -21,12 +21,17 @@ export function ConfirmDialog({ title, text, confirmLabel, onConfirm, onClose }:
     onConfirm();
   }
   return (
-    <Dialog title={title} onDismiss={onClose}>
+    <Dialog
+      title={title}
+      onDismiss={onClose}
+      buttons={
+        <ButtonRow>
+          <Button label="Cancel" onPress={onClose} />
+          <Button variant="filled" color="warning" label={confirmLabel} onPress={confirmAction} />
+        </ButtonRow>
+      }
+    >
       <AppText>{text}</AppText>
-      <ButtonRow>
-        <Button label="Cancel" onPress={onClose} />
-        <Button variant="filled" color="warning" label={confirmLabel} onPress={confirmAction} />
-      </ButtonRow>
     </Dialog>
   );
 }

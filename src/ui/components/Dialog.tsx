@@ -2,29 +2,36 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useHasRoomForFooter } from '../hooks/useHasRoomForFooter';
 import { AppText } from './AppText';
 
 interface DialogProps {
   title: string;
   /** Called for Android's back button. A touch outside does nothing, because a glove makes many. */
   onDismiss: () => void;
+  /** Stay in view below content that scrolls. */
+  buttons?: ReactNode;
   children: ReactNode;
 }
 
 /** Blocks the screen while it is mounted. */
-export function Dialog({ title, onDismiss, children }: DialogProps): ReactNode {
+export function Dialog({ title, onDismiss, buttons, children }: DialogProps): ReactNode {
+  const hasRoomForFooter = useHasRoomForFooter();
+  const footer = <View style={styles.footer}>{buttons}</View>;
   return (
     <Modal transparent aria-label={title} supportedOrientations={['portrait', 'landscape']} onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View style={styles.panel}>
           <ScrollView keyboardShouldPersistTaps="handled">
             <View style={styles.content}>
-              <AppText variant="title" role="heading">
+              <AppText variant="title" role="heading" numberOfLines={2}>
                 {title}
               </AppText>
               {children}
             </View>
+            {!hasRoomForFooter && footer}
           </ScrollView>
+          {hasRoomForFooter && footer}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -32,15 +39,16 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactNode {
 }
 
 const styles = StyleSheet.create(({ colors, space, borderWidth, cornerRadius }) => ({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: '#000000D0' },
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: '#000000E0' },
   panel: {
     width: '90%',
     maxWidth: 480,
-    maxHeight: '88%',
+    maxHeight: '92%',
     borderWidth,
     borderRadius: cornerRadius,
     borderColor: colors.secondaryText,
     backgroundColor: colors.background,
   },
-  content: { gap: space.lg, padding: space.lg },
+  content: { gap: space.lg, padding: space.lg, paddingBottom: space.sm },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 }));

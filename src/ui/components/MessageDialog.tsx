@@ -15,12 +15,17 @@ interface MessageDialogProps {
 
 export function MessageDialog({ title, text, onClose, children }: MessageDialogProps): ReactNode {
   return (
-    <Dialog title={title} onDismiss={onClose}>
+    <Dialog
+      title={title}
+      onDismiss={onClose}
+      buttons={
+        <ButtonRow>
+          {children}
+          <Button variant="filled" label="OK" onPress={onClose} />
+        </ButtonRow>
+      }
+    >
       <AppText role="alert">{text}</AppText>
-      <ButtonRow>
-        {children}
-        <Button variant="filled" label="OK" onPress={onClose} />
-      </ButtonRow>
     </Dialog>
   );
 }

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useIsRecording } from '../hooks/useIsRecording';
 import { navigateBack } from '../navigation';
+import { ActivityBadge } from './ActivityBadge';
 import { AppText } from './AppText';
-import { Badge } from './Badge';
 import { Button } from './Button';
 
 const MAX_ONE_LINE_TITLE_LENGTH = 24;
@@ -21,7 +20,6 @@ interface ScreenProps {
 
 /** The frame of every screen but the Console: safe area, header with Back, and keyboard avoidance. */
 export function Screen({ title, headerAction, isScrollable = true, children }: ScreenProps): ReactNode {
-  const isRecording = useIsRecording();
   const isTitleLong = title.length > MAX_ONE_LINE_TITLE_LENGTH;
   return (
     <View style={styles.screen}>
@@ -35,7 +33,7 @@ export function Screen({ title, headerAction, isScrollable = true, children }: S
         >
           {title}
         </AppText>
-        {isRecording && <Badge text="Recording" color="recording" />}
+        <ActivityBadge />
         {headerAction}
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

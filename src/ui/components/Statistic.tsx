@@ -6,9 +6,17 @@ import type { PaletteColor } from '../../core/graphics/palette';
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { AppText } from './AppText';
 
-export function Statistic({ label, value, color }: { label: string; value: string; color?: PaletteColor }): ReactNode {
+export interface StatisticProps {
+  label: string;
+  value: string;
+  color?: PaletteColor;
+  /** Keeps the columns of a list aligned. */
+  minWidth?: number;
+}
+
+export function Statistic({ label, value, color, minWidth }: StatisticProps): ReactNode {
   return (
-    <View accessible role="group" aria-label={label} aria-valuetext={value}>
+    <View accessible role="group" aria-label={label} aria-valuetext={value} style={{ minWidth }}>
       <AppText variant="label">{label}</AppText>
       <AppText variant="value" color={value === ABSENT_TEXT ? 'secondaryText' : color}>
         {value}

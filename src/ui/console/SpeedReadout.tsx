@@ -25,7 +25,15 @@ export function SpeedReadout(): ReactNode {
 }
 
 const styles = StyleSheet.create(({ space }) => ({
-  readout: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  readout: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: space.xs,
+    width: '100%',
+    maxWidth: 230,
+  },
   number: { flex: 1 },
   unit: { width: 38, fontSize: 16, letterSpacing: 0 },
 }));

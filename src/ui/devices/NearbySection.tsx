@@ -43,13 +43,18 @@ export function NearbySection(): ReactNode {
         {hasFailed ? SCAN_FAILED_TEXT : SCANNING_TEXT}
       </AppText>
       {unidentifiedDevice !== null && (
-        <Dialog title="What is this device?" onDismiss={closeDialog}>
+        <Dialog
+          title="What is this device?"
+          onDismiss={closeDialog}
+          buttons={
+            <ButtonRow>
+              <Button label={DEVICE_KIND_LABELS.obd} onPress={() => connectDevice(unidentifiedDevice, 'obd')} />
+              <Button label={DEVICE_KIND_LABELS.gnss} onPress={() => connectDevice(unidentifiedDevice, 'gnss')} />
+              <Button label="Cancel" onPress={closeDialog} />
+            </ButtonRow>
+          }
+        >
           <AppText>{unidentifiedDevice.name}</AppText>
-          <ButtonRow>
-            <Button label={DEVICE_KIND_LABELS.obd} onPress={() => connectDevice(unidentifiedDevice, 'obd')} />
-            <Button label={DEVICE_KIND_LABELS.gnss} onPress={() => connectDevice(unidentifiedDevice, 'gnss')} />
-            <Button label="Cancel" onPress={closeDialog} />
-          </ButtonRow>
         </Dialog>
       )}
     </Section>

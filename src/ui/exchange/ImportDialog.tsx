@@ -28,9 +28,12 @@ function describeFailure(error: unknown): string {
 export function ImportDialog({ progress, onClose }: { progress: ImportProgress; onClose: () => void }): ReactNode {
   if (progress.status === 'importing') {
     return (
-      <Dialog title="Importing" onDismiss={progress.cancel}>
+      <Dialog
+        title="Importing"
+        onDismiss={progress.cancel}
+        buttons={<Button label="Cancel" onPress={progress.cancel} />}
+      >
         <ProgressBar label="Reading the file and timing its laps" fraction={progress.fraction} />
-        <Button label="Cancel" onPress={progress.cancel} />
       </Dialog>
     );
   }

@@ -23,23 +23,27 @@ function formatTimeAway(durationMs: number): string {
 
 export function TrimDialog(props: TrimDialogProps): ReactNode {
   const { removedMs, progressFraction, onShareTrimmed, onShareWhole, onDismiss } = props;
+  const choices = (
+    <>
+      <Button variant="filled" icon="content-cut" label="Circuit only" onPress={onShareTrimmed} />
+      <ButtonRow>
+        <Button label="Cancel" onPress={onDismiss} />
+        <Button label="Whole recording" onPress={onShareWhole} />
+      </ButtonRow>
+    </>
+  );
   return (
-    <Dialog title="Share only the circuit?" onDismiss={onDismiss}>
+    <Dialog
+      title="Share only the circuit?"
+      onDismiss={onDismiss}
+      buttons={
+        progressFraction === null ? choices : <ProgressBar label="Preparing the file" fraction={progressFraction} />
+      }
+    >
       <AppText>
         {formatTimeAway(removedMs)} of this recording are away from the circuit, and show where you went and how fast.
         Your own copy stays whole.
       </AppText>
-      {progressFraction === null ? (
-        <>
-          <Button variant="filled" icon="content-cut" label="Circuit only" onPress={onShareTrimmed} />
-          <ButtonRow>
-            <Button label="Cancel" onPress={onDismiss} />
-            <Button label="Whole recording" onPress={onShareWhole} />
-          </ButtonRow>
-        </>
-      ) : (
-        <ProgressBar label="Preparing the file" fraction={progressFraction} />
-      )}
     </Dialog>
   );
 }

@@ -40,14 +40,19 @@ export function LocationDialog({ permission, onRecordAnyway, onDismiss }: Locati
     phoneGps.openSystemSettings();
   };
   return (
-    <Dialog title={EXPLANATIONS[permission].title} onDismiss={onDismiss}>
+    <Dialog
+      title={EXPLANATIONS[permission].title}
+      onDismiss={onDismiss}
+      buttons={
+        <ButtonRow>
+          <Button label="Cancel" onPress={onDismiss} />
+          <Button label="Record without GPS" onPress={onRecordAnyway} />
+          <Button variant="filled" label="Open phone settings" onPress={openSettings} />
+        </ButtonRow>
+      }
+    >
       <AppText>{EXPLANATIONS[permission].text}</AppText>
       <AppText>Without it, only lean and OBD are recorded.</AppText>
-      <ButtonRow>
-        <Button label="Cancel" onPress={onDismiss} />
-        <Button label="Record without GPS" onPress={onRecordAnyway} />
-        <Button variant="filled" label="Open phone settings" onPress={openSettings} />
-      </ButtonRow>
     </Dialog>
   );
 }

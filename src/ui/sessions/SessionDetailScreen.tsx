@@ -35,7 +35,7 @@ function Overview({ view, logState }: { view: SessionViewProps; logState: Sessio
     <View style={styles.overview(isLandscape)}>
       <View style={[styles.column(isLandscape), styles.map]}>
         {logState.status === 'loaded' ? (
-          <TrackOutline {...view} log={logState.log} />
+          <TrackOutline log={logState.log} laps={view.laps} />
         ) : (
           <UnloadedSession state={logState} />
         )}
@@ -106,8 +106,8 @@ export function SessionDetailScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create(({ space }) => ({
+const styles = StyleSheet.create(({ space }, { screen }) => ({
   overview: (isLandscape: boolean) => ({ flexDirection: isLandscape ? 'row' : 'column', gap: space.lg }),
   column: (isLandscape: boolean) => ({ flexGrow: 1, flexBasis: isLandscape ? 0 : 'auto', gap: space.md }),
-  map: { minHeight: 200, justifyContent: 'center' },
+  map: { minHeight: Math.max(200, screen.height * 0.32), justifyContent: 'center' },
 }));

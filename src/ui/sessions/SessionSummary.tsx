@@ -32,11 +32,12 @@ export function SessionSummary({ session }: { session: Session }): ReactNode {
       </View>
       {session.endedAt !== null && (
         <StatisticRow>
-          <Statistic label="Duration" value={formatDuration(session.durationMs)} />
+          <Statistic label="Duration" minWidth={60} value={formatDuration(session.durationMs)} />
           <Statistic label="Laps" value={String(session.lapCount)} />
-          <LapTimeStatistic label="Best lap" durationMs={session.bestLapMs} color="best" />
+          <LapTimeStatistic label="Best lap" minWidth={82} durationMs={session.bestLapMs} color="best" />
           <Statistic
             label="File size"
+            minWidth={74}
             value={prettyBytes(session.fileSizeBytes, { maximumFractionDigits: session.fileSizeBytes < 1e6 ? 0 : 1 })}
           />
         </StatisticRow>

@@ -15,6 +15,8 @@ import { useSessionQuery } from '../hooks/useSessionQuery';
 import { SessionSummary } from './SessionSummary';
 
 const PAGE_SIZE = 20;
+/** LegendList sizes its pool of rows from the estimate, so a low one leaves room for a new session. */
+const MIN_ROW_HEIGHT = 68;
 const LIST_STYLE = { flex: 1 };
 
 function SessionRow({ session }: { session: Session }): ReactNode {
@@ -43,7 +45,7 @@ export function SessionsScreen(): ReactNode {
           data={listedSessions}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <SessionRow session={item} />}
-          estimatedItemSize={124}
+          estimatedItemSize={MIN_ROW_HEIGHT}
           recycleItems
           onEndReached={() => setMaxCount(Math.max(maxCount, listedSessions.length * 2))}
           style={LIST_STYLE}

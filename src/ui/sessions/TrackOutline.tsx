@@ -1,32 +1,30 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { findStartLine } from '../../core/analysis/startLine';
 import { trimToCircuit } from '../../core/exchange/circuitTrim';
 import { getInsetRect, type Size } from '../../core/graphics/displayList';
 import { buildGateMarker } from '../../core/graphics/gateMarker';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackOutline, fitMapProjection } from '../../core/graphics/trackMap';
+import type { Lap } from '../../core/telemetry/lap';
 import type { TelemetryLog } from '../../core/telemetry/telemetryLog';
 import { DisplayListView } from '../components/DisplayListView';
 import { EmptyState } from '../components/EmptyState';
-import { useCircuit } from '../timing/useCircuit';
-import type { SessionViewProps } from './sessionView';
 
-/** Half the length of the gate's marker, which lies across the track. */
-const MARGIN = 20;
+const MARKER_RADIUS = 16;
 
 /** Leaves out a trip to or from the circuit, which would shrink the circuit to a dot. */
-export function TrackOutline({ session, laps, log }: SessionViewProps & { log: TelemetryLog }): ReactNode {
+export function TrackOutline({ log, laps }: { log: TelemetryLog; laps: readonly Lap[] }): ReactNode {
   const { fixes } = useMemo(() => trimToCircuit(log)?.log ?? log, [log]);
-  const isTimedAtGate = laps.some(({ source }) => source === 'automatic');
-  const gate = useCircuit(isTimedAtGate ? session.circuitId : null)?.gate;
   const buildOutline = useCallback(
     (size: Size) => {
-      const projection = fitMapProjection(fixes, getInsetRect(size, MARGIN));
+      const projection = fitMapProjection(fixes, getInsetRect(size, MARKER_RADIUS));
       const outline = buildTrackOutline(fixes, projection, { color: PALETTE.secondaryText, strokeWidth: 2.5 });
-      return gate === undefined ? outline : [...outline, ...buildGateMarker(gate, projection)];
+      const startLine = findStartLine(log.fixes, laps);
+      return startLine === null ? outline : [...outline, ...buildGateMarker(startLine, projection, MARKER_RADIUS)];
     },
-    [fixes, gate],
+    [fixes, log, laps],
   );
   if (fixes.timeMs.length === 0) return <EmptyState icon="gps-off" text="No GPS positions in this session." />;
   return (

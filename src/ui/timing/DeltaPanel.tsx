@@ -63,7 +63,7 @@ function getNoteFontSize(screenHeight: number): number {
 }
 
 const styles = StyleSheet.create(({ colors, space }, { screen }) => ({
-  panel: { flex: 0.62, gap: 2 },
+  panel: { flex: 0.62, gap: 2, maxHeight: Math.max(screen.width, screen.height) / 8, marginTop: 2 },
   row: { flex: 3, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   note: { alignItems: 'flex-end' },
   noteLabel: { lineHeight: 14, letterSpacing: 0 },

@@ -2,7 +2,7 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { getInsetRect } from '../../core/graphics/displayList';
-import { buildGateMarker, GATE_MARKER_RADIUS } from '../../core/graphics/gateMarker';
+import { buildGateMarker } from '../../core/graphics/gateMarker';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackOutline, fitMapProjection, type GeoPath } from '../../core/graphics/trackMap';
 import { snapToPath } from '../../core/timing/circuits/gatePlacement';
@@ -10,6 +10,8 @@ import { getPlacementAtDistance, type LapPath } from '../../core/timing/paths/la
 import { DisplayListView } from '../components/DisplayListView';
 import { useDragHandlers } from '../hooks/useDragHandlers';
 import { useLayoutSize } from '../hooks/useLayoutSize';
+
+const GATE_MARKER_RADIUS = 30;
 
 interface GateMapProps {
   path: LapPath;
@@ -51,7 +53,9 @@ export function GateMap({ path, distanceM, onChange }: GateMapProps): ReactNode 
       {...dragHandlers}
       buildStaticLayer={buildOutline}
       buildDynamicLayer={() =>
-        projection === null ? [] : buildGateMarker(getPlacementAtDistance(path, distanceM), projection)
+        projection === null
+          ? []
+          : buildGateMarker(getPlacementAtDistance(path, distanceM), projection, GATE_MARKER_RADIUS)
       }
       style={styles.map}
     />

@@ -43,19 +43,24 @@ export function LapDialog({
   }
 
   return (
-    <Dialog title={`Lap ${lap.index}: ${formatLapDuration(lap)}`} onDismiss={onClose}>
+    <Dialog
+      title={`Lap ${lap.index}: ${formatLapDuration(lap)}`}
+      onDismiss={onClose}
+      buttons={
+        <ButtonRow>
+          <Button label="Close" onPress={onClose} />
+          {(isCounted || lap.kind === 'excluded') && (
+            <Button
+              variant="filled"
+              label={isCounted ? 'Exclude lap' : 'Count lap again'}
+              isDisabled={isSaving}
+              onPress={toggleExclusion}
+            />
+          )}
+        </ButtonRow>
+      }
+    >
       <AppText>{EXPLANATIONS[lap.kind]}</AppText>
-      <ButtonRow>
-        <Button label="Close" onPress={onClose} />
-        {(isCounted || lap.kind === 'excluded') && (
-          <Button
-            variant="filled"
-            label={isCounted ? 'Exclude lap' : 'Count lap again'}
-            isDisabled={isSaving}
-            onPress={toggleExclusion}
-          />
-        )}
-      </ButtonRow>
     </Dialog>
   );
 }

@@ -6,12 +6,9 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { vehicleFormSchema } from '../../core/vehicles/vehicleForm';
 import { DEFAULT_RPM_RANGES, type VehicleProfile } from '../../core/vehicles/vehicles';
-import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
-import { Dialog } from '../components/Dialog';
+import { FormDialog } from '../components/FormDialog';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { TextField } from '../components/TextField';
-import { useRunAction } from '../hooks/useRunAction';
 import { VEHICLE_KIND_LABELS } from './vehicleText';
 
 const RPM_FIELDS = [
@@ -22,14 +19,12 @@ const RPM_FIELDS = [
 interface VehicleDialogProps {
   title: string;
   initialProfile: VehicleProfile;
-  /** When it throws, the dialog stays open with the typed values. */
   onSave: (profile: VehicleProfile) => unknown;
   onClose: () => void;
 }
 
 export function VehicleDialog({ title, initialProfile, onSave, onClose }: VehicleDialogProps): ReactNode {
-  const runAction = useRunAction();
-  const { control, handleSubmit, getValues, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(vehicleFormSchema),
     defaultValues: {
       name: initialProfile.name,
@@ -38,6 +33,7 @@ export function VehicleDialog({ title, initialProfile, onSave, onClose }: Vehicl
       redlineRpm: String(initialProfile.redlineRpm),
     },
   });
+  const { control, getValues, setValue } = form;
   const kindField = useController({ control, name: 'kind' }).field;
 
   function changeKind(kind: VehicleProfile['kind']): void {
@@ -48,12 +44,8 @@ export function VehicleDialog({ title, initialProfile, onSave, onClose }: Vehicl
     kindField.onChange(kind);
   }
 
-  const submitProfile = handleSubmit(async (profile) => {
-    if (await runAction(() => onSave(profile))) onClose();
-  });
-
   return (
-    <Dialog title={title} onDismiss={onClose}>
+    <FormDialog title={title} form={form} onSave={onSave} onClose={onClose}>
       <TextField label="Name" control={control} name="name" returnKeyType="done" />
       <SegmentedControl label="Type" options={VEHICLE_KIND_LABELS} value={kindField.value} onChange={changeKind} />
       <View style={styles.rpmFields}>
@@ -63,11 +55,7 @@ export function VehicleDialog({ title, initialProfile, onSave, onClose }: Vehicl
           </View>
         ))}
       </View>
-      <ButtonRow>
-        <Button label="Cancel" onPress={onClose} />
-        <Button variant="filled" label="Save" onPress={submitProfile} />
-      </ButtonRow>
-    </Dialog>
+    </FormDialog>
   );
 }
 

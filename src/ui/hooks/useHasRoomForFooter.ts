@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Unsubscribe } from '../../core/runtime/subscription';
+import { useIsLandscape } from './useIsLandscape';
 
 function subscribeToKeyboard(onChange: () => void): Unsubscribe {
   const subscriptions = [
@@ -11,6 +12,9 @@ function subscribeToKeyboard(onChange: () => void): Unsubscribe {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+/** In landscape, the keyboard leaves room only for the field that is being edited. */
+export function useHasRoomForFooter(): boolean {
+  const isLandscape = useIsLandscape();
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  return !isLandscape || !isKeyboardVisible;
 }
