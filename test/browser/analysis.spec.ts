@@ -15,12 +15,6 @@ function recordSession(app, options) {
   }, options);
 }
 
-async function openSession(app, name) {
-  await app.settleLayout();
-  await app.screen.getByRole('link', { name }).click();
-  await app.settleLayout();
-}
-
 const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function compareWithSession(page, name) {
@@ -34,7 +28,7 @@ test('a debrief leads to the corner’s charts, and on to the laps of other sess
   await recordSession(app, { name: 'Elsewhere', durationMs: 200_000, shiftDeg: 1 });
   await recordSession(app, { name: 'Morning', durationMs: 200_000 });
   await recordSession(app, { name: 'Afternoon', durationMs: 420_000 });
-  await openSession(app, 'Afternoon');
+  await app.openSession('Afternoon');
 
   await test.step('the note appears in the circuit’s history', async () => {
     await app.pressControl('Add tires and settings');
@@ -95,7 +89,7 @@ test('a debrief leads to the corner’s charts, and on to the laps of other sess
   });
 
   await test.step('the tables list every turn and every lap', async () => {
-    await selectOption(page, 'Corners');
+    await selectOption(page, 'Turns');
     await expect(page.getByRole('button', { name: /^Turn \d, / })).toHaveCount(9);
     await selectOption(page, 'Laps');
     await app.settleLayout();

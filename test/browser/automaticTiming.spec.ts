@@ -1,24 +1,21 @@
 import { expect, test } from './support/fixtures';
 
-const getReadout = (app, name) => app.screen.getByRole('group', { name, exact: true });
 const getPhoneState = () => devHost.simulator.phone.store.getState();
 
 test('a new user who only presses REC sees laps, a best lap and a delta, and can then edit them', async ({ app }) => {
-  await expect(app.screen.getByRole('status', { name: 'Not ready' })).toContainText('No lean zero');
+  await expect(app.screen.getByRole('status', { name: 'Not ready' })).toContainText('Lean not zeroed');
   await app.pressControl('REC');
   await app.fastForward(265_000);
-  const recentLaps = app.screen.getByRole('list', { name: 'Last laps' }).getByRole('listitem');
-  await expect(recentLaps).toHaveCount(2);
-  await expect(recentLaps.filter({ hasText: 'Best' })).toHaveCount(1);
+
+  await expect(app.recentLaps).toHaveCount(2);
+  await expect(app.recentLaps.filter({ hasText: 'Best' })).toHaveCount(1);
   await expect(app.getText('Automatic timing')).toBeVisible();
-  await expect(getReadout(app, 'Delta')).toHaveText(/^[+−]\d\.\d\d$/);
-  await expect(getReadout(app, 'Predicted')).toContainText(/1:\d\d\.\d/);
+  await expect(app.getReadout('Delta')).toHaveText(/^[+−]\d\.\d\d$/);
+  await expect(app.getReadout('Predicted')).toContainText(/1:\d\d\.\d/);
 
   await app.shareFile('STOP');
   await app.pressControl('Sessions');
-  await app.settleLayout();
-  await app.screen.getByRole('link', { name: /Session 2026/ }).click();
-  await app.settleLayout();
+  await app.openSession();
   await app.pressControl('Exclude or count lap 2');
   await app.pressControl('Exclude lap');
   const lapRows = app.screen.getByRole('row');
@@ -31,6 +28,7 @@ test('a new user who only presses REC sees laps, a best lap and a delta, and can
 
   const firstLapText = await lapRows.first().textContent();
   await app.pressControl('Move start/finish');
+  await expect(app.getControl('Save and retime')).toBeVisible();
   await app.settleLayout();
   await app.screen.getByRole('img', { name: /^Start\/finish line/ }).click();
   await app.pressControl('Save and retime');
@@ -38,15 +36,19 @@ test('a new user who only presses REC sees laps, a best lap and a delta, and can
   await expect(lapRows.first()).not.toHaveText(firstLapText);
 });
 
-test('Blackout dims the screen, keeps the sensors on, and opens only to a long hold', async ({ app, page }) => {
-  await app.pressControl('Blackout');
-  await app.pressControl('Hold to unlock');
-  await app.runFor(2500);
-  expect(await app.evaluate(getPhoneState)).toMatchObject({ brightness: 0, isInSessionMode: true });
-  expect(await app.evaluate(() => devHost.simulator.location.getWatcherCount())).toBe(1);
-  await page.mouse.down();
-  await app.runFor(2200);
-  await page.mouse.up();
-  await expect(app.getControl('REC')).toBeVisible();
-  expect(await app.evaluate(getPhoneState)).toMatchObject({ brightness: null, isInSessionMode: false });
+test.describe('from an unknown route, which opens the Console', () => {
+  test.use({ startPath: '/no/such/screen' });
+
+  test('Blackout dims the screen, keeps the sensors on, and opens only to a long hold', async ({ app, page }) => {
+    await app.pressControl('Blackout');
+    await app.pressControl('Hold to unlock');
+    await app.runFor(2500);
+    expect(await app.evaluate(getPhoneState)).toMatchObject({ brightness: 0, isInSessionMode: true });
+    expect(await app.evaluate(() => devHost.simulator.location.getWatcherCount())).toBe(1);
+    await page.mouse.down();
+    await app.runFor(2200);
+    await page.mouse.up();
+    await expect(app.getControl('REC')).toBeVisible();
+    expect(await app.evaluate(getPhoneState)).toMatchObject({ brightness: null, isInSessionMode: false });
+  });
 });

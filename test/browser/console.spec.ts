@@ -40,9 +40,8 @@ function measureTexts() {
 
 test.beforeEach(({ page }) => page.addInitScript(installRenderObserver));
 
-test('a full Console fits every size, and a tick renders only visible instruments', async ({ app, page }) => {
-  await app.evaluate(() => devHost.runDemo());
-  for (const viewport of Object.values(VIEWPORTS)) {
+async function checkLayouts(app, page, viewports) {
+  for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await app.settleLayout();
     const texts = await app.evaluate(measureTexts);
@@ -50,27 +49,83 @@ test('a full Console fits every size, and a tick renders only visible instrument
       texts.filter(({ isClipped }) => isClipped),
       JSON.stringify(viewport),
     ).toEqual([]);
-    const [largestText] = texts.sort((first, second) => second.fontSize - first.fontSize);
-    await expect(app.screen.getByRole('group', { name: 'Lap time', exact: true })).toHaveText(largestText.text);
+    const [largestText, nextText] = texts.sort((first, second) => second.fontSize - first.fontSize);
+    await expect(app.getReadout('Lap time')).toHaveText(largestText.text);
+    expect(largestText.fontSize / nextText.fontSize, JSON.stringify(viewport)).toBeGreaterThan(1.5);
     for (const name of ['START', 'LAP', 'FINISH']) {
       expect((await app.getControl(name).boundingBox()).height).toBeGreaterThanOrEqual(viewport.height * 0.2);
     }
   }
+}
 
-  await page.setViewportSize(VIEWPORTS.smallPortrait);
-  await app.settleLayout();
-  const consoleNames = await listRenderedNames(app, 2000);
+test('the lap time dominates the Console, and nothing is clipped, in every size and state', async ({ app, page }) => {
+  const smallViewports = [VIEWPORTS.smallLandscape, VIEWPORTS.smallPortrait];
+  await test.step('before the ride, with every warning', async () => {
+    await app.evaluate(() => {
+      const { location, phone, storage } = devHost.simulator;
+      location.store.setState({ hasFix: false });
+      phone.power.setState({ batteryLevel: 0.15 });
+      storage.store.setState({ level: 'low' });
+    });
+    await app.fastForward(4000);
+    await expect(app.screen.getByRole('status', { name: 'Not ready' })).toContainText(/GPS.*Lean.*battery.*storage/);
+    await checkLayouts(app, page, smallViewports);
+  });
+
+  await test.step('with laps, a delta and engine data', async () => {
+    await app.evaluate(() => {
+      devHost.simulator.location.store.setState({ hasFix: true });
+      devHost.simulator.storage.store.setState({ level: 'ample' });
+      return devHost.runDemo();
+    });
+    await checkLayouts(app, page, Object.values(VIEWPORTS));
+  });
+
+  await test.step('in manual timing, with the longest status texts', async () => {
+    await app.pressControl('START');
+    await app.pressControl('Devices');
+    await app.screen.getByRole('button', { name: 'Connect RaceBox' }).click();
+    await app.pressControl('Back');
+    await app.evaluate(() => devHost.simulator.devices.ignition.setState(false));
+    await app.fastForward(20_000);
+    await expect(app.getText('Adapter connected, ignition off')).toBeVisible();
+    await expect(app.getText('External GPS 25 Hz')).toBeVisible();
+    await checkLayouts(app, page, smallViewports);
+  });
+});
+
+test('at speed, a hold or a swipe presses nothing, and a tick renders only visible instruments', async ({
+  app,
+  page,
+}) => {
+  async function touchControl(name, { durationMs, travelPx }) {
+    await app.getControl(name).hover({ position: { x: 10, y: 20 } });
+    await page.mouse.down();
+    await app.fastForward(durationMs);
+    await app.getControl(name).hover({ position: { x: 10 + travelPx, y: 20 } });
+    await page.mouse.up();
+  }
+  await app.pressControl('REC');
+  await app.fastForward(30_000);
+  for (const name of ['STOP', 'Sync', 'Lean indicator']) await touchControl(name, { durationMs: 1500, travelPx: 0 });
+  await touchControl('STOP', { durationMs: 300, travelPx: 100 });
+  await expect(app.getControl('STOP')).toBeVisible();
+  await expect(app.getText('Not calibrated')).toBeVisible();
+
+  const consoleNames = await listRenderedNames(app, 1200);
   expect(consoleNames).toContain('SpeedReadout');
   expect(consoleNames.filter((name) => /Screen|Layout|^App$|RecentLaps|LapButtons/.test(name))).toEqual([]);
   await app.pressControl('Sessions');
   await app.settleLayout();
-  expect(await listRenderedNames(app, 2000)).toEqual([]);
+  expect(await listRenderedNames(app, 1200)).toEqual([]);
 });
 
 test('a screen that crashes leaves the recording running, and an idle app releases its sensors', async ({ app }) => {
   await app.pressControl('REC');
   await app.evaluate(() => {
-    devHost.services.sessions.listSessions = () => JSON.parse('a failing query');
+    devHost.services.sessions.listSessions = () => {
+      throw new Error('Injected failure');
+    };
   });
   await app.pressControl('Sessions');
   await expect(app.getText('Your recording is still running')).toBeVisible();

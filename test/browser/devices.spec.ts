@@ -1,20 +1,18 @@
 import { DESKTOP_VIEWPORT, expect, test } from './support/fixtures';
 
-const getReadout = (app, name) => app.screen.getByRole('group', { name, exact: true });
-
 test.describe(() => {
   test.use({ viewport: DESKTOP_VIEWPORT });
 
   test('acceptance 8 and 9: 41 0C 1A F8 shows 1726, and a recording outlasts the adapter', async ({ app }) => {
-    await expect(getReadout(app, 'RPM')).toContainText('–');
+    await expect(app.getReadout('RPM')).toContainText('–');
     await app.pressControl('Devices');
     const firstDevice = app.screen.getByRole('button', { name: /^Connect / }).first();
     await expect(firstDevice).toContainText('−48 dBm');
     await firstDevice.click();
     await app.fastForward(3000);
-    await expect(getReadout(app, 'RPM')).toContainText(/1726\s*rpm\s*\d+ Hz/);
+    await expect(app.getReadout('RPM')).toContainText(/1726\s*rpm\s*\d+ Hz/);
     await app.pressControl('Back');
-    await expect(getReadout(app, 'RPM')).toContainText('1726');
+    await expect(app.getReadout('RPM')).toContainText('1726');
     await expect(app.getText('OBD connected')).toBeVisible();
 
     await app.pressControl('REC');
@@ -22,7 +20,7 @@ test.describe(() => {
     await app.panel.getByRole('checkbox', { name: 'Adapter power' }).uncheck();
     await app.fastForward(3000);
     await expect(app.getText('OBD lost').first()).toBeVisible();
-    await expect(getReadout(app, 'RPM')).toContainText('–');
+    await expect(app.getReadout('RPM')).toContainText('–');
     const blocks = (await app.shareFile('STOP')).text.trim().split('\n\n');
     expect(blocks).toHaveLength(50);
     expect(blocks.slice(0, 20).filter((block) => block.includes('[rpm: 1726]'))).toHaveLength(20);
@@ -41,15 +39,15 @@ test('Devices explains each problem, and both devices return after a relaunch un
     'Turn on Bluetooth',
   );
   await setBluetoothState('denied');
-  await app.pressControl('Open settings');
+  await app.pressControl('Open phone settings');
 
   await app.evaluate(() => devHost.simulator.devices.ignition.setState(false));
   await app.pressControl('Connect OBDII fixed reply');
   await app.pressControl('Connect BLE UART');
-  await app.pressControl('GPS receiver');
+  await app.pressControl('External GPS');
   await app.fastForward(2000);
   await expect(app.getText('Adapter connected, ignition off')).toBeVisible();
-  await expect(getReadout(app, 'Rate')).toContainText('5 Hz');
+  await expect(app.getReadout('Rate')).toContainText('5 Hz');
 
   await app.evaluate(() => devHost.services.unitSettings.updateValues({ speedUnit: 'mph', tempUnit: 'fahrenheit' }));
   await app.pressControl('Back');
@@ -57,7 +55,7 @@ test('Devices explains each problem, and both devices return after a relaunch un
   await app.reloadPage();
   await app.fastForward(2000);
   await expect(app.getText('External GPS 5 Hz ±7 ft')).toBeVisible();
-  await expect(getReadout(app, 'Coolant')).toContainText('181°F');
+  await expect(app.getReadout('Coolant')).toContainText('181°F');
 
   await app.pressControl('Devices');
   await app.getControl('Forget').first().click();

@@ -1,7 +1,7 @@
 import { formatRaceBoxCsv, logRide } from '../../dev/exchange/loggerFiles';
 import { generateRide } from '../../dev/ride/generateRide';
 import { addTripHome } from '../support/tripHome';
-import { expect, test } from './support/fixtures';
+import { expect, test, VIEWPORTS } from './support/fixtures';
 
 test('imports a logger’s file after a refused one, and shares it without the trip home', async ({ app, page }) => {
   async function importFile(name, text) {
@@ -26,4 +26,24 @@ test('imports a logger’s file after a refused one, and shares it without the t
   const wholeFile = await app.shareFile('Whole recording');
   expect(wholeFile.fileName).toBe('Track day.csv');
   expect(wholeFile.text.match(/^\d/gm).length - trimmedFile.text.match(/-->/g).length).toBeGreaterThan(1000);
+});
+
+test('STOP after the trip home offers a trimmed copy, and the offer survives a rotation', async ({ app, page }) => {
+  await app.evaluate(() => {
+    const { ride } = devHost.builtInRide;
+    const getTripOffsetDeg = (row) => Math.max(0, ride.t_ms[row] - 200_000) * 3e-7;
+    devHost.simulator.player.loadRide({
+      ...ride,
+      latitude_deg: ride.latitude_deg.map((latitudeDeg, row) => latitudeDeg + getTripOffsetDeg(row)),
+    });
+  });
+  await app.pressControl('REC');
+  await app.fastForward(280_000);
+  await app.pressControl('STOP');
+  await expect(app.getText('Share only the circuit?')).toBeVisible();
+  await page.setViewportSize(VIEWPORTS.landscape);
+  await app.settleLayout();
+  const blockCount = (await app.shareFile('Circuit only')).text.match(/-->/g).length;
+  expect(blockCount).toBeGreaterThan(2000);
+  expect(blockCount).toBeLessThan(2500);
 });

@@ -25,7 +25,7 @@ function listVisibleGauges() {
   });
 }
 
-test('a stream goes live with its gauges, and network loss ends it after 60 s with the recording intact', async ({
+test('acceptance 10 and 11: a stream shows its gauges, and 60 s of network loss end it but not the recording', async ({
   app,
 }) => {
   await app.pressControl('REC');

@@ -10,12 +10,13 @@ async function holdDial(app, page, durationMs = 1100) {
   await app.runFor(100);
 }
 
-const getLeanReadout = (app) => app.screen.getByRole('group', { name: 'Lean angle' });
-
 test.describe('with the simulator panel', () => {
   test.use({ viewport: DESKTOP_VIEWPORT });
 
-  test('a long-press zeroes lean in every mount, unless the phone is moving', async ({ app, page }) => {
+  test('acceptance 3 and 4: a long-press zeroes lean in every mount, unless the phone is moving', async ({
+    app,
+    page,
+  }) => {
     async function tiltBike(tiltDeg) {
       await app.panel.getByLabel('Tilt', { exact: true }).fill(String(tiltDeg));
       await app.fastForward(3000);
@@ -23,7 +24,7 @@ test.describe('with the simulator panel', () => {
     const readZero = () => app.evaluate(() => devHost.services.vehicles.getActiveVehicle().leanZero);
     await app.settleLayout();
     await holdDial(app, page, 400);
-    await expect(app.getText(/^Hold for 1 s with the bike upright/)).toBeVisible();
+    await expect(app.getText(/^Hold for 1 s to set zero/)).toBeVisible();
     await expect(app.getText('Not calibrated')).toBeVisible();
 
     for (const mount of ['flat', 'upright', 'landscape']) {
@@ -32,9 +33,9 @@ test.describe('with the simulator panel', () => {
       await tiltBike(3);
       await holdDial(app, page);
       await expect(app.getText('Zero set').last()).toBeVisible();
-      await expect(getLeanReadout(app)).toHaveText('0.0°');
+      await expect(app.getReadout('Lean angle')).toHaveText('0.0°');
       await tiltBike(-27);
-      await expect(getLeanReadout(app)).toHaveText(/^-(29\.[5-9]|30\.[0-5])°$/);
+      await expect(app.getReadout('Lean angle')).toHaveText(/^-(29\.[5-9]|30\.[0-5])°$/);
     }
 
     const zero = await readZero();
@@ -45,7 +46,7 @@ test.describe('with the simulator panel', () => {
 
     await app.panel.getByLabel('Shake the phone').uncheck();
     await tiltBike(80);
-    await expect(getLeanReadout(app)).toHaveText('+70.0°');
+    await expect(app.getReadout('Lean angle')).toHaveText('+70.0°');
     await expect(app.getText('check mount')).toBeVisible();
   });
 });
@@ -80,9 +81,7 @@ test.describe('in a landscape phone window', () => {
     await expect(app.getControl('Lean indicator')).toBeHidden();
 
     await app.pressControl('Sessions');
-    await app.settleLayout();
-    await app.screen.getByRole('link', { name: /Session 2026/ }).click();
-    await app.settleLayout();
+    await app.openSession();
     await expect(app.screen.getByRole('group', { name: /^Peak lean: left [34]\d°, right [34]\d°$/ })).toBeVisible();
     const { fileName, text } = await app.shareFile('Share raw sensor log');
     expect(fileName).toMatch(/\.up_.*\.csv$/);

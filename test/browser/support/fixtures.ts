@@ -16,7 +16,18 @@ export const VIEWPORTS = {
 /** Wide enough for the simulator panel. The app is then in a frame. */
 export const DESKTOP_VIEWPORT = { width: 1320, height: 900 };
 
+/** Chromium's notes on software rendering, and errors that a test throws on purpose. */
+const EXPECTED_MESSAGE_PATTERN = /GL Driver Message|software WebGL|Injected failure/;
+
 const START_TIME_MS = Date.parse('2026-06-14T12:00:00Z');
+
+/** Runs in the page. The paused clock holds requestAnimationFrame, but not a ResizeObserver. */
+function waitForRenderedFrame() {
+  return new Promise((resolve) => {
+    const observer = new ResizeObserver(() => resolve(observer.disconnect()));
+    observer.observe(document.body);
+  });
+}
 
 function createApp(page: Page) {
   const isDesktop = page.viewportSize().width === DESKTOP_VIEWPORT.width;
@@ -25,6 +36,17 @@ function createApp(page: Page) {
     screen.getByRole('button', { name, exact: true }).or(screen.getByRole('link', { name, exact: true }));
   /** Advances the page's clock, which is otherwise paused. */
   const runFor = (durationMs) => page.clock.runFor(durationMs);
+
+  /** Runs a function in the app's window, where `devHost` is a global. */
+  const evaluate = (pageFunction, argument?) => page.frames().at(-1).evaluate(pageFunction, argument);
+
+  /** Each layout event needs a rendered frame and then a timer, so this advances the clock by 200 ms. */
+  async function settleLayout() {
+    for (let round = 0; round < 4; round++) {
+      await evaluate(waitForRenderedFrame);
+      await runFor(50);
+    }
+  }
 
   async function waitUntilLoaded() {
     await expect(async () => {
@@ -41,6 +63,8 @@ function createApp(page: Page) {
     getControl,
     /** Skips the screens that stay mounted under the current one. */
     getText: (text) => screen.getByText(text).filter({ visible: true }),
+    getReadout: (name) => screen.getByRole('group', { name, exact: true }),
+    recentLaps: screen.getByRole('list', { name: 'Last laps' }).getByRole('listitem'),
     pressControl: (name) => getControl(name).click(),
     runFor,
     /** Much quicker than `runFor`: the services see every event, but the page renders only at the end. */
@@ -48,19 +72,20 @@ function createApp(page: Page) {
       await page.clock.fastForward(durationMs - 100);
       await runFor(100);
     },
-    /** Runs a function in the app's window, where `devHost` is a global. */
-    evaluate: (pageFunction, argument?) => page.frames().at(-1).evaluate(pageFunction, argument),
+    evaluate,
     /** Presses a control that opens the share sheet, and returns the file. */
     async shareFile(controlName) {
       const [download] = await Promise.all([page.waitForEvent('download'), getControl(controlName).click()]);
       return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
     },
-    /** Layout events and Skia frames wait for the paused clock, so this advances it by 200 ms. */
-    async settleLayout() {
-      for (let round = 0; round < 4; round++) {
-        await page.waitForTimeout(50);
-        await runFor(50);
-      }
+
+    settleLayout,
+    /** From the Sessions screen. */
+    async openSession(name: string | RegExp = /^Session 2026/) {
+      await settleLayout();
+      await screen.getByRole('link', { name }).click();
+      await expect(screen.getByRole('heading', { name })).toBeVisible();
+      await settleLayout();
     },
     async reloadPage() {
       await page.reload();
@@ -70,19 +95,24 @@ function createApp(page: Page) {
   };
 }
 
-/** `app` is a fresh install on the Console. An uncaught error or a request to another host fails the test. */
-export const test = base.extend<{ app: ReturnType<typeof createApp> }>({
-  async app({ page }, provideFixture) {
+/** `app` is a fresh install on the Console. An error, a warning or a request to another host fails the test. */
+export const test = base.extend<{ app: ReturnType<typeof createApp>; startPath: string }>({
+  startPath: ['/', { option: true }],
+  async app({ page, startPath }, provideFixture) {
     const devHostUrl = process.env.DEV_HOST_URL;
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.stack));
+    page.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type()) && !EXPECTED_MESSAGE_PATTERN.test(message.text()))
+        problems.push(message.text());
+    });
     page.on('request', (request) => {
       const { origin, protocol } = new URL(request.url());
       if (origin !== devHostUrl && protocol !== 'data:') problems.push(`Request to ${request.url()}`);
     });
     await page.clock.install({ time: START_TIME_MS - 60_000 });
     await page.clock.pauseAt(START_TIME_MS);
-    await page.goto(devHostUrl);
+    await page.goto(devHostUrl + startPath);
     const app = createApp(page);
     await app.waitUntilLoaded();
     await provideFixture(app);
