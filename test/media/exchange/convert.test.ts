@@ -67,6 +67,7 @@ test('companion convert takes a gzipped file, and inspect gives the same laps fo
 test.each([
   ['old.gpx', 'needs GPS positions'],
   ['in.csv', 'would overwrite the input'],
+  ['missing/out.csv', 'no such file or directory'],
   ['out.kml', 'unknown output format'],
 ])('companion convert refuses to write %s, and changes no file', (outputName, cause) =>
   runInTemporaryDirectory(async (directory) => {

@@ -29,7 +29,7 @@ const MAX_FALSE_BLOCK_COUNT = 100;
 const MINUTES_PER_DAY = 1440;
 const WALL_CLOCK_PATTERN = /(\d{4})-(\d\d)-(\d\d)[ T](\d\d):(\d\d):(\d\d)(?:[.,](\d{3}))?/;
 
-export interface SrtReader {
+interface SrtReader {
   /** A chunk can end at any byte. */
   pushChunk: (chunk: Uint8Array) => void;
   getBlockCount: () => number;

@@ -29,7 +29,7 @@ const MAX_FIRST_BLOCK_LINE_COUNT = 20;
 const TIMECODE_LENGTH = 'HH:MM:SS,mmm'.length;
 const ARROW_LENGTH = ' --> '.length;
 
-export interface SrtScannerHandlers {
+interface SrtScannerHandlers {
   /** `values` is indexed by SRT_KEY_INDEXES, has NaN for an absent key, and is reused for the next block. */
   handleBlock: (startMs: number, endMs: number, values: Float64Array) => void;
   /** Receives the text lines of the first block, which hold the wall clock and identify the dialect. */

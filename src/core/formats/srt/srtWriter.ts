@@ -7,13 +7,13 @@ import { roundCoordinate } from './srtRounding';
 export const SRT_MIME_TYPE = 'application/x-subrip';
 
 /** The lap keys of one block. Times are in recording time. */
-export interface BlockLaps {
+interface BlockLaps {
   runningLap: RunningLap | null;
   /** The first block after a lap closes carries its record. */
   closedLap: Lap | null;
 }
 
-export interface SrtBlock extends BlockLaps {
+interface SrtBlock extends BlockLaps {
   /** Starts at 0. The block covers 100 ms from `index` × 100 ms. */
   index: number;
   values: ChannelValues;

@@ -1,7 +1,7 @@
 const CLOSING_TAG = new TextEncoder().encode('</font>');
 const BLOCK_SEPARATOR = new TextEncoder().encode('\n\n');
 
-export interface WholeBlockCopier {
+interface WholeBlockCopier {
   pushChunk: (chunk: Uint8Array) => void;
   finishCopy: () => void;
 }

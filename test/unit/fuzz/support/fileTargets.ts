@@ -1,5 +1,10 @@
 import assert from 'node:assert';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
+import { runInTemporaryDirectory } from '../../../../bench/harness/temporaryDirectory';
+import { readTelemetryFile } from '../../../../companion/files/readTelemetryFile';
 import * as loggerFiles from '../../../../dev/exchange/loggerFiles';
 import { generateRide } from '../../../../dev/ride/generateRide';
 import { trimToCircuit } from '../../../../src/core/exchange/circuitTrim';
@@ -39,6 +44,15 @@ export async function checkTelemetryFile(bytes) {
     );
     if (format === 'srt') assertValidLog(await readLog(text));
   }
+}
+
+export function checkGzipExpansion() {
+  return runInTemporaryDirectory(async (directory) => {
+    const filePath = path.join(directory, 'log.csv.gz');
+    const members = [gzipSync('Time,RPM\n'), ...Array(1000).fill(gzipSync(Buffer.alloc(4e6, '1')))];
+    writeFileSync(filePath, Buffer.concat(members));
+    await assert.rejects(readTelemetryFile(filePath), /log\.csv\.gz: .* a line is longer/);
+  });
 }
 
 function checkRideCsv(text) {

@@ -1,13 +1,13 @@
 import assert from 'node:assert';
 
 import { createRandom } from '../../../../dev/ride/random';
-import { checkTelemetryFile, FILE_TARGETS } from './fileTargets';
+import { checkGzipExpansion, checkTelemetryFile, FILE_TARGETS } from './fileTargets';
 import { INPUT_TARGETS } from './inputTargets';
 import { mutateSample } from './mutations';
 import { WORST_CASES } from './worstCases';
 
 /** Typed arrays are outside the heap that `--max-old-space-size` caps. */
-const MAX_RESIDENT_MB = 1500;
+const MAX_RESIDENT_MB = 1000;
 
 async function runCase(caseName, checkCase) {
   await new Promise((resolve) => process.stdout.write(`${caseName}\n`, resolve));
@@ -31,6 +31,7 @@ const SUITES = {
       const body = Buffer.alloc(Math.ceil((sizeMb * 1e6) / repeatedText.length) * repeatedText.length, repeatedText);
       await runCase(name, () => checkTelemetryFile(Buffer.concat([Buffer.from(head), body, Buffer.from(tail)])));
     }
+    await runCase('gzip that expands to 4 GB', checkGzipExpansion);
   },
 };
 
