@@ -7,7 +7,7 @@ import { FormatError } from '../formatError';
 import { clearValuesOutside, QUANTITIES } from '../table/quantities';
 import { SRT_KEY_INDEXES } from './srtKeys';
 import { createSrtLapCollector } from './srtLapCollector';
-import { SrtScanner } from './srtScanner';
+import { createSrtScanner } from './srtScanner';
 
 const KEY = SRT_KEY_INDEXES;
 
@@ -143,10 +143,10 @@ export function createSrtReader(): SrtReader {
     lapCollector.readBlock(startMs, durationMs, values);
   }
 
-  const scanner = new SrtScanner({ handleBlock, handleFirstBlockLine });
+  const scanner = createSrtScanner({ handleBlock, handleFirstBlockLine });
 
   return {
-    pushChunk: (chunk) => scanner.pushChunk(chunk),
+    pushChunk: scanner.pushChunk,
     getBlockCount: () => timeMs.length,
     finishLog() {
       scanner.finishInput();
