@@ -13,7 +13,7 @@ export type LapKind = (typeof LAP_KINDS)[number];
  * one of the session's laps. A source's array index is its `last_lap_source` code in SRT files: append, never reorder.
  */
 export const LAP_SOURCES = ['manual', 'automatic', 'replaced'] as const;
-export type LapSource = (typeof LAP_SOURCES)[number];
+type LapSource = (typeof LAP_SOURCES)[number];
 
 /** A complete lap. Times are integers: monotonic in the live timer, recording time everywhere else. */
 export interface Lap {

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
-export const MIN_LAP_RANGE_MS = { min: 1000, max: 300_000 } as const;
-
 export const timingSettingsSchema = z.object({
   /** A LAP press sooner than this after the previous press is a double tap. */
-  minLapMs: z.int().min(MIN_LAP_RANGE_MS.min).max(MIN_LAP_RANGE_MS.max).default(10_000),
+  minLapMs: z.int().min(1000).max(300_000).default(10_000),
   deltaReference: z.enum(['session', 'allTime']).default('session'),
   isVoiceEnabled: z.boolean().default(false),
   isAutomaticRecordingEnabled: z.boolean().default(false),

@@ -218,7 +218,7 @@ describe('with faulty GPS', () => {
     expect(listKinds(fixes)).toEqual(['timed', 'gpsGap', 'timed']);
   });
 
-  test('one stray, stale or wrong-speed fix near the gate changes no lap', () => {
+  test('one displaced, stale or wrong-speed fix near the gate changes no lap', () => {
     const faultArbitrary = fc.oneof(
       fc
         .constantFrom(-300, -40, -15, 15, 40, 300)

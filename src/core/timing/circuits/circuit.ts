@@ -9,7 +9,7 @@ const MAX_MISSED_CHECKPOINT_COUNT = 1;
 const MAX_LENGTH_ERROR_FRACTION = 0.05;
 
 /** What tells a circuit from its reverse direction and from another layout at the same venue. */
-export interface CircuitShape {
+interface CircuitShape {
   lengthM: number;
   /** Equally spaced around the lap. */
   checkpoints: GatePlacement[];

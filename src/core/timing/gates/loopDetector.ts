@@ -27,7 +27,7 @@ interface Waypoint {
 }
 
 /** Detects that the path has followed its earlier self, in the same direction, for MIN_OVERLAP_M. */
-export interface LoopDetector {
+interface LoopDetector {
   /** Returns the time at which the loop that closes at `after` began, or null. */
   pushStep: (before: TrackPoint, after: TrackPoint) => number | null;
   clearPath: () => void;

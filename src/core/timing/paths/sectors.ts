@@ -6,7 +6,7 @@ import { locatePlacement, MAX_LINE_OFFSET_M } from './pathMatcher';
 
 export type SectorTimesMs = [number, number, number];
 
-export interface SessionSectors {
+interface SessionSectors {
   /** Parallel to the laps. Integers that add up to the lap time. Null for a lap that missed a sector boundary. */
   sectorTimesMs: (SectorTimesMs | null)[];
   /** The best of each sector among the `timed` laps. */
