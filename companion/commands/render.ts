@@ -9,7 +9,7 @@ const MAX_OFFSET_MS = 86_400_000;
 
 function parseLapChoice(text: string): LapChoice {
   if (text === 'best') return text;
-  if (/^[1-9]\d*$/.test(text)) return Number(text);
+  if (/^[1-9]\d{0,5}$/.test(text)) return Number(text);
   throw new InvalidArgumentError('Expected a lap number from 1, or "best".');
 }
 

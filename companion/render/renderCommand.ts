@@ -1,13 +1,15 @@
+import path from 'node:path';
+
 import { GAUGE_IDS, type GaugeId } from '../../src/core/graphics/gauges/gauge';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import type { SpeedUnit } from '../../src/core/telemetry/units';
 import type { TimeMapping } from '../align/timeMapping';
 import { nameFileInErrors } from '../commandLine';
+import { checkOutputPath } from '../files/outputFile';
 import { readTimedLog } from '../gauges/readTimedLog';
 import { printWarning, runTerminalTask } from '../terminalTask';
 import { openFootage, type Footage } from '../video/footage';
 import type { EncoderChoice } from './encoders';
-import { checkOutputPath } from './outputFile';
 import { selectLap, type LapChoice } from './renderRange';
 import { renderVideo } from './renderVideo';
 
@@ -33,6 +35,7 @@ export async function runRenderCommand(
   const { output: outputPath, offsetMs, lap: lapChoice, overlayOnly, gauges, units, ...encoderChoice } = options;
   // A wrong output or lap is refused before the alignment, which can take minutes.
   await checkOutputPath(outputPath, [telemetryPath, ...videoPaths]);
+  if (path.extname(outputPath) === '') throw new Error(`${outputPath}: the name needs an extension, such as .mp4`);
   const [footage, log] = await Promise.all([openFootage(videoPaths), readTimedLog(telemetryPath)]);
   const lap =
     lapChoice === undefined ? undefined : await nameFileInErrors(telemetryPath, () => selectLap(log, lapChoice));

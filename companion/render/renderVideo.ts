@@ -7,6 +7,7 @@ import type { Lap } from '../../src/core/telemetry/lap';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { getTelemetryMs, type TimeMapping } from '../align/timeMapping';
 import { nameFileInErrors } from '../commandLine';
+import { checkOutputPath, writeAtomically } from '../files/outputFile';
 import { createGaugeValueReader } from '../gauges/gaugeValues';
 import { createLogGauges, type GaugeChoice } from '../gauges/logGauges';
 import { formatFileUrl, runFfmpeg } from '../video/ffmpeg';
@@ -16,7 +17,6 @@ import { createRgbaImage, createYuvaImage } from './atlasImages';
 import { selectOverlayEncoder, selectVideoEncoder, type EncoderChoice } from './encoders';
 import { buildBurnInArgs, buildOverlayOnlyArgs } from './ffmpegArgs';
 import { createGaugeAtlas, type GaugeAtlas } from './gaugeAtlas';
-import { checkOutputPath, writeAtomically } from './outputFile';
 import { selectRenderRange } from './renderRange';
 import { selectOutputColor } from './videoColor';
 
