@@ -17,6 +17,8 @@ interface StorageSchema extends DBSchema {
 export interface BrowserStorage {
   fileStore: FileStore;
   database: SqlDatabase;
+  /** Resolves when IndexedDB has every earlier write. A reload aborts those that it has not. */
+  waitForStorageWrites: () => Promise<void>;
   eraseStorage: () => Promise<void>;
 }
 
@@ -76,6 +78,9 @@ export async function openBrowserStorage(): Promise<BrowserStorage> {
   return {
     fileStore: await openFileStore(indexedDb),
     database: await openDatabase(indexedDb),
+    async waitForStorageWrites() {
+      await Promise.all([indexedDb.count('chunks'), indexedDb.count('sqlite')]);
+    },
     async eraseStorage() {
       indexedDb.close();
       sessionStorage.clear();

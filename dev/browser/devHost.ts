@@ -8,7 +8,7 @@ import { createSimulator, type SimulatedApp } from '../simulator/createSimulator
 import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
 import { createVirtualClock, followRealTime } from '../simulator/virtualClock';
 import { createBrowserTimingPorts } from '../timing/browserTimingPorts';
-import { openBrowserStorage } from './browserStorage';
+import { openBrowserStorage, type BrowserStorage } from './browserStorage';
 import { runDemo } from './demo';
 import { presentSharedItem } from './shareAsDownload';
 
@@ -17,12 +17,11 @@ const WARM_UP_MS = 1000;
 /** Fast playback puts the clock ahead of real time. A reload continues from there, so that sessions stay in order. */
 const EPOCH_STORAGE_KEY = 'simulatedEpochMs';
 
-export interface DevHost extends SimulatedApp {
+export interface DevHost extends SimulatedApp, Pick<BrowserStorage, 'waitForStorageWrites' | 'eraseStorage'> {
   builtInRide: GeneratedRide;
   /** Simulated seconds per real second. */
   playbackSpeed: StoreApi<number>;
   runDemo: () => Promise<void>;
-  eraseStorage: () => Promise<void>;
 }
 
 declare global {
@@ -40,7 +39,7 @@ function yieldToEventLoop(): Promise<void> {
 }
 
 export async function createDevHost(): Promise<DevHost> {
-  const { fileStore, database, eraseStorage } = await openBrowserStorage();
+  const { fileStore, database, ...storageControls } = await openBrowserStorage();
   const builtInRide = generateRide();
   const clock = createVirtualClock({
     startEpochMs: Math.max(Date.now() - WARM_UP_MS, Number(sessionStorage.getItem(EPOCH_STORAGE_KEY))),
@@ -81,7 +80,7 @@ export async function createDevHost(): Promise<DevHost> {
     simulator,
     builtInRide,
     playbackSpeed,
-    eraseStorage,
+    ...storageControls,
     runDemo: () => runDemo({ services, simulator }, builtInRide),
   };
   return globalThis.devHost;

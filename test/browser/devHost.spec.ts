@@ -22,6 +22,7 @@ test('REC explains what is missing, and loses nothing', async ({ app }) => {
   });
 
   await test.step('low storage refuses REC, and a full disk ends the recording and keeps its file', async () => {
+    await app.panel.getByLabel('Location permission').selectOption('granted');
     await app.panel.getByLabel('Storage').selectOption('low');
     await app.pressControl('REC');
     await expect(app.getText('Not enough storage')).toBeVisible();

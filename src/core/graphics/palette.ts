@@ -17,3 +17,9 @@ export const PALETTE = {
 } as const;
 
 export type PaletteColor = keyof typeof PALETTE;
+
+/** White for a difference that is displayed as 0.00. */
+export function getDeltaColor(deltaMs: number): PaletteColor {
+  if (deltaMs >= 5) return 'slower';
+  return deltaMs <= -5 ? 'faster' : 'text';
+}

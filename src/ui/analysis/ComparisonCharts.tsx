@@ -13,7 +13,7 @@ import {
   CHART_AXIS_HEIGHT,
   findChartIndex,
 } from '../../core/graphics/distanceChart';
-import type { PaletteColor } from '../../core/graphics/palette';
+import { getDeltaColor, type PaletteColor } from '../../core/graphics/palette';
 import { interpolateAtIndex } from '../../core/graphics/pointRange';
 import { formatDelta, formatDistance } from '../../core/telemetry/formatting';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
@@ -22,7 +22,6 @@ import { DisplayListView } from '../components/DisplayListView';
 import { useDragHandlers } from '../hooks/useDragHandlers';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useUnits } from '../hooks/useUnits';
-import { getDeltaColor } from '../timing/deltaColor';
 import { formatInteger } from './analysisText';
 
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

@@ -6,11 +6,11 @@ import { useStore } from 'zustand';
 import type { ComparisonCursor } from '../../core/analysis/comparisonCursor';
 import type { Corner } from '../../core/analysis/corners';
 import type { LapComparison } from '../../core/analysis/lapComparison';
+import { getDeltaColor } from '../../core/graphics/palette';
 import { formatDelta } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { useWhileVisible } from '../hooks/useWhileVisible';
-import { getDeltaColor } from '../timing/deltaColor';
 
 interface ComparisonControlsProps {
   comparison: LapComparison;

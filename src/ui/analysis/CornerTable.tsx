@@ -10,11 +10,11 @@ import {
   type CornerLoss,
   type LapComparison,
 } from '../../core/analysis/lapComparison';
+import { getDeltaColor } from '../../core/graphics/palette';
 import { formatDelta } from '../../core/telemetry/formatting';
 import { convertSpeed, SPEED_UNIT_LABELS, type SpeedUnit } from '../../core/telemetry/units';
 import { Icon } from '../components/Icon';
 import { useUnits } from '../hooks/useUnits';
-import { getDeltaColor } from '../timing/deltaColor';
 import { convertDistance, DISTANCE_UNIT_LABELS, formatInteger } from './analysisText';
 import { CellText, TableCell, TableHeader, TableNote, TableRow, type TableColumn } from './Table';
 

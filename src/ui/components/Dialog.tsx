@@ -49,6 +49,12 @@ const styles = StyleSheet.create(({ colors, space, borderWidth, cornerRadius }) 
     borderColor: colors.secondaryText,
     backgroundColor: colors.background,
   },
-  content: { gap: space.lg, padding: space.lg, paddingBottom: space.sm },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+  content: { gap: space.lg, padding: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
 }));

@@ -66,10 +66,10 @@ const styles = StyleSheet.create(({ colors, space, maxContentWidth }, { insets }
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: space.sm,
     paddingVertical: space.xs,
     paddingLeft: space.xs,
-    paddingRight: space.lg,
+    paddingRight: space.md,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },

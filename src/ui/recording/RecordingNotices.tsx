@@ -17,7 +17,7 @@ const NOTICES = {
 } as const;
 
 /** Outside React, because Android remounts the tree when it recreates the activity. */
-const announcedSessionIds = new Set<string>();
+const dismissedSessionIds = new Set<string>();
 
 /** Tells the rider, on any screen, about a recording that they did not end themselves. */
 export function RecordingNotices(): ReactNode {
@@ -26,15 +26,16 @@ export function RecordingNotices(): ReactNode {
 
   useEffect(() => {
     void recoveredSessionIds.then(([sessionId]) => {
-      if (sessionId === undefined || announcedSessionIds.has(sessionId)) return;
-      announcedSessionIds.add(sessionId);
-      setNotice({ kind: 'recovered', sessionId });
+      if (sessionId !== undefined && !dismissedSessionIds.has(sessionId)) setNotice({ kind: 'recovered', sessionId });
     });
     return recorder.onFailure(({ id }) => setNotice({ kind: 'storageFull', sessionId: id }));
   }, [recorder, recoveredSessionIds]);
 
   if (notice === null) return null;
-  const closeNotice = (): void => setNotice(null);
+  const closeNotice = (): void => {
+    dismissedSessionIds.add(notice.sessionId);
+    setNotice(null);
+  };
   const openSession = (): void => {
     closeNotice();
     router.push(`/sessions/${notice.sessionId}`);

@@ -12,7 +12,7 @@ import type { TelemetryLog } from '../../core/telemetry/telemetryLog';
 import { DisplayListView } from '../components/DisplayListView';
 import { EmptyState } from '../components/EmptyState';
 
-const MARKER_RADIUS = 16;
+const MARKER_RADIUS = 20;
 
 /** Leaves out a trip to or from the circuit, which would shrink the circuit to a dot. */
 export function TrackOutline({ log, laps }: { log: TelemetryLog; laps: readonly Lap[] }): ReactNode {

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { PaletteColor } from '../../core/graphics/palette';
+import { getDeltaColor, type PaletteColor } from '../../core/graphics/palette';
 import { ABSENT_TEXT, formatDelta } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { FittedText } from '../components/FittedText';
-import { getDeltaColor } from './deltaColor';
 
 const FULL_SCALE_MS = 2000;
 

@@ -88,6 +88,7 @@ function createApp(page: Page) {
       await settleLayout();
     },
     async reloadPage() {
+      await evaluate(() => devHost.waitForStorageWrites());
       await page.reload();
       await waitUntilLoaded();
     },

@@ -1,5 +1,5 @@
 import { ABSENT_TEXT, formatDelta } from '../../telemetry/formatting';
-import { PALETTE } from '../palette';
+import { getDeltaColor, PALETTE } from '../palette';
 import type { GaugeDesign } from './gauge';
 import { buildLabel, buildPanel, buildStripe, buildText, clampMagnitude, GAUGE_COLORS } from './gaugeStyle';
 
@@ -22,7 +22,7 @@ export const DELTA_GAUGE: GaugeDesign = {
     buildDynamicLayer({ deltaMs }) {
       if (deltaMs === null) return [buildText(ABSENT_TEXT, READOUT)];
       const text = formatDelta(clampMagnitude(deltaMs, MAX_DISPLAYED_MS));
-      const color = text.startsWith('−') ? PALETTE.faster : PALETTE.slower;
+      const color = PALETTE[getDeltaColor(deltaMs)];
       const offsetX = clampMagnitude(deltaMs / FULL_SCALE_MS, 1) * BAR.halfWidth;
       return [
         buildStripe({ ...BAR, x: BAR.centerX + Math.min(0, offsetX), width: Math.abs(offsetX) }, color),
