@@ -1,5 +1,3 @@
-import { statSync } from 'node:fs';
-
 import { InvalidArgumentError, type Command } from 'commander';
 
 import { getErrorMessage } from '../src/core/runtime/errors';
@@ -30,17 +28,6 @@ export async function nameFileInErrors<Result>(
     // Node's form is "ENOENT: no such file or directory, open '<path>'".
     const cause = getErrorMessage(error).replace(/^E[A-Z]+: (.*?), \w+(?: '.*)?$/s, '$1');
     throw new Error(`${filePath}: ${cause}`, { cause: error });
-  }
-}
-
-/** Throws when `outputPath` is one of the inputs, under any name. */
-export function assertDistinctFiles(inputPaths: readonly string[], outputPath: string): void {
-  const output = statSync(outputPath, { throwIfNoEntry: false, bigint: true });
-  for (const inputPath of output === undefined ? [] : inputPaths) {
-    const input = statSync(inputPath, { throwIfNoEntry: false, bigint: true });
-    if (input?.ino === output?.ino && input?.dev === output?.dev) {
-      throw new Error(`${outputPath}: the output would overwrite the input ${inputPath}`);
-    }
   }
 }
 

@@ -3,13 +3,13 @@ import path from 'node:path';
 import type { Command } from 'commander';
 
 import { checkOutputPath } from '../files/outputFile';
-import { readNamedTelemetryFile } from '../files/readTelemetryFile';
+import { readClassifiedFile } from '../files/readTelemetryFile';
 
 async function convertFile(inputPath: string, outputPath: string, { json }: { json?: boolean }): Promise<void> {
   const { getOutputFormat, writeTelemetryFile } = await import('../files/writeTelemetryFile');
   const format = getOutputFormat(outputPath);
   await checkOutputPath(outputPath, [inputPath]);
-  const { log, name } = await readNamedTelemetryFile(inputPath);
+  const { log, name } = await readClassifiedFile(inputPath);
   await writeTelemetryFile(outputPath, log, name ?? path.parse(inputPath.replace(/\.gz$/i, '')).name);
   if (json) console.log(JSON.stringify({ outputPath, format }));
   else console.error(`Wrote ${outputPath}`);

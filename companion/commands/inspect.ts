@@ -8,7 +8,7 @@ import {
   type ChannelName,
   type TelemetryLog,
 } from '../../src/core/telemetry/telemetryLog';
-import { readTelemetryFile } from '../files/readTelemetryFile';
+import { readClassifiedFile } from '../files/readTelemetryFile';
 import { formatLapLines } from './lapLines';
 
 interface Inspection {
@@ -62,7 +62,7 @@ export function addInspectCommand(program: Command): void {
     .argument('<FILE>', 'an SRT, CSV, GPX, VBO or NMEA file, or a gzipped one')
     .option('--json', 'print one JSON object')
     .action(async (filePath: string, { json }: { json?: boolean }) => {
-      const inspection = inspectLog(await readTelemetryFile(filePath));
+      const inspection = inspectLog((await readClassifiedFile(filePath)).log);
       console.log(json ? JSON.stringify(inspection) : formatInspection(inspection));
     });
 }

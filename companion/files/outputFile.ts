@@ -3,7 +3,18 @@ import { accessSync, constants, statSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { assertDistinctFiles, nameFileInErrors } from '../commandLine';
+import { nameFileInErrors } from '../commandLine';
+
+/** Throws when `outputPath` is one of the inputs, under any name. */
+function assertDistinctFiles(inputPaths: readonly string[], outputPath: string): void {
+  const output = statSync(outputPath, { throwIfNoEntry: false, bigint: true });
+  for (const inputPath of output === undefined ? [] : inputPaths) {
+    const input = statSync(inputPath, { throwIfNoEntry: false, bigint: true });
+    if (input?.ino === output?.ino && input?.dev === output?.dev) {
+      throw new Error(`${outputPath}: the output would overwrite the input ${inputPath}`);
+    }
+  }
+}
 
 /** Refuses an output that is an input, a directory or a device, or whose directory cannot be written. */
 export async function checkOutputPath(outputPath: string, inputPaths: readonly string[]): Promise<void> {

@@ -16,7 +16,7 @@ async function loadLogReader(format: InputFormat): Promise<LogReader> {
 }
 
 /** Reads any supported format, gzipped when the name ends in `.gz`. An error's message names the file and the cause. */
-export function readNamedTelemetryFile(filePath: string): Promise<TelemetryFile> {
+function readNamedTelemetryFile(filePath: string): Promise<TelemetryFile> {
   return nameFileInErrors(filePath, () =>
     readTelemetry(openTelemetrySource(filePath), { clock: NODE_CLOCK, createLogReader: loadLogReader }),
   );
@@ -24,4 +24,13 @@ export function readNamedTelemetryFile(filePath: string): Promise<TelemetryFile>
 
 export async function readTelemetryFile(filePath: string): Promise<TelemetryLog> {
   return (await readNamedTelemetryFile(filePath)).log;
+}
+
+/** Also classifies another logger's laps as an import does, so that its out lap is not `timed`. */
+export async function readClassifiedFile(filePath: string): Promise<TelemetryFile> {
+  const file = await readNamedTelemetryFile(filePath);
+  const { log } = file;
+  if (file.hasLapKinds || log.laps.length === 0) return file;
+  const { adoptLoggerLaps } = await import('../../src/core/timing/circuits/loggerLaps');
+  return { ...file, log: { ...log, laps: [...(adoptLoggerLaps(log) ?? log).laps] } };
 }

@@ -9,6 +9,8 @@ export interface TelemetryFile {
   name: string | null;
   /** True when `log.startEpochMs` is a local time of an unknown zone, read as UTC. */
   isStartLocal: boolean;
+  /** True for our own formats, which state each lap's kind. */
+  hasLapKinds: boolean;
 }
 
 export type YieldToEventLoop = Clock['yieldToEventLoop'];

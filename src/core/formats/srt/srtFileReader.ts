@@ -18,7 +18,7 @@ export function createSrtFileReader(): LogReader {
       if (log.timeMs.length === 0 || (log.startEpochMs === null && contentCount === 0)) {
         throw new FormatError('unknownFormat', 'the SRT file has no telemetry blocks');
       }
-      return { log, name: null, isStartLocal: log.utcOffsetMin === null };
+      return { log, name: null, isStartLocal: log.utcOffsetMin === null, hasLapKinds: true };
     },
   };
 }

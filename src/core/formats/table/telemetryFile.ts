@@ -99,6 +99,7 @@ export async function buildTelemetryFile(
   return {
     name: metadata.name,
     isStartLocal: startTime?.isLocal ?? false,
+    hasLapKinds: recording !== null,
     log: {
       format,
       startEpochMs: startTime?.epochMs ?? null,

@@ -11,6 +11,7 @@ import { trimToCircuit } from '../../../../src/core/exchange/circuitTrim';
 import { FormatError } from '../../../../src/core/formats/formatError';
 import { RIDE_COLUMNS } from '../../../../src/core/formats/ride';
 import { parseRideCsv } from '../../../../src/core/formats/rideCsvReader';
+import { adoptLoggerLaps } from '../../../../src/core/timing/circuits/loggerLaps';
 import { timeLogLaps } from '../../../../src/core/timing/gates/timeLaps';
 import { formatLog, readLog } from '../../../support/telemetryFiles';
 import { assertClearError, assertPlausible, assertValidLog } from './invariants';
@@ -35,6 +36,7 @@ export async function checkTelemetryFile(bytes) {
   if (log === undefined) return;
   assertValidLog(log);
   assertValidLog({ ...log, laps: timeLogLaps(log)?.laps ?? [] });
+  assertValidLog({ ...log, ...adoptLoggerLaps(log) });
   assertValidLog(trimToCircuit(log)?.log ?? log);
   for (const format of log.fixes.timeMs.length > 0 ? ['srt', 'csv', 'gpx', 'vbo'] : ['srt', 'csv']) {
     const text = formatLog(log, format);
