@@ -8,7 +8,6 @@ import { findMaxValue, type TelemetryLog } from '../../src/core/telemetry/teleme
 import type { SpeedUnit } from '../../src/core/telemetry/units';
 import { listDisplayedLaps } from './gaugeValues';
 
-const REDLINE_FRACTION = 0.9;
 const TRACK_POINT_INTERVAL_MS = 200;
 
 export interface GaugeChoice {
@@ -45,10 +44,10 @@ export function selectTrack({ fixes, laps }: TelemetryLog): GeoPath {
   };
 }
 
-/** A file does not name its vehicle, so the scale ends at the next thousand above the highest reading. */
+/** A file does not name its vehicle, so the scale has no redline, and ends just above the highest reading. */
 function estimateRpmRange(log: TelemetryLog): Pick<GaugeOptions, 'maxRpm' | 'redlineRpm'> {
   const maxRpm = 1000 * (Math.floor((findMaxValue(log.channels.rpm) ?? 0) / 1000) + 1);
-  return { maxRpm, redlineRpm: REDLINE_FRACTION * maxRpm };
+  return { maxRpm, redlineRpm: maxRpm };
 }
 
 /** The chosen gauges, without those that would only ever show a dash. */

@@ -40,7 +40,7 @@ describe('values', () => {
   test('every gauge shows what the file has at that time, and the map shows the whole ride', async () => {
     const frame = await decodeFrame(await renderFile(await writeVideo('in.mp4'), { offsetMs: 5000 }), 1440);
     const track = (await readTimedLog(srtPath)).fixes;
-    const gauges = createGauges(frame, GAUGE_IDS, { speedUnit: 'kmh', maxRpm: 12_000, redlineRpm: 10_800, track });
+    const gauges = createGauges(frame, GAUGE_IDS, { speedUnit: 'kmh', maxRpm: 12_000, redlineRpm: 12_000, track });
     const getGaugeValues = (timeMs) => ({
       ...getValues(timeMs),
       position: getValues(timeMs).fix,
