@@ -76,10 +76,13 @@ function AlignmentResult(
     ({ offsetMs }) => mapping !== null && Math.abs(offsetMs - mapping.offsetMs) < MAX_NUDGE_MS,
   );
   const shown = chosen ?? candidates.at(0);
+  // Every other warning stays true whatever the offset.
+  const isSettledByHand = mapping !== null && (status === 'noFlashFound' || status === 'ambiguous');
   const isMoved = status === 'aligned' && Math.round(mapping?.offsetMs ?? NaN) !== candidates[0].offsetMs;
   return (
     <>
-      {status !== 'aligned' && <Warning text={STATUS_TEXTS[status]} />}
+      {isSettledByHand && <p role="status">Synced by hand</p>}
+      {status !== 'aligned' && !isSettledByHand && <Warning text={STATUS_TEXTS[status]} />}
       {status === 'aligned' && (
         <p role="status">
           {isMoved ? 'Moved by hand. ' : METHOD_TEXTS[candidates[0].method]}

@@ -116,6 +116,7 @@ test('an ambiguous flash is left to the user, and playback crosses chapters', as
   await expect(page.getByRole('button', { name: 'Sync the video first' })).toBeDisabled();
   await page.getByRole('radio', { name: /^Flash 2/ }).click();
   await expect(offsetField).toHaveValue('32.480');
+  await expect(page.getByText('Synced by hand')).toBeVisible();
   await pressButton('Play');
   await expect(timer).toHaveText('0:02.96');
 });
