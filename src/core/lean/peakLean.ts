@@ -8,10 +8,14 @@ export const MAX_LEAN_DEG = 70;
 const MIN_HOLD_MS = 200;
 /** A peak counts once the bike has ridden on for this long, which is longer than a fall takes. */
 const CONFIRMATION_DELAY_MS = 2000;
+/** A fallen bike can slide on its footpeg at this lean, so it counts only once the bike rides upright again. */
+const MIN_FALLEN_LEAN_DEG = 60;
 /** Slower than this, lean comes from a side stand, a push through the paddock or a phone in the hand. */
 const MIN_SPEED_KMH = 18;
 /** After a clamped reading, peaks count again once lean has stayed under this for CONFIRMATION_DELAY_MS. */
 const MAX_UPRIGHT_LEAN_DEG = 15;
+/** A fall this long before or after a time range can disqualify lean inside it. */
+const RANGE_MARGIN_MS = 10_000;
 
 /** Magnitudes. Null when the bike did not lean to that side. */
 export interface PeakLean {
@@ -53,6 +57,7 @@ export function createPeakFilter(
   const candidates: TimedLean[] = [];
   let lastSlowMs = -Infinity;
   let suspendedUntilMs = -Infinity;
+  let mayHaveFallen = false;
 
   return (timeMs, leanDeg, speedKmh) => {
     if (!Number.isNaN(speedKmh)) lastSlowMs = speedKmh < MIN_SPEED_KMH ? timeMs : -Infinity;
@@ -67,7 +72,8 @@ export function createPeakFilter(
     if (timeMs - holdWindow[0].timeMs >= MIN_HOLD_MS) {
       candidates.push({ timeMs: (holdWindow[0].timeMs + timeMs) / 2, leanDeg: findHeldLeanDeg(holdWindow) });
     }
-    while (candidates.length > 0 && timeMs - candidates[0].timeMs >= CONFIRMATION_DELAY_MS) {
+    mayHaveFallen = Math.abs(leanDeg) >= (mayHaveFallen ? MAX_UPRIGHT_LEAN_DEG : MIN_FALLEN_LEAN_DEG);
+    while (!mayHaveFallen && candidates.length > 0 && timeMs - candidates[0].timeMs >= CONFIRMATION_DELAY_MS) {
       acceptLean(candidates[0].leanDeg, candidates[0].timeMs);
       candidates.shift();
     }
@@ -85,9 +91,8 @@ export function findPeakLean(
   const pushSample = createPeakFilter((acceptedDeg, acceptedMs) => {
     if (acceptedMs >= startMs && acceptedMs < endMs) peak = extendPeakLean(peak, acceptedDeg);
   });
-  // A fall shortly before the range, or just after it, disqualifies lean inside it.
-  const firstIndex = Math.max(0, findFloorIndex(timeMs, startMs - 5 * CONFIRMATION_DELAY_MS));
-  const lastIndex = findFloorIndex(timeMs, endMs + 2 * CONFIRMATION_DELAY_MS);
+  const firstIndex = Math.max(0, findFloorIndex(timeMs, startMs - RANGE_MARGIN_MS));
+  const lastIndex = findFloorIndex(timeMs, endMs + RANGE_MARGIN_MS);
   for (let index = firstIndex; index <= lastIndex; index++) {
     pushSample(timeMs[index], leanDeg[index], speedKmh?.[index] ?? NaN);
   }

@@ -29,11 +29,16 @@ test('needs lean, but no speed', () => {
   expect(findPeakLean({ timeMs, channels: {} }, 0, 6000)).toEqual({ leftDeg: null, rightDeg: null });
 });
 
+test('counts a lean of 62° once the bike is upright again', () => {
+  expect(findPeakLean(buildLog([30, -62], [50, -30], STRAIGHT), 0, 3000).leftDeg).toBe(62);
+});
+
 // prettier-ignore
 test.each([
   ['a bump', [[2, -60]]],
   ['a fall and the tumble after it', [[5, -62], [3, -70], [10, 55], [5, 0], [40, -58]]],
   ['a fall that stays under the clamp', [[15, -62], [30, -62, 0]]],
+  ['a long slide under the clamp', [[30, -66], [10, -55], [30, -66, 0]]],
   ['a tilt in the paddock, between two fixes', [[1, -55, 0], [24, -55, NaN], [1, -55, 0]]],
 ])('ignores %s, and counts the next corner', (_, segments) => {
   const log = buildLog(LEFT_CORNER, STRAIGHT, ...segments, STRAIGHT, RIGHT_CORNER, STRAIGHT);
