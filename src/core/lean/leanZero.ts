@@ -23,8 +23,8 @@ const MAX_RATE_RAD_PER_SEC = 5 * RAD_PER_DEG;
 const RATE_TIME_CONSTANT_S = 0.15;
 /** Further than this from 1 g, the accelerometer's mean is not gravity. */
 const MAX_GRAVITY_ERROR_G = 0.2;
-/** Sine of 30°. When the screen's rows are steeper than this, its rotation is locked and says nothing of the mount. */
-const MAX_SCREEN_ROLL_SINE = 0.5;
+/** Sine of 30°. When a side or the top of the display points down more steeply, its rotation is locked. */
+const MAX_SCREEN_DIP_SINE = 0.5;
 
 const SCREEN_RIGHT: Record<ScreenRotationDeg, Vector3> = {
   0: [1, 0, 0],
@@ -41,8 +41,9 @@ export function buildLeanZero(upDirection: Vector3, screenRotationDeg: ScreenRot
   const up = normalizeVector(upDirection);
   const screenRight = SCREEN_RIGHT[screenRotationDeg];
   const rollSine = clampValue(-computeDot(up, screenRight), -1, 1);
-  const forward =
-    Math.abs(rollSine) > MAX_SCREEN_ROLL_SINE ? projectOntoPlane(INTO_SCREEN, up) : computeCross(up, screenRight);
+  const topDipSine = computeDot(up, computeCross(INTO_SCREEN, screenRight));
+  const isRotationLocked = Math.max(Math.abs(rollSine), topDipSine) > MAX_SCREEN_DIP_SINE;
+  const forward = isRotationLocked ? projectOntoPlane(INTO_SCREEN, up) : computeCross(up, screenRight);
   return {
     up,
     forward: normalizeVector(forward),

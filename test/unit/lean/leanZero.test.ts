@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { measureLeanZero } from '../../../src/core/lean/leanZero';
+import { buildLeanZero, measureLeanZero } from '../../../src/core/lean/leanZero';
 import { computeAngleRad, computeDot, computeNorm, scaleVector } from '../../../src/core/lean/vector';
 import { RAD_PER_DEG } from '../../../src/core/telemetry/units';
 
@@ -26,6 +26,12 @@ test('gravity exactly along any axis gives perpendicular unit axes at every scre
       expect(computeNorm(zero.forward)).toBeCloseTo(1);
       expect(Math.abs(zero.leanZeroOffsetDeg)).toBeLessThanOrEqual(90);
     }
+  }
+});
+
+test.each([0, 90, 180, 270])('an upright phone faces the rider, with its screen locked at %i°', (rotationDeg) => {
+  for (const up of [0, 1].flatMap((axis) => [1, -1].map((sign) => [0, 0, 0.3].with(axis, sign)))) {
+    expect(buildLeanZero(up, rotationDeg).forward[2]).toBeLessThan(-0.9);
   }
 });
 
