@@ -40,6 +40,13 @@ export function randomizeMount(ride: Ride, up: Vector3, seed: number): { ride: R
   };
 }
 
+/** A tone on the gyroscope, with another phase on each axis, as when a mount resonates. */
+export function addVibration(sample: MotionSample, frequencyHz: number, amplitudeDegPerSec: number): MotionSample {
+  const phaseRad = (2 * Math.PI * frequencyHz * sample.sensorTimeMs) / 1000;
+  const tone: Vector3 = [Math.sin(phaseRad), Math.sin(phaseRad + 1), Math.sin(phaseRad + 2)];
+  return { ...sample, gyroRadPerSec: addScaled(sample.gyroRadPerSec, tone, amplitudeDegPerSec * RAD_PER_DEG) };
+}
+
 export function removeFixes(ride: Ride, isRemoved: (timeMs: number) => boolean = () => true): Ride {
   return { ...ride, latitude_deg: ride.latitude_deg.map((value, row) => (isRemoved(ride.t_ms[row]) ? NaN : value)) };
 }

@@ -13,8 +13,10 @@ import {
   ZERO_VECTOR,
 } from './vector';
 
-/** Removes bumps and keeps the rider's inputs. */
+/** For each of two low-pass stages. Vibration that passed them would add evidence of one direction all ride long. */
 const RATE_TIME_CONSTANT_S = 0.25;
+/** Until then, the stages still hold their first step, whose decay would pass for a roll. */
+const SETTLING_DURATION_S = 2 * RATE_TIME_CONSTANT_S;
 /** Slower than this, the steering turns far enough to move a phone on the handlebar. */
 const MIN_SPEED_MPS = 5;
 /** The largest |v·r/g| that a balanced bike produces. */
@@ -51,32 +53,37 @@ export class ForwardLearner {
   evidence: Vector3;
   /** α, which needs no forward axis. */
   impliedLeanRad = 0;
-  private smoothedRateRadPerSec: Vector3 | null = null;
+  /** The low-passed rate. `impliedLeanRad` uses the first stage, which lags less; the evidence uses the second. */
+  private firstStageRadPerSec = ZERO_VECTOR;
+  private secondStageRadPerSec = ZERO_VECTOR;
+  private filteredDurationS = 0;
 
   constructor(storedForward: Vector3 | null) {
     this.evidence = scaleVector(storedForward ?? ZERO_VECTOR, EVIDENCE.stored);
   }
 
   addStep(rateRadPerSec: Vector3, up: Vector3, speedMps: number, durationS: number): void {
-    const weight = computeLowPassWeight(durationS, RATE_TIME_CONSTANT_S);
-    // A filter that started from 0 in mid-corner would look like a roll about the pitch axis.
-    const previousRate = this.smoothedRateRadPerSec ?? rateRadPerSec;
-    this.smoothedRateRadPerSec = interpolateVector(previousRate, rateRadPerSec, weight);
-    const yawRateRadPerSec = computeDot(this.smoothedRateRadPerSec, up);
-    const leanRad = (this.impliedLeanRad = computeImpliedLeanRad(speedMps, yawRateRadPerSec));
+    const previousRate = this.secondStageRadPerSec;
+    this.filterRate(rateRadPerSec, durationS);
+    this.impliedLeanRad = computeImpliedLeanRad(speedMps, computeDot(this.firstStageRadPerSec, up));
     if (speedMps < MIN_SPEED_MPS) return;
 
-    // Both at the same speed, so that the jump at each new fix is not taken for a roll.
-    const leanChangeRad = leanRad - computeImpliedLeanRad(speedMps, computeDot(previousRate, up));
-    const horizontalRate = projectOntoPlane(this.smoothedRateRadPerSec, up);
+    const yawRateRadPerSec = computeDot(this.secondStageRadPerSec, up);
+    const leanRad = computeImpliedLeanRad(speedMps, yawRateRadPerSec);
+    // At mid-step, so that a vibration about one fixed axis sums to 0.
+    const horizontalRate = projectOntoPlane(interpolateVector(previousRate, this.secondStageRadPerSec, 0.5), up);
     const pitchChangeRad = Math.abs(yawRateRadPerSec * Math.tan(leanRad)) * durationS;
-    this.evidence = addScaled(this.evidence, horizontalRate, leanChangeRad);
     this.evidence = addScaled(this.evidence, computeCross(up, horizontalRate), pitchChangeRad);
+    if (this.filteredDurationS < SETTLING_DURATION_S) return;
+
+    // Both at the same speed, so that the jump at each new fix is not taken for a roll.
+    const previousLeanRad = computeImpliedLeanRad(speedMps, computeDot(previousRate, up));
+    this.evidence = addScaled(this.evidence, horizontalRate, leanRad - previousLeanRad);
   }
 
   /** Call when the next step will not follow the previous one. */
-  skipStep(): void {
-    this.smoothedRateRadPerSec = null;
+  resetRateFilter(): void {
+    this.filteredDurationS = 0;
   }
 
   /** Returns the length of the evidence, after shortening it to at most `maxLength`. */
@@ -84,5 +91,13 @@ export class ForwardLearner {
     const length = computeNorm(this.evidence);
     if (length > maxLength) this.evidence = scaleVector(this.evidence, maxLength / length);
     return Math.min(length, maxLength);
+  }
+
+  private filterRate(rateRadPerSec: Vector3, durationS: number): void {
+    if (this.filteredDurationS === 0) this.firstStageRadPerSec = this.secondStageRadPerSec = rateRadPerSec;
+    this.filteredDurationS += durationS;
+    const weight = computeLowPassWeight(durationS, RATE_TIME_CONSTANT_S);
+    this.firstStageRadPerSec = interpolateVector(this.firstStageRadPerSec, rateRadPerSec, weight);
+    this.secondStageRadPerSec = interpolateVector(this.secondStageRadPerSec, this.firstStageRadPerSec, weight);
   }
 }

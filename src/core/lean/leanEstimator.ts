@@ -118,6 +118,7 @@ export class LeanEstimator {
 
   private skipGap(gapS: number): void {
     this.averager.clearSamples();
+    this.forwardLearner.resetRateFilter();
     this.restartRiding(this.model.getRollRad(), Math.min(1, gapS / MAX_BRIDGED_GAP_S) * INITIAL_SIGMA.unknownRollRad);
     if (gapS > MAX_BRIDGED_GAP_S) this.isRollKnown = false;
   }
@@ -126,7 +127,6 @@ export class LeanEstimator {
   private restartRiding(rollRad: number, sigmaRad: number): void {
     this.model.resetRoll(rollRad, sigmaRad);
     this.aiding.invalidateHeading();
-    this.forwardLearner.skipStep();
   }
 
   private applyStep(step: MotionStep, nowMs: number): void {
@@ -182,6 +182,7 @@ export class LeanEstimator {
     const rollRad = advanceStandstillRollRad(this.model.getRollRad(), step, axes, speedMps);
     this.restartRiding(rollRad, INITIAL_SIGMA.gravityRollRad);
     this.slipDetector.addStep(0, 0, 1, step.durationS);
+    this.forwardLearner.addStep(step.gyroRadPerSec, axes.up, speedMps, step.durationS);
   }
 
   private applyRidingStep({ gyroRadPerSec, accelMps2, durationS }: MotionStep): void {

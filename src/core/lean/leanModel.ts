@@ -16,7 +16,7 @@ import type { Vector3 } from '../telemetry/motion';
 import { GRAVITY_MPS2 } from '../telemetry/units';
 import { KalmanFilter } from './kalmanFilter';
 import { INITIAL_SIGMA, MEASUREMENT_NOISE, PROCESS_NOISE } from './leanNoise';
-import { addScaled, computeCross, computeDot, normalizeVector, projectOntoPlane } from './vector';
+import { addScaled, computeCross, computeDot, computeLowPassWeight, normalizeVector, projectOntoPlane } from './vector';
 
 /** φ, rad. */
 const ROLL = 0;
@@ -45,8 +45,11 @@ export const UNMEASURED_SPEED = { meanMps: 20, minMps: 8, maxMps: 80, timeConsta
 /** 3.4°/s, which is beyond any working gyroscope. The limit keeps a gross error elsewhere out of the bias. */
 export const MAX_BIAS_RAD_PER_SEC = 0.06;
 
-/** No rider changes p this much in one step. A larger change is an impact, and its integral is not trusted. */
-const MAX_ROLL_RATE_STEP_RAD_PER_SEC = 0.6;
+/** No rider changes a rate this much in one step. The excess is from an impact, and is added to that rate's noise. */
+const MAX_RATE_STEP_RAD_PER_SEC = 0.6;
+
+/** Longer than a vibration's period, and shorter than a corner. */
+const EXCESS_RATE_TIME_CONSTANT_S = 1.5;
 
 /** Unit vectors in the device frame. */
 export interface BikeAxes {
@@ -59,6 +62,10 @@ export function buildAxes(approximateUp: Vector3, approximateForward: Vector3): 
   const up = normalizeVector(approximateUp);
   const forward = normalizeVector(projectOntoPlane(approximateForward, up));
   return { forward, left: computeCross(up, forward), up };
+}
+
+function computeImpactRate(rateStepRadPerSec: number): number {
+  return Math.max(0, Math.abs(rateStepRadPerSec) - MAX_RATE_STEP_RAD_PER_SEC);
 }
 
 export class LeanModel {
@@ -74,6 +81,14 @@ export class LeanModel {
   private p = 0;
   private q = 0;
   private r = 0;
+  /**
+   * The q and r that balance the predicted φ and v. Derivatives use these: with the measured rates, vibration would be
+   * in both a derivative and its innovation, and would steadily turn the up axis and pull v toward 0.
+   */
+  private balancedQ = 0;
+  private balancedR = 0;
+  /** r − balancedR, low-passed. It keeps the derivative by mount pitch right after a slip, while φ is wrong. */
+  private meanExcessR = 0;
   private readonly filter = new KalmanFilter(STATE_COUNT);
 
   constructor(axes: BikeAxes) {
@@ -150,15 +165,15 @@ export class LeanModel {
 
   /** One step of riding. `rateRadPerSec` is the step's mean rate in the device frame, without bias. */
   applyRidingStep(rateRadPerSec: Vector3, durationS: number): void {
-    const { filter, axes } = this;
-    const previousP = this.p;
+    const { filter, axes, p: previousP, q: previousQ, r: previousR } = this;
     filter.limitState(SPEED, MIN_BALANCE_SPEED_MPS, Infinity);
     this.r = computeDot(rateRadPerSec, axes.up);
     this.p = this.isForwardKnown ? computeDot(rateRadPerSec, axes.forward) : 0;
     this.q = this.isForwardKnown ? computeDot(rateRadPerSec, axes.left) : this.r * Math.tan(filter.state[ROLL]);
     this.predictAttitude(durationS);
-    this.addAttitudeNoise(Math.abs(this.p - previousP), durationS);
-    if (this.isForwardKnown) this.applyBalanceEquations(durationS);
+    this.addAttitudeNoise(computeImpactRate(this.p - previousP), durationS);
+    const rateStepRadPerSec = Math.max(Math.abs(this.q - previousQ), Math.abs(this.r - previousR));
+    if (this.isForwardKnown) this.applyBalanceEquations(computeImpactRate(rateStepRadPerSec), durationS);
     for (let axis = 0; axis < 3; axis++) filter.limitState(BIAS[axis], -MAX_BIAS_RAD_PER_SEC, MAX_BIAS_RAD_PER_SEC);
     this.moveMountErrorIntoAxes();
   }
@@ -185,9 +200,9 @@ export class LeanModel {
     const midStepRollRad = filter.state[ROLL] + (p * durationS) / 2;
     const sinRoll = Math.sin(midStepRollRad);
     const cosRoll = Math.cos(midStepRollRad);
+    this.updateBalancedRates(midStepRollRad, durationS);
 
     this.headingRateRadPerSec = -(q * sinRoll + r * cosRoll);
-    filter.jacobian[ROLL] = r * sinRoll - q * cosRoll;
     this.setRateDerivatives(0, -sinRoll, -cosRoll);
     filter.integrateState(HEADING, this.headingRateRadPerSec, durationS);
 
@@ -195,9 +210,16 @@ export class LeanModel {
     filter.integrateState(ROLL, p, durationS);
   }
 
-  private addAttitudeNoise(rollRateStepRadPerSec: number, durationS: number): void {
+  private updateBalancedRates(rollRad: number, durationS: number): void {
+    const headingRateRadPerSec = (GRAVITY_MPS2 * Math.tan(rollRad / CHASSIS_ROLL_FACTOR)) / this.getSpeedMps();
+    this.balancedQ = -headingRateRadPerSec * Math.sin(rollRad);
+    this.balancedR = -headingRateRadPerSec * Math.cos(rollRad);
+    const weight = computeLowPassWeight(durationS, EXCESS_RATE_TIME_CONSTANT_S);
+    this.meanExcessR += weight * (this.r - this.balancedR - this.meanExcessR);
+  }
+
+  private addAttitudeNoise(impactRateRadPerSec: number, durationS: number): void {
     const { filter } = this;
-    const impactRateRadPerSec = Math.max(0, rollRateStepRadPerSec - MAX_ROLL_RATE_STEP_RAD_PER_SEC);
     filter.addProcessNoise(ROLL, PROCESS_NOISE.rollRad, durationS);
     // An error in the forward axis leaks q into p.
     filter.addProcessNoise(ROLL, this.forwardSigmaRad * this.getHorizontalRate(), durationS);
@@ -209,20 +231,22 @@ export class LeanModel {
     filter.addProcessNoise(MOUNT_PITCH, PROCESS_NOISE.mountPitchRad, durationS);
   }
 
-  private applyBalanceEquations(durationS: number): void {
+  private applyBalanceEquations(impactRateRadPerSec: number, durationS: number): void {
     const { yawBalanceG, yawBalancePerRollRateGS, pitchBalanceG } = MEASUREMENT_NOISE;
+    const rateGainS = this.getSpeedMps() / GRAVITY_MPS2;
+    const impactVariance = (rateGainS * impactRateRadPerSec) ** 2;
+    const leakageG = rateGainS * this.forwardSigmaRad * this.getHorizontalRate();
     const yawVariance = (yawBalanceG ** 2 + (yawBalancePerRollRateGS * this.p) ** 2) / durationS;
-    this.yawResidualG = this.applyBalance('yaw', yawVariance, durationS);
-    const leakageG = (this.forwardSigmaRad * this.getHorizontalRate() * this.getSpeedMps()) / GRAVITY_MPS2;
-    this.pitchResidualG = this.applyBalance('pitch', (pitchBalanceG ** 2 + leakageG ** 2) / durationS, durationS);
+    const pitchVariance = (pitchBalanceG ** 2 + leakageG ** 2) / durationS;
+    this.yawResidualG = this.applyBalance('yaw', yawVariance + impactVariance, durationS);
+    this.pitchResidualG = this.applyBalance('pitch', pitchVariance + impactVariance, durationS);
   }
 
   /** Both equations have the form 0 = projection(φ)·tan(φ/k) + v·rate/g. Returns the innovation. */
   private applyBalance(equation: 'yaw' | 'pitch', noiseVariance: number, durationS: number): number {
     const { filter } = this;
     const isYaw = equation === 'yaw';
-    const speedMps = Math.max(filter.state[SPEED], MIN_BALANCE_SPEED_MPS);
-    const rateGainS = speedMps / GRAVITY_MPS2;
+    const rateGainS = Math.max(filter.state[SPEED], MIN_BALANCE_SPEED_MPS) / GRAVITY_MPS2;
     const midStepRollRad = filter.state[ROLL] - (this.p * durationS) / 2;
     const projection = isYaw ? Math.cos(midStepRollRad) : Math.sin(midStepRollRad);
     const projectionSlope = isYaw ? -Math.sin(midStepRollRad) : Math.cos(midStepRollRad);
@@ -230,8 +254,7 @@ export class LeanModel {
     const innovationG = -(projection * lateralG + rateGainS * (isYaw ? this.r : this.q));
 
     filter.jacobian[ROLL] = projectionSlope * lateralG + (projection * (1 + lateralG * lateralG)) / CHASSIS_ROLL_FACTOR;
-    // rate/g with the rate that φ predicts. With the measured rate, its noise would pull v toward 0.
-    filter.jacobian[SPEED] = (-projection * lateralG) / speedMps;
+    filter.jacobian[SPEED] = (isYaw ? this.balancedR : this.balancedQ) / GRAVITY_MPS2;
     this.setRateDerivatives(0, isYaw ? 0 : rateGainS, isYaw ? rateGainS : 0);
     filter.applyMeasurement(innovationG, noiseVariance);
     return innovationG;
@@ -245,9 +268,9 @@ export class LeanModel {
       jacobian[BIAS[axis]] = -(byP * forward[axis] + byQ * left[axis] + byR * up[axis]);
     }
     if (!this.isForwardKnown) return;
-    jacobian[MOUNT_ROLL] = byQ * this.r - byR * this.q;
+    jacobian[MOUNT_ROLL] = byQ * this.balancedR - byR * this.balancedQ;
     // The term byR·p is omitted: countersteering also makes r follow p, and would be taken for a pitched mount.
-    jacobian[MOUNT_PITCH] = -byP * this.r;
+    jacobian[MOUNT_PITCH] = -byP * (this.balancedR + this.meanExcessR);
   }
 
   private moveMountErrorIntoAxes(): void {

@@ -1,5 +1,7 @@
-import { computeLowPassWeight } from './vector';
+import { clampValue, computeLowPassWeight } from './vector';
 
+/** No corner gives more. A larger residual is from an impact, and is clipped. */
+const MAX_RESIDUAL_G = 2;
 /** Bumps and steering corrections cancel within this long. */
 const RESIDUAL_TIME_CONSTANT_S = 1;
 /** About one corner, so that a single crest or slide is not a slip. */
@@ -14,6 +16,10 @@ const MOUNT_NOISE = { perMisfitG: 0.3, max: 0.015 } as const;
 /** Below this mean force along the up axis, the phone is inverted, which fits the equations with the sign reversed. */
 const MIN_UP_LOAD_G = -0.2;
 
+function clipResidualG(residualG: number): number {
+  return clampValue(residualG, -MAX_RESIDUAL_G, MAX_RESIDUAL_G);
+}
+
 /** Detects a phone that has moved in its mount: no lean angle then satisfies both balance equations. */
 export class SlipDetector {
   /** True from a misfit that makes lean unusable until the misfit is that of a firm mount again. */
@@ -25,8 +31,8 @@ export class SlipDetector {
 
   addStep(yawResidualG: number, pitchResidualG: number, upLoadG: number, durationS: number): void {
     const weight = computeLowPassWeight(durationS, RESIDUAL_TIME_CONSTANT_S);
-    this.yawResidualG += weight * (yawResidualG - this.yawResidualG);
-    this.pitchResidualG += weight * (pitchResidualG - this.pitchResidualG);
+    this.yawResidualG += weight * (clipResidualG(yawResidualG) - this.yawResidualG);
+    this.pitchResidualG += weight * (clipResidualG(pitchResidualG) - this.pitchResidualG);
     const residualG = Math.sqrt(this.yawResidualG ** 2 + this.pitchResidualG ** 2);
     const misfitWeight = computeLowPassWeight(durationS, MISFIT_TIME_CONSTANT_S);
     this.misfitG += misfitWeight * (residualG - this.misfitG);

@@ -48,9 +48,10 @@ function wrapAngleRad(angleRad: number): number {
 export function advanceStandstillRollRad(rollRad: number, step: MotionStep, axes: BikeAxes, speedMps: number): number {
   const rollRateRadPerSec = computeDot(step.gyroRadPerSec, axes.forward);
   const isRolling = Math.abs(rollRateRadPerSec) > MAX_BIAS_RAD_PER_SEC;
-  const predictedRad = rollRad + (isRolling ? rollRateRadPerSec * step.durationS : 0);
-  const errorRad = isNearOneG(step) ? wrapAngleRad(computeGravityRollRad(step, axes, speedMps) - predictedRad) : 0;
-  return wrapAngleRad(predictedRad + computeLowPassWeight(step.durationS, GRAVITY_TIME_CONSTANT_S) * errorRad);
+  const changeRad = isRolling ? rollRateRadPerSec * step.durationS : 0;
+  const midStepRollRad = rollRad + changeRad / 2;
+  const errorRad = isNearOneG(step) ? wrapAngleRad(computeGravityRollRad(step, axes, speedMps) - midStepRollRad) : 0;
+  return wrapAngleRad(rollRad + changeRad + computeLowPassWeight(step.durationS, GRAVITY_TIME_CONSTANT_S) * errorRad);
 }
 
 /** Recognizes a parked bike without a speed. Nothing is latched, because a smooth straight can pass for one. */
@@ -69,7 +70,9 @@ export class StandstillDetector {
     const weight = computeLowPassWeight(durationS, GRAVITY_TIME_CONSTANT_S);
     this.meanAccelMps2 = interpolateVector(this.meanAccelMps2 ?? accelMps2, accelMps2, weight);
     this.meanLoadG += weight * (computeNorm(accelMps2) / GRAVITY_MPS2 - this.meanLoadG);
-    const isGravity = Math.abs(this.meanLoadG - 1) < MAX_MEAN_GRAVITY_ERROR_G;
+    // Hysteresis, so that an idling engine does not interrupt a tilt that was recognized.
+    const maxErrorG = this.tiltDurationS >= MIN_TILT_DURATION_S ? MAX_STEP_GRAVITY_ERROR_G : MAX_MEAN_GRAVITY_ERROR_G;
+    const isGravity = Math.abs(this.meanLoadG - 1) < maxErrorG;
     const isTilted = isGravity && Math.abs(computeDot(this.meanAccelMps2, axes.left)) > MIN_TILT_MPS2;
     this.stillDurationS = isGravity && !isTurning(step, axes, rollRad) ? this.stillDurationS + durationS : 0;
     this.tiltDurationS = isTilted ? this.tiltDurationS + durationS : 0;
@@ -90,7 +93,7 @@ export class StandstillDetector {
   }
 }
 
-/** Gravity follows the roll of a parked bike, but not of one that turns. */
+/** The accelerometer follows the roll of a parked bike, and stays nearer to upright on one that turns. */
 function isTurning(step: MotionStep, axes: BikeAxes, rollRad: number): boolean {
   const { gyroRadPerSec, durationS } = step;
   const rollRateRadPerSec = computeDot(gyroRadPerSec, axes.forward);
@@ -98,7 +101,8 @@ function isTurning(step: MotionStep, axes: BikeAxes, rollRad: number): boolean {
   const maxOffAxisRadPerSec = Math.max(MAX_BIAS_RAD_PER_SEC, MAX_OFF_AXIS_RATIO * Math.abs(rollRateRadPerSec));
   if (squaredRate - rollRateRadPerSec ** 2 > maxOffAxisRadPerSec ** 2) return true;
   const gravityRollRad = computeGravityRollRad(step, axes, 0);
-  return squaredRate < MAX_BIAS_RAD_PER_SEC ** 2
-    ? Math.abs(rollRad) - Math.abs(gravityRollRad) > MAX_ROLL_FROM_BIAS_RAD
-    : Math.abs(rollRad + rollRateRadPerSec * durationS - gravityRollRad) > MAX_ROLL_DISAGREEMENT_RAD;
+  const isRolling = squaredRate >= MAX_BIAS_RAD_PER_SEC ** 2;
+  if (!isRolling) return Math.abs(rollRad) - Math.abs(gravityRollRad) > MAX_ROLL_FROM_BIAS_RAD;
+  const disagreementRad = Math.abs(rollRad + (rollRateRadPerSec * durationS) / 2 - gravityRollRad);
+  return disagreementRad > Math.max(MAX_ROLL_DISAGREEMENT_RAD, Math.abs(gravityRollRad));
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 
 import { extractLeanInputs, replayLean } from '../../../dev/lean/replayLean';
-import { mapMotion, randomizeMount, removeFixes } from '../../../dev/lean/rideFaults';
+import { addVibration, mapMotion, randomizeMount, removeFixes } from '../../../dev/lean/rideFaults';
 import { FLAT_AXES, rotateFrame, rotateSample } from '../../../dev/lean/rotation';
 import { generateRide } from '../../../dev/ride/generateRide';
 import { createRandom } from '../../../dev/ride/random';
@@ -73,6 +73,34 @@ describe('while riding', () => {
       };
     });
     expect(measureCircuitRmsDeg(inputs)).toBeLessThan(1.5);
+  });
+
+  test.each([
+    [2, 5],
+    [7, 30],
+    [15, 40],
+    [31, 60],
+  ])('keeps its axes through a vibration of %i Hz and %i°/s', (frequencyHz, amplitudeDegPerSec) => {
+    const inputs = mapSamples((sample) => addVibration(sample, frequencyHz, amplitudeDegPerSec));
+    expect(measureCircuitRmsDeg(inputs, createEstimator(), 60_000)).toBeLessThan(1.5);
+  });
+
+  test('stays near the lean of a corner through a bump that rolls and pitches the phone', () => {
+    const ride = mapMotion(cornerRide, (sample) => {
+      const direction = [1, -1][Math.floor((sample.sensorTimeMs - 12_010) / 80)] ?? 0;
+      return { ...sample, gyroRadPerSec: addScaled(sample.gyroRadPerSec, [3, 1.5, 0], direction) };
+    });
+    // The phone itself rolls by 7°.
+    expect(findMaxError(sliceSeconds(estimateLean(ride), 11, 20), () => 44)).toBeLessThan(10);
+  });
+
+  test.each([2, 4.5])('starts in the middle of a slalom of %d rad/s, with a reversed mount', (frequencyRadPerSec) => {
+    const getRollDeg = (timeS) => 35 * Math.sin(frequencyRadPerSec * timeS);
+    const ride = mapMotion(buildManeuver({ durationS: 10, speedMps: 15, getRollDeg }), (sample) =>
+      rotateSample(sample, FLAT_AXES.up, 180),
+    );
+    const getExpectedDeg = (row) => getRollDeg(3 + (row * ROW_INTERVAL_MS) / 1000);
+    expect(findMaxError(sliceSeconds(estimateLean(ride), 3), getExpectedDeg)).toBeLessThan(3);
   });
 
   test('tolerates irregular, repeated and reordered sample times', () => {
@@ -212,6 +240,21 @@ describe.each([
     }));
     const leanDeg = estimateLean(prepareRide(ride));
     expect(findMaxError(sliceSeconds(leanDeg, 5), () => -30)).toBeLessThan(0.3);
+  });
+
+  test('follows a quick tilt', () => {
+    const ride = buildManeuver({ durationS: 4, speedMps: 0, getRollDeg: (timeS) => -30 * computeRamp(timeS, 2, 2.3) });
+    expect(findMaxError(sliceSeconds(estimateLean(prepareRide(ride)), 2.4), () => -30)).toBeLessThan(0.5);
+  });
+
+  test('holds a tilt through broadband engine vibration', () => {
+    const { drawNormal } = createRandom(1);
+    const ride = mapMotion(buildManeuver({ durationS: 30, speedMps: 0, getRollDeg: () => -30 }), (sample) => ({
+      ...sample,
+      accelMps2: sample.accelMps2.map((value) => value + drawNormal(2)),
+      gyroRadPerSec: sample.gyroRadPerSec.map((value) => value + drawNormal(0.1)),
+    }));
+    expect(findMaxError(sliceSeconds(estimateLean(prepareRide(ride)), 3), () => -30)).toBeLessThan(6);
   });
 
   test('follows a sweep from −80° to 80°, and flags exactly the clamped readings', () => {
