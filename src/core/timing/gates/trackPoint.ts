@@ -1,4 +1,4 @@
-import { computeHeadingDeg, createLocalProjection, type GeoPoint, type LocalProjection } from '../../telemetry/geodesy';
+import { computeHeadingDeg, type GeoPoint, type LocalProjection } from '../../telemetry/geodesy';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
@@ -73,13 +73,6 @@ export function buildTrackPoint(fix: TimingFix, previous: TrackPoint | null, pro
   };
   if (previous !== null) applyStep(previous, point);
   return point;
-}
-
-/** Returns a function that must be given one recording's fixes in order. */
-export function createTrackPointBuilder(): (fix: TimingFix) => TrackPoint {
-  let projection: LocalProjection | undefined;
-  let previous: TrackPoint | null = null;
-  return (fix) => (previous = buildTrackPoint(fix, previous, (projection ??= createLocalProjection(fix))));
 }
 
 /** `stepScale` converts the step from `previous` to a velocity. */
