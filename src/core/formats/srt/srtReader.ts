@@ -37,8 +37,8 @@ interface SrtReader {
   finishLog: () => TelemetryLog;
 }
 
-function parseWallClockAsUtcMs(line: string): number | null {
-  const match = WALL_CLOCK_PATTERN.exec(line);
+function parseWallClockAsUtcMs(text: string): number | null {
+  const match = WALL_CLOCK_PATTERN.exec(text);
   if (match === null) return null;
   const [year, month, day, hour, minute, second] = match.slice(1, 7).map(Number);
   return Date.UTC(year, month - 1, day, hour, minute, second, Number(match[7] ?? 0));
@@ -81,14 +81,14 @@ export function createSrtReader(): SrtReader {
   let gate: Gate | null = null;
   let durationMs = 0;
 
-  function handleFirstBlockLine(line: string): void {
-    if (/\bGPS ?\(/.test(line)) {
+  function handleFirstBlockText(text: string): void {
+    if (/\bGPS ?\(/.test(text)) {
       throw new FormatError(
         'unsupportedDialect',
         'the older DJI "GPS(...)" SRT dialect is not supported, because its coordinate order differs between models',
       );
     }
-    firstWallClockMs ??= parseWallClockAsUtcMs(line);
+    firstWallClockMs ??= parseWallClockAsUtcMs(text);
   }
 
   function readFix(blockTimeMs: number, values: Float64Array): void {
@@ -143,7 +143,7 @@ export function createSrtReader(): SrtReader {
     lapCollector.readBlock(startMs, durationMs, values);
   }
 
-  const scanner = createSrtScanner({ handleBlock, handleFirstBlockLine });
+  const scanner = createSrtScanner({ handleBlock, handleFirstBlockText });
 
   return {
     pushChunk: scanner.pushChunk,

@@ -25,15 +25,18 @@ const CLOSE_BRACKET = 93;
 
 /** A longer line is not telemetry, and is discarded so that the buffer stays bounded. */
 const MAX_LINE_BYTES = 16_384;
-const MAX_FIRST_BLOCK_LINE_COUNT = 20;
+const MAX_FIRST_BLOCK_BYTES = 16_384;
 const TIMECODE_LENGTH = 'HH:MM:SS,mmm'.length;
-const ARROW_LENGTH = ' --> '.length;
+const END_TIMECODE_OFFSET = TIMECODE_LENGTH + ' --> '.length;
+const TIME_RANGE_LENGTH = END_TIMECODE_OFFSET + TIMECODE_LENGTH;
+/** Follows the keys' values, and is 1 once the block is whole. */
+const IS_WHOLE_INDEX = SRT_VALUE_COUNT;
 
 interface SrtScannerHandlers {
   /** `values` is indexed by SRT_KEY_INDEXES, has NaN for an absent key, and is reused for the next block. */
   handleBlock: (startMs: number, endMs: number, values: Float64Array) => void;
-  /** Receives the text lines of the first block, which hold the wall clock and identify the dialect. */
-  handleFirstBlockLine: (line: string) => void;
+  /** Receives whole lines of the first block, which hold the wall clock and identify the dialect. */
+  handleFirstBlockText: (text: string) => void;
 }
 
 interface SrtScanner {
@@ -59,6 +62,15 @@ function parseDigits(bytes: Uint8Array, offset: number, digitCount: number): num
 function parseTimecode(bytes: Uint8Array, offset: number): number {
   const minutes = parseDigits(bytes, offset, 2) * 60 + parseDigits(bytes, offset + 3, 2);
   return (minutes * 60 + parseDigits(bytes, offset + 6, 2)) * 1000 + parseDigits(bytes, offset + 9, 3);
+}
+
+function isTimeRange(bytes: Uint8Array, offset: number): boolean {
+  return (
+    offset + TIME_RANGE_LENGTH < bytes.length &&
+    bytes[offset + 2] === COLON &&
+    bytes[offset + END_TIMECODE_OFFSET - 2] === GREATER_THAN &&
+    !Number.isNaN(parseTimecode(bytes, offset) + parseTimecode(bytes, offset + END_TIMECODE_OFFSET))
+  );
 }
 
 /** Returns the offset of the next "[", "</" or line end. */
@@ -116,64 +128,53 @@ function scanPairs(bytes: Uint8Array, startOffset: number, values: Float64Array)
 }
 
 /**
+ * Reads lines into `values`, and returns the offset of the next time range or of the end. `bytes` ends with a line end,
+ * which bounds every inner loop. It uses no closure or object, so V8 keeps its optimized code between files.
+ */
+function scanBlockText(bytes: Uint8Array, startOffset: number, values: Float64Array): number {
+  let offset = startOffset;
+  for (; offset < bytes.length; offset++) {
+    if (bytes[offset] <= SPACE) continue;
+    if (isTimeRange(bytes, offset)) break;
+    offset = skipText(bytes, offset);
+    while (!isLineEnd(bytes[offset])) {
+      values[IS_WHOLE_INDEX] = 1;
+      offset = bytes[offset] === OPEN_BRACKET ? scanPairs(bytes, offset + 1, values) : skipText(bytes, offset + 1);
+    }
+  }
+  return offset;
+}
+
+/**
  * Splits bracketed-dialect SRT bytes into blocks of numbers. A chunk can end at any byte. A block starts at its
  * time range and is whole once a line of pairs or its closing tag has ended; a cut block is dropped.
  */
-export function createSrtScanner({ handleBlock, handleFirstBlockLine }: SrtScannerHandlers): SrtScanner {
-  const values = new Float64Array(SRT_VALUE_COUNT);
+export function createSrtScanner({ handleBlock, handleFirstBlockText }: SrtScannerHandlers): SrtScanner {
+  const values = new Float64Array(SRT_VALUE_COUNT + 1);
   let partialLine: Uint8Array = new Uint8Array(0);
   let blockCount = 0;
-  let firstBlockLineCount = 0;
-  let blockStartMs = 0;
-  let blockEndMs = 0;
-  let isBlockWhole = false;
+  let [startMs, endMs] = [0, 0];
+  let remainingFirstBlockBytes = MAX_FIRST_BLOCK_BYTES;
 
   function closeBlock(): void {
-    if (blockCount > 0 && isBlockWhole) handleBlock(blockStartMs, blockEndMs, values);
-    isBlockWhole = false;
+    if (blockCount > 0 && values[IS_WHOLE_INDEX] === 1) handleBlock(startMs, endMs, values);
     values.fill(NaN);
   }
 
-  function scanTimeRange(bytes: Uint8Array, offset: number): boolean {
-    const endOffset = offset + TIMECODE_LENGTH + ARROW_LENGTH;
-    if (endOffset + TIMECODE_LENGTH >= bytes.length) return false;
-    if (bytes[offset + 2] !== COLON || bytes[endOffset - 2] !== GREATER_THAN) return false;
-    const startMs = parseTimecode(bytes, offset);
-    const endMs = parseTimecode(bytes, endOffset);
-    if (Number.isNaN(startMs + endMs)) return false;
-    closeBlock();
-    blockCount++;
-    blockStartMs = startMs;
-    blockEndMs = endMs;
-    return true;
-  }
-
-  /** Returns the offset of the line end. */
-  function scanText(bytes: Uint8Array, startOffset: number): number {
-    let offset = skipText(bytes, startOffset);
-    while (!isLineEnd(bytes[offset])) {
-      isBlockWhole = true;
-      offset = bytes[offset] === OPEN_BRACKET ? scanPairs(bytes, offset + 1, values) : skipText(bytes, offset + 1);
-    }
-    return offset;
-  }
-
-  /** `bytes` ends with a line end, which bounds every inner loop. */
   function scanLines(bytes: Uint8Array): void {
-    let offset = 0;
-    while (offset < bytes.length) {
-      if (bytes[offset] <= SPACE) {
-        offset++;
-      } else if (scanTimeRange(bytes, offset)) {
-        offset += 2 * TIMECODE_LENGTH + ARROW_LENGTH;
-      } else {
-        const lineEnd = scanText(bytes, offset);
-        if (blockCount === 1 && firstBlockLineCount++ < MAX_FIRST_BLOCK_LINE_COUNT) {
-          const line = bytes.subarray(offset, Math.min(lineEnd, offset + MAX_LINE_BYTES));
-          handleFirstBlockLine(new TextDecoder().decode(line));
-        }
-        offset = lineEnd + 1;
+    for (let offset = 0; ;) {
+      const endOffset = scanBlockText(bytes, offset, values);
+      if (blockCount === 1) {
+        const textBytes = bytes.subarray(offset, Math.min(endOffset, offset + remainingFirstBlockBytes));
+        remainingFirstBlockBytes -= textBytes.length;
+        handleFirstBlockText(new TextDecoder().decode(textBytes));
       }
+      if (endOffset >= bytes.length) return;
+      closeBlock();
+      blockCount++;
+      startMs = parseTimecode(bytes, endOffset);
+      endMs = parseTimecode(bytes, endOffset + END_TIMECODE_OFFSET);
+      offset = endOffset + TIME_RANGE_LENGTH;
     }
   }
 
