@@ -21,6 +21,11 @@ test.describe(() => {
     await app.fastForward(3000);
     await expect(app.getText('OBD lost').first()).toBeVisible();
     await expect(app.getReadout('RPM')).toContainText('–');
+    await app.pressControl('Devices');
+    await app.pressControl('Forget');
+    await expect(app.getText('Forget this device?')).toBeVisible();
+    await app.pressControl('Cancel');
+    await app.pressControl('Back');
     const blocks = (await app.shareFile('STOP')).text.trim().split('\n\n');
     expect(blocks).toHaveLength(50);
     expect(blocks.slice(0, 20).filter((block) => block.includes('[rpm: 1726]'))).toHaveLength(20);

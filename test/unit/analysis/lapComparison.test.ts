@@ -37,6 +37,8 @@ test('the chart has a lane for each series that either lap has, in the rider’s
   expect(listLanes(carLap, null)).toEqual(['speedKmh 1', 'rpm 1']);
   expect(listLanes(carLap, slowLap)).toEqual(['speedKmh 2', 'deltaS 1', 'leanDeg 1', 'throttlePct 1', 'rpm 2']);
   expect(listMapColorings(compareLaps(layout, carLap, null)).map(({ name }) => name)).toEqual(['speed']);
+  const fixedRpmLap = analyzeLap(layout, { ...log, channels: { rpm: log.channels.rpm.map(() => 1400) } }, fastLap.lap);
+  expect(listLanes(fixedRpmLap, null)).toEqual(['speedKmh 1']);
   const [maxKmh, maxMph] = ['kmh', 'mph'].map((unit) => buildComparisonChart(wholeLaps, unit).lanes[0].maxValue);
   expect(maxKmh / maxMph).toBeCloseTo(1.609);
 });
