@@ -27,7 +27,7 @@ function trimPastedText(text: string): string {
 function normalizeStreamKey(text: string): string {
   return trimPastedText(text)
     .replace(/\s/g, '')
-    .replace(/^\/+|\/+$/g, '');
+    .replace(/^\/+|(?<!\/)\/+$/g, '');
 }
 
 function splitPastedUrl(text: string): StreamDestination | null {
