@@ -1,5 +1,5 @@
 import type { GeoPath } from '../graphics/trackMap';
-import { createLocalProjection, type GeoPoint } from '../telemetry/geodesy';
+import { measureDistanceM, type GeoPoint } from '../telemetry/geodesy';
 import type { Lap } from '../telemetry/lap';
 import type { GnssFix } from '../telemetry/sample';
 
@@ -14,11 +14,6 @@ const MAX_CLOSING_GAP = { distanceM: 200, lengthRatio: 0.15 };
 
 /** Returns the path to draw. It is the same object until the path changes. */
 type UpdateLiveTrack = (fix: GnssFix | null, lastLap: Lap | undefined) => GeoPath;
-
-function measureDistanceM(from: GeoPoint, to: GeoPoint): number {
-  const projection = createLocalProjection(from);
-  return Math.hypot(projection.getEastM(to.longitudeDeg), projection.getNorthM(to.latitudeDeg));
-}
 
 function createPath(points: readonly GeoPoint[]): GeoPath {
   return {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { RecordingStart } from '../formats/srt/srtWriter';
 import { CACHE_DIRECTORY, type FileStore } from '../runtime/fileStore';
+import { formatLocalIsoTime } from '../telemetry/formatting';
 import type { Session } from './session';
 
 /** Holds one directory per session, named by its id. */
@@ -45,10 +46,6 @@ export function buildSharedFileName(sessionName: string, extension: string): str
   return `${sanitizeFileName(visibleName, { replacement: '_' }) || 'Session'}${extension}`;
 }
 
-function formatLocalIsoTime({ startEpochMs, utcOffsetMin }: RecordingStart): string {
-  return new Date(startEpochMs + utcOffsetMin * 60_000).toISOString();
-}
-
 /** A marker without files stands for a row that could not be deleted yet. */
 function isSessionIdUsed(fileStore: FileStore, sessionId: string): boolean {
   return (
@@ -59,7 +56,7 @@ function isSessionIdUsed(fileStore: FileStore, sessionId: string): boolean {
 
 /** The local start time, with a suffix when a session already has that id. */
 export function allocateSessionId(fileStore: FileStore, start: RecordingStart): string {
-  const timestamp = formatLocalIsoTime(start).slice(0, 19).replace(/[-:]/g, '');
+  const timestamp = formatLocalIsoTime(start.startEpochMs, start.utcOffsetMin).slice(0, 19).replace(/[-:]/g, '');
   let sessionId = timestamp;
   for (let suffix = 2; isSessionIdUsed(fileStore, sessionId); suffix++) {
     sessionId = `${timestamp}-${suffix}`;
@@ -72,7 +69,7 @@ export function buildNewSession(
   start: RecordingStart,
   origin: Session['origin'] = 'recorded',
 ): Session {
-  const localTime = formatLocalIsoTime(start);
+  const localTime = formatLocalIsoTime(start.startEpochMs, start.utcOffsetMin);
   return {
     id: sessionId,
     name: `Session ${localTime.slice(0, 10)} ${localTime.slice(11, 13)}.${localTime.slice(14, 16)}`,

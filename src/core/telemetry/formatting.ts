@@ -1,4 +1,4 @@
-import { METERS_PER_FOOT, type SpeedUnit } from './units';
+import { convertDistance, DISTANCE_UNIT_LABELS, type SpeedUnit } from './units';
 
 /** Shown for an absent value. */
 export const ABSENT_TEXT = '–';
@@ -33,7 +33,11 @@ export function formatDelta(deltaMs: number): string {
   return `${deltaMs < 0 && hundredths > 0 ? '−' : '+'}${(hundredths / 100).toFixed(hundredths < 1000 ? 2 : 1)}`;
 }
 
-/** Feet for a rider who uses mph, otherwise meters. */
 export function formatDistance(distanceM: number, speedUnit: SpeedUnit): string {
-  return speedUnit === 'mph' ? `${Math.round(distanceM / METERS_PER_FOOT)} ft` : `${Math.round(distanceM)} m`;
+  return `${Math.round(convertDistance(distanceM, speedUnit))} ${DISTANCE_UNIT_LABELS[speedUnit]}`;
+}
+
+/** `YYYY-MM-DDTHH:MM:SS.mmm`, without a zone. */
+export function formatLocalIsoTime(epochMs: number, utcOffsetMin: number): string {
+  return new Date(epochMs + utcOffsetMin * 60_000).toISOString().slice(0, -1);
 }

@@ -46,3 +46,9 @@ export function createLocalProjection(origin: GeoPoint): LocalProjection {
     }),
   };
 }
+
+/** For points up to a few kilometers apart. */
+export function measureDistanceM(from: GeoPoint, to: GeoPoint): number {
+  const { getEastM, getNorthM } = createLocalProjection(from);
+  return Math.hypot(getEastM(to.longitudeDeg), getNorthM(to.latitudeDeg));
+}

@@ -13,10 +13,16 @@ export interface UnitSettings {
 }
 
 export const SPEED_UNIT_LABELS: Record<SpeedUnit, string> = { kmh: 'km/h', mph: 'mph' };
+export const DISTANCE_UNIT_LABELS: Record<SpeedUnit, string> = { kmh: 'm', mph: 'ft' };
 export const TEMP_UNIT_LABELS: Record<TempUnit, string> = { celsius: '°C', fahrenheit: '°F' };
 
 export function convertSpeed(speedKmh: number, unit: SpeedUnit): number {
   return unit === 'mph' ? speedKmh / KMH_PER_MPH : speedKmh;
+}
+
+/** Feet for a rider who uses mph, otherwise meters. */
+export function convertDistance(distanceM: number, speedUnit: SpeedUnit): number {
+  return speedUnit === 'mph' ? distanceM / METERS_PER_FOOT : distanceM;
 }
 
 export function convertTemperature(temperatureC: number, unit: TempUnit): number {

@@ -12,10 +12,16 @@ import {
 } from '../../core/analysis/lapComparison';
 import { getDeltaColor } from '../../core/graphics/palette';
 import { formatDelta } from '../../core/telemetry/formatting';
-import { convertSpeed, SPEED_UNIT_LABELS, type SpeedUnit } from '../../core/telemetry/units';
+import {
+  convertDistance,
+  convertSpeed,
+  DISTANCE_UNIT_LABELS,
+  SPEED_UNIT_LABELS,
+  type SpeedUnit,
+} from '../../core/telemetry/units';
 import { Icon } from '../components/Icon';
 import { useUnits } from '../hooks/useUnits';
-import { convertDistance, DISTANCE_UNIT_LABELS, formatInteger } from './analysisText';
+import { formatInteger } from './analysisText';
 import { CellText, TableCell, TableHeader, TableNote, TableRow, type TableColumn } from './Table';
 
 const TURN_COLUMN: TableColumn = { title: 'Turn', weight: 0.9 };

@@ -1,11 +1,5 @@
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
-import { convertSpeed, METERS_PER_FOOT, type SpeedUnit } from '../../core/telemetry/units';
-
-export const DISTANCE_UNIT_LABELS: Record<SpeedUnit, string> = { kmh: 'm', mph: 'ft' };
-
-export function convertDistance(distanceM: number, speedUnit: SpeedUnit): number {
-  return speedUnit === 'mph' ? distanceM / METERS_PER_FOOT : distanceM;
-}
+import { convertSpeed, type SpeedUnit } from '../../core/telemetry/units';
 
 /** Null and NaN are absent. */
 export function formatInteger(value: number | null): string {

@@ -9,7 +9,7 @@ import {
   formatTrackAddictCsv,
   formatVbo,
 } from '../../../dev/exchange/loggerFiles';
-import { createLocalProjection, wrapAngleDeg } from '../../../src/core/telemetry/geodesy';
+import { measureDistanceM, wrapAngleDeg } from '../../../src/core/telemetry/geodesy';
 import { findBestLap } from '../../../src/core/telemetry/lap';
 import { findMaxValue } from '../../../src/core/telemetry/telemetryLog';
 import { KMH_PER_MPH } from '../../../src/core/telemetry/units';
@@ -67,8 +67,7 @@ test.each(listFileNames(/CSV/))('%s gives its complete laps, without the out lap
 
 test.each(listFileNames(/AiM|TrackAddict|VBO|GPX/))('%s gives the gate', async (name) => {
   const { gate } = await readLog(FILES[name]);
-  const { getEastM, getNorthM } = createLocalProjection(RIDE.gate);
-  expect(Math.hypot(getEastM(gate.longitudeDeg), getNorthM(gate.latitudeDeg))).toBeLessThan(2);
+  expect(measureDistanceM(RIDE.gate, gate)).toBeLessThan(2);
   expect(Math.abs(wrapAngleDeg(gate.headingDeg - RIDE.gate.headingDeg))).toBeLessThan(2);
   expect(gate.halfWidthM).toBeCloseTo(name === 'RaceBox VBO' ? 9 : 12, 1);
 });

@@ -1,4 +1,4 @@
-import { computeHeadingDeg, createLocalProjection, type GeoPoint } from '../../telemetry/geodesy';
+import { computeHeadingDeg, createLocalProjection, measureDistanceM, type GeoPoint } from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
 import { interpolatePosition } from '../../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
@@ -45,9 +45,7 @@ function findClosingPoint(fixes: FixColumns, { startMs, durationMs }: LapRecord)
   const startPoint = interpolatePosition(fixes, startMs);
   const endPoint = interpolatePosition(fixes, startMs + durationMs);
   if (startPoint === null || endPoint === null) return null;
-  const { getEastM, getNorthM } = createLocalProjection(startPoint);
-  const distanceM = Math.hypot(getEastM(endPoint.longitudeDeg), getNorthM(endPoint.latitudeDeg));
-  return distanceM <= MAX_PASS_DISTANCE_M ? endPoint : null;
+  return measureDistanceM(startPoint, endPoint) <= MAX_PASS_DISTANCE_M ? endPoint : null;
 }
 
 /** The line at which a logger closed its laps, for a file that has the laps but not the line. */

@@ -1,4 +1,4 @@
-import { padInteger } from '../../telemetry/formatting';
+import { formatLocalIsoTime, padInteger } from '../../telemetry/formatting';
 import { isValidPosition, type GeoPoint } from '../../telemetry/geodesy';
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap } from '../../telemetry/lap';
 import type { TelemetryLog } from '../../telemetry/telemetryLog';
@@ -110,11 +110,11 @@ function formatSeconds(timeMs: number): string {
 }
 
 function formatStartTime(startEpochMs: number, utcOffsetMin: number | null): string {
-  const localTime = new Date(startEpochMs + (utcOffsetMin ?? 0) * 60_000).toISOString();
-  if (utcOffsetMin === null) return localTime;
+  const localTime = formatLocalIsoTime(startEpochMs, utcOffsetMin ?? 0);
+  if (utcOffsetMin === null) return `${localTime}Z`;
   const offsetMin = Math.abs(utcOffsetMin);
   const offset = `${padInteger(Math.floor(offsetMin / 60), 2)}:${padInteger(offsetMin % 60, 2)}`;
-  return localTime.replace('Z', `${utcOffsetMin < 0 ? '-' : '+'}${offset}`);
+  return `${localTime}${utcOffsetMin < 0 ? '-' : '+'}${offset}`;
 }
 
 function formatGate({ latitudeDeg, longitudeDeg, headingDeg, halfWidthM }: Gate): string {
