@@ -9,7 +9,7 @@ import { writeDocument } from '../formats/textDocument';
 import type { Session } from '../recording/session';
 import { allocateSessionId, buildNewSession, MAX_NAME_LENGTH } from '../recording/sessionFiles';
 import type { SessionIndexer } from '../recording/sessionIndexer';
-import { assertRoomBesideRecording, type SessionLibrary } from '../recording/sessionLibrary';
+import { assertSpaceForFile, type SessionLibrary } from '../recording/sessionLibrary';
 import type { Clock } from '../runtime/clock';
 import { replaceFile, type FileStore } from '../runtime/fileStore';
 import { runIsolated, type Logger } from '../runtime/logger';
@@ -80,7 +80,7 @@ export function createSessionImporter(dependencies: SessionImporterDependencies)
   async function storeSession(session: Session, log: TelemetryLog, onProgress: ReportProgress): Promise<void> {
     const document = buildSrtDocument(log);
     const sampleCount = document.recordCount;
-    assertRoomBesideRecording(fileStore, sampleCount * MAX_BLOCK_BYTES);
+    assertSpaceForFile(fileStore, sampleCount * MAX_BLOCK_BYTES);
     try {
       sessionIndexer.openSession(session);
       await replaceFile(fileStore, session.filePath, (writer) =>

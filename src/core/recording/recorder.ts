@@ -80,6 +80,14 @@ interface OpenRecording extends ActiveRecording {
   hasWriteFailed: boolean;
 }
 
+/** Passes when the OS does not report the free space. */
+export function assertFreeSpace(fileStore: FileStore, requiredBytes: number): void {
+  const freeBytes = fileStore.getFreeBytes() ?? Infinity;
+  if (freeBytes < requiredBytes) {
+    throw new RecordingError('insufficientStorage', `freeBytes is ${freeBytes}, expected at least ${requiredBytes}`);
+  }
+}
+
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
   const { clock, fileStore, sampler, sensorDemand, lapFeed, sessionIndexer, logger } = dependencies;
   const store = createStore<RecorderState>(() => ({ recording: null, flashCount: 0 }));
@@ -163,11 +171,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
 
   function startRecording(): void {
     if (openRecording !== null) return;
-    const freeBytes = fileStore.getFreeBytes() ?? Infinity;
-    if (freeBytes < MIN_FREE_BYTES_TO_START) {
-      const message = `freeBytes is ${freeBytes}, expected at least ${MIN_FREE_BYTES_TO_START}`;
-      throw new RecordingError('insufficientStorage', message);
-    }
+    assertFreeSpace(fileStore, MIN_FREE_BYTES_TO_START);
     const recording = createFile();
     const { session, originMs, startEpochMs, subscriptions } = recording;
     openRecording = recording;

@@ -4,7 +4,7 @@ import type { Clock } from '../runtime/clock';
 import type { ShareSheet } from '../runtime/devicePorts';
 import { readChunks, replaceFile, type FileStore, type FileWriter } from '../runtime/fileStore';
 import type { EnqueueTask } from '../runtime/taskQueue';
-import { MIN_FREE_BYTES_TO_START, RecordingError } from './recorder';
+import { assertFreeSpace, MIN_FREE_BYTES_TO_START } from './recorder';
 import type { Session, SessionRepository } from './session';
 import { buildSharedFileName, getSessionCacheDirectory, sessionNameSchema } from './sessionFiles';
 import type { SessionIndexer } from './sessionIndexer';
@@ -37,11 +37,8 @@ interface SessionLibraryDependencies {
 }
 
 /** Throws when a file of `sizeBytes` would leave too little space to record. */
-export function assertRoomBesideRecording(fileStore: FileStore, sizeBytes: number): void {
-  const freeBytes = fileStore.getFreeBytes() ?? Infinity;
-  const requiredBytes = sizeBytes + MIN_FREE_BYTES_TO_START;
-  if (freeBytes >= requiredBytes) return;
-  throw new RecordingError('insufficientStorage', `freeBytes is ${freeBytes}, expected at least ${requiredBytes}`);
+export function assertSpaceForFile(fileStore: FileStore, sizeBytes: number): void {
+  assertFreeSpace(fileStore, sizeBytes + MIN_FREE_BYTES_TO_START);
 }
 
 export function createSessionLibrary(dependencies: SessionLibraryDependencies): SessionLibrary {
@@ -49,7 +46,7 @@ export function createSessionLibrary(dependencies: SessionLibraryDependencies): 
 
   async function shareCopy(session: Session, { extension, mimeType, writeContent }: SharedCopy): Promise<void> {
     // A copy is at most about as large as the recording.
-    if (dependencies.getRecordingSessionId() !== undefined) assertRoomBesideRecording(fileStore, session.fileSizeBytes);
+    if (dependencies.getRecordingSessionId() !== undefined) assertSpaceForFile(fileStore, session.fileSizeBytes);
     const copyPath = `${getSessionCacheDirectory(session.id)}/${buildSharedFileName(session.name, extension)}`;
     await enqueueSessionTask(session.id, () => replaceFile(fileStore, copyPath, writeContent));
     await shareSheet.shareFile(copyPath, mimeType);

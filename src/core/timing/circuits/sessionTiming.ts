@@ -1,4 +1,5 @@
 import { createSrtLapRewriter, type FileLaps } from '../../formats/srt/srtLapRewriter';
+import { assertFreeSpace } from '../../recording/recorder';
 import type { Session, SessionRepository } from '../../recording/session';
 import type { SessionIndexer, SessionProcessor } from '../../recording/sessionIndexer';
 import type { ReadSessionLog } from '../../recording/sessionLogReader';
@@ -52,9 +53,7 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
   const { clock, fileStore, sessions, circuits, sessionIndexer, readSessionLog } = dependencies;
 
   async function storeLaps({ id, filePath }: Session, log: TelemetryLog, fileLaps: FileLaps): Promise<void> {
-    const freeBytes = fileStore.getFreeBytes() ?? Infinity;
-    const requiredBytes = (fileStore.getFileSize(filePath) ?? 0) + RESERVED_BYTES;
-    if (freeBytes < requiredBytes) throw new Error(`freeBytes is ${freeBytes}, expected at least ${requiredBytes}`);
+    assertFreeSpace(fileStore, (fileStore.getFileSize(filePath) ?? 0) + RESERVED_BYTES);
     await replaceFile(fileStore, filePath, async (writer) => {
       const rewriter = createSrtLapRewriter(log.timeMs, fileLaps, (text) => writeText(writer, text));
       await readChunks(fileStore.openReader(filePath), clock, rewriter.pushChunk);
