@@ -5,7 +5,7 @@ import { readTelemetryFile } from '../files/readTelemetryFile';
 import { printWarning, runTerminalTask } from '../terminalTask';
 import { openFootage, type Footage } from '../video/footage';
 import { alignFootage } from './alignFootage';
-import type { Alignment, AlignmentStatus, Candidate, Evidence } from './alignment';
+import { getEvidenceName, type Alignment, type AlignmentStatus, type Candidate, type Evidence } from './alignment';
 
 const FAILURE_CAUSES: Record<Exclude<AlignmentStatus, 'aligned'>, string> = {
   ambiguous: 'ambiguous: several offsets fit, and no sync code says which flash was filmed',
@@ -33,7 +33,7 @@ export function requireCandidate({ status, candidates }: Alignment, footage: Foo
 }
 
 function formatEvidence(evidence: Evidence): string {
-  const name = evidence.kind === 'qr' ? 'Sync code' : `Flash ${evidence.flashNumber}`;
+  const name = getEvidenceName(evidence);
   return `${name.padEnd(10)} ${formatLapTime(evidence.videoMs)} in the video, ${formatLapTime(evidence.telemetryMs)} in the file`;
 }
 

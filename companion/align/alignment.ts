@@ -39,3 +39,7 @@ export interface Alignment {
   /** Sentences for the user. */
   warnings: string[];
 }
+
+export function getEvidenceName(evidence: Evidence): string {
+  return evidence.kind === 'qr' ? 'Sync code' : `Flash ${evidence.flashNumber}`;
+}

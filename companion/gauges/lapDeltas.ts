@@ -1,4 +1,4 @@
-import type { Lap } from '../../src/core/telemetry/lap';
+import type { LapInterval } from '../../src/core/telemetry/lap';
 import { interpolateColumn, type Interpolator } from '../../src/core/telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../src/core/telemetry/sample';
 import { findFloorIndex, type FixColumns } from '../../src/core/telemetry/telemetryLog';
@@ -6,8 +6,6 @@ import { createOutlierFilter } from '../../src/core/timing/gates/outlierFilter';
 import { getTimingFix, type TrackPoint } from '../../src/core/timing/gates/trackPoint';
 import { createDeltaFollower } from '../../src/core/timing/live/deltaFollower';
 import { buildLapPath } from '../../src/core/timing/paths/lapPath';
-
-type LapInterval = Pick<Lap, 'startMs' | 'durationMs'>;
 
 function listLapPoints(fixes: FixColumns, { startMs, durationMs }: LapInterval): TrackPoint[] {
   const points: TrackPoint[] = [];

@@ -1,4 +1,4 @@
-import { findBestLap, type Lap } from '../../src/core/telemetry/lap';
+import { findBestLap, type Lap, type LapInterval } from '../../src/core/telemetry/lap';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { getVideoMs, type TimeMapping } from '../align/timeMapping';
 import type { Footage } from '../video/footage';
@@ -19,7 +19,7 @@ export function selectLap({ laps }: TelemetryLog, choice: LapChoice): Lap {
 
 /** The footage that shows an interval of telemetry time. Null when that is less than a frame. */
 export function findFilmedRange(
-  { startMs, durationMs }: Pick<Lap, 'startMs' | 'durationMs'>,
+  { startMs, durationMs }: LapInterval,
   video: VideoTiming,
   mapping: TimeMapping,
 ): (TimeRange & { isPartial: boolean }) | null {

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { formatLapTime } from '../../../src/core/telemetry/formatting';
-import type { Alignment, AlignmentStatus, Candidate, Evidence } from '../../align/alignment';
+import {
+  getEvidenceName,
+  type Alignment,
+  type AlignmentStatus,
+  type Candidate,
+  type Evidence,
+} from '../../align/alignment';
 import type { TimeMapping } from '../../align/timeMapping';
 import type { ChosenFootage, JobState } from '../../replay/protocol';
 import { useCommand } from '../client';
@@ -38,10 +44,6 @@ interface SyncPanelProps extends PlaybackProps {
 interface EvidenceFrame {
   caption: string;
   timeMs: number;
-}
-
-function nameEvidence(evidence: Evidence): string {
-  return evidence.kind === 'qr' ? 'Sync code' : `Flash ${evidence.flashNumber}`;
 }
 
 function Thumbnail({ caption, timeMs, footage, player }: SyncPanelProps & EvidenceFrame): ReactNode {
@@ -113,7 +115,7 @@ function AlignmentResult(
                 checked={candidate === chosen}
                 onChange={() => onChange(candidate)}
               />
-              {nameEvidence(candidate.evidence[0])} at {formatLapTime(candidate.evidence[0].videoMs)}
+              {getEvidenceName(candidate.evidence[0])} at {formatLapTime(candidate.evidence[0].videoMs)}
             </label>
           ))}
         </div>

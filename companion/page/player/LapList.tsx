@@ -2,22 +2,22 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { findBestLap, type Lap } from '../../../src/core/telemetry/lap';
-import { formatLapDuration, LAP_KIND_LABELS } from '../../../src/core/timing/lapText';
+import { formatLapDuration, getLapNote } from '../../../src/core/timing/lapText';
 import { findFilmedRange } from '../../render/renderRange';
 import { roundUpToFrame } from '../../video/timeRange';
 import type { PlaybackProps } from './player';
 
 function LapButton({ lap, log, player, mapping }: PlaybackProps & { lap: Lap }): ReactNode {
   const range = mapping && findFilmedRange(lap, player, mapping);
-  const isBest = lap === findBestLap(log.laps);
+  const bestLap = findBestLap(log.laps);
   const isCurrent = useStore(
     player.store,
     ({ timeMs }) => range !== null && timeMs >= range.startMs && timeMs < range.startMs + range.durationMs,
   );
-  const notes = [isBest ? 'Best' : LAP_KIND_LABELS[lap.kind], mapping !== null && range === null ? 'No video' : ''];
+  const notes = [getLapNote(lap, bestLap), mapping !== null && range === null ? 'No video' : ''];
   return (
     <button
-      className={isBest ? 'quiet lap best' : 'quiet lap'}
+      className={lap === bestLap ? 'quiet lap best' : 'quiet lap'}
       aria-current={isCurrent}
       disabled={range === null}
       onClick={() => range && player.seekTo(roundUpToFrame(range.startMs, player.frameRateHz))}

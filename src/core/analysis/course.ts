@@ -1,4 +1,4 @@
-import { getLapEndMs, type Lap } from '../telemetry/lap';
+import { findMedianLap, getLapEndMs, type Lap } from '../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../telemetry/sample';
 import { findFloorIndex, type FixColumns } from '../telemetry/telemetryLog';
 import { buildLapPath, getPlacementAtDistance, interpolateAtDistance, type LapPath } from '../timing/paths/lapPath';
@@ -41,7 +41,7 @@ function buildClosedPath(fixes: FixColumns, lap: Lap): LapPath | null {
 
 /** Laps of typical duration come first, because the shortest may cut the track and the longest may leave it. */
 function sortByTypicality(laps: readonly Lap[]): Lap[] {
-  const medianMs = laps.map(({ durationMs }) => durationMs).sort((a, b) => a - b)[(laps.length - 1) >> 1];
+  const medianMs = findMedianLap(laps)?.durationMs ?? 0;
   return [...laps].sort((a, b) => Math.abs(a.durationMs - medianMs) - Math.abs(b.durationMs - medianMs));
 }
 

@@ -1,6 +1,6 @@
 import { numberLaps } from '../formats/lapRecord';
 import { createLocalProjection } from '../telemetry/geodesy';
-import { getLapEndMs, isWholeLap, type Lap } from '../telemetry/lap';
+import { findMedianLap, getLapEndMs, isWholeLap, type Lap } from '../telemetry/lap';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import { findFloorIndex, hasAnyValue, type FixColumns, type TelemetryLog } from '../telemetry/telemetryLog';
 
@@ -16,8 +16,7 @@ interface TrimmedLog {
 
 /** The lap of median duration, which neither a double press nor a lap that ran on into the trip home can be. */
 function findTypicalLap(laps: readonly Lap[]): Lap | undefined {
-  const candidates = laps.some(isWholeLap) ? laps.filter(isWholeLap) : [...laps];
-  return candidates.sort((a, b) => a.durationMs - b.durationMs)[(candidates.length - 1) >> 1];
+  return findMedianLap(laps.some(isWholeLap) ? laps.filter(isWholeLap) : laps);
 }
 
 /** Marks each fix with 1 when it is at the circuit of `lap`. Null when the lap has no fixes. */

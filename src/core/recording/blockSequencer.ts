@@ -1,5 +1,5 @@
 import { createSrtFormatter, type RecordingStart } from '../formats/srt/srtWriter';
-import type { Lap, RunningLap } from '../telemetry/lap';
+import { getLapEndMs, type Lap, type RunningLap } from '../telemetry/lap';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { Sample } from '../telemetry/sampler';
 import type { FileSummary } from './sessionIndexer';
@@ -34,7 +34,7 @@ export function createBlockSequencer(originMs: number, start: RecordingStart): B
 
   function releaseBlock({ values, runningLap }: HeldSample, isFinal: boolean): void {
     const timeMs = blockCount * SAMPLE_INTERVAL_MS;
-    const isLapDue = pendingLaps.length > 0 && (isFinal || pendingLaps[0].startMs + pendingLaps[0].durationMs < timeMs);
+    const isLapDue = pendingLaps.length > 0 && (isFinal || getLapEndMs(pendingLaps[0]) < timeMs);
     const isFlashDue =
       pendingFlashesMs.length > 0 && (isFinal || pendingFlashesMs[0] < timeMs + SAMPLE_INTERVAL_MS / 2);
     text += formatBlock({

@@ -26,6 +26,7 @@ export interface Lap {
   source: LapSource;
 }
 
+export type LapInterval = Pick<Lap, 'startMs' | 'durationMs'>;
 export type RunningLap = Pick<Lap, 'index' | 'startMs'>;
 
 /** A start/finish line: a segment through the point, perpendicular to the direction of travel. */
@@ -40,7 +41,7 @@ export interface GatePlacement extends GeoPoint {
   halfWidthM?: number;
 }
 
-export function getLapEndMs({ startMs, durationMs }: Pick<Lap, 'startMs' | 'durationMs'>): number {
+export function getLapEndMs({ startMs, durationMs }: LapInterval): number {
   return startMs + durationMs;
 }
 
@@ -56,4 +57,9 @@ export function findBestLap<AnyLap extends Lap>(laps: readonly AnyLap[]): AnyLap
     if (lap.kind === 'timed' && (bestLap === null || lap.durationMs < bestLap.durationMs)) bestLap = lap;
   }
   return bestLap;
+}
+
+/** The lap of median duration. Of two middle laps, it is the shorter. */
+export function findMedianLap(laps: readonly Lap[]): Lap | undefined {
+  return [...laps].sort((a, b) => a.durationMs - b.durationMs)[(laps.length - 1) >> 1];
 }

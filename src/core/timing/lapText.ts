@@ -22,3 +22,8 @@ export function formatLapDuration({ kind, durationMs }: Pick<Lap, 'kind' | 'dura
 export function computeDisplayedGapMs(durationMs: number, referenceMs: number): number {
   return 10 * (Math.round(durationMs / 10) - Math.round(referenceMs / 10));
 }
+
+/** "Best", or why the lap cannot be the best. Empty for any other lap. */
+export function getLapNote(lap: Lap, bestLap: Lap | null): string {
+  return lap === bestLap ? 'Best' : LAP_KIND_LABELS[lap.kind];
+}

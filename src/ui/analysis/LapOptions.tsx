@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Lap } from '../../core/telemetry/lap';
-import { formatLapDuration } from '../../core/timing/lapText';
+import { formatLapDuration, getLapNote } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
-import { getLapColor, getLapNote } from '../timing/lapStanding';
+import { getLapColor } from '../timing/lapColor';
 
 interface LapOptionsProps {
   laps: readonly Lap[];

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { formatDelta } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
-import { computeDisplayedGapMs, formatLapDuration } from '../../core/timing/lapText';
+import { computeDisplayedGapMs, formatLapDuration, getLapNote } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
 import { LapPeakLean } from '../lean/LapPeakLean';
-import { getLapColor, getLapNote } from '../timing/lapStanding';
+import { getLapColor } from '../timing/lapColor';
 import type { SessionViewProps } from './sessionView';
 
 interface LapTableRowProps extends SessionViewProps {

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { formatRunningTime } from '../../core/telemetry/formatting';
 import { findBestLap, getLapEndMs, type Lap, type RunningLap } from '../../core/telemetry/lap';
-import { computeDisplayedGapMs, formatLapDuration } from '../../core/timing/lapText';
+import { computeDisplayedGapMs, formatLapDuration, getLapNote } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { FittedText } from '../components/FittedText';
 import { StatusLine } from '../components/StatusLine';
@@ -13,7 +13,7 @@ import { useIsRecording } from '../hooks/useIsRecording';
 import { useLiveSample } from '../hooks/useLiveStore';
 import { useServices } from '../servicesContext';
 import { DeltaPanel } from './DeltaPanel';
-import { getLapColor, getLapNote } from './lapStanding';
+import { getLapColor } from './lapColor';
 import { LiveDelta } from './LiveDelta';
 import { ReadinessList } from './ReadinessList';
 import { TimingHint } from './TimingHint';

@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { findBestLap, type Lap } from '../../core/telemetry/lap';
-import { formatLapDuration } from '../../core/timing/lapText';
+import { formatLapDuration, getLapNote } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useServices } from '../servicesContext';
-import { getLapColor, getLapNote } from './lapStanding';
+import { getLapColor } from './lapColor';
 
 const RECENT_LAP_COUNT = 5;
 

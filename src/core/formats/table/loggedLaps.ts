@@ -1,4 +1,4 @@
-import { getLapEndMs, type LapKind } from '../../telemetry/lap';
+import { getLapEndMs, type LapInterval, type LapKind } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import type { LapRecord } from '../lapRecord';
@@ -16,10 +16,9 @@ const MIN_DISTANCE_FRACTION = 0.94;
 /** A gap at the line makes a lap time uncertain. Elsewhere, a gap this long can be a step of the logger's clock. */
 const MAX_INNER_GAP_MS = 20_000;
 
-type Interval = Pick<LapRecord, 'startMs' | 'durationMs'>;
-type MeasuredLap = Interval & { distanceM: number; hasGap: boolean };
+type MeasuredLap = LapInterval & { distanceM: number; hasGap: boolean };
 
-function listBeaconIntervals(timeMs: Float64Array, beaconTimesMs: readonly number[]): Interval[] {
+function listBeaconIntervals(timeMs: Float64Array, beaconTimesMs: readonly number[]): LapInterval[] {
   const endMs = timeMs[timeMs.length - 1] - SESSION_END_TOLERANCE_MS;
   const crossingsMs = beaconTimesMs
     .filter((beaconMs) => beaconMs > timeMs[0] && beaconMs < endMs)
@@ -31,7 +30,7 @@ function listBeaconIntervals(timeMs: Float64Array, beaconTimesMs: readonly numbe
 }
 
 /** A lap is complete when the column changes at both of its ends. An absent number, or 0, is no lap. */
-function listColumnIntervals(timeMs: Float64Array, lapNumbers: Float64Array): (Interval & { lapNumber: number })[] {
+function listColumnIntervals(timeMs: Float64Array, lapNumbers: Float64Array): (LapInterval & { lapNumber: number })[] {
   const intervals = [];
   let startMs: number | null = null;
   for (let index = 1; index < timeMs.length; index++) {
@@ -43,7 +42,7 @@ function listColumnIntervals(timeMs: Float64Array, lapNumbers: Float64Array): (I
   return intervals;
 }
 
-function listIntervals({ timeMs, columns }: SampleTable, metadata: Metadata): Interval[] {
+function listIntervals({ timeMs, columns }: SampleTable, metadata: Metadata): LapInterval[] {
   if (metadata.beaconTimesMs.length > 0) return listBeaconIntervals(timeMs, metadata.beaconTimesMs);
   if (columns.lapNumber === undefined) return [];
   const preferStated = (columnMs: number, statedMs = NaN): number =>
@@ -57,7 +56,7 @@ function listIntervals({ timeMs, columns }: SampleTable, metadata: Metadata): In
   });
 }
 
-function measureLap(path: Path, { startMs, durationMs }: Interval): MeasuredLap {
+function measureLap(path: Path, { startMs, durationMs }: LapInterval): MeasuredLap {
   const { timeMs } = path;
   const endMs = startMs + durationMs;
   let distanceM = 0;

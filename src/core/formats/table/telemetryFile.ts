@@ -1,4 +1,4 @@
-import type { Gate } from '../../telemetry/lap';
+import { getLapEndMs, type Gate } from '../../telemetry/lap';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
 import { numberLaps, type LapRecord } from '../lapRecord';
@@ -46,7 +46,7 @@ function buildOwnTimeline({ timeMs, axisEpochMs }: SampleTable, recording: Recor
     endMs,
     laps: recording.laps
       .map((lap) => ({ ...lap, startMs: originMs + lap.startMs }))
-      .filter((lap) => isInside(lap.startMs + lap.durationMs)),
+      .filter((lap) => isInside(getLapEndMs(lap))),
     flashTimesMs: recording.flashTimesMs.map((flashMs) => originMs + flashMs).filter(isInside),
     gate: recording.gate,
   };

@@ -1,5 +1,12 @@
 import { wrapAngleDeg } from '../../telemetry/geodesy';
-import { isWholeLap, type Gate, type GatePlacement, type Lap, type RunningLap } from '../../telemetry/lap';
+import {
+  isWholeLap,
+  type Gate,
+  type GatePlacement,
+  type Lap,
+  type LapInterval,
+  type RunningLap,
+} from '../../telemetry/lap';
 import type { LapPath } from '../paths/lapPath';
 import { TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
 import { fitGate, widenGate } from './fitGate';
@@ -49,7 +56,7 @@ interface RecordedStep extends CrossingStep {
   route?: { startPoint: TrackPoint; path: LapPath | null };
 }
 
-function getInterval({ start, end }: Pick<LapSpan, 'start' | 'end'>): Pick<Lap, 'startMs' | 'durationMs'> {
+function getInterval({ start, end }: Pick<LapSpan, 'start' | 'end'>): LapInterval {
   return { startMs: start.timeMs, durationMs: end.timeMs - start.timeMs };
 }
 

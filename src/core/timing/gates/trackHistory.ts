@@ -1,4 +1,4 @@
-import { getLapEndMs, type Lap } from '../../telemetry/lap';
+import { getLapEndMs, type LapInterval } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
@@ -16,7 +16,7 @@ export interface TrackHistory {
   /** The points after `startMs`, up to `endMs`. */
   listPoints: (startMs: number, endMs?: number) => TrackPoint[];
   /** Null for a lap that began before the oldest point. */
-  buildPath: (lap: Pick<Lap, 'startMs' | 'durationMs'>) => LapPath | null;
+  buildPath: (lap: LapInterval) => LapPath | null;
 }
 
 export function createTrackHistory(): TrackHistory {

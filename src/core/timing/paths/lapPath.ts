@@ -1,5 +1,5 @@
 import { computeHeadingDeg, createLocalProjection, type LocalProjection } from '../../telemetry/geodesy';
-import type { GatePlacement, Lap } from '../../telemetry/lap';
+import type { GatePlacement, LapInterval } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
@@ -79,7 +79,7 @@ function fillPositions({ projection, eastM, northM, elapsedMs }: LapPath, fixes:
  */
 export function buildLapPath(
   fixes: PathFixes,
-  { startMs, durationMs }: Pick<Lap, 'startMs' | 'durationMs'>,
+  { startMs, durationMs }: LapInterval,
   projection?: LocalProjection,
 ): LapPath | null {
   const firstIndex = findFloorIndex(fixes.timeMs, startMs) + 1;
