@@ -7,7 +7,7 @@ import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 
 /** Advances of the bold font, in em, rounded up. */
-const DIGIT_WIDTH_EM = 0.52;
+export const DIGIT_WIDTH_EM = 0.52;
 const PUNCTUATION_WIDTH_EM = 0.3;
 /** A digit is 0.71 em high. */
 const TIGHT_HEIGHT_EM = 0.8;

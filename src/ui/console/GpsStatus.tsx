@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { GnssSource } from '../../core/telemetry/sample';
+import { selectGpsQuality } from '../../core/timing/live/gpsQuality';
 import { StatusLine } from '../components/StatusLine';
 import { formatAccuracy, formatFixRate } from '../devices/readingText';
 import { useLiveSample } from '../hooks/useLiveStore';
 import { useUnits } from '../hooks/useUnits';
 import { useServices } from '../servicesContext';
-import { selectGpsQuality } from '../timing/gpsQuality';
 
 const SOURCE_LABELS: Record<GnssSource, string> = { phone: 'Phone GPS', external: 'External GPS' };
 

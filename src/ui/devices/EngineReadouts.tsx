@@ -10,6 +10,7 @@ import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { selectActiveVehicle } from '../../core/vehicles/vehicles';
 import { AppText } from '../components/AppText';
 import { DisplayListView } from '../components/DisplayListView';
+import { DIGIT_WIDTH_EM } from '../components/FittedText';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useLiveSample } from '../hooks/useLiveStore';
 import { useUnits } from '../hooks/useUnits';
@@ -19,7 +20,6 @@ import { formatChannelValue, getChannelUnitLabel, OBD_CHANNEL_LABELS } from './r
 /** The three readouts with their labels, in em of the numbers' font. */
 const ROW_WIDTH_EM = 13;
 const ROW_HEIGHT_FRACTION = 0.6;
-const DIGIT_WIDTH_EM = 0.52;
 const LABEL_SIZE_EM = 0.56;
 
 function RpmBar(): ReactNode {

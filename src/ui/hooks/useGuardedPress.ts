@@ -1,11 +1,9 @@
 import { useContext, useRef } from 'react';
 import type { GestureResponderEvent, PressableProps } from 'react-native';
 
-import type { Sampler } from '../../core/telemetry/sampler';
+import { isRiding } from '../../core/telemetry/ridingSpeed';
 import { ServicesContext } from '../servicesContext';
 
-/** Faster than rolling through the paddock. */
-const MIN_RIDING_SPEED_KMH = 25;
 const MAX_PRESS_DURATION_MS = 1000;
 const MAX_PRESS_TRAVEL_PX = 30;
 
@@ -13,10 +11,6 @@ interface TouchPoint {
   x: number;
   y: number;
   timeMs: number;
-}
-
-export function isRiding(sampler: Sampler): boolean {
-  return (sampler.displayStore.getState().values.speedKmh ?? 0) >= MIN_RIDING_SPEED_KMH;
 }
 
 function readTouchPoint({ nativeEvent, timeStamp }: GestureResponderEvent): TouchPoint {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { ABSENT_TEXT, formatRunningTime } from '../../core/telemetry/formatting';
+import { selectGpsQuality } from '../../core/timing/live/gpsQuality';
 import { useLiveSample, useLiveStore } from '../hooks/useLiveStore';
 import { useServices } from '../servicesContext';
 import { DeltaPanel } from './DeltaPanel';
-import { selectGpsQuality } from './gpsQuality';
 import { TimingHint } from './TimingHint';
 
 const GPS_PROBLEM_TEXTS = { noFix: 'No GPS', poor: 'Poor GPS', good: null };

@@ -1,10 +1,9 @@
 import type { Recorder } from '../../recording/recorder';
 import { runIsolated, type Logger } from '../../runtime/logger';
 import { combineSubscriptions, type Unsubscribe } from '../../runtime/subscription';
+import { MIN_RIDING_SPEED_KMH } from '../../telemetry/ridingSpeed';
 import type { Sample, Sampler } from '../../telemetry/sampler';
 
-/** Faster than pushing the bike or running with the phone. */
-const RIDING_SPEED_KMH = 25;
 const RIDING_DURATION_MS = 3000;
 /** Walking pace counts as rest. */
 const RESTING_SPEED_KMH = 8;
@@ -28,7 +27,7 @@ export function recordAutomatically({ sampler, recorder, logger }: AutomaticReco
     // GPS ends slowly in a garage, but lean and OBD are still worth recording when it ends at speed.
     if (speedKmh === null && motion === 'riding') return;
     const isResting = (speedKmh ?? 0) < RESTING_SPEED_KMH;
-    const currentMotion = isResting ? 'resting' : (speedKmh ?? 0) < RIDING_SPEED_KMH ? 'rolling' : 'riding';
+    const currentMotion = isResting ? 'resting' : (speedKmh ?? 0) < MIN_RIDING_SPEED_KMH ? 'rolling' : 'riding';
     if (currentMotion !== motion) [motion, motionStartMs] = [currentMotion, timeMs];
     const isRiding = motion === 'riding' && timeMs - motionStartMs >= RIDING_DURATION_MS;
     if (recorder.store.getState().recording !== null) {

@@ -1,6 +1,6 @@
-import type { Sample } from '../../core/telemetry/sampler';
-import { KMH_PER_MPS } from '../../core/telemetry/units';
-import { isGpsPoor } from '../../core/timing/gates/lapClassifier';
+import type { Sample } from '../../telemetry/sampler';
+import { KMH_PER_MPS } from '../../telemetry/units';
+import { isGpsPoor } from '../gates/lapClassifier';
 
 export function selectGpsQuality({ values: { fix, speedKmh } }: Sample): 'noFix' | 'poor' | 'good' {
   if (fix === null) return 'noFix';
