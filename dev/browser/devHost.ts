@@ -64,7 +64,7 @@ export async function createDevHost(): Promise<DevHost> {
     ...simulator.platform,
     ...createBrowserTimingPorts(simulator),
     ...createBrowserBroadcastPorts(simulator),
-    ...createBrowserExchangePorts(simulator),
+    ...createBrowserExchangePorts(),
   });
   services.recorder.addParticipant(() => clock.setTimer(simulator.player.startRide, 0));
   await services.phoneGps.requestPermission();

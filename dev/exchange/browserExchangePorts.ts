@@ -1,7 +1,6 @@
 import type { PickedDocument } from '../../src/core/exchange/ports';
 import { MAX_FILE_BYTES } from '../../src/core/formats/limits';
 import type { ExchangePorts } from '../../src/services/exchangeServices';
-import type { Simulator } from '../simulator/createSimulator';
 import { createMemoryDocument } from './exchangeStandIns';
 
 function chooseFile(): Promise<File | null> {
@@ -24,6 +23,6 @@ async function pickDocument(): Promise<PickedDocument | null> {
   return { ...createMemoryDocument(file.name, bytes, () => undefined), sizeBytes: file.size };
 }
 
-export function createBrowserExchangePorts(_simulator: Simulator): Partial<ExchangePorts> {
+export function createBrowserExchangePorts(): Partial<ExchangePorts> {
   return { documentPicker: { pickDocument } };
 }

@@ -1,7 +1,6 @@
 import type { PickedDocument } from '../../src/core/exchange/ports';
-import { createByteReader } from '../../src/core/formats/bytes';
 import type { ExchangePorts } from '../../src/services/exchangeServices';
-import type { SimulatedWorld } from '../simulator/world';
+import { createByteReader } from './byteReader';
 
 export interface ExchangeStandIns {
   ports: ExchangePorts;
@@ -15,7 +14,7 @@ export function createMemoryDocument(fileName: string, bytes: Uint8Array, releas
   return { fileName, sizeBytes: bytes.length, openReader: () => createByteReader(bytes), release };
 }
 
-export function createExchangeStandIns(_world: SimulatedWorld): ExchangeStandIns {
+export function createExchangeStandIns(): ExchangeStandIns {
   const offeredDocuments: PickedDocument[] = [];
   let copyCount = 0;
   return {

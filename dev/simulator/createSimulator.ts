@@ -27,9 +27,9 @@ export function createSimulator(options: WorldOptions & { database: SqlDatabase 
   const world = createWorld(options);
   const motion = createMotionStandIn(world);
   const devices = createDeviceStandIns(world);
-  const timing = createTimingStandIns(world);
+  const timing = createTimingStandIns();
   const broadcast = createBroadcastStandIns(world);
-  const exchange = createExchangeStandIns(world);
+  const exchange = createExchangeStandIns();
   const platform: Platform = {
     clock: world.clock,
     database: options.database,

@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '../../src/core/runtime/store';
 import type { TimingPorts } from '../../src/services/timingServices';
-import type { SimulatedWorld } from '../simulator/world';
 
 export interface TimingStandIns {
   ports: TimingPorts;
@@ -10,7 +9,7 @@ export interface TimingStandIns {
   spokenTexts: ReadonlyStore<readonly string[]>;
 }
 
-export function createTimingStandIns(_world: SimulatedWorld): TimingStandIns {
+export function createTimingStandIns(): TimingStandIns {
   const spokenTexts = createStore<readonly string[]>(() => []);
   return {
     ports: { speech: { speakText: (text) => spokenTexts.setState((texts) => [...texts, text], true) } },

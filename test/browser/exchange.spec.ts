@@ -1,5 +1,5 @@
-import { formatRaceBoxCsv, logRide } from '../../dev/exchange/loggerFiles';
 import { generateRide } from '../../dev/ride/generateRide';
+import { formatRaceBoxCsv, logRide } from '../support/loggerFiles';
 import { addTripHome } from '../support/tripHome';
 import { expect, test, VIEWPORTS } from './support/fixtures';
 

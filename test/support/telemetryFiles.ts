@@ -1,9 +1,9 @@
-import { logRide } from '../../dev/exchange/loggerFiles';
+import { createByteReader } from '../../dev/exchange/byteReader';
 import { generateRide } from '../../dev/ride/generateRide';
-import { createByteReader } from '../../src/core/formats/bytes';
 import { createLogReader } from '../../src/core/formats/logReaders';
 import { LOG_WRITERS } from '../../src/core/formats/logWriters';
 import { readTelemetry } from '../../src/core/formats/readTelemetry';
+import { logRide } from './loggerFiles';
 
 let loggedRide;
 

@@ -7,7 +7,7 @@ import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 
 import { runInTemporaryDirectory } from '../../../bench/harness/temporaryDirectory';
-import { formatRaceChronoCsv } from '../../../dev/exchange/loggerFiles';
+import { formatRaceChronoCsv } from '../../support/loggerFiles';
 import { findMaxDifference, formatLog, getLoggedRide, readLog } from '../../support/telemetryFiles';
 
 const RIDE = getLoggedRide();

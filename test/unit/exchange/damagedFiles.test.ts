@@ -1,16 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 
-import {
-  formatGpx,
-  formatNmea,
-  formatRaceBoxCsv,
-  formatRaceChronoCsv,
-  formatVbo,
-} from '../../../dev/exchange/loggerFiles';
 import { createLogReader } from '../../../src/core/formats/logReaders';
 import { readTelemetry } from '../../../src/core/formats/readTelemetry';
 import { findMaxValue } from '../../../src/core/telemetry/telemetryLog';
+import { formatGpx, formatNmea, formatRaceBoxCsv, formatRaceChronoCsv, formatVbo } from '../../support/loggerFiles';
 import { chunkSizesArbitrary, splitBytes } from '../../support/splitBytes';
 import { formatLog, getLoggedRide, readLog } from '../../support/telemetryFiles';
 

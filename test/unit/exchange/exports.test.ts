@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
-import { formatRaceChronoCsv, logRide } from '../../../dev/exchange/loggerFiles';
 import { formatFixed, roundFixed } from '../../../src/core/formats/numberText';
 import { createChannelInterpolator } from '../../../src/core/telemetry/logInterpolation';
 import { findMaxValue, listChannelNames } from '../../../src/core/telemetry/telemetryLog';
+import { formatRaceChronoCsv, logRide } from '../../support/loggerFiles';
 import { findMaxDifference, formatLog, getLoggedRide, readLog, readTelemetryText } from '../../support/telemetryFiles';
 import { getShortRide } from '../../support/testApp';
 

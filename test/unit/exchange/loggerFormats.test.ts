@@ -1,5 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
+import { measureDistanceM, wrapAngleDeg } from '../../../src/core/telemetry/geodesy';
+import { findBestLap } from '../../../src/core/telemetry/lap';
+import { findMaxValue } from '../../../src/core/telemetry/telemetryLog';
+import { KMH_PER_MPH } from '../../../src/core/telemetry/units';
 import {
   formatAimCsv,
   formatGpx,
@@ -8,11 +12,7 @@ import {
   formatRaceChronoCsv,
   formatTrackAddictCsv,
   formatVbo,
-} from '../../../dev/exchange/loggerFiles';
-import { measureDistanceM, wrapAngleDeg } from '../../../src/core/telemetry/geodesy';
-import { findBestLap } from '../../../src/core/telemetry/lap';
-import { findMaxValue } from '../../../src/core/telemetry/telemetryLog';
-import { KMH_PER_MPH } from '../../../src/core/telemetry/units';
+} from '../../support/loggerFiles';
 import { findMaxDifference, getLoggedRide, readLog, readTelemetryText } from '../../support/telemetryFiles';
 
 const RIDE = getLoggedRide();

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { formatAimCsv, formatNmea, formatRaceBoxCsv, formatVbo } from '../../../dev/exchange/loggerFiles';
 import { createMemoryDatabase } from '../../../dev/node/headlessSimulator';
 import { trimToCircuit } from '../../../src/core/exchange/circuitTrim';
+import { formatAimCsv, formatNmea, formatRaceBoxCsv, formatVbo } from '../../support/loggerFiles';
 import { createTestApp, parseSrt } from '../../support/testApp';
 import { getLoggedRide, readLog } from '../../support/telemetryFiles';
 import { addTripHome } from '../../support/tripHome';

@@ -1,13 +1,8 @@
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
-import {
-  formatAimCsv,
-  formatRaceBoxCsv,
-  formatRaceChronoCsv,
-  formatTrackAddictCsv,
-} from '../../../dev/exchange/loggerFiles';
 import { parseRideCsv } from '../../../src/core/formats/rideCsvReader';
+import { formatAimCsv, formatRaceBoxCsv, formatRaceChronoCsv, formatTrackAddictCsv } from '../../support/loggerFiles';
 import { formatLog, getLoggedRide, readLog } from '../../support/telemetryFiles';
 
 const RIDE = { ...getLoggedRide(), rows: getLoggedRide().rows.filter((_, index) => index % 8 === 0) };

@@ -5,7 +5,6 @@ import { gzipSync } from 'node:zlib';
 
 import { runInTemporaryDirectory } from '../../../../bench/harness/temporaryDirectory';
 import { readTelemetryFile } from '../../../../companion/files/readTelemetryFile';
-import * as loggerFiles from '../../../../dev/exchange/loggerFiles';
 import { generateRide } from '../../../../dev/ride/generateRide';
 import { trimToCircuit } from '../../../../src/core/exchange/circuitTrim';
 import { FormatError } from '../../../../src/core/formats/formatError';
@@ -13,6 +12,7 @@ import { RIDE_COLUMNS } from '../../../../src/core/formats/ride';
 import { parseRideCsv } from '../../../../src/core/formats/rideCsvReader';
 import { adoptLoggerLaps } from '../../../../src/core/timing/circuits/loggerLaps';
 import { timeLogLaps } from '../../../../src/core/timing/gates/timeLaps';
+import * as loggerFiles from '../../../support/loggerFiles';
 import { formatLog, readLog } from '../../../support/telemetryFiles';
 import { assertClearError, assertPlausible, assertValidLog } from './invariants';
 

@@ -1,7 +1,8 @@
+import { formatNmeaSentence } from '../../dev/devices/fixEncoders';
+import type { GeneratedRide } from '../../dev/ride/generateRide';
 import { createLocalProjection, type GeoPoint } from '../../src/core/telemetry/geodesy';
 import type { Gate } from '../../src/core/telemetry/lap';
 import { KMH_PER_MPH, KMH_PER_MPS, METERS_PER_FOOT, RAD_PER_DEG } from '../../src/core/telemetry/units';
-import type { GeneratedRide } from '../ride/generateRide';
 
 /** One fix of a generated ride, with the engine's latest values. */
 interface LoggerRow extends GeoPoint {
@@ -221,10 +222,7 @@ export function formatNmea({ rows, startEpochMs }: LoggedRide): string {
     const degreesAndMinutes = Math.floor(Math.abs(angleDeg)) * 100 + (Math.abs(angleDeg) % 1) * 60;
     return `${degreesAndMinutes.toFixed(6).padStart(width, '0')},${hemispheres[Number(angleDeg < 0)]}`;
   };
-  const addChecksum = (body: string): string => {
-    const checksum = [...body].reduce((sum, character) => sum ^ character.charCodeAt(0), 0);
-    return `$${body}*${checksum.toString(16).toUpperCase().padStart(2, '0')}`;
-  };
+
   const sentences = rows.flatMap((row) => {
     const epochMs = startEpochMs + row.timeMs;
     const position = `${formatAngle(row.latitudeDeg, 11, 'NS')},${formatAngle(row.longitudeDeg, 12, 'EW')}`;
@@ -235,5 +233,5 @@ export function formatNmea({ rows, startEpochMs }: LoggedRide): string {
       `GNGGA,${formatTimeOfDay(epochMs)},${position},1,12,0.9,${row.altitudeM.toFixed(1)},M,47.0,M,,`,
     ];
   });
-  return joinLines(sentences.map(addChecksum), '\r\n');
+  return sentences.map(formatNmeaSentence).join('');
 }
