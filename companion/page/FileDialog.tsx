@@ -65,7 +65,7 @@ function showModal(dialog: HTMLDialogElement | null): void {
   dialog?.showModal();
 }
 
-/** Browses this computer's folders through the server, so that a chosen file is used where it is. */
+/** Browses this computer's directories through the server, so that a chosen file is used where it is. */
 export function FileDialog({
   title,
   kind,

@@ -1,5 +1,5 @@
 import type { Rect } from '../../src/core/graphics/displayList';
-import { buildFootageInput, formatSeconds, type Footage } from '../video/footage';
+import { buildFootageInput, formatFfmpegTime, type Footage } from '../video/footage';
 import { roundUpToFrame, type TimeRange } from '../video/timeRange';
 import type { GaugeAtlas } from './gaugeAtlas';
 import type { OutputColor } from './videoColor';
@@ -61,7 +61,7 @@ export function buildBurnInArgs(footage: Footage, range: TimeRange, atlas: Gauge
     ...buildAtlasInput(atlas, frameRateHz),
     ...buildFilterArgs(atlas, blendFormat, [
       `[0:V:0]${scaleFilter},setsar=1,format=${pixelFormats}[background]`,
-      `[1:v]settb=AVTB,setpts=PTS+(${formatSeconds(atlasStartMs)})/TB[atlas]`,
+      `[1:v]settb=AVTB,setpts=PTS+(${formatFfmpegTime(atlasStartMs)})/TB[atlas]`,
     ]),
     ...['-fps_mode', 'passthrough', '-enc_time_base:v', footage.timeBase, ...buildColorArgs(color)],
     ...footage.audioStreams.flatMap(({ index }) => ['-map', `0:${index}`]),
@@ -76,7 +76,7 @@ export function buildOverlayOnlyArgs({ size, frameRateHz }: Footage, range: Time
     ...buildAtlasInput(atlas, frameRateHz),
     ...buildFilterArgs(atlas, 'rgb', [
       `${background},format=argb,trim=end_frame=${Math.round((range.durationMs * frameRateHz) / 1000)}[background]`,
-      `[0:v]settb=AVTB,setpts=PTS-${formatSeconds(500 / frameRateHz)}/TB[atlas]`,
+      `[0:v]settb=AVTB,setpts=PTS-${formatFfmpegTime(500 / frameRateHz)}/TB[atlas]`,
     ]),
   ];
 }

@@ -32,7 +32,7 @@ export function formatFileUrl(filePath: string): string {
 }
 
 /** The last few distinct lines, without the component and file names that ffmpeg puts before them. */
-function summarizeLog(log: string): string {
+function summarizeErrorLog(log: string): string {
   const lines = log.split('\n').map((line) => line.replace(/^(\[.*? @ \w+\] )+|file:.*: | -- *$/g, '').trim());
   return [...new Set(lines.filter((line) => line !== '' && !line.startsWith('Last message')))].slice(-3).join('; ');
 }
@@ -76,7 +76,10 @@ export async function runFfmpeg<Result>(
   if (child.killed && child.signalCode === 'SIGKILL') return transfer;
   if (DISK_FULL_PATTERN.test(log)) throw new FfmpegError('diskFull', 'no space left on the disk');
   if (child.exitCode === 0 && !WRITE_FAILURE_PATTERN.test(log)) return transfer;
-  throw new FfmpegError('failed', summarizeLog(log) || `${program} ended with ${child.signalCode ?? child.exitCode}`);
+  throw new FfmpegError(
+    'failed',
+    summarizeErrorLog(log) || `${program} ended with ${child.signalCode ?? child.exitCode}`,
+  );
 }
 
 export function readFfmpegOutput(args: readonly string[], options: FfmpegOptions = {}): Promise<Buffer> {

@@ -19,7 +19,7 @@ export interface Footage extends VideoProperties {
   warnings: string[];
 }
 
-export function formatSeconds(timeMs: number): string {
+export function formatFfmpegTime(timeMs: number): string {
   return (timeMs / 1000).toFixed(6);
 }
 
@@ -32,7 +32,7 @@ function buildChapterArgs(chapters: readonly Chapter[]): string[] {
   // Without the video's durations, each boundary would add the excess of the audio.
   const entries = chapters.map(
     ({ filePath, durationMs }) =>
-      `file '${formatFileUrl(filePath).replaceAll("'", "'\\''")}'\nduration ${formatSeconds(durationMs)}\n`,
+      `file '${formatFileUrl(filePath).replaceAll("'", "'\\''")}'\nduration ${formatFfmpegTime(durationMs)}\n`,
   );
   const listUrl = `data:text/plain;base64,${Buffer.from(entries.join('')).toString('base64')}`;
   return ['-f', 'concat', '-safe', '0', '-protocol_whitelist', 'data,file', '-i', listUrl];
@@ -44,8 +44,8 @@ export function buildFootageInput(footage: Footage, range?: TimeRange): { args: 
   const originMs = startMs > 0 ? startMs : -footage.firstFrameMs;
   const endMs = startMs + durationMs;
   const args = [
-    ...(startMs > 0 ? ['-ss', formatSeconds(footage.firstFrameMs + startMs)] : []),
-    ...(endMs < footage.durationMs ? ['-t', formatSeconds(endMs - originMs)] : []),
+    ...(startMs > 0 ? ['-ss', formatFfmpegTime(footage.firstFrameMs + startMs)] : []),
+    ...(endMs < footage.durationMs ? ['-t', formatFfmpegTime(endMs - originMs)] : []),
     ...buildChapterArgs(footage.chapters),
   ];
   return { args, originMs };

@@ -74,7 +74,7 @@ export async function createDevHost(): Promise<DevHost> {
 
   const playbackSpeed = createStore<number>(() => 1);
   // A press gets its own time instead of the last step's.
-  addEventListener('pointerdown', followRealTime(clock, playbackSpeed.getState).catchUp, true);
+  addEventListener('pointerdown', followRealTime(clock, playbackSpeed.getState).synchronizeClock, true);
   globalThis.devHost = {
     services,
     simulator,

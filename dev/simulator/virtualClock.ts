@@ -75,18 +75,18 @@ export function createVirtualClock(options: VirtualClockOptions): VirtualClock {
   };
 }
 
-/** Advances `clock` with real time, multiplied by the playback speed. `catchUp` does so immediately. */
+/** Advances `clock` with real time, multiplied by the playback speed. `synchronizeClock` does so immediately. */
 export function followRealTime(
   clock: VirtualClock,
   getSpeed: () => number = () => 1,
-): { catchUp: () => void; stop: Unsubscribe } {
+): { synchronizeClock: () => void; stop: Unsubscribe } {
   let previousRealMs = Math.round(performance.now());
-  function catchUp(): void {
+  function synchronizeClock(): void {
     const elapsedMs = Math.round(performance.now()) - previousRealMs;
     previousRealMs += elapsedMs;
     const speed = getSpeed();
     clock.advanceBy(speed === 1 ? elapsedMs : Math.min(elapsedMs, MAX_REAL_STEP_MS) * speed);
   }
-  const interval = setInterval(catchUp, STEP_MS);
-  return { catchUp, stop: () => clearInterval(interval) };
+  const interval = setInterval(synchronizeClock, STEP_MS);
+  return { synchronizeClock, stop: () => clearInterval(interval) };
 }

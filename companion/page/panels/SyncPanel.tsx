@@ -18,8 +18,8 @@ import { LapStartControl, OffsetControl } from './offsetControls';
 /** The middle of a flash, which is white at any frame rate. */
 const FLASH_CENTER_MS = 90;
 const AFTER_FLASH_MS = 400;
-/** A nudged offset still belongs to its candidate. */
-const MAX_NUDGE_MS = 500;
+/** An adjusted offset still belongs to its candidate. */
+const MAX_ADJUSTMENT_MS = 500;
 
 const STATUS_TEXTS: Record<Exclude<AlignmentStatus, 'aligned'>, string> = {
   ambiguous: 'Which flash is this? The number on the phone just after the flash tells you.',
@@ -75,16 +75,16 @@ function AlignmentResult(
   const { alignment, mapping, onChange } = props;
   const { status, candidates, warnings } = alignment;
   const chosen = candidates.find(
-    ({ offsetMs }) => mapping !== null && Math.abs(offsetMs - mapping.offsetMs) < MAX_NUDGE_MS,
+    ({ offsetMs }) => mapping !== null && Math.abs(offsetMs - mapping.offsetMs) < MAX_ADJUSTMENT_MS,
   );
   const shown = chosen ?? candidates.at(0);
   // Every other warning stays true whatever the offset.
-  const isSettledByHand = mapping !== null && (status === 'noFlashFound' || status === 'ambiguous');
+  const isResolvedManually = mapping !== null && (status === 'noFlashFound' || status === 'ambiguous');
   const isMoved = status === 'aligned' && Math.round(mapping?.offsetMs ?? NaN) !== candidates[0].offsetMs;
   return (
     <>
-      {isSettledByHand && <p role="status">Synced by hand</p>}
-      {status !== 'aligned' && !isSettledByHand && <Warning text={STATUS_TEXTS[status]} />}
+      {isResolvedManually && <p role="status">Synced by hand</p>}
+      {status !== 'aligned' && !isResolvedManually && <Warning text={STATUS_TEXTS[status]} />}
       {status === 'aligned' && (
         <p role="status">
           {isMoved ? 'Moved by hand. ' : METHOD_TEXTS[candidates[0].method]}

@@ -38,7 +38,7 @@ export function LapStartControl({ log, player, onChange }: OffsetProps): ReactNo
 export function OffsetControl({ player, mapping, onChange }: OffsetProps): ReactNode {
   const offsetText = mapping === null ? '' : (mapping.offsetMs / 1000).toFixed(3);
 
-  function nudgeOffset(frameCount: number): void {
+  function adjustOffset(frameCount: number): void {
     if (mapping !== null)
       onChange({ ...mapping, offsetMs: mapping.offsetMs + (frameCount * 1000) / player.frameRateHz });
   }
@@ -55,7 +55,7 @@ export function OffsetControl({ player, mapping, onChange }: OffsetProps): React
         className="quiet"
         title="Show the gauges one frame later"
         disabled={mapping === null}
-        onClick={() => nudgeOffset(-1)}
+        onClick={() => adjustOffset(-1)}
       >
         −1 frame
       </button>
@@ -75,7 +75,7 @@ export function OffsetControl({ player, mapping, onChange }: OffsetProps): React
         className="quiet"
         title="Show the gauges one frame earlier"
         disabled={mapping === null}
-        onClick={() => nudgeOffset(1)}
+        onClick={() => adjustOffset(1)}
       >
         +1 frame
       </button>

@@ -1,7 +1,7 @@
 import type { CourseMap, CourseMark, Stroke } from '../graphics/courseMap';
 import type { Color } from '../graphics/displayList';
 import { PALETTE } from '../graphics/palette';
-import { isInRange } from '../graphics/pointRange';
+import { isIndexInRange } from '../graphics/pointRange';
 import type { Corner } from './corners';
 import type { Debrief } from './debrief';
 import { findReferenceIndex, type LapComparison } from './lapComparison';
@@ -20,7 +20,7 @@ function buildTurnLabel({ number, apexIndex }: Corner, color: Color): CourseMap[
 export function buildDebriefMap({ corners }: CourseLayout, { findings }: Debrief): CourseMap {
   const namedCorners = findings.map(({ corner }) => corner);
   return {
-    getStroke: (index) => (namedCorners.some(({ arc }) => isInRange(index, arc)) ? LOSS_STROKE : PLAIN_STROKE),
+    getStroke: (index) => (namedCorners.some(({ arc }) => isIndexInRange(index, arc)) ? LOSS_STROKE : PLAIN_STROKE),
     labels: corners.map((corner) =>
       buildTurnLabel(corner, namedCorners.includes(corner) ? PALETTE.slower : PALETTE.secondaryText),
     ),

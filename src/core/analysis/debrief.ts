@@ -26,7 +26,7 @@ export interface Finding {
   lossMs: number;
   /** The lap with the rider's best pass through the corner. */
   bestLap: AnalyzedLap;
-  /** The most telling first. */
+  /** The most significant first. */
   differences: Difference[];
 }
 

@@ -6,7 +6,7 @@ const STALL_TIMEOUT_MS = 10_000;
 /** The last delay repeats. */
 const RETRY_DELAYS_MS = [2000, 4000, 8000];
 export const MAX_OUTAGE_MS = 60_000;
-/** An outage ends only when a connection has sent for this long, so a server that accepts and closes is given up. */
+/** An outage ends only when a connection has sent for this long, so a server that accepts and closes times out. */
 const STABLE_CONNECTION_MS = 5000;
 /** The send queue is unbounded on iOS. Reconnecting discards it. */
 const MAX_BUFFER_SECONDS = 20;

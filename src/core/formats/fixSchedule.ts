@@ -6,7 +6,7 @@ type ScheduleFix = (rowTimeMs: number) => number;
 
 /**
  * Assigns fixes to the rows of a format with one fix per row. Fixes queue for the next rows; one that has waited
- * longer than `maxWaitMs` gives way to the next, unless it is the first or the fastest. A row without a new fix
+ * longer than `maxWaitMs` is skipped for the next, unless it is the first or the fastest. A row without a new fix
  * repeats the last one, for as long as a recording does.
  */
 export function createFixSchedule({ timeMs, speedKmh }: FixColumns, maxWaitMs: number): ScheduleFix {
@@ -15,8 +15,8 @@ export function createFixSchedule({ timeMs, speedKmh }: FixColumns, maxWaitMs: n
   return (rowTimeMs) => {
     while (timeMs[fixIndex + 1] <= rowTimeMs) {
       fixIndex++;
-      const canGiveWay = fixIndex > 0 && fixIndex !== fastestIndex && timeMs[fixIndex + 1] <= rowTimeMs;
-      if (!canGiveWay || rowTimeMs - timeMs[fixIndex] <= maxWaitMs) return fixIndex;
+      const isSkippable = fixIndex > 0 && fixIndex !== fastestIndex && timeMs[fixIndex + 1] <= rowTimeMs;
+      if (!isSkippable || rowTimeMs - timeMs[fixIndex] <= maxWaitMs) return fixIndex;
     }
     return rowTimeMs - timeMs[fixIndex] <= MAX_RECORDED_AGE_MS ? fixIndex : -1;
   };

@@ -1,7 +1,7 @@
 import type { Point, ProjectedCourse } from './courseProjection';
 import type { Color, DisplayList, DrawCommand } from './displayList';
 import { PALETTE } from './palette';
-import { interpolateAtIndex, isInRange } from './pointRange';
+import { interpolateAtIndex, isIndexInRange } from './pointRange';
 import { estimateTextWidth } from './textWidth';
 
 const LABEL_OFFSET = 14;
@@ -49,7 +49,7 @@ function buildStrokes({ x, y, range }: ProjectedCourse, { getStroke }: CourseMap
   const lines: (Stroke & { kind: 'polyline'; points: number[] })[] = [];
   let previousStroke: Stroke | undefined;
   for (let index = 0; index < x.length - 1; index++) {
-    const stroke = (isInRange(index + 0.5, range) ? getStroke(index) : null) ?? INACTIVE_STROKE;
+    const stroke = (isIndexInRange(index + 0.5, range) ? getStroke(index) : null) ?? INACTIVE_STROKE;
     if (stroke !== previousStroke) lines.push({ kind: 'polyline', points: [x[index], y[index]], ...stroke });
     lines[lines.length - 1].points.push(x[index + 1], y[index + 1]);
     previousStroke = stroke;
@@ -108,7 +108,7 @@ function buildLabels(course: ProjectedCourse, labels: CourseMap['labels']): Draw
 }
 
 export function buildCourseMap(course: ProjectedCourse, map: CourseMap): DisplayList {
-  const isShown = ({ index }: CourseMark): boolean => isInRange(index, course.range);
+  const isShown = ({ index }: CourseMark): boolean => isIndexInRange(index, course.range);
   return [
     ...buildStrokes(course, map),
     ...map.crossLines.filter(isShown).flatMap((mark) => buildSymbol(course, mark, CROSS_LINE)),

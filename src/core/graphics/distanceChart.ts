@@ -1,7 +1,7 @@
 import type { Color, DisplayList, DrawCommand, Size } from './displayList';
 import { estimateTextWidth } from './textWidth';
 import { PALETTE } from './palette';
-import { clampToRange, interpolateAtIndex, isInRange, type PointRange } from './pointRange';
+import { clampToRange, interpolateAtIndex, isIndexInRange, type PointRange } from './pointRange';
 
 /** The strip above the lanes, which holds the turn numbers. */
 export const CHART_AXIS_HEIGHT = 22;
@@ -76,7 +76,7 @@ function buildTurnBands({ range, turns }: DistanceChart, { width, height }: Size
       bands.push({ kind: 'rect', x: left, y: 0, width: right - left - 1, height, color: PALETTE.surface });
     const x = computeX(range, width, apexIndex);
     const halfWidth = estimateTextWidth(label, TURN_FONT_SIZE) / 2;
-    if (!isInRange(apexIndex, range) || x - halfWidth < previousLabelEndX + 4) continue;
+    if (!isIndexInRange(apexIndex, range) || x - halfWidth < previousLabelEndX + 4) continue;
     previousLabelEndX = x + halfWidth;
     const y = CHART_AXIS_HEIGHT - 6;
     labels.push({ kind: 'text', text: label, x, y, fontSize: TURN_FONT_SIZE, align: 'center', color: PALETTE.text });

@@ -10,7 +10,7 @@ export function clampToRange(index: number, { startIndex, endIndex }: PointRange
   return Math.min(endIndex, Math.max(startIndex, index));
 }
 
-export function isInRange(index: number, { startIndex, endIndex }: PointRange): boolean {
+export function isIndexInRange(index: number, { startIndex, endIndex }: PointRange): boolean {
   return index >= startIndex && index <= endIndex;
 }
 

@@ -124,19 +124,19 @@ function parseResponseLines(command: string, lines: readonly string[]): Reply {
   return pidValues.length === 0 ? createErrorReply(error) : combinePidValues(pidValues, responseCount);
 }
 
-function splitLines(text: string): string[] {
+function listNonemptyLines(text: string): string[] {
   return text.match(/[^\r\n]+/g) ?? [];
 }
 
 function parseObdReply(command: string, compactText: string): Reply {
-  if (!/[^0-9A-F\r\n]/.test(compactText)) return parseResponseLines(command, splitLines(compactText));
+  if (!/[^0-9A-F\r\n]/.test(compactText)) return parseResponseLines(command, listNonemptyLines(compactText));
   const error = findError(compactText);
   if (error !== undefined) return createErrorReply(error);
-  return parseResponseLines(command, splitLines(compactText.replace(PROGRESS_PATTERN, '')));
+  return parseResponseLines(command, listNonemptyLines(compactText.replace(PROGRESS_PATTERN, '')));
 }
 
 function parseAtReply(command: string, text: string, compactText: string): Reply {
-  const identity = command === 'ATZ' ? splitLines(text).find((line) => /ELM|OBD|\d\.\d/i.test(line)) : undefined;
+  const identity = command === 'ATZ' ? listNonemptyLines(text).find((line) => /ELM|OBD|\d\.\d/i.test(line)) : undefined;
   if (identity !== undefined) return { kind: 'identity', identity: identity.trim() };
   const error = findError(compactText);
   if (error === 'adapterReset' || error === 'unknownCommand') return createErrorReply(error);

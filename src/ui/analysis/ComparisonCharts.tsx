@@ -27,14 +27,14 @@ import { formatInteger } from './analysisText';
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const SCREEN_READER_STEP_COUNT = 40;
 
-function formatLean(leanDeg: number): string {
+function formatLeanWithSide(leanDeg: number): string {
   return `${formatInteger(Math.abs(leanDeg))}°${[' L', '', ' R'][Math.sign(Math.round(leanDeg)) + 1]}`;
 }
 
 const LANE_TEXTS: Record<LaneName, { label: string; formatValue: (value: number) => string }> = {
   speedKmh: { label: 'Speed', formatValue: formatInteger },
   deltaS: { label: 'Delta', formatValue: (deltaS) => formatDelta(deltaS * 1000) },
-  leanDeg: { label: 'Lean', formatValue: formatLean },
+  leanDeg: { label: 'Lean', formatValue: formatLeanWithSide },
   throttlePct: { label: 'Throttle', formatValue: (throttlePct) => `${formatInteger(throttlePct)} %` },
   rpm: { label: 'RPM', formatValue: formatInteger },
 };

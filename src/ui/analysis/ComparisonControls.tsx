@@ -25,8 +25,9 @@ export function ComparisonControls({ comparison, cursor, onSelectCorner }: Compa
   const isPlaying = useStore(cursor.store, (state) => state.isPlaying);
   useWhileVisible(useCallback(() => cursor.pausePlayback, [cursor]));
 
-  const stops = [null, ...layout.corners];
-  const stepCorner = (step: 1 | -1): void => onSelectCorner(stops.at(stops.indexOf(corner) + step) ?? null);
+  const cornerChoices = [null, ...layout.corners];
+  const stepCorner = (step: 1 | -1): void =>
+    onSelectCorner(cornerChoices.at(cornerChoices.indexOf(corner) + step) ?? null);
   const zoomToCursor = (): void =>
     onSelectCorner(layout.corners.find(({ segment }) => cursor.store.getState().index <= segment.endIndex) ?? null);
   return (

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { StreamFields } from '../../core/broadcast/streamFields';
 import { combineSubscriptions } from '../../core/runtime/subscription';
 import { Screen, ScreenContent } from '../components/Screen';
-import { useHasRoomForFooter } from '../hooks/useHasRoomForFooter';
+import { useHasSpaceForFooter } from '../hooks/useHasSpaceForFooter';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useServices } from '../servicesContext';
 import { StreamActions } from './StreamActions';
@@ -24,7 +24,7 @@ const NON_PICTURE_HEIGHT = 140;
 function GoLiveContent({ initialFields }: { initialFields: StreamFields }): ReactNode {
   const form = useStreamForm(initialFields);
   const isLandscape = useIsLandscape();
-  const hasRoomForFooter = useHasRoomForFooter();
+  const hasRoomForFooter = useHasSpaceForFooter();
   const error = useBroadcast((state) => state.error);
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useHasRoomForFooter } from '../hooks/useHasRoomForFooter';
+import { useHasSpaceForFooter } from '../hooks/useHasSpaceForFooter';
 import { AppText } from './AppText';
 
 interface DialogProps {
@@ -16,7 +16,7 @@ interface DialogProps {
 
 /** Blocks the screen while it is mounted. */
 export function Dialog({ title, onDismiss, buttons, children }: DialogProps): ReactNode {
-  const hasRoomForFooter = useHasRoomForFooter();
+  const hasRoomForFooter = useHasSpaceForFooter();
   const footer = <View style={styles.footer}>{buttons}</View>;
   return (
     <Modal transparent aria-label={title} supportedOrientations={['portrait', 'landscape']} onRequestClose={onDismiss}>

@@ -12,7 +12,7 @@ interface ProblemPanelProps {
   children?: ReactNode;
 }
 
-/** What keeps a screen from doing its job, and what the rider can do about it. */
+/** An error that blocks a screen, with the actions that resolve it. */
 export function ProblemPanel({ title, advice, children }: ProblemPanelProps): ReactNode {
   return (
     <View style={styles.panel}>

@@ -27,7 +27,7 @@ function formatFile(blocks) {
     .join('');
 }
 
-function splitBytes(bytes, offsets) {
+function splitAtOffsets(bytes, offsets) {
   const bounds = [0, ...offsets.map((offset) => offset % (bytes.length + 1)).sort((a, b) => a - b), bytes.length];
   return bounds.slice(1).map((endOffset, index) => bytes.subarray(bounds[index], endOffset));
 }
@@ -137,7 +137,7 @@ describe('SRT reader', () => {
       fc.property(blocksArbitrary, fc.array(fc.nat(), { maxLength: 30 }), (blocks, offsets) => {
         const bytes = new TextEncoder().encode(formatFile(blocks));
         const reader = createSrtReader();
-        splitBytes(bytes, offsets).forEach((chunk) => reader.pushChunk(chunk));
+        splitAtOffsets(bytes, offsets).forEach((chunk) => reader.pushChunk(chunk));
         expect(reader.finishLog()).toEqual(parseSrt(bytes));
       }),
     );
@@ -205,7 +205,7 @@ test('the copy of a cut file ends after its last whole block, for any split into
         const cutText = fullText.slice(0, cut % (fullText.length + 1));
         const copiedChunks = [];
         const copier = createWholeBlockCopier((bytes) => copiedChunks.push(bytes));
-        splitBytes(new TextEncoder().encode(cutText), offsets).forEach((chunk) => copier.pushChunk(chunk));
+        splitAtOffsets(new TextEncoder().encode(cutText), offsets).forEach((chunk) => copier.pushChunk(chunk));
         copier.finishCopy();
         expect(Buffer.concat(copiedChunks).toString()).toBe(
           formatFile(blocks.slice(0, cutText.split('</font>').length - 1)),

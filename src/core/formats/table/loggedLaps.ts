@@ -71,7 +71,7 @@ function measureLap(path: Path, { startMs, durationMs }: LapInterval): MeasuredL
 }
 
 /** The shortest lap of the largest group of laps that are about equally long. */
-function findTypicalLap(laps: readonly MeasuredLap[]): MeasuredLap {
+function findLapOfUsualLength(laps: readonly MeasuredLap[]): MeasuredLap {
   const sortedLaps = [...laps].sort((a, b) => a.distanceM - b.distanceM);
   const distancesM = sortedLaps.map(({ distanceM }) => distanceM);
   const groupSizes = distancesM.map(
@@ -80,7 +80,7 @@ function findTypicalLap(laps: readonly MeasuredLap[]): MeasuredLap {
   return sortedLaps[groupSizes.indexOf(groupSizes.reduce((a, b) => Math.max(a, b), 0))];
 }
 
-function classifyLap(lap: MeasuredLap, typicalLap: MeasuredLap, clockStepTimesMs: readonly number[]): LapKind {
+function classifyLoggedLap(lap: MeasuredLap, typicalLap: MeasuredLap, clockStepTimesMs: readonly number[]): LapKind {
   const hasClockStep = clockStepTimesMs[findFloorIndex(clockStepTimesMs, lap.startMs) + 1] < getLapEndMs(lap);
   if (lap.hasGap || hasClockStep) return 'gpsGap';
   const isShort = lap.distanceM < MIN_DISTANCE_FRACTION * typicalLap.distanceM;
@@ -92,11 +92,11 @@ export function listLoggedLaps(table: SampleTable, metadata: Metadata, path: Pat
   const laps = listIntervals(table, metadata)
     .filter(({ durationMs }) => durationMs >= MIN_LAP_MS)
     .map((interval) => measureLap(path, interval));
-  const typicalLap = findTypicalLap(laps);
+  const typicalLap = findLapOfUsualLength(laps);
   return laps.map((lap) => ({
     startMs: lap.startMs,
     durationMs: lap.durationMs,
-    kind: classifyLap(lap, typicalLap, table.clockStepTimesMs),
+    kind: classifyLoggedLap(lap, typicalLap, table.clockStepTimesMs),
     source: 'automatic',
   }));
 }

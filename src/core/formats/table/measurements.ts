@@ -68,16 +68,18 @@ export async function extractMeasurements(
   await yieldToEventLoop();
   let motion: Motion | undefined;
   const getMotion = (): Motion => (motion ??= deriveMotion(path));
-  const pick = (values: Float64Array | undefined): Float64Array => pickValues(values, fixRows);
-  resolveUnits(table, () => inferSpeedUnit(pick(columns.speedKmh), getMotion().speedKmh) ?? usualSpeedUnit);
+  const pickAtFixes = (values: Float64Array | undefined): Float64Array => pickValues(values, fixRows);
+  resolveUnits(table, () => inferSpeedUnit(pickAtFixes(columns.speedKmh), getMotion().speedKmh) ?? usualSpeedUnit);
   await yieldToEventLoop();
 
   const fixes = {
     ...positions,
-    speedKmh: columns.speedKmh ? pick(columns.speedKmh) : getMotion().speedKmh,
-    headingDeg: columns.headingDeg ? normalizeHeadings(pick(columns.headingDeg), getMotion) : getMotion().headingDeg,
-    altitudeM: pick(columns.altitudeM),
-    accuracyM: pick(columns.accuracyM),
+    speedKmh: columns.speedKmh ? pickAtFixes(columns.speedKmh) : getMotion().speedKmh,
+    headingDeg: columns.headingDeg
+      ? normalizeHeadings(pickAtFixes(columns.headingDeg), getMotion)
+      : getMotion().headingDeg,
+    altitudeM: pickAtFixes(columns.altitudeM),
+    accuracyM: pickAtFixes(columns.accuracyM),
   };
   columns.speedKmh ??=
     fixRows.length > 0 ? scatterValues(fixes.speedKmh, fixRows, table.timeMs.length) : columns.speedObdKmh;

@@ -114,17 +114,18 @@ export async function buildSampleTable(
   const rowIndexes = orderRows(axisMs);
   const epochColumn = [axisMs, ...timeColumns].find((column) => column[rowIndexes[0]] >= MIN_EPOCH_MS);
   const isInOrder = rowIndexes.length === axisMs.length && isIncreasing(axisMs);
-  const arrange = (values: Float64Array): Float64Array => (isInOrder ? values : mergeRows(values, axisMs, rowIndexes));
-  const arrangedColumns: QuantityColumns = {};
+  const orderColumn = (values: Float64Array): Float64Array =>
+    isInOrder ? values : mergeRows(values, axisMs, rowIndexes);
+  const orderedColumns: QuantityColumns = {};
   for (const [quantity, values] of Object.entries(columns)) {
-    if (!timeColumns.includes(values)) arrangedColumns[quantity as Quantity] = arrange(values);
+    if (!timeColumns.includes(values)) orderedColumns[quantity as Quantity] = orderColumn(values);
     await yieldToEventLoop();
   }
   return {
-    timeMs: arrange(axisMs),
+    timeMs: orderColumn(axisMs),
     clockStepTimesMs,
     statedUnits: Object.fromEntries(rawColumns.map(({ quantity, unit }) => [quantity, unit])),
     axisEpochMs: epochColumn === undefined ? null : epochColumn[rowIndexes[0]] - axisMs[rowIndexes[0]],
-    columns: arrangedColumns,
+    columns: orderedColumns,
   };
 }

@@ -71,13 +71,13 @@ function listMetadataEntries(sections: Sections): MetadataEntries {
   return entries;
 }
 
-function findStartLine(sections: Sections): number[] | undefined {
+function parseStartLine(sections: Sections): number[] | undefined {
   const line = sections.get('laptiming')?.find((candidate) => /^start\s/i.test(candidate));
   return line?.split(/\s+/).slice(1, 5).map(Number);
 }
 
 /** Leaves one space between cells, because splitting each line at a pattern is slow. */
-function splitLines(text: string): string[] {
+function splitNormalizedLines(text: string): string[] {
   return text.replace(/[ \t]{2,}|\t/g, ' ').split('\n');
 }
 
@@ -121,9 +121,9 @@ export function createVboReader(): LogReader {
   }
 
   return {
-    pushChunk: (chunk) => splitLines(chunker.decodeChunk(chunk)).slice(0, -1).forEach(readLine),
+    pushChunk: (chunk) => splitNormalizedLines(chunker.decodeChunk(chunk)).slice(0, -1).forEach(readLine),
     finishFile(yieldToEventLoop) {
-      splitLines(chunker.decodeRemainder()).forEach(readLine);
+      splitNormalizedLines(chunker.decodeRemainder()).forEach(readLine);
       if (columns === undefined)
         throw new FormatError('invalidContent', 'the VBO file has no rows in a [data] section');
       const rawColumns = columns.map(({ quantity, unit, builder }): RawColumn => ({
@@ -133,7 +133,7 @@ export function createVboReader(): LogReader {
       }));
       const entries = listMetadataEntries(sections);
       unwrapTimesOfDay(rawColumns[0].values, parseMetadata(entries).headerTime?.epochMs ?? 0);
-      const startLine = findStartLine(sections);
+      const startLine = parseStartLine(sections);
       return buildTelemetryFile(
         {
           format: 'vbo',

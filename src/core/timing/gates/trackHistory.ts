@@ -29,7 +29,7 @@ export function createTrackHistory(): TrackHistory {
 
   return {
     pushPoint(point) {
-      // The latest point is always present, but it gives way to the next while it is too close to the one before.
+      // The latest point is always present, but the next replaces it while it is too close to the one before.
       if (timesMs[timesMs.length - 1] - timesMs[timesMs.length - 2] < MIN_INTERVAL_MS) {
         points.pop();
         timesMs.pop();

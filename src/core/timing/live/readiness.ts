@@ -15,7 +15,7 @@ interface ReadinessInputs extends Pick<PowerStatus, 'batteryLevel' | 'isCharging
   freeBytes: number | null;
 }
 
-/** What the rider should put right before riding, most important first. */
+/** What the rider should resolve before riding, most important first. */
 export function listReadinessProblems(inputs: ReadinessInputs): ReadinessProblem[] {
   const problems: ReadinessProblem[] = [];
   // An external receiver delivers fixes without the permission.

@@ -13,7 +13,7 @@ function subscribeToKeyboard(onChange: () => void): Unsubscribe {
 }
 
 /** In landscape, the keyboard leaves room only for the field that is being edited. */
-export function useHasRoomForFooter(): boolean {
+export function useHasSpaceForFooter(): boolean {
   const isLandscape = useIsLandscape();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
   return !isLandscape || !isKeyboardVisible;
