@@ -1,7 +1,7 @@
 import type { LocationObject, LocationObjectCoords, LocationPermissionResponse } from 'expo-location';
 
 import type { LocationPermission, RawFix } from '../../core/gnss/ports';
-import { createLocalProjection } from '../../core/telemetry/geodesy';
+import { measureDistanceM } from '../../core/telemetry/geodesy';
 import { KMH_PER_MPS } from '../../core/telemetry/units';
 import type { PhoneOs } from '../phoneOs';
 
@@ -29,8 +29,7 @@ function readIosValues({ altitude, altitudeAccuracy, speed, heading }: LocationO
 
 function hasMovedSince(previousFix: RawFix | null, { latitude, longitude, accuracy }: LocationObjectCoords): boolean {
   if (previousFix === null) return false;
-  const projection = createLocalProjection(previousFix);
-  const distanceM = Math.hypot(projection.getEastM(longitude), projection.getNorthM(latitude));
+  const distanceM = measureDistanceM(previousFix, { latitudeDeg: latitude, longitudeDeg: longitude });
   return distanceM > (accuracy ?? 0) + (previousFix.accuracyM ?? 0);
 }
 
