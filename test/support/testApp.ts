@@ -2,6 +2,7 @@ import { onTestFinished } from 'vitest';
 
 import { createHeadlessSimulator, type HeadlessOptions } from '../../dev/node/headlessSimulator';
 import { generateRide } from '../../dev/ride/generateRide';
+import { readWholeFile } from '../../dev/simulator/readWholeFile';
 import { createSrtReader } from '../../src/core/formats/srt/srtReader';
 import { createServices } from '../../src/services/createServices';
 
@@ -29,8 +30,7 @@ export async function createTestApp(options: HeadlessOptions = {}, replacePorts 
     clock: simulator.clock,
     fileStore,
     sharedItems,
-    readText: (filePath) =>
-      new TextDecoder().decode(fileStore.openReader(filePath).readBytes(fileStore.getFileSize(filePath))),
+    readText: (filePath) => new TextDecoder().decode(readWholeFile(fileStore, filePath)),
     /** Rides and records, and returns the stored session. */
     async recordSession(durationMs) {
       simulator.player.startRide();
