@@ -32,27 +32,28 @@ function splitAtOffsets(bytes, offsets) {
   return bounds.slice(1).map((endOffset, index) => bytes.subarray(bounds[index], endOffset));
 }
 
-const decimal = (min, max, scale) => fc.integer({ min: min * scale, max: max * scale }).map((value) => value / scale);
-const coordinate = (limit) => decimal(-limit, limit, 1e6).filter((value) => value !== 0);
+const createDecimalArbitrary = (min, max, scale) =>
+  fc.integer({ min: min * scale, max: max * scale }).map((value) => value / scale);
+const createCoordinateArbitrary = (limit) => createDecimalArbitrary(-limit, limit, 1e6).filter((value) => value !== 0);
 const blocksArbitrary = fc.array(
   fc
     .record({
       fix: fc.option(
         fc.record({
-          latitudeDeg: coordinate(90),
-          longitudeDeg: coordinate(180),
-          altitudeM: fc.option(decimal(-400, 5000, 10)),
-          headingDeg: fc.option(decimal(0, 359, 10)),
-          accuracyM: fc.option(decimal(0, 100, 10)),
+          latitudeDeg: createCoordinateArbitrary(90),
+          longitudeDeg: createCoordinateArbitrary(180),
+          altitudeM: fc.option(createDecimalArbitrary(-400, 5000, 10)),
+          headingDeg: fc.option(createDecimalArbitrary(0, 359, 10)),
+          accuracyM: fc.option(createDecimalArbitrary(0, 100, 10)),
         }),
       ),
-      speedKmh: fc.option(decimal(0, 400, 10)),
-      leanDeg: fc.option(decimal(-70, 70, 10)),
+      speedKmh: fc.option(createDecimalArbitrary(0, 400, 10)),
+      leanDeg: fc.option(createDecimalArbitrary(-70, 70, 10)),
       rpm: fc.option(fc.nat(16_383)),
       speedObdKmh: fc.option(fc.nat(255)),
       throttlePct: fc.option(fc.nat(100)),
-      coolantC: fc.option(decimal(-40, 215, 1)),
-      intakeC: fc.option(decimal(-40, 215, 1)),
+      coolantC: fc.option(createDecimalArbitrary(-40, 215, 1)),
+      intakeC: fc.option(createDecimalArbitrary(-40, 215, 1)),
     })
     .map((values) => ({ values, fixAgeMs: values.fix && 40 })),
   { minLength: 1, maxLength: 8 },
