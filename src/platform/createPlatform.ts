@@ -36,7 +36,7 @@ export function createPlatform(): Platform {
     haptics: createHaptics(os),
     shareSheet: createShareSheet(storageRoots),
     powerMonitor: createPowerMonitor(),
-    ...createDevicePorts(),
+    ...createDevicePorts(os),
     ...createTimingPorts(),
     ...createBroadcastPorts(),
     ...createExchangePorts(),

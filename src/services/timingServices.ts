@@ -1,5 +1,6 @@
 import { subscribeWhile, type ReadonlyStore } from '../core/runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../core/runtime/subscription';
+import { subscribeWhileForeground } from '../core/runtime/whileForeground';
 import type { CircuitRepository } from '../core/timing/circuits/circuit';
 import { createCircuitEditor, type CircuitEditor } from '../core/timing/circuits/circuitEditor';
 import { loadPersonalBestPath } from '../core/timing/circuits/personalBestPath';
@@ -51,7 +52,7 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
       () =>
         combineSubscriptions(
           recordAutomatically(dependencies),
-          subscribeWhile(services.lifecycle, ({ isForeground }) => isForeground, keepSensorsRunning),
+          subscribeWhileForeground(services.lifecycle, keepSensorsRunning),
         ),
     ),
   );

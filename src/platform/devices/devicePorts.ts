@@ -1,8 +1,7 @@
-import { Platform } from 'react-native';
-
 import type { DevicePorts } from '../../services/deviceServices';
+import type { PhoneOs } from '../phoneOs';
 import { createBleCentral } from './bleCentral';
 
-export function createDevicePorts(): DevicePorts {
-  return { bleCentral: createBleCentral(Platform.OS === 'ios' ? 'ios' : 'android') };
+export function createDevicePorts(os: PhoneOs): DevicePorts {
+  return { bleCentral: createBleCentral(os) };
 }

@@ -1,7 +1,7 @@
 import type { AppLifecycle, Display } from '../../core/runtime/devicePorts';
 import { createTaskQueue } from '../../core/runtime/taskQueue';
+import { subscribeWhileForeground } from '../../core/runtime/whileForeground';
 import { ignoreRejection } from '../nativeCalls';
-import { subscribeWhileForeground } from '../whileForeground';
 
 type RestoreBrightness = () => Promise<void>;
 

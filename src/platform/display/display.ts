@@ -4,10 +4,10 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 
 import type { AppLifecycle, Display } from '../../core/runtime/devicePorts';
+import { subscribeWhileForeground } from '../../core/runtime/whileForeground';
 import { createLifecycle } from '../lifecycle';
 import { ignoreRejection } from '../nativeCalls';
 import type { PhoneOs } from '../phoneOs';
-import { subscribeWhileForeground } from '../whileForeground';
 import { createBrightnessOverride, type BrightnessControl } from './brightnessOverride';
 
 const KEEP_AWAKE_TAG = 'session-mode';

@@ -1,7 +1,7 @@
 import type { LocationSource } from '../../core/gnss/ports';
 import type { AppLifecycle } from '../../core/runtime/devicePorts';
 import { createTaskQueue } from '../../core/runtime/taskQueue';
-import { subscribeWhileForeground } from '../whileForeground';
+import { subscribeWhileForeground } from '../../core/runtime/whileForeground';
 
 export interface BackgroundTask {
   /** Does nothing when the task is running. On Android it rejects in the background. */

@@ -1,6 +1,6 @@
-import type { AppLifecycle } from '../core/runtime/devicePorts';
-import { subscribeWhile } from '../core/runtime/store';
-import type { Unsubscribe } from '../core/runtime/subscription';
+import type { AppLifecycle } from './devicePorts';
+import { subscribeWhile } from './store';
+import type { Unsubscribe } from './subscription';
 
 /** Calls `start` again at each return to the foreground, where Android may have a new activity. */
 export function subscribeWhileForeground(lifecycle: AppLifecycle, start: () => Unsubscribe): Unsubscribe {
