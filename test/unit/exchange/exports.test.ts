@@ -23,31 +23,31 @@ const FIX_TOLERANCES = {
 function buildPhoneLog(sampleCount = 600) {
   const { rows, gate, startEpochMs } = getLoggedRide();
   const fixRows = rows.filter(({ timeMs }) => timeMs % 1000 === 0 && timeMs < sampleCount * 100);
-  const pick = (getValue) => Float64Array.from(fixRows, getValue);
-  const generate = (getValue) => Float64Array.from({ length: sampleCount }, (_, index) => getValue(index));
+  const buildFixColumn = (getValue) => Float64Array.from(fixRows, getValue);
+  const buildSampleColumn = (getValue) => Float64Array.from({ length: sampleCount }, (_, index) => getValue(index));
   return {
     format: 'srt',
     startEpochMs: startEpochMs + 123,
     utcOffsetMin: -210,
     durationMs: sampleCount * 100,
-    timeMs: generate((index) => index * 100),
+    timeMs: buildSampleColumn((index) => index * 100),
     channels: {
-      speedKmh: generate((index) => fixRows[Math.floor(index / 10)].speedKmh),
-      leanDeg: generate((index) => Math.round(500 * Math.sin(index / 20)) / 10),
-      rpm: generate((index) => (index > 200 && index < 300 ? NaN : 4000 + index)),
-      throttlePct: generate(() => 87),
-      speedObdKmh: generate(() => 0),
-      coolantC: generate(() => 92),
-      intakeC: generate(() => -3),
+      speedKmh: buildSampleColumn((index) => fixRows[Math.floor(index / 10)].speedKmh),
+      leanDeg: buildSampleColumn((index) => Math.round(500 * Math.sin(index / 20)) / 10),
+      rpm: buildSampleColumn((index) => (index > 200 && index < 300 ? NaN : 4000 + index)),
+      throttlePct: buildSampleColumn(() => 87),
+      speedObdKmh: buildSampleColumn(() => 0),
+      coolantC: buildSampleColumn(() => 92),
+      intakeC: buildSampleColumn(() => -3),
     },
     fixes: {
-      timeMs: pick(({ timeMs }) => timeMs - 730),
-      latitudeDeg: pick(({ latitudeDeg }) => latitudeDeg),
-      longitudeDeg: pick(({ longitudeDeg }) => longitudeDeg),
-      speedKmh: pick(({ speedKmh }) => speedKmh),
-      headingDeg: pick(({ headingDeg }, index) => (index < 3 ? NaN : Math.floor(headingDeg))),
-      altitudeM: pick(({ altitudeM }) => altitudeM),
-      accuracyM: pick(() => 3.5),
+      timeMs: buildFixColumn(({ timeMs }) => timeMs - 730),
+      latitudeDeg: buildFixColumn(({ latitudeDeg }) => latitudeDeg),
+      longitudeDeg: buildFixColumn(({ longitudeDeg }) => longitudeDeg),
+      speedKmh: buildFixColumn(({ speedKmh }) => speedKmh),
+      headingDeg: buildFixColumn(({ headingDeg }, index) => (index < 3 ? NaN : Math.floor(headingDeg))),
+      altitudeM: buildFixColumn(({ altitudeM }) => altitudeM),
+      accuracyM: buildFixColumn(() => 3.5),
     },
     laps: [
       { index: 1, startMs: -4000, durationMs: 24_321, kind: 'pit', source: 'manual' },
