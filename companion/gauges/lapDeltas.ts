@@ -1,3 +1,4 @@
+import { clampValue } from '../../src/core/runtime/clampValue';
 import type { LapInterval } from '../../src/core/telemetry/lap';
 import { interpolateColumn, type Interpolator } from '../../src/core/telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../src/core/telemetry/sample';
@@ -29,7 +30,7 @@ export function createDeltaInterpolator(
   const timesMs = Float64Array.from(points, (point) => point.timeMs);
   const deltasMs = Float64Array.from(points, (point) => followPoint(point) ?? NaN);
   return (timeMs) => {
-    const clampedMs = Math.max(timesMs[0], Math.min(timesMs[timesMs.length - 1], timeMs));
+    const clampedMs = clampValue(timeMs, timesMs[0], timesMs[timesMs.length - 1]);
     return interpolateColumn(timesMs, deltasMs, clampedMs, MAX_FIX_GAP_MS);
   };
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { addScaled, clampValue } from '../../src/core/lean/vector';
+import { addScaled } from '../../src/core/lean/vector';
+import { clampValue } from '../../src/core/runtime/clampValue';
 import { createEmitter } from '../../src/core/runtime/subscription';
 import type { MotionSample, MotionSource, ScreenRotationDeg } from '../../src/core/telemetry/motion';
 import { RAD_PER_DEG } from '../../src/core/telemetry/units';

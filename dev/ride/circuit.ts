@@ -1,3 +1,5 @@
+import { clampValue } from '../../src/core/runtime/clampValue';
+
 /** A vertex of the circuit's polygon, rounded with the given radius. */
 export type Corner = readonly [eastM: number, northM: number, radiusM: number];
 
@@ -61,8 +63,7 @@ export function buildCenterline(corners: readonly Corner[]): Centerline {
   const northM = [(getCorner(-1)[1] + corners[0][1]) / 2];
   for (let index = 1; index < pointCount; index++) {
     const angleRad = arcs.reduce(
-      (sumRad, arc) =>
-        sumRad + arc.turnRad * Math.min(1, Math.max(0, ((index - 0.5) * stepM - arc.startM) / arc.lengthM)),
+      (sumRad, arc) => sumRad + arc.turnRad * clampValue(((index - 0.5) * stepM - arc.startM) / arc.lengthM, 0, 1),
       edges[0].angleRad,
     );
     eastM.push(eastM[index - 1] + stepM * Math.cos(angleRad));

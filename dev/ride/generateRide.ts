@@ -1,4 +1,5 @@
 import { createEmptyRide, type Ride } from '../../src/core/formats/ride';
+import { clampValue } from '../../src/core/runtime/clampValue';
 import { computeHeadingDeg, createLocalProjection, type GeoPoint } from '../../src/core/telemetry/geodesy';
 import type { Gate } from '../../src/core/telemetry/lap';
 import { findFloorIndex } from '../../src/core/telemetry/telemetryLog';
@@ -53,9 +54,9 @@ interface BikeState {
 /** Acceleration is constant between the trajectory's points. */
 function interpolateState(trajectory: Trajectory, requestedTimeS: number): BikeState {
   const { timeS, speedMps, eastM, northM, curvaturePerM } = trajectory;
-  const index = Math.min(timeS.length - 2, Math.max(0, findFloorIndex(timeS, requestedTimeS)));
+  const index = clampValue(findFloorIndex(timeS, requestedTimeS), 0, timeS.length - 2);
   const stepS = timeS[index + 1] - timeS[index];
-  const elapsedS = Math.min(stepS, Math.max(0, requestedTimeS - timeS[index]));
+  const elapsedS = clampValue(requestedTimeS - timeS[index], 0, stepS);
   const accelerationMps2 = (speedMps[index + 1] - speedMps[index]) / stepS;
   const currentMps = Math.max(0, speedMps[index] + accelerationMps2 * elapsedS);
   const fraction = ((speedMps[index] + currentMps) * elapsedS) / ((speedMps[index] + speedMps[index + 1]) * stepS);
@@ -78,7 +79,7 @@ function computeRpm(speedMps: number): number {
 }
 
 function computeThrottlePct({ speedMps, accelerationMps2 }: BikeState): number {
-  return Math.min(100, Math.max(0, 0.9 * speedMps + (8 + 0.25 * speedMps) * accelerationMps2));
+  return clampValue(0.9 * speedMps + (8 + 0.25 * speedMps) * accelerationMps2, 0, 100);
 }
 
 export function generateRide(options: RideOptions = {}): GeneratedRide {

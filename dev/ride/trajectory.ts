@@ -1,3 +1,4 @@
+import { clampValue } from '../../src/core/runtime/clampValue';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../../src/core/telemetry/units';
 import type { Centerline } from './circuit';
 import type { Random } from './random';
@@ -31,7 +32,7 @@ export interface Trajectory {
 
 function computePitOffsetM(distanceFromLineM: number): number {
   const rampFraction = (Math.abs(distanceFromLineM) - PIT_LANE.halfLengthM) / PIT_LANE.rampLengthM;
-  const fraction = Math.min(1, Math.max(0, rampFraction));
+  const fraction = clampValue(rampFraction, 0, 1);
   // This ramp's curvature is zero at both ends, so the lean does not jump.
   return PIT_LANE.offsetM * (1 - fraction + Math.sin(2 * Math.PI * fraction) / (2 * Math.PI));
 }

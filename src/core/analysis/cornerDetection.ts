@@ -1,4 +1,5 @@
 import type { CourseLine } from '../graphics/courseProjection';
+import { clampValue } from '../runtime/clampValue';
 import { computeHeadingDeg, wrapAngleDeg } from '../telemetry/geodesy';
 import { RAD_PER_DEG } from '../telemetry/units';
 import { wrapCornerShape, type CornerShape } from './corners';
@@ -94,7 +95,7 @@ function measureBend({ startIndex, direction, turnsDeg }: Bend): CornerShape {
 
 /** The corners follow from the line's shape alone, so they do not depend on the rider's pace. */
 export function detectCorners(line: CourseLine, { path, stepM, stepCount }: Course): CornerShape[] {
-  const smoothingM = Math.min(SMOOTHING.maxM, Math.max(SMOOTHING.minM, SMOOTHING.lengthFraction * path.lengthM));
+  const smoothingM = clampValue(SMOOTHING.lengthFraction * path.lengthM, SMOOTHING.minM, SMOOTHING.maxM);
   const turnsDeg = computeTurnsDeg(line, Math.round((2 * smoothingM) / stepM));
   const corners = findBends(turnsDeg, stepM / (MAX_RADIUS_FACTOR * smoothingM) / RAD_PER_DEG)
     .flatMap(splitBend)

@@ -1,3 +1,4 @@
+import { clampValue } from '../runtime/clampValue';
 import { KMH_PER_MPS } from '../telemetry/units';
 import type { PassMeasures } from './cornerPasses';
 import type { Corner } from './corners';
@@ -82,7 +83,7 @@ function computeLossNoiseMs(
   const [startMsPerM, endMsPerM] = [segment.startIndex, segment.endIndex].map(
     (index) => (1000 * KMH_PER_MPS) / meanSpeedKmh[index],
   );
-  const driftM = Math.min(MAX_DRIFT_FACTOR * positionM, Math.max(0, extraLengthM));
+  const driftM = clampValue(extraLengthM, 0, MAX_DRIFT_FACTOR * positionM);
   return positionM * Math.hypot(startMsPerM, endMsPerM) + (driftM * (startMsPerM + endMsPerM)) / 2;
 }
 

@@ -1,6 +1,7 @@
 import type { Stroke } from '../graphics/courseMap';
 import { PALETTE } from '../graphics/palette';
 import { findExtent, sliceRange } from '../graphics/pointRange';
+import { clampValue } from '../runtime/clampValue';
 import type { LapComparison } from './lapComparison';
 
 /** The delta's slope is taken over this many course points on each side, which averages out position noise. */
@@ -55,7 +56,7 @@ function createColoring(name: ColoringName, values: Float64Array, { range }: Lap
     ramp,
     minValue,
     maxValue,
-    getStroke: (index) => ramp[Math.max(0, Math.min(ramp.length - 1, getLevel(values[index])))] ?? null,
+    getStroke: (index) => ramp[clampValue(getLevel(values[index]), 0, ramp.length - 1)] ?? null,
   };
 }
 

@@ -1,3 +1,4 @@
+import { clampValue } from '../runtime/clampValue';
 import type { SendStatistics } from './ports';
 
 export const MIN_VIDEO_BITRATE_BPS = 300_000;
@@ -30,10 +31,10 @@ export function adaptBitrate(state: BitrateState, statistics: SendStatistics, ma
   let { bitrateBps } = state;
   if (bufferSeconds > CONGESTED_BUFFER_SECONDS && state.bufferSeconds - bufferSeconds < MIN_DRAIN_SECONDS) {
     const ratio = (sentBitrateBps * THROUGHPUT_RATIO) / bitrateBps;
-    bitrateBps *= Math.max(REDUCTION_RATIOS.min, Math.min(REDUCTION_RATIOS.max, ratio));
+    bitrateBps *= clampValue(ratio, REDUCTION_RATIOS.min, REDUCTION_RATIOS.max);
   } else if (emptyReportCount >= EMPTY_REPORTS_BEFORE_INCREASE) {
     bitrateBps += maxBitrateBps * INCREASE_RATIO;
   }
-  bitrateBps = Math.round(Math.max(MIN_VIDEO_BITRATE_BPS, Math.min(maxBitrateBps, bitrateBps)));
+  bitrateBps = Math.round(clampValue(bitrateBps, MIN_VIDEO_BITRATE_BPS, maxBitrateBps));
   return { bitrateBps, bufferSeconds, emptyReportCount };
 }

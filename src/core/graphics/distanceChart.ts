@@ -1,3 +1,4 @@
+import { clampValue } from '../runtime/clampValue';
 import type { Color, DisplayList, DrawCommand, Size } from './displayList';
 import { estimateTextWidth } from './textWidth';
 import { PALETTE } from './palette';
@@ -86,7 +87,7 @@ function buildTurnBands({ range, turns }: DistanceChart, { width, height }: Size
 
 /** Multiples of 1, 2 or 5 times a power of ten. They are closer together in a low lane. */
 function listTicks({ lane: { minValue, maxValue }, height }: LaneLayout): number[] {
-  const spacing = Math.min(TICK_SPACING.max, Math.max(TICK_SPACING.min, TICK_SPACING.heightFraction * height));
+  const spacing = clampValue(TICK_SPACING.heightFraction * height, TICK_SPACING.min, TICK_SPACING.max);
   const minStep = ((maxValue - minValue) * spacing) / Math.max(spacing, height - 2 * LANE_PADDING);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);

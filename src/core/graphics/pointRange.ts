@@ -1,3 +1,4 @@
+import { clampValue } from '../runtime/clampValue';
 import { findFloorIndex } from '../telemetry/telemetryLog';
 
 /** A stretch of a lap that is sampled at equal distances. Both ends are included. */
@@ -7,7 +8,7 @@ export interface PointRange {
 }
 
 export function clampToRange(index: number, { startIndex, endIndex }: PointRange): number {
-  return Math.min(endIndex, Math.max(startIndex, index));
+  return clampValue(index, startIndex, endIndex);
 }
 
 export function isIndexInRange(index: number, { startIndex, endIndex }: PointRange): boolean {

@@ -1,8 +1,8 @@
+import { clampValue } from '../runtime/clampValue';
 import type { Vector3 } from '../telemetry/motion';
 import { GRAVITY_MPS2 } from '../telemetry/units';
 import {
   addScaled,
-  clampValue,
   computeCross,
   computeDot,
   computeLowPassWeight,

@@ -1,4 +1,4 @@
-import { clampValue } from './vector';
+import { clampValue } from '../runtime/clampValue';
 
 /** Innovations are clipped at this many standard deviations, which bounds the effect of an outlier. */
 const MAX_INNOVATION_SIGMAS = 4;

@@ -1,3 +1,4 @@
+import { clampValue } from '../runtime/clampValue';
 import type { MotionSample, Vector3 } from '../telemetry/motion';
 import type { GnssFix } from '../telemetry/sample';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../telemetry/units';
@@ -16,7 +17,7 @@ import { isValidMotionSample, MotionAverager, type MotionStep } from './motionAv
 import { MAX_LEAN_DEG } from './peakLean';
 import { SlipDetector } from './slipDetector';
 import { advanceStandstillRollRad, computeGravityRollRad, isNearOneG, StandstillDetector } from './standstill';
-import { addScaled, clampValue, computeAngleRad, computeDot, computeNorm } from './vector';
+import { addScaled, computeAngleRad, computeDot, computeNorm } from './vector';
 import { VelocityAiding } from './velocityAiding';
 
 /** Roll is integrated at every sample, and corrected once per step. Shorter steps are no more accurate. */

@@ -1,10 +1,10 @@
+import { clampValue } from '../runtime/clampValue';
 import type { MotionSample, ScreenRotationDeg, Vector3 } from '../telemetry/motion';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../telemetry/units';
 import type { LeanZero } from '../vehicles/vehicles';
 import { isValidMotionSample } from './motionAverager';
 import {
   addScaled,
-  clampValue,
   computeCross,
   computeDot,
   computeLowPassWeight,

@@ -1,4 +1,5 @@
-import { clampValue, computeLowPassWeight } from './vector';
+import { clampValue } from '../runtime/clampValue';
+import { computeLowPassWeight } from './vector';
 
 /** No corner gives more. A larger residual is from an impact, and is clipped. */
 const MAX_RESIDUAL_G = 2;

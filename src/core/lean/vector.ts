@@ -2,10 +2,6 @@ import type { Vector3 } from '../telemetry/motion';
 
 export const ZERO_VECTOR: Vector3 = [0, 0, 0];
 
-export function clampValue(value: number, minValue: number, maxValue: number): number {
-  return Math.min(maxValue, Math.max(minValue, value));
-}
-
 export function computeDot(a: Vector3, b: Vector3): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }

@@ -1,5 +1,6 @@
 import type { DeviceUsage } from '../bluetooth/deviceUsage';
 import type { ProtocolSession, SerialPort } from '../bluetooth/serialConnection';
+import { clampValue } from '../runtime/clampValue';
 import type { Clock } from '../runtime/clock';
 import type { Logger } from '../runtime/logger';
 import type { ReadonlyStore } from '../runtime/store';
@@ -126,7 +127,7 @@ export function startElm327Client(serialPort: SerialPort, dependencies: Elm327Cl
     silentSinceMs ??= clock.getMonotonicMs();
     if (usageStore.getState().isInSession) return SESSION_RETRY_DELAY_MS;
     const silenceMs = clock.getMonotonicMs() - silentSinceMs;
-    return Math.min(MAX_PARKED_RETRY_DELAY_MS, Math.max(MIN_PARKED_RETRY_DELAY_MS, silenceMs / 2));
+    return clampValue(silenceMs / 2, MIN_PARKED_RETRY_DELAY_MS, MAX_PARKED_RETRY_DELAY_MS);
   }
 
   initializeAdapter();

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
 import { FLASH_INTERVAL_MS } from '../../core/recording/syncFlasher';
+import { clampValue } from '../../core/runtime/clampValue';
 import { combineSubscriptions } from '../../core/runtime/subscription';
 import { AppText } from '../components/AppText';
 import { FittedText } from '../components/FittedText';
@@ -17,7 +18,7 @@ import { SyncCodeView } from './SyncCodeView';
 function Countdown(): ReactNode {
   const nextFlashMs = useStore(useServices().syncFlasher.store, (state) => state.nextFlashMs);
   const remainingSeconds = useLiveSample(({ timeMs }) =>
-    Math.ceil(Math.min(FLASH_INTERVAL_MS, Math.max(0, (nextFlashMs ?? Infinity) - timeMs)) / 1000),
+    Math.ceil(clampValue((nextFlashMs ?? Infinity) - timeMs, 0, FLASH_INTERVAL_MS) / 1000),
   );
   return <AppText variant="value">Next flash in {remainingSeconds} s</AppText>;
 }

@@ -9,7 +9,8 @@ import { createRandom } from '../../../dev/ride/random';
 import { LeanEstimator } from '../../../src/core/lean/leanEstimator';
 import { buildLeanZero } from '../../../src/core/lean/leanZero';
 import { findPeakLean } from '../../../src/core/lean/peakLean';
-import { addScaled, clampValue, computeAngleRad, scaleVector } from '../../../src/core/lean/vector';
+import { addScaled, computeAngleRad, scaleVector } from '../../../src/core/lean/vector';
+import { clampValue } from '../../../src/core/runtime/clampValue';
 import { RAD_PER_DEG } from '../../../src/core/telemetry/units';
 import {
   buildManeuver,

@@ -1,4 +1,5 @@
 import { MAX_SPEED_KMH } from '../../gnss/fixRanges';
+import { clampValue } from '../../runtime/clampValue';
 import { computeHeadingDeg, createLocalProjection } from '../../telemetry/geodesy';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns } from '../../telemetry/telemetryLog';
@@ -59,7 +60,7 @@ export function deriveMotion(path: Path): Motion {
   const { timeMs, eastM, northM } = path;
   const fixCount = timeMs.length;
   const meanIntervalMs = (timeMs[fixCount - 1] - timeMs[0]) / (fixCount - 1);
-  const maxIntervalMs = Math.min(MAX_SPARSE_INTERVAL_MS, Math.max(MAX_FIX_GAP_MS, 3 * meanIntervalMs));
+  const maxIntervalMs = clampValue(3 * meanIntervalMs, MAX_FIX_GAP_MS, MAX_SPARSE_INTERVAL_MS);
   const speedKmh = new Float64Array(fixCount).fill(NaN);
   const headingDeg = new Float64Array(fixCount).fill(NaN);
   let maxStepCount = 0;

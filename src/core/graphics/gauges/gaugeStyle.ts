@@ -1,3 +1,4 @@
+import { clampValue } from '../../runtime/clampValue';
 import type { Color, DrawCommand, Rect } from '../displayList';
 import { PALETTE } from '../palette';
 
@@ -47,5 +48,5 @@ export function buildLabel(text: string, position: Pick<TextCommand, 'x' | 'y' |
 }
 
 export function clampMagnitude(value: number, maxMagnitude: number): number {
-  return Math.max(-maxMagnitude, Math.min(maxMagnitude, value));
+  return clampValue(value, -maxMagnitude, maxMagnitude);
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '../../runtime/clampValue';
 import { computeHeadingDeg, createLocalProjection, wrapAngleDeg, type GeoPoint } from '../../telemetry/geodesy';
 import type { GatePlacement } from '../../telemetry/lap';
 import { RAD_PER_DEG } from '../../telemetry/units';
@@ -82,7 +83,7 @@ export function measurePass(line: GateLine, step: CrossingStep): GatePass {
   const getCurveOffset = createCurveOffsetFunction(step, headingDeg);
   let fraction = 0;
   for (let count = 0; count <= CURVE_ITERATION_COUNT; count++) {
-    fraction = Math.max(0, Math.min(1, (chordOffsetM * getCurveOffset(fraction) - beforeAlongM) / chordAlongM));
+    fraction = clampValue((chordOffsetM * getCurveOffset(fraction) - beforeAlongM) / chordAlongM, 0, 1);
   }
   const interpolateValue = (from: number, to: number): number => from + fraction * (to - from);
   const speedMps = Math.sqrt(interpolateValue(before.speedMps ** 2, after.speedMps ** 2));
