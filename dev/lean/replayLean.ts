@@ -3,8 +3,8 @@ import type { LeanEstimator } from '../../src/core/lean/leanEstimator';
 import type { MotionSample } from '../../src/core/telemetry/motion';
 import type { GnssFix } from '../../src/core/telemetry/sample';
 import { KMH_PER_MPS } from '../../src/core/telemetry/units';
+import { readMotionSample } from '../ride/readMotionSample';
 import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
-import { readMotionSample } from '../simulator/ridePlayer';
 
 const FIX_INTERVAL_MS = 1000;
 

@@ -3,7 +3,7 @@ import { addScaled, normalizeVector } from '../../src/core/lean/vector';
 import type { MotionSample, Vector3 } from '../../src/core/telemetry/motion';
 import { RAD_PER_DEG } from '../../src/core/telemetry/units';
 import { createRandom } from '../ride/random';
-import { readMotionSample } from '../simulator/ridePlayer';
+import { readMotionSample } from '../ride/readMotionSample';
 import { rotateFrame, rotateSample } from './rotation';
 
 const ACCEL_COLUMNS = ['accel_x_mps2', 'accel_y_mps2', 'accel_z_mps2'] as const;

@@ -13,6 +13,7 @@ import {
 import type { MotionSample, Vector3 } from '../../src/core/telemetry/motion';
 import { GRAVITY_MPS2, KMH_PER_MPS } from '../../src/core/telemetry/units';
 import { IDLE_RPM } from '../ride/generateRide';
+import { readMotionSample } from '../ride/readMotionSample';
 
 const PARKED_MOTION_INTERVAL_MS = 10;
 const PARKED_FIX_INTERVAL_MS = 40;
@@ -48,14 +49,6 @@ export interface RidePlayer {
 
 function readCell(column: Float64Array, row: number): number | null {
   return Number.isNaN(column[row]) ? null : column[row];
-}
-
-/** Null for a row without all six motion cells. */
-export function readMotionSample(ride: Ride, row: number, sensorTimeMs = ride.t_ms[row]): MotionSample | null {
-  const accelMps2: Vector3 = [ride.accel_x_mps2[row], ride.accel_y_mps2[row], ride.accel_z_mps2[row]];
-  const gyroRadPerSec: Vector3 = [ride.gyro_x_rad_s[row], ride.gyro_y_rad_s[row], ride.gyro_z_rad_s[row]];
-  const sum = accelMps2[0] + accelMps2[1] + accelMps2[2] + gyroRadPerSec[0] + gyroRadPerSec[1] + gyroRadPerSec[2];
-  return Number.isNaN(sum) ? null : { sensorTimeMs, accelMps2, gyroRadPerSec };
 }
 
 /** The mean of the samples at about 1 g without rotation, in which the bike is upright. */
