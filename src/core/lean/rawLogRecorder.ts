@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { FixFeed } from '../gnss/fixFeed';
-import type { ActiveRecording } from '../recording/recorder';
+import { assertFreeSpace, type ActiveRecording } from '../recording/recorder';
 import type { Clock } from '../runtime/clock';
 import { writeText, type FileStore } from '../runtime/fileStore';
 import { runIsolated, type Logger } from '../runtime/logger';
@@ -30,17 +30,10 @@ interface RawLogDependencies {
   logger: Logger;
 }
 
-function assertFreeSpace(fileStore: FileStore): void {
-  const freeBytes = fileStore.getFreeBytes() ?? Infinity;
-  if (freeBytes < MIN_FREE_BYTES_FOR_RAW_LOG) {
-    throw new Error(`freeBytes is ${freeBytes}, expected at least ${MIN_FREE_BYTES_FOR_RAW_LOG} for a raw log`);
-  }
-}
-
 /** Writes the ride CSV beside a recording. Low storage or a write error ends the log, and keeps what it has. */
 export function startRawLog(dependencies: RawLogDependencies, { session, originMs }: ActiveRecording): Unsubscribe {
   const { clock, fileStore, onMotion, fixFeed, sampler, vehicles, logger } = dependencies;
-  assertFreeSpace(fileStore);
+  assertFreeSpace(fileStore, MIN_FREE_BYTES_FOR_RAW_LOG);
   const getCurrentPath = (): string => getRawLogPath(session.id, selectActiveLeanZero(vehicles.store.getState()));
   const filePath = getCurrentPath();
   const writer = fileStore.openWriter(filePath);
@@ -71,7 +64,7 @@ export function startRawLog(dependencies: RawLogDependencies, { session, originM
     encoder.pushEngineValues(sample);
     if (!isOpen || elapsedMs % FLUSH_INTERVAL_MS !== 0) return;
     try {
-      if (elapsedMs % FREE_SPACE_CHECK_INTERVAL_MS === 0) assertFreeSpace(fileStore);
+      if (elapsedMs % FREE_SPACE_CHECK_INTERVAL_MS === 0) assertFreeSpace(fileStore, MIN_FREE_BYTES_FOR_RAW_LOG);
       flushRows(sample.timeMs - MAX_ROW_DELAY_MS);
     } catch (error) {
       logger.warn(`The raw log of session ${session.id} ended at elapsedMs=${elapsedMs}`, error);
