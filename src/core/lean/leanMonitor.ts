@@ -17,7 +17,7 @@ import {
 } from '../vehicles/vehicles';
 import { LeanEstimator } from './leanEstimator';
 import { isolateListener } from './motionFeed';
-import { createPeakFilter, extendPeakLean, NO_PEAK_LEAN, type PeakLean } from './peakLean';
+import { createPeakTracker, NO_PEAK_LEAN, type PeakLean } from './peakLean';
 
 export interface LeanStatus {
   /** True when the active vehicle is a motorcycle without a zero. */
@@ -57,15 +57,10 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
   const { clock, onMotion, fixFeed, sampler, sensorDemand, vehicles, logger } = dependencies;
   const store = createStore<LeanStatus>(() => ({ isZeroMissing: false, isMountSuspect: false, peak: NO_PEAK_LEAN }));
   let estimator: LeanEstimator | null = null;
-  let pushPeakSample = createPeakFilter(extendPeak);
-
-  function extendPeak(leanDeg: number): void {
-    const peak = extendPeakLean(store.getState().peak, leanDeg);
-    if (peak !== store.getState().peak) store.setState({ peak });
-  }
+  let pushPeakSample = createPeakTracker();
 
   function resetPeak(): void {
-    pushPeakSample = createPeakFilter(extendPeak);
+    pushPeakSample = createPeakTracker();
     store.setState({ peak: NO_PEAK_LEAN });
   }
 
@@ -108,7 +103,8 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
     if (estimator === null) return;
     // The sampler substitutes OBD speed only without GPS, and never a saturated one.
     if (speedKmh !== null && speedKmh === speedObdKmh) estimator.pushObdSpeed(speedKmh, timeMs);
-    pushPeakSample(timeMs, leanDeg ?? NaN, estimator.isRiding ? (speedKmh ?? NaN) : 0);
+    const peak = pushPeakSample(timeMs, leanDeg ?? NaN, estimator.isRiding ? (speedKmh ?? NaN) : 0);
+    if (peak !== store.getState().peak) store.setState({ peak });
   }
 
   function subscribeToInputs(): Unsubscribe {

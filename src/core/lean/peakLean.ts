@@ -30,10 +30,14 @@ interface TimedLean {
   leanDeg: number;
 }
 
+function exceedsPeak(peak: PeakLean, leanDeg: number): boolean {
+  return -leanDeg > (peak.leftDeg ?? 0) || leanDeg > (peak.rightDeg ?? 0);
+}
+
 /** Returns `peak` itself unless `leanDeg` exceeds it. */
-export function extendPeakLean(peak: PeakLean, leanDeg: number): PeakLean {
-  if (-leanDeg > (peak.leftDeg ?? 0)) return { ...peak, leftDeg: -leanDeg };
-  return leanDeg > (peak.rightDeg ?? 0) ? { ...peak, rightDeg: leanDeg } : peak;
+function extendPeakLean(peak: PeakLean, leanDeg: number): PeakLean {
+  if (!exceedsPeak(peak, leanDeg)) return peak;
+  return leanDeg < 0 ? { ...peak, leftDeg: -leanDeg } : { ...peak, rightDeg: leanDeg };
 }
 
 /** The value nearest to upright, or 0 when the values are on both sides. */
@@ -47,12 +51,14 @@ function findHeldLeanDeg(window: readonly TimedLean[]): number {
 }
 
 /**
- * Returns a function that takes samples in time order, with NaN for an absent value. `acceptLean` receives, after
- * CONFIRMATION_DELAY_MS, each lean that may count as a peak.
+ * Returns a function that takes samples in time order, with NaN for an absent value, and returns the confirmed peaks
+ * between `startMs` and `endMs`. It returns the same object until a peak changes.
  */
-export function createPeakFilter(
-  acceptLean: (leanDeg: number, timeMs: number) => void,
-): (timeMs: number, leanDeg: number, speedKmh: number) => void {
+export function createPeakTracker(
+  startMs = -Infinity,
+  endMs = Infinity,
+): (timeMs: number, leanDeg: number, speedKmh: number) => PeakLean {
+  let peak = NO_PEAK_LEAN;
   const holdWindow: TimedLean[] = [];
   const candidates: TimedLean[] = [];
   let lastSlowMs = -Infinity;
@@ -65,18 +71,21 @@ export function createPeakFilter(
     if (Math.abs(leanDeg) >= limitDeg) suspendedUntilMs = timeMs + CONFIRMATION_DELAY_MS;
     if (Number.isNaN(leanDeg) || timeMs < suspendedUntilMs || timeMs - lastSlowMs <= MAX_FIX_GAP_MS) {
       holdWindow.length = candidates.length = 0;
-      return;
+      return peak;
     }
     holdWindow.push({ timeMs, leanDeg });
     while (holdWindow.length > 1 && timeMs - holdWindow[1].timeMs >= MIN_HOLD_MS) holdWindow.shift();
-    if (timeMs - holdWindow[0].timeMs >= MIN_HOLD_MS) {
-      candidates.push({ timeMs: (holdWindow[0].timeMs + timeMs) / 2, leanDeg: findHeldLeanDeg(holdWindow) });
+    if (timeMs - holdWindow[0].timeMs >= MIN_HOLD_MS && exceedsPeak(peak, leanDeg)) {
+      const middleMs = (holdWindow[0].timeMs + timeMs) / 2;
+      if (middleMs >= startMs && middleMs < endMs)
+        candidates.push({ timeMs: middleMs, leanDeg: findHeldLeanDeg(holdWindow) });
     }
     mayHaveFallen = Math.abs(leanDeg) >= (mayHaveFallen ? MAX_UPRIGHT_LEAN_DEG : MIN_FALLEN_LEAN_DEG);
     while (!mayHaveFallen && candidates.length > 0 && timeMs - candidates[0].timeMs >= CONFIRMATION_DELAY_MS) {
-      acceptLean(candidates[0].leanDeg, candidates[0].timeMs);
+      peak = extendPeakLean(peak, candidates[0].leanDeg);
       candidates.shift();
     }
+    return peak;
   };
 }
 
@@ -88,13 +97,11 @@ export function findPeakLean(
 ): PeakLean {
   let peak = NO_PEAK_LEAN;
   if (leanDeg === undefined) return peak;
-  const pushSample = createPeakFilter((acceptedDeg, acceptedMs) => {
-    if (acceptedMs >= startMs && acceptedMs < endMs) peak = extendPeakLean(peak, acceptedDeg);
-  });
+  const pushSample = createPeakTracker(startMs, endMs);
   const firstIndex = Math.max(0, findFloorIndex(timeMs, startMs - RANGE_MARGIN_MS));
   const lastIndex = findFloorIndex(timeMs, endMs + RANGE_MARGIN_MS);
   for (let index = firstIndex; index <= lastIndex; index++) {
-    pushSample(timeMs[index], leanDeg[index], speedKmh?.[index] ?? NaN);
+    peak = pushSample(timeMs[index], leanDeg[index], speedKmh?.[index] ?? NaN);
   }
   return peak;
 }
