@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 
+import { readWholeFile } from '../../../../dev/simulator/readWholeFile';
 import { findBestLap } from '../../../../src/core/telemetry/lap';
 import { parseSrt } from '../../../support/testApp';
 import { STREAM_KEY } from './scenarioEvents';
@@ -7,10 +8,6 @@ import { STREAM_KEY } from './scenarioEvents';
 const MAX_LOST_MS = 1000;
 /** Covers GPS drift, and a gate anywhere on the circuit. */
 const LAP_TOLERANCE_MS = 1000;
-
-function readFileBytes(fileStore, filePath) {
-  return fileStore.openReader(filePath).readBytes(fileStore.getFileSize(filePath));
-}
 
 function assertRecordingIsKept(log, { originMs, endMs, manualLaps }) {
   expect(endMs - originMs - (log?.durationMs ?? 0), 'lostMs').toBeLessThanOrEqual(MAX_LOST_MS);
@@ -28,7 +25,7 @@ export function assertStorageIsConsistent({ simulator, appProcess, recordings, f
   const { sessions } = appProcess.services;
   const logs = new Map();
   for (const session of sessions.listSessions(1000)) {
-    const bytes = readFileBytes(fileStore, session.filePath);
+    const bytes = readWholeFile(fileStore, session.filePath);
     const log = parseSrt(bytes);
     logs.set(session.id, log);
     expect(
@@ -55,7 +52,7 @@ export function assertStorageIsConsistent({ simulator, appProcess, recordings, f
   expect(fileStore.listDirectory('sessions').sort()).toEqual([...logs.keys()].sort());
   expect(fileStore.listDirectory('unindexed')).toEqual([]);
   for (const [sessionId, recording] of recordings) assertRecordingIsKept(logs.get(sessionId), recording);
-  expect(Buffer.from(readFileBytes(fileStore, 'logs/current.log')).toString()).not.toContain(STREAM_KEY);
+  expect(Buffer.from(readWholeFile(fileStore, 'logs/current.log')).toString()).not.toContain(STREAM_KEY);
 }
 
 export function assertSensorsAreReleased({ location, motion, phone, broadcast }) {
