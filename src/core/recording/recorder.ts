@@ -95,8 +95,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   const participants: RecordingParticipant[] = [];
   let openRecording: OpenRecording | null = null;
 
-  function createFile(): OpenRecording {
-    const originMs = sampler.emitDueTicks();
+  function createFile(originMs: number): OpenRecording {
     const start = { startEpochMs: Math.floor(clock.getEpochMs()), utcOffsetMin: clock.getUtcOffsetMin() };
     const session = {
       ...buildNewSession(allocateSessionId(fileStore, start), start),
@@ -170,9 +169,11 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   }
 
   function startRecording(): void {
+    // A due tick can itself start an automatic recording.
+    const originMs = sampler.emitDueTicks();
     if (openRecording !== null) return;
     assertFreeSpace(fileStore, MIN_FREE_BYTES_TO_START);
-    const recording = createFile();
+    const recording = createFile(originMs);
     const { session, originMs, startEpochMs, subscriptions } = recording;
     openRecording = recording;
     subscriptions.push(

@@ -84,9 +84,11 @@ export function createSessionIndexer({
       enqueueSessionTask(sessionId, async () => {
         const session = sessions.findSession(sessionId);
         if (session === null || session.state === 'recording') return;
+        // An earlier failure's marker stays until recovery has read the file.
+        const wasMarked = fileStore.getFileSize(getMarkerPath(sessionId)) !== null;
         createMarker(sessionId);
         await changeFile(session);
-        deleteMarker(sessionId);
+        if (!wasMarked) deleteMarker(sessionId);
       }),
     removeSession(sessionId) {
       // On a full disk, neither the marker nor the database can be written until the files are gone.
