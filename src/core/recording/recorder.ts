@@ -174,7 +174,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     if (openRecording !== null) return;
     assertFreeSpace(fileStore, MIN_FREE_BYTES_TO_START);
     const recording = createFile(originMs);
-    const { session, originMs, startEpochMs, subscriptions } = recording;
+    const { session, startEpochMs, subscriptions } = recording;
     openRecording = recording;
     subscriptions.push(
       sensorDemand.acquire(),
