@@ -36,15 +36,18 @@ test.describe('with the simulator panel', () => {
       await expect(app.getReadout('Lean angle')).toHaveText('0.0°');
       await tiltBike(-27);
       await expect(app.getReadout('Lean angle')).toHaveText(/^-(29\.[5-9]|30\.[0-5])°$/);
+
+      const zero = await readZero();
+      await app.panel.getByLabel('Shake the phone').check();
+      await holdDial(app, page);
+      await expect(app.getText('Hold still')).toBeVisible();
+      expect(await readZero()).toEqual(zero);
+      await app.panel.getByLabel('Shake the phone').uncheck();
+      await app.fastForward(6000);
+      await app.runFor(500);
+      await expect(app.getText('Hold still')).toBeHidden();
     }
 
-    const zero = await readZero();
-    await app.panel.getByLabel('Shake the phone').check();
-    await holdDial(app, page);
-    await expect(app.getText('Hold still')).toBeVisible();
-    expect(await readZero()).toEqual(zero);
-
-    await app.panel.getByLabel('Shake the phone').uncheck();
     await tiltBike(80);
     await expect(app.getReadout('Lean angle')).toHaveText('+70.0°');
     await expect(app.getText('check mount')).toBeVisible();
