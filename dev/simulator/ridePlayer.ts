@@ -36,8 +36,6 @@ export interface RidePlayer {
   /** Continues from where the bike was parked, or from the first row after the ride's end. */
   startRide: () => void;
   parkBike: () => void;
-  /** The time of the next row. */
-  getRideTimeMs: () => number;
   getEngineState: () => EngineState;
   onMotion: Subscribe<MotionSample>;
   /** At the ride's own rate, without latency. */
@@ -161,7 +159,6 @@ export function createRidePlayer(clock: Clock, initialRide: Ride): RidePlayer {
       else playDueRows();
     },
     parkBike,
-    getRideTimeMs: () => ride.t_ms[nextRow],
     getEngineState: () => engineState,
     onMotion: motionSamples.subscribe,
     onFix: fixes.subscribe,
