@@ -1,4 +1,4 @@
-// Runs the Expo CLI on the dev project, offline, with the WebAssembly files that the stand-ins load.
+// Runs the Expo CLI on the dev project, offline, with the WebAssembly files that the fakes load.
 import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -41,7 +41,7 @@ function startServer(): Promise<void> {
 
 runCommand(
   new Command('dev')
-    .description('Serves the app with stand-ins on loopback, on port PORT or 8081.')
+    .description('Serves the app with fakes on loopback, on port PORT or 8081.')
     .option('--export', 'write a static build to dev/dist instead')
     .action((options: { export?: boolean }) =>
       options.export ? runExpo(['export', '--platform', 'web', '--no-minify']) : startServer(),

@@ -5,7 +5,7 @@ import { readTelemetryFile } from '../files/readTelemetryFile';
 import { printWarning, runTerminalTask } from '../terminalTask';
 import { openFootage, type Footage } from '../video/footage';
 import { alignFootage } from './alignFootage';
-import { getEvidenceName, type Alignment, type AlignmentStatus, type Candidate, type Evidence } from './alignment';
+import { getSyncPointName, type Alignment, type AlignmentStatus, type Candidate, type SyncPoint } from './alignment';
 
 const FAILURE_CAUSES: Record<Exclude<AlignmentStatus, 'aligned'>, string> = {
   ambiguous: 'ambiguous: several offsets fit, and no sync code says which flash was filmed',
@@ -32,8 +32,8 @@ export function requireCandidate({ status, candidates }: Alignment, footage: Foo
   throw new Error(`${footage.chapters[0].filePath}: ${FAILURE_CAUSES[status]}${advice}`);
 }
 
-function formatEvidence(evidence: Evidence): string {
-  const name = getEvidenceName(evidence);
+function formatEvidence(evidence: SyncPoint): string {
+  const name = getSyncPointName(evidence);
   return `${name.padEnd(10)} ${formatLapTime(evidence.videoMs)} in the video, ${formatLapTime(evidence.telemetryMs)} in the file`;
 }
 

@@ -1,9 +1,9 @@
 import type { Footage } from '../video/footage';
 import { clipRange } from '../video/timeRange';
 import type { Alignment, CodeReading, Observations, SyncLog } from './alignment';
-import { hasFreshReading, listCodeSequences } from './codeEvidence';
+import { hasFreshReading, listCodeSequences } from './codeSyncPoints';
 import { getOffsetMs } from './fitCandidate';
-import { selectLikelyFlashes } from './flashEvidence';
+import { selectLikelyFlashes } from './flashSyncPoints';
 import { matchObservations } from './matchObservations';
 import { scanFootage, type ScanOptions } from './scanFootage';
 

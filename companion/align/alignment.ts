@@ -17,7 +17,7 @@ export interface Observations {
 }
 
 /** One instant, on both clocks. */
-export type Evidence = { videoMs: number; telemetryMs: number } & (
+export type SyncPoint = { videoMs: number; telemetryMs: number } & (
   | { kind: 'qr' }
   /** `flashNumber` starts at 1, like the count on the Sync screen. */
   | { kind: 'flash'; flashNumber: number }
@@ -26,7 +26,7 @@ export type Evidence = { videoMs: number; telemetryMs: number } & (
 export interface Candidate extends TimeMapping {
   method: 'flash' | 'qr' | 'qr+flash';
   /** In order of time. */
-  evidence: Evidence[];
+  evidence: SyncPoint[];
 }
 
 export type AlignmentStatus =
@@ -40,6 +40,6 @@ export interface Alignment {
   warnings: string[];
 }
 
-export function getEvidenceName(evidence: Evidence): string {
+export function getSyncPointName(evidence: SyncPoint): string {
   return evidence.kind === 'qr' ? 'Sync code' : `Flash ${evidence.flashNumber}`;
 }

@@ -1,4 +1,4 @@
-import type { Candidate, Evidence } from './alignment';
+import type { Candidate, SyncPoint } from './alignment';
 
 /** Several times the error of a camera's crystal. A larger difference is a discontinuity. */
 const MAX_DRIFT_PPM = 500;
@@ -9,22 +9,22 @@ const MIN_DRIFT_SPAN_FRACTION = 0.5;
 /** Enough for footage of any length. */
 const SUFFICIENT_DRIFT_SPAN_MS = 600_000;
 
-export function getOffsetMs({ telemetryMs, videoMs }: Evidence): number {
+export function getOffsetMs({ telemetryMs, videoMs }: SyncPoint): number {
   return telemetryMs - videoMs;
 }
 
 /** True when drift and a measurement error of `toleranceMs` explain the difference between the two offsets. */
-export function isConsistent(a: Evidence, b: Evidence, toleranceMs: number): boolean {
+export function isConsistent(a: SyncPoint, b: SyncPoint, toleranceMs: number): boolean {
   const maxDriftMs = (Math.abs(a.videoMs - b.videoMs) * MAX_DRIFT_PPM) / 1e6;
   return Math.abs(getOffsetMs(a) - getOffsetMs(b)) <= toleranceMs + maxDriftMs;
 }
 
-function computeMean(evidence: readonly Evidence[], getValue: (item: Evidence) => number): number {
+function computeMean(evidence: readonly SyncPoint[], getValue: (item: SyncPoint) => number): number {
   return evidence.reduce((sum, item) => sum + getValue(item), 0) / evidence.length;
 }
 
 /** The least-squares slope of the offset. Null when the evidence spans too little of the footage. */
-function fitDriftPpm(evidence: readonly Evidence[], footageDurationMs: number): number | null {
+function fitDriftPpm(evidence: readonly SyncPoint[], footageDurationMs: number): number | null {
   if (evidence.length < 2) return null;
   const spanMs = evidence[evidence.length - 1].videoMs - evidence[0].videoMs;
   const minSpanMs = Math.min(SUFFICIENT_DRIFT_SPAN_MS, MIN_DRIFT_SPAN_FRACTION * footageDurationMs);
@@ -35,8 +35,8 @@ function fitDriftPpm(evidence: readonly Evidence[], footageDurationMs: number): 
 }
 
 /** Flashes are more exact than codes and have another latency, so the two kinds are never averaged together. */
-export function fitCandidate(unorderedEvidence: readonly Evidence[], footageDurationMs: number): Candidate {
-  const evidence = unorderedEvidence.toSorted((a, b) => a.videoMs - b.videoMs);
+export function fitCandidate(unorderedSyncPoints: readonly SyncPoint[], footageDurationMs: number): Candidate {
+  const evidence = unorderedSyncPoints.toSorted((a, b) => a.videoMs - b.videoMs);
   const flashes = evidence.filter(({ kind }) => kind === 'flash');
   const codes = evidence.filter(({ kind }) => kind === 'qr');
   const driftPpm = fitDriftPpm(flashes, footageDurationMs) ?? fitDriftPpm(codes, footageDurationMs) ?? 0;

@@ -1,10 +1,10 @@
 import { formatDuration } from '../../src/core/telemetry/formatting';
 import type { VideoProperties } from '../video/probe';
-import type { Alignment, AlignmentStatus, Candidate, Evidence, Observations, SyncLog } from './alignment';
-import { isSpeedChanged, listCodeSequences, selectFreshestReadings } from './codeEvidence';
+import type { Alignment, AlignmentStatus, Candidate, SyncPoint, Observations, SyncLog } from './alignment';
+import { isSpeedChanged, listCodeSequences, selectFreshestReadings } from './codeSyncPoints';
 import { fitCandidate, isConsistent } from './fitCandidate';
 import type { Pulse } from './flashDetector';
-import { findLargestMatches, listFlashPairings, selectLikelyFlashes } from './flashEvidence';
+import { findLargestMatches, listFlashPairings, selectLikelyFlashes } from './flashSyncPoints';
 
 const CODE_TOLERANCE_MS = 200;
 /** Offsets that differ by less than this are not a flash interval apart, so they indicate lost frames. */
@@ -25,7 +25,7 @@ function computeClockErrorMs({ offsetMs }: Candidate, log: SyncLog, { creationEp
 }
 
 /** A flash that `match` leaves unexplained in both the footage and the file, with a slightly different offset. */
-function findDisplacedFlash(match: readonly Evidence[], pairings: readonly Evidence[]): Evidence | undefined {
+function findDisplacedFlash(match: readonly SyncPoint[], pairings: readonly SyncPoint[]): SyncPoint | undefined {
   return pairings.find(
     (pairing) =>
       isConsistent(pairing, match[0], MAX_DISCONTINUITY_MS) &&
@@ -33,7 +33,7 @@ function findDisplacedFlash(match: readonly Evidence[], pairings: readonly Evide
   );
 }
 
-function buildSuccess(match: readonly Evidence[], pairings: readonly Evidence[], video: Video): Alignment {
+function buildSuccess(match: readonly SyncPoint[], pairings: readonly SyncPoint[], video: Video): Alignment {
   const warnings: string[] = [];
   const displacedFlash = findDisplacedFlash(match, pairings);
   if (displacedFlash !== undefined) {
@@ -46,8 +46,8 @@ function buildSuccess(match: readonly Evidence[], pairings: readonly Evidence[],
   return { status: 'aligned', candidates: [fitCandidate(match, video.durationMs)], warnings };
 }
 
-function matchCodes(readings: readonly Evidence[], pulses: readonly Pulse[], log: SyncLog, video: Video): Alignment {
-  const segments: Evidence[][] = [];
+function matchCodes(readings: readonly SyncPoint[], pulses: readonly Pulse[], log: SyncLog, video: Video): Alignment {
+  const segments: SyncPoint[][] = [];
   readings.forEach((reading, index) => {
     if (index === 0 || !isConsistent(reading, readings[index - 1], CODE_TOLERANCE_MS)) segments.push([]);
     segments[segments.length - 1].push(reading);

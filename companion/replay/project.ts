@@ -32,7 +32,7 @@ export interface Project {
   cancelExport: () => void;
 }
 
-function requireChoice<Value>(value: Value | null, name: string): Value {
+function requireSelection<Value>(value: Value | null, name: string): Value {
   if (value === null) throw new Error(`no ${name} has been chosen`);
   return value;
 }
@@ -68,7 +68,7 @@ export function createProject(): Project {
     const isAligned = alignmentJob?.status === 'done' && alignmentJob.result.status === 'aligned';
     store.setState({ alignmentJob, ...(isAligned && { mapping: alignmentJob.result.candidates[0] }) });
   });
-  const getFootage = (): Footage => requireChoice(store.getState().footage, 'footage');
+  const getFootage = (): Footage => requireSelection(store.getState().footage, 'footage');
 
   function startAlignment(): void {
     const { footage } = store.getState();
@@ -78,8 +78,8 @@ export function createProject(): Project {
   }
 
   function startExport(request: ExportRequest): void {
-    const inputs = { ...requireChoice(telemetry, 'telemetry file'), footage: getFootage() };
-    const mapping = requireChoice(store.getState().mapping, 'offset');
+    const inputs = { ...requireSelection(telemetry, 'telemetry file'), footage: getFootage() };
+    const mapping = requireSelection(store.getState().mapping, 'offset');
     const lap = request.lapIndex === null ? undefined : selectLap(inputs.log, request.lapIndex);
     const outputPath = allocateOutputPath(inputs.footage, request);
     exportRunner.startJob(async (controls) => {
@@ -92,7 +92,7 @@ export function createProject(): Project {
 
   return {
     store,
-    getLog: () => requireChoice(telemetry, 'telemetry file').log,
+    getLog: () => requireSelection(telemetry, 'telemetry file').log,
     getFootage,
     async openTelemetry(telemetryPath) {
       telemetry = { telemetryPath, log: await readTimedLog(telemetryPath) };

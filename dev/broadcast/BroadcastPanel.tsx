@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { DevHost } from '../browser/devHost';
 import { Checkbox, PanelSection } from '../panel/controls';
-import type { EncoderState } from './publisherStandIn';
+import type { EncoderState } from './fakePublisher';
 import { UPLINKS_BPS } from './streamConditions';
 
 const FLAGS = [

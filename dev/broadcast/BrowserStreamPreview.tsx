@@ -33,7 +33,7 @@ function showEncodedPicture(canvas: HTMLCanvasElement): Unsubscribe {
   };
 }
 
-/** The simulated camera under the bitmaps that the app sent to the stand-in encoder. */
+/** The simulated camera under the bitmaps that the app sent to the fake encoder. */
 export function BrowserStreamPreview(): ReactNode {
   return <canvas ref={showEncodedPicture} style={CANVAS_STYLE} />;
 }

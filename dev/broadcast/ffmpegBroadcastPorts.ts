@@ -10,7 +10,7 @@ import { openFfmpegConnection } from './ffmpegConnection';
 import { loadHeadlessRasterizer } from './headlessSkia';
 import { createSimulatedCamera } from './simulatedCamera';
 
-/** The stand-in's camera and encoder state, with real gauges and a real connection. Rejects without ffmpeg. */
+/** The fake's camera and encoder state, with real gauges and a real connection. Rejects without ffmpeg. */
 export async function createFfmpegBroadcastPorts(simulator: Simulator): Promise<Partial<BroadcastPorts>> {
   const [rasterizer] = await Promise.all([loadHeadlessRasterizer(), readFfmpegOutput(['-version'])]);
   const { port, encoder, getEncoderSettings } = simulator.broadcast.publisher;

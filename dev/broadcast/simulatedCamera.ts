@@ -3,7 +3,7 @@ import type { Color, DisplayList, DrawCommand, Size } from '../../src/core/graph
 import type { Unsubscribe } from '../../src/core/runtime/subscription';
 import { wrapAngleDeg } from '../../src/core/telemetry/geodesy';
 import { KMH_PER_MPS, RAD_PER_DEG } from '../../src/core/telemetry/units';
-import type { SimulatedWorld } from '../simulator/world';
+import type { SimulationContext } from '../simulator/simulationContext';
 
 /** Each camera has its own sky, so that a change of source is visible. */
 const SKY_COLORS: Record<VideoSource, Color> = { back: '#9CC8F0', front: '#F2D3A8', usb: '#5B9BE0' };
@@ -63,7 +63,7 @@ function buildRoad({ width, height }: Size, distanceM: number, bend: number): Di
   }).flat();
 }
 
-export function createSimulatedCamera({ clock, player }: SimulatedWorld): SimulatedCamera {
+export function createSimulatedCamera({ clock, player }: SimulationContext): SimulatedCamera {
   let pictureTimeMs = clock.getMonotonicMs();
   let distanceM = 0;
   let rideHeadingDeg: number | null = null;

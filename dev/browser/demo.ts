@@ -1,8 +1,8 @@
-import { connectFastAdapter } from '../devices/deviceStandIns';
+import { connectFastAdapter } from '../devices/deviceFakes';
 import { setDemoZero } from '../lean/demoZero';
 import type { GeneratedRide } from '../ride/generateRide';
 import type { SimulatedApp } from '../simulator/createSimulator';
-import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
+import { PHONE_GPS_DELIVERY } from '../simulator/fakeLocation';
 
 const DEMO_LAP_COUNT = 3;
 const TIME_INTO_NEXT_LAP_MS = 30_000;

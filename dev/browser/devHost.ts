@@ -5,7 +5,7 @@ import { createBrowserBroadcastPorts } from '../broadcast/browserBroadcastPorts'
 import { createBrowserExchangePorts } from '../exchange/browserExchangePorts';
 import { generateRide, type GeneratedRide } from '../ride/generateRide';
 import { createSimulator, type SimulatedApp } from '../simulator/createSimulator';
-import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
+import { PHONE_GPS_DELIVERY } from '../simulator/fakeLocation';
 import { createVirtualClock, followRealTime } from '../simulator/virtualClock';
 import { createBrowserTimingPorts } from '../timing/browserTimingPorts';
 import { openBrowserStorage, type BrowserStorage } from './browserStorage';
@@ -66,9 +66,9 @@ export async function createDevHost(): Promise<DevHost> {
     ...createBrowserBroadcastPorts(simulator),
     ...createBrowserExchangePorts(),
   });
-  services.recorder.addParticipant(() => clock.setTimer(simulator.player.startRide, 0));
+  services.recorder.addHook(() => clock.setTimer(simulator.player.startRide, 0));
   await services.phoneGps.requestPermission();
-  const releaseSensors = services.sensorDemand.acquire();
+  const releaseSensors = services.sensorReferences.acquire();
   clock.advanceBy(WARM_UP_MS);
   releaseSensors();
 

@@ -1,6 +1,6 @@
 import type { FileStore } from '../../src/core/runtime/fileStore';
 import { showToast } from '../../src/ui/components/toasts';
-import type { SharedItem } from '../simulator/phoneStandIn';
+import type { SharedItem } from '../simulator/fakePhone';
 import { readWholeFile } from '../simulator/readWholeFile';
 
 /** The browser's share sheet: a file is downloaded, and a text is shown. */

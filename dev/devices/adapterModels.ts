@@ -1,4 +1,4 @@
-import type { SimulatedPeripheral } from './bleStandIn';
+import type { SimulatedPeripheral } from './fakeBle';
 
 const ENGINE_PIDS = ['00', '05', '0C', '0D', '0F', '11'];
 const GEARBOX_PIDS = ['00', '0D'];

@@ -40,7 +40,7 @@ async function connectTcpAdapter(url: URL, { services, simulator }: SimulatedApp
   const adapter = createTcpAdapter(url);
   simulator.devices.peripherals.push(adapter);
   // Like the Console before REC, this keeps the adapter polled.
-  services.addDisposers(services.sensorDemand.acquire());
+  services.addDisposers(services.sensorReferences.acquire());
   services.obdAdapter.connectDevice(adapter);
   await waitForStartup(services);
   if (!services.obdAdapter.store.getState().isSaved) {

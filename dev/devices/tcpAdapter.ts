@@ -4,14 +4,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { BleError } from '../../src/core/bluetooth/ports';
 import { FAST_ADAPTER } from './adapterModels';
-import type { SimulatedPeripheral } from './bleStandIn';
+import type { SimulatedPeripheral } from './fakeBle';
 
 interface TcpAdapter extends SimulatedPeripheral {
   /** Why the socket last closed, or null if it never has. */
   getCloseReason: () => string | null;
 }
 
-/** Puts an ELM327 on TCP behind the BLE stand-in, so that the app's connection and retry code runs unchanged. */
+/** Puts an ELM327 on TCP behind the BLE fake, so that the app's connection and retry code runs unchanged. */
 export function createTcpAdapter({ href, hostname, port }: URL): TcpAdapter {
   let closeReason: string | null = null;
   return {

@@ -1,7 +1,7 @@
 import type { PickedDocument } from '../../src/core/exchange/ports';
 import { MAX_FILE_BYTES } from '../../src/core/formats/limits';
 import type { ExchangePorts } from '../../src/services/exchangeServices';
-import { createMemoryDocument } from './exchangeStandIns';
+import { createMemoryDocument } from './exchangeFakes';
 
 function chooseFile(): Promise<File | null> {
   return new Promise((resolve) => {

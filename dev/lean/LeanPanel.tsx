@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { rotatePhoneFrame } from '../browser/desktopPage';
 import type { DevHost } from '../browser/devHost';
 import { Checkbox, PanelSection, Select } from '../panel/controls';
-import type { MotionState } from './motionStandIn';
+import type { MotionState } from './fakeMotion';
 
 const MOUNT_OPTIONS = { flat: 'Flat', upright: 'Upright', landscape: 'Landscape' };
 const MAX_TILT_DEG = 90;

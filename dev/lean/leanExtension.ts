@@ -36,7 +36,7 @@ export const leanExtension: SimulateExtension<LeanOptions> = {
     }
     if (zeroAtMs === undefined) return;
     // A refused zero is the app's own behavior, so the recording continues as it would on the phone.
-    recorder.addParticipant(() => {
+    recorder.addHook(() => {
       let outcomeText = 'the recording ended before the long-press';
       const startHold = (): void => zeroHold.startHold((outcome) => (outcomeText = ZERO_OUTCOME_TEXTS[outcome]));
       const cancelTimer = clock.setTimer(startHold, zeroAtMs - ZERO_HOLD_MS);

@@ -4,7 +4,7 @@ import type { MotionSample } from '../../src/core/telemetry/motion';
 import type { GnssFix } from '../../src/core/telemetry/sample';
 import { KMH_PER_MPS } from '../../src/core/telemetry/units';
 import { readMotionSample } from '../ride/readMotionSample';
-import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
+import { PHONE_GPS_DELIVERY } from '../simulator/fakeLocation';
 
 const FIX_INTERVAL_MS = 1000;
 

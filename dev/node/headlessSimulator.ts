@@ -5,16 +5,16 @@ import initSqlJs from 'sql.js';
 import type { SqlDatabase } from '../../src/storage/sqlDatabase';
 import { generateRide } from '../ride/generateRide';
 import { createSimulator, type Simulator } from '../simulator/createSimulator';
-import { PHONE_GPS_DELIVERY } from '../simulator/locationStandIn';
+import { PHONE_GPS_DELIVERY } from '../simulator/fakeLocation';
 import { createMemoryFileStore } from '../simulator/memoryFileStore';
 import { createSqlJsDatabase } from '../simulator/sqlJsDatabase';
 import { createVirtualClock, type VirtualClock } from '../simulator/virtualClock';
-import type { WorldOptions } from '../simulator/world';
+import type { SimulationOptions } from '../simulator/simulationContext';
 
 /** Fixed, so that a ride produces the same file on every run. */
 const START_EPOCH_MS = Date.UTC(2026, 5, 14, 12);
 
-export type HeadlessOptions = Partial<WorldOptions & { database: SqlDatabase }>;
+export type HeadlessOptions = Partial<SimulationOptions & { database: SqlDatabase }>;
 
 export function createHeadlessClock(): VirtualClock {
   return createVirtualClock({

@@ -5,7 +5,7 @@ import { parseRideCsv } from '../../src/core/formats/rideCsvReader';
 import { getErrorMessage } from '../../src/core/runtime/errors';
 import { formatDuration } from '../../src/core/telemetry/formatting';
 import type { DevHost } from '../browser/devHost';
-import { NATIVE_GPS_DELIVERY } from '../simulator/locationStandIn';
+import { NATIVE_GPS_DELIVERY } from '../simulator/fakeLocation';
 import { PanelSection, Select } from './controls';
 
 const SPEED_OPTIONS = Object.fromEntries([1, 2, 5, 10, 30, 100].map((speed) => [speed, `${speed}×`]));

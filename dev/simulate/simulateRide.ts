@@ -14,7 +14,7 @@ import { leanExtension, type LeanOptions } from '../lean/leanExtension';
 import { createHeadlessSimulator } from '../node/headlessSimulator';
 import { createNodeFileStore } from '../node/nodeFileStore';
 import type { SimulatedApp } from '../simulator/createSimulator';
-import { NATIVE_GPS_DELIVERY, PHONE_GPS_DELIVERY, type GpsDelivery } from '../simulator/locationStandIn';
+import { NATIVE_GPS_DELIVERY, PHONE_GPS_DELIVERY, type GpsDelivery } from '../simulator/fakeLocation';
 import { followRealTime } from '../simulator/virtualClock';
 import { gateExtension, type GateOptions } from '../timing/gateExtension';
 import type { SimulateExtension } from './extension';
@@ -56,7 +56,7 @@ async function recordRide(
   player.store.subscribe(({ isRiding }) => isRiding || handleRideEnd());
 
   // With the sensors already running, the first block holds the ride's first row.
-  const releaseSensors = services.sensorDemand.acquire();
+  const releaseSensors = services.sensorReferences.acquire();
   player.startRide();
   services.recorder.startRecording();
   releaseSensors();

@@ -1,20 +1,20 @@
 import type { Platform, Services } from '../../src/services/createServices';
 import type { SqlDatabase } from '../../src/storage/sqlDatabase';
-import { createBroadcastStandIns, type BroadcastStandIns } from '../broadcast/broadcastStandIns';
-import { createDeviceStandIns, type DeviceStandIns } from '../devices/deviceStandIns';
-import { createExchangeStandIns, type ExchangeStandIns } from '../exchange/exchangeStandIns';
-import { createMotionStandIn, type MotionStandIn } from '../lean/motionStandIn';
-import { createTimingStandIns, type TimingStandIns } from '../timing/timingStandIns';
-import { createWorld, type SimulatedWorld, type WorldOptions } from './world';
+import { createBroadcastFakes, type BroadcastFakes } from '../broadcast/broadcastFakes';
+import { createDeviceFakes, type DeviceFakes } from '../devices/deviceFakes';
+import { createExchangeFakes, type ExchangeFakes } from '../exchange/exchangeFakes';
+import { createFakeMotion, type FakeMotion } from '../lean/fakeMotion';
+import { createTimingFakes, type TimingFakes } from '../timing/timingFakes';
+import { createSimulationContext, type SimulationContext, type SimulationOptions } from './simulationContext';
 
-/** A stand-in for every port, with its controls. It runs in Node and in the browser. */
-export interface Simulator extends SimulatedWorld {
+/** A fake for every port, with its controls. It runs in Node and in the browser. */
+export interface Simulator extends SimulationContext {
   platform: Platform;
-  motion: MotionStandIn;
-  devices: DeviceStandIns;
-  timing: TimingStandIns;
-  broadcast: BroadcastStandIns;
-  exchange: ExchangeStandIns;
+  motion: FakeMotion;
+  devices: DeviceFakes;
+  timing: TimingFakes;
+  broadcast: BroadcastFakes;
+  exchange: ExchangeFakes;
 }
 
 /** The app's own services, running on a simulator. */
@@ -23,24 +23,24 @@ export interface SimulatedApp {
   simulator: Simulator;
 }
 
-export function createSimulator(options: WorldOptions & { database: SqlDatabase }): Simulator {
-  const world = createWorld(options);
-  const motion = createMotionStandIn(world);
-  const devices = createDeviceStandIns(world);
-  const timing = createTimingStandIns();
-  const broadcast = createBroadcastStandIns(world);
-  const exchange = createExchangeStandIns();
+export function createSimulator(options: SimulationOptions & { database: SqlDatabase }): Simulator {
+  const context = createSimulationContext(options);
+  const motion = createFakeMotion(context);
+  const devices = createDeviceFakes(context);
+  const timing = createTimingFakes();
+  const broadcast = createBroadcastFakes(context);
+  const exchange = createExchangeFakes();
   const platform: Platform = {
-    clock: world.clock,
+    clock: context.clock,
     database: options.database,
-    fileStore: world.storage.fileStore,
-    location: world.location.port,
+    fileStore: context.storage.fileStore,
+    location: context.location.port,
     motion: motion.port,
-    ...world.phone.ports,
+    ...context.phone.ports,
     ...devices.ports,
     ...timing.ports,
     ...broadcast.ports,
     ...exchange.ports,
   };
-  return { ...world, platform, motion, devices, timing, broadcast, exchange };
+  return { ...context, platform, motion, devices, timing, broadcast, exchange };
 }

@@ -15,7 +15,7 @@ import type {
 } from '../core/runtime/devicePorts';
 import type { FileStore } from '../core/runtime/fileStore';
 import { openSettingsGroup, type SettingsGroup } from '../core/runtime/settings';
-import { createDemand, type Demand, type ReadonlyStore } from '../core/runtime/store';
+import { createReferenceCounter, type ReferenceCounter, type ReadonlyStore } from '../core/runtime/store';
 import type { Unsubscribe } from '../core/runtime/subscription';
 import type { MotionSource } from '../core/telemetry/motion';
 import { createSampler, type Sampler } from '../core/telemetry/sampler';
@@ -48,9 +48,9 @@ export interface BaseServices extends Pick<BasePorts, 'clock' | 'lifecycle' | 'h
   vehicles: Vehicles;
   powerStore: ReadonlyStore<PowerStatus>;
   /** While acquired, the GPS receiver, the motion sensors and the sampler run. */
-  sensorDemand: Demand;
+  sensorReferences: ReferenceCounter;
   /** While acquired, the screen stays awake and the system bars are hidden. */
-  sessionModeDemand: Demand;
+  sessionModeReferences: ReferenceCounter;
   sampler: Sampler;
   fixFeed: FixFeed;
   phoneGps: PhoneGps;
@@ -72,14 +72,14 @@ export function createBaseServices(ports: BasePorts): BaseServices {
     isCharging: false,
     thermalState: 'nominal',
   }));
-  const sensorDemand = createDemand();
-  const sessionModeDemand = createDemand();
-  const sampler = createSampler({ clock, sensorDemand });
+  const sensorReferences = createReferenceCounter();
+  const sessionModeReferences = createReferenceCounter();
+  const sampler = createSampler({ clock, sensorReferences });
   const fixFeed = createFixFeed({ clock, sampler });
-  const phoneGps = createPhoneGps({ ...ports, fixFeed, sensorDemand, logger });
+  const phoneGps = createPhoneGps({ ...ports, fixFeed, sensorReferences, logger });
   const disposers = [
     phoneGps.dispose,
-    sessionModeDemand.subscribeWhileAcquired(ports.display.enterSessionMode),
+    sessionModeReferences.subscribeWhileAcquired(ports.display.enterSessionMode),
     ports.powerMonitor.watchStatus((status) => powerStore.setState(status)),
   ];
 
@@ -92,8 +92,8 @@ export function createBaseServices(ports: BasePorts): BaseServices {
     unitSettings: openSettings('units', unitSettingsSchema),
     vehicles: createVehicles(openSettings('vehicles', vehicleSettingsSchema)),
     powerStore,
-    sensorDemand,
-    sessionModeDemand,
+    sensorReferences,
+    sessionModeReferences,
     sampler,
     fixFeed,
     phoneGps,

@@ -13,7 +13,7 @@ export function createLapTimerServices(services: BaseServices): LapTimerServices
   const timingSettings = services.openSettings('timing', timingSettingsSchema);
   const lapTimer = createLapTimer(services.sampler, timingSettings.store);
   services.addDisposers(
-    subscribeWhile(lapTimer.store, ({ runningLap }) => runningLap !== null, services.sessionModeDemand.acquire),
+    subscribeWhile(lapTimer.store, ({ runningLap }) => runningLap !== null, services.sessionModeReferences.acquire),
   );
   return { timingSettings, lapTimer };
 }

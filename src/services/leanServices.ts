@@ -21,9 +21,9 @@ export function createLeanServices(ports: BasePorts, services: SharedServices): 
   const zeroHold = createZeroHold({ ...dependencies, setZero: leanMonitor.setZero });
   const rawLogSettings = services.openSettings('rawLog', rawLogSettingsSchema);
 
-  services.recorder.addParticipant(leanMonitor.resetPeak);
-  services.recorder.addParticipant(({ session }) => trackSessionZero(dependencies, session.id));
-  services.recorder.addParticipant((recording) =>
+  services.recorder.addHook(leanMonitor.resetPeak);
+  services.recorder.addHook(({ session }) => trackSessionZero(dependencies, session.id));
+  services.recorder.addHook((recording) =>
     rawLogSettings.store.getState().isEnabled ? startRawLog(dependencies, recording) : undefined,
   );
   services.addDisposers(leanMonitor.dispose, zeroHold.cancelHold);

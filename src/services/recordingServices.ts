@@ -41,9 +41,9 @@ export function createRecordingServices(
     lapFeed: services.lapTimer,
     getVehicleId: () => services.vehicles.getActiveVehicle().id,
   });
-  recorder.addParticipant(() => {
+  recorder.addHook(() => {
     services.fixFeed.requestClockEstimate('recordingStart');
-    return combineSubscriptions(services.phoneGps.acquireBackgroundUpdates(), services.sessionModeDemand.acquire());
+    return combineSubscriptions(services.phoneGps.acquireBackgroundUpdates(), services.sessionModeReferences.acquire());
   });
   services.addDisposers(recorder.dispose);
 

@@ -40,9 +40,9 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
   const sessionTiming = createSessionTiming({ ...dependencies, takeLiveResult: automaticTiming.takeLiveResult });
   const circuitEditor = createCircuitEditor({ ...dependencies, sessionTiming });
   const keepSensorsRunning = (): Unsubscribe =>
-    combineSubscriptions(services.sensorDemand.acquire(), services.sessionModeDemand.acquire());
+    combineSubscriptions(services.sensorReferences.acquire(), services.sessionModeReferences.acquire());
 
-  services.recorder.addParticipant(automaticTiming.timeRecording);
+  services.recorder.addHook(automaticTiming.timeRecording);
   services.sessionIndexer.addProcessor(sessionTiming.processSession);
   services.addDisposers(
     announceLaps(dependencies),

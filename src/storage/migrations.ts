@@ -10,6 +10,7 @@ type Migration = readonly string[];
 /** Entry n takes the schema from version n to n + 1. Never edit a released entry: append one. */
 export const MIGRATIONS: readonly Migration[] = [
   [...SESSION_TABLES, ...SETTINGS_TABLES, ...DEVICE_TABLES, ...CIRCUIT_TABLES, ...CORNER_TABLES],
+  [`UPDATE settings SET valuesJson = replace(valuesJson, '"shouldKeepTrying":', '"isRetryUnlimited":')`],
 ];
 
 /** Each migration commits together with its version, so an interrupted one runs again from its start. */

@@ -134,7 +134,7 @@ test('a screen that crashes leaves the recording running, and an idle app releas
   expect((await app.shareFile('STOP')).text).toContain('FrameCnt: 10,');
 
   const countWatchers = () =>
-    [devHost.simulator.location, devHost.simulator.motion].map((standIn) => standIn.getWatcherCount());
+    [devHost.simulator.location, devHost.simulator.motion].map((fake) => fake.getWatcherCount());
   expect((await app.evaluate(countWatchers))[0]).toBe(1);
   await app.pressControl('Settings');
   await expect.poll(() => app.evaluate(countWatchers)).toEqual([0, 0]);

@@ -45,8 +45,8 @@ function createScriptedAdapter({ clock, devices }, getReply, commands) {
 /** The app with a live screen open. Everything that the devices do is synchronous, so tests use `advanceBy`. */
 export async function createDeviceTestApp(...parameters: Parameters<typeof createTestApp>) {
   const app = await createTestApp(...parameters);
-  const { obdAdapter, sampler, sensorDemand } = app.services;
-  const releaseSensors = sensorDemand.acquire();
+  const { obdAdapter, sampler, sensorReferences } = app.services;
+  const releaseSensors = sensorReferences.acquire();
   const publishedValues = [];
   const { setChannel } = sampler;
   sampler.setChannel = (channel, value) => {

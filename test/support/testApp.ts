@@ -13,7 +13,7 @@ export function getShortRide() {
   return (shortRide ??= generateRide({ lapCount: 3 }));
 }
 
-/** The real services on stand-ins and a virtual clock. The bike is parked until `simulator.player.startRide()`. */
+/** The real services on fakes and a virtual clock. The bike is parked until `simulator.player.startRide()`. */
 export async function createTestApp(options: HeadlessOptions = {}, replacePorts = (platform) => platform) {
   const simulator = await createHeadlessSimulator({ ride: options.ride ?? getShortRide().ride, ...options });
   const services = createServices(replacePorts(simulator.platform));

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { formatLapTime } from '../../../src/core/telemetry/formatting';
 import {
-  getEvidenceName,
+  getSyncPointName,
   type Alignment,
   type AlignmentStatus,
   type Candidate,
-  type Evidence,
+  type SyncPoint,
 } from '../../align/alignment';
 import type { TimeMapping } from '../../align/timeMapping';
 import type { ChosenFootage, JobState } from '../../replay/protocol';
@@ -41,12 +41,12 @@ interface SyncPanelProps extends PlaybackProps {
   job: JobState<Alignment>;
 }
 
-interface EvidenceFrame {
+interface SyncPointFrame {
   caption: string;
   timeMs: number;
 }
 
-function Thumbnail({ caption, timeMs, footage, player }: SyncPanelProps & EvidenceFrame): ReactNode {
+function Thumbnail({ caption, timeMs, footage, player }: SyncPanelProps & SyncPointFrame): ReactNode {
   return (
     <button className="quiet thumbnail" onClick={() => player.seekTo(timeMs)}>
       <img src={`/media/thumbnail?id=${footage.id}&timeMs=${timeMs}`} alt="" />
@@ -55,18 +55,18 @@ function Thumbnail({ caption, timeMs, footage, player }: SyncPanelProps & Eviden
   );
 }
 
-function getEvidenceFrame({ kind, videoMs }: Evidence): EvidenceFrame {
+function getSyncPointFrame({ kind, videoMs }: SyncPoint): SyncPointFrame {
   if (kind === 'qr') return { caption: `Sync code at ${formatLapTime(videoMs)}`, timeMs: videoMs };
   return { caption: `Flash at ${formatLapTime(videoMs)}`, timeMs: videoMs + FLASH_CENTER_MS };
 }
 
 /** The first and the last evidence, of both kinds if possible. An undecided flash is shown with its number instead. */
-function selectEvidenceFrames([first, ...others]: readonly Evidence[], status: AlignmentStatus): EvidenceFrame[] {
+function selectSyncPointFrames([first, ...others]: readonly SyncPoint[], status: AlignmentStatus): SyncPointFrame[] {
   const last = others.findLast(({ kind }) => kind !== first.kind) ?? others.at(-1);
   if (first.kind === 'flash' && (status === 'ambiguous' || last === undefined)) {
-    return [getEvidenceFrame(first), { caption: 'Just after the flash', timeMs: first.videoMs + AFTER_FLASH_MS }];
+    return [getSyncPointFrame(first), { caption: 'Just after the flash', timeMs: first.videoMs + AFTER_FLASH_MS }];
   }
-  return (last === undefined ? [first] : [first, last]).map(getEvidenceFrame);
+  return (last === undefined ? [first] : [first, last]).map(getSyncPointFrame);
 }
 
 function AlignmentResult(
@@ -100,7 +100,7 @@ function AlignmentResult(
       ))}
       {shown !== undefined && (
         <div className="columns">
-          {selectEvidenceFrames(shown.evidence, status).map((frame) => (
+          {selectSyncPointFrames(shown.evidence, status).map((frame) => (
             <Thumbnail key={frame.timeMs} {...frame} {...props} />
           ))}
         </div>
@@ -115,7 +115,7 @@ function AlignmentResult(
                 checked={candidate === chosen}
                 onChange={() => onChange(candidate)}
               />
-              {getEvidenceName(candidate.evidence[0])} at {formatLapTime(candidate.evidence[0].videoMs)}
+              {getSyncPointName(candidate.evidence[0])} at {formatLapTime(candidate.evidence[0].videoMs)}
             </label>
           ))}
         </div>

@@ -40,7 +40,7 @@ function buildClosedPath(fixes: FixColumns, lap: Lap): LapPath | null {
 }
 
 /** Laps of typical duration come first, because the shortest may cut the track and the longest may leave it. */
-function sortByTypicality(laps: readonly Lap[]): Lap[] {
+function sortByDistanceFromMedian(laps: readonly Lap[]): Lap[] {
   const medianMs = findMedianLap(laps)?.durationMs ?? 0;
   return [...laps].sort((a, b) => Math.abs(a.durationMs - medianMs) - Math.abs(b.durationMs - medianMs));
 }
@@ -48,7 +48,7 @@ function sortByTypicality(laps: readonly Lap[]): Lap[] {
 /** Returns null when no lap is a closed loop. */
 export function buildCourse(fixes: FixColumns, laps: readonly Lap[]): Course | null {
   const preferredLaps = laps.filter((lap) => lap.kind === 'timed' && !hasFixGap(fixes, lap));
-  for (const lap of new Set([...sortByTypicality(preferredLaps), ...sortByTypicality(laps)])) {
+  for (const lap of new Set([...sortByDistanceFromMedian(preferredLaps), ...sortByDistanceFromMedian(laps)])) {
     const path = buildClosedPath(fixes, lap);
     if (path === null) continue;
     const stepCount = Math.max(MIN_STEP_COUNT, Math.ceil(path.lengthM / MAX_STEP_M));

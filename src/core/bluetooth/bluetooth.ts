@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createDemand, subscribeWhile, type ReadonlyStore } from '../runtime/store';
+import { createReferenceCounter, subscribeWhile, type ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
 import type { BleCentral, BluetoothState } from './ports';
 
@@ -13,8 +13,8 @@ export interface Bluetooth extends Pick<BleCentral, 'requestPermission' | 'openS
 
 export function createBluetooth(bleCentral: BleCentral): Bluetooth {
   const stateStore = createStore<BluetoothState>(() => 'unknown');
-  const stateDemand = createDemand();
-  stateDemand.subscribeWhileAcquired(() =>
+  const stateReferences = createReferenceCounter();
+  stateReferences.subscribeWhileAcquired(() =>
     combineSubscriptions(
       bleCentral.watchState((state) => stateStore.setState(state)),
       () => stateStore.setState('unknown'),
@@ -27,7 +27,7 @@ export function createBluetooth(bleCentral: BleCentral): Bluetooth {
     subscribeWhileOn: (start) =>
       combineSubscriptions(
         subscribeWhile(stateStore, (state) => state === 'on', start),
-        stateDemand.acquire(),
+        stateReferences.acquire(),
       ),
   };
 }

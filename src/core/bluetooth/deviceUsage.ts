@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../runtime/clock';
 import type { AppLifecycle } from '../runtime/devicePorts';
-import { subscribeWhile, type Demand, type ReadonlyStore } from '../runtime/store';
+import { subscribeWhile, type ReferenceCounter, type ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
 
 /** Outlasts a pairing dialog or a share sheet, which put an Android app in the background. */
@@ -21,11 +21,16 @@ export interface DeviceUsage {
 interface DeviceUsageDependencies {
   clock: Clock;
   lifecycle: AppLifecycle;
-  sensorDemand: Demand;
-  sessionModeDemand: Demand;
+  sensorReferences: ReferenceCounter;
+  sessionModeReferences: ReferenceCounter;
 }
 
-export function watchDeviceUsage({ clock, lifecycle, sensorDemand, sessionModeDemand }: DeviceUsageDependencies): {
+export function watchDeviceUsage({
+  clock,
+  lifecycle,
+  sensorReferences,
+  sessionModeReferences,
+}: DeviceUsageDependencies): {
   store: ReadonlyStore<DeviceUsage>;
   dispose: Unsubscribe;
 } {
@@ -47,8 +52,8 @@ export function watchDeviceUsage({ clock, lifecycle, sensorDemand, sessionModeDe
       ({ isForeground }) => !isForeground,
       () => subscribeWhile(store, ({ isSampling }) => !isSampling, startIdleTimer),
     ),
-    sensorDemand.subscribeWhileAcquired(() => setFlag('isSampling')),
-    sessionModeDemand.subscribeWhileAcquired(() => setFlag('isInSession')),
+    sensorReferences.subscribeWhileAcquired(() => setFlag('isSampling')),
+    sessionModeReferences.subscribeWhileAcquired(() => setFlag('isInSession')),
   );
   return { store, dispose };
 }

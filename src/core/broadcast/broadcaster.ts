@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { PhoneGps } from '../gnss/phoneGps';
 import type { AppLifecycle } from '../runtime/devicePorts';
 import { runIsolated } from '../runtime/logger';
-import { createDemand, type Demand, type ReadonlyStore } from '../runtime/store';
+import { createReferenceCounter, type ReferenceCounter, type ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
 import {
   CLOSED_CAMERA_STATE,
@@ -40,7 +40,7 @@ export interface Broadcaster {
 
 interface BroadcasterDependencies extends Omit<CaptureDependencies, 'store'> {
   capturePermissions: CapturePermissions;
-  sessionModeDemand: Demand;
+  sessionModeReferences: ReferenceCounter;
   phoneGps: Pick<PhoneGps, 'acquireBackgroundUpdates'>;
   lifecycle: AppLifecycle;
 }
@@ -67,10 +67,11 @@ function followUsbDevices({ streamPublisher, logger }: BroadcasterDependencies, 
 }
 
 export function createBroadcaster(dependencies: BroadcasterDependencies): Broadcaster {
-  const { streamPublisher, streamSettings, powerStore, sampler, sessionModeDemand, lifecycle, logger } = dependencies;
+  const { streamPublisher, streamSettings, powerStore, sampler, sessionModeReferences, lifecycle, logger } =
+    dependencies;
   const store = createStore<BroadcastState>(() => IDLE_BROADCAST_STATE);
   const openCapture = createCaptureOpener({ ...dependencies, store });
-  const usbDemand = createDemand();
+  const usbReferences = createReferenceCounter();
   /** Everything that the current preview or broadcast holds. */
   const disposers: Unsubscribe[] = [];
   /** The start that is waiting for the permissions. */
@@ -103,7 +104,7 @@ export function createBroadcaster(dependencies: BroadcasterDependencies): Broadc
     const videoReducedBy = getVideoBudget(powerStore.getState()).reducedBy;
     closeCamera({ ...patch, error: null, isCameraOpen: true, videoReducedBy });
     const settings = ENCODER_PRESETS[streamSettings.store.getState().resolution];
-    disposers.push(usbDemand.acquire(), powerStore.subscribe(applyPowerStatus));
+    disposers.push(usbReferences.acquire(), powerStore.subscribe(applyPowerStatus));
     disposers.push(
       openCapture({ settings, onReady: () => onReady?.(settings), onFailure: () => failBroadcast('captureFailed') }),
     );
@@ -121,7 +122,7 @@ export function createBroadcaster(dependencies: BroadcasterDependencies): Broadc
       const request = { destination, presetBitrateBps: settings.videoBitrateBps, onError: failBroadcast };
       disposers.push(openConnection({ ...dependencies, store }, request));
     });
-    disposers.push(sessionModeDemand.acquire(), dependencies.phoneGps.acquireBackgroundUpdates());
+    disposers.push(sessionModeReferences.acquire(), dependencies.phoneGps.acquireBackgroundUpdates());
     runIsolated(logger, 'Background streaming', () => {
       const logFailure = (error: unknown): void => logger.error('Background streaming failed', error);
       disposers.push(streamPublisher.enableBackgroundStreaming(sampler.emitDueTicks, logFailure));
@@ -140,7 +141,7 @@ export function createBroadcaster(dependencies: BroadcasterDependencies): Broadc
 
   return {
     store,
-    watchUsbDevices: usbDemand.acquire,
+    watchUsbDevices: usbReferences.acquire,
     startPreview: () => startWhenAllowed(openPreview),
     stopPreview() {
       if (pendingStart === openPreview) pendingStart = null;
@@ -152,7 +153,7 @@ export function createBroadcaster(dependencies: BroadcasterDependencies): Broadc
     openSystemSettings: dependencies.capturePermissions.openSystemSettings,
     dispose: combineSubscriptions(
       stopBroadcast,
-      usbDemand.subscribeWhileAcquired(() => followUsbDevices(dependencies, store)),
+      usbReferences.subscribeWhileAcquired(() => followUsbDevices(dependencies, store)),
     ),
   };
 }

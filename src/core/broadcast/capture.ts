@@ -1,5 +1,5 @@
 import { runIsolated } from '../runtime/logger';
-import type { Demand } from '../runtime/store';
+import type { ReferenceCounter } from '../runtime/store';
 import type { Unsubscribe } from '../runtime/subscription';
 import { createTaskQueue } from '../runtime/taskQueue';
 import { showLiveGauges, type GaugeDependencies } from './liveGauges';
@@ -12,7 +12,7 @@ const START_TIMEOUT_MS = 30_000;
 
 export interface CaptureDependencies extends SourceDependencies, GaugeDependencies {
   loadOverlayRasterizer: () => Promise<OverlayRasterizer>;
-  sensorDemand: Demand;
+  sensorReferences: ReferenceCounter;
 }
 
 interface CaptureRequest {
@@ -33,12 +33,12 @@ function followMute({ store, streamPublisher, logger }: CaptureDependencies): Un
 }
 
 export function createCaptureOpener(dependencies: CaptureDependencies): OpenCapture {
-  const { streamPublisher, loadOverlayRasterizer, sensorDemand, clock, logger } = dependencies;
+  const { streamPublisher, loadOverlayRasterizer, sensorReferences, clock, logger } = dependencies;
   const enqueueTask = createTaskQueue();
 
   return ({ settings, onReady, onFailure }) => {
     const cancelTimeout = clock.setTimer(() => handleFailure(`no answer in ${START_TIMEOUT_MS} ms`), START_TIMEOUT_MS);
-    const disposers = [cancelTimeout, sensorDemand.acquire()];
+    const disposers = [cancelTimeout, sensorReferences.acquire()];
     let sources: SourceSelector | undefined;
     let isClosed = false;
 

@@ -93,7 +93,7 @@ export function openConnection(dependencies: ConnectionDependencies, request: Co
       const previousPhase = state.phase;
       state = applyConnectionInput(state, input, {
         nowMs: clock.getMonotonicMs(),
-        shouldKeepTrying: streamSettings.store.getState().shouldKeepTrying,
+        isRetryUnlimited: streamSettings.store.getState().isRetryUnlimited,
         isInterrupted: store.getState().isInterrupted,
       });
       if (state.phase !== previousPhase) enterPhase(input);

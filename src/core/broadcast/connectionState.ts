@@ -31,7 +31,7 @@ export type ConnectionInput = ConnectionEvent | { kind: 'tick' };
 
 interface ConnectionContext {
   nowMs: number;
-  shouldKeepTrying: boolean;
+  isRetryUnlimited: boolean;
   /** An interrupted camera gives the connection nothing to send. */
   isInterrupted: boolean;
 }
@@ -50,9 +50,9 @@ function applyFailure(state: ActiveState, firstAttemptError: ConnectionError, no
   return { phase: 'waiting', deadlineMs: nowMs + delayMs, outage: { startMs, retryCount: retryCount + 1 } };
 }
 
-function applyTick(state: ActiveState, { nowMs, shouldKeepTrying }: ConnectionContext): ConnectionState {
+function applyTick(state: ActiveState, { nowMs, isRetryUnlimited }: ConnectionContext): ConnectionState {
   const outageMs = state.phase === 'publishing' || state.outage === null ? 0 : nowMs - state.outage.startMs;
-  if (outageMs >= MAX_OUTAGE_MS && !shouldKeepTrying) return { phase: 'failed', error: 'connectionLost' };
+  if (outageMs >= MAX_OUTAGE_MS && !isRetryUnlimited) return { phase: 'failed', error: 'connectionLost' };
   if (nowMs < state.deadlineMs) return state;
   if (state.phase !== 'waiting') return applyFailure(state, 'timedOut', nowMs);
   return { phase: 'attempting', deadlineMs: nowMs + CONNECT_TIMEOUT_MS, outage: state.outage };

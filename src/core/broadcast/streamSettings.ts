@@ -23,7 +23,7 @@ export const streamSettingsSchema = z.object({
   audioSource: z.enum(AUDIO_SOURCES).default('phone'),
   overlayGauges: z.array(z.enum(GAUGE_IDS)).default([...GAUGE_IDS]),
   /** Reconnects without a time limit. */
-  shouldKeepTrying: z.boolean().default(false),
+  isRetryUnlimited: z.boolean().default(false),
 });
 
 export type StreamSettings = z.infer<typeof streamSettingsSchema>;

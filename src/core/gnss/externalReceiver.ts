@@ -7,7 +7,7 @@ import type { RawFix } from './ports';
 import { createRaceBoxDecoder } from './raceBoxDecoder';
 
 /** A receiver transmits at least once a second, with or without a fix. */
-const SILENCE_CHECK_INTERVAL_MS = 5000;
+const TIMEOUT_CHECK_INTERVAL_MS = 5000;
 
 /** Listens for both protocols until a checksum confirms one. Never writes: a RaceBox would forward it to its receiver. */
 function startReceiverSession(serialPort: SerialPort, clock: Clock, onFix: (fix: RawFix) => void): ProtocolSession {
@@ -16,9 +16,9 @@ function startReceiverSession(serialPort: SerialPort, clock: Clock, onFix: (fix:
   const getMessageCount = (): number => raceBoxDecoder.getFrameCount() + nmeaDecoder.getSentenceCount();
   let checkedMessageCount = 0;
 
-  function checkSilence(): void {
+  function checkDataTimeout(): void {
     if (getMessageCount() > checkedMessageCount) checkedMessageCount = getMessageCount();
-    else serialPort.reportUnresponsive(`No RaceBox frame or NMEA sentence in ${SILENCE_CHECK_INTERVAL_MS} ms`);
+    else serialPort.reportUnresponsive(`No RaceBox frame or NMEA sentence in ${TIMEOUT_CHECK_INTERVAL_MS} ms`);
   }
 
   return {
@@ -27,7 +27,7 @@ function startReceiverSession(serialPort: SerialPort, clock: Clock, onFix: (fix:
       if (raceBoxDecoder.getFrameCount() === 0) nmeaDecoder.pushBytes(bytes);
       if (getMessageCount() > 0) serialPort.confirmDevice();
     },
-    stop: setRepeatingTimer(clock, checkSilence, SILENCE_CHECK_INTERVAL_MS),
+    stop: setRepeatingTimer(clock, checkDataTimeout, TIMEOUT_CHECK_INTERVAL_MS),
   };
 }
 

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AppLifecycle } from '../runtime/devicePorts';
 import type { Logger } from '../runtime/logger';
-import { createDemand, subscribeWhile, type Demand, type ReadonlyStore } from '../runtime/store';
+import { createReferenceCounter, subscribeWhile, type ReferenceCounter, type ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
 import type { FixFeed } from './fixFeed';
 import type { LocationPermission, LocationSource } from './ports';
@@ -21,13 +21,19 @@ interface PhoneGpsDependencies {
   location: LocationSource;
   lifecycle: AppLifecycle;
   fixFeed: FixFeed;
-  sensorDemand: Demand;
+  sensorReferences: ReferenceCounter;
   logger: Logger;
 }
 
-export function createPhoneGps({ location, lifecycle, fixFeed, sensorDemand, logger }: PhoneGpsDependencies): PhoneGps {
+export function createPhoneGps({
+  location,
+  lifecycle,
+  fixFeed,
+  sensorReferences,
+  logger,
+}: PhoneGpsDependencies): PhoneGps {
   const permissionStore = createStore<LocationPermission>(() => 'undetermined');
-  const backgroundDemand = createDemand();
+  const backgroundReferences = createReferenceCounter();
 
   async function updatePermission(query: Promise<LocationPermission>): Promise<LocationPermission> {
     try {
@@ -50,10 +56,10 @@ export function createPhoneGps({ location, lifecycle, fixFeed, sensorDemand, log
       (permission) => permission === 'granted',
       () =>
         combineSubscriptions(
-          sensorDemand.subscribeWhileAcquired(() =>
+          sensorReferences.subscribeWhileAcquired(() =>
             location.watchFixes((rawFix) => fixFeed.pushRawFix('phone', rawFix), handleLocationError),
           ),
-          backgroundDemand.subscribeWhileAcquired(() => location.enableBackgroundUpdates(handleLocationError)),
+          backgroundReferences.subscribeWhileAcquired(() => location.enableBackgroundUpdates(handleLocationError)),
         ),
     ),
     lifecycle.subscribe(({ isForeground }) => {
@@ -68,7 +74,7 @@ export function createPhoneGps({ location, lifecycle, fixFeed, sensorDemand, log
     permissionStore,
     requestPermission: () => updatePermission(location.requestPermission()),
     openSystemSettings: location.openSystemSettings,
-    acquireBackgroundUpdates: backgroundDemand.acquire,
+    acquireBackgroundUpdates: backgroundReferences.acquire,
     dispose,
   };
 }

@@ -13,7 +13,7 @@ import {
   ZERO_VECTOR,
 } from './vector';
 
-/** For each of two low-pass stages. Vibration that passed them would add evidence of one direction all ride long. */
+/** For each of two low-pass stages. Vibration that passed them would add weight of one direction all ride long. */
 const RATE_TIME_CONSTANT_S = 0.25;
 /** Until then, the stages still hold their first step, whose decay would pass for a roll. */
 const SETTLING_DURATION_S = 2 * RATE_TIME_CONSTANT_S;
@@ -22,7 +22,7 @@ const MIN_SPEED_MPS = 5;
 /** The largest |v·r/g| that a balanced bike produces. */
 const MAX_YAW_LOAD_G = 0.8;
 
-/** Lengths of the evidence vector, in rad²/s. One corner adds about 0.5. */
+/** Lengths of the weight vector, in rad²/s. One corner adds about 0.5. */
 export const EVIDENCE = {
   /** The error across the vector. Divided by its length, it is the standard deviation of its direction. */
   noise: 0.01,
@@ -44,22 +44,22 @@ export function computeImpliedLeanRad(speedMps: number, yawRateRadPerSec: number
 
 /**
  * Finds the bike's forward axis from the gyroscope and the up axis alone. Let h be the rate perpendicular to up, and
- * α = asin(−v·r/g) the lean that the yaw rate implies. Two terms then point forward, and are summed as evidence:
+ * α = asin(−v·r/g) the lean that the yaw rate implies. Two terms then point forward, and are summed as weight:
  *
  *   h·Δα                    the bike rolls about its forward axis as α changes
  *   (up × h)·|r·tan α|·dt   a leaned bike always pitches nose-up through a corner
  */
 export class ForwardLearner {
-  evidence: Vector3;
+  weight: Vector3;
   /** α, which needs no forward axis. */
   impliedLeanRad = 0;
-  /** The low-passed rate. `impliedLeanRad` uses the first stage, which lags less; the evidence uses the second. */
+  /** The low-passed rate. `impliedLeanRad` uses the first stage, which lags less; the weight uses the second. */
   private firstStageRadPerSec = ZERO_VECTOR;
   private secondStageRadPerSec = ZERO_VECTOR;
   private filteredDurationS = 0;
 
   constructor(storedForward: Vector3 | null) {
-    this.evidence = scaleVector(storedForward ?? ZERO_VECTOR, EVIDENCE.stored);
+    this.weight = scaleVector(storedForward ?? ZERO_VECTOR, EVIDENCE.stored);
   }
 
   addStep(rateRadPerSec: Vector3, up: Vector3, speedMps: number, durationS: number): void {
@@ -73,12 +73,12 @@ export class ForwardLearner {
     // At mid-step, so that a vibration about one fixed axis sums to 0.
     const horizontalRate = projectOntoPlane(interpolateVector(previousRate, this.secondStageRadPerSec, 0.5), up);
     const pitchChangeRad = Math.abs(yawRateRadPerSec * Math.tan(leanRad)) * durationS;
-    this.evidence = addScaled(this.evidence, computeCross(up, horizontalRate), pitchChangeRad);
+    this.weight = addScaled(this.weight, computeCross(up, horizontalRate), pitchChangeRad);
     if (this.filteredDurationS < SETTLING_DURATION_S) return;
 
     // Both at the same speed, so that the jump at each new fix is not taken for a roll.
     const previousLeanRad = computeImpliedLeanRad(speedMps, computeDot(previousRate, up));
-    this.evidence = addScaled(this.evidence, horizontalRate, leanRad - previousLeanRad);
+    this.weight = addScaled(this.weight, horizontalRate, leanRad - previousLeanRad);
   }
 
   /** Call when the next step will not follow the previous one. */
@@ -86,10 +86,10 @@ export class ForwardLearner {
     this.filteredDurationS = 0;
   }
 
-  /** Returns the length of the evidence, after shortening it to at most `maxLength`. */
-  limitEvidence(maxLength: number): number {
-    const length = computeNorm(this.evidence);
-    if (length > maxLength) this.evidence = scaleVector(this.evidence, maxLength / length);
+  /** Returns the length of the weight, after shortening it to at most `maxLength`. */
+  limitWeight(maxLength: number): number {
+    const length = computeNorm(this.weight);
+    if (length > maxLength) this.weight = scaleVector(this.weight, maxLength / length);
     return Math.min(length, maxLength);
   }
 

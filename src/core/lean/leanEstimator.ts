@@ -205,14 +205,14 @@ export class LeanEstimator {
     this.rollRateRadPerSec = computeDot(rateRadPerSec, model.axes.forward);
   }
 
-  private learnForward(rateRadPerSec: Vector3, durationS: number, maxEvidence: number): void {
+  private learnForward(rateRadPerSec: Vector3, durationS: number, maxWeight: number): void {
     const { model, forwardLearner } = this;
     forwardLearner.addStep(rateRadPerSec, model.axes.up, this.getUnfilteredSpeedMps(), durationS);
-    const evidence = forwardLearner.limitEvidence(maxEvidence);
+    const weight = forwardLearner.limitWeight(maxWeight);
     const impliedRollRad = CHASSIS_ROLL_FACTOR * forwardLearner.impliedLeanRad;
-    if (evidence >= EVIDENCE.usable) model.setForward(forwardLearner.evidence, EVIDENCE.noise / evidence);
+    if (weight >= EVIDENCE.usable) model.setForward(forwardLearner.weight, EVIDENCE.noise / weight);
     else if (!model.isForwardKnown) model.resetRoll(impliedRollRad, INITIAL_SIGMA.impliedRollRad);
-    if (evidence >= EVIDENCE.settled) this.adoptForward();
+    if (weight >= EVIDENCE.settled) this.adoptForward();
   }
 
   private adoptForward(): void {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { FixFeed } from '../gnss/fixFeed';
 import type { Clock } from '../runtime/clock';
 import { runIsolated, type Logger } from '../runtime/logger';
-import { subscribeWhile, type Demand, type ReadonlyStore } from '../runtime/store';
+import { subscribeWhile, type ReferenceCounter, type ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../runtime/subscription';
 import type { MotionSample, Vector3 } from '../telemetry/motion';
 import type { Sample, Sampler } from '../telemetry/sampler';
@@ -42,7 +42,7 @@ interface LeanMonitorDependencies {
   onMotion: Subscribe<MotionSample>;
   fixFeed: FixFeed;
   sampler: Sampler;
-  sensorDemand: Demand;
+  sensorReferences: ReferenceCounter;
   vehicles: Vehicles;
   logger: Logger;
 }
@@ -54,7 +54,7 @@ function selectCalibrationKey(settings: VehicleSettings): string {
 }
 
 export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMonitor {
-  const { clock, onMotion, fixFeed, sampler, sensorDemand, vehicles, logger } = dependencies;
+  const { clock, onMotion, fixFeed, sampler, sensorReferences, vehicles, logger } = dependencies;
   const store = createStore<LeanStatus>(() => ({ isZeroMissing: false, isMountSuspect: false, peak: NO_PEAK_LEAN }));
   let estimator: LeanEstimator | null = null;
   let pushPeakSample = createPeakTracker();
@@ -127,7 +127,7 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
       vehicles.store.subscribe((settings, previous) => {
         if (selectCalibrationKey(settings) !== selectCalibrationKey(previous)) applyZero({ isUpright: false });
       }),
-      subscribeWhile(vehicles.store, selectHasLean, () => sensorDemand.subscribeWhileAcquired(subscribeToInputs)),
+      subscribeWhile(vehicles.store, selectHasLean, () => sensorReferences.subscribeWhileAcquired(subscribeToInputs)),
     ),
   };
 }

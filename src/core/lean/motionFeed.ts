@@ -1,5 +1,5 @@
 import type { Logger } from '../runtime/logger';
-import { createDemand } from '../runtime/store';
+import { createReferenceCounter } from '../runtime/store';
 import { combineSubscriptions, createEmitter, type Subscribe } from '../runtime/subscription';
 import type { MotionSample, MotionSource } from '../telemetry/motion';
 
@@ -23,9 +23,9 @@ export function isolateListener<Event>(
 /** Shares one subscription to the sensors, which is open only while there is a listener. */
 export function createMotionFeed(motion: MotionSource, logger: Logger): Subscribe<MotionSample> {
   const samples = createEmitter<MotionSample>();
-  const demand = createDemand();
-  demand.subscribeWhileAcquired(() =>
+  const references = createReferenceCounter();
+  references.subscribeWhileAcquired(() =>
     motion.watchMotion(samples.emit, (error) => logger.error('Motion updates failed', error)),
   );
-  return (listener) => combineSubscriptions(samples.subscribe(listener), demand.acquire());
+  return (listener) => combineSubscriptions(samples.subscribe(listener), references.acquire());
 }

@@ -7,7 +7,7 @@ import { hasError, type Reply } from './replyParser';
 import { getCompleteValues, type ObdRequest, type RequestForms } from './requestForms';
 
 /** Outlasts the silence of an ECU while the engine cranks. */
-const MAX_SILENCE_MS = 2000;
+const DATA_TIMEOUT_MS = 2000;
 
 interface ChannelPollerOptions {
   clock: Clock;
@@ -59,7 +59,7 @@ export function pollChannels(options: ChannelPollerOptions): void {
     } else {
       const isAdapterReset = hasError(reply, 'adapterReset');
       const isEveryChannelSilent = ++failureCount >= OBD_CHANNELS.length || isBusFailure(reply);
-      if (isAdapterReset || (isEveryChannelSilent && nowMs - lastValueMs > MAX_SILENCE_MS)) {
+      if (isAdapterReset || (isEveryChannelSilent && nowMs - lastValueMs > DATA_TIMEOUT_MS)) {
         return options.onEnd(isAdapterReset || lastValueMs >= startMs ? 'interrupted' : 'unanswered');
       }
       engineChannels.markUnsupported(request.channels);

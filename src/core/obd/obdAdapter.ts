@@ -55,7 +55,7 @@ export function createObdAdapter(dependencies: ObdAdapterDependencies): ObdAdapt
     if (selectActiveVehicle(settings).id !== selectActiveVehicle(previousSettings).id) link.restoreSavedDevice();
   });
 
-  recorder.addParticipant(({ session }) => {
+  recorder.addHook(({ session }) => {
     function saveAdapterId(): void {
       const { device, status } = link.store.getState();
       if (device === null || status !== 'connected') return;

@@ -4,7 +4,7 @@ import type { Clock } from '../runtime/clock';
 import { CodedError, getErrorMessage } from '../runtime/errors';
 import { writeText, type FileStore, type FileWriter } from '../runtime/fileStore';
 import { runIsolated, type Logger } from '../runtime/logger';
-import type { Demand, ReadonlyStore } from '../runtime/store';
+import type { ReferenceCounter, ReadonlyStore } from '../runtime/store';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../runtime/subscription';
 import type { Lap, RunningLap } from '../telemetry/lap';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
@@ -37,7 +37,7 @@ export interface RecorderState {
 }
 
 /** Starts work that accompanies a recording, and returns the function that ends it. */
-export type RecordingParticipant = (recording: ActiveRecording) => Unsubscribe | void;
+export type RecordingHook = (recording: ActiveRecording) => Unsubscribe | void;
 
 /** Laps on the monotonic clock. */
 export interface LapFeed {
@@ -53,8 +53,8 @@ export interface Recorder {
   stopRecording: () => Promise<Session | null>;
   /** Logs a sync flash whose onset is now. */
   markFlash: () => void;
-  /** A participant's exception is logged and does not affect the recording. */
-  addParticipant: (participant: RecordingParticipant) => void;
+  /** A hook's exception is logged and does not affect the recording. */
+  addHook: (hook: RecordingHook) => void;
   /** Fires when a full disk or a write error has ended a recording. */
   onFailure: Subscribe<Session>;
   dispose: Unsubscribe;
@@ -64,7 +64,7 @@ interface RecorderDependencies {
   clock: Clock;
   fileStore: FileStore;
   sampler: Sampler;
-  sensorDemand: Demand;
+  sensorReferences: ReferenceCounter;
   lapFeed: LapFeed;
   sessionIndexer: SessionIndexer;
   readSessionLog: ReadSessionLog;
@@ -89,10 +89,10 @@ export function assertFreeSpace(fileStore: FileStore, requiredBytes: number): vo
 }
 
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
-  const { clock, fileStore, sampler, sensorDemand, lapFeed, sessionIndexer, logger } = dependencies;
+  const { clock, fileStore, sampler, sensorReferences, lapFeed, sessionIndexer, logger } = dependencies;
   const store = createStore<RecorderState>(() => ({ recording: null, flashCount: 0 }));
   const failures = createEmitter<Session>();
-  const participants: RecordingParticipant[] = [];
+  const hooks: RecordingHook[] = [];
   let openRecording: OpenRecording | null = null;
 
   function createFile(originMs: number): OpenRecording {
@@ -177,16 +177,16 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     const { session, startEpochMs, subscriptions } = recording;
     openRecording = recording;
     subscriptions.push(
-      sensorDemand.acquire(),
+      sensorReferences.acquire(),
       sampler.onSample((sample) => handleSample(recording, sample)),
       lapFeed.onLapClosed(recording.sequencer.pushLap),
     );
     sampler.alignTicks(originMs);
     const activeRecording = { session, originMs, startEpochMs };
-    for (const startParticipant of participants) {
-      runIsolated(logger, `Starting a participant of session ${session.id}`, () => {
-        const stopParticipant = startParticipant(activeRecording);
-        if (stopParticipant) subscriptions.push(stopParticipant);
+    for (const startHook of hooks) {
+      runIsolated(logger, `Starting a hook of session ${session.id}`, () => {
+        const stopHook = startHook(activeRecording);
+        if (stopHook) subscriptions.push(stopHook);
       });
     }
     sampler.emitDueTicks();
@@ -209,7 +209,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       openRecording.sequencer.pushFlash(onsetMs);
       store.setState(({ flashCount }) => ({ flashCount: flashCount + 1 }));
     },
-    addParticipant: (participant) => participants.push(participant),
+    addHook: (hook) => hooks.push(hook),
     onFailure: failures.subscribe,
     dispose: () => void stopRecording(),
   };

@@ -46,10 +46,10 @@ async function indexSessionFile(
   const start = { startEpochMs: log.startEpochMs ?? clock.getEpochMs(), utcOffsetMin: log.utcOffsetMin ?? 0 };
   const session = storedSession ?? buildNewSession(sessionId, start, origin);
   // An import's file appears only once it is whole.
-  const isCutShort = session.state === 'recording' && wasInterrupted && origin === 'recorded';
-  const state = isCutShort || session.state === 'failed' ? 'failed' : 'finished';
+  const isTruncated = session.state === 'recording' && wasInterrupted && origin === 'recorded';
+  const state = isTruncated || session.state === 'failed' ? 'failed' : 'finished';
   await sessionIndexer.closeSession(session, summarizeLog(log), state);
-  return isCutShort;
+  return isTruncated;
 }
 
 /**
@@ -68,8 +68,8 @@ export async function recoverSessions(dependencies: RecoveryDependencies): Promi
     let hasFailed = false;
     for (const sessionId of new Set([...interruptedIds, ...unlistedIds])) {
       try {
-        const isCutShort = await indexSessionFile(dependencies, sessionId, interruptedIds.includes(sessionId));
-        if (isCutShort) recoveredIds.push(sessionId);
+        const isTruncated = await indexSessionFile(dependencies, sessionId, interruptedIds.includes(sessionId));
+        if (isTruncated) recoveredIds.push(sessionId);
       } catch (error) {
         hasFailed = true;
         logger.error(`Recovering session ${sessionId} failed`, error);

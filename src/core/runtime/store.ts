@@ -28,13 +28,13 @@ export function subscribeWhile<State>(
 }
 
 /** A reference count for a resource that several consumers share. */
-export interface Demand {
+export interface ReferenceCounter {
   acquire: () => Unsubscribe;
   /** Keeps `start`'s subscription open exactly while the count is above zero. */
   subscribeWhileAcquired: (start: () => Unsubscribe) => Unsubscribe;
 }
 
-export function createDemand(): Demand {
+export function createReferenceCounter(): ReferenceCounter {
   const referenceCount = createStore<number>(() => 0);
   return {
     acquire() {

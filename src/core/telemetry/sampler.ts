@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../runtime/clock';
-import type { Demand, ReadonlyStore } from '../runtime/store';
+import type { ReferenceCounter, ReadonlyStore } from '../runtime/store';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../runtime/subscription';
 import { createLatestValues } from './latestValues';
 import { SAMPLE_INTERVAL_MS, type ChannelValues, type GnssFix, type SensorChannel } from './sample';
@@ -13,7 +13,7 @@ export interface Sample {
 }
 
 /**
- * Holds the latest value of each channel and samples them every 100 ms while `sensorDemand` is acquired.
+ * Holds the latest value of each channel and samples them every 100 ms while `sensorReferences` is acquired.
  * Timers drift and stop in the background, so every input first emits the ticks that are due.
  */
 export interface Sampler {
@@ -30,7 +30,13 @@ export interface Sampler {
   alignTicks: (timeMs: number) => void;
 }
 
-export function createSampler({ clock, sensorDemand }: { clock: Clock; sensorDemand: Demand }): Sampler {
+export function createSampler({
+  clock,
+  sensorReferences,
+}: {
+  clock: Clock;
+  sensorReferences: ReferenceCounter;
+}): Sampler {
   const latestValues = createLatestValues();
   const samples = createEmitter<Sample>();
   const displayStore = createStore<Sample>(() => readDisplaySample(Math.floor(clock.getMonotonicMs())));
@@ -70,7 +76,7 @@ export function createSampler({ clock, sensorDemand }: { clock: Clock; sensorDem
     scheduleNextTick();
   }
 
-  sensorDemand.subscribeWhileAcquired(() => {
+  sensorReferences.subscribeWhileAcquired(() => {
     alignTicks(emitDueTicks());
     return () => alignTicks(Infinity);
   });

@@ -15,7 +15,7 @@ const GAUGE_DESCRIPTIONS: Partial<Record<GaugeId, string>> = {
 };
 
 export function BroadcastSettings(): ReactNode {
-  const [{ overlayGauges, shouldKeepTrying }, saveSettings] = useSettings(useServices().streamSettings);
+  const [{ overlayGauges, isRetryUnlimited }, saveSettings] = useSettings(useServices().streamSettings);
   const setGaugeShown = (gaugeId: GaugeId, isShown: boolean): unknown =>
     saveSettings({ overlayGauges: GAUGE_IDS.filter((id) => (id === gaugeId ? isShown : overlayGauges.includes(id))) });
   return (
@@ -26,8 +26,8 @@ export function BroadcastSettings(): ReactNode {
         <SwitchRow
           label="Keep trying"
           description={`Reconnect for as long as it takes, instead of giving up after ${MAX_OUTAGE_MS / 1000} s.`}
-          isOn={shouldKeepTrying}
-          onChange={(isOn) => saveSettings({ shouldKeepTrying: isOn })}
+          isOn={isRetryUnlimited}
+          onChange={(isOn) => saveSettings({ isRetryUnlimited: isOn })}
         />
       </Section>
       <Section title="Overlay gauges">

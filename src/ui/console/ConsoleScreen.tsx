@@ -75,7 +75,7 @@ function LandscapeInstruments(): ReactNode {
  */
 export function ConsoleScreen(): ReactNode {
   const isLandscape = useIsLandscape();
-  useWhileVisible(useServices().sensorDemand.acquire);
+  useWhileVisible(useServices().sensorReferences.acquire);
   return (
     <View style={styles.screen}>
       <View style={styles.pair(isLandscape)}>

@@ -16,7 +16,7 @@ import { ReceiverSection } from './ReceiverSection';
 import { BLUETOOTH_PROBLEM_TEXTS } from './statusText';
 
 export function DevicesScreen(): ReactNode {
-  const { bluetooth, deviceScanner, sensorDemand } = useServices();
+  const { bluetooth, deviceScanner, sensorReferences } = useServices();
   const bluetoothState = useStore(bluetooth.stateStore);
   const problem = BLUETOOTH_PROBLEM_TEXTS[bluetoothState];
   const isLandscape = useIsLandscape();
@@ -26,7 +26,7 @@ export function DevicesScreen(): ReactNode {
     void runAction(bluetooth.requestPermission, 'Could not ask for Bluetooth. Allow it in the phone’s settings.');
   }, [bluetooth, runAction]);
   useWhileVisible(deviceScanner.startScan);
-  useWhileVisible(sensorDemand.acquire);
+  useWhileVisible(sensorReferences.acquire);
 
   return (
     <Screen title="Devices">

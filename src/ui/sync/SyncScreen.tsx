@@ -36,14 +36,15 @@ function WhiteFlash(): ReactNode {
 }
 
 export function SyncScreen(): ReactNode {
-  const { syncFlasher, recorder, sensorDemand, sessionModeDemand } = useServices();
+  const { syncFlasher, recorder, sensorReferences, sessionModeReferences } = useServices();
   const { recording, flashCount: recordedFlashCount } = useStore(recorder.store);
   const shownFlashCount = useStore(syncFlasher.store, (state) => state.flashCount);
   const isLandscape = useIsLandscape();
   useWhileVisible(
     useCallback(
-      () => combineSubscriptions(sensorDemand.acquire(), sessionModeDemand.acquire(), syncFlasher.startFlashing()),
-      [sensorDemand, sessionModeDemand, syncFlasher],
+      () =>
+        combineSubscriptions(sensorReferences.acquire(), sessionModeReferences.acquire(), syncFlasher.startFlashing()),
+      [sensorReferences, sessionModeReferences, syncFlasher],
     ),
   );
   return (

@@ -32,7 +32,7 @@ const STEP_M = 10;
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
 function GateEditor({ session, path }: { session: Session; path: LapPath }): ReactNode {
-  const { circuitEditor, sessionTiming, sampler, sensorDemand } = useServices();
+  const { circuitEditor, sessionTiming, sampler, sensorReferences } = useServices();
   const navigation = useNavigation();
   const circuit = useCircuit(session.circuitId);
   const isLandscape = useIsLandscape();
@@ -43,7 +43,7 @@ function GateEditor({ session, path }: { session: Session; path: LapPath }): Rea
   );
   const [problemText, setProblemText] = useState<string | null>(null);
   const [savedFraction, setSavedFraction] = useState<number | null>(null);
-  useWhileVisible(sensorDemand.acquire);
+  useWhileVisible(sensorReferences.acquire);
 
   function moveGate(newDistanceM: number): void {
     if (savedFraction === null) setDistanceM((newDistanceM + path.lengthM) % path.lengthM);

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 
 import { FAST_ADAPTER, FIXED_ADAPTER } from '../../../dev/devices/adapterModels';
-import { connectGpsReceiver } from '../../../dev/devices/deviceStandIns';
+import { connectGpsReceiver } from '../../../dev/devices/deviceFakes';
 import { BleError } from '../../../src/core/bluetooth/ports';
 import { createDeviceTestApp } from '../../support/deviceTestApp';
 import { parseSrt } from '../../support/testApp';

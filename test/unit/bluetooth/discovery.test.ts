@@ -18,11 +18,11 @@ const buildCharacteristic = (service, characteristic, ...propertyNames) =>
 test('likely adapters are listed first, and a silent device leaves the list', async () => {
   const { services, devices, clock } = await createDeviceTestApp();
   const [adapter] = devices.peripherals;
-  const stranger = { ...adapter, rssiDbm: -30, powerStore: devices.receiverPower };
+  const unrelatedDevice = { ...adapter, rssiDbm: -30, powerStore: devices.receiverPower };
   devices.peripherals.unshift(
-    { ...stranger, id: 'nameless', name: null, profile: { serviceUuid: '180d' } },
-    { ...stranger, id: 'watch', name: 'Helmet intercom', profile: { serviceUuid: '180d' } },
-    { ...stranger, id: 'printer', name: 'Printer' },
+    { ...unrelatedDevice, id: 'nameless', name: null, profile: { serviceUuid: '180d' } },
+    { ...unrelatedDevice, id: 'watch', name: 'Helmet intercom', profile: { serviceUuid: '180d' } },
+    { ...unrelatedDevice, id: 'printer', name: 'Printer' },
   );
   const listNames = () => services.deviceScanner.store.getState().devices.map(({ name }) => name);
   const stopScan = services.deviceScanner.startScan();

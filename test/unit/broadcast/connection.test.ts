@@ -56,7 +56,7 @@ test('network loss is retried after 2, 4 and then every 8 s, fails at 60 s, and 
 
 test('with Keep trying, refusals of a key that has worked are retried past 60 s, and elapsed time continues', async () => {
   const app = await createStreamingApp();
-  app.services.streamSettings.updateValues({ shouldKeepTrying: true });
+  app.services.streamSettings.updateValues({ isRetryUnlimited: true });
   await app.startBroadcast();
   const { liveSinceMs } = app.getState();
   await app.runWith({ isNetworkLost: true }, 1000);
@@ -157,14 +157,14 @@ test('after any events, a connection that was live never reports a rejected key,
   );
   const silence = Array(75).fill([1000, { kind: 'tick' }]);
   fc.assert(
-    fc.property(fc.array(fc.tuple(fc.nat(9000), inputArbitrary)), fc.boolean(), (steps, shouldKeepTrying) => {
+    fc.property(fc.array(fc.tuple(fc.nat(9000), inputArbitrary)), fc.boolean(), (steps, isRetryUnlimited) => {
       let state = createConnectionState(0, false);
       let nowMs = 0;
       for (const [delayMs, input] of [[0, { kind: 'published' }], ...steps, ...silence]) {
         nowMs += delayMs;
-        state = applyConnectionInput(state, input, { nowMs, shouldKeepTrying, isInterrupted: false });
+        state = applyConnectionInput(state, input, { nowMs, isRetryUnlimited, isInterrupted: false });
       }
-      expect(state.error).toBe(shouldKeepTrying ? undefined : 'connectionLost');
+      expect(state.error).toBe(isRetryUnlimited ? undefined : 'connectionLost');
     }),
   );
 });

@@ -28,9 +28,9 @@ export async function createStreamingApp(replacePorts = (platform) => platform) 
     return replacePorts({ ...platform, streamPublisher: publisher, loadOverlayRasterizer });
   });
   const { broadcaster } = app.services;
-  const { conditions, publisher: standIn } = app.simulator.broadcast;
+  const { conditions, publisher: fake } = app.simulator.broadcast;
   const readGauge = (gaugeId) =>
-    JSON.parse(new TextDecoder().decode(standIn.encoder.getState().overlays.get(gaugeId).pixels));
+    JSON.parse(new TextDecoder().decode(fake.encoder.getState().overlays.get(gaugeId).pixels));
 
   return {
     ...app,
@@ -38,7 +38,7 @@ export async function createStreamingApp(replacePorts = (platform) => platform) 
     publisher,
     onStaticLayer,
     getState: broadcaster.store.getState,
-    getEncoder: standIn.encoder.getState,
+    getEncoder: fake.encoder.getState,
     readGauge,
     readGaugeTexts: (gaugeId) => readGauge(gaugeId).flatMap(({ text }) => text ?? []),
     /** Changes the simulated conditions, then lets `durationMs` pass. */

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { FIXED_ADAPTER } from '../../../dev/devices/adapterModels';
-import { connectGpsReceiver } from '../../../dev/devices/deviceStandIns';
-import { createReceiverPeripheral, NMEA_RECEIVER, RACEBOX_RECEIVER } from '../../../dev/devices/receiverStandIn';
+import { connectGpsReceiver } from '../../../dev/devices/deviceFakes';
+import { createReceiverPeripheral, NMEA_RECEIVER, RACEBOX_RECEIVER } from '../../../dev/devices/fakeReceiver';
 import { createDeviceTestApp } from '../../support/deviceTestApp';
 
 function collectFixes({ services, clock }) {

@@ -14,7 +14,7 @@ function openConsole(app) {
   const getLeanDeg = () => services.sampler.displayStore.getState().values.leanDeg;
   return {
     ...app,
-    releaseSensors: services.sensorDemand.acquire(),
+    releaseSensors: services.sensorReferences.acquire(),
     getLeanDeg,
     getZero: () => services.vehicles.getActiveVehicle().leanZero,
     getStatus: services.leanMonitor.store.getState,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { NATIVE_GPS_DELIVERY } from '../../../dev/simulator/locationStandIn';
+import { NATIVE_GPS_DELIVERY } from '../../../dev/simulator/fakeLocation';
 import { RIDE_COLUMNS } from '../../../src/core/formats/ride';
 import { parseRideCsv } from '../../../src/core/formats/rideCsvReader';
 import { buildLeanZero } from '../../../src/core/lean/leanZero';

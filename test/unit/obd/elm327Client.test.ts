@@ -247,7 +247,7 @@ describe('recovery', () => {
     app.commands.length = 0;
     app.clock.advanceBy(20_000);
     expect(app.commands).toEqual([]);
-    app.services.sensorDemand.acquire();
+    app.services.sensorReferences.acquire();
     app.clock.advanceBy(200);
     expect(app.getValues().rpm).toBe(1726);
   });
@@ -262,7 +262,7 @@ describe('recovery', () => {
         const pendingFaults = [];
         const app = await runScriptedAdapter(() => pendingFaults.shift(), 200);
         app.simulator.player.dispose();
-        app.services.sessionModeDemand.acquire();
+        app.services.sessionModeReferences.acquire();
         pendingFaults.push(...faults);
         for (let step = 0; step < 150 && pendingFaults.length > 0; step++) app.clock.advanceBy(2000);
         app.clock.advanceBy(35_000);

@@ -47,7 +47,7 @@ test.each([
     },
   }));
 
-  services.sensorDemand.acquire();
+  services.sensorReferences.acquire();
   services.zeroHold.startHold(() => {});
   await clock.runFor(1500);
   tiltStartMs = clock.getMonotonicMs();

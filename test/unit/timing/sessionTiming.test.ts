@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { createMemoryDatabase } from '../../../dev/node/headlessSimulator';
-import { NATIVE_GPS_DELIVERY, PHONE_GPS_DELIVERY } from '../../../dev/simulator/locationStandIn';
+import { NATIVE_GPS_DELIVERY, PHONE_GPS_DELIVERY } from '../../../dev/simulator/fakeLocation';
 import { timeLogLaps } from '../../../src/core/timing/gates/timeLaps';
 import { parseSrt } from '../../support/testApp';
 import { createOvalApp, getStoredLaps, TRACK } from './ovalApp';

@@ -2,8 +2,8 @@ import { MAX_SPEED_KMH } from '../../gnss/fixRanges';
 import { KMH, KNOTS, MPH, MPS, type Unit } from './quantities';
 
 /** Slower displacement is mostly position noise. */
-const MIN_EVIDENCE_SPEED_KMH = 3;
-const MIN_EVIDENCE_COUNT = 2;
+const MIN_SAMPLE_SPEED_KMH = 3;
+const MIN_SAMPLE_COUNT = 2;
 /** As the logarithm of a ratio. */
 const MAX_SCALE_ERROR = 0.2;
 
@@ -12,15 +12,15 @@ const MAX_SCALE_ERROR = 0.2;
  * when knots fit best, because position noise makes mph look like knots.
  */
 export function inferSpeedUnit(statedSpeeds: Float64Array, derivedSpeedsKmh: Float64Array): Unit | null {
-  let [productSum, squareSum, evidenceCount] = [0, 0, 0];
+  let [productSum, squareSum, sampleCount] = [0, 0, 0];
   for (let index = 0; index < statedSpeeds.length; index++) {
     const speed = statedSpeeds[index];
-    if (!(derivedSpeedsKmh[index] >= MIN_EVIDENCE_SPEED_KMH && speed > 0 && speed <= MAX_SPEED_KMH)) continue;
+    if (!(derivedSpeedsKmh[index] >= MIN_SAMPLE_SPEED_KMH && speed > 0 && speed <= MAX_SPEED_KMH)) continue;
     productSum += derivedSpeedsKmh[index] * speed;
     squareSum += speed * speed;
-    evidenceCount++;
+    sampleCount++;
   }
-  if (evidenceCount < MIN_EVIDENCE_COUNT) return null;
+  if (sampleCount < MIN_SAMPLE_COUNT) return null;
   const getError = ({ scale }: Unit): number => Math.abs(Math.log(productSum / squareSum / scale));
   const [bestUnit] = [KMH, MPH, MPS, KNOTS].sort((a, b) => getError(a) - getError(b));
   return bestUnit !== KNOTS && getError(bestUnit) <= MAX_SCALE_ERROR ? bestUnit : null;

@@ -15,8 +15,8 @@ function hasGap({ timeMs }: PathFixes, lap: Lap): boolean {
 /** The path of the whole lap with the median time, among those without a GPS gap if there are any. */
 export function buildTypicalLapPath(fixes: PathFixes, laps: readonly Lap[]): LapPath | null {
   const wholeLaps = laps.filter((lap) => lap.source === 'automatic' && isWholeLap(lap));
-  const unbrokenLaps = wholeLaps.filter((lap) => !hasGap(fixes, lap));
-  const candidates = (unbrokenLaps.length > 0 ? unbrokenLaps : wholeLaps).sort(
+  const gapFreeLaps = wholeLaps.filter((lap) => !hasGap(fixes, lap));
+  const candidates = (gapFreeLaps.length > 0 ? gapFreeLaps : wholeLaps).sort(
     (first, second) => first.durationMs - second.durationMs,
   );
   const path = candidates.length === 0 ? null : buildLapPath(fixes, candidates[candidates.length >> 1]);

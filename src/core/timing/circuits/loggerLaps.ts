@@ -4,7 +4,7 @@ import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
 import { fitGate } from '../gates/fitGate';
 import { createGateLine } from '../gates/gateLine';
-import { classifyLap, estimateNorms, type LapBoundary, type LapSpan } from '../gates/lapClassifier';
+import { classifyLap, estimateBaseline, type LapBoundary, type LapSpan } from '../gates/lapClassifier';
 import { createOutlierFilter } from '../gates/outlierFilter';
 import { createTrackHistory } from '../gates/trackHistory';
 import { getTimingFix } from '../gates/trackPoint';
@@ -12,8 +12,8 @@ import { buildLapPath, getPlacementAtDistance } from '../paths/lapPath';
 import { buildTypicalLapPath } from './circuitRecognition';
 import { getFileLaps } from './lapRevision';
 
-/** Estimating the norms takes quadratic time. */
-const MAX_NORM_LAP_COUNT = 100;
+/** Estimating the baseline takes quadratic time. */
+const MAX_BASELINE_LAP_COUNT = 100;
 
 /** Returns a function that takes ascending times, and returns null for one that has no fixes around it. */
 function createBoundaryReader(fixes: FixColumns, placement: GatePlacement): (timeMs: number) => LapBoundary | null {
@@ -43,10 +43,10 @@ function classifyLoggerLaps({ fixes, laps }: TelemetryLog, placement: GatePlacem
     const [start, end] = [readBoundary(lap.startMs), readBoundary(getLapEndMs(lap))];
     if (start !== null && end !== null) spans.set(lap, { start, end, path: buildLapPath(fixes, lap) });
   }
-  const norms = estimateNorms([...spans.values()].slice(0, MAX_NORM_LAP_COUNT));
+  const baseline = estimateBaseline([...spans.values()].slice(0, MAX_BASELINE_LAP_COUNT));
   return laps.map((lap) => {
     const span = spans.get(lap);
-    return isCounted(lap) ? { ...lap, kind: span === undefined ? 'gpsGap' : classifyLap(span, norms) } : lap;
+    return isCounted(lap) ? { ...lap, kind: span === undefined ? 'gpsGap' : classifyLap(span, baseline) } : lap;
   });
 }
 

@@ -13,10 +13,10 @@ import { fitGate, widenGate } from './fitGate';
 import { createGateLine, measurePass, type CrossingStep, type GatePass } from './gateLine';
 import {
   classifyLap,
-  estimateNorms,
+  estimateBaseline,
   getSpanLengthM,
   MAX_PIT_LANE_SPEED_MPS,
-  type LapNorms,
+  type LapBaseline,
   type LapSpan,
 } from './lapClassifier';
 import type { TrackHistory } from './trackHistory';
@@ -29,7 +29,7 @@ const MAX_HEADING_ERROR_DEG = 65;
 /** Two passes make a lap only with this much riding between them, which also went this far from the first. */
 const MIN_LAP_LENGTH_M = 100;
 const MIN_DEPARTURE_M = 20;
-/** After this many whole laps, the gate, the norms and those laps are final, which bounds the work per pass. */
+/** After this many whole laps, the gate, the baseline and those laps are final, which bounds the work per pass. */
 const CALIBRATION_LAP_COUNT = 8;
 
 export interface GateTiming {
@@ -91,7 +91,7 @@ export function createGateTimer(placement: GatePlacement, history: TrackHistory)
   const placedLine = createGateLine(placement);
   const searchHalfWidthM = Math.max(SEARCH_HALF_WIDTH_M, placement.halfWidthM ?? 0);
   let timing: GateTiming = { gate: fitGate(placement, []), laps: [], runningLap: null };
-  let calibration: { gate: Gate; norms: LapNorms; laps: readonly Lap[] } | null = null;
+  let calibration: { gate: Gate; baseline: LapBaseline; laps: readonly Lap[] } | null = null;
   let steps: RecordedStep[] = [];
   let lapLengthM = 0;
   let departureCount = 0;
@@ -119,10 +119,15 @@ export function createGateTimer(placement: GatePlacement, history: TrackHistory)
   function updateTiming(): void {
     const gate = calibration?.gate ?? fitGate(placement, steps);
     const { spans, passes, lastIndex } = pairPasses(gate, steps, history);
-    const norms = calibration?.norms ?? estimateNorms(spans);
+    const baseline = calibration?.baseline ?? estimateBaseline(spans);
     const laps = [...(calibration?.laps ?? [])];
     for (const span of spans) {
-      laps.push({ index: laps.length + 1, ...getInterval(span), kind: classifyLap(span, norms), source: 'automatic' });
+      laps.push({
+        index: laps.length + 1,
+        ...getInterval(span),
+        kind: classifyLap(span, baseline),
+        source: 'automatic',
+      });
       if (isWholeLap(laps[laps.length - 1])) lapLengthM = getSpanLengthM(span);
     }
     const isRunning = lastIndex >= 0 && (laps.length > 0 || !isLeavingPits(passes[lastIndex]));
@@ -132,7 +137,7 @@ export function createGateTimer(placement: GatePlacement, history: TrackHistory)
       runningLap: isRunning ? { index: laps.length + 1, startMs: passes[lastIndex].timeMs } : null,
     };
     if (calibration !== null || laps.filter(isWholeLap).length >= CALIBRATION_LAP_COUNT) {
-      calibration = { gate, norms, laps };
+      calibration = { gate, baseline, laps };
       steps = steps.slice(lastIndex);
     }
   }
@@ -149,7 +154,7 @@ export function createGateTimer(placement: GatePlacement, history: TrackHistory)
       steps.push({ before, after, departureCount });
       departureOrigin ??= after;
       if (calibration !== null && placement.halfWidthM === undefined)
-        calibration.gate = widenGate(calibration.gate, { before, after }, calibration.norms.fastestPass.speedMps);
+        calibration.gate = widenGate(calibration.gate, { before, after }, calibration.baseline.fastestPass.speedMps);
       updateTiming();
       return true;
     },

@@ -36,7 +36,7 @@ export interface LapSpan {
 }
 
 /** What a normal lap of this session looks like. */
-export interface LapNorms {
+export interface LapBaseline {
   fastestPass: Pick<GatePass, 'speedMps' | 'offsetM'>;
   /** NaN before the first uninterrupted lap. */
   lengthM: number;
@@ -61,7 +61,7 @@ const hasStepError = ({ after, speedMps }: LapBoundary): boolean => isGpsPoor(af
 const hasPitStop = (span: LapSpan): boolean => getTotal(span, 'totalStoppedMs') >= MIN_PIT_STOP_MS;
 
 /** The most common length. A tie goes to the longer one, so that a shortcut is never taken for the circuit. */
-function findUsualLengthM(lengthsM: number[]): number {
+function findModalLengthM(lengthsM: number[]): number {
   const countLapsNear = (lengthM: number): number =>
     lengthsM.filter((otherM) => Math.abs(otherM / lengthM - 1) <= LENGTH_TOLERANCE / 2).length;
   // A lap of twice the length missed the gate once, which supports the shorter length.
@@ -73,21 +73,21 @@ function findUsualLengthM(lengthsM: number[]): number {
   return candidates[0]?.lengthM ?? NaN;
 }
 
-export function estimateNorms(spans: readonly LapSpan[]): LapNorms {
+export function estimateBaseline(spans: readonly LapSpan[]): LapBaseline {
   const passes = spans.flatMap(({ start, end }) => [start, end]).filter((pass) => !pass.isInGap && !hasStepError(pass));
-  const unbrokenSpans = spans.filter((span) => !hasGap(span) && !hasPitStop(span));
-  const norms = {
+  const gapFreeSpans = spans.filter((span) => !hasGap(span) && !hasPitStop(span));
+  const baseline = {
     fastestPass: passes.sort((first, second) => second.speedMps - first.speedMps)[0] ?? { speedMps: 0, offsetM: 0 },
-    lengthM: findUsualLengthM(unbrokenSpans.map(getSpanLengthM)),
+    lengthM: findModalLengthM(gapFreeSpans.map(getSpanLengthM)),
     referenceSpans: [],
   };
-  const timedSpans = unbrokenSpans
-    .filter((span) => classifyLap(span, norms) === 'timed')
+  const timedSpans = gapFreeSpans
+    .filter((span) => classifyLap(span, baseline) === 'timed')
     .sort((first, second) => getDurationMs(first) - getDurationMs(second));
-  return { ...norms, referenceSpans: timedSpans.filter((span) => classifyRoute(span, timedSpans) !== 'pit') };
+  return { ...baseline, referenceSpans: timedSpans.filter((span) => classifyRoute(span, timedSpans) !== 'pit') };
 }
 
-function isInPitLane({ speedMps, offsetM }: LapBoundary, { fastestPass }: LapNorms): boolean {
+function isInPitLane({ speedMps, offsetM }: LapBoundary, { fastestPass }: LapBaseline): boolean {
   const isOffLine = Math.abs(offsetM - fastestPass.offsetM) > TRACK_HALF_WIDTH_M;
   return speedMps < (isOffLine ? MIN_RACING_SPEED_FRACTION : PIT_SPEED_FRACTION) * fastestPass.speedMps;
 }
@@ -127,19 +127,19 @@ function hasPoorGps(pass: LapBoundary): boolean {
   return isGpsPoor((pass.before.accuracyM + pass.after.accuracyM) / 2, pass.speedMps) || hasStepError(pass);
 }
 
-export function classifyLap(span: LapSpan, norms: LapNorms): LapKind {
+export function classifyLap(span: LapSpan, baseline: LapBaseline): LapKind {
   const { start, end, path } = span;
   if (start.isInGap || end.isInGap) return 'gpsGap';
-  if (isInPitLane(start, norms)) return isInPitLane(end, norms) ? 'pit' : 'out';
-  if (isInPitLane(end, norms)) return 'in';
+  if (isInPitLane(start, baseline)) return isInPitLane(end, baseline) ? 'pit' : 'out';
+  if (isInPitLane(end, baseline)) return 'in';
   if (hasPitStop(span)) return 'pit';
-  const lengthError = getSpanLengthM(span) / norms.lengthM - 1;
+  const lengthError = getSpanLengthM(span) / baseline.lengthM - 1;
   if (hasUnreliableFixes(span, lengthError)) return 'gpsGap';
   if (path !== null && hasRepeatedRoute(path)) return hasGap(span) ? 'gpsGap' : 'pit';
   if (!hasGap(span)) {
     if (lengthError < -LENGTH_TOLERANCE) return 'partial';
     if (lengthError > MAX_EXTRA_LENGTH_FRACTION) return 'pit';
-    const routeKind = classifyRoute(span, norms.referenceSpans);
+    const routeKind = classifyRoute(span, baseline.referenceSpans);
     if (routeKind !== 'timed') return routeKind;
   }
   return hasPoorGps(start) || hasPoorGps(end) ? 'poorGps' : 'timed';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { roundCoordinate, roundMeasurement } from '../../formats/srt/srtRounding';
-import type { ActiveRecording, RecordingParticipant } from '../../recording/recorder';
+import type { ActiveRecording, RecordingHook } from '../../recording/recorder';
 import { runIsolated, type Logger } from '../../runtime/logger';
 import type { ReadonlyStore } from '../../runtime/store';
 import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../../runtime/subscription';
@@ -29,7 +29,7 @@ export interface LiveResult {
 /** Times laps from the fixes while a recording runs, and shows them in the lap timer until START is pressed. */
 export interface AutomaticTiming {
   deltaStore: ReadonlyStore<LiveDeltaState>;
-  timeRecording: RecordingParticipant;
+  timeRecording: RecordingHook;
   /** Later recordings are timed at this gate alone. */
   setFixedGate: (gate: GatePlacement) => void;
   /** Returns the result of a recording that has ended, once. */

@@ -43,7 +43,7 @@ async function openNewDatabase(scenario) {
 /** Notes, independently of the files, how long each recording ran and which laps were pressed. */
 function observeRecordings({ appProcess, recordings, simulator }) {
   const { recorder, sampler, lapTimer } = appProcess.services;
-  recorder.addParticipant(({ session, originMs }) => {
+  recorder.addHook(({ session, originMs }) => {
     if (appProcess.killedAtMs !== null) return undefined;
     const recording = { originMs, endMs: originMs, manualLaps: [] };
     recordings.set(session.id, recording);
@@ -78,7 +78,7 @@ async function relaunchApp(scenario) {
   scenario.appProcess = launchProcess(scenario);
   scenario.simulator.storage.store.setState(storageState);
   faults.databaseErrorProbability = databaseErrorProbability;
-  scenario.closeConsole = scenario.appProcess.services.sensorDemand.acquire();
+  scenario.closeConsole = scenario.appProcess.services.sensorReferences.acquire();
   observeRecordings(scenario);
 }
 

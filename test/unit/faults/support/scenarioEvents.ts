@@ -1,4 +1,4 @@
-import { connectFastAdapter, connectGpsReceiver } from '../../../../dev/devices/deviceStandIns';
+import { connectFastAdapter, connectGpsReceiver } from '../../../../dev/devices/deviceFakes';
 import { UPLINKS_BPS } from '../../../../dev/broadcast/streamConditions';
 
 export const STREAM_KEY = 'secret-stream-key';

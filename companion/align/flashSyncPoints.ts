@@ -1,5 +1,5 @@
 import { FLASH_INTERVAL_MS } from '../../src/core/recording/syncFlasher';
-import type { Evidence } from './alignment';
+import type { SyncPoint } from './alignment';
 import { isConsistent } from './fitCandidate';
 import type { Pulse } from './flashDetector';
 import { isNearRegion } from './gridRegions';
@@ -18,9 +18,9 @@ export function selectLikelyFlashes(pulses: readonly Pulse[]): Pulse[] {
 }
 
 /** Every pairing of a pulse with a logged flash. */
-export function listFlashPairings(pulses: readonly Pulse[], flashTimesMs: readonly number[]): Evidence[] {
+export function listFlashPairings(pulses: readonly Pulse[], flashTimesMs: readonly number[]): SyncPoint[] {
   return pulses.flatMap(({ onsetMs: videoMs }) =>
-    flashTimesMs.map((telemetryMs, index): Evidence => ({
+    flashTimesMs.map((telemetryMs, index): SyncPoint => ({
       kind: 'flash',
       videoMs,
       telemetryMs,
@@ -30,8 +30,8 @@ export function listFlashPairings(pulses: readonly Pulse[], flashTimesMs: readon
 }
 
 /** The largest sets of pairings that agree on an offset. There are several when flashes are periodic. */
-export function findLargestMatches(pairings: readonly Evidence[]): Evidence[][] {
-  const matches: Evidence[][] = [];
+export function findLargestMatches(pairings: readonly SyncPoint[]): SyncPoint[][] {
+  const matches: SyncPoint[][] = [];
   for (const pairing of pairings) {
     const match = matches.find((members) =>
       members.every((member) => isConsistent(member, pairing, MATCH_TOLERANCE_MS)),

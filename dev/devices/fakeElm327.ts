@@ -5,7 +5,7 @@ import type { ReadonlyStore } from '../../src/core/runtime/store';
 import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../../src/core/runtime/subscription';
 import type { EngineState } from '../simulator/ridePlayer';
 import type { AdapterModel } from './adapterModels';
-import type { PeripheralLink, SimulatedPeripheral } from './bleStandIn';
+import type { PeripheralLink, SimulatedPeripheral } from './fakeBle';
 import { listEcuResponses } from './ecuResponses';
 
 /** The payload of a notification at the default MTU. */

@@ -35,7 +35,7 @@ export interface SimulatedPeripheral extends DeviceIdentity {
   openSession: (link: PeripheralLink) => ProtocolSession;
 }
 
-export interface BleStandIn {
+export interface FakeBle {
   port: BleCentral;
   stateStore: StoreApi<BluetoothState>;
   /** State watchers, scans and connections that are still open. */
@@ -99,7 +99,7 @@ function connectPeripheral(
 }
 
 /** The phone's radio, with `peripherals` in range. They advertise in the order given. */
-export function createBleStandIn(clock: Clock, peripherals: SimulatedPeripheral[]): BleStandIn {
+export function createFakeBle(clock: Clock, peripherals: SimulatedPeripheral[]): FakeBle {
   const stateStore = createStore<BluetoothState>(() => 'on');
   const openResources = new Set<Unsubscribe>();
 

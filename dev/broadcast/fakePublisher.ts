@@ -27,7 +27,7 @@ export interface EncoderState {
   overlays: Map<string, OverlayBitmap>;
 }
 
-export interface PublisherStandIn {
+export interface FakePublisher {
   port: StreamPublisher;
   encoder: ReadonlyStore<EncoderState>;
   /** Throws while the capture is stopped. */
@@ -38,7 +38,7 @@ function createEncoderState(settings: EncoderSettings | null): EncoderState {
   return { settings, videoSource: null, audioSource: null, isMuted: false, overlays: new Map() };
 }
 
-export function createPublisherStandIn(clock: Clock, conditions: ReadonlyStore<StreamConditions>): PublisherStandIn {
+export function createFakePublisher(clock: Clock, conditions: ReadonlyStore<StreamConditions>): FakePublisher {
   const encoder = createStore<EncoderState>(() => createEncoderState(null));
   let stopCaptureEvents: Unsubscribe | undefined;
 

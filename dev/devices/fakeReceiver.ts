@@ -2,8 +2,8 @@ import { encodeLatin1 } from '../../src/core/bluetooth/latin1';
 import type { RawFix } from '../../src/core/gnss/ports';
 import type { ReadonlyStore } from '../../src/core/runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../../src/core/runtime/subscription';
-import type { SimulatedWorld } from '../simulator/world';
-import type { SimulatedPeripheral } from './bleStandIn';
+import type { SimulationContext } from '../simulator/simulationContext';
+import type { SimulatedPeripheral } from './fakeBle';
 import { encodeRaceBoxFrame, formatNmeaFix } from './fixEncoders';
 
 /** Shorter than any model's interval between fixes. */
@@ -42,7 +42,7 @@ export const NMEA_RECEIVER: ReceiverModel = {
 };
 
 export function createReceiverPeripheral(
-  { clock, player }: Pick<SimulatedWorld, 'clock' | 'player'>,
+  { clock, player }: Pick<SimulationContext, 'clock' | 'player'>,
   model: ReceiverModel,
   powerStore: ReadonlyStore<boolean>,
 ): SimulatedPeripheral {

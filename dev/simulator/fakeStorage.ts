@@ -5,13 +5,13 @@ import type { FileStore } from '../../src/core/runtime/fileStore';
 const FREE_BYTES_BY_LEVEL = { ample: 32e9, low: 40e6, full: 0 } as const;
 export type StorageLevel = keyof typeof FREE_BYTES_BY_LEVEL;
 
-export interface StorageStandIn {
+export interface FakeStorage {
   fileStore: FileStore;
   store: StoreApi<{ level: StorageLevel }>;
 }
 
 /** Adds a free-space level to `backingStore`. At `full`, a write stores half of its bytes and throws. */
-export function createStorageStandIn(backingStore: FileStore): StorageStandIn {
+export function createFakeStorage(backingStore: FileStore): FakeStorage {
   const store = createStore<{ level: StorageLevel }>(() => ({ level: 'ample' }));
   return {
     store,

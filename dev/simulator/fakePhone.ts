@@ -16,7 +16,7 @@ export interface PhoneState {
 export type SharedItem = { filePath: string; mimeType: string } | { text: string };
 
 /** The phone's screen, battery, vibration motor, share sheet and app lifecycle. */
-export interface PhoneStandIn {
+export interface FakePhone {
   ports: Pick<BasePorts, 'lifecycle' | 'display' | 'haptics' | 'shareSheet' | 'powerMonitor'>;
   store: StoreApi<PhoneState>;
   lifecycle: StoreApi<{ isForeground: boolean }>;
@@ -24,7 +24,7 @@ export interface PhoneStandIn {
   onShare: Subscribe<SharedItem>;
 }
 
-export function createPhoneStandIn(): PhoneStandIn {
+export function createFakePhone(): FakePhone {
   const store = createStore<PhoneState>(() => ({
     screenRotationDeg: 0,
     isInSessionMode: false,

@@ -2,7 +2,7 @@ import type { PickedDocument } from '../../src/core/exchange/ports';
 import type { ExchangePorts } from '../../src/services/exchangeServices';
 import { createByteReader } from './byteReader';
 
-export interface ExchangeStandIns {
+export interface ExchangeFakes {
   ports: ExchangePorts;
   /** The rider picks this file the next time the picker opens. Without one, the rider cancels. */
   offerDocument: (fileName: string, bytes: Uint8Array) => void;
@@ -14,7 +14,7 @@ export function createMemoryDocument(fileName: string, bytes: Uint8Array, releas
   return { fileName, sizeBytes: bytes.length, openReader: () => createByteReader(bytes), release };
 }
 
-export function createExchangeStandIns(): ExchangeStandIns {
+export function createExchangeFakes(): ExchangeFakes {
   const offeredDocuments: PickedDocument[] = [];
   let copyCount = 0;
   return {

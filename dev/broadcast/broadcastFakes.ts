@@ -2,14 +2,14 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { OverlayRasterizer } from '../../src/core/broadcast/ports';
 import type { BroadcastPorts } from '../../src/services/broadcastServices';
-import type { SimulatedWorld } from '../simulator/world';
-import { createPublisherStandIn, type PublisherStandIn } from './publisherStandIn';
+import type { SimulationContext } from '../simulator/simulationContext';
+import { createFakePublisher, type FakePublisher } from './fakePublisher';
 import { createStreamConditions, type StreamConditions } from './streamConditions';
 
-export interface BroadcastStandIns {
+export interface BroadcastFakes {
   ports: BroadcastPorts;
   conditions: StoreApi<StreamConditions>;
-  publisher: PublisherStandIn;
+  publisher: FakePublisher;
 }
 
 /** Nothing looks at a headless simulator's picture. The browser and `simulate --stream` inject real rasterizers. */
@@ -17,9 +17,9 @@ const BLANK_RASTERIZER: OverlayRasterizer = {
   createSurface: () => ({ setStaticLayer() {}, renderPixels: () => new Uint8Array(), dispose() {} }),
 };
 
-export function createBroadcastStandIns({ clock }: SimulatedWorld): BroadcastStandIns {
+export function createBroadcastFakes({ clock }: SimulationContext): BroadcastFakes {
   const conditions = createStreamConditions();
-  const publisher = createPublisherStandIn(clock, conditions);
+  const publisher = createFakePublisher(clock, conditions);
   const secrets = new Map<string, string>();
   return {
     conditions,

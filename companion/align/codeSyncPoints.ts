@@ -1,5 +1,5 @@
 import { SAMPLE_INTERVAL_MS } from '../../src/core/telemetry/sample';
-import type { CodeReading, Evidence } from './alignment';
+import type { CodeReading, SyncPoint } from './alignment';
 import { getOffsetMs } from './fitCandidate';
 
 /** The age of the freshest code: the phone draws it a display frame after its tick, and the camera waits half a frame. */
@@ -12,11 +12,11 @@ const MAX_OFFSET_STEP_MS = 700;
 const MIN_SPEED_CHANGE_FRACTION = 0.4;
 
 /** Consecutive readings of distinct codes, from one time that the phone was held to the camera. */
-type CodeSequence = Evidence[];
+type CodeSequence = SyncPoint[];
 
 function splitSequence(
-  readings: readonly Evidence[],
-  isBoundary: (reading: Evidence, previous: Evidence, first: Evidence) => boolean,
+  readings: readonly SyncPoint[],
+  isBoundary: (reading: SyncPoint, previous: SyncPoint, first: SyncPoint) => boolean,
 ): CodeSequence[] {
   const sequences: CodeSequence[] = [];
   readings.forEach((reading, index) => {
@@ -33,7 +33,7 @@ export function listCodeSequences(codes: readonly CodeReading[], startEpochMs: n
     .filter((code) => code.startEpochMs === startEpochMs)
     .sort((a, b) => a.videoMs - b.videoMs)
     .filter((code, index, sorted) => code.elapsedMs !== sorted[index - 1]?.elapsedMs)
-    .map(({ videoMs, elapsedMs }): Evidence => ({ kind: 'qr', videoMs, telemetryMs: elapsedMs + MIN_CODE_AGE_MS }));
+    .map(({ videoMs, elapsedMs }): SyncPoint => ({ kind: 'qr', videoMs, telemetryMs: elapsedMs + MIN_CODE_AGE_MS }));
   return splitSequence(
     readings,
     ({ videoMs }, previous, first) =>
@@ -42,7 +42,7 @@ export function listCodeSequences(codes: readonly CodeReading[], startEpochMs: n
 }
 
 /** A code is only ever late, so the reading with the largest offset is the best. A cut gives one for each side. */
-export function selectFreshestReadings(sequence: CodeSequence): Evidence[] {
+export function selectFreshestReadings(sequence: CodeSequence): SyncPoint[] {
   return splitSequence(
     sequence,
     (reading, previous) => Math.abs(getOffsetMs(reading) - getOffsetMs(previous)) > MAX_OFFSET_STEP_MS,

@@ -2,15 +2,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createEmitter } from '../../src/core/runtime/subscription';
 import type { DevicePorts, DeviceServices } from '../../src/services/deviceServices';
-import type { SimulatedWorld } from '../simulator/world';
+import type { SimulationContext } from '../simulator/simulationContext';
 import { CLONE_ADAPTER, FAST_ADAPTER, FIXED_ADAPTER } from './adapterModels';
-import { createBleStandIn, type BleStandIn, type SimulatedPeripheral } from './bleStandIn';
-import { createAdapterPeripheral, type DiagnosticConnector } from './elm327StandIn';
-import { createReceiverPeripheral, NMEA_RECEIVER, RACEBOX_RECEIVER } from './receiverStandIn';
+import { createFakeBle, type FakeBle, type SimulatedPeripheral } from './fakeBle';
+import { createAdapterPeripheral, type DiagnosticConnector } from './fakeElm327';
+import { createReceiverPeripheral, NMEA_RECEIVER, RACEBOX_RECEIVER } from './fakeReceiver';
 
-export interface DeviceStandIns {
+export interface DeviceFakes {
   ports: DevicePorts;
-  ble: BleStandIn;
+  ble: FakeBle;
   /** The devices in range. One that is added is in range too. */
   peripherals: SimulatedPeripheral[];
   connector: DiagnosticConnector;
@@ -20,7 +20,7 @@ export interface DeviceStandIns {
   crankEngine: () => void;
 }
 
-export function createDeviceStandIns(world: SimulatedWorld): DeviceStandIns {
+export function createDeviceFakes(context: SimulationContext): DeviceFakes {
   const adapterPower = createStore<boolean>(() => true);
   const ignition = createStore<boolean>(() => true);
   const receiverPower = createStore<boolean>(() => true);
@@ -29,15 +29,15 @@ export function createDeviceStandIns(world: SimulatedWorld): DeviceStandIns {
     powerStore: adapterPower,
     ignitionStore: ignition,
     onCrank: cranks.subscribe,
-    getEngineState: world.player.getEngineState,
+    getEngineState: context.player.getEngineState,
   };
   const peripherals = [
     ...[FIXED_ADAPTER, FAST_ADAPTER, CLONE_ADAPTER].map((model) =>
-      createAdapterPeripheral(world.clock, model, connector),
+      createAdapterPeripheral(context.clock, model, connector),
     ),
-    ...[RACEBOX_RECEIVER, NMEA_RECEIVER].map((model) => createReceiverPeripheral(world, model, receiverPower)),
+    ...[RACEBOX_RECEIVER, NMEA_RECEIVER].map((model) => createReceiverPeripheral(context, model, receiverPower)),
   ];
-  const ble = createBleStandIn(world.clock, peripherals);
+  const ble = createFakeBle(context.clock, peripherals);
   return {
     ports: { bleCentral: ble.port },
     ble,

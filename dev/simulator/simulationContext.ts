@@ -1,36 +1,36 @@
 import type { Ride } from '../../src/core/formats/ride';
 import type { FileStore } from '../../src/core/runtime/fileStore';
-import { createLocationStandIn, type GpsDelivery, type LocationStandIn } from './locationStandIn';
-import { createPhoneStandIn, type PhoneStandIn } from './phoneStandIn';
+import { createFakeLocation, type GpsDelivery, type FakeLocation } from './fakeLocation';
+import { createFakePhone, type FakePhone } from './fakePhone';
 import { createRidePlayer, type RidePlayer } from './ridePlayer';
-import { createStorageStandIn, type StorageStandIn } from './storageStandIn';
+import { createFakeStorage, type FakeStorage } from './fakeStorage';
 import type { VirtualClock } from './virtualClock';
 
-/** The bike and the phone, which every feature's stand-ins observe. */
-export interface SimulatedWorld {
+/** The bike and the phone, which every feature's fakes observe. */
+export interface SimulationContext {
   clock: VirtualClock;
   player: RidePlayer;
-  phone: PhoneStandIn;
-  location: LocationStandIn;
-  storage: StorageStandIn;
+  phone: FakePhone;
+  location: FakeLocation;
+  storage: FakeStorage;
 }
 
-export interface WorldOptions {
+export interface SimulationOptions {
   clock: VirtualClock;
   ride: Ride;
   gpsDelivery: GpsDelivery;
   fileStore: FileStore;
 }
 
-export function createWorld({ clock, ride, gpsDelivery, fileStore }: WorldOptions): SimulatedWorld {
+export function createSimulationContext({ clock, ride, gpsDelivery, fileStore }: SimulationOptions): SimulationContext {
   const player = createRidePlayer(clock, ride);
-  const phone = createPhoneStandIn();
-  const location = createLocationStandIn(clock, player, phone.lifecycle, gpsDelivery);
+  const phone = createFakePhone();
+  const location = createFakeLocation(clock, player, phone.lifecycle, gpsDelivery);
   // A rider changes a permission in a system dialog or in the settings app, and then returns.
   location.store.subscribe(({ permission }, previous) => {
     if (permission === previous.permission || !phone.lifecycle.getState().isForeground) return;
     phone.lifecycle.setState({ isForeground: false });
     phone.lifecycle.setState({ isForeground: true });
   });
-  return { clock, player, phone, location, storage: createStorageStandIn(fileStore) };
+  return { clock, player, phone, location, storage: createFakeStorage(fileStore) };
 }

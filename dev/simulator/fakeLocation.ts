@@ -26,18 +26,18 @@ export interface LocationState extends GpsDelivery {
   isBackgroundEnabled: boolean;
 }
 
-export interface LocationStandIn {
+export interface FakeLocation {
   port: LocationSource;
   store: StoreApi<LocationState>;
   getWatcherCount: () => number;
 }
 
-export function createLocationStandIn(
+export function createFakeLocation(
   clock: Clock,
   player: RidePlayer,
   lifecycle: AppLifecycle,
   delivery: GpsDelivery,
-): LocationStandIn {
+): FakeLocation {
   const store = createStore<LocationState>(() => ({
     ...delivery,
     permission: 'granted',

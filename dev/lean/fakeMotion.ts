@@ -6,7 +6,7 @@ import { createEmitter } from '../../src/core/runtime/subscription';
 import type { MotionSample, MotionSource, ScreenRotationDeg } from '../../src/core/telemetry/motion';
 import { RAD_PER_DEG } from '../../src/core/telemetry/units';
 import { IDLE_RPM } from '../ride/generateRide';
-import type { SimulatedWorld } from '../simulator/world';
+import type { SimulationContext } from '../simulator/simulationContext';
 import { FLAT_AXES, rotateFrame, rotateSample } from './rotation';
 
 const TILT_RATE_DEG_PER_SEC = 90;
@@ -33,7 +33,7 @@ export interface MotionState {
   hasSensorData: boolean;
 }
 
-export interface MotionStandIn {
+export interface FakeMotion {
   port: MotionSource;
   store: StoreApi<MotionState>;
   getWatcherCount: () => number;
@@ -61,7 +61,7 @@ function createParkedMotion(): (sample: MotionSample, state: MotionState) => Mot
   };
 }
 
-export function createMotionStandIn({ player, phone }: SimulatedWorld): MotionStandIn {
+export function createFakeMotion({ player, phone }: SimulationContext): FakeMotion {
   const store = createStore<MotionState>(() => ({
     mount: 'flat',
     hasSlipped: false,
