@@ -42,7 +42,7 @@ export async function timeFileLaps(filePath: string, gate?: GatePlacement): Prom
 
 function formatReport({ gate, laps }: LapReport): string {
   if (gate === null)
-    return 'No laps: the positions in this file do not go around a circuit. If they should, pass --gate.';
+    return 'No laps: the positions in this file do not go around a track. If they should, pass --gate.';
   const gateText = [gate.latitudeDeg, gate.longitudeDeg, gate.headingDeg, gate.halfWidthM].join(',');
   return [`Gate  ${gateText}`, `Laps  ${laps.length}`, ...formatLapLines(laps)].join('\n');
 }

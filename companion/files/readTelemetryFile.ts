@@ -31,6 +31,6 @@ export async function readClassifiedFile(filePath: string): Promise<TelemetryFil
   const file = await readNamedTelemetryFile(filePath);
   const { log } = file;
   if (file.hasLapKinds || log.laps.length === 0) return file;
-  const { adoptLoggerLaps } = await import('../../src/core/timing/circuits/loggerLaps');
+  const { adoptLoggerLaps } = await import('../../src/core/timing/tracks/loggerLaps');
   return { ...file, log: { ...log, laps: [...(adoptLoggerLaps(log) ?? log).laps] } };
 }

@@ -4,12 +4,12 @@ import { interpolateColumn, type Interpolator } from '../../src/core/telemetry/l
 import { MAX_FIX_GAP_MS } from '../../src/core/telemetry/sample';
 import { findFloorIndex, type FixColumns } from '../../src/core/telemetry/telemetryLog';
 import { createOutlierFilter } from '../../src/core/timing/gates/outlierFilter';
-import { getTimingFix, type TrackPoint } from '../../src/core/timing/gates/trackPoint';
+import { getTimingFix, type TimingPoint } from '../../src/core/timing/gates/timingPoint';
 import { createDeltaFollower } from '../../src/core/timing/live/deltaFollower';
 import { buildLapPath } from '../../src/core/timing/paths/lapPath';
 
-function listLapPoints(fixes: FixColumns, { startMs, durationMs }: LapInterval): TrackPoint[] {
-  const points: TrackPoint[] = [];
+function listLapPoints(fixes: FixColumns, { startMs, durationMs }: LapInterval): TimingPoint[] {
+  const points: TimingPoint[] = [];
   const pushFix = createOutlierFilter((point) => points.push(point));
   for (let index = findFloorIndex(fixes.timeMs, startMs) + 1; fixes.timeMs[index] <= startMs + durationMs; index++) {
     pushFix(getTimingFix(fixes, index));

@@ -29,7 +29,7 @@ export function listAvailableGaugeIds(log: TelemetryLog): GaugeId[] {
   return GAUGE_IDS.filter((id) => isAvailable[id]);
 }
 
-/** The best lap when a gate timed it, since that is the whole circuit without the paddock. Otherwise every fix. */
+/** The best lap when a gate timed it, since that is the whole track without the paddock. Otherwise every fix. */
 export function selectTrack({ fixes, laps }: TelemetryLog): GeoPath {
   const bestLap = findBestLap(laps);
   if (bestLap?.source !== 'automatic') return fixes;

@@ -4,7 +4,7 @@ import { computeHeadingDeg, createLocalProjection, type GeoPoint } from '../../s
 import type { Gate } from '../../src/core/telemetry/lap';
 import { findFloorIndex } from '../../src/core/telemetry/telemetryLog';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../../src/core/telemetry/units';
-import { buildCenterline, BUILT_IN_CORNERS, type Corner } from './circuit';
+import { buildCenterline, BUILT_IN_CORNERS, type Corner } from './track';
 import { createRandom } from './random';
 import { buildTrajectory, type GetCornerPace, type Trajectory } from './trajectory';
 

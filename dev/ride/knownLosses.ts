@@ -1,4 +1,4 @@
-import { buildCenterline, BUILT_IN_CORNERS } from './circuit';
+import { buildCenterline, BUILT_IN_CORNERS } from './track';
 import { generateRide, type GeneratedRide } from './generateRide';
 import { createRandom } from './random';
 import { buildTrajectory, type GetCornerPace } from './trajectory';

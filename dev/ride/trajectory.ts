@@ -1,6 +1,6 @@
 import { clampValue } from '../../src/core/runtime/clampValue';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../../src/core/telemetry/units';
-import type { Centerline } from './circuit';
+import type { Centerline } from './track';
 import type { Random } from './random';
 
 const MAX_LATERAL_MPS2 = GRAVITY_MPS2 * Math.tan(42 * RAD_PER_DEG);

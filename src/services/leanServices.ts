@@ -2,7 +2,7 @@ import { createLeanMonitor, type LeanMonitor } from '../core/lean/leanMonitor';
 import { createMotionFeed } from '../core/lean/motionFeed';
 import { createRawLogLibrary, type RawLogLibrary } from '../core/lean/rawLogFiles';
 import { rawLogSettingsSchema, startRawLog, type RawLogSettings } from '../core/lean/rawLogRecorder';
-import { trackSessionZero } from '../core/lean/sessionZero';
+import { recordSessionZero } from '../core/lean/sessionZero';
 import { createZeroHold, type ZeroHold } from '../core/lean/zeroHold';
 import type { SettingsGroup } from '../core/runtime/settings';
 import type { BasePorts } from './baseServices';
@@ -22,7 +22,7 @@ export function createLeanServices(ports: BasePorts, services: SharedServices): 
   const rawLogSettings = services.openSettings('rawLog', rawLogSettingsSchema);
 
   services.recorder.addHook(leanMonitor.resetPeak);
-  services.recorder.addHook(({ session }) => trackSessionZero(dependencies, session.id));
+  services.recorder.addHook(({ session }) => recordSessionZero(dependencies, session.id));
   services.recorder.addHook((recording) =>
     rawLogSettings.store.getState().isEnabled ? startRawLog(dependencies, recording) : undefined,
   );

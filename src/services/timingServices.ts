@@ -1,15 +1,15 @@
 import { subscribeWhile, type ReadonlyStore } from '../core/runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../core/runtime/subscription';
 import { subscribeWhileForeground } from '../core/runtime/whileForeground';
-import type { CircuitRepository } from '../core/timing/circuits/circuit';
-import { createCircuitEditor, type CircuitEditor } from '../core/timing/circuits/circuitEditor';
-import { loadPersonalBestPath } from '../core/timing/circuits/personalBestPath';
-import { createSessionTiming, type SessionTiming } from '../core/timing/circuits/sessionTiming';
+import type { TrackRepository } from '../core/timing/tracks/track';
+import { createTrackEditor, type TrackEditor } from '../core/timing/tracks/trackEditor';
+import { loadPersonalBestPath } from '../core/timing/tracks/personalBestPath';
+import { createSessionTiming, type SessionTiming } from '../core/timing/tracks/sessionTiming';
 import { recordAutomatically } from '../core/timing/live/automaticRecording';
 import { createAutomaticTiming, type AutomaticTiming } from '../core/timing/live/automaticTiming';
 import { announceLaps, type Speech } from '../core/timing/live/lapAnnouncer';
 import type { LiveDeltaState } from '../core/timing/live/liveDeltaState';
-import { createCircuitRepository } from '../storage/circuitRepository';
+import { createTrackRepository } from '../storage/trackRepository';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
 
@@ -18,8 +18,8 @@ export interface TimingPorts {
 }
 
 export interface TimingServices extends TimingPorts {
-  circuits: CircuitRepository;
-  circuitEditor: CircuitEditor;
+  tracks: TrackRepository;
+  trackEditor: TrackEditor;
   sessionTiming: SessionTiming;
   automaticTiming: AutomaticTiming;
   liveDeltaStore: ReadonlyStore<LiveDeltaState>;
@@ -29,16 +29,16 @@ export interface TimingServices extends TimingPorts {
 }
 
 export function createTimingServices(ports: BasePorts & TimingPorts, services: SharedServices): TimingServices {
-  const circuits = createCircuitRepository(ports.database);
+  const tracks = createTrackRepository(ports.database);
   const settings = services.timingSettings.store;
-  const dependencies = { ...ports, ...services, circuits, settings };
+  const dependencies = { ...ports, ...services, tracks, settings };
   const automaticTiming = createAutomaticTiming({
     ...dependencies,
     onFix: services.fixFeed.onFix,
-    loadPersonalBestPath: (circuitId, vehicleId) => loadPersonalBestPath(dependencies, circuitId, vehicleId),
+    loadPersonalBestPath: (trackId, vehicleId) => loadPersonalBestPath(dependencies, trackId, vehicleId),
   });
   const sessionTiming = createSessionTiming({ ...dependencies, takeLiveResult: automaticTiming.takeLiveResult });
-  const circuitEditor = createCircuitEditor({ ...dependencies, sessionTiming });
+  const trackEditor = createTrackEditor({ ...dependencies, sessionTiming });
   const keepSensorsRunning = (): Unsubscribe =>
     combineSubscriptions(services.sensorReferences.acquire(), services.sessionModeReferences.acquire());
 
@@ -56,12 +56,12 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
         ),
     ),
   );
-  void circuitEditor.resumeRetiming();
+  void trackEditor.resumeRetiming();
 
   return {
     speech: ports.speech,
-    circuits,
-    circuitEditor,
+    tracks,
+    trackEditor,
     sessionTiming,
     automaticTiming,
     liveDeltaStore: automaticTiming.deltaStore,

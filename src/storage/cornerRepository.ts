@@ -3,11 +3,11 @@ import type { SqlDatabase } from './sqlDatabase';
 
 export function createCornerRepository({ executeSql }: SqlDatabase): CornerRepository {
   return {
-    findCorners: (circuitId) =>
-      executeSql<{ cornersJson: string }>('SELECT cornersJson FROM circuitCorners WHERE circuitId = ?', [
-        circuitId,
-      ]).map(({ cornersJson }) => JSON.parse(cornersJson) as SavedCorner[])[0] ?? null,
-    insertCorners: (circuitId, corners) =>
-      void executeSql('INSERT OR IGNORE INTO circuitCorners VALUES (?, ?)', [circuitId, JSON.stringify(corners)]),
+    findCorners: (trackId) =>
+      executeSql<{ cornersJson: string }>('SELECT cornersJson FROM trackCorners WHERE trackId = ?', [trackId]).map(
+        ({ cornersJson }) => JSON.parse(cornersJson) as SavedCorner[],
+      )[0] ?? null,
+    insertCorners: (trackId, corners) =>
+      void executeSql('INSERT OR IGNORE INTO trackCorners VALUES (?, ?)', [trackId, JSON.stringify(corners)]),
   };
 }

@@ -10,7 +10,14 @@ type Migration = readonly string[];
 /** Entry n takes the schema from version n to n + 1. Never edit a released entry: append one. */
 export const MIGRATIONS: readonly Migration[] = [
   [...SESSION_TABLES, ...SETTINGS_TABLES, ...DEVICE_TABLES, ...CIRCUIT_TABLES, ...CORNER_TABLES],
-  [`UPDATE settings SET valuesJson = replace(valuesJson, '"shouldKeepTrying":', '"isRetryUnlimited":')`],
+  [
+    `UPDATE settings SET valuesJson = replace(valuesJson, '"shouldKeepTrying":', '"isRetryUnlimited":')`,
+    'ALTER TABLE circuits RENAME TO tracks',
+    'ALTER TABLE circuitCorners RENAME TO trackCorners',
+    'ALTER TABLE trackCorners RENAME COLUMN circuitId TO trackId',
+    'ALTER TABLE sessions RENAME COLUMN circuitId TO trackId',
+    'CREATE INDEX tracksByPosition ON tracks (latitudeDeg, longitudeDeg)',
+  ],
 ];
 
 /** Each migration commits together with its version, so an interrupted one runs again from its start. */

@@ -1,22 +1,22 @@
 import type { HistoryEntry, SessionHistory } from '../core/analysis/sessionHistory';
 import type { Session } from '../core/recording/session';
-import { PERSONAL_LAPS_SQL } from './circuitRepository';
+import { PERSONAL_LAPS_SQL } from './trackRepository';
 import type { SqlDatabase } from './sqlDatabase';
 
 export function createSessionHistoryRepository({ executeSql }: SqlDatabase): SessionHistory {
   return {
-    listCircuitHistory: (circuitId, vehicleId, maxCount) =>
+    listTrackHistory: (trackId, vehicleId, maxCount) =>
       executeSql<HistoryEntry>(
         `SELECT sessions.*, MIN(laps.durationMs) AS countedBestLapMs
          ${PERSONAL_LAPS_SQL}
          GROUP BY id ORDER BY startedAt DESC, id DESC LIMIT ?`,
-        [circuitId, vehicleId, maxCount],
+        [trackId, vehicleId, maxCount],
       ),
-    listOtherSessions: ({ id, circuitId }, maxCount) =>
+    listOtherSessions: ({ id, trackId }, maxCount) =>
       executeSql<Session>(
         `SELECT * FROM sessions WHERE id != ? AND lapCount > 0 AND state != 'recording'
-         ORDER BY IFNULL(circuitId = ?, 0) DESC, startedAt DESC, id DESC LIMIT ?`,
-        [id, circuitId, maxCount],
+         ORDER BY IFNULL(trackId = ?, 0) DESC, startedAt DESC, id DESC LIMIT ?`,
+        [id, trackId, maxCount],
       ),
   };
 }

@@ -30,7 +30,7 @@ test('a debrief leads to the corner’s charts, and on to the laps of other sess
   await recordSession(app, { name: 'Afternoon', durationMs: 420_000 });
   await app.openSession('Afternoon');
 
-  await test.step('the note appears in the circuit’s history', async () => {
+  await test.step('the note appears in the track’s history', async () => {
     await app.pressControl('Add tires and settings');
     await page.getByRole('textbox').fill('Rear 1.7 bar');
     await app.pressControl('Save');
@@ -77,10 +77,10 @@ test('a debrief leads to the corner’s charts, and on to the laps of other sess
     expect(await getCursorM()).toBeGreaterThan(startM + 40);
   });
 
-  await test.step('a lap of another session is compared, unless it is from another circuit', async () => {
+  await test.step('a lap of another session is compared, unless it is from another track', async () => {
     await page.getByRole('button', { name: 'Against lap' }).click();
     await compareWithSession(page, 'Elsewhere');
-    await expect(page.getByRole('alert')).toContainText('not a whole lap of this circuit');
+    await expect(page.getByRole('alert')).toContainText('not a whole lap of this track');
     await expect(page.getByRole('group', { name: 'Delta' })).toBeHidden();
     await page.getByRole('button', { name: 'Elsewhere' }).click();
     await compareWithSession(page, 'Morning');

@@ -21,7 +21,7 @@ test('a new user who only presses REC sees laps, a best lap and a delta, and can
   const lapRows = app.screen.getByRole('row');
   await expect(lapRows.filter({ hasText: 'Excluded' })).toContainText('Lap 2');
 
-  await app.pressControl('Name circuit');
+  await app.pressControl('Name track');
   await app.screen.getByRole('textbox', { name: 'Name', exact: true }).fill('Val de Vienne');
   await app.screen.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   await expect(app.getText(/^Val de Vienne$/)).toBeVisible();

@@ -17,8 +17,8 @@ test('imports a logger’s file after a refused one, and shares it without the t
   await importFile('Track day.csv', formatRaceBoxCsv(addTripHome(logRide(generateRide({ lapCount: 2 }), 5))));
   await expect(app.getControl('Share file')).toBeVisible();
   await app.pressControl('Share file');
-  await expect(app.getText('Share only the circuit?')).toBeVisible();
-  const trimmedFile = await app.shareFile('Circuit only');
+  await expect(app.getText('Share only the track?')).toBeVisible();
+  const trimmedFile = await app.shareFile('Track only');
   expect(trimmedFile.fileName).toBe('Track day.SRT');
 
   await app.settleLayout();
@@ -40,10 +40,10 @@ test('STOP after the trip home offers a trimmed copy, and the offer survives a r
   await app.pressControl('REC');
   await app.fastForward(280_000);
   await app.pressControl('STOP');
-  await expect(app.getText('Share only the circuit?')).toBeVisible();
+  await expect(app.getText('Share only the track?')).toBeVisible();
   await page.setViewportSize(VIEWPORTS.landscape);
   await app.settleLayout();
-  const blockCount = (await app.shareFile('Circuit only')).text.match(/-->/g).length;
+  const blockCount = (await app.shareFile('Track only')).text.match(/-->/g).length;
   expect(blockCount).toBeGreaterThan(2000);
   expect(blockCount).toBeLessThan(2500);
 });

@@ -8,7 +8,7 @@ import { createServices } from '../../src/services/createServices';
 
 let shortRide;
 
-/** The built-in circuit with three whole laps. */
+/** The built-in track with three whole laps. */
 export function getShortRide() {
   return (shortRide ??= generateRide({ lapCount: 3 }));
 }

@@ -5,7 +5,7 @@ import { RAD_PER_DEG } from '../telemetry/units';
 import { wrapCornerShape, type CornerShape } from './corners';
 import type { Course } from './course';
 
-/** The smoothing length grows with the circuit, from a kart track's to a Grand Prix circuit's. */
+/** The smoothing length grows with the track, from a kart track's to a Grand Prix track's. */
 const SMOOTHING = { lengthFraction: 1 / 180, minM: 5, maxM: 20 } as const;
 /** A bend whose radius is more than this many smoothing lengths is a straight. */
 const MAX_RADIUS_FACTOR = 25;

@@ -10,7 +10,7 @@ import type { Course } from './course';
 /** Covers a braking point before the line, and an early or late LAP press. */
 const MARGIN_MS = 8000;
 const MAX_LENGTH_ERROR_FRACTION = 0.1;
-/** A lap with more of its distance away from the course is on another circuit or layout. */
+/** A lap with more of its distance away from the course is on another track or layout. */
 const MAX_OFF_COURSE_FRACTION = 0.05;
 
 /** A lap and MARGIN_MS on each side of it, at equal time intervals. */

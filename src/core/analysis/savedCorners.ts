@@ -15,9 +15,9 @@ export interface SavedCorner {
 
 /** Every method throws on a database error. */
 export interface CornerRepository {
-  findCorners: (circuitId: string) => SavedCorner[] | null;
-  /** Does nothing when the circuit already has corners. */
-  insertCorners: (circuitId: string, corners: readonly SavedCorner[]) => void;
+  findCorners: (trackId: string) => SavedCorner[] | null;
+  /** Does nothing when the track already has corners. */
+  insertCorners: (trackId: string, corners: readonly SavedCorner[]) => void;
 }
 
 export function buildSavedCorner({ path, stepM }: Course, { direction, apexIndex, arc }: CornerShape): SavedCorner {

@@ -65,13 +65,13 @@ function addCornerPasses(layout: CourseLayout, trace: LapTrace): AnalyzedLap {
   return { ...trace, passes: measureCornerPasses(layout, layout.corners, trace) };
 }
 
-/** Measures a lap of any session on `layout`. Returns null when it is not a whole lap of that circuit. */
+/** Measures a lap of any session on `layout`. Returns null when it is not a whole lap of that track. */
 export function analyzeLap(layout: CourseLayout, log: TelemetryLog, lap: Lap): AnalyzedLap | null {
   const trace = traceLap(layout, log, lap);
   return trace && addCornerPasses(layout, trace);
 }
 
-/** Yields to the event loop between laps. Resolves to null when the session has no whole lap of a circuit. */
+/** Yields to the event loop between laps. Resolves to null when the session has no whole lap of a track. */
 export async function analyzeSession(
   log: TelemetryLog,
   laps: readonly Lap[],

@@ -6,11 +6,11 @@ import type { TelemetryLog } from '../telemetry/telemetryLog';
 import { buildSavedCorner, type CornerRepository } from './savedCorners';
 import { analyzeSession, type SessionAnalysis } from './sessionAnalysis';
 
-/** The mean line of fewer laps is too noisy to fix a circuit's corners. */
+/** The mean line of fewer laps is too noisy to fix a track's corners. */
 const MIN_SAVED_LAP_COUNT = 3;
 
 export type AnalyzeStoredSession = (
-  input: Pick<Session, 'circuitId'> & { log: TelemetryLog; laps: readonly Lap[] },
+  input: Pick<Session, 'trackId'> & { log: TelemetryLog; laps: readonly Lap[] },
   onProgress?: (fraction: number) => void,
 ) => Promise<SessionAnalysis | null>;
 
@@ -20,21 +20,19 @@ interface SessionAnalyzerDependencies {
   logger: Logger;
 }
 
-/** The first analysis of a circuit fixes its corners, so that a turn has the same number in every session. */
+/** The first analysis of a track fixes its corners, so that a turn has the same number in every session. */
 export function createSessionAnalyzer({
   clock,
   cornerRepository,
   logger,
 }: SessionAnalyzerDependencies): AnalyzeStoredSession {
-  return async ({ circuitId, log, laps }, onProgress) => {
-    const savedCorners = circuitId === null ? null : cornerRepository.findCorners(circuitId);
+  return async ({ trackId, log, laps }, onProgress) => {
+    const savedCorners = trackId === null ? null : cornerRepository.findCorners(trackId);
     const analysis = await analyzeSession(log, laps, { clock, savedCorners, onProgress });
-    if (analysis === null || circuitId === null || savedCorners !== null) return analysis;
+    if (analysis === null || trackId === null || savedCorners !== null) return analysis;
     if (analysis.laps.filter(({ lap }) => lap.kind === 'timed').length >= MIN_SAVED_LAP_COUNT) {
       const corners = analysis.layout.corners.map((corner) => buildSavedCorner(analysis.layout, corner));
-      runIsolated(logger, `Saving the corners of ${circuitId}`, () =>
-        cornerRepository.insertCorners(circuitId, corners),
-      );
+      runIsolated(logger, `Saving the corners of ${trackId}`, () => cornerRepository.insertCorners(trackId, corners));
     }
     return analysis;
   };

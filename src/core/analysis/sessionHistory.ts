@@ -14,7 +14,7 @@ export interface HistoryEntry extends Session {
 /** Every method throws on a database error. */
 export interface SessionHistory {
   /** The sessions that have a lap that counts for the personal best, newest first. */
-  listCircuitHistory: (circuitId: string | null, vehicleId: string, maxCount: number) => HistoryEntry[];
-  /** The other sessions that have laps: those on `session`'s circuit first, each group newest first. */
+  listTrackHistory: (trackId: string | null, vehicleId: string, maxCount: number) => HistoryEntry[];
+  /** The other sessions that have laps: those on `session`'s track first, each group newest first. */
   listOtherSessions: (session: Session, maxCount: number) => Session[];
 }

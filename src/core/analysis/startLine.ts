@@ -5,7 +5,7 @@ import type { FixColumns } from '../telemetry/telemetryLog';
 
 const HEADING_INTERVAL_MS = 500;
 
-/** Where the best lap began. For pressed laps and a logger's laps, that is not the circuit's gate. */
+/** Where the best lap began. For pressed laps and a logger's laps, that is not the track's gate. */
 export function findStartLine(fixes: FixColumns, laps: readonly Lap[]): GatePlacement | null {
   const lap = findBestLap(laps);
   const start = lap && interpolatePosition(fixes, lap.startMs);

@@ -9,7 +9,7 @@ const MAX_POINT_COUNT = 2000;
 const MAX_ACCURACY_M = 30;
 /** A new path repaints the map's static layer. */
 const MIN_PATH_INTERVAL_MS = 1000;
-/** A manual lap is a circuit only if it ends near its start, in absolute terms and relative to its length. */
+/** A manual lap is a track only if it ends near its start, in absolute terms and relative to its length. */
 const MAX_CLOSING_GAP = { distanceM: 200, lengthRatio: 0.15 };
 
 /** Returns the path to draw. It is the same object until the path changes. */
@@ -22,7 +22,7 @@ function createPath(points: readonly GeoPoint[]): GeoPath {
   };
 }
 
-function findCircuit(fixes: readonly GnssFix[], { kind, startMs, durationMs }: Lap): GeoPath | null {
+function findTrack(fixes: readonly GnssFix[], { kind, startMs, durationMs }: Lap): GeoPath | null {
   const points = fixes.filter(({ timeMs }) => timeMs >= startMs && timeMs <= startMs + durationMs);
   if (kind !== 'timed' || points.length < 3) return null;
   const lengthM = points.slice(1).reduce((sum, point, index) => sum + measureDistanceM(points[index], point), 0);
@@ -37,7 +37,7 @@ export function createLiveTrack(): UpdateLiveTrack {
   let path = createPath([]);
   let pathTimeMs = -Infinity;
   let checkedLap: Lap | undefined;
-  let circuit: GeoPath | null = null;
+  let track: GeoPath | null = null;
 
   function addFix(fix: GnssFix): void {
     const lastFix = fixes.at(-1);
@@ -55,10 +55,10 @@ export function createLiveTrack(): UpdateLiveTrack {
   }
 
   return (fix, lastLap) => {
-    if (circuit !== null) return circuit;
+    if (track !== null) return track;
     if (fix !== null) addFix(fix);
-    if (lastLap !== undefined && lastLap !== checkedLap) circuit = findCircuit(fixes, lastLap);
+    if (lastLap !== undefined && lastLap !== checkedLap) track = findTrack(fixes, lastLap);
     checkedLap = lastLap;
-    return circuit ?? path;
+    return track ?? path;
   };
 }

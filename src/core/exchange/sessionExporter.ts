@@ -6,12 +6,12 @@ import type { ReadSessionLog } from '../recording/sessionLogReader';
 import type { Clock } from '../runtime/clock';
 import type { EnqueueTask } from '../runtime/taskQueue';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
-import { trimToCircuit } from './circuitTrim';
+import { trimToTrack } from './trackTrim';
 
 /** A share that is ready to go. Each function writes a file and opens the share sheet. */
 export interface PreparedShare {
   shareWhole: () => Promise<void>;
-  /** Null unless the recording continues away from its circuit. */
+  /** Null unless the recording continues away from its track. */
   trimmed: { removedMs: number; share: () => Promise<void> } | null;
 }
 
@@ -38,13 +38,13 @@ export function createSessionExporter(dependencies: SessionExporterDependencies)
   return {
     async prepareShare(session, format, { onProgress, loadedLog } = {}) {
       const shareRecording = (): Promise<void> => sessionLibrary.shareRecording(session);
-      if (format === 'srt' && loadedLog && trimToCircuit(loadedLog) === null)
+      if (format === 'srt' && loadedLog && trimToTrack(loadedLog) === null)
         return { shareWhole: shareRecording, trimmed: null };
       // The file, not a screen's copy of it, has the current gate and lap keys.
       const log = await enqueueSessionTask(session.id, () =>
         readSessionLog(session.filePath, (fraction) => onProgress?.(fraction / 2)),
       );
-      const trimmed = trimToCircuit(log);
+      const trimmed = trimToTrack(log);
       const { buildDocument, ...fileType } = LOG_WRITERS[format];
       const shareLog = (sharedLog: TelemetryLog): Promise<void> =>
         sessionLibrary.shareCopy(session, {

@@ -5,7 +5,7 @@ export type InputFormat = 'srt' | 'csv' | 'gpx' | 'vbo' | 'nmea';
 
 export interface TelemetryFile {
   log: TelemetryLog;
-  /** The name of the session or its circuit, when the file has one. */
+  /** The name of the session or its track, when the file has one. */
   name: string | null;
   /** True when `log.startEpochMs` is a local time of an unknown zone, read as UTC. */
   isStartLocal: boolean;

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../runtime/subscription';
 import { selectActiveLeanZero, type Vehicles } from '../vehicles/vehicles';
 
 /** Keeps a session's `leanZeroOffsetDeg` equal to that of the latest zero that it was recorded with. */
-export function trackSessionZero(
+export function recordSessionZero(
   { sessions, vehicles, logger }: { sessions: SessionRepository; vehicles: Vehicles; logger: Logger },
   sessionId: string,
 ): Unsubscribe {

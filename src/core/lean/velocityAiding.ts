@@ -7,7 +7,7 @@ import { MEASUREMENT_NOISE, SPEED_SIGMA_MPS } from './leanNoise';
 
 /** Outlasts one missed fix at 1 Hz. */
 const MAX_SPEED_AGE_MS = 3000;
-/** Faster than any motorcycle on a circuit. */
+/** Faster than any motorcycle on a track. */
 const MAX_SPEED_MPS = 125;
 /** A speed whose error exceeds both of these is from a bad fix. */
 const SPEED_GATE = { sigmas: 4, minMps: 5 } as const;

@@ -23,7 +23,7 @@ export interface Session {
   leanZeroOffsetDeg: number | null;
   obdAdapterId: string | null;
   vehicleId: string | null;
-  circuitId: string | null;
+  trackId: string | null;
   note: string;
 }
 

@@ -88,7 +88,7 @@ export function buildNewSession(
     leanZeroOffsetDeg: null,
     obdAdapterId: null,
     vehicleId: null,
-    circuitId: null,
+    trackId: null,
     note: '',
   };
 }

@@ -2,7 +2,7 @@ import type { GeoPoint } from './geodesy';
 
 /**
  * Only a `timed` lap can be the best. `partial` is a lap that FINISH closed within the minimum lap time, or one that
- * left out part of the circuit. `poorGps` is a whole lap whose start or end has too inaccurate a position.
+ * left out part of the track. `poorGps` is a whole lap whose start or end has too inaccurate a position.
  * A kind's array index is its `last_lap_kind` code in SRT files: append, never reorder.
  */
 export const LAP_KINDS = ['timed', 'out', 'in', 'pit', 'gpsGap', 'partial', 'excluded', 'poorGps'] as const;

@@ -17,7 +17,7 @@ function SessionAnalysisLoader({ session }: { session: Session }): ReactNode {
       {state.status === 'loaded' ? (
         <EmptyState
           icon="route"
-          text="Analysis needs one whole lap of a circuit with GPS, and this session has none. Press REC before you ride out: the laps are then timed for you."
+          text="Analysis needs one whole lap of a track with GPS, and this session has none. Press REC before you ride out: the laps are then timed for you."
         />
       ) : (
         <UnloadedSession state={state} />

@@ -45,8 +45,8 @@ export function OtherSessions({ session, onOpenSession, onSelect }: OtherSession
     return (
       <AppText>No other session has laps. To compare with a friend, import their file on the Sessions screen.</AppText>
     );
-  const isOnOtherCircuit = ({ circuitId }: Session): boolean =>
-    circuitId !== null && session.circuitId !== null && circuitId !== session.circuitId;
+  const isOnOtherTrack = ({ trackId }: Session): boolean =>
+    trackId !== null && session.trackId !== null && trackId !== session.trackId;
   return (
     <View>
       {personalBest !== null && personalBest.session.id !== session.id && (
@@ -61,7 +61,7 @@ export function OtherSessions({ session, onOpenSession, onSelect }: OtherSession
         <SessionOption
           key={other.id}
           title={other.name}
-          caption={isOnOtherCircuit(other) ? 'Another circuit' : formatSessionDate(other)}
+          caption={isOnOtherTrack(other) ? 'Another track' : formatSessionDate(other)}
           lapMs={other.bestLapMs}
           onPress={() => onOpenSession(other)}
         />

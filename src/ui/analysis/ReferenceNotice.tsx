@@ -21,7 +21,7 @@ export function ReferenceNotice({
         <AppText variant="caption" color="warning" role="alert">
           {referenceLogState.status === 'failed'
             ? 'The other session’s file could not be read. Choose another lap.'
-            : 'That is not a whole lap of this circuit, in this layout and direction. Choose another lap.'}
+            : 'That is not a whole lap of this track, in this layout and direction. Choose another lap.'}
         </AppText>
       )}
     </View>

@@ -10,7 +10,7 @@ export interface LapSelection {
   selected: AnalyzedLap;
   /** The lap to compare with. Null when there is no other lap to offer. */
   referenceChoice: SessionLap | null;
-  /** Null until the chosen lap is read, and when it is not a lap of this circuit. */
+  /** Null until the chosen lap is read, and when it is not a lap of this track. */
   reference: AnalyzedLap | null;
   /** Null unless the chosen lap is from another session. */
   referenceLogState: SessionLogState | null;

@@ -9,17 +9,17 @@ export interface SessionLap {
   lap: Lap;
 }
 
-/** The personal best on the session's circuit with the session's vehicle. */
-export function usePersonalBest({ circuitId, vehicleId }: Session): SessionLap | null {
+/** The personal best on the session's track with the session's vehicle. */
+export function usePersonalBest({ trackId, vehicleId }: Session): SessionLap | null {
   return useSessionQuery(
     useCallback(
-      ({ circuits, sessions, vehicles }) => {
-        if (circuitId === null) return null;
-        const lap = circuits.findPersonalBest(circuitId, vehicleId ?? vehicles.getActiveVehicle().id);
+      ({ tracks, sessions, vehicles }) => {
+        if (trackId === null) return null;
+        const lap = tracks.findPersonalBest(trackId, vehicleId ?? vehicles.getActiveVehicle().id);
         const session = lap && sessions.findSession(lap.sessionId);
         return lap && session && { session, lap };
       },
-      [circuitId, vehicleId],
+      [trackId, vehicleId],
     ),
   );
 }

@@ -15,7 +15,7 @@ type AnalysisState =
   | { status: 'failed' };
 
 /** Analyzes again when the laps change, and keeps the earlier result meanwhile. */
-export function useSessionAnalysis({ id, filePath, circuitId }: Session): AnalysisState {
+export function useSessionAnalysis({ id, filePath, trackId }: Session): AnalysisState {
   const { analyzeStoredSession, logger } = useServices();
   const laps = useSessionQuery(useCallback(({ sessions }) => sessions.listLaps(id), [id]));
   const logState = useSessionLog(filePath);
@@ -31,7 +31,7 @@ export function useSessionAnalysis({ id, filePath, circuitId }: Session): Analys
     }
     const reportProgress = (fraction: number): void =>
       updateState({ status: 'loading', fraction: READING_FRACTION + (1 - READING_FRACTION) * fraction });
-    analyzeStoredSession({ circuitId, log, laps }, reportProgress).then(
+    analyzeStoredSession({ trackId, log, laps }, reportProgress).then(
       (analysis) => updateState({ status: 'loaded', analysis }),
       (error: unknown) => {
         logger.error(`Analyzing session ${id} failed`, error);
@@ -41,7 +41,7 @@ export function useSessionAnalysis({ id, filePath, circuitId }: Session): Analys
     return () => {
       isCancelled = true;
     };
-  }, [id, circuitId, log, laps, analyzeStoredSession, logger]);
+  }, [id, trackId, log, laps, analyzeStoredSession, logger]);
 
   if (logState.status === 'loading') return { status: 'loading', fraction: READING_FRACTION * logState.fraction };
   return logState.status === 'failed' ? logState : state;

@@ -25,7 +25,7 @@ export function TrimDialog(props: TrimDialogProps): ReactNode {
   const { removedMs, progressFraction, onShareTrimmed, onShareWhole, onDismiss } = props;
   const choices = (
     <>
-      <Button variant="filled" icon="content-cut" label="Circuit only" onPress={onShareTrimmed} />
+      <Button variant="filled" icon="content-cut" label="Track only" onPress={onShareTrimmed} />
       <ButtonRow>
         <Button label="Cancel" onPress={onDismiss} />
         <Button label="Whole recording" onPress={onShareWhole} />
@@ -34,14 +34,14 @@ export function TrimDialog(props: TrimDialogProps): ReactNode {
   );
   return (
     <Dialog
-      title="Share only the circuit?"
+      title="Share only the track?"
       onDismiss={onDismiss}
       buttons={
         progressFraction === null ? choices : <ProgressBar label="Preparing the file" fraction={progressFraction} />
       }
     >
       <AppText>
-        {formatTimeAway(removedMs)} of this recording are away from the circuit, and show where you went and how fast.
+        {formatTimeAway(removedMs)} of this recording are away from the track, and show where you went and how fast.
         Your own copy stays whole.
       </AppText>
     </Dialog>

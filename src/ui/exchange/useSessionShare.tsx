@@ -9,7 +9,7 @@ import { useServices } from '../servicesContext';
 import { TrimDialog } from './TrimDialog';
 
 interface SessionShare {
-  /** Opens the share sheet, after an offer to trim when the recording continues away from its circuit. */
+  /** Opens the share sheet, after an offer to trim when the recording continues away from its track. */
   shareSession: (session: Session, format: OutputFormat, loadedLog?: TelemetryLog | null) => Promise<void>;
   /** From 0 to 1 while a file is being prepared outside the dialog. */
   progressFraction: number | null;

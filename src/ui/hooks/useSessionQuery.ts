@@ -19,14 +19,14 @@ function createQueryCache<Result>(
       };
       return combineSubscriptions(
         services.sessions.onChange(invalidateResult),
-        services.circuits.onChange(invalidateResult),
+        services.tracks.onChange(invalidateResult),
       );
     },
     getResult: () => (cached ??= { result: runQuery(services) }).result,
   };
 }
 
-/** Runs a database query, and again after each change to a session or a circuit. `runQuery` must be memoized. */
+/** Runs a database query, and again after each change to a session or a track. `runQuery` must be memoized. */
 export function useSessionQuery<Result>(runQuery: (services: Services) => Result): Result {
   const services = useServices();
   const { subscribe, getResult } = useMemo(() => createQueryCache(services, runQuery), [services, runQuery]);

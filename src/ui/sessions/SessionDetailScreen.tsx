@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { findBestLap } from '../../core/telemetry/lap';
-import { CircuitHistorySection } from '../analysis/CircuitHistorySection';
+import { TrackHistorySection } from '../analysis/TrackHistorySection';
 import { AppText } from '../components/AppText';
 import { EmptyState } from '../components/EmptyState';
 import { Screen, ScreenContent } from '../components/Screen';
@@ -14,7 +14,7 @@ import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useIsRecording } from '../hooks/useIsRecording';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { RawLogSection } from '../lean/RawLogSection';
-import { CircuitSection } from '../timing/CircuitSection';
+import { TrackSection } from '../timing/TrackSection';
 import { ChannelList } from './ChannelList';
 import { LapTableRow } from './LapTableRow';
 import { NoteSection } from './NoteSection';
@@ -77,8 +77,8 @@ function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'sessio
       ListFooterComponent={
         <ScreenContent>
           {view.log !== null && <ChannelList log={view.log} />}
-          <CircuitSection {...view} />
-          <CircuitHistorySection session={session} />
+          <TrackSection {...view} />
+          <TrackHistorySection session={session} />
           <NoteSection {...view} />
           <ExportSection {...view} />
           <RawLogSection {...view} />

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 
 import type { Session } from '../../core/recording/session';
 import { sessionNameSchema } from '../../core/recording/sessionFiles';
-import { circuitNameSchema } from '../../core/timing/circuits/circuitEditor';
+import { trackNameSchema } from '../../core/timing/tracks/trackEditor';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { NameDialog } from '../components/NameDialog';
 import { useRunAction } from '../hooks/useRunAction';
 import { navigateBack } from '../navigation';
 import { useServices } from '../servicesContext';
 import { LapDialog } from '../timing/LapDialog';
-import { useCircuit } from '../timing/useCircuit';
+import { useTrack } from '../timing/useTrack';
 import { NoteDialog } from './NoteDialog';
 import type { SessionDialog } from './sessionView';
 
@@ -21,8 +21,8 @@ interface SessionDialogsProps {
 
 /** Render it outside the lap list: on a phone, a scroll view takes a dialog's first tap to close the keyboard. */
 export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsProps): ReactNode {
-  const { sessionLibrary, circuitEditor } = useServices();
-  const circuit = useCircuit(session.circuitId);
+  const { sessionLibrary, trackEditor } = useServices();
+  const track = useTrack(session.trackId);
   const runAction = useRunAction();
 
   async function deleteSession(): Promise<void> {
@@ -51,14 +51,14 @@ export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsP
           onClose={onClose}
         />
       );
-    case 'circuitName':
+    case 'trackName':
       return (
-        circuit && (
+        track && (
           <NameDialog
-            title="Name this circuit"
-            initialName={circuit.name}
-            nameSchema={circuitNameSchema}
-            onSave={(name) => circuitEditor.renameCircuit(circuit.id, name)}
+            title="Name this track"
+            initialName={track.name}
+            nameSchema={trackNameSchema}
+            onSave={(name) => trackEditor.renameTrack(track.id, name)}
             onClose={onClose}
           />
         )

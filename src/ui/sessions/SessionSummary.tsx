@@ -10,20 +10,20 @@ import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { useIsRecording } from '../hooks/useIsRecording';
-import { useCircuit } from '../timing/useCircuit';
+import { useTrack } from '../timing/useTrack';
 import { LapTimeStatistic } from './LapTimeStatistic';
 import { formatSessionDate } from './sessionText';
 
-/** Date, circuit, state, duration, lap count, best lap and file size, from the database alone. */
+/** Date, track, state, duration, lap count, best lap and file size, from the database alone. */
 export function SessionSummary({ session }: { session: Session }): ReactNode {
   const isBeingRecorded = useIsRecording(session.id);
-  const circuit = useCircuit(session.circuitId);
+  const track = useTrack(session.trackId);
   return (
     <View style={styles.summary}>
       <View style={styles.dateRow}>
         <AppText variant="caption" numberOfLines={1} style={styles.date}>
           {formatSessionDate(session)}
-          {circuit && ` · ${circuit.name}`}
+          {track && ` · ${track.name}`}
         </AppText>
         {isBeingRecorded && <Badge text="Recording" color="recording" />}
         {session.state === 'recording' && !isBeingRecorded && <Badge text="Saving" color="secondaryText" />}

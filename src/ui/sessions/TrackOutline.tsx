@@ -2,7 +2,7 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { findStartLine } from '../../core/analysis/startLine';
-import { trimToCircuit } from '../../core/exchange/circuitTrim';
+import { trimToTrack } from '../../core/exchange/trackTrim';
 import { getInsetRect, type Size } from '../../core/graphics/displayList';
 import { buildGateMarker } from '../../core/graphics/gateMarker';
 import { PALETTE } from '../../core/graphics/palette';
@@ -14,9 +14,9 @@ import { EmptyState } from '../components/EmptyState';
 
 const MARKER_RADIUS = 20;
 
-/** Leaves out a trip to or from the circuit, which would shrink the circuit to a dot. */
+/** Leaves out a trip to or from the track, which would shrink the track to a dot. */
 export function TrackOutline({ log, laps }: { log: TelemetryLog; laps: readonly Lap[] }): ReactNode {
-  const { fixes } = useMemo(() => trimToCircuit(log)?.log ?? log, [log]);
+  const { fixes } = useMemo(() => trimToTrack(log)?.log ?? log, [log]);
   const buildOutline = useCallback(
     (size: Size) => {
       const projection = fitMapProjection(fixes, getInsetRect(size, MARKER_RADIUS));

@@ -5,7 +5,7 @@ import { getInsetRect } from '../../core/graphics/displayList';
 import { buildGateMarker } from '../../core/graphics/gateMarker';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackOutline, fitMapProjection, type GeoPath } from '../../core/graphics/trackMap';
-import { snapToPath } from '../../core/timing/circuits/gatePlacement';
+import { snapToPath } from '../../core/timing/tracks/gatePlacement';
 import { getPlacementAtDistance, type LapPath } from '../../core/timing/paths/lapPath';
 import { DisplayListView } from '../components/DisplayListView';
 import { useDragHandlers } from '../hooks/useDragHandlers';

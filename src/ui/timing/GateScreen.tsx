@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { Session } from '../../core/recording/session';
 import { formatDistance } from '../../core/telemetry/formatting';
-import { buildPlacementPath, snapFixToPath } from '../../core/timing/circuits/gatePlacement';
+import { buildPlacementPath, snapFixToPath } from '../../core/timing/tracks/gatePlacement';
 import { getPlacementAtDistance, type LapPath } from '../../core/timing/paths/lapPath';
 import { locatePlacement } from '../../core/timing/paths/pathMatcher';
 import { AppText } from '../components/AppText';
@@ -25,21 +25,21 @@ import { MissingSession, UnloadedSession } from '../sessions/SessionStates';
 import { useRouteSession } from '../sessions/useRouteSession';
 import { useSessionLog } from '../sessions/useSessionLog';
 import { GateMap } from './GateMap';
-import { useCircuit } from './useCircuit';
+import { useTrack } from './useTrack';
 
 const STEP_M = 10;
 /** A drag across the map must not swipe the screen away. */
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
 function GateEditor({ session, path }: { session: Session; path: LapPath }): ReactNode {
-  const { circuitEditor, sessionTiming, sampler, sensorReferences } = useServices();
+  const { trackEditor, sessionTiming, sampler, sensorReferences } = useServices();
   const navigation = useNavigation();
-  const circuit = useCircuit(session.circuitId);
+  const track = useTrack(session.trackId);
   const isLandscape = useIsLandscape();
   const runAction = useRunAction();
   const stepText = formatDistance(STEP_M, useUnits().speedUnit);
   const [distanceM, setDistanceM] = useState(() =>
-    circuit === null ? path.lengthM / 2 : locatePlacement(path, circuit.gate).distanceM,
+    track === null ? path.lengthM / 2 : locatePlacement(path, track.gate).distanceM,
   );
   const [problemText, setProblemText] = useState<string | null>(null);
   const [savedFraction, setSavedFraction] = useState<number | null>(null);
@@ -63,7 +63,7 @@ function GateEditor({ session, path }: { session: Session; path: LapPath }): Rea
     const gate = getPlacementAtDistance(path, distanceM);
     setSavedFraction(0);
     await runAction(async () => {
-      if (circuit !== null) await circuitEditor.moveGate(circuit.id, gate, setSavedFraction);
+      if (track !== null) await trackEditor.moveGate(track.id, gate, setSavedFraction);
       else if (!(await sessionTiming.timeFromPositions(session.id, gate)))
         return setProblemText('This ride does not pass that line twice, so it has no lap there.');
       showToast('Laps retimed');
@@ -80,7 +80,7 @@ function GateEditor({ session, path }: { session: Session; path: LapPath }): Rea
           <View style={styles.controlColumn}>
             <AppText variant="caption" aria-live="polite" color={problemText === null ? undefined : 'warning'}>
               {problemText ??
-                `Tap or drag on the track to place the line. Saving retimes ${circuit === null ? 'this session' : `every session at ${circuit.name}`}.`}
+                `Tap or drag on the track to place the line. Saving retimes ${track === null ? 'this session' : `every session at ${track.name}`}.`}
             </AppText>
             <ButtonRow>
               <Button label={`${stepText} earlier`} onPress={() => moveGate(distanceM - STEP_M)} />

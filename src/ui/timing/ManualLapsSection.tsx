@@ -4,7 +4,7 @@ import type { Session } from '../../core/recording/session';
 import { formatLapTime } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
 import type { TelemetryLog } from '../../core/telemetry/telemetryLog';
-import { isManualLap } from '../../core/timing/circuits/lapRevision';
+import { isManualLap } from '../../core/timing/tracks/lapRevision';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Section } from '../components/Section';
@@ -25,7 +25,7 @@ export function ManualLapsSection({ session, laps, log }: ManualLapsSectionProps
   const [isBusy, setIsBusy] = useState(false);
   // `log` is as old as the screen, but a switch only moves laps between these two lists.
   const manualLaps = [...log.laps.filter(isManualLap), ...(log.replacedLaps ?? [])];
-  const isUntimed = laps.length === 0 && session.circuitId !== null;
+  const isUntimed = laps.length === 0 && session.trackId !== null;
   if (manualLaps.length === 0 && !isUntimed) return null;
 
   async function changeTiming(action: () => Promise<void>): Promise<void> {

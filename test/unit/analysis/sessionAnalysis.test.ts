@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { BUILT_IN_CORNERS } from '../../../dev/ride/circuit';
+import { BUILT_IN_CORNERS } from '../../../dev/ride/track';
 import { generateRide } from '../../../dev/ride/generateRide';
 import { listCornerLosses } from '../../../src/core/analysis/lapComparison';
 import { analyzeLap, analyzeSession } from '../../../src/core/analysis/sessionAnalysis';
@@ -14,7 +14,7 @@ const log = buildLog();
 const analysis = await analyzeLog(log);
 const { layout } = analysis;
 
-test('finds each corner of the circuit, with its direction and its apex', () => {
+test('finds each corner of the track, with its direction and its apex', () => {
   expect(layout.corners.map(({ number, direction }) => number + direction[0]).join(' ')).toBe(
     '1r 2r 3l 4r 5r 6l 7r 8r 9r',
   );
@@ -94,7 +94,7 @@ test.each([3, 8])('a lap from a gate before turn %i has its losses in the same c
   });
 });
 
-test('refuses a lap of another circuit, of another layout and in the other direction', () => {
+test('refuses a lap of another track, of another layout and in the other direction', () => {
   const shortCorners = BUILT_IN_CORNERS.filter((_, index) => index !== 2);
   for (const options of [{ origin: { latitudeDeg: -33.8, longitudeDeg: 150.9 } }, { corners: shortCorners }]) {
     const otherLog = buildLog(generateRide({ lapCount: 1, ...options }));

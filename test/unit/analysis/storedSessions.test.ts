@@ -10,26 +10,24 @@ import { buildLog, RIDE } from './analysisFixtures';
 
 const log = buildLog();
 
-async function createAppWithCircuits() {
+async function createAppWithTracks() {
   const { services, simulator } = await createTestApp({ ride: RIDE.ride });
-  const circuitIds = [1, 2].map(
-    () => services.circuits.insertCircuit(RIDE.gate, { lengthM: 2300, checkpoints: [] }).id,
-  );
-  return { services, circuitIds, cornerRepository: createCornerRepository(simulator.platform.database) };
+  const trackIds = [1, 2].map(() => services.tracks.insertTrack(RIDE.gate, { lengthM: 2300, checkpoints: [] }).id);
+  return { services, trackIds, cornerRepository: createCornerRepository(simulator.platform.database) };
 }
 
-test('a circuit keeps the corners of its first analysis with three laps, also after its gate moves', async () => {
-  const { services, circuitIds, cornerRepository } = await createAppWithCircuits();
-  await services.analyzeStoredSession({ circuitId: circuitIds[0], log, laps: log.laps.slice(0, 2) });
-  expect(cornerRepository.findCorners(circuitIds[0])).toBeNull();
-  const { layout } = await services.analyzeStoredSession({ circuitId: circuitIds[0], log, laps: log.laps });
-  expect(cornerRepository.findCorners(circuitIds[0])).toHaveLength(9);
+test('a track keeps the corners of its first analysis with three laps, also after its gate moves', async () => {
+  const { services, trackIds, cornerRepository } = await createAppWithTracks();
+  await services.analyzeStoredSession({ trackId: trackIds[0], log, laps: log.laps.slice(0, 2) });
+  expect(cornerRepository.findCorners(trackIds[0])).toBeNull();
+  const { layout } = await services.analyzeStoredSession({ trackId: trackIds[0], log, laps: log.laps });
+  expect(cornerRepository.findCorners(trackIds[0])).toHaveLength(9);
 
   // Detection would find the two omitted corners again.
-  cornerRepository.insertCorners(circuitIds[1], cornerRepository.findCorners(circuitIds[0]).slice(0, 7));
+  cornerRepository.insertCorners(trackIds[1], cornerRepository.findCorners(trackIds[0]).slice(0, 7));
   const gate = getPlacementAtDistance(layout.path, layout.corners[2].segment.startIndex * layout.stepM);
   const moved = await services.analyzeStoredSession({
-    circuitId: circuitIds[1],
+    trackId: trackIds[1],
     log,
     laps: timeLaps(log.fixes, { gate }).laps,
   });
@@ -39,27 +37,27 @@ test('a circuit keeps the corners of its first analysis with three laps, also af
 });
 
 test('a full disk does not prevent the analysis', async () => {
-  const { services, circuitIds, cornerRepository } = await createAppWithCircuits();
+  const { services, trackIds, cornerRepository } = await createAppWithTracks();
   cornerRepository.insertCorners = () => {
     throw new Error('database or disk is full');
   };
   const analysis = await createSessionAnalyzer({ ...services, cornerRepository })({
-    circuitId: circuitIds[0],
+    trackId: trackIds[0],
     log,
     laps: log.laps,
   });
   expect(analysis.layout.corners).toHaveLength(9);
 });
 
-test('the history has only laps that count, and sessions of the same circuit are offered first', async () => {
-  const { services, circuitIds } = await createAppWithCircuits();
+test('the history has only laps that count, and sessions of the same track are offered first', async () => {
+  const { services, trackIds } = await createAppWithTracks();
   let startEpochMs = 0;
   function insertSession(id, sessionPatch, lapPatch = {}) {
     const session = buildNewSession(id, { startEpochMs: (startEpochMs += 3_600_000), utcOffsetMin: 0 });
     services.sessions.insertSession({
       ...session,
       state: 'finished',
-      circuitId: circuitIds[0],
+      trackId: trackIds[0],
       vehicleId: 'bike',
       ...sessionPatch,
     });
@@ -72,12 +70,12 @@ test('the history has only laps that count, and sessions of the same circuit are
   insertSession('friend', { origin: 'imported' });
   insertSession('manual', {}, { source: 'manual' });
   insertSession('kart', { vehicleId: 'kart' });
-  insertSession('elsewhere', { circuitId: circuitIds[1] });
-  insertSession('open', { state: 'recording', circuitId: null });
+  insertSession('elsewhere', { trackId: trackIds[1] });
+  insertSession('open', { state: 'recording', trackId: null });
   insertSession('latest', {}, { durationMs: 79_000 });
 
-  const { listCircuitHistory, listOtherSessions } = services.sessionHistory;
-  expect(listCircuitHistory(circuitIds[0], 'bike', 10)).toMatchObject([
+  const { listTrackHistory, listOtherSessions } = services.sessionHistory;
+  expect(listTrackHistory(trackIds[0], 'bike', 10)).toMatchObject([
     { id: 'latest', countedBestLapMs: 79_000 },
     { id: 'first', countedBestLapMs: 80_000 },
   ]);

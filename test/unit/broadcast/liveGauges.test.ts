@@ -67,9 +67,9 @@ test('the first lap that ends where it began replaces the path, which then no lo
   for (let second = 0; second < 70; second++) updateTrack(createCircleFix(second), undefined);
   expect(updateTrack(null, { kind: 'timed', startMs: 10_000, durationMs: 30_000 }).latitudeDeg).toHaveLength(70);
   const lap = { kind: 'timed', startMs: 10_000, durationMs: 60_000 };
-  const circuit = updateTrack(null, lap);
-  expect(circuit.latitudeDeg).toHaveLength(61);
-  expect(updateTrack(createCircleFix(75), lap)).toBe(circuit);
+  const track = updateTrack(null, lap);
+  expect(track.latitudeDeg).toHaveLength(61);
+  expect(updateTrack(createCircleFix(75), lap)).toBe(track);
 });
 
 test('a long ride without laps keeps a bounded path, and an inaccurate fix is not drawn', () => {

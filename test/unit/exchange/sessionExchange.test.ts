@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { createMemoryDatabase } from '../../../dev/node/headlessSimulator';
-import { trimToCircuit } from '../../../src/core/exchange/circuitTrim';
+import { trimToTrack } from '../../../src/core/exchange/trackTrim';
 import { formatAimCsv, formatNmea, formatRaceBoxCsv, formatVbo } from '../../support/loggerFiles';
 import { createTestApp, parseSrt } from '../../support/testApp';
 import { getLoggedRide, readLog } from '../../support/telemetryFiles';
@@ -111,7 +111,7 @@ describe('import', () => {
 });
 
 describe('sharing', () => {
-  test('a recording that stays at the circuit gets no offer, and is shared unchanged', async () => {
+  test('a recording that stays at the track gets no offer, and is shared unchanged', async () => {
     const app = await createTestApp();
     const session = await importText(app, formatRaceBoxCsv(RIDE));
     const { trimmed, shareWhole } = await app.services.sessionExporter.prepareShare(session, 'srt');
@@ -136,16 +136,16 @@ describe('sharing', () => {
     expect(app.fileStore.listDirectory('cache/sessions')).toEqual([]);
   });
 
-  test('trimming the trip to the circuit keeps the wall-clock time of laps and flashes', async () => {
+  test('trimming the trip to the track keeps the wall-clock time of laps and flashes', async () => {
     const arrivalRows = addTripHome({ rows: [RIDE.rows[0]] }).rows.map((row) => ({ ...row, timeMs: -row.timeMs }));
     const rows = [...arrivalRows.slice(1).reverse(), ...RIDE.rows];
     const log = { ...(await readLog(formatRaceBoxCsv({ ...RIDE, rows }))), flashTimesMs: [1000, 200_000] };
-    const trimmed = trimToCircuit(log);
+    const trimmed = trimToTrack(log);
     expect(trimmed.removedMs).toBeGreaterThan(100_000);
     expect(trimmed.log.startEpochMs).toBe(log.startEpochMs + trimmed.removedMs);
     expect(trimmed.log.laps).toEqual(log.laps.map((lap) => ({ ...lap, startMs: lap.startMs - trimmed.removedMs })));
     expect(trimmed.log.flashTimesMs).toEqual([200_000 - trimmed.removedMs]);
-    expect(trimToCircuit({ ...log, laps: [] })).toBeNull();
+    expect(trimToTrack({ ...log, laps: [] })).toBeNull();
   });
 
   test('an export does not take the space that a running recording needs', async () => {

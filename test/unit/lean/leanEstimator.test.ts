@@ -22,24 +22,24 @@ import {
   sliceSeconds,
 } from './maneuvers';
 
-const circuitRide = generateRide({ seed: 3, lapCount: 1 }).ride;
-const circuitInputs = extractLeanInputs(circuitRide);
+const trackRide = generateRide({ seed: 3, lapCount: 1 }).ride;
+const trackInputs = extractLeanInputs(trackRide);
 
 /** Against chassis roll, above 5 m/s. NaN when lean is absent there. */
-function measureCircuitRmsDeg(inputs, estimator = createEstimator(), startMs = 0) {
+function measureTrackRmsDeg(inputs, estimator = createEstimator(), startMs = 0) {
   const leanDeg = replayLean(estimator, inputs);
   let [squareSum, count] = [0, 0];
   inputs.samples.forEach(({ sensorTimeMs }, index) => {
     const row = Math.round(sensorTimeMs / ROW_INTERVAL_MS);
-    if (sensorTimeMs < startMs || !(circuitRide.speed_mps[row] > 5)) return;
-    squareSum += (leanDeg[index] - 1.1 * circuitRide.reference_lean_deg[row]) ** 2;
+    if (sensorTimeMs < startMs || !(trackRide.speed_mps[row] > 5)) return;
+    squareSum += (leanDeg[index] - 1.1 * trackRide.reference_lean_deg[row]) ** 2;
     count++;
   });
   return Math.sqrt(squareSum / count);
 }
 
 function mapSamples(mapSample) {
-  return { ...circuitInputs, samples: circuitInputs.samples.map(mapSample) };
+  return { ...trackInputs, samples: trackInputs.samples.map(mapSample) };
 }
 
 const getCornerRollDeg = (timeS) => 44 * (computeRamp(timeS, 3, 5) - computeRamp(timeS, 20, 22));
@@ -53,15 +53,15 @@ describe('while riding', () => {
   });
 
   test.each([1, 2, 3])('needs only the up axis of random mount %i, with 1°/s of bias on each axis', (seed) => {
-    const { ride, up } = randomizeMount(circuitRide, FLAT_AXES.up, seed);
-    expect(measureCircuitRmsDeg(extractLeanInputs(ride), createEstimator(up))).toBeLessThan(1);
+    const { ride, up } = randomizeMount(trackRide, FLAT_AXES.up, seed);
+    expect(measureTrackRmsDeg(extractLeanInputs(ride), createEstimator(up))).toBeLessThan(1);
   });
 
   test.each([
     ['no fix at all', () => false],
     ['30 s outages', ({ timeMs }) => timeMs % 60_000 < 30_000],
   ])('works with %s', (_, isKept) => {
-    expect(measureCircuitRmsDeg({ ...circuitInputs, fixes: circuitInputs.fixes.filter(isKept) })).toBeLessThan(1.5);
+    expect(measureTrackRmsDeg({ ...trackInputs, fixes: trackInputs.fixes.filter(isKept) })).toBeLessThan(1.5);
   });
 
   test('tolerates vibration that also halves the accelerometer’s mean', () => {
@@ -73,7 +73,7 @@ describe('while riding', () => {
         gyroRadPerSec: addScaled(sample.gyroRadPerSec, [0.5, 0.5, 0.5], vibration),
       };
     });
-    expect(measureCircuitRmsDeg(inputs)).toBeLessThan(1.5);
+    expect(measureTrackRmsDeg(inputs)).toBeLessThan(1.5);
   });
 
   test.each([
@@ -83,7 +83,7 @@ describe('while riding', () => {
     [31, 60],
   ])('keeps its axes through a vibration of %i Hz and %i°/s', (frequencyHz, amplitudeDegPerSec) => {
     const inputs = mapSamples((sample) => addVibration(sample, frequencyHz, amplitudeDegPerSec));
-    expect(measureCircuitRmsDeg(inputs, createEstimator(), 60_000)).toBeLessThan(1.5);
+    expect(measureTrackRmsDeg(inputs, createEstimator(), 60_000)).toBeLessThan(1.5);
   });
 
   test('stays near the lean of a corner through a bump that rolls and pitches the phone', () => {
@@ -106,12 +106,12 @@ describe('while riding', () => {
 
   test('tolerates irregular, repeated and reordered sample times', () => {
     const { drawUniform } = createRandom(1);
-    const samples = circuitInputs.samples.flatMap((sample, index) => {
+    const samples = trackInputs.samples.flatMap((sample, index) => {
       const draw = drawUniform();
       if (draw < 0.5) return [];
-      return draw < 0.9 || index === 0 ? [sample] : [sample, sample, circuitInputs.samples[index - 1]];
+      return draw < 0.9 || index === 0 ? [sample] : [sample, sample, trackInputs.samples[index - 1]];
     });
-    expect(measureCircuitRmsDeg({ ...circuitInputs, samples })).toBeLessThan(1);
+    expect(measureTrackRmsDeg({ ...trackInputs, samples })).toBeLessThan(1);
   });
 
   test('is right again 1 s after motion resumes in mid-corner', () => {
@@ -135,7 +135,7 @@ describe('while riding', () => {
 
   test('corrects a zero that was set on the side stand, without a warning', () => {
     const estimator = createEstimator(rotateFrame(FLAT_AXES.up, FLAT_AXES.forward, -12));
-    expect(measureCircuitRmsDeg(circuitInputs, estimator, 30_000)).toBeLessThan(1);
+    expect(measureTrackRmsDeg(trackInputs, estimator, 30_000)).toBeLessThan(1);
     expect(estimator.isMountSuspect).toBe(false);
   });
 
@@ -149,7 +149,7 @@ describe('while riding', () => {
 
   test('overrules a stored forward axis that points backward', () => {
     const zero = { ...buildLeanZero(FLAT_AXES.up, 180), isForwardLearned: true };
-    expect(measureCircuitRmsDeg(circuitInputs, new LeanEstimator(zero), 60_000)).toBeLessThan(2);
+    expect(measureTrackRmsDeg(trackInputs, new LeanEstimator(zero), 60_000)).toBeLessThan(2);
   });
 });
 
@@ -165,7 +165,7 @@ describe('after the phone slips', () => {
     ['up', 180, false],
   ])('about its %s axis by %i°, lean recovers', (axisName, angleDeg, isZeroStale) => {
     const estimator = createEstimator();
-    expect(measureCircuitRmsDeg(slipPhone(axisName, angleDeg), estimator, 130_000)).toBeLessThan(2);
+    expect(measureTrackRmsDeg(slipPhone(axisName, angleDeg), estimator, 130_000)).toBeLessThan(2);
     expect(estimator.isMountSuspect).toBe(isZeroStale);
   });
 

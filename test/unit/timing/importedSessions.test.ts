@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createSrtLapRewriter } from '../../../src/core/formats/srt/srtLapRewriter';
-import { getFileLaps } from '../../../src/core/timing/circuits/lapRevision';
+import { getFileLaps } from '../../../src/core/timing/tracks/lapRevision';
 import { parseSrt } from '../../support/testApp';
 import { createOvalApp, getStoredLaps, TRACK } from './ovalApp';
 import { placeGate } from './syntheticRide';
@@ -23,7 +23,7 @@ async function importRide(reviseLaps, rideOptions?) {
   rewriter.finishRewrite();
   app.simulator.exchange.offerDocument('friend.SRT', new TextEncoder().encode(text));
   const imported = app.services.sessions.findSession(await app.services.sessionImporter.importSession());
-  expect(imported.circuitId).toBe(recorded.circuitId);
+  expect(imported.trackId).toBe(recorded.trackId);
   return { app, imported };
 }
 
@@ -53,6 +53,6 @@ test('the logger’s lap from the pit lane is an out lap', async () => {
 
 test('an export of one lap keeps that lap when the gate moves', async () => {
   const { app, imported } = await importRide(() => ({}), { startM: -50, endM: TRACK.lengthM + 70 });
-  await app.services.circuitEditor.moveGate(imported.circuitId, placeGate(0, 50, 270));
+  await app.services.trackEditor.moveGate(imported.trackId, placeGate(0, 50, 270));
   expect(getStoredLaps(app, imported.id)).toHaveLength(1);
 });

@@ -57,7 +57,7 @@ test.each([100, 1000])(
   },
 );
 
-test('the delta is absent off the circuit, and returns with the rider', () => {
+test('the delta is absent off the track, and returns with the rider', () => {
   const getErrorM = (distanceM) => [0, Math.max(0, 60 - Math.abs(distanceM - 1.5 * OVAL.lengthM) / 3)];
   const { deltasMs } = followSecondLap(generateFixes({ getErrorM }));
   expect(deltasMs).toContain(null);

@@ -35,10 +35,10 @@ describe('a recording', () => {
   /** The laps of the same ride after STOP, and after a kill. */
   async function recordTwice(gpsDelivery, rideOptions, presses?) {
     const [stoppedApp, killedApp] = [await createOvalApp({ gpsDelivery }), await createOvalApp({ gpsDelivery })];
-    const { id, circuitId } = await stoppedApp.recordRide(rideOptions, presses);
+    const { id, trackId } = await stoppedApp.recordRide(rideOptions, presses);
     await killedApp.rideWhileRecording(rideOptions, presses);
     const relaunched = await killedApp.relaunchApp();
-    expect(relaunched.services.sessions.findSession(id)).toMatchObject({ state: 'failed', circuitId });
+    expect(relaunched.services.sessions.findSession(id)).toMatchObject({ state: 'failed', trackId });
     return [getStoredLaps(stoppedApp, id), getStoredLaps(relaunched, id)];
   }
 
@@ -63,20 +63,20 @@ describe('a recording', () => {
   });
 });
 
-describe('a circuit', () => {
-  test('is recognized next time; its reverse direction and another layout are circuits of their own', async () => {
+describe('a track', () => {
+  test('is recognized next time; its reverse direction and another layout are tracks of their own', async () => {
     const app = await createOvalApp();
     const reversed = { ...TRACK, getPosition: (distanceM) => TRACK.getPosition(-distanceM) };
-    const circuitIds = [];
+    const trackIds = [];
     for (const track of [TRACK, reversed, createOval(250, 25), TRACK, reversed])
-      circuitIds.push((await app.recordRide({ track, lapCount: 2 })).circuitId);
-    expect(circuitIds).toEqual(['circuit-1', 'circuit-2', 'circuit-3', 'circuit-1', 'circuit-2']);
+      trackIds.push((await app.recordRide({ track, lapCount: 2 })).trackId);
+    expect(trackIds).toEqual(['track-1', 'track-2', 'track-3', 'track-1', 'track-2']);
   });
 
   test('with a moved gate has every session retimed, shared with the new laps, and timed there in future', async () => {
     const app = await createOvalApp();
     const sessions = [await app.recordRide(), await app.recordRide()];
-    await app.services.circuitEditor.moveGate(sessions[0].circuitId, BACK_STRAIGHT_GATE);
+    await app.services.trackEditor.moveGate(sessions[0].trackId, BACK_STRAIGHT_GATE);
     sessions.push(await app.recordRide());
     const [laps, ...otherLaps] = sessions.map(({ id }) => getStoredLaps(app, id));
     expect(laps).toHaveLength(2);
@@ -87,9 +87,9 @@ describe('a circuit', () => {
 
   test('whose retiming failed on a full disk loses nothing, and is retimed at the next launch', async () => {
     const app = await createOvalApp();
-    const { id, circuitId } = await app.recordRide();
+    const { id, trackId } = await app.recordRide();
     app.simulator.storage.store.setState({ level: 'full' });
-    await expect(app.services.circuitEditor.moveGate(circuitId, BACK_STRAIGHT_GATE)).rejects.toThrow(id);
+    await expect(app.services.trackEditor.moveGate(trackId, BACK_STRAIGHT_GATE)).rejects.toThrow(id);
     expect(getStoredLaps(app, id)).toHaveLength(3);
     app.simulator.storage.store.setState({ level: 'ample' });
     const relaunched = await app.relaunchApp();
@@ -112,26 +112,26 @@ describe('a circuit', () => {
 
   test('counts only this vehicle’s recorded, included laps for its personal best', async () => {
     const app = await createOvalApp();
-    const { circuits, sessions, sessionTiming } = app.services;
+    const { tracks, sessions, sessionTiming } = app.services;
     const own = await app.recordRide();
     sessions.updateSession((await app.recordRide({ paceMps: 33 })).id, { origin: 'imported' });
     sessions.updateSession((await app.recordRide({ paceMps: 33 })).id, { vehicleId: 'other' });
     await app.recordRide({}, { 1000: 'start', 12_000: 'finish' });
     await sessionTiming.setLapExclusion(own.id, 1, true);
-    expect(circuits.findPersonalBest(own.circuitId, own.vehicleId)).toMatchObject({ sessionId: own.id, index: 2 });
+    expect(tracks.findPersonalBest(own.trackId, own.vehicleId)).toMatchObject({ sessionId: own.id, index: 2 });
   });
 });
 
 describe('an exclusion', () => {
   test('survives retiming and a lost database, and can be reversed', async () => {
     const app = await createOvalApp();
-    const { id, circuitId } = await app.recordRide();
+    const { id, trackId } = await app.recordRide();
     await app.services.sessionTiming.setLapExclusion(id, 1, true);
-    await app.services.circuitEditor.moveGate(circuitId, placeGate(-40));
+    await app.services.trackEditor.moveGate(trackId, placeGate(-40));
     const rebuilt = await app.relaunchApp({ database: await createMemoryDatabase() });
     const laps = getStoredLaps(rebuilt, id);
     expect(laps.map(({ kind }) => kind)).toEqual(['excluded', 'timed', 'timed']);
-    expect(rebuilt.services.sessions.findSession(id)).toMatchObject({ bestLapMs: laps[1].durationMs, circuitId });
+    expect(rebuilt.services.sessions.findSession(id)).toMatchObject({ bestLapMs: laps[1].durationMs, trackId });
     await rebuilt.services.sessionTiming.setLapExclusion(id, 1, false);
     expect(getStoredLaps(rebuilt, id)[0].kind).toBe('timed');
   });
@@ -180,25 +180,25 @@ describe('the buttons', () => {
 
   test('pressed laps survive a moved gate, and timing from the positions', async () => {
     const app = await createOvalApp();
-    const { circuitEditor, sessionTiming } = app.services;
-    const { id, circuitId } = await app.recordRide({}, { 1000: 'start', 16_001: 'lap', 31_003: 'finish' });
+    const { trackEditor, sessionTiming } = app.services;
+    const { id, trackId } = await app.recordRide({}, { 1000: 'start', 16_001: 'lap', 31_003: 'finish' });
     const pressedLaps = getStoredLaps(app, id);
     expect(listDurationsMs(pressedLaps)).toEqual([15_001, 15_002]);
-    await circuitEditor.moveGate(circuitId, BACK_STRAIGHT_GATE);
+    await trackEditor.moveGate(trackId, BACK_STRAIGHT_GATE);
     expect(getStoredLaps(app, id)).toEqual(pressedLaps);
     await sessionTiming.timeFromPositions(id);
     expect(listSources(getStoredLaps(app, id))).toEqual(['automatic', 'automatic']);
-    await circuitEditor.moveGate(circuitId, placeGate());
+    await trackEditor.moveGate(trackId, placeGate());
     await sessionTiming.restoreManualLaps(id);
     expect(getStoredLaps(app, id)).toEqual(pressedLaps);
   });
 });
 
-test('a session too short for detection gets its lap and a circuit from a placed gate', async () => {
+test('a session too short for detection gets its lap and a track from a placed gate', async () => {
   const app = await createOvalApp();
-  const { id, circuitId } = await app.recordRide({ startM: -20, endM: TRACK.lengthM + 60 });
-  expect(circuitId).toBeNull();
+  const { id, trackId } = await app.recordRide({ startM: -20, endM: TRACK.lengthM + 60 });
+  expect(trackId).toBeNull();
   expect(await app.services.sessionTiming.timeFromPositions(id, BACK_STRAIGHT_GATE)).toBe(false);
   expect(await app.services.sessionTiming.timeFromPositions(id, placeGate())).toBe(true);
-  expect(app.services.sessions.findSession(id)).toMatchObject({ lapCount: 1, circuitId: 'circuit-1' });
+  expect(app.services.sessions.findSession(id)).toMatchObject({ lapCount: 1, trackId: 'track-1' });
 });

@@ -152,7 +152,7 @@ describe('at a placed gate', () => {
     ).toEqual(['timed', 'partial']);
   });
 
-  test('a gate 20 m beside the slowest part of the circuit is centered', () => {
+  test('a gate 20 m beside the slowest part of the track is centered', () => {
     const getSpeedMps = (distanceM) => 35 - 22 * Math.cos((2 * Math.PI * distanceM) / LAP_M);
     expect(listKinds(generateFixes({ getSpeedMps }), placeGate(0, -20))).toEqual(['timed', 'timed', 'timed']);
   });
@@ -297,7 +297,7 @@ describe('without a gate', () => {
     expect(laps.map(({ kind }) => kind)).toEqual(['timed', 'timed', 'timed']);
   });
 
-  test('a figure of eight is one circuit, even when it is fastest at the crossover', () => {
+  test('a figure of eight is one track, even when it is fastest at the crossover', () => {
     const track = createFigureOfEight();
     const getSpeedMps = (distanceM) => 30 + 0.01 * Math.cos((4 * Math.PI * distanceM) / track.lengthM);
     expectWholeLaps(
@@ -308,11 +308,11 @@ describe('without a gate', () => {
     );
   });
 
-  test('a ride out and back has no circuit', () => {
+  test('a ride out and back has no track', () => {
     expect(detectLaps(generateFixes({ track: createOval(5000, 4), startM: -2400, endM: 7400 }))).toBeNull();
   });
 
-  test.each([2, 5])('the circuit takes over from %i loops around the paddock', (loopCount) => {
+  test.each([2, 5])('the track takes over from %i loops around the paddock', (loopCount) => {
     const paddock = createOval(150, 20);
     const paddockM = loopCount * paddock.lengthM;
     function getPosition(distanceM) {

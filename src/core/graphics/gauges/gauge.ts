@@ -36,7 +36,7 @@ export interface GaugeOptions {
   speedUnit: SpeedUnit;
   maxRpm: number;
   redlineRpm: number;
-  /** A whole circuit, or the path ridden so far. It can be empty. */
+  /** A whole track, or the path ridden so far. It can be empty. */
   track: GeoPath;
 }
 

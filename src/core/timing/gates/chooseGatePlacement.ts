@@ -1,6 +1,6 @@
 import { computeHeadingDeg } from '../../telemetry/geodesy';
 import type { GatePlacement } from '../../telemetry/lap';
-import { computeSeparationM, isContinuous, type TrackPoint } from './trackPoint';
+import { computeSeparationM, isContinuous, type TimingPoint } from './timingPoint';
 
 const CLEARANCE_M = 40;
 /** Points that are closer than this along the loop belong to one pass. */
@@ -13,7 +13,7 @@ const MIN_SPEED_FRACTION = 0.7;
  * Puts the gate at the fastest point of a loop, where a position error costs the least time. Avoids a crossover or a
  * neighboring straight that would go through the same gate.
  */
-export function chooseGatePlacement(loopPoints: readonly TrackPoint[]): GatePlacement | null {
+export function chooseGatePlacement(loopPoints: readonly TimingPoint[]): GatePlacement | null {
   const getBinIndex = (index: number): number => Math.floor(loopPoints[index]?.totalDistanceM / POINT_SPACING_M);
   const points = loopPoints.filter((_, index) => getBinIndex(index) !== getBinIndex(index - 1));
   const candidates = points
@@ -29,7 +29,7 @@ export function chooseGatePlacement(loopPoints: readonly TrackPoint[]): GatePlac
   if (candidates.length === 0) return null;
 
   const loopLengthM = points[points.length - 1].totalDistanceM - points[0].totalDistanceM;
-  function isSecondPass(point: TrackPoint, other: TrackPoint): boolean {
+  function isSecondPass(point: TimingPoint, other: TimingPoint): boolean {
     const alongLoopM = Math.abs(other.totalDistanceM - point.totalDistanceM);
     return (
       Math.min(alongLoopM, loopLengthM - alongLoopM) > SAME_PASS_M &&

@@ -4,7 +4,7 @@ import type { GatePlacement } from '../../telemetry/lap';
 import { RAD_PER_DEG } from '../../telemetry/units';
 import { computeCurveOffsetM, getPlacementAtDistance, type LapPath } from '../paths/lapPath';
 import { MAX_LINE_OFFSET_M } from '../paths/pathMatcher';
-import type { TrackPoint } from './trackPoint';
+import type { TimingPoint } from './timingPoint';
 
 /** A reported heading further than this from the direction between the two fixes is wrong. */
 const MAX_HEADING_DEVIATION_DEG = 60;
@@ -23,8 +23,8 @@ interface GateLine {
 
 /** The consecutive points on either side of a gate's line. */
 export interface CrossingStep {
-  before: TrackPoint;
-  after: TrackPoint;
+  before: TimingPoint;
+  after: TimingPoint;
 }
 
 /** A forward crossing of a gate's line, through the gate or beside it. */

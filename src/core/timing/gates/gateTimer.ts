@@ -19,8 +19,8 @@ import {
   type LapBaseline,
   type LapSpan,
 } from './lapClassifier';
-import type { TrackHistory } from './trackHistory';
-import { computeSeparationM, getTravelHeadingDeg, MIN_MOVING_SPEED_MPS, type TrackPoint } from './trackPoint';
+import type { PointHistory } from './pointHistory';
+import { computeSeparationM, getTravelHeadingDeg, MIN_MOVING_SPEED_MPS, type TimingPoint } from './timingPoint';
 
 /** A gate can be placed 20 m beside the racing line, which itself varies. The next straight can be 31 m away. */
 const SEARCH_HALF_WIDTH_M = 30;
@@ -41,7 +41,7 @@ export interface GateTiming {
 /** Times laps at one gate. An early pass can move the gate onto the racing line, which revises the laps before it. */
 export interface GateTimer {
   /** Takes each pair of consecutive points. Returns true when the timing has changed. */
-  pushStep: (before: TrackPoint, after: TrackPoint) => boolean;
+  pushStep: (before: TimingPoint, after: TimingPoint) => boolean;
   /** True once the vehicle has passed through the gate or beside it. */
   hasPass: () => boolean;
   getTiming: () => GateTiming;
@@ -53,7 +53,7 @@ interface RecordedStep extends CrossingStep {
   /** How many times the vehicle had left the line's surroundings before this step. */
   departureCount: number;
   /** Of the lap that ends here. It is kept because the history can be shorter than the calibration. */
-  route?: { startPoint: TrackPoint; path: LapPath | null };
+  route?: { startPoint: TimingPoint; path: LapPath | null };
 }
 
 function getInterval({ start, end }: Pick<LapSpan, 'start' | 'end'>): LapInterval {
@@ -64,7 +64,7 @@ function getInterval({ start, end }: Pick<LapSpan, 'start' | 'end'>): LapInterva
 function pairPasses(
   gate: Gate,
   steps: readonly RecordedStep[],
-  history: TrackHistory,
+  history: PointHistory,
 ): { spans: LapSpan[]; passes: GatePass[]; lastIndex: number } {
   const line = createGateLine(gate);
   const passes = steps.map((step) => measurePass(line, step));
@@ -87,7 +87,7 @@ function pairPasses(
 }
 
 /** `history` must already hold each point that is pushed. */
-export function createGateTimer(placement: GatePlacement, history: TrackHistory): GateTimer {
+export function createGateTimer(placement: GatePlacement, history: PointHistory): GateTimer {
   const placedLine = createGateLine(placement);
   const searchHalfWidthM = Math.max(SEARCH_HALF_WIDTH_M, placement.halfWidthM ?? 0);
   let timing: GateTiming = { gate: fitGate(placement, []), laps: [], runningLap: null };
@@ -95,7 +95,7 @@ export function createGateTimer(placement: GatePlacement, history: TrackHistory)
   let steps: RecordedStep[] = [];
   let lapLengthM = 0;
   let departureCount = 0;
-  let departureOrigin: TrackPoint | null = null;
+  let departureOrigin: TimingPoint | null = null;
   let previousAlongM: number | undefined;
 
   function isForwardPass(step: CrossingStep): boolean {

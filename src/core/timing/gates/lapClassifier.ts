@@ -31,7 +31,7 @@ export type LapBoundary = Omit<GatePass, 'headingDeg'>;
 export interface LapSpan {
   start: LapBoundary;
   end: LapBoundary;
-  /** Null for a span that is longer than the track history. */
+  /** Null for a span that is longer than the point history. */
   path: LapPath | null;
 }
 
@@ -60,7 +60,7 @@ const hasGap = (span: LapSpan): boolean => getTotal(span, 'totalGapMs') > 0;
 const hasStepError = ({ after, speedMps }: LapBoundary): boolean => isGpsPoor(after.stepErrorM, speedMps);
 const hasPitStop = (span: LapSpan): boolean => getTotal(span, 'totalStoppedMs') >= MIN_PIT_STOP_MS;
 
-/** The most common length. A tie goes to the longer one, so that a shortcut is never taken for the circuit. */
+/** The most common length. A tie goes to the longer one, so that a shortcut is never taken for the track. */
 function findModalLengthM(lengthsM: number[]): number {
   const countLapsNear = (lengthM: number): number =>
     lengthsM.filter((otherM) => Math.abs(otherM / lengthM - 1) <= LENGTH_TOLERANCE / 2).length;

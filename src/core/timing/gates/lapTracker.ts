@@ -1,82 +1,82 @@
 import { isWholeLap, type GatePlacement } from '../../telemetry/lap';
-import { isLapOfCircuit, type Circuit, type CircuitRepository } from '../circuits/circuit';
+import { isLapOfTrack, type Track, type TrackRepository } from '../tracks/track';
 import { chooseGatePlacement } from './chooseGatePlacement';
 import { createGateTimer, type GateTimer, type GateTiming } from './gateTimer';
 import { createLoopDetector } from './loopDetector';
 import { createOutlierFilter } from './outlierFilter';
-import { createTrackHistory, type TrackHistory } from './trackHistory';
-import { computeSeparationM, type TimingFix, type TrackPoint } from './trackPoint';
+import { createPointHistory, type PointHistory } from './pointHistory';
+import { computeSeparationM, type TimingFix, type TimingPoint } from './timingPoint';
 
-/** Saved circuits are looked up within this range, and again after moving half of it. */
-const CIRCUIT_SEARCH_RANGE_M = 2000;
+/** Saved tracks are looked up within this range, and again after moving half of it. */
+const TRACK_SEARCH_RANGE_M = 2000;
 /** Another gate takes over when its score is this much higher, so that two on one lap do not alternate. */
 const TAKEOVER_FACTOR = 1.4;
-/** Makes a recognized circuit's own gate take over from any other on the same laps. */
-const RECOGNIZED_CIRCUIT_WEIGHT = 3;
+/** Makes a recognized track's own gate take over from any other on the same laps. */
+const RECOGNIZED_TRACK_WEIGHT = 3;
 
 export interface LapTrackerOptions {
-  /** The only gate to time at. Without it, the tracker recognizes a saved circuit or detects a loop. */
+  /** The only gate to time at. Without it, the tracker recognizes a saved track or detects a loop. */
   gate?: GatePlacement;
-  listNearbyCircuits?: CircuitRepository['listNearbyCircuits'];
+  listNearbyTracks?: TrackRepository['listNearbyTracks'];
 }
 
 /** Times laps from fixes, live or from a file. */
 export interface LapTracker {
   /** Times must strictly increase. Returns the newest point that the outlier filter released, if any. */
-  pushFix: (fix: TimingFix) => TrackPoint | null;
+  pushFix: (fix: TimingFix) => TimingPoint | null;
   /** Null until there is a gate. The same object until the timing changes. */
   getTiming: () => GateTiming | null;
-  /** The saved circuit whose gate is in use, unless the laps so far have another shape. */
-  getCircuit: () => Circuit | null;
-  history: TrackHistory;
+  /** The saved track whose gate is in use, unless the laps so far have another shape. */
+  getTrack: () => Track | null;
+  history: PointHistory;
 }
 
-/** A gate that may be the session's: a saved circuit's, or that of a loop, which can be one around the paddock. */
+/** A gate that may be the session's: a saved track's, or that of a loop, which can be one around the paddock. */
 interface Candidate {
   timer: GateTimer;
-  circuit: Circuit | null;
-  /** Whether a lap has matched the circuit's shape. Null before the first whole lap. */
+  track: Track | null;
+  /** Whether a lap has matched the track's shape. Null before the first whole lap. */
   isRecognized: boolean | null;
 }
 
-/** The distance of the whole laps, weighted by their speed, so that the circuit outweighs a loop in the paddock. */
+/** The distance of the whole laps, weighted by their speed, so that the track outweighs a loop in the paddock. */
 function computeScore({ timer, isRecognized }: Candidate): number {
   const wholeLaps = timer.getTiming().laps.filter(isWholeLap);
   const score = wholeLaps.reduce((sum, { durationMs }) => sum + timer.getLapLengthM() ** 2 / durationMs, 0);
-  return score * (isRecognized ? RECOGNIZED_CIRCUIT_WEIGHT : 1);
+  return score * (isRecognized ? RECOGNIZED_TRACK_WEIGHT : 1);
 }
 
-export function createLapTracker({ gate, listNearbyCircuits }: LapTrackerOptions = {}): LapTracker {
-  const history = createTrackHistory();
+export function createLapTracker({ gate, listNearbyTracks }: LapTrackerOptions = {}): LapTracker {
+  const history = createPointHistory();
   const loopDetector = createLoopDetector();
   let active = gate === undefined ? null : createCandidate(gate);
   let candidates = active === null ? [] : [active];
-  let latestPoint: TrackPoint | null = null;
-  let searchPoint: TrackPoint | null = null;
+  let latestPoint: TimingPoint | null = null;
+  let searchPoint: TimingPoint | null = null;
 
-  function createCandidate(placement: GatePlacement, circuit: Circuit | null = null): Candidate {
-    return { timer: createGateTimer(placement, history), circuit, isRecognized: null };
+  function createCandidate(placement: GatePlacement, track: Track | null = null): Candidate {
+    return { timer: createGateTimer(placement, history), track, isRecognized: null };
   }
 
-  function updateNearbyCircuits(point: TrackPoint): void {
-    if (searchPoint !== null && computeSeparationM(searchPoint, point) < CIRCUIT_SEARCH_RANGE_M / 2) return;
+  function updateNearbyTracks(point: TimingPoint): void {
+    if (searchPoint !== null && computeSeparationM(searchPoint, point) < TRACK_SEARCH_RANGE_M / 2) return;
     searchPoint = point;
     candidates = candidates.filter(({ timer }) => timer.hasPass());
-    for (const circuit of listNearbyCircuits?.(point, CIRCUIT_SEARCH_RANGE_M) ?? []) {
-      if (!candidates.some((candidate) => candidate.circuit?.id === circuit.id))
-        candidates.push(createCandidate(circuit.gate, circuit));
+    for (const track of listNearbyTracks?.(point, TRACK_SEARCH_RANGE_M) ?? []) {
+      if (!candidates.some((candidate) => candidate.track?.id === track.id))
+        candidates.push(createCandidate(track.gate, track));
     }
   }
 
-  function handlePass(candidate: Candidate, before: TrackPoint): void {
+  function handlePass(candidate: Candidate, before: TimingPoint): void {
     const { laps, runningLap } = candidate.timer.getTiming();
     if (runningLap === null || runningLap.startMs < Math.floor(before.timeMs)) return;
     // Only a loop that goes through no known gate needs a new one.
     loopDetector.clearPath();
     const lastLap = laps[laps.length - 1];
-    if (candidate.circuit !== null && !candidate.isRecognized && laps.length > 0 && isWholeLap(lastLap)) {
+    if (candidate.track !== null && !candidate.isRecognized && laps.length > 0 && isWholeLap(lastLap)) {
       const path = history.buildPath(lastLap);
-      candidate.isRecognized = path !== null && isLapOfCircuit(path, candidate.circuit);
+      candidate.isRecognized = path !== null && isLapOfTrack(path, candidate.track);
     }
     if (active === null || (candidate !== active && computeScore(candidate) > TAKEOVER_FACTOR * computeScore(active)))
       active = candidate;
@@ -89,12 +89,12 @@ export function createLapTracker({ gate, listNearbyCircuits }: LapTrackerOptions
     const candidate = createCandidate(placement);
     const points = history.listPoints(-Infinity);
     for (let index = 1; index < points.length; index++) candidate.timer.pushStep(points[index - 1], points[index]);
-    candidates = [...candidates.filter((other) => other.circuit !== null || computeScore(other) > 0), candidate];
+    candidates = [...candidates.filter((other) => other.track !== null || computeScore(other) > 0), candidate];
     if (active === null || computeScore(active) === 0) active = candidate;
   }
 
-  function pushStep(before: TrackPoint, after: TrackPoint): void {
-    if (gate === undefined) updateNearbyCircuits(after);
+  function pushStep(before: TimingPoint, after: TimingPoint): void {
+    if (gate === undefined) updateNearbyTracks(after);
     for (let index = 0; index < candidates.length; index++) {
       if (candidates[index].timer.pushStep(before, after)) handlePass(candidates[index], before);
     }
@@ -115,7 +115,7 @@ export function createLapTracker({ gate, listNearbyCircuits }: LapTrackerOptions
       return latestPoint === previousPoint ? null : latestPoint;
     },
     getTiming: () => active?.timer.getTiming() ?? null,
-    getCircuit: () => (active === null || active.isRecognized === false ? null : active.circuit),
+    getTrack: () => (active === null || active.isRecognized === false ? null : active.track),
     history,
   };
 }

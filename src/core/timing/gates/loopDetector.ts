@@ -1,5 +1,5 @@
 import { RAD_PER_DEG } from '../../telemetry/units';
-import { computeSeparationM, isContinuous, type TrackPoint } from './trackPoint';
+import { computeSeparationM, isContinuous, type TimingPoint } from './timingPoint';
 
 const MIN_SPEED_MPS = 5;
 const MAX_SEPARATION_M = 12;
@@ -10,7 +10,7 @@ const MIN_LOOP_DURATION_MS = 10_000;
 const WAYPOINT_SPACING_M = 8;
 /** An unmatched waypoint cancels this many matched ones. At 1 Hz, two laps' chords disagree in a tight corner. */
 const MISMATCH_PENALTY = 3;
-/** 65 km, more than the longest circuit. */
+/** 65 km, more than the longest track. */
 const MAX_WAYPOINT_COUNT = 8192;
 /** Every match then lies in a block of 2 × 2 cells. */
 const CELL_SIZE_M = 2 * MAX_SEPARATION_M;
@@ -29,7 +29,7 @@ interface Waypoint {
 /** Detects that the path has followed its earlier self, in the same direction, for MIN_OVERLAP_M. */
 interface LoopDetector {
   /** Returns the time at which the loop that closes at `after` began, or null. */
-  pushStep: (before: TrackPoint, after: TrackPoint) => number | null;
+  pushStep: (before: TimingPoint, after: TimingPoint) => number | null;
   clearPath: () => void;
 }
 

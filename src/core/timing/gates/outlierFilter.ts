@@ -1,6 +1,6 @@
 import { createLocalProjection, type LocalProjection } from '../../telemetry/geodesy';
 import { KMH_PER_MPS } from '../../telemetry/units';
-import { buildTrackPoint, type TimingFix, type TrackPoint } from './trackPoint';
+import { buildTimingPoint, type TimingFix, type TimingPoint } from './timingPoint';
 
 const MAX_ACCELERATION_MPS2 = 20;
 /** Cornering and a change of acceleration make a step differ from its mean speed's distance by this much. */
@@ -9,7 +9,7 @@ const POSITION_MARGIN_M = 5;
 const SPEED_MARGIN_MPS = 5;
 
 /** True when a vehicle at `previous` cannot have reached `point`'s position or speed. */
-function isImplausible(previous: TrackPoint, point: TrackPoint): boolean {
+function isImplausible(previous: TimingPoint, point: TimingPoint): boolean {
   const intervalS = (point.timeMs - previous.timeMs) / 1000;
   const maxSpeedChangeMps = MAX_ACCELERATION_MPS2 * intervalS;
   const eastErrorM = point.eastM - previous.eastM - previous.eastMps * intervalS;
@@ -24,7 +24,7 @@ function isImplausible(previous: TrackPoint, point: TrackPoint): boolean {
 }
 
 /** A receiver without a new solution repeats its last position with a new time. */
-function isStale(previous: TrackPoint, { latitudeDeg, longitudeDeg, speedKmh }: TimingFix): boolean {
+function isStale(previous: TimingPoint, { latitudeDeg, longitudeDeg, speedKmh }: TimingFix): boolean {
   if (latitudeDeg !== previous.latitudeDeg || longitudeDeg !== previous.longitudeDeg) return false;
   return (Number.isNaN(speedKmh) ? previous.speedMps : speedKmh / KMH_PER_MPS) > SPEED_MARGIN_MPS;
 }
@@ -33,12 +33,12 @@ function isStale(previous: TrackPoint, { latitudeDeg, longitudeDeg, speedKmh }: 
  * Returns a function that takes one recording's fixes in order, and passes on their points, without stale fixes and
  * outliers. An implausible fix waits for the next one, which shows whether it was an outlier or a lasting change.
  */
-export function createOutlierFilter(pushPoint: (point: TrackPoint) => void): (fix: TimingFix) => void {
+export function createOutlierFilter(pushPoint: (point: TimingPoint) => void): (fix: TimingFix) => void {
   let projection: LocalProjection | undefined;
-  let previous: TrackPoint | null = null;
-  let pendingPoint: TrackPoint | null = null;
+  let previous: TimingPoint | null = null;
+  let pendingPoint: TimingPoint | null = null;
 
-  function acceptPoint(point: TrackPoint): void {
+  function acceptPoint(point: TimingPoint): void {
     previous = point;
     pendingPoint = null;
     pushPoint(point);
@@ -47,7 +47,7 @@ export function createOutlierFilter(pushPoint: (point: TrackPoint) => void): (fi
   return function pushFix(fix) {
     if (previous !== null && isStale(previous, fix)) return;
     projection ??= createLocalProjection(fix);
-    const point = buildTrackPoint(fix, previous, projection);
+    const point = buildTimingPoint(fix, previous, projection);
     if (previous === null || !isImplausible(previous, point)) {
       acceptPoint(point);
     } else if (pendingPoint === null) {

@@ -2,7 +2,7 @@ import { isWholeLap, type GatePlacement } from '../../telemetry/lap';
 import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
 import type { GateTiming } from './gateTimer';
 import { createLapTracker, type LapTrackerOptions } from './lapTracker';
-import { getTimingFix } from './trackPoint';
+import { getTimingFix } from './timingPoint';
 
 /** Replays fixes through the live tracker. Returns null when no gate was given and none was found. */
 export function timeLaps(fixes: FixColumns, options: LapTrackerOptions = {}): GateTiming | null {

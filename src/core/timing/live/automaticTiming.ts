@@ -8,10 +8,10 @@ import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../../ru
 import type { GatePlacement } from '../../telemetry/lap';
 import { SAMPLE_INTERVAL_MS, type GnssFix } from '../../telemetry/sample';
 import type { Sampler } from '../../telemetry/sampler';
-import type { Circuit, CircuitRepository } from '../circuits/circuit';
+import type { Track, TrackRepository } from '../tracks/track';
 import type { GateTiming } from '../gates/gateTimer';
 import { createLapTracker } from '../gates/lapTracker';
-import type { TimingFix } from '../gates/trackPoint';
+import type { TimingFix } from '../gates/timingPoint';
 import type { LapTimer } from '../lapTimer';
 import { IDLE_LAP_TIMER_STATE, isManualLapRunning } from '../lapTimerState';
 import type { LapPath } from '../paths/lapPath';
@@ -41,8 +41,8 @@ interface AutomaticTimingDependencies {
   sampler: Sampler;
   lapTimer: LapTimer;
   settings: ReadonlyStore<TimingSettings>;
-  circuits: CircuitRepository;
-  loadPersonalBestPath: (circuitId: string, vehicleId: string | null) => Promise<LapPath | null>;
+  tracks: TrackRepository;
+  loadPersonalBestPath: (trackId: string, vehicleId: string | null) => Promise<LapPath | null>;
   logger: Logger;
 }
 
@@ -63,17 +63,17 @@ function convertFix(fix: GnssFix, originMs: number, intervalMs: number): TimingF
 }
 
 export function createAutomaticTiming(dependencies: AutomaticTimingDependencies): AutomaticTiming {
-  const { onFix, sampler, lapTimer, settings, circuits, loadPersonalBestPath, logger } = dependencies;
+  const { onFix, sampler, lapTimer, settings, tracks, loadPersonalBestPath, logger } = dependencies;
   const deltaStore = createStore<LiveDeltaState>(() => NO_DELTA);
   const results = new Map<string, LiveResult>();
   let fixedGate: GatePlacement | undefined;
 
   const clearDelta = (): void => deltaStore.setState(NO_DELTA, true);
 
-  const listNearbyCircuits: CircuitRepository['listNearbyCircuits'] = (point, rangeM) => {
-    let nearbyCircuits: Circuit[] = [];
-    runIsolated(logger, 'Listing nearby circuits', () => (nearbyCircuits = circuits.listNearbyCircuits(point, rangeM)));
-    return nearbyCircuits;
+  const listNearbyTracks: TrackRepository['listNearbyTracks'] = (point, rangeM) => {
+    let nearbyTracks: Track[] = [];
+    runIsolated(logger, 'Listing nearby tracks', () => (nearbyTracks = tracks.listNearbyTracks(point, rangeM)));
+    return nearbyTracks;
   };
 
   function showTiming({ laps, runningLap }: GateTiming, originMs: number): void {
@@ -89,15 +89,15 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
       manualStartMs: isManualLapRunning(lapTimer.store.getState()) ? -Infinity : Infinity,
     };
     const isAutomatic = (): boolean => result.manualStartMs === Infinity;
-    const tracker = createLapTracker({ gate: fixedGate, listNearbyCircuits });
+    const tracker = createLapTracker({ gate: fixedGate, listNearbyTracks });
     const computeDelta = createLiveDelta({
       tracker,
       getPreferredReference: () => settings.getState().deltaReference,
-      loadPersonalBestPath: (circuitId) => loadPersonalBestPath(circuitId, session.vehicleId),
+      loadPersonalBestPath: (trackId) => loadPersonalBestPath(trackId, session.vehicleId),
     });
     let previousFixMs = -Infinity;
 
-    // The tracker also runs in manual mode, to find the session's circuit.
+    // The tracker also runs in manual mode, to find the session's track.
     function handleFix(fix: GnssFix): void {
       const point = tracker.pushFix(convertFix(fix, originMs, fix.timeMs - previousFixMs));
       previousFixMs = fix.timeMs;

@@ -1,6 +1,6 @@
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { isGpsPoor } from '../gates/lapClassifier';
-import { getTravelHeadingDeg, type TrackPoint } from '../gates/trackPoint';
+import { getTravelHeadingDeg, type TimingPoint } from '../gates/timingPoint';
 import { interpolateAtDistance, type LapPath } from '../paths/lapPath';
 import { MAX_LINE_OFFSET_M, PathMatcher } from '../paths/pathMatcher';
 
@@ -27,7 +27,7 @@ function predictFinalLossMs(reference: LapPath, distanceM: number, speedMps: num
  * Returns a function that takes each point of the lap that began at `startMs`, and returns its time minus the
  * reference's at the same position. That is null off the reference's line, past its end, and with poor GPS.
  */
-export function createDeltaFollower(reference: LapPath, startMs: number): (point: TrackPoint) => number | null {
+export function createDeltaFollower(reference: LapPath, startMs: number): (point: TimingPoint) => number | null {
   const matcher = new PathMatcher(reference);
   let previousDistanceM: number | undefined;
   let previousTimeMs = startMs;
@@ -43,7 +43,7 @@ export function createDeltaFollower(reference: LapPath, startMs: number): (point
     const followedM = matcher.followPosition(eastM, northM, point.totalDistanceM - previousDistanceM);
     previousDistanceM = point.totalDistanceM;
     if (matcher.offsetM <= MAX_LINE_OFFSET_M) {
-      // One outlier must not start a search, which could match it to another part of the circuit.
+      // One outlier must not start a search, which could match it to another part of the track.
       nextSearchMs = point.timeMs + 2 * SEARCH_INTERVAL_MS;
     } else if (point.timeMs >= nextSearchMs) {
       nextSearchMs = point.timeMs + SEARCH_INTERVAL_MS;

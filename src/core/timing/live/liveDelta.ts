@@ -2,7 +2,7 @@ import { findBestLap, type Gate, type Lap } from '../../telemetry/lap';
 import { startsAtGate } from '../gates/gateLine';
 import type { GateTiming } from '../gates/gateTimer';
 import type { LapTracker } from '../gates/lapTracker';
-import type { TrackPoint } from '../gates/trackPoint';
+import type { TimingPoint } from '../gates/timingPoint';
 import type { LapPath } from '../paths/lapPath';
 import { createDeltaFollower } from './deltaFollower';
 import { NO_DELTA, type DeltaReference, type LiveDeltaState } from './liveDeltaState';
@@ -10,8 +10,8 @@ import { NO_DELTA, type DeltaReference, type LiveDeltaState } from './liveDeltaS
 /** Centering the gate moves a lap's start by a few milliseconds. */
 const SAME_LAP_TOLERANCE_MS = 500;
 
-interface CircuitBest {
-  circuitId: string;
+interface TrackBest {
+  trackId: string;
   /** Null while it loads, and when there is none. */
   path: LapPath | null;
 }
@@ -20,15 +20,15 @@ interface LiveDeltaDependencies {
   tracker: LapTracker;
   getPreferredReference: () => DeltaReference;
   /** Never rejects. */
-  loadPersonalBestPath: (circuitId: string) => Promise<LapPath | null>;
+  loadPersonalBestPath: (trackId: string) => Promise<LapPath | null>;
 }
 
 /** Returns a function that takes each point that `tracker` returns during one recording. */
-export function createLiveDelta(dependencies: LiveDeltaDependencies): (point: TrackPoint) => LiveDeltaState {
+export function createLiveDelta(dependencies: LiveDeltaDependencies): (point: TimingPoint) => LiveDeltaState {
   const { tracker, getPreferredReference, loadPersonalBestPath } = dependencies;
   let timing: GateTiming | null = null;
   let sessionBest: { lap: Lap; path: LapPath | null } | null = null;
-  let personalBest: CircuitBest | null = null;
+  let personalBest: TrackBest | null = null;
   let comparison: { path: LapPath; startMs: number; followPoint: ReturnType<typeof createDeltaFollower> } | null = null;
 
   function updateBestLaps(): void {
@@ -40,14 +40,14 @@ export function createLiveDelta(dependencies: LiveDeltaDependencies): (point: Tr
     ) {
       sessionBest = lap && { lap, path: tracker.history.buildPath(lap) };
     }
-    const circuitId = tracker.getCircuit()?.id;
-    if (circuitId === personalBest?.circuitId) return;
-    personalBest = circuitId === undefined ? null : { circuitId, path: null };
+    const trackId = tracker.getTrack()?.id;
+    if (trackId === personalBest?.trackId) return;
+    personalBest = trackId === undefined ? null : { trackId, path: null };
     if (personalBest !== null && timing !== null) void loadPersonalBest(personalBest, timing.gate);
   }
 
-  async function loadPersonalBest(best: CircuitBest, gate: Gate): Promise<void> {
-    const path = await loadPersonalBestPath(best.circuitId);
+  async function loadPersonalBest(best: TrackBest, gate: Gate): Promise<void> {
+    const path = await loadPersonalBestPath(best.trackId);
     // A session that still awaits retiming has its laps at an earlier gate.
     if (path !== null && startsAtGate(path, gate)) best.path = path;
   }

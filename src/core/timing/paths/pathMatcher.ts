@@ -5,7 +5,7 @@ import { findSegmentIndex, type LapPath } from './lapPath';
 /** A position further than this from a lap's line is not on the same piece of track. */
 export const MAX_LINE_OFFSET_M = 30;
 
-/** A search of the whole path picks the wrong section where a circuit crosses or approaches itself. */
+/** A search of the whole path picks the wrong section where a track crosses or approaches itself. */
 const WINDOW_HALF_LENGTH_M = 30;
 /** Weighs the squared distance from the expected point against the squared offset, to keep to one leg of a hairpin. */
 const CONTINUITY_WEIGHT = 0.1;

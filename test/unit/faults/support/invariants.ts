@@ -6,7 +6,7 @@ import { parseSrt } from '../../../support/testApp';
 import { STREAM_KEY } from './scenarioEvents';
 
 const MAX_LOST_MS = 1000;
-/** Covers GPS drift, and a gate anywhere on the circuit. */
+/** Covers GPS drift, and a gate anywhere on the track. */
 const LAP_TOLERANCE_MS = 1000;
 
 function assertRecordingIsKept(log, { originMs, endMs, manualLaps }) {

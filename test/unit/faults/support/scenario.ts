@@ -15,7 +15,7 @@ import { FAULTS, pickItem, RIDER_ACTIONS } from './scenarioEvents';
 const EVENT_COUNT = 30;
 const STEP_MS = 100;
 const EVENT_GAPS_MS = [0, 0, 0, 30, 130, 470, 1100, 2300, 6700, 11_000];
-/** Long enough for automatic timing to find the circuit. */
+/** Long enough for automatic timing to find the track. */
 const UNDISTURBED_RIDE_MS = 65_000;
 
 const { ride, gate, crossingTimesMs } = generateRide({

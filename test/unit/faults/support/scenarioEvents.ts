@@ -77,7 +77,7 @@ export const RIDER_ACTIONS = {
   excludeLap: createSessionAction(({ id }, { sessionTiming }) => sessionTiming.setLapExclusion(id, 1, true)),
   timeFromPositions: createSessionAction(({ id }, { sessionTiming }) => sessionTiming.timeFromPositions(id)),
   moveGate: createSessionAction(
-    ({ circuitId }, { circuitEditor }, { gate }) => circuitId && circuitEditor.moveGate(circuitId, gate),
+    ({ trackId }, { trackEditor }, { gate }) => trackId && trackEditor.moveGate(trackId, gate),
   ),
 };
 

@@ -6,11 +6,11 @@ import { gzipSync } from 'node:zlib';
 import { runInTemporaryDirectory } from '../../../../bench/harness/temporaryDirectory';
 import { readTelemetryFile } from '../../../../companion/files/readTelemetryFile';
 import { generateRide } from '../../../../dev/ride/generateRide';
-import { trimToCircuit } from '../../../../src/core/exchange/circuitTrim';
+import { trimToTrack } from '../../../../src/core/exchange/trackTrim';
 import { FormatError } from '../../../../src/core/formats/formatError';
 import { RIDE_COLUMNS } from '../../../../src/core/formats/ride';
 import { parseRideCsv } from '../../../../src/core/formats/rideCsvReader';
-import { adoptLoggerLaps } from '../../../../src/core/timing/circuits/loggerLaps';
+import { adoptLoggerLaps } from '../../../../src/core/timing/tracks/loggerLaps';
 import { timeLogLaps } from '../../../../src/core/timing/gates/timeLaps';
 import * as loggerFiles from '../../../support/loggerFiles';
 import { formatLog, readLog } from '../../../support/telemetryFiles';
@@ -37,7 +37,7 @@ export async function checkTelemetryFile(bytes) {
   assertValidLog(log);
   assertValidLog({ ...log, laps: timeLogLaps(log)?.laps ?? [] });
   assertValidLog({ ...log, ...adoptLoggerLaps(log) });
-  assertValidLog(trimToCircuit(log)?.log ?? log);
+  assertValidLog(trimToTrack(log)?.log ?? log);
   for (const format of log.fixes.timeMs.length > 0 ? ['srt', 'csv', 'gpx', 'vbo'] : ['srt', 'csv']) {
     const text = formatLog(log, format);
     assert.equal(

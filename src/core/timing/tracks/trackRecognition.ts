@@ -2,7 +2,7 @@ import { getLapEndMs, isWholeLap, type Lap } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import { buildLapPath, getPlacementAtDistance, type LapPath, type PathFixes } from '../paths/lapPath';
-import { buildCircuitShape, isLapOfCircuit, type Circuit, type CircuitRepository } from './circuit';
+import { buildTrackShape, isLapOfTrack, type Track, type TrackRepository } from './track';
 
 function hasGap({ timeMs }: PathFixes, lap: Lap): boolean {
   const endIndex = findFloorIndex(timeMs, getLapEndMs(lap));
@@ -23,14 +23,12 @@ export function buildTypicalLapPath(fixes: PathFixes, laps: readonly Lap[]): Lap
   return path !== null && path.lengthM > 0 ? path : null;
 }
 
-/** Returns the saved circuit that `path` is a lap of. An unknown one is saved, with its gate at the path's start. */
-export function findOrInsertCircuit(
-  circuits: CircuitRepository,
+/** Returns the saved track that `path` is a lap of. An unknown one is saved, with its gate at the path's start. */
+export function findOrInsertTrack(
+  tracks: TrackRepository,
   path: LapPath,
   gate = getPlacementAtDistance(path, 0),
-): Circuit {
-  const savedCircuit = circuits
-    .listNearbyCircuits(gate, path.lengthM / 2)
-    .find((circuit) => isLapOfCircuit(path, circuit));
-  return savedCircuit ?? circuits.insertCircuit(gate, buildCircuitShape(path));
+): Track {
+  const savedTrack = tracks.listNearbyTracks(gate, path.lengthM / 2).find((track) => isLapOfTrack(path, track));
+  return savedTrack ?? tracks.insertTrack(gate, buildTrackShape(path));
 }

@@ -3,27 +3,27 @@ import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
 import { buildLapPath, type LapPath } from '../paths/lapPath';
-import type { TrackPoint } from './trackPoint';
+import type { TimingPoint } from './timingPoint';
 
 const MIN_INTERVAL_MS = 100;
-/** At least 15 minutes, which is longer than a lap of any permanent circuit. */
+/** At least 15 minutes, which is longer than a lap of any permanent track. */
 const KEPT_POINT_COUNT = 9000;
 const TRIM_BATCH_SIZE = 1000;
 
 /** The latest points of a ride, in bounded memory. */
-export interface TrackHistory {
-  pushPoint: (point: TrackPoint) => void;
+export interface PointHistory {
+  pushPoint: (point: TimingPoint) => void;
   /** The points after `startMs`, up to `endMs`. */
-  listPoints: (startMs: number, endMs?: number) => TrackPoint[];
+  listPoints: (startMs: number, endMs?: number) => TimingPoint[];
   /** Null for a lap that began before the oldest point. */
   buildPath: (lap: LapInterval) => LapPath | null;
 }
 
-export function createTrackHistory(): TrackHistory {
-  const points: TrackPoint[] = [];
+export function createPointHistory(): PointHistory {
+  const points: TimingPoint[] = [];
   const timesMs: number[] = [];
 
-  function listPoints(startMs: number, endMs = Infinity): TrackPoint[] {
+  function listPoints(startMs: number, endMs = Infinity): TimingPoint[] {
     return points.slice(findFloorIndex(timesMs, startMs) + 1, findFloorIndex(timesMs, endMs) + 1);
   }
 

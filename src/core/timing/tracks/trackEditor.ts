@@ -3,47 +3,42 @@ import { sessionNameSchema } from '../../recording/sessionFiles';
 import type { Logger } from '../../runtime/logger';
 import { createTaskQueue } from '../../runtime/taskQueue';
 import type { GatePlacement } from '../../telemetry/lap';
-import type { CircuitRepository } from './circuit';
+import type { TrackRepository } from './track';
 import type { SessionTiming } from './sessionTiming';
 
-export const circuitNameSchema = sessionNameSchema;
+export const trackNameSchema = sessionNameSchema;
 
 type ReportProgress = (fraction: number) => void;
 
-/** The rider's actions on a saved circuit. */
-export interface CircuitEditor {
-  renameCircuit: (circuitId: string, name: string) => void;
-  /** Saves the gate and retimes the circuit's sessions. Rejects when one failed; that one stays in the queue. */
-  moveGate: (circuitId: string, gate: GatePlacement, onProgress?: ReportProgress) => Promise<void>;
+/** The rider's actions on a saved track. */
+export interface TrackEditor {
+  renameTrack: (trackId: string, name: string) => void;
+  /** Saves the gate and retimes the track's sessions. Rejects when one failed; that one stays in the queue. */
+  moveGate: (trackId: string, gate: GatePlacement, onProgress?: ReportProgress) => Promise<void>;
   /** Retimes the sessions that a kill or an error left in the queue. Call at launch. Never rejects. */
   resumeRetiming: () => Promise<void>;
 }
 
-interface CircuitEditorDependencies {
+interface TrackEditorDependencies {
   sessions: SessionRepository;
-  circuits: CircuitRepository;
+  tracks: TrackRepository;
   sessionTiming: SessionTiming;
   logger: Logger;
 }
 
-export function createCircuitEditor({
-  sessions,
-  circuits,
-  sessionTiming,
-  logger,
-}: CircuitEditorDependencies): CircuitEditor {
+export function createTrackEditor({ sessions, tracks, sessionTiming, logger }: TrackEditorDependencies): TrackEditor {
   // One run at a time, so that an earlier run cannot dequeue a session that a later gate has queued again.
   const enqueueTask = createTaskQueue();
 
   async function retimeQueuedSessions(onProgress?: ReportProgress): Promise<void> {
-    const sessionIds = circuits.listRetimingQueue();
+    const sessionIds = tracks.listRetimingQueue();
     const failedIds: string[] = [];
     for (const [index, sessionId] of sessionIds.entries()) {
       onProgress?.(index / sessionIds.length);
       try {
-        const circuit = circuits.findCircuit(sessions.findSession(sessionId)?.circuitId ?? '');
-        if (circuit !== null) await sessionTiming.retimeSession(sessionId, circuit.gate);
-        circuits.removeFromRetimingQueue(sessionId);
+        const track = tracks.findTrack(sessions.findSession(sessionId)?.trackId ?? '');
+        if (track !== null) await sessionTiming.retimeSession(sessionId, track.gate);
+        tracks.removeFromRetimingQueue(sessionId);
       } catch (error) {
         failedIds.push(sessionId);
         logger.error(`Retiming session ${sessionId} failed`, error);
@@ -53,10 +48,10 @@ export function createCircuitEditor({
   }
 
   return {
-    renameCircuit: (circuitId, name) => circuits.renameCircuit(circuitId, circuitNameSchema.parse(name)),
-    moveGate: (circuitId, gate, onProgress) =>
+    renameTrack: (trackId, name) => tracks.renameTrack(trackId, trackNameSchema.parse(name)),
+    moveGate: (trackId, gate, onProgress) =>
       enqueueTask('retiming', () => {
-        circuits.updateGate(circuitId, gate);
+        tracks.updateGate(trackId, gate);
         return retimeQueuedSessions(onProgress);
       }),
     resumeRetiming: () =>

@@ -1,9 +1,9 @@
 import { clampValue } from '../../src/core/runtime/clampValue';
 
-/** A vertex of the circuit's polygon, rounded with the given radius. */
+/** A vertex of the track's polygon, rounded with the given radius. */
 export type Corner = readonly [eastM: number, northM: number, radiusM: number];
 
-/** A fictional circuit. Its main straight runs from the last corner to the first. */
+/** A fictional track. Its main straight runs from the last corner to the first. */
 export const BUILT_IN_CORNERS: readonly Corner[] = [
   [400, 0, 42],
   [370, -190, 55],

@@ -45,14 +45,14 @@ function HistoryRow({ entry, personalBest, isCurrent }: HistoryRowProps): ReactN
   );
 }
 
-/** The personal best, and the best lap and the note of each session, on this circuit with this vehicle. */
-export function CircuitHistorySection({ session }: { session: Session }): ReactNode {
+/** The personal best, and the best lap and the note of each session, on this track with this vehicle. */
+export function TrackHistorySection({ session }: { session: Session }): ReactNode {
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const entries = useSessionQuery(
     useCallback(
       ({ sessionHistory, vehicles }) =>
-        sessionHistory.listCircuitHistory(
-          session.circuitId,
+        sessionHistory.listTrackHistory(
+          session.trackId,
           session.vehicleId ?? vehicles.getActiveVehicle().id,
           maxCount + 1,
         ),
@@ -62,7 +62,7 @@ export function CircuitHistorySection({ session }: { session: Session }): ReactN
   const personalBest = usePersonalBest(session);
   if (personalBest === null) return null;
   return (
-    <Section title="History on this circuit">
+    <Section title="History on this track">
       <View>
         <Statistic label="Personal best" value={formatLapTime(personalBest.lap.durationMs)} color="best" />
         <AppText variant="caption">

@@ -4,7 +4,7 @@ import type { TelemetryLog } from '../../telemetry/telemetryLog';
 import { timeLaps } from '../gates/timeLaps';
 import { buildLapPath, type LapPath } from '../paths/lapPath';
 import { locatePlacement, MAX_LINE_OFFSET_M } from '../paths/pathMatcher';
-import { buildTypicalLapPath } from './circuitRecognition';
+import { buildTypicalLapPath } from './trackRecognition';
 
 const MIN_PATH_LENGTH_M = 100;
 

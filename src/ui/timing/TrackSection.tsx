@@ -10,37 +10,37 @@ import { Section } from '../components/Section';
 import { useUnits } from '../hooks/useUnits';
 import type { SessionViewProps } from '../sessions/sessionView';
 import { ManualLapsSection } from './ManualLapsSection';
-import { useCircuit } from './useCircuit';
+import { useTrack } from './useTrack';
 
 function formatLength(lengthM: number, speedUnit: SpeedUnit): string {
   const lengthKm = lengthM / 1000;
   return speedUnit === 'mph' ? `${(lengthKm / KMH_PER_MPH).toFixed(2)} mi` : `${lengthKm.toFixed(2)} km`;
 }
 
-export function CircuitSection({ session, laps, log, onOpenDialog }: SessionViewProps): ReactNode {
+export function TrackSection({ session, laps, log, onOpenDialog }: SessionViewProps): ReactNode {
   const { speedUnit } = useUnits();
-  const circuit = useCircuit(session.circuitId);
+  const track = useTrack(session.trackId);
   if (log === null || log.fixes.timeMs.length === 0) return null;
   const openGateScreen = (): void => router.navigate(`/sessions/${session.id}/gate`);
   return (
     <>
       <ManualLapsSection session={session} laps={laps} log={log} />
-      <Section title="Circuit">
-        {circuit === null ? (
+      <Section title="Track">
+        {track === null ? (
           <>
-            <AppText>No circuit was found in this session. If you rode laps, place the line yourself.</AppText>
+            <AppText>No track was found in this session. If you rode laps, place the line yourself.</AppText>
             <Button icon="sports-score" label="Place start/finish" onPress={openGateScreen} />
           </>
         ) : (
           <>
             <View>
-              <AppText variant="value">{circuit.name}</AppText>
+              <AppText variant="value">{track.name}</AppText>
               <AppText variant="caption">
-                {formatLength(circuit.lengthM, speedUnit)} a lap. Recognized whenever you ride it in this direction.
+                {formatLength(track.lengthM, speedUnit)} a lap. Recognized whenever you ride it in this direction.
               </AppText>
             </View>
             <ButtonRow>
-              <Button label="Name circuit" onPress={() => onOpenDialog('circuitName')} />
+              <Button label="Name track" onPress={() => onOpenDialog('trackName')} />
               <Button icon="sports-score" label="Move start/finish" onPress={openGateScreen} />
             </ButtonRow>
           </>

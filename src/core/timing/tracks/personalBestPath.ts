@@ -2,25 +2,25 @@ import { getRecordingPath } from '../../recording/sessionFiles';
 import type { ReadSessionLog } from '../../recording/sessionLogReader';
 import type { Logger } from '../../runtime/logger';
 import { buildLapPath, type LapPath } from '../paths/lapPath';
-import type { CircuitRepository } from './circuit';
+import type { TrackRepository } from './track';
 
 interface PersonalBestDependencies {
-  circuits: CircuitRepository;
+  tracks: TrackRepository;
   readSessionLog: ReadSessionLog;
   logger: Logger;
 }
 
 /** Resolves to null when there is no personal best, or it cannot be read. */
 export async function loadPersonalBestPath(
-  { circuits, readSessionLog, logger }: PersonalBestDependencies,
-  circuitId: string,
+  { tracks, readSessionLog, logger }: PersonalBestDependencies,
+  trackId: string,
   vehicleId: string | null,
 ): Promise<LapPath | null> {
   try {
-    const lap = circuits.findPersonalBest(circuitId, vehicleId);
+    const lap = tracks.findPersonalBest(trackId, vehicleId);
     return lap && buildLapPath((await readSessionLog(getRecordingPath(lap.sessionId))).fixes, lap);
   } catch (error) {
-    logger.error(`Loading the personal best of ${circuitId} failed`, error);
+    logger.error(`Loading the personal best of ${trackId} failed`, error);
     return null;
   }
 }

@@ -8,14 +8,14 @@ const CHECKPOINT_COUNT = 32;
 const MAX_MISSED_CHECKPOINT_COUNT = 1;
 const MAX_LENGTH_ERROR_FRACTION = 0.05;
 
-/** What tells a circuit from its reverse direction and from another layout at the same venue. */
-interface CircuitShape {
+/** What tells a track from its reverse direction and from another layout at the same venue. */
+interface TrackShape {
   lengthM: number;
   /** Equally spaced around the lap. */
   checkpoints: GatePlacement[];
 }
 
-export interface Circuit extends CircuitShape {
+export interface Track extends TrackShape {
   id: string;
   name: string;
   /** Has no width, so that each session centers it on that day's GPS positions. */
@@ -27,28 +27,28 @@ export interface PersonalBest extends Lap {
 }
 
 /** Every method throws on a database error. */
-export interface CircuitRepository {
-  /** Gives the circuit a numbered name. */
-  insertCircuit: (gate: GatePlacement, shape: CircuitShape) => Circuit;
-  renameCircuit: (circuitId: string, name: string) => void;
-  /** Stores the gate, and queues each of the circuit's sessions for retiming, in one transaction. */
-  updateGate: (circuitId: string, gate: GatePlacement) => void;
+export interface TrackRepository {
+  /** Gives the track a numbered name. */
+  insertTrack: (gate: GatePlacement, shape: TrackShape) => Track;
+  renameTrack: (trackId: string, name: string) => void;
+  /** Stores the gate, and queues each of the track's sessions for retiming, in one transaction. */
+  updateGate: (trackId: string, gate: GatePlacement) => void;
   /** The ids of the sessions that still have the laps of an earlier gate, newest first. */
   listRetimingQueue: () => string[];
   removeFromRetimingQueue: (sessionId: string) => void;
-  findCircuit: (circuitId: string) => Circuit | null;
-  /** The circuits whose gate is within `rangeM` of `point` on both axes, oldest first. */
-  listNearbyCircuits: (point: GeoPoint, rangeM: number) => Circuit[];
+  findTrack: (trackId: string) => Track | null;
+  /** The tracks whose gate is within `rangeM` of `point` on both axes, oldest first. */
+  listNearbyTracks: (point: GeoPoint, rangeM: number) => Track[];
   /**
    * The shortest `timed` gate-to-gate lap that this phone recorded with the vehicle. Imported and manual laps do not
    * count. A session that was rebuilt from its file has no vehicle, and counts for each.
    */
-  findPersonalBest: (circuitId: string, vehicleId: string | null) => PersonalBest | null;
-  /** Fires after each change to a circuit. */
+  findPersonalBest: (trackId: string, vehicleId: string | null) => PersonalBest | null;
+  /** Fires after each change to a track. */
   onChange: Subscribe<void>;
 }
 
-export function buildCircuitShape(path: LapPath): CircuitShape {
+export function buildTrackShape(path: LapPath): TrackShape {
   return {
     lengthM: path.lengthM,
     checkpoints: Array.from({ length: CHECKPOINT_COUNT }, (_, index) =>
@@ -57,8 +57,8 @@ export function buildCircuitShape(path: LapPath): CircuitShape {
   };
 }
 
-/** True when `path`, wherever it starts, is a lap of the circuit in its direction. */
-export function isLapOfCircuit(path: LapPath, { lengthM, checkpoints }: CircuitShape): boolean {
+/** True when `path`, wherever it starts, is a lap of the track in its direction. */
+export function isLapOfTrack(path: LapPath, { lengthM, checkpoints }: TrackShape): boolean {
   if (Math.abs(path.lengthM / lengthM - 1) > MAX_LENGTH_ERROR_FRACTION) return false;
   const missedCheckpoints = checkpoints.filter(
     (checkpoint) => locatePlacement(path, checkpoint).offsetM > MAX_LINE_OFFSET_M,

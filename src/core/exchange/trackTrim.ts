@@ -19,8 +19,8 @@ function findTypicalLap(laps: readonly Lap[]): Lap | undefined {
   return findMedianLap(laps.some(isWholeLap) ? laps.filter(isWholeLap) : laps);
 }
 
-/** Marks each fix with 1 when it is at the circuit of `lap`. Null when the lap has no fixes. */
-function markFixesAtCircuit({ timeMs, latitudeDeg, longitudeDeg }: FixColumns, lap: Lap): Uint8Array | null {
+/** Marks each fix with 1 when it is at the track of `lap`. Null when the lap has no fixes. */
+function markFixesAtTrack({ timeMs, latitudeDeg, longitudeDeg }: FixColumns, lap: Lap): Uint8Array | null {
   const startIndex = findFloorIndex(timeMs, lap.startMs) + 1;
   const endIndex = findFloorIndex(timeMs, getLapEndMs(lap)) + 1;
   if (startIndex >= endIndex) return null;
@@ -79,12 +79,12 @@ function extractLog(log: TelemetryLog, sampleMarks: Uint8Array, fixMarks: Uint8A
 }
 
 /**
- * Leaves out what was recorded away from the circuit: before, between and after the laps. Returns null when there is
- * nothing to leave out, and for a log without laps, which has no circuit.
+ * Leaves out what was recorded away from the track: before, between and after the laps. Returns null when there is
+ * nothing to leave out, and for a log without laps, which has no track.
  */
-export function trimToCircuit(log: TelemetryLog): TrimmedLog | null {
+export function trimToTrack(log: TelemetryLog): TrimmedLog | null {
   const lap = findTypicalLap(log.laps);
-  const fixMarks = lap === undefined ? null : markFixesAtCircuit(log.fixes, lap);
+  const fixMarks = lap === undefined ? null : markFixesAtTrack(log.fixes, lap);
   if (fixMarks === null) return null;
   const sampleMarks = markSamples(log, fixMarks);
   const removedMs = sampleMarks.reduce(

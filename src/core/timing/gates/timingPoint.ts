@@ -20,7 +20,7 @@ export interface TimingFix extends GeoPoint {
 }
 
 /** A fix with running totals, so that any two points describe the riding between them. */
-export interface TrackPoint extends GeoPoint {
+export interface TimingPoint extends GeoPoint {
   timeMs: number;
   accuracyM: number;
   reportedHeadingDeg: number;
@@ -52,8 +52,12 @@ export function getTimingFix(fixes: FixColumns, index: number): TimingFix {
   };
 }
 
-export function buildTrackPoint(fix: TimingFix, previous: TrackPoint | null, projection: LocalProjection): TrackPoint {
-  const point: TrackPoint = {
+export function buildTimingPoint(
+  fix: TimingFix,
+  previous: TimingPoint | null,
+  projection: LocalProjection,
+): TimingPoint {
+  const point: TimingPoint = {
     timeMs: fix.timeMs,
     latitudeDeg: fix.latitudeDeg,
     longitudeDeg: fix.longitudeDeg,
@@ -76,7 +80,7 @@ export function buildTrackPoint(fix: TimingFix, previous: TrackPoint | null, pro
 }
 
 /** `stepScale` converts the step from `previous` to a velocity. */
-function updateVelocity(previous: TrackPoint, point: TrackPoint, intervalS: number, stepScale: number): void {
+function updateVelocity(previous: TimingPoint, point: TimingPoint, intervalS: number, stepScale: number): void {
   point.eastMps = (point.eastM - previous.eastM) * stepScale;
   point.northMps = (point.northM - previous.northM) * stepScale;
   if (intervalS >= VELOCITY_BASELINE_S || Number.isNaN(previous.eastMps)) return;
@@ -85,7 +89,7 @@ function updateVelocity(previous: TrackPoint, point: TrackPoint, intervalS: numb
   point.northMps += previousWeight * (previous.northMps - point.northMps);
 }
 
-function applyStep(previous: TrackPoint, point: TrackPoint): void {
+function applyStep(previous: TimingPoint, point: TimingPoint): void {
   const intervalMs = point.timeMs - previous.timeMs;
   const intervalS = intervalMs / 1000;
   const stepM = computeSeparationM(previous, point);
@@ -108,16 +112,16 @@ function applyStep(previous: TrackPoint, point: TrackPoint): void {
 }
 
 /** From the positions, because a reported heading can be absent or wrong. NaN at a standstill. */
-export function getTravelHeadingDeg({ eastMps, northMps, speedMps }: TrackPoint): number {
+export function getTravelHeadingDeg({ eastMps, northMps, speedMps }: TimingPoint): number {
   return speedMps < MIN_MOVING_SPEED_MPS ? NaN : computeHeadingDeg(eastMps, northMps);
 }
 
 /** True when neither a gap nor a jump lies between the two points. */
-export function isContinuous(from: TrackPoint, to: TrackPoint): boolean {
+export function isContinuous(from: TimingPoint, to: TimingPoint): boolean {
   return to.totalGapMs === from.totalGapMs && to.jumpCount === from.jumpCount;
 }
 
-type PlanarPoint = Pick<TrackPoint, 'eastM' | 'northM'>;
+type PlanarPoint = Pick<TimingPoint, 'eastM' | 'northM'>;
 
 export function computeSeparationM(from: PlanarPoint, to: PlanarPoint): number {
   const eastM = to.eastM - from.eastM;

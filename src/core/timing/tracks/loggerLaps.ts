@@ -6,10 +6,10 @@ import { fitGate } from '../gates/fitGate';
 import { createGateLine } from '../gates/gateLine';
 import { classifyLap, estimateBaseline, type LapBoundary, type LapSpan } from '../gates/lapClassifier';
 import { createOutlierFilter } from '../gates/outlierFilter';
-import { createTrackHistory } from '../gates/trackHistory';
-import { getTimingFix } from '../gates/trackPoint';
+import { createPointHistory } from '../gates/pointHistory';
+import { getTimingFix } from '../gates/timingPoint';
 import { buildLapPath, getPlacementAtDistance } from '../paths/lapPath';
-import { buildTypicalLapPath } from './circuitRecognition';
+import { buildTypicalLapPath } from './trackRecognition';
 import { getFileLaps } from './lapRevision';
 
 /** Estimating the baseline takes quadratic time. */
@@ -18,7 +18,7 @@ const MAX_BASELINE_LAP_COUNT = 100;
 /** Returns a function that takes ascending times, and returns null for one that has no fixes around it. */
 function createBoundaryReader(fixes: FixColumns, placement: GatePlacement): (timeMs: number) => LapBoundary | null {
   const { getOffsetM } = createGateLine(placement);
-  const history = createTrackHistory();
+  const history = createPointHistory();
   const pushFix = createOutlierFilter(history.pushPoint);
   let fixIndex = 0;
   return (timeMs) => {

@@ -12,8 +12,8 @@ import type { GateTiming } from '../gates/gateTimer';
 import { timeLogLaps } from '../gates/timeLaps';
 import type { LiveResult } from '../live/automaticTiming';
 import { getPlacementAtDistance } from '../paths/lapPath';
-import type { CircuitRepository } from './circuit';
-import { buildTypicalLapPath, findOrInsertCircuit } from './circuitRecognition';
+import type { TrackRepository } from './track';
+import { buildTypicalLapPath, findOrInsertTrack } from './trackRecognition';
 import {
   applyGateTiming,
   getFileLaps,
@@ -29,7 +29,7 @@ const RESERVED_BYTES = 5_000_000;
 
 /** Changes the laps of stored sessions: first in the file, then in the database. */
 export interface SessionTiming {
-  /** Writes a closed file's final automatic laps and gate, and links the session to its circuit. */
+  /** Writes a closed file's final automatic laps and gate, and links the session to its track. */
   processSession: SessionProcessor;
   /** Leaves manual laps as they are. */
   retimeSession: (sessionId: string, gate: GatePlacement) => Promise<void>;
@@ -43,14 +43,14 @@ interface SessionTimingDependencies {
   clock: Clock;
   fileStore: FileStore;
   sessions: SessionRepository;
-  circuits: CircuitRepository;
+  tracks: TrackRepository;
   sessionIndexer: SessionIndexer;
   readSessionLog: ReadSessionLog;
   takeLiveResult: (sessionId: string) => LiveResult | undefined;
 }
 
 export function createSessionTiming(dependencies: SessionTimingDependencies): SessionTiming {
-  const { clock, fileStore, sessions, circuits, sessionIndexer, readSessionLog } = dependencies;
+  const { clock, fileStore, sessions, tracks, sessionIndexer, readSessionLog } = dependencies;
 
   async function storeLaps({ id, filePath }: Session, log: TelemetryLog, fileLaps: FileLaps): Promise<void> {
     assertFreeSpace(fileStore, (fileStore.getFileSize(filePath) ?? 0) + RESERVED_BYTES);
@@ -62,15 +62,15 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
     sessions.replaceLaps(id, fileLaps.laps, { fileSizeBytes: fileStore.getFileSize(filePath) ?? 0 });
   }
 
-  function linkCircuit(session: Session, log: TelemetryLog, { gate, laps }: Pick<FileLaps, 'gate' | 'laps'>): void {
-    const path = session.circuitId === null ? buildTypicalLapPath(log.fixes, laps) : null;
+  function linkTrack(session: Session, log: TelemetryLog, { gate, laps }: Pick<FileLaps, 'gate' | 'laps'>): void {
+    const path = session.trackId === null ? buildTypicalLapPath(log.fixes, laps) : null;
     if (path !== null)
-      sessions.updateSession(session.id, { circuitId: findOrInsertCircuit(circuits, path, gate ?? undefined).id });
+      sessions.updateSession(session.id, { trackId: findOrInsertTrack(tracks, path, gate ?? undefined).id });
   }
 
-  function timeSession({ circuitId }: Session, log: TelemetryLog, gate?: GatePlacement): GateTiming | null {
-    const circuitGate = circuitId === null ? undefined : circuits.findCircuit(circuitId)?.gate;
-    return timeLogLaps(log, { gate: gate ?? circuitGate, listNearbyCircuits: circuits.listNearbyCircuits });
+  function timeSession({ trackId }: Session, log: TelemetryLog, gate?: GatePlacement): GateTiming | null {
+    const trackGate = trackId === null ? undefined : tracks.findTrack(trackId)?.gate;
+    return timeLogLaps(log, { gate: gate ?? trackGate, listNearbyTracks: tracks.listNearbyTracks });
   }
 
   /** A killed recording has its live laps but no gate, and detection on the file's fewer fixes can choose another. */
@@ -94,16 +94,16 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
       const fileLaps = adoptLoggerLaps(log);
       if (fileLaps === null) return;
       await storeLaps(session, log, fileLaps);
-      return linkCircuit(session, log, fileLaps);
+      return linkTrack(session, log, fileLaps);
     }
     const isFinal = log.gate !== null && session.origin === 'recorded';
     // At launch, a resumed retiming can change the file after recovery has read it.
     if (isFinal) sessions.replaceLaps(session.id, log.laps);
-    if (isFinal && hasAutomaticLaps) return linkCircuit(session, log, log);
+    if (isFinal && hasAutomaticLaps) return linkTrack(session, log, log);
     const timing = liveResult?.timing ?? recoverTiming(session, log);
     if (timing === null) return;
     if (!isFinal) await storeLaps(session, log, applyGateTiming(getFileLaps(log), timing, liveResult?.manualStartMs));
-    linkCircuit(session, log, timing);
+    linkTrack(session, log, timing);
   }
 
   /** `reviseLaps` returns null to leave the session as it is. */
@@ -116,7 +116,7 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
       const fileLaps = reviseLaps(log, session);
       if (fileLaps === null) return;
       await storeLaps(session, log, fileLaps);
-      linkCircuit(session, log, fileLaps);
+      linkTrack(session, log, fileLaps);
     });
   }
 
