@@ -1,7 +1,7 @@
 import type { FileStore } from '../../src/core/runtime/fileStore';
 import { showToast } from '../../src/ui/components/toasts';
 import type { SharedItem } from '../simulator/fakePhone';
-import { readWholeFile } from '../simulator/readWholeFile';
+import { readWholeFile } from '../../src/core/runtime/fileStore';
 
 /** The browser's share sheet: a file is downloaded, and a text is shown. */
 export function presentSharedItem(fileStore: FileStore, item: SharedItem): void {

@@ -6,6 +6,16 @@ import type { FileStore } from '../../src/core/runtime/fileStore';
 
 export function createNodeFileStore(rootDirectory: string): FileStore {
   const resolvePath = (relativePath: string): string => path.join(rootDirectory, relativePath);
+
+  function syncFile(filePath: string): void {
+    const descriptor = fs.openSync(resolvePath(filePath), 'r+');
+    try {
+      fs.fsyncSync(descriptor);
+    } finally {
+      fs.closeSync(descriptor);
+    }
+  }
+
   return {
     openWriter(filePath) {
       fs.mkdirSync(path.dirname(resolvePath(filePath)), { recursive: true });
@@ -16,7 +26,12 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     getFileSize: (filePath) => fs.statSync(resolvePath(filePath), { throwIfNoEntry: false })?.size ?? null,
     listDirectory: (directoryPath) =>
       fs.existsSync(resolvePath(directoryPath)) ? fs.readdirSync(resolvePath(directoryPath)) : [],
-    renameFile: (sourcePath, targetPath) => fs.renameSync(resolvePath(sourcePath), resolvePath(targetPath)),
+    syncFile,
+    syncFileAsync: (filePath) => new Promise((resolve) => resolve(syncFile(filePath))),
+    renameFile(sourcePath, targetPath) {
+      fs.mkdirSync(path.dirname(resolvePath(targetPath)), { recursive: true });
+      fs.renameSync(resolvePath(sourcePath), resolvePath(targetPath));
+    },
     deletePath: (deletedPath) => fs.rmSync(resolvePath(deletedPath), { recursive: true, force: true }),
     getFreeBytes: () => null,
   };

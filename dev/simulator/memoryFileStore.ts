@@ -48,6 +48,8 @@ export function createMemoryFileStore(
     listDirectory: (path) => [
       ...new Set(listDescendants(path).map((filePath) => filePath.slice(path.length + 1).split('/')[0])),
     ],
+    syncFile: () => undefined,
+    syncFileAsync: () => Promise.resolve(),
     renameFile(sourcePath, targetPath) {
       files.set(targetPath, getChunks(sourcePath));
       files.delete(sourcePath);

@@ -2,7 +2,7 @@ import { onTestFinished } from 'vitest';
 
 import { createHeadlessSimulator, type HeadlessOptions } from '../../dev/node/headlessSimulator';
 import { generateRide } from '../../dev/ride/generateRide';
-import { readWholeFile } from '../../dev/simulator/readWholeFile';
+import { readWholeFile } from '../../src/core/runtime/fileStore';
 import { createSrtReader } from '../../src/core/formats/srt/srtReader';
 import { createServices } from '../../src/services/createServices';
 

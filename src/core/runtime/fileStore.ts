@@ -26,7 +26,11 @@ export interface FileStore {
   getFileSize: (filePath: string) => number | null;
   /** Names of the directory's files and subdirectories. Empty when the directory does not exist. */
   listDirectory: (directoryPath: string) => string[];
-  /** Replaces `targetPath` atomically. Both paths are in one directory. */
+  /** Blocks until the file's content would survive a power loss. For small files. */
+  syncFile: (filePath: string) => void;
+  /** Like `syncFile`, off the JavaScript thread. It covers the writes before the call, also of an open writer. */
+  syncFileAsync: (filePath: string) => Promise<void>;
+  /** Replaces `targetPath` atomically, and creates its parent directories. Both or neither are in the cache. */
   renameFile: (sourcePath: string, targetPath: string) => void;
   /** Deletes a file, or a directory with its contents. Does nothing when the path does not exist. */
   deletePath: (path: string) => void;
@@ -52,6 +56,15 @@ export async function readChunks(
   }
 }
 
+export function readWholeFile(fileStore: FileStore, filePath: string): Uint8Array {
+  const reader = fileStore.openReader(filePath);
+  try {
+    return reader.readBytes(fileStore.getFileSize(filePath) ?? 0);
+  } finally {
+    reader.close();
+  }
+}
+
 /** Where `replaceFile` writes. A kill can leave this file behind. */
 export function getTemporaryPath(filePath: string): string {
   return `${filePath}.tmp`;
@@ -72,6 +85,7 @@ export async function replaceFile(
     } finally {
       writer.close();
     }
+    await fileStore.syncFileAsync(temporaryPath);
     fileStore.renameFile(temporaryPath, filePath);
   } finally {
     fileStore.deletePath(temporaryPath);

@@ -28,8 +28,12 @@ export function createFileStore(roots: StorageRoots): FileStore {
       const directory = resolveDirectory(directoryPath);
       return directory.exists ? directory.list().map(({ name }) => name) : [];
     },
-    renameFile: (sourcePath, targetPath) =>
-      SystemCalls.renameFile(resolveAbsolutePath(sourcePath), resolveAbsolutePath(targetPath)),
+    syncFile: (filePath) => SystemCalls.syncFile(resolveAbsolutePath(filePath)),
+    syncFileAsync: (filePath) => SystemCalls.syncFileAsync(resolveAbsolutePath(filePath)),
+    renameFile(sourcePath, targetPath) {
+      resolveFile(targetPath).parentDirectory.create({ intermediates: true, idempotent: true });
+      SystemCalls.renameFile(resolveAbsolutePath(sourcePath), resolveAbsolutePath(targetPath));
+    },
     // `exists` is false for an entry of the other type.
     deletePath: (path) => [resolveFile(path), resolveDirectory(path)].find(({ exists }) => exists)?.delete(),
     getFreeBytes: () => Paths.availableDiskSpace ?? null,

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { readWholeFile } from '../../../../dev/simulator/readWholeFile';
+import { readWholeFile } from '../../../../src/core/runtime/fileStore';
 import { findBestLap } from '../../../../src/core/telemetry/lap';
 import { parseSrt } from '../../../support/testApp';
 import { STREAM_KEY } from './scenarioEvents';
