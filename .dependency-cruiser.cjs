@@ -15,6 +15,7 @@ const PURE_LIBRARIES = [
   'saxen',
   'gps',
   'uqr',
+  'fflate',
   'date-fns',
   'sanitize-filename',
   'react-native-logs',
