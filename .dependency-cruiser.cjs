@@ -15,6 +15,7 @@ const PURE_LIBRARIES = [
   'saxen',
   'gps',
   'uqr',
+  '@msgpack/msgpack',
   'fflate',
   'date-fns',
   'sanitize-filename',

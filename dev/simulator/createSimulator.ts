@@ -23,6 +23,11 @@ export interface SimulatedApp {
   simulator: Simulator;
 }
 
+/** Hermes has no `crypto`. */
+function createRandomId(): string {
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));
+}
+
 export function createSimulator(options: SimulationOptions & { database: SqlDatabase }): Simulator {
   const context = createSimulationContext(options);
   const motion = createFakeMotion(context);
@@ -32,6 +37,7 @@ export function createSimulator(options: SimulationOptions & { database: SqlData
   const exchange = createExchangeFakes();
   const platform: Platform = {
     clock: context.clock,
+    createId: createRandomId,
     database: options.database,
     fileStore: context.storage.fileStore,
     location: context.location.port,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Platform as ReactNativePlatform } from 'react-native';
 
 import type { Platform } from '../services/createServices';
@@ -27,6 +28,7 @@ export function createPlatform(): Platform {
   const lifecycle = createLifecycle(['background']);
   return {
     clock,
+    createId: randomUUID,
     database,
     fileStore,
     lifecycle,

@@ -10,9 +10,9 @@ export interface AnalysisServices {
   sessionHistory: SessionHistory;
 }
 
-export function createAnalysisServices({ database }: BasePorts, services: SharedServices): AnalysisServices {
+export function createAnalysisServices({ database }: BasePorts, { clock, logger }: SharedServices): AnalysisServices {
   return {
-    analyzeStoredSession: createSessionAnalyzer({ ...services, cornerRepository: createCornerRepository(database) }),
+    analyzeStoredSession: createSessionAnalyzer({ clock, logger, cornerRepository: createCornerRepository(database) }),
     sessionHistory: createSessionHistoryRepository(database),
   };
 }

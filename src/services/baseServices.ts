@@ -29,6 +29,8 @@ import type { SqlDatabase } from '../storage/sqlDatabase';
 
 export interface BasePorts {
   clock: Clock;
+  /** Returns a random UUID. */
+  createId: () => string;
   database: SqlDatabase;
   fileStore: FileStore;
   lifecycle: AppLifecycle;
@@ -60,8 +62,8 @@ export interface BaseServices extends Pick<BasePorts, 'clock' | 'lifecycle' | 'h
 }
 
 export function createBaseServices(ports: BasePorts): BaseServices {
-  const { clock, database, lifecycle, haptics } = ports;
-  const logger = createRollingLog(ports);
+  const { clock, database, fileStore, lifecycle, location, haptics, shareSheet } = ports;
+  const logger = createRollingLog({ clock, fileStore, shareSheet });
   logger.info('App launched');
   migrateDatabase(database);
   const settingsRepository = createSettingsRepository(database);
@@ -76,7 +78,7 @@ export function createBaseServices(ports: BasePorts): BaseServices {
   const sessionModeReferences = createReferenceCounter();
   const sampler = createSampler({ clock, sensorReferences });
   const fixFeed = createFixFeed({ clock, sampler });
-  const phoneGps = createPhoneGps({ ...ports, fixFeed, sensorReferences, logger });
+  const phoneGps = createPhoneGps({ location, lifecycle, fixFeed, sensorReferences, logger });
   const disposers = [
     phoneGps.dispose,
     sessionModeReferences.subscribeWhileAcquired(ports.display.enterSessionMode),

@@ -25,11 +25,27 @@ export function createBroadcastServices(
   services: SharedServices & TimingServices,
 ): BroadcastServices {
   const streamSettings = services.openSettings('stream', streamSettingsSchema);
-  const dependencies = { ...ports, ...services, streamSettings };
+  const { streamPublisher, capturePermissions, loadOverlayRasterizer, secureStorage, shareSheet } = ports;
+  const { clock, lifecycle, logger, sampler, phoneGps, powerStore, sensorReferences, sessionModeReferences } = services;
   const broadcaster = createBroadcaster({
-    ...dependencies,
+    streamPublisher,
+    capturePermissions,
+    loadOverlayRasterizer,
+    streamSettings,
+    clock,
+    lifecycle,
+    logger,
+    sampler,
+    phoneGps,
+    powerStore,
+    sensorReferences,
+    sessionModeReferences,
+    unitSettings: services.unitSettings,
+    vehicles: services.vehicles,
+    lapTimer: services.lapTimer,
     getDeltaMs: () => services.liveDeltaStore.getState().deltaMs,
   });
   services.addDisposers(broadcaster.dispose);
-  return { streamSettings, streamProfile: createStreamProfile(dependencies), broadcaster };
+  const streamProfile = createStreamProfile({ secureStorage, streamSettings, shareSheet, logger });
+  return { streamSettings, streamProfile, broadcaster };
 }

@@ -25,18 +25,21 @@ export function createDeviceServices(
   { bleCentral, database }: BasePorts & DevicePorts,
   services: SharedServices,
 ): DeviceServices {
-  const clock = createBackgroundClock(services.clock, services.logger);
+  const { lifecycle, logger, sampler, fixFeed, vehicles, recorder, sessions, sensorReferences, sessionModeReferences } =
+    services;
+  const clock = createBackgroundClock(services.clock, logger);
   const bluetooth = createBluetooth(bleCentral);
-  const usage = watchDeviceUsage({ ...services, clock });
+  const usage = watchDeviceUsage({ clock, lifecycle, sensorReferences, sessionModeReferences });
   const deviceRepository = createDeviceRepository(database);
-  const dependencies = { ...services, clock, bleCentral, bluetooth, deviceRepository, usageStore: usage.store };
-  const obdAdapter = createObdAdapter(dependencies);
-  const externalReceiver = createExternalReceiver(dependencies);
+  const linkDependencies = { clock, logger, bleCentral, bluetooth, deviceRepository, usageStore: usage.store };
+  const obdAdapter = createObdAdapter({ ...linkDependencies, sampler, vehicles, recorder, sessions });
+  const externalReceiver = createExternalReceiver({ ...linkDependencies, fixFeed });
+  const deviceScanner = createDeviceScanner({ bleCentral, bluetooth, clock, logger });
   services.addDisposers(
-    services.sampler.displayStore.subscribe(clock.fireOverdueTimers),
+    sampler.displayStore.subscribe(clock.fireOverdueTimers),
     usage.dispose,
     obdAdapter.dispose,
     externalReceiver.dispose,
   );
-  return { bluetooth, deviceScanner: createDeviceScanner(dependencies), obdAdapter, externalReceiver };
+  return { bluetooth, deviceScanner, obdAdapter, externalReceiver };
 }

@@ -15,17 +15,25 @@ export interface LeanServices {
   rawLogLibrary: RawLogLibrary;
 }
 
-export function createLeanServices(ports: BasePorts, services: SharedServices): LeanServices {
-  const dependencies = { ...ports, ...services, onMotion: createMotionFeed(ports.motion, services.logger) };
-  const leanMonitor = createLeanMonitor(dependencies);
-  const zeroHold = createZeroHold({ ...dependencies, setZero: leanMonitor.setZero });
+export function createLeanServices({ fileStore, motion }: BasePorts, services: SharedServices): LeanServices {
+  const { clock, logger, sampler, fixFeed, sensorReferences, vehicles, sessions, sessionLibrary } = services;
+  const onMotion = createMotionFeed(motion, logger);
+  const leanMonitor = createLeanMonitor({ clock, onMotion, fixFeed, sampler, sensorReferences, vehicles, logger });
+  const zeroHold = createZeroHold({ clock, motion, onMotion, sampler, setZero: leanMonitor.setZero, logger });
   const rawLogSettings = services.openSettings('rawLog', rawLogSettingsSchema);
 
   services.recorder.addHook(leanMonitor.resetPeak);
-  services.recorder.addHook(({ session }) => recordSessionZero(dependencies, session.id));
+  services.recorder.addHook(({ session }) => recordSessionZero({ sessions, vehicles, logger }, session.id));
   services.recorder.addHook((recording) =>
-    rawLogSettings.store.getState().isEnabled ? startRawLog(dependencies, recording) : undefined,
+    rawLogSettings.store.getState().isEnabled
+      ? startRawLog({ clock, fileStore, onMotion, fixFeed, sampler, vehicles, logger }, recording)
+      : undefined,
   );
   services.addDisposers(leanMonitor.dispose, zeroHold.cancelHold);
-  return { leanMonitor, zeroHold, rawLogSettings, rawLogLibrary: createRawLogLibrary(dependencies) };
+  return {
+    leanMonitor,
+    zeroHold,
+    rawLogSettings,
+    rawLogLibrary: createRawLogLibrary({ clock, fileStore, sessionLibrary }),
+  };
 }

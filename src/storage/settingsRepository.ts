@@ -4,9 +4,10 @@ import type { SqlDatabase } from './sqlDatabase';
 export function createSettingsRepository({ executeSql }: SqlDatabase): SettingsRepository {
   return {
     readGroup(groupName) {
-      const rows = executeSql<{ valuesJson: string }>('SELECT valuesJson FROM settings WHERE groupName = ?', [
-        groupName,
-      ]);
+      const rows = executeSql<{ valuesJson: string }>(
+        'SELECT valuesJson FROM settings WHERE groupName = ? AND json_valid(valuesJson)',
+        [groupName],
+      );
       return rows.length === 0 ? undefined : (JSON.parse(rows[0].valuesJson) as unknown);
     },
     writeGroup(groupName, values) {

@@ -30,6 +30,22 @@ test('settings persist, and an invalid value changes nothing', async () => {
   expect(services.unitSettings.store.getState()).toEqual({ speedUnit: 'mph', tempUnit: 'celsius' });
 });
 
+test('an unknown stored value gets its default, and the other values are kept', async () => {
+  const app = await createTestApp();
+  for (const row of [
+    ['units', '{"speedUnit":"knots","tempUnit":"fahrenheit"}'],
+    ['stream', '{"overlayGauges":["speed","boost","lean"]}'],
+    ['timing', '{"minLapMs":'],
+    ['rawLog', 'null'],
+  ]) {
+    app.simulator.platform.database.executeSql('INSERT OR REPLACE INTO settings VALUES (?, ?)', row);
+  }
+  const { unitSettings, streamSettings, timingSettings } = (await app.relaunchApp()).services;
+  expect(unitSettings.store.getState()).toEqual({ speedUnit: 'kmh', tempUnit: 'fahrenheit' });
+  expect(streamSettings.store.getState().overlayGauges).toEqual(['speed', 'lean']);
+  expect(timingSettings.store.getState().minLapMs).toBe(10_000);
+});
+
 test('the shared log is bounded, ends with the latest line and holds no coordinates', async () => {
   const app = await createTestApp();
   for (let index = 0; index < 1000; index++) {
