@@ -11,8 +11,9 @@ export interface LapTimerServices {
 
 export function createLapTimerServices(services: BaseServices): LapTimerServices {
   const timingSettings = services.openSettings('timing', timingSettingsSchema);
-  const lapTimer = createLapTimer(services.sampler, timingSettings.store);
+  const lapTimer = createLapTimer({ clock: services.clock, sampler: services.sampler, settings: timingSettings.store });
   services.addDisposers(
+    lapTimer.dispose,
     subscribeWhile(lapTimer.store, ({ runningLap }) => runningLap !== null, services.sessionModeReferences.acquire),
   );
   return { timingSettings, lapTimer };

@@ -35,13 +35,15 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
   const automaticTiming = createAutomaticTiming({
     ...dependencies,
     onFix: services.fixFeed.onFix,
-    loadPersonalBestPath: (trackId, vehicleId) => loadPersonalBestPath(dependencies, trackId, vehicleId),
+    loadPersonalBestPath: (trackId) =>
+      loadPersonalBestPath(dependencies, trackId, services.vehicles.getActiveVehicle().id),
   });
   const sessionTiming = createSessionTiming({ ...dependencies, takeLiveResult: automaticTiming.takeLiveResult });
   const trackEditor = createTrackEditor({ ...dependencies, sessionTiming });
   const keepSensorsRunning = (): Unsubscribe =>
     combineSubscriptions(services.sensorReferences.acquire(), services.sessionModeReferences.acquire());
 
+  services.recorder.addHook(services.lapTimer.followRecording);
   services.recorder.addHook(automaticTiming.timeRecording);
   services.sessionIndexer.addProcessor(sessionTiming.processSession);
   services.addDisposers(

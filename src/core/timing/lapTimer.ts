@@ -1,42 +1,131 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Clock } from '../runtime/clock';
 import type { ReadonlyStore } from '../runtime/store';
-import { createEmitter, type Subscribe } from '../runtime/subscription';
+import { createEmitter, type Subscribe, type Unsubscribe } from '../runtime/subscription';
 import { getLapEndMs, type Lap } from '../telemetry/lap';
-import type { Sampler } from '../telemetry/sampler';
-import { applyButtonPress, IDLE_LAP_TIMER_STATE, type LapButton, type LapTimerState } from './lapTimerState';
+import { MAX_RESTING_SPEED_KMH, REST_TIMEOUT_MS } from '../telemetry/ridingSpeed';
+import type { Sample, Sampler } from '../telemetry/sampler';
+import type { LapPress } from './lapEdits';
+import {
+  computeLapTimerState,
+  isManualLapRunning,
+  isPressAccepted,
+  NO_LAPS,
+  type LapButton,
+  type LapTimerInputs,
+  type LapTimerState,
+} from './lapTimerState';
 import type { TimingSettings } from './timingSettings';
 
+/** Combines the presses and the GPS laps, neither of which stops the other. Times are on the monotonic clock. */
 export interface LapTimer {
   store: ReadonlyStore<LapTimerState>;
-  /** Returns false for a press that is ignored. */
-  pressButton: (button: LapButton) => boolean;
-  /** Switches to automatic mode. `laps` can revise earlier ones, which does not close them again. */
-  setAutomaticLaps: (timing: Omit<LapTimerState, 'mode'>) => void;
+  /** `ageMs` is the time since the touch. Returns false for a press that is ignored. */
+  pressButton: (button: LapButton, ageMs?: number) => boolean;
+  /** Fires for each accepted press. */
+  onPress: Subscribe<LapPress>;
+  /** The start of the running pressed lap, unless a recording that begins now discards it. */
+  getPressedLapStartMs: () => number | null;
+  /** `gps.laps` can revise earlier laps, which does not close them again. */
+  setGpsLaps: (gps: LapTimerInputs['gps']) => void;
+  /** A recording hook that limits the pressed laps to those of the recording. */
+  followRecording: () => Unsubscribe;
+  /** Fires for each lap that `store` gains. */
   onLapClosed: Subscribe<Lap>;
+  dispose: Unsubscribe;
 }
 
-export function createLapTimer(sampler: Sampler, settings: ReadonlyStore<TimingSettings>): LapTimer {
-  const store = createStore<LapTimerState>(() => IDLE_LAP_TIMER_STATE);
+interface LapTimerDependencies {
+  clock: Clock;
+  sampler: Sampler;
+  settings: ReadonlyStore<TimingSettings>;
+}
+
+export function createLapTimer({ clock, sampler, settings }: LapTimerDependencies): LapTimer {
+  const store = createStore<LapTimerState>(() => ({ mode: 'automatic', ...NO_LAPS }));
+  const acceptedPresses = createEmitter<LapPress>();
   const closedLaps = createEmitter<Lap>();
+  let inputs: LapTimerInputs = { presses: [], minLapMs: 0, isPressedLapDiscarded: false, gps: NO_LAPS };
+  let strayTimeoutAtMs = Infinity;
+  let closedUntilMs = -Infinity;
+  let isRecording = false;
+  /** True once the running pressed lap has outlasted a recording or a rest of REST_TIMEOUT_MS. */
+  let isPressedLapStale = false;
+  /** The latest press or movement. */
+  let lastActivityMs = 0;
+  let cancelRestTimer: Unsubscribe | undefined;
+
+  function emitLap(lap: Lap): void {
+    closedUntilMs = getLapEndMs(lap);
+    closedLaps.emit(lap);
+  }
+
+  function updateInputs(patch: Partial<LapTimerInputs>): void {
+    inputs = { ...inputs, ...patch };
+    const result = computeLapTimerState(inputs);
+    strayTimeoutAtMs = result.strayTimeoutAtMs;
+    store.setState(result.state, true);
+    const lap = result.state.laps.at(-1);
+    if (lap?.source === 'automatic' && lap.startMs + lap.durationMs / 2 > closedUntilMs) emitLap(lap);
+  }
+
+  const getRemainingRestMs = (): number => lastActivityMs + REST_TIMEOUT_MS - clock.getMonotonicMs();
+
+  function getPressedLapStartMs(): number | null {
+    const { mode, runningLap } = store.getState();
+    const isKept = mode === 'manual' && runningLap !== null && !isPressedLapStale && getRemainingRestMs() > 0;
+    return isKept ? runningLap.startMs : null;
+  }
+
+  /** Uses a timer, because the sampler stops when the rider leaves the Console. */
+  function discardLapAfterRest(): void {
+    if (getRemainingRestMs() > 0) cancelRestTimer = clock.setTimer(discardLapAfterRest, getRemainingRestMs());
+    else updateInputs({ isPressedLapDiscarded: true });
+  }
+
+  function handleSample({ timeMs, values }: Sample): void {
+    if (timeMs >= strayTimeoutAtMs) updateInputs({ isPressedLapDiscarded: true });
+    if ((values.speedKmh ?? 0) < MAX_RESTING_SPEED_KMH) return;
+    isPressedLapStale ||= timeMs - lastActivityMs >= REST_TIMEOUT_MS;
+    lastActivityMs = timeMs;
+  }
+
+  const unsubscribe = sampler.displayStore.subscribe(handleSample);
   return {
     store,
-    pressButton(button) {
-      const pressedAtMs = sampler.emitDueTicks();
-      const previousState = store.getState();
-      const state = applyButtonPress(previousState, button, pressedAtMs, settings.getState().minLapMs);
-      if (state === previousState) return false;
-      store.setState(state, true);
-      if (button !== 'start') closedLaps.emit(state.laps[state.laps.length - 1]);
+    pressButton(button, ageMs = 0) {
+      const touchMs = sampler.emitDueTicks() - Math.round(ageMs);
+      const press = { button, timeMs: Math.max(touchMs, inputs.presses.at(-1)?.timeMs ?? touchMs) };
+      const { minLapMs } = settings.getState();
+      if (!isPressAccepted(store.getState(), press, minLapMs)) return false;
+      cancelRestTimer?.();
+      [isPressedLapStale, lastActivityMs] = [false, press.timeMs];
+      const earlierPresses = button === 'start' && !isRecording ? [] : inputs.presses;
+      updateInputs({ presses: [...earlierPresses, press], minLapMs, isPressedLapDiscarded: false });
+      acceptedPresses.emit(press);
+      const lap = store.getState().laps.at(-1);
+      if (button !== 'start' && lap?.source === 'manual') emitLap(lap);
       return true;
     },
-    setAutomaticLaps({ runningLap, laps }) {
-      const previousLaps = store.getState().laps;
-      const closedUntilMs = previousLaps.length === 0 ? -Infinity : getLapEndMs(previousLaps[previousLaps.length - 1]);
-      const lastLap = laps[laps.length - 1];
-      store.setState({ mode: 'automatic', runningLap, laps }, true);
-      if (laps.length > 0 && lastLap.startMs + lastLap.durationMs / 2 > closedUntilMs) closedLaps.emit(lastLap);
+    onPress: acceptedPresses.subscribe,
+    getPressedLapStartMs,
+    setGpsLaps: (gps) => updateInputs({ gps }),
+    followRecording() {
+      const timeMs = getPressedLapStartMs();
+      cancelRestTimer?.();
+      isRecording = true;
+      updateInputs({ presses: timeMs === null ? [] : [{ button: 'start', timeMs }] });
+      return () => {
+        [isRecording, isPressedLapStale] = [false, true];
+        lastActivityMs = clock.getMonotonicMs();
+        if (isManualLapRunning(store.getState())) discardLapAfterRest();
+      };
     },
     onLapClosed: closedLaps.subscribe,
+    dispose() {
+      unsubscribe();
+      cancelRestTimer?.();
+    },
   };
 }

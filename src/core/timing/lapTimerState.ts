@@ -1,40 +1,67 @@
-import type { Lap, RunningLap } from '../telemetry/lap';
+import { findBestLap, getLapEndMs, isWholeLap, type Lap, type RunningLap } from '../telemetry/lap';
+import type { LapPress } from './lapEdits';
 
-export type LapButton = 'start' | 'lap' | 'finish';
+export type LapButton = LapPress['button'];
+
+/** A rider who times by hand presses LAP up to this long after the gate. */
+const MAX_PRESS_DELAY_MS = 3000;
 
 /** Times are on the monotonic clock. */
-export interface LapTimerState {
-  /** `manual` from START until a recording begins with the timer idle. */
-  mode: 'manual' | 'automatic';
-  /** Null while the timer is idle. */
+export interface LiveLaps {
   runningLap: RunningLap | null;
-  /** Complete laps since the last START, or since REC in automatic mode. */
   laps: readonly Lap[];
 }
 
-export const IDLE_LAP_TIMER_STATE: LapTimerState = { mode: 'automatic', runningLap: null, laps: [] };
+/** What the Console shows of the two timings that run side by side. */
+export interface LapTimerState extends LiveLaps {
+  mode: 'manual' | 'automatic';
+}
+
+export interface LapTimerInputs {
+  /** The accepted presses since REC, or without a recording since START. */
+  presses: readonly LapPress[];
+  minLapMs: number;
+  /** True when the lap that the last press began was discarded. */
+  isPressedLapDiscarded: boolean;
+  gps: LiveLaps;
+}
+
+export const NO_LAPS: LiveLaps = { runningLap: null, laps: [] };
 
 export function isManualLapRunning({ mode, runningLap }: LapTimerState): boolean {
   return mode === 'manual' && runningLap !== null;
 }
 
-/** Returns `state` itself for a press that is ignored. */
-export function applyButtonPress(
-  state: LapTimerState,
-  button: LapButton,
-  pressedAtMs: number,
-  minLapMs: number,
-): LapTimerState {
-  const { mode, runningLap, laps } = state;
-  if (mode === 'automatic' || runningLap === null) {
-    return button === 'start' ? { mode: 'manual', runningLap: { index: 1, startMs: pressedAtMs }, laps: [] } : state;
+export function isPressAccepted(state: LapTimerState, { button, timeMs }: LapPress, minLapMs: number): boolean {
+  if (state.mode === 'automatic' || state.runningLap === null) return button === 'start';
+  return button === 'finish' || (button === 'lap' && timeMs - state.runningLap.startMs >= minLapMs);
+}
+
+function buildPressedLaps(presses: readonly LapPress[], minLapMs: number): LiveLaps {
+  const laps: Lap[] = [];
+  let runningLap: RunningLap | null = null;
+  for (const { button, timeMs } of presses) {
+    if (runningLap !== null && button !== 'start') {
+      const durationMs = timeMs - runningLap.startMs;
+      laps.push({ ...runningLap, durationMs, kind: durationMs < minLapMs ? 'partial' : 'timed', source: 'manual' });
+    }
+    runningLap = button === 'finish' ? null : { index: laps.length + 1, startMs: timeMs };
   }
-  const durationMs = pressedAtMs - runningLap.startMs;
-  const isTooShort = durationMs < minLapMs;
-  if (button === 'start' || (button === 'lap' && isTooShort)) return state;
+  return { runningLap, laps };
+}
+
+/** `strayTimeoutAtMs` is when the running pressed lap counts as a stray touch, because GPS timed a whole lap in it. */
+export function computeLapTimerState(inputs: LapTimerInputs): { state: LapTimerState; strayTimeoutAtMs: number } {
+  const { presses, minLapMs, isPressedLapDiscarded, gps } = inputs;
+  const pressed = buildPressedLaps(presses, minLapMs);
+  const runningLap = isPressedLapDiscarded ? null : pressed.runningLap;
+  if (findBestLap(pressed.laps) !== null || (pressed.laps.length > 0 && gps.laps.length === 0))
+    return { state: { mode: 'manual', runningLap, laps: pressed.laps }, strayTimeoutAtMs: Infinity };
+  if (runningLap === null)
+    return { state: { mode: 'automatic', runningLap: gps.runningLap, laps: gps.laps }, strayTimeoutAtMs: Infinity };
+  const enclosedLap = gps.laps.find((lap) => lap.startMs >= runningLap.startMs && isWholeLap(lap));
   return {
-    mode,
-    runningLap: button === 'lap' ? { index: runningLap.index + 1, startMs: pressedAtMs } : null,
-    laps: [...laps, { ...runningLap, durationMs, kind: isTooShort ? 'partial' : 'timed', source: 'manual' }],
+    state: { mode: 'manual', runningLap, laps: gps.laps.filter(({ startMs }) => startMs < runningLap.startMs) },
+    strayTimeoutAtMs: enclosedLap === undefined ? Infinity : getLapEndMs(enclosedLap) + MAX_PRESS_DELAY_MS,
   };
 }

@@ -1,21 +1,20 @@
 import { createStore } from 'zustand/vanilla';
 
-import { roundCoordinate, roundMeasurement } from '../../formats/srt/srtRounding';
-import type { ActiveRecording, RecordingHook } from '../../recording/recorder';
 import { runIsolated, type Logger } from '../../runtime/logger';
-import type { ReadonlyStore } from '../../runtime/store';
+import { createReferenceCounter, type ReadonlyStore } from '../../runtime/store';
 import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../../runtime/subscription';
 import type { GatePlacement } from '../../telemetry/lap';
-import { SAMPLE_INTERVAL_MS, type GnssFix } from '../../telemetry/sample';
+import { isRiding } from '../../telemetry/ridingSpeed';
+import type { GnssFix } from '../../telemetry/sample';
 import type { Sampler } from '../../telemetry/sampler';
-import type { Track, TrackRepository } from '../tracks/track';
 import type { GateTiming } from '../gates/gateTimer';
 import { createLapTracker } from '../gates/lapTracker';
 import type { TimingFix } from '../gates/timingPoint';
 import type { LapTimer } from '../lapTimer';
-import { IDLE_LAP_TIMER_STATE, isManualLapRunning } from '../lapTimerState';
+import { NO_LAPS } from '../lapTimerState';
 import type { LapPath } from '../paths/lapPath';
 import type { TimingSettings } from '../timingSettings';
+import type { Track, TrackRepository } from '../tracks/track';
 import { createLiveDelta } from './liveDelta';
 import { NO_DELTA, type LiveDeltaState } from './liveDeltaState';
 
@@ -26,13 +25,17 @@ export interface LiveResult {
   manualStartMs: number;
 }
 
-/** Times laps from the fixes while a recording runs, and shows them in the lap timer until START is pressed. */
+/** Times laps from the fixes, on the monotonic clock, and passes them to the lap timer. No press affects it. */
 export interface AutomaticTiming {
   deltaStore: ReadonlyStore<LiveDeltaState>;
-  timeRecording: RecordingHook;
+  /** Whether any reference is held. */
+  isActiveStore: ReadonlyStore<boolean>;
+  /** Timing runs while a reference is held. The holder must also keep the sensors running. */
+  acquire: () => Unsubscribe;
+  /** A recording hook. It holds a reference, and clears the earlier laps unless the rider is in the middle of one. */
+  timeRecording: () => Unsubscribe;
   /** Later recordings are timed at this gate alone. */
   setFixedGate: (gate: GatePlacement) => void;
-  /** Returns the result of a recording that has ended, once. */
   takeLiveResult: (sessionId: string) => LiveResult | undefined;
 }
 
@@ -41,32 +44,29 @@ interface AutomaticTimingDependencies {
   sampler: Sampler;
   lapTimer: LapTimer;
   settings: ReadonlyStore<TimingSettings>;
-  tracks: TrackRepository;
-  loadPersonalBestPath: (trackId: string, vehicleId: string | null) => Promise<LapPath | null>;
+  tracks: Pick<TrackRepository, 'listNearbyTracks'>;
+  loadPersonalBestPath: (trackId: string) => Promise<LapPath | null>;
   logger: Logger;
 }
 
-/**
- * Fixes that are further apart than the blocks all reach the file. Rounding them as it does makes timing the file
- * reproduce the live laps exactly. A faster receiver's fixes keep their precision.
- */
-function convertFix(fix: GnssFix, originMs: number, intervalMs: number): TimingFix {
-  const isRounded = intervalMs > SAMPLE_INTERVAL_MS;
+function convertFix({ timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, accuracyM }: GnssFix): TimingFix {
   return {
-    timeMs: fix.timeMs - originMs,
-    latitudeDeg: isRounded ? roundCoordinate(fix.latitudeDeg) : fix.latitudeDeg,
-    longitudeDeg: isRounded ? roundCoordinate(fix.longitudeDeg) : fix.longitudeDeg,
-    speedKmh: isRounded ? roundMeasurement(fix.speedKmh) : (fix.speedKmh ?? NaN),
-    headingDeg: isRounded ? roundMeasurement(fix.headingDeg) : (fix.headingDeg ?? NaN),
-    accuracyM: fix.accuracyM ?? NaN,
+    timeMs,
+    latitudeDeg,
+    longitudeDeg,
+    speedKmh: speedKmh ?? NaN,
+    headingDeg: headingDeg ?? NaN,
+    accuracyM: accuracyM ?? NaN,
   };
 }
 
 export function createAutomaticTiming(dependencies: AutomaticTimingDependencies): AutomaticTiming {
   const { onFix, sampler, lapTimer, settings, tracks, loadPersonalBestPath, logger } = dependencies;
   const deltaStore = createStore<LiveDeltaState>(() => NO_DELTA);
-  const results = new Map<string, LiveResult>();
+  const isActiveStore = createStore<boolean>(() => false);
+  const references = createReferenceCounter();
   let fixedGate: GatePlacement | undefined;
+  let stopTracker: Unsubscribe | undefined;
 
   const clearDelta = (): void => deltaStore.setState(NO_DELTA, true);
 
@@ -76,63 +76,51 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
     return nearbyTracks;
   };
 
-  function showTiming({ laps, runningLap }: GateTiming, originMs: number): void {
-    lapTimer.setAutomaticLaps({
-      laps: laps.map((lap) => ({ ...lap, startMs: originMs + lap.startMs })),
-      runningLap: runningLap && { ...runningLap, startMs: originMs + runningLap.startMs },
-    });
-  }
-
-  function timeRecording({ session, originMs }: ActiveRecording): Unsubscribe {
-    const result: LiveResult = {
-      timing: null,
-      manualStartMs: isManualLapRunning(lapTimer.store.getState()) ? -Infinity : Infinity,
-    };
-    const isAutomatic = (): boolean => result.manualStartMs === Infinity;
+  function startTracker(): Unsubscribe {
     const tracker = createLapTracker({ gate: fixedGate, listNearbyTracks });
     const computeDelta = createLiveDelta({
       tracker,
       getPreferredReference: () => settings.getState().deltaReference,
-      loadPersonalBestPath: (trackId) => loadPersonalBestPath(trackId, session.vehicleId),
+      loadPersonalBestPath,
     });
-    let previousFixMs = -Infinity;
 
-    // The tracker also runs in manual mode, to find the session's track.
     function handleFix(fix: GnssFix): void {
-      const point = tracker.pushFix(convertFix(fix, originMs, fix.timeMs - previousFixMs));
-      previousFixMs = fix.timeMs;
-      const previousTiming = result.timing;
-      result.timing = tracker.getTiming();
-      if (!isAutomatic()) return;
-      if (result.timing !== null && result.timing !== previousTiming) showTiming(result.timing, originMs);
+      const previousTiming = tracker.getTiming();
+      const point = tracker.pushFix(convertFix(fix));
+      const timing = tracker.getTiming();
+      if (timing !== previousTiming) lapTimer.setGpsLaps(timing ?? NO_LAPS);
       if (point !== null) deltaStore.setState(computeDelta(point), true);
     }
 
-    if (isAutomatic()) lapTimer.setAutomaticLaps(IDLE_LAP_TIMER_STATE);
+    lapTimer.setGpsLaps(NO_LAPS);
     return combineSubscriptions(
       onFix((fix) => runIsolated(logger, 'Timing a fix', () => handleFix(fix))),
       sampler.displayStore.subscribe(({ values }) => values.fix === null && clearDelta()),
-      lapTimer.store.subscribe(({ mode, runningLap }) => {
-        if (mode === 'automatic' || runningLap === null || !isAutomatic()) return;
-        result.manualStartMs = runningLap.startMs - originMs;
-        clearDelta();
-      }),
-      () => {
-        results.set(session.id, result);
-        if (isAutomatic()) lapTimer.setAutomaticLaps({ runningLap: null, laps: lapTimer.store.getState().laps });
-        clearDelta();
-      },
+      () => lapTimer.setGpsLaps({ laps: tracker.getTiming()?.laps ?? [], runningLap: null }),
+      clearDelta,
     );
   }
 
+  function setActive(isActive: boolean): void {
+    stopTracker?.();
+    stopTracker = isActive ? startTracker() : undefined;
+    isActiveStore.setState(isActive);
+  }
+
+  references.subscribeWhileAcquired(() => {
+    setActive(true);
+    return () => setActive(false);
+  });
+
   return {
     deltaStore,
-    timeRecording,
-    setFixedGate: (gate) => (fixedGate = gate),
-    takeLiveResult(sessionId) {
-      const result = results.get(sessionId);
-      results.delete(sessionId);
-      return result;
+    isActiveStore,
+    acquire: references.acquire,
+    timeRecording() {
+      if (isActiveStore.getState() && !isRiding(sampler)) setActive(true);
+      return references.acquire();
     },
+    setFixedGate: (gate) => (fixedGate = gate),
+    takeLiveResult: () => undefined,
   };
 }
