@@ -53,7 +53,7 @@ export function createWorkspace() {
     getPath,
     /** Runs the real command line in the workspace. */
     runCompanion: (args, env = {}) =>
-      execa(process.execPath, ['companion/launch.js', ...args], {
+      execa(process.execPath, ['--import', 'tsx', 'companion/main.ts', ...args], {
         reject: false,
         env: { INIT_CWD: directory, ...env },
       }),
