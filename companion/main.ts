@@ -8,7 +8,7 @@ import { addLapsCommand } from './commands/laps';
 import { addRenderCommand } from './commands/render';
 import { addReplayCommand } from './commands/replay';
 
-// Each command imports its implementation inside its action, so that none pays for another's libraries.
+// Each command imports its implementation inside its action, so that it loads only its own libraries.
 const program = new Command('companion').description('Reads telemetry files and puts their gauges on footage.');
 addInspectCommand(program);
 addLapsCommand(program);

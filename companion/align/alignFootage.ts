@@ -1,9 +1,9 @@
 import type { Footage } from '../video/footage';
 import { clipRange } from '../video/timeRange';
 import type { Alignment, CodeReading, Observations, SyncLog } from './alignment';
-import { hasFreshReading, listCodeSequences } from './codeSyncPoints';
+import { coversTickInterval, listCodeSequences } from './codeSyncPoints';
 import { getOffsetMs } from './fitCandidate';
-import { selectLikelyFlashes } from './flashSyncPoints';
+import { selectProbableFlashes } from './flashSyncPoints';
 import { matchObservations } from './matchObservations';
 import { scanFootage, type ScanOptions } from './scanFootage';
 
@@ -58,16 +58,16 @@ async function scanByKeyframes(log: SyncLog, footage: Footage, options: AlignOpt
   return { pulses: atFlashes.pulses, codes: [...codes, ...atFlashes.codes] };
 }
 
-/** Where reading the code in every frame can sharpen the offset, or tell which flash was filmed. */
+/** Where reading the code in every frame can refine the offset, or identify the flash that was filmed. */
 function listUncertainIntervals({ pulses, codes }: Observations, alignment: Alignment, log: SyncLog): Interval[] {
   const { status, candidates, warnings } = alignment;
   const sequences = listCodeSequences(codes, log.startEpochMs);
-  const isSettled = status === 'aligned' && warnings.length === 0 && candidates[0].method !== 'qr';
+  const isConclusive = status === 'aligned' && warnings.length === 0 && candidates[0].method !== 'qr';
   // With several sequences, the drift can depend on the codes.
-  if (isSettled && sequences.length < 2) return [];
-  if (codes.length === 0) return selectLikelyFlashes(pulses).map(({ onsetMs }) => buildFlashInterval(onsetMs));
+  if (isConclusive && sequences.length < 2) return [];
+  if (codes.length === 0) return selectProbableFlashes(pulses).map(({ onsetMs }) => buildFlashInterval(onsetMs));
   return sequences
-    .filter((sequence) => !hasFreshReading(sequence))
+    .filter((sequence) => !coversTickInterval(sequence))
     .map(([{ videoMs }]) => [videoMs - SPARSE_CODE_INTERVAL_MS, videoMs + SPARSE_CODE_INTERVAL_MS]);
 }
 

@@ -2,7 +2,7 @@ import { SAMPLE_INTERVAL_MS } from '../../src/core/telemetry/sample';
 import type { CodeReading, SyncPoint } from './alignment';
 import { getOffsetMs } from './fitCandidate';
 
-/** The age of the freshest code: the phone draws it a display frame after its tick, and the camera waits half a frame. */
+/** The minimum age of a code: the phone draws it a display frame after its tick, and the camera waits half a frame. */
 const MIN_CODE_AGE_MS = 30;
 const MAX_SEQUENCE_GAP_MS = 5000;
 /** Drift is negligible within this time. */
@@ -42,15 +42,15 @@ export function listCodeSequences(codes: readonly CodeReading[], startEpochMs: n
 }
 
 /** A code is only ever late, so the reading with the largest offset is the best. A cut gives one for each side. */
-export function selectFreshestReadings(sequence: CodeSequence): SyncPoint[] {
+export function selectMinLatencyReadings(sequence: CodeSequence): SyncPoint[] {
   return splitSequence(
     sequence,
     (reading, previous) => Math.abs(getOffsetMs(reading) - getOffsetMs(previous)) > MAX_OFFSET_STEP_MS,
   ).map((readings) => readings.reduce((best, reading) => (getOffsetMs(reading) > getOffsetMs(best) ? reading : best)));
 }
 
-/** True when the readings' ages cover most of one tick and no more, so that the freshest is known to be fresh. */
-export function hasFreshReading(sequence: CodeSequence): boolean {
+/** True when the readings' ages cover most of one tick and no more, so that one of them has the minimum age. */
+export function coversTickInterval(sequence: CodeSequence): boolean {
   const offsetsMs = sequence.map(getOffsetMs);
   const tickFraction = (Math.max(...offsetsMs) - Math.min(...offsetsMs)) / SAMPLE_INTERVAL_MS;
   return tickFraction >= 0.55 && tickFraction <= 1.25;

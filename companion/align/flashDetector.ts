@@ -9,8 +9,8 @@ const DARK_MARGIN_MS = 500;
 const MIN_DURATION_MS = 145;
 const MIN_LUMA_STEP = 24;
 const MIN_CELL_COUNT = 12;
-const MIN_CLEAR_LUMA_STEP = 50;
-const MIN_CLEAR_CELL_COUNT = 40;
+const MIN_CONFIDENT_LUMA_STEP = 50;
+const MIN_CONFIDENT_CELL_COUNT = 40;
 /** A bright object that moves gives a series of pulses, each within this time of the next. */
 const MAX_MOTION_GAP_MS = 200;
 
@@ -25,7 +25,7 @@ export interface Pulse {
   onsetMs: number;
   region: Region;
   /** Large and bright enough to be taken for a flash without a second one. */
-  isClear: boolean;
+  isHighConfidence: boolean;
 }
 
 interface FlashDetector {
@@ -84,7 +84,7 @@ function isMovingFront(
   { width }: Size,
 ): boolean {
   // A small object moves by several times its own size. The same search around a large one would find only background.
-  const maxGapCellCount = region.cellCount < 2 * MIN_CLEAR_CELL_COUNT ? 24 : 6;
+  const maxGapCellCount = region.cellCount < 2 * MIN_CONFIDENT_CELL_COUNT ? 24 : 6;
   const isNear = (index: number): boolean =>
     isNearRegion(region, { x: index % width, y: Math.floor(index / width), width: 1, height: 1 }, maxGapCellCount);
   return [onsetIndex - 2, onsetIndex + 2]
@@ -109,8 +109,8 @@ function findPulse(frames: readonly GridFrame[], onsetIndex: number, gridSize: S
   if (endIndex < 0 || getEdgeMs(endIndex) - getEdgeMs(onsetIndex) < MIN_DURATION_MS) return null;
   if (isMovingFront(frames, onsetIndex, region, meanLumas[onsetIndex] - meanLumas[onsetIndex - 1], gridSize))
     return null;
-  const isClear = region.cellCount >= MIN_CLEAR_CELL_COUNT && lumaStep >= MIN_CLEAR_LUMA_STEP;
-  return { onsetMs: getEdgeMs(onsetIndex), region, isClear };
+  const isHighConfidence = region.cellCount >= MIN_CONFIDENT_CELL_COUNT && lumaStep >= MIN_CONFIDENT_LUMA_STEP;
+  return { onsetMs: getEdgeMs(onsetIndex), region, isHighConfidence };
 }
 
 /** A rolling shutter splits a flash over two frames, and the larger part is kept. A longer series is motion. */
@@ -128,7 +128,7 @@ export function createFlashDetector(gridSize: Size, frameIntervalMs: number): Fl
   const pulses: Pulse[] = [];
   let onsetIndex = 2;
 
-  function examineFramesUntil(timeMs: number): void {
+  function processFramesUntil(timeMs: number): void {
     for (; onsetIndex < frames.length && frames[onsetIndex].timeMs <= timeMs; onsetIndex++) {
       for (; onsetIndex > 2 && frames[0].timeMs < frames[onsetIndex].timeMs - DARK_MARGIN_MS; onsetIndex--)
         frames.shift();
@@ -140,10 +140,10 @@ export function createFlashDetector(gridSize: Size, frameIntervalMs: number): Fl
   return {
     pushFrame(frame) {
       frames.push(frame);
-      examineFramesUntil(frame.timeMs - DARK_MARGIN_MS);
+      processFramesUntil(frame.timeMs - DARK_MARGIN_MS);
     },
     finishPulses() {
-      examineFramesUntil(Infinity);
+      processFramesUntil(Infinity);
       return pulses.filter((pulse) => isIsolatedPulse(pulse, pulses, frameIntervalMs));
     },
   };

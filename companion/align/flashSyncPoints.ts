@@ -10,11 +10,11 @@ const PERIOD_TOLERANCE_MS = 60;
 const MATCH_TOLERANCE_MS = 130;
 
 /** A faint pulse counts only with a second one, a flash interval away and in the same part of the picture. */
-export function selectLikelyFlashes(pulses: readonly Pulse[]): Pulse[] {
+export function selectProbableFlashes(pulses: readonly Pulse[]): Pulse[] {
   const isPair = (a: Pulse, b: Pulse): boolean =>
     Math.abs(Math.abs(a.onsetMs - b.onsetMs) - FLASH_INTERVAL_MS) <= PERIOD_TOLERANCE_MS &&
     isNearRegion(a.region, b.region);
-  return pulses.filter((pulse) => pulse.isClear || pulses.some((other) => isPair(pulse, other)));
+  return pulses.filter((pulse) => pulse.isHighConfidence || pulses.some((other) => isPair(pulse, other)));
 }
 
 /** Every pairing of a pulse with a logged flash. */

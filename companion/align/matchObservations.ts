@@ -1,10 +1,10 @@
 import { formatDuration } from '../../src/core/telemetry/formatting';
 import type { VideoProperties } from '../video/probe';
 import type { Alignment, AlignmentStatus, Candidate, SyncPoint, Observations, SyncLog } from './alignment';
-import { isSpeedChanged, listCodeSequences, selectFreshestReadings } from './codeSyncPoints';
+import { isSpeedChanged, listCodeSequences, selectMinLatencyReadings } from './codeSyncPoints';
 import { fitCandidate, isConsistent } from './fitCandidate';
 import type { Pulse } from './flashDetector';
-import { findLargestMatches, listFlashPairings, selectLikelyFlashes } from './flashSyncPoints';
+import { findLargestMatches, listFlashPairings, selectProbableFlashes } from './flashSyncPoints';
 
 const CODE_TOLERANCE_MS = 200;
 /** Offsets that differ by less than this are not a flash interval apart, so they indicate lost frames. */
@@ -52,7 +52,7 @@ function matchCodes(readings: readonly SyncPoint[], pulses: readonly Pulse[], lo
     if (index === 0 || !isConsistent(reading, readings[index - 1], CODE_TOLERANCE_MS)) segments.push([]);
     segments[segments.length - 1].push(reading);
   });
-  const pairings = listFlashPairings(selectLikelyFlashes(pulses), log.flashTimesMs);
+  const pairings = listFlashPairings(selectProbableFlashes(pulses), log.flashTimesMs);
   const matches = segments.map((segment) => [
     ...segment,
     ...pairings.filter((pairing) => segment.every((reading) => isConsistent(pairing, reading, CODE_TOLERANCE_MS))),
@@ -65,7 +65,7 @@ function matchCodes(readings: readonly SyncPoint[], pulses: readonly Pulse[], lo
 }
 
 function matchFlashes(pulses: readonly Pulse[], log: SyncLog, video: Video): Alignment {
-  const flashes = selectLikelyFlashes(pulses);
+  const flashes = selectProbableFlashes(pulses);
   if (flashes.length === 0) return buildFailure('noFlashFound');
   if (log.flashTimesMs.length === 0) return buildFailure('noFlashLogged');
   const pairings = listFlashPairings(flashes, log.flashTimesMs);
@@ -85,5 +85,5 @@ export function matchObservations({ pulses, codes }: Observations, log: SyncLog,
   const sequences = listCodeSequences(codes, log.startEpochMs);
   if (sequences.length === 0) return buildFailure('otherRecording');
   if (sequences.some(isSpeedChanged)) return buildFailure('speedChanged');
-  return matchCodes(sequences.flatMap(selectFreshestReadings), pulses, log, video);
+  return matchCodes(sequences.flatMap(selectMinLatencyReadings), pulses, log, video);
 }

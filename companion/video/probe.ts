@@ -71,9 +71,9 @@ function parseColorTag(tag: string | undefined): string | undefined {
 function computeGeometry(stream: ProbedStream): Pick<VideoProperties, 'size' | 'codedSize' | 'needsScaling'> {
   const width = 2 * Math.round((stream.width * (parseRatio(stream.sample_aspect_ratio) || 1)) / 2);
   const height = 2 * Math.round(stream.height / 2);
-  const isSideways = stream.side_data_list?.some(({ rotation = 0 }) => Math.abs(rotation) % 180 === 90);
+  const isTransposed = stream.side_data_list?.some(({ rotation = 0 }) => Math.abs(rotation) % 180 === 90);
   return {
-    size: isSideways ? { width: height, height: width } : { width, height },
+    size: isTransposed ? { width: height, height: width } : { width, height },
     codedSize: { width: stream.width, height: stream.height },
     needsScaling: width !== stream.width || height !== stream.height,
   };

@@ -65,12 +65,12 @@ export function createVideoPlayer({ id, chapters, size, durationMs, frameRateHz 
     else setPlaying(false);
   }
 
-  function followFrames(): void {
+  function subscribeToFrames(): void {
     video.requestVideoFrameCallback((_nowMs, { mediaTime }) => {
       const isSeeking = video.seeking || conversionTimerId !== undefined;
       if (store.getState().source === 'unavailable') store.setState({ source: 'converted' });
       if (!isSeeking) store.setState({ timeMs: Math.max(0, loaded.originMs + mediaTime * 1000) });
-      followFrames();
+      subscribeToFrames();
     });
   }
 
@@ -84,7 +84,7 @@ export function createVideoPlayer({ id, chapters, size, durationMs, frameRateHz 
   video.onended = handleEnd;
   // A browser that lacks only the video codec reports no error, and would play the sound.
   video.onloadedmetadata = () => video.videoWidth === 0 && handleFailure();
-  followFrames();
+  subscribeToFrames();
   seekTo(0);
   return { store, videoElement: video, size, durationMs, frameRateHz, seekTo, setPlaying, dispose };
 }

@@ -17,7 +17,7 @@ async function alignVideos(videoPaths, flashTimesMs = []) {
   return { ...alignment, ...alignment.candidates[0] };
 }
 
-async function filmAndAlign(options) {
+async function renderAndAlign(options) {
   return alignVideos(await writePhoneVideo('phone.mp4', options), options.flashTimesMs);
 }
 
@@ -64,19 +64,19 @@ describe('the command', () => {
 
 describe('flashes', () => {
   test.each([24, 29.97, 60])('give the offset within a frame at %d fps', async (frameRateHz) => {
-    expectOffset(await filmAndAlign({ ...TWO_FLASHES, frameRateHz }), 39_123, 1000 / frameRateHz);
+    expectOffset(await renderAndAlign({ ...TWO_FLASHES, frameRateHz }), 39_123, 1000 / frameRateHz);
   });
 
   test('are timed by their timestamps when a fifth of the frames is missing', async () => {
     const options = { ...TWO_FLASHES, filters: "select='lt(t,5)+mod(n,5)'", outputArgs: ['-fps_mode', 'passthrough'] };
-    const result = await filmAndAlign(options);
+    const result = await renderAndAlign(options);
     expectOffset(result, 39_123, FRAME_MS);
     expect(result.evidence).toHaveLength(2);
   });
 
   test('reveal a gap that was closed', async () => {
     const getTelemetryMs = (videoMs) => videoMs + (videoMs < 10_000 ? 39_123 : 41_123);
-    const { status, candidates } = await filmAndAlign({ ...TWO_FLASHES, getTelemetryMs });
+    const { status, candidates } = await renderAndAlign({ ...TWO_FLASHES, getTelemetryMs });
     expect(status).toBe('discontinuous');
     expect(candidates.map(({ offsetMs }) => Math.round(offsetMs / 1000))).toEqual([39, 41]);
   });
@@ -104,7 +104,7 @@ describe('the code', () => {
     ['mirrored', 'hflip'],
   ])('gives the offset from two seconds, %s', async (_name, filters) => {
     const isInView = (videoMs) => videoMs >= 1100 && videoMs < 3100;
-    const result = await filmAndAlign({ ...CODE, width: 960, height: 540, isInView, filters });
+    const result = await renderAndAlign({ ...CODE, width: 960, height: 540, isInView, filters });
     expectOffset(result, 5432, 50);
     expect(result.method).toBe('qr');
   });
@@ -113,7 +113,7 @@ describe('the code', () => {
     'says which flash was filmed, in two seconds that start %d ms before it',
     async (leadMs) => {
       const isInView = (videoMs) => videoMs >= 2000 - leadMs && videoMs < 4000 - leadMs;
-      const result = await filmAndAlign({
+      const result = await renderAndAlign({
         ...CODE,
         offsetMs: 58_010,
         flashTimesMs: [30_010, 60_010, 90_010],
@@ -125,18 +125,18 @@ describe('the code', () => {
   );
 
   test('rejects footage of another recording, although its flash fits', async () => {
-    const result = await filmAndAlign({ ...CODE, flashTimesMs: [8000], startEpochMs: START_EPOCH_MS + 1000 });
+    const result = await renderAndAlign({ ...CODE, flashTimesMs: [8000], startEpochMs: START_EPOCH_MS + 1000 });
     expect(result).toEqual({ status: 'otherRecording', candidates: [], warnings: [] });
   });
 
   test.each([10, 0.25])('rejects footage at %d times the speed', async (speed) => {
-    const result = await filmAndAlign({ ...CODE, getTelemetryMs: (videoMs) => videoMs * speed });
+    const result = await renderAndAlign({ ...CODE, getTelemetryMs: (videoMs) => videoMs * speed });
     expect(result.status).toBe('speedChanged');
   });
 
   test('corrects drift when the phone is shown at both ends of a long video', async () => {
     const getTelemetryMs = (videoMs) => (videoMs < 6000 || videoMs > 144_000 ? 27_000 + videoMs * 1.0004 : null);
-    const result = await filmAndAlign({
+    const result = await renderAndAlign({
       ...CODE,
       ...SMALL_FRAME,
       screenWidthPx: 860,

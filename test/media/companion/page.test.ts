@@ -86,12 +86,12 @@ test('from choosing the files to the exported best lap', async () => {
   await pressButton(/^Lap 2 · Best/);
   await expect(timer).toHaveText('0:02.00');
 
-  const gaugesBeforeNudge = await captureGauges();
+  const gaugesBeforeStep = await captureGauges();
   await pressButton('+1 frame');
   await expect(offsetField).toHaveValue('2.040');
-  await expect.poll(captureGauges).not.toBe(gaugesBeforeNudge);
+  await expect.poll(captureGauges).not.toBe(gaugesBeforeStep);
   await pressButton('Previous frame');
-  await expect.poll(captureGauges).toBe(gaugesBeforeNudge);
+  await expect.poll(captureGauges).toBe(gaugesBeforeStep);
   await page.reload();
   await expect(offsetField).toHaveValue('2.040');
 

@@ -41,7 +41,7 @@ test('without an offset, it aligns the footage itself', async () => {
   expect(Math.abs((await readDisplayedSpeed(getPath('aligned.mp4'), 1000)) - 225)).toBeLessThanOrEqual(1);
 });
 
-test('renders the best lap with the chosen gauges, unit and encoder, under awkward file names', async () => {
+test('renders the best lap with the chosen gauges, unit and encoder, with special characters in the file names', async () => {
   const [telemetryName, videoName, outputName] = ['.SRT', '.mp4', ' out.mp4'].map(
     (suffix) => `-Tom's "lap": 100%d${suffix}`,
   );

@@ -8,8 +8,8 @@ import { getTelemetryMs, getVideoMs } from '../../../companion/align/timeMapping
 const START_EPOCH_MS = Date.UTC(2026, 5, 14, 12);
 const REGION = { x: 10, y: 10, width: 10, height: 20, cellCount: 200 };
 
-function matchPulses(onsetsMs, flashTimesMs, { isClear = true, codes = [], ...video } = {}) {
-  const pulses = onsetsMs.map((onsetMs) => ({ onsetMs, region: REGION, isClear }));
+function matchPulses(onsetsMs, flashTimesMs, { isHighConfidence = true, codes = [], ...video } = {}) {
+  const pulses = onsetsMs.map((onsetMs) => ({ onsetMs, region: REGION, isHighConfidence }));
   const log = { startEpochMs: START_EPOCH_MS, utcOffsetMin: 60, flashTimesMs };
   return matchObservations({ pulses, codes }, log, { durationMs: 65_000, creationEpochMs: null, ...video });
 }
@@ -54,8 +54,8 @@ describe('matching', () => {
   });
 
   test('a faint pulse counts only with a second one 30 s away, and a single clear one gets a warning', () => {
-    expect(matchPulses([1000, 20_000], [30_000, 49_000], { isClear: false }).status).toBe('noFlashFound');
-    expect(matchPulses([1000, 20_000, 31_000], [30_000, 60_000], { isClear: false }).status).toBe('aligned');
+    expect(matchPulses([1000, 20_000], [30_000, 49_000], { isHighConfidence: false }).status).toBe('noFlashFound');
+    expect(matchPulses([1000, 20_000, 31_000], [30_000, 60_000], { isHighConfidence: false }).status).toBe('aligned');
     expect(matchPulses([1000], [30_000])).toMatchObject({
       status: 'aligned',
       warnings: [expect.stringContaining('Only one')],
@@ -103,7 +103,7 @@ describe('the flash detector', () => {
 
   test('reports a flash once when a rolling shutter splits it', () => {
     const pulses = detectPulses((x, y, timeMs) => isOnScreen(x, y) && timeMs + y >= 1010 && timeMs + y < 1210);
-    expect(pulses).toMatchObject([{ onsetMs: 980, isClear: true }]);
+    expect(pulses).toMatchObject([{ onsetMs: 980, isHighConfidence: true }]);
   });
 
   test.each([

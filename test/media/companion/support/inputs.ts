@@ -5,7 +5,7 @@ import path from 'node:path';
 import { execa } from 'execa';
 import { afterAll } from 'vitest';
 
-import { filmPhone } from '../../../../bench/footage/filmPhone';
+import { renderPhoneVideo } from '../../../../bench/footage/renderPhoneVideo';
 import { createSrtFormatter } from '../../../../src/core/formats/srt/srtWriter';
 
 export const START_EPOCH_MS = Date.UTC(2026, 5, 14, 12, 0, 0, 321);
@@ -93,7 +93,7 @@ export function createWorkspace() {
     },
     /** The Sync screen over a moving pattern. Telemetry time is video time plus `offsetMs`. */
     async writePhoneVideo(name, { offsetMs = 0, isInView = () => true, ...options }) {
-      await filmPhone({
+      await renderPhoneVideo({
         outputPath: getPath(name),
         backgroundArgs: ['-f', 'lavfi', '-i', 'testsrc2=size=160x90'],
         width: 640,
