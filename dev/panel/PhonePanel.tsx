@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { rotatePhoneFrame } from '../browser/desktopPage';
 import type { DevHost } from '../browser/devHost';
+import { PHONE_GPS_DELIVERY } from '../simulator/fakeLocation';
 import { Checkbox, PanelSection, Select } from './controls';
 
 const PERMISSION_OPTIONS = {
@@ -12,6 +13,7 @@ const PERMISSION_OPTIONS = {
   denied: 'Denied',
   servicesOff: 'Location off',
 };
+const GPS_OPTIONS = { good: 'Good phone', poor: 'Poor phone', none: 'As in the ride' };
 const STORAGE_OPTIONS = { ample: 'Ample', low: 'Low (40 MB)', full: 'Full' };
 const THERMAL_OPTIONS = { nominal: 'Normal', serious: 'Hot', critical: 'Critical' };
 const BATTERY_LEVELS = { low: 0.08, charged: 0.9 };
@@ -31,6 +33,12 @@ export function PhonePanel({ host }: { host: DevHost }): ReactNode {
         label="No fix"
         isChecked={!gps.hasFix}
         onChange={(isChecked) => location.store.setState({ hasFix: !isChecked })}
+      />
+      <Select
+        label="GPS errors"
+        options={GPS_OPTIONS}
+        value={gps.phoneModel}
+        onChange={(phoneModel) => location.store.setState({ ...PHONE_GPS_DELIVERY, accuracyM: null, phoneModel })}
       />
       <Select
         label="Location permission"

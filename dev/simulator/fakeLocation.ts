@@ -4,6 +4,7 @@ import type { LocationPermission, LocationSource, RawFix } from '../../src/core/
 import type { Clock } from '../../src/core/runtime/clock';
 import type { AppLifecycle } from '../../src/core/runtime/devicePorts';
 import { createEmitter } from '../../src/core/runtime/subscription';
+import { createPhoneReceiver, PHONE_MODELS } from '../ride/phoneModel';
 import { createRandom } from '../ride/random';
 import type { RidePlayer } from './ridePlayer';
 
@@ -14,11 +15,26 @@ export interface GpsDelivery {
   latencyMs: number;
   /** A delivery is up to this much earlier or later. */
   jitterMs: number;
+  /** Replaces the accuracy that the ride or the phone model states. */
   accuracyM: number | null;
+  /** The errors that are added to the ride's fixes. */
+  phoneModel: keyof typeof PHONE_MODELS | 'none';
 }
 
-export const PHONE_GPS_DELIVERY: GpsDelivery = { rateHz: 1, latencyMs: 300, jitterMs: 80, accuracyM: 3 };
-export const NATIVE_GPS_DELIVERY: GpsDelivery = { rateHz: null, latencyMs: 0, jitterMs: 0, accuracyM: null };
+export const PHONE_GPS_DELIVERY: GpsDelivery = {
+  rateHz: 1,
+  latencyMs: 300,
+  jitterMs: 80,
+  accuracyM: 3,
+  phoneModel: 'none',
+};
+export const NATIVE_GPS_DELIVERY: GpsDelivery = {
+  rateHz: null,
+  latencyMs: 0,
+  jitterMs: 0,
+  accuracyM: null,
+  phoneModel: 'none',
+};
 
 export interface LocationState extends GpsDelivery {
   permission: LocationPermission;
@@ -46,6 +62,10 @@ export function createFakeLocation(
   }));
   const fixes = createEmitter<RawFix>();
   const random = createRandom(1);
+  const receivers = {
+    good: createPhoneReceiver(PHONE_MODELS.good, 1),
+    poor: createPhoneReceiver(PHONE_MODELS.poor, 1),
+  };
   let nextFixMs = -Infinity;
   let previousSourceFixMs = 0;
 
@@ -63,15 +83,16 @@ export function createFakeLocation(
   function deliverFix(fix: RawFix): void {
     const { permission, isBackgroundEnabled, accuracyM } = store.getState();
     if (permission === 'granted' && (isBackgroundEnabled || lifecycle.getState().isForeground))
-      fixes.emit({ ...fix, accuracyM });
+      fixes.emit({ ...fix, accuracyM: accuracyM ?? fix.accuracyM });
   }
 
   player.store.subscribe(() => {
     nextFixMs = -Infinity;
   });
-  player.onFix((fix) => {
-    const { rateHz, latencyMs, jitterMs, hasFix } = store.getState();
-    if (!hasFix || (rateHz !== null && !selectFix(rateHz, clock.getMonotonicMs()))) return;
+  player.onFix((rideFix) => {
+    const { rateHz, latencyMs, jitterMs, hasFix, phoneModel } = store.getState();
+    const fix = phoneModel === 'none' ? rideFix : receivers[phoneModel](rideFix, clock.getMonotonicMs());
+    if (!hasFix || (rateHz !== null && !selectFix(rateHz, clock.getMonotonicMs())) || fix === null) return;
     const delayMs = latencyMs + Math.round(jitterMs * (2 * random.drawUniform() - 1));
     if (delayMs > 0) clock.setTimer(() => deliverFix(fix), delayMs);
     else deliverFix(fix);

@@ -89,7 +89,7 @@ export function createRidePlayer(clock: Clock, initialRide: Ride): RidePlayer {
       altitudeM: readCell(ride.altitude_m, row),
       speedKmh,
       headingDeg: readCell(ride.heading_deg, row),
-      accuracyM: null,
+      accuracyM: readCell(ride.accuracy_m, row),
     });
   }
 

@@ -12,6 +12,7 @@ export const RIDE_COLUMNS = [
   'speed_mps',
   'heading_deg',
   'altitude_m',
+  'accuracy_m',
   'rpm',
   'throttle_pct',
   'reference_lean_deg',

@@ -15,6 +15,7 @@ const RANGES: Partial<Record<RideColumn, Range>> = {
   speed_mps: [0, FIX_RANGES.speedKmh[1] / MPS.scale],
   heading_deg: QUANTITIES.headingDeg.range,
   altitude_m: QUANTITIES.altitudeM.range,
+  accuracy_m: QUANTITIES.accuracyM.range,
   rpm: QUANTITIES.rpm.range,
   throttle_pct: QUANTITIES.throttlePct.range,
   reference_lean_deg: QUANTITIES.leanDeg.range,

@@ -53,13 +53,14 @@ export function createRideCsvEncoder(originMs: number): RideCsvEncoder {
       const gyroCells = sample.gyroRadPerSec.map((value) => formatCell(value, 4));
       insertRow(sample.sensorTimeMs + sensorOffsetMs, formatCells('accel_x_mps2', accelCells.concat(gyroCells)));
     },
-    pushFix({ timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, altitudeM }) {
+    pushFix({ timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, altitudeM, accuracyM }) {
       const cells = [
         formatCell(latitudeDeg, 8),
         formatCell(longitudeDeg, 8),
         formatCell(speedKmh === null ? null : speedKmh / KMH_PER_MPS, 3),
         formatCell(headingDeg, 2),
         formatCell(altitudeM, 2),
+        formatCell(accuracyM, 1),
       ];
       insertRow(timeMs, formatCells('latitude_deg', cells));
     },

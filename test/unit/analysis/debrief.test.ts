@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { addPhoneGpsNoise } from '../../../dev/ride/phoneGpsNoise';
+import { applyPhoneModel, PHONE_MODELS, scaleLags } from '../../../dev/ride/phoneModel';
 import { buildDebrief } from '../../../src/core/analysis/debrief';
 import { compareLaps } from '../../../src/core/analysis/lapComparison';
 import { describeDifferences, formatTotalLoss } from '../../../src/ui/analysis/debriefText';
@@ -51,7 +51,7 @@ test('a lap that differs only by GPS noise has no findings', async () => {
 });
 
 test.each([1, 2, 3])('a phone’s position drift hides no loss and invents none, with seed %i', async (seed) => {
-  const log = buildLog({ ...RIDE, ride: addPhoneGpsNoise(RIDE.ride, seed) });
+  const log = buildLog({ ...RIDE, ride: applyPhoneModel(RIDE.ride, scaleLags(PHONE_MODELS.good, 0), seed) });
   expect((await debriefLap(log)).findings.map(({ corner }) => corner.number).sort()).toEqual([2, 5, 7]);
   expect((await debriefLap(log, 1)).findings.map(({ corner }) => corner.number)).toEqual([]);
 });
