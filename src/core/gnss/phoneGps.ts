@@ -7,7 +7,7 @@ import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription'
 import type { FixFeed } from './fixFeed';
 import type { LocationPermission, LocationSource } from './ports';
 
-/** Runs the phone's receiver while the sensors are in demand and precise location is granted. */
+/** Runs the phone's receiver while the sensor reference count is above 0 and precise location is granted. */
 export interface PhoneGps {
   permissionStore: ReadonlyStore<LocationPermission>;
   requestPermission: () => Promise<LocationPermission>;

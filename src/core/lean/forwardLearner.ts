@@ -15,7 +15,7 @@ import {
 
 /** For each of two low-pass stages. Vibration that passed them would add weight of one direction all ride long. */
 const RATE_TIME_CONSTANT_S = 0.25;
-/** Until then, the stages still hold their first step, whose decay would pass for a roll. */
+/** Until then, the stages still hold their first step, whose transient would be classified as roll. */
 const SETTLING_DURATION_S = 2 * RATE_TIME_CONSTANT_S;
 /** Slower than this, the steering turns far enough to move a phone on the handlebar. */
 const MIN_SPEED_MPS = 5;
@@ -23,7 +23,7 @@ const MIN_SPEED_MPS = 5;
 const MAX_YAW_LOAD_G = 0.8;
 
 /** Lengths of the weight vector, in rad²/s. One corner adds about 0.5. */
-export const EVIDENCE = {
+export const FORWARD_WEIGHT = {
   /** The error across the vector. Divided by its length, it is the standard deviation of its direction. */
   noise: 0.01,
   /** Reached in the first bend. */
@@ -59,7 +59,7 @@ export class ForwardLearner {
   private filteredDurationS = 0;
 
   constructor(storedForward: Vector3 | null) {
-    this.weight = scaleVector(storedForward ?? ZERO_VECTOR, EVIDENCE.stored);
+    this.weight = scaleVector(storedForward ?? ZERO_VECTOR, FORWARD_WEIGHT.stored);
   }
 
   addStep(rateRadPerSec: Vector3, up: Vector3, speedMps: number, durationS: number): void {

@@ -3,7 +3,7 @@ import type { MotionSample, Vector3 } from '../telemetry/motion';
 import type { GnssFix } from '../telemetry/sample';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../telemetry/units';
 import type { LeanZero } from '../vehicles/vehicles';
-import { computeImpliedLeanRad, EVIDENCE, ForwardLearner } from './forwardLearner';
+import { computeImpliedLeanRad, FORWARD_WEIGHT, ForwardLearner } from './forwardLearner';
 import {
   buildAxes,
   CHASSIS_ROLL_FACTOR,
@@ -22,13 +22,13 @@ import { VelocityAiding } from './velocityAiding';
 
 /** Roll is integrated at every sample, and corrected once per step. Shorter steps are no more accurate. */
 const MIN_STEP_DURATION_S = 0.075;
-/** One sample says nothing about a longer interval, so that is not integrated. */
+/** A longer interval between two samples is a gap, and is not integrated. */
 const MAX_SAMPLE_INTERVAL_S = 0.25;
-/** After a longer gap, the previous roll is no better than a guess. */
+/** After a longer gap, the previous roll is discarded. */
 const MAX_BRIDGED_GAP_S = 1;
 /** Twice the rate of the quickest change of direction. The bike is tumbling, or the phone is loose. */
 const MAX_RIDING_RATE_RAD_PER_SEC = 5;
-/** Without a speed, a phone in the hand passes for a ride. Picking one up turns it faster than this. */
+/** Without a speed, a phone in the hand is classified as riding. Picking one up turns it faster than this. */
 const MIN_HANDLING_RATE_RAD_PER_SEC = 1;
 /** More than a zero that was set on the side stand, which the filter corrects without a warning. */
 const SUSPECT_MOUNT_SHIFT_RAD = 20 * RAD_PER_DEG;
@@ -75,7 +75,7 @@ export class LeanEstimator {
     this.aiding = new VelocityAiding(this.model);
     this.forwardLearner = new ForwardLearner(zero.isForwardLearned ? zero.forward : null);
     this.isRollKnown = isUpright;
-    if (zero.isForwardLearned) this.model.setForward(zero.forward, EVIDENCE.noise / EVIDENCE.stored);
+    if (zero.isForwardLearned) this.model.setForward(zero.forward, FORWARD_WEIGHT.noise / FORWARD_WEIGHT.stored);
     else this.onForwardLearned = onForwardLearned;
   }
 
@@ -200,7 +200,11 @@ export class LeanEstimator {
     this.mountShiftRad = computeAngleRad(model.axes.up, this.zeroAxes.up);
     if (mountNoiseRadPerSqrtS > 0) this.wasDisturbed = true;
 
-    this.learnForward(rateRadPerSec, durationS, mountNoiseRadPerSqrtS > 0 ? EVIDENCE.maxAfterSlip : EVIDENCE.max);
+    this.learnForward(
+      rateRadPerSec,
+      durationS,
+      mountNoiseRadPerSqrtS > 0 ? FORWARD_WEIGHT.maxAfterSlip : FORWARD_WEIGHT.max,
+    );
     this.rollBiasRadPerSec = computeDot(biasRadPerSec, model.axes.forward);
     this.rollRateRadPerSec = computeDot(rateRadPerSec, model.axes.forward);
   }
@@ -210,9 +214,9 @@ export class LeanEstimator {
     forwardLearner.addStep(rateRadPerSec, model.axes.up, this.getUnfilteredSpeedMps(), durationS);
     const weight = forwardLearner.limitWeight(maxWeight);
     const impliedRollRad = CHASSIS_ROLL_FACTOR * forwardLearner.impliedLeanRad;
-    if (weight >= EVIDENCE.usable) model.setForward(forwardLearner.weight, EVIDENCE.noise / weight);
+    if (weight >= FORWARD_WEIGHT.usable) model.setForward(forwardLearner.weight, FORWARD_WEIGHT.noise / weight);
     else if (!model.isForwardKnown) model.resetRoll(impliedRollRad, INITIAL_SIGMA.impliedRollRad);
-    if (weight >= EVIDENCE.settled) this.adoptForward();
+    if (weight >= FORWARD_WEIGHT.settled) this.adoptForward();
   }
 
   private adoptForward(): void {

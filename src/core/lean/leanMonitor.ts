@@ -28,7 +28,7 @@ export interface LeanStatus {
   peak: PeakLean;
 }
 
-/** Publishes the active motorcycle's lean to the sampler while the sensors are in demand. */
+/** Publishes the active motorcycle's lean to the sampler while the sensor reference count is above 0. */
 export interface LeanMonitor {
   store: ReadonlyStore<LeanStatus>;
   /** Stores a zero that was measured just now. Throws, and changes nothing, when it cannot be saved. */

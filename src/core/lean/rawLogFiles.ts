@@ -28,7 +28,7 @@ export function getRawLogPath(sessionId: string, zero: LeanZero | null): string 
   return `${getSessionDirectory(sessionId)}/sensors${zeroSuffix}.csv`;
 }
 
-/** Omits a last row that a kill or a full disk cut short, whose last number would be wrong. */
+/** Omits a last row that a kill or a full disk truncated, whose last number would be wrong. */
 function createWholeRowCopier(writer: FileWriter): (chunk: Uint8Array) => void {
   let incompleteRow: Uint8Array = new Uint8Array();
   return (chunk) => {

@@ -54,7 +54,7 @@ export function advanceStandstillRollRad(rollRad: number, step: MotionStep, axes
   return wrapAngleRad(rollRad + changeRad + computeLowPassWeight(step.durationS, GRAVITY_TIME_CONSTANT_S) * errorRad);
 }
 
-/** Recognizes a parked bike without a speed. Nothing is latched, because a smooth straight can pass for one. */
+/** Recognizes a parked bike without a speed. Nothing is latched, because a smooth straight can be a false positive. */
 export class StandstillDetector {
   /** True when gravity lies far along the forward axis, so the phone is not where it was zeroed. */
   isPitched = false;

@@ -86,7 +86,7 @@ export class VelocityAiding {
     return true;
   }
 
-  /** A speed that agrees with the previous one is accepted, so a wrong prediction cannot lock good fixes out. */
+  /** A speed that agrees with the previous one is accepted, so a wrong prediction cannot cause valid fixes to be rejected indefinitely. */
   private isSpeedOutlier(speedMps: number, ageS: number): boolean {
     const { model } = this;
     const errorMps = Math.min(Math.abs(speedMps - model.getSpeedMps(ageS)), Math.abs(speedMps - this.speedMps));

@@ -48,7 +48,7 @@ describe.each([
     );
   });
 
-  test('random bytes and truncated messages give no fix, and cost no later one', () => {
+  test('random bytes and truncated messages give no fix, and corrupt no later one', () => {
     const truncatedArbitrary = fc.integer({ min: 1, max: 60 }).map((length) => stream.subarray(0, length));
     fc.assert(
       fc.property(fc.array(fc.oneof(fc.uint8Array({ maxLength: 300, size: 'max' }), truncatedArbitrary)), (chunks) => {

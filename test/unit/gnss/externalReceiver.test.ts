@@ -81,7 +81,7 @@ test.each([0, -150, 900, -2000, 3_600_000])(
 );
 
 test.each([900, -900, 3_600_000])(
-  'with a phone that stamps its own clock %i ms off, a handover costs only the BLE latency',
+  'with a phone that stamps its own clock %i ms off, a handover adds only the BLE latency',
   async (errorMs) => {
     expect(await measureHandoverErrorMs(errorMs, errorMs)).toBeLessThanOrEqual(30);
   },
@@ -94,7 +94,7 @@ test('a device that sends no GPS data is reported, and not saved', async () => {
   expect(services.externalReceiver.store.getState()).toMatchObject({ status: 'unresponsive', isSaved: false });
 });
 
-test('a receiver that falls silent on an open connection is reconnected', async () => {
+test('a receiver that times out on an open connection is reconnected', async () => {
   const { services, simulator, clock } = await createDeviceTestApp();
   connectGpsReceiver(services);
   clock.advanceBy(1000);

@@ -114,7 +114,7 @@ describe('while riding', () => {
     expect(measureTrackRmsDeg({ ...trackInputs, samples })).toBeLessThan(1);
   });
 
-  test('is right again 1 s after motion resumes in mid-corner', () => {
+  test('converges within 1 s after motion resumes in mid-corner', () => {
     const inputs = extractLeanInputs(cornerRide);
     const samples = inputs.samples.filter(({ sensorTimeMs }) => sensorTimeMs < 2000 || sensorTimeMs >= 10_000);
     const leanDeg = replayLean(createEstimator(), { ...inputs, samples });
@@ -147,7 +147,7 @@ describe('while riding', () => {
     expect(computeAngleRad(onForwardLearned.mock.calls[0][0], FLAT_AXES.forward)).toBeLessThan(3 * RAD_PER_DEG);
   });
 
-  test('overrules a stored forward axis that points backward', () => {
+  test('replaces a stored forward axis that points backward', () => {
     const zero = { ...buildLeanZero(FLAT_AXES.up, 180), isForwardLearned: true };
     expect(measureTrackRmsDeg(trackInputs, new LeanEstimator(zero), 60_000)).toBeLessThan(2);
   });

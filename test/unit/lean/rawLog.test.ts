@@ -71,7 +71,7 @@ test('ends on low storage, while the recording continues', async () => {
   expect(parseRideCsv((await shareRawLog(app, session)).text).t_ms.at(-1)).toBeLessThan(10_000);
 });
 
-test('a write error ends only the raw log, and its cut row is not shared', async () => {
+test('a write error ends only the raw log, and its truncated row is not shared', async () => {
   const app = await createLoggingApp((platform) => ({
     ...platform,
     fileStore: {
