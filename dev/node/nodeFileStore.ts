@@ -23,6 +23,21 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
       return { writeBytes: (bytes) => fs.appendFileSync(descriptor, bytes), close: () => fs.closeSync(descriptor) };
     },
     openReader: (filePath) => openFileReader(resolvePath(filePath)),
+    openRandomAccess(filePath) {
+      const descriptor = fs.openSync(resolvePath(filePath), 'r+');
+      return {
+        readBytesAt(offsetBytes, byteCount) {
+          const bytes = Buffer.allocUnsafeSlow(byteCount);
+          return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, byteCount, offsetBytes));
+        },
+        writeBytesAt(offsetBytes, bytes) {
+          for (let index = 0; index < bytes.length;) {
+            index += fs.writeSync(descriptor, bytes, index, bytes.length - index, offsetBytes + index);
+          }
+        },
+        close: () => fs.closeSync(descriptor),
+      };
+    },
     getFileSize: (filePath) => fs.statSync(resolvePath(filePath), { throwIfNoEntry: false })?.size ?? null,
     listDirectory: (directoryPath) =>
       fs.existsSync(resolvePath(directoryPath)) ? fs.readdirSync(resolvePath(directoryPath)) : [],

@@ -20,6 +20,20 @@ export function createFileStore(roots: StorageRoots): FileStore {
       const handle = resolveFile(filePath).open(FileMode.ReadOnly);
       return { readBytes: (maxByteCount) => handle.readBytes(maxByteCount), close: () => handle.close() };
     },
+    openRandomAccess(filePath) {
+      const handle = resolveFile(filePath).open(FileMode.ReadWrite);
+      return {
+        readBytesAt(offsetBytes, byteCount) {
+          handle.offset = offsetBytes;
+          return handle.readBytes(byteCount);
+        },
+        writeBytesAt(offsetBytes, bytes) {
+          handle.offset = offsetBytes;
+          handle.writeBytes(bytes);
+        },
+        close: () => handle.close(),
+      };
+    },
     getFileSize(filePath) {
       const file = resolveFile(filePath);
       return file.exists ? file.size : null;
