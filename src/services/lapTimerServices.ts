@@ -1,20 +1,24 @@
 import type { SettingsGroup } from '../core/runtime/settings';
-import { subscribeWhile } from '../core/runtime/store';
+import { subscribeWhile, type ReadonlyStore } from '../core/runtime/store';
 import { createLapTimer, type LapTimer } from '../core/timing/lapTimer';
+import { watchAtSpeed } from '../core/timing/live/atSpeed';
 import { timingSettingsSchema, type TimingSettings } from '../core/timing/timingSettings';
 import type { BaseServices } from './baseServices';
 
 export interface LapTimerServices {
   timingSettings: SettingsGroup<TimingSettings>;
   lapTimer: LapTimer;
+  atSpeedStore: ReadonlyStore<boolean>;
 }
 
 export function createLapTimerServices(services: BaseServices): LapTimerServices {
   const timingSettings = services.openSettings('timing', timingSettingsSchema);
   const lapTimer = createLapTimer({ clock: services.clock, sampler: services.sampler, settings: timingSettings.store });
+  const atSpeed = watchAtSpeed(services.clock, services.sampler);
   services.addDisposers(
+    atSpeed.dispose,
     lapTimer.dispose,
     subscribeWhile(lapTimer.store, ({ runningLap }) => runningLap !== null, services.sessionModeReferences.acquire),
   );
-  return { timingSettings, lapTimer };
+  return { timingSettings, lapTimer, atSpeedStore: atSpeed.store };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { PALETTE } from '../core/graphics/palette';
 import { BroadcastNotices } from './broadcast/BroadcastNotices';
+import { DialogHost } from './components/DialogHost';
 import { DeviceNotices } from './devices/DeviceNotices';
 import { RecordingNotices } from './recording/RecordingNotices';
 
@@ -17,7 +18,9 @@ const SCREEN_OPTIONS = {
 export function RootLayout(): ReactNode {
   return (
     <>
-      <Stack screenOptions={SCREEN_OPTIONS} />
+      <DialogHost>
+        <Stack screenOptions={SCREEN_OPTIONS} />
+      </DialogHost>
       <RecordingNotices />
       <DeviceNotices />
       <BroadcastNotices />

@@ -3,20 +3,19 @@ import type { ReactNode } from 'react';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
-import { Dialog } from './Dialog';
+import { Dialog, type DialogProps } from './Dialog';
 
-interface MessageDialogProps {
-  title: string;
+interface MessageDialogProps extends Pick<DialogProps, 'title' | 'isNotice'> {
   text: string;
   onClose: () => void;
   /** A button before OK. */
   children?: ReactNode;
 }
 
-export function MessageDialog({ title, text, onClose, children }: MessageDialogProps): ReactNode {
+export function MessageDialog({ text, onClose, children, ...dialogProps }: MessageDialogProps): ReactNode {
   return (
     <Dialog
-      title={title}
+      {...dialogProps}
       onDismiss={onClose}
       buttons={
         <ButtonRow>

@@ -20,6 +20,7 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
       role="switch"
       aria-label={label}
       aria-checked={isOn}
+      meaning={isOn ? 'switch off' : 'switch on'}
       accessibilityHint={description}
       onPress={() => onChange(!isOn)}
       style={styles.row}

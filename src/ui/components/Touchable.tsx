@@ -6,13 +6,15 @@ import { useGuardedPress } from '../hooks/useGuardedPress';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> {
   onPress?: () => unknown;
+  /** What a press does. A touch that was aimed at the previous meaning is ignored. The default is `aria-label`. */
+  meaning?: string;
   /** Unistyles binds no deeper than this on a phone. */
   style?: ViewStyle | (ViewStyle | false | undefined)[];
 }
 
-/** The base of every control: it dims while pressed, and ignores an accidental touch while riding. */
-export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactNode {
-  const pressHandlers = useGuardedPress(onPress);
+/** The base of every control: it dims while pressed, and ignores an accidental touch. */
+export function Touchable({ onPress, meaning, style, ...pressableProps }: TouchableProps): ReactNode {
+  const pressHandlers = useGuardedPress(meaning ?? pressableProps['aria-label'] ?? '', onPress);
   return (
     <Pressable
       role="button"

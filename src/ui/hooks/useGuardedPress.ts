@@ -1,41 +1,68 @@
-import { useContext, useRef } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef } from 'react';
 import type { GestureResponderEvent, PressableProps } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 
-import { isRiding } from '../../core/telemetry/ridingSpeed';
 import { ServicesContext } from '../servicesContext';
+import { isHoldOrSwipe, isMisdirectedDoubleTap, REACTION_TIME_MS, type ControlTouch } from './touchGuard';
 
-const MAX_PRESS_DURATION_MS = 1000;
-const MAX_PRESS_TRAVEL_PX = 30;
+/** The end of the latest touch on any control. `touch.timeMs` is the event's; `handledAtMs` is monotonic. */
+export const lastReleaseStore = createStore<{ touch: ControlTouch | null; handledAtMs: number }>(() => ({
+  touch: null,
+  handledAtMs: -Infinity,
+}));
 
-interface TouchPoint {
-  x: number;
-  y: number;
-  timeMs: number;
-}
+/** The monotonic time at which the controls below appeared without the rider's request. */
+export const AppearanceTimeContext = createContext(-Infinity);
 
-function readTouchPoint({ nativeEvent, timeStamp }: GestureResponderEvent): TouchPoint {
-  return { x: nativeEvent.pageX, y: nativeEvent.pageY, timeMs: timeStamp };
-}
-
-function isHoldOrSwipe(start: TouchPoint, end: TouchPoint): boolean {
-  return (
-    end.timeMs - start.timeMs > MAX_PRESS_DURATION_MS ||
-    Math.hypot(end.x - start.x, end.y - start.y) > MAX_PRESS_TRAVEL_PX
-  );
-}
-
-/** While riding, a hold is the rider's body on the screen and a swipe is a wipe, so neither calls `onPress`. */
-export function useGuardedPress(onPress?: () => unknown): Pick<PressableProps, 'onPressIn' | 'onPress'> {
+/**
+ * Calls `onPress` only for a deliberate press. It ignores a touch that was aimed at another control or `meaning`, and
+ * at speed a hold, which is the rider's body, and a swipe, which is a wipe.
+ */
+export function useGuardedPress(
+  meaning: string,
+  onPress?: () => unknown,
+): Pick<PressableProps, 'onPressIn' | 'onPress'> {
   // Null on the startup failure screen.
   const services = useContext(ServicesContext);
-  const startPoint = useRef<TouchPoint | null>(null);
+  const appearedAtMs = useContext(AppearanceTimeContext);
+  const control = useRef({ meaning, changedAtMs: -Infinity });
+  const start = useRef<{ touch: ControlTouch; isMisdirected: boolean } | null>(null);
+
+  useLayoutEffect(() => {
+    if (control.current.meaning === meaning || services === null) return;
+    const nowMs = services.clock.getMonotonicMs();
+    // The rider expects the result of a press, so only the double tap rule applies to it.
+    const isExpected = nowMs - lastReleaseStore.getState().handledAtMs < REACTION_TIME_MS;
+    control.current = { meaning, changedAtMs: isExpected ? -Infinity : nowMs };
+  }, [meaning, services]);
+
+  if (services === null) return { onPress };
+  const { clock, atSpeedStore } = services;
+
+  function readTouch({ nativeEvent, timeStamp }: GestureResponderEvent): ControlTouch {
+    // A click, unlike a touch, has no `timestamp`.
+    return { x: nativeEvent.pageX, y: nativeEvent.pageY, timeMs: nativeEvent.timestamp ?? timeStamp, control, meaning };
+  }
+
   return {
     onPressIn(event) {
-      startPoint.current = services !== null && isRiding(services.sampler) ? readTouchPoint(event) : null;
+      const touch = readTouch(event);
+      const isNew = clock.getMonotonicMs() - Math.max(appearedAtMs, control.current.changedAtMs) < REACTION_TIME_MS;
+      start.current = {
+        touch,
+        isMisdirected: isNew || isMisdirectedDoubleTap(lastReleaseStore.getState().touch, touch),
+      };
     },
     onPress(event) {
-      const isAccidental = startPoint.current !== null && isHoldOrSwipe(startPoint.current, readTouchPoint(event));
-      startPoint.current = null;
+      const touch = readTouch(event);
+      // A screen reader's activation has no start.
+      const isAccidental =
+        start.current !== null &&
+        (start.current.isMisdirected ||
+          start.current.touch.meaning !== meaning ||
+          (atSpeedStore.getState() && isHoldOrSwipe(start.current.touch, touch)));
+      start.current = null;
+      lastReleaseStore.setState({ touch, handledAtMs: clock.getMonotonicMs() });
       if (!isAccidental) onPress?.();
     },
   };

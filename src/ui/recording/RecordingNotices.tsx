@@ -41,7 +41,7 @@ export function RecordingNotices(): ReactNode {
     router.push(`/sessions/${notice.sessionId}`);
   };
   return (
-    <MessageDialog {...NOTICES[notice.kind]} onClose={closeNotice}>
+    <MessageDialog isNotice {...NOTICES[notice.kind]} onClose={closeNotice}>
       <Button label="Open session" onPress={openSession} />
     </MessageDialog>
   );

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { test as base, expect, type Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS, REACTION_TIME_MS } from '../../../src/ui/hooks/touchGuard';
+
 export { expect };
 
 export const VIEWPORTS = {
@@ -29,6 +31,37 @@ function waitForRenderedFrame() {
   });
 }
 
+/**
+ * Runs in the page. On the paused clock, any two clicks would be a double tap, so each adds `intervalMs` to the events'
+ * timestamps. The second click of `dblclick` and touch input add nothing.
+ */
+function separateClicks(intervalMs) {
+  let offsetMs = 0;
+  function shiftTimestamp(event) {
+    if (event.type === 'mousedown' && event.detail < 2 && !event.sourceCapabilities?.firesTouchEvents)
+      offsetMs += intervalMs;
+    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+  }
+  for (const type of ['mousedown', 'mouseup', 'click', 'touchstart', 'touchend'])
+    addEventListener(type, shiftTimestamp, true);
+}
+
+/** Runs in the page. Sets `changedAtMs` on each dialog that opens and each element whose label changes. */
+function recordChangeTimes() {
+  new MutationObserver((records) => {
+    for (const { type, target, addedNodes } of records) {
+      const element = type === 'attributes' ? target : [...addedNodes].find(({ role }) => role === 'dialog');
+      if (element) element.changedAtMs = performance.now();
+    }
+  }).observe(document, { subtree: true, childList: true, attributeFilter: ['aria-label'] });
+}
+
+/** Runs in the page. The time since the control's label changed, or since the notice around it opened. */
+function measureControlAgeMs(control) {
+  const notice = control.closest('[role=alertdialog]')?.closest('[role=dialog]');
+  return performance.now() - ((notice ?? control).changedAtMs ?? -Infinity);
+}
+
 function createApp(page: Page) {
   const isDesktop = page.viewportSize().width === DESKTOP_VIEWPORT.width;
   const screen = isDesktop ? page.frameLocator('iframe') : page;
@@ -48,6 +81,13 @@ function createApp(page: Page) {
     }
   }
 
+  /** Advances the clock by up to REACTION_TIME_MS, but only if the control has just changed. */
+  async function pressControl(name) {
+    const ageMs = await getControl(name).evaluate(measureControlAgeMs);
+    if (ageMs < REACTION_TIME_MS) await runFor(Math.ceil(REACTION_TIME_MS - ageMs));
+    await getControl(name).click();
+  }
+
   async function waitUntilLoaded() {
     await expect(async () => {
       await runFor(50);
@@ -65,7 +105,7 @@ function createApp(page: Page) {
     getText: (text) => screen.getByText(text).filter({ visible: true }),
     getReadout: (name) => screen.getByRole('group', { name, exact: true }),
     recentLaps: screen.getByRole('list', { name: 'Last laps' }).getByRole('listitem'),
-    pressControl: (name) => getControl(name).click(),
+    pressControl,
     runFor,
     /** Much quicker than `runFor`: the services see every event, but the page renders only at the end. */
     async fastForward(durationMs) {
@@ -75,7 +115,7 @@ function createApp(page: Page) {
     evaluate,
     /** Presses a control that opens the share sheet, and returns the file. */
     async shareFile(controlName) {
-      const [download] = await Promise.all([page.waitForEvent('download'), getControl(controlName).click()]);
+      const [download] = await Promise.all([page.waitForEvent('download'), pressControl(controlName)]);
       return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
     },
 
@@ -113,6 +153,8 @@ export const test = base.extend<{ app: ReturnType<typeof createApp>; startPath: 
     });
     await page.clock.install({ time: START_TIME_MS - 60_000 });
     await page.clock.pauseAt(START_TIME_MS);
+    await page.addInitScript(separateClicks, DOUBLE_TAP_INTERVAL_MS);
+    await page.addInitScript(recordChangeTimes);
     await page.goto(devHostUrl + startPath);
     const app = createApp(page);
     await app.waitUntilLoaded();
