@@ -49,7 +49,7 @@ export function createSessionRepository(database: SqlDatabase): SessionRepositor
       executeSql<Session>('SELECT * FROM sessions ORDER BY startedAt DESC, id DESC LIMIT ?', [maxCount]),
     listLaps: (sessionId) =>
       executeSql<Lap>(
-        'SELECT "index", startMs, durationMs, kind, source FROM laps WHERE sessionId = ? ORDER BY "index"',
+        'SELECT "index", startMs, durationMs, NULL AS uncertaintyMs, kind, source FROM laps WHERE sessionId = ? ORDER BY "index"',
         [sessionId],
       ),
     onChange: changes.subscribe,

@@ -1,7 +1,7 @@
 import { createEmitter } from '../core/runtime/subscription';
 import { createLocalProjection } from '../core/telemetry/geodesy';
 import type { GatePlacement } from '../core/telemetry/lap';
-import type { Track, TrackRepository, PersonalBest } from '../core/timing/tracks/track';
+import { trackSchema, type Track, type TrackRepository, type PersonalBest } from '../core/timing/tracks/track';
 import { runTransaction, type SqlDatabase } from './sqlDatabase';
 
 /** The laps that count for a personal best. Parameters: trackId, vehicleId. */
@@ -12,7 +12,7 @@ export const PERSONAL_LAPS_SQL = `FROM sessions JOIN laps ON sessionId = id
 type TrackRow = Pick<Track, 'id' | 'name' | 'lengthM'> & GatePlacement & { checkpointsJson: string };
 
 function parseTrackRow({ id, name, lengthM, checkpointsJson, ...gate }: TrackRow): Track {
-  return { id, name, gate, lengthM, checkpoints: JSON.parse(checkpointsJson) as GatePlacement[] };
+  return trackSchema.parse({ id, name, gate, lengthM, centerline: JSON.parse(checkpointsJson) as unknown });
 }
 
 export function createTrackRepository(database: SqlDatabase): TrackRepository {
@@ -20,13 +20,13 @@ export function createTrackRepository(database: SqlDatabase): TrackRepository {
   const changes = createEmitter();
 
   return {
-    insertTrack({ latitudeDeg, longitudeDeg, headingDeg }, { lengthM, checkpoints }) {
+    insertTrack({ latitudeDeg, longitudeDeg, headingDeg }, { lengthM, centerline }) {
       const [{ rowId }] = executeSql<{ rowId: number }>('SELECT IFNULL(MAX(rowid), 0) + 1 AS rowId FROM tracks');
       const [id, name] = [`track-${rowId}`, `Track ${rowId}`];
-      const values = [id, name, latitudeDeg, longitudeDeg, headingDeg, lengthM, JSON.stringify(checkpoints)];
+      const values = [id, name, latitudeDeg, longitudeDeg, headingDeg, lengthM, JSON.stringify(centerline)];
       executeSql('INSERT INTO tracks VALUES (?, ?, ?, ?, ?, ?, ?)', values);
       changes.emit();
-      return { id, name, gate: { latitudeDeg, longitudeDeg, headingDeg }, lengthM, checkpoints };
+      return trackSchema.parse({ id, name, gate: { latitudeDeg, longitudeDeg, headingDeg }, lengthM, centerline });
     },
     renameTrack(trackId, name) {
       executeSql('UPDATE tracks SET name = ? WHERE id = ?', [name, trackId]);

@@ -2,13 +2,14 @@ import { getLapEndMs, type Lap, type RunningLap } from '../telemetry/lap';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 
 /** A lap as a file stores it. */
-export type LapRecord = Omit<Lap, 'index'>;
+export type LapRecord = Omit<Lap, 'index' | 'uncertaintyMs'> & Partial<Pick<Lap, 'uncertaintyMs'>>;
 
 export function numberLaps(laps: readonly LapRecord[]): Lap[] {
-  return laps.map(({ startMs, durationMs, kind, source }, arrayIndex) => ({
+  return laps.map(({ startMs, durationMs, uncertaintyMs = null, kind, source }, arrayIndex) => ({
     index: arrayIndex + 1,
     startMs,
     durationMs,
+    uncertaintyMs,
     kind,
     source,
   }));

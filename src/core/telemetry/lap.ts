@@ -3,9 +3,10 @@ import type { GeoPoint } from './geodesy';
 /**
  * Only a `timed` lap can be the best. `partial` is a lap that FINISH closed within the minimum lap time, or one that
  * left out part of the track. `poorGps` is a whole lap whose start or end has too inaccurate a position.
+ * `standing` is the opening lap of a race, timed from the launch.
  * A kind's array index is its `last_lap_kind` code in SRT files: append, never reorder.
  */
-export const LAP_KINDS = ['timed', 'out', 'in', 'pit', 'gpsGap', 'partial', 'excluded', 'poorGps'] as const;
+export const LAP_KINDS = ['timed', 'out', 'in', 'pit', 'gpsGap', 'partial', 'excluded', 'poorGps', 'standing'] as const;
 export type LapKind = (typeof LAP_KINDS)[number];
 
 /**
@@ -22,6 +23,8 @@ export interface Lap {
   /** Negative in recording time for a lap that began before REC. */
   startMs: number;
   durationMs: number;
+  /** A 95 % bound on the error of `durationMs`. Null for a lap that was not timed from the positions. */
+  uncertaintyMs: number | null;
   kind: LapKind;
   source: LapSource;
 }

@@ -11,6 +11,7 @@ export const LAP_KIND_LABELS: Record<LapKind, string> = {
   partial: 'Short',
   excluded: 'Excluded',
   poorGps: 'Poor GPS',
+  standing: 'Start',
 };
 
 /** `m:ss.hh`, or `~m:ss` when the GPS at the gate does not support a precise time. */

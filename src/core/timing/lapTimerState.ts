@@ -43,7 +43,13 @@ function buildPressedLaps(presses: readonly LapPress[], minLapMs: number): LiveL
   for (const { button, timeMs } of presses) {
     if (runningLap !== null && button !== 'start') {
       const durationMs = timeMs - runningLap.startMs;
-      laps.push({ ...runningLap, durationMs, kind: durationMs < minLapMs ? 'partial' : 'timed', source: 'manual' });
+      laps.push({
+        ...runningLap,
+        durationMs,
+        uncertaintyMs: null,
+        kind: durationMs < minLapMs ? 'partial' : 'timed',
+        source: 'manual',
+      });
     }
     runningLap = button === 'finish' ? null : { index: laps.length + 1, startMs: timeMs };
   }

@@ -12,13 +12,14 @@ import { useServices } from '../servicesContext';
 const EXPLANATIONS: Record<LapKind, string> = {
   timed: 'Cut a chicane, or lent the bike? An excluded lap stays in the list, but is never a best.',
   excluded: 'You excluded this lap, so it is never a best.',
-  out: 'This lap began in the pit lane or from a standing start, so it is never a best.',
+  out: 'This lap began in the pit lane or at a crawl, so it is never a best.',
   in: 'This lap ended in the pit lane or at a crawl, so it is never a best.',
   pit: 'This lap includes a stop or a trip through the pits, so it is never a best.',
   gpsGap: 'GPS was lost during this lap. Its time is an estimate, so it is never a best.',
   poorGps:
     'GPS was too inaccurate at the line for a precise time, so this lap is never a best. Give the phone a clear view of the sky.',
   partial: 'This was not a whole lap, so it is never a best.',
+  standing: 'This lap was timed from a standing start, so it is never the best flying lap.',
 };
 
 /** Says whether a lap counts and why, and lets the rider exclude it or count it again. */

@@ -12,7 +12,9 @@ const log = buildLog();
 
 async function createAppWithTracks() {
   const { services, simulator } = await createTestApp({ ride: RIDE.ride });
-  const trackIds = [1, 2].map(() => services.tracks.insertTrack(RIDE.gate, { lengthM: 2300, checkpoints: [] }).id);
+  const trackIds = [1, 2].map(
+    () => services.tracks.insertTrack(RIDE.gate, { lengthM: 2300, centerline: [RIDE.gate, RIDE.gate] }).id,
+  );
   return { services, trackIds, cornerRepository: createCornerRepository(simulator.platform.database) };
 }
 

@@ -50,8 +50,8 @@ function buildPhoneLog(sampleCount = 600) {
       accuracyM: buildFixColumn(() => 3.5),
     },
     laps: [
-      { index: 1, startMs: -4000, durationMs: 24_321, kind: 'pit', source: 'manual' },
-      { index: 2, startMs: 20_321, durationMs: 30_007, kind: 'timed', source: 'automatic' },
+      { index: 1, startMs: -4000, durationMs: 24_321, uncertaintyMs: null, kind: 'pit', source: 'manual' },
+      { index: 2, startMs: 20_321, durationMs: 30_007, uncertaintyMs: null, kind: 'timed', source: 'automatic' },
     ],
     flashTimesMs: [5012, 35_049],
     gate: {

@@ -236,7 +236,9 @@ describe('lap keys', () => {
 
   test('give complete laps in a file with only lap and laptime', () => {
     const { laps } = parseSrt(TEXT.replace(/\[laptime_ms: \d+\] /g, ''));
-    expect(laps).toEqual([{ index: 1, startMs: 40, durationMs: 335, kind: 'timed', source: 'manual' }]);
+    expect(laps).toEqual([
+      { index: 1, startMs: 40, durationMs: 335, uncertaintyMs: null, kind: 'timed', source: 'manual' },
+    ]);
   });
 });
 

@@ -125,6 +125,7 @@ export function createGateTimer(placement: GatePlacement, history: PointHistory)
       laps.push({
         index: laps.length + 1,
         ...getInterval(span),
+        uncertaintyMs: null,
         kind: classifyLap(span, baseline),
         source: 'automatic',
       });

@@ -18,6 +18,7 @@ const UNTIMED_ANNOUNCEMENTS: Record<Exclude<LapKind, 'timed'>, string> = {
   poorGps: 'No time. Poor GPS',
   partial: 'Short lap',
   excluded: 'Excluded lap',
+  standing: 'Opening lap',
 };
 
 /** As a pit crew says it. Speech engines read "1:05.3" as a time of day. */

@@ -1,4 +1,3 @@
-import type { FileLaps } from '../../formats/srt/srtLapRewriter';
 import { getLapEndMs, type GatePlacement, type Lap } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
@@ -10,7 +9,6 @@ import { createPointHistory } from '../gates/pointHistory';
 import { getTimingFix } from '../gates/timingPoint';
 import { buildLapPath, getPlacementAtDistance } from '../paths/lapPath';
 import { buildTypicalLapPath } from './trackRecognition';
-import { getFileLaps } from './lapRevision';
 
 /** Estimating the baseline takes quadratic time. */
 const MAX_BASELINE_LAP_COUNT = 100;
@@ -54,12 +52,12 @@ function classifyLoggerLaps({ fixes, laps }: TelemetryLog, placement: GatePlacem
  * Keeps another logger's lap times, because its export can begin and end exactly on its own line. Puts the gate where
  * those laps start, and marks those that cannot be the best. Null when the log has no whole lap with positions.
  */
-export function adoptLoggerLaps(log: TelemetryLog): FileLaps | null {
+export function adoptLoggerLaps(log: TelemetryLog): Pick<TelemetryLog, 'gate' | 'laps'> | null {
   const typicalPath = buildTypicalLapPath(log.fixes, log.laps);
   if (typicalPath === null) return null;
   const placement = getPlacementAtDistance(typicalPath, 0);
   const laps = classifyLoggerLaps(log, placement);
   // Runs from a standing start to a separate finish would all be out laps.
   const isPointToPoint = laps.every(({ kind }) => kind === 'out');
-  return { ...getFileLaps(log), gate: log.gate ?? fitGate(placement, []), laps: isPointToPoint ? log.laps : laps };
+  return { gate: log.gate ?? fitGate(placement, []), laps: isPointToPoint ? log.laps : laps };
 }

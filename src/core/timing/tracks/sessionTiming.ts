@@ -93,7 +93,7 @@ export function createSessionTiming(dependencies: SessionTimingDependencies): Se
     if (hasAutomaticLaps && session.origin === 'imported') {
       const fileLaps = adoptLoggerLaps(log);
       if (fileLaps === null) return;
-      await storeLaps(session, log, fileLaps);
+      await storeLaps(session, log, { ...getFileLaps(log), ...fileLaps });
       return linkTrack(session, log, fileLaps);
     }
     const isFinal = log.gate !== null && session.origin === 'recorded';

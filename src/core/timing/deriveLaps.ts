@@ -1,0 +1,71 @@
+import type { Computation } from '../runtime/computation';
+import { findBestLap, getLapEndMs, type Gate, type Lap, type LapInterval, type RunningLap } from '../telemetry/lap';
+import type { EstimatedLog } from '../telemetry/trajectory';
+import { timeLogLaps } from './gates/timeLaps';
+import { TIMING_METHODS, type LapEdits, type TimingMethod } from './lapEdits';
+import { buildLapPath } from './paths/lapPath';
+import { buildPressedLaps, classifyPressedLaps, isTimedByHand } from './pressedLaps';
+import { adoptLoggerLaps } from './tracks/loggerLaps';
+import type { TrackDraft, TrackGates } from './tracks/track';
+
+export interface SessionLaps {
+  /** Null for a session without a lap. */
+  method: TimingMethod | null;
+  laps: Lap[];
+  bestLap: Lap | null;
+  /** The line at which `laps` start. For pressed laps, it is that of GPS timing. */
+  gate: Gate | null;
+  /** The lap that was still running at the end of the log. */
+  runningLap: RunningLap | null;
+  /** Has only the methods that give a lap. */
+  lapsByMethod: Partial<Record<TimingMethod, Lap[]>>;
+}
+
+type MethodTiming = Pick<SessionLaps, 'gate' | 'runningLap'> & { laps: readonly Lap[] };
+
+function applyExclusions(lap: Lap, intervals: readonly LapInterval[]): Lap {
+  const isExcluded = intervals.some(({ startMs, durationMs }) => {
+    const middleMs = startMs + durationMs / 2;
+    return middleMs >= lap.startMs && middleMs < getLapEndMs(lap);
+  });
+  return isExcluded && lap.kind === 'timed' ? { ...lap, kind: 'excluded' } : lap;
+}
+
+/**
+ * The only source of a session's laps. `track` can be bare gates, as a command line gives them. Without one, GPS
+ * timing uses the file's gate or detects one.
+ */
+export function* deriveLaps(
+  log: EstimatedLog,
+  track: TrackDraft | TrackGates | null,
+  edits: LapEdits,
+): Computation<SessionLaps> {
+  yield 0;
+  const timedLog = { ...log, fixes: log.trajectory };
+  const gps = timeLogLaps(timedLog, { gate: track?.gate }) ?? { gate: null, laps: [], runningLap: null };
+  const { laps: pressedLaps, runningLap } = buildPressedLaps(edits.presses, edits.minLapMs);
+  const file = (log.format === 'srt' ? null : adoptLoggerLaps(timedLog)) ?? log;
+  const timings: Record<TimingMethod, MethodTiming> = {
+    gps,
+    pressed: {
+      gate: gps.gate,
+      laps: classifyPressedLaps(pressedLaps, gps.laps, (lap) => buildLapPath(log.trajectory, lap)),
+      runningLap,
+    },
+    file: { gate: file.gate, laps: file.laps, runningLap: null },
+  };
+  const lapsByMethod: SessionLaps['lapsByMethod'] = {};
+  for (const name of TIMING_METHODS) {
+    if (timings[name].laps.length > 0)
+      lapsByMethod[name] = timings[name].laps.map((lap) => applyExclusions(lap, edits.excludedIntervals));
+  }
+  const preferences = [
+    edits.timingMethod,
+    'file',
+    isTimedByHand(timings.pressed.laps, gps.laps) ? 'pressed' : 'gps',
+  ] as const;
+  const method = preferences.find((name) => name !== null && name in lapsByMethod) ?? null;
+  const laps = lapsByMethod[method ?? 'gps'] ?? [];
+  const timing = timings[method ?? (runningLap === null ? 'gps' : 'pressed')];
+  return { ...timing, method, laps, bestLap: findBestLap(laps), lapsByMethod };
+}
