@@ -1,29 +1,14 @@
-import type { LogChannel, TelemetryLog } from '../telemetry/telemetryLog';
+import { CHANNELS, PUBLIC_CHANNELS, type PublicChannel } from '../telemetry/channels';
+import type { TelemetryLog } from '../telemetry/telemetryLog';
 import { FormatError } from './formatError';
 
-interface ExportedChannel {
-  channel: Exclude<LogChannel, 'speedKmh'>;
-  /** As RaceRender names it. */
-  csvLabel: string;
-  /** The name of a VBO column and of a GPX element. */
-  identifier: string;
-  decimalCount: number;
-}
+type ExportedChannel = (typeof CHANNELS)[PublicChannel] & { channel: PublicChannel; values: Float64Array };
 
-const EXPORTED_CHANNELS: readonly ExportedChannel[] = [
-  { channel: 'leanDeg', csvLabel: 'Lean Angle (deg)', identifier: 'lean_angle', decimalCount: 1 },
-  { channel: 'rpm', csvLabel: 'Engine Speed (RPM)', identifier: 'rpm', decimalCount: 0 },
-  { channel: 'throttlePct', csvLabel: 'Throttle Position (%)', identifier: 'throttle_pct', decimalCount: 1 },
-  { channel: 'speedObdKmh', csvLabel: 'Vehicle Speed (km/h)', identifier: 'vehicle_speed_kmh', decimalCount: 1 },
-  { channel: 'coolantC', csvLabel: 'Engine Coolant Temp (C)', identifier: 'coolant_temp_c', decimalCount: 1 },
-  { channel: 'intakeC', csvLabel: 'Intake Air Temp (C)', identifier: 'intake_temp_c', decimalCount: 1 },
-];
-
-/** The log's channels beside those of a fix. */
-export function listExportedChannels(log: TelemetryLog): (ExportedChannel & { values: Float64Array })[] {
-  return EXPORTED_CHANNELS.flatMap((exported) => {
-    const values = log.channels[exported.channel];
-    return values === undefined ? [] : { ...exported, values };
+/** The log's public channels, except the speed, which each format writes with the fix. */
+export function listExportedChannels(log: TelemetryLog): ExportedChannel[] {
+  return PUBLIC_CHANNELS.flatMap((channel) => {
+    const values = log.channels[channel];
+    return values === undefined || channel === 'speedKmh' ? [] : { ...CHANNELS[channel], channel, values };
   });
 }
 

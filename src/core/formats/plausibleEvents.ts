@@ -1,4 +1,4 @@
-import { FIX_RANGES, isInRange, type Range } from '../gnss/fixRanges';
+import { FIX_RANGES, isInRange, type Range } from '../telemetry/fixRanges';
 import { isValidPosition } from '../telemetry/geodesy';
 import { getLapEndMs, type Gate, type Lap, type RunningLap } from '../telemetry/lap';
 import type { TelemetryLog } from '../telemetry/telemetryLog';

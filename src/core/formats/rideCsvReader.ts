@@ -1,4 +1,4 @@
-import { FIX_RANGES, type Range } from '../gnss/fixRanges';
+import { FIX_RANGES, type Range } from '../telemetry/fixRanges';
 import type { CsvColumn } from './csv/csvHeader';
 import { createCsvTableReader } from './csv/csvTable';
 import { FormatError } from './formatError';

@@ -4,7 +4,7 @@ import { createEmitter, type Subscribe } from '../runtime/subscription';
 import { isValidPosition } from '../telemetry/geodesy';
 import { MAX_FIX_GAP_MS, type GnssFix, type GnssSource } from '../telemetry/sample';
 import type { Sampler } from '../telemetry/sampler';
-import { FIX_RANGES, isInRange, type Range } from './fixRanges';
+import { FIX_RANGES, isInRange, type Range } from '../telemetry/fixRanges';
 import { createFixTimeMapper, type EstimateReason, type FixTimeMapper } from './fixTimeMapper';
 import { computeHandoverShiftMs, type StampedFix } from './handover';
 import type { RawFix } from './ports';

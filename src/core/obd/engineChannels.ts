@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createRateMeter, type RateMeter } from '../runtime/rateMeter';
 import type { ReadonlyStore } from '../runtime/store';
-import { MAX_DISPLAYED_AGE_MS } from '../telemetry/sample';
+import { CHANNELS } from '../telemetry/channels';
 import type { Sampler } from '../telemetry/sampler';
 import type { ObdChannel } from './pids';
 import type { ObdValues } from './replyParser';
@@ -39,7 +39,7 @@ export function createEngineChannels(sampler: Pick<Sampler, 'setChannel' | 'emit
   }
 
   function addChannel(channel: ObdChannel): RateMeter {
-    const rateMeter = createRateMeter(MAX_DISPLAYED_AGE_MS[channel]);
+    const rateMeter = createRateMeter(CHANNELS[channel].maxGapMs);
     rateMeters.set(channel, rateMeter);
     store.setState({ unsupportedChannels: store.getState().unsupportedChannels.filter((other) => other !== channel) });
     return rateMeter;

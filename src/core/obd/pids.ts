@@ -1,6 +1,6 @@
-import type { SensorChannel } from '../telemetry/sample';
+import type { SensorChannel } from '../telemetry/channels';
 
-export type ObdChannel = Exclude<SensorChannel, 'leanDeg'>;
+export type ObdChannel = Extract<SensorChannel, 'rpm' | 'speedObdKmh' | 'throttlePct' | 'coolantC' | 'intakeC'>;
 
 /** In order of polling priority. */
 export const OBD_CHANNELS: readonly ObdChannel[] = ['rpm', 'throttlePct', 'speedObdKmh', 'coolantC', 'intakeC'];

@@ -14,6 +14,12 @@ export class ColumnBuilder {
     this.values[this.length++] = value;
   }
 
+  /** Truncates, or pads with NaN. */
+  setLength(length: number): void {
+    while (this.length < length) this.pushValue(NaN);
+    this.length = length;
+  }
+
   /** NaN when the column is empty. */
   getLastValue(): number {
     return this.length === 0 ? NaN : this.values[this.length - 1];

@@ -1,11 +1,10 @@
-import {
-  MAX_DISPLAYED_AGE_MS,
-  MAX_FIX_GAP_MS,
-  MAX_RECORDED_AGE_MS,
-  type ChannelValues,
-  type GnssFix,
-  type SensorChannel,
-} from './sample';
+import { CHANNELS, LOG_CHANNELS, type SensorChannel } from './channels';
+import { MAX_FIX_GAP_MS, MAX_RECORDED_AGE_MS, type ChannelValues, type GnssFix } from './sample';
+
+export const ABSENT_VALUES = {
+  fix: null,
+  ...Object.fromEntries(LOG_CHANNELS.map((channel) => [channel, null])),
+} as Readonly<ChannelValues>;
 
 /** OBD speed is one byte, so this value means "255 km/h or more". */
 const SATURATED_OBD_SPEED_KMH = 255;
@@ -40,19 +39,8 @@ function getUnexpiredValue<Value>(reading: Reading<Value>, nowMs: number, maxAge
 export function createLatestValues(): LatestValues {
   const fix = createReading<GnssFix>();
   const gpsSpeedKmh = createReading<number>();
-  const readings: Record<SensorChannel, Reading<number>> = {
-    leanDeg: createReading(),
-    rpm: createReading(),
-    speedObdKmh: createReading(),
-    throttlePct: createReading(),
-    coolantC: createReading(),
-    intakeC: createReading(),
-  };
-
-  function readChannel(channel: SensorChannel, nowMs: number, policy: AgePolicy): number | null {
-    const maxAgeMs = policy === 'recorded' ? MAX_RECORDED_AGE_MS : MAX_DISPLAYED_AGE_MS[channel];
-    return getUnexpiredValue(readings[channel], nowMs, maxAgeMs);
-  }
+  /** Only the channels that have a producer, so that the others cost nothing per tick. */
+  const readings = new Map<SensorChannel, Reading<number>>();
 
   return {
     setFix(newFix, nowMs) {
@@ -60,23 +48,23 @@ export function createLatestValues(): LatestValues {
       if (newFix.speedKmh !== null) updateReading(gpsSpeedKmh, newFix.speedKmh, nowMs);
     },
     setChannel(channel, value, nowMs) {
-      updateReading(readings[channel], Number.isFinite(value) ? value : null, nowMs);
+      let reading = readings.get(channel);
+      if (reading === undefined) readings.set(channel, (reading = createReading()));
+      updateReading(reading, Number.isFinite(value) ? value : null, nowMs);
     },
     readValues(nowMs, policy) {
-      const maxFixAgeMs = policy === 'recorded' ? MAX_RECORDED_AGE_MS : MAX_FIX_GAP_MS;
-      const speedObdKmh = readChannel('speedObdKmh', nowMs, policy);
+      const isRecorded = policy === 'recorded';
+      const values = { ...ABSENT_VALUES };
+      readings.forEach((reading, channel) => {
+        const maxAgeMs = Math.min(CHANNELS[channel].maxGapMs, isRecorded ? MAX_RECORDED_AGE_MS : Infinity);
+        values[channel] = getUnexpiredValue(reading, nowMs, maxAgeMs);
+      });
+      const maxFixAgeMs = isRecorded ? MAX_RECORDED_AGE_MS : MAX_FIX_GAP_MS;
       const isObdSpeedUsed =
-        nowMs - gpsSpeedKmh.receivedAtMs > MAX_FIX_GAP_MS && speedObdKmh !== SATURATED_OBD_SPEED_KMH;
-      return {
-        fix: getUnexpiredValue(fix, nowMs, maxFixAgeMs),
-        speedKmh: isObdSpeedUsed ? speedObdKmh : getUnexpiredValue(gpsSpeedKmh, nowMs, maxFixAgeMs),
-        leanDeg: readChannel('leanDeg', nowMs, policy),
-        rpm: readChannel('rpm', nowMs, policy),
-        speedObdKmh,
-        throttlePct: readChannel('throttlePct', nowMs, policy),
-        coolantC: readChannel('coolantC', nowMs, policy),
-        intakeC: readChannel('intakeC', nowMs, policy),
-      };
+        nowMs - gpsSpeedKmh.receivedAtMs > MAX_FIX_GAP_MS && values.speedObdKmh !== SATURATED_OBD_SPEED_KMH;
+      values.fix = getUnexpiredValue(fix, nowMs, maxFixAgeMs);
+      values.speedKmh = isObdSpeedUsed ? values.speedObdKmh : getUnexpiredValue(gpsSpeedKmh, nowMs, maxFixAgeMs);
+      return values;
     },
   };
 }

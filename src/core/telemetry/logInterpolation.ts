@@ -1,16 +1,21 @@
+import { CHANNELS, type LogChannel } from './channels';
 import { wrapAngleDeg, type GeoPoint } from './geodesy';
-import { MAX_DISPLAYED_AGE_MS, MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from './sample';
-import { findFloorIndex, hasAnyValue, type FixColumns, type LogChannel, type TelemetryLog } from './telemetryLog';
+import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from './sample';
+import { findFloorIndex, hasAnyValue, type FixColumns, type TelemetryLog } from './telemetryLog';
 
 /** Returns null where the log has no value. */
 export type Interpolator<Value> = (timeMs: number) => Value | null;
 
-/** Linear between the nearest values on each side, when they are at most `maxGapMs` apart. Skips NaN. */
+/**
+ * Linear between the nearest values on each side, when they are at most `maxGapMs` apart, or the earlier one if `isStep`.
+ * Skips NaN.
+ */
 export function interpolateColumn(
   timesMs: Float64Array,
   values: Float64Array,
   timeMs: number,
   maxGapMs: number,
+  isStep = false,
 ): number | null {
   let beforeIndex = findFloorIndex(timesMs, timeMs);
   let afterIndex = beforeIndex + 1;
@@ -20,7 +25,7 @@ export function interpolateColumn(
   const beforeMs = timesMs[beforeIndex];
   for (; afterIndex < timesMs.length && timesMs[afterIndex] - beforeMs <= maxGapMs; afterIndex++) {
     if (Number.isNaN(values[afterIndex])) continue;
-    const fraction = (timeMs - beforeMs) / (timesMs[afterIndex] - beforeMs);
+    const fraction = isStep ? 0 : (timeMs - beforeMs) / (timesMs[afterIndex] - beforeMs);
     return values[beforeIndex] + fraction * (values[afterIndex] - values[beforeIndex]);
   }
   // The last value before a gap covers its own sample.
@@ -30,9 +35,10 @@ export function interpolateColumn(
 /** Speed comes from the fixes at their own times where they exist, because samples repeat a late fix. */
 export function createChannelInterpolator(log: TelemetryLog, channel: LogChannel): Interpolator<number> {
   const values = log.channels[channel];
-  const maxGapMs = channel === 'speedKmh' ? MAX_FIX_GAP_MS : MAX_DISPLAYED_AGE_MS[channel];
+  const { maxGapMs, interpolation } = CHANNELS[channel];
+  const isStep = interpolation === 'step';
   const interpolateSamples: Interpolator<number> = (timeMs) =>
-    values === undefined ? null : interpolateColumn(log.timeMs, values, timeMs, maxGapMs);
+    values === undefined ? null : interpolateColumn(log.timeMs, values, timeMs, maxGapMs, isStep);
   if (channel !== 'speedKmh' || !hasAnyValue(log.fixes.speedKmh)) return interpolateSamples;
   return (timeMs) =>
     interpolateColumn(log.fixes.timeMs, log.fixes.speedKmh, timeMs, maxGapMs) ?? interpolateSamples(timeMs);

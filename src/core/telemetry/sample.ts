@@ -1,12 +1,12 @@
+import type { LogChannel } from './channels';
 import type { GeoPoint } from './geodesy';
+
+export { MAX_FIX_GAP_MS } from './channels';
 
 export const SAMPLE_INTERVAL_MS = 100;
 
 /** The file omits a value that arrived longer ago than this. */
 export const MAX_RECORDED_AGE_MS = 1000;
-
-/** Displays and readers bridge a GPS gap up to this long. */
-export const MAX_FIX_GAP_MS = 2500;
 
 export type GnssSource = 'phone' | 'external';
 
@@ -25,21 +25,7 @@ export interface GnssFix extends GnssMeasurement {
   source: GnssSource;
 }
 
-/** How long displays and readers hold each channel. Temperatures are polled rarely on a slow OBD link. */
-export const MAX_DISPLAYED_AGE_MS = {
-  leanDeg: MAX_RECORDED_AGE_MS,
-  rpm: MAX_RECORDED_AGE_MS,
-  speedObdKmh: MAX_FIX_GAP_MS,
-  throttlePct: MAX_FIX_GAP_MS,
-  coolantC: 10_000,
-  intakeC: 10_000,
-} as const;
-
-export type SensorChannel = keyof typeof MAX_DISPLAYED_AGE_MS;
-
 /** The latest value of each channel. Null is absent; 0 is a measurement. */
-export interface ChannelValues extends Record<SensorChannel, number | null> {
+export interface ChannelValues extends Record<LogChannel, number | null> {
   fix: GnssFix | null;
-  /** GPS speed, or OBD speed after MAX_FIX_GAP_MS without one. */
-  speedKmh: number | null;
 }

@@ -3,8 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../runtime/clock';
 import type { ReferenceCounter, ReadonlyStore } from '../runtime/store';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../runtime/subscription';
+import type { SensorChannel } from './channels';
 import { createLatestValues } from './latestValues';
-import { SAMPLE_INTERVAL_MS, type ChannelValues, type GnssFix, type SensorChannel } from './sample';
+import { SAMPLE_INTERVAL_MS, type ChannelValues, type GnssFix } from './sample';
 
 export interface Sample {
   /** The tick's time, as an integer on the monotonic clock. */

@@ -1,19 +1,8 @@
+import { CHANNELS, PUBLIC_CHANNELS, type LogChannel, type PublicChannel } from './channels';
 import type { Gate, Lap, RunningLap } from './lap';
 
-/** `speedKmh` is GPS speed, else OBD speed. */
-export const LOG_CHANNELS = [
-  'speedKmh',
-  'leanDeg',
-  'rpm',
-  'throttlePct',
-  'speedObdKmh',
-  'coolantC',
-  'intakeC',
-] as const;
-export type LogChannel = (typeof LOG_CHANNELS)[number];
-
 /** What a log can contain, as Session detail and `companion inspect` list it. */
-export type ChannelName = 'position' | 'altitudeM' | LogChannel;
+export type ChannelName = 'position' | 'altitudeM' | PublicChannel;
 
 /** Distinct fixes at the times they were measured, strictly increasing. An unknown value is NaN. */
 export interface FixColumns {
@@ -56,7 +45,12 @@ export function listChannelNames(log: TelemetryLog): ChannelName[] {
   const names: ChannelName[] = [];
   if (log.fixes.timeMs.length > 0) names.push('position');
   if (hasAnyValue(log.fixes.altitudeM)) names.push('altitudeM');
-  return [...names, ...LOG_CHANNELS.filter((channel) => log.channels[channel] !== undefined)];
+  return [...names, ...PUBLIC_CHANNELS.filter((channel) => log.channels[channel] !== undefined)];
+}
+
+export function getChannelLabel(name: ChannelName): string {
+  if (name === 'position') return 'GPS position';
+  return name === 'altitudeM' ? 'Altitude' : CHANNELS[name].label;
 }
 
 /** Ignores NaN. Returns null when the column has no value. */

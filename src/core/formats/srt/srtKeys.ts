@@ -1,39 +1,40 @@
-/** Index of each key's value in the array that the scanner fills for a block. */
-export const SRT_KEY_INDEXES = {
-  latitude: 0,
-  longitude: 1,
-  // The spelling of Mavic 2 firmware.
-  longtitude: 1,
-  abs_alt: 2,
-  altitude: 2,
-  speed: 3,
-  rpm: 4,
-  lean: 5,
-  throttle: 6,
-  coolant: 7,
-  intake: 8,
-  speed_obd: 9,
-  heading: 10,
-  fix_age_ms: 11,
-  fix_accuracy: 12,
-  flash: 13,
-  flash_ms: 14,
-  last_lap_start_ms: 15,
-  last_lap_ms: 16,
-  last_lap_kind: 17,
-  last_lap_source: 18,
-  utc_offset_min: 19,
-  gate_lat: 20,
-  gate_lon: 21,
-  gate_heading: 22,
-  gate_half_width: 23,
-  lap: 24,
-  laptime_ms: 25,
-  // HH:MM:SS.mmm, which the scanner converts to milliseconds.
-  laptime: 26,
-} as const;
+import { CHANNELS, LOG_CHANNELS, type LogChannel } from '../../telemetry/channels';
 
-export const SRT_VALUE_COUNT = Math.max(...Object.values(SRT_KEY_INDEXES)) + 1;
+/** The keys that are not channels. The scanner converts `laptime` from HH:MM:SS.mmm to milliseconds. */
+const KEYS = [
+  'latitude',
+  'longitude',
+  'abs_alt',
+  'heading',
+  'fix_age_ms',
+  'fix_accuracy',
+  'flash',
+  'flash_ms',
+  'last_lap_start_ms',
+  'last_lap_ms',
+  'last_lap_kind',
+  'last_lap_source',
+  'utc_offset_min',
+  'gate_lat',
+  'gate_lon',
+  'gate_heading',
+  'gate_half_width',
+  'lap',
+  'laptime_ms',
+  'laptime',
+] as const;
+
+/** Index of each key's value in the array that the scanner fills for a block. The channels follow. */
+export const SRT_KEY_INDEXES = Object.fromEntries(KEYS.map((key, index) => [key, index])) as Record<
+  (typeof KEYS)[number],
+  number
+>;
+
+export const SRT_VALUE_COUNT = KEYS.length + LOG_CHANNELS.length;
+
+export function getChannelValueIndex(channel: LogChannel): number {
+  return KEYS.length + LOG_CHANNELS.indexOf(channel);
+}
 
 /** The scanner hashes a key as it reads it, so that it allocates no strings. */
 export const KEY_HASH_MULTIPLIER = 31;
@@ -49,6 +50,11 @@ function hashKey(key: string): number {
   );
 }
 
-export const VALUE_INDEX_BY_KEY_HASH: ReadonlyMap<number, number> = new Map(
-  Object.entries(SRT_KEY_INDEXES).map(([key, valueIndex]) => [hashKey(key), valueIndex]),
-);
+export const VALUE_INDEX_BY_KEY_HASH: ReadonlyMap<number, number> = new Map([
+  ...[...KEYS, ...LOG_CHANNELS.map((channel) => CHANNELS[channel].srtKey)].map(
+    (key, index) => [hashKey(key), index] as const,
+  ),
+  // The spellings of Mavic 2 firmware.
+  [hashKey('longtitude'), SRT_KEY_INDEXES.longitude],
+  [hashKey('altitude'), SRT_KEY_INDEXES.abs_alt],
+]);

@@ -1,6 +1,8 @@
+import { PUBLIC_CHANNELS } from '../../telemetry/channels';
+import { ABSENT_VALUES } from '../../telemetry/latestValues';
 import { createChannelInterpolator } from '../../telemetry/logInterpolation';
-import { SAMPLE_INTERVAL_MS, type ChannelValues, type GnssFix } from '../../telemetry/sample';
-import { LOG_CHANNELS, type FixColumns, type TelemetryLog } from '../../telemetry/telemetryLog';
+import { SAMPLE_INTERVAL_MS, type GnssFix } from '../../telemetry/sample';
+import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
 import { createFixSchedule } from '../fixSchedule';
 import { createRunningLapFinder } from '../lapRecord';
 import type { TextDocument } from '../textDocument';
@@ -37,14 +39,15 @@ export function buildSrtDocument(log: TelemetryLog): TextDocument {
   const flashMsByBlock = new Map(
     log.flashTimesMs.map((flashMs) => [Math.min(blockCount - 1, Math.round(flashMs / SAMPLE_INTERVAL_MS)), flashMs]),
   );
-  const interpolators = LOG_CHANNELS.map((channel) => createChannelInterpolator(log, channel));
+  const channels = PUBLIC_CHANNELS.filter((channel) => channel === 'speedKmh' || log.channels[channel] !== undefined);
+  const interpolators = channels.map((channel) => createChannelInterpolator(log, channel));
 
   function formatRecord(index: number): string {
     const timeMs = blockTimesMs[index];
     const fixIndex = scheduleFix(timeMs);
     const fix = fixIndex < 0 ? null : getFix(log.fixes, fixIndex);
-    const values = { fix, speedKmh: fix?.speedKmh } as ChannelValues;
-    LOG_CHANNELS.forEach((channel, channelIndex) => (values[channel] ??= interpolators[channelIndex](timeMs)));
+    const values = { ...ABSENT_VALUES, fix, speedKmh: fix?.speedKmh ?? null };
+    channels.forEach((channel, channelIndex) => (values[channel] ??= interpolators[channelIndex](timeMs)));
     return formatBlock({
       index,
       values,

@@ -1,25 +1,17 @@
-import { FIX_RANGES } from '../../gnss/fixRanges';
+import { FIX_RANGES } from '../../telemetry/fixRanges';
+import { CHANNELS, LOG_CHANNELS } from '../../telemetry/channels';
 import { ColumnBuilder } from '../../telemetry/columnBuilder';
 import { isValidPosition } from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
-import { hasAnyValue, LOG_CHANNELS, type LogChannel, type TelemetryLog } from '../../telemetry/telemetryLog';
+import { hasAnyValue, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
 import { clearValuesOutside, QUANTITIES } from '../table/quantities';
-import { SRT_KEY_INDEXES } from './srtKeys';
+import { getChannelValueIndex, SRT_KEY_INDEXES } from './srtKeys';
 import { createSrtLapCollector } from './srtLapCollector';
 import { createSrtScanner } from './srtScanner';
 
 const KEY = SRT_KEY_INDEXES;
-
-const VALUE_INDEX_BY_CHANNEL: Record<LogChannel, number> = {
-  speedKmh: KEY.speed,
-  leanDeg: KEY.lean,
-  rpm: KEY.rpm,
-  throttlePct: KEY.throttle,
-  speedObdKmh: KEY.speed_obd,
-  coolantC: KEY.coolant,
-  intakeC: KEY.intake,
-};
+const SPEED_VALUE_INDEX = getChannelValueIndex('speedKmh');
 
 /** In a file without `fix_age_ms`, an unchanged position counts as a new fix after this long. */
 const REPEATED_POSITION_INTERVAL_MS = 2000;
@@ -59,7 +51,7 @@ export function createSrtReader(): SrtReader {
   const timeMs = new ColumnBuilder();
   const channelColumns = LOG_CHANNELS.map((channel) => ({
     channel,
-    valueIndex: VALUE_INDEX_BY_CHANNEL[channel],
+    valueIndex: getChannelValueIndex(channel),
     column: new ColumnBuilder(),
   }));
   const fixes = {
@@ -106,7 +98,7 @@ export function createSrtReader(): SrtReader {
     fixes.timeMs.pushValue(fixTimeMs);
     fixes.latitudeDeg.pushValue(latitudeDeg);
     fixes.longitudeDeg.pushValue(longitudeDeg);
-    fixes.speedKmh.pushValue(values[KEY.speed]);
+    fixes.speedKmh.pushValue(values[SPEED_VALUE_INDEX]);
     fixes.headingDeg.pushValue(values[KEY.heading]);
     fixes.altitudeM.pushValue(values[KEY.abs_alt]);
     fixes.accuracyM.pushValue(values[KEY.fix_accuracy]);
@@ -135,7 +127,11 @@ export function createSrtReader(): SrtReader {
     timeMs.pushValue(startMs);
     durationMs = Math.min(endMs, startMs + MAX_BLOCK_STEP_MS);
     for (let index = 0; index < channelColumns.length; index++) {
-      channelColumns[index].column.pushValue(values[channelColumns[index].valueIndex]);
+      const { column, valueIndex } = channelColumns[index];
+      // A column is padded only up to its last value, so that an absent channel takes no memory.
+      if (Number.isNaN(values[valueIndex])) continue;
+      column.setLength(timeMs.length - 1);
+      column.pushValue(values[valueIndex]);
     }
     readFix(startMs, values);
     if (values[KEY.flash] === 1)
@@ -152,7 +148,8 @@ export function createSrtReader(): SrtReader {
       scanner.finishInput();
       const channels: TelemetryLog['channels'] = {};
       for (const { channel, column } of channelColumns) {
-        clearValuesOutside(column.getValues(), QUANTITIES[channel].range);
+        if (column.length > 0) column.setLength(timeMs.length);
+        clearValuesOutside(column.getValues(), CHANNELS[channel].range);
         if (hasAnyValue(column.getValues())) channels[channel] = column.getValues();
       }
       for (const [field, range] of Object.entries(FIX_RANGES)) {

@@ -1,3 +1,4 @@
+import { CHANNELS, LOG_CHANNELS, type LogChannel } from '../../telemetry/channels';
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap, type RunningLap } from '../../telemetry/lap';
 import { SAMPLE_INTERVAL_MS, type ChannelValues } from '../../telemetry/sample';
 import { formatFixed } from '../numberText';
@@ -36,6 +37,26 @@ function formatCoordinate(coordinateDeg: number): string {
 function formatPair(opening: string, value: number | null, decimalCount = 0): string {
   return value === null ? '' : opening + formatFixed(value, decimalCount) + '] ';
 }
+
+function createChannelFormatter(channels: readonly LogChannel[]): (values: ChannelValues) => string {
+  const openings = channels.map((channel) => `[${CHANNELS[channel].srtKey}: `);
+  const decimalCounts = channels.map((channel) => CHANNELS[channel].srtDecimalCount);
+  return (values) => {
+    let text = '';
+    for (let index = 0; index < channels.length; index++) {
+      const value = values[channels[index]];
+      if (typeof value === 'number') text += formatPair(openings[index], value, decimalCounts[index]);
+    }
+    return text;
+  };
+}
+
+/** The specification puts these before the lap keys, in this order. */
+const LEADING_CHANNELS: readonly LogChannel[] = ['speedKmh', 'rpm', 'leanDeg'];
+const formatLeadingPairs = createChannelFormatter(LEADING_CHANNELS);
+const formatTrailingPairs = createChannelFormatter(
+  LOG_CHANNELS.filter((channel) => !LEADING_CHANNELS.includes(channel)),
+);
 
 /** Each pair ends in a space. */
 export function formatLapPairs(blockTimeMs: number, { runningLap, closedLap }: BlockLaps): string {
@@ -87,14 +108,9 @@ export function createSrtFormatter(
       `<font size="28">FrameCnt: ${index + 1}, DiffTime: ${SAMPLE_INTERVAL_MS}ms\n` +
       `${formatDateTime(localStartMs + timeMs)}\n` +
       formatPositionPairs(values) +
-      formatPair('[speed: ', values.speedKmh, 1) +
-      formatPair('[rpm: ', values.rpm) +
-      formatPair('[lean: ', values.leanDeg, 1) +
+      formatLeadingPairs(values) +
       formatLapPairs(timeMs, block) +
-      formatPair('[throttle: ', values.throttlePct) +
-      formatPair('[coolant: ', values.coolantC) +
-      formatPair('[intake: ', values.intakeC) +
-      formatPair('[speed_obd: ', values.speedObdKmh) +
+      formatTrailingPairs(values) +
       // Without this key, dji_srt_parser replaces the speed with one derived from repeated positions.
       formatPair('[speed_twod: ', values.speedKmh, 1) +
       formatPair('[utc_offset_min: ', index === 0 ? utcOffsetMin : null) +

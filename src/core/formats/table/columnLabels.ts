@@ -1,4 +1,5 @@
-import { DIMENSIONS, QUANTITIES, type Dimension, type Quantity, type Unit } from './quantities';
+import type { Dimension } from '../../telemetry/channels';
+import { DIMENSIONS, QUANTITIES, type Quantity, type Unit } from './quantities';
 
 const MAX_LABEL_LENGTH = 200;
 
@@ -9,8 +10,8 @@ const SOURCE_BY_WORD = new Map([
 ]);
 
 const MEANING_BY_NAME = new Map(
-  Object.entries(QUANTITIES).flatMap(([quantity, { names }]) =>
-    names.split(' ').map((name, rank) => [name, { quantity: quantity as Quantity, rank }] as const),
+  Object.entries(QUANTITIES).flatMap(([quantity, { columnNames }]) =>
+    columnNames.split(' ').map((name, rank) => [name, { quantity: quantity as Quantity, rank }] as const),
   ),
 );
 

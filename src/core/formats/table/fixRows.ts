@@ -1,4 +1,4 @@
-import { MAX_SPEED_KMH } from '../../gnss/fixRanges';
+import { MAX_SPEED_KMH } from '../../telemetry/fixRanges';
 import { isValidPosition } from '../../telemetry/geodesy';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';

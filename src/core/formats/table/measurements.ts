@@ -1,5 +1,6 @@
+import { PUBLIC_CHANNELS } from '../../telemetry/channels';
 import { wrapAngleDeg } from '../../telemetry/geodesy';
-import { findMaxValue, hasAnyValue, LOG_CHANNELS, type TelemetryLog } from '../../telemetry/telemetryLog';
+import { findMaxValue, hasAnyValue, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
 import type { YieldToEventLoop } from '../logReader';
 import { findFixRows, pickPositions, pickValues } from './fixRows';
@@ -84,7 +85,7 @@ export async function extractMeasurements(
   columns.speedKmh ??=
     fixRows.length > 0 ? scatterValues(fixes.speedKmh, fixRows, table.timeMs.length) : columns.speedObdKmh;
   const channels: TelemetryLog['channels'] = {};
-  for (const channel of LOG_CHANNELS) {
+  for (const channel of PUBLIC_CHANNELS) {
     const values = columns[channel];
     if (values !== undefined && hasAnyValue(values)) channels[channel] = values;
   }

@@ -1,4 +1,4 @@
-import { MAX_SPEED_KMH } from '../../gnss/fixRanges';
+import { MAX_SPEED_KMH } from '../../telemetry/fixRanges';
 import { clampValue } from '../../runtime/clampValue';
 import { computeHeadingDeg, createLocalProjection } from '../../telemetry/geodesy';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';

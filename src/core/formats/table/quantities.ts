@@ -1,5 +1,6 @@
-import { FIX_RANGES, type Range } from '../../gnss/fixRanges';
-import { KMH_PER_MPH, KMH_PER_MPS, METERS_PER_FOOT, RAD_PER_DEG } from '../../telemetry/units';
+import { FIX_RANGES, type Range } from '../../telemetry/fixRanges';
+import { CHANNELS, PUBLIC_CHANNELS, type Dimension, type PublicChannel } from '../../telemetry/channels';
+import { GRAVITY_MPS2, KMH_PER_MPH, KMH_PER_MPS, METERS_PER_FOOT, RAD_PER_DEG } from '../../telemetry/units';
 
 /** A value in our unit is (value − `zero`) × `scale`. */
 export interface Unit {
@@ -20,10 +21,9 @@ export const MILLISECONDS: Unit = { names: ['ms', 'msec', 'millisecond', 'millis
 const SECONDS: Unit = { names: ['s', 'sec', 'seconds'], scale: 1000 };
 const DEGREES: Unit = { names: ['deg', 'degrees'], scale: 1 };
 const PERCENT: Unit = { names: ['', 'pct', 'percent'], scale: 1 };
+const STANDARD_GRAVITY: Unit = { names: ['', 'g'], scale: 1 };
 /** For values that need no conversion. */
 export const OWN_UNIT: Unit = { names: [], scale: 1 };
-
-export type Dimension = 'time' | 'angle' | 'speed' | 'length' | 'temperature' | 'fraction' | 'count';
 
 /** Without a `defaultUnit`, a column's unit must be stated, or follow from the format or from the data. */
 export const DIMENSIONS: Record<Dimension, { units: readonly Unit[]; defaultUnit?: Unit }> = {
@@ -33,65 +33,44 @@ export const DIMENSIONS: Record<Dimension, { units: readonly Unit[]; defaultUnit
   length: { units: [METERS, FEET, { names: ['cm'], scale: 0.01 }, { names: ['mm'], scale: 0.001 }] },
   temperature: { units: [CELSIUS, { names: ['f', 'degf', 'fahrenheit'], scale: 1 / 1.8, zero: 32 }] },
   fraction: { units: [PERCENT] },
+  acceleration: { units: [STANDARD_GRAVITY, { names: ['mps2', 'mpsps', 'mps'], scale: 1 / GRAVITY_MPS2 }] },
+  pressure: {
+    units: [
+      { names: ['bar'], scale: 1 },
+      { names: ['kpa'], scale: 0.01 },
+      { names: ['psi'], scale: 0.0689476 },
+    ],
+  },
   count: { units: [], defaultUnit: OWN_UNIT },
 };
 
-interface QuantityDefinition {
-  dimension: Dimension;
-  /** A value outside this range, in our unit, is absent. Loggers write such values for "no reading". */
-  range: Range;
-  /**
-   * Column names in lowercase letters and digits, best first. The prefix `gps:` or `vehicle:` restricts a name to a
-   * column whose label names that source.
-   */
-  names: string;
-}
+type QuantityDefinition = Pick<(typeof CHANNELS)[PublicChannel], 'dimension' | 'range' | 'columnNames'>;
 
 /** Up to the year 2286, in milliseconds. */
 const TIME_RANGE_MS = [-1e10, 1e13] as const;
-const TEMPERATURE_RANGE_C = [-60, 300] as const;
 
 /** What a column of a CSV or VBO file, or an element of a GPX point, can hold. */
 export const QUANTITIES = {
-  timeMs: { dimension: 'time', range: TIME_RANGE_MS, names: 't absolutetime timestamp time' },
-  elapsedTimeMs: { dimension: 'time', range: TIME_RANGE_MS, names: 'elapsedtime elapsed sessiontime' },
-  utcTimeMs: { dimension: 'time', range: TIME_RANGE_MS, names: 'utctime timeutc utc datetime' },
-  fixAgeMs: { dimension: 'time', range: [-60_000, 60_000], names: 'gps:delay' },
+  timeMs: { dimension: 'time', range: TIME_RANGE_MS, columnNames: 't absolutetime timestamp time' },
+  elapsedTimeMs: { dimension: 'time', range: TIME_RANGE_MS, columnNames: 'elapsedtime elapsed sessiontime' },
+  utcTimeMs: { dimension: 'time', range: TIME_RANGE_MS, columnNames: 'utctime timeutc utc datetime' },
+  fixAgeMs: { dimension: 'time', range: [-60_000, 60_000], columnNames: 'gps:delay' },
   // Absent in a row that repeats the last fix.
-  isNewFix: { dimension: 'count', range: [1, 1], names: 'gps:update' },
-  latitudeDeg: { dimension: 'angle', range: [-90, 90], names: 'latitude lat' },
-  longitudeDeg: { dimension: 'angle', range: [-180, 180], names: 'longitude long lon lng' },
-  altitudeM: { dimension: 'length', range: FIX_RANGES.altitudeM, names: 'altitude elevation height ele alt' },
-  headingDeg: { dimension: 'angle', range: [-180, 360], names: 'heading bearing course' },
-  accuracyM: { dimension: 'length', range: FIX_RANGES.accuracyM, names: 'accuracy posaccuracy horizontalaccuracy' },
-  lapNumber: { dimension: 'count', range: [1, 1e6], names: 'lapnumber lap' },
-  speedKmh: { dimension: 'speed', range: FIX_RANGES.speedKmh, names: 'gps:speed speed velocity kph kmh kmph mph mps' },
-  speedObdKmh: {
-    dimension: 'speed',
-    range: FIX_RANGES.speedKmh,
-    names: 'vehicle:speed vehiclespeed vehspeed indicatedvehiclespeed wheelspeed',
+  isNewFix: { dimension: 'count', range: [1, 1], columnNames: 'gps:update' },
+  latitudeDeg: { dimension: 'angle', range: [-90, 90], columnNames: 'latitude lat' },
+  longitudeDeg: { dimension: 'angle', range: [-180, 180], columnNames: 'longitude long lon lng' },
+  altitudeM: { dimension: 'length', range: FIX_RANGES.altitudeM, columnNames: 'altitude elevation height ele alt' },
+  headingDeg: { dimension: 'angle', range: [-180, 360], columnNames: 'heading bearing course' },
+  accuracyM: {
+    dimension: 'length',
+    range: FIX_RANGES.accuracyM,
+    columnNames: 'accuracy posaccuracy horizontalaccuracy',
   },
-  leanDeg: { dimension: 'angle', range: [-90, 90], names: 'leanangle lean' },
-  rpm: { dimension: 'count', range: [0, 30_000], names: 'rpm enginerpm enginespeed engine' },
-  throttlePct: {
-    dimension: 'fraction',
-    range: [-10, 110],
-    names:
-      'throttle throttleposition throttlepos tps acceleratorpos acceleratorposition acceleratorpedal ' +
-      'acceleratorpedalposition pedalposition pps',
-  },
-  coolantC: {
-    dimension: 'temperature',
-    range: TEMPERATURE_RANGE_C,
-    names:
-      'coolant coolanttemp coolanttemperature enginecoolanttemp enginecoolanttemperature ect watertemp ' +
-      'watertemperature',
-  },
-  intakeC: {
-    dimension: 'temperature',
-    range: TEMPERATURE_RANGE_C,
-    names: 'intake intaketemp intaketemperature intakeairtemp intakeairtemperature iat',
-  },
+  lapNumber: { dimension: 'count', range: [1, 1e6], columnNames: 'lapnumber lap' },
+  ...(Object.fromEntries(PUBLIC_CHANNELS.map((channel) => [channel, CHANNELS[channel]])) as Pick<
+    typeof CHANNELS,
+    PublicChannel
+  >),
 } as const satisfies Record<string, QuantityDefinition>;
 
 export type Quantity = keyof typeof QUANTITIES;

@@ -1,4 +1,4 @@
-import { MAX_SPEED_KMH } from '../../gnss/fixRanges';
+import { MAX_SPEED_KMH } from '../../telemetry/fixRanges';
 import { KMH, KNOTS, MPH, MPS, type Unit } from './quantities';
 
 /** Slower displacement is mostly position noise. */
