@@ -1,7 +1,6 @@
-import type { Size } from '../../src/core/graphics/displayList';
 import type { Footage } from '../video/footage';
 import { limitSize } from '../video/frameSize';
-import { decodeLumaFrames, type DecodeOptions, type LumaOutput } from '../video/lumaFrames';
+import { buildLumaFilter, decodeLumaFrames, type DecodeOptions, type LumaOutput } from '../video/lumaFrames';
 import type { CodeReading, Observations } from './alignment';
 import { readSyncCodes } from './codeReader';
 import { createFlashDetector } from './flashDetector';
@@ -21,11 +20,6 @@ export interface ScanOptions extends DecodeOptions {
 interface ScanResult extends Observations {
   /** The number of frames that were searched for a code. */
   searchedFrameCount: number;
-}
-
-/** Equal ranges leave the luma as it is, which is the scaler's fast path. */
-function buildLumaFilter({ width, height }: Size, algorithm: string): string {
-  return `scale=${width}:${height}:flags=${algorithm}:in_range=pc:out_range=pc,format=gray`;
 }
 
 /** Finds sync codes and, unless only keyframes are decoded, pulses that may be flashes. */

@@ -21,6 +21,11 @@ export interface DecodeOptions {
   signal?: AbortSignal;
 }
 
+/** Equal ranges leave the luma as it is, which is the scaler's fast path. */
+export function buildLumaFilter({ width, height }: Size, algorithm: string): string {
+  return `scale=${width}:${height}:flags=${algorithm}:in_range=pc:out_range=pc,format=gray`;
+}
+
 async function* splitFrames(pixels: AsyncIterable<Buffer>, frameByteCount: number): AsyncGenerator<Uint8Array> {
   let frame = Buffer.allocUnsafe(frameByteCount);
   let filledCount = 0;

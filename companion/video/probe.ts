@@ -17,6 +17,8 @@ export interface VideoProperties {
   size: Size;
   /** As stored. */
   codedSize: Size;
+  /** Counterclockwise from stored to displayed, from 0 to 359. */
+  rotationDeg: number;
   /** True when decoded frames must be scaled to `size`. */
   needsScaling: boolean;
   /** The nominal rate, when the frame rate is variable. */
@@ -68,12 +70,15 @@ function parseColorTag(tag: string | undefined): string | undefined {
   return tag === 'unknown' || tag === 'reserved' ? undefined : tag;
 }
 
-function computeGeometry(stream: ProbedStream): Pick<VideoProperties, 'size' | 'codedSize' | 'needsScaling'> {
+function computeGeometry(
+  stream: ProbedStream,
+): Pick<VideoProperties, 'size' | 'codedSize' | 'rotationDeg' | 'needsScaling'> {
   const width = 2 * Math.round((stream.width * (parseRatio(stream.sample_aspect_ratio) || 1)) / 2);
   const height = 2 * Math.round(stream.height / 2);
-  const isTransposed = stream.side_data_list?.some(({ rotation = 0 }) => Math.abs(rotation) % 180 === 90);
+  const rotationDeg = (Math.round(stream.side_data_list?.find(({ rotation }) => rotation)?.rotation ?? 0) + 360) % 360;
   return {
-    size: isTransposed ? { width: height, height: width } : { width, height },
+    rotationDeg,
+    size: rotationDeg % 180 === 90 ? { width: height, height: width } : { width, height },
     codedSize: { width: stream.width, height: stream.height },
     needsScaling: width !== stream.width || height !== stream.height,
   };

@@ -1,0 +1,162 @@
+import { clampValue } from '../../src/core/runtime/clampValue';
+import { solveNormalEquations } from './frameMotion';
+import type { MotionStep } from './motionTracker';
+import {
+  findCorrelationPeaks,
+  interpolateSignal,
+  listKnownIndexes,
+  refineLag,
+  SIGNAL_INTERVAL_MS,
+  smoothSignal,
+  type SessionMotion,
+  type Signal,
+} from './signals';
+
+const MIN_PEAK_CORRELATION = 0.6;
+/** How far the roll axis can be from the frame's center, in lengths of its long side. */
+const MAX_ROLL_AXIS_OFFSET = 0.25;
+const SEGMENT_SAMPLE_COUNT = 10_000 / SIGNAL_INTERVAL_MS;
+
+/** Smoothed like the rates of a SessionMotion. */
+export interface CameraMotion {
+  panRate: Signal;
+  rollRateRad: Signal;
+  /** The roll rate, smoothed like `panRate`. */
+  couplingRateRad: Signal;
+}
+
+export interface PictureFit {
+  offsetMs: number;
+  /** The share of the variance that the session leaves unexplained. */
+  panResidual: number;
+  rollResidual: number;
+  /** Pan per radian of yaw, in lengths of the frame's long side. */
+  focalLength: number;
+  /** The standard deviation of the offsets that segments of the footage would choose on their own. */
+  spreadMs: number;
+  /** The effective number of segments that have a turn. */
+  turnCount: number;
+}
+
+interface Regression {
+  coefficients: number[];
+  predicted: number[];
+  residuals: number[];
+  residualFraction: number;
+}
+
+function computeDotProduct(a: readonly number[], b: readonly number[]): number {
+  let sum = 0;
+  for (let index = 0; index < a.length; index++) sum += a[index] * b[index];
+  return sum;
+}
+
+function subtractMean(values: number[]): number[] {
+  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+  return values.map((value) => value - mean);
+}
+
+/** Least squares on columns whose mean is 0. */
+function fitRegression(target: number[], columns: number[][]): Regression {
+  const coefficients = solveNormalEquations(
+    columns.map((row) =>
+      [...columns, target].map((column) => computeDotProduct(row, column) + (row === column ? 1e-6 : 0)),
+    ),
+  );
+  const predicted = target.map((_, row) =>
+    columns.reduce((sum, column, index) => sum + coefficients[index] * column[row], 0),
+  );
+  const residuals = target.map((value, row) => value - predicted[row]);
+  const residualFraction = computeDotProduct(residuals, residuals) / computeDotProduct(target, target) || 1;
+  return { coefficients, predicted, residuals, residualFraction };
+}
+
+/** Distributes each step over the samples that it overlaps. */
+function buildRateSignal(steps: readonly MotionStep[], key: 'pan' | 'rollRad'): Signal {
+  const sums = new Float64Array(Math.round((steps.at(-1)?.endMs ?? 0) / SIGNAL_INTERVAL_MS) + 1);
+  const coverage = sums.slice();
+  for (const step of steps) {
+    const [start, end] = [step.startMs / SIGNAL_INTERVAL_MS, step.endMs / SIGNAL_INTERVAL_MS];
+    for (let index = Math.round(start); index <= Math.round(end); index++) {
+      const overlap = Math.min(end, index + 0.5) - Math.max(start, index - 0.5);
+      sums[index] += (overlap * step[key] * 1000) / (step.endMs - step.startMs);
+      coverage[index] += overlap;
+    }
+  }
+  return smoothSignal(smoothSignal(sums.map((sum, index) => sum / coverage[index])));
+}
+
+export function buildCameraMotion(steps: readonly MotionStep[]): CameraMotion {
+  const couplingRateRad = buildRateSignal(steps, 'rollRad');
+  return { panRate: buildRateSignal(steps, 'pan'), rollRateRad: smoothSignal(couplingRateRad), couplingRateRad };
+}
+
+/**
+ * The pan is a mix of both yaw rates, which covers a level horizon and a camera that leans. Speed explains the
+ * parallax of a camera that points to one side. A tilted camera also pans when it rolls, and that part is removed.
+ */
+function fitMotion(camera: CameraMotion, session: SessionMotion, indexes: number[], lag: number): Regression[] {
+  const readCamera = (signal: Signal): number[] => subtractMean(indexes.map((index) => signal[index]));
+  const readSession = (signal: Signal): number[] =>
+    subtractMean(indexes.map((index) => interpolateSignal(signal, index + lag) || 0));
+  const [pan, coupling] = [camera.panRate, camera.couplingRateRad].map(readCamera);
+  const columns = [session.yawRateRad, session.leanedYawRateRad, session.speedMps].map(readSession);
+  const rollFit = fitRegression(readCamera(camera.rollRateRad), [readSession(session.rollRateRad), ...columns]);
+  const { coefficients } = fitRegression(pan, [coupling, ...columns]);
+  const axisOffset = clampValue(coefficients[0], -MAX_ROLL_AXIS_OFFSET, MAX_ROLL_AXIS_OFFSET);
+  return [
+    fitRegression(
+      pan.map((value, row) => value - axisOffset * coupling[row]),
+      columns,
+    ),
+    rollFit,
+  ];
+}
+
+/** Another lap has the same turns, but reaches each a little earlier or later. This measures by how much. */
+function measureSpread(fits: Regression[], indexes: number[]): Pick<PictureFit, 'spreadMs' | 'turnCount'> {
+  const segments = new Map<number, { information: number; score: number }>();
+  for (const { predicted, residuals } of fits) {
+    const weight = 1 / (computeDotProduct(residuals, residuals) || 1);
+    for (let row = 1; row < indexes.length - 1; row++) {
+      if (indexes[row + 1] - indexes[row - 1] > 2) continue;
+      const slope = (predicted[row + 1] - predicted[row - 1]) / (2 * SIGNAL_INTERVAL_MS);
+      const key = Math.floor(indexes[row] / SEGMENT_SAMPLE_COUNT);
+      const { information = 0, score = 0 } = segments.get(key) ?? {};
+      segments.set(key, {
+        information: information + weight * slope ** 2,
+        score: score + weight * slope * residuals[row],
+      });
+    }
+  }
+  let [informationSum, squaredInformationSum, squaredShiftSum] = [0, 0, 0];
+  for (const { information, score } of segments.values()) {
+    informationSum += information;
+    squaredInformationSum += information ** 2;
+    squaredShiftSum += score ** 2 / information || 0;
+  }
+  return {
+    spreadMs: Math.sqrt(squaredShiftSum / informationSum),
+    turnCount: informationSum ** 2 / squaredInformationSum,
+  };
+}
+
+/** The offsets at which the session's turns resemble the camera's, the best first. */
+export function listPictureFits(camera: CameraMotion, session: SessionMotion): PictureFit[] {
+  const knownIndexes = listKnownIndexes(camera.rollRateRad);
+  const fits = findCorrelationPeaks(camera.panRate, session.yawRateRad, MIN_PEAK_CORRELATION).map((peakLag) => {
+    const indexes = knownIndexes.filter((index) => Number.isFinite(session.rollRateRad[index + peakLag]));
+    const lag = refineLag(peakLag, (trialLag) =>
+      fitMotion(camera, session, indexes, trialLag).reduce((product, fit) => product * fit.residualFraction, 1),
+    );
+    const [panFit, rollFit] = fitMotion(camera, session, indexes, lag);
+    return {
+      offsetMs: Math.round(lag * SIGNAL_INTERVAL_MS),
+      panResidual: panFit.residualFraction,
+      rollResidual: rollFit.residualFraction,
+      focalLength: panFit.coefficients[0] + panFit.coefficients[1],
+      ...measureSpread([panFit, rollFit], indexes),
+    };
+  });
+  return fits.sort((a, b) => a.panResidual * a.rollResidual - b.panResidual * b.rollResidual);
+}
