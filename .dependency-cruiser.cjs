@@ -33,7 +33,7 @@ module.exports = {
     allowOnly('app', '^src/App', ['^src/(ui|rendering|services)/']),
     allowOnly('platform', '^src/platform/', [
       '^src/(core|rendering|services)/',
-      '^src/storage/sqlDatabase',
+      '^src/storage/(sql|intact)Database',
       '^modules/',
     ]),
     allowOnly('modules', '^modules/', []),

@@ -1,6 +1,6 @@
 import type { PickedDocument } from '../../src/core/exchange/ports';
 import type { ExchangePorts } from '../../src/services/exchangeServices';
-import { createByteReader } from './byteReader';
+import { createByteReader } from '../../src/core/runtime/fileStore';
 
 export interface ExchangeFakes {
   ports: ExchangePorts;

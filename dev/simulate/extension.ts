@@ -12,6 +12,8 @@ export interface SimulateExtension<Options> {
   createPorts?: (options: Options, simulator: Simulator) => Promise<Partial<Platform>> | Partial<Platform>;
   /** Runs before REC. In virtual time, the clock is at ride time 0. */
   prepareRun?: (options: Options, app: SimulatedApp) => Promise<void> | void;
+  /** Runs after STOP, before the session is shared. */
+  editSession?: (options: Options, app: SimulatedApp, sessionId: string) => Promise<void>;
   /** Runs after the output file is written. An exception makes the command fail. */
   finishRun?: (options: Options, app: SimulatedApp) => Promise<void> | void;
 }

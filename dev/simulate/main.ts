@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { Command } from 'commander';
 
 import { createNumberParser, runCommand } from '../../companion/commandLine';
@@ -10,7 +12,10 @@ async function runSimulation({
   ride: ridePath,
   ...options
 }: Omit<SimulateOptions, 'ride'> & { ride?: string }): Promise<void> {
-  await checkOutputPath(options.output, ridePath === undefined ? [] : [ridePath]);
+  const outputPaths = options.liveOutput === undefined ? [options.output] : [options.output, options.liveOutput];
+  if (new Set(outputPaths.map((outputPath) => path.resolve(outputPath))).size < outputPaths.length)
+    throw new Error(`${options.output}: --output and --live-output name the same file`);
+  for (const outputPath of outputPaths) await checkOutputPath(outputPath, ridePath === undefined ? [] : [ridePath]);
   const ride = ridePath === undefined ? undefined : await readRideFile(ridePath);
   await simulateRide({ ...options, ride });
   console.error(`Wrote ${options.output}`);
@@ -19,7 +24,9 @@ async function runSimulation({
 const command = new Command('simulate')
   .description("Records a ride through the app's own services, in virtual time.")
   .option('--ride <RIDE.csv>', 'a ride CSV, or a gzipped one (default: the built-in ride)')
-  .requiredOption('--output <OUT.SRT>', 'the file to write')
+  .requiredOption('--output <OUT.SRT>', 'the file that STOP shares')
+  .option('--live-output <LIVE.SRT>', 'the file as it was recorded')
+  .option('--storage <DIRECTORY>', "keep the app's storage there, across runs")
   .option(
     '--duration-s <N>',
     'length of the recording (default: the whole ride)',

@@ -53,7 +53,10 @@ export function createFakePhone(): FakePhone {
       },
       haptics: { playImpact: () => store.setState(({ hapticCount }) => ({ hapticCount: hapticCount + 1 })) },
       shareSheet: {
-        shareFile: (filePath, mimeType) => Promise.resolve(sharedItems.emit({ filePath, mimeType })),
+        shareFile(filePath, mimeType) {
+          sharedItems.emit({ filePath, mimeType });
+          return Promise.resolve(true);
+        },
         shareText: (text) => Promise.resolve(sharedItems.emit({ text })),
       },
       powerMonitor: {

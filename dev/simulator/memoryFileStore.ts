@@ -90,9 +90,14 @@ export function createMemoryFileStore(
     syncFile: () => undefined,
     syncFileAsync: () => Promise.resolve(),
     renameFile(sourcePath, targetPath) {
-      files.set(targetPath, getChunks(sourcePath));
-      files.delete(sourcePath);
-      onChange([sourcePath, targetPath], 0);
+      const descendants = listDescendants(sourcePath);
+      const changedPaths = (descendants.length > 0 ? descendants : [sourcePath]).flatMap((filePath) => {
+        const newPath = targetPath + filePath.slice(sourcePath.length);
+        files.set(newPath, getChunks(filePath));
+        files.delete(filePath);
+        return [filePath, newPath];
+      });
+      onChange(changedPaths, 0);
     },
     deletePath(path) {
       onChange(

@@ -11,4 +11,7 @@ export const gateExtension: SimulateExtension<GateOptions> = {
   prepareRun({ gate }, { services }) {
     if (gate !== undefined) services.automaticTiming.setFixedGate(gate);
   },
+  async editSession({ gate }, { services }, sessionId) {
+    if (gate !== undefined) await services.trackEditor.placeGate(sessionId, gate);
+  },
 };

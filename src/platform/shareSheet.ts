@@ -6,7 +6,7 @@ import { resolveFileUri, type StorageRoots } from './storage/fileUris';
 export function createShareSheet(roots: StorageRoots): ShareSheet {
   return {
     async shareFile(filePath, mimeType) {
-      await Share.open({ url: resolveFileUri(roots, filePath), type: mimeType, failOnCancel: false });
+      return (await Share.open({ url: resolveFileUri(roots, filePath), type: mimeType, failOnCancel: false })).success;
     },
     async shareText(text) {
       await Share.open({ message: text, failOnCancel: false });

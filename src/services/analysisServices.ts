@@ -1,6 +1,5 @@
 import { createSessionAnalyzer, type AnalyzeStoredSession } from '../core/analysis/sessionAnalyzer';
 import type { SessionHistory } from '../core/analysis/sessionHistory';
-import { createCornerRepository } from '../storage/cornerRepository';
 import { createSessionHistoryRepository } from '../storage/sessionHistoryRepository';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
@@ -10,9 +9,12 @@ export interface AnalysisServices {
   sessionHistory: SessionHistory;
 }
 
-export function createAnalysisServices({ database }: BasePorts, { clock, logger }: SharedServices): AnalysisServices {
+export function createAnalysisServices(
+  { database }: BasePorts,
+  { clock, tracks, logger }: SharedServices,
+): AnalysisServices {
   return {
-    analyzeStoredSession: createSessionAnalyzer({ clock, logger, cornerRepository: createCornerRepository(database) }),
+    analyzeStoredSession: createSessionAnalyzer({ clock, logger, tracks }),
     sessionHistory: createSessionHistoryRepository(database),
   };
 }

@@ -13,16 +13,24 @@ import type {
   PowerStatus,
   ShareSheet,
 } from '../core/runtime/devicePorts';
+import { openDocumentCollection, type DocumentCollection } from '../core/runtime/documents';
 import type { FileStore } from '../core/runtime/fileStore';
-import { openSettingsGroup, type SettingsGroup } from '../core/runtime/settings';
+import { openSettingsGroup, type SettingsGroup, type SettingsRepository } from '../core/runtime/settings';
 import { createReferenceCounter, type ReferenceCounter, type ReadonlyStore } from '../core/runtime/store';
 import type { Unsubscribe } from '../core/runtime/subscription';
 import type { MotionSource } from '../core/telemetry/motion';
 import { createSampler, type Sampler } from '../core/telemetry/sampler';
 import type { UnitSettings } from '../core/telemetry/units';
 import { unitSettingsSchema } from '../core/telemetry/unitSettings';
-import { createVehicles, vehicleSettingsSchema, type Vehicles } from '../core/vehicles/vehicles';
-import { migrateDatabase } from '../storage/migrations';
+import {
+  createVehicles,
+  VEHICLES_DIRECTORY,
+  vehicleSchema,
+  vehicleSelectionSchema,
+  type Vehicle,
+  type Vehicles,
+} from '../core/vehicles/vehicles';
+import { migrateStorage } from '../storage/migrations';
 import { createRollingLog, type RollingLog } from '../storage/rollingLog';
 import { createSettingsRepository } from '../storage/settingsRepository';
 import type { SqlDatabase } from '../storage/sqlDatabase';
@@ -47,6 +55,8 @@ export interface BaseServices extends Pick<BasePorts, 'clock' | 'lifecycle' | 'h
   logger: RollingLog;
   openSettings: <Values extends object>(groupName: string, schema: ZodType<Values>) => SettingsGroup<Values>;
   unitSettings: SettingsGroup<UnitSettings>;
+  settingsRepository: SettingsRepository;
+  vehicleDocuments: DocumentCollection<Vehicle>;
   vehicles: Vehicles;
   powerStore: ReadonlyStore<PowerStatus>;
   /** While acquired, the GPS receiver, the motion sensors and the sampler run. */
@@ -62,13 +72,14 @@ export interface BaseServices extends Pick<BasePorts, 'clock' | 'lifecycle' | 'h
 }
 
 export function createBaseServices(ports: BasePorts): BaseServices {
-  const { clock, database, fileStore, lifecycle, location, haptics, shareSheet } = ports;
+  const { clock, createId, database, fileStore, lifecycle, location, haptics, shareSheet } = ports;
   const logger = createRollingLog({ clock, fileStore, shareSheet });
   logger.info('App launched');
-  migrateDatabase(database);
+  migrateStorage({ database, fileStore, createId });
   const settingsRepository = createSettingsRepository(database);
   const openSettings: BaseServices['openSettings'] = (groupName, schema) =>
     openSettingsGroup(settingsRepository, groupName, schema);
+  const vehicleDocuments = openDocumentCollection({ fileStore, logger }, VEHICLES_DIRECTORY, vehicleSchema);
   const powerStore = createStore<PowerStatus>(() => ({
     batteryLevel: null,
     isCharging: false,
@@ -92,7 +103,13 @@ export function createBaseServices(ports: BasePorts): BaseServices {
     logger,
     openSettings,
     unitSettings: openSettings('units', unitSettingsSchema),
-    vehicles: createVehicles(openSettings('vehicles', vehicleSettingsSchema)),
+    settingsRepository,
+    vehicleDocuments,
+    vehicles: createVehicles({
+      documents: vehicleDocuments,
+      selection: openSettings('vehicles', vehicleSelectionSchema),
+      createId,
+    }),
     powerStore,
     sensorReferences,
     sessionModeReferences,

@@ -6,6 +6,7 @@ import { createExchangeServices, type ExchangePorts, type ExchangeServices } fro
 import { createLapTimerServices } from './lapTimerServices';
 import { createLeanServices, type LeanServices } from './leanServices';
 import { createRecordingServices, type SharedServices } from './recordingServices';
+import { createSessionServices } from './sessionServices';
 import { createTimingServices, type TimingPorts, type TimingServices } from './timingServices';
 
 /** Everything that an entry point injects. */
@@ -27,16 +28,18 @@ export interface Services
 /** The composition root. Each group of services receives the groups before it. */
 export function createServices(platform: Platform): Services {
   const base = createBaseServices(platform);
-  const withLapTimer = { ...base, ...createLapTimerServices(base) };
-  const shared = { ...withLapTimer, ...createRecordingServices(platform, withLapTimer) };
-  const withLean = { ...shared, ...createLeanServices(platform, shared) };
-  const withDevices = { ...withLean, ...createDeviceServices(platform, withLean) };
-  const withTiming = { ...withDevices, ...createTimingServices(platform, withDevices) };
+  const stored = { ...base, ...createLapTimerServices(base), ...createSessionServices(platform, base) };
+  const shared = { ...stored, ...createRecordingServices(platform, stored) };
+  const lean = createLeanServices(platform, shared);
+  const devices = createDeviceServices(platform, shared);
+  const withTiming = { ...shared, ...lean, ...devices, ...createTimingServices(platform, shared) };
+  const exchange = createExchangeServices(platform, shared);
+  const recovery = Promise.all([shared.indexUpdater.recoverSessions(), exchange.backupRestorer.resumeRestore()]);
   return {
     ...withTiming,
     ...createBroadcastServices(platform, withTiming),
     ...createAnalysisServices(platform, withTiming),
-    ...createExchangeServices(platform, withTiming),
-    recoveredSessionIds: shared.recoverSessions(),
+    ...exchange,
+    recoveredSessionIds: recovery.then(([sessionIds]) => sessionIds),
   };
 }

@@ -25,14 +25,13 @@ export function createDeviceServices(
   { bleCentral, database }: BasePorts & DevicePorts,
   services: SharedServices,
 ): DeviceServices {
-  const { lifecycle, logger, sampler, fixFeed, vehicles, recorder, sessions, sensorReferences, sessionModeReferences } =
-    services;
+  const { lifecycle, logger, sampler, fixFeed, vehicles, recorder, sensorReferences, sessionModeReferences } = services;
   const clock = createBackgroundClock(services.clock, logger);
   const bluetooth = createBluetooth(bleCentral);
   const usage = watchDeviceUsage({ clock, lifecycle, sensorReferences, sessionModeReferences });
   const deviceRepository = createDeviceRepository(database);
   const linkDependencies = { clock, logger, bleCentral, bluetooth, deviceRepository, usageStore: usage.store };
-  const obdAdapter = createObdAdapter({ ...linkDependencies, sampler, vehicles, recorder, sessions });
+  const obdAdapter = createObdAdapter({ ...linkDependencies, sampler, vehicles, recorder });
   const externalReceiver = createExternalReceiver({ ...linkDependencies, fixFeed });
   const deviceScanner = createDeviceScanner({ bleCentral, bluetooth, clock, logger });
   services.addDisposers(

@@ -1,6 +1,9 @@
+import { createBackupRestorer, type BackupRestorer } from '../core/backup/backupRestorer';
+import { createBackupWriter, type BackupWriter } from '../core/backup/backupWriter';
 import type { DocumentPicker } from '../core/exchange/ports';
 import { createSessionExporter, type SessionExporter } from '../core/exchange/sessionExporter';
 import { createSessionImporter, type SessionImporter } from '../core/exchange/sessionImporter';
+import { createPreferenceBackup } from '../storage/preferenceBackup';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
 
@@ -8,14 +11,35 @@ export interface ExchangePorts {
   documentPicker: DocumentPicker;
 }
 
-export interface ExchangeServices {
+export interface ExchangeServices extends ExchangePorts {
   sessionImporter: SessionImporter;
   sessionExporter: SessionExporter;
+  backupWriter: BackupWriter;
+  backupRestorer: BackupRestorer;
 }
 
-export function createExchangeServices(ports: BasePorts & ExchangePorts, services: SharedServices): ExchangeServices {
+export function createExchangeServices(
+  { clock, database, fileStore, shareSheet, documentPicker }: BasePorts & ExchangePorts,
+  services: SharedServices,
+): ExchangeServices {
+  const { sessions, tracks, vehicleDocuments, sessionStore, sessionLibrary, shareCopy, logger } = services;
+  const { updateIndex } = services.indexUpdater;
+  const preferences = createPreferenceBackup(database, services.settingsRepository);
   return {
-    sessionImporter: createSessionImporter({ ...ports, ...services }),
-    sessionExporter: createSessionExporter(services),
+    documentPicker,
+    sessionImporter: createSessionImporter({ clock, documentPicker, sessionLibrary, logger }),
+    sessionExporter: createSessionExporter({ clock, sessionLibrary, tracks, shareCopy }),
+    backupWriter: createBackupWriter({ clock, fileStore, shareSheet, sessionStore, preferences, logger }),
+    backupRestorer: createBackupRestorer({
+      clock,
+      fileStore,
+      sessionStore,
+      sessions,
+      tracks,
+      vehicleDocuments,
+      preferences,
+      updateIndex,
+      logger,
+    }),
   };
 }

@@ -16,14 +16,14 @@ export interface LeanServices {
 }
 
 export function createLeanServices({ fileStore, motion }: BasePorts, services: SharedServices): LeanServices {
-  const { clock, logger, sampler, fixFeed, sensorReferences, vehicles, sessions, sessionLibrary } = services;
+  const { clock, logger, sampler, fixFeed, sensorReferences, vehicles, shareCopy } = services;
   const onMotion = createMotionFeed(motion, logger);
   const leanMonitor = createLeanMonitor({ clock, onMotion, fixFeed, sampler, sensorReferences, vehicles, logger });
   const zeroHold = createZeroHold({ clock, motion, onMotion, sampler, setZero: leanMonitor.setZero, logger });
   const rawLogSettings = services.openSettings('rawLog', rawLogSettingsSchema);
 
   services.recorder.addHook(leanMonitor.resetPeak);
-  services.recorder.addHook(({ session }) => recordSessionZero({ sessions, vehicles, logger }, session.id));
+  services.recorder.addHook((recording) => recordSessionZero(vehicles, recording));
   services.recorder.addHook((recording) =>
     rawLogSettings.store.getState().isEnabled
       ? startRawLog({ clock, fileStore, onMotion, fixFeed, sampler, vehicles, logger }, recording)
@@ -34,6 +34,6 @@ export function createLeanServices({ fileStore, motion }: BasePorts, services: S
     leanMonitor,
     zeroHold,
     rawLogSettings,
-    rawLogLibrary: createRawLogLibrary({ clock, fileStore, sessionLibrary }),
+    rawLogLibrary: createRawLogLibrary({ clock, fileStore, shareCopy }),
   };
 }

@@ -1,64 +1,42 @@
 import { createRecorder, type Recorder } from '../core/recording/recorder';
-import type { SessionRepository } from '../core/recording/session';
-import { createSessionIndexer, type SessionIndexer } from '../core/recording/sessionIndexer';
-import { createSessionLibrary, type SessionLibrary } from '../core/recording/sessionLibrary';
-import { createSessionLogReader, type ReadSessionLog } from '../core/recording/sessionLogReader';
-import { indexStatusSchema, recoverSessions } from '../core/recording/sessionRecovery';
 import { createSyncFlasher, type SyncFlasher } from '../core/recording/syncFlasher';
 import { combineSubscriptions } from '../core/runtime/subscription';
-import { createTaskQueue, type EnqueueTask } from '../core/runtime/taskQueue';
-import { createSessionRepository } from '../storage/sessionRepository';
+import { recordPresses } from '../core/timing/pressRecorder';
 import type { BasePorts, BaseServices } from './baseServices';
 import type { LapTimerServices } from './lapTimerServices';
+import type { SessionServices } from './sessionServices';
 
 export interface RecordingServices {
-  sessions: SessionRepository;
-  /** Serializes the operations that change or copy one session's files. The key is the session's id. */
-  enqueueSessionTask: EnqueueTask;
-  readSessionLog: ReadSessionLog;
-  sessionIndexer: SessionIndexer;
-  sessionLibrary: SessionLibrary;
   recorder: Recorder;
   syncFlasher: SyncFlasher;
-  recoverSessions: () => Promise<string[]>;
 }
 
 /** The services that exist before any feature's. */
-export type SharedServices = BaseServices & LapTimerServices & RecordingServices;
+export type SharedServices = BaseServices & LapTimerServices & SessionServices & RecordingServices;
 
 export function createRecordingServices(
-  ports: BasePorts,
-  services: BaseServices & LapTimerServices,
+  { clock, createId, fileStore, display, lifecycle }: BasePorts,
+  services: BaseServices & LapTimerServices & SessionServices,
 ): RecordingServices {
-  const sessions = createSessionRepository(ports.database);
-  const enqueueSessionTask = createTaskQueue();
-  const readSessionLog = createSessionLogReader(ports);
-  const sessionIndexer = createSessionIndexer({ ...ports, ...services, sessions, enqueueSessionTask });
-  const dependencies = { ...ports, ...services, sessions, enqueueSessionTask, readSessionLog, sessionIndexer };
-
+  const { sampler, fixFeed, sensorReferences, sessionStore, lapTimer, timingSettings, logger } = services;
   const recorder = createRecorder({
-    ...dependencies,
-    lapFeed: services.lapTimer,
+    clock,
+    createId,
+    fileStore,
+    sampler,
+    fixFeed,
+    sensorReferences,
+    sessionStore,
+    logger,
+    lapFeed: lapTimer,
+    indexSession: services.sessionLibrary.loadSession,
     getVehicleId: () => services.vehicles.getActiveVehicle().id,
   });
   recorder.addHook(() => {
-    services.fixFeed.requestClockEstimate('recordingStart');
+    fixFeed.requestClockEstimate('recordingStart');
     return combineSubscriptions(services.phoneGps.acquireBackgroundUpdates(), services.sessionModeReferences.acquire());
   });
+  recorder.addHook((recording) => recordPresses(lapTimer, timingSettings.store.getState().minLapMs, recording));
   services.addDisposers(recorder.dispose);
-
-  return {
-    sessions,
-    enqueueSessionTask,
-    readSessionLog,
-    sessionIndexer,
-    sessionLibrary: createSessionLibrary({
-      ...dependencies,
-      getRecordingSessionId: () => recorder.store.getState().recording?.session.id,
-    }),
-    recorder,
-    syncFlasher: createSyncFlasher({ ...ports, recorder }),
-    recoverSessions: () =>
-      recoverSessions({ ...dependencies, indexStatus: services.openSettings('indexStatus', indexStatusSchema) }),
-  };
+  return { recorder, syncFlasher: createSyncFlasher({ clock, display, lifecycle, recorder }) };
 }

@@ -1,15 +1,12 @@
 import { subscribeWhile, type ReadonlyStore } from '../core/runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../core/runtime/subscription';
 import { subscribeWhileForeground } from '../core/runtime/whileForeground';
-import type { TrackRepository } from '../core/timing/tracks/track';
 import { createTrackEditor, type TrackEditor } from '../core/timing/tracks/trackEditor';
 import { loadPersonalBestPath } from '../core/timing/tracks/personalBestPath';
-import { createSessionTiming, type SessionTiming } from '../core/timing/tracks/sessionTiming';
 import { recordAutomatically } from '../core/timing/live/automaticRecording';
 import { createAutomaticTiming, type AutomaticTiming } from '../core/timing/live/automaticTiming';
 import { announceLaps, type Speech } from '../core/timing/live/lapAnnouncer';
 import type { LiveDeltaState } from '../core/timing/live/liveDeltaState';
-import { createTrackRepository } from '../storage/trackRepository';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
 
@@ -18,9 +15,7 @@ export interface TimingPorts {
 }
 
 export interface TimingServices extends TimingPorts {
-  tracks: TrackRepository;
   trackEditor: TrackEditor;
-  sessionTiming: SessionTiming;
   automaticTiming: AutomaticTiming;
   liveDeltaStore: ReadonlyStore<LiveDeltaState>;
   getFreeBytes: () => number | null;
@@ -29,42 +24,41 @@ export interface TimingServices extends TimingPorts {
 }
 
 export function createTimingServices(ports: BasePorts & TimingPorts, services: SharedServices): TimingServices {
-  const tracks = createTrackRepository(ports.database);
   const settings = services.timingSettings.store;
-  const dependencies = { ...ports, ...services, tracks, settings };
+  const { sampler, lapTimer, recorder, tracks, sessions, sessionLibrary, logger } = services;
+  const { loadSession, editSession } = sessionLibrary;
   const automaticTiming = createAutomaticTiming({
-    ...dependencies,
+    sampler,
+    lapTimer,
+    settings,
+    tracks,
+    logger,
     onFix: services.fixFeed.onFix,
     loadPersonalBestPath: (trackId) =>
-      loadPersonalBestPath(dependencies, trackId, services.vehicles.getActiveVehicle().id),
+      loadPersonalBestPath({ sessions, loadSession, logger }, trackId, services.vehicles.getActiveVehicle().id),
   });
-  const sessionTiming = createSessionTiming({ ...dependencies, takeLiveResult: automaticTiming.takeLiveResult });
-  const trackEditor = createTrackEditor({ ...dependencies, sessionTiming });
+  const trackEditor = createTrackEditor({ clock: ports.clock, tracks, loadSession, editSession });
   const keepSensorsRunning = (): Unsubscribe =>
     combineSubscriptions(services.sensorReferences.acquire(), services.sessionModeReferences.acquire());
 
   services.recorder.addHook(services.lapTimer.followRecording);
   services.recorder.addHook(automaticTiming.timeRecording);
-  services.sessionIndexer.addProcessor(sessionTiming.processSession);
   services.addDisposers(
-    announceLaps(dependencies),
+    announceLaps({ speech: ports.speech, lapTimer, settings, logger }),
     subscribeWhile(
       settings,
       ({ isAutomaticRecordingEnabled }) => isAutomaticRecordingEnabled,
       () =>
         combineSubscriptions(
-          recordAutomatically(dependencies),
+          recordAutomatically({ sampler, recorder, logger }),
           subscribeWhileForeground(services.lifecycle, keepSensorsRunning),
         ),
     ),
   );
-  void trackEditor.resumeRetiming();
 
   return {
     speech: ports.speech,
-    tracks,
     trackEditor,
-    sessionTiming,
     automaticTiming,
     liveDeltaStore: automaticTiming.deltaStore,
     getFreeBytes: ports.fileStore.getFreeBytes,

@@ -1,6 +1,6 @@
 import type { HistoryEntry, SessionHistory } from '../core/analysis/sessionHistory';
 import type { Session } from '../core/recording/session';
-import { PERSONAL_LAPS_SQL } from './trackRepository';
+import { PERSONAL_LAPS_SQL } from './sessionRepository';
 import type { SqlDatabase } from './sqlDatabase';
 
 export function createSessionHistoryRepository({ executeSql }: SqlDatabase): SessionHistory {

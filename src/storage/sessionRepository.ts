@@ -1,57 +1,61 @@
-import type { Session, SessionRepository } from '../core/recording/session';
+import type { PersonalBest, Session, SessionRepository } from '../core/recording/session';
 import { createEmitter } from '../core/runtime/subscription';
 import { findBestLap, type Lap } from '../core/telemetry/lap';
 import { runTransaction, type SqlDatabase, type SqlValue } from './sqlDatabase';
 
-/** Columns have the names of Session's fields. Only those names enter the SQL text; every value is a parameter. */
+const LAP_FIELDS = ['index', 'startMs', 'durationMs', 'uncertaintyMs', 'kind', 'source'] satisfies (keyof Lap)[];
+export const LAP_COLUMNS_SQL = LAP_FIELDS.map((field) => `laps."${field}" AS "${field}"`).join(', ');
+
+/** The laps that count for a personal best. Parameters: trackId, vehicleId. */
+export const PERSONAL_LAPS_SQL = `FROM sessions JOIN laps ON sessionId = id
+  WHERE trackId = ? AND (vehicleId IS NULL OR vehicleId = ?)
+    AND riderName IS NULL AND kind = 'timed' AND source = 'automatic'`;
+
 export function createSessionRepository(database: SqlDatabase): SessionRepository {
   const { executeSql } = database;
-  const changes = createEmitter();
+  const changes = createEmitter<string>();
 
-  function updateColumns(sessionId: string, patch: Partial<Session>): void {
-    const assignments = Object.keys(patch).map((column) => `${column} = ?`);
-    executeSql(`UPDATE sessions SET ${assignments.join(', ')} WHERE id = ?`, [...Object.values(patch), sessionId]);
+  /** Columns have the names of the row's fields. Only those names enter the SQL text; every value is a parameter. */
+  function insertRow(tableName: string, row: Record<string, SqlValue>): void {
+    const columns = Object.keys(row).map((field) => `"${field}"`);
+    executeSql(
+      `INSERT INTO ${tableName} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+      Object.values(row),
+    );
   }
 
+  const deleteRow = (sessionId: string): void => void executeSql('DELETE FROM sessions WHERE id = ?', [sessionId]);
+
   return {
-    insertSession(session) {
-      const columns = Object.keys(session);
-      executeSql(
-        `INSERT INTO sessions (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})`,
-        Object.values(session) as SqlValue[],
-      );
-      changes.emit();
-    },
-    updateSession(sessionId, patch) {
-      updateColumns(sessionId, patch);
-      changes.emit();
-    },
-    replaceLaps(sessionId, laps, patch) {
+    saveSession(session, laps) {
       const bestLap = findBestLap(laps);
       runTransaction(database, () => {
-        executeSql('DELETE FROM laps WHERE sessionId = ?', [sessionId]);
+        deleteRow(session.id);
+        insertRow('sessions', { ...session });
         for (const lap of laps) {
-          executeSql(
-            'INSERT INTO laps (sessionId, "index", startMs, durationMs, kind, source, isBest) VALUES (?, ?, ?, ?, ?, ?, ?)',
-            [sessionId, lap.index, lap.startMs, lap.durationMs, lap.kind, lap.source, Number(lap === bestLap)],
-          );
+          const fields = Object.fromEntries(LAP_FIELDS.map((field) => [field, lap[field]]));
+          insertRow('laps', { ...fields, sessionId: session.id, isBest: Number(lap === bestLap) });
         }
-        updateColumns(sessionId, { ...patch, lapCount: laps.length, bestLapMs: bestLap?.durationMs ?? null });
       });
-      changes.emit();
+      changes.emit(session.id);
     },
     deleteSession(sessionId) {
-      executeSql('DELETE FROM sessions WHERE id = ?', [sessionId]);
-      changes.emit();
+      deleteRow(sessionId);
+      changes.emit(sessionId);
     },
     findSession: (sessionId) => executeSql<Session>('SELECT * FROM sessions WHERE id = ?', [sessionId])[0] ?? null,
     listSessions: (maxCount) =>
       executeSql<Session>('SELECT * FROM sessions ORDER BY startedAt DESC, id DESC LIMIT ?', [maxCount]),
+    listSessionsStartedAt: (startedAt) => executeSql('SELECT * FROM sessions WHERE startedAt = ?', [startedAt]),
+    listInputVersions: () =>
+      executeSql('SELECT id, trackId, inputVersion FROM sessions ORDER BY startedAt DESC, id DESC'),
     listLaps: (sessionId) =>
-      executeSql<Lap>(
-        'SELECT "index", startMs, durationMs, NULL AS uncertaintyMs, kind, source FROM laps WHERE sessionId = ? ORDER BY "index"',
-        [sessionId],
-      ),
+      executeSql<Lap>(`SELECT ${LAP_COLUMNS_SQL} FROM laps WHERE sessionId = ? ORDER BY startMs, "index"`, [sessionId]),
+    findPersonalBest: (trackId, vehicleId) =>
+      executeSql<PersonalBest>(
+        `SELECT sessionId, ${LAP_COLUMNS_SQL} ${PERSONAL_LAPS_SQL} ORDER BY laps.durationMs, startedAt, "index" LIMIT 1`,
+        [trackId, vehicleId],
+      )[0] ?? null,
     onChange: changes.subscribe,
   };
 }

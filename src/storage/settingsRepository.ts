@@ -1,7 +1,9 @@
 import type { SettingsRepository } from '../core/runtime/settings';
+import { createEmitter } from '../core/runtime/subscription';
 import type { SqlDatabase } from './sqlDatabase';
 
 export function createSettingsRepository({ executeSql }: SqlDatabase): SettingsRepository {
+  const changes = createEmitter<{ groupName: string; values: object }>();
   return {
     readGroup(groupName) {
       const rows = executeSql<{ valuesJson: string }>(
@@ -12,6 +14,8 @@ export function createSettingsRepository({ executeSql }: SqlDatabase): SettingsR
     },
     writeGroup(groupName, values) {
       executeSql('INSERT OR REPLACE INTO settings VALUES (?, ?)', [groupName, JSON.stringify(values)]);
+      changes.emit({ groupName, values });
     },
+    onChange: changes.subscribe,
   };
 }

@@ -4,7 +4,7 @@ import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { getErrorMessage } from '../core/runtime/errors';
+import { getErrorMessage, NewerFormatError } from '../core/runtime/errors';
 import { AppText } from './components/AppText';
 import { Button } from './components/Button';
 import { EmptyState } from './components/EmptyState';
@@ -17,7 +17,11 @@ export function StartupFailureScreen({ error, onRetry }: { error: unknown; onRet
   return (
     <EmptyState
       icon="error-outline"
-      text="Trackside could not start. Your sessions are still on this phone. If its storage is full, free some space and try again."
+      text={
+        error instanceof NewerFormatError
+          ? 'A newer version of Trackside saved your sessions. They are still on this phone. Update the app to open them.'
+          : 'Trackside could not start. Your sessions are still on this phone. If its storage is full, free some space and try again.'
+      }
     >
       <Button variant="filled" label="Try again" onPress={onRetry} />
       <AppText variant="caption" numberOfLines={4} selectable style={styles.detail}>

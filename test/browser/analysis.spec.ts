@@ -11,7 +11,7 @@ function recordSession(app, options) {
     });
     services.recorder.startRecording();
     simulator.clock.advanceBy(durationMs);
-    services.sessionLibrary.renameSession((await services.recorder.stopRecording()).id, name);
+    await services.sessionLibrary.editSession((await services.recorder.stopRecording()).id, { name });
   }, options);
 }
 

@@ -1,4 +1,4 @@
-import { createByteReader } from '../../dev/exchange/byteReader';
+import { createByteReader } from '../../src/core/runtime/fileStore';
 import { generateRide } from '../../dev/ride/generateRide';
 import { createLogReader } from '../../src/core/formats/logReaders';
 import { LOG_WRITERS } from '../../src/core/formats/logWriters';

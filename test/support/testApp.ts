@@ -21,6 +21,7 @@ export async function createTestApp(options: HeadlessOptions = {}, replacePorts 
   simulator.phone.onShare((item) => sharedItems.push(item));
   onTestFinished(services.dispose);
   await services.recoveredSessionIds;
+  await services.indexUpdater.updateIndex();
   await simulator.clock.runFor(0);
   const { fileStore, database } = simulator.platform;
 
@@ -31,6 +32,11 @@ export async function createTestApp(options: HeadlessOptions = {}, replacePorts 
     fileStore,
     sharedItems,
     readText: (filePath) => new TextDecoder().decode(readWholeFile(fileStore, filePath)),
+    /** The text of the file that Share gives. */
+    async shareText(session, format = 'srt') {
+      await (await services.sessionExporter.prepareShare(session, format)).shareWhole();
+      return new TextDecoder().decode(readWholeFile(fileStore, sharedItems.at(-1).filePath));
+    },
     /** Rides and records, and returns the stored session. */
     async recordSession(durationMs) {
       simulator.player.startRide();

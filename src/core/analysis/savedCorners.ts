@@ -13,13 +13,6 @@ export interface SavedCorner {
   exitM: number;
 }
 
-/** Every method throws on a database error. */
-export interface CornerRepository {
-  findCorners: (trackId: string) => SavedCorner[] | null;
-  /** Does nothing when the track already has corners. */
-  insertCorners: (trackId: string, corners: readonly SavedCorner[]) => void;
-}
-
 export function buildSavedCorner({ path, stepM }: Course, { direction, apexIndex, arc }: CornerShape): SavedCorner {
   return {
     direction,

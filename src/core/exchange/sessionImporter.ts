@@ -2,26 +2,15 @@ import { FormatError } from '../formats/formatError';
 import type { TelemetryFile } from '../formats/logReader';
 import { createLogReader } from '../formats/logReaders';
 import { readTelemetry } from '../formats/readTelemetry';
-import { buildSrtDocument } from '../formats/srt/srtLogWriter';
 import type { RecordingStart } from '../formats/srt/srtWriter';
 import { flattenName } from '../formats/table/metadata';
-import { writeDocument } from '../formats/textDocument';
-import type { Session } from '../recording/session';
-import { allocateSessionId, buildNewSession, MAX_NAME_LENGTH } from '../recording/sessionFiles';
-import type { SessionIndexer } from '../recording/sessionIndexer';
-import { assertSpaceForFile, type SessionLibrary } from '../recording/sessionLibrary';
+import { MAX_NAME_LENGTH } from '../recording/sessionFiles';
 import type { Clock } from '../runtime/clock';
-import { replaceFile, type FileStore } from '../runtime/fileStore';
+import { scaleProgress, type ReportProgress } from '../runtime/computation';
 import { runIsolated, type Logger } from '../runtime/logger';
-import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
-import { listChannelNames, type TelemetryLog } from '../telemetry/telemetryLog';
+import type { SessionLibrary } from '../sessions/sessionLibrary';
+import { listChannelNames } from '../telemetry/telemetryLog';
 import type { DocumentPicker, PickedDocument } from './ports';
-
-const MAX_BLOCK_BYTES = 600;
-/** Of the progress, reading and writing take this much each, and timing the laps takes the rest. */
-const STEP_FRACTION = 0.45;
-
-type ReportProgress = (fraction: number) => void;
 
 interface ImportOptions {
   /** Receives a fraction from 0 to 1, first when a file has been picked. */
@@ -31,7 +20,7 @@ interface ImportOptions {
 
 export interface SessionImporter {
   /**
-   * Opens the document picker, and stores the file as a session in our SRT format. Resolves to the session's id, or to
+   * Opens the document picker, and stores the file as a session. Resolves to the session's id, or to
    * null after a cancellation. After a cancellation or an error, such as a FormatError, nothing of it is stored.
    */
   importSession: (options?: ImportOptions) => Promise<string | null>;
@@ -39,9 +28,7 @@ export interface SessionImporter {
 
 interface SessionImporterDependencies {
   clock: Clock;
-  fileStore: FileStore;
   documentPicker: DocumentPicker;
-  sessionIndexer: SessionIndexer;
   sessionLibrary: SessionLibrary;
   logger: Logger;
 }
@@ -65,7 +52,7 @@ function chooseName(statedName: string | null, fileName: string): string {
 }
 
 export function createSessionImporter(dependencies: SessionImporterDependencies): SessionImporter {
-  const { clock, fileStore, documentPicker, sessionIndexer, sessionLibrary, logger } = dependencies;
+  const { clock, documentPicker, sessionLibrary, logger } = dependencies;
 
   async function readDocument(document: PickedDocument, onProgress: ReportProgress): Promise<TelemetryFile> {
     const source = { reader: document.openReader(), sizeBytes: document.sizeBytes };
@@ -76,35 +63,15 @@ export function createSessionImporter(dependencies: SessionImporterDependencies)
     return file;
   }
 
-  /** The file appears whole or not at all. After a kill, recovery finishes the session or removes it accordingly. */
-  async function storeSession(session: Session, log: TelemetryLog, onProgress: ReportProgress): Promise<void> {
-    const document = buildSrtDocument(log);
-    const sampleCount = document.recordCount;
-    assertSpaceForFile(fileStore, sampleCount * MAX_BLOCK_BYTES);
-    try {
-      sessionIndexer.openSession(session);
-      await replaceFile(fileStore, session.filePath, (writer) =>
-        writeDocument(writer, document, { clock, onProgress }),
-      );
-      const counts = { sampleCount, durationMs: sampleCount * SAMPLE_INTERVAL_MS, flashCount: log.flashTimesMs.length };
-      await sessionIndexer.closeSession(session, { ...counts, laps: log.laps }, 'finished');
-      onProgress(1);
-    } catch (error) {
-      await sessionLibrary.deleteSession(session.id);
-      throw error;
-    }
-  }
-
-  async function importDocument(document: PickedDocument, reportProgress: ReportProgress): Promise<string> {
+  async function importDocument(original: PickedDocument, reportProgress: ReportProgress): Promise<string> {
     reportProgress(0);
-    const file = await readDocument(document, (fraction) => reportProgress(fraction * STEP_FRACTION));
-    const start = resolveStart(file, clock);
-    const session = buildNewSession(allocateSessionId(fileStore, start), start, 'imported');
-    const name = chooseName(file.name, document.fileName) || session.name;
-    await storeSession({ ...session, name }, { ...file.log, ...start }, (fraction) =>
-      reportProgress((1 + fraction) * STEP_FRACTION),
+    const file = await readDocument(original, scaleProgress(reportProgress, 0, 0.5));
+    const name = chooseName(file.name, original.fileName);
+    const { session } = await sessionLibrary.addImportedSession(
+      { original, log: file.log, start: resolveStart(file, clock), details: name === '' ? {} : { name } },
+      scaleProgress(reportProgress, 0.5, 1),
     );
-    logger.info(`Session ${session.id} imported from format=${file.log.format}, sizeBytes=${document.sizeBytes}`);
+    logger.info(`Session ${session.id} imported from format=${file.log.format}, sizeBytes=${original.sizeBytes}`);
     return session.id;
   }
 

@@ -1,68 +1,80 @@
-import { numberLaps } from '../formats/lapRecord';
-import { createLocalProjection } from '../telemetry/geodesy';
-import { findMedianLap, getLapEndMs, isWholeLap, type Lap } from '../telemetry/lap';
+import { createLocalProjection, type GeoPoint } from '../telemetry/geodesy';
+import { findMedianLap, getLapEndMs, type Lap } from '../telemetry/lap';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
-import { findFloorIndex, hasAnyValue, type FixColumns, type TelemetryLog } from '../telemetry/telemetryLog';
+import { findFloorIndex, hasAnyValue, type FixColumns } from '../telemetry/telemetryLog';
+import type { EstimatedLog } from '../telemetry/trajectory';
+import type { Track } from '../timing/tracks/track';
 
-/** The pits and the paddock are within this distance of the rectangle around a lap. */
+/** The pits and the paddock are within this distance of a track's bounding box. */
 const PADDOCK_MARGIN_M = 500;
 /** Less time away is a GPS error, not a trip. */
 const MIN_TIME_AWAY_MS = 5000;
 
 interface TrimmedLog {
-  log: TelemetryLog;
+  log: EstimatedLog;
   removedMs: number;
 }
 
-/** The lap of median duration, which neither a double press nor a lap that ran on into the trip home can be. */
-function findTypicalLap(laps: readonly Lap[]): Lap | undefined {
-  return findMedianLap(laps.some(isWholeLap) ? laps.filter(isWholeLap) : laps);
+type ContainsPosition = (latitudeDeg: number, longitudeDeg: number) => boolean;
+
+function createAreaTest(outline: readonly GeoPoint[]): ContainsPosition {
+  const { getEastM, getNorthM } = createLocalProjection(outline[0]);
+  const [containsEast, containsNorth] = [
+    outline.map(({ longitudeDeg }) => getEastM(longitudeDeg)),
+    outline.map(({ latitudeDeg }) => getNorthM(latitudeDeg)),
+  ].map((offsetsM) => {
+    const minM = offsetsM.reduce((a, b) => Math.min(a, b)) - PADDOCK_MARGIN_M;
+    const maxM = offsetsM.reduce((a, b) => Math.max(a, b)) + PADDOCK_MARGIN_M;
+    return (offsetM: number) => offsetM >= minM && offsetM <= maxM;
+  });
+  return (latitudeDeg, longitudeDeg) => containsNorth(getNorthM(latitudeDeg)) && containsEast(getEastM(longitudeDeg));
 }
 
-/** Marks each fix with 1 when it is at the track of `lap`. Null when the lap has no fixes. */
-function markFixesAtTrack({ timeMs, latitudeDeg, longitudeDeg }: FixColumns, lap: Lap): Uint8Array | null {
-  const startIndex = findFloorIndex(timeMs, lap.startMs) + 1;
-  const endIndex = findFloorIndex(timeMs, getLapEndMs(lap)) + 1;
-  if (startIndex >= endIndex) return null;
-  const origin = { latitudeDeg: latitudeDeg[startIndex], longitudeDeg: longitudeDeg[startIndex] };
-  const { getEastM, getNorthM } = createLocalProjection(origin);
-  const marks = new Uint8Array(timeMs.length).fill(1);
-  for (const offsetsM of [longitudeDeg.map(getEastM), latitudeDeg.map(getNorthM)]) {
-    const lapOffsetsM = offsetsM.subarray(startIndex, endIndex);
-    const minM = lapOffsetsM.reduce((a, b) => Math.min(a, b)) - PADDOCK_MARGIN_M;
-    const maxM = lapOffsetsM.reduce((a, b) => Math.max(a, b)) + PADDOCK_MARGIN_M;
-    offsetsM.forEach((offsetM, index) => (marks[index] &= Number(offsetM >= minM && offsetM <= maxM)));
-  }
-  return marks;
+/** The median lap's positions: neither a double press nor a lap that continued into the trip home is the median. */
+function listLapPositions({ fixes, laps }: EstimatedLog): GeoPoint[] {
+  const lap = findMedianLap(laps);
+  if (lap === undefined) return [];
+  const [startIndex, endIndex] = [lap.startMs, getLapEndMs(lap)].map(
+    (timeMs) => findFloorIndex(fixes.timeMs, timeMs) + 1,
+  );
+  return Array.from(fixes.latitudeDeg.subarray(startIndex, endIndex), (latitudeDeg, index) => ({
+    latitudeDeg,
+    longitudeDeg: fixes.longitudeDeg[startIndex + index],
+  }));
 }
 
-/** Each sample takes the mark of the fix before it. */
-function markSamples({ timeMs, fixes }: TelemetryLog, fixMarks: Uint8Array): Uint8Array {
+/** Each row takes the mask value of the fix before it. */
+function buildRowMask(timesMs: Float64Array, fixes: FixColumns, fixMask: Uint8Array): Uint8Array {
   let fixIndex = 0;
-  return new Uint8Array(timeMs.length).map((_, sampleIndex) => {
-    while (fixes.timeMs[fixIndex + 1] <= timeMs[sampleIndex]) fixIndex++;
-    return fixMarks[fixIndex];
+  return new Uint8Array(timesMs.length).map((_, rowIndex) => {
+    while (fixes.timeMs[fixIndex + 1] <= timesMs[rowIndex]) fixIndex++;
+    return fixMask[fixIndex];
   });
 }
 
-function keepMarkedRows<Columns extends object>(columns: Columns, marks: Uint8Array): Columns {
-  const entries = Object.entries(columns) as [string, Float64Array][];
-  const keptEntries = entries.map(([name, values]) => [name, values.filter((_, index) => marks[index] === 1)]);
-  return Object.fromEntries(keptEntries) as Columns;
+/** Filters each column that is parallel to `mask`. */
+function selectRows<Columns extends object>(columns: Columns, mask: Uint8Array): Columns {
+  const entries = Object.entries(columns).map(([name, values]: [string, unknown]) => {
+    const column = values as Float64Array;
+    return [
+      name,
+      ArrayBuffer.isView(values) && column.length === mask.length
+        ? column.filter((_, index) => mask[index] === 1)
+        : values,
+    ];
+  });
+  return Object.fromEntries(entries) as Columns;
 }
 
-/** The marked samples and fixes, with times that count from the first of those samples. */
-function extractLog(log: TelemetryLog, sampleMarks: Uint8Array, fixMarks: Uint8Array): TelemetryLog {
-  const { timeMs, ...channels } = keepMarkedRows({ timeMs: log.timeMs, ...log.channels }, sampleMarks);
-  const fixes = keepMarkedRows(log.fixes, fixMarks);
+/** The selected rows, with times that count from the first selected sample. */
+function extractLog(log: EstimatedLog, sampleMask: Uint8Array, fixMask: Uint8Array): EstimatedLog {
+  const { timeMs, ...channels } = selectRows({ timeMs: log.timeMs, ...log.channels }, sampleMask);
+  const fixes = selectRows(log.fixes, fixMask);
+  const trajectory = selectRows(log.trajectory, buildRowMask(log.trajectory.timeMs, log.fixes, fixMask));
   const originMs = timeMs[0];
   const endMs = Math.min(log.durationMs, timeMs[timeMs.length - 1] + SAMPLE_INTERVAL_MS);
   const shiftTime = (eventMs: number): number => eventMs - originMs;
   const isKept = (eventMs: number): boolean => eventMs >= originMs && eventMs <= endMs;
-  const keepLaps = (laps: readonly Lap[]): Lap[] =>
-    numberLaps(
-      laps.filter((lap) => isKept(getLapEndMs(lap))).map((lap) => ({ ...lap, startMs: shiftTime(lap.startMs) })),
-    );
   return {
     format: log.format,
     startEpochMs: log.startEpochMs === null ? null : log.startEpochMs + originMs,
@@ -71,26 +83,35 @@ function extractLog(log: TelemetryLog, sampleMarks: Uint8Array, fixMarks: Uint8A
     timeMs: timeMs.map(shiftTime),
     channels: Object.fromEntries(Object.entries(channels).filter(([, values]) => hasAnyValue(values))),
     fixes: { ...fixes, timeMs: fixes.timeMs.map(shiftTime) },
-    laps: keepLaps(log.laps),
-    replacedLaps: keepLaps(log.replacedLaps ?? []),
+    trajectory: { ...trajectory, timeMs: trajectory.timeMs.map(shiftTime) },
+    laps: log.laps
+      .filter((lap) => isKept(getLapEndMs(lap)))
+      .map((lap): Lap => ({ ...lap, startMs: shiftTime(lap.startMs) })),
     flashTimesMs: log.flashTimesMs.filter(isKept).map(shiftTime),
     gate: log.gate,
   };
 }
 
 /**
- * Leaves out what was recorded away from the track: before, between and after the laps. Returns null when there is
- * nothing to leave out, and for a log without laps, which has no track.
+ * Removes what was recorded away from the log's laps and from each of `tracks`. Returns null when there is nothing to
+ * remove, and when the log never reaches a track.
  */
-export function trimToTrack(log: TelemetryLog): TrimmedLog | null {
-  const lap = findTypicalLap(log.laps);
-  const fixMarks = lap === undefined ? null : markFixesAtTrack(log.fixes, lap);
-  if (fixMarks === null) return null;
-  const sampleMarks = markSamples(log, fixMarks);
-  const removedMs = sampleMarks.reduce(
-    (totalMs, mark, index) => totalMs + (1 - mark) * ((log.timeMs[index + 1] ?? log.durationMs) - log.timeMs[index]),
+export function trimToTrack(log: EstimatedLog, tracks: readonly Pick<Track, 'centerline'>[]): TrimmedLog | null {
+  const { latitudeDeg, longitudeDeg } = log.fixes;
+  function buildFixMask(outlines: readonly (readonly GeoPoint[])[]): Uint8Array {
+    const areaTests = outlines.filter(({ length }) => length > 0).map(createAreaTest);
+    return new Uint8Array(latitudeDeg.length).map((_, index) =>
+      Number(areaTests.some((containsPosition) => containsPosition(latitudeDeg[index], longitudeDeg[index]))),
+    );
+  }
+  const trackMask = buildFixMask(tracks.map(({ centerline }) => centerline));
+  const fixMask = trackMask.includes(1) ? trackMask : buildFixMask([listLapPositions(log)]);
+  const sampleMask = buildRowMask(log.timeMs, log.fixes, fixMask);
+  const removedMs = sampleMask.reduce(
+    (totalMs, isKept, index) =>
+      totalMs + (1 - isKept) * ((log.timeMs[index + 1] ?? log.durationMs) - log.timeMs[index]),
     0,
   );
-  if (removedMs < MIN_TIME_AWAY_MS || !sampleMarks.includes(1)) return null;
-  return { log: extractLog(log, sampleMarks, fixMarks), removedMs };
+  if (removedMs < MIN_TIME_AWAY_MS || !sampleMask.includes(1)) return null;
+  return { log: extractLog(log, sampleMask, fixMask), removedMs };
 }

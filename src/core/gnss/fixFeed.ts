@@ -22,6 +22,8 @@ export interface FixFeed {
   pushRawFix: (source: GnssSource, rawFix: RawFix) => void;
   /** Fires after the sampler has the fix. */
   onFix: Subscribe<GnssFix>;
+  /** The phone's fixes while the external receiver's replace them. */
+  onReplacedFix: Subscribe<GnssFix>;
   /** Measured from the source's latest timestamps. */
   getRateHz: (source: GnssSource) => number | null;
   requestClockEstimate: (reason: EstimateReason) => void;
@@ -63,6 +65,7 @@ function buildFix(rawFix: RawFix, source: GnssSource, timeMs: number): GnssFix {
 
 export function createFixFeed({ clock, sampler }: { clock: Clock; sampler: Sampler }): FixFeed {
   const fixes = createEmitter<GnssFix>();
+  const replacedFixes = createEmitter<GnssFix>();
   const sources = { phone: createSourceState('phone'), external: createSourceState('external') };
   let lastPublished: StampedFix | null = null;
   /** The phone's latest replaced fix. With it, a handover need not wait for the phone's next one. */
@@ -106,9 +109,11 @@ export function createFixFeed({ clock, sampler }: { clock: Clock; sampler: Sampl
       const fix = buildFix(rawFix, source, timeMs);
       const isReplaced = source === 'phone' && isExternalActive(arrival.monotonicMs);
       if (source === 'phone') standby = isReplaced ? { fix, epochMs } : null;
-      if (!isReplaced) publishFix({ fix, epochMs });
+      if (isReplaced) replacedFixes.emit(fix);
+      else publishFix({ fix, epochMs });
     },
     onFix: fixes.subscribe,
+    onReplacedFix: replacedFixes.subscribe,
     getRateHz: (source) => sources[source].rateMeter.getRateHz(),
     requestClockEstimate(reason) {
       for (const state of Object.values(sources)) {

@@ -1,6 +1,6 @@
 import type { Session } from '../recording/session';
 import { getSessionDirectory } from '../recording/sessionFiles';
-import type { SessionLibrary } from '../recording/sessionLibrary';
+import type { ShareCopy } from '../recording/sharedCopies';
 import type { Clock } from '../runtime/clock';
 import { readChunks, type FileStore, type FileWriter } from '../runtime/fileStore';
 import type { LeanZero } from '../vehicles/vehicles';
@@ -43,10 +43,10 @@ function createWholeRowCopier(writer: FileWriter): (chunk: Uint8Array) => void {
 interface RawLogLibraryDependencies {
   clock: Clock;
   fileStore: FileStore;
-  sessionLibrary: SessionLibrary;
+  shareCopy: ShareCopy;
 }
 
-export function createRawLogLibrary({ clock, fileStore, sessionLibrary }: RawLogLibraryDependencies): RawLogLibrary {
+export function createRawLogLibrary({ clock, fileStore, shareCopy }: RawLogLibraryDependencies): RawLogLibrary {
   return {
     findRawLog(sessionId) {
       const directory = getSessionDirectory(sessionId);
@@ -60,7 +60,7 @@ export function createRawLogLibrary({ clock, fileStore, sessionLibrary }: RawLog
       return null;
     },
     shareRawLog: (session, { filePath, extension }) =>
-      sessionLibrary.shareCopy(session, {
+      shareCopy(session, {
         extension,
         mimeType: 'text/csv',
         writeContent: (writer) => readChunks(fileStore.openReader(filePath), clock, createWholeRowCopier(writer)),

@@ -1,21 +1,12 @@
-import type { SessionRepository } from '../recording/session';
-import { runIsolated, type Logger } from '../runtime/logger';
+import type { ActiveRecording } from '../recording/recorder';
 import type { Unsubscribe } from '../runtime/subscription';
 import { selectActiveLeanZero, type Vehicles } from '../vehicles/vehicles';
 
 /** Keeps a session's `leanZeroOffsetDeg` equal to that of the latest zero that it was recorded with. */
-export function recordSessionZero(
-  { sessions, vehicles, logger }: { sessions: SessionRepository; vehicles: Vehicles; logger: Logger },
-  sessionId: string,
-): Unsubscribe {
-  let storedOffsetDeg: number | undefined;
+export function recordSessionZero(vehicles: Vehicles, { updateDocument }: ActiveRecording): Unsubscribe {
   function storeOffset(): void {
-    const leanZeroOffsetDeg = selectActiveLeanZero(vehicles.store.getState())?.leanZeroOffsetDeg;
-    if (leanZeroOffsetDeg === undefined || leanZeroOffsetDeg === storedOffsetDeg) return;
-    runIsolated(logger, `Storing leanZeroOffsetDeg of session ${sessionId}`, () => {
-      sessions.updateSession(sessionId, { leanZeroOffsetDeg });
-      storedOffsetDeg = leanZeroOffsetDeg;
-    });
+    const zero = selectActiveLeanZero(vehicles.store.getState());
+    if (zero !== null) updateDocument({ leanZeroOffsetDeg: zero.leanZeroOffsetDeg });
   }
   storeOffset();
   return vehicles.store.subscribe(storeOffset);

@@ -1,7 +1,6 @@
 import { createDeviceLink, type DeviceLink, type DeviceLinkDependencies } from '../bluetooth/deviceLink';
 import type { SavedDevice } from '../bluetooth/savedDevices';
 import type { Recorder } from '../recording/recorder';
-import type { SessionRepository } from '../recording/session';
 import { runIsolated } from '../runtime/logger';
 import { combineSubscriptions } from '../runtime/subscription';
 import type { Sampler } from '../telemetry/sampler';
@@ -20,11 +19,10 @@ interface ObdAdapterDependencies extends DeviceLinkDependencies {
   sampler: Sampler;
   vehicles: Vehicles;
   recorder: Recorder;
-  sessions: SessionRepository;
 }
 
 export function createObdAdapter(dependencies: ObdAdapterDependencies): ObdAdapter {
-  const { deviceRepository, vehicles, recorder, sessions, logger } = dependencies;
+  const { deviceRepository, vehicles, recorder, logger } = dependencies;
   const engineChannels = createEngineChannels(dependencies.sampler);
 
   function readSavedDevice(): SavedDevice | null {
@@ -55,13 +53,10 @@ export function createObdAdapter(dependencies: ObdAdapterDependencies): ObdAdapt
     if (selectActiveVehicle(settings).id !== selectActiveVehicle(previousSettings).id) link.restoreSavedDevice();
   });
 
-  recorder.addHook(({ session }) => {
+  recorder.addHook(({ updateDocument }) => {
     function saveAdapterId(): void {
       const { device, status } = link.store.getState();
-      if (device === null || status !== 'connected') return;
-      runIsolated(logger, `Saving the adapter of session ${session.id}`, () =>
-        sessions.updateSession(session.id, { obdAdapterId: device.id }),
-      );
+      if (device !== null && status === 'connected') updateDocument({ obdAdapterId: device.id });
     }
     saveAdapterId();
     return link.store.subscribe(saveAdapterId);

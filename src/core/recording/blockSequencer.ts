@@ -2,18 +2,17 @@ import { createSrtFormatter, type RecordingStart } from '../formats/srt/srtWrite
 import { getLapEndMs, type Lap, type RunningLap } from '../telemetry/lap';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { Sample } from '../telemetry/sampler';
-import type { FileSummary } from './sessionIndexer';
 
 /**
  * Turns samples, laps and flashes on the monotonic clock into SRT text in recording time.
- * It holds the latest sample back, so that a flash can mark the nearest block.
+ * It buffers the latest sample, so that a flash can mark the nearest block.
  */
 export interface BlockSequencer {
   pushSample: (sample: Sample, runningLap: RunningLap | null) => void;
   pushLap: (lap: Lap) => void;
   pushFlash: (onsetMs: number) => void;
-  /** Releases the held sample, and with it every lap and flash that no block carries yet. */
-  finishBlocks: (stopMs: number) => FileSummary;
+  /** Releases the held sample, and with it every lap and flash that no block carries yet. Returns the duration. */
+  finishBlocks: (stopMs: number) => number;
   /** Returns the whole blocks released since the last call. */
   takeText: () => string;
 }
@@ -24,12 +23,10 @@ interface HeldSample extends Sample {
 
 export function createBlockSequencer(originMs: number, start: RecordingStart): BlockSequencer {
   const formatBlock = createSrtFormatter(start);
-  const laps: Lap[] = [];
   const pendingLaps: Lap[] = [];
   const pendingFlashesMs: number[] = [];
   let heldSample: HeldSample | null = null;
   let blockCount = 0;
-  let flashCount = 0;
   let text = '';
 
   function releaseBlock({ values, runningLap }: HeldSample, isFinal: boolean): void {
@@ -52,15 +49,8 @@ export function createBlockSequencer(originMs: number, start: RecordingStart): B
       if (heldSample !== null) releaseBlock(heldSample, false);
       heldSample = { timeMs, values, runningLap };
     },
-    pushLap(lap) {
-      const recordedLap = { ...lap, index: laps.length + 1, startMs: lap.startMs - originMs };
-      laps.push(recordedLap);
-      pendingLaps.push(recordedLap);
-    },
-    pushFlash(onsetMs) {
-      flashCount++;
-      pendingFlashesMs.push(onsetMs - originMs);
-    },
+    pushLap: (lap) => pendingLaps.push({ ...lap, startMs: lap.startMs - originMs }),
+    pushFlash: (onsetMs) => pendingFlashesMs.push(onsetMs - originMs),
     finishBlocks(stopMs) {
       if (heldSample !== null) {
         // A block that starts exactly at the stop covers none of the recording.
@@ -69,7 +59,7 @@ export function createBlockSequencer(originMs: number, start: RecordingStart): B
           releaseBlock({ ...heldSample, runningLap: null }, true);
         heldSample = null;
       }
-      return { durationMs: blockCount * SAMPLE_INTERVAL_MS, sampleCount: blockCount, flashCount, laps };
+      return blockCount * SAMPLE_INTERVAL_MS;
     },
     takeText() {
       const releasedText = text;

@@ -1,27 +1,34 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
+import type { FixFeed } from '../gnss/fixFeed';
 import type { Clock } from '../runtime/clock';
-import { CodedError, getErrorMessage } from '../runtime/errors';
-import { writeText, type FileStore, type FileWriter } from '../runtime/fileStore';
+import type { ReportProgress } from '../runtime/computation';
+import { getErrorMessage } from '../runtime/errors';
+import type { FileStore } from '../runtime/fileStore';
 import { runIsolated, type Logger } from '../runtime/logger';
-import type { ReferenceCounter, ReadonlyStore } from '../runtime/store';
+import type { ReadonlyStore, ReferenceCounter } from '../runtime/store';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../runtime/subscription';
 import type { Lap, RunningLap } from '../telemetry/lap';
-import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
+import { NO_LAP_EDITS } from '../telemetry/lapEdits';
+import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS, type GnssFix } from '../telemetry/sample';
 import type { Sample, Sampler } from '../telemetry/sampler';
 import { createBlockSequencer, type BlockSequencer } from './blockSequencer';
+import { FIX_LOG_HEADER, formatFixRow } from './fixLog';
+import { assertFreeSpace, MIN_FREE_BYTES_TO_START, RecordingError } from './freeSpace';
+import { openRecordingFiles, type RecordingFiles } from './recordingFiles';
 import type { Session } from './session';
-import { allocateSessionId, buildNewSession } from './sessionFiles';
-import { summarizeLog, type FileSummary, type SessionIndexer } from './sessionIndexer';
-import type { ReadSessionLog } from './sessionLogReader';
+import { buildSessionDocument, buildSessionId, type SessionDocument, type SessionPatch } from './sessionDocument';
+import { RECORDING_FILE_NAME } from './sessionFiles';
+import type { SessionStore } from './sessionStore';
 
-export const MIN_FREE_BYTES_TO_START = 50_000_000;
-/** Ending here leaves room for the database to index the session. */
+/** Ending here leaves space for the session's document and row. */
 const MIN_FREE_BYTES_TO_CONTINUE = 1_000_000;
 const FREE_SPACE_CHECK_INTERVAL_MS = 10_000;
+/** Bounds the loss from a kill. */
 const FLUSH_INTERVAL_MS = 500;
-
-export class RecordingError extends CodedError<'insufficientStorage' | 'fileNotCreated'> {}
+/** Bounds the loss from a power failure. */
+const SYNC_INTERVAL_MS = 3000;
 
 export interface ActiveRecording {
   /** As it was at REC. */
@@ -29,6 +36,8 @@ export interface ActiveRecording {
   /** The monotonic time of recording time 0. */
   originMs: number;
   startEpochMs: number;
+  /** Saves fields of the session's document. After a failure, which is logged, the next update saves them too. */
+  updateDocument: (patch: SessionPatch) => void;
 }
 
 export interface RecorderState {
@@ -50,7 +59,7 @@ export interface Recorder {
   /** Does nothing while recording. Throws a RecordingError. */
   startRecording: () => void;
   /** Ends the recording immediately, and resolves once it is indexed. Null when nothing was being recorded. */
-  stopRecording: () => Promise<Session | null>;
+  stopRecording: (onProgress?: ReportProgress) => Promise<Session | null>;
   /** Logs a sync flash whose onset is now. */
   markFlash: () => void;
   /** A hook's exception is logged and does not affect the recording. */
@@ -62,71 +71,81 @@ export interface Recorder {
 
 interface RecorderDependencies {
   clock: Clock;
+  createId: () => string;
   fileStore: FileStore;
   sampler: Sampler;
+  fixFeed: Pick<FixFeed, 'onFix' | 'onReplacedFix'>;
   sensorReferences: ReferenceCounter;
   lapFeed: LapFeed;
-  sessionIndexer: SessionIndexer;
-  readSessionLog: ReadSessionLog;
+  sessionStore: SessionStore;
+  indexSession: (sessionId: string, onProgress?: ReportProgress) => Promise<{ session: Session }>;
   getVehicleId: () => string;
   logger: Logger;
 }
 
-interface OpenRecording extends ActiveRecording {
-  writer: FileWriter;
+interface OpenRecording extends Omit<ActiveRecording, 'updateDocument'> {
+  document: SessionDocument;
+  files: RecordingFiles;
   sequencer: BlockSequencer;
+  fixText: string;
   subscriptions: Unsubscribe[];
   lastFlushMs: number;
-  hasWriteFailed: boolean;
-}
-
-/** Passes when the OS does not report the free space. */
-export function assertFreeSpace(fileStore: FileStore, requiredBytes: number): void {
-  const freeBytes = fileStore.getFreeBytes() ?? Infinity;
-  if (freeBytes < requiredBytes) {
-    throw new RecordingError('insufficientStorage', `freeBytes is ${freeBytes}, expected at least ${requiredBytes}`);
-  }
+  lastSyncMs: number;
 }
 
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
-  const { clock, fileStore, sampler, sensorReferences, lapFeed, sessionIndexer, logger } = dependencies;
+  const { clock, fileStore, sampler, fixFeed, sensorReferences, lapFeed, sessionStore, logger } = dependencies;
   const store = createStore<RecorderState>(() => ({ recording: null, flashCount: 0 }));
   const failures = createEmitter<Session>();
   const hooks: RecordingHook[] = [];
   let openRecording: OpenRecording | null = null;
+  let latestFix: GnssFix | null = null;
 
-  function createFile(originMs: number): OpenRecording {
+  function logFix(fix: GnssFix, isUsed: boolean): void {
+    if (openRecording !== null) openRecording.fixText += formatFixRow(fix, openRecording.originMs, isUsed);
+  }
+  fixFeed.onFix((fix) => logFix((latestFix = fix), true));
+  fixFeed.onReplacedFix((fix) => logFix(fix, false));
+
+  function createFiles(originMs: number): OpenRecording {
     const start = { startEpochMs: Math.floor(clock.getEpochMs()), utcOffsetMin: clock.getUtcOffsetMin() };
-    const session = {
-      ...buildNewSession(allocateSessionId(fileStore, start), start),
+    const id = buildSessionId(start, dependencies.createId());
+    const document = {
+      ...buildSessionDocument(id, start, RECORDING_FILE_NAME),
       vehicleId: dependencies.getVehicleId(),
+      lapEdits: NO_LAP_EDITS,
     };
     try {
-      sessionIndexer.openSession(session);
       return {
-        session,
+        document,
+        session: sessionStore.openSession(document),
         originMs,
         startEpochMs: start.startEpochMs,
-        writer: fileStore.openWriter(session.filePath),
+        files: openRecordingFiles(fileStore, logger, id),
         sequencer: createBlockSequencer(originMs, start),
+        fixText: FIX_LOG_HEADER,
         subscriptions: [],
         lastFlushMs: originMs,
-        hasWriteFailed: false,
+        lastSyncMs: originMs,
       };
     } catch (error) {
-      runIsolated(logger, `Removing session ${session.id}`, () => sessionIndexer.removeSession(session.id));
-      throw new RecordingError('fileNotCreated', `Creating ${session.filePath} failed: ${getErrorMessage(error)}`);
+      runIsolated(logger, `Removing session ${id}`, () => sessionStore.removeSession(id));
+      throw new RecordingError('fileNotCreated', `Creating session ${id} failed: ${getErrorMessage(error)}`);
     }
   }
 
-  /** Nothing is written after a failed write, so a cut block can only be the file's last. */
-  function flushBlocks(recording: OpenRecording): void {
-    try {
-      if (!recording.hasWriteFailed) writeText(recording.writer, recording.sequencer.takeText());
-    } catch (error) {
-      recording.hasWriteFailed = true;
-      logger.error(`Writing session ${recording.session.id} failed`, error);
-    }
+  function updateDocument(recording: OpenRecording, patch: SessionPatch): void {
+    const document = { ...recording.document, ...patch };
+    if (shallow(document, recording.document)) return;
+    recording.document = document;
+    runIsolated(logger, `Saving the document of session ${document.id}`, () => sessionStore.writeDocument(document));
+  }
+
+  /** Returns false after a write error. */
+  function flushTexts(recording: OpenRecording): boolean {
+    const { fixText } = recording;
+    recording.fixText = '';
+    return recording.files.appendTexts(recording.sequencer.takeText(), fixText);
   }
 
   function handleSample(recording: OpenRecording, sample: Sample): void {
@@ -138,34 +157,43 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       clock.getMonotonicMs() - sample.timeMs < SAMPLE_INTERVAL_MS;
     if (sample.timeMs === recording.originMs || !(isFlushDue || isSpaceCheckDue)) return;
     if (isFlushDue) recording.lastFlushMs = sample.timeMs;
-    flushBlocks(recording);
+    const isIntact = flushTexts(recording);
     const isDiskFull = isSpaceCheckDue && (fileStore.getFreeBytes() ?? Infinity) < MIN_FREE_BYTES_TO_CONTINUE;
-    if (recording.hasWriteFailed || isDiskFull) void endRecording(recording, sample.timeMs, 'failed');
+    if (!isIntact || isDiskFull) {
+      void endRecording(recording, sample.timeMs, 'failed');
+    } else if (isFlushDue && sample.timeMs - recording.lastSyncMs >= SYNC_INTERVAL_MS) {
+      recording.lastSyncMs = sample.timeMs;
+      void recording.files.syncFiles();
+    }
   }
 
   async function endRecording(
     recording: OpenRecording,
     stopMs: number,
     requestedState: 'finished' | 'failed',
+    onProgress?: ReportProgress,
   ): Promise<Session> {
-    const { session } = recording;
+    const { session, files } = recording;
     openRecording = null;
-    let summary: FileSummary = recording.sequencer.finishBlocks(stopMs);
-    flushBlocks(recording);
-    for (const release of [recording.writer.close, ...recording.subscriptions.reverse()]) {
+    const durationMs = recording.sequencer.finishBlocks(stopMs);
+    const isIntact = flushTexts(recording);
+    files.closeFiles();
+    for (const release of recording.subscriptions.reverse()) {
       runIsolated(logger, `Closing session ${session.id}`, release);
     }
     store.setState({ recording: null, flashCount: 0 });
-    const state = recording.hasWriteFailed ? 'failed' : requestedState;
-    logger.info(`Session ${session.id} ended with state=${state}, durationMs=${summary.durationMs}`);
+    const state = isIntact ? requestedState : 'failed';
+    logger.info(`Session ${session.id} ended with state=${state}, durationMs=${durationMs}`);
     if (state === 'failed') failures.emit(session);
+    await files.syncFiles();
+    updateDocument(recording, { state, expectedDurationMs: isIntact ? durationMs : null });
+    sessionStore.closeSession(session.id);
     try {
-      if (recording.hasWriteFailed) summary = summarizeLog(await dependencies.readSessionLog(session.filePath));
-      await sessionIndexer.closeSession(session, summary, state);
+      return (await dependencies.indexSession(session.id, onProgress)).session;
     } catch (error) {
-      logger.error(`Indexing session ${session.id} failed; the next launch recovers it`, error);
+      logger.error(`Indexing session ${session.id} failed; the next launch repeats it`, error);
+      return session;
     }
-    return session;
   }
 
   function startRecording(): void {
@@ -173,16 +201,22 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     const originMs = sampler.emitDueTicks();
     if (openRecording !== null) return;
     assertFreeSpace(fileStore, MIN_FREE_BYTES_TO_START);
-    const recording = createFile(originMs);
+    const recording = createFiles(originMs);
     const { session, startEpochMs, subscriptions } = recording;
     openRecording = recording;
+    if (latestFix !== null && originMs - latestFix.timeMs <= MAX_FIX_GAP_MS) logFix(latestFix, true);
     subscriptions.push(
       sensorReferences.acquire(),
       sampler.onSample((sample) => handleSample(recording, sample)),
       lapFeed.onLapClosed(recording.sequencer.pushLap),
     );
     sampler.alignTicks(originMs);
-    const activeRecording = { session, originMs, startEpochMs };
+    const activeRecording: ActiveRecording = {
+      session,
+      originMs,
+      startEpochMs,
+      updateDocument: (patch) => sessionStore.openSessionIds.has(session.id) && updateDocument(recording, patch),
+    };
     for (const startHook of hooks) {
       runIsolated(logger, `Starting a hook of session ${session.id}`, () => {
         const stopHook = startHook(activeRecording);
@@ -194,9 +228,9 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     logger.info(`Session ${session.id} started`);
   }
 
-  async function stopRecording(): Promise<Session | null> {
+  async function stopRecording(onProgress?: ReportProgress): Promise<Session | null> {
     const stopMs = sampler.emitDueTicks();
-    return openRecording === null ? null : endRecording(openRecording, stopMs, 'finished');
+    return openRecording === null ? null : endRecording(openRecording, stopMs, 'finished', onProgress);
   }
 
   return {

@@ -16,8 +16,8 @@ export interface Haptics {
 }
 
 export interface ShareSheet {
-  /** `filePath` is under CACHE_DIRECTORY and has the name that the recipient sees. Cancelling is not an error. */
-  shareFile: (filePath: string, mimeType: string) => Promise<void>;
+  /** `filePath` is under CACHE_DIRECTORY and has the name that the recipient sees. False when the rider cancels. */
+  shareFile: (filePath: string, mimeType: string) => Promise<boolean>;
   shareText: (text: string) => Promise<void>;
 }
 

@@ -1,5 +1,6 @@
 import type { ZodType } from 'zod';
 
+import { CodedError, getErrorMessage } from './errors';
 import { getTemporaryPath, readWholeFile, writeText, type FileStore } from './fileStore';
 import { runIsolated, type Logger } from './logger';
 import { createEmitter, type Subscribe } from './subscription';
@@ -7,12 +8,19 @@ import { createEmitter, type Subscribe } from './subscription';
 /** An id is a file name, and a backup or a shared file can supply it. */
 export const ID_PATTERN = /^\w[\w-]{0,63}$/;
 
-export const DOCUMENT_EXTENSION = '.json';
+const DOCUMENT_EXTENSION = '.json';
 
-/** Returns null when the file does not exist. Throws when it does not match `schema`. */
+export class DocumentError extends CodedError<'invalidDocument'> {}
+
+/** Returns null when the file does not exist. Throws a DocumentError when it does not match `schema`. */
 export function readJsonDocument<Value>(fileStore: FileStore, filePath: string, schema: ZodType<Value>): Value | null {
   if (fileStore.getFileSize(filePath) === null) return null;
-  return schema.parse(JSON.parse(new TextDecoder().decode(readWholeFile(fileStore, filePath))));
+  const text = new TextDecoder().decode(readWholeFile(fileStore, filePath));
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch (error) {
+    throw new DocumentError('invalidDocument', `${filePath} is not a valid document: ${getErrorMessage(error)}`);
+  }
 }
 
 /** Replaces a small file. After a kill or a power loss, it has either its old or its whole new content. */
@@ -31,6 +39,11 @@ export function writeJsonDocument(fileStore: FileStore, filePath: string, value:
   } finally {
     fileStore.deletePath(temporaryPath);
   }
+}
+
+export function getDocumentPath(directoryPath: string, id: string): string {
+  if (!ID_PATTERN.test(id)) throw new Error(`id is ${JSON.stringify(id)}, expected a match of ${ID_PATTERN}`);
+  return `${directoryPath}/${id}${DOCUMENT_EXTENSION}`;
 }
 
 /** A directory with one `ID.json` per item, read at its first use. A failed write throws and changes nothing. */
@@ -52,11 +65,6 @@ export function openDocumentCollection<Item extends { id: string }>(
   const changes = createEmitter<string>();
   let loadedItems: Map<string, Item> | undefined;
 
-  function getItemPath(id: string): string {
-    if (!ID_PATTERN.test(id)) throw new Error(`id is ${JSON.stringify(id)}, expected a match of ${ID_PATTERN}`);
-    return `${directoryPath}/${id}${DOCUMENT_EXTENSION}`;
-  }
-
   function getItems(): Map<string, Item> {
     if (loadedItems !== undefined) return loadedItems;
     const items = new Map<string, Item>();
@@ -75,12 +83,12 @@ export function openDocumentCollection<Item extends { id: string }>(
     findItem: (id) => getItems().get(id) ?? null,
     saveItem(item) {
       const validItem = schema.parse(item);
-      writeJsonDocument(fileStore, getItemPath(item.id), validItem);
+      writeJsonDocument(fileStore, getDocumentPath(directoryPath, item.id), validItem);
       getItems().set(item.id, validItem);
       changes.emit(item.id);
     },
     deleteItem(id) {
-      fileStore.deletePath(getItemPath(id));
+      fileStore.deletePath(getDocumentPath(directoryPath, id));
       getItems().delete(id);
       changes.emit(id);
     },

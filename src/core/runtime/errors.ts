@@ -8,6 +8,9 @@ export class CodedError<Code extends string> extends Error {
   }
 }
 
+/** A later version of the app wrote the storage or the backup. */
+export class NewerFormatError extends CodedError<'newerFormat'> {}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

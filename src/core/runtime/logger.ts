@@ -5,11 +5,13 @@ export interface Logger {
   error: (message: string, cause?: unknown) => void;
 }
 
-/** Runs a secondary step whose failure must not interrupt its caller. Logs the failure. */
-export function runIsolated(logger: Logger, stepName: string, runStep: () => void): void {
+/** Runs a secondary step whose failure must not interrupt its caller. Logs a failure, and returns false. */
+export function runIsolated(logger: Logger, stepName: string, runStep: () => void): boolean {
   try {
     runStep();
+    return true;
   } catch (error) {
     logger.error(`${stepName} failed`, error);
+    return false;
   }
 }

@@ -2,12 +2,15 @@ import type { ZodType } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from './store';
+import type { Subscribe } from './subscription';
 
 /** Stores one JSON document per settings group. */
 export interface SettingsRepository {
   /** Returns undefined for a group that was never saved, or is not valid JSON. */
   readGroup: (groupName: string) => unknown;
   writeGroup: (groupName: string, values: object) => void;
+  /** Fires after each write. */
+  onChange: Subscribe<{ groupName: string; values: object }>;
 }
 
 export interface SettingsGroup<Values> {
@@ -40,12 +43,11 @@ export function openSettingsGroup<Values extends object>(
   schema: ZodType<Values>,
 ): SettingsGroup<Values> {
   const store = createStore<Values>(() => parseStoredValues(schema, repository.readGroup(groupName)));
+  repository.onChange(
+    (change) => change.groupName === groupName && store.setState(parseStoredValues(schema, change.values), true),
+  );
   return {
     store,
-    updateValues(patch) {
-      const values = schema.parse({ ...store.getState(), ...patch });
-      repository.writeGroup(groupName, values);
-      store.setState(values, true);
-    },
+    updateValues: (patch) => repository.writeGroup(groupName, schema.parse({ ...store.getState(), ...patch })),
   };
 }

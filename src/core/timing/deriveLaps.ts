@@ -2,7 +2,7 @@ import type { Computation } from '../runtime/computation';
 import { findBestLap, getLapEndMs, type Gate, type Lap, type LapInterval, type RunningLap } from '../telemetry/lap';
 import type { EstimatedLog } from '../telemetry/trajectory';
 import { timeLogLaps } from './gates/timeLaps';
-import { TIMING_METHODS, type LapEdits, type TimingMethod } from './lapEdits';
+import { TIMING_METHODS, type LapEdits, type TimingMethod } from '../telemetry/lapEdits';
 import { buildLapPath } from './paths/lapPath';
 import { buildPressedLaps, classifyPressedLaps, isTimedByHand } from './pressedLaps';
 import { adoptLoggerLaps } from './tracks/loggerLaps';
@@ -68,4 +68,11 @@ export function* deriveLaps(
   const laps = lapsByMethod[method ?? 'gps'] ?? [];
   const timing = timings[method ?? (runningLap === null ? 'gps' : 'pressed')];
   return { ...timing, method, laps, bestLap: findBestLap(laps), lapsByMethod };
+}
+
+/** The log as it is exported and rendered: with the derived laps and their gate. */
+export function applyTiming(log: EstimatedLog, { laps, gate, runningLap }: SessionLaps): EstimatedLog {
+  const runningLaps = laps.map((lap) => ({ index: lap.index, startMs: lap.startMs, endMs: getLapEndMs(lap) }));
+  if (runningLap !== null) runningLaps.push({ ...runningLap, endMs: log.durationMs });
+  return { ...log, laps, replacedLaps: [], runningLaps, gate };
 }

@@ -6,7 +6,7 @@ import { createEmitter, type Subscribe, type Unsubscribe } from '../runtime/subs
 import { getLapEndMs, type Lap } from '../telemetry/lap';
 import { MAX_RESTING_SPEED_KMH, REST_TIMEOUT_MS } from '../telemetry/ridingSpeed';
 import type { Sample, Sampler } from '../telemetry/sampler';
-import type { LapPress } from './lapEdits';
+import type { LapPress } from '../telemetry/lapEdits';
 import {
   computeLapTimerState,
   isManualLapRunning,

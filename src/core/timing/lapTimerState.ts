@@ -1,5 +1,5 @@
 import { findBestLap, getLapEndMs, isWholeLap, type Lap, type RunningLap } from '../telemetry/lap';
-import type { LapPress } from './lapEdits';
+import type { LapPress } from '../telemetry/lapEdits';
 
 export type LapButton = LapPress['button'];
 

@@ -1,5 +1,5 @@
 import { findMedianLap, isWholeLap, type Lap, type RunningLap } from '../telemetry/lap';
-import type { LapPress } from './lapEdits';
+import type { LapPress } from '../telemetry/lapEdits';
 import type { LapPath } from './paths/lapPath';
 import { MAX_LINE_OFFSET_M } from './paths/pathMatcher';
 

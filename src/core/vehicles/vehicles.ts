@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 
+import type { DocumentCollection } from '../runtime/documents';
 import type { SettingsGroup } from '../runtime/settings';
 import type { ReadonlyStore } from '../runtime/store';
 
@@ -32,8 +34,11 @@ const leanZeroSchema = z.object({
   leanZeroOffsetDeg: z.number(),
 });
 
-const vehicleSchema = vehicleProfileSchema.extend({
+/** `vehicles/ID.json`. A new field needs a default. */
+export const vehicleSchema = vehicleProfileSchema.extend({
   id: z.string(),
+  /** Vehicles are listed by ascending index. */
+  sortIndex: z.number().default(0),
   obdAdapterId: z.string().nullable().default(null),
   leanZero: leanZeroSchema.nullable().default(null),
 });
@@ -48,21 +53,21 @@ export const DEFAULT_RPM_RANGES: Record<Vehicle['kind'], Pick<Vehicle, 'maxRpm' 
   kart: { maxRpm: 16_000, redlineRpm: 14_000 },
 };
 
-const DEFAULT_VEHICLE = vehicleSchema.parse({
-  id: 'default',
+export const DEFAULT_PROFILE: VehicleProfile = {
   name: 'My motorcycle',
   kind: 'motorcycle',
   ...DEFAULT_RPM_RANGES.motorcycle,
-});
+};
 
-export const vehicleSettingsSchema = z.object({
-  vehicles: z.array(vehicleSchema).min(1).default([DEFAULT_VEHICLE]),
-  activeVehicleId: z.string().default(DEFAULT_VEHICLE.id),
-  /** An id is never reused, so a new vehicle cannot inherit the best laps of a deleted one. */
-  addedVehicleCount: z.int().default(0),
-});
+export const VEHICLES_DIRECTORY = 'vehicles';
 
-export type VehicleSettings = z.infer<typeof vehicleSettingsSchema>;
+export const vehicleSelectionSchema = z.object({ activeVehicleId: z.string().nullable().default(null) });
+type VehicleSelection = z.infer<typeof vehicleSelectionSchema>;
+
+export interface VehicleSettings extends VehicleSelection {
+  /** Never empty. */
+  vehicles: Vehicle[];
+}
 
 export function selectActiveVehicle({ vehicles, activeVehicleId }: VehicleSettings): Vehicle {
   return vehicles.find(({ id }) => id === activeVehicleId) ?? vehicles[0];
@@ -81,6 +86,8 @@ export function selectActiveLeanZero(settings: VehicleSettings): LeanZero | null
 export interface Vehicles {
   store: ReadonlyStore<VehicleSettings>;
   getActiveVehicle: () => Vehicle;
+  /** The default vehicle is saved only once it is used, so that a restore on a new phone replaces it. */
+  ensureSaved: (vehicleId: string) => void;
   activateVehicle: (vehicleId: string) => void;
   /** Returns the new vehicle's id. */
   addVehicle: (profile: VehicleProfile) => string;
@@ -89,24 +96,54 @@ export interface Vehicles {
   deleteVehicle: (vehicleId: string) => void;
 }
 
-export function createVehicles({ store, updateValues }: SettingsGroup<VehicleSettings>): Vehicles {
+interface VehicleDependencies {
+  documents: DocumentCollection<Vehicle>;
+  selection: SettingsGroup<VehicleSelection>;
+  createId: () => string;
+}
+
+export function createVehicles({ documents, selection, createId }: VehicleDependencies): Vehicles {
+  const defaultVehicle = vehicleSchema.parse({ ...DEFAULT_PROFILE, id: createId() });
+  const store = createStore(readState);
+  const refreshState = (): void => store.setState(readState());
+  documents.onChange(refreshState);
+  selection.store.subscribe(refreshState);
+
+  function readState(): VehicleSettings {
+    const vehicles = documents.listItems().sort((first, second) => first.sortIndex - second.sortIndex);
+    return { ...selection.store.getState(), vehicles: vehicles.length > 0 ? vehicles : [defaultVehicle] };
+  }
+
+  function updateVehicle(vehicleId: string, patch: Partial<Vehicle>): void {
+    const vehicle = store.getState().vehicles.find(({ id }) => id === vehicleId);
+    if (vehicle !== undefined) documents.saveItem({ ...vehicle, ...patch });
+  }
+
+  function ensureSaved(vehicleId: string): void {
+    if (documents.findItem(vehicleId) === null) updateVehicle(vehicleId, {});
+  }
+
   return {
     store,
     getActiveVehicle: () => selectActiveVehicle(store.getState()),
-    activateVehicle: (vehicleId) => updateValues({ activeVehicleId: vehicleId }),
+    ensureSaved,
+    activateVehicle: (vehicleId) => selection.updateValues({ activeVehicleId: vehicleId }),
     addVehicle(profile) {
-      const addedVehicleCount = store.getState().addedVehicleCount + 1;
-      const vehicle = vehicleSchema.parse({ ...profile, id: `vehicle-${addedVehicleCount}` });
-      updateValues({ vehicles: [...store.getState().vehicles, vehicle], addedVehicleCount });
+      const { vehicles } = store.getState();
+      const vehicle = vehicleSchema.parse({
+        ...profile,
+        id: createId(),
+        sortIndex: vehicles[vehicles.length - 1].sortIndex + 1,
+      });
+      ensureSaved(defaultVehicle.id);
+      documents.saveItem(vehicle);
       return vehicle.id;
     },
-    updateVehicle(vehicleId, patch) {
-      const { vehicles } = store.getState();
-      updateValues({
-        vehicles: vehicles.map((vehicle) => (vehicle.id === vehicleId ? { ...vehicle, ...patch } : vehicle)),
-      });
+    updateVehicle,
+    deleteVehicle(vehicleId) {
+      if (store.getState().vehicles.every(({ id }) => id === vehicleId))
+        throw new Error(`Vehicle ${vehicleId} is the only one`);
+      documents.deleteItem(vehicleId);
     },
-    deleteVehicle: (vehicleId) =>
-      updateValues({ vehicles: store.getState().vehicles.filter(({ id }) => id !== vehicleId) }),
   };
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { analyzeLap, sortByRank, type AnalyzedLap, type SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import type { Session } from '../../core/recording/session';
 import type { Lap } from '../../core/telemetry/lap';
-import { useSessionLog, type SessionLogState } from '../sessions/useSessionLog';
+import { useLoadedSession, type SessionLoadState } from '../sessions/useLoadedSession';
 import { usePersonalBest, type SessionLap } from './usePersonalBest';
 
 export interface LapSelection {
@@ -13,7 +13,7 @@ export interface LapSelection {
   /** Null until the chosen lap is read, and when it is not a lap of this track. */
   reference: AnalyzedLap | null;
   /** Null unless the chosen lap is from another session. */
-  referenceLogState: SessionLogState | null;
+  referenceLogState: SessionLoadState | null;
   selectLap: (lap: Lap) => void;
   selectReference: (choice: SessionLap) => void;
 }
@@ -31,7 +31,7 @@ export function useLapSelection(session: Session, analysis: SessionAnalysis): La
 
   const effectiveChoice = choice ?? (ownReference === null ? personalBest : null);
   const externalChoice = effectiveChoice?.session.id === session.id ? null : effectiveChoice;
-  const logState = useSessionLog(externalChoice?.session.filePath ?? null);
+  const logState = useLoadedSession(externalChoice?.session.id ?? null);
   const externalReference = useMemo(
     () =>
       externalChoice && logState.status === 'loaded'

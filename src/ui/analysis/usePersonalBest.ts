@@ -13,9 +13,9 @@ export interface SessionLap {
 export function usePersonalBest({ trackId, vehicleId }: Session): SessionLap | null {
   return useSessionQuery(
     useCallback(
-      ({ tracks, sessions, vehicles }) => {
+      ({ sessions, vehicles }) => {
         if (trackId === null) return null;
-        const lap = tracks.findPersonalBest(trackId, vehicleId ?? vehicles.getActiveVehicle().id);
+        const lap = sessions.findPersonalBest(trackId, vehicleId ?? vehicles.getActiveVehicle().id);
         const session = lap && sessions.findSession(lap.sessionId);
         return lap && session && { session, lap };
       },

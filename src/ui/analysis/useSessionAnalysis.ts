@@ -4,7 +4,7 @@ import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import type { Session } from '../../core/recording/session';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useServices } from '../servicesContext';
-import { useSessionLog } from '../sessions/useSessionLog';
+import { useLoadedSession } from '../sessions/useLoadedSession';
 
 /** The part of the progress bar that reading the file takes. */
 const READING_FRACTION = 0.7;
@@ -15,10 +15,10 @@ type AnalysisState =
   | { status: 'failed' };
 
 /** Analyzes again when the laps change, and keeps the earlier result meanwhile. */
-export function useSessionAnalysis({ id, filePath, trackId }: Session): AnalysisState {
+export function useSessionAnalysis({ id, trackId }: Session): AnalysisState {
   const { analyzeStoredSession, logger } = useServices();
   const laps = useSessionQuery(useCallback(({ sessions }) => sessions.listLaps(id), [id]));
-  const logState = useSessionLog(filePath);
+  const logState = useLoadedSession(id);
   const log = logState.status === 'loaded' ? logState.log : null;
   const [state, setState] = useState<AnalysisState>({ status: 'loading', fraction: READING_FRACTION });
 

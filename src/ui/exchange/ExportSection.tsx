@@ -20,7 +20,7 @@ export function ExportSection({ session, log }: SessionViewProps): ReactNode {
   const { shareSession, progressFraction, trimDialog } = useSessionShare(
     'Could not export. Free some storage and try again.',
   );
-  if (log === null) return null;
+  if (log === null || session.damage === 'unreadable') return null;
   return (
     <Section title="Export">
       {EXPORTS.map(({ format, purpose, needsPosition }) => {

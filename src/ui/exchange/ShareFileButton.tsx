@@ -5,7 +5,7 @@ import { ProgressBar } from '../components/ProgressBar';
 import type { SessionViewProps } from '../sessions/sessionView';
 import { useSessionShare } from './useSessionShare';
 
-export function ShareFileButton({ session, log, laps }: SessionViewProps): ReactNode {
+export function ShareFileButton({ session }: SessionViewProps): ReactNode {
   const { shareSession, progressFraction, trimDialog } = useSessionShare();
   return (
     <>
@@ -13,8 +13,8 @@ export function ShareFileButton({ session, log, laps }: SessionViewProps): React
         variant="filled"
         icon="share"
         label="Share file"
-        isDisabled={progressFraction !== null}
-        onPress={() => shareSession(session, 'srt', log && { ...log, laps: [...laps] })}
+        isDisabled={session.damage === 'unreadable' || progressFraction !== null}
+        onPress={() => shareSession(session, 'srt')}
       />
       {progressFraction !== null && progressFraction > 0 && (
         <ProgressBar label="Preparing the file" fraction={progressFraction} />

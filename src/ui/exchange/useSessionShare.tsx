@@ -3,14 +3,13 @@ import { useState, type ReactNode } from 'react';
 import type { PreparedShare } from '../../core/exchange/sessionExporter';
 import type { OutputFormat } from '../../core/formats/logWriters';
 import type { Session } from '../../core/recording/session';
-import type { TelemetryLog } from '../../core/telemetry/telemetryLog';
 import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../servicesContext';
 import { TrimDialog } from './TrimDialog';
 
 interface SessionShare {
   /** Opens the share sheet, after an offer to trim when the recording continues away from its track. */
-  shareSession: (session: Session, format: OutputFormat, loadedLog?: TelemetryLog | null) => Promise<void>;
+  shareSession: (session: Session, format: OutputFormat) => Promise<void>;
   /** From 0 to 1 while a file is being prepared outside the dialog. */
   progressFraction: number | null;
   /** The caller renders it. */
@@ -34,12 +33,9 @@ export function useSessionShare(failureText = 'Could not share. Free some storag
   const trimmed = offer?.trimmed;
 
   return {
-    shareSession: (session, format, loadedLog) =>
+    shareSession: (session, format) =>
       runWithProgress(async () => {
-        const preparedShare = await sessionExporter.prepareShare(session, format, {
-          loadedLog,
-          onProgress: setProgressFraction,
-        });
+        const preparedShare = await sessionExporter.prepareShare(session, format, setProgressFraction);
         if (preparedShare.trimmed === null) await preparedShare.shareWhole();
         else setOffer(preparedShare);
       }),

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { MIN_FREE_BYTES_TO_START, RecordingError } from '../../core/recording/recorder';
+import { MIN_FREE_BYTES_TO_START, RecordingError } from '../../core/recording/freeSpace';
 import { MessageDialog } from '../components/MessageDialog';
 import { useServices } from '../servicesContext';
 import { LocationDialog, type MissingPermission } from './LocationDialog';

@@ -11,7 +11,7 @@ import { TextField } from '../components/TextField';
 import { useServices } from '../servicesContext';
 
 export function NoteDialog({ session, onClose }: { session: Session; onClose: () => void }): ReactNode {
-  const { sessions } = useServices();
+  const { sessionLibrary } = useServices();
   const form = useForm({
     resolver: zodResolver(z.object({ note: sessionNoteSchema })),
     defaultValues: { note: session.note },
@@ -20,7 +20,7 @@ export function NoteDialog({ session, onClose }: { session: Session; onClose: ()
     <FormDialog
       title="Session note"
       form={form}
-      onSave={({ note }) => sessions.updateSession(session.id, { note })}
+      onSave={({ note }) => sessionLibrary.editSession(session.id, { note })}
       onClose={onClose}
     >
       <TextField

@@ -16,6 +16,7 @@ import { useSessionQuery } from '../hooks/useSessionQuery';
 import { RawLogSection } from '../lean/RawLogSection';
 import { TrackSection } from '../timing/TrackSection';
 import { ChannelList } from './ChannelList';
+import { DamageNotice } from './DamageNotice';
 import { LapTableRow } from './LapTableRow';
 import { NoteSection } from './NoteSection';
 import { SessionActions } from './SessionActions';
@@ -25,11 +26,11 @@ import { SessionSummary } from './SessionSummary';
 import type { SessionDialog, SessionViewProps } from './sessionView';
 import { TrackOutline } from './TrackOutline';
 import { useRouteSession } from './useRouteSession';
-import { useSessionLog, type SessionLogState } from './useSessionLog';
+import { useLoadedSession, type SessionLoadState } from './useLoadedSession';
 
 const LIST_STYLE = { flex: 1 };
 
-function Overview({ view, logState }: { view: SessionViewProps; logState: SessionLogState }): ReactNode {
+function Overview({ view, logState }: { view: SessionViewProps; logState: SessionLoadState }): ReactNode {
   const isLandscape = useIsLandscape();
   return (
     <View style={styles.overview(isLandscape)}>
@@ -42,6 +43,7 @@ function Overview({ view, logState }: { view: SessionViewProps; logState: Sessio
       </View>
       <View style={styles.column(isLandscape)}>
         <SessionSummary session={view.session} />
+        <DamageNotice session={view.session} />
         <SessionActions {...view} />
       </View>
     </View>
@@ -50,8 +52,9 @@ function Overview({ view, logState }: { view: SessionViewProps; logState: Sessio
 
 function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'session' | 'onOpenDialog'>): ReactNode {
   const laps = useSessionQuery(useCallback(({ sessions }) => sessions.listLaps(session.id), [session.id]));
-  const logState = useSessionLog(session.filePath);
-  const view = { session, laps, log: logState.status === 'loaded' ? logState.log : null, onOpenDialog };
+  const logState = useLoadedSession(session.id);
+  const { log = null, timing = null } = logState.status === 'loaded' ? logState : {};
+  const view = { session, laps, log, timing, onOpenDialog };
   const bestLap = findBestLap(laps);
   return (
     <LegendList

@@ -37,7 +37,7 @@ export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsP
           title="Rename session"
           initialName={session.name}
           nameSchema={sessionNameSchema}
-          onSave={(name) => sessionLibrary.renameSession(session.id, name)}
+          onSave={(name) => sessionLibrary.editSession(session.id, { name })}
           onClose={onClose}
         />
       );

@@ -5,7 +5,7 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ProgressBar } from '../components/ProgressBar';
 import { ScreenContent } from '../components/Screen';
-import type { SessionLogState } from './useSessionLog';
+import type { SessionLoadState } from './useLoadedSession';
 
 export function MissingSession(): ReactNode {
   return (
@@ -16,7 +16,7 @@ export function MissingSession(): ReactNode {
 }
 
 /** Takes the place of content that needs the session's file. */
-export function UnloadedSession({ state }: { state: Exclude<SessionLogState, { status: 'loaded' }> }): ReactNode {
+export function UnloadedSession({ state }: { state: Exclude<SessionLoadState, { status: 'loaded' }> }): ReactNode {
   if (state.status === 'failed')
     return <EmptyState icon="error-outline" text="This session’s file could not be read. Go back and open it again." />;
   return (

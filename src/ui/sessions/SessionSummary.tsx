@@ -27,7 +27,9 @@ export function SessionSummary({ session }: { session: Session }): ReactNode {
         </AppText>
         {isBeingRecorded && <Badge text="Recording" color="recording" />}
         {session.state === 'recording' && !isBeingRecorded && <Badge text="Saving" color="secondaryText" />}
-        {session.state === 'failed' && <Badge text="Interrupted" color="warning" />}
+        {session.state === 'failed' && (
+          <Badge text={session.damage === null ? 'Interrupted' : 'Damaged'} color="warning" />
+        )}
         {session.origin === 'imported' && <Badge text="Imported" color="secondaryText" />}
       </View>
       {session.endedAt !== null && (

@@ -8,15 +8,15 @@ import { buildGateMarker } from '../../core/graphics/gateMarker';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackOutline, fitMapProjection } from '../../core/graphics/trackMap';
 import type { Lap } from '../../core/telemetry/lap';
-import type { TelemetryLog } from '../../core/telemetry/telemetryLog';
+import type { EstimatedLog } from '../../core/telemetry/trajectory';
 import { DisplayListView } from '../components/DisplayListView';
 import { EmptyState } from '../components/EmptyState';
 
 const MARKER_RADIUS = 20;
 
 /** Leaves out a trip to or from the track, which would shrink the track to a dot. */
-export function TrackOutline({ log, laps }: { log: TelemetryLog; laps: readonly Lap[] }): ReactNode {
-  const { fixes } = useMemo(() => trimToTrack(log)?.log ?? log, [log]);
+export function TrackOutline({ log, laps }: { log: EstimatedLog; laps: readonly Lap[] }): ReactNode {
+  const { fixes } = useMemo(() => trimToTrack(log, [])?.log ?? log, [log]);
   const buildOutline = useCallback(
     (size: Size) => {
       const projection = fitMapProjection(fixes, getInsetRect(size, MARKER_RADIUS));

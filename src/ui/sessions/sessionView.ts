@@ -1,14 +1,16 @@
 import type { Session } from '../../core/recording/session';
 import type { Lap } from '../../core/telemetry/lap';
-import type { TelemetryLog } from '../../core/telemetry/telemetryLog';
+import type { EstimatedLog } from '../../core/telemetry/trajectory';
+import type { SessionLaps } from '../../core/timing/deriveLaps';
 
 export type SessionDialog = 'rename' | 'delete' | 'note' | 'trackName' | { lap: Lap };
 
-/** What each part of Session detail receives. `laps` is current; `log.laps` is as the file was when it was read. */
+/** What each part of Session detail receives. */
 export interface SessionViewProps {
   session: Session;
   laps: readonly Lap[];
   /** Null while the file is being read, and when it cannot be read. */
-  log: TelemetryLog | null;
+  log: EstimatedLog | null;
+  timing: SessionLaps | null;
   onOpenDialog: (dialog: SessionDialog) => void;
 }

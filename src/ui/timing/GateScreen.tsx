@@ -23,7 +23,7 @@ import { navigateBack } from '../navigation';
 import { useServices } from '../servicesContext';
 import { MissingSession, UnloadedSession } from '../sessions/SessionStates';
 import { useRouteSession } from '../sessions/useRouteSession';
-import { useSessionLog } from '../sessions/useSessionLog';
+import { useLoadedSession } from '../sessions/useLoadedSession';
 import { GateMap } from './GateMap';
 import { useTrack } from './useTrack';
 
@@ -32,15 +32,16 @@ const STEP_M = 10;
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
 function GateEditor({ session, path }: { session: Session; path: LapPath }): ReactNode {
-  const { trackEditor, sessionTiming, sampler, sensorReferences } = useServices();
+  const { trackEditor, sampler, sensorReferences } = useServices();
   const navigation = useNavigation();
   const track = useTrack(session.trackId);
   const isLandscape = useIsLandscape();
   const runAction = useRunAction();
   const stepText = formatDistance(STEP_M, useUnits().speedUnit);
-  const [distanceM, setDistanceM] = useState(() =>
+  const [savedDistanceM] = useState(() =>
     track === null ? path.lengthM / 2 : locatePlacement(path, track.gate).distanceM,
   );
+  const [distanceM, setDistanceM] = useState(savedDistanceM);
   const [problemText, setProblemText] = useState<string | null>(null);
   const [savedFraction, setSavedFraction] = useState<number | null>(null);
   useWhileVisible(sensorReferences.acquire);
@@ -60,15 +61,16 @@ function GateEditor({ session, path }: { session: Session; path: LapPath }): Rea
   }
 
   async function saveGate(): Promise<void> {
+    if (track !== null && Math.abs(distanceM - savedDistanceM) < 0.01) return navigateBack();
     const gate = getPlacementAtDistance(path, distanceM);
     setSavedFraction(0);
     await runAction(async () => {
-      if (track !== null) await trackEditor.moveGate(track.id, gate, setSavedFraction);
-      else if (!(await sessionTiming.timeFromPositions(session.id, gate)))
+      const outcome = await trackEditor.placeGate(session.id, gate);
+      if (outcome === 'noLap')
         return setProblemText('This ride does not pass that line twice, so it has no lap there.');
-      showToast('Laps retimed');
+      showToast(outcome === 'lapsChanged' ? 'Laps retimed' : 'Line saved');
       if (navigation.isFocused()) navigateBack();
-    }, 'Could not retime every session. Free some storage and save again.');
+    });
     setSavedFraction(null);
   }
 
@@ -100,7 +102,7 @@ function GateEditor({ session, path }: { session: Session; path: LapPath }): Rea
 }
 
 function SessionGate({ session }: { session: Session }): ReactNode {
-  const logState = useSessionLog(session.filePath);
+  const logState = useLoadedSession(session.id);
   const path = useMemo(() => (logState.status === 'loaded' ? buildPlacementPath(logState.log) : null), [logState]);
   if (logState.status !== 'loaded') return <UnloadedSession state={logState} />;
   if (path === null)

@@ -32,14 +32,14 @@ export function LapDialog({
   lap: Lap;
   onClose: () => void;
 }): ReactNode {
-  const { sessionTiming } = useServices();
+  const { sessionLibrary } = useServices();
   const runAction = useRunAction();
   const [isSaving, setIsSaving] = useState(false);
   const isCounted = lap.kind === 'timed';
 
   async function toggleExclusion(): Promise<void> {
     setIsSaving(true);
-    if (await runAction(() => sessionTiming.setLapExclusion(sessionId, lap.index, isCounted))) onClose();
+    if (await runAction(() => sessionLibrary.setLapExclusion(sessionId, lap, isCounted))) onClose();
     else setIsSaving(false);
   }
 

@@ -9,7 +9,7 @@ import { ButtonRow } from '../components/ButtonRow';
 import { Section } from '../components/Section';
 import { useUnits } from '../hooks/useUnits';
 import type { SessionViewProps } from '../sessions/sessionView';
-import { ManualLapsSection } from './ManualLapsSection';
+import { TimingMethodSection } from './TimingMethodSection';
 import { useTrack } from './useTrack';
 
 function formatLength(lengthM: number, speedUnit: SpeedUnit): string {
@@ -17,14 +17,14 @@ function formatLength(lengthM: number, speedUnit: SpeedUnit): string {
   return speedUnit === 'mph' ? `${(lengthKm / KMH_PER_MPH).toFixed(2)} mi` : `${lengthKm.toFixed(2)} km`;
 }
 
-export function TrackSection({ session, laps, log, onOpenDialog }: SessionViewProps): ReactNode {
+export function TrackSection({ session, log, timing, onOpenDialog }: SessionViewProps): ReactNode {
   const { speedUnit } = useUnits();
   const track = useTrack(session.trackId);
-  if (log === null || log.fixes.timeMs.length === 0) return null;
+  if (log === null || timing === null || log.fixes.timeMs.length === 0) return null;
   const openGateScreen = (): void => router.navigate(`/sessions/${session.id}/gate`);
   return (
     <>
-      <ManualLapsSection session={session} laps={laps} log={log} />
+      <TimingMethodSection session={session} timing={timing} />
       <Section title="Track">
         {track === null ? (
           <>

@@ -4,5 +4,5 @@ import type { Track } from '../../core/timing/tracks/track';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 
 export function useTrack(trackId: string | null): Track | null {
-  return useSessionQuery(useCallback(({ tracks }) => (trackId === null ? null : tracks.findTrack(trackId)), [trackId]));
+  return useSessionQuery(useCallback(({ tracks }) => tracks.findTrack(trackId), [trackId]));
 }

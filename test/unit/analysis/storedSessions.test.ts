@@ -1,32 +1,32 @@
 import { expect, test } from 'vitest';
 
 import { createSessionAnalyzer } from '../../../src/core/analysis/sessionAnalyzer';
-import { buildNewSession } from '../../../src/core/recording/sessionFiles';
+import { buildUnindexedSession } from '../../../src/core/recording/session';
+import { buildSessionDocument } from '../../../src/core/recording/sessionDocument';
 import { timeLaps } from '../../../src/core/timing/gates/timeLaps';
 import { getPlacementAtDistance } from '../../../src/core/timing/paths/lapPath';
-import { createCornerRepository } from '../../../src/storage/cornerRepository';
 import { createTestApp } from '../../support/testApp';
 import { buildLog, RIDE } from './analysisFixtures';
 
 const log = buildLog();
 
 async function createAppWithTracks() {
-  const { services, simulator } = await createTestApp({ ride: RIDE.ride });
+  const { services } = await createTestApp({ ride: RIDE.ride });
   const trackIds = [1, 2].map(
-    () => services.tracks.insertTrack(RIDE.gate, { lengthM: 2300, centerline: [RIDE.gate, RIDE.gate] }).id,
+    () => services.tracks.insertTrack({ gate: RIDE.gate, lengthM: 2300, centerline: [RIDE.gate, RIDE.gate] }).id,
   );
-  return { services, trackIds, cornerRepository: createCornerRepository(simulator.platform.database) };
+  return { services, trackIds };
 }
 
 test('a track keeps the corners of its first analysis with three laps, also after its gate moves', async () => {
-  const { services, trackIds, cornerRepository } = await createAppWithTracks();
+  const { services, trackIds } = await createAppWithTracks();
   await services.analyzeStoredSession({ trackId: trackIds[0], log, laps: log.laps.slice(0, 2) });
-  expect(cornerRepository.findCorners(trackIds[0])).toBeNull();
+  expect(services.tracks.findTrack(trackIds[0]).turns).toBeNull();
   const { layout } = await services.analyzeStoredSession({ trackId: trackIds[0], log, laps: log.laps });
-  expect(cornerRepository.findCorners(trackIds[0])).toHaveLength(9);
+  expect(services.tracks.findTrack(trackIds[0]).turns).toHaveLength(9);
 
   // Detection would find the two omitted corners again.
-  cornerRepository.insertCorners(trackIds[1], cornerRepository.findCorners(trackIds[0]).slice(0, 7));
+  services.tracks.updateTrack(trackIds[1], { turns: services.tracks.findTrack(trackIds[0]).turns.slice(0, 7) });
   const gate = getPlacementAtDistance(layout.path, layout.corners[2].segment.startIndex * layout.stepM);
   const moved = await services.analyzeStoredSession({
     trackId: trackIds[1],
@@ -39,11 +39,11 @@ test('a track keeps the corners of its first analysis with three laps, also afte
 });
 
 test('a full disk does not prevent the analysis', async () => {
-  const { services, trackIds, cornerRepository } = await createAppWithTracks();
-  cornerRepository.insertCorners = () => {
+  const { services, trackIds } = await createAppWithTracks();
+  services.tracks.updateTrack = () => {
     throw new Error('database or disk is full');
   };
-  const analysis = await createSessionAnalyzer({ ...services, cornerRepository })({
+  const analysis = await createSessionAnalyzer(services)({
     trackId: trackIds[0],
     log,
     laps: log.laps,
@@ -55,21 +55,28 @@ test('the history has only laps that count, and sessions of the same track are o
   const { services, trackIds } = await createAppWithTracks();
   let startEpochMs = 0;
   function insertSession(id, sessionPatch, lapPatch = {}) {
-    const session = buildNewSession(id, { startEpochMs: (startEpochMs += 3_600_000), utcOffsetMin: 0 });
-    services.sessions.insertSession({
-      ...session,
-      state: 'finished',
-      trackId: trackIds[0],
-      vehicleId: 'bike',
-      ...sessionPatch,
-    });
-    services.sessions.replaceLaps(id, [
-      { ...log.laps[0], durationMs: 1000, kind: 'excluded' },
-      { ...log.laps[1], ...lapPatch },
-    ]);
+    const document = buildSessionDocument(
+      id,
+      { startEpochMs: (startEpochMs += 3_600_000), utcOffsetMin: 0 },
+      'recording.SRT',
+    );
+    services.sessions.saveSession(
+      {
+        ...buildUnindexedSession(document),
+        state: 'finished',
+        trackId: trackIds[0],
+        vehicleId: 'bike',
+        lapCount: 2,
+        ...sessionPatch,
+      },
+      [
+        { ...log.laps[0], durationMs: 1000, kind: 'excluded' },
+        { ...log.laps[1], ...lapPatch },
+      ],
+    );
   }
   insertSession('first', {}, { durationMs: 80_000 });
-  insertSession('friend', { origin: 'imported' });
+  insertSession('friend', { riderName: 'Friend' });
   insertSession('manual', {}, { source: 'manual' });
   insertSession('kart', { vehicleId: 'kart' });
   insertSession('elsewhere', { trackId: trackIds[1] });

@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { createSqlJsDatabase } from '../../../dev/simulator/sqlJsDatabase';
 import { buildSharedFileName } from '../../../src/core/recording/sessionFiles';
 import { convertUriToPath, resolveFileUri } from '../../../src/platform/storage/fileUris';
-import { DATABASE_FILE_NAME, openIntactDatabase } from '../../../src/platform/storage/intactDatabase';
+import { DATABASE_FILE_NAME, openIntactDatabase } from '../../../src/storage/intactDatabase';
 import { migrateDatabase } from '../../../src/storage/migrations';
 import { createTestApp } from '../../support/testApp';
 
@@ -53,7 +53,7 @@ describe('opening the database', async () => {
   test.each([
     ['header', (bytes) => bytes.fill(0xff, 0, 100)],
     ['schema page', (bytes) => bytes.fill(0xff, 100, 4096)],
-    ['last page', (bytes) => bytes.fill(0xff, -4096)],
+    ['table page', (image) => image.fill(0xff, 4096, 8192)],
   ])('a file with a damaged %s is set aside, and the sessions are indexed again', async (_part, damageFile) => {
     const { app, openConnection, isSetAside } = await createFixture(damageFile);
     const { id, sampleCount } = await app.recordSession(2000);

@@ -128,8 +128,7 @@ describe('recovery', () => {
     isFailing = true;
     app.services.recorder.startRecording();
     await app.clock.runFor(2000);
-    await app.services.sessionLibrary.shareRecording(await app.services.recorder.stopRecording());
-    expect(parseSrt(app.readText(app.sharedItems[0].filePath)).timeMs).toHaveLength(20);
+    expect(parseSrt(await app.shareText(await app.services.recorder.stopRecording())).timeMs).toHaveLength(20);
     expect((await app.relaunchApp()).services.sessions.listSessions(2)).toMatchObject([{ sampleCount: 20 }]);
   });
 
@@ -137,7 +136,7 @@ describe('recovery', () => {
     const app = await createTestApp();
     const session = await app.recordSession(3000);
     const { services } = await app.relaunchApp({ database: await createMemoryDatabase() });
-    expect(services.sessions.listSessions(2)).toEqual([{ ...session, vehicleId: null }]);
+    expect(services.sessions.listSessions(2)).toEqual([session]);
   });
 });
 

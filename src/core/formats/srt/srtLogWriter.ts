@@ -1,12 +1,12 @@
 import { PUBLIC_CHANNELS } from '../../telemetry/channels';
 import { ABSENT_VALUES } from '../../telemetry/latestValues';
+import { getLapEndMs, type Lap } from '../../telemetry/lap';
 import { createChannelInterpolator } from '../../telemetry/logInterpolation';
 import { SAMPLE_INTERVAL_MS, type GnssFix } from '../../telemetry/sample';
-import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
+import { findFloorIndex, type FixColumns, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { createFixSchedule } from '../fixSchedule';
 import { createRunningLapFinder } from '../lapRecord';
 import type { TextDocument } from '../textDocument';
-import { assignRecordBlocks } from './srtLapRewriter';
 import { createSrtFormatter } from './srtWriter';
 
 /** A little over one block, so that 10 Hz fixes with jitter all get a block. */
@@ -24,6 +24,20 @@ function getFix(fixes: FixColumns, index: number): GnssFix {
     accuracyM: getValue(fixes.accuracyM),
     source: 'external',
   };
+}
+
+/** A record goes in the first free block after its lap's end, or in an earlier one where the file ends too soon. */
+function assignRecordBlocks(blockTimesMs: ArrayLike<number>, laps: readonly Lap[]): Map<number, Lap> {
+  let blockIndex = -1;
+  return new Map(
+    [...laps]
+      .sort((first, second) => getLapEndMs(first) - getLapEndMs(second) || first.index - second.index)
+      .map((lap, lapIndex) => {
+        const dueIndex = Math.max(blockIndex, findFloorIndex(blockTimesMs, getLapEndMs(lap))) + 1;
+        blockIndex = Math.min(dueIndex, blockTimesMs.length - laps.length + lapIndex);
+        return [blockIndex, lap];
+      }),
+  );
 }
 
 /** Resamples a log's channels to 100 ms blocks. Positions are not resampled: each keeps its time in `fix_age_ms`. */

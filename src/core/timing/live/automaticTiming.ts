@@ -18,13 +18,6 @@ import type { Track, TrackRepository } from '../tracks/track';
 import { createLiveDelta } from './liveDelta';
 import { NO_DELTA, type LiveDeltaState } from './liveDeltaState';
 
-/** What live timing found during a recording, in recording time. */
-export interface LiveResult {
-  timing: GateTiming | null;
-  /** The first START, or Infinity. */
-  manualStartMs: number;
-}
-
 /** Times laps from the fixes, on the monotonic clock, and passes them to the lap timer. No press affects it. */
 export interface AutomaticTiming {
   deltaStore: ReadonlyStore<LiveDeltaState>;
@@ -36,7 +29,6 @@ export interface AutomaticTiming {
   timeRecording: () => Unsubscribe;
   /** Later recordings are timed at this gate alone. */
   setFixedGate: (gate: GatePlacement) => void;
-  takeLiveResult: (sessionId: string) => LiveResult | undefined;
 }
 
 interface AutomaticTimingDependencies {
@@ -121,6 +113,5 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
       return references.acquire();
     },
     setFixedGate: (gate) => (fixedGate = gate),
-    takeLiveResult: () => undefined,
   };
 }

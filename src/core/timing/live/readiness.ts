@@ -1,5 +1,5 @@
 import type { LocationPermission } from '../../gnss/ports';
-import { MIN_FREE_BYTES_TO_START } from '../../recording/recorder';
+import { MIN_FREE_BYTES_TO_START } from '../../recording/freeSpace';
 import type { PowerStatus } from '../../runtime/devicePorts';
 
 const LOW_BATTERY_LEVEL = 0.2;

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { ID_PATTERN } from '../../runtime/documents';
 import type { Subscribe } from '../../runtime/subscription';
-import type { GeoPoint } from '../../telemetry/geodesy';
-import type { GatePlacement, Lap } from '../../telemetry/lap';
+import { measureDistanceM, wrapAngleDeg, type GeoPoint } from '../../telemetry/geodesy';
+import type { GatePlacement } from '../../telemetry/lap';
 import { getPlacementAtDistance, type LapPath } from '../paths/lapPath';
 import { locatePlacement, MAX_LINE_OFFSET_M } from '../paths/pathMatcher';
 
@@ -72,30 +72,20 @@ export function getTimingVersion({ gate, finishGate }: TrackGates): string {
     .join(';');
 }
 
-export interface PersonalBest extends Lap {
-  sessionId: string;
-}
-
-/** Every method throws on a database error. */
+/** A write throws, and changes nothing, when it fails. A track keeps its identity until it is written. */
 export interface TrackRepository {
-  /** Gives the track a numbered name. */
-  insertTrack: (gate: GatePlacement, shape: TrackShape) => Track;
-  renameTrack: (trackId: string, name: string) => void;
-  /** Stores the gate, and queues each of the track's sessions for retiming, in one transaction. */
-  updateGate: (trackId: string, gate: GatePlacement) => void;
-  /** The ids of the sessions that still have the laps of an earlier gate, newest first. */
-  listRetimingQueue: () => string[];
-  removeFromRetimingQueue: (sessionId: string) => void;
-  findTrack: (trackId: string) => Track | null;
-  /** The tracks whose gate is within `rangeM` of `point` on both axes, oldest first. */
+  /** Gives the track an id and a numbered name. */
+  insertTrack: (draft: TrackDraft) => Track;
+  /** Inserts or replaces. */
+  saveTrack: (track: Track) => void;
+  updateTrack: (trackId: string, patch: Partial<Omit<Track, 'id'>>) => void;
+  deleteTrack: (trackId: string) => void;
+  findTrack: (trackId: string | null) => Track | null;
+  listTracks: () => Track[];
+  /** The tracks whose gate is within `rangeM` of `point`. */
   listNearbyTracks: (point: GeoPoint, rangeM: number) => Track[];
-  /**
-   * The shortest `timed` gate-to-gate lap that this phone recorded with the vehicle. Imported and manual laps do not
-   * count. A session that was rebuilt from its file has no vehicle, and counts for each.
-   */
-  findPersonalBest: (trackId: string, vehicleId: string | null) => PersonalBest | null;
-  /** Fires after each change to a track. */
-  onChange: Subscribe<void>;
+  /** Fires with the track's id after each write. */
+  onChange: Subscribe<string>;
 }
 
 export function buildTrackShape(path: LapPath): TrackShape {
@@ -114,4 +104,13 @@ export function isLapOfTrack(path: LapPath, { lengthM, centerline }: TrackShape)
     (checkpoint) => locatePlacement(path, checkpoint).offsetM > MAX_LINE_OFFSET_M,
   );
   return missedCheckpoints.length <= MAX_MISSED_CHECKPOINT_COUNT;
+}
+
+/** True when the two are one track in one direction, wherever their gates are. */
+export function isSameTrack(first: Track, second: Track): boolean {
+  if (Math.abs(first.lengthM / second.lengthM - 1) > MAX_LENGTH_ERROR_FRACTION) return false;
+  const maxDistanceM = second.lengthM / second.centerline.length + MAX_LINE_OFFSET_M;
+  const isNear = (point: GatePlacement, other: GatePlacement): boolean =>
+    measureDistanceM(point, other) <= maxDistanceM && Math.abs(wrapAngleDeg(point.headingDeg - other.headingDeg)) < 90;
+  return first.centerline.every((point) => second.centerline.some((other) => isNear(point, other)));
 }

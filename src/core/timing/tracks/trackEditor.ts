@@ -1,62 +1,45 @@
-import type { SessionRepository } from '../../recording/session';
+import type { SessionPatch } from '../../recording/sessionDocument';
 import { sessionNameSchema } from '../../recording/sessionFiles';
-import type { Logger } from '../../runtime/logger';
-import { createTaskQueue } from '../../runtime/taskQueue';
+import type { Clock } from '../../runtime/clock';
+import { runInSteps } from '../../runtime/computation';
 import type { GatePlacement } from '../../telemetry/lap';
-import type { TrackRepository } from './track';
-import type { SessionTiming } from './sessionTiming';
+import type { EstimatedLog } from '../../telemetry/trajectory';
+import { findOrDetectTrack } from './findOrDetectTrack';
+import type { Track, TrackRepository } from './track';
 
 export const trackNameSchema = sessionNameSchema;
 
-type ReportProgress = (fraction: number) => void;
-
-/** The rider's actions on a saved track. */
+/** The rider's actions on a track. The indexer then derives the track's other sessions in the background. */
 export interface TrackEditor {
   renameTrack: (trackId: string, name: string) => void;
-  /** Saves the gate and retimes the track's sessions. Rejects when one failed; that one stays in the queue. */
-  moveGate: (trackId: string, gate: GatePlacement, onProgress?: ReportProgress) => Promise<void>;
-  /** Retimes the sessions that a kill or an error left in the queue. Call at launch. Never rejects. */
-  resumeRetiming: () => Promise<void>;
+  /** Moves the gate of the session's track, or saves a track with it. `noLap` changes nothing. */
+  placeGate: (sessionId: string, gate: GatePlacement) => Promise<'lapsChanged' | 'lapsUnchanged' | 'noLap'>;
 }
 
 interface TrackEditorDependencies {
-  sessions: SessionRepository;
+  clock: Clock;
   tracks: TrackRepository;
-  sessionTiming: SessionTiming;
-  logger: Logger;
+  loadSession: (sessionId: string) => Promise<{ log: EstimatedLog; track: Track | null }>;
+  editSession: (sessionId: string, patch: SessionPatch) => Promise<{ log: EstimatedLog }>;
 }
 
-export function createTrackEditor({ sessions, tracks, sessionTiming, logger }: TrackEditorDependencies): TrackEditor {
-  // One run at a time, so that an earlier run cannot dequeue a session that a later gate has queued again.
-  const enqueueTask = createTaskQueue();
+const formatLapTimes = ({ laps }: EstimatedLog): string => laps.map(({ durationMs }) => durationMs).join();
 
-  async function retimeQueuedSessions(onProgress?: ReportProgress): Promise<void> {
-    const sessionIds = tracks.listRetimingQueue();
-    const failedIds: string[] = [];
-    for (const [index, sessionId] of sessionIds.entries()) {
-      onProgress?.(index / sessionIds.length);
-      try {
-        const track = tracks.findTrack(sessions.findSession(sessionId)?.trackId ?? '');
-        if (track !== null) await sessionTiming.retimeSession(sessionId, track.gate);
-        tracks.removeFromRetimingQueue(sessionId);
-      } catch (error) {
-        failedIds.push(sessionId);
-        logger.error(`Retiming session ${sessionId} failed`, error);
-      }
-    }
-    if (failedIds.length > 0) throw new Error(`Sessions ${failedIds.join(', ')} were not retimed`);
-  }
-
+export function createTrackEditor({ clock, tracks, loadSession, editSession }: TrackEditorDependencies): TrackEditor {
   return {
-    renameTrack: (trackId, name) => tracks.renameTrack(trackId, trackNameSchema.parse(name)),
-    moveGate: (trackId, gate, onProgress) =>
-      enqueueTask('retiming', () => {
-        tracks.updateGate(trackId, gate);
-        return retimeQueuedSessions(onProgress);
-      }),
-    resumeRetiming: () =>
-      enqueueTask('retiming', () => retimeQueuedSessions()).catch((error: unknown) =>
-        logger.error('Resuming the retiming queue failed', error),
-      ),
+    renameTrack: (trackId, name) =>
+      tracks.updateTrack(trackId, { name: trackNameSchema.parse(name), isConfirmed: true }),
+    async placeGate(sessionId, gate) {
+      const { log, track } = await loadSession(sessionId);
+      const found =
+        track === null
+          ? await runInSteps(findOrDetectTrack(log, tracks.listTracks(), { gate, finishGate: null }), clock)
+          : { track };
+      if (found === null) return 'noLap';
+      const trackId = ('track' in found ? found.track : tracks.insertTrack(found.draft)).id;
+      tracks.updateTrack(trackId, { gate, isConfirmed: true });
+      const edited = await editSession(sessionId, { trackId });
+      return formatLapTimes(edited.log) === formatLapTimes(log) ? 'lapsUnchanged' : 'lapsChanged';
+    },
   };
 }

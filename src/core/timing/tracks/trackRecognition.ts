@@ -1,8 +1,7 @@
 import { getLapEndMs, isWholeLap, type Lap } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
-import { buildLapPath, getPlacementAtDistance, type LapPath, type PathFixes } from '../paths/lapPath';
-import { buildTrackShape, isLapOfTrack, type Track, type TrackRepository } from './track';
+import { buildLapPath, type LapPath, type PathFixes } from '../paths/lapPath';
 
 function hasGap({ timeMs }: PathFixes, lap: Lap): boolean {
   const endIndex = findFloorIndex(timeMs, getLapEndMs(lap));
@@ -21,14 +20,4 @@ export function buildTypicalLapPath(fixes: PathFixes, laps: readonly Lap[]): Lap
   );
   const path = candidates.length === 0 ? null : buildLapPath(fixes, candidates[candidates.length >> 1]);
   return path !== null && path.lengthM > 0 ? path : null;
-}
-
-/** Returns the saved track that `path` is a lap of. An unknown one is saved, with its gate at the path's start. */
-export function findOrInsertTrack(
-  tracks: TrackRepository,
-  path: LapPath,
-  gate = getPlacementAtDistance(path, 0),
-): Track {
-  const savedTrack = tracks.listNearbyTracks(gate, path.lengthM / 2).find((track) => isLapOfTrack(path, track));
-  return savedTrack ?? tracks.insertTrack(gate, buildTrackShape(path));
 }

@@ -1,6 +1,6 @@
-import { getErrorMessage } from '../../core/runtime/errors';
-import type { FileStore } from '../../core/runtime/fileStore';
-import type { SqlDatabase } from '../../storage/sqlDatabase';
+import { getErrorMessage } from '../core/runtime/errors';
+import type { FileStore } from '../core/runtime/fileStore';
+import type { SqlDatabase } from './sqlDatabase';
 
 export const DATABASE_FILE_NAME = 'index.sqlite';
 
@@ -19,7 +19,7 @@ function isCorrupt(database: SqlDatabase): boolean {
   }
 }
 
-/** Renames a corrupt database and opens an empty one, which the services fill again from the recordings. */
+/** Renames a corrupt database and opens an empty one, which the services fill again from the files. */
 export function openIntactDatabase(fileStore: FileStore, openConnection: () => SqlConnection): SqlDatabase {
   const connection = openConnection();
   if (!isCorrupt(connection)) return connection;

@@ -1,0 +1,35 @@
+import type { ShareSheet } from '../runtime/devicePorts';
+import { replaceFile, type FileStore, type FileWriter } from '../runtime/fileStore';
+import { assertSpaceForFile } from './freeSpace';
+import type { Session } from './session';
+import { buildSharedFileName, getSessionCacheDirectory } from './sessionFiles';
+import type { SessionStore } from './sessionStore';
+
+export interface SharedCopy {
+  /** Includes its dot. */
+  extension: string;
+  mimeType: string;
+  writeContent: (writer: FileWriter) => Promise<void>;
+}
+
+/** Writes a file named after the session into its cache directory, and opens the share sheet. */
+export type ShareCopy = (session: Session, copy: SharedCopy) => Promise<void>;
+
+interface SharedCopyDependencies {
+  fileStore: FileStore;
+  shareSheet: ShareSheet;
+  sessionStore: SessionStore;
+}
+
+export function createCopySharer({ fileStore, shareSheet, sessionStore }: SharedCopyDependencies): ShareCopy {
+  return async (session, { extension, mimeType, writeContent }) => {
+    // A copy is at most about as large as the recording.
+    if (sessionStore.openSessionIds.size > 0) assertSpaceForFile(fileStore, session.fileSizeBytes);
+    const copyPath = `${getSessionCacheDirectory(session.id)}/${buildSharedFileName(session.name, extension)}`;
+    await sessionStore.enqueueTask(session.id, () => {
+      if (sessionStore.readDocument(session.id) === null) throw new Error(`Session ${session.id} does not exist`);
+      return replaceFile(fileStore, copyPath, writeContent);
+    });
+    await shareSheet.shareFile(copyPath, mimeType);
+  };
+}

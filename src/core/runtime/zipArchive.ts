@@ -1,0 +1,196 @@
+import { Inflate, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+
+import type { Clock } from './clock';
+import { CodedError, getErrorMessage } from './errors';
+import type { FileReader, FileWriter, ReadableFile } from './fileStore';
+
+/** Without the ZIP64 extension, which fflate does not write. */
+const MAX_ARCHIVE_BYTES = 0xffff_ffff;
+const MAX_ENTRY_COUNT = 0xffff;
+const MAX_DIRECTORY_BYTES = 16_000_000;
+/** Each takes under three frames on a phone. Deflate expands a chunk at most 1,032 times. */
+const CHUNK_BYTES = { deflate: 32 * 1024, inflate: 8 * 1024, skip: 1024 * 1024 } as const;
+
+const END_RECORD = { signature: 0x06054b50, sizeBytes: 22, maxCommentBytes: 0xffff } as const;
+const DIRECTORY_HEADER = { signature: 0x02014b50, sizeBytes: 46 } as const;
+const LOCAL_HEADER = { signature: 0x04034b50, sizeBytes: 30 } as const;
+const STORED_METHOD = 0;
+
+export class ArchiveError extends CodedError<'damaged' | 'tooLarge'> {}
+
+export interface ZipEntry {
+  path: string;
+  sizeBytes: number;
+  compressedBytes: number;
+  offsetBytes: number;
+  method: number;
+  crc: number;
+}
+
+interface ArchiveOptions {
+  clock: Pick<Clock, 'yieldToEventLoop'>;
+  /** Receives the count of uncompressed bytes since its last call. It can throw to cancel. */
+  onBytes: (byteCount: number) => void;
+}
+
+/** Streams `files` into a ZIP archive, in constant memory. */
+export async function writeZipArchive(
+  writer: FileWriter,
+  files: Iterable<Pick<ReadableFile, 'openReader'> & { path: string }>,
+  { clock, onBytes, modifiedEpochMs }: ArchiveOptions & { modifiedEpochMs: number },
+): Promise<void> {
+  let [archiveBytes, entryCount] = [0, 0];
+  const zip = new Zip((error, chunk) => {
+    if (error !== null) throw error;
+    if ((archiveBytes += chunk.length) > MAX_ARCHIVE_BYTES || entryCount > MAX_ENTRY_COUNT)
+      throw new ArchiveError('tooLarge', `the archive exceeds ${MAX_ARCHIVE_BYTES} bytes or ${MAX_ENTRY_COUNT} files`);
+    writer.writeBytes(chunk);
+  });
+  for (const { path, openReader } of files) {
+    const entry = Object.assign(new ZipDeflate(path, { level: 1 }), { mtime: modifiedEpochMs });
+    const reader = openReader();
+    try {
+      entryCount++;
+      zip.add(entry);
+      for (let chunk; (chunk = reader.readBytes(CHUNK_BYTES.deflate)).length > 0;) {
+        entry.push(chunk);
+        onBytes(chunk.length);
+        await clock.yieldToEventLoop();
+      }
+      entry.push(new Uint8Array(0), true);
+    } finally {
+      reader.close();
+    }
+  }
+  zip.end();
+}
+
+/** Returns a function that reads a range. The ranges must ascend, and lie within the file. */
+function createRangeReader(reader: FileReader): (offsetBytes: number, byteCount: number) => Uint8Array {
+  let positionBytes = 0;
+  function readChunk(maxByteCount: number): Uint8Array {
+    const chunk = reader.readBytes(maxByteCount);
+    if (chunk.length === 0) throw new ArchiveError('damaged', `the archive ends early, at byte ${positionBytes}`);
+    positionBytes += chunk.length;
+    return chunk;
+  }
+  return (offsetBytes, byteCount) => {
+    if (offsetBytes < positionBytes) throw new ArchiveError('damaged', `two entries overlap at byte ${offsetBytes}`);
+    while (positionBytes < offsetBytes) readChunk(Math.min(CHUNK_BYTES.skip, offsetBytes - positionBytes));
+    const bytes = new Uint8Array(byteCount);
+    for (let index = 0; index < byteCount; index = positionBytes - offsetBytes)
+      bytes.set(readChunk(byteCount - index), index);
+    return bytes;
+  };
+}
+
+function readRange({ openReader }: ReadableFile, offsetBytes: number, byteCount: number): DataView {
+  const reader = openReader();
+  try {
+    return new DataView(createRangeReader(reader)(offsetBytes, byteCount).buffer);
+  } finally {
+    reader.close();
+  }
+}
+
+function readCentralDirectory(file: ReadableFile): { directory: DataView; entryCount: number } {
+  const tailBytes = Math.min(file.sizeBytes, END_RECORD.sizeBytes + END_RECORD.maxCommentBytes);
+  const tail = readRange(file, file.sizeBytes - tailBytes, tailBytes);
+  let offset = tailBytes - END_RECORD.sizeBytes;
+  while (offset >= 0 && tail.getUint32(offset, true) !== END_RECORD.signature) offset--;
+  if (offset < 0) throw new ArchiveError('damaged', 'the file is not a ZIP archive, or is truncated');
+  const directoryBytes = tail.getUint32(offset + 12, true);
+  if (directoryBytes > MAX_DIRECTORY_BYTES)
+    throw new ArchiveError('tooLarge', `the archive's directory exceeds ${MAX_DIRECTORY_BYTES} bytes`);
+  const directory = readRange(file, tail.getUint32(offset + 16, true), directoryBytes);
+  return { directory, entryCount: tail.getUint16(offset + 10, true) };
+}
+
+/**
+ * Lists the entries in file order. fflate's streaming reader is not used: it finds an entry's end by searching the
+ * compressed data for a signature, which also occurs there by chance, and it verifies no checksum.
+ */
+export function listZipEntries(file: ReadableFile): ZipEntry[] {
+  const { directory, entryCount } = readCentralDirectory(file);
+  const getUint16 = (offset: number): number => directory.getUint16(offset, true);
+  const getUint32 = (offset: number): number => directory.getUint32(offset, true);
+  const entries: ZipEntry[] = [];
+  let offset = 0;
+  while (
+    offset + DIRECTORY_HEADER.sizeBytes <= directory.byteLength &&
+    getUint32(offset) === DIRECTORY_HEADER.signature
+  ) {
+    const pathOffset = offset + DIRECTORY_HEADER.sizeBytes;
+    const pathEndOffset = pathOffset + getUint16(offset + 28);
+    entries.push({
+      path: new TextDecoder().decode(new Uint8Array(directory.buffer).subarray(pathOffset, pathEndOffset)),
+      method: getUint16(offset + 10),
+      crc: getUint32(offset + 16),
+      compressedBytes: getUint32(offset + 20),
+      sizeBytes: getUint32(offset + 24),
+      offsetBytes: getUint32(offset + 42),
+    });
+    offset = pathEndOffset + getUint16(offset + 30) + getUint16(offset + 32);
+  }
+  if (entries.length !== entryCount || offset !== directory.byteLength)
+    throw new ArchiveError('damaged', `the archive's directory has ${entries.length} whole entries of ${entryCount}`);
+  return entries.sort((first, second) => first.offsetBytes - second.offsetBytes);
+}
+
+/** Returns a function that takes an entry's compressed chunks, and returns their content. It verifies size and CRC. */
+function createEntryDecoder(entry: ZipEntry): (chunk: Uint8Array, isFinal: boolean) => Uint8Array[] {
+  const checksum = Object.assign(new ZipPassThrough(entry.path), { ondata: () => undefined });
+  let outputChunks: Uint8Array[] = [];
+  const inflate = entry.method === STORED_METHOD ? null : new Inflate((chunk) => outputChunks.push(chunk));
+  return (chunk, isFinal) => {
+    outputChunks = inflate === null ? [chunk] : [];
+    try {
+      inflate?.push(chunk, isFinal);
+    } catch (error) {
+      throw new ArchiveError('damaged', `${entry.path} cannot be decompressed: ${getErrorMessage(error)}`);
+    }
+    for (const outputChunk of outputChunks) checksum.push(outputChunk);
+    if (isFinal) checksum.push(new Uint8Array(0), true);
+    if (checksum.size > entry.sizeBytes || (isFinal && checksum.crc >>> 0 !== entry.crc))
+      throw new ArchiveError('damaged', `${entry.path} does not match its size and checksum`);
+    return outputChunks;
+  };
+}
+
+/** Streams each of `entries`, which are in file order, to its own writer. */
+export async function extractZipEntries(
+  file: ReadableFile,
+  entries: readonly ZipEntry[],
+  { clock, onBytes, openWriter }: ArchiveOptions & { openWriter: (entry: ZipEntry) => FileWriter },
+): Promise<void> {
+  const reader = file.openReader();
+  const readBytes = createRangeReader(reader);
+  let writer: FileWriter | undefined;
+  try {
+    for (const entry of entries) {
+      const header = new DataView(readBytes(entry.offsetBytes, LOCAL_HEADER.sizeBytes).buffer);
+      const pathOffset = entry.offsetBytes + LOCAL_HEADER.sizeBytes;
+      const pathBytes = readBytes(pathOffset, header.getUint16(26, true));
+      if (header.getUint32(0, true) !== LOCAL_HEADER.signature || new TextDecoder().decode(pathBytes) !== entry.path)
+        throw new ArchiveError('damaged', `the header of ${entry.path} does not match the archive's directory`);
+      let offset = pathOffset + pathBytes.length + header.getUint16(28, true);
+      const endOffset = offset + entry.compressedBytes;
+      const decodeChunk = createEntryDecoder(entry);
+      writer = openWriter(entry);
+      do {
+        const chunk = readBytes(offset, Math.min(CHUNK_BYTES.inflate, endOffset - offset));
+        offset += chunk.length;
+        for (const bytes of decodeChunk(chunk, offset === endOffset)) {
+          writer.writeBytes(bytes);
+          onBytes(bytes.length);
+        }
+        await clock.yieldToEventLoop();
+      } while (offset < endOffset);
+      writer.close();
+      writer = undefined;
+    }
+  } finally {
+    writer?.close();
+    reader.close();
+  }
+}

@@ -1,0 +1,100 @@
+import { decode, encode, ExtensionCodec } from '@msgpack/msgpack';
+
+import type { SessionDocument } from '../recording/sessionDocument';
+import { assertSpaceForFile } from '../recording/freeSpace';
+import {
+  FIX_LOG_FILE_NAME,
+  getSessionCacheDirectory,
+  getSessionDirectory,
+  getSessionFilePath,
+} from '../recording/sessionFiles';
+import type { Clock } from '../runtime/clock';
+import { runInSteps, scaleProgress, type ReportProgress } from '../runtime/computation';
+import { readWholeFile, replaceFile, type FileStore } from '../runtime/fileStore';
+import type { Logger } from '../runtime/logger';
+import type { TelemetryLog } from '../telemetry/telemetryLog';
+import type { EstimatedLog } from '../telemetry/trajectory';
+import { estimateLog } from '../trajectory/estimateLog';
+import { readMeasurements, type Measurements } from './measurements';
+
+/** Increment it when a reader, the estimator or lap timing changes its result. Every session is then derived again. */
+export const DERIVATION_VERSION = 1;
+
+/** The open session, and the one that it is compared with. */
+const MEMORY_ENTRY_COUNT = 2;
+
+/** A type's index is its code in the file. MessagePack has its own type for Uint8Array. */
+const ARRAY_TYPES = [Float64Array, Float32Array, Int32Array];
+const extensionCodec = new ExtensionCodec();
+ARRAY_TYPES.forEach((ArrayType, type) =>
+  extensionCodec.register({
+    type,
+    encode: (value) =>
+      value instanceof ArrayType ? new Uint8Array(value.buffer, value.byteOffset, value.byteLength) : null,
+    decode: (bytes) => new ArrayType(bytes.slice().buffer),
+  }),
+);
+
+export type Estimate = Measurements<EstimatedLog>;
+/** `parsedLog` replaces reading the measurements, for a caller that has just read them. */
+export type LoadEstimate = (
+  document: SessionDocument,
+  onProgress?: ReportProgress,
+  parsedLog?: TelemetryLog,
+) => Promise<Estimate>;
+
+interface CacheEntry extends Estimate {
+  key: string;
+}
+
+interface EstimateCacheDependencies {
+  clock: Clock;
+  fileStore: FileStore;
+  logger: Logger;
+}
+
+/** Returns a function that takes a session's estimate from memory, else from the cache, else from its measurements. */
+export function createEstimateLoader({ clock, fileStore, logger }: EstimateCacheDependencies): LoadEstimate {
+  let recentEntries: CacheEntry[] = [];
+
+  function readCacheFile(cachePath: string, key: string): CacheEntry | null {
+    try {
+      if (fileStore.getFileSize(cachePath) === null) return null;
+      const entry = decode(readWholeFile(fileStore, cachePath), { extensionCodec }) as CacheEntry;
+      return entry.key === key ? entry : null;
+    } catch (error) {
+      logger.warn(`Reading ${cachePath} failed`, error);
+      return null;
+    }
+  }
+
+  async function writeCacheFile(cachePath: string, entry: CacheEntry): Promise<void> {
+    try {
+      const bytes = encode(entry, { extensionCodec, ignoreUndefined: true });
+      assertSpaceForFile(fileStore, bytes.length);
+      await replaceFile(fileStore, cachePath, (writer) => Promise.resolve(writer.writeBytes(bytes)));
+    } catch (error) {
+      logger.warn(`Writing ${cachePath} failed`, error);
+    }
+  }
+
+  return async ({ id, fileName, startedAt, utcOffsetMin }, onProgress, parsedLog) => {
+    const sizesBytes = [fileName, FIX_LOG_FILE_NAME].map((name) => fileStore.getFileSize(getSessionFilePath(id, name)));
+    const key = [DERIVATION_VERSION, id, startedAt, utcOffsetMin, ...sizesBytes].join();
+    const cachePath = `${getSessionCacheDirectory(id)}/estimate.msgpack`;
+    let entry = recentEntries.find((recentEntry) => recentEntry.key === key) ?? readCacheFile(cachePath, key);
+    if (entry === null) {
+      const readOptions = { clock, fileStore, onProgress: scaleProgress(onProgress, 0, 0.4) };
+      const { log, isDamaged } = parsedLog
+        ? { log: parsedLog, isDamaged: false }
+        : await readMeasurements(getSessionDirectory(id), fileName, readOptions);
+      const estimation = estimateLog({ ...log, startEpochMs: Date.parse(startedAt), utcOffsetMin });
+      entry = { key, isDamaged, log: await runInSteps(estimation, clock, scaleProgress(onProgress, 0.4, 1)) };
+      // A restore can repair the measurements without changing their size.
+      if (isDamaged) return entry;
+      await writeCacheFile(cachePath, entry);
+    }
+    recentEntries = [...new Set([entry, ...recentEntries])].slice(0, MEMORY_ENTRY_COUNT);
+    return entry;
+  };
+}

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+
+import type { SessionRepository } from '../recording/session';
+import { SESSIONS_DIRECTORY } from '../recording/sessionFiles';
+import type { SessionStore } from '../recording/sessionStore';
+import type { Clock } from '../runtime/clock';
+import type { ReportProgress } from '../runtime/computation';
+import { ID_PATTERN } from '../runtime/documents';
+import type { FileStore } from '../runtime/fileStore';
+import type { Logger } from '../runtime/logger';
+import type { SettingsGroup } from '../runtime/settings';
+import type { Unsubscribe } from '../runtime/subscription';
+import type { TrackRepository } from '../timing/tracks/track';
+import { getInputVersion, MissingSessionError, type IndexSession } from './sessionIndexer';
+
+/** A new database has no such group, which is how its loss is detected without listing the sessions at each launch. */
+export const indexStatusSchema = z.object({ isComplete: z.boolean().default(false) });
+
+/** Keeps the rows current in the background. No method rejects: the next launch repeats what failed. */
+export interface IndexUpdater {
+  /** Call at launch. Resolves to the ids of the recordings that a kill interrupted, once those are indexed. */
+  recoverSessions: () => Promise<string[]>;
+  /** Indexes each session whose row is missing or outdated. It runs by itself after a change to a track. */
+  updateIndex: (onProgress?: ReportProgress) => Promise<void>;
+  dispose: Unsubscribe;
+}
+
+interface IndexUpdaterDependencies {
+  clock: Clock;
+  fileStore: FileStore;
+  sessionStore: SessionStore;
+  sessions: SessionRepository;
+  tracks: TrackRepository;
+  indexSession: IndexSession;
+  indexStatus: SettingsGroup<z.infer<typeof indexStatusSchema>>;
+  logger: Logger;
+}
+
+export function createIndexUpdater(dependencies: IndexUpdaterDependencies): IndexUpdater {
+  const { clock, fileStore, sessionStore, sessions, tracks, indexSession, indexStatus, logger } = dependencies;
+  let lastUpdate = Promise.resolve();
+  let isDisposed = false;
+
+  async function indexSessions(sessionIds: string[], onProgress?: ReportProgress): Promise<void> {
+    for (const [index, sessionId] of sessionIds.entries()) {
+      if (isDisposed) return;
+      await indexSession(sessionId, (fraction) => onProgress?.((index + fraction) / sessionIds.length)).catch(
+        (error: unknown) => {
+          if (!(error instanceof MissingSessionError)) logger.error(`Indexing session ${sessionId} failed`, error);
+        },
+      );
+      await clock.yieldToEventLoop();
+    }
+  }
+
+  function listIdsWithoutRow(): string[] {
+    if (indexStatus.store.getState().isComplete) return [];
+    const sessionIds = fileStore.listDirectory(SESSIONS_DIRECTORY).filter((id) => ID_PATTERN.test(id));
+    return sessionIds
+      .filter((id) => sessions.findSession(id) === null)
+      .sort()
+      .reverse();
+  }
+
+  async function indexOutdatedSessions(onProgress?: ReportProgress): Promise<void> {
+    await clock.yieldToEventLoop();
+    if (isDisposed) return;
+    const outdatedIds = sessions
+      .listInputVersions()
+      .filter(({ trackId, inputVersion }) => inputVersion !== getInputVersion(tracks.findTrack(trackId)))
+      .map(({ id }) => id);
+    await indexSessions(
+      [...new Set([...sessionStore.listMarkedIds(), ...listIdsWithoutRow(), ...outdatedIds])],
+      onProgress,
+    );
+    if (!indexStatus.store.getState().isComplete && listIdsWithoutRow().length === 0)
+      indexStatus.updateValues({ isComplete: true });
+  }
+
+  const updateIndex: IndexUpdater['updateIndex'] = (onProgress) =>
+    (lastUpdate = lastUpdate
+      .then(() => indexOutdatedSessions(onProgress))
+      .catch((error: unknown) => logger.error('Updating the index failed', error)));
+
+  function isInterruptedRecording(sessionId: string): boolean {
+    try {
+      const document = sessionStore.readDocument(sessionId);
+      return document?.state === 'recording' && document.origin === 'recorded';
+    } catch {
+      return false;
+    }
+  }
+
+  const unsubscribe = tracks.onChange(() => void updateIndex());
+  return {
+    async recoverSessions() {
+      const interruptedIds = sessionStore.listMarkedIds().filter(isInterruptedRecording);
+      await indexSessions(interruptedIds);
+      void updateIndex();
+      return interruptedIds;
+    },
+    updateIndex,
+    dispose() {
+      isDisposed = true;
+      unsubscribe();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import type { SessionRepository } from '../core/recording/session';
+import { createSessionStore, type SessionStore } from '../core/recording/sessionStore';
+import { createCopySharer, type ShareCopy } from '../core/recording/sharedCopies';
+import { openDocumentCollection } from '../core/runtime/documents';
+import { createEstimateLoader } from '../core/sessions/estimateCache';
+import { createIndexUpdater, indexStatusSchema, type IndexUpdater } from '../core/sessions/indexUpdater';
+import { createSessionIndexer } from '../core/sessions/sessionIndexer';
+import { createSessionLibrary, type SessionLibrary } from '../core/sessions/sessionLibrary';
+import { trackSchema, type TrackRepository } from '../core/timing/tracks/track';
+import { createTrackRepository, TRACKS_DIRECTORY } from '../core/timing/tracks/trackRepository';
+import { createSessionRepository } from '../storage/sessionRepository';
+import type { BasePorts, BaseServices } from './baseServices';
+
+export interface SessionServices {
+  sessions: SessionRepository;
+  tracks: TrackRepository;
+  sessionStore: SessionStore;
+  sessionLibrary: SessionLibrary;
+  indexUpdater: IndexUpdater;
+  shareCopy: ShareCopy;
+}
+
+export function createSessionServices(
+  { clock, createId, database, fileStore, shareSheet }: BasePorts,
+  { logger, vehicles, openSettings, addDisposers }: BaseServices,
+): SessionServices {
+  const sessions = createSessionRepository(database);
+  const tracks = createTrackRepository(
+    openDocumentCollection({ fileStore, logger }, TRACKS_DIRECTORY, trackSchema),
+    createId,
+  );
+  const sessionStore = createSessionStore({ fileStore, sessions, vehicles, logger });
+  const loadEstimate = createEstimateLoader({ clock, fileStore, logger });
+  const indexSession = createSessionIndexer({ clock, fileStore, sessionStore, sessions, tracks, loadEstimate, logger });
+  const indexStatus = openSettings('indexStatus', indexStatusSchema);
+  const indexUpdater = createIndexUpdater({
+    clock,
+    fileStore,
+    sessionStore,
+    sessions,
+    tracks,
+    indexSession,
+    indexStatus,
+    logger,
+  });
+  addDisposers(indexUpdater.dispose);
+  return {
+    sessions,
+    tracks,
+    sessionStore,
+    sessionLibrary: createSessionLibrary({ clock, createId, fileStore, sessionStore, loadEstimate, indexSession }),
+    indexUpdater,
+    shareCopy: createCopySharer({ fileStore, shareSheet, sessionStore }),
+  };
+}
