@@ -1,9 +1,8 @@
 import { createLocalProjection, type GeoPoint } from '../telemetry/geodesy';
 import { MAX_FIX_GAP_MS } from '../telemetry/sample';
 import type { Color, DisplayList, DrawCommand, Rect } from './displayList';
+import { fitMap } from './fitMap';
 
-/** A smaller extent is GPS drift, which is not magnified into a track. */
-const MIN_EXTENT_M = 60;
 /** Closer points add nothing visible. */
 const MIN_POINT_DISTANCE_PX = 1.5;
 
@@ -25,25 +24,15 @@ export interface MapProjection {
 /** Centers `path`, which must have a point, in `bounds` at the largest scale that fits. */
 export function fitMapProjection({ latitudeDeg, longitudeDeg }: GeoPath, bounds: Rect): MapProjection {
   const local = createLocalProjection({ latitudeDeg: latitudeDeg[0], longitudeDeg: longitudeDeg[0] });
-  let [minEastM, maxEastM, minNorthM, maxNorthM] = [0, 0, 0, 0];
-  for (let index = 1; index < latitudeDeg.length; index++) {
-    const eastM = local.getEastM(longitudeDeg[index]);
-    const northM = local.getNorthM(latitudeDeg[index]);
-    minEastM = Math.min(minEastM, eastM);
-    maxEastM = Math.max(maxEastM, eastM);
-    minNorthM = Math.min(minNorthM, northM);
-    maxNorthM = Math.max(maxNorthM, northM);
-  }
-  const pixelsPerMeter = Math.min(
-    bounds.width / Math.max(maxEastM - minEastM, MIN_EXTENT_M),
-    bounds.height / Math.max(maxNorthM - minNorthM, MIN_EXTENT_M),
-  );
-  const originX = bounds.x + bounds.width / 2 - ((minEastM + maxEastM) / 2) * pixelsPerMeter;
-  const originY = bounds.y + bounds.height / 2 + ((minNorthM + maxNorthM) / 2) * pixelsPerMeter;
+  const line = {
+    eastM: Float64Array.from(longitudeDeg).map(local.getEastM),
+    northM: Float64Array.from(latitudeDeg).map(local.getNorthM),
+  };
+  const { getX, getY, getPosition, pixelsPerMeter } = fitMap(line, bounds);
   return {
-    getX: (longitude) => originX + local.getEastM(longitude) * pixelsPerMeter,
-    getY: (latitude) => originY - local.getNorthM(latitude) * pixelsPerMeter,
-    getGeoPoint: (x, y) => local.getGeoPoint((x - originX) / pixelsPerMeter, (originY - y) / pixelsPerMeter),
+    getX: (longitude) => getX(local.getEastM(longitude), 0),
+    getY: (latitude) => getY(0, local.getNorthM(latitude)),
+    getGeoPoint: (x, y) => local.getGeoPoint(...getPosition(x, y)),
     pixelsPerMeter,
   };
 }

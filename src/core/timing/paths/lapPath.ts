@@ -1,3 +1,4 @@
+import { clampValue } from '../../runtime/clampValue';
 import { computeHeadingDeg, createLocalProjection, type LocalProjection } from '../../telemetry/geodesy';
 import type { GatePlacement, LapInterval } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
@@ -6,20 +7,24 @@ import { KMH_PER_MPS } from '../../telemetry/units';
 
 /** At 1 g, a chord of this duration is within 5 cm of the true path. */
 const POINT_INTERVAL_MS = 200;
+/** The ends of a closed path are at most this far apart: a distance plus a fraction of its length. */
+const MAX_END_SEPARATION = { distanceM: 25, lengthFraction: 0.01 } as const;
 
 /** The part of `FixColumns` that a path needs. */
 export type PathFixes = Record<'timeMs' | 'latitudeDeg' | 'longitudeDeg' | 'speedKmh', ArrayLike<number>>;
 
+export type PlanarLine = Record<'eastM' | 'northM', Float64Array>;
+
 /** A lap's line, at equal time intervals from its exact start to its exact end. */
-export interface LapPath {
+export interface LapPath extends PlanarLine {
   projection: LocalProjection;
-  eastM: Float64Array;
-  northM: Float64Array;
   /** From the lap's start. Never decreases. */
   distanceM: Float64Array;
   elapsedMs: Float64Array;
   lengthM: number;
   durationMs: number;
+  /** False for a path that ends away from its start. */
+  isClosed: boolean;
 }
 
 type Velocity = [eastMps: number, northMps: number];
@@ -46,7 +51,11 @@ export function computeCurveOffsetM(
   return fraction * (1 - fraction) * ((1 - fraction) * (startTangentM - chordM) - fraction * (endTangentM - chordM));
 }
 
-function fillPositions({ projection, eastM, northM, elapsedMs }: LapPath, fixes: PathFixes, startMs: number): void {
+function fillPositions(
+  { projection, eastM, northM, elapsedMs }: PlanarLine & Pick<LapPath, 'projection' | 'elapsedMs'>,
+  fixes: PathFixes,
+  startMs: number,
+): void {
   const { timeMs, latitudeDeg, longitudeDeg } = fixes;
   const { getEastM, getNorthM } = projection;
   const lastFixIndex = timeMs.length - 2;
@@ -86,18 +95,46 @@ export function buildLapPath(
   if (!(fixes.timeMs[firstIndex + 1] <= startMs + durationMs)) return null;
   const origin = { latitudeDeg: fixes.latitudeDeg[firstIndex], longitudeDeg: fixes.longitudeDeg[firstIndex] };
   const segmentCount = Math.ceil(durationMs / POINT_INTERVAL_MS);
-  const [eastM, northM, distanceM, elapsedMs] = Array.from({ length: 4 }, () => new Float64Array(segmentCount + 1));
+  const [eastM, northM, elapsedMs] = Array.from({ length: 3 }, () => new Float64Array(segmentCount + 1));
   for (let index = 1; index <= segmentCount; index++) elapsedMs[index] = (index * durationMs) / segmentCount;
-  const columns = { eastM, northM, distanceM, elapsedMs };
-  const path = { projection: projection ?? createLocalProjection(origin), ...columns, lengthM: 0, durationMs };
-  fillPositions(path, fixes, startMs);
-  for (let index = 1; index <= segmentCount; index++) {
+  const line = { projection: projection ?? createLocalProjection(origin), eastM, northM, elapsedMs };
+  fillPositions(line, fixes, startMs);
+  return measureLine(line, line.projection, elapsedMs);
+}
+
+/** Adds the distances to a line of at least two points. Without `elapsedMs`, every time is 0. */
+export function measureLine(
+  { eastM, northM }: PlanarLine,
+  projection: LocalProjection,
+  elapsedMs: Float64Array = new Float64Array(eastM.length),
+): LapPath {
+  const lastIndex = eastM.length - 1;
+  const distanceM = new Float64Array(eastM.length);
+  for (let index = 1; index <= lastIndex; index++) {
     const stepEastM = eastM[index] - eastM[index - 1];
     const stepNorthM = northM[index] - northM[index - 1];
     distanceM[index] = distanceM[index - 1] + Math.sqrt(stepEastM * stepEastM + stepNorthM * stepNorthM);
   }
-  path.lengthM = distanceM[segmentCount];
-  return path;
+  const lengthM = distanceM[lastIndex];
+  const isClosed =
+    Math.hypot(eastM[lastIndex] - eastM[0], northM[lastIndex] - northM[0]) <
+    Math.min(lengthM / 2, MAX_END_SEPARATION.distanceM + MAX_END_SEPARATION.lengthFraction * lengthM);
+  return { projection, eastM, northM, distanceM, elapsedMs, lengthM, durationMs: elapsedMs[lastIndex], isClosed };
+}
+
+/** The equivalent distance within one lap of a closed path. An open path clamps it. */
+export function wrapDistanceM({ lengthM, isClosed }: LapPath, distanceM: number): number {
+  return isClosed ? distanceM - lengthM * Math.floor(distanceM / lengthM) : clampValue(distanceM, 0, lengthM);
+}
+
+/** `stepCount` equal steps over `lengthM` from `startM`, without times. A closed path continues past its end. */
+export function resamplePath(path: LapPath, stepCount: number, startM = 0, lengthM = path.lengthM): LapPath {
+  const [eastM, northM] = [path.eastM, path.northM].map((column) =>
+    new Float64Array(stepCount + 1).map((_, index) =>
+      interpolateAtDistance(path, column, wrapDistanceM(path, startM + (index * lengthM) / stepCount)),
+    ),
+  );
+  return measureLine({ eastM, northM }, path.projection);
 }
 
 /** The index of the point that starts the segment containing `distanceM`. */

@@ -2,20 +2,20 @@ import type { GatePlacement } from '../../telemetry/lap';
 import { RAD_PER_DEG } from '../../telemetry/units';
 import { findSegmentIndex, type LapPath } from './lapPath';
 
-/** A position further than this from a lap's line is not on the same piece of track. */
+/** A position further than this from a lap's line is not on the same section of track. */
 export const MAX_LINE_OFFSET_M = 30;
 
 /** A search of the whole path picks the wrong section where a track crosses or approaches itself. */
 const WINDOW_HALF_LENGTH_M = 30;
 /** Weighs the squared distance from the expected point against the squared offset, to keep to one leg of a hairpin. */
 const CONTINUITY_WEIGHT = 0.1;
-/** The matched distance advances by the ridden distance, give or take this fraction of it. */
+/** The matched distance advances by the ridden distance, plus or minus this fraction of it. */
 const MAX_CORRECTION_FRACTION = 0.35;
-/** A followed match can run this far past its segment. Otherwise it would stick where the lap's end misses its start. */
+/** A followed match can run this far past its segment. Otherwise it would stall where the lap's end misses its start. */
 const MAX_OVERRUN_M = 5;
 const MIN_HEADING_COSINE = Math.cos(60 * RAD_PER_DEG);
 
-/** Matches positions, in `path.projection`, to a reference lap, which it treats as a closed loop. Allocates nothing. */
+/** Matches positions, in `path.projection`, to a reference path. Allocates nothing. */
 export class PathMatcher {
   /** Along the path. It is not wrapped: it exceeds `path.lengthM` after the end, and is negative before the start. */
   distanceM: number;
@@ -54,11 +54,11 @@ export class PathMatcher {
     halfLengthM: number,
     continuityWeight: number,
   ): number {
-    const { eastM, northM, distanceM, lengthM } = this.path;
+    const { eastM, northM, distanceM, lengthM, isClosed } = this.path;
     const segmentCount = distanceM.length - 1;
     const headingEast = Math.sin(headingDeg * RAD_PER_DEG);
     const headingNorth = Math.cos(headingDeg * RAD_PER_DEG);
-    let loopStartM = Math.floor((centerM - halfLengthM) / lengthM) * lengthM;
+    let loopStartM = isClosed ? Math.floor((centerM - halfLengthM) / lengthM) * lengthM : 0;
     let index = findSegmentIndex(this.path, centerM - halfLengthM - loopStartM);
     const maxOverrunM = continuityWeight > 0 ? MAX_OVERRUN_M : 0;
     let bestCost = Infinity;
@@ -84,6 +84,7 @@ export class PathMatcher {
         }
       }
       if (++index === segmentCount) {
+        if (!isClosed) break;
         index = 0;
         loopStartM += lengthM;
       }
