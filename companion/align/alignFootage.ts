@@ -1,87 +1,93 @@
+import { scaleProgress } from '../../src/core/runtime/computation';
+import type { EstimatedLog } from '../../src/core/telemetry/trajectory';
 import type { Footage } from '../video/footage';
-import { clipRange } from '../video/timeRange';
-import type { Alignment, CodeReading, Observations, SyncLog } from './alignment';
-import { coversTickInterval, listCodeSequences } from './codeSyncPoints';
-import { getOffsetMs } from './fitCandidate';
-import { selectProbableFlashes } from './flashSyncPoints';
-import { matchObservations } from './matchObservations';
-import { scanFootage, type ScanOptions } from './scanFootage';
+import { readGoProGps } from '../video/goProGps';
+import { decodeLumaFrames } from '../video/lumaFrames';
+import type { Alignment } from './alignment';
+import { matchGps } from './matchGps';
+import { buildCameraMotion, matchPicture, type CameraMotion } from './matchPicture';
+import { createMotionTracker } from './motionTracker';
+import { scanFootage } from './scanFootage';
+import { buildSessionMotion } from './signals';
+import { matchSyncScreen, searchSyncScreen, SPARSE_CODE_INTERVAL_MS, type AlignOptions } from './syncScreenSearch';
 
-/** Three frames of any two seconds, each at another phase of the code's 100 ms. */
-const SPARSE_CODE_INTERVAL_MS = 625;
-const DENSE_CODE_INTERVAL_MS = 25;
 /** Shorter footage is decoded whole at once. */
-const MIN_KEYFRAME_SCAN_DURATION_MS = 120_000;
-/** Keyframes that are further apart can miss a code. Cameras write one or two a second. */
-const MAX_KEYFRAME_INTERVAL_MS = 1200;
-/** A logged flash is looked for when a code was read within this time of it. */
-const MAX_CODE_TO_FLASH_MS = 30_000;
-const FLASH_SCAN_MARGIN_MS = 1500;
-const MAX_DENSE_SCAN_COUNT = 4;
+const MIN_SAMPLED_DURATION_MS = 300_000;
+const WINDOW_COUNT = 8;
+const WINDOW_DURATION_MS = 24_000;
+/** A flash and the motion can differ by this much, because a phone's GPS lags. */
+const MAX_DISAGREEMENT_MS = 2000;
 
-type AlignOptions = Pick<ScanOptions, 'signal' | 'onProgress'>;
-type Interval = [startMs: number, endMs: number];
+/** With `isExhaustive`, long footage is decoded whole when samples of it give no certain result. */
+export type Aligner = (log: EstimatedLog, isExhaustive: boolean) => Promise<Alignment>;
 
-async function scanIntervals(footage: Footage, intervals: Interval[], options: ScanOptions): Promise<Observations> {
-  const observations: Observations = { pulses: [], codes: [] };
-  for (const range of intervals.flatMap((interval) => clipRange(footage, ...interval) ?? [])) {
-    const { pulses, codes } = await scanFootage(footage, { ...options, range });
-    observations.pulses.push(...pulses);
-    observations.codes.push(...codes);
+function memoizeResult<Result>(computeResult: () => Promise<Result>): () => Promise<Result> {
+  let result: Promise<Result> | undefined;
+  return () => (result ??= computeResult());
+}
+
+async function sampleCameraMotion(footage: Footage, { signal, onProgress }: AlignOptions): Promise<CameraMotion> {
+  const tracker = createMotionTracker(footage);
+  for (let index = 0; index < WINDOW_COUNT; index++) {
+    const startMs = ((index + 0.5) * footage.durationMs) / WINDOW_COUNT - WINDOW_DURATION_MS / 2;
+    await decodeLumaFrames(footage, [tracker.output], { range: { startMs, durationMs: WINDOW_DURATION_MS }, signal });
+    onProgress?.((index + 1) / WINDOW_COUNT);
   }
-  return observations;
+  return buildCameraMotion(tracker.finishSteps());
 }
 
-function buildFlashInterval(onsetMs: number): Interval {
-  return [onsetMs - FLASH_SCAN_MARGIN_MS, onsetMs + FLASH_SCAN_MARGIN_MS];
+/** The Sync screen is the more exact. The motion says which flash was filmed, and overrules a flash that is none. */
+function combineAlignments(bySyncScreen: Alignment, byMotion: Alignment | null): Alignment {
+  const { status, candidates } = bySyncScreen;
+  if (byMotion?.status !== 'aligned') {
+    return byMotion !== null && (status === 'noFlashFound' || status === 'noFlashLogged') ? byMotion : bySyncScreen;
+  }
+  if (candidates.some(({ method }) => method !== 'flash')) return { ...bySyncScreen, signal: byMotion.signal };
+  const confirmed = candidates.find(
+    ({ offsetMs }) => Math.abs(offsetMs - byMotion.candidates[0].offsetMs) <= MAX_DISAGREEMENT_MS,
+  );
+  return confirmed === undefined ? byMotion : { ...byMotion, candidates: [confirmed] };
 }
 
-function predictFlashIntervals(codes: readonly CodeReading[], log: SyncLog): Interval[] {
-  const readings = listCodeSequences(codes, log.startEpochMs).flat();
-  return log.flashTimesMs.flatMap((flashMs) => {
-    const reading = readings.find(({ telemetryMs }) => Math.abs(telemetryMs - flashMs) <= MAX_CODE_TO_FLASH_MS);
-    return reading === undefined ? [] : [buildFlashInterval(flashMs - getOffsetMs(reading))];
+/** Tries the Sync screen, the camera's GPS and the picture. What does not depend on the session is decoded once. */
+export function createAligner(footage: Footage, options: AlignOptions = {}): Aligner {
+  // A damaged GPMF track leaves the other methods.
+  const getCameraGps = memoizeResult(() => readGoProGps(footage).catch(() => null));
+  const getSampledMotion = memoizeResult(() =>
+    sampleCameraMotion(footage, { ...options, onProgress: scaleProgress(options.onProgress, 0, 0.7) }),
+  );
+  const getFullScan = memoizeResult(async () => {
+    const tracker = createMotionTracker(footage);
+    const observations = await scanFootage(footage, { ...options, codeIntervalMs: SPARSE_CODE_INTERVAL_MS }, [tracker.output]);
+    return { observations, motion: buildCameraMotion(tracker.finishSteps()) };
   });
+
+  return async (log, isExhaustive) => {
+    const cameraGps = await getCameraGps();
+    const byGps = cameraGps && matchGps(cameraGps.log, log);
+    const sessionMotion = buildSessionMotion(log);
+    async function matchMotion(getMotion: () => CameraMotion | Promise<CameraMotion>): Promise<Alignment | null> {
+      if (byGps?.status === 'aligned') return byGps;
+      const byPicture = matchPicture(await getMotion(), sessionMotion, log, footage);
+      return byPicture?.status === 'aligned' ? byPicture : (byGps ?? byPicture);
+    }
+
+    if (footage.durationMs >= MIN_SAMPLED_DURATION_MS || byGps?.status === 'aligned') {
+      const byMotion = await matchMotion(getSampledMotion);
+      const mapping = byMotion?.status === 'aligned' ? byMotion.candidates[0] : null;
+      if (mapping === null && !isExhaustive) return byMotion ?? { status: 'noFlashFound', candidates: [], warnings: [] };
+      const searchOptions = { ...options, onProgress: scaleProgress(options.onProgress, 0.7, 1) };
+      const observations = await searchSyncScreen(log, footage, mapping, searchOptions);
+      if (observations !== null) {
+        return combineAlignments(await matchSyncScreen(observations, log, footage, options), byMotion);
+      }
+    }
+    const { observations, motion } = await getFullScan();
+    return combineAlignments(await matchSyncScreen(observations, log, footage, options), await matchMotion(() => motion));
+  };
 }
 
-/** Decodes only the keyframes, and then the flashes that their codes predict. Null when that could miss evidence. */
-async function scanByKeyframes(log: SyncLog, footage: Footage, options: AlignOptions): Promise<Observations | null> {
-  if (footage.durationMs < MIN_KEYFRAME_SCAN_DURATION_MS) return null;
-  const scanOptions = { signal: options.signal, codeIntervalMs: SPARSE_CODE_INTERVAL_MS };
-  const { codes, searchedFrameCount } = await scanFootage(footage, {
-    ...options,
-    ...scanOptions,
-    isKeyframesOnly: true,
-  });
-  if (codes.length === 0 || footage.durationMs / searchedFrameCount > MAX_KEYFRAME_INTERVAL_MS) return null;
-  const atFlashes = await scanIntervals(footage, predictFlashIntervals(codes, log), scanOptions);
-  return { pulses: atFlashes.pulses, codes: [...codes, ...atFlashes.codes] };
-}
-
-/** Where reading the code in every frame can refine the offset, or identify the flash that was filmed. */
-function listUncertainIntervals({ pulses, codes }: Observations, alignment: Alignment, log: SyncLog): Interval[] {
-  const { status, candidates, warnings } = alignment;
-  const sequences = listCodeSequences(codes, log.startEpochMs);
-  const isConclusive = status === 'aligned' && warnings.length === 0 && candidates[0].method !== 'qr';
-  // With several sequences, the drift can depend on the codes.
-  if (isConclusive && sequences.length < 2) return [];
-  if (codes.length === 0) return selectProbableFlashes(pulses).map(({ onsetMs }) => buildFlashInterval(onsetMs));
-  return sequences
-    .filter((sequence) => !coversTickInterval(sequence))
-    .map(([{ videoMs }]) => [videoMs - SPARSE_CODE_INTERVAL_MS, videoMs + SPARSE_CODE_INTERVAL_MS]);
-}
-
-/** `onProgress` starts again from 0 when the keyframes were not enough. */
-export async function alignFootage(log: SyncLog, footage: Footage, options: AlignOptions = {}): Promise<Alignment> {
-  const observations =
-    (await scanByKeyframes(log, footage, options)) ??
-    (await scanFootage(footage, { ...options, codeIntervalMs: SPARSE_CODE_INTERVAL_MS }));
-  const intervals = listUncertainIntervals(observations, matchObservations(observations, log, footage), log);
-  // The first and the last decide the drift.
-  intervals.splice(MAX_DENSE_SCAN_COUNT / 2, intervals.length - MAX_DENSE_SCAN_COUNT);
-  const dense = await scanIntervals(footage, intervals, {
-    signal: options.signal,
-    codeIntervalMs: DENSE_CODE_INTERVAL_MS,
-  });
-  return matchObservations({ ...observations, codes: [...observations.codes, ...dense.codes] }, log, footage);
+/** `onProgress` starts again from 0 when the samples were not enough. */
+export function alignFootage(log: EstimatedLog, footage: Footage, options?: AlignOptions): Promise<Alignment> {
+  return createAligner(footage, options)(log, true);
 }

@@ -1,9 +1,13 @@
 import type { SyncCode } from '../../src/core/recording/syncCode';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
+import type { VideoProperties } from '../video/probe';
 import type { Pulse } from './flashDetector';
+import type { Signal } from './signals';
 import type { TimeMapping } from './timeMapping';
 
-/** What alignment needs of a telemetry file. */
+export type VideoClock = Pick<VideoProperties, 'durationMs' | 'creationEpochMs'>;
+
+/** What matching the Sync screen needs of a telemetry file. */
 export type SyncLog = Pick<TelemetryLog, 'startEpochMs' | 'utcOffsetMin' | 'flashTimesMs'>;
 
 export interface CodeReading extends SyncCode {
@@ -24,13 +28,15 @@ export type SyncPoint = { videoMs: number; telemetryMs: number } & (
 );
 
 export interface Candidate extends TimeMapping {
-  method: 'flash' | 'qr' | 'qr+flash';
-  /** In order of time. */
+  method: 'flash' | 'qr' | 'qr+flash' | 'gps' | 'motion';
+  /** In order of time. Empty without the Sync screen. */
   evidence: SyncPoint[];
+  /** Of the footage's signal with the session's, for `gps` and `motion`. */
+  correlation?: number;
 }
 
 export type AlignmentStatus =
-  'aligned' | 'ambiguous' | 'discontinuous' | 'noFlashFound' | 'noFlashLogged' | 'otherRecording' | 'speedChanged';
+  'aligned' | 'ambiguous' | 'doubtful' | 'discontinuous' | 'noFlashFound' | 'noFlashLogged' | 'otherRecording' | 'speedChanged';
 
 export interface Alignment {
   status: AlignmentStatus;
@@ -38,6 +44,18 @@ export interface Alignment {
   candidates: Candidate[];
   /** Sentences for the user. */
   warnings: string[];
+  /** What was measured in the footage, in footage time. */
+  signal?: { kind: 'speed' | 'panRate'; values: Signal };
+}
+
+/** A camera writes UTC or local time, at the start or at the end of the video. This takes the closest reading. */
+export function rankByCameraClock(candidates: readonly Candidate[], log: SyncLog, { creationEpochMs, durationMs }: VideoClock): Candidate[] {
+  const zoneMs = (log.utcOffsetMin ?? 0) * 60_000;
+  function computeErrorMs({ offsetMs }: Candidate): number {
+    const errorMs = (creationEpochMs ?? NaN) - (log.startEpochMs ?? NaN) - offsetMs;
+    return Math.min(...[0, zoneMs, durationMs, zoneMs + durationMs].map((shiftMs) => Math.abs(errorMs - shiftMs)));
+  }
+  return candidates.toSorted((a, b) => computeErrorMs(a) - computeErrorMs(b) || 0);
 }
 
 export function getSyncPointName(evidence: SyncPoint): string {

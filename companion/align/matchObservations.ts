@@ -1,6 +1,5 @@
 import { formatDuration } from '../../src/core/telemetry/formatting';
-import type { VideoProperties } from '../video/probe';
-import type { Alignment, AlignmentStatus, Candidate, SyncPoint, Observations, SyncLog } from './alignment';
+import { rankByCameraClock, type Alignment, type AlignmentStatus, type Candidate, type SyncPoint, type Observations, type SyncLog, type VideoClock } from './alignment';
 import { isSpeedChanged, listCodeSequences, selectMinLatencyReadings } from './codeSyncPoints';
 import { fitCandidate, isConsistent } from './fitCandidate';
 import type { Pulse } from './flashDetector';
@@ -10,18 +9,8 @@ const CODE_TOLERANCE_MS = 200;
 /** Offsets that differ by less than this are not a flash interval apart, so they indicate lost frames. */
 const MAX_DISCONTINUITY_MS = 10_000;
 
-type Video = Pick<VideoProperties, 'durationMs' | 'creationEpochMs'>;
-
 function buildFailure(status: AlignmentStatus, candidates: Candidate[] = []): Alignment {
   return { status, candidates, warnings: [] };
-}
-
-/** A camera writes UTC or local time, at the start or at the end of the video. This takes the closest reading. */
-function computeClockErrorMs({ offsetMs }: Candidate, log: SyncLog, { creationEpochMs, durationMs }: Video): number {
-  if (creationEpochMs === null || log.startEpochMs === null) return Math.abs(offsetMs);
-  const errorMs = creationEpochMs - log.startEpochMs - offsetMs;
-  const zoneMs = (log.utcOffsetMin ?? 0) * 60_000;
-  return Math.min(...[0, zoneMs, durationMs, zoneMs + durationMs].map((shiftMs) => Math.abs(errorMs - shiftMs)));
 }
 
 /** A flash that `match` leaves unexplained in both the footage and the file, with a slightly different offset. */
@@ -33,7 +22,7 @@ function findDisplacedFlash(match: readonly SyncPoint[], pairings: readonly Sync
   );
 }
 
-function buildSuccess(match: readonly SyncPoint[], pairings: readonly SyncPoint[], video: Video): Alignment {
+function buildSuccess(match: readonly SyncPoint[], pairings: readonly SyncPoint[], video: VideoClock): Alignment {
   const warnings: string[] = [];
   const displacedFlash = findDisplacedFlash(match, pairings);
   if (displacedFlash !== undefined) {
@@ -46,7 +35,7 @@ function buildSuccess(match: readonly SyncPoint[], pairings: readonly SyncPoint[
   return { status: 'aligned', candidates: [fitCandidate(match, video.durationMs)], warnings };
 }
 
-function matchCodes(readings: readonly SyncPoint[], pulses: readonly Pulse[], log: SyncLog, video: Video): Alignment {
+function matchCodes(readings: readonly SyncPoint[], pulses: readonly Pulse[], log: SyncLog, video: VideoClock): Alignment {
   const segments: SyncPoint[][] = [];
   readings.forEach((reading, index) => {
     if (index === 0 || !isConsistent(reading, readings[index - 1], CODE_TOLERANCE_MS)) segments.push([]);
@@ -64,7 +53,7 @@ function matchCodes(readings: readonly SyncPoint[], pulses: readonly Pulse[], lo
   );
 }
 
-function matchFlashes(pulses: readonly Pulse[], log: SyncLog, video: Video): Alignment {
+function matchFlashes(pulses: readonly Pulse[], log: SyncLog, video: VideoClock): Alignment {
   const flashes = selectProbableFlashes(pulses);
   if (flashes.length === 0) return buildFailure('noFlashFound');
   if (log.flashTimesMs.length === 0) return buildFailure('noFlashLogged');
@@ -75,12 +64,12 @@ function matchFlashes(pulses: readonly Pulse[], log: SyncLog, video: Video): Ali
   const isDiscontinuous = displacedMatches.length > 0;
   const candidates = (isDiscontinuous ? displacedMatches : matches)
     .map((match) => fitCandidate(match, video.durationMs))
-    .sort((a, b) => computeClockErrorMs(a, log, video) - computeClockErrorMs(b, log, video));
-  return buildFailure(isDiscontinuous ? 'discontinuous' : 'ambiguous', candidates);
+    .sort((a, b) => Math.abs(a.offsetMs) - Math.abs(b.offsetMs));
+  return buildFailure(isDiscontinuous ? 'discontinuous' : 'ambiguous', rankByCameraClock(candidates, log, video));
 }
 
 /** Codes say which flash is which. Without them, an offset is accepted only when no other explains as many flashes. */
-export function matchObservations({ pulses, codes }: Observations, log: SyncLog, video: Video): Alignment {
+export function matchObservations({ pulses, codes }: Observations, log: SyncLog, video: VideoClock): Alignment {
   if (codes.length === 0) return matchFlashes(pulses, log, video);
   const sequences = listCodeSequences(codes, log.startEpochMs);
   if (sequences.length === 0) return buildFailure('otherRecording');

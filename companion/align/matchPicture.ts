@@ -1,4 +1,5 @@
 import { clampValue } from '../../src/core/runtime/clampValue';
+import { rankByCameraClock, type Alignment, type Candidate, type SyncLog, type VideoClock } from './alignment';
 import { solveNormalEquations } from './frameMotion';
 import type { MotionStep } from './motionTracker';
 import {
@@ -16,6 +17,14 @@ const MIN_PEAK_CORRELATION = 0.6;
 /** How far the roll axis can be from the frame's center, in lengths of its long side. */
 const MAX_ROLL_AXIS_OFFSET = 0.25;
 const SEGMENT_SAMPLE_COUNT = 10_000 / SIGNAL_INTERVAL_MS;
+/** From a fisheye to a field of view of 35°, in lengths of the frame's long side. */
+const FOCAL_LENGTH_RANGE = [0.2, 1.6];
+const MAX_CANDIDATE_RESIDUAL = 0.35;
+const MAX_CANDIDATE_COUNT = 4;
+/** The bounds of a match that is applied without a question. */
+const CERTAIN_FIT = { maxPanResidual: 0.08, maxSpreadMs: 95, minTurnCount: 1.7, minDurationMs: 35_000, minCostRatio: 4 };
+/** Another session cannot keep pace for this long, so longer footage may have twice the residual and the spread. */
+const MULTIPLE_LAP_SPAN_MS = 480_000;
 
 /** Smoothed like the rates of a SessionMotion. */
 export interface CameraMotion {
@@ -36,6 +45,9 @@ export interface PictureFit {
   spreadMs: number;
   /** The effective number of segments that have a turn. */
   turnCount: number;
+  /** Of the footage that was compared, and from its first sample to its last. */
+  durationMs: number;
+  spanMs: number;
 }
 
 interface Regression {
@@ -141,6 +153,10 @@ function measureSpread(fits: Regression[], indexes: number[]): Pick<PictureFit, 
   };
 }
 
+function getCost({ panResidual, rollResidual }: PictureFit): number {
+  return panResidual * rollResidual;
+}
+
 /** The offsets at which the session's turns resemble the camera's, the best first. */
 export function listPictureFits(camera: CameraMotion, session: SessionMotion): PictureFit[] {
   const knownIndexes = listKnownIndexes(camera.rollRateRad);
@@ -155,8 +171,39 @@ export function listPictureFits(camera: CameraMotion, session: SessionMotion): P
       panResidual: panFit.residualFraction,
       rollResidual: rollFit.residualFraction,
       focalLength: panFit.coefficients[0] + panFit.coefficients[1],
+      durationMs: indexes.length * SIGNAL_INTERVAL_MS,
+      spanMs: (indexes[indexes.length - 1] - indexes[0]) * SIGNAL_INTERVAL_MS,
       ...measureSpread([panFit, rollFit], indexes),
     };
   });
-  return fits.sort((a, b) => a.panResidual * a.rollResidual - b.panResidual * b.rollResidual);
+  const [minFocalLength, maxFocalLength] = FOCAL_LENGTH_RANGE;
+  return fits
+    .filter((fit) => fit.panResidual <= MAX_CANDIDATE_RESIDUAL && fit.focalLength >= minFocalLength && fit.focalLength <= maxFocalLength)
+    .sort((a, b) => getCost(a) - getCost(b));
+}
+
+function isCertainFit({ panResidual, spreadMs, turnCount, durationMs, spanMs }: PictureFit): boolean {
+  const tolerance = spanMs >= MULTIPLE_LAP_SPAN_MS && turnCount >= 2 * CERTAIN_FIT.minTurnCount ? 2 : 1;
+  return (
+    panResidual <= tolerance * CERTAIN_FIT.maxPanResidual &&
+    spreadMs <= tolerance * CERTAIN_FIT.maxSpreadMs &&
+    turnCount >= CERTAIN_FIT.minTurnCount &&
+    durationMs >= CERTAIN_FIT.minDurationMs
+  );
+}
+
+/** Null when the camera turns like no part of the session. */
+export function matchPicture(camera: CameraMotion, session: SessionMotion, log: SyncLog, video: VideoClock): Alignment | null {
+  const fits = listPictureFits(camera, session);
+  if (fits.length === 0) return null;
+  const candidates = fits
+    .filter((fit) => getCost(fit) <= CERTAIN_FIT.minCostRatio * getCost(fits[0]))
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ offsetMs, panResidual }): Candidate => ({ offsetMs, driftPpm: 0, method: 'motion', evidence: [], correlation: Math.sqrt(1 - panResidual) }));
+  return {
+    status: candidates.length > 1 ? 'ambiguous' : isCertainFit(fits[0]) ? 'aligned' : 'doubtful',
+    candidates: rankByCameraClock(candidates, log, video),
+    warnings: [],
+    signal: { kind: 'panRate', values: camera.panRate },
+  };
 }

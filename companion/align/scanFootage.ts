@@ -23,7 +23,7 @@ interface ScanResult extends Observations {
 }
 
 /** Finds sync codes and, unless only keyframes are decoded, pulses that may be flashes. */
-export async function scanFootage(footage: Footage, options: ScanOptions): Promise<ScanResult> {
+export async function scanFootage(footage: Footage, options: ScanOptions, otherOutputs: LumaOutput[] = []): Promise<ScanResult> {
   const codes: CodeReading[] = [];
   let searchedFrameCount = 0;
   const codeFrameSize = limitSize(footage.codedSize, MAX_CODE_FRAME_LONG_SIDE_PX);
@@ -50,6 +50,6 @@ export async function scanFootage(footage: Footage, options: ScanOptions): Promi
     handleFrame: (luma, timeMs) => detector.pushFrame({ luma, timeMs }),
   };
 
-  await decodeLumaFrames(footage, options.isKeyframesOnly ? [codeOutput] : [codeOutput, gridOutput], options);
+  await decodeLumaFrames(footage, options.isKeyframesOnly ? [codeOutput] : [codeOutput, gridOutput, ...otherOutputs], options);
   return { codes, pulses: detector.finishPulses(), searchedFrameCount };
 }

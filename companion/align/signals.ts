@@ -1,3 +1,4 @@
+import { clampValue } from '../../src/core/runtime/clampValue';
 import { computeHeadingDeg, createLocalProjection, wrapAngleDeg } from '../../src/core/telemetry/geodesy';
 import {
   createChannelInterpolator,
@@ -12,6 +13,10 @@ export const SIGNAL_INTERVAL_MS = 100;
 const HALF_WINDOW = 500 / SIGNAL_INTERVAL_MS;
 /** Below this speed, the course between two positions is noise. */
 const MIN_COURSE_SPEED_MPS = 1.5;
+/** A phone is about this far ahead of the rear wheel. */
+const LEVER_ARM_M = 1;
+const TIRE_SLIP_RAD_PER_MPS2 = 0.008;
+const MAX_COURSE_LEAD_S = 0.25;
 const SEARCH_SAMPLE_COUNT = 500;
 const SEARCH_LAG_STEP = 2;
 /** Closer correlation peaks are one match. */
@@ -68,10 +73,15 @@ export function buildSessionMotion(log: EstimatedLog): SessionMotion {
     speedMps[index] = Math.hypot(eastM, northM);
     return computeHeadingDeg(eastM, northM);
   });
-  const yawRateRad = courseDeg.map((_, index) => {
+  const courseRateRad = courseDeg.map((_, index) => {
     const [before, after] = [index - HALF_WINDOW, index + HALF_WINDOW];
     if (Math.min(speedMps[before], speedMps[after]) < MIN_COURSE_SPEED_MPS) return 0;
     return wrapAngleDeg(courseDeg[after] - courseDeg[before]) * RAD_PER_DEG;
+  });
+  // In a slow turn, the course of a point ahead of the rear wheel leads the heading. At speed, tire slip cancels that.
+  const yawRateRad = speedMps.map((speed, index) => {
+    const leadS = clampValue(LEVER_ARM_M / speed - TIRE_SLIP_RAD_PER_MPS2 * speed, 0, MAX_COURSE_LEAD_S);
+    return interpolateSignal(courseRateRad, index - (1000 * leadS) / SIGNAL_INTERVAL_MS);
   });
   const measuredDeg = smoothSignal(
     smoothSignal(sampleSignal(log.durationMs, createChannelInterpolator(log, 'leanDeg'))),

@@ -5,6 +5,7 @@ import { readTelemetry } from '../../src/core/formats/readTelemetry';
 import { createSrtFileReader } from '../../src/core/formats/srt/srtFileReader';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { nameFileInErrors } from '../commandLine';
+import { VIDEO_NAME_PATTERN } from '../video/chapterNames';
 import { openTelemetrySource } from './nodeFileReader';
 
 export const NODE_CLOCK = { yieldToEventLoop: (): Promise<void> => setImmediate() };
@@ -16,7 +17,8 @@ async function loadLogReader(format: InputFormat): Promise<LogReader> {
 }
 
 /** Reads any supported format, gzipped when the name ends in `.gz`. An error's message names the file and the cause. */
-function readNamedTelemetryFile(filePath: string): Promise<TelemetryFile> {
+async function readNamedTelemetryFile(filePath: string): Promise<TelemetryFile> {
+  if (VIDEO_NAME_PATTERN.test(filePath)) return (await import('../video/goProGps')).readGoProSession(filePath);
   return nameFileInErrors(filePath, () =>
     readTelemetry(openTelemetrySource(filePath), { clock: NODE_CLOCK, createLogReader: loadLogReader }),
   );

@@ -1,5 +1,6 @@
 import type { Rect } from '../../src/core/graphics/displayList';
-import { buildFootageInput, formatFfmpegTime, type Footage } from '../video/footage';
+import { formatFfmpegTime } from '../video/ffmpeg';
+import { buildFootageInput, type Footage } from '../video/footage';
 import { roundUpToFrame, type TimeRange } from '../video/timeRange';
 import type { GaugeAtlas } from './gaugeAtlas';
 import type { OutputColor } from './videoColor';

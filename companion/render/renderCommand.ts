@@ -1,12 +1,12 @@
 import path from 'node:path';
 
 import { GAUGE_IDS, type GaugeId } from '../../src/core/graphics/gauges/gauge';
-import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
+import type { EstimatedLog } from '../../src/core/telemetry/trajectory';
 import type { SpeedUnit } from '../../src/core/telemetry/units';
 import type { TimeMapping } from '../align/timeMapping';
 import { nameFileInErrors } from '../commandLine';
 import { checkOutputPath } from '../files/outputFile';
-import { readTimedLog } from '../gauges/readTimedLog';
+import { readSession } from '../files/readSession';
 import { printWarning, runTerminalTask } from '../terminalTask';
 import { openFootage, type Footage } from '../video/footage';
 import type { EncoderChoice } from './encoders';
@@ -22,7 +22,7 @@ export interface RenderCommandOptions extends EncoderChoice {
   units: SpeedUnit;
 }
 
-async function findMapping(log: TelemetryLog, footage: Footage): Promise<TimeMapping> {
+async function findMapping(log: EstimatedLog, footage: Footage): Promise<TimeMapping> {
   const { alignInTerminal, requireCandidate } = await import('../align/alignCommand');
   return requireCandidate(await alignInTerminal(log, footage), footage);
 }
@@ -36,7 +36,7 @@ export async function runRenderCommand(
   // A wrong output or lap is refused before the alignment, which can take minutes.
   await checkOutputPath(outputPath, [telemetryPath, ...videoPaths]);
   if (path.extname(outputPath) === '') throw new Error(`${outputPath}: the name needs an extension, such as .mp4`);
-  const [footage, log] = await Promise.all([openFootage(videoPaths), readTimedLog(telemetryPath)]);
+  const [footage, { log }] = await Promise.all([openFootage(videoPaths), readSession(telemetryPath)]);
   const lap =
     lapChoice === undefined ? undefined : await nameFileInErrors(telemetryPath, () => selectLap(log, lapChoice));
   footage.warnings.forEach(printWarning);

@@ -5,11 +5,11 @@ import path from 'node:path';
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '../../src/core/runtime/store';
-import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
+import type { EstimatedLog } from '../../src/core/telemetry/trajectory';
 import { alignFootage } from '../align/alignFootage';
 import type { Alignment } from '../align/alignment';
 import type { TimeMapping } from '../align/timeMapping';
-import { readTimedLog } from '../gauges/readTimedLog';
+import { readSession } from '../files/readSession';
 import { selectLap } from '../render/renderRange';
 import { renderVideo } from '../render/renderVideo';
 import { openFootage, type Footage } from '../video/footage';
@@ -20,7 +20,7 @@ import type { ExportRequest, ExportResult, ProjectState } from './protocol';
 export interface Project {
   store: ReadonlyStore<ProjectState>;
   /** These two throw when nothing is chosen. */
-  getLog: () => TelemetryLog;
+  getLog: () => EstimatedLog;
   getFootage: () => Footage;
   openTelemetry: (filePath: string) => Promise<void>;
   /** An empty list removes the footage. */
@@ -62,7 +62,7 @@ export function createProject(): Project {
     mapping: null,
     exportJob: null,
   }));
-  let telemetry: { telemetryPath: string; log: TelemetryLog } | null = null;
+  let telemetry: { telemetryPath: string; log: EstimatedLog } | null = null;
   const exportRunner = createJobRunner<ExportResult>((exportJob) => store.setState({ exportJob }));
   const alignmentRunner = createJobRunner<Alignment>((alignmentJob) => {
     const isAligned = alignmentJob?.status === 'done' && alignmentJob.result.status === 'aligned';
@@ -95,7 +95,7 @@ export function createProject(): Project {
     getLog: () => requireSelection(telemetry, 'telemetry file').log,
     getFootage,
     async openTelemetry(telemetryPath) {
-      telemetry = { telemetryPath, log: await readTimedLog(telemetryPath) };
+      telemetry = { telemetryPath, log: (await readSession(telemetryPath)).log };
       store.setState({ telemetry: describeFile(telemetryPath), mapping: null });
       startAlignment();
     },

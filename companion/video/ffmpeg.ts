@@ -11,6 +11,10 @@ const DISK_FULL_PATTERN = /No space left on device|Disk quota exceeded/;
 /** ffmpeg 5 exits with code 0 after these. */
 const WRITE_FAILURE_PATTERN = /Error (writing trailer|closing file)/;
 
+/** From version 7, ffmpeg follows the cause of a failure with these. */
+const CONSEQUENCE_PATTERN =
+  /^(Last message|Task finished|Terminating thread|Nothing was written|Could not open encoder before|Error (sending frames|opening (in|out)put file|while (opening encoder|filtering)))/;
+
 export class FfmpegError extends CodedError<'notInstalled' | 'diskFull' | 'failed'> {}
 
 export interface FfmpegPipes {
@@ -31,10 +35,14 @@ export function formatFileUrl(filePath: string): string {
   return `file:${path.resolve(filePath)}`;
 }
 
+export function formatFfmpegTime(timeMs: number): string {
+  return (timeMs / 1000).toFixed(6);
+}
+
 /** The last few distinct lines, without the component and file names that ffmpeg puts before them. */
 function summarizeErrorLog(log: string): string {
   const lines = log.split('\n').map((line) => line.replace(/^(\[.*? @ \w+\] )+|file:.*: | -- *$/g, '').trim());
-  return [...new Set(lines.filter((line) => line !== '' && !line.startsWith('Last message')))].slice(-3).join('; ');
+  return [...new Set(lines.filter((line) => line !== '' && !CONSEQUENCE_PATTERN.test(line)))].slice(-3).join('; ');
 }
 
 /**

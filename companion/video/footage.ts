@@ -1,16 +1,20 @@
-import { access } from 'node:fs/promises';
+import { access, readdir } from 'node:fs/promises';
+import path from 'node:path';
 
+import { formatDuration } from '../../src/core/telemetry/formatting';
 import { nameFileInErrors } from '../commandLine';
-import { orderChapters } from './chapterNames';
-import { formatFileUrl } from './ffmpeg';
-import { probeVideo, type VideoProperties } from './probe';
+import { findChapterPaths, orderChapters } from './chapterNames';
+import { formatFfmpegTime, formatFileUrl } from './ffmpeg';
+import { buildFileArgs, measureReadableDurationMs, probeVideo, type VideoProperties } from './probe';
 import type { TimeRange } from './timeRange';
 
-/** ffmpeg would also open text files, and playlists that name other files or URLs. */
-const CONTAINER_FORMATS = 'mov,matroska,avi,mpegts,mpeg,flv,mxf,asf,nut,ogg,yuv4mpegpipe';
+const MAX_KEYFRAME_INTERVAL_FRAME_COUNT = 320;
 
-interface Chapter extends TimeRange, Pick<VideoProperties, 'firstFrameMs'> {
+export interface Chapter extends VideoProperties {
   filePath: string;
+  startMs: number;
+  /** The file ends before its stated duration. `durationMs` is then the readable part. */
+  isTruncated: boolean;
 }
 
 /** One continuous video, in one file or in several. */
@@ -19,12 +23,8 @@ export interface Footage extends VideoProperties {
   warnings: string[];
 }
 
-export function formatFfmpegTime(timeMs: number): string {
-  return (timeMs / 1000).toFixed(6);
-}
-
-function buildFileArgs(filePath: string): string[] {
-  return ['-format_whitelist', CONTAINER_FORMATS, '-i', formatFileUrl(filePath)];
+export function listChapterPaths({ chapters }: Footage): string[] {
+  return chapters.map(({ filePath }) => filePath);
 }
 
 function buildChapterArgs(chapters: readonly Chapter[]): string[] {
@@ -38,50 +38,73 @@ function buildChapterArgs(chapters: readonly Chapter[]): string[] {
   return ['-f', 'concat', '-safe', '0', '-protocol_whitelist', 'data,file', '-i', listUrl];
 }
 
+/**
+ * A seek in a container without an index lands between keyframes, and decoding resumes at the next one. It therefore
+ * goes further back, and those frames get negative timestamps, which ffmpeg drops.
+ */
+function buildSeekArgs({ hasIndex, firstFrameMs, frameRateHz }: Footage, timeMs: number): string[] {
+  const prerollMs = hasIndex ? 0 : Math.ceil(MAX_KEYFRAME_INTERVAL_FRAME_COUNT / frameRateHz) * 1000;
+  return ['-ss', formatFfmpegTime(firstFrameMs + timeMs - prerollMs), '-itsoffset', formatFfmpegTime(-prerollMs)];
+}
+
 /** The arguments that open `range`, or all of the footage, and the footage time of ffmpeg's timestamp 0. */
 export function buildFootageInput(footage: Footage, range?: TimeRange): { args: string[]; originMs: number } {
   const { startMs, durationMs } = range ?? { startMs: 0, durationMs: footage.durationMs };
   const originMs = startMs > 0 ? startMs : -footage.firstFrameMs;
   const endMs = startMs + durationMs;
   const args = [
-    ...(startMs > 0 ? ['-ss', formatFfmpegTime(footage.firstFrameMs + startMs)] : []),
+    ...(startMs > 0 ? buildSeekArgs(footage, startMs) : []),
     ...(endMs < footage.durationMs ? ['-t', formatFfmpegTime(endMs - originMs)] : []),
     ...buildChapterArgs(footage.chapters),
   ];
   return { args, originMs };
 }
 
-function describeEncoding({ size, codec, pixelFormat, timeBase }: VideoProperties): string {
-  return `${size.width}x${size.height} ${codec} ${pixelFormat} with time base ${timeBase}`;
+function describeEncoding({ size, codec, pixelFormat, timeBase, streamIndex }: VideoProperties): string {
+  return `${size.width}x${size.height} ${codec} ${pixelFormat} in stream ${streamIndex} with time base ${timeBase}`;
 }
 
-/** Joins the files as consecutive chapters. An error's message names the file and the cause. */
+function probeChapter(filePath: string): Promise<Omit<Chapter, 'startMs'>> {
+  return nameFileInErrors(filePath, async () => {
+    const video = await probeVideo(buildFileArgs(filePath));
+    const durationMs = await measureReadableDurationMs(filePath, video);
+    return { ...video, filePath, durationMs, isTruncated: durationMs < video.durationMs };
+  });
+}
+
+/** Joins the files as consecutive chapters, up to the first damage. An error's message names the file and the cause. */
 export async function openFootage(videoPaths: readonly string[]): Promise<Footage> {
   const { filePaths, warnings } = orderChapters(videoPaths);
-  const videos = await Promise.all(
-    filePaths.map((filePath) =>
-      nameFileInErrors(filePath, () => access(filePath).then(() => probeVideo(buildFileArgs(filePath)))),
-    ),
-  );
+  for (const filePath of filePaths) await nameFileInErrors(filePath, () => access(filePath));
   const chapters: Chapter[] = [];
   let durationMs = 0;
-  for (const [index, video] of videos.entries()) {
-    const [encoding, expectedEncoding] = [video, videos[0]].map(describeEncoding);
-    if (encoding !== expectedEncoding) {
-      throw new Error(`${filePaths[index]}: ${encoding} cannot continue ${filePaths[0]}, which is ${expectedEncoding}`);
+  for (const [index, probe] of (await Promise.allSettled(filePaths.map(probeChapter))).entries()) {
+    if (probe.status === 'fulfilled') {
+      const [encoding, expectedEncoding] = [probe.value, chapters[0] ?? probe.value].map(describeEncoding);
+      if (encoding !== expectedEncoding) {
+        throw new Error(`${filePaths[index]}: ${encoding} cannot continue ${filePaths[0]}, which is ${expectedEncoding}`);
+      }
+      chapters.push({ ...probe.value, startMs: durationMs });
+      durationMs += probe.value.durationMs;
+      if (!probe.value.isTruncated) continue;
+    } else if (index === 0) {
+      throw probe.reason;
     }
-    chapters.push({
-      filePath: filePaths[index],
-      startMs: durationMs,
-      durationMs: video.durationMs,
-      firstFrameMs: video.firstFrameMs,
-    });
-    durationMs += video.durationMs;
+    const fileName = path.basename(filePaths[index]);
+    warnings.push(`The footage is incomplete: ${fileName} is damaged, so the video ends at ${formatDuration(durationMs)}.`);
+    break;
   }
   // Joining exposes the audio's priming samples, which moves the first frame.
   const { firstFrameMs } =
     chapters.length === 1
-      ? videos[0]
+      ? chapters[0]
       : await nameFileInErrors(filePaths[0], () => probeVideo(buildChapterArgs(chapters)));
-  return { ...videos[0], firstFrameMs, durationMs, chapters, warnings };
+  return { ...chapters[0], firstFrameMs, durationMs, chapters, warnings };
+}
+
+/** `filePath` and the other chapters of its video in the same directory. */
+export async function listSiblingChapterPaths(filePath: string): Promise<string[]> {
+  const directoryPath = path.dirname(filePath);
+  const names = await readdir(directoryPath).catch(() => []);
+  return findChapterPaths(filePath, names.map((name) => path.join(directoryPath, name)));
 }

@@ -1,6 +1,10 @@
 import type { Size } from '../../src/core/graphics/displayList';
-import { FfmpegError, readFfmpegOutput } from './ffmpeg';
+import { FfmpegError, formatFfmpegTime, formatFileUrl, readFfmpegOutput } from './ffmpeg';
+import type { TimeRange } from './timeRange';
 
+/** ffmpeg would also open text files, and playlists that name other files or URLs. */
+const CONTAINER_FORMATS = 'mov,matroska,avi,mpegts,mpeg,flv,mxf,asf,nut,ogg,yuv4mpegpipe';
+const END_TOLERANCE_MS = 1000;
 /** Above this, `r_frame_rate` is the time base of a variable frame rate. */
 const MAX_FRAME_RATE_HZ = 240;
 
@@ -30,7 +34,13 @@ export interface VideoProperties {
   durationMs: number;
   /** The first video frame's time in the container, whose audio can start earlier. */
   firstFrameMs: number;
-  audioStreams: { index: number; codec: string }[];
+  /** The first video frame's own timestamp. */
+  firstTimestampMs: number;
+  hasIndex: boolean;
+  streamIndex: number;
+  audioStreams: { index: number; codec: string; sampleRateHz: number }[];
+  /** A GoPro's telemetry. */
+  gpmfStreamIndex: number | null;
   /** The camera's clock, in an unknown time zone, at the start or at the end. */
   creationEpochMs: number | null;
 }
@@ -39,6 +49,8 @@ interface ProbedStream {
   index: number;
   codec_type: string;
   codec_name?: string;
+  codec_tag_string: string;
+  sample_rate?: string;
   width: number;
   height: number;
   sample_aspect_ratio?: string;
@@ -58,7 +70,11 @@ interface ProbedStream {
 
 interface ProbeOutput {
   streams: ProbedStream[];
-  format: { start_time?: string; duration?: string; tags?: { creation_time?: string } };
+  format: { format_name: string; start_time?: string; duration?: string; tags?: { creation_time?: string } };
+}
+
+export function buildFileArgs(filePath: string): string[] {
+  return ['-format_whitelist', CONTAINER_FORMATS, '-i', formatFileUrl(filePath)];
 }
 
 function parseRatio(text = ''): number {
@@ -118,9 +134,37 @@ export async function probeVideo(inputArgs: readonly string[]): Promise<VideoPro
     },
     durationMs,
     firstFrameMs: (Number(video.start_time) - Number(format.start_time)) * 1000 || 0,
-    audioStreams: streams.flatMap(({ index, codec_type: type, codec_name: codec }) =>
-      type === 'audio' && codec !== undefined ? [{ index, codec }] : [],
+    firstTimestampMs: Number(video.start_time) * 1000 || 0,
+    hasIndex: !format.format_name.startsWith('mpeg'),
+    streamIndex: video.index,
+    audioStreams: streams.flatMap(({ index, codec_type: type, codec_name: codec, sample_rate: rate }) =>
+      type === 'audio' && codec !== undefined ? [{ index, codec, sampleRateHz: Number(rate) }] : [],
     ),
+    gpmfStreamIndex: streams.find((stream) => stream.codec_tag_string === 'gpmd')?.index ?? null,
     creationEpochMs: Date.parse(format.tags?.creation_time ?? '') || null,
   };
+}
+
+export async function listPackets(inputArgs: readonly string[], streamIndex: number): Promise<TimeRange[]> {
+  const args = ['-of', 'json', '-select_streams', String(streamIndex), '-show_entries', 'packet=pts_time,dts_time,duration_time'];
+  const output = await readFfmpegOutput([...args, ...inputArgs], { program: 'ffprobe' });
+  const { packets = [] } = JSON.parse(String(output)) as { packets?: Partial<Record<string, string>>[] };
+  return packets.map((packet) => ({
+    startMs: 1000 * Number(packet.pts_time ?? packet.dts_time ?? 0),
+    durationMs: 1000 * Number(packet.duration_time ?? 0),
+  }));
+}
+
+/** Less than the stated duration when the file was copied only in part. Only such a file is read whole. */
+export async function measureReadableDurationMs(filePath: string, video: VideoProperties): Promise<number> {
+  const { durationMs, firstTimestampMs, streamIndex } = video;
+  async function findEndMs(intervalArgs: string[]): Promise<number> {
+    const packets = await listPackets([...intervalArgs, ...buildFileArgs(filePath)], streamIndex).catch(() => []);
+    return packets.reduce((endMs, packet) => Math.max(endMs, packet.startMs + packet.durationMs - firstTimestampMs), 0);
+  }
+  const minEndMs = durationMs - END_TOLERANCE_MS;
+  if ((await findEndMs(['-read_intervals', `${formatFfmpegTime(firstTimestampMs + minEndMs)}%`])) >= minEndMs) return durationMs;
+  const endMs = await findEndMs([]);
+  if (endMs === 0) throw new Error('not a readable video (no frames)');
+  return endMs < minEndMs ? endMs : durationMs;
 }

@@ -23,6 +23,7 @@ const MAX_ADJUSTMENT_MS = 500;
 
 const STATUS_TEXTS: Record<Exclude<AlignmentStatus, 'aligned'>, string> = {
   ambiguous: 'Which flash is this? The number on the phone just after the flash tells you.',
+  doubtful: 'This match is not certain. Check it before you export.',
   discontinuous: 'This video has a cut or lost frames, so no one setting fits all of it. Choose the part to match.',
   noFlashFound: 'No flash found, and no sync code. Next time, show the Sync screen to the camera for two seconds.',
   noFlashLogged: 'The video shows a flash, but this session has none. Is it the right session?',
@@ -32,6 +33,8 @@ const STATUS_TEXTS: Record<Exclude<AlignmentStatus, 'aligned'>, string> = {
 
 const METHOD_TEXTS: Record<Candidate['method'], string> = {
   flash: 'In sync, by the flash',
+  gps: 'In sync, by the camera’s GPS',
+  motion: 'In sync, by the motion in the picture',
   qr: 'In sync, by the sync code',
   'qr+flash': 'In sync, by the sync code and the flash',
 };
@@ -98,7 +101,7 @@ function AlignmentResult(
       {warnings.map((warning) => (
         <Warning key={warning} text={warning} />
       ))}
-      {shown !== undefined && (
+      {shown !== undefined && shown.evidence.length > 0 && (
         <div className="columns">
           {selectSyncPointFrames(shown.evidence, status).map((frame) => (
             <Thumbnail key={frame.timeMs} {...frame} {...props} />

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { readTimedLog } from '../../../companion/gauges/readTimedLog';
+import { readSession } from '../../../companion/files/readSession';
 import { renderVideo } from '../../../companion/render/renderVideo';
 import { openFootage } from '../../../companion/video/footage';
 import { GAUGE_IDS } from '../../../src/core/graphics/gauges/gauge';
@@ -18,7 +18,7 @@ async function renderFile(
 ) {
   const inputs = {
     telemetryPath,
-    log: await readTimedLog(telemetryPath),
+    log: (await readSession(telemetryPath)).log,
     footage: await openFootage([videoPaths].flat()),
   };
   const defaults = { gaugeIds: GAUGE_IDS, speedUnit: 'kmh', isOverlayOnly: false, preset: 'ultrafast', crf: 10 };
@@ -39,7 +39,7 @@ const getColorDistance = (pixel, color) =>
 describe('values', () => {
   test('every gauge shows what the file has at that time, and the map shows the whole ride', async () => {
     const frame = await decodeFrame(await renderFile(await writeVideo('in.mp4'), { offsetMs: 5000 }), 1440);
-    const track = (await readTimedLog(srtPath)).fixes;
+    const track = (await readSession(srtPath)).log.trajectory;
     const gauges = createGauges(frame, GAUGE_IDS, { speedUnit: 'kmh', maxRpm: 12_000, redlineRpm: 12_000, track });
     const getGaugeValues = (timeMs) => ({
       ...getValues(timeMs),

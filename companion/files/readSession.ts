@@ -1,0 +1,24 @@
+import { runInSteps } from '../../src/core/runtime/computation';
+import type { EstimatedLog } from '../../src/core/telemetry/trajectory';
+import { deriveLaps } from '../../src/core/timing/deriveLaps';
+import { NO_LAP_EDITS } from '../../src/core/timing/lapEdits';
+import { findOrDetectTrack } from '../../src/core/timing/tracks/findOrDetectTrack';
+import type { TrackDraft } from '../../src/core/timing/tracks/track';
+import { estimateLog } from '../../src/core/trajectory/estimateLog';
+import { NODE_CLOCK, readTelemetryFile } from './readTelemetryFile';
+
+export interface Session {
+  filePath: string;
+  /** `laps` and `gate` are the derived ones. */
+  log: EstimatedLog;
+  track: TrackDraft | null;
+}
+
+/** Reads a file as the app imports it on a phone without saved tracks. */
+export async function readSession(filePath: string): Promise<Session> {
+  const log = await runInSteps(estimateLog(await readTelemetryFile(filePath)), NODE_CLOCK);
+  const detection = await runInSteps(findOrDetectTrack(log, []), NODE_CLOCK);
+  const track = detection !== null && 'draft' in detection ? detection.draft : null;
+  const { method, laps, gate } = await runInSteps(deriveLaps(log, track, NO_LAP_EDITS), NODE_CLOCK);
+  return { filePath, track, log: { ...log, laps, gate, ...(method === 'gps' && { runningLaps: [] }) } };
+}
