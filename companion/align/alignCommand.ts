@@ -60,7 +60,9 @@ export async function runAlignCommand(
     const result =
       alignment.status === 'aligned' ? alignment.candidates[0] : { offsetMs: null, driftPpm: null, method: null };
     const { status, candidates } = alignment;
-    console.log(JSON.stringify({ ...result, status, candidates, warnings: [...footage.warnings, ...alignment.warnings] }));
+    console.log(
+      JSON.stringify({ ...result, status, candidates, warnings: [...footage.warnings, ...alignment.warnings] }),
+    );
   }
   const candidate = requireCandidate(alignment, footage);
   if (!json) console.log(formatCandidate(candidate));

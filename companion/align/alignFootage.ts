@@ -58,7 +58,9 @@ export function createAligner(footage: Footage, options: AlignOptions = {}): Ali
   );
   const getFullScan = memoizeResult(async () => {
     const tracker = createMotionTracker(footage);
-    const observations = await scanFootage(footage, { ...options, codeIntervalMs: SPARSE_CODE_INTERVAL_MS }, [tracker.output]);
+    const observations = await scanFootage(footage, { ...options, codeIntervalMs: SPARSE_CODE_INTERVAL_MS }, [
+      tracker.output,
+    ]);
     return { observations, motion: buildCameraMotion(tracker.finishSteps()) };
   });
 
@@ -75,7 +77,8 @@ export function createAligner(footage: Footage, options: AlignOptions = {}): Ali
     if (footage.durationMs >= MIN_SAMPLED_DURATION_MS || byGps?.status === 'aligned') {
       const byMotion = await matchMotion(getSampledMotion);
       const mapping = byMotion?.status === 'aligned' ? byMotion.candidates[0] : null;
-      if (mapping === null && !isExhaustive) return byMotion ?? { status: 'noFlashFound', candidates: [], warnings: [] };
+      if (mapping === null && !isExhaustive)
+        return byMotion ?? { status: 'noFlashFound', candidates: [], warnings: [] };
       const searchOptions = { ...options, onProgress: scaleProgress(options.onProgress, 0.7, 1) };
       const observations = await searchSyncScreen(log, footage, mapping, searchOptions);
       if (observations !== null) {
@@ -83,7 +86,10 @@ export function createAligner(footage: Footage, options: AlignOptions = {}): Ali
       }
     }
     const { observations, motion } = await getFullScan();
-    return combineAlignments(await matchSyncScreen(observations, log, footage, options), await matchMotion(() => motion));
+    return combineAlignments(
+      await matchSyncScreen(observations, log, footage, options),
+      await matchMotion(() => motion),
+    );
   };
 }
 

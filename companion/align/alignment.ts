@@ -36,7 +36,14 @@ export interface Candidate extends TimeMapping {
 }
 
 export type AlignmentStatus =
-  'aligned' | 'ambiguous' | 'doubtful' | 'discontinuous' | 'noFlashFound' | 'noFlashLogged' | 'otherRecording' | 'speedChanged';
+  | 'aligned'
+  | 'ambiguous'
+  | 'doubtful'
+  | 'discontinuous'
+  | 'noFlashFound'
+  | 'noFlashLogged'
+  | 'otherRecording'
+  | 'speedChanged';
 
 export interface Alignment {
   status: AlignmentStatus;
@@ -49,7 +56,11 @@ export interface Alignment {
 }
 
 /** A camera writes UTC or local time, at the start or at the end of the video. This takes the closest reading. */
-export function rankByCameraClock(candidates: readonly Candidate[], log: SyncLog, { creationEpochMs, durationMs }: VideoClock): Candidate[] {
+export function rankByCameraClock(
+  candidates: readonly Candidate[],
+  log: SyncLog,
+  { creationEpochMs, durationMs }: VideoClock,
+): Candidate[] {
   const zoneMs = (log.utcOffsetMin ?? 0) * 60_000;
   function computeErrorMs({ offsetMs }: Candidate): number {
     const errorMs = (creationEpochMs ?? NaN) - (log.startEpochMs ?? NaN) - offsetMs;

@@ -1,5 +1,14 @@
 import { formatDuration } from '../../src/core/telemetry/formatting';
-import { rankByCameraClock, type Alignment, type AlignmentStatus, type Candidate, type SyncPoint, type Observations, type SyncLog, type VideoClock } from './alignment';
+import {
+  rankByCameraClock,
+  type Alignment,
+  type AlignmentStatus,
+  type Candidate,
+  type SyncPoint,
+  type Observations,
+  type SyncLog,
+  type VideoClock,
+} from './alignment';
 import { isSpeedChanged, listCodeSequences, selectMinLatencyReadings } from './codeSyncPoints';
 import { fitCandidate, isConsistent } from './fitCandidate';
 import type { Pulse } from './flashDetector';
@@ -35,7 +44,12 @@ function buildSuccess(match: readonly SyncPoint[], pairings: readonly SyncPoint[
   return { status: 'aligned', candidates: [fitCandidate(match, video.durationMs)], warnings };
 }
 
-function matchCodes(readings: readonly SyncPoint[], pulses: readonly Pulse[], log: SyncLog, video: VideoClock): Alignment {
+function matchCodes(
+  readings: readonly SyncPoint[],
+  pulses: readonly Pulse[],
+  log: SyncLog,
+  video: VideoClock,
+): Alignment {
   const segments: SyncPoint[][] = [];
   readings.forEach((reading, index) => {
     if (index === 0 || !isConsistent(reading, readings[index - 1], CODE_TOLERANCE_MS)) segments.push([]);

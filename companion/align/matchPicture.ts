@@ -22,7 +22,13 @@ const FOCAL_LENGTH_RANGE = [0.2, 1.6];
 const MAX_CANDIDATE_RESIDUAL = 0.35;
 const MAX_CANDIDATE_COUNT = 4;
 /** The bounds of a match that is applied without a question. */
-const CERTAIN_FIT = { maxPanResidual: 0.08, maxSpreadMs: 95, minTurnCount: 1.7, minDurationMs: 35_000, minCostRatio: 4 };
+const CERTAIN_FIT = {
+  maxPanResidual: 0.08,
+  maxSpreadMs: 95,
+  minTurnCount: 1.7,
+  minDurationMs: 35_000,
+  minCostRatio: 4,
+};
 /** Another session cannot keep pace for this long, so longer footage may have twice the residual and the spread. */
 const MULTIPLE_LAP_SPAN_MS = 480_000;
 
@@ -178,7 +184,12 @@ export function listPictureFits(camera: CameraMotion, session: SessionMotion): P
   });
   const [minFocalLength, maxFocalLength] = FOCAL_LENGTH_RANGE;
   return fits
-    .filter((fit) => fit.panResidual <= MAX_CANDIDATE_RESIDUAL && fit.focalLength >= minFocalLength && fit.focalLength <= maxFocalLength)
+    .filter(
+      (fit) =>
+        fit.panResidual <= MAX_CANDIDATE_RESIDUAL &&
+        fit.focalLength >= minFocalLength &&
+        fit.focalLength <= maxFocalLength,
+    )
     .sort((a, b) => getCost(a) - getCost(b));
 }
 
@@ -193,13 +204,24 @@ function isCertainFit({ panResidual, spreadMs, turnCount, durationMs, spanMs }: 
 }
 
 /** Null when the camera turns like no part of the session. */
-export function matchPicture(camera: CameraMotion, session: SessionMotion, log: SyncLog, video: VideoClock): Alignment | null {
+export function matchPicture(
+  camera: CameraMotion,
+  session: SessionMotion,
+  log: SyncLog,
+  video: VideoClock,
+): Alignment | null {
   const fits = listPictureFits(camera, session);
   if (fits.length === 0) return null;
   const candidates = fits
     .filter((fit) => getCost(fit) <= CERTAIN_FIT.minCostRatio * getCost(fits[0]))
     .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ offsetMs, panResidual }): Candidate => ({ offsetMs, driftPpm: 0, method: 'motion', evidence: [], correlation: Math.sqrt(1 - panResidual) }));
+    .map(({ offsetMs, panResidual }): Candidate => ({
+      offsetMs,
+      driftPpm: 0,
+      method: 'motion',
+      evidence: [],
+      correlation: Math.sqrt(1 - panResidual),
+    }));
   return {
     status: candidates.length > 1 ? 'ambiguous' : isCertainFit(fits[0]) ? 'aligned' : 'doubtful',
     candidates: rankByCameraClock(candidates, log, video),

@@ -23,7 +23,11 @@ interface ScanResult extends Observations {
 }
 
 /** Finds sync codes and, unless only keyframes are decoded, pulses that may be flashes. */
-export async function scanFootage(footage: Footage, options: ScanOptions, otherOutputs: LumaOutput[] = []): Promise<ScanResult> {
+export async function scanFootage(
+  footage: Footage,
+  options: ScanOptions,
+  otherOutputs: LumaOutput[] = [],
+): Promise<ScanResult> {
   const codes: CodeReading[] = [];
   let searchedFrameCount = 0;
   const codeFrameSize = limitSize(footage.codedSize, MAX_CODE_FRAME_LONG_SIDE_PX);
@@ -50,6 +54,10 @@ export async function scanFootage(footage: Footage, options: ScanOptions, otherO
     handleFrame: (luma, timeMs) => detector.pushFrame({ luma, timeMs }),
   };
 
-  await decodeLumaFrames(footage, options.isKeyframesOnly ? [codeOutput] : [codeOutput, gridOutput, ...otherOutputs], options);
+  await decodeLumaFrames(
+    footage,
+    options.isKeyframesOnly ? [codeOutput] : [codeOutput, gridOutput, ...otherOutputs],
+    options,
+  );
   return { codes, pulses: detector.finishPulses(), searchedFrameCount };
 }

@@ -71,7 +71,12 @@ async function scanByKeyframes(log: SyncLog, footage: Footage, options: AlignOpt
 }
 
 /** Decodes the logged flashes, and the keyframes of each stop. */
-async function scanByMapping(log: TelemetryLog, footage: Footage, mapping: TimeMapping, options: AlignOptions): Promise<Observations> {
+async function scanByMapping(
+  log: TelemetryLog,
+  footage: Footage,
+  mapping: TimeMapping,
+  options: AlignOptions,
+): Promise<Observations> {
   const interpolateSpeed = createChannelInterpolator(log, 'speedKmh');
   const stops: Interval[] = [];
   for (let timeMs = 0; log.format === 'srt' && timeMs < footage.durationMs; timeMs += STOP_SEARCH_INTERVAL_MS) {
@@ -98,7 +103,9 @@ export function searchSyncScreen(
   approximateMapping: TimeMapping | null,
   options: AlignOptions,
 ): Promise<Observations | null> {
-  return approximateMapping === null ? scanByKeyframes(log, footage, options) : scanByMapping(log, footage, approximateMapping, options);
+  return approximateMapping === null
+    ? scanByKeyframes(log, footage, options)
+    : scanByMapping(log, footage, approximateMapping, options);
 }
 
 /** Where reading the code in every frame can refine the offset, or identify the flash that was filmed. */
@@ -114,7 +121,12 @@ function listUncertainIntervals({ pulses, codes }: Observations, alignment: Alig
     .map(([{ videoMs }]) => [videoMs - SPARSE_CODE_INTERVAL_MS, videoMs + SPARSE_CODE_INTERVAL_MS]);
 }
 
-export async function matchSyncScreen(observations: Observations, log: SyncLog, footage: Footage, options: AlignOptions): Promise<Alignment> {
+export async function matchSyncScreen(
+  observations: Observations,
+  log: SyncLog,
+  footage: Footage,
+  options: AlignOptions,
+): Promise<Alignment> {
   const intervals = listUncertainIntervals(observations, matchObservations(observations, log, footage), log);
   const dense = await scanIntervals(footage, selectOuterIntervals(intervals), {
     signal: options.signal,

@@ -82,7 +82,9 @@ export async function openFootage(videoPaths: readonly string[]): Promise<Footag
     if (probe.status === 'fulfilled') {
       const [encoding, expectedEncoding] = [probe.value, chapters[0] ?? probe.value].map(describeEncoding);
       if (encoding !== expectedEncoding) {
-        throw new Error(`${filePaths[index]}: ${encoding} cannot continue ${filePaths[0]}, which is ${expectedEncoding}`);
+        throw new Error(
+          `${filePaths[index]}: ${encoding} cannot continue ${filePaths[0]}, which is ${expectedEncoding}`,
+        );
       }
       chapters.push({ ...probe.value, startMs: durationMs });
       durationMs += probe.value.durationMs;
@@ -91,7 +93,9 @@ export async function openFootage(videoPaths: readonly string[]): Promise<Footag
       throw probe.reason;
     }
     const fileName = path.basename(filePaths[index]);
-    warnings.push(`The footage is incomplete: ${fileName} is damaged, so the video ends at ${formatDuration(durationMs)}.`);
+    warnings.push(
+      `The footage is incomplete: ${fileName} is damaged, so the video ends at ${formatDuration(durationMs)}.`,
+    );
     break;
   }
   // Joining exposes the audio's priming samples, which moves the first frame.
@@ -106,5 +110,8 @@ export async function openFootage(videoPaths: readonly string[]): Promise<Footag
 export async function listSiblingChapterPaths(filePath: string): Promise<string[]> {
   const directoryPath = path.dirname(filePath);
   const names = await readdir(directoryPath).catch(() => []);
-  return findChapterPaths(filePath, names.map((name) => path.join(directoryPath, name)));
+  return findChapterPaths(
+    filePath,
+    names.map((name) => path.join(directoryPath, name)),
+  );
 }

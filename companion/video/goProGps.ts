@@ -47,7 +47,9 @@ async function readChapterSamples({ filePath, gpmfStreamIndex, startMs }: Chapte
 export async function readGoProGps({ chapters }: Footage): Promise<TelemetryFile | null> {
   const samples = (await Promise.all(chapters.map(readChapterSamples))).flat();
   if (samples.length === 0) return null;
-  const startEpochMs = samples.map(({ date, cts }) => Math.round(date.getTime() - cts)).sort((a, b) => a - b)[samples.length >> 1];
+  const startEpochMs = samples.map(({ date, cts }) => Math.round(date.getTime() - cts)).sort((a, b) => a - b)[
+    samples.length >> 1
+  ];
   // The first row has only a time, so that the log starts with the footage and not with the first fix.
   const buildColumn = (getValue: (sample: GpsSample) => number, firstValue = NaN): Float64Array =>
     new Float64Array([firstValue].concat(samples.map(getValue)));
@@ -56,7 +58,11 @@ export async function readGoProGps({ chapters }: Footage): Promise<TelemetryFile
     { quantity: 'latitudeDeg', unit: OWN_UNIT, values: buildColumn(({ value }) => value[0]) },
     { quantity: 'longitudeDeg', unit: OWN_UNIT, values: buildColumn(({ value }) => value[1]) },
     // Older cameras give the height above the ellipsoid, which is up to 100 m from the altitude.
-    { quantity: 'altitudeM', unit: METERS, values: buildColumn((sample) => (sample['altitude system'] ? sample.value[2] : NaN)) },
+    {
+      quantity: 'altitudeM',
+      unit: METERS,
+      values: buildColumn((sample) => (sample['altitude system'] ? sample.value[2] : NaN)),
+    },
     { quantity: 'speedKmh', unit: MPS, values: buildColumn(({ value }) => value[3]) },
   ] as const;
   const file = await buildTelemetryFile({ format: 'csv', columns, entries: new Map() }, setImmediate);
@@ -67,6 +73,7 @@ export async function readGoProGps({ chapters }: Footage): Promise<TelemetryFile
 export async function readGoProSession(filePath: string): Promise<TelemetryFile> {
   const footage = await openFootage(await listSiblingChapterPaths(filePath));
   const file = await nameFileInErrors(filePath, () => readGoProGps(footage));
-  if (file === null) throw new Error(`${filePath}: this video has no GPS fix; only a GoPro's original with GPS on is a session`);
+  if (file === null)
+    throw new Error(`${filePath}: this video has no GPS fix; only a GoPro's original with GPS on is a session`);
   return file;
 }

@@ -146,7 +146,14 @@ export async function probeVideo(inputArgs: readonly string[]): Promise<VideoPro
 }
 
 export async function listPackets(inputArgs: readonly string[], streamIndex: number): Promise<TimeRange[]> {
-  const args = ['-of', 'json', '-select_streams', String(streamIndex), '-show_entries', 'packet=pts_time,dts_time,duration_time'];
+  const args = [
+    '-of',
+    'json',
+    '-select_streams',
+    String(streamIndex),
+    '-show_entries',
+    'packet=pts_time,dts_time,duration_time',
+  ];
   const output = await readFfmpegOutput([...args, ...inputArgs], { program: 'ffprobe' });
   const { packets = [] } = JSON.parse(String(output)) as { packets?: Partial<Record<string, string>>[] };
   return packets.map((packet) => ({
@@ -163,7 +170,8 @@ export async function measureReadableDurationMs(filePath: string, video: VideoPr
     return packets.reduce((endMs, packet) => Math.max(endMs, packet.startMs + packet.durationMs - firstTimestampMs), 0);
   }
   const minEndMs = durationMs - END_TOLERANCE_MS;
-  if ((await findEndMs(['-read_intervals', `${formatFfmpegTime(firstTimestampMs + minEndMs)}%`])) >= minEndMs) return durationMs;
+  if ((await findEndMs(['-read_intervals', `${formatFfmpegTime(firstTimestampMs + minEndMs)}%`])) >= minEndMs)
+    return durationMs;
   const endMs = await findEndMs([]);
   if (endMs === 0) throw new Error('not a readable video (no frames)');
   return endMs < minEndMs ? endMs : durationMs;
