@@ -1,7 +1,7 @@
 import { runInSteps } from '../../src/core/runtime/computation';
+import { NO_LAP_EDITS } from '../../src/core/telemetry/lapEdits';
 import type { EstimatedLog } from '../../src/core/telemetry/trajectory';
-import { deriveLaps } from '../../src/core/timing/deriveLaps';
-import { NO_LAP_EDITS } from '../../src/core/timing/lapEdits';
+import { applyTiming, deriveLaps } from '../../src/core/timing/deriveLaps';
 import { findOrDetectTrack } from '../../src/core/timing/tracks/findOrDetectTrack';
 import type { TrackDraft } from '../../src/core/timing/tracks/track';
 import { estimateLog } from '../../src/core/trajectory/estimateLog';
@@ -19,6 +19,6 @@ export async function readSession(filePath: string): Promise<Session> {
   const log = await runInSteps(estimateLog(await readTelemetryFile(filePath)), NODE_CLOCK);
   const detection = await runInSteps(findOrDetectTrack(log, []), NODE_CLOCK);
   const track = detection !== null && 'draft' in detection ? detection.draft : null;
-  const { method, laps, gate } = await runInSteps(deriveLaps(log, track, NO_LAP_EDITS), NODE_CLOCK);
-  return { filePath, track, log: { ...log, laps, gate, ...(method === 'gps' && { runningLaps: [] }) } };
+  const timing = await runInSteps(deriveLaps(log, track, NO_LAP_EDITS), NODE_CLOCK);
+  return { filePath, track, log: applyTiming(log, timing) };
 }
