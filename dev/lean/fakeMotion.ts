@@ -3,10 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { addScaled } from '../../src/core/lean/vector';
 import { clampValue } from '../../src/core/runtime/clampValue';
 import { createEmitter } from '../../src/core/runtime/subscription';
-import type { MotionSample, MotionSource, ScreenRotationDeg } from '../../src/core/telemetry/motion';
+import type { MotionBatch, MotionSample, MotionSource, ScreenRotationDeg } from '../../src/core/telemetry/motion';
 import { RAD_PER_DEG } from '../../src/core/telemetry/units';
 import { IDLE_RPM } from '../ride/generateRide';
 import type { SimulationContext } from '../simulator/simulationContext';
+import { createMotionBatcher } from './motionBatcher';
 import { FLAT_AXES, rotateFrame, rotateSample } from './rotation';
 
 const TILT_RATE_DEG_PER_SEC = 90;
@@ -61,7 +62,7 @@ function createParkedMotion(): (sample: MotionSample, state: MotionState) => Mot
   };
 }
 
-export function createFakeMotion({ player, phone }: SimulationContext): FakeMotion {
+export function createFakeMotion({ player, phone, location }: SimulationContext): FakeMotion {
   const store = createStore<MotionState>(() => ({
     mount: 'flat',
     hasSlipped: false,
@@ -70,7 +71,8 @@ export function createFakeMotion({ player, phone }: SimulationContext): FakeMoti
     isEngineIdling: true,
     hasSensorData: true,
   }));
-  const samples = createEmitter<MotionSample>();
+  const batches = createEmitter<MotionBatch>();
+  let pushEvent: ((event: MotionSample) => void) | null = null;
   let addParkedMotion = createParkedMotion();
   /**
    * The rider lays a flat phone so that its screen reads correctly whenever the app asks for the rotation, which it
@@ -90,9 +92,13 @@ export function createFakeMotion({ player, phone }: SimulationContext): FakeMoti
   });
   player.onMotion((rideSample) => {
     const state = store.getState();
-    if (samples.getListenerCount() === 0 || !state.hasSensorData || !phone.lifecycle.getState().isForeground) return;
+    if (batches.getListenerCount() === 0 || !state.hasSensorData || location.isAppSuspended()) {
+      pushEvent = null;
+      return;
+    }
+    pushEvent ??= createMotionBatcher(batches.emit);
     const sample = player.store.getState().isRiding ? rideSample : addParkedMotion(rideSample, state);
-    samples.emit(convertToDeviceFrame(sample, state));
+    pushEvent(convertToDeviceFrame(sample, state));
   });
   store.subscribe(({ mount }, previous) => {
     const { screenRotationDeg } = MOUNTS[mount];
@@ -101,9 +107,9 @@ export function createFakeMotion({ player, phone }: SimulationContext): FakeMoti
 
   return {
     store,
-    getWatcherCount: samples.getListenerCount,
+    getWatcherCount: batches.getListenerCount,
     port: {
-      watchMotion: samples.subscribe,
+      watchMotion: batches.subscribe,
       getScreenRotationDeg: () => (flatRotationDeg = phone.store.getState().screenRotationDeg),
     },
   };

@@ -13,7 +13,7 @@ export interface GpsDelivery {
   /** Null delivers every fix of the ride. */
   rateHz: number | null;
   latencyMs: number;
-  /** A delivery is up to this much earlier or later. */
+  /** A delivery is up to this much earlier or later. Above 0, a few fixes are also much later, or repeated. */
   jitterMs: number;
   /** Replaces the accuracy that the ride or the phone model states. */
   accuracyM: number | null;
@@ -36,16 +36,25 @@ export const NATIVE_GPS_DELIVERY: GpsDelivery = {
   phoneModel: 'none',
 };
 
+/** Every LATE_FIX_PERIOD-th fix is late, and every REPEATED_FIX_PERIOD-th is delivered again, by EXTRA_DELAY_MS. */
+const LATE_FIX_PERIOD = 97;
+const REPEATED_FIX_PERIOD = 41;
+const EXTRA_DELAY_MS = 400;
+
 export interface LocationState extends GpsDelivery {
   permission: LocationPermission;
   hasFix: boolean;
   isBackgroundEnabled: boolean;
+  /** A battery saver suspends the app in the background despite its foreground service. */
+  isBackgroundRestricted: boolean;
 }
 
 export interface FakeLocation {
   port: LocationSource;
   store: StoreApi<LocationState>;
   getWatcherCount: () => number;
+  /** True while the OS delivers no sensor data to the app. */
+  isAppSuspended: () => boolean;
 }
 
 export function createFakeLocation(
@@ -59,6 +68,7 @@ export function createFakeLocation(
     permission: 'granted',
     hasFix: true,
     isBackgroundEnabled: false,
+    isBackgroundRestricted: false,
   }));
   const fixes = createEmitter<RawFix>();
   const random = createRandom(1);
@@ -68,6 +78,7 @@ export function createFakeLocation(
   };
   let nextFixMs = -Infinity;
   let previousSourceFixMs = 0;
+  let fixCount = 0;
 
   /** Keeps the fix nearest to each due time, so that a ride that is already at `rateHz` loses none to its own jitter. */
   function selectFix(rateHz: number, nowMs: number): boolean {
@@ -80,10 +91,14 @@ export function createFakeLocation(
     return true;
   }
 
+  function isAppSuspended(): boolean {
+    const { isBackgroundEnabled, isBackgroundRestricted } = store.getState();
+    return !lifecycle.getState().isForeground && (!isBackgroundEnabled || isBackgroundRestricted);
+  }
+
   function deliverFix(fix: RawFix): void {
-    const { permission, isBackgroundEnabled, accuracyM } = store.getState();
-    if (permission === 'granted' && (isBackgroundEnabled || lifecycle.getState().isForeground))
-      fixes.emit({ ...fix, accuracyM: accuracyM ?? fix.accuracyM });
+    const { permission, accuracyM } = store.getState();
+    if (permission === 'granted' && !isAppSuspended()) fixes.emit({ ...fix, accuracyM: accuracyM ?? fix.accuracyM });
   }
 
   player.store.subscribe(() => {
@@ -94,6 +109,11 @@ export function createFakeLocation(
     const fix = phoneModel === 'none' ? rideFix : receivers[phoneModel](rideFix, clock.getMonotonicMs());
     if (!hasFix || (rateHz !== null && !selectFix(rateHz, clock.getMonotonicMs())) || fix === null) return;
     const delayMs = latencyMs + Math.round(jitterMs * (2 * random.drawUniform() - 1));
+    const isLate = ++fixCount % LATE_FIX_PERIOD === 0;
+    if (jitterMs > 0 && (isLate || fixCount % REPEATED_FIX_PERIOD === 0)) {
+      clock.setTimer(() => deliverFix(fix), delayMs + EXTRA_DELAY_MS);
+      if (isLate) return;
+    }
     if (delayMs > 0) clock.setTimer(() => deliverFix(fix), delayMs);
     else deliverFix(fix);
   });
@@ -102,6 +122,7 @@ export function createFakeLocation(
   return {
     store,
     getWatcherCount: fixes.getListenerCount,
+    isAppSuspended,
     port: {
       getPermission,
       requestPermission() {

@@ -8,6 +8,7 @@ import type { BasePorts } from '../../src/services/baseServices';
 export interface PhoneState {
   screenRotationDeg: ScreenRotationDeg;
   isInSessionMode: boolean;
+  isOrientationLocked: boolean;
   /** Null at the rider's own brightness. */
   brightness: number | null;
   hapticCount: number;
@@ -28,6 +29,7 @@ export function createFakePhone(): FakePhone {
   const store = createStore<PhoneState>(() => ({
     screenRotationDeg: 0,
     isInSessionMode: false,
+    isOrientationLocked: false,
     brightness: null,
     hapticCount: 0,
   }));
@@ -45,6 +47,10 @@ export function createFakePhone(): FakePhone {
         enterSessionMode() {
           store.setState({ isInSessionMode: true });
           return () => store.setState({ isInSessionMode: false });
+        },
+        lockOrientation() {
+          store.setState({ isOrientationLocked: true });
+          return () => store.setState({ isOrientationLocked: false });
         },
         overrideBrightness(brightness) {
           store.setState({ brightness });

@@ -7,7 +7,7 @@ import type { Sampler } from '../telemetry/sampler';
 import { FIX_RANGES, isInRange, type Range } from '../telemetry/fixRanges';
 import { createFixTimeMapper, type EstimateReason, type FixTimeMapper } from './fixTimeMapper';
 import { computeHandoverShiftMs, type StampedFix } from './handover';
-import type { RawFix } from './ports';
+import type { PhoneFix, RawFix } from './ports';
 
 /** The external receiver has stopped once it misses this many fixes, within the two limits below. */
 const MAX_MISSED_FIX_COUNT = 3;
@@ -19,7 +19,7 @@ const MAX_EXTERNAL_TIMEOUT_MS = 1500;
  * The external receiver's fixes replace the phone's for as long as they arrive.
  */
 export interface FixFeed {
-  pushRawFix: (source: GnssSource, rawFix: RawFix) => void;
+  pushRawFix: (source: GnssSource, rawFix: PhoneFix) => void;
   /** Fires after the sampler has the fix. */
   onFix: Subscribe<GnssFix>;
   /** The phone's fixes while the external receiver's replace them. */
@@ -99,11 +99,13 @@ export function createFixFeed({ clock, sampler }: { clock: Clock; sampler: Sampl
 
   return {
     pushRawFix(source, rawFix) {
-      const { epochMs } = rawFix;
+      const { epochMs, monotonicMs } = rawFix;
       if (!isValidPosition(rawFix.latitudeDeg, rawFix.longitudeDeg) || !Number.isFinite(epochMs)) return;
       const state = sources[source];
       const arrival = { monotonicMs: clock.getMonotonicMs(), epochMs: clock.getEpochMs() };
-      const timeMs = state.timeMapper.mapFixTime(epochMs, arrival) + state.shiftMs;
+      // A pair of timestamps from the OS has neither the delivery latency nor the wall clock's error.
+      const clockPair = monotonicMs === undefined ? arrival : { monotonicMs, epochMs };
+      const timeMs = state.timeMapper.mapFixTime(epochMs, clockPair) + state.shiftMs;
       state.lastArrivalMs = arrival.monotonicMs;
       state.rateMeter.pushEvent(epochMs);
       const fix = buildFix(rawFix, source, timeMs);

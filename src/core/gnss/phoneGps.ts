@@ -12,7 +12,7 @@ export interface PhoneGps {
   permissionStore: ReadonlyStore<LocationPermission>;
   requestPermission: () => Promise<LocationPermission>;
   openSystemSettings: () => void;
-  /** Keeps fixes arriving while the app is in the background. */
+  /** Keeps fixes, motion samples and Bluetooth data arriving while the app is in the background. */
   acquireBackgroundUpdates: () => Unsubscribe;
   dispose: Unsubscribe;
 }
@@ -55,13 +55,11 @@ export function createPhoneGps({
       permissionStore,
       (permission) => permission === 'granted',
       () =>
-        combineSubscriptions(
-          sensorReferences.subscribeWhileAcquired(() =>
-            location.watchFixes((rawFix) => fixFeed.pushRawFix('phone', rawFix), handleLocationError),
-          ),
-          backgroundReferences.subscribeWhileAcquired(() => location.enableBackgroundUpdates(handleLocationError)),
+        sensorReferences.subscribeWhileAcquired(() =>
+          location.watchFixes((rawFix) => fixFeed.pushRawFix('phone', rawFix), handleLocationError),
         ),
     ),
+    backgroundReferences.subscribeWhileAcquired(() => location.enableBackgroundUpdates(handleLocationError)),
     lifecycle.subscribe(({ isForeground }) => {
       if (!isForeground) return;
       fixFeed.requestClockEstimate('resume');

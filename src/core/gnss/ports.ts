@@ -7,6 +7,14 @@ export interface RawFix extends GnssMeasurement {
   epochMs: number;
 }
 
+/** Only Android reports the optional values. */
+export interface PhoneFix extends RawFix {
+  /** The same instant on the monotonic clock. */
+  monotonicMs?: number;
+  /** The receiver's own 68 % bound. */
+  speedAccuracyMps?: number;
+}
+
 /** `approximate`: granted without precise location. `servicesOff`: granted, but location is off device-wide. */
 export type LocationPermission = 'undetermined' | 'granted' | 'approximate' | 'denied' | 'servicesOff';
 
@@ -18,7 +26,10 @@ export interface LocationSource {
   /** Opens the OS settings page where the rider can change the permission. */
   openSystemSettings: () => void;
   /** May deliver a fix twice. */
-  watchFixes: (listener: (fix: RawFix) => void, onError: (error: unknown) => void) => Unsubscribe;
-  /** Keeps `watchFixes` delivering while the app is in the background. Must be called in the foreground. */
+  watchFixes: (listener: (fix: PhoneFix) => void, onError: (error: unknown) => void) => Unsubscribe;
+  /**
+   * Keeps the process running in the background, with its timers, fixes, motion samples and Bluetooth data. Android
+   * needs no location permission for it. Called in the background, it takes effect on resume.
+   */
   enableBackgroundUpdates: (onError: (error: unknown) => void) => Unsubscribe;
 }

@@ -92,7 +92,7 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
 
   function handleMotion(sample: MotionSample): void {
     if (estimator === null) return;
-    const leanDeg = estimator.pushMotion(sample, clock.getMonotonicMs());
+    const leanDeg = estimator.pushMotion(sample, Math.min(sample.sensorTimeMs, clock.getMonotonicMs()));
     const { isMountSuspect, needsRestart } = estimator;
     if (needsRestart) estimator = createEstimator(false);
     sampler.setChannel('leanDeg', leanDeg);

@@ -25,7 +25,10 @@ export function createMotionFeed(motion: MotionSource, logger: Logger): Subscrib
   const samples = createEmitter<MotionSample>();
   const references = createReferenceCounter();
   references.subscribeWhileAcquired(() =>
-    motion.watchMotion(samples.emit, (error) => logger.error('Motion updates failed', error)),
+    motion.watchMotion(
+      (batch) => batch.samples.forEach(samples.emit),
+      (error) => logger.error('Motion updates failed', error),
+    ),
   );
   return (listener) => combineSubscriptions(samples.subscribe(listener), references.acquire());
 }

@@ -8,6 +8,8 @@ export interface Display {
   enterSessionMode: () => Unsubscribe;
   /** `level` is 0 to 1. The returned function restores the rider's own brightness. */
   overrideBrightness: (level: number) => Unsubscribe;
+  /** Keeps the current orientation, which braking or cornering could otherwise change. At most one at a time. */
+  lockOrientation: () => Unsubscribe;
 }
 
 export interface Haptics {

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../runtime/subscription';
 export type Vector3 = readonly [x: number, y: number, z: number];
 
 export interface MotionSample {
-  /** On the sensor's own clock: only differences are meaningful. */
+  /** When it was measured, on the monotonic clock. A sample is the mean of the interval that ends then. */
   sensorTimeMs: number;
   /** Specific force: at rest, the upward axis reads +9.81. */
   accelMps2: Vector3;
@@ -12,11 +12,22 @@ export interface MotionSample {
   gyroRadPerSec: Vector3;
 }
 
+/** At a sensor rate of 100, 200, 400 or 500 Hz, these give 100 samples and 50 batches per second despite jitter. */
+export const MOTION_DELIVERY = { minSampleIntervalMs: 9, minBatchIntervalMs: 18 } as const;
+
+export interface MotionBatch {
+  samples: MotionSample[];
+  /** The accelerometer events that `samples` average. */
+  eventCount: number;
+  /** The sum of those events' squared norms, in (m/s²)². It retains the vibration that averaging removes. */
+  accelSquareSum: number;
+}
+
 /** Counterclockwise rotation of the device, seen from the front, that the UI currently compensates for. */
 export type ScreenRotationDeg = 0 | 90 | 180 | 270;
 
 export interface MotionSource {
-  /** Delivers up to 100 samples a second, at irregular intervals. Stops in the background. */
-  watchMotion: (listener: (sample: MotionSample) => void, onError: (error: unknown) => void) => Unsubscribe;
+  /** Delivers about 100 samples per second. In the background it needs `LocationSource.enableBackgroundUpdates`. */
+  watchMotion: (listener: (batch: MotionBatch) => void, onError: (error: unknown) => void) => Unsubscribe;
   getScreenRotationDeg: () => ScreenRotationDeg;
 }

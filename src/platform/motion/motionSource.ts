@@ -4,19 +4,20 @@ import type { Clock } from '../../core/runtime/clock';
 import type { AppLifecycle } from '../../core/runtime/devicePorts';
 import { combineSubscriptions, type Unsubscribe } from '../../core/runtime/subscription';
 import { subscribeWhileForeground } from '../../core/runtime/whileForeground';
-import type { MotionSample, MotionSource } from '../../core/telemetry/motion';
+import type { MotionBatch, MotionSource } from '../../core/telemetry/motion';
 import type { PhoneOs } from '../phoneOs';
 import { convertMotionReadings, type SensorReading } from './motionConversion';
 import { createScreenRotationReader } from './screenRotation';
 import { watchSensor } from './watchSensor';
 
-function watchSensors(os: PhoneOs, clock: Clock, listener: (sample: MotionSample) => void): Unsubscribe {
+function watchSensors(os: PhoneOs, clock: Clock, listener: (batch: MotionBatch) => void): Unsubscribe {
   let accel: SensorReading | null = null;
   return combineSubscriptions(
     watchSensor(Accelerometer, { os, clock }, (reading) => (accel = reading)),
     watchSensor(Gyroscope, { os, clock }, (gyro) => {
       const sample = accel && convertMotionReadings(os, accel, gyro);
-      if (sample !== null) listener(sample);
+      if (sample !== null)
+        listener({ samples: [sample], eventCount: 1, accelSquareSum: Math.hypot(...sample.accelMps2) ** 2 });
     }),
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
 import { navigateBack } from '../navigation';
 import { ActivityBadge } from './ActivityBadge';
 import { AppText } from './AppText';
@@ -22,7 +23,7 @@ interface ScreenProps {
 export function Screen({ title, headerAction, isScrollable = true, children }: ScreenProps): ReactNode {
   const isTitleLong = title.length > MAX_ONE_LINE_TITLE_LENGTH;
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, useSafeAreaPadding()]}>
       <View style={styles.header}>
         <Button variant="icon" icon="arrow-back" label="Back" onPress={navigateBack} />
         <AppText
@@ -54,15 +55,8 @@ export function ScreenContent({ children }: { children: ReactNode }): ReactNode 
   return <View style={styles.content}>{children}</View>;
 }
 
-const styles = StyleSheet.create(({ colors, space, maxContentWidth }, { insets }) => ({
-  screen: {
-    flex: 1,
-    backgroundColor: colors.background,
-    paddingTop: insets.top,
-    paddingRight: insets.right,
-    paddingBottom: insets.bottom,
-    paddingLeft: insets.left,
-  },
+const styles = StyleSheet.create(({ colors, space, maxContentWidth }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -43,7 +43,11 @@ test.each([
     motion: {
       getScreenRotationDeg: () => rotationDeg,
       watchMotion: (listener) =>
-        setRepeatingTimer(platform.clock, () => listener(readSample(platform.clock.getMonotonicMs())), 10),
+        setRepeatingTimer(
+          platform.clock,
+          () => listener({ samples: [readSample(platform.clock.getMonotonicMs())] }),
+          10,
+        ),
     },
   }));
 

@@ -51,7 +51,7 @@ function readBinding(moduleName, platform) {
 function readDefinition(moduleName, platform) {
   const sourcePaths = listSourcePaths(`modules/${moduleName}/${platform}`, NATIVE_EXTENSIONS[platform]);
   const source = sourcePaths.map((sourcePath) => fs.readFileSync(sourcePath, 'utf8')).join('\n');
-  const functions = source.matchAll(/\b(Async)?Function\("(\w+)"\) \{(?: \(?((?:\w+: \w+,? ?)+))?/g);
+  const functions = source.matchAll(/\b(Async)?Function\("(\w+)"\) (?:Coroutine )?\{(?: \(?((?:\w+: \w+,? ?)+))?/g);
   return {
     name: findCaptures(source, /\bName\("(\w+)"\)/g),
     signatures: [...functions].map(([, asyncPrefix, name, parameters = '']) =>
