@@ -1,4 +1,5 @@
 import type { GaugeValues } from '../../src/core/graphics/gauges/gauge';
+import { findFinishedLap } from '../../src/core/graphics/gauges/lapTimerGauge';
 import { findBestLap, type Lap } from '../../src/core/telemetry/lap';
 import {
   createChannelInterpolator,
@@ -9,7 +10,7 @@ import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { createDeltaInterpolator } from './lapDeltas';
 
 type DisplayedLap = Pick<Lap, 'index' | 'startMs' | 'durationMs'>;
-type LapValues = Pick<GaugeValues, 'lapIndex' | 'lapElapsedMs' | 'lastLapMs' | 'bestLapMs' | 'deltaMs'>;
+type LapValues = Pick<GaugeValues, 'lapIndex' | 'lapElapsedMs' | 'lastLapMs' | 'bestLapMs' | 'finishedLap' | 'deltaMs'>;
 
 /** Complete laps come first, because their times are exact. The samples add a lap that was running at STOP. */
 export function listDisplayedLaps({ laps, runningLaps = [] }: TelemetryLog): DisplayedLap[] {
@@ -39,6 +40,7 @@ function createLapValueReader(log: TelemetryLog): (timeMs: number) => LapValues 
       lapElapsedMs: lap === undefined ? null : timeMs - lap.startMs,
       lastLapMs: completeLaps.at(-1)?.durationMs ?? null,
       bestLapMs: bestLap?.durationMs ?? null,
+      finishedLap: findFinishedLap(completeLaps, timeMs),
       deltaMs: lap === undefined || bestLap === null ? null : getDeltaMs(lap, bestLap, timeMs),
     };
   };
@@ -49,6 +51,9 @@ export function createGaugeValueReader(log: TelemetryLog): (timeMs: number) => G
   const interpolateSpeed = createChannelInterpolator(log, 'speedKmh');
   const interpolateRpm = createChannelInterpolator(log, 'rpm');
   const interpolateLean = createChannelInterpolator(log, 'leanDeg');
+  const interpolateThrottle = createChannelInterpolator(log, 'throttlePct');
+  const interpolateGear = createChannelInterpolator(log, 'gear');
+  const interpolateAcceleration = createChannelInterpolator(log, 'longitudinalG');
   const readLapValues = createLapValueReader(log);
   return (timeMs) => {
     const position = interpolatePosition(log.fixes, timeMs);
@@ -56,6 +61,9 @@ export function createGaugeValueReader(log: TelemetryLog): (timeMs: number) => G
       speedKmh: interpolateSpeed(timeMs),
       rpm: interpolateRpm(timeMs),
       leanDeg: interpolateLean(timeMs),
+      throttlePct: interpolateThrottle(timeMs),
+      gear: interpolateGear(timeMs),
+      longitudinalG: interpolateAcceleration(timeMs),
       position,
       ...readLapValues(timeMs),
       ...(position === null && { deltaMs: null }),

@@ -25,6 +25,9 @@ export function listAvailableGaugeIds(log: TelemetryLog): GaugeId[] {
     lapTimer: listDisplayedLaps(log).length > 0,
     delta: hasFixes && findBestLap(log.laps) !== null,
     map: hasFixes,
+    throttle: log.channels.throttlePct !== undefined,
+    gear: log.channels.gear !== undefined,
+    acceleration: log.channels.longitudinalG !== undefined,
   };
   return GAUGE_IDS.filter((id) => isAvailable[id]);
 }

@@ -12,8 +12,10 @@ const FLAGS = [
   ['isUsbAttached', 'USB camera plugged in'],
   ['isUsbFrozen', 'USB picture frozen'],
   ['isCameraInUse', 'Another app has the camera'],
+  ['isFileEncoderFailing', 'Video encoder failure'],
   ['isCameraGranted', 'Camera permission'],
   ['isMicrophoneGranted', 'Microphone permission'],
+  ['isPhotoLibraryGranted', 'Photo library permission'],
 ] as const;
 
 function describeEncoder({ settings, videoSource, audioSource, isMuted }: EncoderState): string {
@@ -26,7 +28,7 @@ export function BroadcastPanel({ host }: { host: DevHost }): ReactNode {
   const { conditions, publisher } = host.simulator.broadcast;
   const values = useStore(conditions);
   return (
-    <PanelSection title="Stream">
+    <PanelSection title="Camera and stream">
       <Checkbox
         label="Weak connection"
         isChecked={values.uplinkBps === UPLINKS_BPS.weak}

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { paintDisplayList } from '../../companion/canvas/canvasPainter';
 import type { Unsubscribe } from '../../src/core/runtime/subscription';
-import { blendOverlay } from './blendOverlay';
+import { FRAME_INTERVAL_MS, paintFrame } from './browserEncoder';
 import { createSimulatedCamera } from './simulatedCamera';
 
-/** The step of the simulator's clock. */
-const FRAME_INTERVAL_MS = 50;
 const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 function showEncodedPicture(canvas: HTMLCanvasElement): Unsubscribe {
@@ -14,19 +11,14 @@ function showEncodedPicture(canvas: HTMLCanvasElement): Unsubscribe {
   const camera = createSimulatedCamera(simulator);
   const context = canvas.getContext('2d', { willReadFrequently: true });
 
-  function paintFrame(): void {
+  function paintPreview(): void {
     const { settings, videoSource, overlays } = simulator.broadcast.publisher.encoder.getState();
     if (settings === null || context === null) return;
     if (canvas.width !== settings.width) Object.assign(canvas, { width: settings.width, height: settings.height });
-    paintDisplayList(context, camera.buildPicture(settings, videoSource));
-    for (const overlay of overlays.values()) {
-      const image = context.getImageData(overlay.x, overlay.y, overlay.width, overlay.height);
-      blendOverlay(image, { ...overlay, x: 0, y: 0 });
-      context.putImageData(image, overlay.x, overlay.y);
-    }
+    paintFrame(context, camera.buildPicture(settings, videoSource), overlays.values());
   }
 
-  const interval = setInterval(paintFrame, FRAME_INTERVAL_MS);
+  const interval = setInterval(paintPreview, FRAME_INTERVAL_MS);
   return () => {
     clearInterval(interval);
     camera.dispose();

@@ -1,4 +1,4 @@
-import type { OverlayBitmap } from '../../src/core/broadcast/ports';
+import type { OverlayBitmap } from '../../src/core/capture/ports';
 
 /** Blends `overlay` over an opaque RGBA image that contains its rectangle, as a phone's compositor does. */
 export function blendOverlay(

@@ -1,12 +1,24 @@
+import { readWholeFile } from '../../src/core/runtime/fileStore';
 import { loadOverlayRasterizer } from '../../src/rendering/appPainter';
 import type { BroadcastPorts } from '../../src/services/broadcastServices';
 import type { Simulator } from '../simulator/createSimulator';
+import { createBrowserEncoder } from './browserEncoder';
 import { installPremultipliedSurfaces } from './premultipliedSurfaces';
+import { createFileRecorder } from './simulatedFile';
 
-export function createBrowserBroadcastPorts({ broadcast }: Simulator): BroadcastPorts {
+export function createBrowserBroadcastPorts(simulator: Simulator): BroadcastPorts {
+  const { port, environment } = simulator.broadcast.publisher;
+  const objectUrls = new Map<string, string>();
   installPremultipliedSurfaces(CanvasKit);
   return {
-    ...broadcast.ports,
+    ...simulator.broadcast.ports,
+    streamPublisher: { ...port, recordFile: createFileRecorder(environment, createBrowserEncoder(simulator)) },
+    getPlaybackUri(filePath) {
+      const readBytes = (): BlobPart => readWholeFile(environment.fileStore, filePath) as Uint8Array<ArrayBuffer>;
+      const objectUrl = objectUrls.get(filePath) ?? URL.createObjectURL(new Blob([readBytes()], { type: 'video/mp4' }));
+      objectUrls.set(filePath, objectUrl);
+      return objectUrl;
+    },
     loadOverlayRasterizer,
     // A browser has no keychain. Session storage survives a reload and is erased with the tab.
     secureStorage: {

@@ -1,23 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { StreamPublisher } from '../../src/core/broadcast/ports';
 import type {
   AudioSource,
   CaptureEvent,
   EncoderSettings,
   OverlayBitmap,
-  StreamPublisher,
   VideoSource,
-} from '../../src/core/broadcast/ports';
-import { setRepeatingTimer, type Clock } from '../../src/core/runtime/clock';
+} from '../../src/core/capture/ports';
+import { setRepeatingTimer } from '../../src/core/runtime/clock';
 import type { ReadonlyStore } from '../../src/core/runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../../src/core/runtime/subscription';
 import { openSimulatedConnection } from './simulatedConnection';
+import { createFileRecorder, createTimestampEncoder, type FileEnvironment } from './simulatedFile';
 import type { StreamConditions } from './streamConditions';
 
 const USB_FRAME_EVENT_INTERVAL_MS = 1000;
 const BACKGROUND_TICK_INTERVAL_MS = 100;
 
-/** What the app has told the encoder. */
+/** The encoder's configuration and inputs. */
 export interface EncoderState {
   /** Null while the capture is stopped. `videoBitrateBps` follows `setVideoBitrate`. */
   settings: EncoderSettings | null;
@@ -29,6 +30,7 @@ export interface EncoderState {
 
 export interface FakePublisher {
   port: StreamPublisher;
+  environment: FileEnvironment;
   encoder: ReadonlyStore<EncoderState>;
   /** Throws while the capture is stopped. */
   getEncoderSettings: () => EncoderSettings;
@@ -38,7 +40,8 @@ function createEncoderState(settings: EncoderSettings | null): EncoderState {
   return { settings, videoSource: null, audioSource: null, isMuted: false, overlays: new Map() };
 }
 
-export function createFakePublisher(clock: Clock, conditions: ReadonlyStore<StreamConditions>): FakePublisher {
+export function createFakePublisher(environment: FileEnvironment): FakePublisher {
+  const { clock, conditions } = environment;
   const encoder = createStore<EncoderState>(() => createEncoderState(null));
   let stopCaptureEvents: Unsubscribe | undefined;
 
@@ -99,7 +102,8 @@ export function createFakePublisher(clock: Clock, conditions: ReadonlyStore<Stre
     removeOverlayBitmap: (layerId) => encoder.getState().overlays.delete(layerId),
     publish: ({ ingestUrl, streamKey }, listener) =>
       openSimulatedConnection({ clock, conditions, getEncodedBitrateBps }, `${ingestUrl}/${streamKey}`, listener),
-    enableBackgroundStreaming: (onTick) => setRepeatingTimer(clock, onTick, BACKGROUND_TICK_INTERVAL_MS),
+    recordFile: createFileRecorder(environment, createTimestampEncoder(clock)),
+    enableBackgroundCapture: (onTick) => setRepeatingTimer(clock, onTick, BACKGROUND_TICK_INTERVAL_MS),
   };
-  return { port, encoder, getEncoderSettings };
+  return { port, environment, encoder, getEncoderSettings };
 }

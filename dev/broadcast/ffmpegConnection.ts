@@ -3,23 +3,19 @@ import { pipeline } from 'node:stream/promises';
 import { setTimeout } from 'node:timers/promises';
 
 import { runFfmpeg, type FfmpegPipes } from '../../companion/video/ffmpeg';
-import type { ConnectionEvent, EncoderSettings } from '../../src/core/broadcast/ports';
+import type { ConnectionEvent } from '../../src/core/broadcast/ports';
+import type { EncoderSettings } from '../../src/core/capture/ports';
 import { getErrorMessage } from '../../src/core/runtime/errors';
 import type { Unsubscribe } from '../../src/core/runtime/subscription';
+import { listEncoderArguments } from './ffmpegEncoder';
 
 /** ffmpeg's RTMP client prints this after any DNS, TCP or TLS failure. */
 const UNREACHABLE_PATTERN = /Cannot open connection/;
 
 function listArguments(settings: EncoderSettings, url: string): string[] {
-  const { width, height, framesPerSecond, keyframeIntervalS, videoBitrateBps, audioBitrateBps } = settings;
   return [
     ['-progress', 'pipe:1', '-stats_period', 1],
-    ['-f', 'rawvideo', '-pixel_format', 'rgba', '-video_size', `${width}x${height}`, '-framerate', framesPerSecond],
-    ['-i', 'pipe:0', '-f', 'lavfi', '-i', 'anullsrc=r=48000'],
-    ['-vf', 'scale=out_color_matrix=bt709:flags=area,format=yuv420p', '-colorspace', 'bt709'],
-    ['-c:v', 'libx264', '-preset', 'ultrafast', '-tune', 'zerolatency', '-g', framesPerSecond * keyframeIntervalS],
-    ['-b:v', videoBitrateBps, '-maxrate', videoBitrateBps, '-bufsize', videoBitrateBps, '-nal-hrd', 'cbr'],
-    ['-c:a', 'aac', '-b:a', audioBitrateBps],
+    listEncoderArguments(settings, settings.videoBitrateBps, settings.keyframeIntervalS),
     url.startsWith('rtmps:') ? ['-tls_verify', 1] : [],
     // A small socket buffer lets a stalled server show as a backlog of frames.
     ['-send_buffer_size', 65_536, '-f', 'flv', '-flvflags', 'no_duration_filesize', url],
@@ -61,7 +57,7 @@ export function openFfmpegConnection(
 
   async function transferData({ stdin, stdout }: FfmpegPipes): Promise<void> {
     createInterface(stdout).on('line', handleProgressLine);
-    // A broken pipe only says that ffmpeg has ended. Its log says why.
+    // A broken pipe means that ffmpeg has exited. Its stderr has the cause.
     await pipeline(generateFrames, stdin).catch(() => undefined);
   }
 

@@ -5,7 +5,7 @@ import { getSkiaExports } from '@shopify/react-native-skia/lib/commonjs/headless
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
 
 import { FONT_PATH } from '../../companion/canvas/fontPath';
-import type { OverlayRasterizer } from '../../src/core/broadcast/ports';
+import type { OverlayRasterizer } from '../../src/core/capture/ports';
 import { createSkiaPainter } from '../../src/rendering/skiaPainter';
 import { createSkiaRasterizer } from '../../src/rendering/skiaRasterizer';
 import { installPremultipliedSurfaces } from './premultipliedSurfaces';

@@ -1,4 +1,4 @@
-import type { VideoSource } from '../../src/core/broadcast/ports';
+import type { VideoSource } from '../../src/core/capture/ports';
 import type { Color, DisplayList, DrawCommand, Size } from '../../src/core/graphics/displayList';
 import type { Unsubscribe } from '../../src/core/runtime/subscription';
 import { wrapAngleDeg } from '../../src/core/telemetry/geodesy';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CapturePermissionStatus } from '../../src/core/broadcast/ports';
+import type { CapturePermissionStatus } from '../../src/core/capture/ports';
 
 /** `weak` is below the lowest bitrate that the app sends, so the queue never drains. */
 export const UPLINKS_BPS = { good: 20_000_000, weak: 400_000 };
@@ -14,6 +14,8 @@ export interface StreamConditions extends CapturePermissionStatus {
   isUsbFrozen: boolean;
   /** Another app holds the camera. */
   isCameraInUse: boolean;
+  isFileEncoderFailing: boolean;
+  isPhotoLibraryGranted: boolean;
 }
 
 export function createStreamConditions(): StoreApi<StreamConditions> {
@@ -26,5 +28,7 @@ export function createStreamConditions(): StoreApi<StreamConditions> {
     isUsbAttached: false,
     isUsbFrozen: false,
     isCameraInUse: false,
+    isFileEncoderFailing: false,
+    isPhotoLibraryGranted: true,
   }));
 }

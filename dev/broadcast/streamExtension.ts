@@ -3,13 +3,16 @@ import { Option } from 'commander';
 import type { Broadcaster } from '../../src/core/broadcast/broadcaster';
 import type { StreamDestination } from '../../src/core/broadcast/ports';
 import { streamFieldsSchema } from '../../src/core/broadcast/streamFields';
-import { RESOLUTIONS, type Resolution } from '../../src/core/broadcast/streamSettings';
+import { RESOLUTIONS, type Resolution } from '../../src/core/capture/captureSettings';
+import type { Services } from '../../src/services/createServices';
 import { ERROR_TEXTS } from '../../src/ui/broadcast/broadcastText';
+import { VIDEO_ERROR_TEXTS } from '../../src/ui/video/videoText';
 import type { SimulateExtension } from '../simulate/extension';
 
 export interface StreamOptions {
   /** Not parsed by commander, whose error message would quote the key. */
   stream?: string;
+  video?: boolean;
   resolution?: Resolution;
 }
 
@@ -35,24 +38,48 @@ function followStatus({ store }: Broadcaster): Promise<void> {
   });
 }
 
+/** Returns a function that waits for the recording's video, prints its paths, and throws if it has failed. */
+function followVideo({ recorder, videoRecorder, videoLibrary }: Services): () => Promise<void> {
+  let sessionId = '';
+  let errorText: string | undefined;
+  recorder.store.subscribe(({ recording }) => (sessionId = recording?.session.id ?? sessionId));
+  videoRecorder.store.subscribe(({ error }) => error !== null && (errorText = VIDEO_ERROR_TEXTS[error]));
+  return async () => {
+    for (const filePath of await videoLibrary.listVideoPaths(sessionId)) console.error(`Video ${filePath}`);
+    if (errorText !== undefined) throw new Error(`--video: ${errorText}`);
+  };
+}
+
+let waitForVideo: (() => Promise<void>) | undefined;
+
 export const streamExtension: SimulateExtension<StreamOptions> = {
   commandOptions: [
     new Option('--stream <rtmp://HOST/APP/KEY>', 'also publish the ride with its gauges, through ffmpeg, in real time'),
-    new Option('--resolution <SIZE>', 'resolution of the stream (default: 720p)').choices(RESOLUTIONS),
+    new Option(
+      '--video',
+      'also record video with gauges into the session, through ffmpeg, in real time; keep it with --storage',
+    ),
+    new Option('--resolution <SIZE>', 'resolution of the stream and the video (default: 720p)').choices(RESOLUTIONS),
   ],
-  needsRealTime: ({ stream }) => stream !== undefined,
-  async createPorts({ stream }, simulator) {
-    if (stream === undefined) return {};
+  needsRealTime: ({ stream, video = false }) => stream !== undefined || video,
+  async createPorts({ stream, video }, simulator) {
+    if (stream === undefined && !video) return {};
     // Loading Skia and the canvas would slow every other run.
     const { createFfmpegBroadcastPorts } = await import('./ffmpegBroadcastPorts');
     return createFfmpegBroadcastPorts(simulator);
   },
-  async prepareRun({ stream, resolution }, { services: { broadcaster, streamSettings } }) {
+  async prepareRun({ stream, video = false, resolution }, { services }) {
+    const { broadcaster, streamSettings, videoSettings } = services;
+    videoSettings.updateValues({ isVideoRecorded: video });
+    waitForVideo = video ? followVideo(services) : undefined;
+    if (stream !== undefined || video) streamSettings.updateValues({ resolution });
     if (stream === undefined) return;
-    const destination = parseDestination(stream);
-    streamSettings.updateValues({ resolution });
-    await Promise.all([followStatus(broadcaster), broadcaster.startBroadcast(destination)]);
-    assertNoError(broadcaster);
+    await Promise.all([followStatus(broadcaster), broadcaster.startBroadcast(parseDestination(stream))]);
+    // A video is recorded without a server too. The stream's error then fails the command at its end.
+    if (!video) assertNoError(broadcaster);
   },
-  finishRun: (_options, { services }) => assertNoError(services.broadcaster),
+  async finishRun(_options, { services }) {
+    await waitForVideo?.();
+    assertNoError(services.broadcaster);
+  },
 };

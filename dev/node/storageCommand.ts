@@ -14,14 +14,19 @@ import { createHeadlessSimulator } from './headlessSimulator';
 
 const ACTIONS = ['list', 'backup', 'restore'] as const;
 
-function printSessions({ sessions, tracks, vehicleDocuments }: Services, isJson: boolean): void {
-  const entries = sessions.listSessions(Number.MAX_SAFE_INTEGER).map((session) => ({
-    ...session,
-    vehicleName: vehicleDocuments.findItem(session.vehicleId ?? '')?.name ?? null,
-    circuitName: tracks.findTrack(session.trackId)?.name ?? null,
-    laps: sessions.listLaps(session.id),
-    videoPaths: [],
-  }));
+async function printSessions(
+  { sessions, tracks, vehicleDocuments, videoLibrary }: Services,
+  isJson: boolean,
+): Promise<void> {
+  const entries = await Promise.all(
+    sessions.listSessions(Number.MAX_SAFE_INTEGER).map(async (session) => ({
+      ...session,
+      vehicleName: vehicleDocuments.findItem(session.vehicleId ?? '')?.name ?? null,
+      circuitName: tracks.findTrack(session.trackId)?.name ?? null,
+      laps: sessions.listLaps(session.id),
+      videoPaths: await videoLibrary.listVideoPaths(session.id),
+    })),
+  );
   if (isJson) return console.log(JSON.stringify({ sessions: entries }));
   for (const { id, name, state, circuitName, lapCount, bestLapMs } of entries) {
     console.log(

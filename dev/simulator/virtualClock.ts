@@ -11,6 +11,9 @@ export interface VirtualClock extends Clock {
   advanceBy: (durationMs: number) => void;
   /** Like `advanceBy`, and lets promises and I/O settle every 50 ms. */
   runFor: (durationMs: number) => Promise<void>;
+  /** Until `work` resolves, `runFor` waits and fast playback slows to real time. `work` must not depend on this clock. */
+  suspendUntil: (work: Promise<void>) => void;
+  isSuspended: () => boolean;
   stepWallClock: (stepMs: number) => void;
   setUtcOffsetMin: (utcOffsetMin: number) => void;
 }
@@ -31,6 +34,7 @@ export function createVirtualClock(options: VirtualClockOptions): VirtualClock {
   let { startEpochMs, utcOffsetMin } = options;
   /** Latest first, so that the next timer is popped. */
   const timers: Timer[] = [];
+  const pendingWork = new Set<Promise<void>>();
   let nowMs = 0;
 
   function advanceBy(durationMs: number): void {
@@ -64,8 +68,14 @@ export function createVirtualClock(options: VirtualClockOptions): VirtualClock {
       for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= STEP_MS) {
         advanceBy(Math.min(STEP_MS, remainingMs));
         await yieldToEventLoop();
+        if (pendingWork.size > 0) await Promise.all(pendingWork);
       }
     },
+    suspendUntil(work) {
+      pendingWork.add(work);
+      void work.then(() => pendingWork.delete(work));
+    },
+    isSuspended: () => pendingWork.size > 0,
     stepWallClock(stepMs) {
       startEpochMs += stepMs;
     },
@@ -84,7 +94,7 @@ export function followRealTime(
   function synchronizeClock(): void {
     const elapsedMs = Math.round(performance.now()) - previousRealMs;
     previousRealMs += elapsedMs;
-    const speed = getSpeed();
+    const speed = Math.min(getSpeed(), clock.isSuspended() ? 1 : Infinity);
     clock.advanceBy(speed === 1 ? elapsedMs : Math.min(elapsedMs, MAX_REAL_STEP_MS) * speed);
   }
   const interval = setInterval(synchronizeClock, STEP_MS);

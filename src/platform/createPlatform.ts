@@ -40,7 +40,7 @@ export function createPlatform(): Platform {
     powerMonitor: createPowerMonitor(),
     ...createDevicePorts(os),
     ...createTimingPorts(),
-    ...createBroadcastPorts(),
+    ...createBroadcastPorts(storageRoots),
     ...createExchangePorts(),
   };
 }

@@ -2,7 +2,7 @@ import { RobotoCondensed_700Bold } from '@expo-google-fonts/roboto-condensed/700
 import { Skia } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 
-import type { OverlayRasterizer } from '../core/broadcast/ports';
+import type { OverlayRasterizer } from '../core/capture/ports';
 import { createSkiaPainter, type PaintDisplayList } from './skiaPainter';
 import { createSkiaRasterizer } from './skiaRasterizer';
 

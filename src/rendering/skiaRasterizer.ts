@@ -1,6 +1,6 @@
 import type { Skia, SkImage } from '@shopify/react-native-skia';
 
-import type { OverlayRasterizer } from '../core/broadcast/ports';
+import type { OverlayRasterizer } from '../core/capture/ports';
 import type { PaintDisplayList } from './skiaPainter';
 
 // Values of Skia's ColorType, AlphaType and BlendMode. Importing the enums would load the native module.

@@ -1,8 +1,17 @@
 import { createBroadcaster, type Broadcaster } from '../core/broadcast/broadcaster';
-import type { CapturePermissions, OverlayRasterizer, SecureStorage, StreamPublisher } from '../core/broadcast/ports';
+import type { SecureStorage, StreamPublisher } from '../core/broadcast/ports';
 import { createStreamProfile, type StreamProfile } from '../core/broadcast/streamProfile';
 import { streamSettingsSchema, type StreamSettings } from '../core/broadcast/streamSettings';
+import { createCapture, type Capture } from '../core/capture/capture';
+import type { CapturePermissions, OverlayRasterizer } from '../core/capture/ports';
 import type { SettingsGroup } from '../core/runtime/settings';
+import { createVideoLibrary, type PhotoLibrary, type VideoLibrary } from '../core/video/videoLibrary';
+import {
+  createVideoRecorder,
+  videoSettingsSchema,
+  type VideoRecorder,
+  type VideoSettings,
+} from '../core/video/videoRecorder';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
 import type { TimingServices } from './timingServices';
@@ -12,40 +21,83 @@ export interface BroadcastPorts {
   secureStorage: SecureStorage;
   capturePermissions: CapturePermissions;
   loadOverlayRasterizer: () => Promise<OverlayRasterizer>;
+  photoLibrary: PhotoLibrary;
+  /** Maps a FileStore path to a URI that the video player can open. */
+  getPlaybackUri: (filePath: string) => string;
 }
 
-export interface BroadcastServices {
+/** The capture, and its two consumers: the stream and the video. */
+export interface BroadcastServices extends Pick<BroadcastPorts, 'getPlaybackUri'> {
+  capture: Capture;
   streamSettings: SettingsGroup<StreamSettings>;
   streamProfile: StreamProfile;
   broadcaster: Broadcaster;
+  videoSettings: SettingsGroup<VideoSettings>;
+  videoLibrary: VideoLibrary;
+  videoRecorder: VideoRecorder;
 }
 
 export function createBroadcastServices(
   ports: BasePorts & BroadcastPorts,
   services: SharedServices & TimingServices,
 ): BroadcastServices {
+  const { streamPublisher, secureStorage, shareSheet, photoLibrary, fileStore, getPlaybackUri } = ports;
+  const { clock, lifecycle, logger, sampler, powerStore } = services;
   const streamSettings = services.openSettings('stream', streamSettingsSchema);
-  const { streamPublisher, capturePermissions, loadOverlayRasterizer, secureStorage, shareSheet } = ports;
-  const { clock, lifecycle, logger, sampler, phoneGps, powerStore, sensorReferences, sessionModeReferences } = services;
-  const broadcaster = createBroadcaster({
-    streamPublisher,
-    capturePermissions,
-    loadOverlayRasterizer,
-    streamSettings,
+  const videoSettings = services.openSettings('video', videoSettingsSchema);
+  const capture = createCapture({
+    captureDevice: streamPublisher,
+    capturePermissions: ports.capturePermissions,
+    loadOverlayRasterizer: ports.loadOverlayRasterizer,
+    settingsStore: streamSettings.store,
     clock,
     lifecycle,
     logger,
     sampler,
-    phoneGps,
     powerStore,
-    sensorReferences,
-    sessionModeReferences,
+    sensorReferences: services.sensorReferences,
     unitSettings: services.unitSettings,
     vehicles: services.vehicles,
     lapTimer: services.lapTimer,
     getDeltaMs: () => services.liveDeltaStore.getState().deltaMs,
   });
-  services.addDisposers(broadcaster.dispose);
+  const broadcaster = createBroadcaster({
+    capture,
+    streamPublisher,
+    streamSettings,
+    clock,
+    lifecycle,
+    logger,
+    sampler,
+    powerStore,
+    phoneGps: services.phoneGps,
+    sessionModeReferences: services.sessionModeReferences,
+    acquireLapTiming: services.automaticTiming.acquire,
+  });
+  const videoLibrary = createVideoLibrary({ fileStore, clock, shareSheet, photoLibrary, logger });
+  const videoRecorder = createVideoRecorder({
+    capture,
+    captureDevice: streamPublisher,
+    videoLibrary,
+    recorder: services.recorder,
+    captureSettingsStore: streamSettings.store,
+    videoSettingsStore: videoSettings.store,
+    broadcastStore: broadcaster.store,
+    fileStore,
+    sampler,
+    clock,
+    logger,
+  });
+  services.addDisposers(capture.dispose, broadcaster.dispose, videoRecorder.dispose);
   const streamProfile = createStreamProfile({ secureStorage, streamSettings, shareSheet, logger });
-  return { streamSettings, streamProfile, broadcaster };
+  return {
+    capture,
+    streamSettings,
+    streamProfile,
+    broadcaster,
+    videoSettings,
+    videoLibrary,
+    videoRecorder,
+    getPlaybackUri,
+  };
 }

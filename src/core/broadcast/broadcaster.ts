@@ -1,159 +1,145 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { Capture } from '../capture/capture';
+import { isPermissionError, type CaptureError, type CaptureState } from '../capture/captureState';
+import type { EncoderSettings } from '../capture/ports';
 import type { PhoneGps } from '../gnss/phoneGps';
 import type { AppLifecycle } from '../runtime/devicePorts';
 import { runIsolated } from '../runtime/logger';
-import { createReferenceCounter, type ReferenceCounter, type ReadonlyStore } from '../runtime/store';
+import { subscribeWhile, type ReferenceCounter, type ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
-import {
-  CLOSED_CAMERA_STATE,
-  IDLE_BROADCAST_STATE,
-  isBroadcasting,
-  type BroadcastError,
-  type BroadcastState,
-  type BroadcastStore,
-} from './broadcastState';
-import { createCaptureOpener, type CaptureDependencies } from './capture';
-import { openConnection } from './connection';
-import type { CapturePermissions, EncoderSettings, StreamDestination } from './ports';
-import { ENCODER_PRESETS } from './streamSettings';
-import { findPowerError, getVideoBudget } from './videoBudget';
+import { IDLE_BROADCAST_STATE, isBroadcasting, type BroadcastError, type BroadcastState } from './broadcastState';
+import { openConnection, type ConnectionDependencies } from './connection';
+import type { StreamDestination } from './ports';
 
-/** No function throws or rejects: a failure becomes the `error` status. */
+/** No function throws or rejects: a failure becomes `error` or `previewError`. */
 export interface Broadcaster {
   store: ReadonlyStore<BroadcastState>;
-  /** Keeps `usbDevices` current until it is released. */
-  watchUsbDevices: () => Unsubscribe;
   /** Requests the permissions, then shows the picture without sending it, until the app leaves the foreground. */
   startPreview: () => Promise<void>;
-  /** Does nothing during a broadcast. */
+  /** Also dismisses `previewError`. Does nothing during a broadcast. */
   stopPreview: () => void;
   /** Requests the permissions, then connects. After an error, the same destination continues the same broadcast. */
   startBroadcast: (destination: StreamDestination) => Promise<void>;
   /** Also dismisses an error. */
   stopBroadcast: () => void;
   setMuted: (isMuted: boolean) => void;
-  openSystemSettings: () => void;
   dispose: Unsubscribe;
 }
 
-interface BroadcasterDependencies extends Omit<CaptureDependencies, 'store'> {
-  capturePermissions: CapturePermissions;
+interface BroadcasterDependencies extends ConnectionDependencies {
+  capture: Capture;
   sessionModeReferences: ReferenceCounter;
-  phoneGps: Pick<PhoneGps, 'acquireBackgroundUpdates'>;
+  acquireLapTiming: () => Unsubscribe;
+  phoneGps: Pick<PhoneGps, 'requestPermission' | 'acquireBackgroundUpdates'>;
   lifecycle: AppLifecycle;
 }
 
-async function findStartError(dependencies: BroadcasterDependencies): Promise<BroadcastError | null> {
-  try {
-    const { isCameraGranted, isMicrophoneGranted } = await dependencies.capturePermissions.requestPermissions();
-    if (!isCameraGranted) return 'cameraDenied';
-    return isMicrophoneGranted ? findPowerError(dependencies.powerStore.getState()) : 'microphoneDenied';
-  } catch (error) {
-    dependencies.logger.error('Requesting the capture permissions failed', error);
-    return 'captureFailed';
-  }
-}
-
-function followUsbDevices({ streamPublisher, logger }: BroadcasterDependencies, store: BroadcastStore): Unsubscribe {
-  let unsubscribe: Unsubscribe | undefined;
-  runIsolated(logger, 'Watching USB devices', () => {
-    unsubscribe = streamPublisher.watchUsbDevices((usbDevices) => {
-      if (!shallow(usbDevices, store.getState().usbDevices)) store.setState({ usbDevices });
-    });
-  });
-  return () => unsubscribe?.();
-}
-
 export function createBroadcaster(dependencies: BroadcasterDependencies): Broadcaster {
-  const { streamPublisher, streamSettings, powerStore, sampler, sessionModeReferences, lifecycle, logger } =
-    dependencies;
+  const { capture, streamPublisher, streamSettings, sessionModeReferences, phoneGps, lifecycle, logger } = dependencies;
   const store = createStore<BroadcastState>(() => IDLE_BROADCAST_STATE);
-  const openCapture = createCaptureOpener({ ...dependencies, store });
-  const usbReferences = createReferenceCounter();
   /** Everything that the current preview or broadcast holds. */
   const disposers: Unsubscribe[] = [];
   /** The start that is waiting for the permissions. */
-  let pendingStart: (() => void) | null = null;
+  let pendingStart: { isPreview: boolean } | null = null;
   let lastDestination: StreamDestination | null = null;
 
-  function closeCamera(patch: Partial<BroadcastState> = {}): void {
+  /** Fields that `state` omits return to their idle values. */
+  function releaseResources(state: Partial<BroadcastState>): void {
     for (const dispose of disposers.splice(0).reverse()) runIsolated(logger, 'Ending the broadcast', dispose);
-    store.setState({ ...CLOSED_CAMERA_STATE, ...patch });
+    store.setState({ ...IDLE_BROADCAST_STATE, ...state });
   }
 
   function failBroadcast(error: BroadcastError): void {
     logger.warn(`Broadcast ended with error ${error}`);
-    closeCamera({ status: 'error', error });
+    const { liveSinceMs, isMuted } = store.getState();
+    releaseResources({ status: 'error', error, liveSinceMs, isMuted });
   }
 
   function stopBroadcast(): void {
     pendingStart = null;
-    const status = store.getState().liveSinceMs === null ? 'idle' : 'ended';
-    closeCamera({ status, error: null, liveSinceMs: null });
+    releaseResources({ status: store.getState().liveSinceMs === null ? 'idle' : 'ended' });
   }
 
-  function applyPowerStatus(): void {
-    const error = findPowerError(powerStore.getState());
-    if (error !== null) return failBroadcast(error);
-    store.setState({ videoReducedBy: getVideoBudget(powerStore.getState()).reducedBy });
-  }
+  const failPreview = (previewError: CaptureError): void => releaseResources({ previewError });
 
-  function openCamera(patch: Partial<BroadcastState>, onReady?: (settings: EncoderSettings) => void): void {
-    const videoReducedBy = getVideoBudget(powerStore.getState()).reducedBy;
-    closeCamera({ ...patch, error: null, isCameraOpen: true, videoReducedBy });
-    const settings = ENCODER_PRESETS[streamSettings.store.getState().resolution];
-    disposers.push(usbReferences.acquire(), powerStore.subscribe(applyPowerStatus));
-    disposers.push(
-      openCapture({ settings, onReady: () => onReady?.(settings), onFailure: () => failBroadcast('captureFailed') }),
-    );
+  function stopPreview(): void {
+    if (pendingStart?.isPreview) pendingStart = null;
+    const { isPreviewOpen, previewError } = store.getState();
+    if (isPreviewOpen || previewError !== null) releaseResources({});
   }
 
   function openPreview(): void {
-    openCamera({ status: 'idle', liveSinceMs: null });
-    disposers.push(lifecycle.subscribe(({ isForeground }) => isForeground || closeCamera()));
+    releaseResources({ isPreviewOpen: true });
+    disposers.push(
+      capture.acquire({ onFailure: failPreview }),
+      lifecycle.subscribe(({ isForeground }) => isForeground || stopPreview()),
+    );
+  }
+
+  function muteMicrophone(): Unsubscribe {
+    const setMuted = (isMuted: boolean): unknown =>
+      runIsolated(logger, 'Muting', () => streamPublisher.setMuted(isMuted));
+    setMuted(true);
+    return () => setMuted(false);
   }
 
   function openBroadcast(destination: StreamDestination): void {
-    const liveSinceMs = shallow(destination, lastDestination) ? store.getState().liveSinceMs : null;
+    const isResuming = store.getState().status === 'error' && shallow(destination, lastDestination);
+    const { liveSinceMs, isMuted } = isResuming ? store.getState() : IDLE_BROADCAST_STATE;
     lastDestination = destination;
-    openCamera({ status: liveSinceMs === null ? 'connecting' : 'reconnecting', liveSinceMs }, (settings) => {
-      const request = { destination, presetBitrateBps: settings.videoBitrateBps, onError: failBroadcast };
-      disposers.push(openConnection({ ...dependencies, store }, request));
-    });
-    disposers.push(sessionModeReferences.acquire(), dependencies.phoneGps.acquireBackgroundUpdates());
-    runIsolated(logger, 'Background streaming', () => {
-      const logFailure = (error: unknown): void => logger.error('Background streaming failed', error);
-      disposers.push(streamPublisher.enableBackgroundStreaming(sampler.emitDueTicks, logFailure));
-    });
+    releaseResources({ status: liveSinceMs === null ? 'connecting' : 'reconnecting', liveSinceMs, isMuted });
+
+    // Disposers run in reverse, so the connection closes before the microphone is unmuted.
+    function publishCapture({ videoBitrateBps }: EncoderSettings): void {
+      disposers.push(subscribeWhile(store, (state) => state.isMuted, muteMicrophone));
+      const request = { store, destination, presetBitrateBps: videoBitrateBps, onError: failBroadcast };
+      disposers.push(openConnection(dependencies, request));
+    }
+
+    disposers.push(
+      capture.acquire({ onReady: publishCapture, onFailure: failBroadcast, isResuming }),
+      capture.acquireBackgroundCapture(),
+      sessionModeReferences.acquire(),
+      phoneGps.acquireBackgroundUpdates(),
+      dependencies.acquireLapTiming(),
+    );
   }
 
-  async function startWhenAllowed(start: () => void): Promise<void> {
+  /** A null `destination` starts the preview. */
+  async function startWhenAllowed(destination: StreamDestination | null): Promise<void> {
     if (isBroadcasting(store.getState())) return;
-    pendingStart = start;
-    const error = await findStartError(dependencies);
+    const start = (pendingStart = { isPreview: destination === null });
+    const error = await capture.requestAccess();
+    // The stream continues after a denial, without the gauges that need a position.
+    if (error === null && destination !== null && pendingStart === start) await phoneGps.requestPermission();
     if (pendingStart !== start) return;
     pendingStart = null;
-    if (error === null) start();
-    else failBroadcast(error);
+    if (destination === null) return error === null ? openPreview() : failPreview(error);
+    return error === null ? openBroadcast(destination) : failBroadcast(error);
+  }
+
+  function updatePermissionError({ permissionError }: CaptureState): void {
+    const { error, previewError } = store.getState();
+    if (isPermissionError(previewError)) store.setState({ previewError: permissionError });
+    if (isPermissionError(error))
+      store.setState({ error: permissionError, status: permissionError === null ? 'idle' : 'error' });
   }
 
   return {
     store,
-    watchUsbDevices: usbReferences.acquire,
-    startPreview: () => startWhenAllowed(openPreview),
-    stopPreview() {
-      if (pendingStart === openPreview) pendingStart = null;
-      if (!isBroadcasting(store.getState())) closeCamera();
-    },
-    startBroadcast: ({ ingestUrl, streamKey }) => startWhenAllowed(() => openBroadcast({ ingestUrl, streamKey })),
+    startPreview: () => startWhenAllowed(null),
+    stopPreview,
+    startBroadcast: ({ ingestUrl, streamKey }) => startWhenAllowed({ ingestUrl, streamKey }),
     stopBroadcast,
     setMuted: (isMuted) => store.setState({ isMuted }),
-    openSystemSettings: dependencies.capturePermissions.openSystemSettings,
     dispose: combineSubscriptions(
       stopBroadcast,
-      usbReferences.subscribeWhileAcquired(() => followUsbDevices(dependencies, store)),
+      capture.store.subscribe(updatePermissionError),
+      streamSettings.store.subscribe(({ resolution }, previous) => {
+        if (resolution !== previous.resolution && store.getState().isPreviewOpen) openPreview();
+      }),
     ),
   };
 }

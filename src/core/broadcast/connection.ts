@@ -1,3 +1,5 @@
+import type { CaptureState } from '../capture/captureState';
+import { getVideoBudget } from '../capture/videoBudget';
 import type { Clock } from '../runtime/clock';
 import type { PowerStatus } from '../runtime/devicePorts';
 import { runIsolated, type Logger } from '../runtime/logger';
@@ -15,15 +17,14 @@ import {
 } from './connectionState';
 import type { SendStatistics, StreamDestination, StreamPublisher } from './ports';
 import { createRedactingLogger } from './redactingLogger';
-import { resolveDestination } from './streamFields';
+import { getSecretPath, resolveDestination } from './streamFields';
 import type { StreamSettings } from './streamSettings';
-import { getVideoBudget } from './videoBudget';
 
 const WEAK_BUFFER_SECONDS = 3;
 const TICK_INPUT = { kind: 'tick' } as const;
 
-interface ConnectionDependencies {
-  store: BroadcastStore;
+export interface ConnectionDependencies {
+  capture: { store: ReadonlyStore<CaptureState> };
   streamPublisher: StreamPublisher;
   streamSettings: SettingsGroup<StreamSettings>;
   powerStore: ReadonlyStore<PowerStatus>;
@@ -33,6 +34,7 @@ interface ConnectionDependencies {
 }
 
 interface ConnectionRequest {
+  store: BroadcastStore;
   destination: StreamDestination;
   presetBitrateBps: number;
   onError: (error: ConnectionError) => void;
@@ -40,10 +42,12 @@ interface ConnectionRequest {
 
 /** Publishes the running capture, reconnects and adapts the bitrate. Deadlines are checked on the sampler's ticks. */
 export function openConnection(dependencies: ConnectionDependencies, request: ConnectionRequest): Unsubscribe {
-  const { store, streamPublisher, streamSettings, powerStore, sampler, clock } = dependencies;
-  const logger = createRedactingLogger(dependencies.logger, request.destination.streamKey);
+  const { store } = request;
+  const { capture, streamPublisher, streamSettings, powerStore, sampler, clock } = dependencies;
+  const logger = createRedactingLogger(dependencies.logger, getSecretPath(request.destination));
   let state = createConnectionState(clock.getMonotonicMs(), store.getState().liveSinceMs !== null);
-  let bitrate = createBitrateState(request.presetBitrateBps);
+  /** Starts at 0, because the encoder can still have an earlier broadcast's bitrate. */
+  let bitrate = createBitrateState(0);
   let retryBitrateBps = Infinity;
   let closeSocket: Unsubscribe | undefined;
 
@@ -94,7 +98,7 @@ export function openConnection(dependencies: ConnectionDependencies, request: Co
       state = applyConnectionInput(state, input, {
         nowMs: clock.getMonotonicMs(),
         isRetryUnlimited: streamSettings.store.getState().isRetryUnlimited,
-        isInterrupted: store.getState().isInterrupted,
+        isInterrupted: capture.store.getState().isInterrupted,
       });
       if (state.phase !== previousPhase) enterPhase(input);
       else if (state.phase === 'publishing' && input.kind === 'statistics') applyStatistics(input);

@@ -11,11 +11,13 @@ const STABLE_CONNECTION_MS = 5000;
 /** The send queue is unbounded on iOS. Reconnecting discards it. */
 const MAX_BUFFER_SECONDS = 20;
 
-export type ConnectionError = 'keyRejected' | 'unreachable' | 'timedOut' | 'connectionLost';
+/** `keyExpired`: the server refuses a key that it accepted earlier in this broadcast. */
+export type ConnectionError = 'keyRejected' | 'keyExpired' | 'unreachable' | 'timedOut' | 'connectionLost';
 
 interface Outage {
   startMs: number;
   retryCount: number;
+  isLastAttemptRefused: boolean;
 }
 
 /** Times are monotonic. An attempt without an outage is the broadcast's first. */
@@ -38,21 +40,32 @@ interface ConnectionContext {
 
 /** `hasBeenLive` is true when the destination has already accepted this broadcast. */
 export function createConnectionState(nowMs: number, hasBeenLive: boolean): ConnectionState {
-  const outage = hasBeenLive ? { startMs: nowMs, retryCount: 0 } : null;
+  const outage = hasBeenLive ? { startMs: nowMs, retryCount: 0, isLastAttemptRefused: false } : null;
   return { phase: 'attempting', deadlineMs: nowMs + CONNECT_TIMEOUT_MS, outage };
 }
 
-/** A server also refuses a valid key while it holds the previous connection, so only a first attempt's error is final. */
+/**
+ * A server also refuses a valid key while it holds the previous connection, so only the refusal
+ * of a Start or a Retry is final.
+ */
 function applyFailure(state: ActiveState, firstAttemptError: ConnectionError, nowMs: number): ConnectionState {
   if (state.phase === 'attempting' && state.outage === null) return { phase: 'failed', error: firstAttemptError };
   const { startMs, retryCount } = state.outage ?? { startMs: nowMs, retryCount: 0 };
+  const isLastAttemptRefused = state.phase === 'attempting' && firstAttemptError === 'keyRejected';
+  if (isLastAttemptRefused && retryCount === 0) return { phase: 'failed', error: 'keyExpired' };
   const delayMs = RETRY_DELAYS_MS[Math.min(retryCount, RETRY_DELAYS_MS.length - 1)];
-  return { phase: 'waiting', deadlineMs: nowMs + delayMs, outage: { startMs, retryCount: retryCount + 1 } };
+  return {
+    phase: 'waiting',
+    deadlineMs: nowMs + delayMs,
+    outage: { startMs, retryCount: retryCount + 1, isLastAttemptRefused },
+  };
 }
 
 function applyTick(state: ActiveState, { nowMs, isRetryUnlimited }: ConnectionContext): ConnectionState {
   const outageMs = state.phase === 'publishing' || state.outage === null ? 0 : nowMs - state.outage.startMs;
-  if (outageMs >= MAX_OUTAGE_MS && !isRetryUnlimited) return { phase: 'failed', error: 'connectionLost' };
+  if (outageMs >= MAX_OUTAGE_MS && !isRetryUnlimited) {
+    return { phase: 'failed', error: state.outage?.isLastAttemptRefused ? 'keyExpired' : 'connectionLost' };
+  }
   if (nowMs < state.deadlineMs) return state;
   if (state.phase !== 'waiting') return applyFailure(state, 'timedOut', nowMs);
   return { phase: 'attempting', deadlineMs: nowMs + CONNECT_TIMEOUT_MS, outage: state.outage };

@@ -11,7 +11,7 @@ export interface StreamFields extends StreamDestination {
 
 /** Captures the scheme, the host with the application, and whatever follows a slash or a space. */
 const PASTED_URL_PATTERN = /^(rtmps?):\/\/([^/\s]+\/+[^/\s]+)([\s\S]*)$/i;
-const INGEST_URL_PATTERN = /^rtmps?:\/\/(?:[\w.-]+|\[[\da-f:]+\])(?::(\d+))?\/[^/\s]+$/i;
+const INGEST_URL_PATTERN = /^rtmps?:\/\/(?:[\w.-]+|\[[\da-f:]+\])(?::(\d+))?\/[^/\s]\S*$/i;
 const WATCH_LINK_PATTERN = /^https?:\/\/[^\s/.]\S*$/i;
 const SCHEMELESS_LINK_PATTERN = /^(?:[\w-]+\.)+[a-z]{2,}(?:\/\S*)?$/i;
 /** Web pages insert these to wrap long text. */
@@ -40,16 +40,37 @@ function splitPastedUrl(text: string): StreamDestination | null {
   };
 }
 
-/** Removes what pasting adds. A URL with its key appended, in either field, is split into both. */
+/** What follows the application in an ingest URL: an instance name or a key. Empty when nothing does. */
+export function getUrlSuffix(ingestUrl: string): string {
+  return splitPastedUrl(ingestUrl)?.streamKey ?? '';
+}
+
+export function joinPath(...segments: string[]): string {
+  return segments.filter((segment) => segment !== '').join('/');
+}
+
+/** Everything after the application, because any of it can be secret. */
+export function getSecretPath({ ingestUrl, streamKey }: StreamDestination): string {
+  return joinPath(getUrlSuffix(ingestUrl), streamKey);
+}
+
+/** Replaces the key with the ingest URL's suffix, if there is one. */
+export function moveSuffixToKey(fields: StreamFields): StreamFields {
+  return getUrlSuffix(fields.ingestUrl) === '' ? fields : { ...fields, ...splitPastedUrl(fields.ingestUrl) };
+}
+
+/** Removes what pasting adds, and the key from the end of the ingest URL. A whole URL in the key field fills both. */
 export function normalizeStreamFields(fields: StreamFields): StreamFields {
   const link = trimPastedText(fields.watchLink);
   const watchLink = SCHEMELESS_LINK_PATTERN.test(link) ? `https://${link}` : link;
-  const splitUrls = [fields.ingestUrl, fields.streamKey].map(splitPastedUrl);
-  const destination = splitUrls.find((split) => split !== null && split.streamKey !== '') ?? {
-    ingestUrl: splitUrls[0]?.ingestUrl ?? trimPastedText(fields.ingestUrl),
-    streamKey: normalizeStreamKey(fields.streamKey),
-  };
-  return { ...destination, watchLink };
+  if (getUrlSuffix(fields.streamKey) !== '')
+    return moveSuffixToKey({ ingestUrl: fields.streamKey, streamKey: '', watchLink });
+  const streamKey = normalizeStreamKey(fields.streamKey);
+  const splitUrl = splitPastedUrl(fields.ingestUrl);
+  if (splitUrl === null) return { ingestUrl: trimPastedText(fields.ingestUrl), streamKey, watchLink };
+  const suffix = splitUrl.streamKey;
+  const instanceName = `/${suffix}`.endsWith(`/${streamKey}`) ? suffix.slice(0, -streamKey.length - 1) : suffix;
+  return { ingestUrl: joinPath(splitUrl.ingestUrl, instanceName), streamKey, watchLink };
 }
 
 function containsStreamKey(watchLink: string, streamKey: string): boolean {
@@ -86,6 +107,7 @@ export function findFieldErrors(fields: StreamFields): Record<keyof StreamFields
 export const streamFieldsSchema = z
   .object({ ingestUrl: z.string(), streamKey: z.string(), watchLink: z.string() })
   .transform(normalizeStreamFields)
+  .transform((fields) => (fields.streamKey === '' ? moveSuffixToKey(fields) : fields))
   .superRefine((fields, context) => {
     for (const [fieldName, message] of Object.entries(findFieldErrors(fields))) {
       if (message !== null) context.addIssue({ code: 'custom', path: [fieldName], message });
@@ -98,10 +120,7 @@ export function findShareableLink(typedFields: StreamFields): string | null {
   return fields.watchLink === '' || findWatchLinkError(fields) !== null ? null : fields.watchLink;
 }
 
-/**
- * Everything after the application is stored as the key, because any of it can be secret. To an RTMP server, only the
- * last path segment is the stream's name.
- */
+/** To an RTMP server, only the key's last path segment is the stream's name. */
 export function resolveDestination({ ingestUrl, streamKey }: StreamDestination): StreamDestination {
   const slashIndex = streamKey.split('?')[0].lastIndexOf('/');
   if (slashIndex < 0) return { ingestUrl, streamKey };

@@ -1,15 +1,37 @@
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
+
 import { NativeStreamPublisher } from '../../../modules/stream-publisher';
+import { SystemCalls } from '../../../modules/system-calls';
 import { loadOverlayRasterizer } from '../../rendering/appPainter';
 import type { BroadcastPorts } from '../../services/broadcastServices';
+import { convertUriToPath, resolveFileUri, type StorageRoots } from '../storage/fileUris';
 import { capturePermissions } from './capturePermissions';
 import { secureStorage } from './secureStorage';
 import { createStreamPublisher } from './streamPublisher';
 
-export function createBroadcastPorts(): BroadcastPorts {
+/** From Android 11, adding media needs no permission. */
+const SCOPED_STORAGE_API_LEVEL = 30;
+
+async function saveToPhotoLibrary(fileUri: string): Promise<boolean> {
+  const isWriteOnly = true;
+  const needsPermission = Platform.OS !== 'android' || Platform.Version < SCOPED_STORAGE_API_LEVEL;
+  if (needsPermission && !(await requestPermissionsAsync(isWriteOnly)).granted) return false;
+  await Asset.create(fileUri);
+  return true;
+}
+
+export function createBroadcastPorts(roots: StorageRoots): BroadcastPorts {
+  const resolveUri = (filePath: string): string => resolveFileUri(roots, filePath);
   return {
-    streamPublisher: createStreamPublisher(NativeStreamPublisher),
+    streamPublisher: createStreamPublisher(NativeStreamPublisher, {
+      resolveAbsolutePath: (filePath) => convertUriToPath(resolveUri(filePath)),
+      getSystemMonotonicMs: () => SystemCalls.getMonotonicMs(),
+    }),
     secureStorage,
     capturePermissions,
     loadOverlayRasterizer,
+    photoLibrary: { saveVideo: (filePath) => saveToPhotoLibrary(resolveUri(filePath)) },
+    getPlaybackUri: resolveUri,
   };
 }

@@ -1,7 +1,7 @@
 import { Camera } from 'expo-camera';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
-import type { CapturePermissions } from '../../core/broadcast/ports';
+import type { CapturePermissions } from '../../core/capture/ports';
 import { ignoreRejection } from '../nativeCalls';
 
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
@@ -10,11 +10,15 @@ export const capturePermissions: CapturePermissions = {
   async requestPermissions() {
     const isCameraGranted = (await Camera.requestCameraPermissionsAsync()).granted;
     const isMicrophoneGranted = (await Camera.requestMicrophonePermissionsAsync()).granted;
-    const canStream = isCameraGranted && isMicrophoneGranted;
-    if (canStream && Platform.OS === 'android' && Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL) {
+    const canCapture = isCameraGranted && isMicrophoneGranted;
+    if (canCapture && Platform.OS === 'android' && Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL) {
       await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
     }
     return { isCameraGranted, isMicrophoneGranted };
   },
+  readPermissions: async () => ({
+    isCameraGranted: (await Camera.getCameraPermissionsAsync()).granted,
+    isMicrophoneGranted: (await Camera.getMicrophonePermissionsAsync()).granted,
+  }),
   openSystemSettings: () => ignoreRejection(Linking.openSettings()),
 };

@@ -1,7 +1,9 @@
 import { shallow } from 'zustand/shallow';
 
 import type { StreamPublisherModule } from '../../../modules/stream-publisher';
-import type { StreamPublisher, UsbDevices } from '../../core/broadcast/ports';
+import type { StreamPublisher } from '../../core/broadcast/ports';
+import type { UsbDevices } from '../../core/capture/ports';
+import { getErrorMessage } from '../../core/runtime/errors';
 import { combineSubscriptions } from '../../core/runtime/subscription';
 import { combineNativeSubscriptions } from '../nativeCalls';
 
@@ -23,7 +25,39 @@ function createPublishFunction(nativeModule: StreamPublisherModule): StreamPubli
   };
 }
 
-export function createStreamPublisher(nativeModule: StreamPublisherModule): StreamPublisher {
+interface FileDependencies {
+  resolveAbsolutePath: (filePath: string) => string;
+  /** The clock of the native module's timestamps. */
+  getSystemMonotonicMs: () => number;
+}
+
+function createRecordFunction(
+  nativeModule: StreamPublisherModule,
+  { resolveAbsolutePath, getSystemMonotonicMs }: FileDependencies,
+): StreamPublisher['recordFile'] {
+  return (filePath, listener) => {
+    const absolutePath = resolveAbsolutePath(filePath);
+    let isClosed = false;
+    const subscription = nativeModule.addListener('onFileEvent', (event) => {
+      if (event.filePath !== absolutePath) return;
+      if (event.kind === 'failed') listener({ kind: 'failed', detail: event.detail });
+      else listener({ kind: 'started', firstFrameAgeMs: getSystemMonotonicMs() - event.firstFrameMs });
+    });
+    nativeModule.openFile(absolutePath).catch((error: unknown) => {
+      if (!isClosed) listener({ kind: 'failed', detail: getErrorMessage(error) });
+    });
+    return () => {
+      isClosed = true;
+      subscription.remove();
+      return nativeModule.closeFile();
+    };
+  };
+}
+
+export function createStreamPublisher(
+  nativeModule: StreamPublisherModule,
+  fileDependencies: FileDependencies,
+): StreamPublisher {
   let captureSubscription: { remove: () => void } | undefined;
   return {
     watchUsbDevices(listener) {
@@ -53,7 +87,8 @@ export function createStreamPublisher(nativeModule: StreamPublisherModule): Stre
       nativeModule.setOverlayBitmap(layerId, x, y, width, height, pixels),
     removeOverlayBitmap: (layerId) => nativeModule.removeOverlayBitmap(layerId),
     publish: createPublishFunction(nativeModule),
-    enableBackgroundStreaming(onTick, onError) {
+    recordFile: createRecordFunction(nativeModule, fileDependencies),
+    enableBackgroundCapture(onTick, onError) {
       const removeListeners = combineNativeSubscriptions(
         nativeModule.addListener('onBackgroundTick', () => onTick()),
         nativeModule.addListener('onBackgroundError', ({ message }) => onError(new Error(message))),

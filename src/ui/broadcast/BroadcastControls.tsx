@@ -10,7 +10,7 @@ import { Button } from '../components/Button';
 import { Touchable } from '../components/Touchable';
 import { formatBitrate, STATUS_LABELS, WEAK_CONNECTION_TEXT } from './broadcastText';
 import { MuteButton } from './MuteButton';
-import { useBroadcast, useElapsedText } from './useBroadcast';
+import { useBroadcast, useDisplayedStatus, useElapsedText } from './useBroadcast';
 
 const LABEL = 'Go Live';
 const TEXT_PROPS = { allowFontScaling: false, numberOfLines: 1 } as const;
@@ -19,8 +19,7 @@ function openGoLive(): void {
   router.navigate('/go-live');
 }
 
-function selectDetailText({ status, isConnectionWeak, isMuted, sentBitrateBps }: BroadcastState): string | null {
-  if (status !== 'live') return null;
+function selectDetailText({ isConnectionWeak, isMuted, sentBitrateBps }: BroadcastState): string | null {
   if (isConnectionWeak) return WEAK_CONNECTION_TEXT;
   if (isMuted) return 'Muted';
   return sentBitrateBps === null ? null : formatBitrate(sentBitrateBps);
@@ -35,8 +34,8 @@ function ElapsedTime({ color }: { color: PaletteColor }): ReactNode {
 }
 
 function StatusButton(): ReactNode {
-  const status = useBroadcast((state) => state.status);
-  const color = useBroadcast((state) => (state.isConnectionWeak ? 'warning' : STATUS_LABELS[state.status].color));
+  const status = useDisplayedStatus();
+  const color = useBroadcast((state) => (state.isConnectionWeak ? 'warning' : STATUS_LABELS[status].color));
   const detailText = useBroadcast(selectDetailText);
   const { text } = STATUS_LABELS[status];
   return (
@@ -47,7 +46,7 @@ function StatusButton(): ReactNode {
         </AppText>
         {status === 'live' && <ElapsedTime color={color} />}
       </View>
-      {detailText !== null && (
+      {status === 'live' && detailText !== null && (
         <AppText variant="label" style={styles.detail} color={color} {...TEXT_PROPS}>
           {detailText}
         </AppText>

@@ -5,24 +5,36 @@ import { GAUGE_IDS, GAUGE_LABELS, type GaugeId } from '../../core/graphics/gauge
 import { Section } from '../components/Section';
 import { SwitchRow } from '../components/SwitchRow';
 import { useSettings } from '../hooks/useSettings';
+import { useWhileVisible } from '../hooks/useWhileVisible';
 import { useServices } from '../servicesContext';
-import { AudioSourceControl, ResolutionControl } from './SourceControls';
+import { RecordVideoSwitch, VideoStorage } from '../video/VideoSettings';
+import { AudioSourceControl, ResolutionControl, VideoSourceControl } from './SourceControls';
+
+/** Only imported logs have a gear, because the adapter's channels include none. */
+const LIVE_GAUGE_IDS = GAUGE_IDS.filter((id) => id !== 'gear');
 
 const GAUGE_DESCRIPTIONS: Partial<Record<GaugeId, string>> = {
   rpm: 'Needs an OBD adapter.',
+  throttle: 'Needs an OBD adapter.',
   delta: 'Time gained or lost against your best lap.',
   lean: 'Motorcycles only.',
 };
 
 export function BroadcastSettings(): ReactNode {
   const [{ overlayGauges, isRetryUnlimited }, saveSettings] = useSettings(useServices().streamSettings);
+  useWhileVisible(useServices().capture.watchUsbDevices);
   const setGaugeShown = (gaugeId: GaugeId, isShown: boolean): unknown =>
     saveSettings({ overlayGauges: GAUGE_IDS.filter((id) => (id === gaugeId ? isShown : overlayGauges.includes(id))) });
   return (
     <>
-      <Section title="Stream">
+      <Section title="Camera">
+        <RecordVideoSwitch />
+        <VideoSourceControl />
         <ResolutionControl label="Default resolution" />
         <AudioSourceControl label="Default audio source" />
+        <VideoStorage />
+      </Section>
+      <Section title="Stream">
         <SwitchRow
           label="Keep trying"
           description={`Reconnect for as long as it takes, instead of giving up after ${MAX_OUTAGE_MS / 1000} s.`}
@@ -31,7 +43,7 @@ export function BroadcastSettings(): ReactNode {
         />
       </Section>
       <Section title="Overlay gauges">
-        {GAUGE_IDS.map((id) => (
+        {LIVE_GAUGE_IDS.map((id) => (
           <SwitchRow
             key={id}
             label={GAUGE_LABELS[id]}

@@ -24,7 +24,7 @@ const NON_PICTURE_HEIGHT = 140;
 function GoLiveContent({ initialFields }: { initialFields: StreamFields }): ReactNode {
   const form = useStreamForm(initialFields);
   const isLandscape = useIsLandscape();
-  const hasRoomForFooter = useHasSpaceForFooter();
+  const hasSpaceForFooter = useHasSpaceForFooter();
   const error = useBroadcast((state) => state.error);
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
@@ -53,18 +53,18 @@ function GoLiveContent({ initialFields }: { initialFields: StreamFields }): Reac
             <StreamFieldSections form={form} />
           </ScreenContent>
         </ScrollView>
-        {hasRoomForFooter && <StreamActions form={form} onStart={startBroadcast} />}
+        {hasSpaceForFooter && <StreamActions form={form} onStart={startBroadcast} />}
       </View>
     </View>
   );
 }
 
 export function GoLiveScreen(): ReactNode {
-  const { streamProfile, broadcaster } = useServices();
+  const { streamProfile, broadcaster, capture } = useServices();
   const [initialFields, setInitialFields] = useState<StreamFields | null>(null);
   useEffect(() => void streamProfile.readFields().then(setInitialFields), [streamProfile]);
   useFocusEffect(
-    useCallback(() => combineSubscriptions(broadcaster.watchUsbDevices(), broadcaster.stopPreview), [broadcaster]),
+    useCallback(() => combineSubscriptions(capture.watchUsbDevices(), broadcaster.stopPreview), [capture, broadcaster]),
   );
   return (
     <Screen title="Go Live" isScrollable={false}>

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useSettings } from '../hooks/useSettings';
 import { useServices } from '../servicesContext';
-import { useBroadcast } from './useBroadcast';
+import { useCapture } from './useBroadcast';
 
 export function VideoSourceControl(): ReactNode {
   const [settings, saveSettings] = useSettings(useServices().streamSettings);
-  const hasUsbCamera = useBroadcast(({ usbDevices }) => usbDevices.hasCamera);
+  const hasUsbCamera = useCapture(({ usbDevices }) => usbDevices.hasCamera);
   return (
     <SegmentedControl
       label="Video source"

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { isBroadcasting } from '../../core/broadcast/broadcastState';
@@ -11,15 +12,30 @@ import { Button } from '../components/Button';
 import { useServices } from '../servicesContext';
 import { listNotices } from './broadcastText';
 import { MuteButton } from './MuteButton';
-import { useBroadcast } from './useBroadcast';
+import { useBroadcast, useCapture } from './useBroadcast';
 import type { StreamForm } from './useStreamForm';
+
+/** The watch link's error is repeated here, because its field can be off screen and it does not block Start. */
+function useNotices({ control }: StreamForm): string[] {
+  const { phoneGps, videoRecorder } = useServices();
+  const isActive = useBroadcast(isBroadcasting);
+  const hasLocation = useStore(phoneGps.permissionStore, (permission) => permission === 'granted');
+  const isVideoOn = useStore(videoRecorder.store, ({ status }) => status !== 'off');
+  const { errors } = useFormState({ control });
+  return [
+    ...useCapture(useShallow(listNotices)),
+    isActive && !hasLocation && 'No precise location: no GPS laps or map',
+    !isActive && isVideoOn && 'Video is recording until STOP on the Console',
+    errors.watchLink !== undefined && 'The new watch link is not valid, and was not saved',
+  ].filter((notice) => notice !== false);
+}
 
 /** Go Live's footer: the current notices, Share, mute, and Start, Retry or Stop. */
 export function StreamActions({ form, onStart }: { form: StreamForm; onStart: () => void }): ReactNode {
   const { broadcaster } = useServices();
   const isActive = useBroadcast(isBroadcasting);
   const hasError = useBroadcast(({ error }) => error !== null);
-  const notices = useBroadcast(useShallow(listNotices));
+  const notices = useNotices(form);
   const hasWatchLink = useWatch({ control: form.control, compute: (fields) => findShareableLink(fields) !== null });
   return (
     <View style={styles.footer}>

@@ -4,28 +4,58 @@ import { useStore } from 'zustand';
 
 import { isBroadcasting } from '../../core/broadcast/broadcastState';
 import { EXAMPLE_INGEST_URL } from '../../core/broadcast/streamFields';
-import { ENCODER_PRESETS } from '../../core/broadcast/streamSettings';
+import { ENCODER_PRESETS } from '../../core/capture/captureSettings';
 import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
+import { Dialog } from '../components/Dialog';
 import { Section } from '../components/Section';
 import { TextField } from '../components/TextField';
 import { useServices } from '../servicesContext';
+import { StreamCopySwitch } from '../video/VideoSettings';
 import { formatBitrate } from './broadcastText';
 import { AudioSourceControl, ResolutionControl, VideoSourceControl } from './SourceControls';
 import { useBroadcast } from './useBroadcast';
 import type { StreamForm } from './useStreamForm';
 
 const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
-/** A pasted URL is split at once, so that its key is not left on screen. A typed one is split on blur. */
 const MIN_PASTED_LENGTH = 8;
 const GIGABYTES_PER_HOUR_PER_BPS = 3600 / 8 / 1e9;
 
-function DestinationFields({ form: { control, commitFields } }: { form: StreamForm }): ReactNode {
+/** A pasted URL is split at once, so that its key is not left on screen. A typed one is split on blur. */
+function isPaste(previousText: string, text: string): boolean {
+  const changeIndex = [...text].findIndex((character, index) => character !== previousText[index]);
+  return changeIndex >= 0 && !previousText.endsWith(text.slice(changeIndex + MIN_PASTED_LENGTH - 1));
+}
+
+function UrlSuffixDialog({ form: { resolveUrlSuffix } }: { form: StreamForm }): ReactNode {
+  return (
+    <Dialog
+      title="Replace your stream key?"
+      onDismiss={() => resolveUrlSuffix('discard')}
+      buttons={
+        <ButtonRow>
+          <Button label="Keep my key" onPress={() => resolveUrlSuffix('instanceName')} />
+          <Button label="Replace the key" onPress={() => resolveUrlSuffix('streamKey')} />
+        </ButtonRow>
+      }
+    >
+      <AppText>
+        This URL has an extra part at its end. It can be a new stream key, or a part of the server’s address.
+      </AppText>
+    </Dialog>
+  );
+}
+
+function DestinationFields({ form }: { form: StreamForm }): ReactNode {
+  const { control, commitFields } = form;
   const ingestUrl = useWatch({ control, name: 'ingestUrl' });
   const commitPastedUrl = (text: string): void => {
-    if (text.length - ingestUrl.length >= MIN_PASTED_LENGTH) commitFields();
+    if (isPaste(ingestUrl, text)) commitFields();
   };
   return (
     <>
+      {form.isUrlSuffixAmbiguous && <UrlSuffixDialog form={form} />}
       <TextField
         {...VERBATIM_INPUT_PROPS}
         label="Ingest URL"
@@ -66,6 +96,7 @@ function ResolutionField(): ReactNode {
 /** During a broadcast, only the fields that can change without reconnecting. */
 export function StreamFieldSections({ form }: { form: StreamForm }): ReactNode {
   const isActive = useBroadcast(isBroadcasting);
+  const isVideoOn = useStore(useServices().videoRecorder.store, ({ status }) => status !== 'off');
   return (
     <>
       <Section title="Platform">
@@ -81,8 +112,9 @@ export function StreamFieldSections({ form }: { form: StreamForm }): ReactNode {
         />
       </Section>
       <Section title="Picture and sound">
+        <StreamCopySwitch />
         <VideoSourceControl />
-        {!isActive && <ResolutionField />}
+        {!isActive && !isVideoOn && <ResolutionField />}
         <AudioSourceControl label="Audio source" />
       </Section>
     </>

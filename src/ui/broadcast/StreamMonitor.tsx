@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { isBroadcasting, type BroadcastError } from '../../core/broadcast/broadcastState';
+import { isPermissionError } from '../../core/capture/captureState';
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
@@ -12,16 +13,16 @@ import { Statistic } from '../components/Statistic';
 import { useServices } from '../servicesContext';
 import { ERROR_TEXTS, formatBitrate, STATUS_LABELS, WEAK_CONNECTION_TEXT } from './broadcastText';
 import { StreamPreviewContext } from './streamPreviewContext';
-import { useBroadcast, useElapsedText } from './useBroadcast';
+import { useBroadcast, useDisplayedStatus, useElapsedText } from './useBroadcast';
 
 function StreamError({ error }: { error: BroadcastError }): ReactNode {
-  const { broadcaster } = useServices();
+  const { broadcaster, capture } = useServices();
+  const isPreviewError = useBroadcast((state) => state.previewError !== null);
   return (
     <ProblemPanel {...ERROR_TEXTS[error]}>
       <Button label="Dismiss" onPress={broadcaster.stopBroadcast} />
-      {(error === 'cameraDenied' || error === 'microphoneDenied') && (
-        <Button label="Open phone settings" onPress={broadcaster.openSystemSettings} />
-      )}
+      {isPreviewError && <Button label="Retry" onPress={broadcaster.startPreview} />}
+      {isPermissionError(error) && <Button label="Open phone settings" onPress={capture.openSystemSettings} />}
     </ProblemPanel>
   );
 }
@@ -29,7 +30,7 @@ function StreamError({ error }: { error: BroadcastError }): ReactNode {
 function StatusBadge(): ReactNode {
   return (
     <View role="status" aria-label="Stream state">
-      <Badge {...STATUS_LABELS[useBroadcast(({ status }) => status)]} />
+      <Badge {...STATUS_LABELS[useDisplayedStatus()]} />
     </View>
   );
 }
@@ -63,8 +64,8 @@ function StatusRow(): ReactNode {
 export function StreamMonitor(): ReactNode {
   const { broadcaster } = useServices();
   const streamPreview = createElement(useContext(StreamPreviewContext));
-  const isCameraOpen = useBroadcast((state) => state.isCameraOpen);
-  const error = useBroadcast((state) => state.error);
+  const isCameraOpen = useBroadcast((state) => state.isPreviewOpen || isBroadcasting(state));
+  const error = useBroadcast((state) => state.error ?? state.previewError);
   if (error !== null) return <StreamError error={error} />;
   if (!isCameraOpen) {
     return (

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { paintDisplayList } from '../../../companion/canvas/canvasPainter';
 import { createNodeCanvas } from '../../../companion/canvas/nodeCanvas';
 import { loadHeadlessRasterizer } from '../../../dev/broadcast/headlessSkia';
-import { ENCODER_PRESETS } from '../../../src/core/broadcast/streamSettings';
+import { ENCODER_PRESETS } from '../../../src/core/capture/captureSettings';
 import { GAUGE_IDS } from '../../../src/core/graphics/gauges/gauge';
 import { createGauges } from '../../../src/core/graphics/gauges/gaugeLayout';
 
@@ -19,6 +19,10 @@ const VALUES = {
   rpm: 12_930,
   leanDeg: -47.2,
   position: { latitudeDeg: 48.003, longitudeDeg: 2.009 },
+  throttlePct: 86.6,
+  gear: 4,
+  longitudinalG: -0.84,
+  finishedLap: null,
   lapIndex: 12,
   lapElapsedMs: 43_400,
   lastLapMs: 91_240,
@@ -45,16 +49,26 @@ test('each gauge shows its value, in the chosen unit', () => {
     lapTimer: ['12', '0:43.4', '1:31.24', '1:30.87'],
     delta: ['−0.64'],
     map: [],
+    throttle: ['87%'],
+    gear: ['4'],
+    acceleration: ['−0.8 g'],
   });
+});
+
+test("a finished lap's time is held below the running time, and replaces it when no lap is running", () => {
+  const values = { ...VALUES, finishedLap: { index: 11, durationMs: 90_870, isBest: true } };
+  expect(readTexts(values).lapTimer).toEqual(['12', '0:43.4', 'LAP 11  BEST', '1:30.87']);
+  expect(readTexts({ ...values, lapElapsedMs: null }).lapTimer.slice(0, 2)).toEqual(['11', '1:30.87']);
 });
 
 test('an absent value is a dash, and zero is a number', () => {
   const absentValues = Object.fromEntries(Object.keys(VALUES).map((name) => [name, null]));
   const texts = readTexts(absentValues, { ...OPTIONS, track: { latitudeDeg: [], longitudeDeg: [] } });
-  expect(Object.values(texts).flat()).toEqual(Array(8).fill('–'));
-  expect(readTexts({ ...VALUES, speedKmh: 0, rpm: 0, leanDeg: -0.2, deltaMs: -2 })).toMatchObject({
+  expect(Object.values(texts).flat()).toEqual(Array(11).fill('–'));
+  expect(readTexts({ ...VALUES, speedKmh: 0, rpm: 0, gear: 0, leanDeg: -0.2, deltaMs: -2 })).toMatchObject({
     speed: ['0'],
     rpm: ['0'],
+    gear: ['N'],
     lean: ['0°'],
     delta: ['+0.00'],
   });
@@ -81,6 +95,10 @@ test('extreme values paint nothing outside a gauge', () => {
     rpm: 30_000,
     leanDeg: 120,
     position: { latitudeDeg: 49, longitudeDeg: 1 },
+    throttlePct: 140,
+    gear: 10,
+    longitudinalG: -40,
+    finishedLap: { index: 187, durationMs: 3_599_000, isBest: true },
     lapIndex: 188,
     lapElapsedMs: 8 * 3_600_000,
     lastLapMs: 3_599_000,

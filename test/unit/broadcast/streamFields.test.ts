@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 
 import { createRedactingLogger } from '../../../src/core/broadcast/redactingLogger';
 import {
+  moveSuffixToKey,
   normalizeStreamFields,
   resolveDestination,
   streamFieldsSchema,
@@ -16,10 +17,10 @@ test.each([
   { ingestUrl: ` ${ingestUrl}/ \n`, streamKey: ` ${streamKey}/\n` },
   { ingestUrl: 'RTMPS://ingest.example//live', streamKey: 'abcd-efgh-\u200B 1234' },
   { ingestUrl: `${ingestUrl}/${streamKey}/`, streamKey: '' },
-  { ingestUrl: `${ingestUrl} ${streamKey}`, streamKey: 'previous-key' },
+  { ingestUrl: `${ingestUrl} ${streamKey}`, streamKey },
   { ingestUrl: '', streamKey: `${ingestUrl}/${streamKey}` },
   { watchLink: ' watch.example/rider ' },
-])('pasted fields are cleaned: %j', (pasted) => {
+])('pasted fields are normalized: %j', (pasted) => {
   expect(streamFieldsSchema.parse({ ...FIELDS, ...pasted })).toEqual(FIELDS);
 });
 
@@ -28,7 +29,7 @@ test.each([
   ['rtmp://host.example/live2?backup=1', 'key'],
   ['rtmp://[::1]:1935/application/instance', 'key'],
 ])('%s with its key appended is published unchanged', (url, key) => {
-  const fields = streamFieldsSchema.parse({ ...FIELDS, ingestUrl: `${url}/${key}` });
+  const fields = streamFieldsSchema.parse({ ...FIELDS, ingestUrl: `${url}/${key}`, streamKey: '' });
   expect(resolveDestination(fields)).toEqual({ ingestUrl: url, streamKey: key });
 });
 
@@ -47,10 +48,11 @@ test.each([
   expect(error.issues.map(({ path }) => path)).toEqual([[name]]);
 });
 
-test('nothing that follows the application stays in the ingest URL', () => {
+test('nothing that follows the application stays in a split ingest URL', () => {
   fc.assert(
     fc.property(fc.constantFrom('/', ' ', '//', '\n'), fc.string({ unit: 'binary' }), (separator, suffix) => {
-      expect(normalizeStreamFields({ ...FIELDS, ingestUrl: ingestUrl + separator + suffix }).ingestUrl).toBe(ingestUrl);
+      const fields = normalizeStreamFields({ ...FIELDS, ingestUrl: ingestUrl + separator + suffix });
+      expect(moveSuffixToKey(fields).ingestUrl).toBe(ingestUrl);
     }),
   );
 });
@@ -93,4 +95,21 @@ test('a key that could not be read is not deleted by the next save', async () =>
   vi.spyOn(secureStorage, 'readSecret').mockRejectedValueOnce(new Error('The keychain is locked'));
   await app.services.streamProfile.saveFields(await app.services.streamProfile.readFields());
   expect(await secureStorage.readSecret('streamKey')).toBe(streamKey);
+});
+
+test('an instance name does not replace the key, and is stored only in secure storage', async () => {
+  const app = await createStreamingApp();
+  const { database, secureStorage } = app.simulator.platform;
+  const fields = { ...FIELDS, ingestUrl: `${ingestUrl}/instance` };
+  await app.services.streamProfile.saveFields(fields);
+  expect(app.services.streamSettings.store.getState().ingestUrl).toBe(ingestUrl);
+  const relaunchedApp = await createStreamingApp((ports) => ({ ...ports, secureStorage }), { database });
+  expect(streamFieldsSchema.parse(await relaunchedApp.services.streamProfile.readFields())).toEqual(fields);
+});
+
+test('an invalid watch link does not erase the saved one', async () => {
+  const { streamProfile, streamSettings } = (await createStreamingApp()).services;
+  await streamProfile.saveFields(FIELDS);
+  await streamProfile.saveFields({ ...FIELDS, watchLink: 'my channel' });
+  expect(streamSettings.store.getState().watchLink).toBe(FIELDS.watchLink);
 });

@@ -19,15 +19,15 @@ function createRecordingRasterizer(onStaticLayer) {
 }
 
 /** `app.publisher` has a spy on each of the port's functions. */
-export async function createStreamingApp(replacePorts = (platform) => platform) {
+export async function createStreamingApp(replacePorts = (platform) => platform, options = {}) {
   const onStaticLayer = vi.fn();
   const publisher = {};
-  const app = await createTestApp({}, (platform) => {
+  const app = await createTestApp(options, (platform) => {
     for (const [name, call] of Object.entries(platform.streamPublisher)) publisher[name] = vi.fn(call);
     const loadOverlayRasterizer = async () => createRecordingRasterizer(onStaticLayer);
     return replacePorts({ ...platform, streamPublisher: publisher, loadOverlayRasterizer });
   });
-  const { broadcaster } = app.services;
+  const { broadcaster, capture } = app.services;
   const { conditions, publisher: fake } = app.simulator.broadcast;
   const readGauge = (gaugeId) =>
     JSON.parse(new TextDecoder().decode(fake.encoder.getState().overlays.get(gaugeId).pixels));
@@ -37,7 +37,7 @@ export async function createStreamingApp(replacePorts = (platform) => platform) 
     broadcaster,
     publisher,
     onStaticLayer,
-    getState: broadcaster.store.getState,
+    getState: () => ({ ...broadcaster.store.getState(), ...capture.store.getState() }),
     getEncoder: fake.encoder.getState,
     readGauge,
     readGaugeTexts: (gaugeId) => readGauge(gaugeId).flatMap(({ text }) => text ?? []),

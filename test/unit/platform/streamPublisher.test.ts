@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { EventEmitter } from 'node:events';
 import { expect, test } from 'vitest';
 
@@ -9,18 +10,23 @@ const FAILURE = { kind: 'failed', failure: 'dropped', detail: 'Broken pipe' };
 function createFixture() {
   const emitter = new EventEmitter();
   const connections = [];
-  const publisher = createStreamPublisher({
-    addListener(eventName, listener) {
-      emitter.on(eventName, listener);
-      return { remove: () => emitter.off(eventName, listener) };
+  const publisher = createStreamPublisher(
+    {
+      addListener(eventName, listener) {
+        emitter.on(eventName, listener);
+        return { remove: () => emitter.off(eventName, listener) };
+      },
+      openConnection(attemptId, ingestUrl, streamKey) {
+        const sendEvent = (event) => emitter.emit('onConnectionEvent', { attemptId, ...event });
+        connections.push({ ingestUrl, streamKey, sendEvent, isOpen: true });
+      },
+      reportUsbDevices: () => emitter.emit('onUsbDevicesChange', { hasCamera: false, hasMicrophone: false }),
+      closeConnection: () => (connections.at(-1).isOpen = false),
+      openFile: async (filePath) => assert(!filePath.includes('bad'), 'No encoder'),
+      closeFile: async () => undefined,
     },
-    openConnection(attemptId, ingestUrl, streamKey) {
-      const sendEvent = (event) => emitter.emit('onConnectionEvent', { attemptId, ...event });
-      connections.push({ ingestUrl, streamKey, sendEvent, isOpen: true });
-    },
-    reportUsbDevices: () => emitter.emit('onUsbDevicesChange', { hasCamera: false, hasMicrophone: false }),
-    closeConnection: () => (connections.at(-1).isOpen = false),
-  });
+    { resolveAbsolutePath: (filePath) => `/data/${filePath}`, getSystemMonotonicMs: () => 5000 },
+  );
   function startAttempt() {
     const events = [];
     const closeAttempt = publisher.publish(DESTINATION, (event) => events.push(event));
@@ -56,4 +62,17 @@ test('USB devices are reported at once, and then only when they change', () => {
   publisher.watchUsbDevices(({ hasCamera }) => reports.push(hasCamera));
   for (const hasCamera of [false, true, true]) emitter.emit('onUsbDevicesChange', { hasCamera, hasMicrophone: false });
   expect(reports).toEqual([false, true]);
+});
+
+test("a file receives only its own events, with its first frame's age, until it is closed", async () => {
+  const { publisher, emitter } = createFixture();
+  const events = [];
+  const closeFile = publisher.recordFile('a.mp4', (event) => events.push(event));
+  emitter.emit('onFileEvent', { filePath: '/data/b.mp4', kind: 'started', firstFrameMs: 0 });
+  emitter.emit('onFileEvent', { filePath: '/data/a.mp4', kind: 'started', firstFrameMs: 4880 });
+  await closeFile();
+  emitter.emit('onFileEvent', { filePath: '/data/a.mp4', kind: 'failed', detail: '' });
+  expect(events).toEqual([{ kind: 'started', firstFrameAgeMs: 120 }]);
+  const failure = await new Promise((resolve) => publisher.recordFile('bad.mp4', resolve));
+  expect(failure).toEqual({ kind: 'failed', detail: 'No encoder' });
 });

@@ -3,7 +3,17 @@ import type { SpeedUnit } from '../../telemetry/units';
 import type { DisplayList, Rect, Size } from '../displayList';
 import type { GeoPath } from '../trackMap';
 
-export const GAUGE_IDS = ['speed', 'rpm', 'lapTimer', 'delta', 'lean', 'map'] as const;
+export const GAUGE_IDS = [
+  'speed',
+  'rpm',
+  'lapTimer',
+  'delta',
+  'lean',
+  'map',
+  'throttle',
+  'gear',
+  'acceleration',
+] as const;
 export type GaugeId = (typeof GAUGE_IDS)[number];
 
 export const GAUGE_LABELS: Record<GaugeId, string> = {
@@ -13,12 +23,20 @@ export const GAUGE_LABELS: Record<GaugeId, string> = {
   delta: 'Delta',
   lean: 'Lean angle',
   map: 'Track map',
+  throttle: 'Throttle',
+  gear: 'Gear',
+  acceleration: 'Braking and acceleration',
 };
 
 /** One instant. Null is absent, and is drawn as a dash. Shapes follow fractional values; only text is rounded. */
 export interface GaugeValues {
   speedKmh: number | null;
   rpm: number | null;
+  throttlePct: number | null;
+  /** 0 is neutral. */
+  gear: number | null;
+  /** Negative is braking. */
+  longitudinalG: number | null;
   /** Left is negative. */
   leanDeg: number | null;
   position: GeoPoint | null;
@@ -27,6 +45,8 @@ export interface GaugeValues {
   lapElapsedMs: number | null;
   lastLapMs: number | null;
   bestLapMs: number | null;
+  /** A lap that has just ended. It replaces the last and best times, and the running time if there is none. */
+  finishedLap: { index: number; durationMs: number; isBest: boolean } | null;
   /** Negative is faster than the reference lap. */
   deltaMs: number | null;
 }

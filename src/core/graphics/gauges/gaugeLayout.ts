@@ -1,5 +1,6 @@
 import { scaleDisplayList, type Size } from '../displayList';
 import { DELTA_GAUGE } from './deltaGauge';
+import { ACCELERATION_GAUGE, GEAR_GAUGE, THROTTLE_GAUGE } from './driveGauges';
 import type { Gauge, GaugeDesign, GaugeId, GaugeOptions } from './gauge';
 import { LAP_TIMER_GAUGE } from './lapTimerGauge';
 import { LEAN_GAUGE } from './leanGauge';
@@ -18,14 +19,17 @@ const DESIGNS: Record<GaugeId, GaugeDesign> = {
   delta: DELTA_GAUGE,
   lean: LEAN_GAUGE,
   map: MAP_GAUGE,
+  throttle: THROTTLE_GAUGE,
+  gear: GEAR_GAUGE,
+  acceleration: ACCELERATION_GAUGE,
 };
 
 /** Each corner stacks its gauges from the frame's edge inward. */
 const CORNERS: { isRight: boolean; isBottom: boolean; stack: GaugeId[] }[] = [
   { isRight: false, isBottom: false, stack: ['lapTimer', 'delta'] },
   { isRight: true, isBottom: false, stack: ['map'] },
-  { isRight: false, isBottom: true, stack: ['lean'] },
-  { isRight: true, isBottom: true, stack: ['rpm', 'speed'] },
+  { isRight: false, isBottom: true, stack: ['acceleration', 'lean'] },
+  { isRight: true, isBottom: true, stack: ['throttle', 'rpm', 'speed', 'gear'] },
 ];
 
 /** Lays out `gaugeIds` in a frame of any size and orientation. Call it again when `options` change. */

@@ -1,19 +1,58 @@
 import { ABSENT_TEXT, formatDuration, formatLapTime, formatRunningTime } from '../../telemetry/formatting';
+import { findBestLap, type Lap } from '../../telemetry/lap';
+import { FINISHED_LAP_HOLD_MS } from '../../timing/lapClip';
+import type { DisplayList } from '../displayList';
 import { PALETTE } from '../palette';
-import type { GaugeDesign } from './gauge';
+import type { GaugeDesign, GaugeValues } from './gauge';
 import { buildLabel, buildPanel, buildStripe, buildText, GAUGE_COLORS } from './gaugeStyle';
 
 const SIZE = { width: 430, height: 122 };
 const MAIN_ROW = { x: 19, y: 0, width: 411, height: 76 };
 /** Indented, so that the delta gauge below continues its slanted edges. */
 const HISTORY_ROW = { x: 10, y: 80, width: 404, height: 42 };
-const HISTORY_BASELINE_Y = 112;
+const HISTORY_STYLE = { y: 112, fontSize: 31, align: 'left' } as const;
+/** A clip's last frame must have the time, also when its lap ends slightly later than the live timer's did. */
+const HOLD_MS = FINISHED_LAP_HOLD_MS + 500;
 /** From an hour, the fraction of a second no longer fits. */
 const MAX_FRACTIONAL_TIME_MS = 3_600_000;
 
 function formatTime(timeMs: number | null, formatWithFraction: (timeMs: number) => string): string {
   if (timeMs === null) return ABSENT_TEXT;
   return timeMs < MAX_FRACTIONAL_TIME_MS ? formatWithFraction(Math.max(0, timeMs)) : formatDuration(timeMs);
+}
+
+/** The lap whose time is held at `timeMs`. `completeLaps` are those that have ended by then. */
+export function findFinishedLap(completeLaps: readonly Lap[], timeMs: number): GaugeValues['finishedLap'] {
+  const lap = completeLaps.at(-1);
+  if (lap === undefined || timeMs - lap.startMs - lap.durationMs >= HOLD_MS) return null;
+  return { index: lap.index, durationMs: lap.durationMs, isBest: lap === findBestLap(completeLaps) };
+}
+
+function buildMainRow({ lapIndex, lapElapsedMs, finishedLap }: GaugeValues): DisplayList {
+  const heldLap = lapElapsedMs === null ? finishedLap : null;
+  const lapText = String(heldLap?.index ?? lapIndex ?? ABSENT_TEXT);
+  return [
+    buildText(lapText, { x: 118, y: 56, fontSize: lapText.length > 2 ? 40 : 52, align: 'center' }),
+    heldLap === null
+      ? buildText(formatTime(lapElapsedMs, formatRunningTime), { x: 396, y: 63, fontSize: 70, align: 'right' })
+      : buildText(formatTime(heldLap.durationMs, formatLapTime), { x: 404, y: 60, fontSize: 62, align: 'right' }),
+  ];
+}
+
+function buildHistoryRow({ lastLapMs, bestLapMs, finishedLap }: GaugeValues): DisplayList {
+  if (finishedLap === null) {
+    return [
+      buildText(formatTime(lastLapMs, formatLapTime), { ...HISTORY_STYLE, x: 95 }),
+      buildText(formatTime(bestLapMs, formatLapTime), { ...HISTORY_STYLE, x: 289 }, PALETTE.best),
+    ];
+  }
+  const { index, durationMs, isBest } = finishedLap;
+  const timeStyle = { x: 392, y: 116, fontSize: 42, align: 'right' } as const;
+  return [
+    buildPanel(HISTORY_ROW, isBest ? PALETTE.best : GAUGE_COLORS.text),
+    buildText(`LAP ${index}${isBest ? '  BEST' : ''}`, { ...HISTORY_STYLE, x: 28 }, PALETTE.background),
+    buildText(formatTime(durationMs, formatLapTime), timeStyle, PALETTE.background),
+  ];
 }
 
 export const LAP_TIMER_GAUGE: GaugeDesign = {
@@ -24,18 +63,9 @@ export const LAP_TIMER_GAUGE: GaugeDesign = {
       buildStripe({ ...MAIN_ROW, width: 132 }, GAUGE_COLORS.accent),
       buildText('LAP', { x: 38, y: 56, fontSize: 28, align: 'left' }),
       buildPanel(HISTORY_ROW),
-      buildLabel('LAST', { x: 28, y: HISTORY_BASELINE_Y, align: 'left' }),
-      buildLabel('BEST', { x: 222, y: HISTORY_BASELINE_Y, align: 'left' }),
+      buildLabel('LAST', { ...HISTORY_STYLE, x: 28 }),
+      buildLabel('BEST', { ...HISTORY_STYLE, x: 222 }),
     ],
-    buildDynamicLayer({ lapIndex, lapElapsedMs, lastLapMs, bestLapMs }) {
-      const lapText = String(lapIndex ?? ABSENT_TEXT);
-      const historyStyle = { y: HISTORY_BASELINE_Y, fontSize: 31, align: 'left' } as const;
-      return [
-        buildText(lapText, { x: 118, y: 56, fontSize: lapText.length > 2 ? 40 : 52, align: 'center' }),
-        buildText(formatTime(lapElapsedMs, formatRunningTime), { x: 396, y: 63, fontSize: 70, align: 'right' }),
-        buildText(formatTime(lastLapMs, formatLapTime), { ...historyStyle, x: 95 }),
-        buildText(formatTime(bestLapMs, formatLapTime), { ...historyStyle, x: 289 }, PALETTE.best),
-      ];
-    },
+    buildDynamicLayer: (values) => [...buildMainRow(values), ...buildHistoryRow(values)],
   }),
 };

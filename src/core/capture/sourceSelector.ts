@@ -1,20 +1,20 @@
 import type { Clock } from '../runtime/clock';
 import type { Logger } from '../runtime/logger';
-import type { SettingsGroup } from '../runtime/settings';
+import type { ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
 import { createTaskQueue } from '../runtime/taskQueue';
 import type { Sampler } from '../telemetry/sampler';
-import type { BroadcastStore, UsbFallback } from './broadcastState';
-import type { AudioSource, CaptureEvent, StreamPublisher, VideoSource } from './ports';
-import type { StreamSettings } from './streamSettings';
+import type { CaptureSettings } from './captureSettings';
+import type { CaptureStore, UsbFallback } from './captureState';
+import type { AudioSource, CaptureDevice, CaptureEvent, VideoSource } from './ports';
 
 const USB_FRAME_TIMEOUT_MS = 5000;
 const REOPEN_DELAY_MS = 2000;
 
 export interface SourceDependencies {
-  store: BroadcastStore;
-  streamPublisher: StreamPublisher;
-  streamSettings: SettingsGroup<StreamSettings>;
+  store: CaptureStore;
+  captureDevice: CaptureDevice;
+  settingsStore: ReadonlyStore<CaptureSettings>;
   sampler: Sampler;
   clock: Clock;
   logger: Logger;
@@ -47,10 +47,10 @@ function createInput<Source>(
 }
 
 export function createSourceSelector(dependencies: SourceDependencies): SourceSelector {
-  const { store, streamPublisher, streamSettings, sampler, clock, logger } = dependencies;
+  const { store, captureDevice, settingsStore, sampler, clock, logger } = dependencies;
   const enqueueTask = createTaskQueue();
-  const video = createInput<VideoSource>('usb', 'back', streamPublisher.selectVideoSource);
-  const audio = createInput<AudioSource>('camera', 'phone', streamPublisher.selectAudioSource);
+  const video = createInput<VideoSource>('usb', 'back', captureDevice.selectVideoSource);
+  const audio = createInput<AudioSource>('camera', 'phone', captureDevice.selectAudioSource);
   let usbFrameDeadlineMs = Infinity;
   let reopenAtMs = Infinity;
   let isSystemInterrupting = false;
@@ -82,7 +82,7 @@ export function createSourceSelector(dependencies: SourceDependencies): SourceSe
 
   function openSources(): Promise<void> {
     return enqueueTask('sources', async () => {
-      const { videoSource, audioSource } = streamSettings.store.getState();
+      const { videoSource, audioSource } = settingsStore.getState();
       const videoFallback = await openInput(video, videoSource, store.getState().usbDevices.hasCamera);
       const audioFallback = await openInput(audio, audioSource, store.getState().usbDevices.hasMicrophone);
       if (!isDisposed) store.setState({ videoFallback, audioFallback, isInterrupted: isSystemInterrupting });
@@ -131,7 +131,7 @@ export function createSourceSelector(dependencies: SourceDependencies): SourceSe
       store.subscribe(({ usbDevices }, previous) => {
         if (usbDevices !== previous.usbDevices) retryUsbSources();
       }),
-      streamSettings.store.subscribe(({ videoSource, audioSource }, previous) => {
+      settingsStore.subscribe(({ videoSource, audioSource }, previous) => {
         if (videoSource !== previous.videoSource || audioSource !== previous.audioSource) retryUsbSources();
       }),
     ),

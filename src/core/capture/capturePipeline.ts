@@ -3,6 +3,7 @@ import type { ReferenceCounter } from '../runtime/store';
 import type { Unsubscribe } from '../runtime/subscription';
 import { createTaskQueue } from '../runtime/taskQueue';
 import { showLiveGauges, type GaugeDependencies } from './liveGauges';
+import type { UpdateLiveMap } from './liveMap';
 import { createOverlay } from './overlay';
 import type { EncoderSettings, OverlayRasterizer } from './ports';
 import { createSourceSelector, type SourceDependencies, type SourceSelector } from './sourceSelector';
@@ -10,48 +11,43 @@ import { createSourceSelector, type SourceDependencies, type SourceSelector } fr
 /** Long enough for the rider to answer Android's USB permission dialog. */
 const START_TIMEOUT_MS = 30_000;
 
-export interface CaptureDependencies extends SourceDependencies, GaugeDependencies {
+export interface PipelineDependencies extends SourceDependencies, GaugeDependencies {
   loadOverlayRasterizer: () => Promise<OverlayRasterizer>;
   sensorReferences: ReferenceCounter;
 }
 
-interface CaptureRequest {
+interface PipelineRequest {
   settings: EncoderSettings;
-  /** At most one of the two is called, and neither after the capture is closed. */
+  updateMap: UpdateLiveMap;
+  /** At most one of the two is called, and neither after the pipeline is closed. */
   onReady: () => void;
   onFailure: () => void;
 }
 
-/** Runs the camera, the microphone and the gauges. Close one capture before opening the next. */
-type OpenCapture = (request: CaptureRequest) => Unsubscribe;
+/** Runs the camera, the microphone and the gauges. Close one pipeline before opening the next. */
+type OpenPipeline = (request: PipelineRequest) => Unsubscribe;
 
-function followMute({ store, streamPublisher, logger }: CaptureDependencies): Unsubscribe {
-  streamPublisher.setMuted(store.getState().isMuted);
-  return store.subscribe(({ isMuted }, previous) => {
-    if (isMuted !== previous.isMuted) runIsolated(logger, 'Muting the stream', () => streamPublisher.setMuted(isMuted));
-  });
-}
-
-export function createCaptureOpener(dependencies: CaptureDependencies): OpenCapture {
-  const { streamPublisher, loadOverlayRasterizer, sensorReferences, clock, logger } = dependencies;
+export function createPipelineOpener(dependencies: PipelineDependencies): OpenPipeline {
+  const { captureDevice, loadOverlayRasterizer, sensorReferences, clock, logger } = dependencies;
   const enqueueTask = createTaskQueue();
 
-  return ({ settings, onReady, onFailure }) => {
-    const cancelTimeout = clock.setTimer(() => handleFailure(`no answer in ${START_TIMEOUT_MS} ms`), START_TIMEOUT_MS);
+  return ({ settings, updateMap, onReady, onFailure }) => {
+    const cancelTimeout = clock.setTimer(
+      () => handleFailure(`Timed out after ${START_TIMEOUT_MS} ms`),
+      START_TIMEOUT_MS,
+    );
     const disposers = [cancelTimeout, sensorReferences.acquire()];
     let sources: SourceSelector | undefined;
     let isClosed = false;
 
     async function startCapture(): Promise<void> {
-      await enqueueTask('capture', () =>
-        streamPublisher.startCapture(settings, (event) => sources?.handleEvent(event)),
-      );
+      await enqueueTask('capture', () => captureDevice.startCapture(settings, (event) => sources?.handleEvent(event)));
       const rasterizer = await loadOverlayRasterizer();
       if (isClosed) return;
       sources = createSourceSelector(dependencies);
       disposers.push(sources.dispose);
-      disposers.push(followMute(dependencies));
-      disposers.push(showLiveGauges(dependencies, createOverlay(streamPublisher, rasterizer), settings));
+      const overlay = createOverlay(captureDevice, rasterizer);
+      disposers.push(showLiveGauges(dependencies, { overlay, frame: settings, updateMap }));
       await sources.openSources();
       cancelTimeout();
       if (!isClosed) onReady();
@@ -67,7 +63,7 @@ export function createCaptureOpener(dependencies: CaptureDependencies): OpenCapt
     return () => {
       isClosed = true;
       for (const dispose of disposers) runIsolated(logger, 'Closing the capture', dispose);
-      enqueueTask('capture', streamPublisher.stopCapture).catch((error: unknown) =>
+      enqueueTask('capture', captureDevice.stopCapture).catch((error: unknown) =>
         logger.error('Stopping the capture failed', error),
       );
     };

@@ -9,11 +9,11 @@ const MAX_POINT_COUNT = 2000;
 const MAX_ACCURACY_M = 30;
 /** A new path repaints the map's static layer. */
 const MIN_PATH_INTERVAL_MS = 1000;
-/** A manual lap is a track only if it ends near its start, in absolute terms and relative to its length. */
-const MAX_CLOSING_GAP = { distanceM: 200, lengthRatio: 0.15 };
+/** The longest gap in a lap's path, also from its end to its start, in absolute terms and relative to its length. */
+const MAX_GAP = { distanceM: 200, lengthRatio: 0.15 };
 
 /** Returns the path to draw. It is the same object until the path changes. */
-type UpdateLiveTrack = (fix: GnssFix | null, lastLap: Lap | undefined) => GeoPath;
+export type UpdateLiveMap = (fix: GnssFix | null, lastLap: Lap | undefined) => GeoPath;
 
 function createPath(points: readonly GeoPoint[]): GeoPath {
   return {
@@ -22,22 +22,23 @@ function createPath(points: readonly GeoPoint[]): GeoPath {
   };
 }
 
-function findTrack(fixes: readonly GnssFix[], { kind, startMs, durationMs }: Lap): GeoPath | null {
+function findLapPath(fixes: readonly GnssFix[], { kind, startMs, durationMs }: Lap): GeoPath | null {
   const points = fixes.filter(({ timeMs }) => timeMs >= startMs && timeMs <= startMs + durationMs);
   if (kind !== 'timed' || points.length < 3) return null;
-  const lengthM = points.slice(1).reduce((sum, point, index) => sum + measureDistanceM(points[index], point), 0);
-  const maxGapM = Math.min(MAX_CLOSING_GAP.distanceM, lengthM * MAX_CLOSING_GAP.lengthRatio);
-  return measureDistanceM(points[0], points[points.length - 1]) <= maxGapM ? createPath([...points, points[0]]) : null;
+  const closedPoints = [...points, points[0]];
+  const gapsM = points.map((point, index) => measureDistanceM(point, closedPoints[index + 1]));
+  const maxGapM = Math.min(MAX_GAP.distanceM, gapsM.reduce((sum, gapM) => sum + gapM) * MAX_GAP.lengthRatio);
+  return gapsM.every((gapM) => gapM <= maxGapM) ? createPath(closedPoints) : null;
 }
 
 /** The path grows with the ride. The first whole lap then replaces it, without the paddock and the pit lane. */
-export function createLiveTrack(): UpdateLiveTrack {
+export function createLiveMap(): UpdateLiveMap {
   let fixes: GnssFix[] = [];
   let spacingM = INITIAL_SPACING_M;
   let path = createPath([]);
   let pathTimeMs = -Infinity;
   let checkedLap: Lap | undefined;
-  let track: GeoPath | null = null;
+  let lapPath: GeoPath | null = null;
 
   function addFix(fix: GnssFix): void {
     const lastFix = fixes.at(-1);
@@ -55,10 +56,10 @@ export function createLiveTrack(): UpdateLiveTrack {
   }
 
   return (fix, lastLap) => {
-    if (track !== null) return track;
+    if (lapPath !== null) return lapPath;
     if (fix !== null) addFix(fix);
-    if (lastLap !== undefined && lastLap !== checkedLap) track = findTrack(fixes, lastLap);
+    if (lastLap !== undefined && lastLap !== checkedLap) lapPath = findLapPath(fixes, lastLap);
     checkedLap = lastLap;
-    return track ?? path;
+    return lapPath ?? path;
   };
 }

@@ -6,10 +6,10 @@ const EMPTY_BATTERY_LEVEL = 0.05;
 
 export type PowerError = 'overheated' | 'batteryEmpty';
 
-/** What video may use. It yields before heat or an empty battery can end a recording. */
+/** Limits on video, which apply before heat or an empty battery can end a recording. */
 export interface VideoBudget {
   reducedBy: 'heat' | 'battery' | null;
-  /** Of the preset's video bitrate. */
+  /** Of the stream's preset bitrate. */
   bitrateRatio: number;
   gaugeIntervalMs: number;
 }

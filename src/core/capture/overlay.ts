@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { areDisplayListsEqual, type DisplayList } from '../graphics/displayList';
 import type { Gauge, GaugeId, GaugeValues } from '../graphics/gauges/gauge';
-import type { OverlayRasterizer, OverlaySurface, StreamPublisher } from './ports';
+import type { CaptureDevice, OverlayRasterizer, OverlaySurface } from './ports';
 
 /** Paints each static layer once, and sends a gauge to the encoder only when its picture has changed. */
 export interface Overlay {
@@ -21,7 +21,7 @@ interface Layer {
 }
 
 export function createOverlay(
-  publisher: Pick<StreamPublisher, 'setOverlayBitmap' | 'removeOverlayBitmap'>,
+  captureDevice: Pick<CaptureDevice, 'setOverlayBitmap' | 'removeOverlayBitmap'>,
   rasterizer: OverlayRasterizer,
 ): Overlay {
   const layers = new Map<GaugeId, Layer>();
@@ -41,7 +41,7 @@ export function createOverlay(
         if (gauges.some((gauge) => gauge.id === id)) return;
         layers.delete(id);
         surface.dispose();
-        publisher.removeOverlayBitmap(id);
+        captureDevice.removeOverlayBitmap(id);
       });
       gauges.forEach(setGauge);
     },
@@ -49,7 +49,7 @@ export function createOverlay(
       layers.forEach((layer, id) => {
         const dynamicLayer = layer.gauge.buildDynamicLayer(values);
         if (layer.sentDynamicLayer !== null && areDisplayListsEqual(layer.sentDynamicLayer, dynamicLayer)) return;
-        publisher.setOverlayBitmap(id, { ...layer.gauge.bounds, pixels: layer.surface.renderPixels(dynamicLayer) });
+        captureDevice.setOverlayBitmap(id, { ...layer.gauge.bounds, pixels: layer.surface.renderPixels(dynamicLayer) });
         layer.sentDynamicLayer = dynamicLayer;
       });
     },

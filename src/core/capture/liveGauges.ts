@@ -1,0 +1,128 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Size } from '../graphics/displayList';
+import type { GaugeId, GaugeValues } from '../graphics/gauges/gauge';
+import { createGauges } from '../graphics/gauges/gaugeLayout';
+import { findFinishedLap } from '../graphics/gauges/lapTimerGauge';
+import type { GeoPath } from '../graphics/trackMap';
+import type { PowerStatus } from '../runtime/devicePorts';
+import type { Logger } from '../runtime/logger';
+import type { SettingsGroup } from '../runtime/settings';
+import type { ReadonlyStore } from '../runtime/store';
+import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
+import { findBestLap } from '../telemetry/lap';
+import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS, type GnssFix } from '../telemetry/sample';
+import type { Sample, Sampler } from '../telemetry/sampler';
+import { GRAVITY_MPS2, KMH_PER_MPS, type UnitSettings } from '../telemetry/units';
+import type { LapTimer } from '../timing/lapTimer';
+import type { Vehicles } from '../vehicles/vehicles';
+import type { CaptureSettings } from './captureSettings';
+import type { UpdateLiveMap } from './liveMap';
+import type { Overlay } from './overlay';
+import { getVideoBudget } from './videoBudget';
+
+/** Keeps a persistent failure from filling the log. */
+const RETRY_DELAY_MS = 5000;
+/** Over a shorter interval, the speed noise of a fast receiver would dominate the acceleration. */
+const MIN_ACCELERATION_INTERVAL_MS = 300;
+
+/** These gauges are left out until their value has been present once. */
+const SOURCE_VALUES: Partial<Record<GaugeId, keyof GaugeValues>> = {
+  speed: 'speedKmh',
+  rpm: 'rpm',
+  throttle: 'throttlePct',
+  gear: 'gear',
+  acceleration: 'longitudinalG',
+  delta: 'deltaMs',
+  map: 'position',
+};
+
+export interface GaugeDependencies {
+  settingsStore: ReadonlyStore<CaptureSettings>;
+  unitSettings: SettingsGroup<UnitSettings>;
+  vehicles: Vehicles;
+  lapTimer: LapTimer;
+  getDeltaMs: () => number | null;
+  powerStore: ReadonlyStore<PowerStatus>;
+  sampler: Sampler;
+  logger: Logger;
+}
+
+/** Returns a function that gives the longitudinal acceleration in g from successive fixes. */
+function createAccelerationMeter(): (fix: GnssFix | null) => number | null {
+  let previous: { timeMs: number; speedKmh: number } | null = null;
+  let accelerationG: number | null = null;
+  return (fix) => {
+    if (fix === null || fix.speedKmh === null) return null;
+    const intervalMs = fix.timeMs - (previous?.timeMs ?? -Infinity);
+    if (intervalMs < MIN_ACCELERATION_INTERVAL_MS) return accelerationG;
+    const speedChangeMps = (fix.speedKmh - (previous?.speedKmh ?? 0)) / KMH_PER_MPS;
+    accelerationG = intervalMs > MAX_FIX_GAP_MS ? null : (speedChangeMps * 1000) / intervalMs / GRAVITY_MPS2;
+    previous = { timeMs: fix.timeMs, speedKmh: fix.speedKmh };
+    return accelerationG;
+  };
+}
+
+/** Shows the sampler's ticks on `overlay`, with the rider's current gauges, units and vehicle. Disposes of `overlay`. */
+export function showLiveGauges(
+  dependencies: GaugeDependencies,
+  { overlay, frame, updateMap }: { overlay: Overlay; frame: Size; updateMap: UpdateLiveMap },
+): Unsubscribe {
+  const { settingsStore, unitSettings, vehicles, lapTimer, getDeltaMs, powerStore, sampler, logger } = dependencies;
+  const measureAccelerationG = createAccelerationMeter();
+  const idsWithSource = new Set<GaugeId>();
+  let layoutInputs: object = {};
+  let nextUpdateMs = -Infinity;
+
+  function readGaugeValues({ timeMs, values }: Sample): GaugeValues {
+    const { runningLap, laps } = lapTimer.store.getState();
+    return {
+      speedKmh: values.speedKmh,
+      rpm: values.rpm,
+      throttlePct: values.throttlePct,
+      gear: values.gear,
+      longitudinalG: measureAccelerationG(values.fix),
+      // Rounded, so that sensor noise does not send a new bitmap on every tick.
+      leanDeg: values.leanDeg === null ? null : Math.round(values.leanDeg),
+      position: values.fix,
+      lapIndex: runningLap?.index ?? null,
+      // The text is truncated to tenths and stays for one interval. The interval's end keeps its error under 100 ms.
+      lapElapsedMs: runningLap === null ? null : timeMs + SAMPLE_INTERVAL_MS - 1 - runningLap.startMs,
+      lastLapMs: laps.at(-1)?.durationMs ?? null,
+      bestLapMs: findBestLap(laps)?.durationMs ?? null,
+      finishedLap: findFinishedLap(laps, timeMs),
+      deltaMs: getDeltaMs(),
+    };
+  }
+
+  function updateLayout(track: GeoPath, values: GaugeValues): void {
+    const { overlayGauges } = settingsStore.getState();
+    const { speedUnit } = unitSettings.store.getState();
+    const { kind, maxRpm, redlineRpm } = vehicles.getActiveVehicle();
+    for (const id of overlayGauges) {
+      const valueName = SOURCE_VALUES[id];
+      if (valueName === undefined || values[valueName] !== null) idsWithSource.add(id);
+    }
+    const inputs = { overlayGauges, sourceCount: idsWithSource.size, kind, speedUnit, maxRpm, redlineRpm, track };
+    if (shallow(inputs, layoutInputs)) return;
+    const gaugeIds = overlayGauges.filter((id) => idsWithSource.has(id) && (id !== 'lean' || kind === 'motorcycle'));
+    overlay.setGauges(createGauges(frame, gaugeIds, inputs));
+    layoutInputs = inputs;
+  }
+
+  function showSample(sample: Sample): void {
+    if (sample.timeMs < nextUpdateMs) return;
+    // REC shifts the ticks by a fraction of an interval, which must not skip one.
+    nextUpdateMs = sample.timeMs + getVideoBudget(powerStore.getState()).gaugeIntervalMs - SAMPLE_INTERVAL_MS + 1;
+    try {
+      const values = readGaugeValues(sample);
+      updateLayout(updateMap(sample.values.fix, lapTimer.store.getState().laps.at(-1)), values);
+      overlay.showValues(values);
+    } catch (error) {
+      logger.error('Updating the gauges failed', error);
+      nextUpdateMs = sample.timeMs + RETRY_DELAY_MS;
+    }
+  }
+
+  return combineSubscriptions(sampler.displayStore.subscribe(showSample), overlay.dispose);
+}

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import prettyBytes from 'pretty-bytes';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { ENCODER_PRESETS } from '../../core/capture/captureSettings';
+import { isPermissionError } from '../../core/capture/captureState';
+import type { VideoSettings } from '../../core/video/videoRecorder';
+import { ERROR_TEXTS } from '../broadcast/broadcastText';
+import { useCapture } from '../broadcast/useBroadcast';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { ListRow } from '../components/ListRow';
+import { ProblemPanel } from '../components/ProblemPanel';
+import { RowLabel } from '../components/RowLabel';
+import { SwitchRow } from '../components/SwitchRow';
+import { useRunAction } from '../hooks/useRunAction';
+import { useSettings } from '../hooks/useSettings';
+import { useWhileVisible } from '../hooks/useWhileVisible';
+import { useServices } from '../servicesContext';
+
+const LISTED_VIDEO_COUNT = 3;
+
+/** Requests the permissions when it is turned on, so that REC never has to. */
+function VideoSwitch({
+  name,
+  label,
+  purpose,
+}: {
+  name: keyof VideoSettings;
+  label: string;
+  purpose: string;
+}): ReactNode {
+  const { capture, videoSettings, streamSettings } = useServices();
+  const [settings, saveSettings] = useSettings(videoSettings);
+  const { fileBitrateBps, audioBitrateBps } = ENCODER_PRESETS[useStore(streamSettings.store).resolution];
+  const permissionError = useCapture((state) => state.permissionError);
+  const [hasRequested, setHasRequested] = useState(false);
+
+  async function changeSetting(isOn: boolean): Promise<void> {
+    setHasRequested(isOn);
+    if (!isOn || !isPermissionError(await capture.requestAccess())) await saveSettings({ [name]: isOn });
+  }
+
+  // Go Live explains a missing permission itself, at Start.
+  const isErrorShown = hasRequested || (name === 'isVideoRecorded' && settings[name]);
+  const description = `${purpose} About ${Math.round(((fileBitrateBps + audioBitrateBps) * 60) / 8e6)} MB a minute.`;
+  return (
+    <>
+      <SwitchRow label={label} description={description} isOn={settings[name]} onChange={changeSetting} />
+      {permissionError !== null && isErrorShown && (
+        <ProblemPanel {...ERROR_TEXTS[permissionError]}>
+          <Button label="Open phone settings" onPress={capture.openSystemSettings} />
+        </ProblemPanel>
+      )}
+    </>
+  );
+}
+
+export function RecordVideoSwitch(): ReactNode {
+  return (
+    <VideoSwitch name="isVideoRecorded" label="Record video" purpose="REC also films, with the gauges chosen below." />
+  );
+}
+
+export function StreamCopySwitch(): ReactNode {
+  return (
+    <VideoSwitch name="isStreamCopyKept" label="Keep a copy" purpose="Going live starts a recording with video." />
+  );
+}
+
+/** The space that videos take, and links to the sessions with the largest. */
+export function VideoStorage(): ReactNode {
+  const { videoLibrary, sessions } = useServices();
+  const runAction = useRunAction();
+  const [sizes, setSizes] = useState<{ sessionId: string; sizeBytes: number }[] | null>(null);
+  useWhileVisible(
+    useCallback(() => {
+      const measureSizes = (): void =>
+        void runAction(async () => setSizes(await videoLibrary.measureSizes()), 'Could not measure the videos.');
+      measureSizes();
+      return videoLibrary.onChange(measureSizes);
+    }, [videoLibrary, runAction]),
+  );
+  const totalBytes = sizes?.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  return (
+    <>
+      <AppText>Videos take {totalBytes === undefined ? '…' : prettyBytes(totalBytes)} on this phone.</AppText>
+      {sizes?.slice(0, LISTED_VIDEO_COUNT).map(({ sessionId, sizeBytes }) => (
+        <ListRow key={sessionId} onPress={() => router.navigate(`/sessions/${sessionId}`)}>
+          <RowLabel variant="body" title={sessions.findSession(sessionId)?.name ?? sessionId} />
+          <AppText variant="caption">{prettyBytes(sizeBytes)}</AppText>
+        </ListRow>
+      ))}
+    </>
+  );
+}
