@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SPEED_UNIT_LABELS, TEMP_UNIT_LABELS } from '../../core/telemetry/units';
+import { BackupSection } from '../backup/BackupControls';
 import { BroadcastSettings } from '../broadcast/BroadcastSettings';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactNode {
       <VehicleSettings />
       <TimingSettings />
       <BroadcastSettings />
+<BackupSection />
       <Section title="Diagnostics">
         <RawLogSwitch />
         <Button icon="share" label="Share log" onPress={() => runAction(logger.shareLog, 'Could not share the log.')} />
