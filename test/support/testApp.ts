@@ -55,3 +55,8 @@ export function parseSrt(content) {
   reader.pushChunk(typeof content === 'string' ? new TextEncoder().encode(content) : content);
   return reader.finishLog();
 }
+
+export function overwriteFile(fileStore, filePath, bytes) {
+  fileStore.deletePath(filePath);
+  fileStore.openWriter(filePath).writeBytes(bytes);
+}

@@ -7,6 +7,7 @@ import { findFloorIndex, type FixColumns } from '../telemetry/telemetryLog';
 export const FIX_LOG_HEADER =
   't_ms,latitude_deg,longitude_deg,speed_kmh,heading_deg,altitude_m,accuracy_m,source,is_used\n';
 
+const LINE_FEED = 10;
 /** The numeric columns, in order. */
 const DECIMAL_COUNTS = {
   timeMs: 0,
@@ -39,13 +40,18 @@ export function formatFixRow(fix: GnssFix, originMs: number, isUsed: boolean): s
   return `${row}${fix.source},${Number(isUsed)}\n`;
 }
 
+/** Splits a run of zero bytes into empty lines. Its last byte stays, so that the line after it is invalid. */
+function splitZeroRuns(chunk: Uint8Array): Uint8Array {
+  return chunk.map((byte, index) => (byte === 0 && chunk[index + 1] === 0 ? LINE_FEED : byte));
+}
+
 /** Reads the used fixes. A chunk can end at any byte. */
 export function createFixLogReader(): { pushChunk: (chunk: Uint8Array) => void; finishFixes: () => FixColumns } {
   const chunker = createLineChunker();
   const columns = FIELDS.map(() => new ColumnBuilder());
   return {
     pushChunk(chunk) {
-      for (const line of chunker.decodeChunk(chunk).split('\n')) {
+      for (const line of chunker.decodeChunk(chunk.includes(0) ? splitZeroRuns(chunk) : chunk).split('\n')) {
         const cells = USED_ROW_PATTERN.exec(line);
         if (cells === null || Number(cells[1]) <= columns[0].getLastValue()) continue;
         for (let index = 0; index < columns.length; index++) columns[index].pushValue(parseFloat(cells[index + 1]));

@@ -36,7 +36,7 @@ export interface ActiveRecording {
   /** The monotonic time of recording time 0. */
   originMs: number;
   startEpochMs: number;
-  /** Saves fields of the session's document. After a failure, which is logged, the next update saves them too. */
+  /** Saves fields of the session's document. A failure is logged, and retried at each flush. */
   updateDocument: (patch: SessionPatch) => void;
 }
 
@@ -85,6 +85,7 @@ interface RecorderDependencies {
 
 interface OpenRecording extends Omit<ActiveRecording, 'updateDocument'> {
   document: SessionDocument;
+  isDocumentSaved: boolean;
   files: RecordingFiles;
   sequencer: BlockSequencer;
   fixText: string;
@@ -118,6 +119,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     try {
       return {
         document,
+        isDocumentSaved: true,
         session: sessionStore.openSession(document),
         originMs,
         startEpochMs: start.startEpochMs,
@@ -134,15 +136,23 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     }
   }
 
+  function saveDocument(recording: OpenRecording): void {
+    const { document } = recording;
+    recording.isDocumentSaved = runIsolated(logger, `Saving session ${document.id}`, () =>
+      sessionStore.writeDocument(document),
+    );
+  }
+
   function updateDocument(recording: OpenRecording, patch: SessionPatch): void {
     const document = { ...recording.document, ...patch };
     if (shallow(document, recording.document)) return;
     recording.document = document;
-    runIsolated(logger, `Saving the document of session ${document.id}`, () => sessionStore.writeDocument(document));
+    saveDocument(recording);
   }
 
   /** Returns false after a write error. */
   function flushTexts(recording: OpenRecording): boolean {
+    if (!recording.isDocumentSaved) saveDocument(recording);
     const { fixText } = recording;
     recording.fixText = '';
     return recording.files.appendTexts(recording.sequencer.takeText(), fixText);

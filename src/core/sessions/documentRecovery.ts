@@ -69,6 +69,8 @@ export async function recoverDocument(
     sessionStore.removeSession(sessionId);
     return null;
   }
+  for (const name of [RECORDING_FILE_NAME, FIX_LOG_FILE_NAME].filter((fileName) => fileNames.includes(fileName)))
+    await fileStore.syncFileAsync(getSessionFilePath(sessionId, name));
   const document: SessionDocument =
     stored === null
       ? await rebuildDocument(dependencies, sessionId, fileNames)

@@ -67,7 +67,7 @@ export function createIndexUpdater(dependencies: IndexUpdaterDependencies): Inde
     if (isDisposed) return;
     const outdatedIds = sessions
       .listInputVersions()
-      .filter(({ trackId, inputVersion }) => inputVersion !== getInputVersion(tracks.findTrack(trackId)))
+      .filter(({ trackId, inputVersion }) => inputVersion !== getInputVersion(tracks, trackId))
       .map(({ id }) => id);
     await indexSessions(
       [...new Set([...sessionStore.listMarkedIds(), ...listIdsWithoutRow(), ...outdatedIds])],

@@ -10,8 +10,6 @@ import { readChunks, type FileStore } from '../runtime/fileStore';
 import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 
-const LINE_FEED = 10;
-
 export interface Measurements<Log extends TelemetryLog = TelemetryLog> {
   /** What is readable, which can be nothing. */
   log: Log;
@@ -22,11 +20,6 @@ interface ReadOptions {
   clock: Clock;
   fileStore: FileStore;
   onProgress?: ReportProgress;
-}
-
-/** Splits a run of zero bytes into empty lines. Its last byte stays, so that the line after it is invalid. */
-function splitZeroRuns(chunk: Uint8Array): Uint8Array {
-  return chunk.map((byte, index) => (byte === 0 && chunk[index + 1] === 0 ? LINE_FEED : byte));
 }
 
 /** Adds an empty sample for each missing block, so that the fixes of that time can be used. */
@@ -60,9 +53,8 @@ async function readRecording(
     if (sizeBytes === null) return;
     await readChunks(fileStore.openReader(filePath), clock, (chunk, offsetBytes) => {
       reportProgress?.(offsetBytes / sizeBytes);
-      const isIntact = chunk.indexOf(0) < 0;
-      hasZeroBytes ||= !isIntact;
-      pushChunk(isIntact ? chunk : splitZeroRuns(chunk));
+      hasZeroBytes ||= chunk.includes(0);
+      pushChunk(chunk);
     });
   }
 
@@ -74,7 +66,7 @@ async function readRecording(
   const hasMissingBlocks =
     log.timeMs.length * SAMPLE_INTERVAL_MS < log.durationMs || lastFixMs > log.durationMs + 2 * MAX_FIX_GAP_MS;
   if (!hasMissingBlocks) return { log, isDamaged: hasZeroBytes };
-  return { log: fillMissingSamples(log, Math.max(log.durationMs, lastFixMs)), isDamaged: true };
+  return { log: fillMissingSamples(log, Math.max(log.durationMs, lastFixMs + 1)), isDamaged: true };
 }
 
 async function readOriginal(filePath: string, { clock, fileStore, onProgress }: ReadOptions): Promise<Measurements> {

@@ -46,8 +46,12 @@ interface SessionIndexerDependencies {
   logger: Logger;
 }
 
-export function getInputVersion(track: Track | null): string {
-  return `${DERIVATION_VERSION}:${getTrackVersion(track)}`;
+/** A session without a track depends on every saved track, because it can match any of them. */
+export function getInputVersion(tracks: TrackRepository, trackId: string | null): string {
+  const track = tracks.findTrack(trackId);
+  const sumGates = (sum: number, { gate }: Track): number =>
+    sum + Math.round(1e6 * (gate.latitudeDeg + gate.longitudeDeg));
+  return `${DERIVATION_VERSION}:${track === null ? tracks.listTracks().reduce(sumGates, 0) : getTrackVersion(track)}`;
 }
 
 function findDamage({ log, isDamaged }: Estimate, { expectedDurationMs }: SessionDocument): Session['damage'] {
@@ -111,7 +115,7 @@ export function createSessionIndexer(dependencies: SessionIndexerDependencies): 
       bestLapMs: timing.bestLap?.durationMs ?? null,
       timingMethod: timing.method,
       damage,
-      inputVersion: getInputVersion(track),
+      inputVersion: getInputVersion(tracks, document.trackId),
     };
     return { session, log, track, timing, lapEdits };
   }

@@ -63,7 +63,8 @@ export function useBackupTasks(): BackupTasks {
       setState(await task({ signal, onProgress: showProgress }));
     } catch (error) {
       logger.warn(`${title} failed`, error);
-      const text = FAILURE_TEXTS[error instanceof CodedError ? String(error.code) : ''] ?? 'Free some storage and try again.';
+      const text =
+        FAILURE_TEXTS[error instanceof CodedError ? String(error.code) : ''] ?? 'Free some storage and try again.';
       setState(signal.aborted ? null : { title: failureTitle, text });
     }
     controller.current = null;

@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactNode {
       <VehicleSettings />
       <TimingSettings />
       <BroadcastSettings />
-<BackupSection />
+      <BackupSection />
       <Section title="Diagnostics">
         <RawLogSwitch />
         <Button icon="share" label="Share log" onPress={() => runAction(logger.shareLog, 'Could not share the log.')} />

@@ -19,7 +19,7 @@ test('a later migration keeps the stored rows, and a failed one changes nothing'
 test('a database from a later release is refused', async () => {
   const database = await createMemoryDatabase();
   migrateDatabase(database, [...MIGRATIONS, []]);
-  expect(() => migrateDatabase(database)).toThrow(`expected at most ${MIGRATIONS.length}`);
+  expect(() => migrateDatabase(database)).toThrow(expect.objectContaining({ code: 'newerFormat' }));
 });
 
 test('settings persist, and an invalid value changes nothing', async () => {

@@ -153,12 +153,14 @@ export function createSrtScanner({ handleBlock, handleFirstBlockText }: SrtScann
   const values = new Float64Array(SRT_VALUE_COUNT + 1);
   let partialLine: Uint8Array = new Uint8Array(0);
   let blockCount = 0;
+  let isBlockOpen = false;
   let [startMs, endMs] = [0, 0];
   let remainingFirstBlockBytes = MAX_FIRST_BLOCK_BYTES;
 
   function closeBlock(): void {
-    if (blockCount > 0 && values[IS_WHOLE_INDEX] === 1) handleBlock(startMs, endMs, values);
+    if (isBlockOpen && values[IS_WHOLE_INDEX] === 1) handleBlock(startMs, endMs, values);
     values.fill(NaN);
+    isBlockOpen = false;
   }
 
   function scanLines(bytes: Uint8Array): void {
@@ -172,13 +174,14 @@ export function createSrtScanner({ handleBlock, handleFirstBlockText }: SrtScann
       if (endOffset >= bytes.length) return;
       closeBlock();
       blockCount++;
+      isBlockOpen = true;
       startMs = parseTimecode(bytes, endOffset);
       endMs = parseTimecode(bytes, endOffset + END_TIMECODE_OFFSET);
       offset = endOffset + TIME_RANGE_LENGTH;
     }
   }
 
-  function pushChunk(chunk: Uint8Array): void {
+  function pushText(chunk: Uint8Array): void {
     let lastLineEnd = chunk.length - 1;
     while (lastLineEnd >= 0 && !isLineEnd(chunk[lastLineEnd])) lastLineEnd--;
     if (lastLineEnd >= 0) {
@@ -188,6 +191,18 @@ export function createSrtScanner({ handleBlock, handleFirstBlockText }: SrtScann
     }
     const remainder = chunk.subarray(lastLineEnd + 1, lastLineEnd + 1 + MAX_LINE_BYTES - partialLine.length);
     partialLine = concatenateBytes(partialLine, remainder);
+  }
+
+  /** Zero bytes replace lost data, so the text after them belongs to another block than the text before them. */
+  function pushChunk(chunk: Uint8Array): void {
+    let offset = 0;
+    for (let zeroOffset; (zeroOffset = chunk.indexOf(0, offset)) >= 0;) {
+      pushText(chunk.subarray(offset, zeroOffset));
+      partialLine = new Uint8Array(0);
+      closeBlock();
+      for (offset = zeroOffset; chunk[offset] === 0;) offset++;
+    }
+    pushText(chunk.subarray(offset));
   }
 
   return {

@@ -21,6 +21,10 @@ function createProcessClock({ simulator, faults, stopsTimersInBackground }, appP
     (stopsTimersInBackground && !phone.lifecycle.getState().isForeground);
   return {
     ...clock,
+    yieldToEventLoop() {
+      appProcess.yieldCount++;
+      return clock.yieldToEventLoop();
+    },
     setTimer(callback, delayMs) {
       let cancelCurrent = clock.setTimer(fireUnlessStalled, delayMs);
       function cancelTimer() {
@@ -101,6 +105,8 @@ function createProcessStorage({ simulator, database, faults, random }, appProces
       ...fileStore,
       openWriter: guardOperation(openWriter),
       openReader: (filePath) => trackHandle(fileStore.openReader(filePath)),
+      syncFile: guardOperation(fileStore.syncFile),
+      syncFileAsync: guardOperation(fileStore.syncFileAsync),
       renameFile: guardOperation(fileStore.renameFile),
       deletePath: guardOperation(fileStore.deletePath),
     },
@@ -113,6 +119,7 @@ export function launchProcess(scenario) {
   const { platform } = simulator;
   const appProcess = {
     killedAtMs: null,
+    yieldCount: 0,
     lastStallMs: -Infinity,
     timers: new Set(),
     fileHandles: new Set(),
@@ -130,6 +137,7 @@ export function launchProcess(scenario) {
   appProcess.services = createServices({
     ...platform,
     ...createProcessStorage(scenario, appProcess),
+    createId: () => scenario.random.drawUniform().toString(16).slice(2, 12),
     clock: createProcessClock(scenario, appProcess),
     lifecycle: { ...platform.lifecycle, subscribe: trackSubscription(platform.lifecycle.subscribe) },
     powerMonitor: { watchStatus: trackSubscription(platform.powerMonitor.watchStatus) },

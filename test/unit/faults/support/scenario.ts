@@ -8,6 +8,7 @@ import { generateRide } from '../../../../dev/ride/generateRide';
 import { createRandom } from '../../../../dev/ride/random';
 import { createSqlJsDatabase } from '../../../../dev/simulator/sqlJsDatabase';
 import { combineSubscriptions } from '../../../../src/core/runtime/subscription';
+import { createVolatileFileStore } from '../../../support/powerLoss';
 import { createFaults, launchProcess } from './appProcess';
 import { assertNothingIsOpen, assertSensorsAreReleased, assertStorageIsConsistent } from './invariants';
 import { FAULTS, pickItem, RIDER_ACTIONS } from './scenarioEvents';
@@ -29,8 +30,13 @@ const { ride, gate, crossingTimesMs } = generateRide({
 });
 const fastestLapMs = Math.min(...crossingTimesMs.slice(1).map((timeMs, index) => timeMs - crossingTimesMs[index]));
 
-async function settleTasks() {
-  for (let turn = 0; turn < 100; turn++) await setImmediate();
+/** Resolves when the process has not yielded for a few turns of the event loop. */
+async function settleTasks({ appProcess }) {
+  for (let idleTurnCount = 0; idleTurnCount < 5;) {
+    const { yieldCount } = appProcess;
+    await setImmediate();
+    idleTurnCount = appProcess.yieldCount === yieldCount ? idleTurnCount + 1 : 0;
+  }
 }
 
 async function openNewDatabase(scenario) {
@@ -40,16 +46,19 @@ async function openNewDatabase(scenario) {
   scenario.isDatabaseLost = false;
 }
 
-/** Notes, independently of the files, how long each recording ran and which laps were pressed. */
+/** Records, independently of the files, how long each recording ran and which laps were pressed. */
 function observeRecordings({ appProcess, recordings, simulator }) {
-  const { recorder, sampler, lapTimer } = appProcess.services;
+  const { recorder, sampler, lapTimer, sessions, sessionStore } = appProcess.services;
+  sessions.onChange(
+    (id) => recordings.has(id) && !sessionStore.openSessionIds.has(id) && (recordings.get(id).isClosed = true),
+  );
   recorder.addHook(({ session, originMs }) => {
     if (appProcess.killedAtMs !== null) return undefined;
-    const recording = { originMs, endMs: originMs, manualLaps: [] };
+    const recording = { originMs, endMs: originMs, pressTimesMs: [] };
     recordings.set(session.id, recording);
     return combineSubscriptions(
       sampler.displayStore.subscribe(({ timeMs }) => appProcess.killedAtMs === null && (recording.endMs = timeMs)),
-      lapTimer.onLapClosed((lap) => lap.source === 'manual' && recording.manualLaps.push(lap)),
+      lapTimer.onPress(({ timeMs }) => recording.pressTimesMs.push(timeMs)),
       () => {
         // While neither a timer nor an input runs the app, it cannot write: the loss then counts from its last tick.
         const endMs = appProcess.killedAtMs ?? simulator.clock.getMonotonicMs();
@@ -65,9 +74,14 @@ async function relaunchApp(scenario) {
     appProcess.killProcess();
     scenario.closeConsole();
     appProcess.services.dispose();
-    await settleTasks();
+    await settleTasks(scenario);
     // Discards the transaction that the kill interrupted, if there is one.
     scenario.connection.run('SAVEPOINT killed; ROLLBACK');
+  }
+  if (scenario.isPowerLost) {
+    scenario.isPowerLost = false;
+    scenario.losePower(scenario.random.drawUniform() < 0.5);
+    for (const recording of scenario.recordings.values()) recording.isPowerLost ||= !recording.isClosed;
   }
   if (scenario.isDatabaseLost) await openNewDatabase(scenario);
   // A launch that fails shows an error screen and starts no service, so faults begin once the services exist.
@@ -96,7 +110,7 @@ async function runRiderAction(scenario, action) {
   try {
     await action(scenario, appProcess.services);
   } catch (error) {
-    const isSessionDeleted = scenario.deletedIds.some((sessionId) => error.message.includes(`/${sessionId}/`));
+    const isSessionDeleted = scenario.deletedIds.some((sessionId) => error.message.includes(sessionId));
     const isExplained = faults.injectedErrorCount > 0 || error.message.startsWith('freeBytes is') || isSessionDeleted;
     if (!isExplained) scenario.unexplainedErrors.push(error);
   }
@@ -126,23 +140,26 @@ async function finishScenario(scenario) {
   services.zeroHold.cancelHold();
   await services.recorder.stopRecording();
   scenario.closeConsole();
-  await settleTasks();
+  await settleTasks(scenario);
   assertSensorsAreReleased(scenario.simulator);
   services.dispose();
-  await settleTasks();
+  await settleTasks(scenario);
   assertNothingIsOpen(scenario);
 
   await relaunchApp(scenario);
   await scenario.appProcess.services.recoveredSessionIds;
-  await settleTasks();
+  await scenario.appProcess.services.indexUpdater.updateIndex();
+  await settleTasks(scenario);
   if (scenario.unexplainedErrors.length > 0) throw scenario.unexplainedErrors[0];
-  assertStorageIsConsistent(scenario);
+  await assertStorageIsConsistent(scenario);
 }
 
 /** Rides with the real services while the seed's faults and presses happen, then asserts every invariant. */
 export async function assertScenarioInvariants(seed) {
   const random = createRandom(seed);
+  const { fileStore, losePower } = createVolatileFileStore();
   const scenario = {
+    losePower,
     random,
     gate,
     fastestLapMs,
@@ -155,7 +172,7 @@ export async function assertScenarioInvariants(seed) {
     eventLog: [],
   };
   await openNewDatabase(scenario);
-  scenario.simulator = await createHeadlessSimulator({ ride, database: scenario.database });
+  scenario.simulator = await createHeadlessSimulator({ ride, fileStore, database: scenario.database });
   try {
     await relaunchApp(scenario);
     setDemoZero({ services: scenario.appProcess.services, simulator: scenario.simulator });

@@ -1,5 +1,6 @@
 import { connectFastAdapter, connectGpsReceiver } from '../../../../dev/devices/deviceFakes';
 import { UPLINKS_BPS } from '../../../../dev/broadcast/streamConditions';
+import { createByteReader, readWholeFile } from '../../../../src/core/runtime/fileStore';
 
 export const STREAM_KEY = 'secret-stream-key';
 
@@ -26,10 +27,9 @@ const createStoreFault = (getStore, faultyValues, healthyValue) => (scenario) =>
 
 /** Runs `action` on a random session that the screens would offer it for. */
 const createSessionAction = (action) => (scenario, services) => {
-  const recordingId = services.recorder.store.getState().recording?.session.id;
   const session = pickItem(
     scenario,
-    services.sessions.listSessions(10).filter(({ id }) => id !== recordingId),
+    services.sessions.listSessions(10).filter(({ id }) => !services.sessionStore.openSessionIds.has(id)),
   );
   return session && action(session, services, scenario);
 };
@@ -74,16 +74,34 @@ export const RIDER_ACTIONS = {
     recordings.delete(id);
     return sessionLibrary.deleteSession(id);
   }),
-  excludeLap: createSessionAction(({ id }, { sessionTiming }) => sessionTiming.setLapExclusion(id, 1, true)),
-  timeFromPositions: createSessionAction(({ id }, { sessionTiming }) => sessionTiming.timeFromPositions(id)),
-  moveGate: createSessionAction(
-    ({ trackId }, { trackEditor }, { gate }) => trackId && trackEditor.moveGate(trackId, gate),
+  excludeLap: createSessionAction(({ id }, { sessionLibrary }) =>
+    sessionLibrary.setLapExclusion(id, { startMs: 20_000, durationMs: 20_000 }, true),
   ),
+  selectGpsLaps: createSessionAction(({ id }, { sessionLibrary }) => sessionLibrary.setTimingMethod(id, 'gps')),
+  renameSession: createSessionAction(async ({ id }, { sessionLibrary }, { recordings }) => {
+    await sessionLibrary.editSession(id, { name: 'Renamed' });
+    Object.assign(recordings.get(id) ?? {}, { name: 'Renamed' });
+  }),
+  moveGate: createSessionAction(
+    ({ trackId }, { tracks }, { gate }) => tracks.findTrack(trackId) && tracks.updateTrack(trackId, { gate }),
+  ),
+  async backUpAndRestore({ simulator }, { backupWriter, backupRestorer }) {
+    let bytes;
+    const unsubscribe = simulator.phone.onShare(
+      ({ filePath }) => filePath.endsWith('.zip') && (bytes = readWholeFile(simulator.platform.fileStore, filePath)),
+    );
+    await backupWriter.shareBackup().finally(unsubscribe);
+    await backupRestorer.restoreBackup({ sizeBytes: bytes.length, openReader: () => createByteReader(bytes) });
+  },
 };
 
 export const FAULTS = {
   killProcess: ({ appProcess }) => appProcess.killProcess(),
   killDuringStorage: ({ faults, random }) => (faults.operationsUntilKill = Math.ceil(random.drawUniform() * 30)),
+  losePower(scenario) {
+    scenario.isPowerLost = true;
+    scenario.appProcess.killProcess();
+  },
   loseDatabase(scenario) {
     scenario.isDatabaseLost = true;
     scenario.appProcess.killProcess();
