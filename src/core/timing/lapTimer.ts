@@ -11,7 +11,7 @@ import {
   computeLapTimerState,
   isManualLapRunning,
   isPressAccepted,
-  NO_LAPS,
+  NO_GPS_LAPS,
   type LapButton,
   type LapTimerInputs,
   type LapTimerState,
@@ -43,10 +43,10 @@ interface LapTimerDependencies {
 }
 
 export function createLapTimer({ clock, sampler, settings }: LapTimerDependencies): LapTimer {
-  const store = createStore<LapTimerState>(() => ({ mode: 'automatic', ...NO_LAPS }));
+  const store = createStore<LapTimerState>(() => ({ mode: 'automatic', runningLap: null, laps: [] }));
   const acceptedPresses = createEmitter<LapPress>();
   const closedLaps = createEmitter<Lap>();
-  let inputs: LapTimerInputs = { presses: [], minLapMs: 0, isPressedLapDiscarded: false, gps: NO_LAPS };
+  let inputs: LapTimerInputs = { presses: [], minLapMs: 0, isPressedLapDiscarded: false, gps: NO_GPS_LAPS };
   let strayTimeoutAtMs = Infinity;
   let closedUntilMs = -Infinity;
   let isRecording = false;

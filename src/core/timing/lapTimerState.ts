@@ -1,5 +1,7 @@
-import { findBestLap, getLapEndMs, isWholeLap, type Lap, type RunningLap } from '../telemetry/lap';
+import { getLapEndMs, isWholeLap, type Lap, type RunningLap } from '../telemetry/lap';
 import type { LapPress } from '../telemetry/lapEdits';
+import type { LapPath } from './paths/lapPath';
+import { buildPressedLaps, classifyPressedLaps, isTimedByHand } from './pressedLaps';
 
 export type LapButton = LapPress['button'];
 
@@ -7,7 +9,7 @@ export type LapButton = LapPress['button'];
 const MAX_PRESS_DELAY_MS = 3000;
 
 /** Times are on the monotonic clock. */
-export interface LiveLaps {
+interface LiveLaps {
   runningLap: RunningLap | null;
   laps: readonly Lap[];
 }
@@ -23,10 +25,11 @@ export interface LapTimerInputs {
   minLapMs: number;
   /** True when the lap that the last press began was discarded. */
   isPressedLapDiscarded: boolean;
-  gps: LiveLaps;
+  /** `buildPath` returns null for a lap whose positions are missing, or have not arrived yet. */
+  gps: LiveLaps & { buildPath: (lap: Lap) => LapPath | null };
 }
 
-export const NO_LAPS: LiveLaps = { runningLap: null, laps: [] };
+export const NO_GPS_LAPS: LapTimerInputs['gps'] = { runningLap: null, laps: [], buildPath: () => null };
 
 export function isManualLapRunning({ mode, runningLap }: LapTimerState): boolean {
   return mode === 'manual' && runningLap !== null;
@@ -37,37 +40,19 @@ export function isPressAccepted(state: LapTimerState, { button, timeMs }: LapPre
   return button === 'finish' || (button === 'lap' && timeMs - state.runningLap.startMs >= minLapMs);
 }
 
-function buildPressedLaps(presses: readonly LapPress[], minLapMs: number): LiveLaps {
-  const laps: Lap[] = [];
-  let runningLap: RunningLap | null = null;
-  for (const { button, timeMs } of presses) {
-    if (runningLap !== null && button !== 'start') {
-      const durationMs = timeMs - runningLap.startMs;
-      laps.push({
-        ...runningLap,
-        durationMs,
-        uncertaintyMs: null,
-        kind: durationMs < minLapMs ? 'partial' : 'timed',
-        source: 'manual',
-      });
-    }
-    runningLap = button === 'finish' ? null : { index: laps.length + 1, startMs: timeMs };
-  }
-  return { runningLap, laps };
-}
-
 /** `strayTimeoutAtMs` is when the running pressed lap counts as a stray touch, because GPS timed a whole lap in it. */
 export function computeLapTimerState(inputs: LapTimerInputs): { state: LapTimerState; strayTimeoutAtMs: number } {
   const { presses, minLapMs, isPressedLapDiscarded, gps } = inputs;
   const pressed = buildPressedLaps(presses, minLapMs);
+  const laps = classifyPressedLaps(pressed.laps, gps.laps, gps.buildPath);
   const runningLap = isPressedLapDiscarded ? null : pressed.runningLap;
-  if (findBestLap(pressed.laps) !== null || (pressed.laps.length > 0 && gps.laps.length === 0))
-    return { state: { mode: 'manual', runningLap, laps: pressed.laps }, strayTimeoutAtMs: Infinity };
+  if (isTimedByHand(laps, gps.laps)) return { state: { mode: 'manual', runningLap, laps }, strayTimeoutAtMs: Infinity };
   if (runningLap === null)
     return { state: { mode: 'automatic', runningLap: gps.runningLap, laps: gps.laps }, strayTimeoutAtMs: Infinity };
-  const enclosedLap = gps.laps.find((lap) => lap.startMs >= runningLap.startMs && isWholeLap(lap));
+  const earlierLaps = gps.laps.filter(({ startMs }) => startMs < runningLap.startMs);
+  const enclosedLap = gps.laps.slice(earlierLaps.length).find(isWholeLap);
   return {
-    state: { mode: 'manual', runningLap, laps: gps.laps.filter(({ startMs }) => startMs < runningLap.startMs) },
+    state: { mode: 'manual', runningLap, laps: earlierLaps },
     strayTimeoutAtMs: enclosedLap === undefined ? Infinity : getLapEndMs(enclosedLap) + MAX_PRESS_DELAY_MS,
   };
 }

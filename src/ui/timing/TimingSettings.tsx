@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { AUTOMATIC_STOP_DELAY_MS } from '../../core/timing/live/automaticRecording';
+import { REST_TIMEOUT_MS } from '../../core/telemetry/ridingSpeed';
+import { AppText } from '../components/AppText';
 import { Section } from '../components/Section';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { Stepper } from '../components/Stepper';
@@ -23,10 +24,15 @@ export function TimingSettings(): ReactNode {
     <Section title="Lap timer">
       <SegmentedControl
         label="Live delta against"
-        options={{ session: 'Session best', allTime: 'Personal best' }}
+        options={{ session: 'Session best', today: 'Today’s best', allTime: 'Personal best', ...(settings.selectedLap && { selected: 'Chosen lap' }) }}
         value={settings.deltaReference}
         onChange={(deltaReference) => saveSettings({ deltaReference })}
       />
+      <AppText variant="caption">
+        {settings.selectedLap === null
+          ? 'To chase any other lap, a friend’s included, choose it in Analysis.'
+          : `The chosen lap is “${settings.selectedLap.name}”. At other tracks, you chase the session’s best.`}
+      </AppText>
       <SwitchRow
         label="Spoken lap times"
         description="Reads each lap out, for a helmet intercom."
@@ -35,7 +41,7 @@ export function TimingSettings(): ReactNode {
       />
       <SwitchRow
         label="Automatic recording"
-        description={`Starts when you ride off, and stops after ${AUTOMATIC_STOP_DELAY_MS / 60_000} minutes at rest. Leave Trackside open: it keeps the screen and GPS on.`}
+        description={`Starts when you ride off, and stops after ${REST_TIMEOUT_MS / 60_000} minutes at rest. Leave Trackside open: it keeps the screen and GPS on.`}
         isOn={settings.isAutomaticRecordingEnabled}
         onChange={(isAutomaticRecordingEnabled) => saveSettings({ isAutomaticRecordingEnabled })}
       />

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { AUTOMATIC_STOP_DELAY_MS } from '../../../src/core/timing/live/automaticRecording';
+import { REST_TIMEOUT_MS } from '../../../src/core/telemetry/ridingSpeed';
+import { LOST_SPEED_TIMEOUT_MS } from '../../../src/core/timing/live/automaticRecording';
 import { formatAnnouncement } from '../../../src/core/timing/live/lapAnnouncer';
 import { listReadinessProblems } from '../../../src/core/timing/live/readiness';
 import { createOvalApp } from './ovalApp';
@@ -35,7 +36,7 @@ describe('automatic recording', () => {
     const app = await createArmedApp();
     const durationMs = app.startRide({ startM: -300 });
     expect(app.isRecording()).toBe(false);
-    app.clock.advanceBy(durationMs + AUTOMATIC_STOP_DELAY_MS - 5000);
+    app.clock.advanceBy(durationMs + REST_TIMEOUT_MS - 5000);
     expect(app.isRecording()).toBe(true);
     await app.clock.runFor(10_000);
     expect(app.services.sessions.listSessions(2)).toMatchObject([{ state: 'finished', lapCount: 3 }]);
@@ -49,6 +50,7 @@ describe('automatic recording', () => {
     await app.services.recorder.stopRecording();
     app.clock.advanceBy(20_000);
     expect(app.isRecording()).toBe(false);
+    expect(app.services.isAutomaticRecordingArmedStore.getState()).toBe(false);
     app.startRide();
     app.clock.advanceBy(10_000);
     expect(app.isRecording()).toBe(true);
@@ -57,13 +59,28 @@ describe('automatic recording', () => {
   test('does not stop while the rider waits to go out, or after losing GPS at speed', async () => {
     const app = await createArmedApp();
     app.services.recorder.startRecording();
-    app.clock.advanceBy(AUTOMATIC_STOP_DELAY_MS + 5000);
+    app.clock.advanceBy(REST_TIMEOUT_MS + 5000);
     expect(app.isRecording()).toBe(true);
     app.startRide();
     app.clock.advanceBy(10_000);
     app.simulator.location.store.setState({ hasFix: false });
-    app.clock.advanceBy(AUTOMATIC_STOP_DELAY_MS + 5000);
+    app.clock.advanceBy(REST_TIMEOUT_MS + 5000);
     expect(app.isRecording()).toBe(true);
+  });
+
+  test('after losing GPS at speed, continues while rpm changes, and then stops', async () => {
+    const app = await createArmedApp();
+    app.startRide();
+    app.clock.advanceBy(10_000);
+    app.simulator.location.store.setState({ hasFix: false });
+    for (const rpm of [9000, 5000]) {
+      app.clock.advanceBy(LOST_SPEED_TIMEOUT_MS - 5000);
+      app.services.sampler.setChannel('rpm', rpm);
+    }
+    expect(app.isRecording()).toBe(true);
+    app.clock.advanceBy(LOST_SPEED_TIMEOUT_MS + 1000);
+    expect(app.isRecording()).toBe(false);
+    expect(app.services.isAutomaticRecordingArmedStore.getState()).toBe(true);
   });
 
   test('holds GPS only while it is on and the app is open', async () => {

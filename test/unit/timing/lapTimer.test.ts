@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { findBestLap } from '../../../src/core/telemetry/lap';
 import { REST_TIMEOUT_MS } from '../../../src/core/telemetry/ridingSpeed';
-import { computeLapTimerState, isPressAccepted, NO_LAPS } from '../../../src/core/timing/lapTimerState';
+import { computeLapTimerState, isPressAccepted, NO_GPS_LAPS } from '../../../src/core/timing/lapTimerState';
 import { createOvalApp } from './ovalApp';
 
 const MIN_LAP_MS = 10_000;
@@ -21,7 +21,7 @@ test('after any presses, laps are numbered, do not overlap, and the best is neve
   const pressArbitrary = fc.tuple(fc.constantFrom('start', 'lap', 'lap', 'lap', 'finish'), fc.nat(25_000));
   fc.assert(
     fc.property(fc.array(pressArbitrary, { maxLength: 40, size: 'max' }), (steps) => {
-      const inputs = { presses: [], minLapMs: MIN_LAP_MS, isPressedLapDiscarded: false, gps: NO_LAPS };
+      const inputs = { presses: [], minLapMs: MIN_LAP_MS, isPressedLapDiscarded: false, gps: NO_GPS_LAPS };
       let timeMs = 0;
       for (const [button, delayMs] of steps) {
         const press = { button, timeMs: (timeMs += delayMs) };
@@ -54,6 +54,7 @@ describe('during GPS timing', () => {
   test.each([
     ['START', { 25_000: 'start' }],
     ['START before the first lap', { 500: 'start' }],
+    ['START and LAP', { 22_000: 'start', 32_500: 'lap' }],
     ['START and FINISH', { 25_000: 'start', 25_200: 'finish' }],
   ])('a stray %s removes no lap, and the timer returns to GPS laps', async (_name, presses) => {
     const app = await createTimerApp();
@@ -69,6 +70,12 @@ describe('during GPS timing', () => {
     const app = await createTimerApp();
     await app.rideWhileRecording({ lapCount: 5 }, { 2800: 'start', 19_000: 'lap', 34_600: 'lap' });
     expect(app.getState()).toMatchObject({ mode: 'manual', laps: [{ durationMs: 16_200 }, { durationMs: 15_600 }] });
+  });
+
+  test('FINISH before the end of a lap does not make it the best', async () => {
+    const app = await createTimerApp();
+    await app.rideWhileRecording({}, { 2800: 'start', 18_400: 'lap', 32_200: 'finish' });
+    expect(app.getState().laps.map(({ kind }) => kind)).toEqual(['timed', 'partial']);
   });
 
   test('laps are timed without a recording while a reference is held, and REC at speed keeps them', async () => {

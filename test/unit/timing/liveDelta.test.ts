@@ -7,18 +7,17 @@ import { createFigureOfEight, createOval, generateFixes, OVAL, placeGate } from 
 /** The delta at each fix of lap 2, which is compared with lap 1. */
 function followSecondLap(fixes, gate = placeGate()) {
   const tracker = createLapTracker({ gate });
-  const computeDelta = createLiveDelta({
-    tracker,
-    getPreferredReference: () => 'session',
-    loadPersonalBestPath: async () => null,
-  });
+  const settings = { deltaReference: 'session', selectedLap: null };
+  const computeDelta = createLiveDelta({ tracker, getSettings: () => settings, loadReferencePaths: async () => ({}) });
+  const sectors = new Set();
   const states = fixes.flatMap((fix) => {
     const point = tracker.pushFix(fix);
     if (point === null) return [];
     const state = computeDelta(point);
+    if (state.lastSector !== null) sectors.add(state.lastSector);
     return tracker.getTiming().runningLap?.index === 2 ? [state] : [];
   });
-  return { states, deltasMs: states.map(({ deltaMs }) => deltaMs), laps: tracker.getTiming().laps };
+  return { states, sectors: [...sectors], deltasMs: states.map(({ deltaMs }) => deltaMs), laps: tracker.getTiming().laps };
 }
 
 const findLargestStep = (values) => Math.max(...values.slice(1).map((value, index) => Math.abs(value - values[index])));
@@ -62,6 +61,20 @@ test('the delta is absent off the track, and returns with the rider', () => {
   const { deltasMs } = followSecondLap(generateFixes({ getErrorM }));
   expect(deltasMs).toContain(null);
   expect(Math.abs(deltasMs.at(-1) ?? Infinity)).toBeLessThan(20);
+});
+
+test.each([100, 1000])('with a fix every %i ms, each sector is timed, and a loss counts in its own', (intervalMs) => {
+  const getSpeedMps = (distanceM) => (Math.abs(distanceM - 1.5 * OVAL.lengthM) < 67.5 ? 27 : 30);
+  const { sectors, laps } = followSecondLap(generateFixes({ lapCount: 2, intervalMs, getSpeedMps }));
+  expect(sectors).toMatchObject(
+    [0, 500, 0].map((gapMs, index) => ({ index: index + 1, gapMs: expect.closeTo(gapMs, -1.5), isLast: index === 2 })),
+  );
+  expect(sectors.reduce((sumMs, { durationMs }) => sumMs + durationMs, 0)).toBe(laps[1].durationMs);
+});
+
+test('the two sectors whose boundary is in a GPS gap are not timed', () => {
+  const fixes = generateFixes({ lapCount: 2 }).filter(({ distanceM }) => Math.abs(distanceM - (4 / 3) * OVAL.lengthM) > 60);
+  expect(followSecondLap(fixes).sectors).toMatchObject([{ index: 3 }]);
 });
 
 test('the delta resumes after a GPS gap', () => {

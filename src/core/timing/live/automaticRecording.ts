@@ -1,50 +1,77 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { Recorder } from '../../recording/recorder';
 import { runIsolated, type Logger } from '../../runtime/logger';
 import { combineSubscriptions, type Unsubscribe } from '../../runtime/subscription';
-import { MIN_RIDING_SPEED_KMH } from '../../telemetry/ridingSpeed';
+import { MAX_RESTING_SPEED_KMH, MIN_RIDING_SPEED_KMH, REST_TIMEOUT_MS } from '../../telemetry/ridingSpeed';
 import type { Sample, Sampler } from '../../telemetry/sampler';
 
 const RIDING_DURATION_MS = 3000;
-/** Walking pace counts as rest. */
-const RESTING_SPEED_KMH = 8;
-export const AUTOMATIC_STOP_DELAY_MS = 3 * 60_000;
+/** After the speed was lost while riding, the ride ends when neither lean nor rpm has changed for this long. */
+export const LOST_SPEED_TIMEOUT_MS = 5 * 60_000;
+const MIN_RIDING_CHANGES = [
+  ['leanDeg', 15],
+  ['rpm', 1500],
+] as const;
 
 interface AutomaticRecordingDependencies {
   sampler: Sampler;
   recorder: Recorder;
+  /** Set to whether riding off would start a recording. After STOP or a refused start, that needs a rest first. */
+  isArmedStore: StoreApi<boolean>;
   logger: Logger;
 }
 
 /** Starts a recording on riding off. Stops one, however it was started, after riding and then a long rest. */
-export function recordAutomatically({ sampler, recorder, logger }: AutomaticRecordingDependencies): Unsubscribe {
-  let motion: 'riding' | 'rolling' | 'resting' = 'resting';
+export function recordAutomatically(dependencies: AutomaticRecordingDependencies): Unsubscribe {
+  const { sampler, recorder, isArmedStore, logger } = dependencies;
+  let motion: 'riding' | 'rolling' | 'resting' | 'lost' = 'resting';
   let motionStartMs = 0;
-  /** After STOP or a refused start, the bike must come to rest before another start. */
-  let canStart = true;
   let hasRidden = false;
+  const valuesAtLastChange = { leanDeg: 0, rpm: 0 };
 
-  function handleSample({ timeMs, values: { speedKmh } }: Sample): void {
-    // GPS ends slowly in a garage, but lean and OBD are still worth recording when it ends at speed.
-    if (speedKmh === null && motion === 'riding') return;
-    const isResting = (speedKmh ?? 0) < RESTING_SPEED_KMH;
-    const currentMotion = isResting ? 'resting' : (speedKmh ?? 0) < MIN_RIDING_SPEED_KMH ? 'rolling' : 'riding';
-    if (currentMotion !== motion) [motion, motionStartMs] = [currentMotion, timeMs];
-    const isRiding = motion === 'riding' && timeMs - motionStartMs >= RIDING_DURATION_MS;
+  function classifySpeed(speedKmh: number | null): typeof motion {
+    // GPS ends at a low speed in a garage, but lean and OBD are still worth recording when it ends while riding.
+    if (speedKmh === null) return motion === 'riding' || motion === 'lost' ? 'lost' : 'resting';
+    if (speedKmh < MAX_RESTING_SPEED_KMH) return 'resting';
+    return speedKmh < MIN_RIDING_SPEED_KMH ? 'rolling' : 'riding';
+  }
+
+  function detectRidingWithoutSpeed({ timeMs, values }: Sample): void {
+    for (const [channel, minChange] of MIN_RIDING_CHANGES) {
+      const value = values[channel];
+      if (value !== null && Math.abs(value - valuesAtLastChange[channel]) >= minChange)
+        [valuesAtLastChange[channel], motionStartMs] = [value, timeMs];
+    }
+  }
+
+  function handleSample(sample: Sample): void {
+    const currentMotion = classifySpeed(sample.values.speedKmh);
+    if (currentMotion !== motion) [motion, motionStartMs] = [currentMotion, sample.timeMs];
+    if (motion === 'lost') detectRidingWithoutSpeed(sample);
+    const durationMs = sample.timeMs - motionStartMs;
+    const isRiding = motion === 'riding' && durationMs >= RIDING_DURATION_MS;
+    const hasRideEnded =
+      (motion === 'resting' && durationMs >= REST_TIMEOUT_MS) || (motion === 'lost' && durationMs >= LOST_SPEED_TIMEOUT_MS);
     if (recorder.store.getState().recording !== null) {
       hasRidden ||= isRiding;
-      if (hasRidden && isResting && timeMs - motionStartMs >= AUTOMATIC_STOP_DELAY_MS) void recorder.stopRecording();
-    } else if (isResting) {
-      canStart = true;
-    } else if (isRiding && canStart) {
-      canStart = false;
+      if (hasRidden && hasRideEnded) void recorder.stopRecording();
+    } else if (motion === 'resting' || hasRideEnded) {
+      isArmedStore.setState(true);
+    } else if (isRiding && isArmedStore.getState()) {
+      isArmedStore.setState(false);
       runIsolated(logger, 'Starting a recording automatically', recorder.startRecording);
     }
   }
 
+  isArmedStore.setState(true);
   return combineSubscriptions(
     sampler.displayStore.subscribe(handleSample),
     recorder.store.subscribe(({ recording }, previous) => {
-      if (recording !== previous.recording) canStart = hasRidden = false;
+      if (recording === previous.recording) return;
+      hasRidden = false;
+      isArmedStore.setState(false);
     }),
+    () => isArmedStore.setState(false),
   );
 }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { runIsolated, type Logger } from '../../runtime/logger';
 import { createReferenceCounter, type ReadonlyStore } from '../../runtime/store';
 import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../../runtime/subscription';
-import type { GatePlacement } from '../../telemetry/lap';
+import { getLapEndMs, type GatePlacement, type Lap } from '../../telemetry/lap';
 import { isRiding } from '../../telemetry/ridingSpeed';
 import type { GnssFix } from '../../telemetry/sample';
 import type { Sampler } from '../../telemetry/sampler';
@@ -11,12 +11,11 @@ import type { GateTiming } from '../gates/gateTimer';
 import { createLapTracker } from '../gates/lapTracker';
 import type { TimingFix } from '../gates/timingPoint';
 import type { LapTimer } from '../lapTimer';
-import { NO_LAPS } from '../lapTimerState';
+import { NO_GPS_LAPS } from '../lapTimerState';
 import type { LapPath } from '../paths/lapPath';
 import type { TimingSettings } from '../timingSettings';
 import type { Track, TrackRepository } from '../tracks/track';
-import { createLiveDelta } from './liveDelta';
-import { NO_DELTA, type LiveDeltaState } from './liveDeltaState';
+import { createLiveDelta, NO_DELTA, type LiveDeltaState, type LoadReferencePaths } from './liveDelta';
 
 /** Times laps from the fixes, on the monotonic clock, and passes them to the lap timer. No press affects it. */
 export interface AutomaticTiming {
@@ -37,7 +36,7 @@ interface AutomaticTimingDependencies {
   lapTimer: LapTimer;
   settings: ReadonlyStore<TimingSettings>;
   tracks: Pick<TrackRepository, 'listNearbyTracks'>;
-  loadPersonalBestPath: (trackId: string) => Promise<LapPath | null>;
+  loadReferencePaths: LoadReferencePaths;
   logger: Logger;
 }
 
@@ -53,7 +52,7 @@ function convertFix({ timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, a
 }
 
 export function createAutomaticTiming(dependencies: AutomaticTimingDependencies): AutomaticTiming {
-  const { onFix, sampler, lapTimer, settings, tracks, loadPersonalBestPath, logger } = dependencies;
+  const { onFix, sampler, lapTimer, settings, tracks, loadReferencePaths, logger } = dependencies;
   const deltaStore = createStore<LiveDeltaState>(() => NO_DELTA);
   const isActiveStore = createStore<boolean>(() => false);
   const references = createReferenceCounter();
@@ -70,25 +69,36 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
 
   function startTracker(): Unsubscribe {
     const tracker = createLapTracker({ gate: fixedGate, listNearbyTracks });
-    const computeDelta = createLiveDelta({
-      tracker,
-      getPreferredReference: () => settings.getState().deltaReference,
-      loadPersonalBestPath,
-    });
+    const computeDelta = createLiveDelta({ tracker, getSettings: settings.getState, loadReferencePaths });
+    // The tracker's history is shorter than a session, and a pressed lap must keep its classification.
+    const paths = new Map<string, LapPath | null>();
+    let latestPointMs = -Infinity;
+    let pendingPathEndMs = Infinity;
+
+    function buildPath(lap: Lap): LapPath | null {
+      const key = `${lap.startMs} ${lap.durationMs}`;
+      if (getLapEndMs(lap) > latestPointMs) pendingPathEndMs = getLapEndMs(lap);
+      else if (!paths.has(key)) paths.set(key, tracker.history.buildPath(lap));
+      return paths.get(key) ?? null;
+    }
 
     function handleFix(fix: GnssFix): void {
       const previousTiming = tracker.getTiming();
       const point = tracker.pushFix(convertFix(fix));
       const timing = tracker.getTiming();
-      if (timing !== previousTiming) lapTimer.setGpsLaps(timing ?? NO_LAPS);
+      latestPointMs = point?.timeMs ?? latestPointMs;
+      if (timing !== previousTiming || latestPointMs >= pendingPathEndMs) {
+        pendingPathEndMs = Infinity;
+        lapTimer.setGpsLaps({ ...NO_GPS_LAPS, ...timing, buildPath });
+      }
       if (point !== null) deltaStore.setState(computeDelta(point), true);
     }
 
-    lapTimer.setGpsLaps(NO_LAPS);
+    lapTimer.setGpsLaps({ ...NO_GPS_LAPS, buildPath });
     return combineSubscriptions(
       onFix((fix) => runIsolated(logger, 'Timing a fix', () => handleFix(fix))),
       sampler.displayStore.subscribe(({ values }) => values.fix === null && clearDelta()),
-      () => lapTimer.setGpsLaps({ laps: tracker.getTiming()?.laps ?? [], runningLap: null }),
+      () => lapTimer.setGpsLaps({ laps: tracker.getTiming()?.laps ?? [], runningLap: null, buildPath }),
       clearDelta,
     );
   }

@@ -1,84 +1,133 @@
-import { findBestLap, type Gate, type Lap } from '../../telemetry/lap';
+import { findBestLap, getLapEndMs, type Lap } from '../../telemetry/lap';
 import { startsAtGate } from '../gates/gateLine';
 import type { GateTiming } from '../gates/gateTimer';
 import type { LapTracker } from '../gates/lapTracker';
 import type { TimingPoint } from '../gates/timingPoint';
-import type { LapPath } from '../paths/lapPath';
+import { interpolateAtDistance, type LapPath } from '../paths/lapPath';
+import type { DeltaReference, TimingSettings } from '../timingSettings';
 import { createDeltaFollower } from './deltaFollower';
-import { NO_DELTA, type DeltaReference, type LiveDeltaState } from './liveDeltaState';
+import { createSectorTimer, type CompletedSector } from './sectorTimer';
 
 /** Centering the gate moves a lap's start by a few milliseconds. */
 const SAME_LAP_TOLERANCE_MS = 500;
 
-interface TrackBest {
-  trackId: string;
-  /** Null while it loads, and when there is none. */
-  path: LapPath | null;
+export interface LiveDeltaState {
+  /** The running lap against the reference lap at the same position; negative is faster. Null while unknown. */
+  deltaMs: number | null;
+  /** The reference lap's time plus `deltaMs`. */
+  predictedLapMs: number | null;
+  /** The lap that is in use, which is another one while the rider's preference does not exist at this track. */
+  reference: DeltaReference | null;
+  lastSector: CompletedSector | null;
+}
+
+export const NO_DELTA: LiveDeltaState = { deltaMs: null, predictedLapMs: null, reference: null, lastSector: null };
+
+export type ReferencePaths = Partial<Record<DeltaReference, LapPath | null>>;
+
+/** Resolves to the reference laps that stored sessions have at the track. Never rejects. */
+export type LoadReferencePaths = (trackId: string, selectedLap: TimingSettings['selectedLap']) => Promise<ReferencePaths>;
+
+/** The fastest candidate is the reference, so a lap of this session replaces a record that it beats. */
+const CANDIDATES: Record<DeltaReference, DeltaReference[]> = {
+  session: ['session'],
+  today: ['today', 'session'],
+  allTime: ['allTime', 'session'],
+  selected: ['selected'],
+};
+
+function selectReference(
+  paths: ReferencePaths,
+  preference: DeltaReference,
+): { reference: DeltaReference; path: LapPath } | undefined {
+  const listAvailable = (references: DeltaReference[]): { reference: DeltaReference; path: LapPath }[] =>
+    references.flatMap((reference) => (paths[reference] ? [{ reference, path: paths[reference] }] : []));
+  const candidates = listAvailable(CANDIDATES[preference]).sort((a, b) => a.path.durationMs - b.path.durationMs);
+  return candidates.at(0) ?? listAvailable(['session', 'allTime']).at(0);
 }
 
 interface LiveDeltaDependencies {
   tracker: LapTracker;
-  getPreferredReference: () => DeltaReference;
-  /** Never rejects. */
-  loadPersonalBestPath: (trackId: string) => Promise<LapPath | null>;
+  getSettings: () => Pick<TimingSettings, 'deltaReference' | 'selectedLap'>;
+  loadReferencePaths: LoadReferencePaths;
 }
 
-/** Returns a function that takes each point that `tracker` returns during one recording. */
+interface Comparison {
+  reference: DeltaReference;
+  path: LapPath;
+  startMs: number;
+  followPoint: ReturnType<typeof createDeltaFollower>;
+  timeSector: ReturnType<typeof createSectorTimer>;
+}
+
+/** Returns a function that takes each point that `tracker` returns. */
 export function createLiveDelta(dependencies: LiveDeltaDependencies): (point: TimingPoint) => LiveDeltaState {
-  const { tracker, getPreferredReference, loadPersonalBestPath } = dependencies;
+  const { tracker, getSettings, loadReferencePaths } = dependencies;
   let timing: GateTiming | null = null;
+  let settings = getSettings();
   let sessionBest: { lap: Lap; path: LapPath | null } | null = null;
-  let personalBest: TrackBest | null = null;
-  let comparison: { path: LapPath; startMs: number; followPoint: ReturnType<typeof createDeltaFollower> } | null = null;
+  let stored: { trackId?: string; selectedLap?: unknown; paths: ReferencePaths } = { paths: {} };
+  let hasNewPaths = false;
+  let comparison: Comparison | null = null;
+  let lastSector: CompletedSector | null = null;
 
-  function updateBestLaps(): void {
-    const lap = findBestLap(timing?.laps ?? []);
-    if (
-      lap === null ||
-      sessionBest === null ||
-      Math.abs(lap.startMs - sessionBest.lap.startMs) > SAME_LAP_TOLERANCE_MS
-    ) {
+  async function loadStoredPaths(trackId: string | undefined, { gate }: GateTiming): Promise<void> {
+    const request = (stored = { trackId, selectedLap: settings.selectedLap, paths: {} });
+    if (trackId === undefined) return;
+    const entries = Object.entries(await loadReferencePaths(trackId, settings.selectedLap));
+    // The track's gate can have moved since the tracker read it.
+    request.paths = Object.fromEntries(entries.filter(([, path]) => path && startsAtGate(path, gate)));
+    hasNewPaths = true;
+  }
+
+  function followPoint(point: TimingPoint): number | null {
+    const deltaMs = comparison?.followPoint(point) ?? null;
+    if (comparison === null || deltaMs === null) return null;
+    // The last sector ends with the lap's own time.
+    if (point.timeMs - comparison.startMs - deltaMs < comparison.path.durationMs)
+      lastSector = comparison.timeSector(point.timeMs, deltaMs) ?? lastSector;
+    return deltaMs;
+  }
+
+  function updateComparison(newTiming: GateTiming): void {
+    const isSameLap = (lap: Lap, startMs = NaN): boolean => Math.abs(lap.startMs - startMs) <= SAME_LAP_TOLERANCE_MS;
+    const lastLap = newTiming.laps.at(-1);
+    if (comparison !== null && lastLap?.kind === 'timed' && isSameLap(lastLap, comparison.startMs))
+      lastSector = comparison.timeSector(
+        getLapEndMs(lastLap),
+        getLapEndMs(lastLap) - comparison.startMs - comparison.path.durationMs,
+      );
+    const lap = findBestLap(newTiming.laps);
+    if (lap === null || !isSameLap(lap, sessionBest?.lap.startMs))
       sessionBest = lap && { lap, path: tracker.history.buildPath(lap) };
-    }
-    const trackId = tracker.getTrack()?.id;
-    if (trackId === personalBest?.trackId) return;
-    personalBest = trackId === undefined ? null : { trackId, path: null };
-    if (personalBest !== null && timing !== null) void loadPersonalBest(personalBest, timing.gate);
-  }
+    const track = tracker.getTrack();
+    if (track?.id !== stored.trackId || settings.selectedLap !== stored.selectedLap)
+      void loadStoredPaths(track?.id, newTiming);
 
-  async function loadPersonalBest(best: TrackBest, gate: Gate): Promise<void> {
-    const path = await loadPersonalBestPath(best.trackId);
-    // A session that still awaits retiming has its laps at an earlier gate.
-    if (path !== null && startsAtGate(path, gate)) best.path = path;
-  }
-
-  function selectPath(preferredReference: DeltaReference): LapPath | null {
-    const sessionPath = sessionBest?.path ?? null;
-    const personalPath = personalBest?.path ?? null;
-    if (sessionPath === null || personalPath === null) return sessionPath ?? personalPath;
-    return preferredReference === 'allTime' && personalPath.durationMs <= sessionPath.durationMs
-      ? personalPath
-      : sessionPath;
+    const selected = selectReference({ ...stored.paths, session: sessionBest?.path }, settings.deltaReference);
+    const startMs = newTiming.runningLap?.startMs;
+    if (comparison?.path === selected?.path && comparison?.startMs === startMs) return;
+    comparison = null;
+    if (selected === undefined || startMs === undefined) return;
+    const { path } = selected;
+    const splitsMs = [1 / 3, 2 / 3].map((part) => interpolateAtDistance(path, path.elapsedMs, part * path.lengthM));
+    comparison = {
+      ...selected,
+      startMs,
+      followPoint: createDeltaFollower(path, startMs),
+      timeSector: createSectorTimer([...splitsMs, path.durationMs], startMs),
+    };
+    tracker.history.listPoints(startMs).slice(0, -1).forEach(followPoint);
   }
 
   return (point) => {
-    if (tracker.getTiming() !== timing) {
-      timing = tracker.getTiming();
-      updateBestLaps();
+    if (hasNewPaths || tracker.getTiming() !== timing || getSettings() !== settings) {
+      [hasNewPaths, timing, settings] = [false, tracker.getTiming(), getSettings()];
+      if (timing !== null) updateComparison(timing);
     }
-    const preferredReference = getPreferredReference();
-    const path = selectPath(preferredReference);
-    const startMs = timing?.runningLap?.startMs;
-    if (path === null || startMs === undefined) return NO_DELTA;
-    if (comparison?.path !== path || comparison.startMs !== startMs) {
-      comparison = { path, startMs, followPoint: createDeltaFollower(path, startMs) };
-      tracker.history.listPoints(startMs).slice(0, -1).forEach(comparison.followPoint);
-    }
-    const deltaMs = comparison.followPoint(point);
-    return {
-      deltaMs,
-      predictedLapMs: deltaMs === null ? null : path.durationMs + deltaMs,
-      reference: path === personalBest?.path ? 'allTime' : 'session',
-    };
+    if (comparison === null) return NO_DELTA;
+    const deltaMs = followPoint(point);
+    const predictedLapMs = deltaMs === null ? null : comparison.path.durationMs + deltaMs;
+    return { deltaMs, predictedLapMs, reference: comparison.reference, lastSector };
   };
 }
