@@ -1,2 +1,2 @@
-export { BlackoutScreen as default } from '../ui/timing/BlackoutScreen';
+export { BlackoutScreen as default } from '../ui/console/LockScreens';
 export { ScreenErrorBoundary as ErrorBoundary } from '../ui/ScreenErrorBoundary';

@@ -1,10 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PALETTE } from '../core/graphics/palette';
 import { BroadcastNotices } from './broadcast/BroadcastNotices';
 import { DialogHost } from './components/DialogHost';
 import { DeviceNotices } from './devices/DeviceNotices';
+import { useReturnToConsole } from './hooks/useReturnToConsole';
 import { RecordingNotices } from './recording/RecordingNotices';
 
 const SCREEN_OPTIONS = {
@@ -17,13 +19,13 @@ const SCREEN_OPTIONS = {
 
 export function RootLayout(): ReactNode {
   return (
-    <>
+    <GestureHandlerRootView {...useReturnToConsole()}>
       <DialogHost>
         <Stack screenOptions={SCREEN_OPTIONS} />
       </DialogHost>
       <RecordingNotices />
       <DeviceNotices />
       <BroadcastNotices />
-    </>
+    </GestureHandlerRootView>
   );
 }

@@ -5,12 +5,16 @@ import { Button } from './components/Button';
 import { EmptyState } from './components/EmptyState';
 import { Screen } from './components/Screen';
 import { useIsRecording } from './hooks/useIsRecording';
+import { useGuardedStop } from './recording/useGuardedStop';
+import { useSecondTap } from './recording/useSecondTap';
 import { useServices } from './servicesContext';
 
 /** Replaces a screen that threw. The services are outside React, so a recording continues. */
 export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { logger, recorder } = useServices();
   const isRecording = useIsRecording();
+  const { requestSecondTap, secondTapControl } = useSecondTap();
+  const requestStop = useGuardedStop(recorder.stopRecording, requestSecondTap);
   useEffect(() => logger.error('A screen failed to render', error), [logger, error]);
   return (
     <Screen title="Something went wrong">
@@ -19,8 +23,9 @@ export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): React
         text={`This screen stopped working. ${isRecording ? 'Your recording is still running.' : 'Your sessions are safe.'}`}
       >
         <Button variant="filled" label="Try again" onPress={retry} />
-        {isRecording && <Button color="recording" label="STOP" onPress={recorder.stopRecording} />}
+        {isRecording && <Button color="recording" label="STOP" onPress={requestStop} />}
       </EmptyState>
+      {secondTapControl}
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import { usePathname } from 'expo-router';
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 
+import { useIsAtSpeed, useIsLapRunning } from '../hooks/useRidingState';
 import { UNINTERRUPTED_PATHS } from '../navigation';
-import { useServices } from '../servicesContext';
 
 export interface DialogProps {
   title: string;
@@ -34,11 +34,10 @@ export function Dialog(props: DialogProps): ReactNode {
 
 /** No dialog opens over a running timer, a lock or Sync. `deferredDialog` is one that has to wait for that reason. */
 export function useDialogQueue(): { openDialog?: QueuedDialog; deferredDialog?: QueuedDialog } {
-  const { lapTimer, atSpeedStore } = useServices();
   const dialogs = [...useStore(dialogQueue).values()];
   const pathname = usePathname();
-  const isLapRunning = useStore(lapTimer.store, ({ runningLap }) => runningLap !== null);
-  const isAtSpeed = useStore(atSpeedStore);
+  const isLapRunning = useIsLapRunning();
+  const isAtSpeed = useIsAtSpeed();
   const dialog = dialogs.findLast(({ isNotice }) => !isNotice) ?? dialogs.at(0);
   const isDeferred =
     UNINTERRUPTED_PATHS.includes(pathname) || (pathname === '/' && isLapRunning) || (isAtSpeed && dialog?.isNotice);

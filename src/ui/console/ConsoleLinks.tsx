@@ -11,6 +11,7 @@ const LINKS: { label: string; icon: IconName; href: Href }[] = [
   { label: 'Sessions', icon: 'format-list-numbered', href: '/sessions' },
   { label: 'Sync', icon: 'flare', href: '/sync' },
   { label: 'Devices', icon: 'bluetooth', href: '/devices' },
+  { label: 'Lock', icon: 'lock-outline', href: '/lock' },
   { label: 'Blackout', icon: 'dark-mode', href: '/blackout' },
   { label: 'Settings', icon: 'tune', href: '/settings' },
 ];

@@ -23,12 +23,24 @@ function SignalBars({ rssiDbm }: { rssiDbm: number }): ReactNode {
   );
 }
 
-export function NearbyDeviceRow({ device, onPress }: { device: NearbyDevice; onPress: () => void }): ReactNode {
+interface NearbyDeviceRowProps {
+  device: NearbyDevice;
+  /** Changes whenever the row moves, so that it ignores a touch that was aimed at another. */
+  positionKey: string;
+  onPress: () => void;
+}
+
+export function NearbyDeviceRow({ device, positionKey, onPress }: NearbyDeviceRowProps): ReactNode {
   const { name, kind, rssiDbm } = device;
   const kindLabel = kind === null ? 'Other device' : DEVICE_KIND_LABELS[kind];
   const signalText = `${String(rssiDbm).replace('-', '−')} dBm`;
   return (
-    <ListRow aria-label={`Connect ${name}`} accessibilityHint={`${kindLabel}, signal ${signalText}`} onPress={onPress}>
+    <ListRow
+      aria-label={`Connect ${name}`}
+      accessibilityHint={`${kindLabel}, signal ${signalText}`}
+      meaning={positionKey}
+      onPress={onPress}
+    >
       <Icon name={kind === null ? 'bluetooth' : KIND_ICONS[kind]} color={kind === null ? 'secondaryText' : 'text'} />
       <RowLabel title={name} caption={`${kindLabel} · Tap to connect`} maxLineCount={2} />
       <View style={styles.signal}>

@@ -9,7 +9,9 @@ import { Touchable } from '../components/Touchable';
 import { useSessionShare } from '../exchange/useSessionShare';
 import { useLiveSample } from '../hooks/useLiveStore';
 import { useServices } from '../servicesContext';
+import { useGuardedStop } from './useGuardedStop';
 import { useRecordingStart } from './useRecordingStart';
+import type { RequestSecondTap } from './useSecondTap';
 
 function RecordingTime({ originMs }: { originMs: number }): ReactNode {
   const text = useLiveSample(({ timeMs }) => formatDuration(Math.max(0, timeMs - originMs)));
@@ -21,10 +23,10 @@ function RecordingTime({ originMs }: { originMs: number }): ReactNode {
 }
 
 /** The REC / STOP toggle. */
-export function RecordButton(): ReactNode {
+export function RecordButton({ requestSecondTap }: { requestSecondTap: RequestSecondTap }): ReactNode {
   const { recorder, haptics } = useServices();
   const recording = useStore(recorder.store, (state) => state.recording);
-  const { requestRecording, startDialog } = useRecordingStart();
+  const { requestRecording, startDialog } = useRecordingStart(requestSecondTap);
   const { shareSession, trimDialog } = useSessionShare('Saved, but not shared. Try again in Sessions.');
   const [isSaving, setIsSaving] = useState(false);
 
@@ -36,13 +38,14 @@ export function RecordButton(): ReactNode {
     setIsSaving(false);
   }
 
+  const requestStop = useGuardedStop(stopAndShare, requestSecondTap);
   const isRecording = recording !== null;
   const label = isRecording ? 'STOP' : 'REC';
   return (
     <>
       <Touchable
         aria-label={label}
-        onPress={isRecording ? stopAndShare : requestRecording}
+        onPress={isRecording ? requestStop : requestRecording}
         style={styles.button(isRecording)}
       >
         <View style={styles.symbol(isRecording)} />

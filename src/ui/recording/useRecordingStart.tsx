@@ -2,8 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { MIN_FREE_BYTES_TO_START, RecordingError } from '../../core/recording/freeSpace';
 import { MessageDialog } from '../components/MessageDialog';
+import { showErrorToast } from '../components/toasts';
 import { useServices } from '../servicesContext';
 import { LocationDialog, type MissingPermission } from './LocationDialog';
+import type { RequestSecondTap } from './useSecondTap';
 
 const REFUSALS: Record<RecordingError['code'], { title: string; text: string }> = {
   insufficientStorage: {
@@ -17,16 +19,17 @@ const REFUSALS: Record<RecordingError['code'], { title: string; text: string }> 
 };
 
 interface RecordingStart {
-  /** Starts a recording, or opens a dialog about the location permission or the storage. */
+  /** Starts a recording, or explains what is missing: in a dialog, unless that would cover a running timer. */
   requestRecording: () => Promise<void>;
   /** The caller renders it. */
   startDialog: ReactNode;
 }
 
-export function useRecordingStart(): RecordingStart {
-  const { recorder, phoneGps, sampler, haptics, logger } = useServices();
+export function useRecordingStart(requestSecondTap: RequestSecondTap): RecordingStart {
+  const { recorder, phoneGps, sampler, lapTimer, haptics, logger } = useServices();
   const [missingPermission, setMissingPermission] = useState<MissingPermission | null>(null);
   const [refusalCode, setRefusalCode] = useState<RecordingError['code'] | null>(null);
+  const isLapRunning = (): boolean => lapTimer.store.getState().runningLap !== null;
 
   function startRecording(): void {
     setMissingPermission(null);
@@ -35,7 +38,9 @@ export function useRecordingStart(): RecordingStart {
       haptics.playImpact();
     } catch (error) {
       logger.error('REC was refused', error);
-      setRefusalCode(error instanceof RecordingError ? error.code : 'fileNotCreated');
+      const code = error instanceof RecordingError ? error.code : 'fileNotCreated';
+      if (isLapRunning()) showErrorToast(REFUSALS[code].title);
+      else setRefusalCode(code);
     }
   }
 
@@ -44,6 +49,8 @@ export function useRecordingStart(): RecordingStart {
     const isPositionAvailable = hasExternalFix || phoneGps.permissionStore.getState() === 'granted';
     const permission = isPositionAvailable ? 'granted' : await phoneGps.requestPermission();
     if (permission === 'granted') startRecording();
+    else if (isLapRunning())
+      requestSecondTap({ prompt: 'No location access', label: 'Record without GPS', onConfirm: startRecording });
     else setMissingPermission(permission);
   }
 

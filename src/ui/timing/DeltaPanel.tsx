@@ -16,8 +16,16 @@ interface DeltaPanelProps {
   noteColor: PaletteColor;
 }
 
+/** The color follows the rounded text, so that +0.00 is neither faster nor slower. */
+export function describeDelta(deltaMs: number | null): { text: string; color: PaletteColor } {
+  const roundedMs = 10 * Math.round((deltaMs ?? 0) / 10);
+  return { text: deltaMs === null ? ABSENT_TEXT : formatDelta(roundedMs), color: getDeltaColor(roundedMs) };
+}
+
 /** Grows left from the center when faster. The square root makes a tenth visible and still leaves room for 2 s. */
-function DeltaBar({ deltaMs, color }: { deltaMs: number; color: PaletteColor }): ReactNode {
+export function DeltaBar(props: { deltaMs: number | null }): ReactNode {
+  const deltaMs = props.deltaMs ?? 0;
+  const { color } = describeDelta(deltaMs);
   const widthPercent = 50 * Math.sqrt(Math.min(1, Math.abs(deltaMs) / FULL_SCALE_MS));
   return (
     <View aria-hidden style={styles.track}>
@@ -30,21 +38,12 @@ function DeltaBar({ deltaMs, color }: { deltaMs: number; color: PaletteColor }):
 }
 
 export function DeltaPanel({ deltaMs, noteLabel, noteText, noteColor }: DeltaPanelProps): ReactNode {
-  const roundedMs = 10 * Math.round((deltaMs ?? 0) / 10);
-  const color = getDeltaColor(roundedMs);
   return (
     <View style={styles.panel}>
       <View style={styles.row}>
-        <FittedText
-          label="Delta"
-          text={deltaMs === null ? ABSENT_TEXT : formatDelta(roundedMs)}
-          templateText="+0.00"
-          color={color}
-          align="left"
-          isTight
-        />
+        <FittedText label="Delta" {...describeDelta(deltaMs)} templateText="+0.00" align="left" isTight />
         <View accessible role="group" aria-label={noteLabel} aria-valuetext={noteText} style={styles.note}>
-          <AppText variant="label" allowFontScaling={false} style={styles.noteLabel}>
+          <AppText variant="label" allowFontScaling={false} numberOfLines={1} style={styles.noteLabel}>
             {noteLabel}
           </AppText>
           <AppText variant="value" color={noteColor} allowFontScaling={false} style={styles.noteText}>
@@ -52,7 +51,7 @@ export function DeltaPanel({ deltaMs, noteLabel, noteText, noteColor }: DeltaPan
           </AppText>
         </View>
       </View>
-      <DeltaBar deltaMs={roundedMs} color={color} />
+      <DeltaBar deltaMs={deltaMs} />
     </View>
   );
 }
@@ -64,7 +63,7 @@ function getNoteFontSize(screenHeight: number): number {
 const styles = StyleSheet.create(({ colors, space }, { screen }) => ({
   panel: { flex: 0.62, gap: 2, maxHeight: Math.max(screen.width, screen.height) / 8, marginTop: 2 },
   row: { flex: 3, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  note: { alignItems: 'flex-end' },
+  note: { maxWidth: '55%', alignItems: 'flex-end' },
   noteLabel: { lineHeight: 14, letterSpacing: 0 },
   noteText: { fontSize: getNoteFontSize(screen.height), lineHeight: getNoteFontSize(screen.height) + 2 },
   track: { flex: 1, alignItems: 'center', backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.rule },

@@ -1,67 +1,96 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
 import { isManualLapRunning, type LapButton } from '../../core/timing/lapTimerState';
 import { AppText } from '../components/AppText';
+import { isMisdirectedDoubleTap, REACTION_TIME_MS } from '../hooks/touchGuard';
+import { lastReleaseStore } from '../hooks/useGuardedPress';
 import { useServices } from '../servicesContext';
 
 const MIN_HEIGHT_FRACTION = 0.2;
+/** A longer delay between the two threads is a step of the wall clock. */
+const MAX_TOUCH_AGE_MS = 2000;
 
 type Emphasis = 'primary' | 'available' | 'disabled';
 
 const TEXT_COLORS = { primary: 'background', available: 'text', disabled: 'secondaryText' } as const;
 
-function TimerButton({ button, emphasis }: { button: LapButton; emphasis: Emphasis }): ReactNode {
-  const { lapTimer, haptics } = useServices();
-  const label = button.toUpperCase();
-  const pressButton = (): void => {
-    if (lapTimer.pressButton(button)) haptics.playImpact();
-  };
+interface TimerButtonProps {
+  button: LapButton;
+  emphasis: Emphasis;
+  /** `touchEpochMs` is read on the UI thread, so a busy JavaScript thread does not delay it. */
+  onTouch: (button: LapButton, x: number, y: number, touchEpochMs: number) => void;
+}
+
+/** Acts on touch-down. Android's own touch events send every finger to the first one's view; a gesture gets its own. */
+function TimerButton({ button, emphasis, onTouch }: TimerButtonProps): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
-  const handleDown = (): void => {
-    pressButton();
-    setIsPressed(true);
-  };
-  const handleUp = (): void => setIsPressed(false);
+  const label = button.toUpperCase();
+  const gesture = Gesture.Manual()
+    .onTouchesDown(({ changedTouches: [touch] }) => {
+      scheduleOnRN(onTouch, button, touch.absoluteX, touch.absoluteY, Date.now());
+      scheduleOnRN(setIsPressed, true);
+    })
+    .onTouchesUp(({ numberOfTouches }, stateManager) => {
+      if (numberOfTouches === 0) stateManager.fail();
+    })
+    .onFinalize(() => scheduleOnRN(setIsPressed, false));
   return (
-    // A Pressable gets no press while another finger holds the responder; on iOS, raw events do. A phone sends touch
-    // events and a mouse sends pointer events. Where both arrive, the timer ignores the second press.
-    <View
-      accessible
-      role="button"
-      aria-label={label}
-      aria-disabled={emphasis === 'disabled'}
-      accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={pressButton}
-      onTouchStart={handleDown}
-      onPointerDown={handleDown}
-      onTouchEnd={handleUp}
-      onTouchCancel={handleUp}
-      onPointerUp={handleUp}
-      onPointerLeave={handleUp}
-      style={[styles.target(button === 'lap'), styles.button(emphasis, isPressed && emphasis !== 'disabled')]}
-    >
-      <AppText
-        variant="title"
-        color={TEXT_COLORS[emphasis]}
-        allowFontScaling={false}
-        style={styles.label(button === 'lap')}
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="button"
+        aria-label={label}
+        aria-disabled={emphasis === 'disabled'}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => onTouch(button, NaN, NaN, Date.now())}
+        style={[styles.target(button === 'lap'), styles.button(emphasis, isPressed && emphasis !== 'disabled')]}
       >
-        {label}
-      </AppText>
-    </View>
+        <AppText
+          variant="title"
+          color={TEXT_COLORS[emphasis]}
+          allowFontScaling={false}
+          style={styles.label(button === 'lap')}
+        >
+          {label}
+        </AppText>
+      </View>
+    </GestureDetector>
   );
 }
 
-export function LapButtons(): ReactNode {
-  const isRunning = useStore(useServices().lapTimer.store, isManualLapRunning);
+export function LapButtons({ isHidden }: { isHidden: boolean }): ReactNode {
+  const { lapTimer, haptics, clock } = useServices();
+  const isRunning = useStore(lapTimer.store, isManualLapRunning);
+  const appearedAtMs = useRef(-Infinity);
+  useEffect(() => {
+    if (!isHidden) return undefined;
+    return () => {
+      appearedAtMs.current = clock.getMonotonicMs();
+    };
+  }, [isHidden, clock]);
+
+  function handleTouch(button: LapButton, x: number, y: number, touchEpochMs: number): void {
+    const delayMs = Date.now() - touchEpochMs;
+    const ageMs = delayMs >= 0 && delayMs <= MAX_TOUCH_AGE_MS ? delayMs : 0;
+    const touch = { x, y, timeMs: clock.getMonotonicMs() - ageMs, control: lapTimer, meaning: button };
+    const release = lastReleaseStore.getState();
+    const isMisdirected =
+      touch.timeMs - appearedAtMs.current < REACTION_TIME_MS ||
+      isMisdirectedDoubleTap(release.touch && { ...release.touch, timeMs: release.handledAtMs }, touch);
+    if (!isMisdirected && lapTimer.pressButton(button, ageMs)) haptics.playImpact();
+  }
+
+  if (isHidden) return null;
   return (
     <View style={styles.row}>
-      <TimerButton button="start" emphasis={isRunning ? 'disabled' : 'available'} />
-      <TimerButton button="lap" emphasis={isRunning ? 'primary' : 'disabled'} />
-      <TimerButton button="finish" emphasis={isRunning ? 'available' : 'disabled'} />
+      <TimerButton button="start" emphasis={isRunning ? 'disabled' : 'available'} onTouch={handleTouch} />
+      <TimerButton button="lap" emphasis={isRunning ? 'primary' : 'disabled'} onTouch={handleTouch} />
+      <TimerButton button="finish" emphasis={isRunning ? 'available' : 'disabled'} onTouch={handleTouch} />
     </View>
   );
 }

@@ -8,11 +8,13 @@ import type { IconName } from '../components/Icon';
 import { StatusLine } from '../components/StatusLine';
 import { useServices } from '../servicesContext';
 
-const PROBLEM_LINES: Record<Exclude<ReadinessProblem, 'noPermission'>, { icon: IconName; text: string }> = {
+export const PROBLEM_LINES: Record<Exclude<ReadinessProblem, 'noPermission'>, { icon: IconName; text: string }> = {
   noFix: { icon: 'gps-not-fixed', text: 'Waiting for GPS' },
   noZero: { icon: 'two-wheeler', text: 'Lean not zeroed' },
+  noMotion: { icon: 'sensors-off', text: 'No motion data' },
   lowBattery: { icon: 'battery-alert', text: 'Low battery' },
   lowStorage: { icon: 'sd-card-alert', text: 'Low storage' },
+  noStorage: { icon: 'sd-card-alert', text: 'Storage almost full' },
 };
 
 function AllowLocationButton(): ReactNode {

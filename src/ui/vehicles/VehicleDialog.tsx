@@ -9,6 +9,7 @@ import { DEFAULT_RPM_RANGES, type VehicleProfile } from '../../core/vehicles/veh
 import { FormDialog } from '../components/FormDialog';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { TextField } from '../components/TextField';
+import { useIsRecording } from '../hooks/useIsRecording';
 import { VEHICLE_KIND_LABELS } from './vehicleText';
 
 const RPM_FIELDS = [
@@ -44,6 +45,8 @@ export function VehicleDialog({ title, initialProfile, onSave, onClose }: Vehicl
     kindField.onChange(kind);
   }
 
+  // A session belongs to one vehicle, and automatic recording can begin one while this is open. The form keeps its text.
+  if (useIsRecording()) return null;
   return (
     <FormDialog title={title} form={form} onSave={onSave} onClose={onClose}>
       <TextField label="Name" control={control} name="name" returnKeyType="done" />

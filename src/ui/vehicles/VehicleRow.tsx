@@ -61,7 +61,7 @@ export function VehicleRow({ vehicle, isActive, isDeletable, isLocked }: Vehicle
           onClose={closeDialog}
         />
       )}
-      {openDialog === 'delete' && (
+      {openDialog === 'delete' && !isLocked && (
         <ConfirmDialog
           title="Delete this vehicle?"
           text={`“${vehicle.name}” and its settings will be removed. Its sessions stay on this phone.`}

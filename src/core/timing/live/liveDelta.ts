@@ -23,10 +23,18 @@ export interface LiveDeltaState {
 
 export const NO_DELTA: LiveDeltaState = { deltaMs: null, predictedLapMs: null, reference: null, lastSector: null };
 
+/** A prediction is from the latest fix, so the running time can overtake it. */
+export function getValidPredictionMs({ predictedLapMs }: LiveDeltaState, elapsedMs: number): number | null {
+  return predictedLapMs !== null && predictedLapMs >= elapsedMs ? predictedLapMs : null;
+}
+
 export type ReferencePaths = Partial<Record<DeltaReference, LapPath | null>>;
 
 /** Resolves to the reference laps that stored sessions have at the track. Never rejects. */
-export type LoadReferencePaths = (trackId: string, selectedLap: TimingSettings['selectedLap']) => Promise<ReferencePaths>;
+export type LoadReferencePaths = (
+  trackId: string,
+  selectedLap: TimingSettings['selectedLap'],
+) => Promise<ReferencePaths>;
 
 /** The fastest candidate is the reference, so a lap of this session replaces a record that it beats. */
 const CANDIDATES: Record<DeltaReference, DeltaReference[]> = {
