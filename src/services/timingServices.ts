@@ -1,12 +1,17 @@
+import { createStore } from 'zustand/vanilla';
+
 import { subscribeWhile, type ReadonlyStore } from '../core/runtime/store';
-import { combineSubscriptions, type Unsubscribe } from '../core/runtime/subscription';
+import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../core/runtime/subscription';
 import { subscribeWhileForeground } from '../core/runtime/whileForeground';
+import type { LapInterval } from '../core/telemetry/lap';
 import { createTrackEditor, type TrackEditor } from '../core/timing/tracks/trackEditor';
-import { loadPersonalBestPath } from '../core/timing/tracks/personalBestPath';
 import { recordAutomatically } from '../core/timing/live/automaticRecording';
 import { createAutomaticTiming, type AutomaticTiming } from '../core/timing/live/automaticTiming';
 import { announceLaps, type Speech } from '../core/timing/live/lapAnnouncer';
-import type { LiveDeltaState } from '../core/timing/live/liveDeltaState';
+import type { LiveDeltaState } from '../core/timing/live/liveDelta';
+import { createReferencePathLoader } from '../core/timing/live/referencePaths';
+import { followStoredLaps } from '../core/timing/live/storedLaps';
+import { selectActiveVehicle } from '../core/vehicles/vehicles';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
 
@@ -18,6 +23,9 @@ export interface TimingServices extends TimingPorts {
   trackEditor: TrackEditor;
   automaticTiming: AutomaticTiming;
   liveDeltaStore: ReadonlyStore<LiveDeltaState>;
+  /** Makes a stored lap the delta's reference at its track. Throws when that cannot be saved. */
+  selectDeltaLap: (selection: { sessionId: string; lap: LapInterval; name: string }) => void;
+  isAutomaticRecordingArmedStore: ReadonlyStore<boolean>;
   getFreeBytes: () => number | null;
   /** Dims the screen, and keeps it and the sensors on. */
   startBlackout: () => Unsubscribe;
@@ -25,7 +33,8 @@ export interface TimingServices extends TimingPorts {
 
 export function createTimingServices(ports: BasePorts & TimingPorts, services: SharedServices): TimingServices {
   const settings = services.timingSettings.store;
-  const { sampler, lapTimer, recorder, tracks, sessions, sessionLibrary, logger } = services;
+  const { sampler, lapTimer, recorder, tracks, sessions, sessionLibrary, atSpeedStore, vehicles, logger } = services;
+  const getVehicleId = (): string => vehicles.getActiveVehicle().id;
   const { loadSession, editSession } = sessionLibrary;
   const automaticTiming = createAutomaticTiming({
     sampler,
@@ -34,23 +43,34 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
     tracks,
     logger,
     onFix: services.fixFeed.onFix,
-    loadPersonalBestPath: (trackId) =>
-      loadPersonalBestPath({ sessions, loadSession, logger }, trackId, services.vehicles.getActiveVehicle().id),
+    atSpeedStore,
+    loadReferencePaths: createReferencePathLoader({ clock: ports.clock, sessions, loadSession, getVehicleId, logger }),
   });
   const trackEditor = createTrackEditor({ clock: ports.clock, tracks, loadSession, editSession });
+  const isArmedStore = createStore<boolean>(() => false);
+  /** True from a full disk at speed until rest, so that the rider keeps the lap times. */
+  const isUnrecordedRideStore = createStore<boolean>(() => false);
+  const onVehicleChange: Subscribe<void> = (listener) =>
+    vehicles.store.subscribe((_, previous) => selectActiveVehicle(previous).id !== getVehicleId() && listener());
   const keepSensorsRunning = (): Unsubscribe =>
     combineSubscriptions(services.sensorReferences.acquire(), services.sessionModeReferences.acquire());
 
   services.recorder.addHook(services.lapTimer.followRecording);
   services.recorder.addHook(automaticTiming.timeRecording);
   services.addDisposers(
+    followStoredLaps({ recorder, sessions, lapTimer, automaticTiming, onVehicleChange, logger }),
+    recorder.onFailure(() => isUnrecordedRideStore.setState(atSpeedStore.getState())),
+    atSpeedStore.subscribe(() => isUnrecordedRideStore.setState(false)),
+    subscribeWhile(isUnrecordedRideStore, Boolean, () => combineSubscriptions(automaticTiming.acquire(), keepSensorsRunning())),
+    // Braking and cornering look like a rotation to the OS.
+    subscribeWhile(atSpeedStore, Boolean, () => subscribeWhileForeground(services.lifecycle, ports.display.lockOrientation)),
     announceLaps({ speech: ports.speech, lapTimer, settings, logger }),
     subscribeWhile(
       settings,
       ({ isAutomaticRecordingEnabled }) => isAutomaticRecordingEnabled,
       () =>
         combineSubscriptions(
-          recordAutomatically({ sampler, recorder, logger }),
+          recordAutomatically({ sampler, recorder, isArmedStore, logger }),
           subscribeWhileForeground(services.lifecycle, keepSensorsRunning),
         ),
     ),
@@ -61,6 +81,12 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
     trackEditor,
     automaticTiming,
     liveDeltaStore: automaticTiming.deltaStore,
+    selectDeltaLap: ({ sessionId, lap, name }) =>
+      services.timingSettings.updateValues({
+        deltaReference: 'selected',
+        selectedLap: { sessionId, timeMs: lap.startMs + lap.durationMs / 2, name },
+      }),
+    isAutomaticRecordingArmedStore: isArmedStore,
     getFreeBytes: ports.fileStore.getFreeBytes,
     startBlackout: () => combineSubscriptions(keepSensorsRunning(), ports.display.overrideBrightness(0)),
   };

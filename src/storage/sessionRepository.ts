@@ -51,10 +51,11 @@ export function createSessionRepository(database: SqlDatabase): SessionRepositor
       executeSql('SELECT id, trackId, inputVersion FROM sessions ORDER BY startedAt DESC, id DESC'),
     listLaps: (sessionId) =>
       executeSql<Lap>(`SELECT ${LAP_COLUMNS_SQL} FROM laps WHERE sessionId = ? ORDER BY startMs, "index"`, [sessionId]),
-    findPersonalBest: (trackId, vehicleId) =>
+    findPersonalBest: (trackId, vehicleId, minStartedAt = '') =>
       executeSql<PersonalBest>(
-        `SELECT sessionId, ${LAP_COLUMNS_SQL} ${PERSONAL_LAPS_SQL} ORDER BY laps.durationMs, startedAt, "index" LIMIT 1`,
-        [trackId, vehicleId],
+        `SELECT sessionId, ${LAP_COLUMNS_SQL} ${PERSONAL_LAPS_SQL} AND startedAt >= ?
+          ORDER BY laps.durationMs, startedAt, "index" LIMIT 1`,
+        [trackId, vehicleId, minStartedAt],
       )[0] ?? null,
     onChange: changes.subscribe,
   };

@@ -64,7 +64,7 @@ export interface Recorder {
   markFlash: () => void;
   /** A hook's exception is logged and does not affect the recording. */
   addHook: (hook: RecordingHook) => void;
-  /** Fires when a full disk or a write error has ended a recording. */
+  /** Fires when a full disk or a write error has ended a recording, before its hooks end. */
   onFailure: Subscribe<Session>;
   dispose: Unsubscribe;
 }
@@ -188,13 +188,13 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     const durationMs = recording.sequencer.finishBlocks(stopMs);
     const isIntact = flushTexts(recording);
     files.closeFiles();
+    const state = isIntact ? requestedState : 'failed';
+    if (state === 'failed') failures.emit(session);
     for (const release of recording.subscriptions.reverse()) {
       runIsolated(logger, `Closing session ${session.id}`, release);
     }
     store.setState({ recording: null, flashCount: 0 });
-    const state = isIntact ? requestedState : 'failed';
     logger.info(`Session ${session.id} ended with state=${state}, durationMs=${durationMs}`);
-    if (state === 'failed') failures.emit(session);
     await files.syncFiles();
     updateDocument(recording, { state, expectedDurationMs: isIntact ? durationMs : null });
     sessionStore.closeSession(session.id);

@@ -44,7 +44,7 @@ export interface SessionRepository {
    * The shortest `timed` gate-to-gate lap of the phone's owner with the vehicle. Pressed laps do not count. A session
    * without a vehicle counts for each.
    */
-  findPersonalBest: (trackId: string, vehicleId: string | null) => PersonalBest | null;
+  findPersonalBest: (trackId: string, vehicleId: string | null, minStartedAt?: string) => PersonalBest | null;
   /** Fires with the session's id after each write. */
   onChange: Subscribe<string>;
 }

@@ -29,6 +29,10 @@ export interface LapTimer {
   getPressedLapStartMs: () => number | null;
   /** `gps.laps` can revise earlier laps, which does not close them again. */
   setGpsLaps: (gps: LapTimerInputs['gps']) => void;
+  /** Replaces the complete laps until the next press or GPS update. */
+  setStoredLaps: (laps: readonly Lap[]) => void;
+  /** Removes the complete pressed laps. */
+  clearLaps: () => void;
   /** A recording hook that limits the pressed laps to those of the recording. */
   followRecording: () => Unsubscribe;
   /** Fires for each lap that `store` gains. */
@@ -47,6 +51,7 @@ export function createLapTimer({ clock, sampler, settings }: LapTimerDependencie
   const acceptedPresses = createEmitter<LapPress>();
   const closedLaps = createEmitter<Lap>();
   let inputs: LapTimerInputs = { presses: [], minLapMs: 0, isPressedLapDiscarded: false, gps: NO_GPS_LAPS };
+  let storedLaps: readonly Lap[] | null = null;
   let strayTimeoutAtMs = Infinity;
   let closedUntilMs = -Infinity;
   let isRecording = false;
@@ -65,7 +70,8 @@ export function createLapTimer({ clock, sampler, settings }: LapTimerDependencie
     inputs = { ...inputs, ...patch };
     const result = computeLapTimerState(inputs);
     strayTimeoutAtMs = result.strayTimeoutAtMs;
-    store.setState(result.state, true);
+    if (patch.presses !== undefined || patch.gps !== undefined) storedLaps = null;
+    store.setState({ ...result.state, laps: storedLaps ?? result.state.laps }, true);
     const lap = result.state.laps.at(-1);
     if (lap?.source === 'automatic' && lap.startMs + lap.durationMs / 2 > closedUntilMs) emitLap(lap);
   }
@@ -76,6 +82,12 @@ export function createLapTimer({ clock, sampler, settings }: LapTimerDependencie
     const { mode, runningLap } = store.getState();
     const isKept = mode === 'manual' && runningLap !== null && !isPressedLapStale && getRemainingRestMs() > 0;
     return isKept ? runningLap.startMs : null;
+  }
+
+  function clearLaps(): void {
+    const timeMs = getPressedLapStartMs();
+    cancelRestTimer?.();
+    updateInputs({ presses: timeMs === null ? [] : [{ button: 'start', timeMs }] });
   }
 
   /** Uses a timer, because the sampler stops when the rider leaves the Console. */
@@ -111,11 +123,14 @@ export function createLapTimer({ clock, sampler, settings }: LapTimerDependencie
     onPress: acceptedPresses.subscribe,
     getPressedLapStartMs,
     setGpsLaps: (gps) => updateInputs({ gps }),
+    setStoredLaps(laps) {
+      storedLaps = laps;
+      updateInputs({});
+    },
+    clearLaps,
     followRecording() {
-      const timeMs = getPressedLapStartMs();
-      cancelRestTimer?.();
       isRecording = true;
-      updateInputs({ presses: timeMs === null ? [] : [{ button: 'start', timeMs }] });
+      clearLaps();
       return () => {
         [isRecording, isPressedLapStale] = [false, true];
         lastActivityMs = clock.getMonotonicMs();

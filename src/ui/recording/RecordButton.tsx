@@ -27,15 +27,16 @@ export function RecordButton({ requestSecondTap }: { requestSecondTap: RequestSe
   const { recorder, haptics } = useServices();
   const recording = useStore(recorder.store, (state) => state.recording);
   const { requestRecording, startDialog } = useRecordingStart(requestSecondTap);
-  const { shareSession, trimDialog } = useSessionShare('Saved, but not shared. Try again in Sessions.');
-  const [isSaving, setIsSaving] = useState(false);
+  const { shareSession, progressFraction, trimDialog } = useSessionShare('Saved, but not shared. Try again in Sessions.');
+  const [savedFraction, setSavedFraction] = useState<number | null>(null);
 
   async function stopAndShare(): Promise<void> {
     haptics.playImpact();
-    setIsSaving(true);
-    const session = await recorder.stopRecording();
+    setSavedFraction(0);
+    const session = await recorder.stopRecording(setSavedFraction);
+    setSavedFraction(1);
     if (session !== null) await shareSession(session, 'srt');
-    setIsSaving(false);
+    setSavedFraction(null);
   }
 
   const requestStop = useGuardedStop(stopAndShare, requestSecondTap);
@@ -53,9 +54,9 @@ export function RecordButton({ requestSecondTap }: { requestSecondTap: RequestSe
           {label}
         </AppText>
         {isRecording && <RecordingTime originMs={recording.originMs} />}
-        {!isRecording && isSaving && (
+        {!isRecording && savedFraction !== null && (
           <AppText variant="label" allowFontScaling={false}>
-            Saving…
+            Saving {Math.floor(50 * (savedFraction + (progressFraction ?? 0)))}%
           </AppText>
         )}
       </Touchable>

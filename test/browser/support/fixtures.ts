@@ -81,11 +81,12 @@ function createApp(page: Page) {
     }
   }
 
-  /** Advances the clock by up to REACTION_TIME_MS, but only if the control has just changed. */
+  /** Advances the clock by up to REACTION_TIME_MS, but only if the control has just changed. Confirms STOP at speed. */
   async function pressControl(name) {
     const ageMs = await getControl(name).evaluate(measureControlAgeMs);
     if (ageMs < REACTION_TIME_MS) await runFor(Math.ceil(REACTION_TIME_MS - ageMs));
     await getControl(name).click();
+    if (name === 'STOP' && (await getControl('Confirm STOP').isVisible())) await getControl('Confirm STOP').click();
   }
 
   async function waitUntilLoaded() {

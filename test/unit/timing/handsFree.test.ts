@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { REST_TIMEOUT_MS } from '../../../src/core/telemetry/ridingSpeed';
 import { LOST_SPEED_TIMEOUT_MS } from '../../../src/core/timing/live/automaticRecording';
 import { formatAnnouncement } from '../../../src/core/timing/live/lapAnnouncer';
-import { listReadinessProblems } from '../../../src/core/timing/live/readiness';
+import { classifyFreeSpace, listReadinessProblems, selectIdleHint } from '../../../src/core/timing/live/readiness';
 import { createOvalApp } from './ovalApp';
 
 describe('spoken lap times', () => {
@@ -96,10 +96,11 @@ describe('automatic recording', () => {
 
 test.each([
   [{}, []],
+  [{ isLeanMissing: true, storageProblem: classifyFreeSpace(40e6) }, ['noMotion', 'noStorage']],
   [{ permission: 'denied', batteryLevel: 0.1, isCharging: true }, []],
   [{ hasFix: false, permission: 'undetermined' }, ['noPermission']],
   [
-    { hasFix: false, isZeroMissing: true, batteryLevel: 0.1, freeBytes: 1e8 },
+    { hasFix: false, isZeroMissing: true, isLeanMissing: true, batteryLevel: 0.1, storageProblem: classifyFreeSpace(1e8) },
     ['noFix', 'noZero', 'lowBattery', 'lowStorage'],
   ],
 ])('the readiness problems with %j are %j', (inputs, expected) => {
@@ -109,7 +110,31 @@ test.each([
     isZeroMissing: false,
     batteryLevel: null,
     isCharging: false,
-    freeBytes: null,
+    isLeanMissing: false,
+    storageProblem: classifyFreeSpace(null),
   };
   expect(listReadinessProblems({ ...readyInputs, ...inputs })).toEqual(expected);
+});
+
+test.each([
+  [['noZero', 'lowStorage'], { isArmed: true }, 'recordingStarts'],
+  [['noStorage'], { isArmed: true }, 'noStorage'],
+  [['noPermission'], { isArmed: true }, 'noGps'],
+  [[], { isArmed: false }, 'pressRecord'],
+  [['noStorage'], { isTiming: true }, 'timingStarts'],
+  [['noFix'], { isTiming: true }, 'noGps'],
+])('the hint with the problems %j and %j is %s', (problems, state, expectedHint) => {
+  expect(selectIdleHint({ problems, ...state })).toBe(expectedHint);
+});
+
+test('the bike is at speed, with the orientation locked, through a short GPS gap, and not after a stop or a long gap', async () => {
+  const { services, simulator, clock, startRide } = await createOvalApp();
+  const isAtSpeedAfter = (durationMs) => (clock.advanceBy(durationMs), services.atSpeedStore.getState());
+  services.sensorReferences.acquire();
+  startRide({ stops: [[0, 6000]] });
+  expect([2500, 5000, 4000].map(isAtSpeedAfter)).toEqual([true, false, true]);
+  expect(simulator.phone.store.getState().isOrientationLocked).toBe(true);
+  simulator.location.store.setState({ hasFix: false });
+  expect([10_000, 10_000].map(isAtSpeedAfter)).toEqual([true, false]);
+  expect(simulator.phone.store.getState().isOrientationLocked).toBe(false);
 });

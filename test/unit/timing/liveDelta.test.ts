@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createLapTracker } from '../../../src/core/timing/gates/lapTracker';
-import { createLiveDelta } from '../../../src/core/timing/live/liveDelta';
+import { createLiveDelta, getValidPredictionMs } from '../../../src/core/timing/live/liveDelta';
 import { createFigureOfEight, createOval, generateFixes, OVAL, placeGate } from './syntheticRide';
 
 /** The delta at each fix of lap 2, which is compared with lap 1. */
@@ -75,6 +75,11 @@ test.each([100, 1000])('with a fix every %i ms, each sector is timed, and a loss
 test('the two sectors whose boundary is in a GPS gap are not timed', () => {
   const fixes = generateFixes({ lapCount: 2 }).filter(({ distanceM }) => Math.abs(distanceM - (4 / 3) * OVAL.lengthM) > 60);
   expect(followSecondLap(fixes).sectors).toMatchObject([{ index: 3 }]);
+});
+
+test('a prediction below the elapsed time is absent', () => {
+  const getPredictionMs = (elapsedMs) => getValidPredictionMs({ predictedLapMs: 75_000 }, elapsedMs);
+  expect([74_900, 75_100].map(getPredictionMs)).toEqual([75_000, null]);
 });
 
 test('the delta resumes after a GPS gap', () => {

@@ -4,7 +4,6 @@ import { runIsolated, type Logger } from '../../runtime/logger';
 import { createReferenceCounter, type ReadonlyStore } from '../../runtime/store';
 import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../../runtime/subscription';
 import { getLapEndMs, type GatePlacement, type Lap } from '../../telemetry/lap';
-import { isRiding } from '../../telemetry/ridingSpeed';
 import type { GnssFix } from '../../telemetry/sample';
 import type { Sampler } from '../../telemetry/sampler';
 import type { GateTiming } from '../gates/gateTimer';
@@ -24,8 +23,9 @@ export interface AutomaticTiming {
   isActiveStore: ReadonlyStore<boolean>;
   /** Timing runs while a reference is held. The holder must also keep the sensors running. */
   acquire: () => Unsubscribe;
-  /** A recording hook. It holds a reference, and clears the earlier laps unless the rider is in the middle of one. */
+  /** A recording hook that holds a reference. While another is held, REC and STOP clear the laps only at rest. */
   timeRecording: () => Unsubscribe;
+  clearLaps: () => void;
   /** Later recordings are timed at this gate alone. */
   setFixedGate: (gate: GatePlacement) => void;
 }
@@ -34,6 +34,7 @@ interface AutomaticTimingDependencies {
   onFix: Subscribe<GnssFix>;
   sampler: Sampler;
   lapTimer: LapTimer;
+  atSpeedStore: ReadonlyStore<boolean>;
   settings: ReadonlyStore<TimingSettings>;
   tracks: Pick<TrackRepository, 'listNearbyTracks'>;
   loadReferencePaths: LoadReferencePaths;
@@ -52,7 +53,7 @@ function convertFix({ timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, a
 }
 
 export function createAutomaticTiming(dependencies: AutomaticTimingDependencies): AutomaticTiming {
-  const { onFix, sampler, lapTimer, settings, tracks, loadReferencePaths, logger } = dependencies;
+  const { onFix, sampler, lapTimer, atSpeedStore, settings, tracks, loadReferencePaths, logger } = dependencies;
   const deltaStore = createStore<LiveDeltaState>(() => NO_DELTA);
   const isActiveStore = createStore<boolean>(() => false);
   const references = createReferenceCounter();
@@ -109,6 +110,10 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
     isActiveStore.setState(isActive);
   }
 
+  function restartAtRest(): void {
+    if (isActiveStore.getState() && !atSpeedStore.getState()) setActive(true);
+  }
+
   references.subscribeWhileAcquired(() => {
     setActive(true);
     return () => setActive(false);
@@ -119,9 +124,10 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
     isActiveStore,
     acquire: references.acquire,
     timeRecording() {
-      if (isActiveStore.getState() && !isRiding(sampler)) setActive(true);
-      return references.acquire();
+      restartAtRest();
+      return combineSubscriptions(references.acquire(), restartAtRest);
     },
+    clearLaps: () => (isActiveStore.getState() ? setActive(true) : lapTimer.setGpsLaps(NO_GPS_LAPS)),
     setFixedGate: (gate) => (fixedGate = gate),
   };
 }

@@ -5,6 +5,7 @@ import type { LapTracker } from '../gates/lapTracker';
 import type { TimingPoint } from '../gates/timingPoint';
 import { interpolateAtDistance, type LapPath } from '../paths/lapPath';
 import type { DeltaReference, TimingSettings } from '../timingSettings';
+import { locateSectorEndsM } from '../tracks/trackGeometry';
 import { createDeltaFollower } from './deltaFollower';
 import { createSectorTimer, type CompletedSector } from './sectorTimer';
 
@@ -118,7 +119,7 @@ export function createLiveDelta(dependencies: LiveDeltaDependencies): (point: Ti
     comparison = null;
     if (selected === undefined || startMs === undefined) return;
     const { path } = selected;
-    const splitsMs = [1 / 3, 2 / 3].map((part) => interpolateAtDistance(path, path.elapsedMs, part * path.lengthM));
+    const splitsMs = locateSectorEndsM(track, path).map((endM) => interpolateAtDistance(path, path.elapsedMs, endM));
     comparison = {
       ...selected,
       startMs,
