@@ -61,9 +61,13 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
     followStoredLaps({ recorder, sessions, lapTimer, automaticTiming, onVehicleChange, logger }),
     recorder.onFailure(() => isUnrecordedRideStore.setState(atSpeedStore.getState())),
     atSpeedStore.subscribe(() => isUnrecordedRideStore.setState(false)),
-    subscribeWhile(isUnrecordedRideStore, Boolean, () => combineSubscriptions(automaticTiming.acquire(), keepSensorsRunning())),
+    subscribeWhile(isUnrecordedRideStore, Boolean, () =>
+      combineSubscriptions(automaticTiming.acquire(), keepSensorsRunning()),
+    ),
     // Braking and cornering look like a rotation to the OS.
-    subscribeWhile(atSpeedStore, Boolean, () => subscribeWhileForeground(services.lifecycle, ports.display.lockOrientation)),
+    subscribeWhile(atSpeedStore, Boolean, () =>
+      subscribeWhileForeground(services.lifecycle, ports.display.lockOrientation),
+    ),
     announceLaps({ speech: ports.speech, lapTimer, settings, logger }),
     subscribeWhile(
       settings,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppearanceTimeContext } from '../hooks/useGuardedPress';
 import { useHasSpaceForFooter } from '../hooks/useHasSpaceForFooter';
+import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
 import { useServices } from '../servicesContext';
 import { AppText } from './AppText';
 import { useDialogQueue, type DialogProps } from './Dialog';
@@ -22,11 +23,18 @@ function useAndroidBackButton(onPress: () => void): void {
 function DialogPanel({ title, isNotice = false, onDismiss, buttons, children }: DialogProps): ReactNode {
   const [appearedAtMs] = useState(useServices().clock.getMonotonicMs);
   const hasSpaceForFooter = useHasSpaceForFooter();
+  const safeAreaPadding = useSafeAreaPadding();
   useAndroidBackButton(onDismiss);
   const footer = <View style={styles.footer}>{buttons}</View>;
   return (
     <AppearanceTimeContext value={isNotice ? appearedAtMs : -Infinity}>
-      <KeyboardAvoidingView aria-modal role="dialog" aria-label={title} behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        aria-modal
+        role="dialog"
+        aria-label={title}
+        behavior="padding"
+        style={[styles.backdrop, safeAreaPadding]}
+      >
         <View role={isNotice ? 'alertdialog' : undefined} style={styles.panel}>
           <ScrollView keyboardShouldPersistTaps="handled">
             <View style={styles.content}>
@@ -76,7 +84,7 @@ const styles = StyleSheet.create(({ colors, space, borderWidth, cornerRadius }) 
   panel: {
     width: '90%',
     maxWidth: 480,
-    maxHeight: '88%',
+    maxHeight: '90%',
     borderWidth,
     borderRadius: cornerRadius,
     borderColor: colors.secondaryText,

@@ -7,6 +7,7 @@ import { selectHasLean } from '../../core/vehicles/vehicles';
 import { EngineReadouts } from '../devices/EngineReadouts';
 import { ObdStatus } from '../devices/ObdStatus';
 import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
 import { LeanIndicator } from '../lean/LeanIndicator';
 import { useServices } from '../servicesContext';
 import { LapDisplay } from '../timing/LapDisplay';
@@ -18,7 +19,7 @@ import { WarningBanner } from './WarningBanner';
 
 /** The safe area around the Console's rows. */
 export function ConsoleFrame({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.frame}>{children}</View>;
+  return <View style={[styles.frame, useSafeAreaPadding(6)]}>{children}</View>;
 }
 
 function Sensors(): ReactNode {
@@ -94,15 +95,11 @@ export function Instruments({ hasLargeTimes }: { hasLargeTimes: boolean }): Reac
   );
 }
 
-const styles = StyleSheet.create(({ colors, space }, { insets, screen }) => ({
+const styles = StyleSheet.create(({ colors, space }, { screen }) => ({
   frame: {
     flex: 1,
     gap: space.xs,
     backgroundColor: colors.background,
-    paddingTop: Math.max(insets.top, 6),
-    paddingRight: Math.max(insets.right, space.sm),
-    paddingBottom: Math.max(insets.bottom, 6),
-    paddingLeft: Math.max(insets.left, space.sm),
     userSelect: 'none',
   },
   sensors: (isSideBySide: boolean) => ({

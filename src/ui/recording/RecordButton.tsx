@@ -27,7 +27,9 @@ export function RecordButton({ requestSecondTap }: { requestSecondTap: RequestSe
   const { recorder, haptics } = useServices();
   const recording = useStore(recorder.store, (state) => state.recording);
   const { requestRecording, startDialog } = useRecordingStart(requestSecondTap);
-  const { shareSession, progressFraction, trimDialog } = useSessionShare('Saved, but not shared. Try again in Sessions.');
+  const { shareSession, progressFraction, trimDialog } = useSessionShare(
+    'Saved, but not shared. Try again in Sessions.',
+  );
   const [savedFraction, setSavedFraction] = useState<number | null>(null);
 
   async function stopAndShare(): Promise<void> {

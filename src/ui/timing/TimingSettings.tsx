@@ -24,7 +24,12 @@ export function TimingSettings(): ReactNode {
     <Section title="Lap timer">
       <SegmentedControl
         label="Live delta against"
-        options={{ session: 'Session best', today: 'Today’s best', allTime: 'Personal best', ...(settings.selectedLap && { selected: 'Chosen lap' }) }}
+        options={{
+          session: 'Session best',
+          today: 'Today’s best',
+          allTime: 'Personal best',
+          ...(settings.selectedLap && { selected: 'Chosen lap' }),
+        }}
         value={settings.deltaReference}
         onChange={(deltaReference) => saveSettings({ deltaReference })}
       />

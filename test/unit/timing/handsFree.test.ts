@@ -100,7 +100,13 @@ test.each([
   [{ permission: 'denied', batteryLevel: 0.1, isCharging: true }, []],
   [{ hasFix: false, permission: 'undetermined' }, ['noPermission']],
   [
-    { hasFix: false, isZeroMissing: true, isLeanMissing: true, batteryLevel: 0.1, storageProblem: classifyFreeSpace(1e8) },
+    {
+      hasFix: false,
+      isZeroMissing: true,
+      isLeanMissing: true,
+      batteryLevel: 0.1,
+      storageProblem: classifyFreeSpace(1e8),
+    },
     ['noFix', 'noZero', 'lowBattery', 'lowStorage'],
   ],
 ])('the readiness problems with %j are %j', (inputs, expected) => {

@@ -17,7 +17,12 @@ function followSecondLap(fixes, gate = placeGate()) {
     if (state.lastSector !== null) sectors.add(state.lastSector);
     return tracker.getTiming().runningLap?.index === 2 ? [state] : [];
   });
-  return { states, sectors: [...sectors], deltasMs: states.map(({ deltaMs }) => deltaMs), laps: tracker.getTiming().laps };
+  return {
+    states,
+    sectors: [...sectors],
+    deltasMs: states.map(({ deltaMs }) => deltaMs),
+    laps: tracker.getTiming().laps,
+  };
 }
 
 const findLargestStep = (values) => Math.max(...values.slice(1).map((value, index) => Math.abs(value - values[index])));
@@ -73,7 +78,9 @@ test.each([100, 1000])('with a fix every %i ms, each sector is timed, and a loss
 });
 
 test('the two sectors whose boundary is in a GPS gap are not timed', () => {
-  const fixes = generateFixes({ lapCount: 2 }).filter(({ distanceM }) => Math.abs(distanceM - (4 / 3) * OVAL.lengthM) > 60);
+  const fixes = generateFixes({ lapCount: 2 }).filter(
+    ({ distanceM }) => Math.abs(distanceM - (4 / 3) * OVAL.lengthM) > 60,
+  );
   expect(followSecondLap(fixes).sectors).toMatchObject([{ index: 3 }]);
 });
 

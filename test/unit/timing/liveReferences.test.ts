@@ -51,14 +51,17 @@ describe('after STOP, the lap timer', () => {
     expect(getShownLaps(app)).toEqual([]);
   });
 
-  test.each([{}, { 2800: 'start', 18_400: 'finish' }])('has no lap of the previous vehicle, with the presses %j', async (presses) => {
-    const app = await createOvalApp();
-    const { vehicles, sessionLibrary } = app.services;
-    const { id } = await app.recordRide({}, presses);
-    vehicles.activateVehicle(vehicles.addVehicle({ name: 'Kart', kind: 'kart', maxRpm: 16_000, redlineRpm: 14_000 }));
-    await sessionLibrary.editSession(id, { name: 'Renamed' });
-    expect(getShownLaps(app)).toEqual([]);
-  });
+  test.each([{}, { 2800: 'start', 18_400: 'finish' }])(
+    'has no lap of the previous vehicle, with the presses %j',
+    async (presses) => {
+      const app = await createOvalApp();
+      const { vehicles, sessionLibrary } = app.services;
+      const { id } = await app.recordRide({}, presses);
+      vehicles.activateVehicle(vehicles.addVehicle({ name: 'Kart', kind: 'kart', maxRpm: 16_000, redlineRpm: 14_000 }));
+      await sessionLibrary.editSession(id, { name: 'Renamed' });
+      expect(getShownLaps(app)).toEqual([]);
+    },
+  );
 });
 
 test('after a full disk at speed, laps are timed until the bike rests', async () => {

@@ -52,7 +52,8 @@ export function recordAutomatically(dependencies: AutomaticRecordingDependencies
     const durationMs = sample.timeMs - motionStartMs;
     const isRiding = motion === 'riding' && durationMs >= RIDING_DURATION_MS;
     const hasRideEnded =
-      (motion === 'resting' && durationMs >= REST_TIMEOUT_MS) || (motion === 'lost' && durationMs >= LOST_SPEED_TIMEOUT_MS);
+      (motion === 'resting' && durationMs >= REST_TIMEOUT_MS) ||
+      (motion === 'lost' && durationMs >= LOST_SPEED_TIMEOUT_MS);
     if (recorder.store.getState().recording !== null) {
       hasRidden ||= isRiding;
       if (hasRidden && hasRideEnded) void recorder.stopRecording();

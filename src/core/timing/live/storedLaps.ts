@@ -28,10 +28,13 @@ export function followStoredLaps(dependencies: StoredLapsDependencies): Unsubscr
   }
 
   return combineSubscriptions(
-    recorder.store.subscribe(({ recording }, previous) => (shownRecording = recording === null ? previous.recording : null)),
+    recorder.store.subscribe(
+      ({ recording }, previous) => (shownRecording = recording === null ? previous.recording : null),
+    ),
     sessions.onChange((sessionId) => {
       const recording = shownRecording;
-      if (recording?.session.id === sessionId) runIsolated(logger, `Reading the laps of ${sessionId}`, () => showLaps(recording));
+      if (recording?.session.id === sessionId)
+        runIsolated(logger, `Reading the laps of ${sessionId}`, () => showLaps(recording));
     }),
     lapTimer.onPress(stopFollowing),
     lapTimer.onLapClosed(stopFollowing),
