@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { App } from './src/App';
 import { StreamPreview } from './src/platform/broadcast/StreamPreview';
 import { createPlatform } from './src/platform/createPlatform';
-import { defineLocationTask } from './src/platform/location/locationTask';
+import { defineBackgroundTasks } from './src/platform/location/locationSource';
 import { createServices, type Platform, type Services } from './src/services/createServices';
 import { StartupFailureScreen } from './src/ui/StartupFailureScreen';
 
@@ -33,5 +33,5 @@ function Root(): ReactNode {
   return <App services={startup.services} StreamPreview={StreamPreview} />;
 }
 
-defineLocationTask();
+defineBackgroundTasks();
 registerRootComponent(Root);

@@ -1,4 +1,4 @@
-// Writes the images in assets/. Run with `npx tsx scripts/drawIcons.ts`.
+// Writes the app's icons and splash image. Run with `npx tsx scripts/drawIcons.ts`.
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import fs from 'node:fs';
 
@@ -6,7 +6,7 @@ import { PALETTE } from '../src/core/graphics/palette';
 import { RAD_PER_DEG } from '../src/core/telemetry/units';
 
 interface IconImage {
-  fileName: string;
+  filePath: string;
   sizePx: number;
   /** The dial's diameter as a fraction of `sizePx`. */
   dialRatio: number;
@@ -15,11 +15,16 @@ interface IconImage {
 }
 
 const IMAGES: IconImage[] = [
-  { fileName: 'icon.png', sizePx: 1024, dialRatio: 0.8, backgroundColor: PALETTE.background },
+  { filePath: 'assets/icon.png', sizePx: 1024, dialRatio: 0.8, backgroundColor: PALETTE.background },
   // Android's masks keep a circle of 66/108 of the layer.
-  { fileName: 'adaptive-icon.png', sizePx: 1024, dialRatio: 0.53 },
-  { fileName: 'splash.png', sizePx: 1024, dialRatio: 0.9 },
-  { fileName: 'notification-icon.png', sizePx: 96, dialRatio: 0.92, redlineColor: PALETTE.text },
+  { filePath: 'assets/adaptive-icon.png', sizePx: 1024, dialRatio: 0.53 },
+  { filePath: 'assets/splash.png', sizePx: 1024, dialRatio: 0.9 },
+  {
+    filePath: 'modules/ride-sensors/android/src/main/res/drawable-xxxhdpi/recording_notification.png',
+    sizePx: 96,
+    dialRatio: 0.92,
+    redlineColor: PALETTE.text,
+  },
 ];
 
 // Lengths are in dial radii, and angles are clockwise from the x axis.
@@ -78,4 +83,4 @@ function renderImage({ sizePx, dialRatio, backgroundColor, redlineColor = PALETT
   return canvas.toBuffer('image/png');
 }
 
-for (const image of IMAGES) fs.writeFileSync(`assets/${image.fileName}`, renderImage(image));
+for (const image of IMAGES) fs.writeFileSync(image.filePath, renderImage(image));

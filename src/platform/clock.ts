@@ -1,10 +1,16 @@
 import { SystemCalls } from '../../modules/system-calls';
 import type { Clock } from '../core/runtime/clock';
 
-export function createClock(): Clock {
-  const launchMs = SystemCalls.getMonotonicMs();
+export interface PhoneClock extends Clock {
+  /** The time since boot at which `getMonotonicMs` is 0. */
+  originSinceBootMs: number;
+}
+
+export function createClock(): PhoneClock {
+  const originSinceBootMs = SystemCalls.getMonotonicMs();
   return {
-    getMonotonicMs: () => SystemCalls.getMonotonicMs() - launchMs,
+    originSinceBootMs,
+    getMonotonicMs: () => SystemCalls.getMonotonicMs() - originSinceBootMs,
     getEpochMs: () => Date.now(),
     getUtcOffsetMin: () => -new Date().getTimezoneOffset(),
     setTimer(callback, delayMs) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform as ReactNativePlatform } from 'react-native';
 
+import { getSpeechOutput } from '../../modules/speech-output';
 import type { Platform } from '../services/createServices';
 import { createBroadcastPorts } from './broadcast/broadcastPorts';
 import { createClock } from './clock';
@@ -13,10 +14,10 @@ import { createLocationSource } from './location/locationSource';
 import { createMotionSource } from './motion/motionSource';
 import { createPowerMonitor } from './powerMonitor';
 import { createShareSheet } from './shareSheet';
+import { createSpeech } from './speech';
 import { openDatabase } from './storage/database';
 import { createFileStore } from './storage/fileStore';
 import { prepareStorageRoots } from './storage/storageRoots';
-import { createTimingPorts } from './timing/timingPorts';
 
 /** Throws when the storage is unusable. Storage is opened first, so that such a failure leaves no subscription. */
 export function createPlatform(): Platform {
@@ -32,14 +33,14 @@ export function createPlatform(): Platform {
     database,
     fileStore,
     lifecycle,
-    location: createLocationSource(os, lifecycle),
-    motion: createMotionSource(os, clock, lifecycle),
+    location: createLocationSource(os, clock, lifecycle),
+    motion: createMotionSource(os, clock),
     display: createDisplay(os, lifecycle),
     haptics: createHaptics(os),
     shareSheet: createShareSheet(storageRoots),
     powerMonitor: createPowerMonitor(),
+    speech: createSpeech(getSpeechOutput, clock),
     ...createDevicePorts(os),
-    ...createTimingPorts(),
     ...createBroadcastPorts(storageRoots),
     ...createExchangePorts(),
   };

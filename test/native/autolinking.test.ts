@@ -1,10 +1,19 @@
+import fs from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { runAutolinking } from './expoCli';
 
 test.each([
-  ['android', ['app.trackside.streampublisher.StreamPublisherModule', 'app.trackside.systemcalls.SystemCallsModule']],
-  ['apple', ['StreamPublisherModule', 'SystemCallsModule']],
+  [
+    'android',
+    [
+      'app.trackside.streampublisher.StreamPublisherModule',
+      'app.trackside.systemcalls.SystemCallsModule',
+      'app.trackside.ridesensors.RideSensorsModule',
+      'app.trackside.speechoutput.SpeechOutputModule',
+    ],
+  ],
+  ['apple', ['StreamPublisherModule', 'SystemCallsModule', 'SpeechOutputModule']],
 ])('%s links the local modules', async (platform, expectedClassNames) => {
   const { modules } = await runAutolinking('resolve', platform);
   const classNames = modules
@@ -23,5 +32,12 @@ test.each(['android', 'ios'])('%s links the libraries that the adapters call', a
       'react-native-ble-manager',
       'react-native-share',
     ]),
+  );
+});
+
+test("Nitro Modules has the version that generated Unistyles' bindings", () => {
+  const readPackage = (name) => JSON.parse(fs.readFileSync(`node_modules/${name}/package.json`, 'utf8'));
+  expect(readPackage('react-native-nitro-modules').version).toBe(
+    readPackage('react-native-unistyles').devDependencies.nitrogen,
   );
 });

@@ -61,6 +61,42 @@ describe('Android', () => {
     expect([...permissions].sort()).toEqual(permissionTable.match(/(?<=`)[A-Z_]+(?=`)/g).sort());
   });
 
+  test('the recording service declares each type that TypeScript can request, with its permission', async () => {
+    const manifestPath = (await listLibraryManifestPaths()).find((candidate) => candidate.includes('/ride-sensors/'));
+    const manifest = readManifest(manifestPath);
+    const types = readProjectFile('modules/ride-sensors/index.ts')
+      .match(/type ServiceType = .*/)[0]
+      .match(/(?<=')\w+/g);
+    const { service } = manifest.application;
+    expect(service).toEqual({ name: '.RecordingService', exported: 'false', foregroundServiceType: types.join('|') });
+    const typePermissions = types.map((type) => `FOREGROUND_SERVICE_${type.replace(/[A-Z]/g, '_$&').toUpperCase()}`);
+    for (const name of [
+      ...typePermissions,
+      'FOREGROUND_SERVICE',
+      'HIGH_SAMPLING_RATE_SENSORS',
+      'POST_NOTIFICATIONS',
+      'WAKE_LOCK',
+    ]) {
+      expect(manifest['uses-permission']).toContainEqual({ name: `android.permission.${name}` });
+    }
+  });
+
+  test('other apps can open and share a file with the activity', () => {
+    const { activity } = readManifest(APP_MANIFEST_PATH).application;
+    const fileFilters = activity['intent-filter'].filter(({ data }) =>
+      [data].flat().some((entry) => entry?.mimeType === 'application/octet-stream'),
+    );
+    expect(fileFilters.map(({ action }) => action.name)).toEqual([
+      'android.intent.action.VIEW',
+      'android.intent.action.SEND',
+    ]);
+    expect(activity.launchMode).toBe('singleTask');
+  });
+
+  test("R8 keeps Skia's classes, which its C++ code loads by name", () => {
+    expect(readProjectFile('android/app/proguard-rules.pro')).toContain('-keep class com.shopify.reactnative.skia.**');
+  });
+
   test('the Bluetooth plugin does not limit location to old Android versions', () => {
     const manifest = readManifest(APP_MANIFEST_PATH);
     expect(manifest['uses-permission']).toContainEqual({ name: 'android.permission.ACCESS_FINE_LOCATION' });
@@ -120,9 +156,22 @@ describe('iOS', () => {
     for (const key of keys) expect(infoPlist[key]).toMatch(/^Trackside /);
   });
 
-  test('Bluetooth and location are the only background modes, and there is no entitlement', () => {
-    expect(infoPlist.UIBackgroundModes).toEqual(['bluetooth-central', 'location']);
+  test('audio, Bluetooth and location are the only background modes, and there is no entitlement', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio', 'bluetooth-central', 'location']);
     expect(readProjectFile('ios/Trackside/Trackside.entitlements')).not.toContain('<key>');
+  });
+
+  test('the app adopts the scene lifecycle, without which an Xcode 27 build crashes at launch', () => {
+    const [scene] = infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    expect(scene.UISceneDelegateClassName).toMatch(/ExpoAppSceneDelegate$/);
+    expect(readProjectFile('ios/Trackside/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
+  test('a file that another app opens arrives as a copy', () => {
+    expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
+    expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(
+      infoPlist.UTImportedTypeDeclarations[0].UTTypeIdentifier,
+    );
   });
 
   test('the app is dark, supports every orientation and controls the status bar', () => {

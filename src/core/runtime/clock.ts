@@ -8,7 +8,7 @@ export interface Clock {
   getEpochMs: () => number;
   /** Local time minus UTC, for example 120 in a French summer. */
   getUtcOffsetMin: () => number;
-  /** Calls `callback` once. A timer can fire late, and Android stops timers in the background. */
+  /** Calls `callback` once. A timer can fire late, and in the background only during a recording or a stream. */
   setTimer: (callback: () => void, delayMs: number) => Unsubscribe;
   /** Lets input and rendering run between the steps of a long computation. Does not depend on timers. */
   yieldToEventLoop: () => Promise<void>;
@@ -21,4 +21,11 @@ export function setRepeatingTimer(clock: Clock, callback: () => void, intervalMs
     callback();
   }
   return () => cancelTimer();
+}
+
+export function rejectAfterTimeout<Result>(clock: Clock, promise: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.setTimer(() => reject(new Error(`No result within timeoutMs=${timeoutMs}`)), timeoutMs);
+    promise.finally(cancelTimer).then(resolve, reject);
+  });
 }

@@ -1,19 +1,15 @@
 import { Camera } from 'expo-camera';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import type { CapturePermissions } from '../../core/capture/ports';
 import { ignoreRejection } from '../nativeCalls';
-
-const NOTIFICATION_PERMISSION_API_LEVEL = 33;
+import { requestNotificationPermission } from '../notificationPermission';
 
 export const capturePermissions: CapturePermissions = {
   async requestPermissions() {
     const isCameraGranted = (await Camera.requestCameraPermissionsAsync()).granted;
     const isMicrophoneGranted = (await Camera.requestMicrophonePermissionsAsync()).granted;
-    const canCapture = isCameraGranted && isMicrophoneGranted;
-    if (canCapture && Platform.OS === 'android' && Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL) {
-      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-    }
+    if (isCameraGranted && isMicrophoneGranted) await requestNotificationPermission();
     return { isCameraGranted, isMicrophoneGranted };
   },
   readPermissions: async () => ({

@@ -3,14 +3,16 @@ import type { AppLifecycle } from '../../core/runtime/devicePorts';
 import { createTaskQueue } from '../../core/runtime/taskQueue';
 import { subscribeWhileForeground } from '../../core/runtime/whileForeground';
 
-export interface BackgroundTask {
-  /** Does nothing when the task is running. On Android it rejects in the background. */
+export type FixDelivery = Pick<LocationSource, 'watchFixes' | 'enableBackgroundUpdates'>;
+
+interface BackgroundTask {
+  /** Idempotent. On Android it rejects in the background. */
   startUpdates: () => Promise<void>;
   /** Does nothing when the task is not running. */
   stopUpdates: () => Promise<void>;
 }
 
-/** Serializes the native calls, so that STOP then REC leaves the task running. A failed start is retried on resume. */
+/** Serializes the native calls, so that STOP then REC leaves the task running. Each resume applies new permissions. */
 export function createBackgroundUpdates(
   task: BackgroundTask,
   lifecycle: AppLifecycle,

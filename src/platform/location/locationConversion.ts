@@ -1,64 +1,51 @@
-import type { LocationObject, LocationObjectCoords, LocationPermissionResponse } from 'expo-location';
+import type { LocationObject, LocationPermissionResponse } from 'expo-location';
 
-import type { LocationPermission, RawFix } from '../../core/gnss/ports';
-import { measureDistanceM } from '../../core/telemetry/geodesy';
+import type { NativeFix, ServiceType } from '../../../modules/ride-sensors';
+import type { LocationPermission, PhoneFix } from '../../core/gnss/ports';
 import { KMH_PER_MPS } from '../../core/telemetry/units';
-import type { PhoneOs } from '../phoneOs';
 
-/** A less accurate position comes from cell towers or Wi-Fi, not from satellites. */
+/** A less accurate position comes from cell towers, Wi-Fi or too few satellites. */
 const MAX_ACCURACY_M = 100;
 /** When updates start, iOS first delivers its cached position, which can be hours old. */
 const MAX_IOS_FIX_AGE_MS = 10_000;
 
-type OptionalValues = Pick<RawFix, 'altitudeM' | 'speedKmh' | 'headingDeg'>;
-
-interface FixContext {
-  os: PhoneOs;
-  nowEpochMs: number;
-  previousFix: RawFix | null;
-}
-
-/** iOS marks an invalid value with a negative value or accuracy. */
-function readIosValues({ altitude, altitudeAccuracy, speed, heading }: LocationObjectCoords): OptionalValues {
+/** Returns null for a location that is not a current satellite fix. iOS marks an invalid value as negative. */
+export function convertIosLocation({ coords, timestamp }: LocationObject, nowEpochMs: number): PhoneFix | null {
+  const { latitude, longitude, accuracy, altitude, altitudeAccuracy, speed, heading } = coords;
+  if (accuracy !== null && (accuracy < 0 || accuracy > MAX_ACCURACY_M)) return null;
+  if (nowEpochMs - timestamp > MAX_IOS_FIX_AGE_MS) return null;
   return {
+    epochMs: timestamp,
+    latitudeDeg: latitude,
+    longitudeDeg: longitude,
+    accuracyM: accuracy === 0 ? null : accuracy,
     altitudeM: altitudeAccuracy !== null && altitudeAccuracy > 0 ? altitude : null,
     speedKmh: speed !== null && speed >= 0 ? speed * KMH_PER_MPS : null,
     headingDeg: heading !== null && heading >= 0 ? heading : null,
   };
 }
 
-function hasMovedSince(previousFix: RawFix | null, { latitude, longitude, accuracy }: LocationObjectCoords): boolean {
-  if (previousFix === null) return false;
-  const distanceM = measureDistanceM(previousFix, { latitudeDeg: latitude, longitudeDeg: longitude });
-  return distanceM > (accuracy ?? 0) + (previousFix.accuracyM ?? 0);
-}
-
-/** expo-location reports a missing value as exactly 0 on Android. For speed, that is also a valid value. */
-function readAndroidValues(coords: LocationObjectCoords, previousFix: RawFix | null): OptionalValues {
-  const { altitude, altitudeAccuracy, speed, heading } = coords;
-  const isSpeedMissing = speed === null || (speed === 0 && hasMovedSince(previousFix, coords));
+/** Returns null for an inaccurate fix. Omits a monotonic timestamp that is outside the life of this process. */
+export function convertAndroidFix(fix: NativeFix, originSinceBootMs: number, nowMs: number): PhoneFix | null {
+  const { sinceBootMs, speedMps, altitudeM = null, headingDeg = null, accuracyM = null, ...unchangedValues } = fix;
+  if (accuracyM !== null && accuracyM > MAX_ACCURACY_M) return null;
+  const monotonicMs = sinceBootMs - originSinceBootMs;
   return {
-    altitudeM: altitude === 0 && !altitudeAccuracy ? null : altitude,
-    speedKmh: isSpeedMissing ? null : speed * KMH_PER_MPS,
-    headingDeg: heading === 0 ? null : heading,
-  };
-}
-
-/** Returns null for a location that is not a current satellite fix. */
-export function convertLocation(
-  { coords, timestamp }: LocationObject,
-  { os, nowEpochMs, previousFix }: FixContext,
-): RawFix | null {
-  const accuracyM = coords.accuracy === 0 ? null : coords.accuracy;
-  if (accuracyM !== null && (accuracyM < 0 || accuracyM > MAX_ACCURACY_M)) return null;
-  if (os === 'ios' && nowEpochMs - timestamp > MAX_IOS_FIX_AGE_MS) return null;
-  return {
-    epochMs: timestamp,
-    latitudeDeg: coords.latitude,
-    longitudeDeg: coords.longitude,
+    ...unchangedValues,
+    monotonicMs: monotonicMs >= 0 && monotonicMs <= nowMs ? monotonicMs : undefined,
+    altitudeM,
+    speedKmh: speedMps === undefined ? null : speedMps * KMH_PER_MPS,
+    headingDeg,
     accuracyM,
-    ...(os === 'ios' ? readIosValues(coords) : readAndroidValues(coords, previousFix)),
   };
+}
+
+/** From Android 14 a service needs a type whose permission is granted. `health`, for sports, needs no prompt. */
+export function selectServiceTypes(grants: { isLocationGranted: boolean; isBluetoothGranted: boolean }): ServiceType[] {
+  const types: ServiceType[] = [];
+  if (grants.isLocationGranted) types.push('location');
+  if (grants.isBluetoothGranted) types.push('connectedDevice');
+  return types.length > 0 ? types : ['health'];
 }
 
 export function convertLocationPermission(

@@ -1,6 +1,6 @@
-import type { MotionSample, ScreenRotationDeg } from '../../core/telemetry/motion';
+import type { NativeMotionBatch } from '../../../modules/ride-sensors';
+import type { MotionBatch, MotionSample, ScreenRotationDeg, Vector3 } from '../../core/telemetry/motion';
 import { GRAVITY_MPS2 } from '../../core/telemetry/units';
-import type { PhoneOs } from '../phoneOs';
 
 /** An event of expo-sensors' Accelerometer (g) or Gyroscope (rad/s). `timestamp` is in seconds since boot. */
 export interface SensorReading {
@@ -10,8 +10,7 @@ export interface SensorReading {
   timestamp: number;
 }
 
-/** At rest, the upward axis reads +1 g on Android and -1 g on iOS. */
-const MPS2_PER_ACCELEROMETER_UNIT: Record<PhoneOs, number> = { android: GRAVITY_MPS2, ios: -GRAVITY_MPS2 };
+const VALUES_PER_SAMPLE = 7;
 const MAX_READING_SKEW_SEC = 0.1;
 
 /**
@@ -20,14 +19,39 @@ const MAX_READING_SKEW_SEC = 0.1;
  */
 const ROTATIONS_DEG: readonly ScreenRotationDeg[] = [0, 0, 180, 270, 90];
 
-/** Returns null when the two readings are too far apart to describe one instant. */
-export function convertMotionReadings(os: PhoneOs, accel: SensorReading, gyro: SensorReading): MotionSample | null {
+export function convertAndroidBatch(
+  { values, ...eventSums }: NativeMotionBatch,
+  originSinceBootMs: number,
+): MotionBatch {
+  const samples: MotionSample[] = [];
+  for (let index = 0; index < values.length; index += VALUES_PER_SAMPLE) {
+    samples.push({
+      sensorTimeMs: values[index] - originSinceBootMs,
+      accelMps2: [values[index + 1], values[index + 2], values[index + 3]],
+      gyroRadPerSec: [values[index + 4], values[index + 5], values[index + 6]],
+    });
+  }
+  return { samples, ...eventSums };
+}
+
+/**
+ * `uptimeOffsetMs` is monotonic time minus the readings' time. Returns null when the two readings are too far apart to
+ * describe one instant.
+ */
+export function convertIosReadings(
+  accel: SensorReading,
+  gyro: SensorReading,
+  uptimeOffsetMs: number,
+): MotionBatch | null {
   if (Math.abs(gyro.timestamp - accel.timestamp) > MAX_READING_SKEW_SEC) return null;
-  const scale = MPS2_PER_ACCELEROMETER_UNIT[os];
+  // At rest, Core Motion's upward axis reads -1 g.
+  const accelMps2: Vector3 = [-accel.x * GRAVITY_MPS2, -accel.y * GRAVITY_MPS2, -accel.z * GRAVITY_MPS2];
   return {
-    sensorTimeMs: gyro.timestamp * 1000,
-    accelMps2: [accel.x * scale, accel.y * scale, accel.z * scale],
-    gyroRadPerSec: [gyro.x, gyro.y, gyro.z],
+    samples: [
+      { sensorTimeMs: gyro.timestamp * 1000 + uptimeOffsetMs, accelMps2, gyroRadPerSec: [gyro.x, gyro.y, gyro.z] },
+    ],
+    eventCount: 1,
+    accelSquareSum: Math.hypot(...accelMps2) ** 2,
   };
 }
 

@@ -1,40 +1,63 @@
 import { Accelerometer, Gyroscope } from 'expo-sensors';
 
+import { getRideSensors } from '../../../modules/ride-sensors';
+import { SystemCalls } from '../../../modules/system-calls';
 import type { Clock } from '../../core/runtime/clock';
-import type { AppLifecycle } from '../../core/runtime/devicePorts';
 import { combineSubscriptions, type Unsubscribe } from '../../core/runtime/subscription';
-import { subscribeWhileForeground } from '../../core/runtime/whileForeground';
-import type { MotionBatch, MotionSource } from '../../core/telemetry/motion';
+import { MOTION_DELIVERY, type MotionBatch, type MotionSource } from '../../core/telemetry/motion';
+import type { PhoneClock } from '../clock';
+import { combineNativeSubscriptions, shareNativeSource } from '../nativeCalls';
 import type { PhoneOs } from '../phoneOs';
-import { convertMotionReadings, type SensorReading } from './motionConversion';
+import { convertAndroidBatch, convertIosReadings, type SensorReading } from './motionConversion';
 import { createScreenRotationReader } from './screenRotation';
-import { watchSensor } from './watchSensor';
 
-function watchSensors(os: PhoneOs, clock: Clock, listener: (batch: MotionBatch) => void): Unsubscribe {
+/** A sensor that is slower than 400 Hz runs at its own maximum. */
+const ANDROID_EVENT_INTERVAL_MS = 2.5;
+/** Core Motion's maximum rate, of which expo-sensors delivers every event. */
+const IOS_EVENT_INTERVAL_MS = 10;
+
+type BatchListener = (batch: MotionBatch) => void;
+
+/** Not expo-sensors, which on Android drops events without filtering, and stops with the activity. */
+function watchAndroidSensors({ originSinceBootMs }: PhoneClock, listener: BatchListener): Unsubscribe {
+  const sensors = getRideSensors();
+  sensors.startMotion(
+    ANDROID_EVENT_INTERVAL_MS,
+    MOTION_DELIVERY.minSampleIntervalMs,
+    MOTION_DELIVERY.minBatchIntervalMs,
+  );
+  const subscription = sensors.addListener('onMotionBatch', (batch) =>
+    listener(convertAndroidBatch(batch, originSinceBootMs)),
+  );
+  return combineSubscriptions(combineNativeSubscriptions(subscription), () => sensors.stopMotion());
+}
+
+function watchIosSensors(clock: Clock, listener: BatchListener): Unsubscribe {
   let accel: SensorReading | null = null;
-  return combineSubscriptions(
-    watchSensor(Accelerometer, { os, clock }, (reading) => (accel = reading)),
-    watchSensor(Gyroscope, { os, clock }, (gyro) => {
-      const sample = accel && convertMotionReadings(os, accel, gyro);
-      if (sample !== null)
-        listener({ samples: [sample], eventCount: 1, accelSquareSum: Math.hypot(...sample.accelMps2) ** 2 });
+  Accelerometer.setUpdateInterval(IOS_EVENT_INTERVAL_MS);
+  Gyroscope.setUpdateInterval(IOS_EVENT_INTERVAL_MS);
+  return combineNativeSubscriptions(
+    Accelerometer.addListener((reading) => (accel = reading)),
+    Gyroscope.addListener((gyro) => {
+      const batch = accel && convertIosReadings(accel, gyro, clock.getMonotonicMs() - SystemCalls.getUptimeMs());
+      if (batch !== null) listener(batch);
     }),
   );
 }
 
 /** expo-sensors accepts a listener for a sensor that the device lacks, and never calls it. */
-async function assertSensorsAvailable(): Promise<void> {
+async function assertIosSensorsAvailable(): Promise<void> {
   if (!(await Accelerometer.isAvailableAsync())) throw new Error('The device has no accelerometer');
   if (!(await Gyroscope.isAvailableAsync())) throw new Error('The device has no gyroscope');
 }
 
-export function createMotionSource(os: PhoneOs, clock: Clock, lifecycle: AppLifecycle): MotionSource {
+export function createMotionSource(os: PhoneOs, clock: PhoneClock): MotionSource {
+  const watchSensors = os === 'android' ? watchAndroidSensors : watchIosSensors;
+  const subscribe = shareNativeSource<MotionBatch>((listener) => watchSensors(clock, listener));
   return {
     watchMotion(listener, onError) {
-      assertSensorsAvailable().catch(onError);
-      if (os === 'ios') return watchSensors(os, clock, listener);
-      // expo-sensors drops its subscriptions when Android destroys the activity.
-      return subscribeWhileForeground(lifecycle, () => watchSensors(os, clock, listener));
+      if (os === 'ios') assertIosSensorsAvailable().catch(onError);
+      return subscribe(listener);
     },
     getScreenRotationDeg: createScreenRotationReader(os),
   };

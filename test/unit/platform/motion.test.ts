@@ -1,53 +1,69 @@
 import { expect, test } from 'vitest';
 
-import { createVirtualClock } from '../../../dev/simulator/virtualClock';
+import { createMotionBatcher } from '../../../dev/lean/motionBatcher';
 import { setRepeatingTimer } from '../../../src/core/runtime/clock';
-import { RAD_PER_DEG } from '../../../src/core/telemetry/units';
-import { convertIosOrientation, convertMotionReadings } from '../../../src/platform/motion/motionConversion';
-import { watchSensor } from '../../../src/platform/motion/watchSensor';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '../../../src/core/telemetry/units';
+import {
+  convertAndroidBatch,
+  convertIosOrientation,
+  convertIosReadings,
+} from '../../../src/platform/motion/motionConversion';
 import { createTestApp } from '../../support/testApp';
 
-const SIN_30 = 0.5;
-const COS_30 = Math.sqrt(3) / 2;
-const GYRO = { x: 0, y: 0, z: 0.5, timestamp: 1234.56 };
+const BOOT_OFFSET_MS = 90_000;
 
-// A portrait phone that faces the rider and leans left turns counterclockwise about z, so its right edge rises.
-test.each([
-  ['android', { x: SIN_30, y: COS_30, z: 0, timestamp: 1234.555 }],
-  ['ios', { x: -SIN_30, y: -COS_30, z: 0, timestamp: 1234.555 }],
-])('a 30° left tilt on %s gives specific force in m/s² and an unchanged rate', (os, accel) => {
-  expect(convertMotionReadings(os, accel, GYRO)).toEqual({
-    sensorTimeMs: 1_234_560,
-    accelMps2: [expect.closeTo(4.903), expect.closeTo(8.493), expect.closeTo(0)],
-    gyroRadPerSec: [0, 0, 0.5],
-  });
-});
+/** What each system reports for a phone that faces the rider, turned counterclockwise by `angleRad`. */
+const READ_BATCH = {
+  android(timeMs, angleRad, rateRadPerSec) {
+    const accelMps2 = [GRAVITY_MPS2 * Math.sin(angleRad), GRAVITY_MPS2 * Math.cos(angleRad), 0];
+    const values = [timeMs + BOOT_OFFSET_MS, ...accelMps2, 0, 0, rateRadPerSec];
+    return convertAndroidBatch({ values, eventCount: 1, accelSquareSum: GRAVITY_MPS2 ** 2 }, BOOT_OFFSET_MS);
+  },
+  ios(timeMs, angleRad, rateRadPerSec) {
+    const timestamp = (timeMs + BOOT_OFFSET_MS) / 1000;
+    const accel = { x: -Math.sin(angleRad), y: -Math.cos(angleRad), z: 0, timestamp };
+    return convertIosReadings(accel, { x: 0, y: 0, z: rateRadPerSec, timestamp }, -BOOT_OFFSET_MS);
+  },
+};
+
+test.each(['android', 'ios'])(
+  'a 30° left tilt on %s gives monotonic time, specific force and an unchanged rate',
+  (os) => {
+    expect(READ_BATCH[os](1250, 30 * RAD_PER_DEG, 0.5)).toEqual({
+      samples: [
+        {
+          sensorTimeMs: 1250,
+          accelMps2: [expect.closeTo(4.903), expect.closeTo(8.493), expect.closeTo(0)],
+          gyroRadPerSec: [0, 0, 0.5],
+        },
+      ],
+      eventCount: 1,
+      accelSquareSum: expect.closeTo(GRAVITY_MPS2 ** 2),
+    });
+  },
+);
 
 test.each([
-  ['android', 1, 0],
-  ['android', 1, 90],
-  ['ios', -1, 0],
-  ['ios', -1, 270],
-])('on %s (sign %i) at a rotation of %i°, a zero and a 30° left tilt read -30°', async (os, sign, rotationDeg) => {
+  ['android', 0],
+  ['android', 90],
+  ['ios', 0],
+  ['ios', 270],
+])('on %s at a rotation of %i°, a zero and a 30° left tilt read -30°', async (os, rotationDeg) => {
   let tiltStartMs = Infinity;
-  function readSample(timeMs) {
+  function readBatch(timeMs) {
     const tiltDeg = Math.max(0, Math.min(30, (timeMs - tiltStartMs) * 0.03));
-    const angleRad = (rotationDeg + tiltDeg) * RAD_PER_DEG;
-    const timestamp = timeMs / 1000;
-    const accel = { x: sign * Math.sin(angleRad), y: sign * Math.cos(angleRad), z: 0, timestamp };
-    const gyro = { x: 0, y: 0, z: tiltDeg > 0 && tiltDeg < 30 ? 30 * RAD_PER_DEG : 0, timestamp };
-    return convertMotionReadings(os, accel, gyro);
+    return READ_BATCH[os](
+      timeMs,
+      (rotationDeg + tiltDeg) * RAD_PER_DEG,
+      tiltDeg > 0 && tiltDeg < 30 ? 30 * RAD_PER_DEG : 0,
+    );
   }
   const { services, clock } = await createTestApp({}, (platform) => ({
     ...platform,
     motion: {
       getScreenRotationDeg: () => rotationDeg,
       watchMotion: (listener) =>
-        setRepeatingTimer(
-          platform.clock,
-          () => listener({ samples: [readSample(platform.clock.getMonotonicMs())] }),
-          10,
-        ),
+        setRepeatingTimer(platform.clock, () => listener(readBatch(platform.clock.getMonotonicMs())), 10),
     },
   }));
 
@@ -60,8 +76,34 @@ test.each([
 });
 
 test('a stale accelerometer reading is not paired with a new gyroscope reading', () => {
-  expect(convertMotionReadings('ios', { x: 0, y: -1, z: 0, timestamp: 1230 }, GYRO)).toBeNull();
+  const reading = { x: 0, y: -1, z: 0 };
+  expect(convertIosReadings({ ...reading, timestamp: 1230 }, { ...reading, timestamp: 1234 }, 0)).toBeNull();
 });
+
+test('an Android batch has seven values per sample', () => {
+  const values = Array.from({ length: 14 }, (_, index) => index);
+  expect(convertAndroidBatch({ values }, 0).samples[1]).toEqual({
+    sensorTimeMs: 7,
+    accelMps2: [8, 9, 10],
+    gyroRadPerSec: [11, 12, 13],
+  });
+});
+
+test.each([100, 200, 400, 500])(
+  'a %i Hz sensor with timestamp jitter gives 100 samples in 50 batches per second',
+  (rateHz) => {
+    const batches = [];
+    const pushEvent = createMotionBatcher((batch) => batches.push(batch));
+    for (let index = 0; index <= rateHz; index++) {
+      pushEvent({
+        sensorTimeMs: (1000 * index) / rateHz + 0.3 * Math.sin(index),
+        accelMps2: [0, 0, 1],
+        gyroRadPerSec: [0, 0, 0],
+      });
+    }
+    expect(batches.slice(1).map(({ samples }) => samples.length)).toEqual(Array(50).fill(2));
+  },
+);
 
 test.each([
   ['UNKNOWN', 0, 0],
@@ -71,38 +113,4 @@ test.each([
   ['LANDSCAPE_RIGHT', 4, 90],
 ])('orientation %s (%i) is a counterclockwise rotation of %i°', (_name, orientation, expectedRotationDeg) => {
   expect(convertIosOrientation(orientation)).toBe(expectedRotationDeg);
-});
-
-test('an Android sensor delivers 100 Hz, and resumes within 0.5 s of a wall clock step backwards', () => {
-  const clock = createVirtualClock({ startEpochMs: 0, utcOffsetMin: 0 });
-  // The throttle of expo-sensors' SensorSubscription.kt, on a 500 Hz sensor.
-  const throttle = { intervalMs: 100, lastEventEpochMs: 0, listener: null };
-  let epochMs = 1_800_000_000_000;
-  let readingCount = 0;
-  function countReadingsForOneSecond() {
-    readingCount = 0;
-    for (let step = 0; step < 500; step++) {
-      clock.advanceBy(2);
-      epochMs += 2;
-      if (epochMs - throttle.lastEventEpochMs <= throttle.intervalMs) continue;
-      throttle.lastEventEpochMs = epochMs;
-      throttle.listener?.(GYRO);
-    }
-    return readingCount;
-  }
-  const sensor = {
-    setUpdateInterval: (intervalMs) => (throttle.intervalMs = intervalMs),
-    addListener(listener) {
-      throttle.listener = listener;
-      return { remove: () => (throttle.listener = null) };
-    },
-  };
-
-  const stopWatching = watchSensor(sensor, { os: 'android', clock }, () => readingCount++);
-  expect(countReadingsForOneSecond()).toBe(100);
-  epochMs -= 3_600_000;
-  expect(countReadingsForOneSecond()).toBeGreaterThanOrEqual(50);
-  expect(countReadingsForOneSecond()).toBe(100);
-  stopWatching();
-  expect(countReadingsForOneSecond()).toBe(0);
 });

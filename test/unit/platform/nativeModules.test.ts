@@ -14,6 +14,11 @@ function listSourcePaths(directory, extension) {
   return relativePaths.filter((name) => name.endsWith(extension)).map((name) => path.join(directory, name));
 }
 
+function readModuleConfig(moduleName) {
+  const { android, apple } = JSON.parse(fs.readFileSync(`modules/${moduleName}/expo-module.config.json`, 'utf8'));
+  return Object.entries({ android, ios: apple }).filter(([, config]) => config !== undefined);
+}
+
 function findCaptures(text, pattern) {
   return [...text.matchAll(pattern)].map((match) => match[1]);
 }
@@ -42,6 +47,7 @@ function readBinding(moduleName, platform) {
     eventNames: propertyNames.filter((name) => /^on[A-Z]/.test(name)),
     payloadWords: [
       ...propertyNames,
+      ...findCaptures(source, /export const [A-Z_]+ = '(\w+)'/g),
       ...findNodes('literal_type').flatMap((node) => findCaptures(node.text(), /'(\w+)'/g)),
     ],
   };
@@ -51,23 +57,31 @@ function readBinding(moduleName, platform) {
 function readDefinition(moduleName, platform) {
   const sourcePaths = listSourcePaths(`modules/${moduleName}/${platform}`, NATIVE_EXTENSIONS[platform]);
   const source = sourcePaths.map((sourcePath) => fs.readFileSync(sourcePath, 'utf8')).join('\n');
-  const functions = source.matchAll(/\b(Async)?Function\("(\w+)"\) (?:Coroutine )?\{(?: \(?((?:\w+: \w+,? ?)+))?/g);
+  const functions = source.matchAll(
+    /\b(Async)?Function\("(\w+)"\) (?:Coroutine )?\{(?:\s+\(?((?:\w+: [\w<>[\]?]+,?\s*)+))?/g,
+  );
   return {
     name: findCaptures(source, /\bName\("(\w+)"\)/g),
     signatures: [...functions].map(([, asyncPrefix, name, parameters = '']) =>
       formatSignature(name, findCaptures(parameters, /(\w+): (?!Promise)/g), asyncPrefix !== undefined),
     ),
-    eventNames: findCaptures(source.match(/\bEvents\(.*\)/)[0], /"(\w+)"/g),
+    eventNames: findCaptures(source.match(/\bEvents\([^)]*\)/)?.[0] ?? '', /"(\w+)"/g),
+    classNames: findCaptures(source, /\bclass (\w+) ?: Module\b/g),
+    payloadKeys: [/"(\w+)" to /g, /[[,]\s*"(\w+)": /g, /\["(\w+)"\] =/g, /@Field va[lr] (\w+)/g].flatMap((pattern) =>
+      findCaptures(source, pattern),
+    ),
     sentEventNames: findCaptures(source, /(?:sendEvent|Observing)\("(\w+)"/g),
-    payloadWords: [...findCaptures(source, /"(\w+)"/g), ...findCaptures(source, /@Field var (\w+)/g)],
+    payloadWords: [...findCaptures(source, /"(\w+)"/g), ...findCaptures(source, /@Field va[lr] (\w+)/g)],
   };
 }
 
 describe.each(MODULE_NAMES)('%s', (moduleName) => {
-  test.each(['android', 'ios'])('TypeScript and %s agree on every function, event and payload name', (platform) => {
+  test.each(readModuleConfig(moduleName))('TypeScript and %s agree on every name', (platform, config) => {
     const binding = readBinding(moduleName, platform);
     const definition = readDefinition(moduleName, platform);
     expect(binding.signatures.length).toBeGreaterThan(0);
+    expect(definition.classNames).toEqual(config.modules.map((className) => className.split('.').at(-1)));
+    expect(definition.payloadKeys.filter((key) => !binding.payloadWords.includes(key))).toEqual([]);
     expect(definition.name).toEqual(binding.name);
     expect(definition.signatures).toEqual(binding.signatures);
     expect(definition.eventNames).toEqual(binding.eventNames);

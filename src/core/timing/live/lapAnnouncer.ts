@@ -7,7 +7,7 @@ import type { TimingSettings } from '../timingSettings';
 
 export interface Speech {
   /** Speaks English text on the current audio output, such as a helmet intercom, after any earlier text. */
-  speakText: (text: string) => void;
+  speakText: (text: string, onError?: (error: unknown) => void) => void;
 }
 
 const UNTIMED_ANNOUNCEMENTS: Record<Exclude<LapKind, 'timed'>, string> = {
@@ -48,7 +48,7 @@ export function announceLaps({ speech, lapTimer, settings, logger }: AnnouncerDe
     if (!settings.getState().isVoiceEnabled) return;
     const previousBestLap = findBestLap(lapTimer.store.getState().laps.slice(0, -1));
     runIsolated(logger, `Announcing lap ${lap.index}`, () =>
-      speech.speakText(formatAnnouncement(lap, previousBestLap)),
+      speech.speakText(formatAnnouncement(lap, previousBestLap), (error) => logger.error('Speech failed', error)),
     );
   });
 }
