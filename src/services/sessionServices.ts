@@ -48,7 +48,14 @@ export function createSessionServices(
     sessions,
     tracks,
     sessionStore,
-    sessionLibrary: createSessionLibrary({ clock, createId, fileStore, sessionStore, loadEstimate, indexSession }),
+    sessionLibrary: createSessionLibrary({
+      clock,
+      createId,
+      fileStore,
+      sessionStore,
+      loadEstimate,
+      indexSession: indexUpdater.loadSession,
+    }),
     indexUpdater,
     shareCopy: createCopySharer({ fileStore, shareSheet, sessionStore }),
   };

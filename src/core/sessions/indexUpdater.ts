@@ -16,8 +16,10 @@ import { getInputVersion, MissingSessionError, type IndexSession } from './sessi
 /** A new database has no such group, which is how its loss is detected without listing the sessions at each launch. */
 export const indexStatusSchema = z.object({ isComplete: z.boolean().default(false) });
 
-/** Keeps the rows current in the background. No method rejects: the next launch repeats what failed. */
+/** Keeps the rows current in the background. A failure is logged, and the next launch repeats that work. */
 export interface IndexUpdater {
+  /** Indexes a session that the rider waits for. The background work pauses meanwhile. */
+  loadSession: IndexSession;
   /** Call at launch. Resolves to the ids of the recordings that a kill interrupted, once those are indexed. */
   recoverSessions: () => Promise<string[]>;
   /** Indexes each session whose row is missing or outdated. It runs by itself after a change to a track. */
@@ -38,11 +40,13 @@ interface IndexUpdaterDependencies {
 
 export function createIndexUpdater(dependencies: IndexUpdaterDependencies): IndexUpdater {
   const { clock, fileStore, sessionStore, sessions, tracks, indexSession, indexStatus, logger } = dependencies;
+  const pendingLoads = new Set<Promise<unknown>>();
   let lastUpdate = Promise.resolve();
   let isDisposed = false;
 
   async function indexSessions(sessionIds: string[], onProgress?: ReportProgress): Promise<void> {
     for (const [index, sessionId] of sessionIds.entries()) {
+      while (pendingLoads.size > 0) await Promise.all(pendingLoads);
       if (isDisposed) return;
       await indexSession(sessionId, (fraction) => onProgress?.((index + fraction) / sessionIds.length)).catch(
         (error: unknown) => {
@@ -93,6 +97,12 @@ export function createIndexUpdater(dependencies: IndexUpdaterDependencies): Inde
 
   const unsubscribe = tracks.onChange(() => void updateIndex());
   return {
+    loadSession(sessionId, onProgress) {
+      const load = indexSession(sessionId, onProgress);
+      const settledLoad: Promise<unknown> = load.catch(() => undefined).then(() => pendingLoads.delete(settledLoad));
+      pendingLoads.add(settledLoad);
+      return load;
+    },
     async recoverSessions() {
       const interruptedIds = sessionStore.listMarkedIds().filter(isInterruptedRecording);
       await indexSessions(interruptedIds);

@@ -1,0 +1,41 @@
+import { expect, test } from './support/fixtures';
+
+test('a backup restores the session, its track and its best lap on a fresh install', async ({ app, page }) => {
+  async function restoreFile(file) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressControl('Restore')]);
+    await chooser.setFiles(file);
+  }
+  const readLibrary = () =>
+    app.evaluate(() => {
+      const { sessions, tracks } = devHost.services;
+      const [session] = sessions.listSessions(1);
+      return {
+        sessions: sessions.listSessions(9),
+        tracks: tracks.listTracks(),
+        best: sessions.findPersonalBest(session.trackId, session.vehicleId),
+      };
+    });
+  await app.pressControl('REC');
+  await app.fastForward(330_000);
+  await app.evaluate(() => devHost.services.recorder.stopRecording().then(devHost.simulator.player.parkBike));
+  await app.fastForward(10_000);
+  const library = await readLibrary();
+  expect(library.best).not.toBeNull();
+  await app.pressControl('Settings');
+  await expect(app.getText('1 session not backed up yet')).toBeVisible();
+  const [download] = await Promise.all([page.waitForEvent('download'), app.pressControl('Back up')]);
+  expect(download.suggestedFilename()).toBe('Trackside backup 2026-06-14.zip');
+  await expect(app.getText('not backed up yet')).toBeHidden();
+
+  await app.evaluate(() => devHost.eraseStorage());
+  await page.goto(`${process.env.DEV_HOST_URL}/settings`);
+  await app.waitUntilLoaded();
+  await restoreFile({ name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from('PK') });
+  await expect(app.getText('This file is not a whole backup')).toBeVisible();
+  for (const expectedText of ['1 session added.', 'This phone already had 1 session.']) {
+    await app.pressControl('OK');
+    await restoreFile(await download.path());
+    await expect(app.getText(expectedText)).toBeVisible();
+  }
+  expect(await readLibrary()).toEqual(library);
+});
