@@ -1,33 +1,34 @@
 import { buildCenterline, BUILT_IN_CORNERS } from './track';
 import { generateRide, type GeneratedRide } from './generateRide';
 import { createRandom } from './random';
-import { buildTrajectory, type GetCornerPace } from './trajectory';
+import { buildTrajectory } from './trajectory';
 
-const LAP_COUNT = 3;
-/** The middle lap. The other two are ridden at full pace. */
-export const SLOW_LAP_INDEX = 2;
-
-/** Maps a corner's index to the factor on its speed in the slow lap. */
-export type SlowCorners = ReadonlyMap<number, number>;
+/** Maps a turn's index to the factor on its speed. */
+export type SlowTurns = ReadonlyMap<number, number>;
 
 interface RideWithLosses extends GeneratedRide {
-  /** By corner index: what slowing that corner alone adds to the slow lap's time. */
-  lossesMs: Map<number, number>;
+  /** For each lap, by turn index: what slowing that turn alone adds to a lap's time. */
+  lossesMs: Map<number, number>[];
 }
 
-export function generateRideWithLosses(slowCorners: SlowCorners, seed: number): RideWithLosses {
-  const createPace =
-    (corners: SlowCorners): GetCornerPace =>
-    (lapIndex, cornerIndex) =>
-      lapIndex === SLOW_LAP_INDEX ? (corners.get(cornerIndex) ?? 1) : 1;
+/** One whole lap for each entry of `slowTurnsByLap`. Every other turn is ridden at full pace. */
+export function generateRideWithLosses(slowTurnsByLap: readonly SlowTurns[], seed: number): RideWithLosses {
   const centerline = buildCenterline(BUILT_IN_CORNERS);
-  function computeLapMs(corners: SlowCorners): number {
-    const { crossingTimesS } = buildTrajectory(centerline, LAP_COUNT, createRandom(seed), createPace(corners));
-    return 1000 * (crossingTimesS[SLOW_LAP_INDEX] - crossingTimesS[SLOW_LAP_INDEX - 1]);
+  function computeLapMs(slowTurnIndex: number, pace: number): number {
+    const { crossingTimesS } = buildTrajectory(centerline, 2, createRandom(seed), (lapIndex, turnIndex) =>
+      lapIndex === 2 && turnIndex === slowTurnIndex ? pace : 1,
+    );
+    return 1000 * (crossingTimesS[2] - crossingTimesS[1]);
   }
-  const fullPaceMs = computeLapMs(new Map());
+  const fullPaceMs = computeLapMs(0, 1);
   return {
-    ...generateRide({ seed, lapCount: LAP_COUNT, getCornerPace: createPace(slowCorners) }),
-    lossesMs: new Map([...slowCorners].map((entry) => [entry[0], computeLapMs(new Map([entry])) - fullPaceMs])),
+    ...generateRide({
+      seed,
+      lapCount: slowTurnsByLap.length,
+      getCornerPace: (lapIndex, turnIndex) => slowTurnsByLap[lapIndex - 1].get(turnIndex) ?? 1,
+    }),
+    lossesMs: slowTurnsByLap.map(
+      (slowTurns) => new Map([...slowTurns].map(([index, pace]) => [index, computeLapMs(index, pace) - fullPaceMs])),
+    ),
   };
 }

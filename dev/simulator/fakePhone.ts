@@ -63,6 +63,8 @@ export function createFakePhone(): FakePhone {
           sharedItems.emit({ filePath, mimeType });
           return Promise.resolve(true);
         },
+        shareFiles: (filePaths, mimeType) =>
+          Promise.resolve(filePaths.forEach((filePath) => sharedItems.emit({ filePath, mimeType }))),
         shareText: (text) => Promise.resolve(sharedItems.emit({ text })),
       },
       powerMonitor: {

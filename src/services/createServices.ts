@@ -1,4 +1,3 @@
-import { createAnalysisServices, type AnalysisServices } from './analysisServices';
 import { createBaseServices, type BasePorts } from './baseServices';
 import { createBroadcastServices, type BroadcastPorts, type BroadcastServices } from './broadcastServices';
 import { createDeviceServices, type DevicePorts, type DeviceServices } from './deviceServices';
@@ -13,14 +12,7 @@ import { createTimingServices, type TimingPorts, type TimingServices } from './t
 export type Platform = BasePorts & DevicePorts & TimingPorts & BroadcastPorts & ExchangePorts;
 
 export interface Services
-  extends
-    SharedServices,
-    LeanServices,
-    DeviceServices,
-    TimingServices,
-    BroadcastServices,
-    AnalysisServices,
-    ExchangeServices {
+  extends SharedServices, LeanServices, DeviceServices, TimingServices, BroadcastServices, ExchangeServices {
   /** The recordings that this launch found interrupted. */
   recoveredSessionIds: Promise<string[]>;
 }
@@ -38,7 +30,6 @@ export function createServices(platform: Platform): Services {
   return {
     ...withTiming,
     ...createBroadcastServices(platform, withTiming),
-    ...createAnalysisServices(platform, withTiming),
     ...exchange,
     recoveredSessionIds: recovery.then(([sessionIds]) => sessionIds),
   };

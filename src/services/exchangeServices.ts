@@ -22,13 +22,13 @@ export function createExchangeServices(
   { clock, database, fileStore, shareSheet, documentPicker }: BasePorts & ExchangePorts,
   services: SharedServices,
 ): ExchangeServices {
-  const { sessions, tracks, vehicleDocuments, sessionStore, sessionLibrary, shareCopy, logger } = services;
+  const { sessions, tracks, vehicleDocuments, sessionStore, sessionLibrary, writeCopy, logger } = services;
   const { updateIndex } = services.indexUpdater;
   const preferences = createPreferenceBackup(database, services.settingsRepository);
   return {
     documentPicker,
     sessionImporter: createSessionImporter({ clock, documentPicker, sessionLibrary, logger }),
-    sessionExporter: createSessionExporter({ clock, sessionLibrary, tracks, shareCopy }),
+    sessionExporter: createSessionExporter({ clock, sessionLibrary, tracks, shareSheet, writeCopy }),
     backupWriter: createBackupWriter({ clock, fileStore, shareSheet, sessionStore, preferences, logger }),
     backupRestorer: createBackupRestorer({
       clock,

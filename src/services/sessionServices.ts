@@ -1,23 +1,27 @@
+import { createSessionAnalyzer, type SessionAnalyzer } from '../core/analysis/sessionAnalyzer';
 import type { SessionRepository } from '../core/recording/session';
 import { createSessionStore, type SessionStore } from '../core/recording/sessionStore';
-import { createCopySharer, type ShareCopy } from '../core/recording/sharedCopies';
+import { createCopySharer, type CopySharer } from '../core/recording/sharedCopies';
 import { openDocumentCollection } from '../core/runtime/documents';
+import type { SessionHistory } from '../core/season/trackHistory';
 import { createEstimateLoader } from '../core/sessions/estimateCache';
 import { createIndexUpdater, indexStatusSchema, type IndexUpdater } from '../core/sessions/indexUpdater';
 import { createSessionIndexer } from '../core/sessions/sessionIndexer';
 import { createSessionLibrary, type SessionLibrary } from '../core/sessions/sessionLibrary';
 import { trackSchema, type TrackRepository } from '../core/timing/tracks/track';
 import { createTrackRepository, TRACKS_DIRECTORY } from '../core/timing/tracks/trackRepository';
+import { createSessionHistoryRepository } from '../storage/sessionHistoryRepository';
 import { createSessionRepository } from '../storage/sessionRepository';
 import type { BasePorts, BaseServices } from './baseServices';
 
-export interface SessionServices {
+export interface SessionServices extends CopySharer {
   sessions: SessionRepository;
   tracks: TrackRepository;
   sessionStore: SessionStore;
   sessionLibrary: SessionLibrary;
   indexUpdater: IndexUpdater;
-  shareCopy: ShareCopy;
+  sessionHistory: SessionHistory;
+  sessionAnalyzer: SessionAnalyzer;
 }
 
 export function createSessionServices(
@@ -57,6 +61,8 @@ export function createSessionServices(
       indexSession: indexUpdater.loadSession,
     }),
     indexUpdater,
-    shareCopy: createCopySharer({ fileStore, shareSheet, sessionStore }),
+    sessionHistory: createSessionHistoryRepository(database),
+    sessionAnalyzer: createSessionAnalyzer({ clock, loadSession: indexSession }),
+    ...createCopySharer({ fileStore, shareSheet, sessionStore }),
   };
 }

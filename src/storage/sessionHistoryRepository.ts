@@ -1,22 +1,19 @@
-import type { HistoryEntry, SessionHistory } from '../core/analysis/sessionHistory';
-import type { Session } from '../core/recording/session';
-import { PERSONAL_LAPS_SQL } from './sessionRepository';
+import type { SessionHistory } from '../core/season/trackHistory';
 import type { SqlDatabase } from './sqlDatabase';
 
 export function createSessionHistoryRepository({ executeSql }: SqlDatabase): SessionHistory {
   return {
-    listTrackHistory: (trackId, vehicleId, maxCount) =>
-      executeSql<HistoryEntry>(
-        `SELECT sessions.*, MIN(laps.durationMs) AS countedBestLapMs
-         ${PERSONAL_LAPS_SQL}
-         GROUP BY id ORDER BY startedAt DESC, id DESC LIMIT ?`,
-        [trackId, vehicleId, maxCount],
-      ),
-    listOtherSessions: ({ id, trackId }, maxCount) =>
-      executeSql<Session>(
-        `SELECT * FROM sessions WHERE id != ? AND lapCount > 0 AND state != 'recording'
-         ORDER BY IFNULL(trackId = ?, 0) DESC, startedAt DESC, id DESC LIMIT ?`,
-        [id, trackId, maxCount],
+    listTrackSessions: (trackId) =>
+      executeSql('SELECT * FROM sessions WHERE trackId = ? ORDER BY startedAt DESC, id DESC', [trackId]),
+    listPersonalResults: (trackId) =>
+      executeSql(
+        `SELECT id, note, startedAt, utcOffsetMin, trackId, vehicleId, bestLapMs, typicalLapMs FROM sessions JOIN (
+          SELECT sessionId, laps.durationMs AS typicalLapMs, COUNT(*) OVER (PARTITION BY sessionId) AS timedCount,
+            ROW_NUMBER() OVER (PARTITION BY sessionId ORDER BY laps.durationMs) AS lapRank
+          FROM sessions JOIN laps ON sessionId = id
+          WHERE trackId = ? AND riderName IS NULL AND kind = 'timed' AND source = 'automatic'
+        ) ON sessionId = id AND lapRank = (timedCount + 1) / 2 ORDER BY startedAt DESC, id DESC`,
+        [trackId],
       ),
   };
 }

@@ -7,11 +7,11 @@ import type { Unsubscribe } from '../runtime/subscription';
 import type { LapComparison } from './lapComparison';
 
 const FRAME_INTERVAL_MS = 33;
-/** A longer stretch plays faster than it was ridden, by a whole factor. */
+/** A longer range plays faster than it was ridden, by a whole factor. */
 const MAX_PLAYBACK_MS = 40_000;
 
 interface CursorState {
-  /** A fractional course point in the comparison's range. */
+  /** A fractional grid point in the comparison's range. */
   index: number;
   isPlaying: boolean;
 }
@@ -30,7 +30,7 @@ export function createComparisonCursor(clock: Clock, comparison: LapComparison):
   const { range, selected } = comparison;
   const { elapsedMs } = selected;
   const playbackRate = Math.ceil((elapsedMs[range.endIndex] - elapsedMs[range.startIndex]) / MAX_PLAYBACK_MS);
-  const initialIndex = comparison.corner?.apexIndex ?? range.startIndex;
+  const initialIndex = comparison.turn?.apexIndex ?? range.startIndex;
   const store = createStore<CursorState>(() => ({ index: initialIndex, isPlaying: false }));
 
   function runPlayback(): Unsubscribe {

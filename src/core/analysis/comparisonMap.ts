@@ -1,49 +1,74 @@
-import type { CourseMap, CourseMark, Stroke } from '../graphics/courseMap';
-import type { Color } from '../graphics/displayList';
+import { buildCourseMap, type CourseMap, type CourseMark, type Stroke } from '../graphics/courseMap';
+import type { ProjectedCourse } from '../graphics/courseProjection';
+import type { Color, DisplayList, DrawCommand } from '../graphics/displayList';
 import { PALETTE } from '../graphics/palette';
 import { isIndexInRange } from '../graphics/pointRange';
-import type { Corner } from './corners';
-import type { Debrief } from './debrief';
-import { findReferenceIndex, type LapComparison } from './lapComparison';
+import { areLinesDistinct, findReferenceIndex, type ComparedLap, type LapComparison } from './lapComparison';
 import type { MapColoring } from './mapColoring';
-import type { AnalyzedLap, CourseLayout } from './sessionAnalysis';
+import type { SegmentedGrid, Turn } from './trackGrid';
 
-const PLAIN_STROKE: Stroke = { color: PALETTE.secondaryText, strokeWidth: 2.5 };
+export const PLAIN_STROKE: Stroke = { color: PALETTE.secondaryText, strokeWidth: 2.5 };
 const LOSS_STROKE: Stroke = { color: PALETTE.slower, strokeWidth: 6 };
-const START_LINE: CourseMark = { index: 0, color: PALETTE.text };
+/** The two laps' lines replace the centerline. */
+const HIDDEN_STROKE: Stroke = { color: '#00000000', strokeWidth: 1 };
+const LINE_WIDTH = 2;
+export const START_LINE: CourseMark = { index: 0, color: PALETTE.text };
 
-function buildTurnLabel({ number, apexIndex }: Corner, color: Color): CourseMap['labels'][number] {
+function buildTurnLabel({ number, apexIndex }: Turn, color: Color): CourseMap['labels'][number] {
   return { index: apexIndex, text: String(number), color };
 }
 
-/** Highlights the corners that the debrief names. */
-export function buildDebriefMap({ corners }: CourseLayout, { findings }: Debrief): CourseMap {
-  const namedCorners = findings.map(({ corner }) => corner);
-  return {
-    getStroke: (index) => (namedCorners.some(({ arc }) => isIndexInRange(index, arc)) ? LOSS_STROKE : PLAIN_STROKE),
-    labels: corners.map((corner) =>
-      buildTurnLabel(corner, namedCorners.includes(corner) ? PALETTE.slower : PALETTE.secondaryText),
+export function buildDebriefMap(
+  track: ProjectedCourse,
+  { turns }: SegmentedGrid,
+  mainTurns: readonly Turn[],
+): DisplayList {
+  return buildCourseMap(track, {
+    getStroke: (index) => (mainTurns.some(({ arc }) => isIndexInRange(index, arc)) ? LOSS_STROKE : PLAIN_STROKE),
+    labels: turns.map((turn) =>
+      buildTurnLabel(turn, mainTurns.includes(turn) ? PALETTE.slower : PALETTE.secondaryText),
     ),
     crossLines: [START_LINE],
-  };
+  });
 }
 
-function listBrakingMarks({ layout, selected, reference }: LapComparison, corner: Corner): CourseMark[] {
-  function findMark(analyzedLap: AnalyzedLap | null, color: Color): CourseMark[] {
-    const brakingPointM = analyzedLap?.passes[corner.number - 1].measures?.brakingPointM ?? null;
-    return brakingPointM === null ? [] : [{ index: corner.apexIndex - brakingPointM / layout.stepM, color }];
-  }
-  return [...findMark(reference, PALETTE.reference), ...findMark(selected, PALETTE.text)];
+function buildRiddenLine(
+  { transform, range }: ProjectedCourse,
+  { eastM, northM }: ComparedLap,
+  color: Color,
+): DrawCommand {
+  const points: number[] = [];
+  for (let index = range.startIndex; index <= range.endIndex; index++)
+    points.push(transform.getX(eastM[index], northM[index]), transform.getY(eastM[index], northM[index]));
+  return { kind: 'polyline', points, color, strokeWidth: LINE_WIDTH };
 }
 
-/** The whole lap with its start line, or one corner with each lap's braking point. */
-export function buildComparisonMap(comparison: LapComparison, { getStroke }: MapColoring): CourseMap {
-  const { layout, corner } = comparison;
-  const labels = layout.corners.map((eachCorner) => buildTurnLabel(eachCorner, PALETTE.text));
-  if (corner === null) return { getStroke, labels, crossLines: [START_LINE] };
-  const crossLines = listBrakingMarks(comparison, corner);
-  const brakingLabels = crossLines.slice(-1).map((mark) => ({ ...mark, text: 'Brake' }));
-  return { getStroke, labels: [...labels, ...brakingLabels], crossLines };
+/** The whole lap with its start line, or one turn with each lap's braking point and, if they differ, its line. */
+export function buildComparisonMap(
+  track: ProjectedCourse,
+  comparison: LapComparison,
+  { getStroke }: MapColoring,
+): DisplayList {
+  const { grid, turn, selected, reference } = comparison;
+  const labels = grid.turns.map((eachTurn) => buildTurnLabel(eachTurn, PALETTE.text));
+  if (turn === null) return buildCourseMap(track, { getStroke, labels, crossLines: [START_LINE] });
+  const laps = [
+    ...(reference ? [{ lap: reference, color: PALETTE.reference }] : []),
+    { lap: selected, color: PALETTE.text },
+  ];
+  const crossLines = laps.flatMap(({ lap, color }) => {
+    const braking = lap.passes[turn.order].measures?.braking;
+    return braking ? { index: turn.apexIndex + braking.onset.distanceM / grid.stepM, color } : [];
+  });
+  const hasLines = areLinesDistinct(comparison);
+  return [
+    ...(hasLines ? laps.map(({ lap, color }) => buildRiddenLine(track, lap, color)) : []),
+    ...buildCourseMap(track, {
+      getStroke: hasLines ? () => HIDDEN_STROKE : getStroke,
+      labels: [...labels, ...crossLines.slice(-1).map((mark) => ({ ...mark, text: 'Brake' }))],
+      crossLines,
+    }),
+  ];
 }
 
 /** Both laps at the moment when the selected lap is at the cursor. */

@@ -1,42 +1,88 @@
 import { findExtent, type PointRange } from '../graphics/pointRange';
 import { createChannelInterpolator } from '../telemetry/logInterpolation';
-import { KMH_PER_MPS } from '../telemetry/units';
 import { getSampleTimeMs, sliceLap, type LapSamples } from './lapSamples';
 import type { LapTrace } from './lapTrace';
 
-/** One interval of a phone's GPS, so that every fix rate measures the same deceleration. */
-const DECELERATION_WINDOW_MS = 1000;
-/** A corner with a lower peak was taken without braking. */
-const MIN_BRAKING_MPS2 = 2;
-/** Braking starts where the deceleration rises through this fraction of its peak. */
-const BRAKING_ONSET_FRACTION = 0.5;
+/** A turn with a lower peak was taken without braking. */
+const MIN_BRAKING_G = 0.2;
+/** Fractions of the peak deceleration. The distance between the outer two is how ill-defined the onset is. */
+const ONSET_FRACTIONS = { earliest: 0.4, nominal: 0.5, latest: 0.6 } as const;
+const RELEASE_FRACTION = 0.4;
+const MIN_DRIVE_G = 0.08;
 /** Of the lap's throttle range, because a closed throttle reads up to 20 % over OBD. */
 const OPEN_THROTTLE_FRACTION = 0.15;
 /** Longer than a blip on a downshift. */
-const MIN_OPEN_THROTTLE_MS = 800;
+const MIN_DRIVE_MS = 800;
 
-/** Returns the fractional sample index at which the hardest braking in `range` starts, if it starts in it. */
-export function findBrakingOnset(
-  { speedKmh, intervalMs }: LapSamples,
-  { startIndex, endIndex }: PointRange,
-): number | null {
-  const windowCount = Math.round(DECELERATION_WINDOW_MS / intervalMs);
-  const getDecelerationMps2 = (index: number): number =>
-    ((speedKmh[index] - speedKmh[index + windowCount]) * 1000) / (KMH_PER_MPS * windowCount * intervalMs);
-  let [peakIndex, peakMps2] = [-1, MIN_BRAKING_MPS2];
-  for (let index = startIndex; index + windowCount / 2 <= endIndex; index++) {
-    if (!(getDecelerationMps2(index) > peakMps2)) continue;
+/** One continuous deceleration. Indexes are fractional sample indexes. */
+export interface BrakingEvent {
+  peakG: number;
+  onsetIndex: number;
+  /** The onsets that a lower and a higher threshold give. */
+  onsetRange: PointRange;
+  releaseIndex: number;
+}
+
+/** Where the deceleration falls below `thresholdG`, from `peakIndex` in `direction`. NaN at a gap. */
+function findThresholdIndex(
+  accelerationG: Float64Array,
+  peakIndex: number,
+  direction: 1 | -1,
+  thresholdG: number,
+): number {
+  let index = peakIndex;
+  while (accelerationG[index + direction] <= -thresholdG) index += direction;
+  const fraction = (-thresholdG - accelerationG[index]) / (accelerationG[index + direction] - accelerationG[index]);
+  return index + direction * fraction;
+}
+
+/** The hardest braking in `range`. Null without one, and when it starts before the range. */
+export function findBrakingEvent({ accelerationG }: LapSamples, range: PointRange): BrakingEvent | null {
+  let peakIndex = -1;
+  let peakG = MIN_BRAKING_G;
+  for (let index = range.startIndex; index <= range.endIndex; index++) {
+    if (!(-accelerationG[index] > peakG)) continue;
     peakIndex = index;
-    peakMps2 = getDecelerationMps2(index);
+    peakG = -accelerationG[index];
   }
-  const onsetMps2 = BRAKING_ONSET_FRACTION * peakMps2;
-  for (let index = peakIndex - 1; index >= startIndex; index--) {
-    const beforeMps2 = getDecelerationMps2(index);
-    if (Number.isNaN(beforeMps2)) break;
-    if (beforeMps2 < onsetMps2)
-      return index + windowCount / 2 + (onsetMps2 - beforeMps2) / (getDecelerationMps2(index + 1) - beforeMps2);
+  if (peakIndex < 0) return null;
+  const findOnset = (fraction: number): number => findThresholdIndex(accelerationG, peakIndex, -1, fraction * peakG);
+  const onsetIndex = findOnset(ONSET_FRACTIONS.nominal);
+  const onsetRange = { startIndex: findOnset(ONSET_FRACTIONS.earliest), endIndex: findOnset(ONSET_FRACTIONS.latest) };
+  const releaseIndex = findThresholdIndex(accelerationG, peakIndex, 1, RELEASE_FRACTION * peakG);
+  const isComplete = onsetIndex >= range.startIndex && !Number.isNaN(onsetRange.startIndex + releaseIndex);
+  return isComplete ? { peakG, onsetIndex, onsetRange, releaseIndex } : null;
+}
+
+/** The first fractional index in `range` at which the value rises past `threshold` and stays there for MIN_DRIVE_MS. */
+function findSustainedRise(
+  getValue: (index: number) => number,
+  threshold: number,
+  { startIndex, endIndex }: PointRange,
+  intervalMs: number,
+): number | null {
+  let riseIndex: number | null = null;
+  let previousValue = NaN;
+  for (let index = startIndex; index <= endIndex || riseIndex !== null; index++) {
+    const value = getValue(index);
+    if (!(value > threshold)) riseIndex = null;
+    else if (previousValue <= threshold) riseIndex = index - (value - threshold) / (value - previousValue);
+    if (riseIndex !== null && (index - riseIndex) * intervalMs >= MIN_DRIVE_MS) return riseIndex;
+    previousValue = value;
   }
   return null;
+}
+
+/** Where the speed starts to rise, and the range of that point for half and for twice the threshold. */
+export function findDriveStart(
+  { accelerationG, intervalMs }: LapSamples,
+  range: PointRange,
+): { index: number; range: PointRange } | null {
+  const [startIndex, index, endIndex] = [0.5, 1, 1.5].map((factor) =>
+    findSustainedRise((sampleIndex) => accelerationG[sampleIndex], factor * MIN_DRIVE_G, range, intervalMs),
+  );
+  if (index === null) return null;
+  return { index, range: { startIndex: startIndex ?? range.startIndex, endIndex: endIndex ?? range.endIndex } };
 }
 
 /** The returned function gives the fractional sample index in a range at which a closed throttle opens and stays open. */
@@ -45,20 +91,7 @@ export function createPickupFinder({ log, lap, samples }: LapTrace): (range: Poi
   if (throttlePct === undefined) return () => null;
   const { minValue, maxValue } = findExtent([sliceLap(log.timeMs, throttlePct, lap)]);
   const thresholdPct = minValue + OPEN_THROTTLE_FRACTION * (maxValue - minValue);
-  const getThrottlePct = createChannelInterpolator(log, 'throttlePct');
-  const minOpenCount = MIN_OPEN_THROTTLE_MS / samples.intervalMs;
-
-  return ({ startIndex, endIndex }) => {
-    let pickupIndex: number | null = null;
-    let previousPct = NaN;
-    for (let index = startIndex; index <= endIndex || pickupIndex !== null; index++) {
-      const currentPct = getThrottlePct(getSampleTimeMs(samples, index)) ?? NaN;
-      if (!(currentPct > thresholdPct)) pickupIndex = null;
-      else if (previousPct <= thresholdPct)
-        pickupIndex = index - (currentPct - thresholdPct) / (currentPct - previousPct);
-      if (pickupIndex !== null && index - pickupIndex >= minOpenCount) return pickupIndex;
-      previousPct = currentPct;
-    }
-    return null;
-  };
+  const interpolateThrottle = createChannelInterpolator(log, 'throttlePct');
+  const getThrottlePct = (index: number): number => interpolateThrottle(getSampleTimeMs(samples, index)) ?? NaN;
+  return (range) => findSustainedRise(getThrottlePct, thresholdPct, range, samples.intervalMs);
 }

@@ -1,10 +1,10 @@
 import type { Stroke } from '../graphics/courseMap';
 import { PALETTE } from '../graphics/palette';
-import { findExtent, sliceRange } from '../graphics/pointRange';
+import { findExtent, sliceRange, type PointRange } from '../graphics/pointRange';
 import { clampValue } from '../runtime/clampValue';
 import type { LapComparison } from './lapComparison';
 
-/** The delta's slope is taken over this many course points on each side, which averages out position noise. */
+/** The delta's slope is taken over this many grid points on each side, which averages out position noise. */
 const SLOPE_HALF_WINDOW_COUNT = 10;
 /** The time scale covers at least this loss per meter, so that two equal laps are not colored by their noise. */
 const MIN_FULL_SCALE_MS_PER_M = 1;
@@ -40,13 +40,15 @@ function computeSlopes(deltaMs: Float64Array, stepM: number): Float64Array {
   });
 }
 
-function createColoring(name: ColoringName, values: Float64Array, { range }: LapComparison): MapColoring {
+export function createColoring(name: ColoringName, values: Float64Array, range: PointRange): MapColoring {
   let { minValue, maxValue } = findExtent([sliceRange(values, range)]);
   if (name === 'time') {
     // The root mean square, because one large loss would otherwise leave the rest of the lap gray.
     const visibleValues = sliceRange(values, range);
-    const typicalValue = Math.sqrt(visibleValues.reduce((sum, value) => sum + value * value, 0) / visibleValues.length);
-    maxValue = Math.max(MIN_FULL_SCALE_MS_PER_M, 1.5 * typicalValue);
+    const rootMeanSquare = Math.sqrt(
+      visibleValues.reduce((sum, value) => sum + value * value, 0) / visibleValues.length,
+    );
+    maxValue = Math.max(MIN_FULL_SCALE_MS_PER_M, 1.5 * rootMeanSquare);
     minValue = -maxValue;
   }
   const ramp = RAMPS[name];
@@ -62,11 +64,11 @@ function createColoring(name: ColoringName, values: Float64Array, { range }: Lap
 
 /** The colorings that the comparison has the data for. Speed is always one. */
 export function listMapColorings(comparison: LapComparison): MapColoring[] {
-  const { selected, deltaMs, layout } = comparison;
+  const { selected, deltaMs, grid, range } = comparison;
   const { speedKmh, leanDeg } = selected.series;
   return [
-    ...(deltaMs ? [createColoring('time', computeSlopes(deltaMs, layout.stepM), comparison)] : []),
-    createColoring('speed', speedKmh, comparison),
-    ...(leanDeg ? [createColoring('lean', leanDeg.map(Math.abs), comparison)] : []),
+    ...(deltaMs ? [createColoring('time', computeSlopes(deltaMs, grid.stepM), range)] : []),
+    createColoring('speed', speedKmh, range),
+    ...(leanDeg ? [createColoring('lean', leanDeg.map(Math.abs), range)] : []),
   ];
 }

@@ -1,44 +1,32 @@
-import type { CourseLine } from '../graphics/courseProjection';
-import type { Clock } from '../runtime/clock';
-import type { Lap } from '../telemetry/lap';
-import type { TelemetryLog } from '../telemetry/telemetryLog';
-import { detectCorners } from './cornerDetection';
-import { measureCornerPasses, type CornerPass } from './cornerPasses';
-import { buildCorners, type Corner } from './corners';
-import { buildCourse, type Course } from './course';
-import { buildLapTable, type LapTable } from './lapTable';
-import { averageByPoint, traceLap, type LapTrace } from './lapTrace';
-import { locateSavedCorners, type SavedCorner } from './savedCorners';
-import { createStepMapper } from './stepMapper';
+import type { Computation } from '../runtime/computation';
+import { findBestLap, type Lap } from '../telemetry/lap';
+import type { EstimatedLog } from '../telemetry/trajectory';
+import type { TrackDraft } from '../timing/tracks/track';
+import { buildTrackGeometry } from '../timing/tracks/trackGeometry';
+import { buildReference, listFindings, sumLossesMs, type AnalyzedLap, type Reference } from './findings';
+import { findBestSectorTimes, listPaceLaps, measurePeaks, measureSectorTimes, type LapRow } from './lapTable';
+import { computeMeanSpeeds, traceLap, type LapTrace } from './lapTrace';
+import { buildTrackGrid, segmentGrid, type SegmentedGrid } from './trackGrid';
+import { measureTurnPasses } from './turnPasses';
 
-/** The mean line is that of at most this many laps. */
+/** The segments follow the mean speed of at most this many laps. */
 const MEAN_LAP_COUNT = 8;
-/** Tracing, measuring the corners, and the lap table. */
-const STEPS_PER_LAP = 3;
-
-/** A course with the session's mean line and the corners on it. */
-export interface CourseLayout extends Course, CourseLine {
-  meanSpeedKmh: Float64Array;
-  corners: Corner[];
-}
-
-export interface AnalyzedLap extends LapTrace {
-  /** Parallel to the layout's corners. */
-  passes: CornerPass[];
-}
+const TRACING_PROGRESS_FRACTION = 0.8;
 
 export interface SessionAnalysis {
-  layout: CourseLayout;
-  /** The whole laps of the course, in order. There is at least one. */
+  grid: SegmentedGrid;
+  /** The laps that cover the track, in order. There is at least one. */
   laps: AnalyzedLap[];
-  lapTable: LapTable;
-}
-
-interface AnalysisOptions {
-  clock: Pick<Clock, 'yieldToEventLoop'>;
-  /** Used instead of detected corners when all of them are on the course. */
-  savedCorners?: readonly SavedCorner[] | null;
-  onProgress?: (fraction: number) => void;
+  /** Those that habits and consistency are measured on. */
+  paceLaps: AnalyzedLap[];
+  /** One for each of the session's laps. */
+  rows: LapRow[];
+  bestSectorTimesMs: number[];
+  bestLap: Lap | null;
+  /** The fastest pass through each turn on a `timed` lap. */
+  bestPasses: Reference;
+  /** The best lap without its findings. A sum of best sectors would also collect each one's lowest error. */
+  optimalLapMs: number | null;
 }
 
 /** `timed` laps first, then by duration. */
@@ -47,45 +35,62 @@ export function sortByRank<Trace extends LapTrace>(traces: readonly Trace[]): Tr
   return [...traces].sort((a, b) => getKindRank(a) - getKindRank(b) || a.lap.durationMs - b.lap.durationMs);
 }
 
-function buildLayout(
-  course: Course,
-  traces: readonly LapTrace[],
-  savedCorners: AnalysisOptions['savedCorners'],
-): CourseLayout {
-  const cleanTraces = traces.filter(({ lap, samples }) => lap.kind === 'timed' && !samples.speedKmh.includes(NaN));
-  const meanTraces = sortByRank(cleanTraces.length > 0 ? cleanTraces : traces).slice(0, MEAN_LAP_COUNT);
-  const eastM = averageByPoint(meanTraces, 'eastM');
-  const northM = averageByPoint(meanTraces, 'northM');
-  const speedKmh = averageByPoint(meanTraces, 'speedKmh');
-  const shapes = (savedCorners && locateSavedCorners(course, savedCorners)) ?? detectCorners({ eastM, northM }, course);
-  return { ...course, eastM, northM, meanSpeedKmh: speedKmh, corners: buildCorners(shapes, speedKmh) };
+function addPasses(grid: SegmentedGrid, trace: LapTrace): AnalyzedLap {
+  return { ...trace, passes: measureTurnPasses(grid, trace) };
 }
 
-function addCornerPasses(layout: CourseLayout, trace: LapTrace): AnalyzedLap {
-  return { ...trace, passes: measureCornerPasses(layout, layout.corners, trace) };
+/** Measures laps of another session on `grid`. Omits those that do not cover its track. */
+export function* analyzeLaps(grid: SegmentedGrid, log: EstimatedLog, laps: readonly Lap[]): Computation<AnalyzedLap[]> {
+  const analyzedLaps: AnalyzedLap[] = [];
+  for (const [index, lap] of laps.entries()) {
+    yield index / laps.length;
+    const trace = traceLap(grid, log, lap);
+    if (trace !== null) analyzedLaps.push(addPasses(grid, trace));
+  }
+  return analyzedLaps;
 }
 
-/** Measures a lap of any session on `layout`. Returns null when it is not a whole lap of that track. */
-export function analyzeLap(layout: CourseLayout, log: TelemetryLog, lap: Lap): AnalyzedLap | null {
-  const trace = traceLap(layout, log, lap);
-  return trace && addCornerPasses(layout, trace);
-}
-
-/** Yields to the event loop between laps. Resolves to null when the session has no whole lap of a track. */
-export async function analyzeSession(
-  log: TelemetryLog,
+/** Returns null when none of `laps` covers `track`. */
+export function* analyzeSession(
+  log: EstimatedLog,
+  track: TrackDraft,
   laps: readonly Lap[],
-  { clock, savedCorners, onProgress }: AnalysisOptions,
-): Promise<SessionAnalysis | null> {
-  const course = buildCourse(log.fixes, laps);
-  if (course === null) return null;
-  const mapInSteps = createStepMapper(clock, STEPS_PER_LAP * laps.length, onProgress);
-  const traces = (await mapInSteps(laps, (lap) => traceLap(course, log, lap))).filter((trace) => trace !== null);
+): Computation<SessionAnalysis | null> {
+  const geometry = buildTrackGeometry(track);
+  const trackGrid = buildTrackGrid(geometry);
+  const traces: LapTrace[] = [];
+  const rows: LapRow[] = [];
+  for (const lap of laps) {
+    yield (TRACING_PROGRESS_FRACTION * rows.length) / laps.length;
+    const trace = traceLap(trackGrid, log, lap);
+    if (trace !== null) traces.push(trace);
+    rows.push({ lap, sectorTimesMs: trace && measureSectorTimes(trackGrid, trace), ...measurePeaks(log, lap) });
+  }
   if (traces.length === 0) return null;
-  const layout = buildLayout(course, traces, savedCorners);
+  yield TRACING_PROGRESS_FRACTION;
+  const grid = segmentGrid(trackGrid, geometry.turns, computeMeanSpeeds(sortByRank(traces).slice(0, MEAN_LAP_COUNT)));
+  const analyzedLaps: AnalyzedLap[] = [];
+  for (const trace of traces) {
+    yield TRACING_PROGRESS_FRACTION + ((1 - TRACING_PROGRESS_FRACTION) * analyzedLaps.length) / traces.length;
+    analyzedLaps.push(addPasses(grid, trace));
+  }
+
+  const bestLap = findBestLap(laps);
+  const bestPasses = buildReference(
+    grid.turns,
+    analyzedLaps.filter(({ lap }) => lap.kind === 'timed'),
+  );
+  const analyzedBestLap = analyzedLaps.find(({ lap }) => lap === bestLap);
   return {
-    layout,
-    laps: await mapInSteps(traces, (trace) => addCornerPasses(layout, trace)),
-    lapTable: await buildLapTable(log, laps, new Set(traces.map(({ lap }) => lap)), mapInSteps),
+    grid,
+    laps: analyzedLaps,
+    paceLaps: listPaceLaps(analyzedLaps),
+    rows,
+    bestSectorTimesMs: findBestSectorTimes(grid, rows),
+    bestLap,
+    bestPasses,
+    optimalLapMs: analyzedBestLap
+      ? analyzedBestLap.lap.durationMs - sumLossesMs(listFindings(analyzedBestLap, bestPasses))
+      : null,
   };
 }

@@ -1,38 +1,53 @@
-import type { Session } from '../recording/session';
 import type { Clock } from '../runtime/clock';
-import { runIsolated, type Logger } from '../runtime/logger';
-import type { Lap } from '../telemetry/lap';
-import type { TelemetryLog } from '../telemetry/telemetryLog';
-import type { TrackRepository } from '../timing/tracks/track';
-import { buildSavedCorner } from './savedCorners';
-import { analyzeSession, type SessionAnalysis } from './sessionAnalysis';
+import { runInSteps, scaleProgress, type ReportProgress } from '../runtime/computation';
+import type { IndexSession, LoadedSession } from '../sessions/sessionIndexer';
+import type { AnalyzedLap } from './findings';
+import { analyzeLaps, analyzeSession, type SessionAnalysis } from './sessionAnalysis';
+import type { SegmentedGrid } from './trackGrid';
 
-/** The mean line of fewer laps is too noisy to fix a track's corners. */
-const MIN_SAVED_LAP_COUNT = 3;
-
-export type AnalyzeStoredSession = (
-  input: Pick<Session, 'trackId'> & { log: TelemetryLog; laps: readonly Lap[] },
-  onProgress?: (fraction: number) => void,
-) => Promise<SessionAnalysis | null>;
-
-interface SessionAnalyzerDependencies {
-  clock: Clock;
-  tracks: TrackRepository;
-  logger: Logger;
+export interface SessionAnalyzer {
+  /** Null for a session without a lap of a track. Session detail and Analysis share one result. */
+  analyzeLoadedSession: (
+    loaded: Pick<LoadedSession, 'log' | 'track' | 'timing'>,
+    onProgress?: ReportProgress,
+  ) => Promise<SessionAnalysis | null>;
+  /** Measures lap `lapIndex` of each stored session on `grid`. Null selects every `timed` lap. */
+  loadLaps: (
+    grid: SegmentedGrid,
+    sessionIds: readonly string[],
+    lapIndex: number | null,
+    onProgress?: ReportProgress,
+  ) => Promise<AnalyzedLap[]>;
 }
 
-/** The first analysis of a track fixes its corners, so that a turn has the same number in every session. */
-export function createSessionAnalyzer({ clock, tracks, logger }: SessionAnalyzerDependencies): AnalyzeStoredSession {
-  return async ({ trackId, log, laps }, onProgress) => {
-    const savedCorners = tracks.findTrack(trackId)?.turns ?? null;
-    const analysis = await analyzeSession(log, laps, { clock, savedCorners, onProgress });
-    if (analysis === null || trackId === null || savedCorners !== null) return analysis;
-    if (analysis.laps.filter(({ lap }) => lap.kind === 'timed').length >= MIN_SAVED_LAP_COUNT) {
-      const corners = analysis.layout.corners.map((corner) => buildSavedCorner(analysis.layout, corner));
-      runIsolated(logger, `Saving the corners of ${trackId}`, () =>
-        tracks.updateTrack(trackId, { turns: corners.map((corner) => ({ ...corner, number: null, name: '' })) }),
-      );
-    }
-    return analysis;
+export function createSessionAnalyzer({
+  clock,
+  loadSession,
+}: {
+  clock: Clock;
+  loadSession: IndexSession;
+}): SessionAnalyzer {
+  // A loaded session has a new `timing` after each change to its laps or its track.
+  const analyses = new WeakMap<LoadedSession['timing'], SessionAnalysis | null>();
+  return {
+    async analyzeLoadedSession({ log, track, timing }, onProgress) {
+      if (!analyses.has(timing))
+        analyses.set(timing, track && (await runInSteps(analyzeSession(log, track, timing.laps), clock, onProgress)));
+      return analyses.get(timing) ?? null;
+    },
+    async loadLaps(grid, sessionIds, lapIndex, onProgress) {
+      const laps: AnalyzedLap[] = [];
+      for (const [index, sessionId] of sessionIds.entries()) {
+        const { log, timing } = await loadSession(
+          sessionId,
+          scaleProgress(onProgress, index / sessionIds.length, (index + 1) / sessionIds.length),
+        );
+        const selectedLaps = timing.laps.filter((lap) =>
+          lapIndex === null ? lap.kind === 'timed' : lap.index === lapIndex,
+        );
+        laps.push(...(await runInSteps(analyzeLaps(grid, log, selectedLaps), clock)));
+      }
+      return laps;
+    },
   };
 }

@@ -43,11 +43,12 @@ export function projectCourse(
   range: PointRange,
   { width, height }: Size,
   rotationDeg = 0,
+  margin: Point = MARGIN,
 ): ProjectedCourse {
   const { eastM, northM } = line;
   const transform = fitMap(
     { eastM: sliceRange(eastM, range), northM: sliceRange(northM, range) },
-    { ...MARGIN, width: width - 2 * MARGIN.x, height: height - 2 * MARGIN.y },
+    { ...margin, width: width - 2 * margin.x, height: height - 2 * margin.y },
     rotationDeg,
   );
   const [x, y] = [transform.getX, transform.getY].map((getCoordinate) =>

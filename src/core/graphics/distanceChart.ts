@@ -85,10 +85,12 @@ function buildTurnBands({ range, turns }: DistanceChart, { width, height }: Size
   return [...bands, ...labels];
 }
 
-/** Multiples of 1, 2 or 5 times a power of ten. They are closer together in a low lane. */
-function listTicks({ lane: { minValue, maxValue }, height }: LaneLayout): number[] {
-  const spacing = clampValue(TICK_SPACING.heightFraction * height, TICK_SPACING.min, TICK_SPACING.max);
-  const minStep = ((maxValue - minValue) * spacing) / Math.max(spacing, height - 2 * LANE_PADDING);
+/** Multiples of 1, 2 or 5 times a power of ten, which divide the range into at most `maxIntervalCount` intervals. */
+export function listTicks(
+  { minValue, maxValue }: Pick<ChartLane, 'minValue' | 'maxValue'>,
+  maxIntervalCount: number,
+): number[] {
+  const minStep = (maxValue - minValue) / Math.max(1, maxIntervalCount);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
   const firstMultiple = Math.ceil(minValue / step);
@@ -98,7 +100,8 @@ function listTicks({ lane: { minValue, maxValue }, height }: LaneLayout): number
 
 function buildGrid(layout: LaneLayout, width: number): DrawCommand[] {
   const plotWidth = width - SCALE_WIDTH;
-  const ticks = listTicks(layout).flatMap((tick): DrawCommand[] => {
+  const spacing = clampValue(TICK_SPACING.heightFraction * layout.height, TICK_SPACING.min, TICK_SPACING.max);
+  const ticks = listTicks(layout.lane, (layout.height - 2 * LANE_PADDING) / spacing).flatMap((tick): DrawCommand[] => {
     const y = layout.getY(tick);
     const text = tick >= 1000 ? `${tick / 1000}k` : String(tick).replace('-', '−');
     const color = PALETTE.secondaryText;

@@ -1,7 +1,7 @@
 import { clampValue } from '../runtime/clampValue';
 import { findFloorIndex } from '../telemetry/telemetryLog';
 
-/** A stretch of a lap that is sampled at equal distances. Both ends are included. */
+/** A range of a lap that is sampled at equal distances. Both ends are included. */
 export interface PointRange {
   startIndex: number;
   endIndex: number;
@@ -35,7 +35,7 @@ export function findFractionalIndex(sortedColumn: Float64Array, value: number): 
 }
 
 /** Ignores NaN. Without any value, `minValue` is Infinity and `maxValue` is -Infinity. */
-export function findExtent(columns: readonly Float64Array[]): { minValue: number; maxValue: number } {
+export function findExtent(columns: readonly ArrayLike<number>[]): { minValue: number; maxValue: number } {
   let [minValue, maxValue] = [Infinity, -Infinity];
   for (const column of columns) {
     for (let index = 0; index < column.length; index++) {

@@ -15,14 +15,20 @@ export interface SharedCopy {
 /** Writes a file named after the session into its cache directory, and opens the share sheet. */
 export type ShareCopy = (session: Session, copy: SharedCopy) => Promise<void>;
 
+export interface CopySharer {
+  shareCopy: ShareCopy;
+  /** Only writes the file. Resolves to its path. */
+  writeCopy: (session: Session, copy: SharedCopy) => Promise<string>;
+}
+
 interface SharedCopyDependencies {
   fileStore: FileStore;
   shareSheet: ShareSheet;
   sessionStore: SessionStore;
 }
 
-export function createCopySharer({ fileStore, shareSheet, sessionStore }: SharedCopyDependencies): ShareCopy {
-  return async (session, { extension, mimeType, writeContent }) => {
+export function createCopySharer({ fileStore, shareSheet, sessionStore }: SharedCopyDependencies): CopySharer {
+  async function writeCopy(session: Session, { extension, writeContent }: SharedCopy): Promise<string> {
     // A copy is at most about as large as the recording.
     if (sessionStore.openSessionIds.size > 0) assertSpaceForFile(fileStore, session.fileSizeBytes);
     const copyPath = `${getSessionCacheDirectory(session.id)}/${buildSharedFileName(session.name, extension)}`;
@@ -30,6 +36,12 @@ export function createCopySharer({ fileStore, shareSheet, sessionStore }: Shared
       if (sessionStore.readDocument(session.id) === null) throw new Error(`Session ${session.id} does not exist`);
       return replaceFile(fileStore, copyPath, writeContent);
     });
-    await shareSheet.shareFile(copyPath, mimeType);
+    return copyPath;
+  }
+  return {
+    writeCopy,
+    async shareCopy(session, copy) {
+      await shareSheet.shareFile(await writeCopy(session, copy), copy.mimeType);
+    },
   };
 }

@@ -4,14 +4,15 @@ import type { Session } from '../../core/recording/session';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { MissingSession, UnloadedSession } from '../sessions/SessionStates';
+import { useLoadedSession } from '../sessions/useLoadedSession';
 import { useRouteSession } from '../sessions/useRouteSession';
 import { AnalysisView } from './AnalysisView';
 import { useSessionAnalysis } from './useSessionAnalysis';
 
 function SessionAnalysisLoader({ session }: { session: Session }): ReactNode {
-  const state = useSessionAnalysis(session);
-  if (state.status === 'loaded' && state.analysis !== null)
-    return <AnalysisView session={session} analysis={state.analysis} />;
+  const state = useSessionAnalysis(session.id, useLoadedSession(session.id));
+  if (state.value && session.trackId !== null)
+    return <AnalysisView session={session} trackId={session.trackId} analysis={state.value} />;
   return (
     <Screen title="Analysis" isScrollable={false}>
       {state.status === 'loaded' ? (

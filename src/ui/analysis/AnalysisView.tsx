@@ -3,86 +3,124 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { createComparisonCursor } from '../../core/analysis/comparisonCursor';
-import type { Corner } from '../../core/analysis/corners';
-import { buildDebrief, type Finding } from '../../core/analysis/debrief';
+import { buildDebrief, listMainTurns } from '../../core/analysis/debrief';
+import type { Finding } from '../../core/analysis/findings';
 import { compareLaps } from '../../core/analysis/lapComparison';
 import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
+import type { Turn } from '../../core/analysis/trackGrid';
 import type { Session } from '../../core/recording/session';
+import { AppText } from '../components/AppText';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useServices } from '../servicesContext';
 import { ComparisonCharts } from './ComparisonCharts';
 import { ComparisonControls } from './ComparisonControls';
-import { CornerTable } from './CornerTable';
-import { CourseMapPanel } from './CourseMapPanel';
+import { ComparisonMapPanel } from './ComparisonMapPanel';
 import { DebriefList } from './DebriefList';
 import { LapSelectors } from './LapSelectors';
 import { ReferenceNotice } from './ReferenceNotice';
 import { SectorTable } from './SectorTable';
+import { TurnTable } from './TurnTable';
 import { useLapSelection } from './useLapSelection';
+import { useReferenceOptions } from './useReferenceOptions';
 
-const TAB_LABELS = { debrief: 'Debrief', laps: 'Laps', corners: 'Turns', compare: 'Compare' };
+const TAB_LABELS = { debrief: 'Debrief', laps: 'Laps', turns: 'Turns', compare: 'Compare' };
 type Tab = keyof typeof TAB_LABELS;
 
-/** The two laps and the map stay in place, and the tab changes what is beside or below them. */
-export function AnalysisView({ session, analysis }: { session: Session; analysis: SessionAnalysis }): ReactNode {
+interface AnalysisViewProps {
+  session: Session;
+  trackId: string;
+  analysis: SessionAnalysis;
+}
+
+/** The two laps and the map are on every tab, and the tab changes what is beside or below them. */
+export function AnalysisView({ session, trackId, analysis }: AnalysisViewProps): ReactNode {
   const { clock } = useServices();
   const isLandscape = useIsLandscape();
   const [tab, setTab] = useState<Tab>('debrief');
-  const [cornerNumber, setCornerNumber] = useState<number | null>(null);
-  const selection = useLapSelection(session, analysis);
-  const { selected, reference } = selection;
-  const { layout } = analysis;
-
-  const isComparing = tab === 'compare';
-  const corner = layout.corners.find(({ number }) => isComparing && number === cornerNumber);
-  const debrief = useMemo(() => buildDebrief(analysis, selected), [analysis, selected]);
-  const comparison = useMemo(
-    () => compareLaps(layout, selected, reference, corner),
-    [layout, selected, reference, corner],
+  const [turnOrder, setTurnOrder] = useState<number | null>(null);
+  const options = useReferenceOptions(session, trackId);
+  const hasEarlierBest = options.personalBest?.sessionIds.includes(session.id) === false;
+  const selection = useLapSelection(
+    analysis,
+    analysis.laps.length === 1 && hasEarlierBest ? options.personalBest : null,
   );
+  const { selected, reference, referenceLaps, chosenLap } = selection;
+  const { grid } = analysis;
+
+  const [isDebrief, isComparing] = [tab === 'debrief', tab === 'compare'];
+  const turn = grid.turns.find(({ order }) => isComparing && order === turnOrder);
+  const debrief = useMemo(
+    () => (referenceLaps === null || referenceLaps.value?.length ? buildDebrief(analysis, referenceLaps?.value) : null),
+    [analysis, referenceLaps],
+  );
+  const mainTurns = useMemo(
+    () => (debrief ? listMainTurns(debrief, selected, chosenLap === null) : []),
+    [debrief, selected, chosenLap],
+  );
+  const comparison = useMemo(() => compareLaps(grid, selected, reference, turn), [grid, selected, reference, turn]);
   const cursor = useMemo(() => createComparisonCursor(clock, comparison), [clock, comparison]);
 
-  const selectCorner = (newCorner: Corner | null): void => setCornerNumber(newCorner?.number ?? null);
-  function openCorner(newCorner: Corner | null): void {
-    selectCorner(newCorner);
-    setTab('compare');
+  const selectTurn = (newTurn: Turn | null): void => setTurnOrder(newTurn?.order ?? null);
+  function selectTab(newTab: Tab): void {
+    if (newTab === 'debrief') selection.openFinding(null);
+    setTab(newTab);
   }
-  function openFinding(finding: Finding): void {
-    selection.selectReference({ session, lap: finding.bestLap.lap });
-    openCorner(finding.corner);
+  function openTurn(newTurn: Turn | null, finding?: Finding): void {
+    if (finding !== undefined) selection.openFinding(finding);
+    selectTurn(newTurn);
+    setTab('compare');
   }
 
   const tabs = (
     <View style={styles.tabs(isLandscape)}>
-      <SegmentedControl label="View" isLabelHidden options={TAB_LABELS} value={tab} onChange={setTab} />
+      <SegmentedControl label="View" isLabelHidden options={TAB_LABELS} value={tab} onChange={selectTab} />
     </View>
   );
   const controls = isComparing && (
-    <ComparisonControls comparison={comparison} cursor={cursor} onSelectCorner={selectCorner} />
+    <ComparisonControls comparison={comparison} cursor={cursor} onSelectTurn={selectTurn} />
   );
   return (
     <Screen title="Analysis" isScrollable={false} headerAction={isLandscape && tabs}>
       <View style={styles.body(isLandscape)}>
-        <View style={styles.overview(isLandscape, isComparing)}>
-          <LapSelectors session={session} analysis={analysis} selection={selection} hasReference={tab !== 'debrief'} />
-          <CourseMapPanel
+        <View style={styles.overview(isLandscape, isComparing || tab === 'turns')}>
+          <LapSelectors
+            session={session}
+            analysis={analysis}
+            selection={selection}
+            options={options}
+            isDebrief={isDebrief}
+          />
+          <ComparisonMapPanel
             comparison={comparison}
-            debrief={tab === 'debrief' ? debrief : null}
+            mainTurns={isDebrief ? mainTurns : null}
             cursor={cursor}
             isCursorShown={isComparing}
           />
           {isLandscape && controls}
         </View>
         <View style={styles.panel(isLandscape)}>
-          {tab !== 'debrief' && <ReferenceNotice selection={selection} />}
-          {tab === 'debrief' && <DebriefList debrief={debrief} onOpenFinding={openFinding} />}
-          {tab === 'laps' && (
-            <SectorTable lapTable={analysis.lapTable} selectedLap={selected.lap} onSelectLap={selection.selectLap} />
+          <ReferenceNotice referenceLaps={referenceLaps} />
+          {isDebrief && debrief && (
+            <DebriefList
+              analysis={analysis}
+              debrief={debrief}
+              selection={selection}
+              previousSession={options.previousSession}
+              onOpenTurn={openTurn}
+            />
           )}
-          {tab === 'corners' && <CornerTable comparison={comparison} onOpenCorner={openCorner} />}
+          {tab === 'laps' && (
+            <SectorTable analysis={analysis} selectedLap={selected.lap} onSelectLap={selection.selectLap} />
+          )}
+          {tab === 'turns' && <TurnTable comparison={comparison} paceLaps={analysis.paceLaps} onOpenTurn={openTurn} />}
           {isComparing && <ComparisonCharts comparison={comparison} cursor={cursor} />}
+          {(isComparing || tab === 'turns') && comparison.isReferenceLeanOmitted && (
+            <AppText variant="label" style={styles.leanNote}>
+              The blue lap’s lean is left out: another logger measures a different angle.
+            </AppText>
+          )}
           {!isLandscape && controls}
         </View>
       </View>
@@ -93,13 +131,14 @@ export function AnalysisView({ session, analysis }: { session: Session; analysis
 
 const styles = StyleSheet.create(({ colors, space }) => ({
   body: (isLandscape: boolean) => ({ flex: 1, flexDirection: isLandscape ? 'row' : 'column' }),
-  overview: (isLandscape: boolean, isComparing: boolean) => ({ flex: isComparing && !isLandscape ? 0.48 : 0.64 }),
+  overview: (isLandscape: boolean, isCompact: boolean) => ({ flex: isLandscape ? 0.64 : isCompact ? 0.42 : 0.55 }),
   panel: (isLandscape: boolean) => ({
     flex: 1,
     borderColor: colors.rule,
     borderLeftWidth: isLandscape ? 1 : 0,
     borderTopWidth: isLandscape ? 0 : 1,
   }),
+  leanNote: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   tabs: (isLandscape: boolean) => ({
     width: isLandscape ? '58%' : '100%',
     padding: isLandscape ? 0 : space.xs,

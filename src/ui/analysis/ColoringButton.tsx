@@ -8,7 +8,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useUnits } from '../hooks/useUnits';
-import { formatInteger, formatSpeed } from './analysisText';
+import { formatDecimal, formatSpeed } from '../../core/analysis/analysisText';
 
 function getLegendTexts(
   { name, minValue, maxValue }: MapColoring,
@@ -20,7 +20,7 @@ function getLegendTexts(
     case 'speed':
       return ['Speed', formatSpeed(minValue, speedUnit), formatSpeed(maxValue, speedUnit)];
     case 'lean':
-      return ['Lean', `${formatInteger(minValue)}°`, `${formatInteger(maxValue)}°`];
+      return ['Lean', `${formatDecimal(minValue)}°`, `${formatDecimal(maxValue)}°`];
   }
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import { buildComparisonChart, type ComparisonLane, type LaneName } from '../../core/analysis/comparisonChart';
+import { buildComparisonChart, LANE_TEXTS, type ComparisonLane } from '../../core/analysis/comparisonChart';
 import type { ComparisonCursor } from '../../core/analysis/comparisonCursor';
 import type { LapComparison } from '../../core/analysis/lapComparison';
 import type { Size } from '../../core/graphics/displayList';
@@ -15,29 +15,16 @@ import {
 } from '../../core/graphics/distanceChart';
 import { getDeltaColor, type PaletteColor } from '../../core/graphics/palette';
 import { interpolateAtIndex } from '../../core/graphics/pointRange';
-import { formatDelta, formatDistance } from '../../core/telemetry/formatting';
+import { ABSENT_TEXT, formatDistance } from '../../core/telemetry/formatting';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
 import { AppText } from '../components/AppText';
 import { DisplayListView } from '../components/DisplayListView';
 import { useDragHandlers } from '../hooks/useDragHandlers';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useUnits } from '../hooks/useUnits';
-import { formatInteger } from './analysisText';
 
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const SCREEN_READER_STEP_COUNT = 40;
-
-function formatLeanWithSide(leanDeg: number): string {
-  return `${formatInteger(Math.abs(leanDeg))}°${[' L', '', ' R'][Math.sign(Math.round(leanDeg)) + 1]}`;
-}
-
-const LANE_TEXTS: Record<LaneName, { label: string; formatValue: (value: number) => string }> = {
-  speedKmh: { label: 'Speed', formatValue: formatInteger },
-  deltaS: { label: 'Delta', formatValue: (deltaS) => formatDelta(deltaS * 1000) },
-  leanDeg: { label: 'Lean', formatValue: formatLeanWithSide },
-  throttlePct: { label: 'Throttle', formatValue: (throttlePct) => `${formatInteger(throttlePct)} %` },
-  rpm: { label: 'RPM', formatValue: formatInteger },
-};
 
 function LaneReadout({ lane, cursorIndex }: { lane: ComparisonLane; cursorIndex: number }): ReactNode {
   const { speedUnit } = useUnits();
@@ -52,7 +39,7 @@ function LaneReadout({ lane, cursorIndex }: { lane: ComparisonLane; cursorIndex:
         allowFontScaling={false}
         style={styles.value}
       >
-        {Number.isNaN(value) ? formatInteger(value) : formatValue(value)}
+        {Number.isNaN(value) ? ABSENT_TEXT : formatValue(value)}
       </AppText>
     );
   }
@@ -83,7 +70,7 @@ export function ComparisonCharts({
   const dragHandlers = useDragHandlers(
     ({ x }) => plotSize && cursor.moveCursor(findChartIndex(chart.range, plotSize.width, x)),
   );
-  const distanceText = formatDistance(cursorIndex * comparison.layout.stepM, speedUnit);
+  const distanceText = formatDistance(cursorIndex * comparison.grid.stepM, speedUnit);
   const screenReaderStep = (chart.range.endIndex - chart.range.startIndex) / SCREEN_READER_STEP_COUNT;
   return (
     <View style={styles.charts}>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
 import type { ComparisonCursor } from '../../core/analysis/comparisonCursor';
-import type { Corner } from '../../core/analysis/corners';
+import type { Turn } from '../../core/analysis/trackGrid';
 import type { LapComparison } from '../../core/analysis/lapComparison';
 import { getDeltaColor } from '../../core/graphics/palette';
 import { formatDelta } from '../../core/telemetry/formatting';
@@ -16,20 +16,19 @@ interface ComparisonControlsProps {
   comparison: LapComparison;
   cursor: ComparisonCursor;
   /** Null is the whole lap. */
-  onSelectCorner: (corner: Corner | null) => void;
+  onSelectTurn: (turn: Turn | null) => void;
 }
 
-/** Playback, and steps from the whole lap through each corner. */
-export function ComparisonControls({ comparison, cursor, onSelectCorner }: ComparisonControlsProps): ReactNode {
-  const { layout, corner, range, deltaMs } = comparison;
+/** Playback, and steps from the whole lap through each turn. */
+export function ComparisonControls({ comparison, cursor, onSelectTurn }: ComparisonControlsProps): ReactNode {
+  const { grid, turn, range, deltaMs } = comparison;
   const isPlaying = useStore(cursor.store, (state) => state.isPlaying);
   useWhileVisible(useCallback(() => cursor.pausePlayback, [cursor]));
 
-  const cornerChoices = [null, ...layout.corners];
-  const stepCorner = (step: 1 | -1): void =>
-    onSelectCorner(cornerChoices.at(cornerChoices.indexOf(corner) + step) ?? null);
+  const turnChoices = [null, ...grid.turns];
+  const stepTurn = (step: 1 | -1): void => onSelectTurn(turnChoices.at(turnChoices.indexOf(turn) + step) ?? null);
   const zoomToCursor = (): void =>
-    onSelectCorner(layout.corners.find(({ segment }) => cursor.store.getState().index <= segment.endIndex) ?? null);
+    onSelectTurn(grid.turns.find(({ segment }) => cursor.store.getState().index <= segment.endIndex) ?? null);
   return (
     <View style={styles.controls}>
       {isPlaying ? (
@@ -38,10 +37,10 @@ export function ComparisonControls({ comparison, cursor, onSelectCorner }: Compa
         <Button variant="icon" icon="play-arrow" label="Play" onPress={cursor.startPlayback} />
       )}
       <View style={styles.stepper}>
-        <Button variant="icon" icon="chevron-left" label="Previous turn" onPress={() => stepCorner(-1)} />
+        <Button variant="icon" icon="chevron-left" label="Previous turn" onPress={() => stepTurn(-1)} />
         <View accessible role="status" aria-live="polite" style={styles.name}>
           <AppText variant="strong" allowFontScaling={false} numberOfLines={1}>
-            {corner === null ? 'Lap' : `Turn ${corner.number}`}
+            {turn === null ? 'Lap' : `Turn ${turn.number}`}
           </AppText>
           {deltaMs && (
             <AppText variant="strong" color={getDeltaColor(deltaMs[range.endIndex])} allowFontScaling={false}>
@@ -49,12 +48,12 @@ export function ComparisonControls({ comparison, cursor, onSelectCorner }: Compa
             </AppText>
           )}
         </View>
-        <Button variant="icon" icon="chevron-right" label="Next turn" onPress={() => stepCorner(1)} />
+        <Button variant="icon" icon="chevron-right" label="Next turn" onPress={() => stepTurn(1)} />
       </View>
-      {corner === null ? (
+      {turn === null ? (
         <Button variant="icon" icon="zoom-in" label="Zoom to the cursor’s turn" onPress={zoomToCursor} />
       ) : (
-        <Button variant="icon" icon="zoom-out" label="Show the whole lap" onPress={() => onSelectCorner(null)} />
+        <Button variant="icon" icon="zoom-out" label="Show the whole lap" onPress={() => onSelectTurn(null)} />
       )}
     </View>
   );

@@ -1,68 +1,78 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import type { Session } from '../../core/recording/session';
+import { formatSessionDate, hasDefaultName } from '../../core/season/sessionDays';
 import { findBestLap, type Lap } from '../../core/telemetry/lap';
+import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { Dialog } from '../components/Dialog';
-import { SegmentedControl } from '../components/SegmentedControl';
-import { useSessionQuery } from '../hooks/useSessionQuery';
+import { Section } from '../components/Section';
+import { OptionRow } from '../sessions/OptionRow';
+import { useSessionLaps } from '../sessions/useRouteSession';
 import { LapOptions } from './LapOptions';
-import { OtherSessions } from './OtherSessions';
-import type { LapSelection } from './useLapSelection';
-import type { SessionLap } from './usePersonalBest';
+import type { LapSelection, ReferenceChoice } from './useLapSelection';
+import type { ReferenceOptions } from './useReferenceOptions';
 
-const SOURCE_LABELS = { own: 'This session', other: 'Others' };
+const PAGE_SIZE = 10;
 
-function OtherSessionLaps({
-  session,
-  onSelect,
-}: {
-  session: Session;
-  onSelect: (choice: SessionLap) => void;
-}): ReactNode {
-  const laps = useSessionQuery(useCallback(({ sessions }) => sessions.listLaps(session.id), [session.id]));
-  return <LapOptions laps={laps} bestLap={findBestLap(laps)} onSelect={(lap) => onSelect({ session, lap })} />;
+function SessionLapOptions({ session, onSelect }: { session: Session; onSelect: (lap: Lap) => void }): ReactNode {
+  const laps = useSessionLaps(session.id);
+  return <LapOptions laps={laps} bestLap={findBestLap(laps)} onSelect={onSelect} />;
 }
 
-interface PickerProps {
+export interface PickerProps {
   session: Session;
   analysis: SessionAnalysis;
   selection: LapSelection;
+  options: ReferenceOptions;
+  /** The debrief can be of all laps; the other tabs show one. */
+  isDebrief: boolean;
   onClose: () => void;
 }
 
-export function LapPicker({ analysis, selection, onClose }: PickerProps): ReactNode {
-  function selectLap(lap: Lap): void {
+export function LapPicker({ analysis, selection, isDebrief, onClose }: PickerProps): ReactNode {
+  function selectLap(lap: Lap | null): void {
     selection.selectLap(lap);
     onClose();
   }
-  const laps = analysis.laps.map(({ lap }) => lap);
+  const checkedLap = (isDebrief ? selection.chosenLap : selection.selected)?.lap;
   return (
     <Dialog title="Choose a lap" onDismiss={onClose} buttons={<Button label="Cancel" onPress={onClose} />}>
-      <LapOptions
-        laps={laps}
-        bestLap={analysis.lapTable.bestLap}
-        checkedLap={selection.selected.lap}
-        onSelect={selectLap}
-      />
+      <View>
+        {isDebrief && (
+          <OptionRow title="All laps" isChecked={checkedLap === undefined} onPress={() => selectLap(null)} />
+        )}
+        <LapOptions
+          laps={analysis.laps.map(({ lap }) => lap)}
+          bestLap={analysis.bestLap}
+          checkedLap={checkedLap}
+          onSelect={selectLap}
+        />
+      </View>
     </Dialog>
   );
 }
 
-export function ReferencePicker({ session, analysis, selection, onClose }: PickerProps): ReactNode {
-  const ownLaps = analysis.laps.filter((analyzedLap) => analyzedLap !== selection.selected).map(({ lap }) => lap);
-  const [source, setSource] = useState<keyof typeof SOURCE_LABELS>(ownLaps.length > 0 ? 'own' : 'other');
+export function ReferencePicker({ session, selection, options, onClose }: PickerProps): ReactNode {
+  const { day, personalBest, friends, otherSessions } = options;
   const [openSession, setOpenSession] = useState<Session | null>(null);
-  function selectReference(choice: SessionLap): void {
+  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  function selectReference(choice: ReferenceChoice | null): void {
     selection.selectReference(choice);
     onClose();
   }
+  function getSessionName(other: Session): string {
+    if (other.id === session.id) return 'This session';
+    return other.riderName ?? (hasDefaultName(other) ? formatSessionDate(other, 'd MMM, HH:mm') : other.name);
+  }
   if (openSession !== null) {
+    const name = getSessionName(openSession);
     return (
       <Dialog
-        title={openSession.name}
+        title={name}
         onDismiss={() => setOpenSession(null)}
         buttons={
           <ButtonRow>
@@ -71,25 +81,54 @@ export function ReferencePicker({ session, analysis, selection, onClose }: Picke
           </ButtonRow>
         }
       >
-        <OtherSessionLaps session={openSession} onSelect={selectReference} />
+        <SessionLapOptions
+          session={openSession}
+          onSelect={({ index }) => selectReference({ name, sessionIds: [openSession.id], lapIndex: index })}
+        />
       </Dialog>
     );
   }
+  const isChosen = ({ sessionIds, lapIndex }: ReferenceChoice): boolean =>
+    selection.choice?.lapIndex === lapIndex && selection.choice.sessionIds.join() === sessionIds.join();
   return (
     <Dialog title="Compare against" onDismiss={onClose} buttons={<Button label="Cancel" onPress={onClose} />}>
-      {ownLaps.length > 0 && (
-        <SegmentedControl label="Session" isLabelHidden options={SOURCE_LABELS} value={source} onChange={setSource} />
-      )}
-      {source === 'own' ? (
-        <LapOptions
-          laps={ownLaps}
-          bestLap={analysis.lapTable.bestLap}
-          checkedLap={selection.referenceChoice?.lap}
-          onSelect={(lap) => selectReference({ session, lap })}
+      <View role="radiogroup" aria-label="Reference">
+        <OptionRow
+          title="This session"
+          caption="The best pass through each turn"
+          isChecked={selection.choice === null}
+          onPress={() => selectReference(null)}
         />
-      ) : (
-        <OtherSessions session={session} onOpenSession={setOpenSession} onSelect={selectReference} />
+        {[day, personalBest, ...friends].map(
+          (option, index) =>
+            option && (
+              <OptionRow
+                key={index}
+                {...option}
+                title={option.name}
+                isChecked={isChosen(option)}
+                onPress={() => selectReference(option)}
+              />
+            ),
+        )}
+      </View>
+      {friends.length === 0 && (
+        <AppText variant="caption">To compare with a friend, import their file on the Sessions screen.</AppText>
       )}
+      <Section title="One lap of">
+        <View>
+          {[session, ...otherSessions.slice(0, maxCount)].map((other) => (
+            <OptionRow
+              key={other.id}
+              title={getSessionName(other)}
+              caption={other.note || formatSessionDate(other)}
+              lapMs={other.bestLapMs}
+              onPress={() => setOpenSession(other)}
+            />
+          ))}
+        </View>
+        {otherSessions.length > maxCount && <Button label="Show more" onPress={() => setMaxCount(2 * maxCount)} />}
+      </Section>
     </Dialog>
   );
 }

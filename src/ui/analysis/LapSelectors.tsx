@@ -2,28 +2,22 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import type { PaletteColor } from '../../core/graphics/palette';
-import type { Session } from '../../core/recording/session';
 import { formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { LapPicker, ReferencePicker } from './LapPickers';
-import type { LapSelection } from './useLapSelection';
-import type { SessionLap } from './usePersonalBest';
+import { LapPicker, ReferencePicker, type PickerProps } from './LapPickers';
 
 interface SelectorProps {
-  label: string;
-  value: string;
+  texts: [label: string, value: string];
   color: PaletteColor;
-  /** Without it, the selector only shows its texts. */
-  onPress?: () => void;
+  onPress: () => void;
 }
 
-function Selector({ label, value, color, onPress }: SelectorProps): ReactNode {
+function Selector({ texts: [label, value], color, onPress }: SelectorProps): ReactNode {
   return (
-    <Touchable role={onPress && 'button'} disabled={!onPress} onPress={onPress} style={styles.selector}>
+    <Touchable onPress={onPress} style={styles.selector}>
       <AppText variant="label" numberOfLines={1}>
         {label}
       </AppText>
@@ -31,47 +25,46 @@ function Selector({ label, value, color, onPress }: SelectorProps): ReactNode {
         <AppText variant="strong" color={color} numberOfLines={1} style={styles.value}>
           {value}
         </AppText>
-        {onPress && <Icon name="arrow-drop-down" color={color} />}
+        <Icon name="arrow-drop-down" color={color} />
       </View>
     </Touchable>
   );
 }
 
-interface LapSelectorsProps {
-  session: Session;
-  analysis: SessionAnalysis;
-  selection: LapSelection;
-  /** False in the debrief, which compares each corner with a lap of its own. */
-  hasReference: boolean;
+type LapSelectorsProps = Omit<PickerProps, 'onClose'>;
+
+function getLapTexts({
+  analysis,
+  selection: { chosenLap, selected },
+  isDebrief,
+}: LapSelectorsProps): SelectorProps['texts'] {
+  if (isDebrief && chosenLap === null) return ['Debrief of', 'All laps'];
+  return [
+    `Lap ${selected.lap.index}${selected.lap === analysis.bestLap ? ' · Best' : ''}`,
+    formatLapDuration(selected.lap),
+  ];
 }
 
-export function LapSelectors({ session, analysis, selection, hasReference }: LapSelectorsProps): ReactNode {
+function getReferenceTexts({ selection: { choice, reference }, isDebrief }: LapSelectorsProps): SelectorProps['texts'] {
+  if (isDebrief && (choice === null || choice.lapIndex === null))
+    return ['Against the best turns of', choice?.name ?? 'This session'];
+  if (reference === null) return ['Against', choice?.name ?? 'Choose'];
+  return [
+    `Against lap ${reference.lap.index}${choice === null ? '' : ` · ${choice.name}`}`,
+    formatLapDuration(reference.lap),
+  ];
+}
+
+export function LapSelectors(props: LapSelectorsProps): ReactNode {
   const [openPicker, setOpenPicker] = useState<'lap' | 'reference' | null>(null);
-  const { selected, referenceChoice } = selection;
-  const pickerProps = { session, analysis, selection, onClose: () => setOpenPicker(null) };
-  const describeReference = ({ lap, session: { id, name } }: SessionLap): string =>
-    id === session.id ? `Against lap ${lap.index}` : `Lap ${lap.index} · ${name}`;
+  const closePicker = (): void => setOpenPicker(null);
   return (
     <View style={styles.row}>
-      <Selector
-        label={`Lap ${selected.lap.index}${selected.lap === analysis.lapTable.bestLap ? ' · Best' : ''}`}
-        value={formatLapDuration(selected.lap)}
-        color="text"
-        onPress={() => setOpenPicker('lap')}
-      />
+      <Selector texts={getLapTexts(props)} color="text" onPress={() => setOpenPicker('lap')} />
       <View style={styles.divider} />
-      {hasReference ? (
-        <Selector
-          label={referenceChoice ? describeReference(referenceChoice) : 'Against'}
-          value={referenceChoice ? formatLapDuration(referenceChoice.lap) : 'Choose'}
-          color="reference"
-          onPress={() => setOpenPicker('reference')}
-        />
-      ) : (
-        <Selector label="Against your" value="best turns" color="secondaryText" />
-      )}
-      {openPicker === 'lap' && <LapPicker {...pickerProps} />}
-      {openPicker === 'reference' && <ReferencePicker {...pickerProps} />}
+      <Selector texts={getReferenceTexts(props)} color="reference" onPress={() => setOpenPicker('reference')} />
+      {openPicker === 'lap' && <LapPicker {...props} onClose={closePicker} />}
+      {openPicker === 'reference' && <ReferencePicker {...props} onClose={closePicker} />}
     </View>
   );
 }

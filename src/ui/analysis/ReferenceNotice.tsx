@@ -6,20 +6,16 @@ import { AppText } from '../components/AppText';
 import { ProgressBar } from '../components/ProgressBar';
 import type { LapSelection } from './useLapSelection';
 
-/** Says why a lap from another session is not shown. */
-export function ReferenceNotice({
-  selection: { reference, referenceLogState },
-}: {
-  selection: LapSelection;
-}): ReactNode {
-  if (referenceLogState === null || reference !== null) return null;
+/** Says why the chosen reference is not shown. */
+export function ReferenceNotice({ referenceLaps }: Pick<LapSelection, 'referenceLaps'>): ReactNode {
+  if (referenceLaps === null || referenceLaps.value?.length) return null;
   return (
     <View style={styles.notice}>
-      {referenceLogState.status === 'loading' ? (
-        <ProgressBar label="Reading the other session" fraction={referenceLogState.fraction} />
+      {referenceLaps.status === 'loading' ? (
+        <ProgressBar label="Reading the other session" fraction={referenceLaps.fraction} />
       ) : (
         <AppText variant="caption" color="warning" role="alert">
-          {referenceLogState.status === 'failed'
+          {referenceLaps.status === 'failed'
             ? 'The other session’s file could not be read. Choose another lap.'
             : 'That is not a whole lap of this track, in this layout and direction. Choose another lap.'}
         </AppText>

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { LapRow, LapTable } from '../../core/analysis/lapTable';
+import { formatDecimal, formatSpeed } from '../../core/analysis/analysisText';
+import { computeSpreadMs, type LapRow } from '../../core/analysis/lapTable';
+import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
@@ -12,57 +14,50 @@ import { Badge } from '../components/Badge';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { useUnits } from '../hooks/useUnits';
 import { LapTimeStatistic } from '../sessions/LapTimeStatistic';
-import { formatInteger, formatSpeed } from './analysisText';
 import { CellText, TableCell, TableHeader, TableNote, TableRow } from './Table';
 
 const LIST_STYLE = { flex: 1 };
-const SECTOR_INDEXES = [0, 1, 2];
-const WEIGHTS = { index: 0.6, time: 1.35, sector: 1.05, peak: 0.8 };
+/** More sectors continue on the next line of their row. */
+const MAX_SECTOR_COLUMN_COUNT = 3;
+const WEIGHTS = { index: 0.6, time: 1.35, sectors: 3.15, peak: 0.8 };
 
-function LapStatistics({ lapTable: { bestLap, optimalLapMs, consistencyMs } }: { lapTable: LapTable }): ReactNode {
+function LapStatistics({ analysis: { bestLap, optimalLapMs, paceLaps } }: { analysis: SessionAnalysis }): ReactNode {
+  const spreadMs = computeSpreadMs(paceLaps.map(({ lap }) => lap.durationMs));
   return (
     <View style={styles.statistics}>
       <StatisticRow>
         <LapTimeStatistic label="Best lap" durationMs={bestLap?.durationMs ?? null} color="best" />
         <LapTimeStatistic label="Optimal lap" durationMs={optimalLapMs} />
-        <Statistic
-          label="Consistency"
-          value={consistencyMs === null ? ABSENT_TEXT : `±${(consistencyMs / 1000).toFixed(2)} s`}
-        />
+        <Statistic label="Consistency" value={spreadMs === null ? ABSENT_TEXT : `±${(spreadMs / 1000).toFixed(2)} s`} />
       </StatisticRow>
     </View>
   );
 }
 
-/** A lap that cannot be the best says why, in place of its sectors. */
-function SectorCells({
-  row: { lap, isWhole, sectorTimesMs },
-  lapTable,
-}: {
-  row: LapRow;
-  lapTable: LapTable;
-}): ReactNode {
-  if (lap.kind !== 'timed' || (!isWhole && sectorTimesMs === null)) {
+/** A lap that cannot be the best says why, instead of its sectors. */
+function SectorCells({ row: { lap, sectorTimesMs }, bestTimesMs }: { row: LapRow; bestTimesMs: number[] }): ReactNode {
+  if (lap.kind !== 'timed' || sectorTimesMs === null) {
     return (
-      <TableCell weight={SECTOR_INDEXES.length * WEIGHTS.sector}>
+      <TableCell weight={WEIGHTS.sectors}>
         <Badge text={LAP_KIND_LABELS[lap.kind] || 'Not a whole lap'} color="secondaryText" />
       </TableCell>
     );
   }
-  return SECTOR_INDEXES.map((sectorIndex) => {
-    const sectorMs = sectorTimesMs?.[sectorIndex] ?? null;
-    return (
-      <TableCell key={sectorIndex} weight={WEIGHTS.sector}>
-        <CellText color={sectorMs === lapTable.bestSectorTimesMs?.[sectorIndex] ? 'best' : 'secondaryText'}>
-          {sectorMs === null ? ABSENT_TEXT : (sectorMs / 1000).toFixed(2)}
-        </CellText>
-      </TableCell>
-    );
-  });
+  return (
+    <View style={styles.sectors}>
+      {sectorTimesMs.map((sectorMs, sectorIndex) => (
+        <View key={sectorIndex} style={styles.sector(Math.min(MAX_SECTOR_COLUMN_COUNT, sectorTimesMs.length))}>
+          <CellText color={sectorMs === bestTimesMs[sectorIndex] ? 'best' : 'secondaryText'}>
+            {formatDecimal(sectorMs / 1000, 2)}
+          </CellText>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 interface SectorTableProps {
-  lapTable: LapTable;
+  analysis: SessionAnalysis;
   selectedLap: Lap;
   onSelectLap: (lap: Lap) => void;
 }
@@ -70,27 +65,32 @@ interface SectorTableProps {
 function SectorRow({
   row,
   hasLean,
-  lapTable,
+  analysis,
   selectedLap,
   onSelectLap,
 }: SectorTableProps & { row: LapRow; hasLean: boolean }): ReactNode {
   const { speedUnit } = useUnits();
   const { lap } = row;
   return (
-    <TableRow role="radio" aria-checked={lap === selectedLap} disabled={!row.isWhole} onPress={() => onSelectLap(lap)}>
+    <TableRow
+      role="radio"
+      aria-checked={lap === selectedLap}
+      disabled={row.sectorTimesMs === null}
+      onPress={() => onSelectLap(lap)}
+    >
       <TableCell weight={WEIGHTS.index}>
         <CellText color="secondaryText">{lap.index}</CellText>
       </TableCell>
       <TableCell weight={WEIGHTS.time}>
-        <CellText color={lap === lapTable.bestLap ? 'best' : 'text'}>{formatLapDuration(lap)}</CellText>
+        <CellText color={lap === analysis.bestLap ? 'best' : 'text'}>{formatLapDuration(lap)}</CellText>
       </TableCell>
-      <SectorCells row={row} lapTable={lapTable} />
+      <SectorCells row={row} bestTimesMs={analysis.bestSectorTimesMs} />
       <TableCell weight={WEIGHTS.peak}>
         <CellText>{formatSpeed(row.topSpeedKmh, speedUnit)}</CellText>
       </TableCell>
       {hasLean && (
         <TableCell weight={WEIGHTS.peak}>
-          <CellText>{formatInteger(row.peakLeanDeg)}</CellText>
+          <CellText>{formatDecimal(row.peakLeanDeg)}</CellText>
         </TableCell>
       )}
     </TableRow>
@@ -98,36 +98,38 @@ function SectorRow({
 }
 
 export function SectorTable(props: SectorTableProps): ReactNode {
-  const { lapTable } = props;
+  const { analysis } = props;
   const { speedUnit } = useUnits();
-  const hasLean = lapTable.rows.some(({ peakLeanDeg }) => peakLeanDeg !== null);
+  const hasLean = analysis.rows.some(({ peakLeanDeg }) => peakLeanDeg !== null);
+  const sectorNumbers = analysis.bestSectorTimesMs.map((_, index) => index + 1);
+  const firstNumbers = sectorNumbers.slice(0, MAX_SECTOR_COLUMN_COUNT);
   const columns = [
     { title: 'Lap', weight: WEIGHTS.index },
     { title: 'Time', weight: WEIGHTS.time },
-    ...SECTOR_INDEXES.map((sectorIndex) => ({
+    ...firstNumbers.map((firstNumber) => ({
       title: 'Sector',
-      subtitle: String(sectorIndex + 1),
-      weight: WEIGHTS.sector,
+      subtitle: sectorNumbers.filter((number) => (number - firstNumber) % MAX_SECTOR_COLUMN_COUNT === 0).join(' / '),
+      weight: WEIGHTS.sectors / firstNumbers.length,
     })),
     { title: 'Top', subtitle: SPEED_UNIT_LABELS[speedUnit], weight: WEIGHTS.peak },
     ...(hasLean ? [{ title: 'Lean', subtitle: 'deg', weight: WEIGHTS.peak }] : []),
   ];
   return (
     <>
-      <LapStatistics lapTable={lapTable} />
+      <LapStatistics analysis={analysis} />
       <TableHeader columns={columns} />
       <LegendList
-        data={lapTable.rows}
+        data={analysis.rows}
         extraData={props}
-        keyExtractor={({ lap }) => String(lap.index)}
+        keyExtractor={({ lap }) => String(lap.startMs)}
         renderItem={({ item }) => <SectorRow {...props} row={item} hasLean={hasLean} />}
         estimatedItemSize={48}
         recycleItems
         style={LIST_STYLE}
         ListFooterComponent={
           <TableNote>
-            Purple is the best. The optimal lap is the sum of the best sectors. Consistency is the standard deviation of
-            the laps within 7 % of the best.
+            Purple is the best. The optimal lap is your best lap without the losses that its debrief lists. Consistency
+            is the standard deviation of the laps within 7 % of the best.
           </TableNote>
         }
       />
@@ -142,4 +144,6 @@ const styles = StyleSheet.create(({ colors, space }) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  sectors: { flex: WEIGHTS.sectors, flexDirection: 'row', flexWrap: 'wrap' },
+  sector: (columnCount: number) => ({ width: `${Math.floor(100 / columnCount)}%`, alignItems: 'flex-end' }),
 }));

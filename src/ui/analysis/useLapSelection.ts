@@ -1,51 +1,69 @@
 import { useMemo, useState } from 'react';
 
-import { analyzeLap, sortByRank, type AnalyzedLap, type SessionAnalysis } from '../../core/analysis/sessionAnalysis';
-import type { Session } from '../../core/recording/session';
+import type { AnalyzedLap, Finding } from '../../core/analysis/findings';
+import { sortByRank, type SessionAnalysis } from '../../core/analysis/sessionAnalysis';
+import type { ReportProgress } from '../../core/runtime/computation';
 import type { Lap } from '../../core/telemetry/lap';
-import { useLoadedSession, type SessionLoadState } from '../sessions/useLoadedSession';
-import { usePersonalBest, type SessionLap } from './usePersonalBest';
+import { useServices } from '../servicesContext';
+import { useLoadedValue, type LoadState } from '../sessions/useLoadedValue';
 
-export interface LapSelection {
-  selected: AnalyzedLap;
-  /** The lap to compare with. Null when there is no other lap to offer. */
-  referenceChoice: SessionLap | null;
-  /** Null until the chosen lap is read, and when it is not a lap of this track. */
-  reference: AnalyzedLap | null;
-  /** Null unless the chosen lap is from another session. */
-  referenceLogState: SessionLoadState | null;
-  selectLap: (lap: Lap) => void;
-  selectReference: (choice: SessionLap) => void;
+/** The laps that a session is measured against. */
+export interface ReferenceChoice {
+  name: string;
+  sessionIds: readonly string[];
+  /** Null selects every `timed` lap of the sessions, of which each turn uses the fastest pass. */
+  lapIndex: number | null;
 }
 
-/** Starts with the best lap, against the next best or, for a session's only lap, against the personal best. */
-export function useLapSelection(session: Session, analysis: SessionAnalysis): LapSelection {
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const [choice, selectReference] = useState<SessionLap | null>(null);
-  const personalBest = usePersonalBest(session);
+export interface LapSelection {
+  /** The lap that the rider chose. Null for all laps. */
+  chosenLap: AnalyzedLap | null;
+  /** The white lap: that of the open finding, else the chosen one, else the best. */
+  selected: AnalyzedLap;
+  /** Null for the session's own best passes. */
+  choice: ReferenceChoice | null;
+  /** Null without a choice. */
+  referenceLaps: LoadState<AnalyzedLap[]> | null;
+  /** The blue lap: that of the open finding, else the fastest reference lap that is not the white one. */
+  reference: AnalyzedLap | null;
+  selectLap: (lap: Lap | null) => void;
+  selectReference: (choice: ReferenceChoice | null) => void;
+  openFinding: (finding: Pick<Finding, 'lap' | 'referenceLap'> | null) => void;
+}
 
-  const rankedLaps = useMemo(() => sortByRank(analysis.laps), [analysis]);
-  const selected = rankedLaps.find(({ lap }) => lap.index === selectedIndex) ?? rankedLaps[0];
-  const otherLaps = rankedLaps.filter((analyzedLap) => analyzedLap !== selected);
-  const ownReference = otherLaps.find(({ lap }) => lap.index === choice?.lap.index) ?? otherLaps.at(0) ?? null;
+export function useLapSelection(analysis: SessionAnalysis, initialChoice: ReferenceChoice | null): LapSelection {
+  const { sessionAnalyzer } = useServices();
+  const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const [choice, setChoice] = useState(initialChoice);
+  const [openedFinding, openFinding] = useState<Parameters<LapSelection['openFinding']>[0]>(null);
+  const loadLaps = useMemo(() => {
+    if (choice === null) return null;
+    return (onProgress: ReportProgress) =>
+      sessionAnalyzer.loadLaps(analysis.grid, choice.sessionIds, choice.lapIndex, onProgress);
+  }, [analysis, choice, sessionAnalyzer]);
+  const referenceLaps = useLoadedValue(loadLaps);
 
-  const effectiveChoice = choice ?? (ownReference === null ? personalBest : null);
-  const externalChoice = effectiveChoice?.session.id === session.id ? null : effectiveChoice;
-  const logState = useLoadedSession(externalChoice?.session.id ?? null);
-  const externalReference = useMemo(
-    () =>
-      externalChoice && logState.status === 'loaded'
-        ? analyzeLap(analysis.layout, logState.log, externalChoice.lap)
-        : null,
-    [analysis, externalChoice, logState],
-  );
-
+  const finding = openedFinding && analysis.laps.includes(openedFinding.lap) ? openedFinding : null;
+  const chosenLap = analysis.laps.find(({ lap }) => lap.index === chosenIndex) ?? null;
+  const selected = finding?.lap ?? chosenLap ?? sortByRank(analysis.laps)[0];
+  const candidates = choice === null ? analysis.laps : (referenceLaps.value ?? []);
+  const isOtherLap = ({ lap }: AnalyzedLap): boolean =>
+    lap.startMs !== selected.lap.startMs || lap.durationMs !== selected.lap.durationMs;
   return {
+    chosenLap,
     selected,
-    referenceChoice: externalChoice ?? (ownReference && { session, lap: ownReference.lap }),
-    reference: externalChoice === null ? ownReference : externalReference,
-    referenceLogState: externalChoice && logState,
-    selectLap: ({ index }) => setSelectedIndex(index),
-    selectReference,
+    choice,
+    referenceLaps: choice && referenceLaps,
+    reference: finding?.referenceLap ?? sortByRank(candidates).find(isOtherLap) ?? null,
+    selectLap(lap) {
+      openFinding(null);
+      setChosenIndex(lap?.index ?? null);
+    },
+    selectReference(newChoice) {
+      if (finding !== null) setChosenIndex(finding.lap.lap.index);
+      openFinding(null);
+      setChoice(newChoice);
+    },
+    openFinding,
   };
 }

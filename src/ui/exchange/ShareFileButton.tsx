@@ -10,7 +10,6 @@ export function ShareFileButton({ session }: SessionViewProps): ReactNode {
   return (
     <>
       <Button
-        variant="filled"
         icon="share"
         label="Share file"
         isDisabled={session.damage === 'unreadable' || progressFraction !== null}

@@ -4,11 +4,13 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native-unistyles';
 import { z } from 'zod';
 
-import { sessionNoteSchema } from '../../core/analysis/sessionHistory';
 import type { Session } from '../../core/recording/session';
 import { FormDialog } from '../components/FormDialog';
 import { TextField } from '../components/TextField';
 import { useServices } from '../servicesContext';
+
+const MAX_NOTE_LENGTH = 2000;
+const sessionNoteSchema = z.string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
 
 export function NoteDialog({ session, onClose }: { session: Session; onClose: () => void }): ReactNode {
   const { sessionLibrary } = useServices();

@@ -4,35 +4,39 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
+import { Section } from '../components/Section';
 import { ShareFileButton } from '../exchange/ShareFileButton';
+import { ResultImageButton } from './ResultImageButton';
 import type { SessionViewProps } from './sessionView';
 
 export function SessionActions(props: SessionViewProps): ReactNode {
-  const { session, onOpenDialog } = props;
+  const { session, analysis } = props;
   return (
-    <View style={styles.grid}>
-      <View style={styles.cell}>
-        <ShareFileButton {...props} />
-      </View>
+    <View style={styles.actions}>
       <Button
+        variant="filled"
         icon="insights"
         label="Analysis"
         onPress={() => router.navigate(`/sessions/${session.id}/analysis`)}
-        style={styles.cell}
       />
-      <Button icon="edit" label="Rename" onPress={() => onOpenDialog('rename')} style={styles.cell} />
-      <Button icon="delete-outline" label="Delete" onPress={() => onOpenDialog('delete')} style={styles.cell} />
+      <ButtonRow>
+        <ShareFileButton {...props} />
+        {analysis?.bestLap && <ResultImageButton session={session} analysis={analysis} bestLap={analysis.bestLap} />}
+      </ButtonRow>
     </View>
   );
 }
 
-const styles = StyleSheet.create(({ space }) => ({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    rowGap: space.sm,
-  },
-  cell: { width: '48.8%' },
-}));
+export function ManagementSection({ onOpenDialog }: SessionViewProps): ReactNode {
+  return (
+    <Section title="This session">
+      <ButtonRow>
+        <Button icon="edit" label="Rename" onPress={() => onOpenDialog('rename')} />
+        <Button icon="delete-outline" label="Delete" onPress={() => onOpenDialog('delete')} />
+      </ButtonRow>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create(({ space }) => ({ actions: { gap: space.sm } }));

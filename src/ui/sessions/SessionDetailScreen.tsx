@@ -1,10 +1,11 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { findBestLap } from '../../core/telemetry/lap';
-import { TrackHistorySection } from '../analysis/TrackHistorySection';
+import { FirstFinding } from '../analysis/DebriefList';
+import { useSessionAnalysis } from '../analysis/useSessionAnalysis';
 import { AppText } from '../components/AppText';
 import { EmptyState } from '../components/EmptyState';
 import { Screen, ScreenContent } from '../components/Screen';
@@ -12,38 +13,38 @@ import { Section } from '../components/Section';
 import { ExportSection } from '../exchange/ExportSection';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useIsRecording } from '../hooks/useIsRecording';
-import { useSessionQuery } from '../hooks/useSessionQuery';
 import { RawLogSection } from '../lean/RawLogSection';
 import { TrackSection } from '../timing/TrackSection';
 import { ChannelList } from './ChannelList';
 import { DamageNotice } from './DamageNotice';
 import { LapTableRow } from './LapTableRow';
 import { NoteSection } from './NoteSection';
-import { SessionActions } from './SessionActions';
+import { ManagementSection, SessionActions } from './SessionActions';
 import { SessionDialogs } from './SessionDialogs';
 import { MissingSession, UnloadedSession } from './SessionStates';
 import { SessionSummary } from './SessionSummary';
 import type { SessionDialog, SessionViewProps } from './sessionView';
 import { TrackOutline } from './TrackOutline';
-import { useRouteSession } from './useRouteSession';
+import { useRouteSession, useSessionLaps, useSessionTitle } from './useRouteSession';
 import { useLoadedSession, type SessionLoadState } from './useLoadedSession';
 
 const LIST_STYLE = { flex: 1 };
 
+/** The result and the first finding come first, because the share sheet covers the lower half after STOP. */
 function Overview({ view, logState }: { view: SessionViewProps; logState: SessionLoadState }): ReactNode {
   const isLandscape = useIsLandscape();
+  const { session, analysis } = view;
   return (
     <View style={styles.overview(isLandscape)}>
-      <View style={[styles.column(isLandscape), styles.map]}>
-        {logState.status === 'loaded' ? (
-          <TrackOutline log={logState.log} laps={view.laps} />
-        ) : (
-          <UnloadedSession state={logState} />
-        )}
+      <View style={styles.column(isLandscape)}>
+        <SessionSummary session={session}>
+          {logState.status === 'loaded' && <TrackOutline {...logState} />}
+        </SessionSummary>
       </View>
       <View style={styles.column(isLandscape)}>
-        <SessionSummary session={view.session} />
-        <DamageNotice session={view.session} />
+        {logState.status !== 'loaded' && <UnloadedSession state={logState} />}
+        <DamageNotice session={session} />
+        {analysis !== null && <FirstFinding sessionId={session.id} analysis={analysis} />}
         <SessionActions {...view} />
       </View>
     </View>
@@ -51,10 +52,11 @@ function Overview({ view, logState }: { view: SessionViewProps; logState: Sessio
 }
 
 function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'session' | 'onOpenDialog'>): ReactNode {
-  const laps = useSessionQuery(useCallback(({ sessions }) => sessions.listLaps(session.id), [session.id]));
+  const laps = useSessionLaps(session.id);
   const logState = useLoadedSession(session.id);
   const { log = null, timing = null } = logState.status === 'loaded' ? logState : {};
-  const view = { session, laps, log, timing, onOpenDialog };
+  const { value: analysis = null } = useSessionAnalysis(session.id, logState);
+  const view = { session, laps, log, timing, analysis, onOpenDialog };
   const bestLap = findBestLap(laps);
   return (
     <LegendList
@@ -79,12 +81,12 @@ function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'sessio
       }
       ListFooterComponent={
         <ScreenContent>
-          {view.log !== null && <ChannelList log={view.log} />}
-          <TrackSection {...view} />
-          <TrackHistorySection session={session} />
           <NoteSection {...view} />
+          <TrackSection {...view} />
+          {view.log !== null && <ChannelList log={view.log} />}
           <ExportSection {...view} />
           <RawLogSection {...view} />
+          <ManagementSection {...view} />
         </ScreenContent>
       }
     />
@@ -93,10 +95,11 @@ function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'sessio
 
 export function SessionDetailScreen(): ReactNode {
   const session = useRouteSession();
+  const title = useSessionTitle(session);
   const isBeingRecorded = useIsRecording(session?.id ?? '');
   const [openDialog, setOpenDialog] = useState<SessionDialog | null>(null);
   return (
-    <Screen title={session?.name ?? 'Session'} isScrollable={false}>
+    <Screen title={title} isScrollable={false}>
       {session === null && <MissingSession />}
       {isBeingRecorded && (
         <EmptyState icon="fiber-manual-record" text="Still recording. Press STOP on the Console to see this session." />
@@ -109,8 +112,7 @@ export function SessionDetailScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create(({ space }, { screen }) => ({
+const styles = StyleSheet.create(({ space }) => ({
   overview: (isLandscape: boolean) => ({ flexDirection: isLandscape ? 'row' : 'column', gap: space.lg }),
   column: (isLandscape: boolean) => ({ flexGrow: 1, flexBasis: isLandscape ? 0 : 'auto', gap: space.md }),
-  map: { minHeight: Math.max(200, screen.height * 0.32), justifyContent: 'center' },
 }));

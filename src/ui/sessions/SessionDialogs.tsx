@@ -12,6 +12,7 @@ import { LapDialog } from '../timing/LapDialog';
 import { useTrack } from '../timing/useTrack';
 import { NoteDialog } from './NoteDialog';
 import type { SessionDialog } from './sessionView';
+import { useSessionTitle } from './useRouteSession';
 
 interface SessionDialogsProps {
   session: Session;
@@ -23,6 +24,7 @@ interface SessionDialogsProps {
 export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsProps): ReactNode {
   const { sessionLibrary, trackEditor } = useServices();
   const track = useTrack(session.trackId);
+  const title = useSessionTitle(session);
   const runAction = useRunAction();
 
   async function deleteSession(): Promise<void> {
@@ -35,7 +37,7 @@ export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsP
       return (
         <NameDialog
           title="Rename session"
-          initialName={session.name}
+          initialName={title}
           nameSchema={sessionNameSchema}
           onSave={(name) => sessionLibrary.editSession(session.id, { name })}
           onClose={onClose}
@@ -45,7 +47,7 @@ export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsP
       return (
         <ConfirmDialog
           title="Delete this session?"
-          text={`“${session.name}” and its file will be removed from this phone. This cannot be undone.`}
+          text={`“${title}” and its file will be removed from this phone. This cannot be undone.`}
           confirmLabel="Delete"
           onConfirm={deleteSession}
           onClose={onClose}

@@ -15,7 +15,7 @@ export function MissingSession(): ReactNode {
   );
 }
 
-/** Takes the place of content that needs the session's file. */
+/** The placeholder for content that needs the session's file. */
 export function UnloadedSession({ state }: { state: Exclude<SessionLoadState, { status: 'loaded' }> }): ReactNode {
   if (state.status === 'failed')
     return <EmptyState icon="error-outline" text="This session’s file could not be read. Go back and open it again." />;

@@ -1,55 +1,135 @@
+import { router } from 'expo-router';
 import prettyBytes from 'pretty-bytes';
-
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { formatCount } from '../../core/analysis/analysisText';
 import type { Session } from '../../core/recording/session';
-import { formatDuration } from '../../core/telemetry/formatting';
+import { formatSessionDate } from '../../core/season/sessionDays';
+import { ABSENT_TEXT, formatDelta, formatDuration, formatLapTime } from '../../core/telemetry/formatting';
+import { findBestLap, findMedianLap } from '../../core/telemetry/lap';
+import { computeDisplayedGapMs, formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
+import { Icon } from '../components/Icon';
 import { Statistic, StatisticRow } from '../components/Statistic';
+import { Touchable } from '../components/Touchable';
 import { useIsRecording } from '../hooks/useIsRecording';
-import { useTrack } from '../timing/useTrack';
+import { useSessionQuery } from '../hooks/useSessionQuery';
 import { LapTimeStatistic } from './LapTimeStatistic';
-import { formatSessionDate } from './sessionText';
+import { useSessionLaps } from './useRouteSession';
 
-/** Date, track, state, duration, lap count, best lap and file size, from the database alone. */
-export function SessionSummary({ session }: { session: Session }): ReactNode {
+function formatFileSize({ fileSizeBytes }: Session): string {
+  return prettyBytes(fileSizeBytes, { maximumFractionDigits: fileSizeBytes < 1e6 ? 0 : 1 });
+}
+
+/** Time of day, duration, lap count and file size. */
+export function describeSession(session: Session): string {
+  const { endedAt, durationMs, lapCount } = session;
+  const durationText =
+    durationMs < 60_000 ? `${Math.round(durationMs / 1000)} s` : `${Math.round(durationMs / 60_000)} min`;
+  const totals = endedAt === null ? [] : [durationText, formatCount(lapCount, 'lap'), formatFileSize(session)];
+  return [formatSessionDate(session, 'HH:mm'), ...totals].join(' · ');
+}
+
+export function SessionBadges({ session }: { session: Session }): ReactNode {
   const isBeingRecorded = useIsRecording(session.id);
-  const track = useTrack(session.trackId);
+  const { state, origin, riderName, damage } = session;
+  if (state === 'finished' && origin === 'recorded' && riderName === null) return null;
+  return (
+    <View style={styles.badges}>
+      {isBeingRecorded && <Badge text="Recording" color="recording" />}
+      {state === 'recording' && !isBeingRecorded && <Badge text="Saving" color="secondaryText" />}
+      {state === 'failed' && <Badge text={damage === null ? 'Interrupted' : 'Damaged'} color="warning" />}
+      {riderName !== null && <Badge text={riderName} color="reference" />}
+      {origin === 'imported' && <Badge text="Imported" color="secondaryText" />}
+    </View>
+  );
+}
+
+/** From the lap's row, which has the uncertainty that the time is marked with. */
+export function BestLapText({ session, fontSize }: { session: Session; fontSize: number }): ReactNode {
+  const bestLap = findBestLap(useSessionLaps(session.id));
+  return (
+    <AppText
+      variant="value"
+      color={bestLap ? 'best' : 'secondaryText'}
+      maxFontSizeMultiplier={1.2}
+      style={{ fontSize }}
+    >
+      {bestLap ? formatLapDuration(bestLap) : ABSENT_TEXT}
+    </AppText>
+  );
+}
+
+/** Opens the track's history. */
+function PersonalBestLink({ session }: { session: Session }): ReactNode {
+  const { trackId, vehicleId, bestLapMs, riderName, timingMethod } = session;
+  const best = useSessionQuery(
+    useCallback(
+      ({ sessions, vehicles }) =>
+        trackId === null ? null : sessions.findPersonalBest(trackId, vehicleId ?? vehicles.getActiveVehicle().id),
+      [trackId, vehicleId],
+    ),
+  );
+  if (best === null) return null;
+  const gapText =
+    bestLapMs !== null && riderName === null && timingMethod !== 'pressed'
+      ? `${formatDelta(computeDisplayedGapMs(bestLapMs, best.durationMs))} to personal best`
+      : `Personal best ${formatLapTime(best.durationMs)}`;
+  return (
+    <Touchable
+      role="link"
+      onPress={() => router.navigate(`/tracks/${trackId}?vehicleId=${vehicleId ?? ''}`)}
+      style={styles.link}
+    >
+      <AppText
+        variant="strong"
+        color={best.sessionId === session.id ? 'best' : 'secondaryText'}
+        style={styles.linkText}
+      >
+        {best.sessionId === session.id ? 'Personal best' : gapText}
+      </AppText>
+      <Icon name="chevron-right" color="secondaryText" />
+    </Touchable>
+  );
+}
+
+/** A session's result, from the index alone. `children` fill the space beside the best lap. */
+export function SessionSummary({ session, children }: { session: Session; children: ReactNode }): ReactNode {
+  const medianLap = findMedianLap(useSessionLaps(session.id).filter(({ kind }) => kind === 'timed'));
   return (
     <View style={styles.summary}>
-      <View style={styles.dateRow}>
-        <AppText variant="caption" numberOfLines={1} style={styles.date}>
-          {formatSessionDate(session)}
-          {track && ` · ${track.name}`}
-        </AppText>
-        {isBeingRecorded && <Badge text="Recording" color="recording" />}
-        {session.state === 'recording' && !isBeingRecorded && <Badge text="Saving" color="secondaryText" />}
-        {session.state === 'failed' && (
-          <Badge text={session.damage === null ? 'Interrupted' : 'Damaged'} color="warning" />
-        )}
-        {session.origin === 'imported' && <Badge text="Imported" color="secondaryText" />}
+      <AppText variant="caption">{formatSessionDate(session)}</AppText>
+      <SessionBadges session={session} />
+      <View style={styles.result}>
+        <View style={styles.best}>
+          <View accessible role="group" aria-label="Best lap">
+            <AppText variant="label">Best lap</AppText>
+            <BestLapText session={session} fontSize={52} />
+          </View>
+          <PersonalBestLink session={session} />
+        </View>
+        {children}
       </View>
       {session.endedAt !== null && (
         <StatisticRow>
-          <Statistic label="Duration" minWidth={60} value={formatDuration(session.durationMs)} />
           <Statistic label="Laps" value={String(session.lapCount)} />
-          <LapTimeStatistic label="Best lap" minWidth={82} durationMs={session.bestLapMs} color="best" />
-          <Statistic
-            label="File size"
-            minWidth={74}
-            value={prettyBytes(session.fileSizeBytes, { maximumFractionDigits: session.fileSizeBytes < 1e6 ? 0 : 1 })}
-          />
+          <LapTimeStatistic label="Typical lap" durationMs={medianLap?.durationMs ?? null} />
+          <Statistic label="Duration" value={formatDuration(session.durationMs)} />
+          <Statistic label="File size" value={formatFileSize(session)} />
         </StatisticRow>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create(({ space }) => ({
-  summary: { gap: space.sm },
-  dateRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  date: { flexShrink: 1 },
+const styles = StyleSheet.create(({ space, minTouchSize }) => ({
+  summary: { gap: space.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  result: { flexDirection: 'row', minHeight: 150 },
+  best: { flexShrink: 1, justifyContent: 'center' },
+  link: { flexDirection: 'row', alignItems: 'center', minHeight: minTouchSize },
+  linkText: { flexShrink: 1, fontSize: 17 },
 }));

@@ -1,32 +1,51 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { findStartLine } from '../../core/analysis/startLine';
+import { PLAIN_STROKE, START_LINE } from '../../core/analysis/comparisonMap';
 import { trimToTrack } from '../../core/exchange/trackTrim';
-import { getInsetRect, type Size } from '../../core/graphics/displayList';
-import { buildGateMarker } from '../../core/graphics/gateMarker';
+import { buildCourseMap } from '../../core/graphics/courseMap';
+import { findBestRotationDeg, projectCourse } from '../../core/graphics/courseProjection';
+import { getInsetRect, type DisplayList, type Size } from '../../core/graphics/displayList';
+import { fitMap } from '../../core/graphics/fitMap';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackOutline, fitMapProjection } from '../../core/graphics/trackMap';
-import type { Lap } from '../../core/telemetry/lap';
-import type { EstimatedLog } from '../../core/telemetry/trajectory';
+import type { LoadedSession } from '../../core/sessions/sessionIndexer';
+import { buildLapPath } from '../../core/timing/paths/lapPath';
+import type { Track } from '../../core/timing/tracks/track';
+import { buildTrackGeometry } from '../../core/timing/tracks/trackGeometry';
+import { AppText } from '../components/AppText';
 import { DisplayListView } from '../components/DisplayListView';
-import { EmptyState } from '../components/EmptyState';
 
-const MARKER_RADIUS = 20;
+const MARGIN = 3;
 
-/** Leaves out a trip to or from the track, which would shrink the track to a dot. */
-export function TrackOutline({ log, laps }: { log: EstimatedLog; laps: readonly Lap[] }): ReactNode {
-  const { fixes } = useMemo(() => trimToTrack(log, [])?.log ?? log, [log]);
+type OutlineProps = Pick<LoadedSession, 'log' | 'track' | 'timing'>;
+
+/** The best lap, in the track's one orientation. Without one, the whole ride but a trip to or from the track. */
+function buildSessionOutline({ log, track, timing }: OutlineProps, size: Size): DisplayList {
+  const path = timing.bestLap && buildLapPath(log.trajectory, timing.bestLap);
+  if (track === null || path === null) {
+    const { trajectory } = trimToTrack(log, track ? [track] : [])?.log ?? log;
+    return buildTrackOutline(trajectory, fitMapProjection(trajectory, getInsetRect(size, 4 * MARGIN)), PLAIN_STROKE);
+  }
+  const range = { startIndex: 0, endIndex: path.eastM.length - 1 };
+  const projected = projectCourse(path, range, size, findBestRotationDeg(buildTrackGeometry(track).path), {
+    x: 10,
+    y: 10,
+  });
+  return buildCourseMap(projected, { getStroke: () => PLAIN_STROKE, labels: [], crossLines: [START_LINE] });
+}
+
+export function TrackOutline({ log, track, timing }: OutlineProps): ReactNode {
   const buildOutline = useCallback(
-    (size: Size) => {
-      const projection = fitMapProjection(fixes, getInsetRect(size, MARKER_RADIUS));
-      const outline = buildTrackOutline(fixes, projection, { color: PALETTE.secondaryText, strokeWidth: 2.5 });
-      const startLine = findStartLine(log.fixes, laps);
-      return startLine === null ? outline : [...outline, ...buildGateMarker(startLine, projection, MARKER_RADIUS)];
-    },
-    [fixes, log, laps],
+    (size: Size) => buildSessionOutline({ log, track, timing }, size),
+    [log, track, timing],
   );
-  if (fixes.timeMs.length === 0) return <EmptyState icon="gps-off" text="No GPS positions in this session." />;
+  if (log.trajectory.timeMs.length === 0)
+    return (
+      <AppText variant="caption" style={styles.note}>
+        No GPS positions in this session.
+      </AppText>
+    );
   return (
     <DisplayListView
       accessible
@@ -38,4 +57,24 @@ export function TrackOutline({ log, laps }: { log: EstimatedLog; laps: readonly 
   );
 }
 
-const styles = StyleSheet.create({ outline: { flex: 1 } });
+export function TrackThumbnail({ track }: { track: Track }): ReactNode {
+  const buildOutline = useCallback(
+    (size: Size): DisplayList => {
+      const { path } = buildTrackGeometry(track);
+      const { getX, getY } = fitMap(path, getInsetRect(size, MARGIN), findBestRotationDeg(path));
+      const points = Array.from(path.eastM, (eastM, index) => [
+        getX(eastM, path.northM[index]),
+        getY(eastM, path.northM[index]),
+      ]).flat();
+      return [{ kind: 'polyline', points, color: PALETTE.text, strokeWidth: 2 }];
+    },
+    [track],
+  );
+  return <DisplayListView aria-hidden buildStaticLayer={buildOutline} style={styles.thumbnail} />;
+}
+
+const styles = StyleSheet.create({
+  outline: { flex: 1, minWidth: 100 },
+  note: { flex: 1, alignSelf: 'center', textAlign: 'right' },
+  thumbnail: { width: 64, height: 46 },
+});

@@ -1,3 +1,4 @@
+import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import type { Session } from '../../core/recording/session';
 import type { Lap } from '../../core/telemetry/lap';
 import type { EstimatedLog } from '../../core/telemetry/trajectory';
@@ -12,5 +13,7 @@ export interface SessionViewProps {
   /** Null while the file is being read, and when it cannot be read. */
   log: EstimatedLog | null;
   timing: SessionLaps | null;
+  /** Null until it is computed, and for a session without a lap of a track. */
+  analysis: SessionAnalysis | null;
   onOpenDialog: (dialog: SessionDialog) => void;
 }

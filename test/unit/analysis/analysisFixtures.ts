@@ -1,50 +1,74 @@
 import { generateRideWithLosses } from '../../../dev/ride/knownLosses';
-import { analyzeSession } from '../../../src/core/analysis/sessionAnalysis';
-import { timeLaps } from '../../../src/core/timing/gates/timeLaps';
+import { analyzeLaps, analyzeSession } from '../../../src/core/analysis/sessionAnalysis';
+import { runToCompletion } from '../../../src/core/runtime/computation';
+import { NO_LAP_EDITS } from '../../../src/core/telemetry/lapEdits';
+import { deriveLaps } from '../../../src/core/timing/deriveLaps';
+import { findOrDetectTrack } from '../../../src/core/timing/tracks/findOrDetectTrack';
 
-const IMMEDIATE_CLOCK = { yieldToEventLoop: async () => {} };
+const SLOW_TURNS = new Map([
+  [1, 0.86],
+  [4, 0.93],
+  [6, 0.9],
+]);
 
 /** Three laps. The second is slow in turns 2, 5 and 7. */
-export const RIDE = generateRideWithLosses(
-  new Map([
-    [1, 0.86],
-    [4, 0.93],
-    [6, 0.9],
-  ]),
-  101,
-);
+export const RIDE = generateRideWithLosses([new Map(), SLOW_TURNS, new Map()], 101);
 
-function selectRows(ride, intervalMs) {
-  return (column, factor = 1) =>
+export function timeLog(log, gate, finishGate = null) {
+  return runToCompletion(deriveLaps({ ...log, laps: [] }, { gate, finishGate }, NO_LAP_EDITS)).laps;
+}
+
+export function detectTrack(log, gate, finishGate = null) {
+  return runToCompletion(findOrDetectTrack({ ...log, laps: [] }, [], { gate, finishGate })).draft;
+}
+
+/** The estimated log of a generated ride, with its laps and its `track`, without running the recorder or the estimator. */
+export function buildLog({ ride, gate } = RIDE, intervalMs = 200) {
+  const getColumn = (name, factor = 1) =>
     Float64Array.from(
       { length: ride.t_ms.at(-1) / intervalMs },
-      (_, index) => factor * ride[column][(index * intervalMs) / ride.t_ms[1]],
+      (_, index) => factor * ride[name][(index * intervalMs) / ride.t_ms[1]],
     );
-}
-
-/** The log of a generated ride, without running the recorder. */
-export function buildLog({ ride, gate } = RIDE, fixIntervalMs = 1000) {
-  const [getFixColumn, getSampleColumn] = [selectRows(ride, fixIntervalMs), selectRows(ride, 100)];
+  const timeMs = getColumn('t_ms');
   const fixes = {
-    timeMs: getFixColumn('t_ms'),
-    latitudeDeg: getFixColumn('latitude_deg'),
-    longitudeDeg: getFixColumn('longitude_deg'),
-    speedKmh: getFixColumn('speed_mps', 3.6),
-    headingDeg: getFixColumn('heading_deg'),
-    altitudeM: getFixColumn('altitude_m'),
-    accuracyM: getFixColumn('t_ms', NaN),
+    timeMs,
+    latitudeDeg: getColumn('latitude_deg'),
+    longitudeDeg: getColumn('longitude_deg'),
+    speedKmh: getColumn('speed_mps', 3.6),
+    headingDeg: getColumn('heading_deg'),
+    altitudeM: getColumn('altitude_m'),
+    accuracyM: getColumn('t_ms', NaN),
   };
   const channels = {
-    leanDeg: getSampleColumn('reference_lean_deg'),
-    rpm: getSampleColumn('rpm'),
-    throttlePct: getSampleColumn('throttle_pct'),
+    leanDeg: getColumn('reference_lean_deg'),
+    longitudinalG: getColumn('accel_y_mps2', 1 / 9.81),
+    rpm: getColumn('rpm'),
+    throttlePct: getColumn('throttle_pct'),
   };
-  return { timeMs: getSampleColumn('t_ms'), channels, fixes, laps: timeLaps(fixes, { gate }).laps };
+  const trajectory = { ...fixes, positionSigmaM: timeMs.map(() => 1.5), speedSigmaKmh: timeMs.map(() => 0.5) };
+  const log = {
+    format: 'srt',
+    durationMs: timeMs.at(-1),
+    timeMs,
+    channels,
+    fixes,
+    trajectory,
+    flashTimesMs: [],
+    gate: null,
+  };
+  return { ...log, laps: timeLog(log, gate), track: detectTrack(log, gate) };
 }
 
-export function mapFixColumns(log, mapColumn) {
-  const entries = Object.entries(log.fixes).map(([name, column]) => [name, mapColumn(column, name)]);
-  return { ...log, fixes: Object.fromEntries(entries) };
+export function mapTrajectory(log, mapColumn) {
+  const entries = Object.entries(log.trajectory).map(([name, column]) => [name, mapColumn(column, name)]);
+  return { ...log, trajectory: Object.fromEntries(entries) };
+}
+
+/** Adds `getChange(timeMs)` to one column of the trajectory. */
+export function offsetColumn(log, columnName, getChange) {
+  return mapTrajectory(log, (column, name) =>
+    name === columnName ? column.map((value, index) => value + getChange(log.trajectory.timeMs[index])) : column,
+  );
 }
 
 export function buildManualLaps(pressTimesMs) {
@@ -58,5 +82,9 @@ export function buildManualLaps(pressTimesMs) {
 }
 
 export function analyzeLog(log, laps = log.laps) {
-  return analyzeSession(log, laps, { clock: IMMEDIATE_CLOCK });
+  return runToCompletion(analyzeSession(log, log.track, laps));
+}
+
+export function analyzeLap(grid, log, lap) {
+  return runToCompletion(analyzeLaps(grid, log, [lap]))[0] ?? null;
 }

@@ -1,103 +1,142 @@
 import { expect, test } from 'vitest';
 
-import { applyPhoneModel, PHONE_MODELS, scaleLags } from '../../../dev/ride/phoneModel';
-import { buildDebrief } from '../../../src/core/analysis/debrief';
-import { compareLaps } from '../../../src/core/analysis/lapComparison';
-import { describeDifferences, formatTotalLoss } from '../../../src/ui/analysis/debriefText';
-import { analyzeLog, buildLog, buildManualLaps, mapFixColumns, RIDE } from './analysisFixtures';
+import { generateRideWithLosses } from '../../../dev/ride/knownLosses';
+import { buildDebrief, listChangesSince } from '../../../src/core/analysis/debrief';
+import {
+  describeFinding,
+  describeHabit,
+  describeHabitChange,
+  describeLapLosses,
+  describeStrength,
+} from '../../../src/core/analysis/debriefText';
+import { listDifferences } from '../../../src/core/analysis/differences';
+import { sumLossesMs } from '../../../src/core/analysis/findings';
+import { listTurnLosses } from '../../../src/core/analysis/lapComparison';
+import {
+  analyzeLap,
+  analyzeLog,
+  buildLog,
+  buildManualLaps,
+  mapTrajectory,
+  offsetColumn,
+  RIDE,
+  timeLog,
+} from './analysisFixtures';
 
-async function debriefLap(log, lapIndex = 2, laps = log.laps) {
-  const analysis = await analyzeLog(log, laps);
-  return buildDebrief(
-    analysis,
-    analysis.laps.find(({ lap }) => lap.index === lapIndex),
-  );
+const METERS_PER_DEG = { latitudeDeg: 111_200, longitudeDeg: 75_700 };
+const log = buildLog();
+const analysis = analyzeLog(log);
+
+/** Turn 3 loses 0.36 s on three of five laps, and turn 6 loses 0.88 s on one. */
+const HABIT_PACES = [[[2, 0.9]], [[2, 0.9]], [[2, 0.9]], [[5, 0.82]], []];
+const habitLog = buildLog(
+  generateRideWithLosses(
+    HABIT_PACES.map((entries) => new Map(entries)),
+    7,
+  ),
+);
+const habitAnalysis = analyzeLog(habitLog);
+
+function listFindings(lapLog, laps = lapLog.laps) {
+  return [...buildDebrief(analyzeLog(lapLog, laps)).findingsByLap.values()];
 }
 
-function expectKnownLosses({ findings }) {
-  const expectedLosses = [...RIDE.lossesMs].sort((first, second) => second[1] - first[1]);
-  expect(findings.map(({ corner }) => corner.number)).toEqual(expectedLosses.map(([cornerIndex]) => cornerIndex + 1));
-  findings.forEach(({ lossMs }, index) => expect(Math.abs(lossMs - expectedLosses[index][1])).toBeLessThan(100));
+function expectKnownLosses([firstLap, slowLap, thirdLap]) {
+  const expectedLosses = [...RIDE.lossesMs[1]].sort((first, second) => second[1] - first[1]);
+  expect(slowLap.map(({ turn }) => turn.order)).toEqual(expectedLosses.map(([turnIndex]) => turnIndex));
+  slowLap.forEach(({ lossMs }, index) => expect(Math.abs(lossMs - expectedLosses[index][1])).toBeLessThan(100));
+  expect(firstLap.length + thirdLap.length).toBe(0);
 }
 
-function getAmounts({ differences }) {
-  return Object.fromEntries(differences.map(({ measure, amount }) => [measure, amount]));
-}
-
-test.each([80, 1000])('names the three slow corners within 0.1 s, with a fix every %i ms', async (fixIntervalMs) => {
-  const debrief = await debriefLap(buildLog(RIDE, fixIntervalMs));
-  expectKnownLosses(debrief);
+test.each([80, 1000])('names the three slow turns within 0.1 s and no other, with a row every %i ms', (intervalMs) => {
+  const findings = listFindings(buildLog(RIDE, intervalMs));
+  expectKnownLosses(findings);
   // Turn 2 has a radius of 55 m and is ridden at 42°, which is 79 km/h. 14 % of that is 11 km/h.
-  const { minSpeedKmh } = getAmounts(debrief.findings.find(({ corner }) => corner.number === 2));
-  expect(Math.abs(minSpeedKmh + 11)).toBeLessThan(2);
-});
-
-test('early and late LAP presses do not change the losses', async () => {
-  const pressErrorsMs = [600, -500, 800, -300];
-  const laps = buildManualLaps(RIDE.crossingTimesMs.map((timeMs, index) => timeMs + pressErrorsMs[index]));
-  expectKnownLosses(await debriefLap(buildLog(), 2, laps));
-});
-
-test('positions alone give the same losses', async () => {
-  const log = mapFixColumns(buildLog(), (column, name) => (name === 'speedKmh' ? column.map(() => NaN) : column));
-  const debrief = await debriefLap({ ...log, channels: {} });
-  expectKnownLosses(debrief);
-  expect(debrief.findings.filter((finding) => 'throttlePickupM' in getAmounts(finding))).toEqual([]);
-});
-
-test('a lap that differs only by GPS noise has no findings', async () => {
-  expect(await debriefLap(buildLog(), 1)).toEqual({ findings: [], hasOtherLaps: true, unmeasuredCorners: [] });
-  expect((await debriefLap(buildLog(), 3)).findings).toEqual([]);
-});
-
-test.each([1, 2, 3])('a phone’s position drift hides no loss and invents none, with seed %i', async (seed) => {
-  const log = buildLog({ ...RIDE, ride: applyPhoneModel(RIDE.ride, scaleLags(PHONE_MODELS.good, 0), seed) });
-  expect((await debriefLap(log)).findings.map(({ corner }) => corner.number).sort()).toEqual([2, 5, 7]);
-  expect((await debriefLap(log, 1)).findings.map(({ corner }) => corner.number)).toEqual([]);
-});
-
-test('a loss within the reported GPS accuracy is omitted', async () => {
-  const log = buildLog();
-  log.fixes.accuracyM.fill(45);
-  expect((await debriefLap(log)).findings).toEqual([]);
-});
-
-test('lean is never stated, although the slow lap has less', async () => {
-  const analysis = await analyzeLog(buildLog());
-  const { selected, reference } = compareLaps(analysis.layout, analysis.laps[1], analysis.laps[0]);
-  expect(reference.peakLeansDeg.filter((leanDeg) => Math.abs(leanDeg - 42) > 1)).toEqual([]);
-  expect(reference.peakLeansDeg[1] - selected.peakLeansDeg[1]).toBeGreaterThan(5);
-  const texts = buildDebrief(analysis, analysis.laps[1]).findings.map(({ differences }) =>
-    describeDifferences(differences, 'kmh'),
-  );
-  expect(texts.join()).toMatch(/slower at the apex/);
+  const texts = findings[1].map((finding) => describeFinding(finding, 'kmh'));
+  expect(texts[0]).toMatch(/were 1[012] km\/h slower at the apex/);
   expect(texts.join()).not.toMatch(/lean|°/i);
 });
 
-test('an excluded lap is never the best through a corner', async () => {
-  const log = buildLog();
+test('early and late LAP presses do not change the losses', () => {
+  const pressErrorsMs = [600, -500, 800, -300];
+  expectKnownLosses(
+    listFindings(log, buildManualLaps(RIDE.crossingTimesMs.map((timeMs, index) => timeMs + pressErrorsMs[index]))),
+  );
+});
+
+test.each(['latitudeDeg', 'longitudeDeg'])('a lap that is shifted 5 m in %s has the same time in each turn', (name) => {
+  const shiftedLog = offsetColumn(log, name, () => 5 / METERS_PER_DEG[name]);
+  const shiftedLap = analyzeLap(analysis.grid, shiftedLog, timeLog(shiftedLog, RIDE.gate)[0]);
+  for (const { lossMs } of listTurnLosses(shiftedLap, analysis.laps[0])) expect(Math.abs(lossMs)).toBeLessThan(25);
+});
+
+test('a loss within the trajectory’s uncertainty is omitted', () => {
+  expect(listFindings(offsetColumn(log, 'positionSigmaM', () => 25)).flat()).toHaveLength(0);
+});
+
+test('an excluded lap is never the reference', () => {
   const laps = log.laps.map((lap) => (lap.index === 2 ? lap : { ...lap, kind: 'excluded' }));
-  expect(await debriefLap(log, 2, laps)).toMatchObject({ findings: [], hasOtherLaps: false });
+  expect(listFindings(log, laps).flat()).toHaveLength(0);
 });
 
-test('a corner in a GPS gap is left out, and the others keep their losses', async () => {
-  const log = buildLog();
-  const { layout, laps } = await analyzeLog(log);
-  const apexMs = laps[1].lap.startMs + laps[1].elapsedMs[layout.corners[4].apexIndex];
-  const isOutsideGap = (_, index) => Math.abs(log.fixes.timeMs[index] - apexMs) > 2000;
-  const debrief = await debriefLap(mapFixColumns(log, (column) => column.filter(isOutsideGap)));
-  expect(debrief.unmeasuredCorners.map(({ number }) => number)).toEqual([5]);
-  expect(debrief.findings.map(({ corner }) => corner.number)).toEqual([2, 7]);
+test('a turn in a GPS gap is omitted, and the others keep their losses', () => {
+  const apexMs = analysis.laps[1].passes[4].measures.timesMs.apex;
+  const isOutsideGap = (_, index) => Math.abs(log.trajectory.timeMs[index] - apexMs) > 2000;
+  const [, findings] = listFindings(mapTrajectory(log, (column) => column.filter(isOutsideGap)));
+  expect(findings.map(({ turn }) => turn.number)).toEqual([2, 7]);
 });
 
-test('differences are worded in riding order and in the rider’s units', () => {
+test('a harder deceleration on the straight is not compared with the turn’s braking point', () => {
+  const [{ lap, passes }] = analysis.laps;
+  const liftMs = passes[0].measures.timesMs.apex - 11_000;
+  const liftLog = offsetColumn(log, 'speedKmh', (timeMs) => -50 * Math.max(0, 1 - Math.abs(timeMs - liftMs) / 1000));
+  const { measures } = analyzeLap(analysis.grid, liftLog, lap).passes[0];
+  expect(passes[0].measures.braking.onset.distanceM - measures.braking.onset.distanceM).toBeGreaterThan(200);
+  expect(listDifferences(measures, passes[0].measures).map(({ measure }) => measure)).not.toContain('brakingPointM');
+});
+
+test('a loss that recurs is a habit, and a larger single loss is not', () => {
+  const { habits, strengths } = buildDebrief(habitAnalysis);
+  expect(habits.map(({ turn }) => turn.number)).toEqual([3]);
+  expect(describeHabit(habits[0], 'kmh')).toMatch(
+    /^You were about [67] km\/h slower at the apex on 3 of 5 laps, 0\.[34] s each\.$/,
+  );
+  expect(strengths[0].turn.number).toBe(3);
+  expect(describeStrength(strengths[0])).toMatch(/^Your last 2 laps averaged 0\.[34] s faster/);
+});
+
+test('the optimal lap is the best lap without its findings', () => {
+  const ownAnalysis = analyzeLog(habitLog, habitLog.laps.slice(2, 4));
+  const [findings] = buildDebrief(ownAnalysis).findingsByLap.values();
+  expect(ownAnalysis.bestLap.durationMs - ownAnalysis.optimalLapMs).toBe(sumLossesMs(findings));
+  expect(describeLapLosses(findings)).toMatch(/^0\.[34] s to find in 1 turn$/);
+  expect(analysis.optimalLapMs).toBe(analysis.bestLap.durationMs);
+});
+
+test('against another session’s lap, the debrief has both the losses and the gains', () => {
+  const { habits, strengths } = buildDebrief(habitAnalysis, [analyzeLap(habitAnalysis.grid, log, log.laps[1])]);
+  expect(habits.map(({ turn }) => turn.number)).toEqual([3]);
+  expect(strengths[0].turn.number).toBe(2);
+  expect(describeStrength(strengths[0])).toMatch(/^You were \d\.\d s faster on all 5 laps\.$/);
+});
+
+test('an earlier session’s habit is measured again against the same reference pass', () => {
+  const earlierLaps = habitLog.laps.map((lap) => analyzeLap(analysis.grid, habitLog, lap));
+  expect(listChangesSince(analysis, earlierLaps).map((change) => describeHabitChange(change, 'kmh'))).toEqual([
+    expect.stringMatching(
+      /on 3 of 5 laps last time, and on none of 3 laps now\. On average, the turn takes 0\.2 s less\.$/,
+    ),
+  ]);
+});
+
+test('differences are in riding order and in the rider’s units', () => {
   const differences = [
-    { measure: 'minSpeedKmh', amount: -6.2 },
-    { measure: 'brakingPointM', amount: 18.3 },
+    { measure: 'apexSpeedKmh', amount: -6.2 },
+    { measure: 'brakingPointM', amount: -18.3 },
   ];
-  expect(describeDifferences(differences, 'kmh')).toBe('You braked 18 m earlier and were 6 km/h slower at the apex.');
-  expect(describeDifferences([...differences, { measure: 'throttlePickupM', amount: 20 }], 'mph')).toBe(
+  expect(describeFinding({ differences }, 'kmh')).toBe('You braked 18 m earlier and were 6 km/h slower at the apex.');
+  expect(describeFinding({ differences: [...differences, { measure: 'throttlePickupM', amount: 20 }] }, 'mph')).toBe(
     'You braked 60 ft earlier, were 4 mph slower at the apex and opened the throttle 66 ft later.',
   );
-  expect(formatTotalLoss([{ lossMs: 140 }, { lossMs: 140 }])).toBe('0.2 s');
+  expect(describeLapLosses([{ lossMs: 140 }, { lossMs: 140 }])).toBe('0.2 s to find in 2 turns');
 });

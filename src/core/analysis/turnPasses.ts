@@ -1,0 +1,155 @@
+import {
+  findExtent,
+  findFractionalIndex,
+  interpolateAtIndex,
+  sliceRange,
+  type PointRange,
+} from '../graphics/pointRange';
+import { KMH_PER_MPS } from '../telemetry/units';
+import { createPickupFinder, findBrakingEvent, findDriveStart } from './controlPoints';
+import { computeMean, getSampleTimeMs, type LapSamples } from './lapSamples';
+import { getLoopDistanceM, type LapTrace } from './lapTrace';
+import type { SegmentedGrid, Turn } from './trackGrid';
+
+const MIN_STRAIGHT_M = 80;
+/** The error along the track that remains after drift removal: a floor, and a fraction of the position's uncertainty. */
+const ALIGNMENT_SIGMA = { minM: 0.5, fraction: 0.4 } as const;
+/** A speed error persists for about this long. */
+const SPEED_CORRELATION_S = 2;
+/** Bounds the time per meter at a standing start. */
+const MIN_BOUNDARY_SPEED_KMH = 30;
+
+/** A point of a turn, in meters after the apex, and the range in which it lies for nearby thresholds. */
+export interface ControlPoint {
+  distanceM: number;
+  minDistanceM: number;
+  maxDistanceM: number;
+}
+
+/** Null is a value that the pass lacks, such as the braking of a flat-out bend. Lean is in `leanMeasures.ts`. */
+export interface PassMeasures {
+  /** At the start of the segment. */
+  approachSpeedKmh: number;
+  braking: { onset: ControlPoint; releaseM: number; releaseMs: number; peakG: number } | null;
+  /** At the start of the arc. */
+  entrySpeedKmh: number;
+  /** In the arc. */
+  minSpeedKmh: number;
+  apexSpeedKmh: number;
+  /** From the brake release to the start of the drive. */
+  coastingMs: number | null;
+  driveStart: ControlPoint | null;
+  /** Distance after the apex; negative before it. */
+  throttlePickupM: number | null;
+  /** At the end of the arc. */
+  exitSpeedKmh: number;
+  /** At the end of the segment, when a straight leads there. */
+  straightSpeedKmh: number | null;
+  /** The length of the ridden line through the segment. */
+  lineLengthM: number;
+  /** The recording times at the start, the apex and the end of the arc. */
+  timesMs: Record<'entry' | 'apex' | 'exit', number>;
+  /** One standard deviation of the pass's duration, of a distance along the track, and of a speed. */
+  sigma: Record<'durationMs' | 'distanceM' | 'speedKmh', number>;
+}
+
+/** One lap through one turn. */
+export interface TurnPass {
+  /** Through the turn's segment. A lap's passes add up to its duration. */
+  durationMs: number;
+  /** Null when the segment has a GPS gap or leaves the track. `durationMs` is then an estimate. */
+  measures: PassMeasures | null;
+}
+
+function roundOutward({ startIndex, endIndex }: PointRange): PointRange {
+  return { startIndex: Math.floor(startIndex), endIndex: Math.ceil(endIndex) };
+}
+
+/** `range` has fractional indexes. */
+function interpolateEnds(column: Float64Array, { startIndex, endIndex }: PointRange): [start: number, end: number] {
+  return [interpolateAtIndex(column, startIndex), interpolateAtIndex(column, endIndex)];
+}
+
+/** A duration is wrong by the time that it takes to cover the errors of the segment's two ends and of its length. */
+function estimateSigmas(samples: LapSamples, segment: PointRange): PassMeasures['sigma'] {
+  const [positionSigmaM, speedKmh] = [samples.positionSigmaM, samples.speedSigmaKmh].map((column) =>
+    computeMean(sliceRange(column, roundOutward(segment))),
+  );
+  const distanceM = Math.hypot(ALIGNMENT_SIGMA.minM, ALIGNMENT_SIGMA.fraction * positionSigmaM);
+  const durationS = ((segment.endIndex - segment.startIndex) * samples.intervalMs) / 1000;
+  const lengthSigmaM = (speedKmh / KMH_PER_MPS) * Math.sqrt(SPEED_CORRELATION_S * durationS);
+  const msPerM = interpolateEnds(samples.speedKmh, segment).map(
+    (endSpeedKmh) => (1000 * KMH_PER_MPS) / Math.max(MIN_BOUNDARY_SPEED_KMH, endSpeedKmh),
+  );
+  return { durationMs: Math.hypot(...msPerM) * Math.hypot(distanceM, lengthSigmaM / Math.SQRT2), distanceM, speedKmh };
+}
+
+/** Parallel to the grid's turns. */
+export function measureTurnPasses(grid: SegmentedGrid, trace: LapTrace): TurnPass[] {
+  const { samples, elapsedMs } = trace;
+  const { turns, stepM, stepCount, isLoop } = grid;
+  const findPickup = createPickupFinder(trace);
+
+  function measurePass({ apexIndex, arc, segment, order }: Turn): PassMeasures | null {
+    const apexM = getLoopDistanceM(grid, trace.loopStartM, apexIndex);
+    const findSample = (pointIndex: number): number =>
+      findFractionalIndex(samples.distanceM, apexM + (pointIndex - apexIndex) * stepM);
+    const [segmentSamples, arcSamples] = [segment, arc].map(({ startIndex, endIndex }) => ({
+      startIndex: findSample(startIndex),
+      endIndex: findSample(endIndex),
+    }));
+    if (sliceRange(samples.speedKmh, roundOutward(segmentSamples)).includes(NaN)) return null;
+    const getAfterApexM = (sampleIndex: number): number => interpolateAtIndex(samples.distanceM, sampleIndex) - apexM;
+    const buildControlPoint = (sampleIndex: number, { startIndex, endIndex }: PointRange): ControlPoint => ({
+      distanceM: getAfterApexM(sampleIndex),
+      minDistanceM: getAfterApexM(startIndex),
+      maxDistanceM: getAfterApexM(endIndex),
+    });
+
+    const apexSample = findSample(apexIndex);
+    const previousApexIndex =
+      turns[order - 1]?.apexIndex ?? (isLoop ? turns[turns.length - 1].apexIndex - stepCount : 0);
+    const braking = findBrakingEvent(
+      samples,
+      roundOutward({ startIndex: findSample(previousApexIndex), endIndex: apexSample }),
+    );
+    const driveRange = roundOutward({ ...segmentSamples, startIndex: braking?.onsetIndex ?? arcSamples.startIndex });
+    const drive = findDriveStart(samples, driveRange);
+    const pickupIndex = findPickup(driveRange);
+    const [approachSpeedKmh, endSpeedKmh] = interpolateEnds(samples.speedKmh, segmentSamples);
+    const [entrySpeedKmh, exitSpeedKmh] = interpolateEnds(samples.speedKmh, arcSamples);
+    const [startOdometerM, endOdometerM] = interpolateEnds(samples.odometerM, segmentSamples);
+    const { minValue } = findExtent([
+      samples.speedKmh.subarray(Math.ceil(arcSamples.startIndex), arcSamples.endIndex + 1),
+    ]);
+    return {
+      approachSpeedKmh,
+      braking: braking && {
+        onset: buildControlPoint(braking.onsetIndex, braking.onsetRange),
+        releaseM: getAfterApexM(braking.releaseIndex),
+        releaseMs: getSampleTimeMs(samples, braking.releaseIndex),
+        peakG: braking.peakG,
+      },
+      entrySpeedKmh,
+      minSpeedKmh: Math.min(entrySpeedKmh, minValue, exitSpeedKmh),
+      apexSpeedKmh: interpolateAtIndex(samples.speedKmh, apexSample),
+      coastingMs: braking && drive && (drive.index - braking.releaseIndex) * samples.intervalMs,
+      driveStart: drive && buildControlPoint(drive.index, drive.range),
+      throttlePickupM: pickupIndex === null ? null : getAfterApexM(pickupIndex),
+      exitSpeedKmh,
+      straightSpeedKmh: (segment.endIndex - arc.endIndex) * stepM >= MIN_STRAIGHT_M ? endSpeedKmh : null,
+      lineLengthM: endOdometerM - startOdometerM,
+      timesMs: {
+        entry: getSampleTimeMs(samples, arcSamples.startIndex),
+        apex: getSampleTimeMs(samples, apexSample),
+        exit: getSampleTimeMs(samples, arcSamples.endIndex),
+      },
+      sigma: estimateSigmas(samples, segmentSamples),
+    };
+  }
+
+  return turns.map((turn) => ({
+    durationMs: elapsedMs[turn.segment.endIndex] - elapsedMs[turn.segment.startIndex],
+    measures: measurePass(turn),
+  }));
+}

@@ -1,0 +1,150 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+
+import type { Size } from '../../core/graphics/displayList';
+import { buildScatterPlot } from '../../core/graphics/scatterPlot';
+import { formatSessionDate } from '../../core/season/sessionDays';
+import { buildHistoryPlot, listHistoryDays, type HistoryDay } from '../../core/season/trackHistory';
+import { formatLapTime } from '../../core/telemetry/formatting';
+import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
+import { Button } from '../components/Button';
+import { DisplayListView } from '../components/DisplayListView';
+import { EmptyState } from '../components/EmptyState';
+import { ListRow } from '../components/ListRow';
+import { RowLabel } from '../components/RowLabel';
+import { Screen, ScreenContent } from '../components/Screen';
+import { Section } from '../components/Section';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { Statistic, StatisticRow } from '../components/Statistic';
+import { useSessionQuery } from '../hooks/useSessionQuery';
+import { useServices } from '../servicesContext';
+import { useTrack } from '../timing/useTrack';
+import { LapTimeStatistic } from './LapTimeStatistic';
+
+const LIST_STYLE = { flex: 1 };
+
+function HistoryChart({ days, bestLapMs }: { days: HistoryDay[]; bestLapMs: number }): ReactNode {
+  const buildChart = useCallback((size: Size) => buildScatterPlot(buildHistoryPlot(days), size), [days]);
+  return (
+    <View style={styles.overview}>
+      <StatisticRow>
+        <LapTimeStatistic label="Personal best" durationMs={bestLapMs} color="best" />
+        <LapTimeStatistic label="Typical, last day" durationMs={days[0].typicalLapMs} />
+        <Statistic label="Days" value={String(days.length)} />
+      </StatisticRow>
+      <DisplayListView
+        accessible
+        role="img"
+        aria-label="Best and typical lap of each day"
+        buildStaticLayer={buildChart}
+        style={styles.chart}
+      />
+      <AppText variant="label">
+        <AppText variant="label" color="best">
+          Best lap
+        </AppText>{' '}
+        and{' '}
+        <AppText variant="label" color="text">
+          typical lap
+        </AppText>{' '}
+        of each day. Only your own laps, timed by GPS, count.
+      </AppText>
+    </View>
+  );
+}
+
+function DaySection({ day: { sessions, typicalLapMs }, bestLapMs }: { day: HistoryDay; bestLapMs: number }): ReactNode {
+  return (
+    <ScreenContent>
+      <Section title={formatSessionDate(sessions[0], 'EEE d MMM yyyy')} note={`Typical ${formatLapTime(typicalLapMs)}`}>
+        <View>
+          {sessions.map((session) => (
+            <ListRow key={session.id} role="link" onPress={() => router.push(`/sessions/${session.id}`)}>
+              <RowLabel
+                variant="body"
+                title={formatSessionDate(session, 'HH:mm')}
+                caption={session.note}
+                maxLineCount={3}
+              />
+              {session.bestLapMs === bestLapMs && <Badge text="Best" color="best" />}
+              <AppText variant="strong" color={session.bestLapMs === bestLapMs ? 'best' : 'text'}>
+                {formatLapTime(session.bestLapMs)}
+              </AppText>
+            </ListRow>
+          ))}
+        </View>
+      </Section>
+    </ScreenContent>
+  );
+}
+
+export function TrackHistoryScreen(): ReactNode {
+  const { id: trackId, vehicleId: initialVehicleId } = useLocalSearchParams<{ id: string; vehicleId?: string }>();
+  const track = useTrack(trackId);
+  const { vehicles, activeVehicleId } = useStore(useServices().vehicles.store);
+  const [chosenId, setChosenId] = useState(initialVehicleId ?? activeVehicleId);
+  const ownSessions = useSessionQuery(
+    useCallback(({ sessionHistory }) => sessionHistory.listPersonalResults(trackId), [trackId]),
+  );
+  const vehicleIds = [...new Set(ownSessions.flatMap((session) => session.vehicleId ?? []))];
+  const vehicleId = vehicleIds.find((id) => id === chosenId) ?? vehicleIds.at(0) ?? null;
+  const days = useMemo(() => listHistoryDays(ownSessions, vehicleId), [ownSessions, vehicleId]);
+  const bestLapMs = Math.min(...days.map((day) => day.bestLapMs));
+  const vehicleNames = vehicleIds.map(
+    (id) => [id, vehicles.find((vehicle) => vehicle.id === id)?.name ?? 'Deleted vehicle'] as const,
+  );
+  return (
+    <Screen
+      title={track?.name ?? 'Track'}
+      headerAction={
+        track && (
+          <Button
+            variant="icon"
+            icon="edit"
+            label="Edit track"
+            onPress={() => router.navigate(`/tracks/${trackId}/edit`)}
+          />
+        )
+      }
+      isScrollable={false}
+    >
+      {days.length === 0 ? (
+        <EmptyState icon="timeline" text="You have no lap here that was timed by GPS. Press REC before you ride out." />
+      ) : (
+        <LegendList
+          data={days}
+          extraData={bestLapMs}
+          keyExtractor={({ sessions }) => sessions[0].id}
+          renderItem={({ item }) => <DaySection day={item} bestLapMs={bestLapMs} />}
+          estimatedItemSize={120}
+          recycleItems
+          style={LIST_STYLE}
+          ListHeaderComponent={
+            <ScreenContent>
+              {vehicleId !== null && vehicleIds.length > 1 && (
+                <SegmentedControl
+                  label="Vehicle"
+                  isLabelHidden
+                  options={Object.fromEntries(vehicleNames)}
+                  value={vehicleId}
+                  onChange={setChosenId}
+                />
+              )}
+              <HistoryChart days={days} bestLapMs={bestLapMs} />
+            </ScreenContent>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create(({ space }, { screen }) => ({
+  overview: { gap: space.sm },
+  chart: { height: Math.max(170, 0.28 * screen.height) },
+}));
