@@ -5,8 +5,8 @@ import { addAlignCommand } from './commands/align';
 import { addConvertCommand } from './commands/convert';
 import { addInspectCommand } from './commands/inspect';
 import { addLapsCommand } from './commands/laps';
-import { addRenderCommand } from './commands/render';
 import { addReplayCommand } from './commands/replay';
+import { addVideoCommands } from './commands/video';
 
 // Each command imports its implementation inside its action, so that it loads only its own libraries.
 const program = new Command('companion').description('Reads telemetry files and puts their gauges on footage.');
@@ -14,6 +14,6 @@ addInspectCommand(program);
 addLapsCommand(program);
 addConvertCommand(program);
 addAlignCommand(program);
-addRenderCommand(program);
+addVideoCommands(program);
 addReplayCommand(program);
 runCommand(program);

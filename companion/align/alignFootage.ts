@@ -56,11 +56,13 @@ export function createAligner(footage: Footage, options: AlignOptions = {}): Ali
   const getSampledMotion = memoizeResult(() =>
     sampleCameraMotion(footage, { ...options, onProgress: scaleProgress(options.onProgress, 0, 0.7) }),
   );
+  let isFullyScanned = false;
   const getFullScan = memoizeResult(async () => {
     const tracker = createMotionTracker(footage);
     const observations = await scanFootage(footage, { ...options, codeIntervalMs: SPARSE_CODE_INTERVAL_MS }, [
       tracker.output,
     ]);
+    isFullyScanned = true;
     return { observations, motion: buildCameraMotion(tracker.finishSteps()) };
   });
 
@@ -74,7 +76,7 @@ export function createAligner(footage: Footage, options: AlignOptions = {}): Ali
       return byPicture?.status === 'aligned' ? byPicture : (byGps ?? byPicture);
     }
 
-    if (footage.durationMs >= MIN_SAMPLED_DURATION_MS || byGps?.status === 'aligned') {
+    if (!isFullyScanned && (footage.durationMs >= MIN_SAMPLED_DURATION_MS || byGps?.status === 'aligned')) {
       const byMotion = await matchMotion(getSampledMotion);
       const mapping = byMotion?.status === 'aligned' ? byMotion.candidates[0] : null;
       if (mapping === null && !isExhaustive)

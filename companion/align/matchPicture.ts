@@ -16,19 +16,19 @@ import {
 const MIN_PEAK_CORRELATION = 0.6;
 /** How far the roll axis can be from the frame's center, in lengths of its long side. */
 const MAX_ROLL_AXIS_OFFSET = 0.25;
+/** The signals are smooth, so a fit uses only every third sample. */
+const FIT_STRIDE = 3;
 const SEGMENT_SAMPLE_COUNT = 10_000 / SIGNAL_INTERVAL_MS;
 /** From a fisheye to a field of view of 35°, in lengths of the frame's long side. */
 const FOCAL_LENGTH_RANGE = [0.2, 1.6];
 const MAX_CANDIDATE_RESIDUAL = 0.35;
 const MAX_CANDIDATE_COUNT = 4;
 /** The bounds of a match that is applied without a question. */
-const CERTAIN_FIT = {
-  maxPanResidual: 0.08,
-  maxSpreadMs: 95,
-  minTurnCount: 1.7,
-  minDurationMs: 35_000,
-  minCostRatio: 4,
-};
+const CERTAIN_FIT = { maxPanResidual: 0.08, minTurnCount: 1.7, minDurationMs: 55_000, minCostRatio: 4 };
+/** Two laps drift apart, so the bound on the spread grows with the footage. Slow turns are timed less exactly. */
+const SPREAD_BOUND = { durationFraction: 0.001, maxMs: 95, slowTurnDistanceM: 0.7 };
+/** The session must explain most of the footage's turning, unless they overlap for longer than a lap. */
+const COVERAGE_BOUND = { minFraction: 0.85, sufficientDurationMs: 180_000 };
 /** Another session cannot keep pace for this long, so longer footage may have twice the residual and the spread. */
 const MULTIPLE_LAP_SPAN_MS = 480_000;
 
@@ -51,6 +51,9 @@ export interface PictureFit {
   spreadMs: number;
   /** The effective number of segments that have a turn. */
   turnCount: number;
+  /** The share of the footage's turning that is inside the session. */
+  coverage: number;
+  turnSpeedMps: number;
   /** Of the footage that was compared, and from its first sample to its last. */
   durationMs: number;
   spanMs: number;
@@ -137,8 +140,8 @@ function measureSpread(fits: Regression[], indexes: number[]): Pick<PictureFit, 
   for (const { predicted, residuals } of fits) {
     const weight = 1 / (computeDotProduct(residuals, residuals) || 1);
     for (let row = 1; row < indexes.length - 1; row++) {
-      if (indexes[row + 1] - indexes[row - 1] > 2) continue;
-      const slope = (predicted[row + 1] - predicted[row - 1]) / (2 * SIGNAL_INTERVAL_MS);
+      if (indexes[row + 1] - indexes[row - 1] > 2 * FIT_STRIDE) continue;
+      const slope = (predicted[row + 1] - predicted[row - 1]) / (2 * FIT_STRIDE * SIGNAL_INTERVAL_MS);
       const key = Math.floor(indexes[row] / SEGMENT_SAMPLE_COUNT);
       const { information = 0, score = 0 } = segments.get(key) ?? {};
       segments.set(key, {
@@ -165,7 +168,9 @@ function getCost({ panResidual, rollResidual }: PictureFit): number {
 
 /** The offsets at which the session's turns resemble the camera's, the best first. */
 export function listPictureFits(camera: CameraMotion, session: SessionMotion): PictureFit[] {
-  const knownIndexes = listKnownIndexes(camera.rollRateRad);
+  const knownIndexes = listKnownIndexes(camera.rollRateRad).filter((index) => index % FIT_STRIDE === 0);
+  const sumTurning = (indexes: number[], getWeight = (_index: number): number => 1): number =>
+    indexes.reduce((sum, index) => sum + getWeight(index) * camera.panRate[index] ** 2, 0);
   const fits = findCorrelationPeaks(camera.panRate, session.yawRateRad, MIN_PEAK_CORRELATION).map((peakLag) => {
     const indexes = knownIndexes.filter((index) => Number.isFinite(session.rollRateRad[index + peakLag]));
     const lag = refineLag(peakLag, (trialLag) =>
@@ -177,7 +182,9 @@ export function listPictureFits(camera: CameraMotion, session: SessionMotion): P
       panResidual: panFit.residualFraction,
       rollResidual: rollFit.residualFraction,
       focalLength: panFit.coefficients[0] + panFit.coefficients[1],
-      durationMs: indexes.length * SIGNAL_INTERVAL_MS,
+      coverage: sumTurning(indexes) / sumTurning(knownIndexes),
+      turnSpeedMps: sumTurning(indexes, (index) => session.speedMps[index + peakLag] || 0) / sumTurning(indexes),
+      durationMs: indexes.length * FIT_STRIDE * SIGNAL_INTERVAL_MS,
       spanMs: (indexes[indexes.length - 1] - indexes[0]) * SIGNAL_INTERVAL_MS,
       ...measureSpread([panFit, rollFit], indexes),
     };
@@ -193,13 +200,15 @@ export function listPictureFits(camera: CameraMotion, session: SessionMotion): P
     .sort((a, b) => getCost(a) - getCost(b));
 }
 
-function isCertainFit({ panResidual, spreadMs, turnCount, durationMs, spanMs }: PictureFit): boolean {
-  const tolerance = spanMs >= MULTIPLE_LAP_SPAN_MS && turnCount >= 2 * CERTAIN_FIT.minTurnCount ? 2 : 1;
+function isCertainFit(fit: PictureFit): boolean {
+  const { panResidual, spreadMs, turnCount, durationMs } = fit;
+  const tolerance = fit.spanMs >= MULTIPLE_LAP_SPAN_MS && turnCount >= 2 * CERTAIN_FIT.minTurnCount ? 2 : 1;
+  const maxSpreadMs = Math.max(SPREAD_BOUND.durationFraction * durationMs, (1000 * SPREAD_BOUND.slowTurnDistanceM) / fit.turnSpeedMps);
   return (
     panResidual <= tolerance * CERTAIN_FIT.maxPanResidual &&
-    spreadMs <= tolerance * CERTAIN_FIT.maxSpreadMs &&
+    spreadMs <= tolerance * Math.min(maxSpreadMs, SPREAD_BOUND.maxMs) &&
     turnCount >= CERTAIN_FIT.minTurnCount &&
-    durationMs >= CERTAIN_FIT.minDurationMs
+    durationMs >= (fit.coverage >= COVERAGE_BOUND.minFraction ? CERTAIN_FIT.minDurationMs : COVERAGE_BOUND.sufficientDurationMs)
   );
 }
 

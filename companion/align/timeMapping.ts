@@ -1,10 +1,13 @@
+import { z } from 'zod';
+
 /** Relates footage time, which is 0 at the first video frame, to telemetry time. */
-export interface TimeMapping {
+export const timeMappingSchema = z.object({
   /** The telemetry time of the first video frame. */
-  offsetMs: number;
+  offsetMs: z.number(),
   /** Positive when the telemetry's clock runs faster than the camera's. */
-  driftPpm: number;
-}
+  driftPpm: z.number(),
+});
+export type TimeMapping = z.infer<typeof timeMappingSchema>;
 
 export function getTelemetryMs({ offsetMs, driftPpm }: TimeMapping, videoMs: number): number {
   return offsetMs + videoMs * (1 + driftPpm / 1e6);

@@ -5,7 +5,7 @@ import { readTelemetry } from '../../src/core/formats/readTelemetry';
 import { createSrtFileReader } from '../../src/core/formats/srt/srtFileReader';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { nameFileInErrors } from '../commandLine';
-import { VIDEO_NAME_PATTERN } from '../video/chapterNames';
+import { VIDEO_NAME_PATTERN } from './fileNames';
 import { openTelemetrySource } from './nodeFileReader';
 
 export const NODE_CLOCK = { yieldToEventLoop: (): Promise<void> => setImmediate() };

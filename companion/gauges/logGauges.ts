@@ -10,7 +10,7 @@ import { listDisplayedLaps } from './gaugeValues';
 
 const TRACK_POINT_INTERVAL_MS = 200;
 
-export interface GaugeChoice {
+interface GaugeChoice {
   gaugeIds: readonly GaugeId[];
   speedUnit: SpeedUnit;
 }

@@ -1,36 +1,35 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { GAUGE_IDS } from '../../src/core/graphics/gauges/gauge';
-import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
-import type { GaugeChoice } from '../gauges/logGauges';
-import type { ProjectState } from '../replay/protocol';
 import { clientStore } from './client';
-import { Warning } from './controls';
-import { ExportPanel } from './panels/ExportPanel';
-import { ChooseSessionButton, FilesPanel } from './panels/FilesPanel';
-import { GaugesPanel } from './panels/GaugesPanel';
-import { SyncPanel } from './panels/SyncPanel';
-import { LapList } from './player/LapList';
-import { createClockPlayer } from './player/player';
-import { Stage } from './player/Stage';
-import { Transport } from './player/Transport';
-import { createVideoPlayer } from './player/videoPlayer';
+import { SegmentedControl, Warning } from './controls';
+import { DayView } from './DayView';
+import { ExportStatus } from './panels/ExportPanel';
+import { ChooseButton, type SourceProps } from './panels/FilesPanel';
+import { Workspace } from './Workspace';
 
-/** Without footage, the player's time is telemetry time. */
-const IDENTITY_MAPPING = { offsetMs: 0, driftPpm: 0 };
+const TAB_LABELS = { '0': 'Session', '1': 'Second session', day: 'Whole day' };
+type Tab = keyof typeof TAB_LABELS;
 
-function Welcome({ project }: { project: ProjectState }): ReactNode {
+function Welcome(props: SourceProps): ReactNode {
+  const isFirst = props.sourceIndex === 0;
   return (
     <main className="welcome">
-      <h2>Put your gauges on your footage</h2>
+      <h2>{isFirst ? 'Put your gauges on your footage' : 'Compare laps of two sessions'}</h2>
       <ol>
-        <li>Choose the session file that you shared from your phone, or a log from another lap timer.</li>
-        <li>Choose the video. If it shows the app’s Sync screen, it lines up by itself.</li>
-        <li>Watch it with live gauges, and export all of it or one lap.</li>
+        <li>
+          Choose the session file that you shared from your phone, a log from another lap timer, or a GoPro video with
+          GPS.
+        </li>
+        <li>Choose the onboard video. It lines up by itself.</li>
+        <li>
+          {isFirst
+            ? 'Watch it with live gauges, and export all of it, one lap, or two laps side by side.'
+            : 'Pick a lap of the other session under “Compare with”, and watch the two side by side.'}
+        </li>
       </ol>
-      {project.telemetry === null ? (
-        <ChooseSessionButton project={project} />
+      {props.source.telemetry === null ? (
+        <ChooseButton {...props} command="openTelemetry" />
       ) : (
         <p role="status">Opening the session…</p>
       )}
@@ -39,49 +38,33 @@ function Welcome({ project }: { project: ProjectState }): ReactNode {
   );
 }
 
-function Workspace({ project, log }: { project: ProjectState; log: TelemetryLog }): ReactNode {
-  const { footage } = project;
-  const [gaugeChoice, setGaugeChoice] = useState<GaugeChoice>({ gaugeIds: GAUGE_IDS, speedUnit: 'kmh' });
-  const player = useMemo(
-    () => (footage === null ? createClockPlayer(log.durationMs) : createVideoPlayer(footage)),
-    [footage, log],
-  );
-  useEffect(() => player.dispose, [player]);
-  const view = { log, player, mapping: footage === null ? IDENTITY_MAPPING : project.mapping };
-  return (
-    <div className="workspace">
-      <main>
-        <Stage {...view} gaugeChoice={gaugeChoice} />
-        <Transport {...view} />
-        <LapList {...view} />
-      </main>
-      <aside>
-        <div className="panels">
-          <FilesPanel project={project} log={log} />
-          {footage !== null && <SyncPanel {...view} footage={footage} job={project.alignmentJob} />}
-          <GaugesPanel log={log} choice={gaugeChoice} onChange={setGaugeChoice} />
-        </div>
-        {footage !== null && (
-          <ExportPanel {...view} footage={footage} job={project.exportJob} gaugeChoice={gaugeChoice} />
-        )}
-      </aside>
-    </div>
-  );
-}
-
 export function App(): ReactNode {
-  const { project, log, isDisconnected } = useStore(clientStore);
+  const { project, sessions, problem } = useStore(clientStore);
+  const [tab, setTab] = useState<Tab>('0');
+  const sources = project?.sources.map((source, sourceIndex) => ({
+    source,
+    sourceIndex,
+    session: sessions[source.telemetry?.id ?? ''] ?? null,
+  }));
+  const [shown, other] = (tab === '1' ? sources?.toReversed() : sources) ?? [];
   return (
     <>
       <header>
         <h1>
           Trackside <span className="secondary">Companion</span>
         </h1>
-        <Warning
-          text={isDisconnected ? 'The companion has stopped. Start it again and open the address it shows.' : null}
-        />
+        <SegmentedControl label="View" optionLabels={TAB_LABELS} value={tab} onChange={setTab} />
+        <div className="fill">
+          {problem === null ? <ExportStatus job={project?.exportJob ?? null} /> : <Warning text={problem} />}
+        </div>
       </header>
-      {project !== null && (log === null ? <Welcome project={project} /> : <Workspace project={project} log={log} />)}
+      {project === null ? null : tab === 'day' ? (
+        <DayView project={project} onOpenPair={() => setTab('0')} />
+      ) : shown.session === null ? (
+        <Welcome {...shown} />
+      ) : (
+        <Workspace key={shown.source.telemetry?.id} {...shown} session={shown.session} other={other} />
+      )}
     </>
   );
 }

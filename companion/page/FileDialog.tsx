@@ -78,31 +78,39 @@ export function FileDialog({
   const [typedPath, setTypedPath] = useState('');
   const [listingError, setListingError] = useState<string | null>(null);
   const [isOpening, setIsOpening] = useState(false);
-  const openDirectory = useCallback(
-    (path: string): void => {
+  const loadListing = useCallback(
+    (path: string): Promise<DirectoryListing | void> =>
       fetchListing({ kind, directoryPath: path }).then(
         (newListing) => {
           setListing(newListing);
           setTypedPath(newListing.directoryPath);
           setListingError(null);
+          return newListing;
         },
         (error: unknown) => setListingError(getErrorMessage(error)),
-      );
-    },
+      ),
     [kind],
   );
-  useEffect(() => openDirectory(directoryPath), [directoryPath, openDirectory]);
+  const openDirectory = (path: string): void => void loadListing(path);
+  useEffect(() => void loadListing(directoryPath), [directoryPath, loadListing]);
 
   function choosePath(path: string): void {
+    if (isOpening) return;
     setListingError(null);
     setIsOpening(true);
     void Promise.resolve(onChoose(path)).finally(() => setIsOpening(false));
   }
 
+  async function submitTypedPath(isSaving: boolean): Promise<void> {
+    const typed = await loadListing(typedPath);
+    if (typed && isSaving) choosePath(typed.directoryPath);
+    else if (typed?.filePath && kind !== 'directory') choosePath(typed.filePath);
+  }
+
   return (
     <dialog ref={showModal} aria-label={title} onClose={onClose}>
       <h2>{title}</h2>
-      <form className="row" action={() => openDirectory(typedPath)}>
+      <form className="row" action={() => submitTypedPath(false)}>
         <button
           type="button"
           className="quiet"
@@ -132,12 +140,47 @@ export function FileDialog({
           {isOpening ? <p role="status">Opening…</p> : <Warning text={listingError ?? errorMessage} />}
         </div>
         <button onClick={onClose}>Cancel</button>
-        {kind === 'directory' && listing !== null && (
-          <button className="primary" onClick={() => choosePath(listing.directoryPath)}>
+        {kind === 'directory' && (
+          <button className="primary" onClick={() => void submitTypedPath(true)}>
             Save here
           </button>
         )}
       </div>
     </dialog>
+  );
+}
+
+export function DirectoryChoice({
+  label,
+  directoryPath,
+  onChange,
+}: {
+  label: string;
+  directoryPath: string;
+  onChange: (path: string) => void;
+}): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  function chooseDirectory(path: string): void {
+    onChange(path);
+    setIsOpen(false);
+  }
+  return (
+    <>
+      <p className="secondary">
+        {label} {directoryPath === '.' ? 'the folder where you started the companion' : directoryPath}{' '}
+        <button className="link" onClick={() => setIsOpen(true)}>
+          Change folder
+        </button>
+      </p>
+      {isOpen && (
+        <FileDialog
+          title="Choose folder"
+          kind="directory"
+          directoryPath={directoryPath}
+          onChoose={chooseDirectory}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }

@@ -90,7 +90,7 @@ button:disabled {
   display: flex;
   gap: 8px;
   .option {
-    width: 72px;
+    min-width: 72px;
   }
 }
 .checkboxes {
@@ -149,7 +149,7 @@ progress {
   }
 }
 
-.file {
+.disclosure {
   summary {
     display: flex;
     align-items: center;
@@ -172,7 +172,7 @@ progress {
   summary strong {
     display: block;
   }
-  > .row {
+  > :not(summary) {
     margin-top: 8px;
   }
 }

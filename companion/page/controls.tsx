@@ -1,6 +1,8 @@
 import { useId, type ReactNode } from 'react';
 
 import { formatDuration } from '../../src/core/telemetry/formatting';
+import { findBestLap, type Lap } from '../../src/core/telemetry/lap';
+import { formatLapDuration } from '../../src/core/timing/lapText';
 import type { TaskProgress } from '../progress';
 
 const ICON_PATHS = {
@@ -11,6 +13,14 @@ const ICON_PATHS = {
   directory: 'M2 4h8l2 3h10v13H2z',
   file: 'M5 2h9l5 5v15H5zm2 2v16h10V8h-4V4z',
 };
+
+export function getFileName(filePath: string): string {
+  return filePath.replace(/^.*[\\/]/, '');
+}
+
+export function formatLapOption(lap: Lap, { laps }: { laps: Lap[] }): string {
+  return `Lap ${lap.index} · ${formatLapDuration(lap)}${lap === findBestLap(laps) ? ' · Best' : ''}`;
+}
 
 export function Icon({ name }: { name: keyof typeof ICON_PATHS }): ReactNode {
   return (
@@ -47,6 +57,10 @@ export function Warning({ text }: { text: string | null }): ReactNode {
       </p>
     )
   );
+}
+
+export function Warnings({ texts }: { texts: readonly string[] }): ReactNode {
+  return [...new Set(texts)].map((text) => <Warning key={text} text={text} />);
 }
 
 interface ProgressProps extends TaskProgress {

@@ -6,8 +6,8 @@
     <meta name="color-scheme" content="dark" />
     <title>Trackside Companion</title>
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="/styles.css" />
-    <script type="module" src="/main.js"></script>
+    <link rel="stylesheet" href="styles.css" />
+    <script type="module" src="main.js"></script>
   </head>
   <body></body>
 </html>

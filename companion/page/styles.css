@@ -34,6 +34,7 @@ body {
 }
 h1,
 h2,
+h3,
 p,
 ol {
   margin: 0;
@@ -44,6 +45,7 @@ h2 {
     26px TracksideTitle,
     sans-serif;
 }
+h3,
 strong {
   font-family: TracksideGauge, sans-serif;
 }
@@ -51,7 +53,8 @@ header {
   display: flex;
   align-items: center;
   gap: 24px;
-  padding: 12px 24px;
+  flex-wrap: wrap;
+  padding: 6px 24px;
   border-bottom: 1px solid var(--rule);
 }
 
@@ -114,21 +117,61 @@ header {
   flex: 1;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr) 420px;
   min-height: 0;
+  > * {
+    overflow-y: auto;
+  }
   main {
-    display: flex;
-    flex-direction: column;
-    gap: 12px;
-    padding: 16px 24px;
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    grid-auto-rows: max-content;
+    gap: 8px;
+    padding: 0 24px 16px;
   }
   aside {
-    display: flex;
-    flex-direction: column;
     border-left: 1px solid var(--rule);
   }
 }
-.panels {
-  flex: 1;
-  overflow-y: auto;
+.day {
+  gap: 16px;
+  width: min(100%, 900px);
+}
+.reference {
+  color: var(--reference);
+}
+.plot,
+.map {
+  display: block;
+  width: 100%;
+  height: 72px;
+  background: var(--surface);
+}
+.map {
+  height: 240px;
+  cursor: crosshair;
+}
+.charts {
+  position: relative;
+  canvas {
+    position: absolute;
+    top: 0;
+    right: 0;
+    width: calc(100% - 130px);
+    height: 100%;
+    cursor: col-resize;
+  }
+}
+.lanes {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  p {
+    min-height: 0;
+    border-top: 1px solid var(--rule);
+  }
+  span {
+    display: block;
+    font-size: 14px;
+  }
 }
 .panel {
   display: flex;
@@ -187,8 +230,10 @@ dialog[open] {
     border-top: 1px solid var(--rule);
     border-left: 0;
   }
+  .screen {
+    position: static;
+  }
   .stage {
-    flex: none;
     height: min(56vw, 70vh);
   }
 }

@@ -29,18 +29,3 @@ export function findFilmedRange(
   if (range === null || range.durationMs < frameIntervalMs) return null;
   return { ...range, isPartial: range.durationMs < videoEndMs - videoStartMs - frameIntervalMs };
 }
-
-/** The footage of `lap`, or all of it. Throws when it would show no telemetry. */
-export function selectRenderRange(
-  { log, footage, mapping, lap }: { log: TelemetryLog; footage: VideoTiming; mapping: TimeMapping; lap?: Lap },
-  onWarning: (message: string) => void,
-): TimeRange {
-  const range = findFilmedRange(lap ?? { startMs: 0, durationMs: log.durationMs }, footage, mapping);
-  if (range === null) {
-    const subject = lap === undefined ? 'the recording' : `lap ${lap.index}`;
-    throw new Error(`${subject} is outside the footage at an offset of ${mapping.offsetMs} ms`);
-  }
-  if (lap === undefined) return { startMs: 0, durationMs: footage.durationMs };
-  if (range.isPartial) onWarning(`The footage shows only part of lap ${lap.index}.`);
-  return range;
-}

@@ -6,6 +6,8 @@ type Triple = [number, number, number];
 export interface OutputColor {
   bitDepth: 8 | 10;
   tags: ColorTags;
+  /** As tagged, or as players assume it. */
+  matrix: keyof typeof LUMA_COEFFICIENTS;
   /** From sRGB components of 0 to 1 to the code values of Y, Cb and Cr. */
   convertColor: (srgb: Triple) => Triple;
 }
@@ -56,7 +58,8 @@ export function selectOutputColor({ color, pixelFormat, size }: VideoProperties)
   const maxCode = 2 ** bitDepth - 1;
   const [black, lumaRange, chromaRange] =
     tags.range === 'pc' ? [0, maxCode, maxCode - 1] : [16 * unit, 219 * unit, 224 * unit];
-  const [redWeight, blueWeight] = LUMA_COEFFICIENTS[selectMatrix(tags, Math.min(size.width, size.height))];
+  const matrix = selectMatrix(tags, Math.min(size.width, size.height));
+  const [redWeight, blueWeight] = LUMA_COEFFICIENTS[matrix];
 
   function convertColor(srgb: Triple): Triple {
     const [red, green, blue] = tags.primaries === 'bt2020' ? convertToBt2020(srgb, tags.transfer) : srgb;
@@ -68,5 +71,5 @@ export function selectOutputColor({ color, pixelFormat, size }: VideoProperties)
     ];
   }
 
-  return { bitDepth, tags, convertColor };
+  return { bitDepth, tags, matrix, convertColor };
 }

@@ -1,22 +1,26 @@
 import { existsSync } from 'node:fs';
-import { readdir, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import { nameFileInErrors } from '../commandLine';
-import type { DirectoryListing, ListingRequest, NamedPath } from './protocol';
+import { listVisibleEntries, TELEMETRY_NAME_PATTERN, VIDEO_NAME_PATTERN, type NamedPath } from '../files/fileNames';
+import type { DirectoryListing, ListingRequest } from './protocol';
 
-const FILE_NAME_PATTERNS: Record<ListingRequest['kind'], RegExp | null> = {
-  telemetry: /\.(srt|csv|gpx|vbo|nmea|nme|log|txt)(\.gz)?$/i,
-  video: /\.(mp4|mov|m4v|mkv|webm|avi|mts|m2ts|mxf)$/i,
-  directory: null,
+const FILE_NAME_PATTERNS: Record<ListingRequest['kind'], RegExp[]> = {
+  telemetry: [TELEMETRY_NAME_PATTERN, /\.mp4$/i],
+  video: [VIDEO_NAME_PATTERN],
+  directory: [],
 };
 const HOME_SUBDIRECTORIES = ['Desktop', 'Downloads', 'Movies', 'Videos'];
-const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
 
-export async function listVisibleEntries(directoryPath: string): Promise<NamedPath[]> {
-  const names = (await readdir(directoryPath)).filter((name) => !name.startsWith('.'));
-  return names.sort(NAME_COLLATOR.compare).map((name) => ({ name, path: path.join(directoryPath, name) }));
+/** Accepts a path as file managers and shells copy it: in quotes, as a URL, or from `~`. */
+function resolveTypedPath(text: string): string {
+  const typedPath = text.replace(/^\s*(["'])(.*)\1\s*$/, '$2');
+  return typedPath.startsWith('file://')
+    ? fileURLToPath(typedPath)
+    : path.resolve(typedPath.replace(/^~(?=$|\/)/, homedir));
 }
 
 /** Where a camera's card appears on Windows, macOS and Linux. */
@@ -38,18 +42,21 @@ async function listShortcuts(): Promise<NamedPath[]> {
 
 /** A browser's own file picker withholds the path, which would mean copying gigabytes. The page browses with this. */
 export async function listDirectory(request: ListingRequest): Promise<DirectoryListing> {
-  const directoryPath = path.resolve(request.directoryPath);
+  const typedPath = resolveTypedPath(request.directoryPath);
+  const isFile = (await nameFileInErrors(typedPath, () => stat(typedPath))).isFile();
+  const directoryPath = isFile ? path.dirname(typedPath) : typedPath;
   const parentPath = path.dirname(directoryPath);
   const entries = await nameFileInErrors(directoryPath, () => listVisibleEntries(directoryPath));
   const entryStats = await Promise.all(entries.map((entry) => stat(entry.path).catch(() => null)));
   return {
     directoryPath,
+    filePath: isFile ? typedPath : null,
     parentPath: parentPath === directoryPath ? null : parentPath,
     shortcuts: await listShortcuts(),
     directories: entries.filter((_, index) => entryStats[index]?.isDirectory()),
     files: entries.flatMap((entry, index) => {
       const stats = entryStats[index];
-      const isListed = stats?.isFile() && FILE_NAME_PATTERNS[request.kind]?.test(entry.name);
+      const isListed = stats?.isFile() && FILE_NAME_PATTERNS[request.kind].some((pattern) => pattern.test(entry.name));
       return stats && isListed ? [{ ...entry, byteCount: stats.size, modifiedEpochMs: stats.mtimeMs }] : [];
     }),
   };

@@ -5,7 +5,7 @@ import { Router, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 
 import { runFfmpeg } from '../video/ffmpeg';
-import { buildFootageInput } from '../video/footage';
+import { buildFootageInput, type Footage } from '../video/footage';
 import { limitSize } from '../video/frameSize';
 import type { Project } from './project';
 
@@ -34,14 +34,21 @@ const PREVIEW: Conversion = {
   ],
 };
 
+function findFootage({ store }: Project, id: unknown): Footage {
+  const footage = store.getState().sources.find((source) => source.footage?.id === id)?.footage;
+  if (!footage) throw new Error('this footage has been closed');
+  return footage;
+}
+
 /** Converts from the query's time. ffmpeg waits while the browser does not read, and ends when it disconnects. */
-function createConversionHandler({ getFootage }: Project, conversion: Conversion): RequestHandler {
-  return async ({ query }, response) => {
+function createConversionHandler(project: Project, conversion: Conversion): RequestHandler {
+  return async ({ params, query }, response) => {
+    const footage = findFootage(project, params.id);
     const range = { startMs: timeQuerySchema.parse(query).timeMs, durationMs: Infinity };
-    const { width, height } = limitSize(getFootage().size, conversion.maxLongSidePx);
+    const { width, height } = limitSize(footage.size, conversion.maxLongSidePx);
     // VP8 and JPEG are both BT.601.
     const scaleArgs = ['-map', '0:V:0', '-vf', `scale=${width}:${height}:out_color_matrix=bt601,setsar=1`];
-    const args = [...buildFootageInput(getFootage(), range).args, ...scaleArgs, ...conversion.args, 'pipe:1'];
+    const args = [...buildFootageInput(footage, range).args, ...scaleArgs, ...conversion.args, 'pipe:1'];
     const controller = new AbortController();
     response.type(conversion.type).on('close', () => controller.abort());
     await runFfmpeg(args, controller, ({ stdout }) => pipeline(stdout, response));
@@ -55,15 +62,14 @@ function sendChosenFile(response: Response, filePath: string | undefined): void 
 
 /** No route takes a path: each serves the chosen footage or the finished export. */
 export function createMediaRouter(project: Project): Router {
-  const { getFootage, store } = project;
   return Router()
-    .get('/chapters/:index', ({ params }, response) =>
-      sendChosenFile(response, getFootage().chapters[Number(params.index)]?.filePath),
+    .get('/:id/chapters/:index', ({ params }, response) =>
+      sendChosenFile(response, findFootage(project, params.id).chapters[Number(params.index)]?.filePath),
     )
+    .get('/:id/thumbnail', createConversionHandler(project, THUMBNAIL))
+    .get('/:id/preview', createConversionHandler(project, PREVIEW))
     .get('/export', (_request, response) => {
-      const { exportJob } = store.getState();
-      sendChosenFile(response, exportJob?.status === 'done' ? exportJob.result.outputPath : undefined);
-    })
-    .get('/thumbnail', createConversionHandler(project, THUMBNAIL))
-    .get('/preview', createConversionHandler(project, PREVIEW));
+      const { exportJob } = project.store.getState();
+      sendChosenFile(response, exportJob?.status === 'done' ? exportJob.result.outputPaths[0] : undefined);
+    });
 }

@@ -1,116 +1,99 @@
-import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '../../src/core/runtime/store';
-import type { EstimatedLog } from '../../src/core/telemetry/trajectory';
-import { alignFootage } from '../align/alignFootage';
-import type { Alignment } from '../align/alignment';
-import type { TimeMapping } from '../align/timeMapping';
-import { readSession } from '../files/readSession';
+import { timeAtSameGate } from '../compare/lapPair';
+import { buildPairScene } from '../compare/pairScene';
+import { listBestLapExports, pairDay, summarizeDay, type Day, type DaySummary } from '../day/pairDay';
+import type { ExportKind } from '../files/fileNames';
+import { writeGaugeSettings } from '../files/userSettings';
+import { exportScenes, type ExportItem, type ExportResult } from '../render/exportScenes';
+import { buildGaugeScene } from '../render/gaugeScene';
 import { selectLap } from '../render/renderRange';
-import { renderVideo } from '../render/renderVideo';
-import { openFootage, type Footage } from '../video/footage';
+import { listSiblingChapterPaths } from '../video/footage';
 import { createJobRunner } from './jobRunner';
-import type { ExportRequest, ExportResult, ProjectState } from './protocol';
+import type { CommandBody, CommandName, ProjectState } from './protocol';
+import { createSource, type Source } from './source';
 
-/** The files that the user chose, and the work on them. A failed choice changes nothing. */
+/** The files that the user chose, and the work on them. */
 export interface Project {
   store: ReadonlyStore<ProjectState>;
-  /** These two throw when nothing is chosen. */
-  getLog: () => EstimatedLog;
-  getFootage: () => Footage;
-  openTelemetry: (filePath: string) => Promise<void>;
-  /** An empty list removes the footage. */
-  openVideos: (filePaths: readonly string[]) => Promise<void>;
-  startAlignment: () => void;
-  cancelAlignment: () => void;
-  setMapping: (mapping: TimeMapping) => void;
-  startExport: (request: ExportRequest) => void;
-  cancelExport: () => void;
+  sources: Source[];
+  commands: { [Name in CommandName]: (body: CommandBody<Name>) => void | Promise<void> };
+  cancelJobs: () => void;
 }
 
-function requireSelection<Value>(value: Value | null, name: string): Value {
-  if (value === null) throw new Error(`no ${name} has been chosen`);
-  return value;
-}
-
-function describeFile(filePath: string): NonNullable<ProjectState['telemetry']> {
-  return { id: randomUUID(), name: path.basename(filePath), directoryPath: path.resolve(filePath, '..') };
-}
-
-/** Never the path of an existing file. */
-function allocateOutputPath(footage: Footage, { outputDirectory, lapIndex, isOverlayOnly }: ExportRequest): string {
-  // MP4 cannot hold transparency or uncompressed audio.
-  const extension =
-    isOverlayOnly || footage.audioStreams.some(({ codec }) => codec.startsWith('pcm')) ? '.mov' : '.mp4';
-  const lapText = lapIndex === null ? '' : ` lap ${lapIndex}`;
-  const stem = `${path.parse(footage.chapters[0].filePath).name}${lapText} ${isOverlayOnly ? 'overlay' : 'with gauges'}`;
-  for (let copyNumber = 1; ; copyNumber++) {
-    const outputPath = path.resolve(outputDirectory, `${stem}${copyNumber === 1 ? '' : ` ${copyNumber}`}${extension}`);
-    if (!existsSync(outputPath)) return outputPath;
-  }
+function buildExportItem(sources: readonly Source[], request: CommandBody<'startExport'>): ExportItem {
+  const source = sources[request.sourceIndex].getFilmedSession();
+  if (request.lapIndex === null) return { scene: buildGaugeScene(source, undefined, request), laps: [] };
+  const lap = selectLap(source.session.log, request.lapIndex);
+  if (request.reference === null) return { scene: buildGaugeScene(source, lap, request), laps: [lap] };
+  const other = sources[request.reference.sourceIndex].getFilmedSession();
+  const session = timeAtSameGate(other.session, source.session);
+  const referenceLap = selectLap(session.log, request.reference.lapIndex);
+  return {
+    scene: buildPairScene({ ...source, lap }, { ...other, session, lap: referenceLap }, request),
+    laps: [lap, referenceLap],
+  };
 }
 
 export function createProject(): Project {
-  const store = createStore<ProjectState>(() => ({
-    telemetry: null,
-    footage: null,
-    alignmentJob: null,
-    mapping: null,
-    exportJob: null,
-  }));
-  let telemetry: { telemetryPath: string; log: EstimatedLog } | null = null;
+  const sources = [createSource(), createSource()];
+  const listSourceStates = (): ProjectState['sources'] => sources.map((source) => source.store.getState());
+  const store = createStore<ProjectState>(() => ({ sources: listSourceStates(), dayJob: null, exportJob: null }));
   const exportRunner = createJobRunner<ExportResult>((exportJob) => store.setState({ exportJob }));
-  const alignmentRunner = createJobRunner<Alignment>((alignmentJob) => {
-    const isAligned = alignmentJob?.status === 'done' && alignmentJob.result.status === 'aligned';
-    store.setState({ alignmentJob, ...(isAligned && { mapping: alignmentJob.result.candidates[0] }) });
-  });
-  const getFootage = (): Footage => requireSelection(store.getState().footage, 'footage');
+  const dayRunner = createJobRunner<DaySummary>((dayJob) => store.setState({ dayJob }));
+  const isExporting = (): boolean => store.getState().exportJob?.status === 'running';
+  let day: Day = { pairs: [], warnings: [] };
 
-  function startAlignment(): void {
-    const { footage } = store.getState();
-    const log = telemetry?.log;
-    if (log === undefined || footage === null) alignmentRunner.cancelJob();
-    else alignmentRunner.startJob((controls) => alignFootage(log, footage, controls));
+  for (const source of sources) {
+    source.store.subscribe((state, previous) => {
+      store.setState({ sources: listSourceStates() });
+      const areFilesChanged = state.telemetry !== previous.telemetry || state.footage !== previous.footage;
+      if (areFilesChanged && !isExporting()) exportRunner.cancelJob();
+    });
   }
 
-  function startExport(request: ExportRequest): void {
-    const inputs = { ...requireSelection(telemetry, 'telemetry file'), footage: getFootage() };
-    const mapping = requireSelection(store.getState().mapping, 'offset');
-    const lap = request.lapIndex === null ? undefined : selectLap(inputs.log, request.lapIndex);
-    const outputPath = allocateOutputPath(inputs.footage, request);
-    exportRunner.startJob(async (controls) => {
-      const warnings: string[] = [];
-      const onWarning = (message: string): void => void warnings.push(message);
-      await renderVideo({ ...request, ...inputs, mapping, lap, outputPath }, { ...controls, onWarning });
-      return { outputPath, outputName: path.basename(outputPath), warnings };
-    });
+  function startExport(items: ExportItem[], outputDirectory: string, kind: ExportKind): void {
+    if (isExporting()) throw new Error('Another export is running. Wait for it, or cancel it.');
+    exportRunner.startJob((controls) => exportScenes(items, { outputDirectory, kind }, controls));
   }
 
   return {
     store,
-    getLog: () => requireSelection(telemetry, 'telemetry file').log,
-    getFootage,
-    async openTelemetry(telemetryPath) {
-      telemetry = { telemetryPath, log: (await readSession(telemetryPath)).log };
-      store.setState({ telemetry: describeFile(telemetryPath), mapping: null });
-      startAlignment();
+    sources,
+    commands: {
+      openTelemetry: ({ sourceIndex, filePath }) => sources[sourceIndex].openTelemetry(filePath),
+      openFootage: async ({ sourceIndex, filePath }) =>
+        sources[sourceIndex].openVideos(await listSiblingChapterPaths(filePath)),
+      appendChapter: ({ sourceIndex, filePath }) => sources[sourceIndex].appendChapter(filePath),
+      removeFootage: ({ sourceIndex }) => sources[sourceIndex].openVideos([]),
+      startAlignment: ({ sourceIndex }) => sources[sourceIndex].startAlignment(),
+      cancelAlignment: ({ sourceIndex }) => sources[sourceIndex].cancelAlignment(),
+      setMapping: ({ sourceIndex, mapping }) =>
+        sources[sourceIndex].updateManualMappings((mappings) => [...mappings, mapping]),
+      undoMapping: ({ sourceIndex }) => sources[sourceIndex].updateManualMappings((mappings) => mappings.slice(0, -1)),
+      saveGaugeSettings: writeGaugeSettings,
+      startExport(request) {
+        const item = buildExportItem(sources, request);
+        startExport(
+          [item],
+          request.outputDirectory,
+          item.laps.length > 1 ? 'sideBySide' : request.isOverlayOnly ? 'overlay' : 'video',
+        );
+      },
+      cancelExport: exportRunner.cancelJob,
+      startPairing: ({ inputPaths }) =>
+        dayRunner.startJob(async (controls) => {
+          const pairedDay = await pairDay(inputPaths, controls);
+          controls.signal.throwIfAborted();
+          return summarizeDay((day = pairedDay));
+        }),
+      cancelPairing: dayRunner.cancelJob,
+      exportBestLaps: (request) => startExport(listBestLapExports(day, request), request.outputDirectory, 'video'),
     },
-    async openVideos(filePaths) {
-      const footage = filePaths.length === 0 ? null : await openFootage(filePaths);
-      store.setState({
-        footage: footage && { ...footage, ...describeFile(footage.chapters[0].filePath) },
-        mapping: null,
-      });
-      startAlignment();
+    cancelJobs() {
+      for (const source of sources) source.cancelAlignment();
+      for (const runner of [exportRunner, dayRunner]) runner.cancelJob();
     },
-    startAlignment,
-    cancelAlignment: alignmentRunner.cancelJob,
-    setMapping: (mapping) => store.setState({ mapping }),
-    startExport,
-    cancelExport: exportRunner.cancelJob,
   };
 }

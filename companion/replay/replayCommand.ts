@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -13,16 +14,18 @@ export async function runReplayCommand(
   port: number,
 ): Promise<void> {
   const project = createProject();
-  const server = createServer(await createApplication(project));
+  const token = randomBytes(16).toString('hex');
+  const server = createServer(await createApplication(project, token));
   try {
-    if (telemetryPath !== undefined) await project.openTelemetry(telemetryPath);
-    await project.openVideos(videoPaths);
+    if (telemetryPath !== undefined) await project.sources[0].openTelemetry(telemetryPath);
+    if (videoPaths.length > 0) await project.sources[0].openVideos(videoPaths);
     await once(server.listen(port, '127.0.0.1'), 'listening');
-    console.log(`Open this address in your browser: http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
+    console.log(
+      `Open this address in your browser: http://127.0.0.1:${(server.address() as AddressInfo).port}/${token}/`,
+    );
     await new Promise((resolve) => INTERRUPT_SIGNALS.forEach((name) => process.on(name, resolve)));
   } finally {
-    project.cancelAlignment();
-    project.cancelExport();
+    project.cancelJobs();
     server.close().closeAllConnections();
   }
 }

@@ -14,6 +14,7 @@ const PAGE_DIRECTORY = fileURLToPath(new URL('../page', import.meta.url));
 const RESPONSE_HEADERS = {
   'Content-Security-Policy': "default-src 'self'; img-src 'self' data:; frame-ancestors 'none'",
   'Cross-Origin-Resource-Policy': 'same-origin',
+  'Referrer-Policy': 'same-origin',
   'X-Content-Type-Options': 'nosniff',
 };
 
@@ -21,7 +22,7 @@ const RESPONSE_HEADERS = {
 const rejectForeignRequests: RequestHandler = (request, response, next) => {
   const { host, origin = `http://${host}`, 'sec-fetch-site': site = 'none' } = request.headers;
   const isOwnHost = ['127.0.0.1', 'localhost'].some((name) => host === `${name}:${request.socket.localPort}`);
-  const isLinkToPage = request.path === '/' && request.headers['sec-fetch-dest'] === 'document';
+  const isLinkToPage = request.headers['sec-fetch-dest'] === 'document';
   const isOwnSite = site === 'same-origin' || site === 'none' || isLinkToPage;
   response.set(RESPONSE_HEADERS);
   if (isOwnHost && isOwnSite && origin === `http://${host}`) next();
@@ -57,11 +58,19 @@ async function createPageRouter(): Promise<Router> {
   return router;
 }
 
-export async function createApplication(project: Project): Promise<Express> {
+/** Every route is under `/token/`, because other users of the computer can reach the loopback port too. */
+export async function createApplication(project: Project, token: string): Promise<Express> {
   return express()
     .disable('x-powered-by')
-    .use(rejectForeignRequests, await createPageRouter())
-    .use('/api', createApiRouter(project))
-    .use('/media', createMediaRouter(project))
+    .enable('strict routing')
+    .use(rejectForeignRequests)
+    .get(`/${token}`, (_request, response) => response.redirect(`/${token}/`))
+    .use(`/${token}`, await createPageRouter())
+    .use(`/${token}/api`, createApiRouter(project))
+    .use(`/${token}/media`, createMediaRouter(project))
+    .use(`/${token}`, (_request, response) => response.sendStatus(404))
+    .use((_request, response) =>
+      response.status(403).type('text').send('Open the whole address that the companion printed.'),
+    )
     .use(sendError);
 }

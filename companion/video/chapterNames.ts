@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-export const VIDEO_NAME_PATTERN = /\.(mp4|mov|m4v|mkv|webm|avi|mts|m2ts|mxf)$/i;
-
 interface ChapterName {
   /** The same for all chapters of a video. */
   videoId: string;

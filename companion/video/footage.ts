@@ -27,6 +27,10 @@ export function listChapterPaths({ chapters }: Footage): string[] {
   return chapters.map(({ filePath }) => filePath);
 }
 
+export async function assertFilesExist(filePaths: readonly string[]): Promise<void> {
+  for (const filePath of filePaths) await nameFileInErrors(filePath, () => access(filePath));
+}
+
 function buildChapterArgs(chapters: readonly Chapter[]): string[] {
   if (chapters.length === 1) return buildFileArgs(chapters[0].filePath);
   // Without the video's durations, each boundary would add the excess of the audio.
@@ -44,7 +48,9 @@ function buildChapterArgs(chapters: readonly Chapter[]): string[] {
  */
 function buildSeekArgs({ hasIndex, firstFrameMs, frameRateHz }: Footage, timeMs: number): string[] {
   const prerollMs = hasIndex ? 0 : Math.ceil(MAX_KEYFRAME_INTERVAL_FRAME_COUNT / frameRateHz) * 1000;
-  return ['-ss', formatFfmpegTime(firstFrameMs + timeMs - prerollMs), '-itsoffset', formatFfmpegTime(-prerollMs)];
+  // Its start time is rounded too, which must not drop a frame at exactly `timeMs`.
+  const seekMs = firstFrameMs + timeMs - (hasIndex ? 0 : prerollMs + 0.1);
+  return ['-ss', formatFfmpegTime(seekMs), '-itsoffset', formatFfmpegTime(-prerollMs)];
 }
 
 /** The arguments that open `range`, or all of the footage, and the footage time of ffmpeg's timestamp 0. */
@@ -75,7 +81,7 @@ function probeChapter(filePath: string): Promise<Omit<Chapter, 'startMs'>> {
 /** Joins the files as consecutive chapters, up to the first damage. An error's message names the file and the cause. */
 export async function openFootage(videoPaths: readonly string[]): Promise<Footage> {
   const { filePaths, warnings } = orderChapters(videoPaths);
-  for (const filePath of filePaths) await nameFileInErrors(filePath, () => access(filePath));
+  await assertFilesExist(filePaths);
   const chapters: Chapter[] = [];
   let durationMs = 0;
   for (const [index, probe] of (await Promise.allSettled(filePaths.map(probeChapter))).entries()) {

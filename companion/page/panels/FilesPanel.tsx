@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { formatDuration } from '../../../src/core/telemetry/formatting';
 import type { TelemetryLog } from '../../../src/core/telemetry/telemetryLog';
-import type { ChosenFootage, ProjectState } from '../../replay/protocol';
+import type { ChosenFootage, SourceState } from '../../replay/protocol';
 import { useCommand } from '../client';
 import { Panel } from '../controls';
 import { FileDialog } from '../FileDialog';
@@ -13,22 +13,27 @@ const DIALOG_TITLES = {
   appendChapter: 'Add the next part',
 };
 
-interface ChooseButtonProps {
-  project: ProjectState;
+export interface SourceProps {
+  source: SourceState;
+  sourceIndex: number;
+}
+
+interface ChooseButtonProps extends SourceProps {
   command: keyof typeof DIALOG_TITLES;
   /** Without a label, the button is the main action and has the dialog's title. */
   label?: string;
 }
 
 function ChooseDialog({
-  project: { telemetry, footage },
+  source: { telemetry, footage },
+  sourceIndex,
   command,
   onClose,
 }: ChooseButtonProps & { onClose: () => void }): ReactNode {
   const { sendCommand, errorMessage } = useCommand();
   const isTelemetry = command === 'openTelemetry';
   async function openFile(filePath: string): Promise<void> {
-    if (await sendCommand(command, { filePath })) onClose();
+    if (await sendCommand(command, { sourceIndex, filePath })) onClose();
   }
   return (
     <FileDialog
@@ -42,25 +47,22 @@ function ChooseDialog({
   );
 }
 
-function ChooseButton({ project, command, label }: ChooseButtonProps): ReactNode {
+export function ChooseButton(props: ChooseButtonProps): ReactNode {
+  const { command, label } = props;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <button className={label === undefined ? 'primary' : 'quiet'} onClick={() => setIsOpen(true)}>
         {label ?? DIALOG_TITLES[command]}
       </button>
-      {isOpen && <ChooseDialog project={project} command={command} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ChooseDialog {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
 
-export function ChooseSessionButton({ project }: { project: ProjectState }): ReactNode {
-  return <ChooseButton project={project} command="openTelemetry" />;
-}
-
 function FileRow({ name, details, children }: { name?: string; details: string[]; children: ReactNode }): ReactNode {
   return (
-    <details className="file">
+    <details className="disclosure">
       <summary>
         <span className="fill">
           <strong>{name}</strong> <span className="secondary">{details.join(' · ')}</span>
@@ -76,22 +78,25 @@ function describeFootage({ durationMs, size, frameRateHz, chapters }: ChosenFoot
   return chapters.length === 1 ? details : [...details, `${chapters.length} parts`];
 }
 
-export function FilesPanel({ project, log }: { project: ProjectState; log: TelemetryLog }): ReactNode {
-  const { telemetry, footage } = project;
+export function FilesPanel({ log, ...props }: SourceProps & { log: TelemetryLog }): ReactNode {
+  const { telemetry, footage } = props.source;
   const { sendCommand } = useCommand();
   const lapCountText = log.laps.length === 1 ? '1 lap' : `${log.laps.length} laps`;
   return (
     <Panel title="Files">
       <FileRow key={telemetry?.id} name={telemetry?.name} details={[formatDuration(log.durationMs), lapCountText]}>
-        <ChooseButton project={project} command="openTelemetry" label="Change session" />
+        <ChooseButton {...props} command="openTelemetry" label="Change session" />
       </FileRow>
       {footage === null ? (
-        <ChooseButton project={project} command="openFootage" />
+        <ChooseButton {...props} command="openFootage" />
       ) : (
         <FileRow key={footage.id} name={footage.name} details={describeFootage(footage)}>
-          <ChooseButton project={project} command="openFootage" label="Change video" />
-          <ChooseButton project={project} command="appendChapter" label="Add next part" />
-          <button className="quiet" onClick={() => void sendCommand('removeFootage')}>
+          <ChooseButton {...props} command="openFootage" label="Change video" />
+          <ChooseButton {...props} command="appendChapter" label="Add next part" />
+          <button
+            className="quiet"
+            onClick={() => void sendCommand('removeFootage', { sourceIndex: props.sourceIndex })}
+          >
             Close video
           </button>
         </FileRow>

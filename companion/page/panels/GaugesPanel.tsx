@@ -1,28 +1,26 @@
 import type { ReactNode } from 'react';
 
 import { GAUGE_LABELS, type GaugeId } from '../../../src/core/graphics/gauges/gauge';
-import type { TelemetryLog } from '../../../src/core/telemetry/telemetryLog';
 import { SPEED_UNIT_LABELS } from '../../../src/core/telemetry/units';
-import { listAvailableGaugeIds, type GaugeChoice } from '../../gauges/logGauges';
+import { getOrientation } from '../../gauges/gaugeLayers';
+import { listAvailableGaugeIds } from '../../gauges/logGauges';
+import { updateGaugeSettings, useGaugeSettings } from '../client';
 import { Panel, SegmentedControl } from '../controls';
+import { getCanvasSize, type PlaybackProps } from '../player/player';
 
-interface GaugesPanelProps {
-  log: TelemetryLog;
-  choice: GaugeChoice;
-  onChange: (choice: GaugeChoice) => void;
-}
-
-export function GaugesPanel({ log, choice, onChange }: GaugesPanelProps): ReactNode {
+export function GaugesPanel({ log, player, isVertical }: PlaybackProps & { isVertical: boolean }): ReactNode {
+  const { gaugeIds, speedUnit, placements } = useGaugeSettings();
+  const orientation = getOrientation(getCanvasSize(player.size, isVertical));
   function setGaugeShown(gaugeId: GaugeId, isShown: boolean): void {
-    const otherIds = choice.gaugeIds.filter((id) => id !== gaugeId);
-    onChange({ ...choice, gaugeIds: isShown ? [...otherIds, gaugeId] : otherIds });
+    const otherIds = gaugeIds.filter((id) => id !== gaugeId);
+    updateGaugeSettings({ gaugeIds: isShown ? [...otherIds, gaugeId] : otherIds });
   }
   const unitControl = (
     <SegmentedControl
       label="Speed unit"
       optionLabels={SPEED_UNIT_LABELS}
-      value={choice.speedUnit}
-      onChange={(speedUnit) => onChange({ ...choice, speedUnit })}
+      value={speedUnit}
+      onChange={(unit) => updateGaugeSettings({ speedUnit: unit })}
     />
   );
   return (
@@ -32,13 +30,24 @@ export function GaugesPanel({ log, choice, onChange }: GaugesPanelProps): ReactN
           <label key={id}>
             <input
               type="checkbox"
-              checked={choice.gaugeIds.includes(id)}
+              checked={gaugeIds.includes(id)}
               onChange={(event) => setGaugeShown(id, event.target.checked)}
             />
             {GAUGE_LABELS[id]}
           </label>
         ))}
       </div>
+      <p className="secondary">
+        Drag a gauge to move it, or its corner to resize it.{' '}
+        {Object.keys(placements[orientation]).length > 0 && (
+          <button
+            className="link"
+            onClick={() => updateGaugeSettings({ placements: { ...placements, [orientation]: {} } })}
+          >
+            Reset
+          </button>
+        )}
+      </p>
     </Panel>
   );
 }

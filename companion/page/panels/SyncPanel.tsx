@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatLapTime } from '../../../src/core/telemetry/formatting';
+import { formatDuration, formatLapTime } from '../../../src/core/telemetry/formatting';
 import {
   getSyncPointName,
   type Alignment,
@@ -9,11 +9,15 @@ import {
   type SyncPoint,
 } from '../../align/alignment';
 import type { TimeMapping } from '../../align/timeMapping';
-import type { ChosenFootage, JobState } from '../../replay/protocol';
+import { findFilmedRange } from '../../render/renderRange';
+import type { ChosenFootage } from '../../replay/protocol';
 import { useCommand } from '../client';
-import { Panel, Progress, Warning } from '../controls';
+import { Panel, Progress, Warning, Warnings } from '../controls';
 import type { PlaybackProps } from '../player/player';
-import { LapStartControl, OffsetControl } from './offsetControls';
+import type { SourceProps } from './FilesPanel';
+import { ManualSync } from './ManualSync';
+import { OffsetControl } from './OffsetControl';
+import { SignalPlot } from './SignalPlot';
 
 /** The middle of a flash, which is white at any frame rate. */
 const FLASH_CENTER_MS = 90;
@@ -23,25 +27,34 @@ const MAX_ADJUSTMENT_MS = 500;
 
 const STATUS_TEXTS: Record<Exclude<AlignmentStatus, 'aligned'>, string> = {
   ambiguous: 'Which flash is this? The number on the phone just after the flash tells you.',
-  doubtful: 'This match is not certain. Check it before you export.',
+  doubtful: 'Not sure: this is the best match, but it could be another lap or session. Try it, and check the video.',
   discontinuous: 'This video has a cut or lost frames, so no one setting fits all of it. Choose the part to match.',
-  noFlashFound: 'No flash found, and no sync code. Next time, show the Sync screen to the camera for two seconds.',
+  noFlashFound: 'Nothing in this video matches the session. Check that it is the right session, or sync by hand.',
   noFlashLogged: 'The video shows a flash, but this session has none. Is it the right session?',
   otherRecording: 'This video shows the sync code of another session. Choose that session, or another video.',
   speedChanged: 'This video is a time lapse or slow motion, so the gauges can’t follow it.',
 };
 
-const METHOD_TEXTS: Record<Candidate['method'], string> = {
-  flash: 'In sync, by the flash',
-  gps: 'In sync, by the camera’s GPS',
-  motion: 'In sync, by the motion in the picture',
-  qr: 'In sync, by the sync code',
-  'qr+flash': 'In sync, by the sync code and the flash',
+const AMBIGUOUS_LAP_TEXT = 'Not sure: the video fits several laps. Try them, and check the video.';
+
+export const METHOD_NAMES: Record<Candidate['method'], string> = {
+  flash: 'the flash',
+  qr: 'the sync code',
+  'qr+flash': 'the sync code and the flash',
+  gps: 'the camera’s GPS',
+  motion: 'the motion in the picture',
 };
 
-interface SyncPanelProps extends PlaybackProps {
+const ACCURACY_TEXTS: Record<Candidate['method'], string> = {
+  flash: 'Exact to one frame.',
+  qr: 'Within 0.1 s.',
+  'qr+flash': 'Exact to one frame.',
+  gps: 'A camera’s GPS can lag its picture by a few tenths of a second.',
+  motion: 'Usually within 0.2 s.',
+};
+
+interface SyncPanelProps extends PlaybackProps, SourceProps {
   footage: ChosenFootage;
-  job: JobState<Alignment>;
 }
 
 interface SyncPointFrame {
@@ -52,7 +65,7 @@ interface SyncPointFrame {
 function Thumbnail({ caption, timeMs, footage, player }: SyncPanelProps & SyncPointFrame): ReactNode {
   return (
     <button className="quiet thumbnail" onClick={() => player.seekTo(timeMs)}>
-      <img src={`/media/thumbnail?id=${footage.id}&timeMs=${timeMs}`} alt="" />
+      <img src={`media/${footage.id}/thumbnail?timeMs=${timeMs}`} alt="" />
       {caption}
     </button>
   );
@@ -72,35 +85,45 @@ function selectSyncPointFrames([first, ...others]: readonly SyncPoint[], status:
   return (last === undefined ? [first] : [first, last]).map(getSyncPointFrame);
 }
 
+function describeMatch({ correlation }: Candidate): string {
+  return correlation === undefined ? '' : `${(Math.floor(1000 * Math.max(0, correlation)) / 10).toFixed(1)} % match`;
+}
+
+function describeCandidate(candidate: Candidate, { log, player }: PlaybackProps): string {
+  const point = candidate.evidence.at(0);
+  if (point !== undefined) return `${getSyncPointName(point)} at ${formatLapTime(point.videoMs)}`;
+  const lap = log.laps.find((filmedLap) => findFilmedRange(filmedLap, player, candidate) !== null);
+  return `From ${lap === undefined ? formatDuration(Math.max(0, candidate.offsetMs)) : `lap ${lap.index}`} · ${describeMatch(candidate)}`;
+}
+
 function AlignmentResult(
   props: SyncPanelProps & { alignment: Alignment; onChange: (mapping: TimeMapping) => void },
 ): ReactNode {
-  const { alignment, mapping, onChange } = props;
-  const { status, candidates, warnings } = alignment;
+  const { alignment, log, mapping, source, onChange } = props;
+  const { status, candidates, warnings, signal } = alignment;
   const chosen = candidates.find(
     ({ offsetMs }) => mapping !== null && Math.abs(offsetMs - mapping.offsetMs) < MAX_ADJUSTMENT_MS,
   );
   const shown = chosen ?? candidates.at(0);
-  // Every other warning stays true whatever the offset.
-  const isResolvedManually = mapping !== null && (status === 'noFlashFound' || status === 'ambiguous');
-  const isMoved = status === 'aligned' && Math.round(mapping?.offsetMs ?? NaN) !== candidates[0].offsetMs;
+  const isManual = source.manualMappings.length > 0;
+  // The other warnings stay true whatever the offset.
+  const isResolved = isManual && ['noFlashFound', 'ambiguous', 'doubtful'].includes(status);
   return (
     <>
-      {isResolvedManually && <p role="status">Synced by hand</p>}
-      {status !== 'aligned' && !isResolvedManually && <Warning text={STATUS_TEXTS[status]} />}
-      {status === 'aligned' && (
+      {status !== 'aligned' && !isResolved && (
+        <Warning
+          text={status === 'ambiguous' && shown?.method === 'motion' ? AMBIGUOUS_LAP_TEXT : STATUS_TEXTS[status]}
+        />
+      )}
+      {status === 'aligned' && !isManual && (
         <p role="status">
-          {isMoved ? 'Moved by hand. ' : METHOD_TEXTS[candidates[0].method]}
-          {isMoved && (
-            <button className="link" onClick={() => onChange(candidates[0])}>
-              Undo
-            </button>
-          )}
+          In sync, by {METHOD_NAMES[candidates[0].method]}.{' '}
+          <span className="secondary">
+            {[describeMatch(candidates[0]), ACCURACY_TEXTS[candidates[0].method]].filter(Boolean).join('. ')}
+          </span>
         </p>
       )}
-      {warnings.map((warning) => (
-        <Warning key={warning} text={warning} />
-      ))}
+      <Warnings texts={warnings} />
       {shown !== undefined && shown.evidence.length > 0 && (
         <div className="columns">
           {selectSyncPointFrames(shown.evidence, status).map((frame) => (
@@ -108,7 +131,10 @@ function AlignmentResult(
           ))}
         </div>
       )}
-      {candidates.length > 1 && (
+      {shown !== undefined && signal !== undefined && (
+        <SignalPlot log={log} signal={signal} offsetMs={(mapping ?? shown).offsetMs} />
+      )}
+      {status !== 'aligned' && candidates.length > 0 && (
         <div role="radiogroup" aria-label="Possible matches" className="columns">
           {candidates.map((candidate) => (
             <label key={candidate.offsetMs} className="option">
@@ -118,7 +144,7 @@ function AlignmentResult(
                 checked={candidate === chosen}
                 onChange={() => onChange(candidate)}
               />
-              {getSyncPointName(candidate.evidence[0])} at {formatLapTime(candidate.evidence[0].videoMs)}
+              {describeCandidate(candidate, props)}
             </label>
           ))}
         </div>
@@ -128,30 +154,44 @@ function AlignmentResult(
 }
 
 export function SyncPanel(props: SyncPanelProps): ReactNode {
-  const { footage, job } = props;
+  const {
+    footage,
+    sourceIndex,
+    source: { alignmentJob: job, manualMappings },
+  } = props;
   const { sendCommand, errorMessage } = useCommand();
-  const setMapping = ({ offsetMs, driftPpm }: TimeMapping): void =>
-    void sendCommand('setMapping', { offsetMs, driftPpm });
-  const hasCandidates = job?.status === 'done' && job.result.candidates.length > 0;
+  const setMapping = (mapping: TimeMapping): void => void sendCommand('setMapping', { sourceIndex, mapping });
+  const needsManualSync = job?.status === 'done' ? job.result.candidates.length === 0 : job?.status !== 'running';
+  const undoControl = manualMappings.length > 0 && (
+    <p role="status">
+      Synced by hand{' '}
+      <button className="link" onClick={() => void sendCommand('undoMapping', { sourceIndex })}>
+        Undo
+      </button>
+    </p>
+  );
   return (
-    <Panel title="Sync">
-      {footage.warnings.map((warning) => (
-        <Warning key={warning} text={warning} />
-      ))}
+    <Panel title="Sync" headerControl={undoControl}>
+      <OffsetControl {...props} onChange={setMapping} />
+      <Warnings texts={footage.warnings} />
+      <Warning text={job?.status === 'failed' ? `The video could not be searched: ${job.message}` : errorMessage} />
       {job?.status === 'running' ? (
-        <Progress label="Looking for the Sync screen" {...job} onCancel={() => void sendCommand('cancelAlignment')} />
+        <Progress
+          label="Lining up the video"
+          {...job}
+          onCancel={() => void sendCommand('cancelAlignment', { sourceIndex })}
+        />
+      ) : job?.status === 'done' ? (
+        <AlignmentResult {...props} alignment={job.result} onChange={setMapping} />
       ) : (
-        <>
-          <Warning text={job?.status === 'failed' ? `The video could not be searched: ${job.message}` : errorMessage} />
-          {job?.status === 'done' ? (
-            <AlignmentResult {...props} alignment={job.result} onChange={setMapping} />
-          ) : (
-            <button onClick={() => void sendCommand('startAlignment')}>Look for the Sync screen</button>
-          )}
-          {!hasCandidates && <LapStartControl {...props} onChange={setMapping} />}
-          <OffsetControl {...props} onChange={setMapping} />
-        </>
+        <button onClick={() => void sendCommand('startAlignment', { sourceIndex })}>Line up the video</button>
       )}
+      <details className="disclosure" open={needsManualSync}>
+        <summary>
+          <strong className="fill">Sync by hand</strong>
+        </summary>
+        <ManualSync {...props} onChange={setMapping} />
+      </details>
     </Panel>
   );
 }

@@ -26,7 +26,7 @@ function handleShortcut(player: Player, event: KeyboardEvent): void {
   const direction = Number(event.key === 'ArrowRight') - Number(event.key === 'ArrowLeft');
   const isToggle = event.key === ' ' && !target.matches('button, summary');
   const isForControl = target.closest('dialog, select, input:not([type=range])') !== null;
-  if (isForControl || event.altKey || event.metaKey || (direction === 0 && !isToggle)) return;
+  if (isForControl || event.defaultPrevented || event.altKey || event.metaKey || (direction === 0 && !isToggle)) return;
   event.preventDefault();
   if (isToggle) togglePlayback(player);
   else if (event.shiftKey) player.seekTo(player.store.getState().timeMs + direction * SHIFT_STEP_MS);

@@ -1,6 +1,6 @@
 .stage {
   display: grid;
-  flex: 1;
+  height: 48vh;
   place-items: center;
   container-type: size;
 }
@@ -13,6 +13,38 @@
     position: absolute;
     width: 100%;
     height: 100%;
+  }
+}
+.screen {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  display: grid;
+  gap: 8px;
+  padding-block: 12px 4px;
+  background: var(--background);
+}
+.picture video {
+  display: block;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+.handle {
+  z-index: 1;
+  cursor: move;
+  touch-action: none;
+  &:hover {
+    outline: 1px dashed var(--text);
+  }
+  &:hover span {
+    position: absolute;
+    right: -6px;
+    bottom: -6px;
+    width: 14px;
+    height: 14px;
+    background: var(--text);
+    cursor: nwse-resize;
   }
 }
 
@@ -61,17 +93,15 @@
 }
 
 .laps {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(112px, 1fr));
+  display: flex;
   gap: 8px;
-  max-height: 160px;
-  overflow-y: auto;
+  overflow-x: auto;
 }
 .lap {
   flex-direction: column;
   align-items: start;
   gap: 0;
-  padding: 6px 0 6px 10px;
+  padding: 4px 10px;
   font: 15px TracksideText;
   text-align: left;
   outline-offset: -6px;

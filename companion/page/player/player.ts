@@ -3,8 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { Size } from '../../../src/core/graphics/displayList';
 import type { ReadonlyStore } from '../../../src/core/runtime/store';
 import { SAMPLE_INTERVAL_MS } from '../../../src/core/telemetry/sample';
-import type { TelemetryLog } from '../../../src/core/telemetry/telemetryLog';
+import type { EstimatedLog } from '../../../src/core/telemetry/trajectory';
 import type { TimeMapping } from '../../align/timeMapping';
+import { getComposedSize, roundToEven } from '../../video/frameSize';
 
 export interface PlayerState {
   timeMs: number;
@@ -27,12 +28,22 @@ export interface Player {
 
 /** What every part of the page that follows the playback needs. `mapping` is null until the footage is in sync. */
 export interface PlaybackProps {
-  log: TelemetryLog;
+  log: EstimatedLog;
   player: Player;
   mapping: TimeMapping | null;
 }
 
 export const INITIAL_PLAYER_STATE: PlayerState = { timeMs: 0, isPlaying: false, source: 'original' };
+
+export const FULL_HD_SIZE = { width: 1920, height: 1080 };
+
+/** The size at which the page draws over a picture, whatever the footage's resolution. */
+export function getCanvasSize({ width, height }: Size, isVertical: boolean): Size {
+  const scale = FULL_HD_SIZE.height / Math.min(width, height);
+  return isVertical
+    ? getComposedSize(FULL_HD_SIZE, true)
+    : { width: roundToEven(width * scale), height: roundToEven(height * scale) };
+}
 
 /** Plays telemetry time, for a replay without footage. */
 export function createClockPlayer(durationMs: number): Player {
@@ -58,7 +69,7 @@ export function createClockPlayer(durationMs: number): Player {
   return {
     store,
     videoElement: null,
-    size: { width: 1920, height: 1080 },
+    size: FULL_HD_SIZE,
     durationMs,
     frameRateHz: 1000 / SAMPLE_INTERVAL_MS,
     seekTo,

@@ -1,13 +1,16 @@
+import { rmSync, statSync, truncateSync } from 'node:fs';
+
 import { describe, expect, test } from 'vitest';
 
 import { readSession } from '../../../companion/files/readSession';
-import { renderVideo } from '../../../companion/render/renderVideo';
+import { gaugeSettingsSchema } from '../../../companion/gauges/gaugeLayers';
+import { buildGaugeScene } from '../../../companion/render/gaugeScene';
+import { renderScene } from '../../../companion/render/renderScene';
 import { openFootage } from '../../../companion/video/footage';
-import { GAUGE_IDS } from '../../../src/core/graphics/gauges/gauge';
 import { createGauges } from '../../../src/core/graphics/gauges/gaugeLayout';
 import { GAUGE_COLORS } from '../../../src/core/graphics/gauges/gaugeStyle';
 import { countDifferentPixels, decodeFrame, probeStreams, readDisplayedSpeed } from './support/frames';
-import { createWorkspace, getSpeedKmh, getValues, LAPS, runFfmpeg } from './support/inputs';
+import { copyWithRotation, createWorkspace, getSpeedKmh, getValues, LAPS, runFfmpeg } from './support/inputs';
 
 const { getPath, writeSrt, writeVideo } = createWorkspace();
 const srtPath = writeSrt('ride.SRT', { laps: LAPS });
@@ -16,15 +19,29 @@ async function renderFile(
   videoPaths,
   { telemetryPath = srtPath, offsetMs = 4000, driftPpm = 0, name = 'out.mp4', ...choices } = {},
 ) {
-  const inputs = {
-    telemetryPath,
-    log: (await readSession(telemetryPath)).log,
-    footage: await openFootage([videoPaths].flat()),
-  };
-  const defaults = { gaugeIds: GAUGE_IDS, speedUnit: 'kmh', isOverlayOnly: false, preset: 'ultrafast', crf: 10 };
-  const job = { ...inputs, ...defaults, mapping: { offsetMs, driftPpm }, outputPath: getPath(name), ...choices };
-  await renderVideo(job, { onWarning: (message) => expect.fail(message) });
-  return job.outputPath;
+  const footage = await openFootage([videoPaths].flat());
+  const source = { session: await readSession(telemetryPath), footage, mapping: { offsetMs, driftPpm } };
+  const scene = buildGaugeScene(source, choices.lap, { ...choices, gaugeSettings: gaugeSettingsSchema.parse(choices) });
+  choices.beforeRender?.();
+  const output = { preset: 'ultrafast', crf: 10, outputPath: getPath(name), ...choices };
+  await renderScene(scene, output, { onWarning: (message) => expect.fail(message) });
+  return output.outputPath;
+}
+
+/** The time of the first audible sample. */
+async function findSoundOnsetMs(filePath) {
+  const { stdout } = await runFfmpeg(
+    '-i',
+    filePath,
+    '-af',
+    'aresample=8000:async=1:first_pts=0',
+    '-ac',
+    '1',
+    '-f',
+    'u8',
+    '-',
+  );
+  return stdout.findIndex((value) => Math.abs(value - 128) > 4) / 8;
 }
 
 function listPixels({ getPixel }, { x, y, width, height }) {
@@ -38,15 +55,17 @@ const getColorDistance = (pixel, color) =>
 
 describe('values', () => {
   test('every gauge shows what the file has at that time, and the map shows the whole ride', async () => {
-    const frame = await decodeFrame(await renderFile(await writeVideo('in.mp4'), { offsetMs: 5000 }), 1440);
+    const gaugeIds = ['speed', 'rpm', 'lapTimer', 'lean', 'map'];
+    const frame = await decodeFrame(await renderFile(await writeVideo('in.mp4'), { offsetMs: 5000, gaugeIds }), 1440);
     const track = (await readSession(srtPath)).log.trajectory;
-    const gauges = createGauges(frame, GAUGE_IDS, { speedUnit: 'kmh', maxRpm: 12_000, redlineRpm: 12_000, track });
+    const gauges = createGauges(frame, gaugeIds, { speedUnit: 'kmh', maxRpm: 12_000, redlineRpm: 12_000, track });
     const getGaugeValues = (timeMs) => ({
       ...getValues(timeMs),
       position: getValues(timeMs).fix,
       ...{ lapIndex: 3, lapElapsedMs: timeMs - 6000, lastLapMs: 2000, bestLapMs: 2000 },
+      finishedLap: { index: 2, durationMs: 2000, isBest: true },
     });
-    for (const gauge of gauges.filter(({ id }) => id !== 'delta')) {
+    for (const gauge of gauges) {
       expect(countDifferentPixels(frame, gauge, getGaugeValues(6440)), gauge.id).toBe(0);
       expect(countDifferentPixels(frame, gauge, getGaugeValues(6740)), gauge.id).toBeGreaterThan(5);
     }
@@ -93,7 +112,109 @@ describe('values', () => {
   });
 });
 
+describe('layout', () => {
+  test('a lap has a lead-in, and holds its finished time', async () => {
+    const outputPath = await renderFile(await writeVideo('in.mp4', { durationS: 12 }), { offsetMs: 0, lap: LAPS[1] });
+    expect((await probeStreams(outputPath)).video.nb_frames).toBe('225');
+    const [first, last] = [await decodeFrame(outputPath, 0), await decodeFrame(outputPath, 8960)];
+    const [timer] = createGauges(first, ['lapTimer'], {});
+    const values = { lapIndex: 2, lapElapsedMs: 0, lastLapMs: null, bestLapMs: null, finishedLap: null };
+    expect(countDifferentPixels(first, timer, values)).toBe(0);
+    const finishedLap = { index: 2, durationMs: 2000, isBest: true };
+    expect(countDifferentPixels(last, timer, { ...values, lapElapsedMs: null, finishedLap })).toBe(0);
+  });
+
+  test('a vertical video shows the middle of the picture, undistorted', async () => {
+    const videoPath = await writeVideo('in.mp4', { args: ['-vf', 'drawbox=x=302:y=162:w=36:h=36:c=white:t=fill'] });
+    const outputPath = await renderFile(videoPath, { isVertical: true });
+    const frame = await decodeFrame(outputPath, 0);
+    expect(frame).toMatchObject({ width: 360, height: 640 });
+    expect(await readDisplayedSpeed(outputPath, 0)).toBe(100);
+    for (const line of [
+      { x: 130, y: 320, width: 100, height: 1 },
+      { x: 180, y: 270, width: 1, height: 100 },
+    ]) {
+      expect(listPixels(frame, line).filter(([red]) => red > 190).length).toBeCloseTo(64, -0.5);
+    }
+  });
+
+  test('a gauge is drawn at its placement, also over another gauge', async () => {
+    const placements = { landscape: { speed: { x: 0.5, y: 0.5, scale: 1 }, map: { x: 0.5, y: 0.5, scale: 2 } } };
+    const videoPath = await writeVideo('in.mp4', { durationS: 0.2 });
+    async function listCoveredPixels(gaugeIds) {
+      const frame = await decodeFrame(await renderFile(videoPath, { gaugeIds, placements }), 0);
+      return listPixels(frame, { x: 200, y: 60, width: 240, height: 240 }).map(
+        (pixel) => getColorDistance(pixel, [128, 128, 128]) > 60,
+      );
+    }
+    const [speed, map, both] = [
+      await listCoveredPixels(['speed']),
+      await listCoveredPixels(['map']),
+      await listCoveredPixels(['speed', 'map']),
+    ];
+    for (const alone of [speed, map]) {
+      const coveredCount = alone.filter(Boolean).length;
+      expect(coveredCount).toBeGreaterThan(1000);
+      expect(alone.filter((isCovered, index) => isCovered && both[index]).length / coveredCount).toBeGreaterThan(0.9);
+    }
+  });
+});
+
+describe('audio', () => {
+  test.each([
+    ['adpcm_ima_wav', 'in.avi'],
+    ['flac', 'in.mkv'],
+    ['pcm_s16le', 'in.mov'],
+  ])('%s is transcoded', async (codec, name) => {
+    const { audio } = await probeStreams(
+      await renderFile(await writeVideo(name, { args: ['-c:v', 'libx264', '-c:a', codec] })),
+    );
+    expect(audio.codec_name).toBe('aac');
+    expect(Number(audio.duration)).toBeCloseTo(2, 0.5);
+  });
+
+  test('starts with the second part when the first has none', async () => {
+    const videoPaths = [await writeVideo('silent.mp4', { args: ['-an'] }), await writeVideo('in.mp4')];
+    expect(await findSoundOnsetMs(await renderFile(videoPaths))).toBeCloseTo(2000, -1.5);
+    const lap = { ...LAPS[2], startMs: 7400, durationMs: 400 };
+    expect(await findSoundOnsetMs(await renderFile(videoPaths, { lap }))).toBeCloseTo(1600, -1.5);
+  });
+});
+
 describe('footage', () => {
+  test.each([4600, 24_600])('a lap at %d ms of MTS footage starts at the exact frame', async (videoMs) => {
+    const marker = `drawbox=c=white:t=fill:enable='eq(n,${(videoMs - 3000) / 40})'`;
+    const args = ['-vf', marker, '-af', `adelay=${videoMs}`, '-c:v', 'libx264', '-g', '125', '-c:a', 'ac3'];
+    const videoPath = await writeVideo('in.MTS', { size: '320x180', durationS: 35, args });
+    const outputPath = await renderFile(videoPath, { offsetMs: 4000 - videoMs, lap: LAPS[1] });
+    expect((await probeStreams(outputPath)).video.nb_frames).toBe('225');
+    expect((await decodeFrame(outputPath, 0)).getPixel(160, 90)[0]).toBeGreaterThan(200);
+    expect(await findSoundOnsetMs(outputPath)).toBeCloseTo(3000, -2);
+  });
+
+  test("the camera's location tag is removed", async () => {
+    const videoPath = await writeVideo('in.mp4', { args: ['-metadata', 'location=+48.1234+017.5678/'] });
+    const readTags = async (filePath) =>
+      Buffer.from((await runFfmpeg('-i', filePath, '-f', 'ffmetadata', '-')).stdout).toString();
+    expect(await readTags(videoPath)).toContain('48.1234');
+    expect(await readTags(await renderFile(videoPath))).not.toContain('48.1234');
+  });
+
+  test('a deleted input is named in the error', async () => {
+    const videoPath = await writeVideo('deleted.mp4');
+    await expect(renderFile(videoPath, { beforeRender: () => rmSync(videoPath) })).rejects.toThrow(
+      `${videoPath}: no such file`,
+    );
+  });
+
+  test('an export ends with an error when its footage was truncated after it was opened', async () => {
+    const videoPath = await writeVideo('in.mp4', { size: '320x180', durationS: 40, args: ['-movflags', 'faststart'] });
+    const beforeRender = () => truncateSync(videoPath, statSync(videoPath).size >> 2);
+    await expect(renderFile(videoPath, { offsetMs: -28_000, lap: LAPS[1], beforeRender })).rejects.toThrow(
+      /in.mp4: the footage is damaged/,
+    );
+  });
+
   test('a variable frame rate keeps its timestamps', async () => {
     const args = ['-vf', "select='not(between(n,10,29))'", '-fps_mode', 'passthrough'];
     const outputPath = await renderFile(await writeVideo('in.mp4', { args }));
@@ -111,9 +232,12 @@ describe('footage', () => {
     const wholePath = await renderFile(chapterPaths, { offsetMs: 3000 });
     expect((await probeStreams(wholePath)).video.nb_frames).toBe('100');
     expect(await readDisplayedSpeed(wholePath, 3000)).toBe(150);
-    const lapPath = await renderFile(chapterPaths, { offsetMs: 3000, lap: LAPS[1] });
-    expect((await probeStreams(lapPath)).video.nb_frames).toBe('50');
-    expect([await readDisplayedSpeed(lapPath, 0), await readDisplayedSpeed(lapPath, 1600)]).toEqual([100, 140]);
+    const lapPath = await renderFile(chapterPaths, {
+      offsetMs: 3000,
+      lap: { ...LAPS[2], startMs: 6400, durationMs: 400 },
+    });
+    expect((await probeStreams(lapPath)).video.nb_frames).toBe('90');
+    expect([await readDisplayedSpeed(lapPath, 0), await readDisplayedSpeed(lapPath, 1600)]).toEqual([85, 125]);
   });
 
   test.each([
@@ -121,7 +245,7 @@ describe('footage', () => {
     [180, { width: 640, height: 360 }],
   ])('a rotation of %d° gives an upright picture with upright gauges', async (rotationDeg, size) => {
     const codedPath = await writeVideo('coded.mp4', { args: ['-vf', 'drawbox=x=280:y=140:w=40:h=40:c=white:t=fill'] });
-    await runFfmpeg('-i', codedPath, '-c', 'copy', '-metadata:s:v', `rotate=${rotationDeg}`, getPath('rotated.mp4'));
+    await copyWithRotation(codedPath, rotationDeg, getPath('rotated.mp4'));
     const outputPath = await renderFile(getPath('rotated.mp4'));
     expect((await probeStreams(outputPath)).video).toMatchObject(size);
     expect(await readDisplayedSpeed(outputPath, 0)).toBe(100);
@@ -172,14 +296,8 @@ describe('footage', () => {
     ['arib-std-b67', 0.75],
   ])('on %s HDR footage, white is the reference white', async (transfer, expectedSignal) => {
     const args = [
-      '-pix_fmt',
-      'yuv420p10le',
-      '-colorspace',
-      'bt2020nc',
-      '-color_primaries',
-      'bt2020',
-      '-color_trc',
-      transfer,
+      '-vf',
+      `format=yuv420p10le,setparams=colorspace=bt2020nc:color_primaries=bt2020:color_trc=${transfer}`,
     ];
     const outputPath = await renderFile(await writeVideo('in.mp4', { durationS: 0.08, color: 'black', args }), {
       crf: 0,

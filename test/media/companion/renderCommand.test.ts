@@ -61,9 +61,9 @@ test('renders the best lap with the chosen gauges, unit and encoder, with specia
   const result = await runCompanion(['render', ...options, `--output=${outputName}`, '--', telemetryName, videoName]);
   expect(result.exitCode, result.stderr).toBe(0);
   const { video, audio } = await probeStreams(getPath(outputName));
-  expect(video).toMatchObject({ codec_name: 'hevc', nb_frames: '50' });
-  expect(Number(audio.duration)).toBeCloseTo(2, 1);
-  expect(await readDisplayedSpeed(getPath(outputName), 0, { gaugeIds: ['speed'], speedUnit: 'mph' })).toBe(62);
+  expect(video).toMatchObject({ codec_name: 'hevc', nb_frames: '140' });
+  expect(Number(audio.duration)).toBeCloseTo(5.6, 1);
+  expect(await readDisplayedSpeed(getPath(outputName), 3000, { gaugeIds: ['speed'], speedUnit: 'mph' })).toBe(62);
 });
 
 test('an encoder that cannot start is replaced, with a warning', async () => {
@@ -71,7 +71,7 @@ test('an encoder that cannot start is replaced, with a warning', async () => {
   const { stderr } = await runRender(['in.mp4', '--lap', '3', '--encoder', 'h261', '--output', 'fallback.mp4']);
   expect(stderr).toContain('warning: h261 cannot start, so libx264 is used');
   expect(stderr).toContain('warning: The footage shows only part of lap 3.');
-  expect((await probeStreams(getPath('fallback.mp4'))).video).toMatchObject({ codec_name: 'h264', nb_frames: '25' });
+  expect((await probeStreams(getPath('fallback.mp4'))).video).toMatchObject({ codec_name: 'h264', nb_frames: '100' });
 });
 
 test.each([
@@ -91,12 +91,22 @@ test.each([
   expect(readdirSync(directory)).toEqual(namesBefore);
 });
 
-test('footage that was copied only in part gets a warning', async () => {
+test('footage that was copied only in part gets a warning, and a lap in the missing part an error', async () => {
   const bytes = readFileSync(await writeVideo('part.mp4', { durationS: 10, args: ['-movflags', 'faststart'] }));
   writeFileSync(getPath('part.mp4'), bytes.subarray(0, bytes.length >> 2));
   expect((await runRender(['part.mp4', '--output', 'short.mp4'])).stderr).toContain(
     'warning: The footage is incomplete',
   );
+  expect((await runRender(['part.mp4', '--lap', '3'])).stderr).toContain('lap 3 is outside the footage');
+});
+
+test('a damaged last chapter gets a warning, and the chapters before it are rendered', async () => {
+  const result = await runRender(['in.mp4', 'cut.mp4', '--output', 'first.mp4']);
+  expect(result).toEqual({
+    exitCode: 0,
+    stderr: expect.stringContaining('cut.mp4 is damaged, so the video ends at 0:07'),
+  });
+  expect((await probeStreams(getPath('first.mp4'))).video.nb_frames).toBe('175');
 });
 
 test('a missing ffmpeg gets one line', async () => {

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -42,11 +42,19 @@ export function runFfmpeg(...args) {
   });
 }
 
+/** ffmpeg 6 replaced the `rotate` tag with an input option. */
+export async function copyWithRotation(inputPath, rotationDeg, outputPath) {
+  await runFfmpeg('-display_rotation', String(rotationDeg), '-i', inputPath, '-c', 'copy', outputPath).catch(() =>
+    runFfmpeg('-i', inputPath, '-c', 'copy', '-metadata:s:v', `rotate=${rotationDeg}`, outputPath),
+  );
+}
+
 /** Its directory is deleted after the test file's last test. */
 export function createWorkspace() {
   const directory = mkdtempSync(path.join(tmpdir(), 'trackside-companion-'));
   afterAll(() => rmSync(directory, { recursive: true }));
   const getPath = (name) => path.join(directory, name);
+  mkdirSync(getPath('.home'));
 
   return {
     directory,
@@ -55,7 +63,7 @@ export function createWorkspace() {
     runCompanion: (args, env = {}) =>
       execa(process.execPath, ['--import', 'tsx', 'companion/main.ts', ...args], {
         reject: false,
-        env: { INIT_CWD: directory, ...env },
+        env: { INIT_CWD: directory, HOME: getPath('.home'), XDG_CONFIG_HOME: getPath('.home'), ...env },
       }),
     async listFfmpegProcesses() {
       const { stdout } = await execa('ps', ['-A', '-ww', '-o', 'args']);

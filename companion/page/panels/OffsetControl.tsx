@@ -1,38 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { TimeMapping } from '../../align/timeMapping';
 import type { PlaybackProps } from '../player/player';
 
 interface OffsetProps extends PlaybackProps {
   onChange: (mapping: TimeMapping) => void;
-}
-
-/** Sets the offset from the frame on screen, for footage without the Sync screen. */
-export function LapStartControl({ log, player, onChange }: OffsetProps): ReactNode {
-  const [telemetryMs, setTelemetryMs] = useState(log.laps.at(0)?.startMs ?? 0);
-  return (
-    <>
-      <p className="secondary">To sync by hand, pause the video at a moment from this list.</p>
-      <div className="row">
-        <select
-          className="fill"
-          aria-label="Moment"
-          value={telemetryMs}
-          onChange={(event) => setTelemetryMs(Number(event.target.value))}
-        >
-          {log.laps.map(({ index, startMs }) => (
-            <option key={index} value={startMs}>
-              Start of lap {index}
-            </option>
-          ))}
-          <option value={0}>REC is pressed</option>
-        </select>
-        <button onClick={() => onChange({ offsetMs: telemetryMs - player.store.getState().timeMs, driftPpm: 0 })}>
-          Sync to this frame
-        </button>
-      </div>
-    </>
-  );
 }
 
 export function OffsetControl({ player, mapping, onChange }: OffsetProps): ReactNode {
@@ -67,7 +39,7 @@ export function OffsetControl({ player, mapping, onChange }: OffsetProps): React
           step="any"
           defaultValue={offsetText}
           onBlur={(event) => commitOffset(event.currentTarget)}
-          onKeyDown={(event) => event.key === 'Enter' && commitOffset(event.currentTarget)}
+          onKeyDown={(event) => event.key === 'Enter' && event.currentTarget.blur()}
         />
         s
       </label>

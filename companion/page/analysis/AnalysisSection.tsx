@@ -1,0 +1,196 @@
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  buildComparisonChart,
+  formatLaneValue,
+  getLaneLabel,
+  type ComparisonChart,
+} from '../../../src/core/analysis/comparisonChart';
+import { buildDebrief } from '../../../src/core/analysis/debrief';
+import {
+  describeFinding,
+  describeHabit,
+  describeLapLosses,
+  describeStrength,
+  formatLoss,
+  formatTurnName,
+} from '../../../src/core/analysis/debriefText';
+import type { AnalyzedLap } from '../../../src/core/analysis/findings';
+import { compareLaps } from '../../../src/core/analysis/lapComparison';
+import type { SessionAnalysis } from '../../../src/core/analysis/sessionAnalysis';
+import type { Turn } from '../../../src/core/analysis/trackGrid';
+import type { Size } from '../../../src/core/graphics/displayList';
+import {
+  buildChartCursor,
+  buildDistanceChart,
+  CHART_AXIS_HEIGHT,
+  findChartIndex,
+} from '../../../src/core/graphics/distanceChart';
+import { interpolateAtIndex } from '../../../src/core/graphics/pointRange';
+import { clampValue } from '../../../src/core/runtime/clampValue';
+import { getTelemetryMs, getVideoMs } from '../../align/timeMapping';
+import { findIndexAtTime, getTimeAtIndexMs } from '../../compare/lapPair';
+import { useGaugeSettings } from '../client';
+import { formatLapOption } from '../controls';
+import { Drawing } from '../Drawing';
+import type { PlaybackProps } from '../player/player';
+import type { Comparison } from './useComparison';
+
+interface LapProps extends PlaybackProps {
+  analysis: SessionAnalysis;
+  selected: AnalyzedLap;
+  seekToIndex: (index: number) => void;
+}
+
+/** The playhead is the cursor. */
+function ChartCursor({
+  chart,
+  player,
+  mapping,
+  selected,
+  seekToIndex,
+}: LapProps & { chart: ComparisonChart }): ReactNode {
+  const { speedUnit } = useGaugeSettings();
+  const index = useStore(player.store, ({ timeMs }) =>
+    mapping === null ? 0 : findIndexAtTime(selected, getTelemetryMs(mapping, timeMs)),
+  );
+  return (
+    <>
+      <div className="lanes" style={{ paddingTop: CHART_AXIS_HEIGHT }}>
+        {chart.lanes.map(({ name, weight, selectedValues, referenceValues }) => {
+          const formatValue = (values?: Float64Array): ReactNode =>
+            values && formatLaneValue(name, interpolateAtIndex(values, index));
+          return (
+            <p key={name} style={{ flex: weight }}>
+              <span className="secondary">{getLaneLabel(name, speedUnit)}</span>
+              <strong>{formatValue(selectedValues)}</strong>{' '}
+              <strong className="reference">{formatValue(referenceValues)}</strong>
+            </p>
+          );
+        })}
+      </div>
+      <Drawing
+        label="Charts"
+        buildDisplayList={(size) => buildChartCursor(chart, size, index)}
+        onPoint={(x, _y, { width }) => seekToIndex(findChartIndex(chart.range, width, x))}
+      />
+    </>
+  );
+}
+
+function Charts(props: LapProps & { reference: AnalyzedLap | null }): ReactNode {
+  const {
+    analysis: { grid },
+    selected,
+    reference,
+  } = props;
+  const { speedUnit } = useGaugeSettings();
+  const chart = useMemo(
+    () => buildComparisonChart(compareLaps(grid, selected, reference), speedUnit),
+    [grid, selected, reference, speedUnit],
+  );
+  const buildChart = useCallback((size: Size) => buildDistanceChart(chart, size), [chart]);
+  return (
+    <div className="charts" style={{ height: 110 + 50 * chart.lanes.length }}>
+      <Drawing buildDisplayList={buildChart} />
+      <ChartCursor {...props} chart={chart} />
+    </div>
+  );
+}
+
+function Debrief({
+  analysis,
+  selected,
+  referenceLaps,
+  seekToIndex,
+}: LapProps & { referenceLaps?: AnalyzedLap[] }): ReactNode {
+  const { speedUnit } = useGaugeSettings();
+  const { habits, strengths, findingsByLap } = useMemo(
+    () => buildDebrief(analysis, referenceLaps),
+    [analysis, referenceLaps],
+  );
+  const findings = findingsByLap.get(selected) ?? [];
+  const renderEntry = (turn: Turn, text: string): ReactNode => (
+    <button key={turn.order + text} className="entry" onClick={() => seekToIndex(turn.segment.startIndex)}>
+      <span>
+        <strong>{formatTurnName(turn)}</strong> · {text}
+      </span>
+    </button>
+  );
+  return (
+    <section aria-label="Debrief" className="columns">
+      <div>
+        <h3>
+          Lap {selected.lap.index}: {describeLapLosses(findings)}
+        </h3>
+        <p className="secondary">
+          Against the fastest pass through each turn in {referenceLaps ? 'the other' : 'this'} session.
+        </p>
+        {findings.map((finding) =>
+          renderEntry(finding.turn, `${formatLoss(finding.lossMs)}. ${describeFinding(finding, speedUnit)}`),
+        )}
+      </div>
+      <div>
+        {habits.length > 0 && <h3>Habits</h3>}
+        {habits.map((habit) => renderEntry(habit.turn, describeHabit(habit, speedUnit)))}
+        {strengths.length > 0 && <h3>What went well</h3>}
+        {strengths.map((strength) => renderEntry(strength.turn, describeStrength(strength)))}
+      </div>
+    </section>
+  );
+}
+
+/** The app's charts and debrief, for the lap that is playing. */
+export function AnalysisSection({ comparison, ...view }: PlaybackProps & { comparison: Comparison }): ReactNode {
+  const { analysis, selected, reference, otherLaps, shownPair } = comparison;
+  const { player, mapping } = view;
+  if (analysis === null || selected === null) return null;
+  const options = [...analysis.laps, ...otherLaps];
+  const renderOptions = (laps: AnalyzedLap[]): ReactNode =>
+    laps.map((option) => (
+      <option key={option.lap.index} value={options.indexOf(option)}>
+        {formatLapOption(option.lap, option.log)}
+      </option>
+    ));
+  // A frame inside either end, so that the playhead stays in this lap.
+  const [firstMs, lastMs] = [
+    selected.lap.startMs + 1000 / player.frameRateHz,
+    selected.lap.startMs + selected.lap.durationMs - 1000 / player.frameRateHz,
+  ];
+  function seekToIndex(index: number): void {
+    if (mapping && selected)
+      player.seekTo(getVideoMs(mapping, clampValue(getTimeAtIndexMs(selected, index), firstMs, lastMs)));
+  }
+  const props = { ...view, analysis, selected, seekToIndex };
+  return (
+    <>
+      <div className="row wrapping">
+        <h2>Lap {selected.lap.index}</h2>
+        <label className="row secondary">
+          Compare with
+          <select
+            className="reference"
+            value={reference === null ? '' : options.indexOf(reference)}
+            onChange={(event) => comparison.setReference(options[Number(event.target.value)])}
+          >
+            {renderOptions(analysis.laps)}
+            {otherLaps.length > 0 && <optgroup label={comparison.otherName}>{renderOptions(otherLaps)}</optgroup>}
+          </select>
+        </label>
+        {comparison.canShowPair && (
+          <label className="option">
+            <input
+              type="checkbox"
+              checked={shownPair !== null}
+              onChange={(event) => comparison.setPairShown(event.target.checked)}
+            />
+            Side by side
+          </label>
+        )}
+      </div>
+      <Charts {...props} reference={reference === selected ? null : reference} />
+      <Debrief {...props} referenceLaps={reference !== null && otherLaps.includes(reference) ? otherLaps : undefined} />
+    </>
+  );
+}
