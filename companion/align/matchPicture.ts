@@ -203,12 +203,16 @@ export function listPictureFits(camera: CameraMotion, session: SessionMotion): P
 function isCertainFit(fit: PictureFit): boolean {
   const { panResidual, spreadMs, turnCount, durationMs } = fit;
   const tolerance = fit.spanMs >= MULTIPLE_LAP_SPAN_MS && turnCount >= 2 * CERTAIN_FIT.minTurnCount ? 2 : 1;
-  const maxSpreadMs = Math.max(SPREAD_BOUND.durationFraction * durationMs, (1000 * SPREAD_BOUND.slowTurnDistanceM) / fit.turnSpeedMps);
+  const maxSpreadMs = Math.max(
+    SPREAD_BOUND.durationFraction * durationMs,
+    (1000 * SPREAD_BOUND.slowTurnDistanceM) / fit.turnSpeedMps,
+  );
   return (
     panResidual <= tolerance * CERTAIN_FIT.maxPanResidual &&
     spreadMs <= tolerance * Math.min(maxSpreadMs, SPREAD_BOUND.maxMs) &&
     turnCount >= CERTAIN_FIT.minTurnCount &&
-    durationMs >= (fit.coverage >= COVERAGE_BOUND.minFraction ? CERTAIN_FIT.minDurationMs : COVERAGE_BOUND.sufficientDurationMs)
+    durationMs >=
+      (fit.coverage >= COVERAGE_BOUND.minFraction ? CERTAIN_FIT.minDurationMs : COVERAGE_BOUND.sufficientDurationMs)
   );
 }
 

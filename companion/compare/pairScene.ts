@@ -20,12 +20,10 @@ export type FilmedLap = FilmedSession & { lap: Lap };
  */
 function buildRetimingFilter(inputStartsMs: number[], outputStartsMs: number[]): string {
   const shiftsMs = inputStartsMs.map((startMs, index) => outputStartsMs[index] - startMs);
-  const steps = inputStartsMs
-    .slice(1)
-    .map((startMs, index) => ({
-      start: formatFfmpegTime(startMs),
-      step: formatFfmpegTime(shiftsMs[index + 1] - shiftsMs[index]),
-    }));
+  const steps = inputStartsMs.slice(1).map((startMs, index) => ({
+    start: formatFfmpegTime(startMs),
+    step: formatFfmpegTime(shiftsMs[index + 1] - shiftsMs[index]),
+  }));
   const isDropped = steps.map(({ start, step }) => `+gte(t,${start}+(${step}))*lt(t,${start})`).join('');
   const shift = steps.map(({ start, step }) => `+gte(T,${start})*(${step})`).join('');
   return `settb=AVTB,select='not(0${isDropped})',setpts='PTS+(${formatFfmpegTime(shiftsMs[0])}${shift})/TB'`;

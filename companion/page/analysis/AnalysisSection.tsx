@@ -1,12 +1,7 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import {
-  buildComparisonChart,
-  formatLaneValue,
-  getLaneLabel,
-  type ComparisonChart,
-} from '../../../src/core/analysis/comparisonChart';
+import { buildComparisonChart, LANE_TEXTS, type ComparisonChart } from '../../../src/core/analysis/comparisonChart';
 import { buildDebrief } from '../../../src/core/analysis/debrief';
 import {
   describeFinding,
@@ -29,6 +24,8 @@ import {
 } from '../../../src/core/graphics/distanceChart';
 import { interpolateAtIndex } from '../../../src/core/graphics/pointRange';
 import { clampValue } from '../../../src/core/runtime/clampValue';
+import { ABSENT_TEXT } from '../../../src/core/telemetry/formatting';
+import { SPEED_UNIT_LABELS } from '../../../src/core/telemetry/units';
 import { getTelemetryMs, getVideoMs } from '../../align/timeMapping';
 import { findIndexAtTime, getTimeAtIndexMs } from '../../compare/lapPair';
 import { useGaugeSettings } from '../client';
@@ -59,11 +56,15 @@ function ChartCursor({
     <>
       <div className="lanes" style={{ paddingTop: CHART_AXIS_HEIGHT }}>
         {chart.lanes.map(({ name, weight, selectedValues, referenceValues }) => {
-          const formatValue = (values?: Float64Array): ReactNode =>
-            values && formatLaneValue(name, interpolateAtIndex(values, index));
+          function formatValue(values?: Float64Array): ReactNode {
+            const value = values && interpolateAtIndex(values, index);
+            return value === undefined ? null : Number.isNaN(value) ? ABSENT_TEXT : LANE_TEXTS[name].formatValue(value);
+          }
           return (
             <p key={name} style={{ flex: weight }}>
-              <span className="secondary">{getLaneLabel(name, speedUnit)}</span>
+              <span className="secondary">
+                {LANE_TEXTS[name].label} {name === 'speedKmh' && SPEED_UNIT_LABELS[speedUnit]}
+              </span>
               <strong>{formatValue(selectedValues)}</strong>{' '}
               <strong className="reference">{formatValue(referenceValues)}</strong>
             </p>
