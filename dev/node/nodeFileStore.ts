@@ -38,7 +38,10 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
         close: () => fs.closeSync(descriptor),
       };
     },
-    getFileSize: (filePath) => fs.statSync(resolvePath(filePath), { throwIfNoEntry: false })?.size ?? null,
+    getFileSize(filePath) {
+      const stats = fs.statSync(resolvePath(filePath), { throwIfNoEntry: false });
+      return stats?.isFile() ? stats.size : null;
+    },
     listDirectory: (directoryPath) =>
       fs.existsSync(resolvePath(directoryPath)) ? fs.readdirSync(resolvePath(directoryPath)) : [],
     syncFile,
