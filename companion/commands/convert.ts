@@ -9,7 +9,7 @@ async function convertFile(inputPath: string, outputPath: string, { json }: { js
   const { getOutputFormat, writeTelemetryFile } = await import('../files/writeTelemetryFile');
   const format = getOutputFormat(outputPath);
   await checkOutputPath(outputPath, [inputPath]);
-  const { log, name } = await readClassifiedFile(inputPath);
+  const { log, name } = await readClassifiedFile(inputPath, Infinity);
   await writeTelemetryFile(outputPath, log, name ?? path.parse(inputPath.replace(/\.gz$/i, '')).name);
   if (json) console.log(JSON.stringify({ outputPath, format }));
   else console.error(`Wrote ${outputPath}`);
@@ -19,7 +19,7 @@ export function addConvertCommand(program: Command): void {
   program
     .command('convert')
     .description('convert a telemetry file to SRT, CSV, GPX or VBO')
-    .argument('<IN>', 'an SRT, CSV, GPX, VBO or NMEA file, or a gzipped one')
+    .argument('<IN>', 'an SRT, CSV, GPX, VBO, NMEA or RCZ file, or a gzipped one')
     .argument('<OUT>', 'the file to write; its extension selects the format')
     .option('--json', 'print one JSON object')
     .action(convertFile);

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 
+import type { MissingPart } from '../../src/core/formats/missingParts';
 import { formatDuration } from '../../src/core/telemetry/formatting';
 import type { Lap } from '../../src/core/telemetry/lap';
 import {
@@ -22,14 +23,15 @@ interface Inspection {
   maxSpeedKmh: number | null;
   flashTimesMs: number[];
   laps: Lap[];
+  missingParts: MissingPart[];
 }
 
-export function inspectLog(log: TelemetryLog): Inspection {
+export function inspectLog(log: TelemetryLog, missingParts: MissingPart[] = []): Inspection {
   const { fixes } = log;
   return {
     format: log.format,
     startedAt: log.startEpochMs === null ? null : new Date(log.startEpochMs).toISOString(),
-    sampleCount: log.timeMs.length,
+    sampleCount: missingParts.find((part) => part.kind === 'rate')?.sampleCount ?? log.timeMs.length,
     fixCount: fixes.timeMs.length,
     durationMs: log.durationMs,
     channels: listChannelNames(log),
@@ -37,6 +39,7 @@ export function inspectLog(log: TelemetryLog): Inspection {
     maxSpeedKmh: findMaxValue(log.channels.speedKmh),
     flashTimesMs: log.flashTimesMs,
     laps: log.laps,
+    missingParts,
   };
 }
 
@@ -59,10 +62,11 @@ export function addInspectCommand(program: Command): void {
   program
     .command('inspect')
     .description('print what a telemetry file holds')
-    .argument('<FILE>', 'an SRT, CSV, GPX, VBO or NMEA file, or a gzipped one')
+    .argument('<FILE>', 'an SRT, CSV, GPX, VBO, NMEA or RCZ file, or a gzipped one')
     .option('--json', 'print one JSON object')
     .action(async (filePath: string, { json }: { json?: boolean }) => {
-      const inspection = inspectLog((await readClassifiedFile(filePath)).log);
+      const { log, missingParts } = await readClassifiedFile(filePath);
+      const inspection = inspectLog(log, missingParts);
       console.log(json ? JSON.stringify(inspection) : formatInspection(inspection));
     });
 }

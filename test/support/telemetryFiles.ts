@@ -12,10 +12,13 @@ export function getLoggedRide() {
   return (loggedRide ??= logRide(generateRide({ lapCount: 3 }), 5));
 }
 
-export function readTelemetryText(content) {
+export function readTelemetryText(content, maxValueCount = undefined) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   const clock = { yieldToEventLoop: () => Promise.resolve() };
-  return readTelemetry({ reader: createByteReader(bytes), sizeBytes: bytes.length }, { clock, createLogReader });
+  return readTelemetry(
+    { openReader: () => createByteReader(bytes), sizeBytes: bytes.length },
+    { clock, createLogReader: (format) => createLogReader(format, maxValueCount) },
+  );
 }
 
 export async function readLog(content) {
@@ -23,8 +26,8 @@ export async function readLog(content) {
 }
 
 export function formatLog(log, format, sessionName = 'Morning') {
-  const { head, recordCount, formatRecord, tail } = LOG_WRITERS[format].buildDocument(log, sessionName);
-  return head + Array.from({ length: recordCount }, (_, index) => formatRecord(index)).join('') + tail;
+  const { head, recordCount, encodeRecords, tail } = LOG_WRITERS[format].buildDocument(log, sessionName);
+  return head + new TextDecoder().decode(encodeRecords(0, recordCount)) + tail;
 }
 
 /** Infinite when the columns differ in length, or only one has a value at some index. */

@@ -1,9 +1,10 @@
+import { replaceFixesWithTrajectory } from '../formats/estimatedFixes';
 import { LOG_WRITERS, type OutputFormat } from '../formats/logWriters';
 import { writeDocument } from '../formats/textDocument';
 import type { Session } from '../recording/session';
 import type { CopySharer } from '../recording/sharedCopies';
 import type { Clock } from '../runtime/clock';
-import { scaleProgress, type ReportProgress } from '../runtime/computation';
+import { runInSteps, scaleProgress, type ReportProgress } from '../runtime/computation';
 import type { ShareSheet } from '../runtime/devicePorts';
 import type { SessionLibrary } from '../sessions/sessionLibrary';
 import type { EstimatedLog } from '../telemetry/trajectory';
@@ -57,18 +58,21 @@ export function createSessionExporter({
   ): Promise<LoadedExport> {
     const { session, log, track } = await sessionLibrary.loadSession(sessionId, scaleProgress(onProgress, 0, 0.5));
     if (session.damage === 'unreadable') throw new Error(`Session ${sessionId} has no readable sample`);
-    const { buildDocument, ...fileType } = LOG_WRITERS[format];
+    const { listFixTimesMs, buildDocument, ...fileType } = LOG_WRITERS[format];
     return {
       log,
       trimmed: trimToTrack(log, track === null ? tracks.listTracks() : [track]),
       writeLog: (sharedLog) =>
         writeCopy(session, {
           ...fileType,
-          writeContent: (writer) =>
-            writeDocument(writer, buildDocument(sharedLog, session.name), {
+          async writeContent(writer) {
+            const exportedLog = await runInSteps(
+              replaceFixesWithTrajectory(sharedLog, listFixTimesMs(sharedLog)),
               clock,
-              onProgress: scaleProgress(onProgress, 0.5, 1),
-            }),
+            );
+            const document = buildDocument(exportedLog, session.name);
+            await writeDocument(writer, document, { clock, onProgress: scaleProgress(onProgress, 0.5, 1) });
+          },
         }),
     };
   }

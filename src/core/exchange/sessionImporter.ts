@@ -55,8 +55,7 @@ export function createSessionImporter(dependencies: SessionImporterDependencies)
   const { clock, documentPicker, sessionLibrary, logger } = dependencies;
 
   async function readDocument(document: PickedDocument, onProgress: ReportProgress): Promise<TelemetryFile> {
-    const source = { reader: document.openReader(), sizeBytes: document.sizeBytes };
-    const file = await readTelemetry(source, { clock, createLogReader, onProgress });
+    const file = await readTelemetry(document, { clock, createLogReader, onProgress });
     if (listChannelNames(file.log).length + file.log.laps.length === 0) {
       throw new FormatError('invalidContent', 'the file has no position, speed, lean, engine data or lap');
     }

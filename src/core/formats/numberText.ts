@@ -1,5 +1,38 @@
-const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7];
+/** A double holds every integer of this many digits. */
+const MAX_EXACT_DIGIT_COUNT = 15;
+const POWERS_OF_TEN = Array.from({ length: MAX_EXACT_DIGIT_COUNT + 1 }, (_, exponent) => Number(`1e${exponent}`));
+const CARRIAGE_RETURN = 13;
+const PLUS = 43;
+const MINUS = 45;
+const DOT = 46;
+const DIGIT_ZERO = 48;
 const TENTHS_TEXTS = ['.0', '.1', '.2', '.3', '.4', '.5', '.6', '.7', '.8', '.9'];
+
+function parseFiniteNumber(text: string): number {
+  const value = Number(text);
+  return Number.isFinite(value) && (value !== 0 || text.includes('0')) ? value : NaN;
+}
+
+/** Like `Number`, at several times its speed for a plain decimal. Blank text and an infinite value give NaN. */
+export function parseDecimal(text: string): number {
+  const length = text.length;
+  if (length === 0) return NaN;
+  const firstCode = text.charCodeAt(0);
+  let mantissa = 0;
+  let digitCount = 0;
+  let integerDigitCount = -1;
+  for (let index = firstCode === MINUS || firstCode === PLUS ? 1 : 0; index < length; index++) {
+    const code = text.charCodeAt(index);
+    if (code >= DIGIT_ZERO && code <= DIGIT_ZERO + 9) {
+      mantissa = mantissa * 10 + (code - DIGIT_ZERO);
+      digitCount++;
+    } else if (code === DOT && integerDigitCount < 0) integerDigitCount = digitCount;
+    else if (code !== CARRIAGE_RETURN || index < length - 1) return parseFiniteNumber(text);
+  }
+  if (digitCount === 0 || digitCount > MAX_EXACT_DIGIT_COUNT) return parseFiniteNumber(text);
+  const value = integerDigitCount < 0 ? mantissa : mantissa / POWERS_OF_TEN[digitCount - integerDigitCount];
+  return firstCode === MINUS ? -value : value;
+}
 
 /** Like `toFixed` for up to 7 decimals, at several times its speed, and never a negative zero. NaN gives "NaN". */
 export function formatFixed(value: number, decimalCount: number): string {

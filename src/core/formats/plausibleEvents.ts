@@ -38,7 +38,7 @@ function isPlausibleRunningLap({ index, startMs }: RunningLap): boolean {
   );
 }
 
-function isPlausibleGate({ latitudeDeg, longitudeDeg, headingDeg, halfWidthM }: Gate): boolean {
+export function isPlausibleGate({ latitudeDeg, longitudeDeg, headingDeg, halfWidthM }: Gate): boolean {
   return (
     isValidPosition(latitudeDeg, longitudeDeg) &&
     isInRange(headingDeg, FIX_RANGES.headingDeg) &&

@@ -1,55 +1,45 @@
-import type { Clock } from '../runtime/clock';
-import { FormatError } from './formatError';
+import type { ReadableFile } from '../runtime/fileStore';
+import { readContentChunks, TruncatedGzipError } from './contentChunks';
+import { detectFormat, rejectEmptyFile } from './detectFormat';
 import { assertDuration } from './limits';
-import type { InputFormat, LogReader, TelemetryFile } from './logReader';
+import type { ArchiveReader, InputFormat, LogReader, ProgressOptions, TelemetryFile } from './logReader';
 import { keepPlausibleEvents } from './plausibleEvents';
-import { readSourceChunks, type TelemetrySource } from './telemetrySource';
 
-/** Any other text is tried as CSV. A "#" comment, such as a session's name, matches no signature. */
-const SIGNATURES: readonly [InputFormat, RegExp][] = [
-  ['gpx', /^\s*(?=<)[^]*<(\w+:)?gpx[\s>]/],
-  ['vbo', /^[ \t]*\[(header|column names)\]/im],
-  ['srt', /^[ \t]*\d\d:\d\d:\d\d[,.]\d{3} --> /m],
-  ['nmea', /^[^#\r\n\u2028\u2029]*\$[A-Z]{2}(RMC|GGA),/m],
-];
-
-interface ReadOptions {
-  clock: Pick<Clock, 'yieldToEventLoop'>;
+interface ReadOptions extends ProgressOptions {
   /** A parameter, so that a command can load only the libraries of the file's format. */
-  createLogReader: (format: InputFormat) => LogReader | Promise<LogReader>;
-  /** Receives a fraction from 0 to 1. Its exception ends the read. */
-  onProgress?: (fraction: number) => void;
+  createLogReader: (format: InputFormat) => LogReader | ArchiveReader | Promise<LogReader | ArchiveReader>;
 }
 
-function rejectEmptyFile(): never {
-  throw new FormatError('unknownFormat', 'the file is empty');
+/** A power loss leaves a run of zero bytes of any length. One byte of it is enough to mark the damage. */
+function collapseZeroRuns(chunk: Uint8Array): Uint8Array {
+  return chunk.includes(0) ? chunk.filter((byte, index) => byte !== 0 || chunk[index - 1] !== 0) : chunk;
 }
 
-function detectFormat(headBytes: Uint8Array): InputFormat {
-  const head = new TextDecoder().decode(headBytes);
-  const format = SIGNATURES.find(([, pattern]) => pattern.test(head))?.[0];
-  if (format !== undefined) return format;
-  if (head.trim() === '') rejectEmptyFile();
-  if (head.includes('\0')) {
-    throw new FormatError('unknownFormat', 'unknown format: the file is binary or UTF-16, expected UTF-8 text');
-  }
-  return 'csv';
-}
-
-/** Reads a file of any supported format, which its content identifies, and closes `source`. */
-export async function readTelemetry(
-  source: TelemetrySource,
-  { clock, createLogReader, onProgress }: ReadOptions,
-): Promise<TelemetryFile> {
+async function parseFile(source: ReadableFile, options: ReadOptions): Promise<TelemetryFile> {
+  const { clock, createLogReader, onProgress } = options;
   let logReader: LogReader | undefined;
-  await readSourceChunks(source, async (chunk, fraction) => {
-    logReader ??= await createLogReader(detectFormat(chunk));
-    logReader.pushChunk(chunk);
-    onProgress?.(fraction);
-    await clock.yieldToEventLoop();
-  });
+  let isTruncated = false;
+  try {
+    for (const { chunk, fraction } of readContentChunks(source)) {
+      const reader: LogReader | ArchiveReader = logReader ?? (await createLogReader(detectFormat(chunk)));
+      if ('readArchive' in reader) return await reader.readArchive(source, options);
+      logReader = reader;
+      logReader.pushChunk(collapseZeroRuns(chunk));
+      onProgress?.(fraction);
+      await clock.yieldToEventLoop();
+    }
+  } catch (error) {
+    if (!(error instanceof TruncatedGzipError) || logReader === undefined) throw error;
+    isTruncated = true;
+  }
   if (logReader === undefined) rejectEmptyFile();
-  const { log, ...file } = await logReader.finishFile(clock.yieldToEventLoop);
+  if (isTruncated) logReader.pushChunk(Uint8Array.of(0));
+  return logReader.finishFile(clock.yieldToEventLoop);
+}
+
+/** Reads a file of any supported format, gzipped or not. Its content identifies the format. */
+export async function readTelemetry(source: ReadableFile, options: ReadOptions): Promise<TelemetryFile> {
+  const { log, ...file } = await parseFile(source, options);
   assertDuration(log.durationMs, log.timeMs.length);
   return { ...file, log: keepPlausibleEvents(log) };
 }

@@ -1,11 +1,13 @@
+import type { ReadableFile } from '../runtime/fileStore';
 import { FIX_RANGES, type Range } from '../telemetry/fixRanges';
+import { CHUNK_BYTES, readContentChunks } from './contentChunks';
 import type { CsvColumn } from './csv/csvHeader';
 import { createCsvTableReader } from './csv/csvTable';
+import type { CsvTable } from './csv/rowCollector';
 import { FormatError } from './formatError';
 import { MAX_DURATION_H, MAX_DURATION_MS } from './limits';
 import { RIDE_COLUMNS, type Ride, type RideColumn } from './ride';
 import { clearValuesOutside, MPS, QUANTITIES } from './table/quantities';
-import { CHUNK_BYTES, readSourceChunks, type TelemetrySource } from './telemetrySource';
 
 /** Wider than the full scale of any phone's accelerometer or gyroscope. */
 const MOTION_RANGE: Range = [-1000, 1000];
@@ -51,7 +53,11 @@ function assertRideTimes(timesMs: Float64Array): void {
   }
 }
 
-function buildRide([timeColumn, ...columns]: { name: RideColumn; values: Float64Array }[]): Ride {
+function buildRide({
+  columns: [timeColumn, ...columns],
+  firstError,
+}: CsvTable<CsvColumn & { name: RideColumn }>): Ride {
+  if (firstError !== null) throw firstError;
   assertRideTimes(timeColumn.values);
   const ride = { t_ms: timeColumn.values } as Ride;
   for (const { name, values } of columns) {
@@ -62,18 +68,18 @@ function buildRide([timeColumn, ...columns]: { name: RideColumn; values: Float64
   return ride;
 }
 
-/** Reads every column of a ride CSV, in its own units, for a replay. Unlike an import, it reorders no rows. */
-export async function readRideCsv(source: TelemetrySource): Promise<Ride> {
-  const { pushChunk, finishTable } = createCsvTableReader(RIDE_LAYOUT);
-  await readSourceChunks(source, pushChunk);
-  return buildRide(finishTable().columns);
+/** Reads every column of a ride CSV, in its own units, for a replay. Unlike an import, it reorders and skips nothing. */
+export function readRideCsv(file: ReadableFile): Ride {
+  const { pushChunk, finishTable } = createCsvTableReader(RIDE_LAYOUT, Infinity);
+  for (const { chunk } of readContentChunks(file)) pushChunk(chunk);
+  return buildRide(finishTable());
 }
 
 /** Like `readRideCsv`, for a text in memory. */
 export function parseRideCsv(text: string): Ride {
-  const { pushChunk, finishTable } = createCsvTableReader(RIDE_LAYOUT);
+  const { pushChunk, finishTable } = createCsvTableReader(RIDE_LAYOUT, Infinity);
   const bytes = new TextEncoder().encode(text);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES)
     pushChunk(bytes.subarray(offset, offset + CHUNK_BYTES));
-  return buildRide(finishTable().columns);
+  return buildRide(finishTable());
 }

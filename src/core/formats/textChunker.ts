@@ -38,15 +38,23 @@ function findLastLineEnd(bytes: Uint8Array): number {
   return lineFeedOffset >= 0 ? lineFeedOffset : bytes.subarray(0, -1).lastIndexOf(CARRIAGE_RETURN);
 }
 
-function normalizeLineEnds(text: string): string {
-  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+/** Replaces a line with a zero byte, whose parts before and after that byte belong to different rows. */
+export const DAMAGED_LINE = '\0';
+
+function normalizeLines(text: string): string {
+  const lines = /\r(?!\n)/.test(text) ? text.replace(/\r\n?/g, '\n') : text;
+  if (!lines.includes('\0')) return lines;
+  return lines
+    .split('\n')
+    .map((line) => (line.includes('\0') ? DAMAGED_LINE : line))
+    .join('\n');
 }
 
-/** Returns whole lines, each ended by LF. */
+/** Returns whole lines, each ended by LF or CRLF. */
 export function createLineChunker(): TextChunker {
   const { decodeChunk, decodeRemainder } = createTextChunker(findLastLineEnd);
   return {
-    decodeChunk: (chunk) => normalizeLineEnds(decodeChunk(chunk)),
-    decodeRemainder: () => normalizeLineEnds(decodeRemainder()),
+    decodeChunk: (chunk) => normalizeLines(decodeChunk(chunk)),
+    decodeRemainder: () => normalizeLines(decodeRemainder()),
   };
 }

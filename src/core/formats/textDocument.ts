@@ -1,36 +1,39 @@
-import type { Clock } from '../runtime/clock';
 import { writeText, type FileWriter } from '../runtime/fileStore';
+import type { ProgressOptions } from './logReader';
+import { TextBuffer } from './textBuffer';
 
-const RECORDS_PER_CHUNK = 1000;
+const RECORDS_PER_CHUNK = 500;
 
-/** A file's text, in pieces that are formatted as they are written. */
+/** A file's text, in chunks that are formatted as they are written. */
 export interface TextDocument {
   head: string;
   recordCount: number;
-  /** Must be called once for each index, in order. */
-  formatRecord: (recordIndex: number) => string;
+  /** Must be called with consecutive ranges. */
+  encodeRecords: (startIndex: number, endIndex: number) => Uint8Array;
   tail: string;
 }
 
-interface WriteOptions {
-  clock: Pick<Clock, 'yieldToEventLoop'>;
-  /** Receives a fraction from 0 to 1. Its exception ends the write. */
-  onProgress?: (fraction: number) => void;
+export function createRecordEncoder(
+  appendRecord: (buffer: TextBuffer, index: number) => void,
+): TextDocument['encodeRecords'] {
+  const buffer = new TextBuffer();
+  return (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) appendRecord(buffer, index);
+    return buffer.takeBytes();
+  };
 }
 
 /** Yields to the event loop between chunks. */
 export async function writeDocument(
   writer: FileWriter,
-  { head, recordCount, formatRecord, tail }: TextDocument,
-  { clock, onProgress }: WriteOptions,
+  { head, recordCount, encodeRecords, tail }: TextDocument,
+  { clock, onProgress }: ProgressOptions,
 ): Promise<void> {
-  let pieces = [head];
-  for (let recordIndex = 0; recordIndex < recordCount; recordIndex++) {
-    if (pieces.push(formatRecord(recordIndex)) < RECORDS_PER_CHUNK) continue;
-    writeText(writer, pieces.join(''));
-    pieces = [];
-    onProgress?.(recordIndex / recordCount);
-    await clock.yieldToEventLoop();
+  writeText(writer, head);
+  for (let startIndex = 0; startIndex < recordCount; startIndex += RECORDS_PER_CHUNK) {
+    if (startIndex > 0) await clock.yieldToEventLoop();
+    writer.writeBytes(encodeRecords(startIndex, Math.min(recordCount, startIndex + RECORDS_PER_CHUNK)));
+    onProgress?.(startIndex / recordCount);
   }
-  writeText(writer, pieces.join('') + tail);
+  writeText(writer, tail);
 }

@@ -16,6 +16,8 @@ const ACCURACY_M_PER_HDOP = 2.5;
 interface NmeaDecoder {
   /** `bytes` can end anywhere. */
   pushBytes: (bytes: Uint8Array) => void;
+  /** Takes one `$…*hh`. Returns false for an RMC or GGA sentence that is invalid. */
+  pushSentence: (text: string) => boolean;
   /** Call at the end of the input: the last fix may be waiting for its second sentence. */
   flush: () => void;
   /** RMC and GGA sentences with a valid checksum, with or without a position. */
@@ -52,7 +54,6 @@ function createSentenceSplitter(onSentence: (text: string) => void): NmeaDecoder
 }
 
 function parsePositionSentence(text: string): RMC | GGA | null {
-  if (!text.startsWith('RMC', 3) && !text.startsWith('GGA', 3)) return null;
   try {
     const sentence = GPS.Parse(text);
     return sentence !== false && sentence.valid ? (sentence as RMC | GGA) : null;
@@ -112,9 +113,7 @@ export function createNmeaDecoder(onFix: (fix: RawFix) => void): NmeaDecoder {
     onFix(fix);
   }
 
-  function handleSentence(text: string): void {
-    const sentence = parsePositionSentence(text);
-    if (sentence === null) return;
+  function handleSentence(sentence: RMC | GGA): void {
     sentenceCount++;
     const timeOfDayMs = (sentence.time?.getTime() ?? NaN) % MS_PER_DAY;
     if (Number.isNaN(timeOfDayMs)) return;
@@ -132,5 +131,17 @@ export function createNmeaDecoder(onFix: (fix: RawFix) => void): NmeaDecoder {
     if (epoch.rmc !== null && (epoch.gga !== null || !isGgaExpected)) flush();
   }
 
-  return { pushBytes: createSentenceSplitter(handleSentence), flush, getSentenceCount: () => sentenceCount };
+  function pushSentence(text: string): boolean {
+    if (!text.startsWith('RMC', 3) && !text.startsWith('GGA', 3)) return true;
+    const sentence = parsePositionSentence(text);
+    if (sentence !== null) handleSentence(sentence);
+    return sentence !== null;
+  }
+
+  return {
+    pushBytes: createSentenceSplitter(pushSentence),
+    pushSentence,
+    flush,
+    getSentenceCount: () => sentenceCount,
+  };
 }

@@ -73,7 +73,7 @@ async function readOriginal(filePath: string, { clock, fileStore, onProgress }: 
   const sizeBytes = fileStore.getFileSize(filePath);
   try {
     if (sizeBytes !== null) {
-      const source = { sizeBytes, reader: fileStore.openReader(filePath) };
+      const source = { sizeBytes, openReader: () => fileStore.openReader(filePath) };
       return { log: (await readTelemetry(source, { clock, createLogReader, onProgress })).log, isDamaged: false };
     }
   } catch (error) {

@@ -89,14 +89,14 @@ const PUBLIC_DEFINITIONS = {
   longitudinalG: {
     ...G_FORCE, label: 'Acceleration and braking g', srtKey: 'g_long', srtDecimalCount: 2,
     csvLabel: 'Longitudinal Acceleration (G)', identifier: 'longacc_g', decimalCount: 2,
-    columnNames: 'longitudinalacceleration longitudinalacc longitudinalaccel longacc lonacc longaccel inlineacc ' +
-      'gforcelong longitudinalg linealg longg',
+    columnNames: 'calculated:longacc longitudinalacceleration longitudinalacc longitudinalaccel longacc lonacc ' +
+      'longaccel inlineacc gforcelong longitudinalg linealg longg',
   },
   /** In the horizontal plane. Negative to the left, like lean. */
   lateralG: {
     ...G_FORCE, label: 'Cornering g', srtKey: 'g_side', srtDecimalCount: 2,
     csvLabel: 'Lateral Acceleration (G)', identifier: 'latacc_g', decimalCount: 2,
-    columnNames: 'lateralacceleration lateralacc lateralaccel latacc lataccel gforcelat lateralg latg',
+    columnNames: 'calculated:latacc lateralacceleration lateralacc lateralaccel latacc lataccel gforcelat lateralg latg',
   },
   /** 0 is neutral. */
   gear: {

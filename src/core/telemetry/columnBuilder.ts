@@ -20,6 +20,12 @@ export class ColumnBuilder {
     this.length = length;
   }
 
+  /** Keeps the values at even indexes. */
+  halveRate(): void {
+    this.length = Math.ceil(this.length / 2);
+    for (let index = 0; index < this.length; index++) this.values[index] = this.values[2 * index];
+  }
+
   /** NaN when the column is empty. */
   getLastValue(): number {
     return this.length === 0 ? NaN : this.values[this.length - 1];

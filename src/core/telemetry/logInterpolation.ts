@@ -3,6 +3,8 @@ import { wrapAngleDeg, type GeoPoint } from './geodesy';
 import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from './sample';
 import { findFloorIndex, hasAnyValue, type FixColumns, type TelemetryLog } from './telemetryLog';
 
+const MAX_SCANNED_ROW_COUNT = 8;
+
 /** Returns null where the log has no value. */
 export type Interpolator<Value> = (timeMs: number) => Value | null;
 
@@ -16,8 +18,9 @@ export function interpolateColumn(
   timeMs: number,
   maxGapMs: number,
   isStep = false,
+  floorIndex = findFloorIndex(timesMs, timeMs),
 ): number | null {
-  let beforeIndex = findFloorIndex(timesMs, timeMs);
+  let beforeIndex = floorIndex;
   let afterIndex = beforeIndex + 1;
   while (beforeIndex > 0 && Number.isNaN(values[beforeIndex]) && timeMs - timesMs[beforeIndex] <= maxGapMs)
     beforeIndex--;
@@ -32,16 +35,29 @@ export function interpolateColumn(
   return timeMs - beforeMs < SAMPLE_INTERVAL_MS ? values[beforeIndex] : null;
 }
 
+/** Calls with increasing times need no binary search. */
+function createColumnInterpolator(
+  timesMs: Float64Array,
+  values: Float64Array | undefined,
+  channel: LogChannel,
+): Interpolator<number> {
+  if (values === undefined) return () => null;
+  const { maxGapMs, interpolation } = CHANNELS[channel];
+  let index = 0;
+  return (timeMs) => {
+    if (timesMs[index] <= timeMs && timeMs < timesMs[index + MAX_SCANNED_ROW_COUNT])
+      while (timesMs[index + 1] <= timeMs) index++;
+    else index = findFloorIndex(timesMs, timeMs);
+    return interpolateColumn(timesMs, values, timeMs, maxGapMs, interpolation === 'step', index);
+  };
+}
+
 /** Speed comes from the fixes at their own times where they exist, because samples repeat a late fix. */
 export function createChannelInterpolator(log: TelemetryLog, channel: LogChannel): Interpolator<number> {
-  const values = log.channels[channel];
-  const { maxGapMs, interpolation } = CHANNELS[channel];
-  const isStep = interpolation === 'step';
-  const interpolateSamples: Interpolator<number> = (timeMs) =>
-    values === undefined ? null : interpolateColumn(log.timeMs, values, timeMs, maxGapMs, isStep);
+  const interpolateSamples = createColumnInterpolator(log.timeMs, log.channels[channel], channel);
   if (channel !== 'speedKmh' || !hasAnyValue(log.fixes.speedKmh)) return interpolateSamples;
-  return (timeMs) =>
-    interpolateColumn(log.fixes.timeMs, log.fixes.speedKmh, timeMs, maxGapMs) ?? interpolateSamples(timeMs);
+  const interpolateFixes = createColumnInterpolator(log.fixes.timeMs, log.fixes.speedKmh, channel);
+  return (timeMs) => interpolateFixes(timeMs) ?? interpolateSamples(timeMs);
 }
 
 /** A cubic Hermite spline through fix `index` and the next, with tangents from their neighbors. */

@@ -132,7 +132,7 @@ describe('quirks', () => {
       FILES['RaceBox CSV in km/h'].replaceAll('Z,4', ',4'),
       FILES['AiM CSV 3'],
     ];
-    const files = await Promise.all(texts.map(readTelemetryText));
+    const files = await Promise.all(texts.map((text) => readTelemetryText(text)));
     expect(files.map(({ isStartLocal }) => isStartLocal)).toEqual([false, true, true]);
   });
 

@@ -1,6 +1,7 @@
-import { parseClockTimeMs, parseIsoTimeMs } from '../timeText';
+import { parseDecimal } from '../numberText';
+import { parseClockTimeMs, parseDateTime, parseIsoTimeMs } from '../timeParsers';
 
-const ABSENT_PATTERN = /^(|-|nan|n\/a|null|none)$/i;
+const ABSENT_PATTERN = /^(|-|nan|n\/?a|null|none)$/i;
 const COMMA_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 const POINT_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
 const COMMA_DECIMAL_PATTERN = /^[+-]?\d*,\d+(e[+-]?\d+)?$/i;
@@ -41,9 +42,8 @@ function createNumberParser(decimalMark: DecimalMark): CellParser {
   return (cell) => {
     if (cell === '') return NaN;
     if (decimalMark !== 'comma') {
-      const value = Number(cell);
-      // Number() reads blank text as 0.
-      if (value === 0 ? cell[0] > ' ' : Number.isFinite(value)) return value;
+      const value = parseDecimal(cell);
+      if (!Number.isNaN(value)) return value;
     }
     const text = removeTypography(cell);
     if (ABSENT_PATTERN.test(text)) return NaN;
@@ -67,12 +67,24 @@ export function createNumberParsers(sampleColumns: readonly string[][]): CellPar
   );
 }
 
-/** Also reads a date and time, or a clock time, which it returns in the column's unit of `msPerUnit`. */
+function parseTimeTextMs(text: string): number {
+  const isoTimeMs = parseIsoTimeMs(text);
+  const timeMs = Number.isNaN(isoTimeMs) ? parseClockTimeMs(text) : isoTimeMs;
+  return Number.isNaN(timeMs) ? (parseDateTime(text)?.epochMs ?? NaN) : timeMs;
+}
+
+/** Also reads a date, a date and time, or a clock time, which it returns in the column's unit of `msPerUnit`. */
 export function createTimeParser(parseNumber: CellParser, msPerUnit: number): CellParser {
+  let [previousText, previousMs] = ['', NaN];
   return (cell) => {
-    if (!cell.includes(':')) return parseNumber(cell);
-    const isoTimeMs = parseIsoTimeMs(cell.trim());
-    const timeMs = Number.isNaN(isoTimeMs) ? parseClockTimeMs(cell.trim()) : isoTimeMs;
-    return Number.isNaN(timeMs) ? undefined : timeMs / msPerUnit;
+    if (cell !== previousText) {
+      const value = cell.includes(':') ? undefined : parseNumber(cell);
+      if (value !== undefined) return value;
+      const timeMs = parseTimeTextMs(cell.trim());
+      if (Number.isNaN(timeMs)) return undefined;
+      previousText = cell;
+      previousMs = timeMs;
+    }
+    return previousMs / msPerUnit;
   };
 }

@@ -7,6 +7,7 @@ const SAMPLE_ROW_COUNT = 300;
 
 export interface CsvColumn {
   cellIndex: number;
+  quantity?: string;
   /** Set for a column of times: the milliseconds in its unit. */
   msPerUnit?: number;
 }
@@ -26,18 +27,9 @@ export interface CsvHeader<Column extends CsvColumn> {
 }
 
 export function parseRows(text: string, delimiter: string): { rows: string[][]; isQuoteOpen: boolean } {
-  const rows: string[][] = [];
-  let lastErrors: Papa.ParseError[] = [];
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step({ data, errors }) {
-      rows.push(data);
-      lastErrors = errors;
-    },
-  });
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   // Rows that the parser's closures still reach survive every minor collection, which takes a third of the time.
-  return { rows: rows.splice(0), isQuoteOpen: lastErrors.some(({ code }) => code === 'MissingQuotes') };
+  return { rows: data.splice(0), isQuoteOpen: errors.some(({ code }) => code === 'MissingQuotes') };
 }
 
 /** A spreadsheet's error value, such as "#DIV/0!", is not a comment. */
@@ -62,16 +54,25 @@ function annotateNames(names: string[], annotationRows: string[][]): string[] {
   });
 }
 
-/** Finds the delimiter with which a row of `headText`, the file's first lines, is a header. */
+function startsWithLetter(cell: string): boolean {
+  return /^\W{0,4}[a-z]/i.test(cell);
+}
+
+/**
+ * Finds the delimiter with which a row of `headText`, the file's first lines, is a header. A summary table can precede
+ * the samples, so the row with the most columns is chosen.
+ */
 export function findHeader<Column extends CsvColumn>(
   headText: string,
   selectColumns: SelectColumns<Column>,
 ): CsvHeader<Column> | null {
   for (const delimiter of DELIMITERS) {
     const { rows } = parseRows(headText, delimiter);
-    for (const [rowIndex, names] of rows.entries()) {
-      const namedColumns = selectColumns(names);
-      if (namedColumns === null) continue;
+    let header: CsvHeader<Column> | null = null;
+    for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+      const names = rows[rowIndex];
+      const namedColumns = !/^\d/.test(names[0]) && names.some(startsWithLetter) ? selectColumns(names) : null;
+      if (namedColumns === null || namedColumns.length <= (header?.columns.length ?? 0)) continue;
       const annotationRows = listAnnotationRows(rows.slice(rowIndex + 1), namedColumns[0].cellIndex);
       const columns = selectColumns(annotateNames(names, annotationRows)) ?? namedColumns;
       const firstDataRowIndex = rowIndex + 1 + annotationRows.length;
@@ -79,8 +80,10 @@ export function findHeader<Column extends CsvColumn>(
         .slice(firstDataRowIndex, firstDataRowIndex + SAMPLE_ROW_COUNT)
         .filter((row) => !isComment(row));
       const sampleColumns = columns.map(({ cellIndex }) => dataRows.map((row) => row[cellIndex] ?? ''));
-      return { delimiter, names, columns, rowIndex, firstDataRowIndex, sampleColumns };
+      if (columns.length > (header?.columns.length ?? 0))
+        header = { delimiter, names, columns, rowIndex, firstDataRowIndex, sampleColumns };
     }
+    if (header !== null) return header;
   }
   return null;
 }

@@ -1,5 +1,5 @@
 import { FormatError } from '../formatError';
-import { createLineChunker } from '../textChunker';
+import { createLineChunker, DAMAGED_LINE } from '../textChunker';
 import { findHeader, parseRows, type CsvColumn, type SelectColumns } from './csvHeader';
 import { createRowCollector, type CsvTable, type RowCollector } from './rowCollector';
 
@@ -7,6 +7,7 @@ import { createRowCollector, type CsvTable, type RowCollector } from './rowColle
 const HEAD_LENGTH = 128 * 1024;
 /** Text after an open quote is parsed again with each chunk, up to this length. */
 const MAX_PENDING_LENGTH = 1_000_000;
+const MAX_OPEN_QUOTE_COUNT = 3;
 
 interface CsvLayout<Column extends CsvColumn> {
   selectColumns: SelectColumns<Column>;
@@ -21,30 +22,42 @@ interface CsvTableReader<Column extends CsvColumn> {
 }
 
 /** The one CSV reader: it finds the header, the delimiter and the decimal mark, and keeps only the selected columns. */
-export function createCsvTableReader<Column extends CsvColumn>(layout: CsvLayout<Column>): CsvTableReader<Column> {
+export function createCsvTableReader<Column extends CsvColumn>(
+  layout: CsvLayout<Column>,
+  maxValueCount: number,
+): CsvTableReader<Column> {
   const chunker = createLineChunker();
   let pendingText = '';
+  let openQuoteCount = 0;
   let collector: RowCollector<Column> | undefined;
 
   function readHeader(): RowCollector<Column> {
+    // RaceCapture's header cells, such as `"RPM"|"rpm"|0|9000|10`, are not valid CSV.
+    pendingText = pendingText.replace(/"(\w[\w ]{0,50})"\|/g, '$1|');
     const headLength = pendingText.length <= HEAD_LENGTH ? HEAD_LENGTH : pendingText.lastIndexOf('\n', HEAD_LENGTH) + 1;
     const header = findHeader(pendingText.slice(0, headLength), layout.selectColumns);
     if (header === null) throw new FormatError('unknownFormat', layout.noHeaderMessage);
-    return createRowCollector(header);
+    return createRowCollector(header, maxValueCount);
   }
 
   /** Collects the pending rows up to the last line end, and returns the cells after it. */
-  function collectRows({ delimiter, pushRows, getRowCount }: RowCollector<Column>, isFinal: boolean): string[] {
+  function collectRows(rowCollector: RowCollector<Column>, isFinal: boolean): string[] {
+    const { delimiter, pushRows, getRowCount } = rowCollector;
     const { rows, isQuoteOpen } = parseRows(pendingText, delimiter);
     // A quoted cell can hold line ends, so later lines can still close it.
     if (isQuoteOpen && !isFinal && pendingText.length <= MAX_PENDING_LENGTH) return [];
     pendingText = '';
     const lastRow = rows.pop() ?? [];
     pushRows(rows);
-    if (isQuoteOpen && lastRow.some((cell) => cell.includes('\n'))) {
+    if (!isQuoteOpen) return lastRow;
+    // The open cell holds the rest of the text. Its lines after the first are whole rows.
+    const openCell = lastRow[lastRow.length - 1];
+    if (!openCell.includes('\n')) return [DAMAGED_LINE];
+    if (++openQuoteCount > MAX_OPEN_QUOTE_COUNT) {
       throw new FormatError('invalidContent', `row ${getRowCount() + 1} has a quotation mark that is never closed`);
     }
-    return isQuoteOpen ? [] : lastRow;
+    pendingText = DAMAGED_LINE + openCell.slice(openCell.indexOf('\n'));
+    return collectRows(rowCollector, isFinal);
   }
 
   return {

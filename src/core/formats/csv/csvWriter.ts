@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 
+import { CHANNELS } from '../../telemetry/channels';
 import { hasAnyValue, type FixColumns, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { listExportedChannels } from '../exportedChannels';
 import { createFixSchedule } from '../fixSchedule';
 import { createRunningLapFinder } from '../lapRecord';
-import { formatFixed } from '../numberText';
 import { formatMetadataLines } from '../table/metadata';
-import type { TextDocument } from '../textDocument';
+import type { TextBuffer } from '../textBuffer';
+import { createRecordEncoder, type TextDocument } from '../textDocument';
 
 interface ValueColumn {
   csvLabel: string;
@@ -25,14 +26,15 @@ function listFixColumns(fixes: FixColumns): ValueColumn[] {
 }
 
 /** Includes the delimiter before the cell. */
-function formatCell(value: number, decimalCount: number): string {
-  return Number.isNaN(value) ? ',' : `,${formatFixed(value, decimalCount)}`;
+function appendCell(buffer: TextBuffer, value: number, decimalCount: number): void {
+  buffer.appendText(',');
+  if (!Number.isNaN(value)) buffer.appendFixed(value, decimalCount);
 }
 
-function formatCells(columns: readonly ValueColumn[], index: number): string {
-  let text = '';
-  for (const { values, decimalCount } of columns) text += formatCell(index < 0 ? NaN : values[index], decimalCount);
-  return text;
+function appendCells(buffer: TextBuffer, columns: readonly ValueColumn[], rowIndex: number): void {
+  for (let index = 0; index < columns.length; index++) {
+    appendCell(buffer, rowIndex < 0 ? NaN : columns[index].values[rowIndex], columns[index].decimalCount);
+  }
 }
 
 /** Each line is one cell that starts with "#", whatever delimiter a spreadsheet expects, so none becomes a formula. */
@@ -49,32 +51,29 @@ export function buildCsvDocument(log: TelemetryLog, sessionName: string): TextDo
   const labels = [
     ...['Time', ...(startEpochMs === null ? [] : ['UTC Time']), 'Lap', 'GPS_Update', 'GPS_Delay'],
     ...fixColumns.map(({ csvLabel }) => csvLabel),
-    'Speed (Km/h)',
+    CHANNELS.speedKmh.csvLabel,
     ...channelColumns.map(({ csvLabel }) => csvLabel),
   ];
   const scheduleFix = createFixSchedule(fixes, Infinity);
   const findRunningLap = createRunningLapFinder(log);
   let previousFixIndex = -1;
-  let fixCells = formatCells(fixColumns, -1);
 
-  function formatRecord(index: number): string {
+  function appendRecord(buffer: TextBuffer, index: number): void {
     const timeMs = log.timeMs[index];
     const fixIndex = scheduleFix(timeMs);
-    const hasFixChanged = fixIndex !== previousFixIndex;
-    if (hasFixChanged) fixCells = formatCells(fixColumns, fixIndex);
-    previousFixIndex = fixIndex;
     const fixSpeedKmh = fixIndex < 0 ? NaN : fixes.speedKmh[fixIndex];
-    return (
-      formatFixed(timeMs / 1000, 3) +
-      (startEpochMs === null ? '' : formatCell((startEpochMs + timeMs) / 1000, 3)) +
-      `,${findRunningLap(timeMs)?.index ?? 0},${hasFixChanged && fixIndex >= 0 ? 1 : 0}` +
-      formatCell(fixIndex < 0 ? 0 : (timeMs - fixes.timeMs[fixIndex]) / 1000, 3) +
-      fixCells +
-      formatCell(Number.isNaN(fixSpeedKmh) ? (log.channels.speedKmh?.[index] ?? NaN) : fixSpeedKmh, 2) +
-      `${formatCells(channelColumns, index)}\n`
-    );
+    buffer.appendFixed(timeMs / 1000, 3);
+    if (startEpochMs !== null) appendCell(buffer, (startEpochMs + timeMs) / 1000, 3);
+    appendCell(buffer, findRunningLap(timeMs)?.index ?? 0, 0);
+    appendCell(buffer, Number(fixIndex !== previousFixIndex && fixIndex >= 0), 0);
+    appendCell(buffer, fixIndex < 0 ? 0 : (timeMs - fixes.timeMs[fixIndex]) / 1000, 3);
+    appendCells(buffer, fixColumns, fixIndex);
+    appendCell(buffer, Number.isNaN(fixSpeedKmh) ? (log.channels.speedKmh?.[index] ?? NaN) : fixSpeedKmh, 2);
+    appendCells(buffer, channelColumns, index);
+    buffer.appendText('\n');
+    previousFixIndex = fixIndex;
   }
 
   const head = `${formatComments(formatMetadataLines(log, sessionName))}\n${labels.join(',')}\n`;
-  return { head, recordCount: log.timeMs.length, formatRecord, tail: '' };
+  return { head, recordCount: log.timeMs.length, encodeRecords: createRecordEncoder(appendRecord), tail: '' };
 }

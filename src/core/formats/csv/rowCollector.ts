@@ -1,19 +1,26 @@
-import { ColumnBuilder } from '../../telemetry/columnBuilder';
 import { FormatError, quoteText } from '../formatError';
-import { assertRowCount } from '../limits';
+import { assertLineCount } from '../limits';
 import { addMetadataLine, type MetadataEntries } from '../table/metadata';
+import { RowBuffer, type ReadLosses } from '../table/rowBuffer';
+import { DAMAGED_LINE } from '../textChunker';
 import { createNumberParsers, createTimeParser } from './cellParsers';
 import { isComment, type CsvColumn, type CsvHeader } from './csvHeader';
 
-const LOCAL_TIME_PATTERN = /\d[T ]\d+:[\d:.,]+\s*$/;
+const AMBIGUOUS_NUMBER_PATTERN = /^[+-]?\d+[.,]\d{3}$/;
+/** A column with a larger share of invalid cells is in an unsupported notation, and not merely damaged. */
+const MAX_INVALID_FRACTION = 0.5;
+const REQUIRED_QUANTITIES = ['latitudeDeg', 'longitudeDeg', 'speedKmh'];
 const GROUPED_DECIMAL_PATTERN = /^(\d\d?)[.,\s'’](\d{3}[.,]\d+)$/;
 
 export interface CsvTable<Column extends CsvColumn> {
   /** NaN is an empty cell. */
   columns: (Column & { values: Float64Array })[];
   entries: MetadataEntries;
-  /** True when the time column has dates without a zone. */
-  hasLocalTimes: boolean;
+  losses: ReadLosses;
+  /** Describes the first cell or row that was left out. */
+  firstError: FormatError | null;
+  /** The first text of each time column, which shows its zone. */
+  timeTexts: string[];
 }
 
 /** Sorts a file's rows, from its first, into metadata and columns of numbers. */
@@ -25,54 +32,97 @@ export interface RowCollector<Column extends CsvColumn> {
   finishTable: (lastRow: string[]) => CsvTable<Column>;
 }
 
-/** "# Key: value" and "Key,value" both become "Key: value". */
-function formatMetadataLine(row: readonly string[]): string {
-  const [firstCell = '', ...otherCells] = row
-    .map((cell) => cell.trim().replace(GROUPED_DECIMAL_PATTERN, '$1$2'))
-    .filter((cell) => cell !== '');
-  return isComment(row) ? [firstCell.slice(1), ...otherCells].join(', ') : `${firstCell}: ${otherCells.join(' ')}`;
+/** "# Key: value" and "Key,value" both become "Key: value". MoTeC starts a second pair after an empty cell. */
+function formatMetadataLines(row: readonly string[]): string[] {
+  const cells = row.map((cell) => cell.trim().replace(GROUPED_DECIMAL_PATTERN, '$1$2'));
+  if (isComment(row))
+    return [
+      cells
+        .filter((cell) => cell !== '')
+        .join(', ')
+        .slice(1),
+    ];
+  const lines: string[] = [];
+  cells.forEach((cell, index) => {
+    if (cell === '') return;
+    if (lines.length === 0 || (cells[index - 1] === '' && /^[a-z]/i.test(cell))) lines.push(`${cell}:`);
+    else lines[lines.length - 1] += ` ${cell}`;
+  });
+  return lines;
 }
 
-export function createRowCollector<Column extends CsvColumn>(header: CsvHeader<Column>): RowCollector<Column> {
-  const { names } = header;
-  const numberParsers = createNumberParsers(header.sampleColumns);
-  const readers = header.columns.map(({ cellIndex, msPerUnit }, index) => ({
+export function createRowCollector<Column extends CsvColumn>(
+  header: CsvHeader<Column>,
+  maxValueCount: number,
+): RowCollector<Column> {
+  const { names, columns, sampleColumns } = header;
+  const numberParsers = createNumberParsers(sampleColumns);
+  const readers = columns.map(({ cellIndex, msPerUnit, quantity = '' }, index) => ({
     cellIndex,
+    quantity,
     isTime: msPerUnit !== undefined,
+    isRequired: index === 0 || REQUIRED_QUANTITIES.includes(quantity),
     parseCell: msPerUnit === undefined ? numberParsers[index] : createTimeParser(numberParsers[index], msPerUnit),
-    builder: new ColumnBuilder(),
+    invalidCount: 0,
+    firstError: null as FormatError | null,
   }));
+  type CellReader = (typeof readers)[number];
   const [timeReader] = readers;
+  const buffer = new RowBuffer(columns, maxValueCount);
   const entries: MetadataEntries = new Map();
   let rowCount = 0;
   let lastCellCount = 1;
 
-  function rejectCell(row: string[], cellIndex: number, expectation: string): never {
-    const cell = (row[cellIndex] ?? '').trim();
-    const markName = cell.includes(',') ? 'comma' : 'point';
-    const problem = /^[+-]?\d+[.,]\d{3}$/.test(cell) ? `whose ${markName} is ambiguous` : `expected ${expectation}`;
-    const message = `${quoteText(names[cellIndex].trim())} in row ${rowCount} is ${quoteText(cell)}, ${problem}`;
-    throw new FormatError('invalidContent', message);
+  function describeCell(row: string[], { cellIndex }: CellReader): string {
+    return `${quoteText(names[cellIndex].trim())} in row ${rowCount} is ${quoteText((row[cellIndex] ?? '').trim())}`;
+  }
+
+  function readInvalidCell(row: string[], reader: CellReader): number {
+    const cell = row[reader.cellIndex].trim();
+    if (reader.quantity === 'gear' && cell === 'N') return 0;
+    if (AMBIGUOUS_NUMBER_PATTERN.test(cell)) {
+      const markName = cell.includes(',') ? 'comma' : 'point';
+      throw new FormatError('ambiguousNumber', `${describeCell(row, reader)}, whose ${markName} is ambiguous`);
+    }
+    reader.invalidCount++;
+    reader.firstError ??= new FormatError('invalidContent', `${describeCell(row, reader)}, expected a number`);
+    buffer.losses.invalidValueCount++;
+    return NaN;
+  }
+
+  function skipRow(row: string[], hasTime: boolean): void {
+    timeReader.invalidCount++;
+    timeReader.firstError ??= hasTime
+      ? new FormatError('invalidContent', `row ${rowCount} has ${row.length} cells, but the header has ${names.length}`)
+      : new FormatError('invalidTimes', `${describeCell(row, timeReader)}, expected a number or an ISO 8601 time`);
+    buffer.skipDamagedRow();
+  }
+
+  /** False for a blank row, a repeated header and a note. */
+  function hasAnyNumber(row: string[]): boolean {
+    return readers.some(({ cellIndex }, index) => !Number.isNaN(numberParsers[index](row[cellIndex] ?? '') ?? NaN));
+  }
+
+  function hasExtraNumbers(row: string[]): boolean {
+    return row.slice(names.length).some((cell) => /^\s*[+-]?\d/.test(cell));
   }
 
   function readDataRow(row: string[]): void {
-    const time = timeReader.parseCell(row[timeReader.cellIndex] ?? '') ?? NaN;
-    if (Number.isNaN(time)) {
-      // A row without any number is blank, a repeated header or a note.
-      if (readers.every(({ cellIndex }, index) => Number.isNaN(numberParsers[index](row[cellIndex] ?? '') ?? NaN)))
-        return;
-      rejectCell(row, timeReader.cellIndex, 'a number or an ISO 8601 time');
+    const values = buffer.row;
+    values[0] = timeReader.parseCell(row[timeReader.cellIndex] ?? '') ?? NaN;
+    if (Number.isNaN(values[0])) {
+      if (hasAnyNumber(row)) skipRow(row, false);
+      else if (row[0] === DAMAGED_LINE || row[0].includes('\ufffd')) buffer.skipDamagedRow();
+      return;
     }
-    if (row.length > names.length && row.slice(names.length).some((cell) => /^\s*[+-]?\d/.test(cell))) {
-      const message = `row ${rowCount} has ${row.length} cells, but the header has ${names.length}`;
-      throw new FormatError('invalidContent', message);
-    }
-    timeReader.builder.pushValue(time);
+    if (row.length > names.length && hasExtraNumbers(row)) return skipRow(row, true);
     for (let index = 1; index < readers.length; index++) {
-      const { cellIndex, isTime, parseCell, builder } = readers[index];
-      // A second time column only adds the date.
-      builder.pushValue(parseCell(row[cellIndex] ?? '') ?? (isTime ? NaN : rejectCell(row, cellIndex, 'a number')));
+      const reader = readers[index];
+      // A second time column only adds the date or a lap time.
+      values[index] =
+        reader.parseCell(row[reader.cellIndex] ?? '') ?? (reader.isTime ? NaN : readInvalidCell(row, reader));
     }
+    buffer.commitRow();
     lastCellCount = row.length;
   }
 
@@ -80,10 +130,11 @@ export function createRowCollector<Column extends CsvColumn>(header: CsvHeader<C
     for (let index = 0; index < rows.length; index++) {
       const row = rows[index];
       const rowIndex = rowCount++;
-      if (rowIndex < header.rowIndex || isComment(row)) addMetadataLine(entries, formatMetadataLine(row));
+      if (rowIndex < header.rowIndex || isComment(row))
+        for (const line of formatMetadataLines(row)) addMetadataLine(entries, line);
       else if (rowIndex >= header.firstDataRowIndex) readDataRow(row);
     }
-    assertRowCount(rowCount);
+    assertLineCount(rowCount);
   }
 
   return {
@@ -91,13 +142,23 @@ export function createRowCollector<Column extends CsvColumn>(header: CsvHeader<C
     pushRows,
     getRowCount: () => rowCount,
     finishTable(lastRow) {
-      if (lastRow.length >= lastCellCount) pushRows([lastRow]);
-      if (timeReader.builder.length === 0) throw new FormatError('invalidContent', 'no data rows follow the header');
-      const columns = header.columns.map((column, index) => ({
-        ...column,
-        values: readers[index].builder.getValues(),
-      }));
-      return { columns, entries, hasLocalTimes: LOCAL_TIME_PATTERN.test(header.sampleColumns[0][0] ?? '') };
+      if (lastRow.length >= lastCellCount || lastRow[0]?.[0] === '#') pushRows([lastRow]);
+      else if (/^[\d\0]/.test(lastRow.join(''))) buffer.skipDamagedRow();
+      const maxInvalidCount = MAX_INVALID_FRACTION * (buffer.length + buffer.losses.mergedRowCount);
+      for (const { isRequired, invalidCount, firstError } of readers) {
+        const isSystematic = invalidCount > maxInvalidCount && (invalidCount > 1 || buffer.length === 0);
+        if (firstError !== null && isSystematic && (isRequired || readers.length === 2)) throw firstError;
+      }
+      if (buffer.length === 0) throw new FormatError('noSamples', 'no data rows follow the header');
+      return {
+        columns: buffer.attachValues(columns),
+        entries,
+        losses: buffer.losses,
+        firstError: readers.find(({ firstError }) => firstError !== null)?.firstError ?? null,
+        timeTexts: sampleColumns.flatMap(
+          (cells, index) => (readers[index].isTime && cells.find((cell) => /\d/.test(cell))) || [],
+        ),
+      };
     },
   };
 }

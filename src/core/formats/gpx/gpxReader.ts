@@ -6,6 +6,7 @@ import type { LogReader } from '../logReader';
 import { orientGate } from '../table/loggedGate';
 import { addMetadataLine, type MetadataEntries } from '../table/metadata';
 import { MPS } from '../table/quantities';
+import { RowBuffer } from '../table/rowBuffer';
 import { buildTelemetryFile } from '../table/telemetryFile';
 import { createTextChunker } from '../textChunker';
 import { createPointCollector } from './pointCollector';
@@ -15,15 +16,21 @@ const GREATER_THAN = 62;
 const MAX_TOKEN_BYTES = 2_000_000;
 /** Bounds the parser's stack of open elements. */
 const MAX_DEPTH = 100;
+const MAX_ERROR_COUNT = 100;
+const BINARY_PATTERN = /\0|(?:\ufffd[^]{0,3}){8}/;
 /** RaceBox stores its start/finish line as a waypoint. */
 const GATE_NAME_PATTERN = /^start\W*(finish)?$/i;
 
-/** Reads GPX 1.0 and 1.1. The points of every track and segment are joined. */
-export function createGpxReader(): LogReader {
+/** Reads GPX 1.0 and 1.1. The points of every track and segment are joined. Invalid XML is skipped up to the next point. */
+export function createGpxReader(maxValueCount: number): LogReader {
   const chunker = createTextChunker((bytes) => bytes.lastIndexOf(GREATER_THAN));
-  const parser = new Parser();
-  const points = createPointCollector();
+  const rows = new RowBuffer([], maxValueCount);
+  const points = createPointCollector(rows);
   const entries: MetadataEntries = new Map();
+  let parser: Parser | null = createParser();
+  let firstError: FormatError | undefined;
+  let errorCount = 0;
+  let isClosed = false;
   let isInTrackPoint = false;
   let waypoint: GeoPoint | null = null;
   let gatePoint: GeoPoint | null = null;
@@ -33,10 +40,10 @@ export function createGpxReader(): LogReader {
   const removePrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
 
   function rejectXml(cause: string): never {
-    throw new FormatError('invalidContent', `invalid XML after ${points.getPointCount()} track points: ${cause}`);
+    throw new FormatError('invalidContent', `invalid XML after ${rows.length} track points: ${cause}`);
   }
 
-  parser.on('openTag', (qualifiedName, getAttributes) => {
+  function openElement(qualifiedName: string, getAttributes: () => Record<string, string | undefined>): void {
     bytesSinceLastTag = 0;
     if (++depth > MAX_DEPTH) rejectXml(`elements are nested more than ${MAX_DEPTH} deep`);
     const name = removePrefix(qualifiedName);
@@ -46,35 +53,75 @@ export function createGpxReader(): LogReader {
     isInTrackPoint = name === 'trkpt';
     if (isInTrackPoint) points.startPoint(lat, lon);
     else waypoint = { latitudeDeg: Number(lat), longitudeDeg: Number(lon) };
-  });
-  parser.on('text', (text, decodeEntities) => (elementText += isInTrackPoint ? text : decodeEntities(text)));
-  parser.on('cdata', (text) => (elementText += text));
-  parser.on('closeTag', (qualifiedName) => {
+  }
+
+  function closeElement(qualifiedName: string): void {
     depth--;
     const name = removePrefix(qualifiedName);
-    if (name === 'trkpt') isInTrackPoint = false;
-    else if (isInTrackPoint) points.setValue(name, elementText);
+    if (name === 'trkpt') {
+      isInTrackPoint = false;
+      points.endPoint();
+    } else if (isInTrackPoint) points.setValue(name, elementText);
+    else if (name === 'gpx') isClosed = true;
     else if (name === 'wpt') waypoint = null;
     else if (name === 'name' && GATE_NAME_PATTERN.test(elementText.trim())) gatePoint ??= waypoint;
     else if (name === 'desc') for (const line of elementText.split(/[\r\n]/)) addMetadataLine(entries, line);
     elementText = '';
-  });
-  parser.on('error', ({ message }) => rejectXml(message));
+  }
+
+  function createParser(): Parser {
+    return new Parser()
+      .on('openTag', openElement)
+      .on('text', (text, decodeEntities) => (elementText += isInTrackPoint ? text : decodeEntities(text)))
+      .on('cdata', (text) => (elementText += text))
+      .on('closeTag', closeElement)
+      .on('error', ({ message }) => rejectXml(message));
+  }
+
+  function skipDamage(): void {
+    if (!isClosed) rows.skipDamagedRow();
+    [parser, isInTrackPoint, depth] = [null, false, 0];
+  }
+
+  /** `text` holds at most one point, so that an error costs no other. */
+  function parseText(text: string): void {
+    try {
+      if (parser === null && text.startsWith('<trkpt')) parser = createParser().write('<gpx><trk><trkseg>');
+      parser?.write(text);
+    } catch (error) {
+      if (!(error instanceof FormatError) || error.code !== 'invalidContent') throw error;
+      firstError ??= error;
+      if (rows.length === 0 || ++errorCount > MAX_ERROR_COUNT) throw firstError;
+      skipDamage();
+    }
+  }
+
+  function parseChunk(text: string): void {
+    text.split(BINARY_PATTERN).forEach((part, partIndex) => {
+      if (partIndex > 0) skipDamage();
+      for (let offset = 0, endOffset; offset < part.length; offset = endOffset) {
+        endOffset = part.indexOf('<trkpt', offset + 1);
+        if (endOffset < 0) endOffset = part.length;
+        parseText(part.slice(offset, endOffset));
+      }
+    });
+  }
 
   return {
     pushChunk(chunk) {
       bytesSinceLastTag += chunk.length;
-      parser.write(chunker.decodeChunk(chunk));
+      parseChunk(chunker.decodeChunk(chunk));
       if (bytesSinceLastTag > MAX_TOKEN_BYTES) rejectXml('a text, comment or attribute does not end');
     },
     finishFile(yieldToEventLoop) {
-      parser.write(chunker.decodeRemainder()).end();
+      if (!isClosed) rows.skipDamagedRow();
       return buildTelemetryFile(
         {
           format: 'gpx',
           columns: points.finishColumns(),
+          losses: rows.losses,
           entries,
-          usualSpeedUnit: MPS,
+          defaultSpeedUnit: MPS,
           findGate: (fixes) => gatePoint && orientGate(fixes, gatePoint),
         },
         yieldToEventLoop,

@@ -6,8 +6,9 @@ import { KMH_PER_MPS } from '../../telemetry/units';
 import { assertHasFixes, listExportedChannels } from '../exportedChannels';
 import { formatFixed } from '../numberText';
 import { flattenName, formatMetadataLines } from '../table/metadata';
-import type { TextDocument } from '../textDocument';
-import { createDateTimeFormatter } from '../timeText';
+import type { TextBuffer } from '../textBuffer';
+import { createRecordEncoder, type TextDocument } from '../textDocument';
+import { appendTimeOfDay, createDateFormatter } from '../timeText';
 
 function escapeXml(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
@@ -17,9 +18,27 @@ function formatPosition({ latitudeDeg, longitudeDeg }: GeoPoint): string {
   return `lat="${formatFixed(latitudeDeg, 7)}" lon="${formatFixed(longitudeDeg, 7)}"`;
 }
 
-/** Empty for NaN. */
-function formatElement(name: string, value: number, decimalCount: number): string {
-  return Number.isNaN(value) ? '' : `<${name}>${formatFixed(value, decimalCount)}</${name}>`;
+interface ValueElement {
+  openingTag: string;
+  closingTag: string;
+  decimalCount: number;
+}
+
+function defineElement(name: string, decimalCount: number): ValueElement {
+  return { openingTag: `<${name}>`, closingTag: `</${name}>`, decimalCount };
+}
+
+const ALTITUDE = defineElement('ele', 1);
+const HEADING = defineElement('course', 1);
+const SPEED = defineElement('speed', 3);
+const ACCURACY = defineElement('ts:accuracy_m', 1);
+
+/** Appends nothing for NaN. */
+function appendElement(buffer: TextBuffer, element: ValueElement, value: number): void {
+  if (Number.isNaN(value)) return;
+  buffer.appendText(element.openingTag);
+  buffer.appendFixed(value, element.decimalCount);
+  buffer.appendText(element.closingTag);
 }
 
 function formatHead(log: TelemetryLog, sessionName: string): string {
@@ -38,30 +57,40 @@ function formatHead(log: TelemetryLog, sessionName: string): string {
 export function buildGpxDocument(log: TelemetryLog, sessionName: string): TextDocument {
   assertHasFixes(log, 'GPX');
   const { fixes } = log;
-  const formatDateTime = createDateTimeFormatter('T');
+  const formatDate = createDateFormatter();
   const channels = listExportedChannels(log).map(({ channel, identifier, decimalCount }) => ({
-    name: `ts:${identifier}`,
-    decimalCount,
+    element: defineElement(`ts:${identifier}`, decimalCount),
     interpolate: createChannelInterpolator(log, channel),
   }));
 
-  function formatRecord(index: number): string {
+  function appendRecord(buffer: TextBuffer, index: number): void {
     const timeMs = fixes.timeMs[index];
-    let text =
-      (index > 0 && timeMs - fixes.timeMs[index - 1] > MAX_FIX_GAP_MS ? '</trkseg>\n<trkseg>\n' : '') +
-      `<trkpt ${formatPosition({ latitudeDeg: fixes.latitudeDeg[index], longitudeDeg: fixes.longitudeDeg[index] })}>` +
-      formatElement('ele', fixes.altitudeM[index], 1) +
-      `<time>${formatDateTime((log.startEpochMs ?? 0) + timeMs)}Z</time>` +
-      // The schema excludes 360.
-      formatElement('course', (Math.round(fixes.headingDeg[index] * 10) % 3600) / 10, 1) +
-      formatElement('speed', fixes.speedKmh[index] / KMH_PER_MPS, 3) +
-      formatElement('ts:accuracy_m', fixes.accuracyM[index], 1);
-    for (const { name, decimalCount, interpolate } of channels) {
-      text += formatElement(name, interpolate(timeMs) ?? NaN, decimalCount);
-    }
-    return `${text}</trkpt>\n`;
+    const epochMs = (log.startEpochMs ?? 0) + timeMs;
+    if (index > 0 && timeMs - fixes.timeMs[index - 1] > MAX_FIX_GAP_MS) buffer.appendText('</trkseg>\n<trkseg>\n');
+    buffer.appendText('<trkpt lat="');
+    buffer.appendFixed(fixes.latitudeDeg[index], 7);
+    buffer.appendText('" lon="');
+    buffer.appendFixed(fixes.longitudeDeg[index], 7);
+    buffer.appendText('">');
+    appendElement(buffer, ALTITUDE, fixes.altitudeM[index]);
+    buffer.appendText('<time>');
+    buffer.appendText(formatDate(epochMs));
+    buffer.appendText('T');
+    appendTimeOfDay(buffer, epochMs, ':');
+    buffer.appendText('Z</time>');
+    // The schema excludes 360.
+    appendElement(buffer, HEADING, (Math.round(fixes.headingDeg[index] * 10) % 3600) / 10);
+    appendElement(buffer, SPEED, fixes.speedKmh[index] / KMH_PER_MPS);
+    appendElement(buffer, ACCURACY, fixes.accuracyM[index]);
+    for (const { element, interpolate } of channels) appendElement(buffer, element, interpolate(timeMs) ?? NaN);
+    buffer.appendText('</trkpt>\n');
   }
 
   const tail = '</trkseg>\n</trk>\n</gpx>\n';
-  return { head: formatHead(log, sessionName), recordCount: fixes.timeMs.length, formatRecord, tail };
+  return {
+    head: formatHead(log, sessionName),
+    recordCount: fixes.timeMs.length,
+    encodeRecords: createRecordEncoder(appendRecord),
+    tail,
+  };
 }

@@ -1,47 +1,52 @@
 import { createNmeaDecoder } from '../../gnss/nmeaDecoder';
-import type { RawFix } from '../../gnss/ports';
-import { ColumnBuilder } from '../../telemetry/columnBuilder';
 import { FormatError } from '../formatError';
-import { assertRowCount } from '../limits';
 import type { LogReader } from '../logReader';
-import { OWN_UNIT, type Quantity } from '../table/quantities';
+import { OWN_UNIT } from '../table/quantities';
+import { RowBuffer } from '../table/rowBuffer';
 import { buildTelemetryFile } from '../table/telemetryFile';
+import { createLineChunker } from '../textChunker';
 
-const QUANTITY_BY_FIELD: Record<keyof RawFix, Quantity> = {
-  epochMs: 'timeMs',
-  latitudeDeg: 'latitudeDeg',
-  longitudeDeg: 'longitudeDeg',
-  altitudeM: 'altitudeM',
-  speedKmh: 'speedKmh',
-  headingDeg: 'headingDeg',
-  accuracyM: 'accuracyM',
-};
+const FIELDS = ['latitudeDeg', 'longitudeDeg', 'altitudeM', 'speedKmh', 'headingDeg', 'accuracyM'] as const;
+const COLUMNS = [...FIELDS, 'timeMs' as const].map((quantity) => ({ quantity, unit: OWN_UNIT }));
+/** A logger can put its own timestamp or a comment between sentences. */
+const MAX_SEPARATOR_LENGTH = 200;
 
-export function createNmeaReader(): LogReader {
-  const columns = Object.entries(QUANTITY_BY_FIELD).map(([field, quantity]) => ({
-    field: field as keyof RawFix,
-    quantity,
-    builder: new ColumnBuilder(),
-  }));
+export function createNmeaReader(maxValueCount: number): LogReader {
+  const chunker = createLineChunker();
+  const rows = new RowBuffer(COLUMNS, maxValueCount);
   const decoder = createNmeaDecoder((fix) => {
-    for (const { field, builder } of columns) builder.pushValue(fix[field] ?? NaN);
+    for (let index = 0; index < FIELDS.length; index++) rows.row[index] = fix[FIELDS[index]] ?? NaN;
+    rows.row[FIELDS.length] = fix.epochMs;
+    rows.commitRow();
   });
+
+  function skipDamage(): void {
+    decoder.flush();
+    rows.skipDamagedRow();
+  }
+
+  function readText(text: string): void {
+    const pieces = text.split('$');
+    for (let index = 0; index < pieces.length; index++) {
+      const piece = pieces[index];
+      const sentenceLength = index === 0 ? 0 : piece.indexOf('*') + 3;
+      if (index > 0 && (sentenceLength < 3 || !decoder.pushSentence(`$${piece.slice(0, sentenceLength)}`)))
+        skipDamage();
+      else if (piece.length - sentenceLength > MAX_SEPARATOR_LENGTH || piece.includes('\0', sentenceLength))
+        skipDamage();
+    }
+  }
+
   return {
-    pushChunk(chunk) {
-      decoder.pushBytes(chunk);
-      assertRowCount(columns[0].builder.length);
-    },
+    pushChunk: (chunk) => readText(chunker.decodeChunk(chunk)),
     finishFile(yieldToEventLoop) {
+      readText(chunker.decodeRemainder());
       decoder.flush();
-      if (columns[0].builder.length === 0) {
-        throw new FormatError('invalidContent', 'the NMEA log has no RMC sentence with a fix and a valid checksum');
+      if (rows.length === 0) {
+        throw new FormatError('noSamples', 'the NMEA log has no RMC sentence with a fix and a valid checksum');
       }
-      const rawColumns = columns.map(({ quantity, builder }) => ({
-        quantity,
-        unit: OWN_UNIT,
-        values: builder.getValues(),
-      }));
-      return buildTelemetryFile({ format: 'nmea', columns: rawColumns, entries: new Map() }, yieldToEventLoop);
+      const columns = rows.attachValues(COLUMNS);
+      return buildTelemetryFile({ format: 'nmea', columns, losses: rows.losses, entries: new Map() }, yieldToEventLoop);
     },
   };
 }

@@ -1,12 +1,23 @@
-import { listChannelNames } from '../../telemetry/telemetryLog';
+import { createChannelInterpolator } from '../../telemetry/logInterpolation';
+import { hasAnyValue, listChannelNames, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
 import { assertRowCount } from '../limits';
 import type { LogReader } from '../logReader';
+import { deriveMotion, projectPath } from '../table/path';
 import { createSrtReader } from './srtReader';
 
+/** Most DJI cameras write positions without a speed. */
+function addDerivedMotion(log: TelemetryLog): TelemetryLog {
+  if (log.channels.speedKmh !== undefined) return log;
+  const fixes = { ...log.fixes, ...deriveMotion(projectPath(log.fixes)) };
+  const interpolateSpeed = createChannelInterpolator({ ...log, fixes }, 'speedKmh');
+  const speedKmh = log.timeMs.map((timeMs) => interpolateSpeed(timeMs) ?? NaN);
+  return hasAnyValue(speedKmh) ? { ...log, fixes, channels: { speedKmh, ...log.channels } } : log;
+}
+
 /** For a file from elsewhere, which can be too large, or ordinary subtitles. */
-export function createSrtFileReader(): LogReader {
-  const { pushChunk, getBlockCount, finishLog } = createSrtReader();
+export function createSrtFileReader(maxValueCount: number): LogReader {
+  const { pushChunk, getBlockCount, finishLog, listMissingParts } = createSrtReader(maxValueCount);
   return {
     pushChunk(chunk) {
       pushChunk(chunk);
@@ -18,7 +29,13 @@ export function createSrtFileReader(): LogReader {
       if (log.timeMs.length === 0 || (log.startEpochMs === null && contentCount === 0)) {
         throw new FormatError('unknownFormat', 'the SRT file has no telemetry blocks');
       }
-      return { log, name: null, isStartLocal: log.utcOffsetMin === null, hasLapKinds: true };
+      return {
+        log: addDerivedMotion(log),
+        missingParts: listMissingParts(),
+        name: null,
+        isStartLocal: log.utcOffsetMin === null,
+        hasLapKinds: true,
+      };
     },
   };
 }

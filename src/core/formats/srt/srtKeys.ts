@@ -15,6 +15,7 @@ const KEYS = [
   'last_lap_kind',
   'last_lap_source',
   'utc_offset_min',
+  'duration_ms',
   'gate_lat',
   'gate_lon',
   'gate_heading',

@@ -40,13 +40,17 @@ function assignRecordBlocks(blockTimesMs: ArrayLike<number>, laps: readonly Lap[
   );
 }
 
+export function listBlockTimesMs({ timeMs, durationMs }: TelemetryLog): Float64Array {
+  const endMs = Math.max(durationMs, (timeMs[timeMs.length - 1] ?? 0) + 1);
+  return new Float64Array(Math.ceil(endMs / SAMPLE_INTERVAL_MS)).map((_, index) => index * SAMPLE_INTERVAL_MS);
+}
+
 /** Resamples a log's channels to 100 ms blocks. Positions are not resampled: each keeps its time in `fix_age_ms`. */
 export function buildSrtDocument(log: TelemetryLog): TextDocument {
-  const lastSampleMs = log.timeMs[log.timeMs.length - 1] ?? 0;
-  const blockCount = Math.ceil(Math.max(log.durationMs, lastSampleMs + 1) / SAMPLE_INTERVAL_MS);
-  const blockTimesMs = new Float64Array(blockCount).map((_, index) => index * SAMPLE_INTERVAL_MS);
+  const blockTimesMs = listBlockTimesMs(log);
+  const blockCount = blockTimesMs.length;
   const start = { startEpochMs: log.startEpochMs ?? 0, utcOffsetMin: log.utcOffsetMin ?? 0 };
-  const formatBlock = createSrtFormatter(start, log.gate);
+  const formatBlock = createSrtFormatter(start, log.gate, blockCount * SAMPLE_INTERVAL_MS);
   const scheduleFix = createFixSchedule(log.fixes, MAX_FIX_WAIT_MS);
   const findRunningLap = createRunningLapFinder(log);
   const lapByBlock = assignRecordBlocks(blockTimesMs, [...log.laps, ...(log.replacedLaps ?? [])]);
@@ -55,13 +59,16 @@ export function buildSrtDocument(log: TelemetryLog): TextDocument {
   );
   const channels = PUBLIC_CHANNELS.filter((channel) => channel === 'speedKmh' || log.channels[channel] !== undefined);
   const interpolators = channels.map((channel) => createChannelInterpolator(log, channel));
+  const values = { ...ABSENT_VALUES };
 
   function formatRecord(index: number): string {
     const timeMs = blockTimesMs[index];
     const fixIndex = scheduleFix(timeMs);
     const fix = fixIndex < 0 ? null : getFix(log.fixes, fixIndex);
-    const values = { ...ABSENT_VALUES, fix, speedKmh: fix?.speedKmh ?? null };
-    channels.forEach((channel, channelIndex) => (values[channel] ??= interpolators[channelIndex](timeMs)));
+    values.fix = fix;
+    for (let channelIndex = 0; channelIndex < channels.length; channelIndex++)
+      values[channels[channelIndex]] = interpolators[channelIndex](timeMs);
+    values.speedKmh = fix?.speedKmh ?? values.speedKmh;
     return formatBlock({
       index,
       values,
@@ -72,5 +79,11 @@ export function buildSrtDocument(log: TelemetryLog): TextDocument {
     });
   }
 
-  return { head: '', recordCount: blockCount, formatRecord, tail: '' };
+  function encodeRecords(startIndex: number, endIndex: number): Uint8Array {
+    let text = '';
+    for (let index = startIndex; index < endIndex; index++) text += formatRecord(index);
+    return new TextEncoder().encode(text);
+  }
+
+  return { head: '', recordCount: blockCount, encodeRecords, tail: '' };
 }

@@ -5,6 +5,7 @@ import { isValidPosition } from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
 import { hasAnyValue, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
+import { listRateParts, MAX_LISTED_GAP_COUNT, type MissingPart } from '../missingParts';
 import { clearValuesOutside, QUANTITIES } from '../table/quantities';
 import { getChannelValueIndex, SRT_KEY_INDEXES } from './srtKeys';
 import { createSrtLapCollector } from './srtLapCollector';
@@ -18,6 +19,7 @@ const REPEATED_POSITION_INTERVAL_MS = 2000;
 const MAX_BLOCK_STEP_MS = 2000;
 const MAX_FIX_AGE_MS = QUANTITIES.fixAgeMs.range[1];
 const MAX_FALSE_BLOCK_COUNT = 100;
+const SIZE_CHECK_SAMPLE_COUNT = 1024;
 const MINUTES_PER_DAY = 1440;
 const WALL_CLOCK_PATTERN = /(\d{4})-(\d\d)-(\d\d)[ T](\d\d):(\d\d):(\d\d)(?:[.,](\d{3}))?/;
 
@@ -27,6 +29,8 @@ interface SrtReader {
   getBlockCount: () => number;
   /** Returns every whole block. The log is empty when there is none. */
   finishLog: () => TelemetryLog;
+  /** Call after `finishLog`. */
+  listMissingParts: () => MissingPart[];
 }
 
 function parseWallClockAsUtcMs(text: string): number | null {
@@ -47,7 +51,8 @@ function readGate(values: Float64Array): Gate | null {
   return isValid ? gate : null;
 }
 
-export function createSrtReader(): SrtReader {
+/** Halves the sample rate whenever the log exceeds `maxValueCount` values. */
+export function createSrtReader(maxValueCount = Infinity): SrtReader {
   const timeMs = new ColumnBuilder();
   const channelColumns = LOG_CHANNELS.map((channel) => ({
     channel,
@@ -72,6 +77,9 @@ export function createSrtReader(): SrtReader {
   let utcOffsetMin: number | null = null;
   let gate: Gate | null = null;
   let durationMs = 0;
+  let statedDurationMs = NaN;
+  let isLastBlockWhole = true;
+  let [blocksPerSample, skippedBlockCount] = [1, 0];
 
   function handleFirstBlockText(text: string): void {
     if (/\bGPS ?\(/.test(text)) {
@@ -116,16 +124,26 @@ export function createSrtReader(): SrtReader {
     return true;
   }
 
-  function handleBlock(startMs: number, endMs: number, values: Float64Array): void {
-    const stepMs = startMs - timeMs.getLastValue();
-    if (endMs < startMs || (stepMs <= 0 && !undoFalseJump(startMs))) return;
-    if (!(stepMs <= MAX_BLOCK_STEP_MS)) lengthsBeforeJump = allColumns.map(({ length }) => length);
-    if (timeMs.length === 0) {
-      utcOffsetMin ??= Math.abs(values[KEY.utc_offset_min]) < MINUTES_PER_DAY ? values[KEY.utc_offset_min] : null;
-      gate ??= readGate(values);
-    }
+  function halveRate(): void {
+    skippedBlockCount += timeMs.length >> 1;
+    const hasSparseFixes = fixes.timeMs.length <= timeMs.length / 2;
+    for (const column of [
+      timeMs,
+      ...channelColumns.map(({ column }) => column),
+      ...(hasSparseFixes ? [] : Object.values(fixes)),
+    ])
+      column.halveRate();
+    blocksPerSample *= 2;
+    lengthsBeforeJump = null;
+  }
+
+  function addSample(startMs: number, values: Float64Array): void {
+    if (
+      timeMs.length % SIZE_CHECK_SAMPLE_COUNT === 0 &&
+      allColumns.reduce((sum, { length }) => sum + length, 0) > maxValueCount
+    )
+      halveRate();
     timeMs.pushValue(startMs);
-    durationMs = Math.min(endMs, startMs + MAX_BLOCK_STEP_MS);
     for (let index = 0; index < channelColumns.length; index++) {
       const { column, valueIndex } = channelColumns[index];
       // A column is padded only up to its last value, so that an absent channel takes no memory.
@@ -134,6 +152,20 @@ export function createSrtReader(): SrtReader {
       column.pushValue(values[valueIndex]);
     }
     readFix(startMs, values);
+  }
+
+  function handleBlock(startMs: number, endMs: number, values: Float64Array): void {
+    const stepMs = startMs - timeMs.getLastValue();
+    if (endMs < startMs || (stepMs <= 0 && !undoFalseJump(startMs))) return;
+    if (!(stepMs <= MAX_BLOCK_STEP_MS)) lengthsBeforeJump = allColumns.map(({ length }) => length);
+    if (timeMs.length === 0) {
+      utcOffsetMin ??= Math.abs(values[KEY.utc_offset_min]) < MINUTES_PER_DAY ? values[KEY.utc_offset_min] : null;
+      gate ??= readGate(values);
+      statedDurationMs = values[KEY.duration_ms];
+    }
+    if ((timeMs.length + skippedBlockCount) % blocksPerSample === 0) addSample(startMs, values);
+    else skippedBlockCount++;
+    durationMs = Math.min(endMs, startMs + MAX_BLOCK_STEP_MS);
     if (values[KEY.flash] === 1)
       flashTimesMs.pushValue(Number.isNaN(values[KEY.flash_ms]) ? startMs : values[KEY.flash_ms]);
     lapCollector.readBlock(startMs, durationMs, values);
@@ -143,9 +175,21 @@ export function createSrtReader(): SrtReader {
 
   return {
     pushChunk: scanner.pushChunk,
-    getBlockCount: () => timeMs.length,
+    getBlockCount: () => timeMs.length + skippedBlockCount,
+    listMissingParts() {
+      const parts: MissingPart[] = [];
+      const maxStepMs = Math.max(MAX_BLOCK_STEP_MS, (2.5 * durationMs) / timeMs.length);
+      const timesMs = timeMs.getValues();
+      for (let index = 1; index < timesMs.length && parts.length < MAX_LISTED_GAP_COUNT; index++) {
+        if (timesMs[index] - timesMs[index - 1] > maxStepMs)
+          parts.push({ kind: 'gap', startMs: timesMs[index - 1], endMs: timesMs[index] });
+      }
+      const endMs = statedDurationMs > durationMs ? statedDurationMs : null;
+      if (endMs !== null || !isLastBlockWhole) parts.push({ kind: 'end', startMs: durationMs, endMs, lapCount: 0 });
+      return [...parts, ...listRateParts(timeMs.length + skippedBlockCount, timeMs.length, durationMs)];
+    },
     finishLog() {
-      scanner.finishInput();
+      isLastBlockWhole = scanner.finishInput();
       const channels: TelemetryLog['channels'] = {};
       for (const { channel, column } of channelColumns) {
         if (column.length > 0) column.setLength(timeMs.length);

@@ -41,7 +41,8 @@ interface SrtScannerHandlers {
 
 interface SrtScanner {
   pushChunk: (chunk: Uint8Array) => void;
-  finishInput: () => void;
+  /** Returns false when the input ends inside a block. */
+  finishInput: () => boolean;
 }
 
 function isLineEnd(byte: number): boolean {
@@ -209,7 +210,9 @@ export function createSrtScanner({ handleBlock, handleFirstBlockText }: SrtScann
     pushChunk,
     finishInput() {
       if (/<\/font>\s*$/i.test(new TextDecoder().decode(partialLine))) pushChunk(Uint8Array.of(LINE_FEED));
+      const isWhole = values[IS_WHOLE_INDEX] === 1;
       closeBlock();
+      return isWhole;
     },
   };
 }

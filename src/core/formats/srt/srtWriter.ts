@@ -2,7 +2,7 @@ import { CHANNELS, LOG_CHANNELS, type LogChannel } from '../../telemetry/channel
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap, type RunningLap } from '../../telemetry/lap';
 import { SAMPLE_INTERVAL_MS, type ChannelValues } from '../../telemetry/sample';
 import { formatFixed } from '../numberText';
-import { createDateTimeFormatter, formatClockTime } from '../timeText';
+import { createDateFormatter, formatClockTime, getTimeOfDayMs } from '../timeText';
 import { roundCoordinate } from './srtRounding';
 
 export const SRT_MIME_TYPE = 'application/x-subrip';
@@ -86,9 +86,10 @@ export function formatGatePairs(gate: Gate): string {
 export function createSrtFormatter(
   { startEpochMs, utcOffsetMin }: RecordingStart,
   gate: Gate | null = null,
+  durationMs: number | null = null,
 ): (block: SrtBlock) => string {
   const localStartMs = startEpochMs + utcOffsetMin * 60_000;
-  const formatDateTime = createDateTimeFormatter(' ');
+  const formatDate = createDateFormatter();
   let firstAltitudeM: number | undefined;
 
   function formatPositionPairs({ fix }: ChannelValues): string {
@@ -106,7 +107,7 @@ export function createSrtFormatter(
     return (
       `${index + 1}\n${formatClockTime(timeMs, ',')} --> ${formatClockTime(timeMs + SAMPLE_INTERVAL_MS, ',')}\n` +
       `<font size="28">FrameCnt: ${index + 1}, DiffTime: ${SAMPLE_INTERVAL_MS}ms\n` +
-      `${formatDateTime(localStartMs + timeMs)}\n` +
+      `${formatDate(localStartMs + timeMs)} ${formatClockTime(getTimeOfDayMs(localStartMs + timeMs), '.')}\n` +
       formatPositionPairs(values) +
       formatLeadingPairs(values) +
       formatLapPairs(timeMs, block) +
@@ -114,6 +115,7 @@ export function createSrtFormatter(
       // Without this key, dji_srt_parser replaces the speed with one derived from repeated positions.
       formatPair('[speed_twod: ', values.speedKmh, 1) +
       formatPair('[utc_offset_min: ', index === 0 ? utcOffsetMin : null) +
+      formatPair('[duration_ms: ', index === 0 ? durationMs : null) +
       formatPair('[heading: ', values.fix?.headingDeg ?? null, 1) +
       formatPair('[fix_age_ms: ', block.fixAgeMs) +
       formatPair('[fix_accuracy: ', values.fix?.accuracyM ?? null, 1) +

@@ -28,8 +28,8 @@ export interface LabeledColumn {
 interface LabelParts {
   nameWords: string[];
   source: string | undefined;
-  /** From the first bracket that has one; otherwise empty. */
-  unitName: string;
+  /** From each bracket that names no source. One empty name when there is none. */
+  unitNames: string[];
 }
 
 /** Numbers are left out: they are device and channel indexes. */
@@ -42,16 +42,22 @@ function splitWords(text: string): string[] {
     .filter((word) => /[a-z]/.test(word));
 }
 
-/** Covers "Engine Speed (RPM) *OBD", "GPS_Speed [km/h]", "speed (m/s) (100: gps)" and "velocity-calc". */
+/** Covers "Engine Speed (RPM) *OBD", "GPS_Speed [km/h]", "speed (m/s) (100: gps)", "RPM|rpm|0|9000" and "velocity-calc". */
 function splitLabel(label: string): LabelParts {
-  const pieces = label.toLowerCase().split(/[([（](.*?)[)\]）]/);
+  const pieces = label
+    .toLowerCase()
+    .replace(/\|([^|]*)\|.*/, ' ($1)')
+    .split(/[([（](.*?)[)\]）]/);
   const outerWords = splitWords(pieces.filter((_, index) => index % 2 === 0).join(' '));
   const bracketWords = pieces.filter((_, index) => index % 2 === 1).map(splitWords);
   const isSource = (word: string): boolean => SOURCE_BY_WORD.has(word);
+  const unitNames = bracketWords
+    .filter((words) => words.length > 0 && !words.some(isSource))
+    .map((words) => words.join(''));
   return {
     nameWords: outerWords.filter((word) => !isSource(word)),
     source: SOURCE_BY_WORD.get([...outerWords, ...bracketWords.flat()].find(isSource) ?? ''),
-    unitName: bracketWords.find((words) => words.length > 0 && !words.some(isSource))?.join('') ?? '',
+    unitNames: unitNames.length > 0 ? unitNames : [''],
   };
 }
 
@@ -63,25 +69,27 @@ function findMeaning(nameWords: string[], source?: string): { quantity: Quantity
   return MEANING_BY_NAME.get(`${source}:${name}`) ?? (meaning && { ...meaning, rank: meaning.rank + 0.5 });
 }
 
-function findUnit(quantity: Quantity, unitName: string): Unit | undefined {
-  return DIMENSIONS[QUANTITIES[quantity].dimension].units.find(({ names }) => names.includes(unitName));
+function findUnit(quantity: Quantity, unitNames: readonly string[]): Unit | undefined {
+  return DIMENSIONS[QUANTITIES[quantity].dimension].units.find(({ names }) =>
+    unitNames.some((name) => names.includes(name)),
+  );
 }
 
 function interpretLabel(
   label: string,
   impliedUnits: ImpliedUnits,
 ): { quantity: Quantity; unit: Unit | null; rank: number } | null {
-  const { nameWords, source, unitName } = splitLabel(label.slice(0, MAX_LABEL_LENGTH));
+  const { nameWords, source, unitNames } = splitLabel(label.slice(0, MAX_LABEL_LENGTH));
   const wholeNameMeaning = findMeaning(nameWords, source);
   const meaning = wholeNameMeaning ?? findMeaning(nameWords.slice(0, -1), source);
   if (meaning === undefined) return null;
   const { quantity } = meaning;
   // The last word can be the unit, as in "speed_mps" and "KPH".
-  const suffixUnit = findUnit(quantity, nameWords[nameWords.length - 1]);
+  const suffixUnit = findUnit(quantity, nameWords.slice(-1));
   if (wholeNameMeaning === undefined && suffixUnit === undefined) return null;
   const { dimension } = QUANTITIES[quantity];
-  const impliedUnit = unitName === '' ? impliedUnits[dimension] : undefined;
-  const unit = suffixUnit ?? findUnit(quantity, unitName) ?? impliedUnit ?? DIMENSIONS[dimension].defaultUnit ?? null;
+  const impliedUnit = unitNames[0] === '' ? impliedUnits[dimension] : undefined;
+  const unit = suffixUnit ?? findUnit(quantity, unitNames) ?? impliedUnit ?? DIMENSIONS[dimension].defaultUnit ?? null;
   return unit !== null || quantity === 'speedKmh' || quantity === 'altitudeM' ? { ...meaning, unit } : null;
 }
 

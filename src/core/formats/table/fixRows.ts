@@ -1,5 +1,5 @@
 import { MAX_SPEED_KMH } from '../../telemetry/fixRanges';
-import { isValidPosition } from '../../telemetry/geodesy';
+import { isValidPosition, measureDistanceM, type GeoPoint } from '../../telemetry/geodesy';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
 import { measureChordM, projectPath, type Path } from './path';
@@ -9,8 +9,12 @@ import type { SampleTable } from './sampleTable';
 const MAX_STANDSTILL_SPEED = 10;
 const MAX_HELD_POSITION_MS = 2000;
 const MAX_POSITION_ERROR_M = 100;
+const MAX_BRAKING_MPS2 = 12;
+const SPEED_NOISE_MPS = 3;
 
+/** Returns `values` itself when every row is picked. */
 export function pickValues(values: Float64Array | undefined, rowIndexes: Uint32Array): Float64Array {
+  if (values?.length === rowIndexes.length) return values;
   const pickedValues = new Float64Array(rowIndexes.length);
   if (values === undefined) return pickedValues.fill(NaN);
   for (let index = 0; index < rowIndexes.length; index++) pickedValues[index] = values[rowIndexes[index]];
@@ -21,17 +25,21 @@ function getFixTimeMs({ timeMs, columns }: SampleTable, rowIndex: number): numbe
   return timeMs[rowIndex] - (columns.fixAgeMs?.[rowIndex] || 0);
 }
 
-export function pickPositions(
-  table: SampleTable,
-  rowIndexes: Uint32Array,
-): Pick<FixColumns, 'timeMs' | 'latitudeDeg' | 'longitudeDeg'> {
+interface Fixes {
+  fixRows: Uint32Array;
+  positions: Pick<FixColumns, 'timeMs' | 'latitudeDeg' | 'longitudeDeg'>;
+  path: Path;
+}
+
+function pickFixes(table: SampleTable, rowIndexes: Uint32Array): Fixes {
   const timeMs = new Float64Array(rowIndexes.length);
   for (let index = 0; index < timeMs.length; index++) timeMs[index] = getFixTimeMs(table, rowIndexes[index]);
-  return {
+  const positions = {
     timeMs,
     latitudeDeg: pickValues(table.columns.latitudeDeg, rowIndexes),
     longitudeDeg: pickValues(table.columns.longitudeDeg, rowIndexes),
   };
+  return { fixRows: rowIndexes, positions, path: projectPath(positions) };
 }
 
 function findNewPositionRows(table: SampleTable): Uint32Array {
@@ -41,6 +49,19 @@ function findNewPositionRows(table: SampleTable): Uint32Array {
   let fixCount = 0;
   let lastTimeMs = -Infinity;
   let lastRowIndex = 0;
+  const getPoint = (rowIndex: number): GeoPoint => ({
+    latitudeDeg: latitudeDeg[rowIndex],
+    longitudeDeg: longitudeDeg[rowIndex],
+  });
+
+  /** False when the step to the last fix was too fast to end at rest, as where a receiver holds its position in a tunnel. */
+  function canHaveStopped(): boolean {
+    if (fixCount < 2) return true;
+    const intervalS = (lastTimeMs - getFixTimeMs(table, rowIndexes[fixCount - 2])) / 1000;
+    const speedMps = measureDistanceM(getPoint(rowIndexes[fixCount - 2]), getPoint(lastRowIndex)) / intervalS;
+    return speedMps <= SPEED_NOISE_MPS + (MAX_BRAKING_MPS2 * intervalS) / 2;
+  }
+
   for (let rowIndex = 0; rowIndex < latitudeDeg.length; rowIndex++) {
     if (Number.isNaN(isNewFix?.[rowIndex]) || !isValidPosition(latitudeDeg[rowIndex], longitudeDeg[rowIndex])) continue;
     const timeMs = getFixTimeMs(table, rowIndex);
@@ -48,8 +69,8 @@ function findNewPositionRows(table: SampleTable): Uint32Array {
       isNewFix === undefined &&
       latitudeDeg[rowIndex] === latitudeDeg[lastRowIndex] &&
       longitudeDeg[rowIndex] === longitudeDeg[lastRowIndex] &&
-      timeMs - lastTimeMs < MAX_HELD_POSITION_MS &&
-      !((speedKmh?.[rowIndex] ?? NaN) < MAX_STANDSTILL_SPEED);
+      !((speedKmh?.[rowIndex] ?? NaN) < MAX_STANDSTILL_SPEED) &&
+      (timeMs - lastTimeMs < MAX_HELD_POSITION_MS || !canHaveStopped());
     if (isHeld || timeMs <= lastTimeMs) continue;
     rowIndexes[fixCount++] = rowIndex;
     lastRowIndex = rowIndex;
@@ -76,11 +97,12 @@ function findLongestSequence(path: Path): { startIndex: number; fixCount: number
 }
 
 /** Returns the rows that hold a new fix, without positions that no vehicle could have reached. */
-export function findFixRows(table: SampleTable): Uint32Array {
+export function findFixes(table: SampleTable): Fixes {
   const rowIndexes = findNewPositionRows(table);
-  const path = projectPath(pickPositions(table, rowIndexes));
+  const fixes = pickFixes(table, rowIndexes);
+  const { path } = fixes;
   const { startIndex, fixCount } = findLongestSequence(path);
-  if (fixCount === rowIndexes.length) return rowIndexes;
+  if (fixCount === rowIndexes.length) return fixes;
   const isAccepted = new Uint8Array(rowIndexes.length);
   for (const step of [1, -1]) {
     let acceptedIndex = startIndex;
@@ -90,5 +112,8 @@ export function findFixRows(table: SampleTable): Uint32Array {
       acceptedIndex = index;
     }
   }
-  return rowIndexes.filter((_, index) => isAccepted[index] === 1);
+  return pickFixes(
+    table,
+    rowIndexes.filter((_, index) => isAccepted[index] === 1),
+  );
 }

@@ -1,15 +1,19 @@
 import { PUBLIC_CHANNELS } from '../../telemetry/channels';
+import { FIX_RANGES } from '../../telemetry/fixRanges';
 import { wrapAngleDeg } from '../../telemetry/geodesy';
 import { findMaxValue, hasAnyValue, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
 import type { YieldToEventLoop } from '../logReader';
-import { findFixRows, pickPositions, pickValues } from './fixRows';
-import { deriveMotion, projectPath, type Motion, type Path } from './path';
-import { FEET, KMH, METERS, MPH, type Unit } from './quantities';
+import { orientAccelerations } from './accelerations';
+import { findFixes, pickValues } from './fixRows';
+import { deriveMotion, type Motion, type Path } from './path';
+import { clearValuesOutside, FEET, KMH, METERS, MPH, type Unit } from './quantities';
 import { convertColumn, type SampleTable } from './sampleTable';
 import { inferSpeedUnit } from './speedUnit';
 
 const SOUTH_SECTOR_DEG = 20;
+/** Positions that move faster show that a speed of 0 in every row is a placeholder. */
+const MAX_DRIFT_SPEED_KMH = 20;
 
 export interface Measurements extends Pick<TelemetryLog, 'channels' | 'fixes'> {
   path: Path;
@@ -34,8 +38,12 @@ function resolveUnits({ columns, statedUnits }: SampleTable, findSpeedUnit: () =
 
 /** Phones write −1 for no heading. AiM writes ±180°, and interpolates across that wrap when travelling south. */
 function normalizeHeadings(headingsDeg: Float64Array, getMotion: () => Motion): Float64Array {
-  const isSigned = headingsDeg.some((headingDeg) => headingDeg < -1);
-  if (!isSigned) return headingsDeg.map((headingDeg) => (headingDeg < 0 ? NaN : headingDeg));
+  let isSigned = false;
+  for (let index = 0; index < headingsDeg.length; index++) isSigned ||= headingsDeg[index] < -1;
+  if (!isSigned) {
+    clearValuesOutside(headingsDeg, FIX_RANGES.headingDeg);
+    return headingsDeg;
+  }
   const derivedHeadingsDeg = getMotion().headingDeg;
   return headingsDeg.map((headingDeg, index) => {
     const derivedDeg = derivedHeadingsDeg[index];
@@ -47,6 +55,7 @@ function normalizeHeadings(headingsDeg: Float64Array, getMotion: () => Motion): 
 }
 
 function scatterValues(values: Float64Array, rowIndexes: Uint32Array, rowCount: number): Float64Array {
+  if (rowIndexes.length === rowCount) return values;
   const column = new Float64Array(rowCount).fill(NaN);
   for (let index = 0; index < rowIndexes.length; index++) column[rowIndexes[index]] = values[index];
   return column;
@@ -54,23 +63,22 @@ function scatterValues(values: Float64Array, rowIndexes: Uint32Array, rowCount: 
 
 /**
  * Splits a table into fixes and channels, on its own time axis. A missing speed or heading comes from the positions.
- * `usualSpeedUnit` applies to a speed without a unit when the positions do not show it.
+ * `defaultSpeedUnit` applies to a speed without a unit when the positions do not show it.
  */
 export async function extractMeasurements(
   table: SampleTable,
-  usualSpeedUnit: Unit | undefined,
+  { defaultSpeedUnit, isOwnExport }: { defaultSpeedUnit?: Unit; isOwnExport: boolean },
   yieldToEventLoop: YieldToEventLoop,
 ): Promise<Measurements> {
   const { columns } = table;
-  const fixRows = findFixRows(table);
-  await yieldToEventLoop();
-  const positions = pickPositions(table, fixRows);
-  const path = projectPath(positions);
+  const { fixRows, positions, path } = findFixes(table);
   await yieldToEventLoop();
   let motion: Motion | undefined;
   const getMotion = (): Motion => (motion ??= deriveMotion(path));
   const pickAtFixes = (values: Float64Array | undefined): Float64Array => pickValues(values, fixRows);
-  resolveUnits(table, () => inferSpeedUnit(pickAtFixes(columns.speedKmh), getMotion().speedKmh) ?? usualSpeedUnit);
+  if (findMaxValue(columns.speedKmh) === 0 && (findMaxValue(getMotion().speedKmh) ?? 0) > MAX_DRIFT_SPEED_KMH)
+    delete columns.speedKmh;
+  resolveUnits(table, () => inferSpeedUnit(pickAtFixes(columns.speedKmh), getMotion().speedKmh) ?? defaultSpeedUnit);
   await yieldToEventLoop();
 
   const fixes = {
@@ -84,6 +92,7 @@ export async function extractMeasurements(
   };
   columns.speedKmh ??=
     fixRows.length > 0 ? scatterValues(fixes.speedKmh, fixRows, table.timeMs.length) : columns.speedObdKmh;
+  if (!isOwnExport) orientAccelerations(table, fixes);
   const channels: TelemetryLog['channels'] = {};
   for (const channel of PUBLIC_CHANNELS) {
     const values = columns[channel];

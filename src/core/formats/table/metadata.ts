@@ -3,11 +3,12 @@ import { isValidPosition, type GeoPoint } from '../../telemetry/geodesy';
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap } from '../../telemetry/lap';
 import type { TelemetryLog } from '../../telemetry/telemetryLog';
 import type { LapRecord } from '../lapRecord';
-import { parseClockTimeMs, parseHeaderTimeMs, parseIsoTimeMs, parseUtcOffsetMin } from '../timeText';
+import { parseClockTimeMs, parseDateTime, parseIsoTimeMs, parseUtcOffsetMin, type DateTime } from '../timeParsers';
 
 /** Bounds the memory for a file that consists of comments. */
 const MAX_ENTRY_COUNT = 20_000;
-const NAME_KEYS = ['session', 'session title', 'track name', 'track', 'venue', 'name'];
+const TRACK_NAME_KEYS = ['track name', 'track', 'venue'];
+const NAME_KEYS = ['session', 'session title', ...TRACK_NAME_KEYS, 'name'];
 const OWN_LAP_PATTERN = /^(\d+\.\d{3}) s from (-?\d+\.\d{3}) s (\w+) (\w+)$/;
 
 /** A file's `Key: value` lines, by lowercase key. */
@@ -18,6 +19,8 @@ export interface RecordingMetadata {
   startEpochMs: number | null;
   utcOffsetMin: number | null;
   durationMs: number;
+  /** Where GPX and VBO end, which have no rows without a fix. */
+  lastFixMs: number;
   laps: LapRecord[];
   flashTimesMs: number[];
   gate: Gate | null;
@@ -25,8 +28,11 @@ export interface RecordingMetadata {
 
 export interface Metadata {
   name: string | null;
+  trackName: string | undefined;
   /** The header's date and time, which can precede the first row. */
-  headerTime: { epochMs: number; isLocal: boolean } | null;
+  headerTime: DateTime | null;
+  /** The time that the rows span in the whole file. */
+  statedDurationMs: number | undefined;
   /** TrackAddict's start/finish point. */
   gatePoint: GeoPoint | null;
   /** AiM's crossing times on the file's time axis. */
@@ -77,24 +83,32 @@ function parseRecordingMetadata(entries: MetadataEntries): RecordingMetadata | n
     startEpochMs: Number.isNaN(startEpochMs) ? null : startEpochMs,
     utcOffsetMin: Number.isNaN(startEpochMs) ? null : parseUtcOffsetMin(startText),
     durationMs,
+    lastFixMs: listTimesMs(entries.get('last fix'))[0] ?? durationMs,
     laps: listLapEntries(entries).flatMap(([, value]) => parseOwnLap(value) ?? []),
     flashTimesMs: listTimesMs(entries.get('flashes')),
     gate: hasGate ? { latitudeDeg, longitudeDeg, headingDeg, halfWidthM } : null,
   };
 }
 
-/** RaceBox, RaceChrono and VBO headers are day first. AiM's is local time in the form of the PC that exported it. */
-function parseHeaderTime(entries: MetadataEntries): Metadata['headerTime'] {
-  const utcText = entries.get('date utc') ?? entries.get('created') ?? entries.get('file created on');
-  const isLocal = utcText === undefined;
-  const epochMs = parseHeaderTimeMs(utcText ?? `${entries.get('date') ?? ''} ${entries.get('time') ?? ''}`, !isLocal);
-  return epochMs === null ? null : { epochMs, isLocal };
+function findEntry(entries: MetadataEntries, keys: readonly string[]): string | undefined {
+  return keys.map((key) => entries.get(key)).find((value) => value !== undefined);
+}
+
+/** RaceBox, RaceChrono, VBO and MoTeC headers are day first. AiM's is in the form of the PC that exported it. */
+function parseHeaderTime(entries: MetadataEntries): DateTime | null {
+  const utcTime = parseDateTime(findEntry(entries, ['date utc', 'created', 'file created on']) ?? '', true);
+  if (utcTime !== null) return { ...utcTime, isLocal: false };
+  const [date = '', time = ''] = ['date', 'time'].map((key) => findEntry(entries, [`log ${key}`, key]));
+  return parseDateTime(`${date} ${time}`, entries.has('log date'));
 }
 
 export function parseMetadata(entries: MetadataEntries): Metadata {
   const [latitudeDeg, longitudeDeg] = listNumbers(entries.get('end point'));
   return {
-    name: NAME_KEYS.map((key) => entries.get(key)).find((name) => name !== undefined) ?? null,
+    name: findEntry(entries, NAME_KEYS) ?? null,
+    trackName: findEntry(entries, TRACK_NAME_KEYS),
+    statedDurationMs:
+      parseClockTimeMs(/^[\d:.,]{1,15}(?= s$|$)/.exec(entries.get('duration') ?? '')?.[0] ?? '') || undefined,
     headerTime: parseHeaderTime(entries),
     gatePoint: isValidPosition(latitudeDeg, longitudeDeg) ? { latitudeDeg, longitudeDeg } : null,
     beaconTimesMs: listTimesMs(entries.get('beacon markers')),
@@ -138,6 +152,7 @@ export function formatMetadataLines(log: TelemetryLog, name: string): string[] {
     `Session: ${flattenName(name)}`,
     ...(startEpochMs === null ? [] : [`Recording start: ${formatStartTime(startEpochMs, log.utcOffsetMin)}`]),
     `Recording duration: ${formatSeconds(log.durationMs)}`,
+    ...Array.from(log.fixes.timeMs.subarray(-1), (timeMs) => `Last fix: ${formatSeconds(timeMs)}`),
     ...(gate === null ? [] : [`Gate: ${formatGate(gate)}`]),
     ...(flashTimesMs.length === 0 ? [] : [`Flashes: ${flashTimesMs.map(formatSeconds).join(' ')}`]),
     ...log.laps.map(formatLap),

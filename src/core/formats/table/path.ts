@@ -10,6 +10,8 @@ const MAX_PROJECTED_NORTH_M = 5000;
 /** A chord spans about twice this, so that position noise at 25 Hz does not dominate it. */
 const HALF_CHORD_MS = 200;
 const MAX_SPARSE_INTERVAL_MS = 15_000;
+const MAX_ACCELERATION_KMH_PER_MS = (1.2 * GRAVITY_MPS2 * KMH_PER_MPS) / 1000;
+const SPEED_NOISE_KMH = 3;
 const MIN_HEADING_SPEED_KMH = 3;
 
 /** Positions in meters, summed step by step, so that steps keep their length on a trip of any extent. */
@@ -44,15 +46,24 @@ export function measureChordM({ eastM, northM }: Path, fromIndex: number, toInde
   return Math.sqrt(eastStepM * eastStepM + northStepM * northStepM);
 }
 
-/** A jump in the positions appears as a speed that takes more than 1 g both to reach and to lose again. */
-function removeSpeedSpikes(timeMs: Float64Array, speedKmh: Float64Array, neighborOffset: number): Float64Array {
-  const maxKmhPerMs = (GRAVITY_MPS2 * KMH_PER_MPS) / 1000;
-  const isReachable = (index: number, neighborIndex: number): boolean =>
-    speedKmh[index] - speedKmh[neighborIndex] <= maxKmhPerMs * Math.abs(timeMs[index] - timeMs[neighborIndex]);
-  if (timeMs.length < 2 * neighborOffset) return speedKmh;
-  return speedKmh.map((speed, index) =>
-    isReachable(index, index - neighborOffset) || isReachable(index, index + neighborOffset) ? speed : NaN,
-  );
+/**
+ * An error in a position or a time appears as a speed that takes an impossible acceleration both to reach and, within
+ * `maxRowCount` rows, to lose again. The edge of a gap can replace one of the two. Sets such speeds to NaN.
+ */
+function removeSpeedSpikes(timeMs: Float64Array, speedKmh: Float64Array, maxRowCount: number): Float64Array {
+  let [riseIndex, edgeIndex] = [-Infinity, 0];
+  let previousKmh = speedKmh[0];
+  for (let index = 1; index <= timeMs.length; index++) {
+    const stepKmh = speedKmh[index] - previousKmh;
+    const maxStepKmh = SPEED_NOISE_KMH + MAX_ACCELERATION_KMH_PER_MS * (timeMs[index] - timeMs[index - 1]);
+    const isAfterRise = index - riseIndex <= maxRowCount;
+    previousKmh = speedKmh[index];
+    if (stepKmh > maxStepKmh && !isAfterRise) riseIndex = index;
+    else if (isAfterRise && !(stepKmh >= -maxStepKmh)) speedKmh.fill(NaN, riseIndex, index);
+    else if (stepKmh < -maxStepKmh && index - edgeIndex <= maxRowCount) speedKmh.fill(NaN, edgeIndex, index);
+    if (Number.isNaN(stepKmh)) edgeIndex = index;
+  }
+  return speedKmh;
 }
 
 /** Speed and heading from the chord around each fix. No chord spans a gap in the fixes. */

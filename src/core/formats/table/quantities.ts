@@ -12,7 +12,7 @@ export interface Unit {
 
 export const KMH: Unit = { names: ['kmh', 'kmph', 'kph', 'kmphr'], scale: 1 };
 export const MPH: Unit = { names: ['mph', 'miph'], scale: KMH_PER_MPH };
-export const MPS: Unit = { names: ['mps', 'ms'], scale: KMH_PER_MPS };
+export const MPS: Unit = { names: ['mps', 'ms', 'meterspsecond'], scale: KMH_PER_MPS };
 export const KNOTS: Unit = { names: ['knots', 'kts', 'kt', 'kn'], scale: 1.852 };
 export const METERS: Unit = { names: ['m', 'meters', 'metres'], scale: 1 };
 export const FEET: Unit = { names: ['ft', 'feet'], scale: METERS_PER_FOOT };
@@ -20,7 +20,9 @@ export const CELSIUS: Unit = { names: ['c', 'degc', 'celsius'], scale: 1 };
 export const MILLISECONDS: Unit = { names: ['ms', 'msec', 'millisecond', 'milliseconds'], scale: 1 };
 const SECONDS: Unit = { names: ['s', 'sec', 'seconds'], scale: 1000 };
 const DEGREES: Unit = { names: ['deg', 'degrees'], scale: 1 };
-const PERCENT: Unit = { names: ['', 'pct', 'percent'], scale: 1 };
+const PERCENT: Unit = { names: ['pct', 'percent'], scale: 1 };
+/** Percent, unless no value exceeds 1. */
+export const UNSTATED_FRACTION: Unit = { names: [''], scale: 1 };
 const STANDARD_GRAVITY: Unit = { names: ['', 'g'], scale: 1 };
 /** For values that need no conversion. */
 export const OWN_UNIT: Unit = { names: [], scale: 1 };
@@ -32,12 +34,13 @@ export const DIMENSIONS: Record<Dimension, { units: readonly Unit[]; defaultUnit
   speed: { units: [KMH, MPH, MPS, KNOTS] },
   length: { units: [METERS, FEET, { names: ['cm'], scale: 0.01 }, { names: ['mm'], scale: 0.001 }] },
   temperature: { units: [CELSIUS, { names: ['f', 'degf', 'fahrenheit'], scale: 1 / 1.8, zero: 32 }] },
-  fraction: { units: [PERCENT] },
+  fraction: { units: [PERCENT, UNSTATED_FRACTION] },
   acceleration: { units: [STANDARD_GRAVITY, { names: ['mps2', 'mpsps', 'mps'], scale: 1 / GRAVITY_MPS2 }] },
   pressure: {
     units: [
       { names: ['bar'], scale: 1 },
       { names: ['kpa'], scale: 0.01 },
+      { names: ['mpa'], scale: 10 },
       { names: ['psi'], scale: 0.0689476 },
     ],
   },
@@ -51,9 +54,11 @@ const TIME_RANGE_MS = [-1e10, 1e13] as const;
 
 /** What a column of a CSV or VBO file, or an element of a GPX point, can hold. */
 export const QUANTITIES = {
-  timeMs: { dimension: 'time', range: TIME_RANGE_MS, columnNames: 't absolutetime timestamp time' },
-  elapsedTimeMs: { dimension: 'time', range: TIME_RANGE_MS, columnNames: 'elapsedtime elapsed sessiontime' },
+  timeMs: { dimension: 'time', range: TIME_RANGE_MS, columnNames: 't absolutetime timestamp time devicetime' },
+  elapsedTimeMs: { dimension: 'time', range: TIME_RANGE_MS, columnNames: 'elapsedtime elapsed sessiontime interval' },
   utcTimeMs: { dimension: 'time', range: TIME_RANGE_MS, columnNames: 'utctime timeutc utc datetime' },
+  dateMs: { dimension: 'time', range: TIME_RANGE_MS, columnNames: 'date utcdate dateutc' },
+  lapTimeMs: { dimension: 'time', range: [0, 1e8], columnNames: 'timelap currentlaptime' },
   fixAgeMs: { dimension: 'time', range: [-60_000, 60_000], columnNames: 'gps:delay' },
   // Absent in a row that repeats the last fix.
   isNewFix: { dimension: 'count', range: [1, 1], columnNames: 'gps:update' },
@@ -66,7 +71,10 @@ export const QUANTITIES = {
     range: FIX_RANGES.accuracyM,
     columnNames: 'accuracy posaccuracy horizontalaccuracy',
   },
-  lapNumber: { dimension: 'count', range: [1, 1e6], columnNames: 'lapnumber lap' },
+  lapNumber: { dimension: 'count', range: [0, 1e6], columnNames: 'lapnumber lap lapindex currentlap lapcount' },
+  // A sensor's own axes, whose directions depend on the logger and its mount.
+  axisXG: { dimension: 'acceleration', range: CHANNELS.lateralG.range, columnNames: 'gforcex accelx gfx x' },
+  axisYG: { dimension: 'acceleration', range: CHANNELS.lateralG.range, columnNames: 'gforcey accely gfy y' },
   ...(Object.fromEntries(PUBLIC_CHANNELS.map((channel) => [channel, CHANNELS[channel]])) as Pick<
     typeof CHANNELS,
     PublicChannel
@@ -76,7 +84,7 @@ export const QUANTITIES = {
 export type Quantity = keyof typeof QUANTITIES;
 
 /** The columns that can be a table's time axis, best first. */
-export const TIME_QUANTITIES: readonly Quantity[] = ['timeMs', 'elapsedTimeMs', 'utcTimeMs'];
+export const TIME_QUANTITIES: readonly Quantity[] = ['timeMs', 'elapsedTimeMs', 'utcTimeMs', 'dateMs'];
 
 /** Replaces each value outside the range with NaN, in place. */
 export function clearValuesOutside(values: Float64Array, [minValue, maxValue]: Range): void {

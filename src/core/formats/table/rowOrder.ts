@@ -30,7 +30,7 @@ function splitRuns(timesMs: Float64Array, rowIndexes: Uint32Array): Run[] {
   return runs;
 }
 
-/** Where two runs claim the same time, the shorter one has a wrong clock; sorting would interleave two positions. */
+/** Where two runs overlap in time, the shorter one has a wrong clock; sorting would interleave two positions. */
 function dropOverlappingRows(timesMs: Float64Array, rowIndexes: Uint32Array): Uint32Array {
   const longestRunByBucket = new Map<number, Run>();
   const isOverlapping = new Uint8Array(timesMs.length);
@@ -47,7 +47,7 @@ function dropOverlappingRows(timesMs: Float64Array, rowIndexes: Uint32Array): Ui
   const droppedCount = rowIndexes.length - keptIndexes.length;
   if (droppedCount > rowIndexes.length * MAX_OVERLAPPING_FRACTION) {
     const message = `the timestamps restart: ${droppedCount} of ${rowIndexes.length} rows overlap other rows in time`;
-    throw new FormatError('invalidContent', message);
+    throw new FormatError('invalidTimes', message);
   }
   return keptIndexes;
 }
@@ -72,7 +72,7 @@ function trimOutliers(timesMs: Float64Array, sortedIndexes: Uint32Array): Uint32
   return sortedIndexes.subarray(startIndex, endIndex);
 }
 
-/** Returns the indexes of the rows with a credible time, by time and then in file order. */
+/** Returns the indexes of the rows with a plausible time, by time and then in file order. */
 export function orderRows(timesMs: Float64Array): Uint32Array {
   const rowIndexes = new Uint32Array(timesMs.length);
   let rowCount = 0;

@@ -1,8 +1,10 @@
-import { hasAnyValue } from '../../telemetry/telemetryLog';
+import { findMaxValue, hasAnyValue } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
 import type { YieldToEventLoop } from '../logReader';
+import { MS_PER_DAY } from '../timeText';
+import { repairSecondsField, repairTruncatedSeconds, unwrapMidnight } from './clockJitter';
 import { removeClockSteps } from './clockSteps';
-import { QUANTITIES, TIME_QUANTITIES, type Quantity, type Unit } from './quantities';
+import { QUANTITIES, TIME_QUANTITIES, UNSTATED_FRACTION, type Quantity, type Unit } from './quantities';
 import { orderRows } from './rowOrder';
 
 /** 1990. A smaller time counts from the start of the log or of the day. */
@@ -23,6 +25,8 @@ type QuantityColumns = Partial<Record<Quantity, Float64Array>>;
 export interface SampleTable {
   /** Integers on the file's own time axis. */
   timeMs: Float64Array;
+  /** The same axis in the file's row order. It can be the same array as `timeMs`. */
+  fileTimesMs: Float64Array;
   /** The UTC time of the axis's zero, when a column tells it. */
   axisEpochMs: number | null;
   /** Where the time axis was corrected. */
@@ -43,6 +47,12 @@ export function convertColumn(values: Float64Array, quantity: Quantity, { scale,
   }
 }
 
+/** Loggers write 0 in every row for a sensor that is not connected. A time, and a speed at rest, can really be 0. */
+function isPlaceholder({ quantity, values }: RawColumn): boolean {
+  const canBeZero = TIME_QUANTITIES.includes(quantity) || quantity === 'speedKmh';
+  return !canBeZero && !values.some((value) => Math.abs(value) > 0);
+}
+
 async function convertColumns(
   rawColumns: readonly RawColumn[],
   yieldToEventLoop: YieldToEventLoop,
@@ -50,11 +60,12 @@ async function convertColumns(
   const columns: QuantityColumns = {};
   for (const { quantity, unit, values } of rawColumns) {
     const firstValue = values.find((value) => !Number.isNaN(value));
-    if (unit !== null) convertColumn(values, quantity, unit);
+    const isRatio = unit === UNSTATED_FRACTION && (findMaxValue(values) ?? 0) <= 1;
+    if (unit !== null) convertColumn(values, quantity, isRatio ? { names: [], scale: 100 } : unit);
     if (hasAnyValue(values)) {
       columns[quantity] = values;
     } else if (firstValue !== undefined && (quantity === 'latitudeDeg' || quantity === 'longitudeDeg')) {
-      throw new FormatError('ambiguousUnit', `a coordinate is ${firstValue}, expected decimal degrees`);
+      throw new FormatError('invalidCoordinates', `a coordinate is ${firstValue}, expected decimal degrees`);
     }
     await yieldToEventLoop();
   }
@@ -71,13 +82,13 @@ function countTimeChanges(timesMs: Float64Array): number {
 
 /** A spreadsheet rounds a Unix time to whole seconds or worse, but leaves an elapsed time beside it intact. */
 function selectTimeAxis(timeColumns: readonly Float64Array[]): Float64Array {
-  if (timeColumns.length === 0) throw new FormatError('invalidContent', 'the file has no data with a timestamp');
+  if (timeColumns.length === 0) throw new FormatError('invalidTimes', 'the file has no data with a timestamp');
   const changeCounts = timeColumns.map(countTimeChanges);
   const maxChangeCount = Math.max(...changeCounts);
   const rowCount = timeColumns[0].length;
   if (rowCount > (maxChangeCount + 1) * MAX_ROWS_PER_TIME) {
     const message = `the timestamps are rounded or missing: they change ${maxChangeCount} times in ${rowCount} rows`;
-    throw new FormatError('invalidContent', message);
+    throw new FormatError('invalidTimes', message);
   }
   return timeColumns[changeCounts.findIndex((changeCount) => changeCount >= 0.9 * maxChangeCount)];
 }
@@ -99,20 +110,44 @@ function isIncreasing(timesMs: Float64Array): boolean {
   return true;
 }
 
-/** Overwrites the values of `rawColumns`. */
+/** A logger without a fix has no UTC time yet, so the first row that has one counts. A date alone starts at midnight. */
+function findAxisEpochMs(
+  timeColumns: Float64Array[],
+  datesMs: Float64Array | undefined,
+  rowIndexes: Uint32Array,
+): number | null {
+  const [axisMs] = timeColumns;
+  for (const timesMs of timeColumns) {
+    const rowIndex = rowIndexes.find((index) => timesMs[index] >= MIN_EPOCH_MS);
+    if (rowIndex === undefined) continue;
+    const isDateOnly = timesMs !== axisMs && timesMs === datesMs && timesMs[rowIndex] % MS_PER_DAY === 0;
+    return timesMs[rowIndex] - (isDateOnly ? 0 : axisMs[rowIndex]);
+  }
+  return null;
+}
+
+/** Overwrites the values of `rawColumns`. Our own exports have no placeholder columns and no truncated times. */
 export async function buildSampleTable(
   rawColumns: readonly RawColumn[],
+  isOwnExport: boolean,
   yieldToEventLoop: YieldToEventLoop,
 ): Promise<SampleTable> {
-  const columns = await convertColumns(rawColumns, yieldToEventLoop);
+  const columns = await convertColumns(
+    rawColumns.filter((column) => isOwnExport || !isPlaceholder(column)),
+    yieldToEventLoop,
+  );
   const timeColumns = TIME_QUANTITIES.map((quantity) => columns[quantity]).filter((column) => column !== undefined);
   const axisMs = selectTimeAxis(timeColumns);
   const { latitudeDeg: latitudesDeg, longitudeDeg: longitudesDeg } = columns;
-  const clockStepTimesMs =
-    latitudesDeg && longitudesDeg ? removeClockSteps({ timesMs: axisMs, latitudesDeg, longitudesDeg }) : [];
+  const positions = latitudesDeg && longitudesDeg && { timesMs: axisMs, latitudesDeg, longitudesDeg };
+  if (!isIncreasing(axisMs)) {
+    unwrapMidnight(axisMs);
+    repairSecondsField(axisMs);
+  }
+  if (positions && !isOwnExport) repairTruncatedSeconds(positions);
+  const clockStepTimesMs = positions ? removeClockSteps(positions) : [];
   await yieldToEventLoop();
   const rowIndexes = orderRows(axisMs);
-  const epochColumn = [axisMs, ...timeColumns].find((column) => column[rowIndexes[0]] >= MIN_EPOCH_MS);
   const isInOrder = rowIndexes.length === axisMs.length && isIncreasing(axisMs);
   const orderColumn = (values: Float64Array): Float64Array =>
     isInOrder ? values : mergeRows(values, axisMs, rowIndexes);
@@ -125,7 +160,8 @@ export async function buildSampleTable(
     timeMs: orderColumn(axisMs),
     clockStepTimesMs,
     statedUnits: Object.fromEntries(rawColumns.map(({ quantity, unit }) => [quantity, unit])),
-    axisEpochMs: epochColumn === undefined ? null : epochColumn[rowIndexes[0]] - axisMs[rowIndexes[0]],
+    axisEpochMs: findAxisEpochMs([axisMs, ...timeColumns], columns.dateMs, rowIndexes),
+    fileTimesMs: axisMs,
     columns: orderedColumns,
   };
 }

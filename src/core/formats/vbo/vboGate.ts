@@ -19,7 +19,7 @@ function toGeoPoint(latitudeMinutes: number, longitudeMinutes: number): GeoPoint
 }
 
 /** Of the two directions along `axisDeg`, the one nearer to `travelDeg`. */
-function alignHeadingDeg(axisDeg: number, travelDeg: number): number {
+export function alignHeadingDeg(axisDeg: number, travelDeg: number): number {
   return Math.abs(wrapAngleDeg(axisDeg - travelDeg)) < 90 ? axisDeg : (axisDeg + 180) % 360;
 }
 

@@ -1,11 +1,11 @@
-import { ColumnBuilder } from '../../telemetry/columnBuilder';
-import { FormatError, quoteText } from '../formatError';
-import { assertRowCount } from '../limits';
+import { FormatError } from '../formatError';
+import { assertLineCount } from '../limits';
 import type { LogReader } from '../logReader';
+import { parseDecimal } from '../numberText';
 import { findColumns, type LabeledColumn } from '../table/columnLabels';
 import { addMetadataLine, parseMetadata, type MetadataEntries } from '../table/metadata';
 import { CELSIUS, KMH, METERS, MILLISECONDS, type Quantity, type Unit } from '../table/quantities';
-import type { RawColumn } from '../table/sampleTable';
+import { RowBuffer } from '../table/rowBuffer';
 import { buildTelemetryFile } from '../table/telemetryFile';
 import { createLineChunker } from '../textChunker';
 import { MS_PER_DAY } from '../timeText';
@@ -25,10 +25,9 @@ const HEADER_UNIT_PATTERN = / (kmh|km\/h|kph|mph|knots|kts|m\/s|ft|feet)$/;
 
 /** The lines before `[data]`, by lowercase section name. */
 type Sections = Map<string, string[]>;
-type VboColumn = LabeledColumn & { name: string; builder: ColumnBuilder };
 
 /** `[column names]` gives the order. Units are in `[header]`, and in `[channel units]` for the last columns. */
-function selectColumns(sections: Sections): VboColumn[] {
+function selectColumns(sections: Sections): LabeledColumn[] {
   const headerLines = sections.get('header') ?? [];
   const names = sections.get('column names')?.join(' ').split(/\s+/) ?? headerLines;
   const channelUnits = sections.get('channel units') ?? [];
@@ -43,7 +42,7 @@ function selectColumns(sections: Sections): VboColumn[] {
   if (columns[0]?.quantity !== 'timeMs') {
     throw new FormatError('invalidContent', 'the [column names] section of the VBO file has no time column');
   }
-  return columns.map((column) => ({ ...column, name: names[column.cellIndex], builder: new ColumnBuilder() }));
+  return columns.map((column) => ({ ...column, unit: FIXED_UNITS[column.quantity] ?? column.unit }));
 }
 
 /** Converts `HHMMSS.ss` in place to the nearest such time after or before `startEpochMs`, and across midnight. */
@@ -76,42 +75,45 @@ function parseStartLine(sections: Sections): number[] | undefined {
   return line?.split(/\s+/).slice(1, 5).map(Number);
 }
 
-/** Leaves one space between cells, because splitting each line at a pattern is slow. */
-function splitNormalizedLines(text: string): string[] {
-  return text.replace(/[ \t]{2,}|\t/g, ' ').split('\n');
+/** Splitting at a pattern is slow, so it is left for the lines that need it. */
+function splitCells(line: string): string[] {
+  const cells = line.split(' ');
+  return cells.includes('') || line.includes('\t') ? line.split(/\s+/) : cells;
 }
 
 /** Reads Racelogic's VBOX text format, as VBOX loggers, RaceBox, RaceChrono and Trackside write it. */
-export function createVboReader(): LogReader {
+export function createVboReader(maxValueCount: number): LogReader {
   const chunker = createLineChunker();
   const sections: Sections = new Map();
   let sectionName = '';
-  let columns: VboColumn[] | undefined;
-  let previousCellCount = 0;
+  const rows = new RowBuffer([], maxValueCount);
+  let columns: LabeledColumn[] = [];
+  let [previousCellCount, expectedCellCount] = [0, 0];
   let lineNumber = 0;
   let preambleLength = 0;
 
   function readDataLine(line: string): void {
-    const cells = line.split(' ');
-    columns ??= selectColumns(sections);
-    // A logger that loses power leaves a cut line.
-    const isCut = cells.length < previousCellCount;
-    previousCellCount = cells.length;
-    if (isCut) return;
-    for (let index = 0; index < columns.length; index++) {
-      const { name, cellIndex, builder } = columns[index];
-      const value = Number(cells[cellIndex]);
-      if (!Number.isFinite(value) && !/^[+-]?nan$/i.test(cells[cellIndex])) {
-        const message = `${quoteText(name)} in line ${lineNumber} is ${quoteText(cells[cellIndex] ?? '')}, expected a number`;
-        throw new FormatError('invalidContent', message);
-      }
-      builder.pushValue(value);
+    const cells = splitCells(line);
+    if (columns.length === 0) {
+      columns = selectColumns(sections);
+      for (const { quantity } of columns) rows.addColumn(quantity);
     }
+    // A power loss leaves a truncated line, or two lines joined. A new cell count is valid from its second line.
+    const hasTime = !Number.isNaN(parseDecimal(cells[columns[0].cellIndex] ?? ''));
+    if (hasTime && (cells.length === previousCellCount || rows.length === 0)) expectedCellCount = cells.length;
+    previousCellCount = cells.length;
+    if (!hasTime || cells.length !== expectedCellCount) return rows.skipDamagedRow();
+    for (let index = 0; index < columns.length; index++) {
+      const cell = cells[columns[index].cellIndex] ?? '';
+      rows.row[index] = parseDecimal(cell);
+      if (Number.isNaN(rows.row[index]) && !/^[+-]?nan$/i.test(cell)) rows.losses.invalidValueCount++;
+    }
+    rows.commitRow();
   }
 
   function readLine(paddedLine: string): void {
     const line = paddedLine.trim();
-    assertRowCount(++lineNumber);
+    assertLineCount(++lineNumber);
     if (line === '') return;
     if (line[0] === '[' && line.endsWith(']')) sectionName = line.slice(1, -1).toLowerCase();
     else if (sectionName === 'data') readDataLine(line);
@@ -121,16 +123,11 @@ export function createVboReader(): LogReader {
   }
 
   return {
-    pushChunk: (chunk) => splitNormalizedLines(chunker.decodeChunk(chunk)).slice(0, -1).forEach(readLine),
+    pushChunk: (chunk) => chunker.decodeChunk(chunk).split('\n').slice(0, -1).forEach(readLine),
     finishFile(yieldToEventLoop) {
-      splitNormalizedLines(chunker.decodeRemainder()).forEach(readLine);
-      if (columns === undefined)
-        throw new FormatError('invalidContent', 'the VBO file has no rows in a [data] section');
-      const rawColumns = columns.map(({ quantity, unit, builder }): RawColumn => ({
-        quantity,
-        unit: FIXED_UNITS[quantity] ?? unit,
-        values: builder.getValues(),
-      }));
+      chunker.decodeRemainder().split('\n').forEach(readLine);
+      if (rows.length === 0) throw new FormatError('noSamples', 'the VBO file has no valid row in a [data] section');
+      const rawColumns = rows.attachValues(columns);
       const entries = listMetadataEntries(sections);
       unwrapTimesOfDay(rawColumns[0].values, parseMetadata(entries).headerTime?.epochMs ?? 0);
       const startLine = parseStartLine(sections);
@@ -138,6 +135,7 @@ export function createVboReader(): LogReader {
         {
           format: 'vbo',
           columns: rawColumns,
+          losses: rows.losses,
           entries,
           findGate: startLine && ((fixes) => interpretStartLine(fixes, startLine)),
         },

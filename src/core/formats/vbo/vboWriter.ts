@@ -1,48 +1,43 @@
 import { ColumnBuilder } from '../../telemetry/columnBuilder';
-import { createLocalProjection, wrapAngleDeg, type GeoPoint } from '../../telemetry/geodesy';
+import { createLocalProjection, type GeoPoint } from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
 import { createChannelInterpolator, interpolatePosition } from '../../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from '../../telemetry/sample';
 import { hasAnyValue, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { RAD_PER_DEG } from '../../telemetry/units';
+import { interpolateFixValue } from '../estimatedFixes';
 import { assertHasFixes, listExportedChannels } from '../exportedChannels';
-import { formatFixed } from '../numberText';
 import { flattenName, formatMetadataLines } from '../table/metadata';
-import type { TextDocument } from '../textDocument';
-import { formatClockTime, getTimeOfDayMs } from '../timeText';
+import { TextBuffer } from '../textBuffer';
+import { createRecordEncoder, type TextDocument } from '../textDocument';
+import { appendTimeOfDay } from '../timeText';
 import { MINUTES_PER_DEG_EAST, MINUTES_PER_DEG_NORTH } from './vboGate';
 
 /** Phones report no satellite count, and VBO readers take a count of 0 for "no fix". */
-const NOMINAL_SATELLITE_COUNT = '010';
-
-/** A row's time, and where it lies between the fix at or before it and the next. */
-interface Row {
-  timeMs: number;
-  fixIndex: number;
-  fraction: number;
-}
+const NOMINAL_SATELLITE_CELL = '010 ';
 
 interface VboColumn {
   headerName: string;
   columnName: string;
-  formatCell: (row: Row) => string;
+  decimalCount: number;
+  /** VBOX loggers pad with zeros. */
+  minDigitCount: number;
+  /** `fraction` is where the row lies between fix `fixIndex` and the next. An absent value is written as "NaN". */
+  getValue: (timeMs: number, fixIndex: number, fraction: number) => number;
 }
 
-/** Pads with zeros to `width` characters, as VBOX loggers do. An absent value is "NaN". */
-function formatUnsigned(value: number, width: number, decimalCount: number): string {
-  return Number.isNaN(value) ? 'NaN' : formatFixed(Math.abs(value), decimalCount).padStart(width, '0');
+/** Includes the space before the cell. */
+function appendCoordinate(buffer: TextBuffer, minutes: number, minDigitCount: number): void {
+  buffer.appendText(minutes < 0 ? ' -' : ' +');
+  buffer.appendFixed(Math.abs(minutes), 6, minDigitCount);
 }
 
-function formatSigned(value: number, width: number, decimalCount: number): string {
-  return Number.isNaN(value) ? 'NaN' : (value < 0 ? '-' : '+') + formatUnsigned(value, width, decimalCount);
+function appendLatitude(buffer: TextBuffer, { latitudeDeg }: GeoPoint): void {
+  appendCoordinate(buffer, latitudeDeg * MINUTES_PER_DEG_NORTH, 4);
 }
 
-function formatLatitude({ latitudeDeg }: GeoPoint): string {
-  return formatSigned(latitudeDeg * MINUTES_PER_DEG_NORTH, 11, 6);
-}
-
-function formatLongitude({ longitudeDeg }: GeoPoint): string {
-  return formatSigned(longitudeDeg * MINUTES_PER_DEG_EAST, 12, 6);
+function appendLongitude(buffer: TextBuffer, { longitudeDeg }: GeoPoint): void {
+  appendCoordinate(buffer, longitudeDeg * MINUTES_PER_DEG_EAST, 5);
 }
 
 /** Racelogic's convention: the center, then a point behind it, with longitude first. */
@@ -53,8 +48,12 @@ function formatStartLine(gate: Gate): string {
     distanceM * Math.sin(headingRad),
     distanceM * Math.cos(headingRad),
   );
-  const points = [gate, behind].map((point) => `${formatLongitude(point)} ${formatLatitude(point)}`);
-  return `Start   ${points.join(' ')} ¬ Start / Finish`;
+  const buffer = new TextBuffer();
+  for (const point of [gate, behind]) {
+    appendLongitude(buffer, point);
+    appendLatitude(buffer, point);
+  }
+  return `Start  ${new TextDecoder().decode(buffer.takeBytes())} ¬ Start / Finish`;
 }
 
 /** Every fix, and the samples between fixes, so that lean and engine channels keep their rate beside 1 Hz GPS. */
@@ -78,35 +77,37 @@ function listRowTimesMs({ timeMs: sampleTimesMs, fixes }: TelemetryLog): Float64
   return rowTimesMs.getValues();
 }
 
-function interpolateFixValue(values: Float64Array, { fixIndex, fraction }: Row, isAngle = false): number {
-  if (fraction === 0) return values[fixIndex];
-  const step = values[fixIndex + 1] - values[fixIndex];
-  return isAngle ? (values[fixIndex] + fraction * wrapAngleDeg(step) + 360) % 360 : values[fixIndex] + fraction * step;
-}
-
 /** The columns after the position. */
 function listColumns(log: TelemetryLog): VboColumn[] {
   const { speedKmh, headingDeg, altitudeM, accuracyM } = log.fixes;
-  const fixColumns: [Float64Array, string, string, (value: number) => string][] = [
-    [speedKmh, 'velocity kmh', 'velocity', (value) => formatUnsigned(value, 7, 3)],
-    [headingDeg, 'heading', 'heading', (value) => formatUnsigned(value, 6, 2)],
-    [altitudeM, 'height', 'height', (value) => formatSigned(value, 8, 2)],
-    [accuracyM, 'accuracy', 'accuracy', (value) => formatFixed(value, 1)],
+  const fixColumns: [Float64Array, headerName: string, decimalCount: number, minDigitCount: number][] = [
+    [speedKmh, 'velocity kmh', 3, 3],
+    [headingDeg, 'heading', 2, 3],
+    [altitudeM, 'height', 2, 5],
+    [accuracyM, 'accuracy', 1, 1],
   ];
+  const defineColumn = (
+    headerName: string,
+    decimalCount: number,
+    getValue: VboColumn['getValue'],
+    minDigitCount = 1,
+  ): VboColumn => ({ headerName, columnName: headerName.split(' ')[0], decimalCount, minDigitCount, getValue });
   return [
     ...fixColumns
       .filter(([values]) => hasAnyValue(values))
-      .map(([values, headerName, columnName, formatValue]) => ({
-        headerName,
-        columnName,
-        formatCell: (row: Row) => formatValue(interpolateFixValue(values, row, values === headingDeg)),
-      })),
+      .map(([values, headerName, decimalCount, minDigitCount]) =>
+        defineColumn(
+          headerName,
+          decimalCount,
+          (_, fixIndex, fraction) => interpolateFixValue(values, fixIndex, fraction, values === headingDeg),
+          minDigitCount,
+        ),
+      ),
     ...listExportedChannels(log).map(({ channel, identifier, decimalCount }) => {
       const interpolate = createChannelInterpolator(log, channel);
-      const formatCell = ({ timeMs }: Row): string => formatFixed(interpolate(timeMs) ?? NaN, decimalCount);
-      return { headerName: identifier, columnName: identifier, formatCell };
+      return defineColumn(identifier, decimalCount, (timeMs) => interpolate(timeMs) ?? NaN);
     }),
-    { headerName: 'gps_update', columnName: 'gps_update', formatCell: ({ fraction }) => (fraction === 0 ? '1' : '0') },
+    defineColumn('gps_update', 0, (_timeMs, _fixIndex, fraction) => Number(fraction === 0)),
   ];
 }
 
@@ -132,19 +133,28 @@ export function buildVboDocument(log: TelemetryLog, sessionName: string): TextDo
   const columns = listColumns(log);
   let fixIndex = 0;
 
-  function formatRecord(index: number): string {
+  function appendRecord(buffer: TextBuffer, index: number): void {
     const timeMs = rowTimesMs[index];
     if (fixes.timeMs[fixIndex + 1] <= timeMs) fixIndex++;
     const fixAgeMs = timeMs - fixes.timeMs[fixIndex];
     const fraction = fixAgeMs && fixAgeMs / (fixes.timeMs[fixIndex + 1] - fixes.timeMs[fixIndex]);
     const fixPosition = { latitudeDeg: fixes.latitudeDeg[fixIndex], longitudeDeg: fixes.longitudeDeg[fixIndex] };
     const position = (fraction > 0 && interpolatePosition(fixes, timeMs)) || fixPosition;
-    const timeOfDay = formatClockTime(getTimeOfDayMs((log.startEpochMs ?? 0) + timeMs), '.', '');
-    const row = { timeMs, fixIndex, fraction };
-    let text = `${NOMINAL_SATELLITE_COUNT} ${timeOfDay} ${formatLatitude(position)} ${formatLongitude(position)}`;
-    for (const { formatCell } of columns) text += ` ${formatCell(row)}`;
-    return `${text}\r\n`;
+    buffer.appendText(NOMINAL_SATELLITE_CELL);
+    appendTimeOfDay(buffer, (log.startEpochMs ?? 0) + timeMs, '');
+    appendLatitude(buffer, position);
+    appendLongitude(buffer, position);
+    for (const { getValue, decimalCount, minDigitCount } of columns) {
+      buffer.appendText(' ');
+      buffer.appendFixed(getValue(timeMs, fixIndex, fraction), decimalCount, minDigitCount);
+    }
+    buffer.appendText('\r\n');
   }
 
-  return { head: formatHead(log, sessionName, columns), recordCount: rowTimesMs.length, formatRecord, tail: '' };
+  return {
+    head: formatHead(log, sessionName, columns),
+    recordCount: rowTimesMs.length,
+    encodeRecords: createRecordEncoder(appendRecord),
+    tail: '',
+  };
 }
