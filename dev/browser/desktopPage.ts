@@ -18,8 +18,29 @@ const PAGE_CSS = `
   label { display: flex; align-items: center; justify-content: space-between; gap: 12px; width: 100%; white-space: nowrap; }
   p { width: 100%; margin: 0; color: #bfc3c9; }
   button, select { min-height: 30px; padding: 0 12px; font: inherit; }
+  input[type='file'] { width: 100px; }
   button.primary { border: 0; border-radius: 3px; background: #fff; color: #000; font-weight: 600; }
 `;
+
+/**
+ * A page cannot set `env(safe-area-inset-*)`, so these rules override the padding of any element that uses it, which is
+ * how react-native-safe-area-context measures the insets. They also draw the camera cutout and the home indicator.
+ */
+const CUTOUT_CSS = `
+  [style*='safe-area-inset'] { padding: 47px 0 34px !important; }
+  body::before, body::after { content: ''; position: fixed; z-index: 9999; border-radius: 15px; background: #5b5f66; }
+  body::before { top: 10px; left: calc(50% - 50px); width: 100px; height: 30px; }
+  body::after { bottom: 8px; left: calc(50% - 65px); width: 130px; height: 5px; }
+  @media (orientation: landscape) {
+    [style*='safe-area-inset'] { padding: 0 47px 21px !important; }
+    body::before { top: calc(50% - 50px); left: 10px; width: 30px; height: 100px; }
+  }
+`;
+
+/** Called inside the frame, before the app renders. */
+export function showPhoneCutout(): void {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: CUTOUT_CSS }));
+}
 
 /** A window that is not phone-sized shows the app in a frame, which gives it a phone's viewport. */
 export function isDesktopWindow(): boolean {

@@ -5,6 +5,7 @@ import { createBrowserBroadcastPorts } from '../broadcast/browserBroadcastPorts'
 import { createBrowserExchangePorts } from '../exchange/browserExchangePorts';
 import { generateRide, type GeneratedRide } from '../ride/generateRide';
 import { createSimulator, type SimulatedApp } from '../simulator/createSimulator';
+import { injectPortFailures, type FailingPort } from '../simulator/failingPorts';
 import { PHONE_GPS_DELIVERY } from '../simulator/fakeLocation';
 import { createVirtualClock, followRealTime } from '../simulator/virtualClock';
 import { createBrowserTimingPorts } from '../timing/browserTimingPorts';
@@ -21,6 +22,7 @@ export interface DevHost extends SimulatedApp, Pick<BrowserStorage, 'waitForStor
   builtInRide: GeneratedRide;
   /** Simulated seconds per real second. */
   playbackSpeed: StoreApi<number>;
+  failingPort: StoreApi<FailingPort>;
   runDemo: () => Promise<void>;
 }
 
@@ -60,12 +62,14 @@ export async function createDevHost(): Promise<DevHost> {
   addEventListener('resize', updateRotation);
   simulator.phone.onShare((item) => presentSharedItem(fileStore, item));
 
-  const services = createServices({
+  const failingPort = createStore<FailingPort>(() => 'none');
+  const platform = {
     ...simulator.platform,
     ...createBrowserTimingPorts(simulator),
     ...createBrowserBroadcastPorts(simulator),
     ...createBrowserExchangePorts(),
-  });
+  };
+  const services = createServices(injectPortFailures(platform, failingPort.getState));
   services.recorder.addHook(() => clock.setTimer(simulator.player.startRide, 0));
   await services.phoneGps.requestPermission();
   const releaseSensors = services.sensorReferences.acquire();
@@ -80,6 +84,7 @@ export async function createDevHost(): Promise<DevHost> {
     simulator,
     builtInRide,
     playbackSpeed,
+    failingPort,
     ...storageControls,
     runDemo: () => runDemo({ services, simulator }, builtInRide),
   };

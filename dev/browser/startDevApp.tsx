@@ -6,7 +6,7 @@ import { App } from '../../src/App';
 import { THEME } from '../../src/ui/theme';
 import { BrowserStreamPreview } from '../broadcast/BrowserStreamPreview';
 import { SimulatorPanel } from '../panel/SimulatorPanel';
-import { findPanelContainer } from './desktopPage';
+import { findPanelContainer, showPhoneCutout } from './desktopPage';
 import { createDevHost } from './devHost';
 
 // Like a phone's toast, it does not intercept touches.
@@ -16,13 +16,14 @@ const TOAST_OPTIONS = {
 
 export async function startDevApp(): Promise<void> {
   const host = await createDevHost();
+  const panelContainer = findPanelContainer();
+  if (panelContainer !== null) showPhoneCutout();
   registerRootComponent(() => (
     <>
       <App services={host.services} StreamPreview={BrowserStreamPreview} />
       <Toaster position="bottom-center" toastOptions={TOAST_OPTIONS} />
     </>
   ));
-  const panelContainer = findPanelContainer();
   if (panelContainer === null) return;
   // The container outlives a reload of the frame, so each load gets a new root element.
   const panelRoot = panelContainer.ownerDocument.createElement('div');

@@ -1,12 +1,15 @@
 import type { PickedDocument } from '../../src/core/exchange/ports';
 import type { ExchangePorts } from '../../src/services/exchangeServices';
 import { createByteReader } from '../../src/core/runtime/fileStore';
+import { createEmitter } from '../../src/core/runtime/subscription';
 
 export interface ExchangeFakes {
   ports: ExchangePorts;
   /** The rider picks this file the next time the picker opens. Without one, the rider cancels. */
   offerDocument: (fileName: string, bytes: Uint8Array) => void;
-  /** The picked documents that the app has not released. */
+  /** The rider opens this file with the app, from another one. It is held until the app has a listener. */
+  openDocument: (fileName: string, bytes: Uint8Array) => void;
+  /** The picked or opened documents that the app has not released. */
   getCopyCount: () => number;
 }
 
@@ -16,7 +19,14 @@ export function createMemoryDocument(fileName: string, bytes: Uint8Array, releas
 
 export function createExchangeFakes(): ExchangeFakes {
   const offeredDocuments: PickedDocument[] = [];
+  const pendingDocuments: PickedDocument[] = [];
+  const openedDocuments = createEmitter<PickedDocument>();
   let copyCount = 0;
+
+  function deliverPendingDocuments(): void {
+    if (openedDocuments.getListenerCount() > 0) pendingDocuments.splice(0).forEach(openedDocuments.emit);
+  }
+
   return {
     ports: {
       documentPicker: {
@@ -25,6 +35,18 @@ export function createExchangeFakes(): ExchangeFakes {
           return Promise.resolve(offeredDocuments.shift() ?? null);
         },
       },
+      incomingDocuments: {
+        watchDocuments(listener) {
+          const unsubscribe = openedDocuments.subscribe(listener);
+          deliverPendingDocuments();
+          return unsubscribe;
+        },
+      },
+    },
+    openDocument(fileName, bytes) {
+      copyCount++;
+      pendingDocuments.push(createMemoryDocument(fileName, bytes, () => copyCount--));
+      deliverPendingDocuments();
     },
     offerDocument: (fileName, bytes) => offeredDocuments.push(createMemoryDocument(fileName, bytes, () => copyCount--)),
     getCopyCount: () => copyCount,

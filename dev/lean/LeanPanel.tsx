@@ -7,6 +7,13 @@ import { Checkbox, PanelSection, Select } from '../panel/controls';
 import type { MotionState } from './fakeMotion';
 
 const MOUNT_OPTIONS = { flat: 'Flat', upright: 'Upright', landscape: 'Landscape' };
+const FAULT_OPTIONS = {
+  none: 'None',
+  slow: 'Only 5 Hz',
+  gaps: 'Gaps',
+  invertedAccel: 'Inverted accelerometer',
+  invertedGyro: 'Inverted gyroscope',
+};
 const MAX_TILT_DEG = 90;
 const TILT_PRESETS_DEG = [-30, 0, 3, 30];
 
@@ -62,6 +69,17 @@ export function LeanPanel({ host }: { host: DevHost }): ReactNode {
         label="No motion data"
         isChecked={!state.hasSensorData}
         onChange={(isChecked) => setState({ hasSensorData: !isChecked })}
+      />
+      <Checkbox
+        label="Rattling bracket"
+        isChecked={state.isMountLoose}
+        onChange={(isMountLoose) => setState({ isMountLoose })}
+      />
+      <Select
+        label="Sensor fault"
+        options={FAULT_OPTIONS}
+        value={state.sensorFault}
+        onChange={(sensorFault) => setState({ sensorFault })}
       />
     </PanelSection>
   );

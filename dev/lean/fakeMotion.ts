@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { addScaled } from '../../src/core/lean/vector';
+import { addScaled, scaleVector } from '../../src/core/lean/vector';
 import { clampValue } from '../../src/core/runtime/clampValue';
 import { createEmitter } from '../../src/core/runtime/subscription';
 import type { MotionBatch, MotionSample, MotionSource, ScreenRotationDeg } from '../../src/core/telemetry/motion';
@@ -12,6 +12,7 @@ import { FLAT_AXES, rotateFrame, rotateSample } from './rotation';
 
 const TILT_RATE_DEG_PER_SEC = 90;
 const SLIP_DEG = 40;
+const LOOSE_MOUNT_GAIN = 15;
 const SHAKE = { frequencyHz: 1.5, amplitudeDeg: 8 } as const;
 /** Amplitudes about the right, forward and up axes. The rate's is 13°/s, well above the limit for a zero. */
 const IDLE_VIBRATION = { accelMps2: [0.2, 1.5, 2.5], gyroRadPerSec: [0.2, 0.06, 0.09] } as const;
@@ -23,6 +24,15 @@ const MOUNTS = {
   landscape: { pitchDeg: 70, screenRotationDeg: 90 },
 } as const;
 
+/** Each returns the event as a faulty sensor reports it, or null when the event is lost. */
+const SENSOR_FAULTS = {
+  none: (event) => event,
+  slow: (event) => (event.sensorTimeMs % 200 < 10 ? event : null),
+  gaps: (event) => (event.sensorTimeMs % 2000 < 400 ? null : event),
+  invertedAccel: (event) => ({ ...event, accelMps2: scaleVector(event.accelMps2, -1) }),
+  invertedGyro: (event) => ({ ...event, gyroRadPerSec: scaleVector(event.gyroRadPerSec, -1) }),
+} satisfies Record<string, (event: MotionSample) => MotionSample | null>;
+
 export interface MotionState {
   mount: keyof typeof MOUNTS;
   /** The phone has tipped forward in its mount. */
@@ -31,7 +41,9 @@ export interface MotionState {
   tiltDeg: number;
   isShaking: boolean;
   isEngineIdling: boolean;
+  isMountLoose: boolean;
   hasSensorData: boolean;
+  sensorFault: keyof typeof SENSOR_FAULTS;
 }
 
 export interface FakeMotion {
@@ -44,7 +56,7 @@ export interface FakeMotion {
 function createParkedMotion(): (sample: MotionSample, state: MotionState) => MotionSample {
   let rollDeg = 0;
   let previousTimeMs: number | null = null;
-  return ({ sensorTimeMs, accelMps2, gyroRadPerSec }, { tiltDeg, isShaking, isEngineIdling }) => {
+  return ({ sensorTimeMs, accelMps2, gyroRadPerSec }, { tiltDeg, isShaking, isEngineIdling, isMountLoose }) => {
     const computeSine = (frequencyHz: number): number => Math.sin((2 * Math.PI * frequencyHz * sensorTimeMs) / 1000);
     const intervalS = (sensorTimeMs - (previousTimeMs ?? sensorTimeMs)) / 1000;
     const targetDeg = tiltDeg + (isShaking ? SHAKE.amplitudeDeg * computeSine(SHAKE.frequencyHz) : 0);
@@ -52,7 +64,7 @@ function createParkedMotion(): (sample: MotionSample, state: MotionState) => Mot
       intervalS > 0 ? clampValue((targetDeg - rollDeg) / intervalS, -TILT_RATE_DEG_PER_SEC, TILT_RATE_DEG_PER_SEC) : 0;
     previousTimeMs = sensorTimeMs;
     rollDeg += rateDegPerSec * intervalS;
-    const vibration = isEngineIdling ? computeSine(IDLE_RPM / 60) : 0;
+    const vibration = isEngineIdling ? computeSine(IDLE_RPM / 60) * (isMountLoose ? LOOSE_MOUNT_GAIN : 1) : 0;
     const rateRadPerSec = addScaled(gyroRadPerSec, FLAT_AXES.forward, rateDegPerSec * RAD_PER_DEG);
     return {
       sensorTimeMs,
@@ -69,7 +81,9 @@ export function createFakeMotion({ player, phone, location }: SimulationContext)
     tiltDeg: 0,
     isShaking: false,
     isEngineIdling: true,
+    isMountLoose: false,
     hasSensorData: true,
+    sensorFault: 'none',
   }));
   const batches = createEmitter<MotionBatch>();
   let pushEvent: ((event: MotionSample) => void) | null = null;
@@ -98,7 +112,8 @@ export function createFakeMotion({ player, phone, location }: SimulationContext)
     }
     pushEvent ??= createMotionBatcher(batches.emit);
     const sample = player.store.getState().isRiding ? rideSample : addParkedMotion(rideSample, state);
-    pushEvent(convertToDeviceFrame(sample, state));
+    const event = SENSOR_FAULTS[state.sensorFault](convertToDeviceFrame(sample, state));
+    if (event !== null) pushEvent(event);
   });
   store.subscribe(({ mount }, previous) => {
     const { screenRotationDeg } = MOUNTS[mount];

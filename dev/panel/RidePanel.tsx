@@ -6,7 +6,7 @@ import { getErrorMessage } from '../../src/core/runtime/errors';
 import { formatDuration } from '../../src/core/telemetry/formatting';
 import type { DevHost } from '../browser/devHost';
 import { NATIVE_GPS_DELIVERY } from '../simulator/fakeLocation';
-import { PanelSection, Select } from './controls';
+import { FileInput, PanelSection, Select } from './controls';
 
 const SPEED_OPTIONS = Object.fromEntries([1, 2, 5, 10, 30, 100].map((speed) => [speed, `${speed}×`]));
 
@@ -57,17 +57,11 @@ export function RidePanel({ host }: { host: DevHost }): ReactNode {
         value={String(speed)}
         onChange={(text) => host.playbackSpeed.setState(Number(text))}
       />
-      <label>
-        Load ride CSV
-        <input
-          type="file"
-          accept=".csv,.gz"
-          onChange={({ target }) => {
-            const file = target.files?.[0];
-            if (file !== undefined) reportOutcome(file.name, loadRideFile(file));
-          }}
-        />
-      </label>
+      <FileInput
+        label="Load ride CSV"
+        accept=".csv,.gz"
+        onChoose={(file) => reportOutcome(file.name, loadRideFile(file))}
+      />
       {errorText !== '' && <p role="alert">{errorText}</p>}
     </PanelSection>
   );

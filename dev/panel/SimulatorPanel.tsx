@@ -5,6 +5,7 @@ import type { DevHost } from '../browser/devHost';
 import { DevicePanel } from '../devices/DevicePanel';
 import { LeanPanel } from '../lean/LeanPanel';
 import { TimingPanel } from '../timing/TimingPanel';
+import { GpsPanel } from './GpsPanel';
 import { PhonePanel } from './PhonePanel';
 import { RidePanel } from './RidePanel';
 
@@ -15,6 +16,7 @@ export function SimulatorPanel({ host }: { host: DevHost }): ReactNode {
       <p>Demo shows a full Console within seconds. REC on the phone, or Ride, starts the bike.</p>
       <RidePanel host={host} />
       <PhonePanel host={host} />
+      <GpsPanel host={host} />
       <LeanPanel host={host} />
       <DevicePanel host={host} />
       <BroadcastPanel host={host} />

@@ -46,3 +46,27 @@ export function Select<Value extends string>({ label, options, value, onChange }
     </label>
   );
 }
+
+interface FileInputProps {
+  label: string;
+  accept?: string;
+  onChoose: (file: File) => void;
+}
+
+export function FileInput({ label, accept, onChoose }: FileInputProps): ReactNode {
+  return (
+    <label>
+      {label}
+      <input
+        type="file"
+        accept={accept}
+        onChange={({ target }) => {
+          const file = target.files?.[0];
+          if (file !== undefined) onChoose(file);
+          // Otherwise choosing the same file again fires no event.
+          target.value = '';
+        }}
+      />
+    </label>
+  );
+}

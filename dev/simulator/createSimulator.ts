@@ -38,6 +38,7 @@ export function createSimulator(options: SimulationOptions & { database: SqlData
   const platform: Platform = {
     clock: context.clock,
     createId: createRandomId,
+    deviceDescription: 'Simulated phone',
     database: options.database,
     fileStore: context.storage.fileStore,
     location: context.location.port,

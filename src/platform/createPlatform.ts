@@ -5,6 +5,7 @@ import { getSpeechOutput } from '../../modules/speech-output';
 import type { Platform } from '../services/createServices';
 import { createBroadcastPorts } from './broadcast/broadcastPorts';
 import { createClock } from './clock';
+import { describeDevice } from './deviceDescription';
 import { createDevicePorts } from './devices/devicePorts';
 import { createDisplay } from './display/display';
 import { createExchangePorts } from './exchange/exchangePorts';
@@ -30,6 +31,7 @@ export function createPlatform(): Platform {
   return {
     clock,
     createId: randomUUID,
+    deviceDescription: describeDevice(),
     database,
     fileStore,
     lifecycle,
@@ -42,6 +44,6 @@ export function createPlatform(): Platform {
     speech: createSpeech(getSpeechOutput, clock),
     ...createDevicePorts(os),
     ...createBroadcastPorts(storageRoots),
-    ...createExchangePorts(),
+    ...createExchangePorts(os, lifecycle),
   };
 }

@@ -2,23 +2,36 @@ import { createBaseServices, type BasePorts } from './baseServices';
 import { createBroadcastServices, type BroadcastPorts, type BroadcastServices } from './broadcastServices';
 import { createDeviceServices, type DevicePorts, type DeviceServices } from './deviceServices';
 import { createExchangeServices, type ExchangePorts, type ExchangeServices } from './exchangeServices';
+import { isolatePorts } from './isolatedPorts';
 import { createLapTimerServices } from './lapTimerServices';
 import { createLeanServices, type LeanServices } from './leanServices';
 import { createRecordingServices, type SharedServices } from './recordingServices';
+import { createSelfTestServices, type SelfTestPorts, type SelfTestServices } from './selfTestServices';
 import { createSessionServices } from './sessionServices';
 import { createTimingServices, type TimingPorts, type TimingServices } from './timingServices';
 
 /** Everything that an entry point injects. */
-export type Platform = BasePorts & DevicePorts & TimingPorts & BroadcastPorts & ExchangePorts;
+export type Platform = BasePorts & DevicePorts & TimingPorts & BroadcastPorts & ExchangePorts & SelfTestPorts;
 
 export interface Services
-  extends SharedServices, LeanServices, DeviceServices, TimingServices, BroadcastServices, ExchangeServices {
+  extends
+    SharedServices,
+    LeanServices,
+    DeviceServices,
+    TimingServices,
+    BroadcastServices,
+    ExchangeServices,
+    SelfTestServices {
   /** The recordings that this launch found interrupted. */
   recoveredSessionIds: Promise<string[]>;
 }
 
 /** The composition root. Each group of services receives the groups before it. */
-export function createServices(platform: Platform): Services {
+export function createServices(ports: Platform): Services {
+  // Deferred, because a port can fail before the logger is returned.
+  const logPortError = (error: unknown): void =>
+    void Promise.resolve().then(() => base.logger.error('A port failed', error));
+  const platform = { ...ports, ...isolatePorts(ports, logPortError) };
   const base = createBaseServices(platform);
   const stored = { ...base, ...createLapTimerServices(base), ...createSessionServices(platform, base) };
   const shared = { ...stored, ...createRecordingServices(platform, stored) };
@@ -31,6 +44,7 @@ export function createServices(platform: Platform): Services {
     ...withTiming,
     ...createBroadcastServices(platform, withTiming),
     ...exchange,
+    ...createSelfTestServices(ports, shared),
     recoveredSessionIds: recovery.then(([sessionIds]) => sessionIds),
   };
 }

@@ -1,6 +1,6 @@
 import { createBackupRestorer, type BackupRestorer } from '../core/backup/backupRestorer';
 import { createBackupWriter, type BackupWriter } from '../core/backup/backupWriter';
-import type { DocumentPicker } from '../core/exchange/ports';
+import type { DocumentPicker, IncomingDocuments } from '../core/exchange/ports';
 import { createSessionExporter, type SessionExporter } from '../core/exchange/sessionExporter';
 import { createSessionImporter, type SessionImporter } from '../core/exchange/sessionImporter';
 import { createPreferenceBackup } from '../storage/preferenceBackup';
@@ -9,6 +9,7 @@ import type { SharedServices } from './recordingServices';
 
 export interface ExchangePorts {
   documentPicker: DocumentPicker;
+  incomingDocuments: IncomingDocuments;
 }
 
 export interface ExchangeServices extends ExchangePorts {
@@ -19,7 +20,7 @@ export interface ExchangeServices extends ExchangePorts {
 }
 
 export function createExchangeServices(
-  { clock, database, fileStore, shareSheet, documentPicker }: BasePorts & ExchangePorts,
+  { clock, database, fileStore, shareSheet, documentPicker, incomingDocuments }: BasePorts & ExchangePorts,
   services: SharedServices,
 ): ExchangeServices {
   const { sessions, tracks, vehicleDocuments, sessionStore, sessionLibrary, writeCopy, logger } = services;
@@ -27,6 +28,7 @@ export function createExchangeServices(
   const preferences = createPreferenceBackup(database, services.settingsRepository);
   return {
     documentPicker,
+    incomingDocuments,
     sessionImporter: createSessionImporter({ clock, documentPicker, sessionLibrary, logger }),
     sessionExporter: createSessionExporter({ clock, sessionLibrary, tracks, shareSheet, writeCopy }),
     backupWriter: createBackupWriter({ clock, fileStore, shareSheet, sessionStore, preferences, logger }),

@@ -1,4 +1,5 @@
 import type { FileReader } from '../runtime/fileStore';
+import type { Unsubscribe } from '../runtime/subscription';
 
 export interface PickedDocument {
   /** As the rider sees it, with its extension. */
@@ -12,4 +13,10 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Resolves to null when the rider cancels. */
   pickDocument: () => Promise<PickedDocument | null>;
+}
+
+/** The files that the rider opens with this app, or shares to it, from another one. */
+export interface IncomingDocuments {
+  /** Also delivers the file that launched the app, once. */
+  watchDocuments: (listener: (document: PickedDocument) => void, onError: (error: unknown) => void) => Unsubscribe;
 }

@@ -1,8 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { PickedDocument } from '../../core/exchange/ports';
+import type { AppLifecycle } from '../../core/runtime/devicePorts';
 import type { ExchangePorts } from '../../services/exchangeServices';
+import type { PhoneOs } from '../phoneOs';
+import { createIncomingDocuments, wrapDocumentCopy } from './incomingDocuments';
 
 /** Also deletes the copy that a kill during an earlier import left. Both platforms use this directory name. */
 function deletePickedCopies(): void {
@@ -15,18 +18,9 @@ async function pickDocument(): Promise<PickedDocument | null> {
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
   const asset = assets?.[0];
   if (asset === undefined) return null;
-  const file = new File(asset.uri);
-  return {
-    fileName: asset.name,
-    sizeBytes: file.size,
-    openReader() {
-      const handle = file.open(FileMode.ReadOnly);
-      return { readBytes: (maxByteCount) => handle.readBytes(maxByteCount), close: () => handle.close() };
-    },
-    release: deletePickedCopies,
-  };
+  return wrapDocumentCopy(new File(asset.uri), asset.name, deletePickedCopies);
 }
 
-export function createExchangePorts(): ExchangePorts {
-  return { documentPicker: { pickDocument } };
+export function createExchangePorts(os: PhoneOs, lifecycle: AppLifecycle): ExchangePorts {
+  return { documentPicker: { pickDocument }, incomingDocuments: createIncomingDocuments(os, lifecycle) };
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SPEED_UNIT_LABELS, TEMP_UNIT_LABELS } from '../../core/telemetry/units';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
   const runAction = useRunAction();
   return (
     <Screen title="Settings">
+      <Button icon="fact-check" label="Check this phone" onPress={() => router.navigate('/self-test')} />
       <Section title="Units">
         <SegmentedControl
           label="Speed"
