@@ -45,11 +45,11 @@ function wrapText(text: string, maxWidth: number): string[] {
 }
 
 /** The debrief's finding in `turn`, for whichever lap lost time there. */
-export function describeTurn({ selected, reference }: LapPair, turn: Turn, speedUnit: SpeedUnit): string {
+function describeTurn({ selected, reference }: LapPair, turn: Turn, speedUnit: SpeedUnit): string {
   const [loss, gain] = [findLoss(turn, selected, reference), findLoss(turn, reference, selected)];
   if (loss !== null) return `${formatLoss(loss.lossMs)} lost. ${describeFinding(loss, speedUnit)}`;
   if (gain !== null) return `${formatLoss(gain.lossMs)} gained. On the blue lap: ${describeFinding(gain, speedUnit)}`;
-  return 'No measurable difference.';
+  return 'no measurable difference.';
 }
 
 function createTitleLayer(
@@ -87,11 +87,8 @@ function createCaptionLayer(bounds: Rect, pair: LapPair, speedUnit: SpeedUnit): 
   const center = { x: bounds.width / 2, align: 'center' } as const;
   const captions = pair.segments.map(({ turn }): DisplayList => {
     if (turn === null) return [];
-    const lines = wrapText(describeTurn(pair, turn, speedUnit), bounds.width);
-    return [
-      buildText(formatTurnName(turn), { x: center.x - 24, y: 88, fontSize: 64, align: 'right' }),
-      ...lines.map((line, index) => buildText(line, { ...center, y: 152 + 52 * index, fontSize: CAPTION_FONT_SIZE })),
-    ];
+    const lines = wrapText(`${formatTurnName(turn)}: ${describeTurn(pair, turn, speedUnit)}`, bounds.width);
+    return lines.map((line, index) => buildText(line, { ...center, y: 152 + 52 * index, fontSize: CAPTION_FONT_SIZE }));
   });
   function getGapMs(timeMs: number): number {
     if (timeMs >= getLapEndMs(selected.lap))
@@ -101,12 +98,12 @@ function createCaptionLayer(bounds: Rect, pair: LapPair, speedUnit: SpeedUnit): 
   }
   return {
     bounds,
-    staticLayer: [],
+    staticLayer: [buildText('Gap', { x: center.x - 60, y: 88, fontSize: 48, align: 'right' }, PALETTE.secondaryText)],
     buildDynamicLayer(timeMs) {
       const gapMs = getGapMs(timeMs);
       const gapText = buildText(
         formatDelta(gapMs),
-        { x: center.x + 24, y: 88, fontSize: 80, align: 'left' },
+        { x: center.x - 36, y: 88, fontSize: 80, align: 'left' },
         PALETTE[getDeltaColor(gapMs)],
       );
       return [gapText, ...captions[findSegmentIndex(pair, timeMs)]];

@@ -66,7 +66,7 @@ export function buildPairScene(selected: FilmedLap, reference: FilmedLap, option
   const chains = [
     `[0:V:0]${buildCoverFilter(selected.footage, panes[0])},${formatFilter},pad=${size.width}:${size.height}:${panes[0].x}:${panes[0].y}[selected]`,
     `[2:V:0]${retimingFilter},${buildCoverFilter(reference.footage, panes[1])},${conversionFilter},setsar=1,format=${color.bitDepth === 8 ? 'yuva420p' : 'yuva420p10le'},${buildColorTagFilter(color)}[reference]`,
-    `[selected][reference]overlay=${panes[1].x}:${panes[1].y}:format=${getBlendFormat(color)}`,
+    `[selected][reference]overlay=${panes[1].x}:${panes[1].y}:format=${getBlendFormat(color)},trim=duration=${formatFfmpegTime(clips[0].range.durationMs)}`,
   ];
   return {
     ...{ ...clips[0], size, layers, secondInputArgs: inputs[1].args, filters: chains.join(';') },

@@ -47,10 +47,14 @@ function buildChapterArgs(chapters: readonly Chapter[]): string[] {
  * goes further back, and those frames get negative timestamps, which ffmpeg drops.
  */
 function buildSeekArgs({ hasIndex, firstFrameMs, frameRateHz }: Footage, timeMs: number): string[] {
-  const prerollMs = hasIndex ? 0 : Math.ceil(MAX_KEYFRAME_INTERVAL_FRAME_COUNT / frameRateHz) * 1000;
-  // Its start time is rounded too, which must not drop a frame at exactly `timeMs`.
-  const seekMs = firstFrameMs + timeMs - (hasIndex ? 0 : prerollMs + 0.1);
-  return ['-ss', formatFfmpegTime(seekMs), '-itsoffset', formatFfmpegTime(-prerollMs)];
+  if (hasIndex) return ['-ss', formatFfmpegTime(firstFrameMs + timeMs)];
+  const prerollS = Math.ceil(MAX_KEYFRAME_INTERVAL_FRAME_COUNT / frameRateHz);
+  return [
+    // Rounding must not drop a frame at exactly `timeMs`.
+    ...['-ss', formatFfmpegTime(firstFrameMs + timeMs - 1000 * prerollS - 0.1), '-itsoffset', String(-prerollS)],
+    // Otherwise ffmpeg takes the negative timestamps for a discontinuity, and corrects them.
+    ...['-dts_delta_threshold', String(prerollS + 10)],
+  ];
 }
 
 /** The arguments that open `range`, or all of the footage, and the footage time of ffmpeg's timestamp 0. */

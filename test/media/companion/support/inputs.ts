@@ -5,7 +5,11 @@ import path from 'node:path';
 import { execa } from 'execa';
 import { afterAll } from 'vitest';
 
+import { renderOnboardVideo } from '../../../../bench/footage/renderOnboardVideo';
 import { renderPhoneVideo } from '../../../../bench/footage/renderPhoneVideo';
+import { readSession } from '../../../../companion/files/readSession';
+import { generateRide } from '../../../../dev/ride/generateRide';
+import { simulateRide } from '../../../../dev/simulate/simulateRide';
 import { createSrtFormatter } from '../../../../src/core/formats/srt/srtWriter';
 
 export const START_EPOCH_MS = Date.UTC(2026, 5, 14, 12, 0, 0, 321);
@@ -98,6 +102,17 @@ export function createWorkspace() {
       ]);
       await runFfmpeg(sources, '-t', String(durationS), '-preset', 'ultrafast', args, `file:${getPath(name)}`);
       return getPath(name);
+    },
+    /** Three laps through the app, whose second is slow in the third corner, and an onboard video from `offsetMs`. */
+    async writeFilmedRide(srtName, videoName, { seed = 1, offsetMs = 70_000, ...options } = {}) {
+      const getCornerPace = (lapIndex, cornerIndex) =>
+        lapIndex === 2 && cornerIndex === 2 ? 0.75 : 0.96 + 0.04 * Math.sin(seed * (1 + lapIndex) * (2 + cornerIndex));
+      const { ride } = generateRide({ seed, lapCount: 3, getCornerPace });
+      await simulateRide({ ride, output: getPath(srtName), upVector: [0, 0, 1] });
+      const session = await readSession(getPath(srtName));
+      const defaults = { fixes: session.log.fixes, frameRateHz: 10, durationMs: 250_000 };
+      await renderOnboardVideo({ outputPath: getPath(videoName), offsetMs, ...defaults, ...options });
+      return session;
     },
     /** The Sync screen over a moving pattern. Telemetry time is video time plus `offsetMs`. */
     async writePhoneVideo(name, { offsetMs = 0, isInView = () => true, ...options }) {
