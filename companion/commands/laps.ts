@@ -1,15 +1,12 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
 
-import type { Gate, GatePlacement, Lap } from '../../src/core/telemetry/lap';
-import { readTelemetryFile } from '../files/readTelemetryFile';
+import { formatLapTime } from '../../src/core/telemetry/formatting';
+import type { GatePlacement } from '../../src/core/telemetry/lap';
+import type { TrackGates } from '../../src/core/timing/tracks/track';
+import type { LapReport } from '../files/timeFileLaps';
 import { formatLapLines } from './lapLines';
 
 const MAX_HALF_WIDTH_M = 500;
-
-interface LapReport {
-  gate: Gate | null;
-  laps: readonly Lap[];
-}
 
 function parseGate(text: string): GatePlacement {
   const values = text.split(',').map((field) => (field.trim() === '' ? NaN : Number(field)));
@@ -27,35 +24,55 @@ function parseGate(text: string): GatePlacement {
   return { latitudeDeg, longitudeDeg, headingDeg, halfWidthM };
 }
 
-export function createGateOption(defaultText: string): Option {
-  return new Option(
-    '--gate <LAT,LON,HEADING[,HALF_WIDTH_M]>',
-    `the start/finish line and the direction of travel; without a width, it is centered on the line ridden (default: ${defaultText})`,
-  ).argParser(parseGate);
+export interface GateOptions {
+  gate?: GatePlacement;
+  finishGate?: GatePlacement;
 }
 
-export async function timeFileLaps(filePath: string, gate?: GatePlacement): Promise<LapReport> {
-  const { timeLogLaps } = await import('../../src/core/timing/gates/timeLaps');
-  const timing = timeLogLaps(await readTelemetryFile(filePath), { gate });
-  return { gate: timing?.gate ?? null, laps: timing?.laps ?? [] };
+export function createGateOptions(defaultText: string): Option[] {
+  return [
+    new Option(
+      '--gate <LAT,LON,HEADING[,HALF_WIDTH_M]>',
+      `the start/finish line and the direction of travel; without a width, it is centered on the line ridden (default: ${defaultText})`,
+    ).argParser(parseGate),
+    new Option('--finish-gate <LAT,LON,HEADING[,HALF_WIDTH_M]>', 'time runs from --gate to this line').argParser(
+      parseGate,
+    ),
+  ];
 }
 
-function formatReport({ gate, laps }: LapReport): string {
+export function getTrackGates({ gate, finishGate }: GateOptions): TrackGates | undefined {
+  if (gate === undefined && finishGate !== undefined) throw new Error('--finish-gate needs --gate, the start line');
+  return gate && { gate, finishGate: finishGate ?? null };
+}
+
+function formatGate({ latitudeDeg, longitudeDeg, headingDeg, halfWidthM }: GatePlacement): string {
+  const fields = [latitudeDeg.toFixed(7), longitudeDeg.toFixed(7), headingDeg.toFixed(1)].map(Number);
+  return (halfWidthM === undefined ? fields : [...fields, halfWidthM]).join(',');
+}
+
+function formatReport({ gate, finishGate, laps, race }: LapReport): string {
   if (gate === null)
     return 'No laps: the positions in this file do not go around a track. If they should, pass --gate.';
-  const gateText = [gate.latitudeDeg, gate.longitudeDeg, gate.headingDeg, gate.halfWidthM].join(',');
-  return [`Gate  ${gateText}`, `Laps  ${laps.length}`, ...formatLapLines(laps)].join('\n');
+  return [
+    `Gate  ${formatGate(gate)}`,
+    ...(finishGate === null ? [`Laps  ${laps.length}`] : [`Finish  ${formatGate(finishGate)}`, `Runs  ${laps.length}`]),
+    ...formatLapLines(laps),
+    ...(race === null ? [] : [`Race  ${formatLapTime(race.durationMs)}`]),
+  ].join('\n');
 }
 
 export function addLapsCommand(program: Command): void {
-  program
+  const command = program
     .command('laps')
     .description('time the laps of a telemetry file from its positions')
-    .argument('<FILE>', 'a telemetry file')
-    .addOption(createGateOption("the file's own gate, else a detected one"))
+    .argument('<FILE>', 'a telemetry file');
+  for (const option of createGateOptions("the file's own gate, else a detected one")) command.addOption(option);
+  command
     .option('--json', 'print one JSON object')
-    .action(async (filePath: string, { gate, json }: { gate?: GatePlacement; json?: boolean }) => {
-      const report = await timeFileLaps(filePath, gate);
-      console.log(json ? JSON.stringify(report) : formatReport(report));
+    .action(async (filePath: string, options: GateOptions & { json?: boolean }) => {
+      const { timeFileLaps } = await import('../files/timeFileLaps');
+      const report = await timeFileLaps(filePath, getTrackGates(options));
+      console.log(options.json ? JSON.stringify(report) : formatReport(report));
     });
 }

@@ -4,9 +4,9 @@ import { computeHeadingDeg, createLocalProjection, type GeoPoint } from '../../s
 import type { Gate } from '../../src/core/telemetry/lap';
 import { findFloorIndex } from '../../src/core/telemetry/telemetryLog';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../../src/core/telemetry/units';
-import { buildCenterline, BUILT_IN_CORNERS, type Corner } from './track';
+import { buildCenterline, BUILT_IN_CORNERS, HILL_CLIMB, type Corner } from './track';
 import { createRandom } from './random';
-import { buildTrajectory, type GetCornerPace, type Trajectory } from './trajectory';
+import { buildTrajectory, START_WAIT_S, type GetCornerPace, type SessionPlan, type Trajectory } from './trajectory';
 
 const ROW_INTERVAL_MS = 10;
 const FIX_INTERVAL_MS = 40;
@@ -23,9 +23,9 @@ const NOISE = { accelMps2: 0.3, gyroRadPerSec: 0.012, speedMps: 0.08, headingDeg
 const POSITION_DRIFT_TIME_MS = 60_000;
 const GYRO_BIAS_RAD_PER_SEC = [0.002, -0.001, 0.003];
 
-export interface RideOptions {
+export interface RideOptions extends Omit<SessionPlan, 'finishM'> {
   seed?: number;
-  /** Whole laps, between the out lap and the in lap. */
+  /** Runs, or laps without the out lap and the in lap. */
   lapCount?: number;
   corners?: readonly Corner[];
   origin?: GeoPoint;
@@ -37,7 +37,8 @@ export interface GeneratedRide {
   /** Motion at 100 Hz from a phone that lies flat with its top forward, GPS at 25 Hz, and the engine at 20 Hz. */
   ride: Ride;
   gate: Gate;
-  /** The true times at which the bike passes `gate`. */
+  finishGate: Gate | null;
+  /** The true times of the laps' boundaries, or alternately of each run's launch and finish. */
   crossingTimesMs: number[];
   apexes: GeoPoint[];
 }
@@ -51,9 +52,25 @@ interface BikeState {
   headingRateRadPerSec: number;
 }
 
+/** Adds the waits up to and at a time of the trajectory. */
+function getRideTimeS({ timeS, launchIndexes }: Trajectory, trajectoryTimeS: number): number {
+  return (
+    STANDSTILL_S +
+    trajectoryTimeS +
+    START_WAIT_S * launchIndexes.filter((index) => timeS[index] <= trajectoryTimeS).length
+  );
+}
+
 /** Acceleration is constant between the trajectory's points. */
-function interpolateState(trajectory: Trajectory, requestedTimeS: number): BikeState {
-  const { timeS, speedMps, eastM, northM, curvaturePerM } = trajectory;
+function interpolateState(trajectory: Trajectory, rideTimeS: number): BikeState {
+  const { timeS, speedMps, eastM, northM, curvaturePerM, launchIndexes } = trajectory;
+  let requestedTimeS = rideTimeS - STANDSTILL_S;
+  let isWaiting = false;
+  for (const launchIndex of launchIndexes) {
+    if (requestedTimeS < timeS[launchIndex]) break;
+    isWaiting = requestedTimeS < timeS[launchIndex] + START_WAIT_S;
+    requestedTimeS = isWaiting ? timeS[launchIndex] : requestedTimeS - START_WAIT_S;
+  }
   const index = clampValue(findFloorIndex(timeS, requestedTimeS), 0, timeS.length - 2);
   const stepS = timeS[index + 1] - timeS[index];
   const elapsedS = clampValue(requestedTimeS - timeS[index], 0, stepS);
@@ -62,7 +79,7 @@ function interpolateState(trajectory: Trajectory, requestedTimeS: number): BikeS
   const fraction = ((speedMps[index] + currentMps) * elapsedS) / ((speedMps[index] + speedMps[index + 1]) * stepS);
   const interpolateColumn = (column: Float64Array): number =>
     column[index] + fraction * (column[index + 1] - column[index]);
-  const isMoving = requestedTimeS >= 0 && requestedTimeS <= timeS[timeS.length - 1];
+  const isMoving = !isWaiting && requestedTimeS >= 0 && requestedTimeS <= timeS[timeS.length - 1];
   return {
     eastM: interpolateColumn(eastM),
     northM: interpolateColumn(northM),
@@ -85,16 +102,21 @@ function computeThrottlePct({ speedMps, accelerationMps2 }: BikeState): number {
 export function generateRide(options: RideOptions = {}): GeneratedRide {
   const {
     seed = 1,
+    format = 'practice',
     lapCount = 8,
-    corners = BUILT_IN_CORNERS,
     origin = { latitudeDeg: 47.21, longitudeDeg: 2.43 },
+    getCornerPace,
   } = options;
+  const isRuns = format === 'runs';
   const random = createRandom(seed);
   const { drawNormal } = random;
-  const centerline = buildCenterline(corners);
-  const trajectory = buildTrajectory(centerline, lapCount, random, options.getCornerPace);
+  const centerline = buildCenterline(options.corners ?? (isRuns ? HILL_CLIMB.corners : BUILT_IN_CORNERS));
+  const trajectory = buildTrajectory(centerline, lapCount, random, getCornerPace, {
+    ...options,
+    finishM: HILL_CLIMB.finishM,
+  });
   const { getGeoPoint } = createLocalProjection(origin);
-  const durationS = Math.ceil(trajectory.timeS[trajectory.timeS.length - 1]) + 2 * STANDSTILL_S;
+  const durationS = Math.ceil(getRideTimeS(trajectory, trajectory.timeS[trajectory.timeS.length - 1])) + STANDSTILL_S;
   const ride = createEmptyRide((durationS * 1000) / ROW_INTERVAL_MS + 1);
 
   const driftDecay = Math.exp(-FIX_INTERVAL_MS / POSITION_DRIFT_TIME_MS);
@@ -104,7 +126,7 @@ export function generateRide(options: RideOptions = {}): GeneratedRide {
 
   for (let row = 0; row < ride.t_ms.length; row++) {
     const timeMs = row * ROW_INTERVAL_MS;
-    const state = interpolateState(trajectory, timeMs / 1000 - STANDSTILL_S);
+    const state = interpolateState(trajectory, timeMs / 1000);
     const lateralMps2 = state.speedMps * state.headingRateRadPerSec;
     const balanceRad = Math.atan2(lateralMps2, GRAVITY_MPS2);
     const rollRad = CHASSIS_ROLL_FACTOR * balanceRad;
@@ -140,14 +162,16 @@ export function generateRide(options: RideOptions = {}): GeneratedRide {
   }
 
   const { eastM, northM } = centerline;
+  const buildGate = (index: number): Gate => ({
+    ...getGeoPoint(eastM[index], northM[index]),
+    headingDeg: computeHeadingDeg(eastM[index + 1] - eastM[index], northM[index + 1] - northM[index]),
+    halfWidthM: 12,
+  });
   return {
     ride,
-    gate: {
-      ...getGeoPoint(eastM[0], northM[0]),
-      headingDeg: computeHeadingDeg(eastM[1] - eastM[0], northM[1] - northM[0]),
-      halfWidthM: 12,
-    },
-    crossingTimesMs: trajectory.crossingTimesS.map((timeS) => (timeS + STANDSTILL_S) * 1000),
+    gate: buildGate(0),
+    finishGate: isRuns ? buildGate(HILL_CLIMB.finishM) : null,
+    crossingTimesMs: trajectory.crossingTimesS.map((timeS) => 1000 * getRideTimeS(trajectory, timeS)),
     apexes: centerline.apexIndexes.map((index) => getGeoPoint(eastM[index], northM[index])),
   };
 }

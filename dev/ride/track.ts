@@ -16,6 +16,39 @@ export const BUILT_IN_CORNERS: readonly Corner[] = [
   [-380, 0, 62],
 ];
 
+/** The built-in track with a chicane, `depthM` deep, on the straight after its fifth corner. */
+export function addChicane(depthM: number): Corner[] {
+  const [[startEastM, startNorthM], [endEastM, endNorthM]] = BUILT_IN_CORNERS.slice(4);
+  const lengthM = Math.hypot(endEastM - startEastM, endNorthM - startNorthM);
+  const [unitEast, unitNorth] = [(endEastM - startEastM) / lengthM, (endNorthM - startNorthM) / lengthM];
+  const chicane = [-1, 0, 1].map((side): Corner => {
+    const [alongM, acrossM] = [CHICANE.centerM + side * (CHICANE.halfLengthM + depthM / 2), side === 0 ? depthM : 0];
+    return [
+      startEastM + alongM * unitEast + acrossM * unitNorth,
+      startNorthM + alongM * unitNorth - acrossM * unitEast,
+      CHICANE.radiusM,
+    ];
+  });
+  return [...BUILT_IN_CORNERS.slice(0, 5), ...chicane, ...BUILT_IN_CORNERS.slice(5)];
+}
+
+/** A fictional hill climb of seven corners, and its return road. The start lies between the last corner and the first. */
+export const HILL_CLIMB = {
+  corners: [
+    [220, 0, 45],
+    [300, 130, 30],
+    [130, 150, 24],
+    [230, 290, 50],
+    [380, 330, 28],
+    [260, 450, 70],
+    [120, 420, 90],
+    [-90, 450, 20],
+    [-90, 0, 20],
+  ] satisfies Corner[],
+  finishM: 1020,
+} as const;
+
+const CHICANE = { centerM: 130, halfLengthM: 28, radiusM: 20 } as const;
 const SMOOTHING_HALF_WINDOW_M = 14;
 
 /** A closed line with points about 1 m apart. Point 0 is the middle of the main straight. */

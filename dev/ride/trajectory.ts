@@ -1,6 +1,6 @@
 import { clampValue } from '../../src/core/runtime/clampValue';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../../src/core/telemetry/units';
-import type { Centerline } from './track';
+import { buildCenterline, type Centerline, type Corner } from './track';
 import type { Random } from './random';
 
 const MAX_LATERAL_MPS2 = GRAVITY_MPS2 * Math.tan(42 * RAD_PER_DEG);
@@ -14,11 +14,14 @@ const LINE_DEVIATION_M = 0.8;
 
 /** The pit lane lies to the left of the main straight. Distances are from the start/finish line. */
 const PIT_LANE = { offsetM: 17, halfLengthM: 130, rampLengthM: 100, boxM: 30, speedLimitMps: 11 } as const;
+const GRID_DISTANCE_M = 60;
+export const START_WAIT_S = 8;
+const RUN_RETURN = { brakingM: 90, speedLimitMps: 9 } as const;
 
 /** Returns a factor on the speed through one corner. Lap 0 is the out lap. */
 export type GetCornerPace = (lapIndex: number, cornerIndex: number) => number;
 
-/** One session from the pit box back to it, with points about 1 m apart. */
+/** One session from standstill to standstill, with points about 1 m apart. */
 export interface Trajectory {
   eastM: Float64Array;
   northM: Float64Array;
@@ -26,8 +29,10 @@ export interface Trajectory {
   curvaturePerM: Float64Array;
   speedMps: Float64Array;
   timeS: Float64Array;
-  /** When the bike passes the start/finish line on the track. */
+  /** When each lap ends and the next starts, or alternately when each run starts and ends. */
   crossingTimesS: number[];
+  /** The bike waits for START_WAIT_S at each of these points. No time includes the waits. */
+  launchIndexes: number[];
 }
 
 function computePitOffsetM(distanceFromLineM: number): number {
@@ -67,55 +72,80 @@ function applyDynamics({ eastM, northM, curvaturePerM, speedMps, timeS }: Omit<T
   }
 }
 
-/** An out lap, `lapCount` whole laps and an in lap. */
+export interface SessionPlan {
+  /** Replaces the track on single laps. Lap 0 is the out lap, and every lap begins with the same straight. */
+  cornersByLap?: Partial<Record<number, readonly Corner[]>>;
+  /** `race` starts on the grid at the end of the out lap. `runs` stops at the line, and is slow after `finishM`. */
+  format?: 'practice' | 'race' | 'runs';
+  finishM?: number;
+}
+
+function listLapPoints(
+  { eastM, northM, apexIndexes }: Centerline,
+  paces: number[],
+): { eastM: number; northM: number; pace: number }[] {
+  return eastM.map((_, pointIndex) => {
+    const distancesM = apexIndexes.map((apexIndex) => Math.abs(apexIndex - pointIndex));
+    return {
+      eastM: eastM[pointIndex],
+      northM: northM[pointIndex],
+      pace: paces[distancesM.indexOf(Math.min(...distancesM))],
+    };
+  });
+}
+
+/** `lapCount` runs, or laps between an out lap and an in lap. */
 export function buildTrajectory(
-  centerline: Centerline,
+  mainCenterline: Centerline,
   lapCount: number,
   random: Random,
   getCornerPace: GetCornerPace = () => 1 + random.drawNormal(PACE_DEVIATION),
+  { cornersByLap, format = 'practice', finishM = 0 }: SessionPlan = {},
 ): Trajectory {
-  const { apexIndexes } = centerline;
-  const lapPointCount = centerline.eastM.length;
-  const lastLineIndex = (lapCount + 2) * lapPointCount;
-  const paces = Array.from({ length: lapCount + 3 }, (_, lapIndex) =>
-    apexIndexes.map((_apex, cornerIndex) =>
-      lapIndex === 0 || lapIndex > lapCount ? OUT_AND_IN_LAP_PACE : getCornerPace(lapIndex, cornerIndex),
-    ),
-  );
-  const nearestCorners = centerline.eastM.map((_, pointIndex) => {
-    const distancesM = apexIndexes.map((apexIndex) => Math.abs(apexIndex - pointIndex));
-    return distancesM.indexOf(Math.min(...distancesM));
+  const isRuns = format === 'runs';
+  const centerlines = Array.from({ length: lapCount + (isRuns ? 0 : 2) }, (_, lapIndex) => {
+    const corners = cornersByLap?.[lapIndex];
+    return corners === undefined ? mainCenterline : buildCenterline(corners);
   });
-  const getPitDistanceM = (distanceM: number): number => Math.min(distanceM, Math.abs(lastLineIndex - distanceM));
+  // The pit box is past the line, so the session ends on one more lap.
+  const laps = [...centerlines, centerlines[0]].map((centerline, lapIndex) => {
+    const isSlow = !isRuns && (lapIndex === 0 || lapIndex >= centerlines.length - 1);
+    const paces = centerline.apexIndexes.map((_, cornerIndex) =>
+      isSlow ? OUT_AND_IN_LAP_PACE : getCornerPace(lapIndex, cornerIndex),
+    );
+    return listLapPoints(centerline, paces);
+  });
+  const points = laps.flat();
+  let lastLineM = 0;
+  const linesM = centerlines.map(({ eastM }) => (lastLineM += eastM.length)).slice(0, -1);
+  const startM = { practice: PIT_LANE.boxM, race: linesM[0] - GRID_DISTANCE_M, runs: 0 }[format];
+  const pointCount = lastLineM + (isRuns ? 0 : PIT_LANE.boxM) - startM + 1;
+  const getPitDistanceM = (distanceM: number): number =>
+    isRuns ? Infinity : Math.min(distanceM, Math.abs(lastLineM - distanceM));
 
   const linePhaseRad = 2 * Math.PI * random.drawUniform();
-  const eastM = new Float64Array(lastLineIndex + 1);
-  const northM = new Float64Array(lastLineIndex + 1);
-  for (let index = 0; index <= lastLineIndex; index++) {
-    const distanceM = index + PIT_LANE.boxM;
-    const [pointIndex, nextIndex] = [distanceM % lapPointCount, (distanceM + 1) % lapPointCount];
+  const [eastM, northM] = [new Float64Array(pointCount), new Float64Array(pointCount)];
+  for (let index = 0; index < pointCount; index++) {
+    const distanceM = index + startM;
+    const [point, next] = [points[distanceM], points[distanceM + 1]];
     const lineOffsetM = LINE_DEVIATION_M * Math.sin(distanceM / 97 + linePhaseRad);
     const leftOffsetM = computePitOffsetM(getPitDistanceM(distanceM)) + lineOffsetM;
-    eastM[index] =
-      centerline.eastM[pointIndex] - leftOffsetM * (centerline.northM[nextIndex] - centerline.northM[pointIndex]);
-    northM[index] =
-      centerline.northM[pointIndex] + leftOffsetM * (centerline.eastM[nextIndex] - centerline.eastM[pointIndex]);
+    eastM[index] = point.eastM - leftOffsetM * (next.northM - point.northM);
+    northM[index] = point.northM + leftOffsetM * (next.eastM - point.eastM);
   }
 
+  const launchIndexes = { practice: [], race: [0], runs: [0, ...linesM] }[format];
   const curvaturePerM = computeCurvatures(eastM, northM);
   const speedMps = curvaturePerM.map((curvature, index) => {
-    const distanceM = index + PIT_LANE.boxM;
-    if (getPitDistanceM(distanceM) <= PIT_LANE.halfLengthM) return PIT_LANE.speedLimitMps;
-    const pace = paces[Math.floor(distanceM / lapPointCount)][nearestCorners[distanceM % lapPointCount]];
-    return pace * Math.sqrt(MAX_LATERAL_MPS2 / Math.abs(curvature));
+    if (getPitDistanceM(index + startM) <= PIT_LANE.halfLengthM) return PIT_LANE.speedLimitMps;
+    if (isRuns && index % laps[0].length > finishM + RUN_RETURN.brakingM) return RUN_RETURN.speedLimitMps;
+    return points[index + startM].pace * Math.sqrt(MAX_LATERAL_MPS2 / Math.abs(curvature));
   });
-  const columns = { eastM, northM, curvaturePerM, speedMps, timeS: new Float64Array(lastLineIndex + 1) };
-  applyDynamics(columns);
-  return {
-    ...columns,
-    crossingTimesS: Array.from(
-      { length: lapCount + 1 },
-      (_, index) => columns.timeS[(index + 1) * lapPointCount - PIT_LANE.boxM],
-    ),
-  };
+  for (const index of launchIndexes) speedMps[index] = 0;
+  const crossingIndexes = isRuns
+    ? launchIndexes.flatMap((index) => [index, index + finishM])
+    : linesM.map((lineM, lapIndex) => launchIndexes.at(lapIndex) ?? lineM - startM);
+  const trajectory = { eastM, northM, curvaturePerM, speedMps, timeS: new Float64Array(pointCount), launchIndexes };
+  applyDynamics(trajectory);
+  return { ...trajectory, crossingTimesS: crossingIndexes.map((index) => trajectory.timeS[index]) };
 }

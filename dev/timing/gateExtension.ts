@@ -1,17 +1,15 @@
-import { createGateOption } from '../../companion/commands/laps';
-import type { GatePlacement } from '../../src/core/telemetry/lap';
+import { createGateOptions, getTrackGates, type GateOptions } from '../../companion/commands/laps';
 import type { SimulateExtension } from '../simulate/extension';
 
-export interface GateOptions {
-  gate?: GatePlacement;
-}
+export type { GateOptions };
 
 export const gateExtension: SimulateExtension<GateOptions> = {
-  commandOptions: [createGateOption('a detected gate')],
-  prepareRun({ gate }, { services }) {
-    if (gate !== undefined) services.automaticTiming.setFixedGate(gate);
+  commandOptions: createGateOptions('a detected gate'),
+  prepareRun(options, { services }) {
+    const gates = getTrackGates(options);
+    if (gates !== undefined) services.automaticTiming.setFixedGates(gates);
   },
-  async editSession({ gate }, { services }, sessionId) {
-    if (gate !== undefined) await services.trackEditor.placeGate(sessionId, gate);
+  async editSession({ gate, finishGate }, { services }, sessionId) {
+    if (gate !== undefined) await services.trackEditor.placeGate(sessionId, gate, finishGate);
   },
 };

@@ -21,7 +21,8 @@ import {
 import { areFilesEqual, type FileStore } from '../runtime/fileStore';
 import type { Logger } from '../runtime/logger';
 import { readMeasurements } from '../sessions/measurements';
-import { isSameTrack, trackSchema, type TrackRepository } from '../timing/tracks/track';
+import { isSameTrack } from '../timing/tracks/trackRecognition';
+import { trackSchema, type TrackRepository } from '../timing/tracks/track';
 import { TRACKS_DIRECTORY } from '../timing/tracks/trackRepository';
 import { VEHICLES_DIRECTORY, vehicleSchema, type Vehicle } from '../vehicles/vehicles';
 import { getStagedPath } from './backupStaging';

@@ -3,10 +3,21 @@ import type { GeoPoint } from './geodesy';
 /**
  * Only a `timed` lap can be the best. `partial` is a lap that FINISH closed within the minimum lap time, or one that
  * left out part of the track. `poorGps` is a whole lap whose start or end has too inaccurate a position.
- * `standing` is the opening lap of a race, timed from the launch.
+ * `standing` is the opening lap of a race, timed from the launch. `otherTrack` took another route than the session's track.
  * A kind's array index is its `last_lap_kind` code in SRT files: append, never reorder.
  */
-export const LAP_KINDS = ['timed', 'out', 'in', 'pit', 'gpsGap', 'partial', 'excluded', 'poorGps', 'standing'] as const;
+export const LAP_KINDS = [
+  'timed',
+  'out',
+  'in',
+  'pit',
+  'gpsGap',
+  'partial',
+  'excluded',
+  'poorGps',
+  'standing',
+  'otherTrack',
+] as const;
 export type LapKind = (typeof LAP_KINDS)[number];
 
 /**
@@ -62,7 +73,7 @@ export function findBestLap<AnyLap extends Lap>(laps: readonly AnyLap[]): AnyLap
   return bestLap;
 }
 
-/** The lap of median duration. Of two middle laps, it is the shorter. */
-export function findMedianLap(laps: readonly Lap[]): Lap | undefined {
+/** The representative lap: that of median duration. Of two middle laps, it is the shorter. */
+export function findMedianLap<AnyLap extends Pick<Lap, 'durationMs'>>(laps: readonly AnyLap[]): AnyLap | undefined {
   return [...laps].sort((a, b) => a.durationMs - b.durationMs)[(laps.length - 1) >> 1];
 }

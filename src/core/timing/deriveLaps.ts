@@ -1,12 +1,17 @@
-import type { Computation } from '../runtime/computation';
+import { roundGate } from '../formats/srt/srtRounding';
+import { scaleComputation, type Computation } from '../runtime/computation';
 import { findBestLap, getLapEndMs, type Gate, type Lap, type LapInterval, type RunningLap } from '../telemetry/lap';
-import type { EstimatedLog } from '../telemetry/trajectory';
-import { timeLogLaps } from './gates/timeLaps';
 import { TIMING_METHODS, type LapEdits, type TimingMethod } from '../telemetry/lapEdits';
+import type { EstimatedLog } from '../telemetry/trajectory';
+import { replayFixes, replayLog } from './gates/timeLaps';
+import { applyUncertainties } from './lapUncertainty';
 import { buildLapPath } from './paths/lapPath';
+import { TRACK_HALF_WIDTH_M } from './paths/routeComparison';
 import { buildPressedLaps, classifyPressedLaps, isTimedByHand } from './pressedLaps';
-import { adoptLoggerLaps } from './tracks/loggerLaps';
+import { markSlowDownLap } from './race';
+import { classifyLoggerLaps, findFileGates } from './tracks/loggerLaps';
 import type { TrackDraft, TrackGates } from './tracks/track';
+import { buildTrackRoute } from './tracks/trackRecognition';
 
 export interface SessionLaps {
   /** Null for a session without a lap. */
@@ -31,6 +36,25 @@ function applyExclusions(lap: Lap, intervals: readonly LapInterval[]): Lap {
   return isExcluded && lap.kind === 'timed' ? { ...lap, kind: 'excluded' } : lap;
 }
 
+function* timeByGps(log: EstimatedLog, track: TrackDraft | TrackGates | null): Computation<MethodTiming> {
+  const trackRoute = track !== null && 'centerline' in track ? buildTrackRoute(track) : null;
+  const tracker = yield* track === null ? replayLog(log) : replayFixes(log.trajectory, { ...track, trackRoute });
+  const { gate = null, laps = [], runningLap = null } = tracker.getTiming() ?? {};
+  return { gate, laps: markSlowDownLap(applyUncertainties(log, laps)), runningLap };
+}
+
+/** An SRT file has its own kinds. */
+function* readFileTiming(
+  { format, trajectory, laps, gate }: EstimatedLog,
+  gates: TrackGates | null,
+): Computation<MethodTiming> {
+  return {
+    gate: gate ?? (gates && roundGate({ ...gates.gate, halfWidthM: TRACK_HALF_WIDTH_M })),
+    laps: format === 'srt' ? laps : yield* classifyLoggerLaps(trajectory, laps, gates),
+    runningLap: null,
+  };
+}
+
 /**
  * The only source of a session's laps. `track` can be bare gates, as a command line gives them. Without one, GPS
  * timing uses the file's gate or detects one.
@@ -40,11 +64,9 @@ export function* deriveLaps(
   track: TrackDraft | TrackGates | null,
   edits: LapEdits,
 ): Computation<SessionLaps> {
-  yield 0;
-  const timedLog = { ...log, fixes: log.trajectory };
-  const gps = timeLogLaps(timedLog, { gate: track?.gate }) ?? { gate: null, laps: [], runningLap: null };
+  const fileGates = findFileGates(log.trajectory, log);
+  const gps = yield* scaleComputation(timeByGps(log, track ?? (fileGates?.finishGate ? fileGates : null)), 0, 0.7);
   const { laps: pressedLaps, runningLap } = buildPressedLaps(edits.presses, edits.minLapMs);
-  const file = (log.format === 'srt' ? null : adoptLoggerLaps(timedLog)) ?? log;
   const timings: Record<TimingMethod, MethodTiming> = {
     gps,
     pressed: {
@@ -52,7 +74,7 @@ export function* deriveLaps(
       laps: classifyPressedLaps(pressedLaps, gps.laps, (lap) => buildLapPath(log.trajectory, lap)),
       runningLap,
     },
-    file: { gate: file.gate, laps: file.laps, runningLap: null },
+    file: yield* scaleComputation(readFileTiming(log, fileGates), 0.7, 1),
   };
   const lapsByMethod: SessionLaps['lapsByMethod'] = {};
   for (const name of TIMING_METHODS) {

@@ -12,6 +12,7 @@ export const LAP_KIND_LABELS: Record<LapKind, string> = {
   excluded: 'Excluded',
   poorGps: 'Poor GPS',
   standing: 'Start',
+  otherTrack: 'Layout',
 };
 
 /** `m:ss.hh`, or `~m:ss` when the GPS at the gate does not support a precise time. */

@@ -19,6 +19,7 @@ const EXPLANATIONS: Record<LapKind, string> = {
   poorGps:
     'GPS was too inaccurate at the line for a precise time, so this lap is never a best. Give the phone a clear view of the sky.',
   partial: 'This was not a whole lap, so it is never a best.',
+  otherTrack: 'This lap took another layout than most of this session, so it is not a best on this one.',
   standing: 'This lap was timed from a standing start, so it is never the best flying lap.',
 };
 

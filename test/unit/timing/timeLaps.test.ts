@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { createRandom } from '../../../dev/ride/random';
+import { runToCompletion } from '../../../src/core/runtime/computation';
 import { findBestLap } from '../../../src/core/telemetry/lap';
 import { createGateLine } from '../../../src/core/timing/gates/gateLine';
-import { timeLaps, timeLogLaps } from '../../../src/core/timing/gates/timeLaps';
+import { replayLog, timeLaps } from '../../../src/core/timing/gates/timeLaps';
 import { formatLapDuration } from '../../../src/core/timing/lapText';
 import {
   convertToColumns,
@@ -92,8 +93,8 @@ describe('at a placed gate', () => {
 
   test('a file’s narrow gate stays narrow when the usual width would include a neighboring lane', () => {
     const fixes = convertToColumns(generateFixes({ lapCount: 4, ...describePitLane(9, 0, 4 * LAP_M) }));
-    const log = { format: 'vbo', fixes, laps: [], gate: { ...placeGate(), halfWidthM: 5 } };
-    expectWholeLaps(timeLogLaps(log).laps, 2);
+    const log = { format: 'vbo', trajectory: fixes, laps: [], gate: { ...placeGate(), halfWidthM: 5 } };
+    expectWholeLaps(runToCompletion(replayLog(log)).getTiming().laps, 2);
   });
 
   test('one lap from the pit lane back to it is not timed', () => {

@@ -10,6 +10,7 @@ import type { TimingPoint } from './timingPoint';
 const MAX_HEADING_DEVIATION_DEG = 60;
 const CURVE_ITERATION_COUNT = 4;
 const SAME_GATE_TOLERANCE_M = 5;
+const MAX_LAUNCH_SPEED_MPS = 5;
 
 /** The unbounded line on which a gate lies. */
 interface GateLine {
@@ -22,7 +23,7 @@ interface GateLine {
 }
 
 /** The consecutive points on either side of a gate's line. */
-export interface CrossingStep {
+interface CrossingStep {
   before: TimingPoint;
   after: TimingPoint;
 }
@@ -55,7 +56,12 @@ export function createGateLine(placement: GatePlacement): GateLine {
 export function startsAtGate(path: LapPath, gate: GatePlacement): boolean {
   const { getAlongM, getOffsetM } = createGateLine(gate);
   const start = getPlacementAtDistance(path, 0);
-  return Math.abs(getAlongM(start)) <= SAME_GATE_TOLERANCE_M && Math.abs(getOffsetM(start)) <= MAX_LINE_OFFSET_M;
+  // A standing start is near the gate, not on it.
+  const isStanding = (1000 * path.distanceM[1]) / path.elapsedMs[1] < MAX_LAUNCH_SPEED_MPS;
+  return (
+    Math.abs(getAlongM(start)) <= (isStanding ? MAX_LINE_OFFSET_M : SAME_GATE_TOLERANCE_M) &&
+    Math.abs(getOffsetM(start)) <= MAX_LINE_OFFSET_M
+  );
 }
 
 /** Returns how far right of the chord the path runs at a fraction of it, per meter of chord. */

@@ -1,166 +1,178 @@
 import { wrapAngleDeg } from '../../telemetry/geodesy';
-import {
-  isWholeLap,
-  type Gate,
-  type GatePlacement,
-  type Lap,
-  type LapInterval,
-  type RunningLap,
-} from '../../telemetry/lap';
-import type { LapPath } from '../paths/lapPath';
-import { TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
-import { fitGate, widenGate } from './fitGate';
-import { createGateLine, measurePass, type CrossingStep, type GatePass } from './gateLine';
-import {
-  classifyLap,
-  estimateBaseline,
-  getSpanLengthM,
-  MAX_PIT_LANE_SPEED_MPS,
-  type LapBaseline,
-  type LapSpan,
-} from './lapClassifier';
+import type { Gate, Lap, LapInterval, RunningLap } from '../../telemetry/lap';
+import { MAX_PIT_LANE_SPEED_MPS, TRACK_HALF_WIDTH_M, type RoutePath } from '../paths/routeComparison';
+import type { TrackGates } from '../tracks/track';
+import { createGateLine } from './gateLine';
+import { createLapClassifier, MIN_PIT_STOP_MS, type ClassifierOptions, type LapBoundary } from './lapClassifier';
+import { createLaunchDetector, LAUNCH_SPEED_MPS, type Launch } from './launchDetector';
+import { createPassDetector, MAX_HEADING_ERROR_DEG } from './passDetector';
 import type { PointHistory } from './pointHistory';
-import { computeSeparationM, getTravelHeadingDeg, MIN_MOVING_SPEED_MPS, type TimingPoint } from './timingPoint';
+import { computeSeparationM, type TimingPoint } from './timingPoint';
 
-/** A gate can be placed 20 m beside the racing line, which itself varies. The next straight can be 31 m away. */
-const SEARCH_HALF_WIDTH_M = 30;
-/** Rejects a road that crosses the track at the gate. Real passes of a gate in a corner are measured up to 40°. */
-const MAX_HEADING_ERROR_DEG = 65;
 /** Two passes make a lap only with this much riding between them, which also went this far from the first. */
 const MIN_LAP_LENGTH_M = 100;
 const MIN_DEPARTURE_M = 20;
-/** After this many whole laps, the gate, the baseline and those laps are final, which bounds the work per pass. */
-const CALIBRATION_LAP_COUNT = 8;
+/** A race's grid lies within this distance of the line. */
+const MAX_GRID_DISTANCE_M = 300;
+/** A run's standing start lies within this distance of its gate, which includes the position error. */
+export const MAX_START_DISTANCE_M = 25;
+/** After a launch, a slower pass of the start gate is timed from the launch: its time is too sensitive to drift. */
+const MIN_FLYING_START_MPS = 7;
+/** Bounds the work when the gate is approached repeatedly without a lap. */
+const MAX_PENDING_EVENT_COUNT = 32;
 
 export interface GateTiming {
   gate: Gate;
+  /** Null for a loop. */
+  finishGate: Gate | null;
   laps: readonly Lap[];
   runningLap: RunningLap | null;
 }
 
-/** Times laps at one gate. An early pass can move the gate onto the racing line, which revises the laps before it. */
+/** Times laps at one gate, or runs between two. A listed lap keeps its number and its time; only its kind can change. */
 export interface GateTimer {
+  gates: TrackGates;
   /** Takes each pair of consecutive points. Returns true when the timing has changed. */
   pushStep: (before: TimingPoint, after: TimingPoint) => boolean;
   /** True once the vehicle has passed through the gate or beside it. */
   hasPass: () => boolean;
   getTiming: () => GateTiming;
-  /** Of the latest whole lap, or 0. */
-  getLapLengthM: () => number;
+  /** The route of the laps that count. It is `trackRoute` itself unless they took another. */
+  getRoute: () => RoutePath | null;
 }
 
-interface RecordedStep extends CrossingStep {
-  /** How many times the vehicle had left the line's surroundings before this step. */
+interface GateEvent extends LapBoundary {
+  isFinish: boolean;
+  /** How many times the vehicle had left an event's surroundings before this one. */
   departureCount: number;
-  /** Of the lap that ends here. It is kept because the history can be shorter than the calibration. */
-  route?: { startPoint: TimingPoint; path: LapPath | null };
-}
-
-function getInterval({ start, end }: Pick<LapSpan, 'start' | 'end'>): LapInterval {
-  return { startMs: start.timeMs, durationMs: end.timeMs - start.timeMs };
-}
-
-/** `lastIndex` is that of the pass that began the running lap, or -1. */
-function pairPasses(
-  gate: Gate,
-  steps: readonly RecordedStep[],
-  history: PointHistory,
-): { spans: LapSpan[]; passes: GatePass[]; lastIndex: number } {
-  const line = createGateLine(gate);
-  const passes = steps.map((step) => measurePass(line, step));
-  const spans: LapSpan[] = [];
-  let lastIndex = -1;
-  passes.forEach((end, index) => {
-    if (Math.abs(end.offsetM) > gate.halfWidthM) return;
-    if (lastIndex >= 0) {
-      const start = passes[lastIndex];
-      const step = steps[index];
-      const hasDeparted = step.departureCount > steps[lastIndex].departureCount;
-      if (!hasDeparted || end.totalDistanceM - start.totalDistanceM < MIN_LAP_LENGTH_M) return;
-      if (step.route?.startPoint !== start.before)
-        step.route = { startPoint: start.before, path: history.buildPath(getInterval({ start, end })) };
-      spans.push({ start, end, path: step.route.path });
-    }
-    lastIndex = index;
-  });
-  return { spans, passes, lastIndex };
+  /** From a launch to the line. */
+  runUpM: number;
 }
 
 /** `history` must already hold each point that is pushed. */
-export function createGateTimer(placement: GatePlacement, history: PointHistory): GateTimer {
-  const placedLine = createGateLine(placement);
-  const searchHalfWidthM = Math.max(SEARCH_HALF_WIDTH_M, placement.halfWidthM ?? 0);
-  let timing: GateTiming = { gate: fitGate(placement, []), laps: [], runningLap: null };
-  let calibration: { gate: Gate; baseline: LapBaseline; laps: readonly Lap[] } | null = null;
-  let steps: RecordedStep[] = [];
-  let lapLengthM = 0;
+export function createGateTimer(gates: TrackGates, history: PointHistory, options: ClassifierOptions): GateTimer {
+  const line = createGateLine(gates.gate);
+  const startDetector = createPassDetector(gates.gate);
+  const finishDetector = gates.finishGate && createPassDetector(gates.finishGate);
+  const isRun = finishDetector !== null;
+  const launchDetector = createLaunchDetector(LAUNCH_SPEED_MPS[isRun ? 'run' : 'race']);
+  const classifier = createLapClassifier(isRun, options);
+  const intervals: LapInterval[] = [];
+  /** Since the end of the last lap. They are paired again after each pass, which can move a gate. */
+  let events: GateEvent[] = [];
+  let start: GateEvent | null = null;
+  let hasNewEvent = false;
   let departureCount = 0;
   let departureOrigin: TimingPoint | null = null;
-  let previousAlongM: number | undefined;
+  let route: RoutePath | null = null;
+  let timing = buildTiming();
 
-  function isForwardPass(step: CrossingStep): boolean {
-    const { offsetM, headingDeg, speedMps, isInGap } = measurePass(placedLine, step);
-    // One step's direction is noisy, and the smoothed one lags in a corner.
-    const isOblique = [headingDeg, getTravelHeadingDeg(step.after)].every(
-      (estimateDeg) => Math.abs(wrapAngleDeg(estimateDeg - placement.headingDeg)) > MAX_HEADING_ERROR_DEG,
-    );
-    const isJump = step.after.jumpCount > step.before.jumpCount;
-    return (
-      Math.abs(offsetM) <= searchHalfWidthM && speedMps >= MIN_MOVING_SPEED_MPS && !isJump && (isInGap || !isOblique)
+  function addEvent(boundary: LapBoundary, isFinish: boolean, runUpM = 0): void {
+    events = [...events.slice(-MAX_PENDING_EVENT_COUNT), { ...boundary, isFinish, departureCount, runUpM }];
+    events.sort((first, second) => first.timeMs - second.timeMs);
+    departureOrigin ??= boundary.after;
+    hasNewEvent = true;
+  }
+
+  function addLaunch(launch: Launch): void {
+    const { before, after, timeMs } = launch;
+    const alongM = line.getAlongM(launch);
+    const isAligned = Math.abs(wrapAngleDeg(launch.headingDeg - line.headingDeg)) <= MAX_HEADING_ERROR_DEG;
+    if (!isAligned || Math.abs(alongM) > (isRun ? MAX_START_DISTANCE_M : MAX_GRID_DISTANCE_M)) return;
+    const { totalDistanceM } = before;
+    const isInGap = after.totalGapMs > before.totalGapMs;
+    addEvent(
+      { before, after, timeMs, offsetM: line.getOffsetM(launch), speedMps: 0, totalDistanceM, isInGap, isLaunch: true },
+      false,
+      Math.max(0, -alongM),
     );
   }
 
-  /** With nothing to compare it to yet, a slow pass well beside the placement is most likely the pit exit. */
-  function isLeavingPits({ speedMps, after }: GatePass): boolean {
-    const halfWidthM = placement.halfWidthM ?? TRACK_HALF_WIDTH_M;
-    return speedMps < MAX_PIT_LANE_SPEED_MPS && Math.abs(placedLine.getOffsetM(after)) > halfWidthM;
+  function isAccepted(event: GateEvent): boolean {
+    if (isRun && event.isLaunch) return Math.abs(event.offsetM) <= (gates.gate.halfWidthM ?? MAX_START_DISTANCE_M);
+    return ((event.isFinish && finishDetector) || startDetector).isThroughGate(event);
   }
 
-  function updateTiming(): void {
-    const gate = calibration?.gate ?? fitGate(placement, steps);
-    const { spans, passes, lastIndex } = pairPasses(gate, steps, history);
-    const baseline = calibration?.baseline ?? estimateBaseline(spans);
-    const laps = [...(calibration?.laps ?? [])];
-    for (const span of spans) {
-      laps.push({
-        index: laps.length + 1,
-        ...getInterval(span),
+  function closeLap(lapStart: GateEvent, end: GateEvent): void {
+    const interval = { startMs: lapStart.timeMs, durationMs: end.timeMs - lapStart.timeMs };
+    intervals.push(interval);
+    classifier.pushLap({ start: lapStart, end }, history.buildPath(interval));
+    events = events.slice(events.indexOf(end));
+  }
+
+  function applyLoopEvent(event: GateEvent): void {
+    if (start !== null && !event.isLaunch) {
+      const lengthM = event.totalDistanceM - start.totalDistanceM - start.runUpM;
+      if (event.departureCount <= start.departureCount || lengthM < MIN_LAP_LENGTH_M) return;
+      closeLap(start, event);
+    }
+    start = event;
+  }
+
+  function applyRunEvent(event: GateEvent): void {
+    if (event.isFinish) {
+      if (start === null || event.totalDistanceM - start.totalDistanceM < (start.isLaunch ? 2 : 1) * MIN_DEPARTURE_M)
+        return;
+      closeLap(start, event);
+      start = null;
+    } else if (
+      event.isLaunch ||
+      !(gates.isStandingStart || (start?.isLaunch && event.speedMps < MIN_FLYING_START_MPS))
+    ) {
+      start = event;
+    }
+  }
+
+  /** With no lap to compare it to, a slow pass well beside the placement is most likely the pit exit. */
+  function isLeavingPits({ speedMps, offsetM }: GateEvent): boolean {
+    const isBeside = Math.abs(offsetM) > (gates.gate.halfWidthM ?? TRACK_HALF_WIDTH_M);
+    return !isRun && intervals.length === 0 && speedMps < MAX_PIT_LANE_SPEED_MPS && isBeside;
+  }
+
+  function buildTiming(): GateTiming {
+    const result = classifier.classifyLaps();
+    route = result.route;
+    return {
+      gate: startDetector.getGate(),
+      finishGate: finishDetector?.getGate() ?? null,
+      laps: intervals.map((interval, index) => ({
+        index: index + 1,
+        ...interval,
         uncertaintyMs: null,
-        kind: classifyLap(span, baseline),
+        kind: result.kinds[index],
         source: 'automatic',
-      });
-      if (isWholeLap(laps[laps.length - 1])) lapLengthM = getSpanLengthM(span);
-    }
-    const isRunning = lastIndex >= 0 && (laps.length > 0 || !isLeavingPits(passes[lastIndex]));
-    timing = {
-      gate,
-      laps,
-      runningLap: isRunning ? { index: laps.length + 1, startMs: passes[lastIndex].timeMs } : null,
+      })),
+      runningLap:
+        start === null || isLeavingPits(start) ? null : { index: intervals.length + 1, startMs: start.timeMs },
     };
-    if (calibration !== null || laps.filter(isWholeLap).length >= CALIBRATION_LAP_COUNT) {
-      calibration = { gate, baseline, laps };
-      steps = steps.slice(lastIndex);
-    }
   }
 
   return {
+    gates,
     pushStep(before, after) {
       if (departureOrigin !== null && computeSeparationM(departureOrigin, after) > MIN_DEPARTURE_M) {
         departureOrigin = null;
         departureCount++;
       }
-      const beforeM = previousAlongM ?? placedLine.getAlongM(before);
-      previousAlongM = placedLine.getAlongM(after);
-      if (!(beforeM < 0 && previousAlongM >= 0) || !isForwardPass({ before, after })) return false;
-      steps.push({ before, after, departureCount });
-      departureOrigin ??= after;
-      if (calibration !== null && placement.halfWidthM === undefined)
-        calibration.gate = widenGate(calibration.gate, { before, after }, calibration.baseline.fastestPass.speedMps);
-      updateTiming();
+      const finishPass = finishDetector?.pushStep(before, after);
+      if (finishPass) addEvent(finishPass, true);
+      const startPass = startDetector.pushStep(before, after);
+      if (startPass !== null) addEvent(startPass, false);
+      const launch = launchDetector.pushPoint(after);
+      if (launch !== null) addLaunch(launch);
+      const isAbandoned =
+        isRun && start !== null && after.totalStoppedMs - start.after.totalStoppedMs >= MIN_PIT_STOP_MS;
+      if (isAbandoned) events = [];
+      // A pass just after a standstill ends no lap if a launch precedes it.
+      else if (!hasNewEvent || launchDetector.isPending()) return false;
+      hasNewEvent = false;
+      start = null;
+      events.filter(isAccepted).forEach(isRun ? applyRunEvent : applyLoopEvent);
+      timing = buildTiming();
       return true;
     },
-    hasPass: () => steps.length > 0,
+    hasPass: () => events.length + intervals.length > 0,
     getTiming: () => timing,
-    getLapLengthM: () => lapLengthM,
+    getRoute: () => route,
   };
 }

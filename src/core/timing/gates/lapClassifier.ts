@@ -1,47 +1,65 @@
 import type { LapKind } from '../../telemetry/lap';
-import type { LapPath } from '../paths/lapPath';
-import { compareRoutes, hasRepeatedRoute, TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
+import {
+  compareRoutes,
+  getOdometerLengthM,
+  hasRepeatedRoute,
+  MIN_RACING_SPEED_FRACTION,
+  TRACK_HALF_WIDTH_M,
+  type RoutePath,
+} from '../paths/routeComparison';
 import type { GatePass } from './gateLine';
+import { addToRouteGroup, compareGroups, createRouteGroup, type RouteGroup } from './routeGroups';
 
 /** Pit lanes are measured at 0.16 to 0.3 of the racing speed, and cool-down laps on the track from 0.5. */
-const PIT_SPEED_FRACTION = 0.45;
-/** Away from the racing line, a smaller loss of speed indicates the pit lane. */
-export const MIN_RACING_SPEED_FRACTION = 0.7;
-/** Just above 80 km/h, the highest common limit. */
-export const MAX_PIT_LANE_SPEED_MPS = 23;
+export const PIT_SPEED_FRACTION = 0.45;
 /** A shorter stop is a spin or a stall, which belongs to the lap. */
-const MIN_PIT_STOP_MS = 30_000;
+export const MIN_PIT_STOP_MS = 30_000;
 /** A shorter detour is a run wide, which belongs to the lap. */
 const MIN_PIT_LANE_MS = 6000;
-/** Less is within the error of a phone's positions. */
-const MIN_SHORTCUT_M = 40;
-/** Whole laps differ by up to 4 % in length. */
-const LENGTH_TOLERANCE = 0.07;
 const MAX_EXTRA_LENGTH_FRACTION = 0.2;
-/** The relative error of a distance that was estimated across a GPS gap. */
-const GAP_DISTANCE_ERROR = 0.6;
-/** A longer gap could hide a pass. The limit is higher when the lap's length can be checked. */
-const MAX_GAP_MS = { withLength: 30_000, withoutLength: 10_000 } as const;
+/** A lap needs positions for more than the rest of its time. */
+const MAX_GAP_FRACTION = 0.4;
 const MAX_GOOD_ACCURACY_M = 10;
 const MAX_TIME_UNCERTAINTY_S = 0.3;
+/** In laps. One lap of another route is a shortcut or a detour, and two outweigh a saved track that has no lap. */
+const TRACK_WEIGHT = 1.5;
+/** This many laps of one route make it a track of its own. */
+const MIN_OTHER_TRACK_LAP_COUNT = 3;
 
-export type LapBoundary = Omit<GatePass, 'headingDeg'>;
+export type LapBoundary = Omit<GatePass, 'headingDeg'> & { isLaunch?: boolean };
 
-/** The riding between two consecutive passes through the gate. */
+/** The riding from one pass or launch to the next pass. */
 export interface LapSpan {
   start: LapBoundary;
   end: LapBoundary;
-  /** Null for a span that is longer than the point history. */
-  path: LapPath | null;
 }
 
-/** What a normal lap of this session looks like. */
-export interface LapBaseline {
-  fastestPass: Pick<GatePass, 'speedMps' | 'offsetM'>;
-  /** NaN before the first uninterrupted lap. */
-  lengthM: number;
-  /** The laps whose route the others are compared with, by ascending time. */
-  referenceSpans: readonly LapSpan[];
+export interface ClassifierOptions {
+  /** The saved track's centerline. */
+  trackRoute?: RoutePath | null;
+  /** Each lap multiplies the weight of the earlier ones by this, in choosing the session's route. Default: 1. */
+  routeDecay?: number;
+}
+
+/** Decides which laps can be the best. A later lap can change the kind of an earlier one. */
+export interface LapClassifier {
+  /** `path` is null for a lap that is longer than the point history. */
+  pushLap: (span: LapSpan, path: RoutePath | null) => void;
+  /** `route` is that of the laps that count, and null while there is none. */
+  classifyLaps: () => { kinds: LapKind[]; route: RoutePath | null };
+}
+
+interface LapEntry extends LapSpan {
+  /** From the lap alone. */
+  ownKind: LapKind;
+  /** From its speeds against another lap's. */
+  paceKind: LapKind;
+  group: RouteGroup | null;
+}
+
+interface PacedLap {
+  entry: LapEntry;
+  path: RoutePath;
 }
 
 /** True when the position is too uncertain for a time in tenths of a second. An unknown accuracy is not poor. */
@@ -49,98 +67,119 @@ export function isGpsPoor(accuracyM: number, speedMps: number): boolean {
   return accuracyM > MAX_GOOD_ACCURACY_M && accuracyM / speedMps > MAX_TIME_UNCERTAINTY_S;
 }
 
-export const getSpanLengthM = ({ start, end }: LapSpan): number => end.totalDistanceM - start.totalDistanceM;
-const getDurationMs = ({ start, end }: LapSpan): number => end.timeMs - start.timeMs;
-
-function getTotal({ start, end }: LapSpan, field: 'totalGapMs' | 'totalStoppedMs' | 'jumpCount'): number {
+function getTotal(
+  { start, end }: LapSpan,
+  field: 'totalGapMs' | 'totalStoppedMs' | 'jumpCount' | 'shiftCount',
+): number {
   return end.after[field] - start.before[field];
 }
 
-const hasGap = (span: LapSpan): boolean => getTotal(span, 'totalGapMs') > 0;
-const hasStepError = ({ after, speedMps }: LapBoundary): boolean => isGpsPoor(after.stepErrorM, speedMps);
-const hasPitStop = (span: LapSpan): boolean => getTotal(span, 'totalStoppedMs') >= MIN_PIT_STOP_MS;
-
-/** The most common length. A tie goes to the longer one, so that a shortcut is never taken for the track. */
-function findModalLengthM(lengthsM: number[]): number {
-  const countLapsNear = (lengthM: number): number =>
-    lengthsM.filter((otherM) => Math.abs(otherM / lengthM - 1) <= LENGTH_TOLERANCE / 2).length;
-  // A lap of twice the length missed the gate once, which supports the shorter length.
-  const candidates = lengthsM.map((lengthM) => ({
-    lengthM,
-    voteCount: countLapsNear(lengthM) + countLapsNear(2 * lengthM),
-  }));
-  candidates.sort((first, second) => second.voteCount - first.voteCount || second.lengthM - first.lengthM);
-  return candidates[0]?.lengthM ?? NaN;
+function hasPoorGps(span: LapSpan): boolean {
+  const isPoor = ({ before, after, speedMps, isLaunch }: LapBoundary): boolean =>
+    before.shift !== null ||
+    after.shift !== null ||
+    (!isLaunch && isGpsPoor((before.accuracyM + after.accuracyM) / 2, speedMps));
+  return isPoor(span.start) || isPoor(span.end) || getTotal(span, 'shiftCount') % 2 === 1;
 }
 
-export function estimateBaseline(spans: readonly LapSpan[]): LapBaseline {
-  const passes = spans.flatMap(({ start, end }) => [start, end]).filter((pass) => !pass.isInGap && !hasStepError(pass));
-  const gapFreeSpans = spans.filter((span) => !hasGap(span) && !hasPitStop(span));
-  const baseline = {
-    fastestPass: passes.sort((first, second) => second.speedMps - first.speedMps)[0] ?? { speedMps: 0, offsetM: 0 },
-    lengthM: findModalLengthM(gapFreeSpans.map(getSpanLengthM)),
-    referenceSpans: [],
-  };
-  const timedSpans = gapFreeSpans
-    .filter((span) => classifyLap(span, baseline) === 'timed')
-    .sort((first, second) => getDurationMs(first) - getDurationMs(second));
-  return { ...baseline, referenceSpans: timedSpans.filter((span) => classifyRoute(span, timedSpans) !== 'pit') };
-}
-
-function isInPitLane({ speedMps, offsetM }: LapBoundary, { fastestPass }: LapBaseline): boolean {
-  const isOffLine = Math.abs(offsetM - fastestPass.offsetM) > TRACK_HALF_WIDTH_M;
-  return speedMps < (isOffLine ? MIN_RACING_SPEED_FRACTION : PIT_SPEED_FRACTION) * fastestPass.speedMps;
-}
-
-function isPitLaneSpeed(speedMps: number, racingSpeedMps: number): boolean {
-  return speedMps < Math.min(MAX_PIT_LANE_SPEED_MPS, MIN_RACING_SPEED_FRACTION * racingSpeedMps);
-}
-
-function compareWithReference(span: LapSpan, reference: LapSpan): LapKind {
-  if (span.path === null || reference.path === null) return 'timed';
-  const { slowDetourMs, shortcutM } = compareRoutes(span.path, reference.path, isPitLaneSpeed);
-  if (slowDetourMs >= MIN_PIT_LANE_MS) return 'pit';
-  // The lengths come from the speeds, so they do not share an error of the positions.
-  return Math.min(shortcutM, getSpanLengthM(reference) - getSpanLengthM(span)) >= MIN_SHORTCUT_M ? 'partial' : 'timed';
-}
-
-/** The two median laps among the others must agree, because either could be the one that left the track. */
-function classifyRoute(span: LapSpan, referenceSpans: readonly LapSpan[]): LapKind {
-  const others = referenceSpans.filter((other) => other !== span);
-  if (others.length === 0) return 'timed';
-  const medianIndex = others.length >> 1;
-  const kind = compareWithReference(span, others[medianIndex]);
-  if (kind === 'timed' || medianIndex === 0) return kind;
-  return compareWithReference(span, others[medianIndex - 1]) === 'timed' ? 'timed' : kind;
-}
-
-function hasUnreliableFixes(span: LapSpan, lengthError: number): boolean {
-  // A run of outliers jumps out and back. A jump that stays means that time or distance is missing.
-  if (getTotal(span, 'jumpCount') % 2 === 1) return true;
+function classifyAlone(span: LapSpan, path: RoutePath | null): LapKind {
   const gapMs = getTotal(span, 'totalGapMs');
-  if (Number.isNaN(lengthError)) return gapMs > MAX_GAP_MS.withoutLength;
-  const tolerance = LENGTH_TOLERANCE + (GAP_DISTANCE_ERROR * gapMs) / getDurationMs(span);
-  return gapMs > MAX_GAP_MS.withLength || (gapMs > 0 && Math.abs(lengthError) > tolerance);
+  if (getTotal(span, 'totalStoppedMs') >= MIN_PIT_STOP_MS) return 'pit';
+  // A sequence of outliers jumps out and back. A jump that is not reversed means that time or distance is missing.
+  if (getTotal(span, 'jumpCount') % 2 === 1 || gapMs > MAX_GAP_FRACTION * (span.end.timeMs - span.start.timeMs))
+    return 'gpsGap';
+  if (path !== null && hasRepeatedRoute(path)) return gapMs > 0 ? 'gpsGap' : 'pit';
+  return 'timed';
 }
 
-function hasPoorGps(pass: LapBoundary): boolean {
-  return isGpsPoor((pass.before.accuracyM + pass.after.accuracyM) / 2, pass.speedMps) || hasStepError(pass);
+function updatePaceKind({ entry, path }: PacedLap, reference: PacedLap): void {
+  const { pitLaneMs, unmeasuredGainMs } = compareRoutes(path, reference.path);
+  entry.paceKind =
+    pitLaneMs >= MIN_PIT_LANE_MS ? 'pit' : unmeasuredGainMs > 0 && !hasPoorGps(entry) ? 'gpsGap' : 'timed';
 }
 
-export function classifyLap(span: LapSpan, baseline: LapBaseline): LapKind {
-  const { start, end, path } = span;
-  if (start.isInGap || end.isInGap) return 'gpsGap';
-  if (isInPitLane(start, baseline)) return isInPitLane(end, baseline) ? 'pit' : 'out';
-  if (isInPitLane(end, baseline)) return 'in';
-  if (hasPitStop(span)) return 'pit';
-  const lengthError = getSpanLengthM(span) / baseline.lengthM - 1;
-  if (hasUnreliableFixes(span, lengthError)) return 'gpsGap';
-  if (path !== null && hasRepeatedRoute(path)) return hasGap(span) ? 'gpsGap' : 'pit';
-  if (!hasGap(span)) {
-    if (lengthError < -LENGTH_TOLERANCE) return 'partial';
-    if (lengthError > MAX_EXTRA_LENGTH_FRACTION) return 'pit';
-    const routeKind = classifyRoute(span, baseline.referenceSpans);
-    if (routeKind !== 'timed') return routeKind;
+function classifyRoute(group: RouteGroup, mainGroup: RouteGroup): LapKind {
+  const relation = compareGroups(group, mainGroup);
+  if (relation === 'same') return 'timed';
+  if (relation === 'different' || group.lapCount >= MIN_OTHER_TRACK_LAP_COUNT) return 'otherTrack';
+  if (relation === 'shorter') return 'partial';
+  const lengthRatio = getOdometerLengthM(group.reference) / getOdometerLengthM(mainGroup.reference);
+  return lengthRatio > 1 + MAX_EXTRA_LENGTH_FRACTION ? 'otherTrack' : 'timed';
+}
+
+/** `isRun` is true for an open track, whose gates have no pit lane. */
+export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1 }: ClassifierOptions): LapClassifier {
+  const entries: LapEntry[] = [];
+  const groups = trackRoute ? [createRouteGroup(trackRoute, true)] : [];
+  const fastestLaps = new Map<RouteGroup, PacedLap>();
+  let fastestPass = { speedMps: 0, offsetM: 0 };
+
+  function isInPitLane({ speedMps, offsetM }: LapBoundary): boolean {
+    const isOffLine = Math.abs(offsetM - fastestPass.offsetM) > TRACK_HALF_WIDTH_M;
+    return speedMps < (isOffLine ? MIN_RACING_SPEED_FRACTION : PIT_SPEED_FRACTION) * fastestPass.speedMps;
   }
-  return hasPoorGps(start) || hasPoorGps(end) ? 'poorGps' : 'timed';
+
+  function classifyWithoutRoute({ start, end, ownKind, paceKind }: LapEntry): LapKind {
+    if (start.isInGap || end.isInGap) return 'gpsGap';
+    if (!isRun && isInPitLane(end)) return isInPitLane(start) ? 'pit' : 'in';
+    if (!isRun && isInPitLane(start)) return start.isLaunch && ownKind === 'timed' ? 'standing' : 'out';
+    return ownKind === 'timed' ? paceKind : ownKind;
+  }
+
+  /** A tie goes to the longer route, so that a shortcut is never taken for the track. */
+  function findMainGroup(): RouteGroup | undefined {
+    const weights = new Map(
+      groups
+        .filter(({ isTrack }) => isTrack)
+        .map((group) => [group, TRACK_WEIGHT * routeDecay ** (entries.length - 1)]),
+    );
+    entries.forEach((entry, index) => {
+      if (entry.group !== null && classifyWithoutRoute(entry) === 'timed')
+        weights.set(entry.group, (weights.get(entry.group) ?? 0) + routeDecay ** (entries.length - 1 - index));
+    });
+    const maxWeight = Math.max(...weights.values());
+    const tiedGroups = [...weights.keys()].filter((group) => weights.get(group) === maxWeight);
+    return tiedGroups.find((group) => compareGroups(group, tiedGroups[0]) === 'longer') ?? tiedGroups.at(0);
+  }
+
+  /** A lap is compared with the fastest one of its route, or while it is the only one, with that of the main route. */
+  function addToGroup(lap: PacedLap): void {
+    const mainGroup = findMainGroup();
+    const group = (lap.entry.group = addToRouteGroup(groups, lap.path));
+    const fastestLap = fastestLaps.get(group);
+    const reference = fastestLap ?? (mainGroup && fastestLaps.get(mainGroup));
+    if (reference !== undefined) updatePaceKind(lap, reference);
+    if (reference !== undefined && (reference.entry.group?.lapCount ?? 0) <= 2) updatePaceKind(reference, lap);
+    if (
+      fastestLap?.entry.paceKind !== 'timed' ||
+      (lap.entry.paceKind === 'timed' && lap.path.durationMs < fastestLap.path.durationMs)
+    )
+      fastestLaps.set(group, lap);
+  }
+
+  return {
+    pushLap(span, path) {
+      for (const pass of [span.start, span.end]) {
+        if (!pass.isInGap && pass.after.shift === null && pass.speedMps > fastestPass.speedMps) fastestPass = pass;
+      }
+      const entry: LapEntry = {
+        ...span,
+        ownKind: classifyAlone(span, isRun ? null : path),
+        paceKind: 'timed',
+        group: null,
+      };
+      if (path !== null && classifyWithoutRoute(entry) === 'timed') addToGroup({ entry, path });
+      entries.push(entry);
+    },
+    classifyLaps() {
+      const mainGroup = findMainGroup();
+      const kinds = entries.map((entry) => {
+        let kind = classifyWithoutRoute(entry);
+        if (kind === 'timed' && mainGroup !== undefined)
+          kind = entry.group === null ? 'gpsGap' : classifyRoute(entry.group, mainGroup);
+        return kind === 'timed' && hasPoorGps(entry) ? 'poorGps' : kind;
+      });
+      return { kinds, route: mainGroup?.reference ?? null };
+    },
+  };
 }

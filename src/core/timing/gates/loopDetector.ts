@@ -28,7 +28,7 @@ interface Waypoint {
 
 /** Detects that the path has followed its earlier self, in the same direction, for MIN_OVERLAP_M. */
 interface LoopDetector {
-  /** Returns the time at which the loop that closes at `after` began, or null. */
+  /** Returns the time at which the loop that closes at `after` began, or null. It repeats after each MIN_OVERLAP_M. */
   pushStep: (before: TimingPoint, after: TimingPoint) => number | null;
   clearPath: () => void;
 }
@@ -107,6 +107,7 @@ export function createLoopDetector(): LoopDetector {
         addWaypoint(waypoint);
       }
       untilNextWaypointM -= stepM;
+      if (loopStartMs !== null) overlapM = 0;
       return loopStartMs;
     },
     clearPath,

@@ -1,11 +1,16 @@
+import { findMedian } from '../../runtime/findMedian';
 import { getLapEndMs, type LapInterval } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
 import { buildLapPath, type LapPath } from '../paths/lapPath';
-import type { TimingPoint } from './timingPoint';
+import type { RoutePath } from '../paths/routeComparison';
+import { isContinuous, type TimingPoint } from './timingPoint';
 
-const MIN_INTERVAL_MS = 100;
+/** The longer interval keeps a run in the history during the wait for the next one. */
+const MIN_INTERVAL_MS = { moving: 100, stopped: 1200 } as const;
+/** A point is not measured when its scatter exceeds both this and this multiple of the lap's median. */
+const MAX_SCATTER = { distanceM: 6, medianFactor: 2.5 } as const;
 /** At least 15 minutes, which is longer than a lap of any permanent track. */
 const KEPT_POINT_COUNT = 9000;
 const TRIM_BATCH_SIZE = 1000;
@@ -16,7 +21,31 @@ export interface PointHistory {
   /** The points after `startMs`, up to `endMs`. */
   listPoints: (startMs: number, endMs?: number) => TimingPoint[];
   /** Null for a lap that began before the oldest point. */
-  buildPath: (lap: LapInterval) => LapPath | null;
+  buildPath: (lap: LapInterval) => RoutePath | null;
+}
+
+function buildRoutePath(path: LapPath, points: readonly TimingPoint[], startMs: number): RoutePath {
+  const odometerM = new Float64Array(path.elapsedMs.length);
+  const isMeasured = new Uint8Array(odometerM.length);
+  const maxScatterM = Math.max(
+    MAX_SCATTER.distanceM,
+    MAX_SCATTER.medianFactor * findMedian(points.map(({ scatterM }) => scatterM)),
+  );
+  for (let index = 0, afterIndex = 1; index < odometerM.length; index++) {
+    const timeMs = startMs + path.elapsedMs[index];
+    while (afterIndex < points.length - 1 && points[afterIndex].timeMs < timeMs) afterIndex++;
+    const before = points[afterIndex - 1];
+    const after = points[afterIndex];
+    const fraction = (timeMs - before.timeMs) / (after.timeMs - before.timeMs);
+    odometerM[index] = before.totalDistanceM + fraction * (after.totalDistanceM - before.totalDistanceM);
+    isMeasured[index] = Number(
+      isContinuous(before, after) &&
+        !before.shift?.isDistinct &&
+        !after.shift?.isDistinct &&
+        after.scatterM <= maxScatterM,
+    );
+  }
+  return { ...path, odometerM, isMeasured };
 }
 
 export function createPointHistory(): PointHistory {
@@ -30,7 +59,13 @@ export function createPointHistory(): PointHistory {
   return {
     pushPoint(point) {
       // The latest point is always present, but the next replaces it while it is too close to the one before.
-      if (timesMs[timesMs.length - 1] - timesMs[timesMs.length - 2] < MIN_INTERVAL_MS) {
+      const isStopped =
+        point.totalDistanceM === points[points.length - 2]?.totalDistanceM &&
+        point.timeMs - timesMs[timesMs.length - 2] <= MAX_FIX_GAP_MS;
+      if (
+        timesMs[timesMs.length - 1] - timesMs[timesMs.length - 2] <
+        MIN_INTERVAL_MS[isStopped ? 'stopped' : 'moving']
+      ) {
         points.pop();
         timesMs.pop();
       }
@@ -43,14 +78,18 @@ export function createPointHistory(): PointHistory {
     buildPath(lap) {
       if (!(timesMs[0] <= lap.startMs)) return null;
       // Two fixes beyond each end shape the curve there.
-      const lapPoints = listPoints(lap.startMs - 2 * MAX_FIX_GAP_MS, getLapEndMs(lap) + 2 * MAX_FIX_GAP_MS);
+      const lapPoints = points.slice(
+        Math.max(0, findFloorIndex(timesMs, lap.startMs) - 1),
+        findFloorIndex(timesMs, getLapEndMs(lap)) + 3,
+      );
       const fixes = {
         timeMs: lapPoints.map(({ timeMs }) => timeMs),
         latitudeDeg: lapPoints.map(({ latitudeDeg }) => latitudeDeg),
         longitudeDeg: lapPoints.map(({ longitudeDeg }) => longitudeDeg),
         speedKmh: lapPoints.map(({ speedMps }) => speedMps * KMH_PER_MPS),
       };
-      return buildLapPath(fixes, lap);
+      const path = buildLapPath(fixes, lap);
+      return path && buildRoutePath(path, lapPoints, lap.startMs);
     },
   };
 }

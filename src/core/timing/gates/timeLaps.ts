@@ -1,35 +1,61 @@
+import { runToCompletion, scaleComputation, type Computation } from '../../runtime/computation';
 import { isWholeLap, type GatePlacement } from '../../telemetry/lap';
-import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
+import type { EstimatedLog } from '../../telemetry/trajectory';
 import type { GateTiming } from './gateTimer';
-import { createLapTracker, type LapTrackerOptions } from './lapTracker';
-import { getTimingFix } from './timingPoint';
+import { createLapTracker, type LapTracker, type LapTrackerOptions } from './lapTracker';
+import { getTimingFix, type TimingColumns } from './timingPoint';
 
-/** Replays fixes through the live tracker. Returns null when no gate was given and none was found. */
-export function timeLaps(fixes: FixColumns, options: LapTrackerOptions = {}): GateTiming | null {
-  const tracker = createLapTracker(options);
-  for (let index = 0; index < fixes.timeMs.length; index++) tracker.pushFix(getTimingFix(fixes, index));
-  return tracker.getTiming();
+const FIXES_PER_STEP = 500;
+
+/** Replays fixes through the live tracker. The route with the most laps is the session's. */
+export function* replayFixes(fixes: TimingColumns, options: LapTrackerOptions): Computation<LapTracker> {
+  const tracker = createLapTracker({ ...options, routeDecay: 1 });
+  const fixCount = fixes.timeMs.length;
+  for (let startIndex = 0; startIndex < fixCount;) {
+    startIndex = pushFixes(tracker, fixes, startIndex);
+    yield startIndex / fixCount;
+  }
+  return tracker;
+}
+
+/** Pushes one step's fixes, which close at most one lap. Returns the next index. */
+function pushFixes(tracker: LapTracker, fixes: TimingColumns, startIndex: number): number {
+  const endIndex = Math.min(fixes.timeMs.length, startIndex + FIXES_PER_STEP);
+  const timing = tracker.getTiming();
+  let index = startIndex;
+  while (index < endIndex && tracker.getTiming() === timing) tracker.pushFix(getTimingFix(fixes, index++));
+  return index;
+}
+
+/** Returns null when no gate was given and none was found. */
+export function timeLaps(fixes: TimingColumns, options: LapTrackerOptions = {}): GateTiming | null {
+  return runToCompletion(replayFixes(fixes, options)).getTiming();
 }
 
 /** Whole laps decide, and then the fewest others. */
-function computeLapScore(timing: GateTiming | null): number {
-  const laps = timing?.laps ?? [];
+function computeLapScore(tracker: LapTracker): number {
+  const laps = tracker.getTiming()?.laps ?? [];
   const wholeLapCount = laps.filter(isWholeLap).length;
   return wholeLapCount + wholeLapCount / (laps.length + 1);
 }
 
-/** Centers the file's gate, unless Trackside timed the file's laps at it, or it gives better laps as it is stated. */
-function timeAtFileGate({ fixes, format, laps }: TelemetryLog, gate: GatePlacement): GateTiming | null {
-  const statedTiming = timeLaps(fixes, { gate });
-  if (format === 'srt' && laps.length > 0) return statedTiming;
-  const centeredTiming = timeLaps(fixes, { gate: { ...gate, halfWidthM: undefined } });
-  return computeLapScore(statedTiming) > computeLapScore(centeredTiming) ? statedTiming : centeredTiming;
+/** Centers the file's gate, unless it gives better laps as it is stated. */
+function* replayAtFileGate({ trajectory }: EstimatedLog, gate: GatePlacement): Computation<LapTracker> {
+  const stated = yield* scaleComputation(replayFixes(trajectory, { gate }), 0, 0.5);
+  const centered = yield* scaleComputation(
+    replayFixes(trajectory, { gate: { ...gate, halfWidthM: undefined } }),
+    0.5,
+    1,
+  );
+  return computeLapScore(stated) > computeLapScore(centered) ? stated : centered;
 }
 
-/** Times at `options.gate`, else at the file's own gate, else at a recognized or detected one. */
-export function timeLogLaps(log: TelemetryLog, options: LapTrackerOptions = {}): GateTiming | null {
-  if (options.gate !== undefined || log.gate === null) return timeLaps(log.fixes, options);
-  const timing = timeAtFileGate(log, log.gate);
-  // Another logger's gate can be nowhere near the line that was ridden.
-  return timing !== null && timing.laps.length > 0 ? timing : (timeLaps(log.fixes, options) ?? timing);
+/** Times at the file's own gate, else at detected gates. */
+export function* replayLog(log: EstimatedLog): Computation<LapTracker> {
+  if (log.gate === null) return yield* replayFixes(log.trajectory, {});
+  const tracker = yield* scaleComputation(replayAtFileGate(log, log.gate), 0, 0.7);
+  if (tracker.getTiming()?.laps.length) return tracker;
+  // Another logger's gate can be far from the line that was ridden.
+  const detected = yield* scaleComputation(replayFixes(log.trajectory, {}), 0.7, 1);
+  return detected.getTiming() === null ? tracker : detected;
 }

@@ -1,7 +1,7 @@
 import { computeHeadingDeg, type GeoPoint, type LocalProjection } from '../../telemetry/geodesy';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns } from '../../telemetry/telemetryLog';
-import { KMH_PER_MPS } from '../../telemetry/units';
+import { KMH_PER_MPS, RAD_PER_DEG } from '../../telemetry/units';
 
 /** Below this speed, a change of position is GPS drift. */
 export const MIN_MOVING_SPEED_MPS = 2;
@@ -10,6 +10,16 @@ const VELOCITY_BASELINE_S = 0.5;
 /** A step longer than the speeds explain, by this factor and this margin, is an error of position or time. */
 const JUMP_FACTOR = 1.5;
 const JUMP_MARGIN_M = 30;
+/** A step is a shift when its residual exceeds both this distance and this multiple of the mean residual. */
+const MIN_SHIFT = { distanceM: 16, meanResidualFactor: 4 } as const;
+/** A shift that is not reversed in this time is permanent. */
+const MAX_SHIFT_DURATION_MS = 25_000;
+/** A longer step is an error of the time, which `jumpCount` counts. */
+const MAX_SHIFT_M = 100;
+const RESIDUAL_TIME_CONSTANT_S = 30;
+const MAX_CORNERING_MPS2 = 12;
+/** Convert a mean step residual and a stated accuracy to a standard deviation per axis. */
+const SCATTER_FACTORS = { residual: 0.5, accuracy: 0.7 } as const;
 
 /** One row of `FixColumns`: an unknown value is NaN. */
 export interface TimingFix extends GeoPoint {
@@ -17,7 +27,11 @@ export interface TimingFix extends GeoPoint {
   speedKmh: number;
   headingDeg: number;
   accuracyM: number;
+  /** Only an estimated trajectory has it. */
+  positionSigmaM?: number;
 }
+
+export type PlanarPoint = Record<'eastM' | 'northM', number>;
 
 /** A fix with running totals, so that any two points describe the riding between them. */
 export interface TimingPoint extends GeoPoint {
@@ -27,21 +41,31 @@ export interface TimingPoint extends GeoPoint {
   /** From the first fix. */
   eastM: number;
   northM: number;
-  /** The velocity from the latest positions. NaN for the first point. */
+  /** The velocity from the latest positions. NaN for the first point, and after a gap or a shift. */
   eastMps: number;
   northMps: number;
   /** The reported speed, else that of the velocity. */
   speedMps: number;
   /** How much the step to this point differs from the distance that the reported speeds give. */
   stepErrorM: number;
+  /** The recent mean of how far a step ends from the position that the velocities predict. */
+  meanResidualM: number;
+  /** The standard deviation of the position, per axis. */
+  scatterM: number;
+  /** A sudden position offset that has not been reversed yet. That of a poor receiver is not distinct from its noise. */
+  shift: (PlanarPoint & { timeMs: number; isDistinct: boolean }) | null;
   topSpeedMps: number;
   totalDistanceM: number;
   totalStoppedMs: number;
   totalGapMs: number;
   jumpCount: number;
+  /** Counts the start and the reversal of each distinct shift. */
+  shiftCount: number;
 }
 
-export function getTimingFix(fixes: FixColumns, index: number): TimingFix {
+export type TimingColumns = FixColumns & { positionSigmaM?: ArrayLike<number> };
+
+export function getTimingFix(fixes: TimingColumns, index: number): TimingFix {
   return {
     timeMs: fixes.timeMs[index],
     latitudeDeg: fixes.latitudeDeg[index],
@@ -49,6 +73,7 @@ export function getTimingFix(fixes: FixColumns, index: number): TimingFix {
     speedKmh: fixes.speedKmh[index],
     headingDeg: fixes.headingDeg[index],
     accuracyM: fixes.accuracyM[index],
+    positionSigmaM: fixes.positionSigmaM?.[index],
   };
 }
 
@@ -69,24 +94,67 @@ export function buildTimingPoint(
     northMps: NaN,
     speedMps: fix.speedKmh / KMH_PER_MPS,
     stepErrorM: 0,
+    meanResidualM: fix.accuracyM || 0,
+    scatterM: 0,
+    shift: null,
     topSpeedMps: 0,
     totalDistanceM: 0,
     totalStoppedMs: 0,
     totalGapMs: 0,
     jumpCount: 0,
+    shiftCount: 0,
   };
   if (previous !== null) applyStep(previous, point);
+  point.scatterM =
+    (fix.positionSigmaM ?? NaN) ||
+    Math.max(SCATTER_FACTORS.residual * point.meanResidualM, SCATTER_FACTORS.accuracy * fix.accuracyM || 0);
   return point;
 }
 
-/** `stepScale` converts the step from `previous` to a velocity. */
-function updateVelocity(previous: TimingPoint, point: TimingPoint, intervalS: number, stepScale: number): void {
-  point.eastMps = (point.eastM - previous.eastM) * stepScale;
-  point.northMps = (point.northM - previous.northM) * stepScale;
+function updateVelocity(previous: TimingPoint, point: TimingPoint, intervalS: number): void {
+  point.eastMps = (point.eastM - previous.eastM) / intervalS;
+  point.northMps = (point.northM - previous.northM) / intervalS;
   if (intervalS >= VELOCITY_BASELINE_S || Number.isNaN(previous.eastMps)) return;
   const previousWeight = 1 - intervalS / VELOCITY_BASELINE_S;
   point.eastMps += previousWeight * (previous.eastMps - point.eastMps);
   point.northMps += previousWeight * (previous.northMps - point.northMps);
+}
+
+/** The length of the step minus the reported velocities' mean. NaN without speeds and headings. */
+function computeReportedResidualM(previous: TimingPoint, point: TimingPoint, intervalS: number): number {
+  const [previousM, previousRad] = [(previous.speedMps * intervalS) / 2, previous.reportedHeadingDeg * RAD_PER_DEG];
+  const [currentM, currentRad] = [(point.speedMps * intervalS) / 2, point.reportedHeadingDeg * RAD_PER_DEG];
+  const eastM = point.eastM - previous.eastM - previousM * Math.sin(previousRad) - currentM * Math.sin(currentRad);
+  const northM = point.northM - previous.northM - previousM * Math.cos(previousRad) - currentM * Math.cos(currentRad);
+  return Math.sqrt(eastM * eastM + northM * northM);
+}
+
+/** Returns true for a step that neither the previous velocity nor the reported ones explain. */
+function updateShift(previous: TimingPoint, point: TimingPoint, intervalS: number, isGap: boolean): boolean {
+  point.meanResidualM = previous.meanResidualM;
+  point.shiftCount = previous.shiftCount;
+  if (previous.shift !== null && point.timeMs - previous.shift.timeMs <= MAX_SHIFT_DURATION_MS)
+    point.shift = previous.shift;
+  if (isGap || Number.isNaN(previous.eastMps)) return false;
+  const eastM = point.eastM - previous.eastM - previous.eastMps * intervalS;
+  const northM = point.northM - previous.northM - previous.northMps * intervalS;
+  const thresholdM = Math.max(MIN_SHIFT.distanceM, MIN_SHIFT.meanResidualFactor * previous.meanResidualM);
+  let residualM = Math.sqrt(eastM * eastM + northM * northM);
+  if (residualM > 1) {
+    const reportedM = computeReportedResidualM(previous, point, intervalS);
+    residualM = Number.isNaN(reportedM)
+      ? Math.max(0, residualM - MAX_CORNERING_MPS2 * intervalS ** 2)
+      : Math.min(residualM, reportedM);
+  }
+  point.meanResidualM +=
+    ((Math.min(residualM, thresholdM) - previous.meanResidualM) * intervalS) / RESIDUAL_TIME_CONSTANT_S;
+  if (residualM <= thresholdM) return false;
+  if (residualM > MAX_SHIFT_M) return true;
+  const isDistinct = thresholdM === MIN_SHIFT.distanceM;
+  const isReversal = point.shift !== null && point.shift.eastM * eastM + point.shift.northM * northM < 0;
+  if ((isReversal || point.shift === null) && isDistinct) point.shiftCount++;
+  point.shift = isReversal ? null : { eastM, northM, timeMs: point.timeMs, isDistinct };
+  return true;
 }
 
 function applyStep(previous: TimingPoint, point: TimingPoint): void {
@@ -97,10 +165,11 @@ function applyStep(previous: TimingPoint, point: TimingPoint): void {
   const isGap = intervalMs > MAX_FIX_GAP_MS;
   const explainedM = Math.max(previous.speedMps, point.speedMps || 0) * intervalS;
   const isJump = !isGap && stepM > JUMP_FACTOR * explainedM + JUMP_MARGIN_M;
-  const riddenFraction = isJump ? (explainedM + JUMP_MARGIN_M * intervalS) / stepM : 1;
-  updateVelocity(previous, point, intervalS, Math.min(1, riddenFraction) / intervalS);
+  const isShift = updateShift(previous, point, intervalS, isGap) || isJump;
+  if (!isShift && !isGap) updateVelocity(previous, point, intervalS);
   const hasSpeed = !Number.isNaN(point.speedMps);
-  if (!hasSpeed) point.speedMps = Math.hypot(point.eastMps, point.northMps);
+  if (!hasSpeed)
+    point.speedMps = isShift ? previous.speedMps : Math.hypot(point.eastMps, point.northMps) || stepM / intervalS;
   const meanSpeedMps = (previous.speedMps + point.speedMps) / 2;
   const isStopped = meanSpeedMps < MIN_MOVING_SPEED_MPS;
   if (hasSpeed && !isGap) point.stepErrorM = Math.abs(stepM - meanSpeedMps * intervalS);
@@ -111,9 +180,10 @@ function applyStep(previous: TimingPoint, point: TimingPoint): void {
   point.jumpCount = previous.jumpCount + (isJump ? 1 : 0);
 }
 
-/** From the positions, because a reported heading can be absent or wrong. NaN at a standstill. */
-export function getTravelHeadingDeg({ eastMps, northMps, speedMps }: TimingPoint): number {
-  return speedMps < MIN_MOVING_SPEED_MPS ? NaN : computeHeadingDeg(eastMps, northMps);
+/** From the positions if possible, because a reported heading can be absent or wrong. NaN at a standstill. */
+export function getTravelHeadingDeg({ eastMps, northMps, speedMps, reportedHeadingDeg }: TimingPoint): number {
+  if (speedMps < MIN_MOVING_SPEED_MPS) return NaN;
+  return Number.isNaN(eastMps) ? reportedHeadingDeg : computeHeadingDeg(eastMps, northMps);
 }
 
 /** True when neither a gap nor a jump lies between the two points. */
@@ -121,7 +191,15 @@ export function isContinuous(from: TimingPoint, to: TimingPoint): boolean {
   return to.totalGapMs === from.totalGapMs && to.jumpCount === from.jumpCount;
 }
 
-type PlanarPoint = Pick<TimingPoint, 'eastM' | 'northM'>;
+/** The first point of each `spacingM` of riding. */
+export function decimatePoints(points: readonly TimingPoint[], spacingM: number): TimingPoint[] {
+  const getBinIndex = (index: number): number => Math.floor(points[index]?.totalDistanceM / spacingM);
+  return points.filter((_, index) => getBinIndex(index) !== getBinIndex(index - 1));
+}
+
+export function computeBearingDeg(from: PlanarPoint, to: PlanarPoint): number {
+  return computeHeadingDeg(to.eastM - from.eastM, to.northM - from.northM);
+}
 
 export function computeSeparationM(from: PlanarPoint, to: PlanarPoint): number {
   const eastM = to.eastM - from.eastM;

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { runIsolated, type Logger } from '../../runtime/logger';
 import { createReferenceCounter, type ReadonlyStore } from '../../runtime/store';
 import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../../runtime/subscription';
-import { getLapEndMs, type GatePlacement, type Lap } from '../../telemetry/lap';
+import { getLapEndMs, type Lap } from '../../telemetry/lap';
 import type { GnssFix } from '../../telemetry/sample';
 import type { Sampler } from '../../telemetry/sampler';
 import type { GateTiming } from '../gates/gateTimer';
@@ -13,7 +13,7 @@ import type { LapTimer } from '../lapTimer';
 import { NO_GPS_LAPS } from '../lapTimerState';
 import type { LapPath } from '../paths/lapPath';
 import type { TimingSettings } from '../timingSettings';
-import type { Track, TrackRepository } from '../tracks/track';
+import type { Track, TrackGates, TrackRepository } from '../tracks/track';
 import { createLiveDelta, NO_DELTA, type LiveDeltaState, type LoadReferencePaths } from './liveDelta';
 
 /** Times laps from the fixes, on the monotonic clock, and passes them to the lap timer. No press affects it. */
@@ -26,8 +26,8 @@ export interface AutomaticTiming {
   /** A recording hook that holds a reference. While another is held, REC and STOP clear the laps only at rest. */
   timeRecording: () => Unsubscribe;
   clearLaps: () => void;
-  /** Later recordings are timed at this gate alone. */
-  setFixedGate: (gate: GatePlacement) => void;
+  /** Later recordings are timed at these gates alone. */
+  setFixedGates: (gates: TrackGates) => void;
 }
 
 interface AutomaticTimingDependencies {
@@ -57,7 +57,7 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
   const deltaStore = createStore<LiveDeltaState>(() => NO_DELTA);
   const isActiveStore = createStore<boolean>(() => false);
   const references = createReferenceCounter();
-  let fixedGate: GatePlacement | undefined;
+  let fixedGates: TrackGates | undefined;
   let stopTracker: Unsubscribe | undefined;
 
   const clearDelta = (): void => deltaStore.setState(NO_DELTA, true);
@@ -69,7 +69,7 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
   };
 
   function startTracker(): Unsubscribe {
-    const tracker = createLapTracker({ gate: fixedGate, listNearbyTracks });
+    const tracker = createLapTracker({ ...fixedGates, listNearbyTracks });
     const computeDelta = createLiveDelta({ tracker, getSettings: settings.getState, loadReferencePaths });
     // The tracker's history is shorter than a session, and a pressed lap must keep its classification.
     const paths = new Map<string, LapPath | null>();
@@ -128,6 +128,6 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
       return combineSubscriptions(references.acquire(), restartAtRest);
     },
     clearLaps: () => (isActiveStore.getState() ? setActive(true) : lapTimer.setGpsLaps(NO_GPS_LAPS)),
-    setFixedGate: (gate) => (fixedGate = gate),
+    setFixedGates: (gates) => (fixedGates = gates),
   };
 }

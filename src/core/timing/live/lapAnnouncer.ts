@@ -19,6 +19,7 @@ const UNTIMED_ANNOUNCEMENTS: Record<Exclude<LapKind, 'timed'>, string> = {
   partial: 'Short lap',
   excluded: 'Excluded lap',
   standing: 'Opening lap',
+  otherTrack: 'Other layout',
 };
 
 /** As a pit crew says it. Speech engines read "1:05.3" as a time of day. */

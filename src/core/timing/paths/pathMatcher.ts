@@ -1,3 +1,4 @@
+import { computeHeadingDeg } from '../../telemetry/geodesy';
 import type { GatePlacement } from '../../telemetry/lap';
 import { RAD_PER_DEG } from '../../telemetry/units';
 import { findSegmentIndex, type LapPath } from './lapPath';
@@ -14,6 +15,8 @@ const MAX_CORRECTION_FRACTION = 0.35;
 /** A followed match can run this far past its segment. Otherwise it would stall where the lap's end misses its start. */
 const MAX_OVERRUN_M = 5;
 const MIN_HEADING_COSINE = Math.cos(60 * RAD_PER_DEG);
+/** While a path is away from the reference, every this many points are searched for along all of it. */
+const SEARCH_STRIDE = 8;
 
 /** Matches positions, in `path.projection`, to a reference path. Allocates nothing. */
 export class PathMatcher {
@@ -109,4 +112,37 @@ export function locatePlacement(
     startM,
   );
   return matcher;
+}
+
+/** A path's points in a reference's projection, and their matches. The distances are not wrapped. */
+export type PathMatch = Record<'eastM' | 'northM' | 'distanceM' | 'offsetM', Float64Array>;
+
+/** `path` can start anywhere on the reference, leave it, and rejoin it elsewhere. */
+export function matchPath(path: LapPath, reference: LapPath): PathMatch {
+  const origin = path.projection.getGeoPoint(0, 0);
+  const originEastM = reference.projection.getEastM(origin.longitudeDeg);
+  const originNorthM = reference.projection.getNorthM(origin.latitudeDeg);
+  const eastM = path.eastM.map((valueM) => valueM + originEastM);
+  const northM = path.northM.map((valueM) => valueM + originNorthM);
+  const [distanceM, offsetM] = [new Float64Array(eastM.length), new Float64Array(eastM.length)];
+  const [follower, searcher] = [new PathMatcher(reference), new PathMatcher(reference)];
+  for (let index = 0; index < eastM.length; index++) {
+    follower.followPosition(
+      eastM[index],
+      northM[index],
+      index === 0 ? 0 : path.distanceM[index] - path.distanceM[index - 1],
+    );
+    if (follower.offsetM > MAX_LINE_OFFSET_M && index % SEARCH_STRIDE === 0) {
+      const headingDeg = computeHeadingDeg(eastM[index + 1] - eastM[index], northM[index + 1] - northM[index]);
+      const changeM = searcher.locatePosition(eastM[index], northM[index], headingDeg) - follower.distanceM;
+      if (searcher.offsetM < Math.min(MAX_LINE_OFFSET_M, follower.offsetM / 2)) {
+        follower.distanceM +=
+          changeM - (reference.isClosed ? Math.round(changeM / reference.lengthM) * reference.lengthM : 0);
+        follower.offsetM = searcher.offsetM;
+      }
+    }
+    distanceM[index] = follower.distanceM;
+    offsetM[index] = follower.offsetM;
+  }
+  return { eastM, northM, distanceM, offsetM };
 }

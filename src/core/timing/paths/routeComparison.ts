@@ -1,60 +1,172 @@
-import { computeHeadingDeg } from '../../telemetry/geodesy';
-import { findSegmentIndex, getPlacementAtDistance, type LapPath } from './lapPath';
-import { locatePlacement, PathMatcher } from './pathMatcher';
+import { findMedian } from '../../runtime/findMedian';
+import { findCutChicane } from './chicaneComparison';
+import {
+  findSegmentIndex,
+  getPlacementAtDistance,
+  interpolateAtDistance,
+  wrapDistanceM,
+  type LapPath,
+} from './lapPath';
+import { locatePlacement, matchPath, type PathMatch } from './pathMatcher';
 
 /** Racing lines are measured up to 9 m from their center, and pit lanes from 13 m. */
 export const TRACK_HALF_WIDTH_M = 12;
-/** About one point a second. */
-const POINT_STRIDE = 5;
+/** Away from the racing line, a lower fraction of the racing speed indicates the pit lane. */
+export const MIN_RACING_SPEED_FRACTION = 0.7;
+/** Just above 80 km/h, the highest common limit. */
+export const MAX_PIT_LANE_SPEED_MPS = 23;
+
+/** A path deviates beyond this multiple of its median offset, which is 3.4 standard deviations. */
+const TOLERANCE = { medianFactor: 5, maxM: 80 } as const;
+/** A GPS offset is at most this much beyond the tolerance. */
+const MAX_GPS_OFFSET_M = 60;
+/** Less, or less than the tolerance, is within the error of a phone's positions. */
+const MIN_GAIN_M = 20;
+/** Whole laps differ by up to 4 % in length. */
+const LENGTH_TOLERANCE = 0.07;
+/** Position noise changes a lap's length by up to this multiple of the tolerance. */
+const NOISE_LENGTH_FACTOR = 5;
+/** The relative error of a distance that was estimated across a GPS gap. */
+const GAP_DISTANCE_ERROR = 0.4;
+/** The relative difference between two laps' times for one section, at the same overall pace. */
+const SECTION_TIME_TOLERANCE = 0.1;
 const REPEAT_CHECK_FRACTIONS = [0.15, 0.25, 0.35];
 /** Of the path's length, so that the neighboring lanes of a very small track are not one. */
 const MAX_REPEAT_OFFSET_FRACTION = 0.01;
 
-interface RouteDifference {
-  /** The time spent off the reference's track at a speed that `isSlow` accepts. */
-  slowDetourMs: number;
-  /** The most distance that was saved by leaving the reference's track and rejoining it. */
-  shortcutM: number;
+export interface RoutePath extends LapPath {
+  /** The integral of the speeds, from any origin. It does not share an error of the positions. */
+  odometerM: Float64Array;
+  /** 0 for a point in a GPS gap or a position shift. */
+  isMeasured: Uint8Array;
 }
 
-function getSegmentSpeedMps({ distanceM, elapsedMs }: LapPath, index: number): number {
-  return (1000 * (distanceM[index + 1] - distanceM[index])) / (elapsedMs[index + 1] - elapsedMs[index]);
+export interface RouteComparison {
+  /** `shorter` includes a cut chicane. `different` leaves the reference without a change of length. */
+  relation: 'same' | 'shorter' | 'longer' | 'different';
+  /** The time spent beside the reference at a pit lane's speed. 0 for a reference without times. */
+  pitLaneMs: number;
+  /** The most time gained, beyond what riding explains, where either path is not measured. */
+  unmeasuredGainMs: number;
 }
 
-/** Compares two laps that start at the same gate. */
-export function compareRoutes(
-  path: LapPath,
-  reference: LapPath,
-  isSlow: (speedMps: number, referenceSpeedMps: number) => boolean,
-): RouteDifference {
-  const { eastM, northM, distanceM, elapsedMs } = path;
-  const origin = path.projection.getGeoPoint(0, 0);
-  const originEastM = reference.projection.getEastM(origin.longitudeDeg);
-  const originNorthM = reference.projection.getNorthM(origin.latitudeDeg);
-  const matcher = new PathMatcher(reference);
-  const difference = { slowDetourMs: 0, shortcutM: 0 };
-  let leadM = 0;
-  for (let index = POINT_STRIDE; index < distanceM.length - 1; index += POINT_STRIDE) {
-    const positionEastM = originEastM + eastM[index];
-    const positionNorthM = originNorthM + northM[index];
-    matcher.followPosition(positionEastM, positionNorthM, distanceM[index] - distanceM[index - POINT_STRIDE]);
-    if (matcher.offsetM > TRACK_HALF_WIDTH_M) {
-      const headingDeg = computeHeadingDeg(eastM[index + 1] - eastM[index], northM[index + 1] - northM[index]);
-      matcher.locatePosition(positionEastM, positionNorthM, headingDeg);
-    }
-    if (matcher.offsetM <= TRACK_HALF_WIDTH_M) {
-      const gainM = matcher.distanceM - distanceM[index] - leadM;
-      leadM += gainM;
-      // A match near the gate can be at either end of the reference.
-      const wrappedGainM = gainM - Math.round(gainM / reference.lengthM) * reference.lengthM;
-      difference.shortcutM = Math.max(difference.shortcutM, wrappedGainM);
-    } else {
-      const referenceSpeedMps = getSegmentSpeedMps(reference, findSegmentIndex(reference, matcher.distanceM));
-      if (isSlow(getSegmentSpeedMps(path, index), referenceSpeedMps))
-        difference.slowDetourMs += elapsedMs[POINT_STRIDE];
-    }
+/** Consecutive points that are away from the reference or not measured, between two that are on it. */
+interface Deviation {
+  startIndex: number;
+  endIndex: number;
+  maxOffsetM: number;
+  unmeasuredM: number;
+}
+
+export function getOdometerLengthM({ odometerM }: RoutePath): number {
+  return odometerM[odometerM.length - 1] - odometerM[0];
+}
+
+function getSegmentSpeedMps({ odometerM, elapsedMs }: RoutePath, index: number): number {
+  return (1000 * (odometerM[index + 1] - odometerM[index])) / (elapsedMs[index + 1] - elapsedMs[index]);
+}
+
+/** The change of a cumulative column between two unwrapped distances. */
+function measureChange(path: LapPath, column: Float64Array, startM: number, endM: number): number {
+  const [start, end] = [startM, endM].map((distanceM) => {
+    const lapCount = path.isClosed ? Math.floor(distanceM / path.lengthM) : 0;
+    return (
+      interpolateAtDistance(path, column, wrapDistanceM(path, distanceM)) +
+      lapCount * (column[column.length - 1] - column[0])
+    );
+  });
+  return end - start;
+}
+
+/** The part of a gain on which the positions and the speeds agree, reduced by `errorM`. */
+function combineGainsM(positionGainM: number, odometerGainM: number, errorM: number): number {
+  if (positionGainM * odometerGainM <= 0) return 0;
+  return Math.sign(positionGainM) * Math.max(0, Math.min(Math.abs(positionGainM), Math.abs(odometerGainM)) - errorM);
+}
+
+function listDeviations(
+  { odometerM }: RoutePath,
+  { offsetM }: PathMatch,
+  isMeasured: Uint8Array,
+  toleranceM: number,
+): Deviation[] {
+  const deviations: Deviation[] = [];
+  let [startIndex, maxOffsetM, unmeasuredM] = [0, 0, 0];
+  for (let index = 1; index < offsetM.length; index++) {
+    if (isMeasured[index]) maxOffsetM = Math.max(maxOffsetM, offsetM[index]);
+    else unmeasuredM += odometerM[index] - odometerM[index - 1];
+    if (index < offsetM.length - 1 && !(isMeasured[index] && offsetM[index] <= toleranceM / 2)) continue;
+    if (maxOffsetM > toleranceM || unmeasuredM > 0)
+      deviations.push({ startIndex, endIndex: index, maxOffsetM, unmeasuredM });
+    startIndex = index;
+    maxOffsetM = unmeasuredM = 0;
   }
-  return difference;
+  return deviations;
+}
+
+/** Compares two laps or runs. The tolerance follows their overall agreement, so it suits any receiver. */
+export function compareRoutes(path: RoutePath, reference: RoutePath): RouteComparison {
+  const match = matchPath(path, reference);
+  const referenceIndexes = match.distanceM.map((distanceM) =>
+    findSegmentIndex(reference, wrapDistanceM(reference, distanceM)),
+  );
+  const isMeasured = path.isMeasured.map((value, index) => value & reference.isMeasured[referenceIndexes[index]]);
+  const toleranceM = Math.min(
+    TOLERANCE.maxM,
+    Math.max(TRACK_HALF_WIDTH_M, TOLERANCE.medianFactor * findMedian(match.offsetM)),
+  );
+  const deviations = listDeviations(path, match, isMeasured, toleranceM);
+  let [gainM, gainCount, totalUnmeasuredM, pitLaneMs, unmeasuredGainMs] = [0, 0, 0, 0, 0];
+  for (const { startIndex, endIndex, unmeasuredM } of deviations) {
+    const measureReference = (name: 'distanceM' | 'odometerM' | 'elapsedMs'): number =>
+      measureChange(reference, reference[name], match.distanceM[startIndex], match.distanceM[endIndex]);
+    const [positionGainM, odometerGainM] = (['distanceM', 'odometerM'] as const).map(
+      (name) => measureReference(name) - path[name][endIndex] + path[name][startIndex],
+    );
+    const sectionGainM = combineGainsM(positionGainM, odometerGainM, GAP_DISTANCE_ERROR * unmeasuredM);
+    gainM += sectionGainM;
+    gainCount += Number(sectionGainM !== 0);
+    totalUnmeasuredM += unmeasuredM;
+    if (reference.durationMs === 0) continue;
+    for (let index = startIndex; index < endIndex; index++) {
+      const maxSpeedMps = Math.min(
+        MAX_PIT_LANE_SPEED_MPS,
+        MIN_RACING_SPEED_FRACTION * getSegmentSpeedMps(reference, referenceIndexes[index]),
+      );
+      if (
+        isMeasured[index] &&
+        match.offsetM[index] > TRACK_HALF_WIDTH_M &&
+        getSegmentSpeedMps(path, index) < maxSpeedMps
+      )
+        pitLaneMs += path.elapsedMs[1];
+    }
+    if (unmeasuredM === 0) continue;
+    const [sectionMs, referenceMs] = [
+      path.elapsedMs[endIndex] - path.elapsedMs[startIndex],
+      measureReference('elapsedMs'),
+    ];
+    const paceRatio = Math.min(1, (path.durationMs - sectionMs) / (reference.durationMs - referenceMs));
+    const positionErrorMs = (toleranceM * path.durationMs) / path.lengthM;
+    unmeasuredGainMs = Math.max(
+      unmeasuredGainMs,
+      (paceRatio - SECTION_TIME_TOLERANCE) * referenceMs - sectionMs - positionErrorMs || 0,
+    );
+  }
+  const lengthErrorM =
+    LENGTH_TOLERANCE * reference.lengthM +
+    GAP_DISTANCE_ERROR * totalUnmeasuredM +
+    NOISE_LENGTH_FACTOR * (toleranceM - TRACK_HALF_WIDTH_M);
+  const minGainM = Math.max(MIN_GAIN_M, toleranceM * Math.sqrt(gainCount));
+  gainM =
+    combineGainsM(
+      reference.lengthM - path.lengthM,
+      getOdometerLengthM(reference) - getOdometerLengthM(path),
+      lengthErrorM,
+    ) || (Math.abs(gainM) >= minGainM ? gainM : 0);
+  if (gainM !== 0) return { relation: gainM > 0 ? 'shorter' : 'longer', pitLaneMs: 0, unmeasuredGainMs: 0 };
+  const isDifferent = deviations.some(({ maxOffsetM }) => maxOffsetM > toleranceM + MAX_GPS_OFFSET_M);
+  const relation = isDifferent ? 'different' : findCutChicane(path, reference, referenceIndexes, isMeasured);
+  return { relation, pitLaneMs, unmeasuredGainMs };
 }
 
 /** True for a path that goes around more than once: its second half then passes every point of its first. */

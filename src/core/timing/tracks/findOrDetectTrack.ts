@@ -1,31 +1,112 @@
-import type { Computation } from '../../runtime/computation';
+import { scaleComputation, type Computation } from '../../runtime/computation';
 import { measureDistanceM } from '../../telemetry/geodesy';
-import type { EstimatedLog } from '../../telemetry/trajectory';
-import { timeLogLaps } from '../gates/timeLaps';
-import { getPlacementAtDistance } from '../paths/lapPath';
-import { buildTrackShape, isLapOfTrack, type Track, type TrackDraft, type TrackGates } from './track';
-import { buildTypicalLapPath } from './trackRecognition';
+import { getLapEndMs, isWholeLap, type Lap } from '../../telemetry/lap';
+import type { EstimatedLog, Trajectory } from '../../telemetry/trajectory';
+import { chooseGatePlacement } from '../gates/chooseGatePlacement';
+import type { LapTracker } from '../gates/lapTracker';
+import { readSpan } from '../gates/readSpan';
+import { replayFixes, replayLog } from '../gates/timeLaps';
+import type { RoutePath } from '../paths/routeComparison';
+import { buildTrackDraft } from './buildTrackDraft';
+import { classifyLoggerLaps, findFileGates } from './loggerLaps';
+import type { Track, TrackDraft, TrackGates } from './track';
+import { hasSparseCenterline, isSameTrack } from './trackRecognition';
 
-/** Returns the saved track that the log was ridden on, or a new one, at `gates` if given. Null when there is none. */
+/** The centerline is the median of this many of the fastest laps. */
+const MAX_CENTERLINE_LAP_COUNT = 7;
+/** An open track's centerline continues for this long beyond each gate, so that the rider can move the gates there. */
+const RUN_MARGIN_MS = 6000;
+/** One fast stretch and a slow return can be a ride on the road. */
+const MIN_DETECTED_RUN_COUNT = 2;
+
+interface GatedLaps {
+  gates: TrackGates;
+  laps: readonly Lap[];
+}
+
+const countWholeLaps = (tracker: LapTracker): number => tracker.getTiming()?.laps.filter(isWholeLap).length ?? 0;
+
+function getGatedLaps(tracker: LapTracker): GatedLaps | null {
+  const gates = tracker.getGates();
+  return gates && { gates, laps: tracker.getTiming()?.laps ?? [] };
+}
+
+function* buildDraft(trajectory: Trajectory, { gates, laps }: GatedLaps): Computation<TrackDraft | null> {
+  const marginMs = gates.finishGate === null ? 0 : RUN_MARGIN_MS;
+  const leadInMs = gates.isStandingStart ? 0 : marginMs;
+  const sortedLaps = [...laps].sort((first, second) => first.durationMs - second.durationMs);
+  const wholeLaps = sortedLaps.filter(isWholeLap).slice(0, MAX_CENTERLINE_LAP_COUNT);
+  const paths: RoutePath[] = [];
+  for (const lap of wholeLaps.length > 0 ? wholeLaps : sortedLaps.slice(0, 1)) {
+    const extendedLap = { startMs: lap.startMs - leadInMs, durationMs: leadInMs + lap.durationMs + marginMs };
+    const path = (readSpan(trajectory, extendedLap) ?? readSpan(trajectory, lap))?.path;
+    if (path) paths.push(path);
+    yield 0;
+  }
+  return yield* buildTrackDraft(paths, gates);
+}
+
+/**
+ * Revises a detected loop's gate at the end of the ride, if that loses no lap. A ride that began on the track shows its
+ * pit lane only then. An out lap and an in lap contain a whole lap only at a gate away from the pits.
+ */
+function* reviseDetectedGate(trajectory: Trajectory, tracker: LapTracker): Computation<LapTracker> {
+  const gates = tracker.getGates();
+  const lap = tracker.getTiming()?.laps.findLast(isWholeLap);
+  if (!gates?.fastestGate || (lap !== undefined && measureDistanceM(gates.gate, gates.fastestGate) > 0)) return tracker;
+  const { listPoints } = tracker.history;
+  const gate = lap
+    ? chooseGatePlacement(listPoints(lap.startMs, getLapEndMs(lap)), {
+        pointsAfter: listPoints(getLapEndMs(lap)),
+        fallbackGate: gates.gate,
+      })
+    : gates.fastestGate;
+  if (gate === null || gate === gates.gate) return tracker;
+  const revised = yield* replayFixes(trajectory, { gate });
+  return countWholeLaps(revised) >= countWholeLaps(tracker) ? revised : tracker;
+}
+
+/** The laps at the gates that the file states or implies. Null when it has none, or they give no lap. */
+function* readFileLaps(log: EstimatedLog): Computation<GatedLaps | null> {
+  const gates = findFileGates(log.trajectory, log);
+  if (gates !== null) return { gates, laps: yield* classifyLoggerLaps(log.trajectory, log.laps, gates) };
+  const tracker = log.gate && (yield* replayLog(log));
+  return tracker && countWholeLaps(tracker) > 0 ? getGatedLaps(tracker) : null;
+}
+
+/**
+ * Returns the saved track that the log was ridden on, or a new one: at `gates`, else at the file's, else at detected
+ * ones. Null when there is none. A saved track with a sparse centerline is returned as a refined copy.
+ */
 export function* findOrDetectTrack(
   log: EstimatedLog,
   tracks: readonly Track[],
   gates?: TrackGates,
 ): Computation<{ track: Track } | { draft: TrackDraft } | null> {
-  yield 0;
-  const timing = timeLogLaps(
-    { ...log, fixes: log.trajectory },
-    {
-      gate: gates?.gate,
+  const { trajectory } = log;
+  let recognized: Track | null = null;
+  let gatedLaps = gates
+    ? getGatedLaps(yield* scaleComputation(replayFixes(trajectory, gates), 0, 0.3))
+    : yield* scaleComputation(readFileLaps(log), 0, 0.3);
+  if (gatedLaps === null) {
+    const replay = replayFixes(trajectory, {
       listNearbyTracks: (point, rangeM) => tracks.filter(({ gate }) => measureDistanceM(point, gate) <= rangeM),
-    },
-  );
-  const path = buildTypicalLapPath(log.trajectory, log.laps) ?? buildTypicalLapPath(log.trajectory, timing?.laps ?? []);
-  if (path === null) return null;
-  const gate = gates?.gate ?? getPlacementAtDistance(path, 0);
-  const track = tracks.find((saved) => measureDistanceM(gate, saved.gate) < path.lengthM && isLapOfTrack(path, saved));
-  if (track !== undefined) return { track };
-  return {
-    draft: { gate, finishGate: null, ...buildTrackShape(path), sectorEnds: null, turns: null, isConfirmed: false },
-  };
+    });
+    const tracker = yield* scaleComputation(
+      reviseDetectedGate(trajectory, yield* scaleComputation(replay, 0.3, 0.7)),
+      0.7,
+      0.8,
+    );
+    recognized = tracker.getTrack();
+    const minLapCount = tracker.getGates()?.finishGate ? MIN_DETECTED_RUN_COUNT : 1;
+    if (countWholeLaps(tracker) < minLapCount || (recognized !== null && !hasSparseCenterline(recognized)))
+      return recognized && { track: recognized };
+    gatedLaps = getGatedLaps(tracker);
+  }
+  const draft = gatedLaps && (yield* scaleComputation(buildDraft(trajectory, gatedLaps), 0.8, 1));
+  if (draft === null) return recognized && { track: recognized };
+  const track = recognized ?? tracks.find((saved) => isSameTrack(draft, saved));
+  if (track === undefined) return { draft };
+  const { centerline, lengthM, turns } = draft;
+  return { track: hasSparseCenterline(track) ? { ...track, centerline, lengthM, turns: track.turns ?? turns } : track };
 }

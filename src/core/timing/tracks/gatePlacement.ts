@@ -4,17 +4,15 @@ import type { TelemetryLog } from '../../telemetry/telemetryLog';
 import { timeLaps } from '../gates/timeLaps';
 import { buildLapPath, type LapPath } from '../paths/lapPath';
 import { locatePlacement, MAX_LINE_OFFSET_M } from '../paths/pathMatcher';
-import { buildTypicalLapPath } from './trackRecognition';
+import { findMedianLap, isWholeLap } from '../../telemetry/lap';
 
 const MIN_PATH_LENGTH_M = 100;
 
 /** The line on which the rider can put the gate: one lap, or the whole ride when no lap is known. */
 export function buildPlacementPath({ fixes, laps }: TelemetryLog): LapPath | null {
   const [startMs] = fixes.timeMs;
-  const path =
-    buildTypicalLapPath(fixes, laps) ??
-    buildTypicalLapPath(fixes, timeLaps(fixes)?.laps ?? []) ??
-    buildLapPath(fixes, { startMs, durationMs: fixes.timeMs[fixes.timeMs.length - 1] - startMs });
+  const lap = findMedianLap((laps.length > 0 ? laps : (timeLaps(fixes)?.laps ?? [])).filter(isWholeLap));
+  const path = buildLapPath(fixes, lap ?? { startMs, durationMs: fixes.timeMs[fixes.timeMs.length - 1] - startMs });
   return path !== null && path.lengthM >= MIN_PATH_LENGTH_M ? path : null;
 }
 

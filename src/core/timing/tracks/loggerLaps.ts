@@ -1,63 +1,67 @@
-import { getLapEndMs, type GatePlacement, type Lap } from '../../telemetry/lap';
-import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
-import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
-import { fitGate } from '../gates/fitGate';
-import { createGateLine } from '../gates/gateLine';
-import { classifyLap, estimateBaseline, type LapBoundary, type LapSpan } from '../gates/lapClassifier';
-import { createOutlierFilter } from '../gates/outlierFilter';
-import { createPointHistory } from '../gates/pointHistory';
-import { getTimingFix } from '../gates/timingPoint';
-import { buildLapPath, getPlacementAtDistance } from '../paths/lapPath';
-import { buildTypicalLapPath } from './trackRecognition';
+import { runToCompletion, type Computation } from '../../runtime/computation';
+import { findMedianLap, getLapEndMs, isWholeLap, type Lap } from '../../telemetry/lap';
+import type { TelemetryLog } from '../../telemetry/telemetryLog';
+import { startsAtGate } from '../gates/gateLine';
+import { createLapClassifier } from '../gates/lapClassifier';
+import { readSpan } from '../gates/readSpan';
+import type { TimingColumns } from '../gates/timingPoint';
+import { getPlacementAtDistance } from '../paths/lapPath';
+import type { TrackGates } from './track';
 
-/** Estimating the baseline takes quadratic time. */
-const MAX_BASELINE_LAP_COUNT = 100;
+/** A standstill has no direction, so a standing start's is taken this far into the run. */
+const LAUNCH_HEADING_DISTANCE_M = 10;
 
-/** Returns a function that takes ascending times, and returns null for one that has no fixes around it. */
-function createBoundaryReader(fixes: FixColumns, placement: GatePlacement): (timeMs: number) => LapBoundary | null {
-  const { getOffsetM } = createGateLine(placement);
-  const history = createPointHistory();
-  const pushFix = createOutlierFilter(history.pushPoint);
-  let fixIndex = 0;
-  return (timeMs) => {
-    while (fixes.timeMs[fixIndex] <= timeMs + MAX_FIX_GAP_MS) pushFix(getTimingFix(fixes, fixIndex++));
-    const points = history.listPoints(timeMs - MAX_FIX_GAP_MS);
-    if (points.length < 2) return null;
-    const afterIndex = 1 + points.slice(1, -1).filter((point) => point.timeMs < timeMs).length;
-    const [before, after] = [points[afterIndex - 1], points[afterIndex]];
-    const { speedMps } = after;
-    const totalDistanceM = after.totalDistanceM - (speedMps * (after.timeMs - timeMs)) / 1000;
-    const isInGap = after.totalGapMs > before.totalGapMs;
-    return { before, after, timeMs, offsetM: getOffsetM(after), speedMps, totalDistanceM, isInGap };
-  };
-}
-
-/** Classifies the laps that the logger counts, by the rules for our own. */
-function classifyLoggerLaps({ fixes, laps }: TelemetryLog, placement: GatePlacement): Lap[] {
-  const readBoundary = createBoundaryReader(fixes, placement);
-  const isCounted = ({ kind, source }: Lap): boolean => kind === 'timed' && source === 'automatic';
-  const spans = new Map<Lap, LapSpan>();
-  for (const lap of laps.filter(isCounted)) {
-    const [start, end] = [readBoundary(lap.startMs), readBoundary(getLapEndMs(lap))];
-    if (start !== null && end !== null) spans.set(lap, { start, end, path: buildLapPath(fixes, lap) });
-  }
-  const baseline = estimateBaseline([...spans.values()].slice(0, MAX_BASELINE_LAP_COUNT));
-  return laps.map((lap) => {
-    const span = spans.get(lap);
-    return isCounted(lap) ? { ...lap, kind: span === undefined ? 'gpsGap' : classifyLap(span, baseline) } : lap;
-  });
+/** The gates at which a file's own laps start and end. Null when it has no whole lap with positions. */
+export function findFileGates(
+  fixes: TimingColumns,
+  { laps, gate: fileGate }: Pick<TelemetryLog, 'laps' | 'gate'>,
+): TrackGates | null {
+  const lap = findMedianLap(laps.filter((candidate) => candidate.source === 'automatic' && isWholeLap(candidate)));
+  const span = lap && readSpan(fixes, lap);
+  if (lap === undefined || !span?.path || span.path.lengthM === 0) return null;
+  const { path, start } = span;
+  const isContiguous = laps.some((other) => other.startMs === getLapEndMs(lap) || getLapEndMs(other) === lap.startMs);
+  const isRun = !path.isClosed || (start.isLaunch === true && !isContiguous);
+  const isStandingStart = isRun && start.isLaunch === true;
+  const { headingDeg } = getPlacementAtDistance(path, isStandingStart ? LAUNCH_HEADING_DISTANCE_M : 0);
+  const gate =
+    fileGate !== null && startsAtGate(path, fileGate)
+      ? { ...fileGate, halfWidthM: undefined }
+      : { ...getPlacementAtDistance(path, 0), headingDeg };
+  return { gate, finishGate: isRun ? getPlacementAtDistance(path, path.lengthM) : null, isStandingStart };
 }
 
 /**
- * Keeps another logger's lap times, because its export can begin and end exactly on its own line. Puts the gate where
- * those laps start, and marks those that cannot be the best. Null when the log has no whole lap with positions.
+ * Keeps another logger's lap times, because its export can begin and end exactly on its own line, and marks those that
+ * cannot be the best by the rules for our own.
  */
-export function adoptLoggerLaps(log: TelemetryLog): Pick<TelemetryLog, 'gate' | 'laps'> | null {
-  const typicalPath = buildTypicalLapPath(log.fixes, log.laps);
-  if (typicalPath === null) return null;
-  const placement = getPlacementAtDistance(typicalPath, 0);
-  const laps = classifyLoggerLaps(log, placement);
-  // Runs from a standing start to a separate finish would all be out laps.
-  const isPointToPoint = laps.every(({ kind }) => kind === 'out');
-  return { gate: log.gate ?? fitGate(placement, []), laps: isPointToPoint ? log.laps : laps };
+export function* classifyLoggerLaps(
+  fixes: TimingColumns,
+  laps: readonly Lap[],
+  gates: TrackGates | null,
+): Computation<Lap[]> {
+  if (gates === null) return [...laps];
+  const { gate, finishGate } = gates;
+  const classifier = createLapClassifier(finishGate !== null, {});
+  const isCounted = ({ kind, source }: Lap): boolean => kind === 'timed' && source === 'automatic';
+  const kindIndexes = new Map<Lap, number>();
+  for (const lap of laps.filter(isCounted)) {
+    const span = readSpan(fixes, lap, gate);
+    if (span === null) continue;
+    // A logger's first lap begins wherever it was switched on, which is no launch.
+    classifier.pushLap(
+      { start: { ...span.start, isLaunch: finishGate !== null && span.start.isLaunch }, end: span.end },
+      span.path,
+    );
+    kindIndexes.set(lap, kindIndexes.size);
+    yield kindIndexes.size / laps.length;
+  }
+  const { kinds } = classifier.classifyLaps();
+  return laps.map((lap) => (isCounted(lap) ? { ...lap, kind: kinds[kindIndexes.get(lap) ?? -1] ?? 'gpsGap' } : lap));
+}
+
+/** For a log without an estimated trajectory. Null when it has no whole lap with positions. */
+export function adoptLoggerLaps(log: TelemetryLog): { laps: Lap[] } | null {
+  const gates = findFileGates(log.fixes, log);
+  return gates && { laps: runToCompletion(classifyLoggerLaps(log.fixes, log.laps, gates)) };
 }

@@ -2,19 +2,12 @@ import { z } from 'zod';
 
 import { ID_PATTERN } from '../../runtime/documents';
 import type { Subscribe } from '../../runtime/subscription';
-import { measureDistanceM, wrapAngleDeg, type GeoPoint } from '../../telemetry/geodesy';
-import type { GatePlacement } from '../../telemetry/lap';
-import { getPlacementAtDistance, type LapPath } from '../paths/lapPath';
-import { locatePlacement, MAX_LINE_OFFSET_M } from '../paths/pathMatcher';
-
-const CHECKPOINT_COUNT = 32;
-const MAX_MISSED_CHECKPOINT_COUNT = 1;
-const MAX_LENGTH_ERROR_FRACTION = 0.05;
+import type { GeoPoint } from '../../telemetry/geodesy';
 
 export const MAX_SECTOR_COUNT = 8;
 export const MAX_CENTERLINE_POINT_COUNT = 4000;
-const MAX_TURN_COUNT = 400;
-const MAX_LENGTH_M = 200_000;
+export const MAX_TURN_COUNT = 400;
+export const MAX_LENGTH_M = 200_000;
 
 const placementSchema = z.object({
   latitudeDeg: z.number().min(-90).max(90),
@@ -22,6 +15,8 @@ const placementSchema = z.object({
   headingDeg: z.number().min(-360).max(360),
 });
 const gateSchema = placementSchema.extend({ halfWidthM: z.number().positive().optional() });
+/** `isUnmeasured` marks a point at which every lap had a GPS gap. */
+const centerlinePointSchema = placementSchema.extend({ isUnmeasured: z.boolean().optional() });
 const distanceSchema = z.number().min(0).max(MAX_LENGTH_M);
 
 /** A turn by its position, which is valid for any session and any gate. */
@@ -43,9 +38,12 @@ export const trackSchema = z.object({
   gate: gateSchema,
   /** Null for a loop. */
   finishGate: gateSchema.nullable().default(null),
+  /** Whether each run of an open track is timed from its launch at the gate, and not from a pass. */
+  isStandingStart: z.boolean().default(false),
+  /** Of the centerline, which for an open track can extend beyond the gates. */
   lengthM: distanceSchema.positive(),
   /** Equally spaced, in the direction of travel. A loop's can start anywhere, and does not repeat its first point. */
-  centerline: z.array(placementSchema).min(2).max(MAX_CENTERLINE_POINT_COUNT),
+  centerline: z.array(centerlinePointSchema).min(2).max(MAX_CENTERLINE_POINT_COUNT),
   /** The end of each sector but the last. Null selects the default sectors. */
   sectorEnds: z
     .array(placementSchema)
@@ -61,15 +59,13 @@ export const trackSchema = z.object({
 export type Track = z.infer<typeof trackSchema>;
 export type SavedTurn = z.infer<typeof turnSchema>;
 export type TrackDraft = Omit<Track, 'id' | 'name'>;
-export type TrackGates = Pick<Track, 'gate' | 'finishGate'>;
-/** Distinguishes a track from its reverse direction and from another track at the same venue. */
-type TrackShape = Pick<Track, 'lengthM' | 'centerline'>;
+export type TrackGates = Pick<Track, 'gate' | 'finishGate'> & Partial<Pick<Track, 'isStandingStart'>>;
 
 /** Changes with the gates, which determine the lap times, and with nothing else. */
-export function getTimingVersion({ gate, finishGate }: TrackGates): string {
+export function getTimingVersion({ gate, finishGate, isStandingStart }: TrackGates): string {
   return [gate, finishGate]
     .map((line) => line && [line.latitudeDeg, line.longitudeDeg, line.headingDeg, line.halfWidthM].join())
-    .join(';');
+    .join(isStandingStart ? ';standing;' : ';');
 }
 
 /** A write throws, and changes nothing, when it fails. A track keeps its identity until it is written. */
@@ -86,31 +82,4 @@ export interface TrackRepository {
   listNearbyTracks: (point: GeoPoint, rangeM: number) => Track[];
   /** Fires with the track's id after each write. */
   onChange: Subscribe<string>;
-}
-
-export function buildTrackShape(path: LapPath): TrackShape {
-  return {
-    lengthM: path.lengthM,
-    centerline: Array.from({ length: CHECKPOINT_COUNT }, (_, index) =>
-      getPlacementAtDistance(path, (index * path.lengthM) / CHECKPOINT_COUNT),
-    ),
-  };
-}
-
-/** True when `path`, wherever it starts, is a lap of the track in its direction. */
-export function isLapOfTrack(path: LapPath, { lengthM, centerline }: TrackShape): boolean {
-  if (Math.abs(path.lengthM / lengthM - 1) > MAX_LENGTH_ERROR_FRACTION) return false;
-  const missedCheckpoints = centerline.filter(
-    (checkpoint) => locatePlacement(path, checkpoint).offsetM > MAX_LINE_OFFSET_M,
-  );
-  return missedCheckpoints.length <= MAX_MISSED_CHECKPOINT_COUNT;
-}
-
-/** True when the two are one track in one direction, wherever their gates are. */
-export function isSameTrack(first: Track, second: Track): boolean {
-  if (Math.abs(first.lengthM / second.lengthM - 1) > MAX_LENGTH_ERROR_FRACTION) return false;
-  const maxDistanceM = second.lengthM / second.centerline.length + MAX_LINE_OFFSET_M;
-  const isNear = (point: GatePlacement, other: GatePlacement): boolean =>
-    measureDistanceM(point, other) <= maxDistanceM && Math.abs(wrapAngleDeg(point.headingDeg - other.headingDeg)) < 90;
-  return first.centerline.every((point) => second.centerline.some((other) => isNear(point, other)));
 }

@@ -13,7 +13,11 @@ export const trackNameSchema = sessionNameSchema;
 export interface TrackEditor {
   renameTrack: (trackId: string, name: string) => void;
   /** Moves the gate of the session's track, or saves a track with it. `noLap` changes nothing. */
-  placeGate: (sessionId: string, gate: GatePlacement) => Promise<'lapsChanged' | 'lapsUnchanged' | 'noLap'>;
+  placeGate: (
+    sessionId: string,
+    gate: GatePlacement,
+    finishGate?: GatePlacement,
+  ) => Promise<'lapsChanged' | 'lapsUnchanged' | 'noLap'>;
 }
 
 interface TrackEditorDependencies {
@@ -29,15 +33,14 @@ export function createTrackEditor({ clock, tracks, loadSession, editSession }: T
   return {
     renameTrack: (trackId, name) =>
       tracks.updateTrack(trackId, { name: trackNameSchema.parse(name), isConfirmed: true }),
-    async placeGate(sessionId, gate) {
+    async placeGate(sessionId, gate, finishGate) {
+      const gates = { gate, finishGate: finishGate ?? null, isStandingStart: false };
       const { log, track } = await loadSession(sessionId);
       const found =
-        track === null
-          ? await runInSteps(findOrDetectTrack(log, tracks.listTracks(), { gate, finishGate: null }), clock)
-          : { track };
+        (await runInSteps(findOrDetectTrack(log, tracks.listTracks(), gates), clock)) ?? (track && { track });
       if (found === null) return 'noLap';
       const trackId = ('track' in found ? found.track : tracks.insertTrack(found.draft)).id;
-      tracks.updateTrack(trackId, { gate, isConfirmed: true });
+      tracks.updateTrack(trackId, { ...gates, isConfirmed: true });
       const edited = await editSession(sessionId, { trackId });
       return formatLapTimes(edited.log) === formatLapTimes(log) ? 'lapsUnchanged' : 'lapsChanged';
     },

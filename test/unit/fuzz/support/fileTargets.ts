@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import { timeSession } from '../../../../bench/harness/timeSession';
 import { runInTemporaryDirectory } from '../../../../bench/harness/temporaryDirectory';
 import { readTelemetryFile } from '../../../../companion/files/readTelemetryFile';
 import { generateRide } from '../../../../dev/ride/generateRide';
@@ -10,8 +11,6 @@ import { trimToTrack } from '../../../../src/core/exchange/trackTrim';
 import { FormatError } from '../../../../src/core/formats/formatError';
 import { RIDE_COLUMNS } from '../../../../src/core/formats/ride';
 import { parseRideCsv } from '../../../../src/core/formats/rideCsvReader';
-import { adoptLoggerLaps } from '../../../../src/core/timing/tracks/loggerLaps';
-import { timeLogLaps } from '../../../../src/core/timing/gates/timeLaps';
 import * as loggerFiles from '../../../support/loggerFiles';
 import { formatLog, readLog } from '../../../support/telemetryFiles';
 import { assertClearError, assertPlausible, assertValidLog } from './invariants';
@@ -35,9 +34,9 @@ export async function checkTelemetryFile(bytes) {
   const log = await readLog(bytes).catch((error) => assertClearError(error, FormatError));
   if (log === undefined) return;
   assertValidLog(log);
-  assertValidLog({ ...log, laps: timeLogLaps(log)?.laps ?? [] });
-  assertValidLog({ ...log, ...adoptLoggerLaps(log) });
-  assertValidLog(trimToTrack(log)?.log ?? log);
+  const { log: estimatedLog, gate, laps, lapsByMethod, track } = timeSession(log);
+  for (const methodLaps of Object.values(lapsByMethod)) assertValidLog({ ...log, gate, laps: methodLaps });
+  assertValidLog(trimToTrack({ ...estimatedLog, laps }, track === null ? [] : [track])?.log ?? log);
   for (const format of log.fixes.timeMs.length > 0 ? ['srt', 'csv', 'gpx', 'vbo'] : ['srt', 'csv']) {
     const text = formatLog(log, format);
     assert.equal(
