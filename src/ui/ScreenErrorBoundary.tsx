@@ -4,17 +4,17 @@ import { useEffect, type ReactNode } from 'react';
 import { Button } from './components/Button';
 import { EmptyState } from './components/EmptyState';
 import { Screen } from './components/Screen';
+import { useSecondTap } from './components/useSecondTap';
 import { useIsRecording } from './hooks/useIsRecording';
-import { useGuardedStop } from './recording/useGuardedStop';
-import { useSecondTap } from './recording/useSecondTap';
+import { STOP_CONFIRMATION } from './recording/RecordButton';
 import { useServices } from './servicesContext';
 
 /** Replaces a screen that threw. The services are outside React, so a recording continues. */
 export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { logger, recorder } = useServices();
   const isRecording = useIsRecording();
-  const { requestSecondTap, secondTapControl } = useSecondTap();
-  const requestStop = useGuardedStop(recorder.stopRecording, requestSecondTap);
+  const secondTap = useSecondTap();
+  const requestStop = (): void => secondTap.confirmWhileRiding({ ...STOP_CONFIRMATION, onConfirm: recorder.stopRecording });
   useEffect(() => logger.error('A screen failed to render', error), [logger, error]);
   return (
     <Screen title="Something went wrong">
@@ -25,7 +25,7 @@ export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): React
         <Button variant="filled" label="Try again" onPress={retry} />
         {isRecording && <Button color="recording" label="STOP" onPress={requestStop} />}
       </EmptyState>
-      {secondTapControl}
+      {secondTap.control}
     </Screen>
   );
 }

@@ -40,7 +40,8 @@ function measureTexts() {
 
 test.beforeEach(({ page }) => page.addInitScript(installRenderObserver));
 
-async function checkLayouts(app, page, viewports) {
+/** Exactly `largeTextCount` texts have the largest size, and the lap time is one of them. */
+async function checkLayouts(app, page, viewports, largeTextCount = 1) {
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await app.settleLayout();
@@ -49,11 +50,13 @@ async function checkLayouts(app, page, viewports) {
       texts.filter(({ isClipped }) => isClipped),
       JSON.stringify(viewport),
     ).toEqual([]);
-    const [largestText, nextText] = texts.sort((first, second) => second.fontSize - first.fontSize);
+    const [largestText] = texts.sort((first, second) => second.fontSize - first.fontSize);
+    expect(texts[largeTextCount - 1].fontSize / largestText.fontSize).toBeGreaterThan(0.97);
     await expect(app.getReadout('Lap time')).toHaveText(largestText.text);
-    expect(largestText.fontSize / nextText.fontSize, JSON.stringify(viewport)).toBeGreaterThan(1.5);
+    expect(largestText.fontSize / texts[largeTextCount].fontSize, JSON.stringify(viewport)).toBeGreaterThan(1.5);
     for (const name of ['START', 'LAP', 'FINISH']) {
-      expect((await app.getControl(name).boundingBox()).height).toBeGreaterThanOrEqual(viewport.height * 0.2);
+      if (largeTextCount > 1) await expect(app.getControl(name)).toHaveCount(0);
+      else expect((await app.getControl(name).boundingBox()).height).toBeGreaterThanOrEqual(viewport.height * 0.2);
     }
   }
 }
@@ -72,17 +75,23 @@ test('the lap time dominates the Console, and nothing is clipped, in every size 
     await checkLayouts(app, page, smallViewports);
   });
 
-  await test.step('with laps, a delta and engine data', async () => {
+  await test.step('at speed, with laps, a delta, engine data and a warning', async () => {
     await app.evaluate(() => {
       devHost.simulator.location.store.setState({ hasFix: true });
       devHost.simulator.storage.store.setState({ level: 'ample' });
       return devHost.runDemo();
     });
-    await checkLayouts(app, page, Object.values(VIEWPORTS));
+    await app.fastForward(1000);
+    await expect(app.screen.getByRole('alert')).toHaveText('Low battery');
+    await checkLayouts(app, page, Object.values(VIEWPORTS), 3);
   });
 
   await test.step('in manual timing, with the longest status texts', async () => {
+    await app.evaluate(() => devHost.simulator.player.parkBike());
+    await app.fastForward(4000);
+    await app.runFor(500);
     await app.pressControl('START');
+    await expect(app.getText('Manual timing')).toBeVisible();
     await app.pressControl('Devices');
     await app.screen.getByRole('button', { name: 'Connect RaceBox' }).click();
     await app.pressControl('Back');
@@ -94,7 +103,7 @@ test('the lap time dominates the Console, and nothing is clipped, in every size 
   });
 });
 
-test('at speed, a hold or a swipe presses nothing, and a tick renders only visible instruments', async ({
+test('at speed, a hold or a swipe presses nothing, a tick renders only visible instruments, and other screens close', async ({
   app,
   page,
 }) => {
@@ -118,6 +127,10 @@ test('at speed, a hold or a swipe presses nothing, and a tick renders only visib
   await app.pressControl('Sessions');
   await app.settleLayout();
   expect(await listRenderedNames(app, 1200)).toEqual([]);
+  await app.fastForward(8000);
+  await expect(app.getControl('Back')).toBeVisible();
+  await app.fastForward(1000);
+  await expect(app.getControl('STOP')).toBeVisible();
 });
 
 test('a screen that crashes leaves the recording running, and an idle app releases its sensors', async ({ app }) => {

@@ -4,11 +4,13 @@ test.describe(() => {
   test.use({ viewport: DESKTOP_VIEWPORT });
 
   test('acceptance 8 and 9: 41 0C 1A F8 shows 1726, and a recording outlasts the adapter', async ({ app }) => {
-    await expect(app.getReadout('RPM')).toContainText('–');
+    await expect(app.getText('No OBD adapter')).toBeVisible();
+    await expect(app.getReadout('RPM')).toHaveCount(0);
     await app.pressControl('Devices');
     const firstDevice = app.screen.getByRole('button', { name: /^Connect / }).first();
     await expect(firstDevice).toContainText('−48 dBm');
-    await firstDevice.click();
+    // The next row moves under the second tap.
+    await firstDevice.dblclick();
     await app.fastForward(3000);
     await expect(app.getReadout('RPM')).toContainText(/1726\s*rpm\s*\d+ Hz/);
     await app.pressControl('Back');
@@ -17,6 +19,11 @@ test.describe(() => {
 
     await app.pressControl('REC');
     await app.fastForward(2000);
+    await app.pressControl('Devices');
+    await app.pressControl('Connect OBDII fast CAN');
+    await expect(app.getText('Replace OBDII fixed reply?')).toBeVisible();
+    await app.pressControl('Cancel');
+    await app.pressControl('Back');
     await app.panel.getByRole('checkbox', { name: 'Adapter power' }).uncheck();
     await app.fastForward(3000);
     await expect(app.getText('OBD lost').first()).toBeVisible();

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { findCenter, openTouchscreen } from './support/touchscreen';
 
 const isInSessionMode = () => devHost.simulator.phone.store.getState().isInSessionMode;
 
@@ -39,4 +40,27 @@ test('acceptance 6: a double tap is one lap; LAP acts on touch-down, and REC on 
   await expect(app.getControl('STOP')).toHaveCount(0);
   await page.mouse.up();
   await expect(app.getControl('STOP')).toBeVisible();
+});
+
+test('LAP works under another finger, and no dialog covers it', async ({ app, page }) => {
+  const setFingers = await openTouchscreen(page);
+  await app.pressControl('REC');
+  await app.pressControl('START');
+  await app.fastForward(11_000);
+  const [palm, finger] = [await findCenter(app.getReadout('Lap time')), await findCenter(app.getControl('LAP'))];
+  for (const fingers of [[palm], [palm, finger], []]) await setFingers(fingers);
+  await expect(app.recentLaps).toHaveText([/0:11\.00/]);
+
+  await app.evaluate(() => devHost.simulator.storage.store.setState({ level: 'full' }));
+  await app.fastForward(11_000);
+  await expect(app.screen.getByRole('alert')).toContainText('Recording stopped');
+  await app.pressControl('REC');
+  await app.pressControl('LAP');
+  await expect(app.recentLaps).toHaveCount(2);
+
+  await app.pressControl('FINISH');
+  await expect(app.screen.getByRole('dialog')).toHaveCount(0);
+  await app.evaluate(() => devHost.simulator.player.parkBike());
+  await app.fastForward(4000);
+  await expect(app.screen.getByRole('dialog', { name: 'Recording stopped' })).toBeVisible();
 });

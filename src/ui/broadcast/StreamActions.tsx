@@ -9,6 +9,7 @@ import { isBroadcasting } from '../../core/broadcast/broadcastState';
 import { findShareableLink } from '../../core/broadcast/streamFields';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { useSecondTap } from '../components/useSecondTap';
 import { useServices } from '../servicesContext';
 import { listNotices } from './broadcastText';
 import { MuteButton } from './MuteButton';
@@ -37,8 +38,11 @@ export function StreamActions({ form, onStart }: { form: StreamForm; onStart: ()
   const hasError = useBroadcast(({ error }) => error !== null);
   const notices = useNotices(form);
   const hasWatchLink = useWatch({ control: form.control, compute: (fields) => findShareableLink(fields) !== null });
+  const secondTap = useSecondTap();
+  const requestStart = (): void => secondTap.confirmWhileRiding({ prompt: 'Go live now?', label: 'Confirm Start', onConfirm: onStart });
   return (
     <View style={styles.footer}>
+      {secondTap.control !== null && <View style={styles.secondTap}>{secondTap.control}</View>}
       {notices.map((notice) => (
         <AppText key={notice} variant="caption" color="warning" role="alert">
           {notice}
@@ -50,7 +54,7 @@ export function StreamActions({ form, onStart }: { form: StreamForm; onStart: ()
         {isActive ? (
           <Button variant="filled" label="Stop" onPress={broadcaster.stopBroadcast} style={styles.fill} />
         ) : (
-          <Button variant="filled" label={hasError ? 'Retry' : 'Start'} onPress={onStart} style={styles.fill} />
+          <Button variant="filled" label={hasError ? 'Retry' : 'Start'} onPress={requestStart} style={styles.fill} />
         )}
       </View>
     </View>
@@ -65,6 +69,7 @@ const styles = StyleSheet.create(({ colors, space }) => ({
     borderTopWidth: 1,
     borderColor: colors.rule,
   },
+  secondTap: { marginBottom: space.xl },
   buttons: { flexDirection: 'row', gap: space.sm },
   fill: { flex: 1 },
 }));

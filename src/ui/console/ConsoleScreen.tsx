@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 
 import { isWholeLap } from '../../core/telemetry/lap';
 import { BroadcastControls } from '../broadcast/BroadcastControls';
+import { useSecondTap } from '../components/useSecondTap';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useIsAtSpeed } from '../hooks/useRidingState';
 import { useWhileVisible } from '../hooks/useWhileVisible';
 import { RecordButton } from '../recording/RecordButton';
-import { useSecondTap } from '../recording/useSecondTap';
 import { useServices } from '../servicesContext';
 import { LapButtons } from '../timing/LapButtons';
 import { ConsoleLinks } from './ConsoleLinks';
@@ -18,14 +18,14 @@ import { ConsoleFrame, Instruments } from './Instruments';
 /** The controls stay mounted through a rotation, which keeps their dialogs open. */
 function Controls(): ReactNode {
   const isLandscape = useIsLandscape();
-  const { requestSecondTap, secondTapControl } = useSecondTap();
+  const secondTap = useSecondTap();
   return (
     <View style={styles.controls(isLandscape)}>
       <View style={styles.group(isLandscape)}>
-        <RecordButton requestSecondTap={requestSecondTap} />
+        <RecordButton secondTap={secondTap} />
         <BroadcastControls />
       </View>
-      <View style={styles.group(isLandscape)}>{secondTapControl ?? <ConsoleLinks />}</View>
+      <View style={styles.group(isLandscape)}>{secondTap.control ?? <ConsoleLinks />}</View>
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { useServices } from '../servicesContext';
 import { LapDisplay } from '../timing/LapDisplay';
 import { LargeTimes } from '../timing/LargeTimes';
 import { RecentLaps } from '../timing/RecentLaps';
+import { VideoStatus } from '../video/VideoStatus';
 import { GpsStatus } from './GpsStatus';
 import { SpeedReadout } from './SpeedReadout';
 import { WarningBanner } from './WarningBanner';
@@ -30,6 +31,7 @@ function Sensors(): ReactNode {
       <View style={[styles.statuses, isSideBySide && styles.statusColumn]}>
         <GpsStatus />
         <ObdStatus />
+        <VideoStatus />
       </View>
       {hasAdapter && (
         <View style={[styles.engine, isSideBySide && styles.cell(1)]}>

@@ -1,3 +1,4 @@
+import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -6,12 +7,13 @@ import { useStore } from 'zustand';
 import { formatDuration } from '../../core/telemetry/formatting';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
+import type { SecondTap } from '../components/useSecondTap';
 import { useSessionShare } from '../exchange/useSessionShare';
 import { useLiveSample } from '../hooks/useLiveStore';
 import { useServices } from '../servicesContext';
-import { useGuardedStop } from './useGuardedStop';
 import { useRecordingStart } from './useRecordingStart';
-import type { RequestSecondTap } from './useSecondTap';
+
+export const STOP_CONFIRMATION = { prompt: 'Stop recording?', label: 'Confirm STOP' };
 
 function RecordingTime({ originMs }: { originMs: number }): ReactNode {
   const text = useLiveSample(({ timeMs }) => formatDuration(Math.max(0, timeMs - originMs)));
@@ -23,10 +25,11 @@ function RecordingTime({ originMs }: { originMs: number }): ReactNode {
 }
 
 /** The REC / STOP toggle. */
-export function RecordButton({ requestSecondTap }: { requestSecondTap: RequestSecondTap }): ReactNode {
-  const { recorder, haptics } = useServices();
+export function RecordButton({ secondTap }: { secondTap: SecondTap }): ReactNode {
+  const { recorder, atSpeedStore, haptics } = useServices();
+  const navigation = useNavigation();
   const recording = useStore(recorder.store, (state) => state.recording);
-  const { requestRecording, startDialog } = useRecordingStart(requestSecondTap);
+  const { requestRecording, startDialog } = useRecordingStart(secondTap);
   const { shareSession, progressFraction, trimDialog } = useSessionShare(
     'Saved, but not shared. Try again in Sessions.',
   );
@@ -37,11 +40,14 @@ export function RecordButton({ requestSecondTap }: { requestSecondTap: RequestSe
     setSavedFraction(0);
     const session = await recorder.stopRecording(setSavedFraction);
     setSavedFraction(1);
+    const isIdle = navigation.isFocused() && recorder.store.getState().recording === null && !atSpeedStore.getState();
+    if (isIdle && session !== null && session.bestLapMs !== null && session.trackId !== null)
+      router.navigate(`/sessions/${session.id}`);
     if (session !== null) await shareSession(session, 'srt');
     setSavedFraction(null);
   }
 
-  const requestStop = useGuardedStop(stopAndShare, requestSecondTap);
+  const requestStop = (): void => secondTap.confirmWhileRiding({ ...STOP_CONFIRMATION, onConfirm: stopAndShare });
   const isRecording = recording !== null;
   const label = isRecording ? 'STOP' : 'REC';
   return (

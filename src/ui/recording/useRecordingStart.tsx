@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { MIN_FREE_BYTES_TO_START, RecordingError } from '../../core/recording/freeSpace';
 import { MessageDialog } from '../components/MessageDialog';
 import { showErrorToast } from '../components/toasts';
+import type { SecondTap } from '../components/useSecondTap';
 import { useServices } from '../servicesContext';
 import { LocationDialog, type MissingPermission } from './LocationDialog';
-import type { RequestSecondTap } from './useSecondTap';
 
 const REFUSALS: Record<RecordingError['code'], { title: string; text: string }> = {
   insufficientStorage: {
@@ -25,7 +25,7 @@ interface RecordingStart {
   startDialog: ReactNode;
 }
 
-export function useRecordingStart(requestSecondTap: RequestSecondTap): RecordingStart {
+export function useRecordingStart({ requestSecondTap }: SecondTap): RecordingStart {
   const { recorder, phoneGps, sampler, lapTimer, haptics, logger } = useServices();
   const [missingPermission, setMissingPermission] = useState<MissingPermission | null>(null);
   const [refusalCode, setRefusalCode] = useState<RecordingError['code'] | null>(null);

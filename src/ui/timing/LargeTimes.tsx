@@ -73,7 +73,7 @@ function LiveDeltaBar(): ReactNode {
   );
 }
 
-/** A sector's time replaces the last lap for a moment. The last sector ends with the lap, and is a note above it. */
+/** A sector's time replaces the last lap for a moment. The last sector ends with the lap, and is its title. */
 function LastLap({ laps }: { laps: readonly Lap[] }): ReactNode {
   const sector = useRecentSector();
   const sectorGap = describeDelta(sector?.gapMs ?? null);
@@ -85,17 +85,14 @@ function LastLap({ laps }: { laps: readonly Lap[] }): ReactNode {
   }
   const [lap, bestLap, gapMs] = [laps.at(-1), findBestLap(laps), computeLastLapGapMs(laps)];
   if (lap === undefined) return <TimeCell label="Last lap time" title="Last lap" text={ABSENT_TEXT} />;
-  const sectorNote = sector && {
-    ...sectorGap,
-    text: `S${sector.index} ${formatSectorTime(sector)}  ${sectorGap.text}`,
-  };
+  const title = sector === null ? 'Last lap' : `S${sector.index} ${formatSectorTime(sector)} (${sectorGap.text})`;
   return (
     <TimeCell
       label="Last lap time"
-      title={['Last lap', getLapNote(lap, bestLap)].filter(Boolean).join(' · ')}
+      title={[title, getLapNote(lap, bestLap)].filter(Boolean).join(' · ')}
       text={formatLapDuration(lap)}
       color={getLapColor(lap, bestLap)}
-      note={sectorNote ?? (gapMs === null ? undefined : describeDelta(gapMs))}
+      note={gapMs === null ? undefined : describeDelta(gapMs)}
       isInverted={sector !== null}
     />
   );

@@ -14,7 +14,7 @@ export const PROBLEM_LINES: Record<Exclude<ReadinessProblem, 'noPermission'>, { 
   noMotion: { icon: 'sensors-off', text: 'No motion data' },
   lowBattery: { icon: 'battery-alert', text: 'Low battery' },
   lowStorage: { icon: 'sd-card-alert', text: 'Low storage' },
-  noStorage: { icon: 'sd-card-alert', text: 'Storage almost full' },
+  noStorage: { icon: 'sd-card-alert', text: 'Very low storage' },
 };
 
 function AllowLocationButton(): ReactNode {

@@ -2,11 +2,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
+import { AppText } from './AppText';
+import { Button } from './Button';
 import { useServices } from '../servicesContext';
 
 const SECOND_TAP_TIMEOUT_MS = 3000;
+/** At a new track, no lap runs until the first loop is complete, so a recording this long also counts as a ride. */
+const MIN_RIDE_DURATION_MS = 90_000;
 
 interface SecondTapRequest {
   prompt: string;
@@ -14,11 +16,17 @@ interface SecondTapRequest {
   onConfirm: () => unknown;
 }
 
-export type RequestSecondTap = (request: SecondTapRequest) => void;
+export interface SecondTap {
+  requestSecondTap: (request: SecondTapRequest) => void;
+  /** Requests a second tap during a ride at speed, and otherwise confirms immediately. */
+  confirmWhileRiding: (request: SecondTapRequest) => void;
+  /** Null without a request. The caller renders it away from the first tap. */
+  control: ReactNode;
+}
 
-/** A confirmation that blocks nothing and expires. The caller renders the control away from the first tap. */
-export function useSecondTap(): { requestSecondTap: RequestSecondTap; secondTapControl: ReactNode } {
-  const { clock } = useServices();
+/** A confirmation that blocks nothing and expires. */
+export function useSecondTap(): SecondTap {
+  const { clock, recorder, lapTimer, atSpeedStore } = useServices();
   const [request, setRequest] = useState<SecondTapRequest | null>(null);
   useEffect(
     () => (request === null ? undefined : clock.setTimer(() => setRequest(null), SECOND_TAP_TIMEOUT_MS)),
@@ -30,7 +38,13 @@ export function useSecondTap(): { requestSecondTap: RequestSecondTap; secondTapC
   }
   return {
     requestSecondTap: setRequest,
-    secondTapControl: request && (
+    confirmWhileRiding(newRequest) {
+      const recordedMs = clock.getMonotonicMs() - (recorder.store.getState().recording?.originMs ?? Infinity);
+      const isInRide = lapTimer.store.getState().runningLap !== null || recordedMs >= MIN_RIDE_DURATION_MS;
+      if (isInRide && atSpeedStore.getState()) setRequest(newRequest);
+      else newRequest.onConfirm();
+    },
+    control: request && (
       <View style={styles.row}>
         <AppText role="alert" variant="strong" allowFontScaling={false} style={styles.prompt}>
           {request.prompt}
@@ -50,5 +64,5 @@ export function useSecondTap(): { requestSecondTap: RequestSecondTap; secondTapC
 const styles = StyleSheet.create(({ space }) => ({
   row: { width: '100%', flexDirection: 'row', gap: space.sm },
   prompt: { flex: 1, alignSelf: 'center', textAlign: 'right' },
-  button: { minWidth: '44%' },
+  button: { minWidth: '40%' },
 }));
