@@ -31,7 +31,7 @@ export const RACEBOX_RECEIVER: ReceiverModel = {
   encodeFix: encodeRaceBoxFrame,
 };
 
-/** Its name does not say what it is, so Devices has to ask. */
+/** Its name matches no device kind, so Devices prompts for the kind. */
 export const NMEA_RECEIVER: ReceiverModel = {
   id: 'nmea-receiver',
   name: 'BLE UART',

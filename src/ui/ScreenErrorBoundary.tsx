@@ -14,7 +14,8 @@ export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): React
   const { logger, recorder } = useServices();
   const isRecording = useIsRecording();
   const secondTap = useSecondTap();
-  const requestStop = (): void => secondTap.confirmWhileRiding({ ...STOP_CONFIRMATION, onConfirm: recorder.stopRecording });
+  const requestStop = (): void =>
+    secondTap.confirmWhileRiding({ ...STOP_CONFIRMATION, onConfirm: recorder.stopRecording });
   useEffect(() => logger.error('A screen failed to render', error), [logger, error]);
   return (
     <Screen title="Something went wrong">

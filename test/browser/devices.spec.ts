@@ -3,7 +3,9 @@ import { DESKTOP_VIEWPORT, expect, test } from './support/fixtures';
 test.describe(() => {
   test.use({ viewport: DESKTOP_VIEWPORT });
 
-  test('acceptance 8 and 9: 41 0C 1A F8 shows 1726, and a recording outlasts the adapter', async ({ app }) => {
+  test('acceptance 8 and 9: 41 0C 1A F8 shows 1726, and a recording continues after the adapter disconnects', async ({
+    app,
+  }) => {
     await expect(app.getText('No OBD adapter')).toBeVisible();
     await expect(app.getReadout('RPM')).toHaveCount(0);
     await app.pressControl('Devices');

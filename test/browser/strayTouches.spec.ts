@@ -12,11 +12,13 @@ const countSessions = () => devHost.services.sessions.listSessions(10).length;
 
 /** Runs in the page. The rectangles of the controls that a finger can reach. */
 function listControlBounds() {
-  return [...document.querySelectorAll('[role=button], [role=link], [role=radio], [role=switch]')].flatMap((control) => {
-    const { x, y, width, height } = control.getBoundingClientRect();
-    const isReachable = control.contains(document.elementFromPoint(x + width / 2, y + height / 2));
-    return isReachable ? [{ name: control.ariaLabel ?? control.textContent, x, y, width, height }] : [];
-  });
+  return [...document.querySelectorAll('[role=button], [role=link], [role=radio], [role=switch]')].flatMap(
+    (control) => {
+      const { x, y, width, height } = control.getBoundingClientRect();
+      const isReachable = control.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      return isReachable ? [{ name: control.ariaLabel ?? control.textContent, x, y, width, height }] : [];
+    },
+  );
 }
 
 /** Half of the gestures land on a control that could lose something. */
@@ -51,7 +53,10 @@ async function performRandomGesture(app, setFingers, { drawUniform }) {
 }
 
 for (let seed = FIRST_SEED; seed <= LAST_SEED; seed++) {
-  test(`the random touches of seed ${seed} lose no GPS lap, end no recording and start no stream`, async ({ app, page }) => {
+  test(`the random touches of seed ${seed} lose no GPS lap, end no recording and start no stream`, async ({
+    app,
+    page,
+  }) => {
     await page.setViewportSize(seed % 2 === 1 ? VIEWPORTS.smallPortrait : VIEWPORTS.landscape);
     await app.pressControl('Go Live');
     await app.screen.getByLabel('Ingest URL', { exact: true }).fill('rtmps://ingest.example/live');
@@ -117,7 +122,10 @@ test('a double tap on REC, Back or STOP acts once', async ({ app, page }) => {
 test.describe('from an unknown route, which opens the Console', () => {
   test.use({ startPath: '/no/such/screen' });
 
-  test('both locks stay at speed and after a full disk, and open only to a hold, which may drift', async ({ app, page }) => {
+  test('both locks stay at speed and after a full disk, and open only to a hold, which may drift', async ({
+    app,
+    page,
+  }) => {
     async function holdUnlockButton(durationMs) {
       const { x, y } = await findCenter(app.getControl('Hold to unlock'));
       await page.mouse.move(x, y);

@@ -17,7 +17,7 @@ const GNSS_NAME_PATTERN = /racebox|gps|gnss|nmea/i;
 
 export interface NearbyDevice extends DeviceIdentity {
   rssiDbm: number;
-  /** Null when the name does not tell. A service does not either: printers use the adapters' UUIDs. */
+  /** Null when the name matches no pattern. A service does not identify the kind: printers use the adapters' UUIDs. */
   kind: DeviceKind | null;
   hasSerialService: boolean;
   lastSeenMs: number;

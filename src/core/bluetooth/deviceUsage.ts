@@ -5,7 +5,7 @@ import type { AppLifecycle } from '../runtime/devicePorts';
 import { subscribeWhile, type ReferenceCounter, type ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
 
-/** Outlasts a pairing dialog or a share sheet, which put an Android app in the background. */
+/** Exceeds the duration of a pairing dialog or a share sheet, which put an Android app in the background. */
 const IDLE_DELAY_MS = 30_000;
 
 /** How much the app currently needs its Bluetooth devices. */

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../runtime/subscription';
 
 export type BluetoothState = 'unknown' | 'on' | 'off' | 'denied' | 'unsupported';
 
-/** `unresponsive`: the connection opened, but the device does not speak the expected protocol on it. */
+/** `unresponsive`: the connection opened, but the device does not implement the expected protocol on it. */
 export class BleError extends CodedError<'disconnected' | 'pairingRequired' | 'unresponsive'> {}
 
 export interface DeviceIdentity {

@@ -6,7 +6,7 @@ import { createPollSchedule } from './pollSchedule';
 import { hasError, type Reply } from './replyParser';
 import { getCompleteValues, type ObdRequest, type RequestForms } from './requestForms';
 
-/** Outlasts the silence of an ECU while the engine cranks. */
+/** Exceeds the time for which an ECU does not respond while the engine cranks. */
 const DATA_TIMEOUT_MS = 2000;
 
 interface ChannelPollerOptions {
@@ -58,8 +58,8 @@ export function pollChannels(options: ChannelPollerOptions): void {
       engineChannels.publishValues(request.channels, values);
     } else {
       const isAdapterReset = hasError(reply, 'adapterReset');
-      const isEveryChannelSilent = ++failureCount >= OBD_CHANNELS.length || isBusFailure(reply);
-      if (isAdapterReset || (isEveryChannelSilent && nowMs - lastValueMs > DATA_TIMEOUT_MS)) {
+      const isEveryChannelUnanswered = ++failureCount >= OBD_CHANNELS.length || isBusFailure(reply);
+      if (isAdapterReset || (isEveryChannelUnanswered && nowMs - lastValueMs > DATA_TIMEOUT_MS)) {
         return options.onEnd(isAdapterReset || lastValueMs >= startMs ? 'interrupted' : 'unanswered');
       }
       engineChannels.markUnsupported(request.channels);

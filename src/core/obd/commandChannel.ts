@@ -15,7 +15,7 @@ const RESPONSE_PENDING_TIMEOUT_MS = 5000;
 /** After a timeout the prompt is awaited this much longer, because a write before it aborts the request. */
 const LATE_PROMPT_TIMEOUT_MS = 1000;
 
-/** The ELM327 dialogue: one command at a time, each answered by text that ends in a prompt. */
+/** The ELM327 request-response protocol: one command at a time, each answered by text that ends in a prompt. */
 export interface CommandChannel {
   /** Throws while another command is outstanding. */
   sendCommand: (command: string, onReply: (reply: Reply) => void) => void;

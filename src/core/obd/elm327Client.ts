@@ -33,14 +33,14 @@ interface Elm327ClientDependencies {
 
 /**
  * Initializes the adapter, finds the vehicle's channels and polls them. Every failure has the same recovery, a new
- * initialization from ATZ, because after a brownout or a bus error nothing less makes every adapter search again.
+ * initialization from ATZ, because after a brownout or a bus error only ATZ makes every adapter repeat the protocol search.
  */
 export function startElm327Client(serialPort: SerialPort, dependencies: Elm327ClientDependencies): ProtocolSession {
   const { clock, usageStore, engineChannels, logger } = dependencies;
   const channel = createCommandChannel({ clock, writeBytes: serialPort.writeBytes, onIdleReset: restartClient });
   const requestForms = createRequestForms();
   let failedInitializationCount = 0;
-  let silentSinceMs: number | null = null;
+  let unresponsiveSinceMs: number | null = null;
   let cancelWait: Unsubscribe | undefined;
   let isStopped = false;
 
@@ -78,7 +78,7 @@ export function startElm327Client(serialPort: SerialPort, dependencies: Elm327Cl
       logger.warn('OBD values stopped; initializing the adapter again');
       engineChannels.setEcuStatus('searching');
     }
-    silentSinceMs = null;
+    unresponsiveSinceMs = null;
     waitForUsage(RESTART_DELAY_MS, initializeAdapter);
   }
 
@@ -122,12 +122,12 @@ export function startElm327Client(serialPort: SerialPort, dependencies: Elm327Cl
     });
   }
 
-  /** Outside a session, the delay grows with the silence, so that a parked vehicle's adapter can sleep. */
+  /** Outside a session, the delay grows with the time since the ECU's last response, so that a parked vehicle's adapter can sleep. */
   function computeRetryDelayMs(): number {
-    silentSinceMs ??= clock.getMonotonicMs();
+    unresponsiveSinceMs ??= clock.getMonotonicMs();
     if (usageStore.getState().isInSession) return SESSION_RETRY_DELAY_MS;
-    const silenceMs = clock.getMonotonicMs() - silentSinceMs;
-    return clampValue(silenceMs / 2, MIN_PARKED_RETRY_DELAY_MS, MAX_PARKED_RETRY_DELAY_MS);
+    const unresponsiveMs = clock.getMonotonicMs() - unresponsiveSinceMs;
+    return clampValue(unresponsiveMs / 2, MIN_PARKED_RETRY_DELAY_MS, MAX_PARKED_RETRY_DELAY_MS);
   }
 
   initializeAdapter();

@@ -12,11 +12,11 @@ export type EcuStatus = 'searching' | 'live' | 'ignitionOff' | 'noChannels';
 
 export interface EngineState {
   ecuStatus: EcuStatus;
-  /** Those that the vehicle denied or left unanswered, and that have never answered on this connection. */
+  /** Those that the ECU reported as unsupported or left unanswered, and that have never answered on this connection. */
   unsupportedChannels: readonly ObdChannel[];
 }
 
-/** What the current adapter connection has learned. Values go to the sampler, so they never change `store`. */
+/** The ECU status and channel support of the current connection. Values go to the sampler, so they never change `store`. */
 export interface EngineChannels {
   store: ReadonlyStore<EngineState>;
   getRateHz: (channel: ObdChannel) => number | null;
@@ -25,7 +25,7 @@ export interface EngineChannels {
   /** Ignores a channel that has answered. */
   markUnsupported: (channels: readonly ObdChannel[]) => void;
   setEcuStatus: (ecuStatus: EcuStatus) => void;
-  /** Forgets the connection, and makes its values absent immediately. */
+  /** Resets the connection's state, and makes its values absent immediately. */
   clearChannels: () => void;
 }
 

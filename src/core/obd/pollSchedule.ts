@@ -19,7 +19,7 @@ interface ChannelState {
 }
 
 interface PollScheduleOptions {
-  /** The others are only probed now and then, because an ECU can miss the support request. */
+  /** The others are only probed periodically, because an ECU can miss the support request. */
   expectedChannels: readonly ObdChannel[];
   hasAnswered: (channel: ObdChannel) => boolean;
   startMs: number;

@@ -55,7 +55,7 @@ export function createLapTimer({ clock, sampler, settings }: LapTimerDependencie
   let strayTimeoutAtMs = Infinity;
   let closedUntilMs = -Infinity;
   let isRecording = false;
-  /** True once the running pressed lap has outlasted a recording or a rest of REST_TIMEOUT_MS. */
+  /** True once the running pressed lap includes the end of a recording or a rest of REST_TIMEOUT_MS. */
   let isPressedLapStale = false;
   /** The latest press or movement. */
   let lastActivityMs = 0;

@@ -39,7 +39,8 @@ export function StreamActions({ form, onStart }: { form: StreamForm; onStart: ()
   const notices = useNotices(form);
   const hasWatchLink = useWatch({ control: form.control, compute: (fields) => findShareableLink(fields) !== null });
   const secondTap = useSecondTap();
-  const requestStart = (): void => secondTap.confirmWhileRiding({ prompt: 'Go live now?', label: 'Confirm Start', onConfirm: onStart });
+  const requestStart = (): void =>
+    secondTap.confirmWhileRiding({ prompt: 'Go live now?', label: 'Confirm Start', onConfirm: onStart });
   return (
     <View style={styles.footer}>
       {secondTap.control !== null && <View style={styles.secondTap}>{secondTap.control}</View>}

@@ -15,7 +15,7 @@ export function AdapterSection(): ReactNode {
   const titleSuffix = useStore(vehicles.store, (settings) =>
     settings.vehicles.length > 1 ? ` · ${selectActiveVehicle(settings).name}` : '',
   );
-  // A silent ECU says nothing about what it supports.
+  // Channel support is unknown while the ECU does not respond.
   const isSupportKnown = ecuStatus === 'live' || ecuStatus === 'noChannels';
   return (
     <DeviceSection

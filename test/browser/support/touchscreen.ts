@@ -11,6 +11,9 @@ export async function openTouchscreen(page) {
   return async (points) => {
     const type = ['touchEnd', 'touchMove', 'touchStart'][Math.sign(points.length - fingerCount) + 1];
     fingerCount = points.length;
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
+    await session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({ ...point, id })),
+    });
   };
 }

@@ -19,14 +19,14 @@ const listStatuses = ({ obdAdapter, externalReceiver }) =>
 const listSavedIds = ({ simulator }) =>
   simulator.platform.database.executeSql('SELECT id FROM devices ORDER BY id').map(({ id }) => id);
 
-test('without a saved device, a launch and a recording never touch Bluetooth', async () => {
-  const touchBluetooth = vi.fn();
+test('without a saved device, a launch and a recording never call the Bluetooth port', async () => {
+  const callBluetooth = vi.fn();
   const app = await createDeviceTestApp({}, (platform) => ({
     ...platform,
-    bleCentral: new Proxy({}, { get: () => touchBluetooth }),
+    bleCentral: new Proxy({}, { get: () => callBluetooth }),
   }));
   await app.recordSession(1000);
-  expect(touchBluetooth).not.toHaveBeenCalled();
+  expect(callBluetooth).not.toHaveBeenCalled();
 });
 
 test('saved devices reconnect at launch, and forgotten ones do not', async () => {
@@ -134,7 +134,7 @@ test('each vehicle keeps its own adapter', async () => {
   expect(listSavedIds(app)).toEqual(['fast-adapter', 'fixed-adapter', 'racebox-receiver']);
 });
 
-test('a device that is not an adapter is given up, and does not replace the saved one', async () => {
+test('a device that is not an adapter is not retried, and does not replace the saved one', async () => {
   const app = await createConnectedApp();
   const commands = app.connectScriptedAdapter(() => []);
   app.clock.advanceBy(30_000);

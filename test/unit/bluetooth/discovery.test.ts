@@ -15,7 +15,7 @@ const buildCharacteristic = (service, characteristic, ...propertyNames) =>
     properties: Object.fromEntries(propertyNames.map((name) => [name, name])),
   });
 
-test('likely adapters are listed first, and a silent device leaves the list', async () => {
+test('likely adapters are listed first, and a device without advertisements expires', async () => {
   const { services, devices, clock } = await createDeviceTestApp();
   const [adapter] = devices.peripherals;
   const unrelatedDevice = { ...adapter, rssiDbm: -30, powerStore: devices.receiverPower };
@@ -54,7 +54,7 @@ test.each([
   expect(profiles.at(-1).serviceUuid).toBe('abf0');
 });
 
-test('a service that only notifies suits a receiver but not an adapter', () => {
+test('a service that only notifies is valid for a receiver but not for an adapter', () => {
   const characteristics = [
     buildCharacteristic('180f', '2a19', 'Notify'),
     buildCharacteristic('1101', '1103', 'Notify'),

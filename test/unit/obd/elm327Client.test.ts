@@ -42,7 +42,7 @@ describe('initialization', () => {
     },
   );
 
-  test('an adapter that sleeps through the first ATZ connects', async () => {
+  test('an adapter that ignores the first ATZ connects', async () => {
     let commandCount = 0;
     const app = await runScriptedAdapter(() => (commandCount++ === 0 ? [] : undefined));
     expect(app.getObdStatus()).toBe('live');
@@ -129,7 +129,7 @@ describe('faster request forms', () => {
     expect(app.services.obdAdapter.getRateHz('rpm')).toBe(20);
   });
 
-  test('a timeout that is too short for the ECU is set back', async () => {
+  test('a timeout that is too short for the ECU is reverted', async () => {
     let isShort = false;
     const app = await runScriptedAdapter((command) => {
       if (!command.startsWith('ATAT')) return isShort ? 'NO DATA' : undefined;
@@ -185,12 +185,12 @@ describe('recovery', () => {
   });
 
   test.each(['NO DATA', 'CAN ERROR'])('%s until ATZ makes the values absent, and they return', async (failure) => {
-    let isStuck = false;
+    let isFailing = false;
     const app = await runScriptedAdapter((command) => {
-      isStuck &&= command !== 'ATZ';
-      return isStuck ? failure : undefined;
+      isFailing &&= command !== 'ATZ';
+      return isFailing ? failure : undefined;
     });
-    isStuck = true;
+    isFailing = true;
     app.clock.advanceBy(1200);
     expect(app.getValues().rpm).toBeNull();
     app.clock.advanceBy(2000);
