@@ -6,8 +6,8 @@ import { createRandom } from '../ride/random';
 import { readMotionSample } from '../ride/readMotionSample';
 import { rotateFrame, rotateSample } from './rotation';
 
-const ACCEL_COLUMNS = ['accel_x_mps2', 'accel_y_mps2', 'accel_z_mps2'] as const;
-const GYRO_COLUMNS = ['gyro_x_rad_s', 'gyro_y_rad_s', 'gyro_z_rad_s'] as const;
+export const ACCEL_COLUMNS = ['accel_x_mps2', 'accel_y_mps2', 'accel_z_mps2'] as const;
+export const GYRO_COLUMNS = ['gyro_x_rad_s', 'gyro_y_rad_s', 'gyro_z_rad_s'] as const;
 
 /** Returns a copy of the ride with each motion sample replaced. */
 export function mapMotion(ride: Ride, mapSample: (sample: MotionSample) => MotionSample): Ride {

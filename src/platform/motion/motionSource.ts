@@ -11,8 +11,8 @@ import type { PhoneOs } from '../phoneOs';
 import { convertAndroidBatch, convertIosReadings, type SensorReading } from './motionConversion';
 import { createScreenRotationReader } from './screenRotation';
 
-/** A sensor that is slower than 400 Hz runs at its own maximum. */
-const ANDROID_EVENT_INTERVAL_MS = 2.5;
+/** A slower sensor runs at its own maximum. At 400 Hz, an engine's second order would alias to 0 Hz at 12,000 rpm. */
+const ANDROID_EVENT_INTERVAL_MS = 1.25;
 /** Core Motion's maximum rate, of which expo-sensors delivers every event. */
 const IOS_EVENT_INTERVAL_MS = 10;
 
