@@ -80,14 +80,6 @@ export function getVideoFreeBytes(fileStore: FileStore): number {
   return Math.max(0, (fileStore.getFreeBytes() ?? Infinity) - RESERVED_BYTES);
 }
 
-/** The part that holds the most of `range`, or undefined when none holds any. */
-export function findPart(parts: readonly VideoPart[], { startMs, endMs }: TimeRange): VideoPart | undefined {
-  const getOverlapMs = (part: VideoPart): number => Math.min(endMs, part.endMs) - Math.max(startMs, part.startMs);
-  return parts
-    .filter((part) => getOverlapMs(part) >= 0)
-    .sort((first, second) => getOverlapMs(second) - getOverlapMs(first))[0];
-}
-
 const getVideoDirectory = (sessionId: string): string => `${getSessionDirectory(sessionId)}/video`;
 const getClipDirectory = (sessionId: string): string => `${getSessionCacheDirectory(sessionId)}/video`;
 const getDocumentPath = (filePath: string): string => filePath.replace(/mp4$/, 'json');
