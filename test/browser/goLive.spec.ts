@@ -98,3 +98,54 @@ test('a refused key, a weak connection and an unplugged USB camera are each expl
   await expect(app.panel.getByText('video back')).toBeVisible();
   await expect(getStreamState(app)).toHaveText('Live');
 });
+
+async function fillDestination(app) {
+  await app.pressControl('Go Live');
+  await getField(app, 'Ingest URL').fill(`${INGEST_URL}/${STREAM_KEY}`);
+}
+
+test('Retry after a failed Preview only previews, and a double tap on Start, Retry or Stop acts once', async ({ app }) => {
+  async function doubleTap(controlName) {
+    await app.runFor(500);
+    await app.getControl(controlName).dblclick({ delay: 30 });
+    await app.runFor(600);
+  }
+  await fillDestination(app);
+  await app.panel.getByLabel('Another app has the camera').check();
+  await app.pressControl('Preview');
+  await expect(app.getText('The camera did not start')).toBeVisible();
+  await app.panel.getByLabel('Another app has the camera').uncheck();
+  await doubleTap('Retry');
+  await expect(app.getControl('Close preview')).toBeVisible();
+  await expect(getStreamState(app)).toHaveText('Not live');
+
+  await app.panel.getByLabel('Refused key').check();
+  await doubleTap('Start');
+  await expect(app.getText('Stream key rejected')).toBeVisible();
+  await app.panel.getByLabel('Refused key').uncheck();
+  await doubleTap('Retry');
+  await expect(getStreamState(app)).toHaveText('Live');
+  await doubleTap('Stop');
+  await expect(getStreamState(app)).toHaveText('Stream ended');
+});
+
+test('a URL with an instance keeps the key, a bad link does not block Start, and only a sending stream reads Live', async ({ app }) => {
+  await fillDestination(app);
+  await getField(app, 'Ingest URL').fill('rtmp://ingest.example/app/instance');
+  await app.pressControl('Keep my key');
+  await expect(getField(app, 'Ingest URL')).toHaveValue('rtmp://ingest.example/app/instance');
+  await expect(getField(app, 'Stream key')).toHaveValue(STREAM_KEY);
+  await getField(app, 'Watch link').fill('my channel');
+  await pressAndConnect(app, 'Start');
+  await expect(getStreamState(app)).toHaveText('Live');
+  await expect(app.getText('The new watch link is not valid')).toBeInViewport();
+
+  await app.panel.getByLabel('Another app has the camera').check();
+  await expect(getStreamState(app)).toHaveText('Paused');
+  await app.pressControl('Back');
+  await expect(app.getControl('Go Live')).toHaveText('Paused');
+  await app.pressControl('Settings');
+  await expect(app.getText(/^Paused$/)).toBeVisible();
+  await app.panel.getByLabel('Network loss').check();
+  await expect(app.getText(/^Reconnecting$/)).toBeVisible();
+});

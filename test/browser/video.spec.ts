@@ -1,0 +1,94 @@
+import { readFile } from 'node:fs/promises';
+
+import { paintDisplayList } from '../../companion/canvas/canvasPainter';
+import { createNodeCanvas } from '../../companion/canvas/nodeCanvas';
+import { ENCODER_PRESETS } from '../../src/core/capture/captureSettings';
+import { createGauges } from '../../src/core/graphics/gauges/gaugeLayout';
+import { expect, test, VIEWPORTS } from './support/fixtures';
+
+test.use({ viewport: VIEWPORTS.portrait });
+
+const [LAP_TIMER] = createGauges(ENCODER_PRESETS['480p'], ['lapTimer'], {});
+
+/** Runs in the page. The lap timer's pixels in the frame of `url` at each of `timesS`, which are clamped to its end. */
+async function decodeLapTimer({ url, timesS, bounds: { x, y, width, height } }) {
+  const video = Object.assign(document.createElement('video'), { src: url });
+  await new Promise((resolve) => (video.onloadeddata = resolve));
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  const frames = [];
+  for (const timeS of timesS) {
+    video.currentTime = timeS;
+    await new Promise((resolve) => (video.onseeked = resolve));
+    context.drawImage(video, -x, -y);
+    frames.push(context.getImageData(0, 0, width, height).data);
+  }
+  return { frames, durationS: video.duration };
+}
+
+/** The candidate whose rendering is nearest to `pixels`. */
+function recognizeValue(pixels, candidates, getValues) {
+  const errors = candidates.map((candidate) => {
+    const canvas = createNodeCanvas(LAP_TIMER.bounds);
+    const values = { lastLapMs: null, bestLapMs: null, finishedLap: null, ...getValues(candidate) };
+    paintDisplayList(canvas.getContext('2d'), [...LAP_TIMER.staticLayer, ...LAP_TIMER.buildDynamicLayer(values)]);
+    return canvas.data().reduce((sum, value, index) => sum + (value - pixels[index]) ** 2, 0);
+  });
+  return candidates[errors.indexOf(Math.min(...errors))];
+}
+
+const listAround = (center, step) => Array.from({ length: 21 }, (_, index) => center + (index - 10) * step);
+
+test('three laps with video: after a reload the best lap plays and downloads, and its frames show its times', async ({ app, page }) => {
+  /** Unlike `fastForward`, it waits for the encoder. */
+  const rideFor = (durationMs) => app.evaluate((timeMs) => devHost.simulator.clock.runFor(timeMs), durationMs);
+  await app.pressControl('Settings');
+  await app.screen.getByRole('switch', { name: 'Record video' }).click();
+  await app.screen.getByRole('radio', { name: '480p' }).click();
+  await app.pressControl('Back');
+  await expect(app.getText(/^Video at REC · \d+\+? min free$/)).toBeVisible();
+  await app.pressControl('REC');
+  await rideFor(1030);
+  await expect(app.getText(/^Camera on/)).toBeVisible();
+  for (const [buttonName, durationMs] of [['START', 11_240], ['LAP', 10_370], ['LAP', 10_900], ['FINISH', 500]]) {
+    await app.pressControl(buttonName);
+    await rideFor(durationMs);
+  }
+  await app.shareFile('STOP');
+  await app.reloadPage();
+
+  await app.settleLayout();
+  const { lap, part } = await app.evaluate(async () => {
+    const { sessions, videoLibrary } = devHost.services;
+    const [{ id }] = sessions.listSessions(1);
+    return { lap: sessions.listLaps(id)[1], part: (await videoLibrary.loadParts(id))[0] };
+  });
+  const lapStartS = (lap.startMs - part.startMs) / 1000;
+  const video = page.locator('video');
+  await expect(app.getControl('Play lap 2')).toHaveText('Lap 2 · Best0:10.37');
+  expect(await video.evaluate(({ currentTime }) => currentTime)).toBeCloseTo(lapStartS - 3, 2);
+  await app.pressControl('Play lap 2');
+  await expect.poll(() => video.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(lapStartS - 2.8);
+
+  const elapsedTimesMs = [310, 2790, 5055, 9930];
+  const timesS = elapsedTimesMs.map((elapsedMs) => lapStartS + elapsedMs / 1000);
+  const { frames } = await app.evaluate(decodeLapTimer, { url: await video.getAttribute('src'), timesS, bounds: LAP_TIMER.bounds });
+  for (const [index, elapsedMs] of elapsedTimesMs.entries()) {
+    const candidatesMs = listAround(Math.round(elapsedMs / 100) * 100, 100);
+    const displayedMs = recognizeValue(frames[index], candidatesMs, (lapElapsedMs) => ({ lapIndex: 2, lapElapsedMs }));
+    expect(Math.abs(displayedMs - elapsedMs)).toBeLessThanOrEqual(100);
+  }
+
+  const [download] = await Promise.all([page.waitForEvent('download'), app.pressControl('Share this lap')]);
+  expect(download.suggestedFilename()).toMatch(/ - Lap 2\.mp4$/);
+  const url = `data:video/mp4;base64,${await readFile(await download.path(), 'base64')}`;
+  const clip = await app.evaluate(decodeLapTimer, { url, timesS: [99], bounds: LAP_TIMER.bounds });
+  // The lead-in, the lap, the hold, and up to one keyframe interval.
+  expect(Math.abs(clip.durationS - (3 + 10.37 + 4 + 0.55))).toBeLessThanOrEqual(0.6);
+  const getValues = (durationMs) => ({ lapIndex: 3, lapElapsedMs: 4000, finishedLap: { index: 2, durationMs, isBest: true } });
+  expect(recognizeValue(clip.frames[0], listAround(10_370, 10), getValues)).toBe(10_370);
+
+  await app.pressControl('Delete video');
+  await app.pressControl('Delete all video');
+  await expect(video).toHaveCount(0);
+  await expect(app.screen.getByRole('row')).toHaveCount(3);
+});
