@@ -186,3 +186,29 @@ test('a file truncated at any byte keeps its whole fragments, also when indexing
     }),
   );
 });
+
+test("on a known track, the burned-in GPS lap time is within 100 ms of the session's", async () => {
+  const firstApp = await createStreamingApp();
+  await firstApp.recordSession(200_000);
+  const { fileStore, database } = firstApp.simulator.platform;
+  const app = await createStreamingApp(undefined, { fileStore, database });
+  const { recorder, sessions, videoSettings } = app.services;
+  videoSettings.updateValues({ isVideoRecorded: true });
+  app.simulator.player.startRide();
+  recorder.startRecording();
+  await app.clock.runFor(50);
+  const frames = [];
+  while (frames.length < 250) {
+    await app.clock.runFor(1000);
+    frames.push({ timeMs: app.clock.getMonotonicMs(), text: app.readGaugeTexts('lapTimer').at(-3) });
+  }
+  const laps = sessions.listLaps((await recorder.stopRecording()).id).filter(({ kind }) => kind === 'timed');
+  // A crossing is known only when the fix after it has arrived.
+  const errorsMs = laps.flatMap(({ startMs, durationMs }) =>
+    frames
+      .filter(({ timeMs }) => timeMs > startMs + 2000 && timeMs < startMs + durationMs)
+      .map(({ timeMs, text }) => Math.abs(text[0] * 60_000 + text.slice(2) * 1000 - (timeMs - startMs))),
+  );
+  expect(errorsMs.length).toBeGreaterThan(100);
+  expect(Math.max(...errorsMs)).toBeLessThanOrEqual(100);
+});

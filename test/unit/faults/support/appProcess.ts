@@ -1,4 +1,5 @@
 import { createServices } from '../../../../src/services/createServices';
+import { createProcessPublisher } from './videoFiles';
 
 const STALLED_TIMER_POLL_MS = 100;
 
@@ -87,6 +88,13 @@ function createProcessStorage({ simulator, database, faults, random }, appProces
     return trackHandle({ writeBytes: guardOperation(writeBytes, writePrefix) });
   }
 
+  function openRandomAccess(filePath) {
+    const file = fileStore.openRandomAccess(filePath);
+    // An overwrite within the first sector is atomic.
+    const writePrefix = (offset, bytes) => offset === 0 || file.writeBytesAt(offset, bytes.subarray(0, bytes.length >> 1));
+    return trackHandle({ ...file, writeBytesAt: guardOperation(file.writeBytesAt, writePrefix) });
+  }
+
   let isRollingBack = false;
   function executeSql(sql, parameters) {
     const isDiskFull = simulator.storage.store.getState().level === 'full' && /^\s*(INSERT|UPDATE)/.test(sql);
@@ -105,6 +113,7 @@ function createProcessStorage({ simulator, database, faults, random }, appProces
       ...fileStore,
       openWriter: guardOperation(openWriter),
       openReader: (filePath) => trackHandle(fileStore.openReader(filePath)),
+      openRandomAccess,
       syncFile: guardOperation(fileStore.syncFile),
       syncFileAsync: guardOperation(fileStore.syncFileAsync),
       renameFile: guardOperation(fileStore.renameFile),
@@ -134,9 +143,11 @@ export function launchProcess(scenario) {
     appProcess.subscriptions.add(unsubscribe);
     return () => appProcess.subscriptions.delete(unsubscribe) && unsubscribe();
   };
+  const storage = createProcessStorage(scenario, appProcess);
   appProcess.services = createServices({
     ...platform,
-    ...createProcessStorage(scenario, appProcess),
+    ...storage,
+    streamPublisher: createProcessPublisher(scenario, appProcess, storage.fileStore),
     createId: () => scenario.random.drawUniform().toString(16).slice(2, 12),
     clock: createProcessClock(scenario, appProcess),
     lifecycle: { ...platform.lifecycle, subscribe: trackSubscription(platform.lifecycle.subscribe) },

@@ -12,6 +12,7 @@ import { createVolatileFileStore } from '../../../support/powerLoss';
 import { createFaults, launchProcess } from './appProcess';
 import { assertNothingIsOpen, assertSensorsAreReleased, assertStorageIsConsistent } from './invariants';
 import { FAULTS, pickItem, RIDER_ACTIONS } from './scenarioEvents';
+import { assertVideosAreKept } from './videoFiles';
 
 const EVENT_COUNT = 30;
 const STEP_MS = 100;
@@ -152,6 +153,7 @@ async function finishScenario(scenario) {
   await settleTasks(scenario);
   if (scenario.unexplainedErrors.length > 0) throw scenario.unexplainedErrors[0];
   await assertStorageIsConsistent(scenario);
+  await assertVideosAreKept(scenario);
 }
 
 /** Rides with the real services while the seed's faults and presses happen, then asserts every invariant. */
@@ -166,6 +168,7 @@ export async function assertScenarioInvariants(seed) {
     faults: createFaults(),
     stopsTimersInBackground: random.drawUniform() < 0.5,
     recordings: new Map(),
+    videoFiles: new Map(),
     deletedIds: [],
     faultClearers: [],
     unexplainedErrors: [],
@@ -177,7 +180,7 @@ export async function assertScenarioInvariants(seed) {
     await relaunchApp(scenario);
     setDemoZero({ services: scenario.appProcess.services, simulator: scenario.simulator });
     scenario.simulator.player.startRide();
-    for (const actionName of ['startRecording', 'connectAdapter', 'connectReceiver', 'startBroadcast']) {
+    for (const actionName of ['startRecording', 'connectAdapter', 'connectReceiver', 'startBroadcast', 'enableVideo']) {
       if (actionName === 'startRecording' || random.drawUniform() < 0.3)
         await runRiderAction(scenario, RIDER_ACTIONS[actionName]);
     }

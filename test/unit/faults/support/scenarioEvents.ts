@@ -59,6 +59,17 @@ export const RIDER_ACTIONS = {
   startBroadcast: (_scenario, { broadcaster }) =>
     broadcaster.startBroadcast({ ingestUrl: 'rtmp://127.0.0.1/live', streamKey: STREAM_KEY }),
   stopBroadcast: (_scenario, { broadcaster }) => broadcaster.stopBroadcast(),
+  enableVideo: (_scenario, { videoSettings }) => videoSettings.updateValues({ isVideoRecorded: true }),
+  enableStreamCopy: (_scenario, { videoSettings }) => videoSettings.updateValues({ isStreamCopyKept: true }),
+  shareVideo: createSessionAction(async ({ id }, { videoLibrary }, { recordings }) => {
+    const [part] = await videoLibrary.loadParts(id);
+    if (part === undefined || recordings.get(id)?.isVideoDeleted) return;
+    await videoLibrary.exportClip({ sessionId: id, part, range: part, name: 'Clip', target: 'shareSheet' });
+  }),
+  deleteVideo: createSessionAction(({ id }, { videoLibrary }, { recordings }) => {
+    Object.assign(recordings.get(id) ?? {}, { isVideoDeleted: true });
+    return videoLibrary.deleteVideo(id);
+  }),
   enableRawLog: (_scenario, { rawLogSettings }) => rawLogSettings.updateValues({ isEnabled: true }),
   enableAutomaticRecording: (_scenario, { timingSettings }) =>
     timingSettings.updateValues({ isAutomaticRecordingEnabled: true }),
@@ -134,6 +145,7 @@ export const FAULTS = {
     [{ isNetworkLost: true }, { uplinkBps: UPLINKS_BPS.weak }, { isCameraInUse: true }, { isCameraGranted: false }],
     { isNetworkLost: false, uplinkBps: UPLINKS_BPS.good, isCameraInUse: false, isCameraGranted: true },
   ),
+  failVideoEncoder: createStoreFault(({ broadcast }) => broadcast.conditions, [{ isFileEncoderFailing: true }], { isFileEncoderFailing: false }),
   limitPower: createStoreFault(
     ({ phone }) => phone.power,
     [{ thermalState: 'serious' }, { thermalState: 'critical' }, { batteryLevel: 0.04 }],
