@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Unsubscribe } from '../../src/core/runtime/subscription';
-import { FRAME_INTERVAL_MS, paintFrame } from './browserEncoder';
+import { paintFrame } from './browserEncoder';
 import { createSimulatedCamera } from './simulatedCamera';
+import { FRAME_INTERVAL_MS } from './simulatedFile';
 
 const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 

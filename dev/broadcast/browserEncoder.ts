@@ -8,10 +8,8 @@ import { setRepeatingTimer } from '../../src/core/runtime/clock';
 import type { Simulator } from '../simulator/createSimulator';
 import { blendOverlay } from './blendOverlay';
 import { createSimulatedCamera } from './simulatedCamera';
-import type { StartFileEncoder } from './simulatedFile';
+import { FRAME_INTERVAL_MS, type StartFileEncoder } from './simulatedFile';
 
-/** The step of the simulator's clock. */
-export const FRAME_INTERVAL_MS = 50;
 /** A queued frame retains its gauges' bitmaps. Only a synchronous jump of the clock reaches this limit. */
 const MAX_QUEUED_FRAME_COUNT = 1000;
 /** Above this, virtual time waits for the encoder. */
@@ -57,7 +55,7 @@ export function createBrowserEncoder(simulator: Simulator): StartFileEncoder {
       // When the encoder is behind, one frame per update of the gauges is enough.
       const isRedundant =
         frame.timeMs - lastFrame.timeMs <= FRAME_INTERVAL_MS && shallow(frame.overlays, lastFrame.overlays);
-      if (queuedFrameCount > (isRedundant ? 0 : MAX_QUEUED_FRAME_COUNT)) return;
+      if (queuedFrameCount > (isRedundant ? BACKPRESSURE_FRAME_COUNT : MAX_QUEUED_FRAME_COUNT)) return;
       lastFrame = frame;
       const picture = camera.buildPicture(settings, videoSource);
       queue = queue

@@ -6,7 +6,8 @@ import type { ReadonlyStore } from '../../src/core/runtime/store';
 import { buildBox, joinBytes } from '../../src/core/video/mp4Boxes';
 import type { StreamConditions } from './streamConditions';
 
-const FRAME_INTERVAL_MS = 100;
+/** The step of the simulator's clock. */
+export const FRAME_INTERVAL_MS = 50;
 const FRAGMENT_INTERVAL_MS = 1000;
 
 export interface EncoderOutput {

@@ -40,6 +40,7 @@ export interface BroadcastServices extends Pick<BroadcastPorts, 'getPlaybackUri'
 export function createBroadcastServices(
   ports: BasePorts & BroadcastPorts,
   services: SharedServices & TimingServices,
+  recoveredSessionIds: Promise<string[]>,
 ): BroadcastServices {
   const { streamPublisher, secureStorage, shareSheet, photoLibrary, fileStore, getPlaybackUri } = ports;
   const { clock, lifecycle, logger, sampler, powerStore } = services;
@@ -88,6 +89,7 @@ export function createBroadcastServices(
     clock,
     logger,
   });
+  void recoveredSessionIds.then((sessionIds) => Promise.all(sessionIds.map(videoLibrary.loadParts)));
   services.addDisposers(capture.dispose, broadcaster.dispose, videoRecorder.dispose);
   const streamProfile = createStreamProfile({ secureStorage, streamSettings, shareSheet, logger });
   return {

@@ -40,11 +40,13 @@ export function createServices(ports: Platform): Services {
   const withTiming = { ...shared, ...lean, ...devices, ...createTimingServices(platform, shared) };
   const exchange = createExchangeServices(platform, shared);
   const recovery = Promise.all([shared.indexUpdater.recoverSessions(), exchange.backupRestorer.resumeRestore()]);
+  const recoveredSessionIds = recovery.then(([sessionIds]) => sessionIds);
+  const broadcast = createBroadcastServices(platform, withTiming, recoveredSessionIds);
   return {
     ...withTiming,
-    ...createBroadcastServices(platform, withTiming),
+    ...broadcast,
     ...exchange,
-    ...createSelfTestServices(ports, shared),
-    recoveredSessionIds: recovery.then(([sessionIds]) => sessionIds),
+    ...createSelfTestServices(ports, shared, broadcast.capture),
+    recoveredSessionIds,
   };
 }

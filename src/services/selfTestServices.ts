@@ -1,3 +1,4 @@
+import type { Capture } from '../core/capture/capture';
 import { combineSubscriptions } from '../core/runtime/subscription';
 import { createBackgroundCheck } from '../core/selfTest/backgroundCheck';
 import {
@@ -10,6 +11,7 @@ import { createGpsCheck } from '../core/selfTest/gpsCheck';
 import { createMotionRateCheck, createTiltCheck, createVibrationCheck } from '../core/selfTest/motionChecks';
 import { createSelfTest, type SelfTest } from '../core/selfTest/selfTest';
 import { createDatabaseCheck, createFileCheck, createSecureStorageCheck } from '../core/selfTest/storageChecks';
+import { createVideoCheck } from '../core/selfTest/videoCheck';
 import type { BasePorts } from './baseServices';
 import type { BroadcastPorts } from './broadcastServices';
 import type { DevicePorts } from './deviceServices';
@@ -30,6 +32,7 @@ export interface SelfTestServices {
 export function createSelfTestServices(
   ports: BasePorts & DevicePorts & TimingPorts & BroadcastPorts & SelfTestPorts,
   services: SharedServices,
+  capture: Capture,
 ): SelfTestServices {
   const { clock, createId, fileStore, lifecycle, location, motion, shareSheet, deviceDescription } = ports;
   const { logger, phoneGps, recorder, sensorReferences, sessionModeReferences } = services;
@@ -62,6 +65,7 @@ export function createSelfTestServices(
       }),
       createVibrationCheck(motion),
       createBluetoothCheck(ports.bleCentral),
+      createVideoCheck({ capture, captureDevice: ports.streamPublisher, fileStore, clock }),
     ],
   });
   recorder.addHook(selfTest.cancelRun);

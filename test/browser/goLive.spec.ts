@@ -104,7 +104,9 @@ async function fillDestination(app) {
   await getField(app, 'Ingest URL').fill(`${INGEST_URL}/${STREAM_KEY}`);
 }
 
-test('Retry after a failed Preview only previews, and a double tap on Start, Retry or Stop acts once', async ({ app }) => {
+test('Retry after a failed Preview only previews, and a double tap on Start, Retry or Stop acts once', async ({
+  app,
+}) => {
   async function doubleTap(controlName) {
     await app.runFor(500);
     await app.getControl(controlName).dblclick({ delay: 30 });
@@ -129,7 +131,9 @@ test('Retry after a failed Preview only previews, and a double tap on Start, Ret
   await expect(getStreamState(app)).toHaveText('Stream ended');
 });
 
-test('a URL with an instance keeps the key, a bad link does not block Start, and only a sending stream reads Live', async ({ app }) => {
+test('a URL with an instance keeps the key, a bad link does not block Start, and only a sending stream reads Live', async ({
+  app,
+}) => {
   await fillDestination(app);
   await getField(app, 'Ingest URL').fill('rtmp://ingest.example/app/instance');
   await app.pressControl('Keep my key');

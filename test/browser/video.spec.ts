@@ -38,7 +38,10 @@ function recognizeValue(pixels, candidates, getValues) {
 
 const listAround = (center, step) => Array.from({ length: 21 }, (_, index) => center + (index - 10) * step);
 
-test('three laps with video: after a reload the best lap plays and downloads, and its frames show its times', async ({ app, page }) => {
+test('three laps with video: after a reload the best lap plays and downloads, and its frames show its times', async ({
+  app,
+  page,
+}) => {
   /** Unlike `fastForward`, it waits for the encoder. */
   const rideFor = (durationMs) => app.evaluate((timeMs) => devHost.simulator.clock.runFor(timeMs), durationMs);
   await app.pressControl('Settings');
@@ -49,7 +52,12 @@ test('three laps with video: after a reload the best lap plays and downloads, an
   await app.pressControl('REC');
   await rideFor(1030);
   await expect(app.getText(/^Camera on/)).toBeVisible();
-  for (const [buttonName, durationMs] of [['START', 11_240], ['LAP', 10_370], ['LAP', 10_900], ['FINISH', 500]]) {
+  for (const [buttonName, durationMs] of [
+    ['START', 11_240],
+    ['LAP', 10_370],
+    ['LAP', 10_900],
+    ['FINISH', 500],
+  ]) {
     await app.pressControl(buttonName);
     await rideFor(durationMs);
   }
@@ -71,7 +79,11 @@ test('three laps with video: after a reload the best lap plays and downloads, an
 
   const elapsedTimesMs = [310, 2790, 5055, 9930];
   const timesS = elapsedTimesMs.map((elapsedMs) => lapStartS + elapsedMs / 1000);
-  const { frames } = await app.evaluate(decodeLapTimer, { url: await video.getAttribute('src'), timesS, bounds: LAP_TIMER.bounds });
+  const { frames } = await app.evaluate(decodeLapTimer, {
+    url: await video.getAttribute('src'),
+    timesS,
+    bounds: LAP_TIMER.bounds,
+  });
   for (const [index, elapsedMs] of elapsedTimesMs.entries()) {
     const candidatesMs = listAround(Math.round(elapsedMs / 100) * 100, 100);
     const displayedMs = recognizeValue(frames[index], candidatesMs, (lapElapsedMs) => ({ lapIndex: 2, lapElapsedMs }));
@@ -84,7 +96,11 @@ test('three laps with video: after a reload the best lap plays and downloads, an
   const clip = await app.evaluate(decodeLapTimer, { url, timesS: [99], bounds: LAP_TIMER.bounds });
   // The lead-in, the lap, the hold, and up to one keyframe interval.
   expect(Math.abs(clip.durationS - (3 + 10.37 + 4 + 0.55))).toBeLessThanOrEqual(0.6);
-  const getValues = (durationMs) => ({ lapIndex: 3, lapElapsedMs: 4000, finishedLap: { index: 2, durationMs, isBest: true } });
+  const getValues = (durationMs) => ({
+    lapIndex: 3,
+    lapElapsedMs: 4000,
+    finishedLap: { index: 2, durationMs, isBest: true },
+  });
   expect(recognizeValue(clip.frames[0], listAround(10_370, 10), getValues)).toBe(10_370);
 
   await app.pressControl('Delete video');

@@ -24,6 +24,8 @@ export interface ComparisonCursor {
   /** Moves the cursor at the selected lap's pace to the end of the range. It starts over unless it was paused or moved. */
   startPlayback: () => void;
   pausePlayback: () => void;
+  /** Until it is unsubscribed, playback takes its position from a video player instead of the clock. */
+  followPlayer: (getIndex: () => number) => Unsubscribe;
 }
 
 export function createComparisonCursor(clock: Clock, comparison: LapComparison): ComparisonCursor {
@@ -32,15 +34,15 @@ export function createComparisonCursor(clock: Clock, comparison: LapComparison):
   const playbackRate = Math.ceil((elapsedMs[range.endIndex] - elapsedMs[range.startIndex]) / MAX_PLAYBACK_MS);
   const initialIndex = comparison.turn?.apexIndex ?? range.startIndex;
   const store = createStore<CursorState>(() => ({ index: initialIndex, isPlaying: false }));
+  let getPlayerIndex: (() => number) | undefined;
 
   function runPlayback(): Unsubscribe {
     const startedAtMs = clock.getMonotonicMs();
     const startElapsedMs = interpolateAtIndex(elapsedMs, store.getState().index);
     function advanceCursor(): void {
-      const index = findFractionalIndex(
-        elapsedMs,
-        startElapsedMs + playbackRate * (clock.getMonotonicMs() - startedAtMs),
-      );
+      const index =
+        getPlayerIndex?.() ??
+        findFractionalIndex(elapsedMs, startElapsedMs + playbackRate * (clock.getMonotonicMs() - startedAtMs));
       store.setState({ index: clampToRange(index, range), isPlaying: index < range.endIndex });
     }
     return setRepeatingTimer(clock, advanceCursor, FRAME_INTERVAL_MS);
@@ -56,5 +58,12 @@ export function createComparisonCursor(clock: Clock, comparison: LapComparison):
         isPlaying: true,
       })),
     pausePlayback: () => store.setState({ isPlaying: false }),
+    followPlayer(getIndex) {
+      getPlayerIndex = getIndex;
+      return () => {
+        getPlayerIndex = undefined;
+        store.setState({ isPlaying: false });
+      };
+    },
   };
 }

@@ -15,7 +15,7 @@ import { findPowerError, getVideoBudget } from './videoBudget';
 /** A preview, a stream or a video. No callback is called synchronously, or after the consumer's release. */
 interface CaptureConsumer {
   onReady?: (settings: EncoderSettings) => void;
-  /** The consumer must release the capture in this call. */
+  /** The consumer must then release the capture. */
   onFailure: (error: CaptureError) => void;
   /** Continues the map of the previous capture. */
   isResuming?: boolean;

@@ -17,7 +17,9 @@ export interface VideoClip {
 /** The part that holds the most of `range`, or undefined when none holds any. */
 export function findPart(parts: readonly VideoPart[], { startMs, endMs }: TimeRange): VideoPart | undefined {
   const getOverlapMs = (part: VideoPart): number => Math.min(endMs, part.endMs) - Math.max(startMs, part.startMs);
-  return parts.filter((part) => getOverlapMs(part) > 0).sort((first, second) => getOverlapMs(second) - getOverlapMs(first))[0];
+  return parts
+    .filter((part) => getOverlapMs(part) > 0)
+    .sort((first, second) => getOverlapMs(second) - getOverlapMs(first))[0];
 }
 
 /** The best lap, then the whole parts, then the other laps that have any video. */
@@ -29,7 +31,9 @@ export function listClips(parts: readonly VideoPart[], laps: readonly Lap[]): Vi
     if (part === undefined) return [];
     const { startMs, durationMs } = getLapClipInterval(lap);
     const range = { startMs: Math.max(startMs, part.startMs), endMs: Math.min(startMs + durationMs, part.endMs) };
-    return [{ part, range, lap, isBest: lap === bestLap, isPartial: part.startMs > lap.startMs || part.endMs < lapEndMs }];
+    return [
+      { part, range, lap, isBest: lap === bestLap, isPartial: part.startMs > lap.startMs || part.endMs < lapEndMs },
+    ];
   });
   const partClips = parts.map((part) => ({ part, range: part, lap: null, isBest: false, isPartial: false }));
   return [...lapClips.filter(({ isBest }) => isBest), ...partClips, ...lapClips.filter(({ isBest }) => !isBest)];

@@ -48,6 +48,7 @@ export function SettingsScreen(): ReactNode {
           The log lists sensor, OBD and stream errors. It holds no positions, and leaves the phone only if you share it.
         </AppText>
       </Section>
+      <Button label="Licenses" onPress={() => router.navigate('/licenses')} />
     </Screen>
   );
 }

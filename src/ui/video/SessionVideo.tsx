@@ -39,8 +39,15 @@ function ClipOption(props: { clip: VideoClip; title: string; isSelected: boolean
   const unselectedColor = clip.isBest ? 'best' : 'text';
   const color = isSelected ? 'background' : unselectedColor;
   return (
-    <Touchable aria-label={`Play ${title.toLowerCase()}`} aria-selected={isSelected} onPress={onPress} style={styles.option(isSelected)}>
-      <AppText variant="label" color={color}>{clip.isBest ? `${title} · Best` : title}</AppText>
+    <Touchable
+      aria-label={`Play ${title.toLowerCase()}`}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.option(isSelected)}
+    >
+      <AppText variant="label" color={color}>
+        {clip.isBest ? `${title} · Best` : title}
+      </AppText>
       <AppText variant="strong" color={color}>
         {clip.lap === null ? formatDuration(clip.range.endMs - clip.range.startMs) : formatLapDuration(clip.lap)}
       </AppText>
@@ -59,7 +66,8 @@ function ClipActions({ session, clip, title }: { session: Session; clip: VideoCl
     const request = { ...clip, sessionId: session.id, name: `${session.name} - ${title}`, target };
     setProgress(0);
     await runAction(async () => {
-      if (!(await videoLibrary.exportClip(request, setProgress))) showErrorToast('Not saved. Allow photos in the phone’s settings.');
+      if (!(await videoLibrary.exportClip(request, setProgress)))
+        showErrorToast('Not saved. Allow photos in the phone’s settings.');
       else if (target === 'photoLibrary') showToast('Saved to your photos');
     }, 'Could not copy the video. Free some storage and try again.');
     setProgress(null);
@@ -68,7 +76,12 @@ function ClipActions({ session, clip, title }: { session: Session; clip: VideoCl
   return (
     <>
       <ButtonRow>
-        <Button icon="share" label={clip.lap === null ? 'Share video' : 'Share this lap'} isDisabled={isBusy} onPress={() => exportClip('shareSheet')} />
+        <Button
+          icon="share"
+          label={clip.lap === null ? 'Share video' : 'Share this lap'}
+          isDisabled={isBusy}
+          onPress={() => exportClip('shareSheet')}
+        />
         <Button icon="save-alt" label="Save to photos" isDisabled={isBusy} onPress={() => exportClip('photoLibrary')} />
         <Button icon="delete-outline" label="Delete video" isDisabled={isBusy} onPress={() => setConfirming(true)} />
       </ButtonRow>
@@ -94,18 +107,40 @@ function ClipBrowser({ session, laps, parts }: SessionVideoProps & { parts: Vide
   useFocusEffect(useCallback(() => () => setSelection(({ title }) => ({ title, isPlaying: false })), []));
   const titles = clips.map((clip) => getClipTitle(clip, parts));
   const selectedIndex = Math.max(0, titles.indexOf(selection.title));
-  const { part, range: { startMs }, isPartial } = clips[selectedIndex];
-  const controlPlayback = useCallback(({ seekTo }: Playback) => seekTo(startMs, selection.isPlaying), [startMs, selection]);
+  const {
+    part,
+    range: { startMs },
+    isPartial,
+  } = clips[selectedIndex];
+  const controlPlayback = useCallback(
+    ({ seekTo }: Playback) => seekTo(startMs, selection.isPlaying),
+    [startMs, selection],
+  );
   return (
     <View style={styles.columns(isLandscape)}>
-      <PartPlayer part={part} hasControls controlPlayback={controlPlayback} style={{ width: isLandscape ? '54%' : '100%', aspectRatio: 16 / 9 }} />
+      <PartPlayer
+        part={part}
+        hasControls
+        controlPlayback={controlPlayback}
+        style={{ width: isLandscape ? '54%' : '100%', aspectRatio: 16 / 9 }}
+      />
       <View style={styles.controls(isLandscape)}>
         <ScrollView horizontal style={styles.options}>
           {clips.map((clip, index) => (
-            <ClipOption key={titles[index]} clip={clip} title={titles[index]} isSelected={index === selectedIndex} onPress={() => setSelection({ title: titles[index], isPlaying: true })} />
+            <ClipOption
+              key={titles[index]}
+              clip={clip}
+              title={titles[index]}
+              isSelected={index === selectedIndex}
+              onPress={() => setSelection({ title: titles[index], isPlaying: true })}
+            />
           ))}
         </ScrollView>
-        {isPartial && <AppText variant="caption" color="warning">The camera filmed only a part of this lap.</AppText>}
+        {isPartial && (
+          <AppText variant="caption" color="warning">
+            The camera filmed only a part of this lap.
+          </AppText>
+        )}
         <ClipActions session={session} clip={clips[selectedIndex]} title={titles[selectedIndex]} />
       </View>
     </View>
@@ -129,7 +164,12 @@ const styles = StyleSheet.create(({ colors, space, minTouchSize, cornerRadius })
     alignItems: isLandscape ? 'flex-start' : 'stretch',
     gap: space.md,
   }),
-  controls: (isLandscape: boolean) => ({ flexGrow: 1, flexBasis: isLandscape ? 0 : 'auto', minWidth: 0, gap: space.sm }),
+  controls: (isLandscape: boolean) => ({
+    flexGrow: 1,
+    flexBasis: isLandscape ? 0 : 'auto',
+    minWidth: 0,
+    gap: space.sm,
+  }),
   options: { flexGrow: 0 },
   option: (isSelected: boolean) => ({
     justifyContent: 'center',

@@ -10,7 +10,8 @@ export function useVideoParts(sessionId: string): VideoPart[] {
   const [parts, setParts] = useState<VideoPart[]>([]);
   useEffect(() => {
     let isCancelled = false;
-    const loadParts = (): void => void videoLibrary.loadParts(sessionId).then((loaded) => isCancelled || setParts(loaded));
+    const loadParts = (): void =>
+      void videoLibrary.loadParts(sessionId).then((loaded) => isCancelled || setParts(loaded));
     loadParts();
     return combineSubscriptions(
       videoLibrary.onChange((changedId) => changedId === sessionId && loadParts()),

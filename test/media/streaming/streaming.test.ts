@@ -68,7 +68,11 @@ test.each([
   const options = { speedUnit: 'kmh', maxRpm: 14_000, redlineRpm: 12_500 };
   const lapValues = { lapIndex: null, lapElapsedMs: null, lastLapMs: null, bestLapMs: null, finishedLap: null };
   const valuesAtRest = { ...lapValues, speedKmh: 0, rpm: 1400, throttlePct: null, longitudinalG: 0, leanDeg: 0 };
-  for (const gauge of createGauges({ width, height }, ['speed', 'rpm', 'throttle', 'lapTimer', 'lean', 'acceleration'], options)) {
+  for (const gauge of createGauges(
+    { width, height },
+    ['speed', 'rpm', 'throttle', 'lapTimer', 'lean', 'acceleration'],
+    options,
+  )) {
     expect.soft(measureGaugeError(framePixels, width, gauge, valuesAtRest), gauge.id).toBeLessThan(35);
   }
 });

@@ -28,7 +28,12 @@ async function probeSession({ directory }) {
   expect(audio.codec_name).toBe('aac');
   expect(Math.abs(audio.duration - video.duration)).toBeLessThan(0.1);
   const { startMs } = JSON.parse(readFileSync(filePath.replace(/mp4$/, 'json'), 'utf8'));
-  return { session, bitrateBps: Number(video.bit_rate), missingMs: session.durationMs - video.duration * 1000, startMs };
+  return {
+    session,
+    bitrateBps: Number(video.bit_rate),
+    missingMs: session.durationMs - video.duration * 1000,
+    startMs,
+  };
 }
 
 async function expectWholeVideo(server) {
@@ -63,7 +68,8 @@ test('after SIGKILL, the next launch makes the file playable, and at most 3 s ar
   const server = await startIngestServer();
   const simulation = runSimulate(server, '--duration-s=60');
   const fileStore = createNodeFileStore(path.join(server.directory, 'storage'));
-  const getSizeBytes = () => fileStore.getFileSize(`sessions/${fileStore.listDirectory('sessions')[0]}/video/part-1.mp4`);
+  const getSizeBytes = () =>
+    fileStore.getFileSize(`sessions/${fileStore.listDirectory('sessions')[0]}/video/part-1.mp4`);
   await vi.waitUntil(() => getSizeBytes() > 2e6, { timeout: 50_000, interval: 900 });
   simulation.kill('SIGKILL');
   await simulation;
@@ -78,7 +84,12 @@ test.each(['empty_moov', 'empty_moov+default_base_moof', 'empty_moov+separate_mo
   async (flags) => {
     const { directory } = await startIngestServer();
     const runTool = execa({ cwd: directory, lines: true });
-    const inputs = ['testsrc2=size=320x180:rate=30', 'sine=sample_rate=48000'].flatMap((input) => ['-f', 'lavfi', '-i', input]);
+    const inputs = ['testsrc2=size=320x180:rate=30', 'sine=sample_rate=48000'].flatMap((input) => [
+      '-f',
+      'lavfi',
+      '-i',
+      input,
+    ]);
     await runTool`ffmpeg ${inputs} -t 6 -c:v libx264 -bf 0 -g 30 -sc_threshold 0 -movflags frag_keyframe+${flags} a.mp4`;
     async function hashFrames(fileName) {
       const { stdout, stderr } = await runTool`ffmpeg -v warning -i ${fileName} -fps_mode passthrough -f framemd5 -`;

@@ -64,7 +64,7 @@ test('a working phone passes within a minute, and the report has the measurement
 
 test.each([
   ['storage', { level: 'low' }, ['files'], /free up space/],
-  ['storage', { level: 'full' }, ['files'], /could not save/],
+  ['storage', { level: 'full' }, ['files', 'video'], /could not save/],
   ['motion', { hasSensorData: false }, ['motion', 'tilt', 'vibration'], /needs an accelerometer/],
   ['motion', { sensorFault: 'slow', isEngineIdling: false }, ['motion'], /too slow/],
   ['motion', { sensorFault: 'gaps' }, ['motion'], /pause/],
@@ -83,9 +83,17 @@ test.each([
   ['power', { thermalState: 'serious' }, ['power'], /cool/],
   ['power', { batteryLevel: 0.08 }, ['power'], /Charge/],
   ['bluetooth', 'off', ['bluetooth'], /Turn on Bluetooth/],
+  ['camera', { isCameraGranted: false }, ['video'], /Allow the camera/],
+  ['camera', { isMicrophoneGranted: false }, ['video'], /Allow the microphone/],
+  ['camera', { isCameraInUse: true }, ['video'], /Close other apps/],
+  ['camera', { isFileEncoderFailing: true }, ['video'], /could not encode/],
 ])('%s with %o fails exactly %o', async (storeName, fault, expectedIds, expectedAdvice) => {
   const { selfTest, simulator, runChecks, expectNothingHeld } = await createFixture();
-  const stores = { power: simulator.phone.power, bluetooth: simulator.devices.ble.stateStore };
+  const stores = {
+    power: simulator.phone.power,
+    bluetooth: simulator.devices.ble.stateStore,
+    camera: simulator.broadcast.conditions,
+  };
   (stores[storeName] ?? simulator[storeName].store).setState(fault);
   expect(await runChecks()).toEqual(expectedIds);
   expect(selfTest.store.getState().results[expectedIds[0]].advice).toMatch(expectedAdvice);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
+import { FRAME_INTERVAL_MS } from '../../../dev/broadcast/simulatedFile';
 import { createMemoryFileStore } from '../../../dev/simulator/memoryFileStore';
 import { readWholeFile } from '../../../src/core/runtime/fileStore';
 import { indexVideoFile } from '../../../src/core/video/mp4File';
@@ -50,7 +51,10 @@ test('one file covers the recording while a stream starts, adapts, reconnects, f
   expect(app.getEncoder().isMuted).toBe(false);
   const { ranges, parts } = await app.stopRecording();
   expect(ranges).toEqual([[0, 72_000]]);
-  const expectedTimesMs = Array.from({ length: 720 }, (_, index) => originMs + index * 100);
+  const expectedTimesMs = Array.from(
+    { length: 72_000 / FRAME_INTERVAL_MS },
+    (_, index) => originMs + index * FRAME_INTERVAL_MS,
+  );
   expect(readFrameTimesMs(app, parts[0].filePath)).toEqual(expectedTimesMs);
   expect(app.publisher.startCapture).toHaveBeenCalledOnce();
   expect(app.getEncoder().settings).toBeNull();
@@ -179,9 +183,9 @@ test('a file truncated at any byte keeps its whole fragments, also when indexing
       await indexVideoFile({ ...app, fileStore: failingStore }, 'a.mp4').catch(() => undefined);
 
       const isPlayable = (await indexVideoFile({ ...app, fileStore }, 'a.mp4')) !== null;
-      const length = 10 * Math.floor((sizeBytes - headerBytes) / fragmentBytes);
+      const length = (1000 / FRAME_INTERVAL_MS) * Math.floor((sizeBytes - headerBytes) / fragmentBytes);
       expect(isPlayable ? readFrameTimesMs({ fileStore }, 'a.mp4') : []).toEqual(
-        Array.from({ length }, (_, index) => originMs + index * 100),
+        Array.from({ length }, (_, index) => originMs + index * FRAME_INTERVAL_MS),
       );
     }),
   );

@@ -91,7 +91,8 @@ function createProcessStorage({ simulator, database, faults, random }, appProces
   function openRandomAccess(filePath) {
     const file = fileStore.openRandomAccess(filePath);
     // An overwrite within the first sector is atomic.
-    const writePrefix = (offset, bytes) => offset === 0 || file.writeBytesAt(offset, bytes.subarray(0, bytes.length >> 1));
+    const writePrefix = (offset, bytes) =>
+      offset === 0 || file.writeBytesAt(offset, bytes.subarray(0, bytes.length >> 1));
     return trackHandle({ ...file, writeBytesAt: guardOperation(file.writeBytesAt, writePrefix) });
   }
 

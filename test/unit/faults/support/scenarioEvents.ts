@@ -145,7 +145,9 @@ export const FAULTS = {
     [{ isNetworkLost: true }, { uplinkBps: UPLINKS_BPS.weak }, { isCameraInUse: true }, { isCameraGranted: false }],
     { isNetworkLost: false, uplinkBps: UPLINKS_BPS.good, isCameraInUse: false, isCameraGranted: true },
   ),
-  failVideoEncoder: createStoreFault(({ broadcast }) => broadcast.conditions, [{ isFileEncoderFailing: true }], { isFileEncoderFailing: false }),
+  failVideoEncoder: createStoreFault(({ broadcast }) => broadcast.conditions, [{ isFileEncoderFailing: true }], {
+    isFileEncoderFailing: false,
+  }),
   limitPower: createStoreFault(
     ({ phone }) => phone.power,
     [{ thermalState: 'serious' }, { thermalState: 'critical' }, { batteryLevel: 0.04 }],

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { createFileRecorder, createTimestampEncoder } from '../../../../dev/broadcast/simulatedFile';
+import { createFileRecorder, createTimestampEncoder, FRAME_INTERVAL_MS } from '../../../../dev/broadcast/simulatedFile';
 import { readFrameTimesMs } from '../../../support/videoFrames';
 
 const MAX_LOST_MS = 3000;
@@ -30,7 +30,7 @@ export async function assertVideosAreKept({ simulator, appProcess, recordings, v
     const parts = await appProcess.services.videoLibrary.loadParts(sessionId);
     for (const { filePath, startMs } of parts) {
       const timesMs = readFrameTimesMs(simulator.platform, filePath);
-      expect(timesMs).toEqual(timesMs.map((_, index) => originMs + startMs + index * 100));
+      expect(timesMs).toEqual(timesMs.map((_, index) => originMs + startMs + index * FRAME_INTERVAL_MS));
     }
     for (const [filePath, { durationMs }] of videoFiles) {
       if (isVideoDeleted || !filePath.includes(`/${sessionId}/`)) continue;
