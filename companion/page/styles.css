@@ -126,6 +126,11 @@ header {
     grid-auto-rows: max-content;
     gap: 8px;
     padding: 0 24px 16px;
+    /* A focused control scrolls clear of the sticky video. */
+    scroll-padding-top: calc(48vh + 80px);
+    .entry {
+      padding: 6px 0;
+    }
   }
   aside {
     border-left: 1px solid var(--rule);
