@@ -4,6 +4,7 @@ import { BroadcastPanel } from '../broadcast/BroadcastPanel';
 import type { DevHost } from '../browser/devHost';
 import { DevicePanel } from '../devices/DevicePanel';
 import { LeanPanel } from '../lean/LeanPanel';
+import { SeasonPanel } from '../season/SeasonPanel';
 import { TimingPanel } from '../timing/TimingPanel';
 import { GpsPanel } from './GpsPanel';
 import { PhonePanel } from './PhonePanel';
@@ -15,6 +16,7 @@ export function SimulatorPanel({ host }: { host: DevHost }): ReactNode {
       <h1>Trackside simulator</h1>
       <p>Demo shows a full Console within seconds. REC on the phone, or Ride, starts the bike.</p>
       <RidePanel host={host} />
+      <SeasonPanel host={host} />
       <PhonePanel host={host} />
       <GpsPanel host={host} />
       <LeanPanel host={host} />

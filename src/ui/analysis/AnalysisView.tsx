@@ -18,6 +18,7 @@ import { ComparisonCharts } from './ComparisonCharts';
 import { ComparisonControls } from './ComparisonControls';
 import { ComparisonMapPanel } from './ComparisonMapPanel';
 import { DebriefList } from './DebriefList';
+import { DeltaLapButton } from './DeltaLapButton';
 import { LapSelectors } from './LapSelectors';
 import { ReferenceNotice } from './ReferenceNotice';
 import { SectorTable } from './SectorTable';
@@ -81,6 +82,9 @@ export function AnalysisView({ session, trackId, analysis }: AnalysisViewProps):
   const controls = isComparing && (
     <ComparisonControls comparison={comparison} cursor={cursor} onSelectTurn={selectTurn} />
   );
+  const deltaButton = tab === 'laps' && (
+    <DeltaLapButton session={session} lap={selected.lap} style={styles.deltaButton} />
+  );
   return (
     <Screen title="Analysis" isScrollable={false} headerAction={isLandscape && tabs}>
       <View style={styles.body(isLandscape)}>
@@ -98,7 +102,7 @@ export function AnalysisView({ session, trackId, analysis }: AnalysisViewProps):
             cursor={cursor}
             isCursorShown={isComparing}
           />
-          {isLandscape && controls}
+          {isLandscape && (controls || deltaButton)}
         </View>
         <View style={styles.panel(isLandscape)}>
           <ReferenceNotice referenceLaps={referenceLaps} />
@@ -121,7 +125,7 @@ export function AnalysisView({ session, trackId, analysis }: AnalysisViewProps):
               The blue lap’s lean is left out: another logger measures a different angle.
             </AppText>
           )}
-          {!isLandscape && controls}
+          {!isLandscape && (controls || deltaButton)}
         </View>
       </View>
       {!isLandscape && tabs}
@@ -138,6 +142,7 @@ const styles = StyleSheet.create(({ colors, space }) => ({
     borderLeftWidth: isLandscape ? 1 : 0,
     borderTopWidth: isLandscape ? 0 : 1,
   }),
+  deltaButton: { margin: space.xs },
   leanNote: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   tabs: (isLandscape: boolean) => ({
     width: isLandscape ? '58%' : '100%',

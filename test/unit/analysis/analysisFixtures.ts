@@ -1,4 +1,5 @@
 import { generateRideWithLosses } from '../../../dev/ride/knownLosses';
+import { sampleRideLog } from '../../../dev/ride/sampleRideLog';
 import { analyzeLaps, analyzeSession } from '../../../src/core/analysis/sessionAnalysis';
 import { runToCompletion } from '../../../src/core/runtime/computation';
 import { NO_LAP_EDITS } from '../../../src/core/telemetry/lapEdits';
@@ -22,40 +23,9 @@ export function detectTrack(log, gate, finishGate = null) {
   return runToCompletion(findOrDetectTrack({ ...log, laps: [] }, [], { gate, finishGate })).draft;
 }
 
-/** The estimated log of a generated ride, with its laps and its `track`, without running the recorder or the estimator. */
+/** The log has its laps and its `track`. */
 export function buildLog({ ride, gate } = RIDE, intervalMs = 200) {
-  const getColumn = (name, factor = 1) =>
-    Float64Array.from(
-      { length: ride.t_ms.at(-1) / intervalMs },
-      (_, index) => factor * ride[name][(index * intervalMs) / ride.t_ms[1]],
-    );
-  const timeMs = getColumn('t_ms');
-  const fixes = {
-    timeMs,
-    latitudeDeg: getColumn('latitude_deg'),
-    longitudeDeg: getColumn('longitude_deg'),
-    speedKmh: getColumn('speed_mps', 3.6),
-    headingDeg: getColumn('heading_deg'),
-    altitudeM: getColumn('altitude_m'),
-    accuracyM: getColumn('t_ms', NaN),
-  };
-  const channels = {
-    leanDeg: getColumn('reference_lean_deg'),
-    longitudinalG: getColumn('accel_y_mps2', 1 / 9.81),
-    rpm: getColumn('rpm'),
-    throttlePct: getColumn('throttle_pct'),
-  };
-  const trajectory = { ...fixes, positionSigmaM: timeMs.map(() => 1.5), speedSigmaKmh: timeMs.map(() => 0.5) };
-  const log = {
-    format: 'srt',
-    durationMs: timeMs.at(-1),
-    timeMs,
-    channels,
-    fixes,
-    trajectory,
-    flashTimesMs: [],
-    gate: null,
-  };
+  const log = sampleRideLog(ride, intervalMs);
   return { ...log, laps: timeLog(log, gate), track: detectTrack(log, gate) };
 }
 
