@@ -25,6 +25,7 @@ import { listChapterPaths, openFootage, type Footage } from '../video/footage';
 interface DayPair extends FilmedSession {
   /** `saved` is an offset that the user set in the page. */
   method: Candidate['method'] | 'saved';
+  correlation?: number;
 }
 
 export interface Day {
@@ -51,6 +52,14 @@ async function listFiles(inputPath: string): Promise<string[]> {
   return entries.filter(({ name }) => isInput(name)).map((entry) => entry.path);
 }
 
+/** A part of a video shows only one session, although a consistent rider's laps can resemble another's. */
+function isBetterMatch(pair: DayPair, other: DayPair): boolean {
+  const [startMs, otherStartMs] = [-pair.mapping.offsetMs, -other.mapping.offsetMs];
+  const isOverlapping =
+    startMs < otherStartMs + other.session.log.durationMs && otherStartMs < startMs + pair.session.log.durationMs;
+  return isOverlapping && (pair.correlation ?? 1) > (other.correlation ?? 1);
+}
+
 async function pairFootage(footage: Footage, sessions: readonly Session[], controls: TaskControls): Promise<DayPair[]> {
   const alignSession = createAligner(footage, controls);
   const pairs: DayPair[] = [];
@@ -68,11 +77,17 @@ async function pairFootage(footage: Footage, sessions: readonly Session[], contr
       } = await alignSession(session.log, isExhaustive);
       // Every session flashes at the same interval, so flashes alone do not identify one.
       if (status === 'aligned' && (candidate.method !== 'flash' || signal !== undefined)) {
-        pairs.push({ session, footage, mapping: candidate, method: candidate.method });
+        pairs.push({
+          session,
+          footage,
+          mapping: candidate,
+          method: candidate.method,
+          correlation: candidate.correlation,
+        });
       }
     }
   }
-  return pairs;
+  return pairs.filter((pair) => !pairs.some((other) => isBetterMatch(other, pair)));
 }
 
 /** Aligns every video among `inputPaths`, which are files or directories, with every session among them. */
