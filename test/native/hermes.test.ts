@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { recordLiveRide } from '../../bench/pipeline/recordLiveRide';
-import { IS_HERMES_AVAILABLE, recordLiveRideOnHermes } from '../../bench/pipeline/runOnHermes';
+import { IS_HERMES_AVAILABLE, runOnHermes } from '../../bench/pipeline/runOnHermes';
 import { parseSrt } from '../support/testApp';
 
 test.skipIf(!IS_HERMES_AVAILABLE)(
   'a ride gives the same recording, exports and imports on Hermes as on Node',
   async () => {
     const [{ files: hermesFiles }, { files: nodeFiles }] = await Promise.all([
-      recordLiveRideOnHermes(2),
+      runOnHermes(recordLiveRide, 2),
       recordLiveRide(2),
     ]);
     const { laps, channels } = parseSrt(hermesFiles.srt);
