@@ -18,7 +18,7 @@ const PAGE_CSS = `
   label { display: flex; align-items: center; justify-content: space-between; gap: 12px; width: 100%; white-space: nowrap; }
   p { width: 100%; margin: 0; color: #bfc3c9; }
   button, select { min-height: 30px; padding: 0 12px; font: inherit; }
-  input[type='file'] { width: 100px; }
+  input[type='file'] { width: 94px; color: transparent; }
   button.primary { border: 0; border-radius: 3px; background: #fff; color: #000; font-weight: 600; }
 `;
 

@@ -41,7 +41,7 @@ export function PhonePanel({ host }: { host: DevHost }): ReactNode {
         onChange={(isChecked) => phone.power.setState({ batteryLevel: BATTERY_LEVELS[isChecked ? 'low' : 'charged'] })}
       />
       <Checkbox
-        label="App in background"
+        label="App in background (screen locked)"
         isChecked={!isForeground}
         onChange={(isChecked) => phone.lifecycle.setState({ isForeground: !isChecked })}
       />

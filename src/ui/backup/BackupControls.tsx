@@ -46,8 +46,7 @@ export function BackupSection(): ReactNode {
         <Button icon="restore" label="Restore" onPress={() => runAction(pickBackup, 'Could not open the file.')} />
       </ButtonRow>
       <AppText variant="caption">
-        One file with everything but your videos and stream key. Keep it somewhere other than this phone. Restoring adds
-        to what is here.
+        Everything but videos and the stream key. Keep it off this phone. Restoring deletes nothing.
       </AppText>
       {taskDialog}
     </Section>

@@ -16,7 +16,7 @@ const LIVE_GAUGE_IDS = GAUGE_IDS.filter((id) => id !== 'gear');
 const GAUGE_DESCRIPTIONS: Partial<Record<GaugeId, string>> = {
   rpm: 'Needs an OBD adapter.',
   throttle: 'Needs an OBD adapter.',
-  delta: 'Time gained or lost against your best lap.',
+  delta: 'Time gained or lost.',
   lean: 'Motorcycles only.',
 };
 
@@ -37,7 +37,7 @@ export function BroadcastSettings(): ReactNode {
       <Section title="Stream">
         <SwitchRow
           label="Keep trying"
-          description={`Reconnect for as long as it takes, instead of giving up after ${MAX_OUTAGE_MS / 1000} s.`}
+          description={`Otherwise reconnecting stops after ${MAX_OUTAGE_MS / 1000} s.`}
           isOn={isRetryUnlimited}
           onChange={(isOn) => saveSettings({ isRetryUnlimited: isOn })}
         />

@@ -10,7 +10,7 @@ export function RawLogSwitch(): ReactNode {
   return (
     <SwitchRow
       label="Save raw sensor log"
-      description={`Adds about 22 MB an hour to new recordings, so they can be replayed on a computer. Stops when less than ${MIN_FREE_BYTES_FOR_RAW_LOG / 1e6} MB is free.`}
+      description={`For replay on a computer: 22 MB an hour. Needs ${MIN_FREE_BYTES_FOR_RAW_LOG / 1e6} MB free.`}
       isOn={isEnabled}
       onChange={(isOn) => saveSettings({ isEnabled: isOn })}
     />

@@ -44,9 +44,7 @@ export function SettingsScreen(): ReactNode {
       <Section title="Diagnostics">
         <RawLogSwitch />
         <Button icon="share" label="Share log" onPress={() => runAction(logger.shareLog, 'Could not share the log.')} />
-        <AppText variant="caption">
-          The log lists sensor, OBD and stream errors. It holds no positions, and leaves the phone only if you share it.
-        </AppText>
+        <AppText variant="caption">The log lists errors, and holds no positions.</AppText>
       </Section>
       <Button label="Licenses" onPress={() => router.navigate('/licenses')} />
     </Screen>

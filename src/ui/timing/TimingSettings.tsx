@@ -35,12 +35,12 @@ export function TimingSettings(): ReactNode {
       />
       <AppText variant="caption">
         {settings.selectedLap === null
-          ? 'To chase any other lap, a friend’s included, choose it in Analysis.'
+          ? 'Or choose any lap in Analysis.'
           : `The chosen lap is “${settings.selectedLap.name}”. At other tracks, you chase the session’s best.`}
       </AppText>
       <SwitchRow
         label="Spoken lap times"
-        description="Reads each lap out, for a helmet intercom."
+        description="For a helmet intercom."
         isOn={settings.isVoiceEnabled}
         onChange={saveVoiceSetting}
       />
@@ -52,7 +52,7 @@ export function TimingSettings(): ReactNode {
       />
       <Stepper
         label="Minimum lap time"
-        description="A quicker LAP press is a double tap, and is ignored."
+        description="A quicker LAP press is ignored."
         steps={MIN_LAP_STEPS_MS}
         value={settings.minLapMs}
         formatValue={(valueMs) => `${valueMs / 1000} s`}

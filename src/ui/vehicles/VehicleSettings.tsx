@@ -37,7 +37,7 @@ export function VehicleSettings(): ReactNode {
       <AppText variant="caption">
         {isRecording
           ? 'Stop the recording to change vehicles.'
-          : 'Each vehicle keeps its own lean zero, rpm range, OBD adapter and best laps. A car or kart has no lean.'}
+          : 'Each keeps its own lean zero, adapter and best laps.'}
       </AppText>
       {isAdding && (
         <VehicleDialog
