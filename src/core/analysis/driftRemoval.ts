@@ -1,7 +1,9 @@
 /** Long enough to see the track in several directions, and short against the minute over which a receiver drifts. */
-const SHIFT_TIME_CONSTANT_S = 15;
+const SHIFT_TIME_CONSTANT_S = 10;
 /** Regularizes the shift along a long straight, where no lateral offset measures it. In seconds of offsets. */
 const SHIFT_PRIOR_S = 0.5;
+/** Longer than a phone's position scatter lasts, and shorter than a turn, whose choice of line changes its length. */
+const FUSION_TIME_CONSTANT_S = 3;
 
 /** A lap's samples, at equal time intervals, against the centerline. */
 export interface CenterlineMatch {
@@ -61,18 +63,13 @@ export function estimateShift(match: CenterlineMatch): Record<'eastM' | 'northM'
 }
 
 /**
- * A complementary filter: the result follows `odometerM` within `timeConstantS`, and `matchedM` over longer times. It
+ * A complementary filter: the result follows `odometerM` within FUSION_TIME_CONSTANT_S, and `matchedM` over longer times. It
  * never decreases. `matchedM` is NaN where there is no match.
  */
-export function fuseDistances(
-  matchedM: Float64Array,
-  odometerM: Float64Array,
-  intervalMs: number,
-  timeConstantS: number,
-): Float64Array {
+export function fuseDistances(matchedM: Float64Array, odometerM: Float64Array, intervalMs: number): Float64Array {
   const residualsM = matchedM.map((distanceM, index) => distanceM - odometerM[index]);
   const [distancesM, weights] = [residualsM, residualsM.map((residualM) => (Number.isNaN(residualM) ? 0 : 1))].map(
-    (values) => integrateUnderWindow(values, intervalMs, timeConstantS),
+    (values) => integrateUnderWindow(values, intervalMs, FUSION_TIME_CONSTANT_S),
   );
   for (let index = 0, previousM = -Infinity; index < distancesM.length; previousM = distancesM[index++])
     distancesM[index] = Math.max(previousM, odometerM[index] + (distancesM[index] / weights[index] || 0));

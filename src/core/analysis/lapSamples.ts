@@ -19,9 +19,6 @@ const MAX_OFF_TRACK_FRACTION = 0.05;
 const MAX_DRIFT_OFFSET_M = 12;
 /** One interval of a phone's GPS, so that every fix rate measures the same acceleration. */
 const ACCELERATION_WINDOW_MS = 1000;
-/** The rate at which the choice of line changes the ridden distance against the centerline's. */
-const LINE_LENGTH_RATE_MPS = 0.3;
-const FUSION_TIME_CONSTANT_S = { min: 1, max: 8 } as const;
 
 /** A lap and MARGIN_MS on each side of it, at equal time intervals. */
 export interface LapSamples {
@@ -121,12 +118,6 @@ function differentiateSpeed(speedKmh: Float64Array, intervalMs: number): Float64
   );
 }
 
-/** The time after which the odometer's error reaches that of a position. */
-function computeFusionTimeConstantS(positionSigmaM: number, speedSigmaKmh: number): number {
-  const timeConstantS = positionSigmaM / Math.hypot(speedSigmaKmh / KMH_PER_MPS, LINE_LENGTH_RATE_MPS);
-  return clampValue(timeConstantS || 0, FUSION_TIME_CONSTANT_S.min, FUSION_TIME_CONSTANT_S.max);
-}
-
 /** Ignores NaN. */
 export function computeMean(values: ArrayLike<number>): number {
   let [sum, valueCount] = [0, 0];
@@ -178,8 +169,7 @@ export function sampleLap(grid: TrackGrid, trajectory: Trajectory, lap: LapInter
   }
   if (lengthErrorM > MAX_LENGTH_ERROR_FRACTION * lengthM || offTrackM > MAX_OFF_TRACK_FRACTION * lengthM) return null;
 
-  const timeConstantS = computeFusionTimeConstantS(computeMean(positionSigmaM), computeMean(speedSigmaKmh));
-  const distanceM = fuseDistances(matchedM, odometerM, intervalMs, timeConstantS);
+  const distanceM = fuseDistances(matchedM, odometerM, intervalMs);
   return {
     startMs,
     intervalMs,

@@ -12,10 +12,10 @@ import { getLoopDistanceM, type LapTrace } from './lapTrace';
 import type { SegmentedGrid, Turn } from './trackGrid';
 
 const MIN_STRAIGHT_M = 80;
-/** The error along the track that remains after drift removal: a floor, and a fraction of the position's uncertainty. */
-const ALIGNMENT_SIGMA = { minM: 0.5, fraction: 0.4 } as const;
-/** A speed error persists for about this long. */
-const SPEED_CORRELATION_S = 2;
+/** The error that a different choice of line adds to a distance along the centerline. */
+const MIN_DISTANCE_SIGMA_M = 0.4;
+/** Position errors this close in time are correlated, and partly cancel in a duration. */
+const ERROR_TIME_CONSTANT_MS = 7000;
 /** Bounds the time per meter at a standing start. */
 const MIN_BOUNDARY_SPEED_KMH = 30;
 
@@ -70,18 +70,19 @@ function interpolateEnds(column: Float64Array, { startIndex, endIndex }: PointRa
   return [interpolateAtIndex(column, startIndex), interpolateAtIndex(column, endIndex)];
 }
 
-/** A duration is wrong by the time that it takes to cover the errors of the segment's two ends and of its length. */
+/** A duration is wrong by the time that it takes to cover the position errors at the segment's two ends. */
 function estimateSigmas(samples: LapSamples, segment: PointRange): PassMeasures['sigma'] {
-  const [positionSigmaM, speedKmh] = [samples.positionSigmaM, samples.speedSigmaKmh].map((column) =>
-    computeMean(sliceRange(column, roundOutward(segment))),
-  );
-  const distanceM = Math.hypot(ALIGNMENT_SIGMA.minM, ALIGNMENT_SIGMA.fraction * positionSigmaM);
-  const durationS = ((segment.endIndex - segment.startIndex) * samples.intervalMs) / 1000;
-  const lengthSigmaM = (speedKmh / KMH_PER_MPS) * Math.sqrt(SPEED_CORRELATION_S * durationS);
+  const { maxValue } = findExtent([sliceRange(samples.positionSigmaM, roundOutward(segment))]);
+  const distanceM = Math.hypot(MIN_DISTANCE_SIGMA_M, maxValue);
+  const correlation = Math.exp(((segment.startIndex - segment.endIndex) * samples.intervalMs) / ERROR_TIME_CONSTANT_MS);
   const msPerM = interpolateEnds(samples.speedKmh, segment).map(
     (endSpeedKmh) => (1000 * KMH_PER_MPS) / Math.max(MIN_BOUNDARY_SPEED_KMH, endSpeedKmh),
   );
-  return { durationMs: Math.hypot(...msPerM) * Math.hypot(distanceM, lengthSigmaM / Math.SQRT2), distanceM, speedKmh };
+  return {
+    durationMs: distanceM * Math.hypot(...msPerM) * Math.sqrt(1 - correlation),
+    distanceM,
+    speedKmh: computeMean(sliceRange(samples.speedSigmaKmh, roundOutward(segment))),
+  };
 }
 
 /** Parallel to the grid's turns. */

@@ -25,8 +25,18 @@ import { useUnits } from '../hooks/useUnits';
 
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const SCREEN_READER_STEP_COUNT = 40;
+/** In a lower lane, the two values are side by side. */
+const MIN_STACKED_LANE_HEIGHT = 58;
 
-function LaneReadout({ lane, cursorIndex }: { lane: ComparisonLane; cursorIndex: number }): ReactNode {
+function LaneReadout({
+  lane,
+  cursorIndex,
+  isCompact,
+}: {
+  lane: ComparisonLane;
+  cursorIndex: number;
+  isCompact: boolean;
+}): ReactNode {
   const { speedUnit } = useUnits();
   const { label, formatValue } = LANE_TEXTS[lane.name];
   function renderValue(values: Float64Array | undefined, color: PaletteColor): ReactNode {
@@ -48,8 +58,10 @@ function LaneReadout({ lane, cursorIndex }: { lane: ComparisonLane; cursorIndex:
       <AppText variant="label" allowFontScaling={false} style={styles.label}>
         {lane.name === 'speedKmh' ? `${label}\n${SPEED_UNIT_LABELS[speedUnit]}` : label}
       </AppText>
-      {renderValue(lane.selectedValues, 'text')}
-      {renderValue(lane.referenceValues, 'reference')}
+      <View style={isCompact && styles.valueRow}>
+        {renderValue(lane.selectedValues, 'text')}
+        {renderValue(lane.referenceValues, 'reference')}
+      </View>
     </View>
   );
 }
@@ -71,15 +83,16 @@ export function ComparisonCharts({
     ({ x }) => plotSize && cursor.moveCursor(findChartIndex(chart.range, plotSize.width, x)),
   );
   const distanceText = formatDistance(cursorIndex * comparison.grid.stepM, speedUnit);
+  const isCompact = plotSize !== null && plotSize.height / chart.lanes.length < MIN_STACKED_LANE_HEIGHT;
   const screenReaderStep = (chart.range.endIndex - chart.range.startIndex) / SCREEN_READER_STEP_COUNT;
   return (
     <View style={styles.charts}>
-      <View style={styles.readouts}>
+      <View style={styles.readouts(isCompact)}>
         <AppText variant="label" allowFontScaling={false} numberOfLines={1} style={styles.distance}>
           {distanceText}
         </AppText>
         {chart.lanes.map((lane) => (
-          <LaneReadout key={lane.name} lane={lane} cursorIndex={cursorIndex} />
+          <LaneReadout key={lane.name} lane={lane} cursorIndex={cursorIndex} isCompact={isCompact} />
         ))}
       </View>
       <DisplayListView
@@ -103,7 +116,8 @@ export function ComparisonCharts({
 
 const styles = StyleSheet.create(({ colors, space }) => ({
   charts: { flex: 1, flexDirection: 'row' },
-  readouts: { width: 64 },
+  readouts: (isCompact: boolean) => ({ width: isCompact ? 100 : 64 }),
+  valueRow: { flexDirection: 'row', gap: space.xs },
   distance: { paddingLeft: space.sm, lineHeight: CHART_AXIS_HEIGHT, letterSpacing: 0 },
   readout: (weight: number) => ({
     flex: weight,

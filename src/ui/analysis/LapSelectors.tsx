@@ -17,7 +17,7 @@ interface SelectorProps {
 
 function Selector({ texts: [label, value], color, onPress }: SelectorProps): ReactNode {
   return (
-    <Touchable onPress={onPress} style={styles.selector}>
+    <Touchable onPress={onPress} style={styles.selector(color === 'reference')}>
       <AppText variant="label" numberOfLines={1}>
         {label}
       </AppText>
@@ -47,7 +47,7 @@ function getLapTexts({
 
 function getReferenceTexts({ selection: { choice, reference }, isDebrief }: LapSelectorsProps): SelectorProps['texts'] {
   if (isDebrief && (choice === null || choice.lapIndex === null))
-    return ['Against the best turns of', choice?.name ?? 'This session'];
+    return ['Against best turns of', choice?.name ?? 'This session'];
   if (reference === null) return ['Against', choice?.name ?? 'Choose'];
   return [
     `Against lap ${reference.lap.index}${choice === null ? '' : ` · ${choice.name}`}`,
@@ -71,14 +71,13 @@ export function LapSelectors(props: LapSelectorsProps): ReactNode {
 
 const styles = StyleSheet.create(({ colors, space, minTouchSize }) => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.rule },
-  selector: {
-    flex: 1,
+  selector: (isWide: boolean) => ({
+    flex: isWide ? 1.5 : 1,
     justifyContent: 'center',
     minHeight: minTouchSize,
     paddingVertical: space.xs,
     paddingLeft: space.lg,
-    paddingRight: space.xs,
-  },
+  }),
   valueRow: { flexDirection: 'row', alignItems: 'center' },
   value: { flexShrink: 1, fontSize: 21 },
   divider: { width: 1, backgroundColor: colors.rule },

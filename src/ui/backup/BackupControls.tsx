@@ -73,6 +73,13 @@ export function BackupNotice(): ReactNode {
 }
 
 const styles = StyleSheet.create(({ space }) => ({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingBottom: space.sm,
+  },
   text: { flex: 1 },
 }));

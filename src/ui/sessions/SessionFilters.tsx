@@ -75,13 +75,18 @@ function FilterDialog({
 export function SessionFilters({ filter, onChange, children }: FilterProps & { children: ReactNode }): ReactNode {
   const services = useServices();
   const [openField, setOpenField] = useState<FilterField | null>(null);
+  const [areFieldsShown, setAreFieldsShown] = useState(false);
+  function toggleFields(): void {
+    if (areFieldsShown) onChange({ searchText: filter.searchText });
+    setAreFieldsShown(!areFieldsShown);
+  }
   return (
     <View style={styles.filters}>
       <View style={styles.fields}>
         <TextInput
           role="searchbox"
           aria-label="Search"
-          placeholder="Search names, notes and dates"
+          placeholder="Search names, notes, dates"
           placeholderTextColor={PALETTE.secondaryText}
           keyboardAppearance="dark"
           returnKeyType="search"
@@ -91,26 +96,34 @@ export function SessionFilters({ filter, onChange, children }: FilterProps & { c
           onChangeText={(searchText) => onChange({ ...filter, searchText })}
           style={[styles.control(false), styles.search]}
         />
+        <Button
+          variant="icon"
+          icon={areFieldsShown ? 'filter-list-off' : 'filter-list'}
+          label={areFieldsShown ? 'Clear filters' : 'Filter'}
+          onPress={toggleFields}
+        />
         {children}
       </View>
-      <View style={styles.fields}>
-        {FILTER_FIELDS.map((field) => {
-          const value = filter[field];
-          const color = value === undefined ? 'text' : 'background';
-          return (
-            <Touchable
-              key={field}
-              onPress={() => setOpenField(field)}
-              style={[styles.control(value !== undefined), styles.field]}
-            >
-              <AppText variant="strong" color={color} numberOfLines={1} style={styles.fieldText}>
-                {value === undefined ? FIELD_TEXTS[field].label : getValueName(services, field, value)}
-              </AppText>
-              <Icon name="arrow-drop-down" color={color} />
-            </Touchable>
-          );
-        })}
-      </View>
+      {areFieldsShown && (
+        <View style={styles.fields}>
+          {FILTER_FIELDS.map((field) => {
+            const value = filter[field];
+            const color = value === undefined ? 'text' : 'background';
+            return (
+              <Touchable
+                key={field}
+                onPress={() => setOpenField(field)}
+                style={[styles.control(value !== undefined), styles.field]}
+              >
+                <AppText variant="strong" color={color} numberOfLines={1} style={styles.fieldText}>
+                  {value === undefined ? FIELD_TEXTS[field].label : getValueName(services, field, value)}
+                </AppText>
+                <Icon name="arrow-drop-down" color={color} />
+              </Touchable>
+            );
+          })}
+        </View>
+      )}
       {openField && (
         <FilterDialog field={openField} filter={filter} onChange={onChange} onClose={() => setOpenField(null)} />
       )}
