@@ -140,6 +140,10 @@ async function finishScenario(scenario) {
   services.broadcaster.stopBroadcast();
   services.zeroHold.cancelHold();
   await services.recorder.stopRecording();
+  // After a full disk, lap timing holds the sensors until the bike rests.
+  scenario.simulator.player.parkBike();
+  if (services.atSpeedStore.getState() && services.automaticTiming.isActiveStore.getState())
+    await runFor(scenario, 20_000);
   scenario.closeConsole();
   await settleTasks(scenario);
   assertSensorsAreReleased(scenario.simulator);
