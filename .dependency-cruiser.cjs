@@ -58,6 +58,12 @@ module.exports = {
       from: { path: '^(src/|index\\.tsx)' },
       to: { dependencyTypes: ['npm-dev', 'core'], pathNot: '^node_modules/@types/' },
     },
+    {
+      name: 'no-dev-dependency-in-the-companion',
+      severity: 'error',
+      from: { path: '^companion/' },
+      to: { dependencyTypes: ['npm-dev'], pathNot: '^node_modules/@types/' },
+    },
     { name: 'no-unresolved-import', severity: 'error', from: {}, to: { couldNotResolve: true } },
     { name: 'no-module-cycle', severity: 'error', from: {}, to: { circular: true } },
     {

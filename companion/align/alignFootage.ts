@@ -42,6 +42,11 @@ function combineAlignments(bySyncScreen: Alignment, byMotion: Alignment | null):
   if (byMotion?.status !== 'aligned') {
     return byMotion !== null && (status === 'noFlashFound' || status === 'noFlashLogged') ? byMotion : bySyncScreen;
   }
+  if (status === 'otherRecording') {
+    const warning =
+      'The video shows the sync code of another recording. That is expected only if this log is from a second device.';
+    return { ...byMotion, status: 'doubtful', warnings: [warning] };
+  }
   if (candidates.some(({ method }) => method !== 'flash')) return { ...bySyncScreen, signal: byMotion.signal };
   const confirmed = candidates.find(
     ({ offsetMs }) => Math.abs(offsetMs - byMotion.candidates[0].offsetMs) <= MAX_DISAGREEMENT_MS,

@@ -9,7 +9,7 @@ import { writeGaugeSettings } from '../files/userSettings';
 import { exportScenes, type ExportItem, type ExportResult } from '../render/exportScenes';
 import { buildGaugeScene } from '../render/gaugeScene';
 import { selectLap } from '../render/renderRange';
-import { listSiblingChapterPaths } from '../video/footage';
+import { openWithChapters } from '../video/footage';
 import { createJobRunner } from './jobRunner';
 import type { CommandBody, CommandName, ProjectState } from './protocol';
 import { createSource, type Source } from './source';
@@ -64,9 +64,9 @@ export function createProject(): Project {
     commands: {
       openTelemetry: ({ sourceIndex, filePath }) => sources[sourceIndex].openTelemetry(filePath),
       openFootage: async ({ sourceIndex, filePath }) =>
-        sources[sourceIndex].openVideos(await listSiblingChapterPaths(filePath)),
+        sources[sourceIndex].setFootage(await openWithChapters(filePath)),
       appendChapter: ({ sourceIndex, filePath }) => sources[sourceIndex].appendChapter(filePath),
-      removeFootage: ({ sourceIndex }) => sources[sourceIndex].openVideos([]),
+      removeFootage: ({ sourceIndex }) => sources[sourceIndex].setFootage(null),
       startAlignment: ({ sourceIndex }) => sources[sourceIndex].startAlignment(),
       cancelAlignment: ({ sourceIndex }) => sources[sourceIndex].cancelAlignment(),
       setMapping: ({ sourceIndex, mapping }) =>

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { INTERRUPT_SIGNALS } from '../terminalTask';
+import { openFootage } from '../video/footage';
 import { createProject } from './project';
 import { createApplication } from './server';
 
@@ -18,7 +19,7 @@ export async function runReplayCommand(
   const server = createServer(await createApplication(project, token));
   try {
     if (telemetryPath !== undefined) await project.sources[0].openTelemetry(telemetryPath);
-    if (videoPaths.length > 0) await project.sources[0].openVideos(videoPaths);
+    if (videoPaths.length > 0) project.sources[0].setFootage(await openFootage(videoPaths));
     await once(server.listen(port, '127.0.0.1'), 'listening');
     console.log(
       `Open this address in your browser: http://127.0.0.1:${(server.address() as AddressInfo).port}/${token}/`,

@@ -11,7 +11,7 @@ import { VIDEO_NAME_PATTERN } from '../files/fileNames';
 import { readSession, type Session } from '../files/readSession';
 import { readSavedMapping, writeSavedMapping } from '../files/userSettings';
 import type { FilmedSession } from '../render/gaugeScene';
-import { listChapterPaths, listSiblingChapterPaths, openFootage, type Footage } from '../video/footage';
+import { listChapterPaths, openFootage, openWithChapters, type Footage } from '../video/footage';
 import { createJobRunner } from './jobRunner';
 import { getMapping, type ChosenFile, type SourceState } from './protocol';
 
@@ -23,8 +23,7 @@ export interface Source {
   getFilmedSession: () => FilmedSession;
   /** A GoPro's video also becomes the footage. */
   openTelemetry: (filePath: string) => Promise<void>;
-  /** An empty list removes the footage. */
-  openVideos: (filePaths: readonly string[]) => Promise<void>;
+  setFootage: (footage: Footage | null) => void;
   appendChapter: (filePath: string) => Promise<void>;
   startAlignment: () => void;
   cancelAlignment: () => void;
@@ -71,10 +70,6 @@ export function createSource(): Source {
     ...describeFile(footage.chapters[0].filePath),
   });
 
-  async function openVideos(filePaths: readonly string[]): Promise<void> {
-    changeFiles({ footage: filePaths.length === 0 ? null : describeFootage(await openFootage(filePaths)) });
-  }
-
   return {
     store,
     getSession,
@@ -84,11 +79,11 @@ export function createSource(): Source {
       mapping: requireSelection(getMapping(store.getState()), 'offset'),
     }),
     async openTelemetry(filePath) {
+      const footage = VIDEO_NAME_PATTERN.test(filePath) && describeFootage(await openWithChapters(filePath));
       session = await readSession(filePath);
-      changeFiles({ telemetry: describeFile(filePath) });
-      if (VIDEO_NAME_PATTERN.test(filePath)) await openVideos(await listSiblingChapterPaths(filePath));
+      changeFiles({ telemetry: describeFile(filePath), ...(footage && { footage }) });
     },
-    openVideos,
+    setFootage: (footage) => changeFiles({ footage: footage && describeFootage(footage) }),
     async appendChapter(filePath) {
       const filePaths = listChapterPaths(getFootage());
       if (filePaths.some((chapterPath) => path.resolve(chapterPath) === path.resolve(filePath)))

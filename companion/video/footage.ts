@@ -1,8 +1,9 @@
-import { access, readdir } from 'node:fs/promises';
+import { access } from 'node:fs/promises';
 import path from 'node:path';
 
 import { formatDuration } from '../../src/core/telemetry/formatting';
 import { nameFileInErrors } from '../commandLine';
+import { listVisibleEntries } from '../files/fileNames';
 import { findChapterPaths, orderChapters } from './chapterNames';
 import { formatFfmpegTime, formatFileUrl } from './ffmpeg';
 import { buildFileArgs, measureReadableDurationMs, probeVideo, type VideoProperties } from './probe';
@@ -116,12 +117,14 @@ export async function openFootage(videoPaths: readonly string[]): Promise<Footag
   return { ...chapters[0], firstFrameMs, durationMs, chapters, warnings };
 }
 
-/** `filePath` and the other chapters of its video in the same directory. */
-export async function listSiblingChapterPaths(filePath: string): Promise<string[]> {
-  const directoryPath = path.dirname(filePath);
-  const names = await readdir(directoryPath).catch(() => []);
-  return findChapterPaths(
+/** Opens `filePath` with the other chapters in its directory. A damaged chapter before it is left out. */
+export async function openWithChapters(filePath: string): Promise<Footage> {
+  const siblings = await listVisibleEntries(path.dirname(filePath)).catch(() => []);
+  const filePaths = findChapterPaths(
     filePath,
-    names.map((name) => path.join(directoryPath, name)),
+    siblings.map((sibling) => sibling.path),
   );
+  const earlier = await Promise.allSettled(filePaths.slice(0, filePaths.indexOf(filePath)).map(probeChapter));
+  const damagedIndex = earlier.findLastIndex((probe) => probe.status === 'rejected' || probe.value.isTruncated);
+  return openFootage(filePaths.slice(damagedIndex + 1));
 }

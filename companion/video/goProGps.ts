@@ -7,7 +7,7 @@ import { METERS, MILLISECONDS, MPS, OWN_UNIT } from '../../src/core/formats/tabl
 import { buildTelemetryFile } from '../../src/core/formats/table/telemetryFile';
 import { nameFileInErrors } from '../commandLine';
 import { readFfmpegOutput } from './ffmpeg';
-import { listSiblingChapterPaths, openFootage, type Chapter, type Footage } from './footage';
+import { openWithChapters, type Chapter, type Footage } from './footage';
 import { buildFileArgs, listPackets } from './probe';
 
 /** A dilution of precision of 10. Until the receiver has converged, positions can be kilometers off. */
@@ -71,7 +71,7 @@ export async function readGoProGps({ chapters }: Footage): Promise<TelemetryFile
 
 /** Reads a GoPro's video, with its other chapters, as a session. */
 export async function readGoProSession(filePath: string): Promise<TelemetryFile> {
-  const footage = await openFootage(await listSiblingChapterPaths(filePath));
+  const footage = await openWithChapters(filePath);
   const file = await nameFileInErrors(filePath, () => readGoProGps(footage));
   if (file === null)
     throw new Error(`${filePath}: this video has no GPS fix; only a GoPro's original with GPS on is a session`);
