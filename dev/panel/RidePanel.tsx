@@ -5,10 +5,17 @@ import { parseRideCsv } from '../../src/core/formats/rideCsvReader';
 import { getErrorMessage } from '../../src/core/runtime/errors';
 import { formatDuration } from '../../src/core/telemetry/formatting';
 import type { DevHost } from '../browser/devHost';
+import { generateRide, type RideOptions } from '../ride/generateRide';
 import { NATIVE_GPS_DELIVERY } from '../simulator/fakeLocation';
 import { FileInput, PanelSection, Select } from './controls';
 
 const SPEED_OPTIONS = Object.fromEntries([1, 2, 5, 10, 30, 100].map((speed) => [speed, `${speed}×`]));
+
+const RIDE_LABELS = { practice: 'Track day', race: 'Race', runs: 'Hill climb' };
+const RIDE_OPTIONS: Record<string, RideOptions> = {
+  race: { format: 'race', lapCount: 4 },
+  runs: { format: 'runs', lapCount: 4, origin: { latitudeDeg: 45.4, longitudeDeg: 3.1 } },
+};
 
 function readFileText(file: File): Promise<string> {
   return file.name.endsWith('.gz')
@@ -21,6 +28,7 @@ export function RidePanel({ host }: { host: DevHost }): ReactNode {
   const { isRiding, ride } = useStore(player.store);
   const speed = useStore(host.playbackSpeed);
   const [fileName, setFileName] = useState('');
+  const [rideFormat, setRideFormat] = useState<keyof typeof RIDE_LABELS>('practice');
   const [errorText, setErrorText] = useState('');
 
   function reportOutcome(actionName: string, action: Promise<void>): void {
@@ -34,6 +42,12 @@ export function RidePanel({ host }: { host: DevHost }): ReactNode {
     player.loadRide(parseRideCsv(await readFileText(file)));
     location.store.setState(NATIVE_GPS_DELIVERY);
     setFileName(file.name);
+  }
+
+  function loadBuiltInRide(format: keyof typeof RIDE_LABELS): void {
+    player.loadRide((format === 'practice' ? host.builtInRide : generateRide(RIDE_OPTIONS[format])).ride);
+    setRideFormat(format);
+    setFileName(RIDE_LABELS[format]);
   }
 
   return (
@@ -51,6 +65,7 @@ export function RidePanel({ host }: { host: DevHost }): ReactNode {
         {ride === host.builtInRide.ride ? 'Built-in ride' : fileName}, {formatDuration(ride.t_ms[ride.t_ms.length - 1])}
         : {isRiding ? 'riding' : 'parked'}
       </p>
+      <Select label="Event" options={RIDE_LABELS} value={rideFormat} onChange={loadBuiltInRide} />
       <Select
         label="Playback speed"
         options={SPEED_OPTIONS}

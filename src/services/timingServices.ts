@@ -5,6 +5,7 @@ import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../core/
 import { subscribeWhileForeground } from '../core/runtime/whileForeground';
 import type { LapInterval } from '../core/telemetry/lap';
 import { createTrackEditor, type TrackEditor } from '../core/timing/tracks/trackEditor';
+import { createTrackExchange, type TrackExchange } from '../core/timing/tracks/trackExchange';
 import { recordAutomatically } from '../core/timing/live/automaticRecording';
 import { createAutomaticTiming, type AutomaticTiming } from '../core/timing/live/automaticTiming';
 import { announceLaps, type Speech } from '../core/timing/live/lapAnnouncer';
@@ -21,6 +22,7 @@ export interface TimingPorts {
 
 export interface TimingServices extends TimingPorts {
   trackEditor: TrackEditor;
+  trackExchange: TrackExchange;
   automaticTiming: AutomaticTiming;
   liveDeltaStore: ReadonlyStore<LiveDeltaState>;
   /** Makes a stored lap the delta's reference at its track. Throws when that cannot be saved. */
@@ -46,7 +48,9 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
     atSpeedStore,
     loadReferencePaths: createReferencePathLoader({ clock: ports.clock, sessions, loadSession, getVehicleId, logger }),
   });
-  const trackEditor = createTrackEditor({ clock: ports.clock, tracks, loadSession, editSession });
+  const listSessionIds = (trackId: string): string[] =>
+    sessions.listInputVersions().flatMap((session) => (session.trackId === trackId ? session.id : []));
+  const trackEditor = createTrackEditor({ clock: ports.clock, tracks, listSessionIds, loadSession, editSession });
   const isArmedStore = createStore<boolean>(() => false);
   /** True from a full disk at speed until rest, so that the rider keeps the lap times. */
   const isUnrecordedRideStore = createStore<boolean>(() => false);
@@ -83,6 +87,7 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
   return {
     speech: ports.speech,
     trackEditor,
+    trackExchange: createTrackExchange({ tracks, fileStore: ports.fileStore, shareSheet: ports.shareSheet }),
     automaticTiming,
     liveDeltaStore: automaticTiming.deltaStore,
     selectDeltaLap: ({ sessionId, lap, name }) =>

@@ -8,6 +8,7 @@ import { DialogHost } from './components/DialogHost';
 import { DeviceNotices } from './devices/DeviceNotices';
 import { useReturnToConsole } from './hooks/useReturnToConsole';
 import { RecordingNotices } from './recording/RecordingNotices';
+import { TrackOfferDialog } from './tracks/TrackOfferDialog';
 
 const SCREEN_OPTIONS = {
   headerShown: false,
@@ -25,6 +26,7 @@ export function RootLayout(): ReactNode {
       </DialogHost>
       <RecordingNotices />
       <DeviceNotices />
+      <TrackOfferDialog />
       <BroadcastNotices />
     </GestureHandlerRootView>
   );

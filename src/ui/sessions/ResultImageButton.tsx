@@ -15,7 +15,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { useRunAction } from '../hooks/useRunAction';
 import { useUnits } from '../hooks/useUnits';
 import { useServices } from '../servicesContext';
-import { useTrack } from '../timing/useTrack';
+import { useTrack } from '../tracks/useTrack';
 
 type Shape = keyof typeof RESULT_IMAGE_SIZES;
 const SHAPE_LABELS: Record<Shape, string> = { square: 'Square', portrait: 'Portrait' };

@@ -2,14 +2,12 @@ import type { ReactNode } from 'react';
 
 import type { Session } from '../../core/recording/session';
 import { sessionNameSchema } from '../../core/recording/sessionFiles';
-import { trackNameSchema } from '../../core/timing/tracks/trackEditor';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { NameDialog } from '../components/NameDialog';
 import { useRunAction } from '../hooks/useRunAction';
 import { navigateBack } from '../navigation';
 import { useServices } from '../servicesContext';
 import { LapDialog } from '../timing/LapDialog';
-import { useTrack } from '../timing/useTrack';
 import { NoteDialog } from './NoteDialog';
 import type { SessionDialog } from './sessionView';
 import { useSessionTitle } from './useRouteSession';
@@ -22,8 +20,7 @@ interface SessionDialogsProps {
 
 /** Render it outside the lap list: on a phone, a scroll view takes a dialog's first tap to close the keyboard. */
 export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsProps): ReactNode {
-  const { sessionLibrary, trackEditor } = useServices();
-  const track = useTrack(session.trackId);
+  const { sessionLibrary } = useServices();
   const title = useSessionTitle(session);
   const runAction = useRunAction();
 
@@ -52,18 +49,6 @@ export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsP
           onConfirm={deleteSession}
           onClose={onClose}
         />
-      );
-    case 'trackName':
-      return (
-        track && (
-          <NameDialog
-            title="Name this track"
-            initialName={track.name}
-            nameSchema={trackNameSchema}
-            onSave={(name) => trackEditor.renameTrack(track.id, name)}
-            onClose={onClose}
-          />
-        )
       );
     case 'note':
       return <NoteDialog session={session} onClose={onClose} />;

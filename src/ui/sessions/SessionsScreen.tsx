@@ -1,4 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { router } from 'expo-router';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { isFilterActive, listSessionItems, type SessionFilter } from '../../core/season/sessionList';
@@ -48,7 +49,7 @@ export function SessionsScreen(): ReactNode {
     };
   }
 
-  const headerAction = selectedIds ? <Button label="Done" onPress={() => setSelectedIds(null)} /> : <ImportButton />;
+  const headerAction = selectedIds ? <Button label="Done" onPress={() => setSelectedIds(null)} /> : <><Button variant="icon" icon="sports-score" label="Tracks" onPress={() => router.navigate('/tracks')} /><ImportButton /></>;
   return (
     <Screen
       title={selectedIds ? `${selectedSessions.length} selected` : 'Sessions'}

@@ -23,7 +23,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useServices } from '../servicesContext';
-import { useTrack } from '../timing/useTrack';
+import { useTrack } from '../tracks/useTrack';
 import { LapTimeStatistic } from './LapTimeStatistic';
 
 const LIST_STYLE = { flex: 1 };

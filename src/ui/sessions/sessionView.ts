@@ -4,7 +4,7 @@ import type { Lap } from '../../core/telemetry/lap';
 import type { EstimatedLog } from '../../core/telemetry/trajectory';
 import type { SessionLaps } from '../../core/timing/deriveLaps';
 
-export type SessionDialog = 'rename' | 'delete' | 'note' | 'trackName' | { lap: Lap };
+export type SessionDialog = 'rename' | 'delete' | 'note' | { lap: Lap };
 
 /** What each part of Session detail receives. */
 export interface SessionViewProps {

@@ -70,8 +70,8 @@ export function getTimingVersion({ gate, finishGate, isStandingStart }: TrackGat
 
 /** A write throws, and changes nothing, when it fails. A track keeps its identity until it is written. */
 export interface TrackRepository {
-  /** Gives the track an id and a numbered name. */
-  insertTrack: (draft: TrackDraft) => Track;
+  /** Gives the track a new id, and by default a numbered name. */
+  insertTrack: (draft: TrackDraft, name?: string) => Track;
   /** Inserts or replaces. */
   saveTrack: (track: Track) => void;
   updateTrack: (trackId: string, patch: Partial<Omit<Track, 'id'>>) => void;

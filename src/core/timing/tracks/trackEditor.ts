@@ -18,18 +18,21 @@ export interface TrackEditor {
     gate: GatePlacement,
     finishGate?: GatePlacement,
   ) => Promise<'lapsChanged' | 'lapsUnchanged' | 'noLap'>;
+  /** Moves the sessions of a track to another one, and deletes it. After a failure, it can be repeated. */
+  mergeTrack: (trackId: string, targetTrackId: string) => Promise<void>;
 }
 
 interface TrackEditorDependencies {
   clock: Clock;
   tracks: TrackRepository;
+  listSessionIds: (trackId: string) => string[];
   loadSession: (sessionId: string) => Promise<{ log: EstimatedLog; track: Track | null }>;
   editSession: (sessionId: string, patch: SessionPatch) => Promise<{ log: EstimatedLog }>;
 }
 
 const formatLapTimes = ({ laps }: EstimatedLog): string => laps.map(({ durationMs }) => durationMs).join();
 
-export function createTrackEditor({ clock, tracks, loadSession, editSession }: TrackEditorDependencies): TrackEditor {
+export function createTrackEditor({ clock, tracks, listSessionIds, loadSession, editSession }: TrackEditorDependencies): TrackEditor {
   return {
     renameTrack: (trackId, name) =>
       tracks.updateTrack(trackId, { name: trackNameSchema.parse(name), isConfirmed: true }),
@@ -40,9 +43,13 @@ export function createTrackEditor({ clock, tracks, loadSession, editSession }: T
         (await runInSteps(findOrDetectTrack(log, tracks.listTracks(), gates), clock)) ?? (track && { track });
       if (found === null) return 'noLap';
       const trackId = ('track' in found ? found.track : tracks.insertTrack(found.draft)).id;
-      tracks.updateTrack(trackId, { ...gates, isConfirmed: true });
+      tracks.updateTrack(trackId, gates);
       const edited = await editSession(sessionId, { trackId });
       return formatLapTimes(edited.log) === formatLapTimes(log) ? 'lapsUnchanged' : 'lapsChanged';
+    },
+    async mergeTrack(trackId, targetTrackId) {
+      for (const sessionId of listSessionIds(trackId)) await editSession(sessionId, { trackId: targetTrackId });
+      tracks.deleteTrack(trackId);
     },
   };
 }

@@ -6,11 +6,11 @@ export const TRACKS_DIRECTORY = 'tracks';
 
 export function createTrackRepository(documents: DocumentCollection<Track>, createId: () => string): TrackRepository {
   return {
-    insertTrack(draft) {
+    insertTrack(draft, name) {
       const usedNames = documents.listItems().map(({ name }) => name);
       let number = usedNames.length + 1;
       while (usedNames.includes(`Track ${number}`)) number++;
-      const track = { ...draft, id: createId(), name: `Track ${number}` };
+      const track = { ...draft, id: createId(), name: name ?? `Track ${number}` };
       documents.saveItem(track);
       return track;
     },

@@ -1,2 +1,2 @@
-export { GateScreen as default } from '../../../ui/timing/GateScreen';
+export { GateScreen as default } from '../../../ui/tracks/GateScreen';
 export { ScreenErrorBoundary as ErrorBoundary } from '../../../ui/ScreenErrorBoundary';
