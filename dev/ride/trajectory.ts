@@ -80,6 +80,19 @@ export interface SessionPlan {
   finishM?: number;
 }
 
+/** Makes `centerline` coincide with `main` around the line, where a step of a few centimeters would be a sharp corner. */
+function blendEnds(centerline: Centerline, main: Centerline): Centerline {
+  const [eastM, northM] = (['eastM', 'northM'] as const).map((axis) =>
+    centerline[axis].map((valueM, index, { length }) => {
+      const fromLineM = index < length / 2 ? index : index - length;
+      return (
+        valueM + (((main[axis].at(fromLineM) ?? valueM) - valueM) * computePitOffsetM(fromLineM)) / PIT_LANE.offsetM
+      );
+    }),
+  );
+  return { ...centerline, eastM, northM };
+}
+
 function listLapPoints(
   { eastM, northM, apexIndexes }: Centerline,
   paces: number[],
@@ -105,7 +118,7 @@ export function buildTrajectory(
   const isRuns = format === 'runs';
   const centerlines = Array.from({ length: lapCount + (isRuns ? 0 : 2) }, (_, lapIndex) => {
     const corners = cornersByLap?.[lapIndex];
-    return corners === undefined ? mainCenterline : buildCenterline(corners);
+    return corners === undefined ? mainCenterline : blendEnds(buildCenterline(corners), mainCenterline);
   });
   // The pit box is past the line, so the session ends on one more lap.
   const laps = [...centerlines, centerlines[0]].map((centerline, lapIndex) => {

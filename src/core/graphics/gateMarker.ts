@@ -10,7 +10,9 @@ const SQUARES_PER_SIDE = 3;
 const SQUARES_TO_ARROW_TIP = 5;
 const LABEL = { radius: 12, fontSize: 15 } as const;
 
-export type TrackMarker = { placement: GatePlacement } & ({ kind: 'start' | 'finish' } | { kind: 'label'; text: string; isSelected?: boolean });
+export type TrackMarker = { placement: GatePlacement } & (
+  { kind: 'start' | 'finish' } | { kind: 'label'; text: string; isSelected?: boolean }
+);
 
 /** `headingDeg` is clockwise from the top of the view. */
 function buildCheckeredLine(x: number, y: number, headingDeg: number, radius: number, hasArrow: boolean): DisplayList {
@@ -39,7 +41,12 @@ export function buildGateMarker(gate: GatePlacement, { getX, getY }: MapProjecti
 }
 
 /** For a map that can be rotated. A finish has no arrow. */
-export function buildTrackMarker(marker: TrackMarker, projection: LocalProjection, { getX, getY }: MapTransform, radius: number): DisplayList {
+export function buildTrackMarker(
+  marker: TrackMarker,
+  projection: LocalProjection,
+  { getX, getY }: MapTransform,
+  radius: number,
+): DisplayList {
   const { latitudeDeg, longitudeDeg, headingDeg } = marker.placement;
   const [eastM, northM] = [projection.getEastM(longitudeDeg), projection.getNorthM(latitudeDeg)];
   const [x, y] = [getX(eastM, northM), getY(eastM, northM)];
@@ -47,7 +54,9 @@ export function buildTrackMarker(marker: TrackMarker, projection: LocalProjectio
     const northDeg = computeHeadingDeg(getX(eastM, northM + 1) - x, y - getY(eastM, northM + 1));
     return buildCheckeredLine(x, y, northDeg + headingDeg, radius, marker.kind === 'start');
   }
-  const [fillColor, color] = marker.isSelected ? [PALETTE.text, PALETTE.background] : [PALETTE.background, PALETTE.text];
+  const [fillColor, color] = marker.isSelected
+    ? [PALETTE.text, PALETTE.background]
+    : [PALETTE.background, PALETTE.text];
   return [
     { kind: 'circle', x, y, radius: LABEL.radius + 1.5, color: PALETTE.text },
     { kind: 'circle', x, y, radius: LABEL.radius, color: fillColor },

@@ -49,7 +49,14 @@ export function SessionsScreen(): ReactNode {
     };
   }
 
-  const headerAction = selectedIds ? <Button label="Done" onPress={() => setSelectedIds(null)} /> : <><Button variant="icon" icon="sports-score" label="Tracks" onPress={() => router.navigate('/tracks')} /><ImportButton /></>;
+  const headerAction = selectedIds ? (
+    <Button label="Done" onPress={() => setSelectedIds(null)} />
+  ) : (
+    <>
+      <Button variant="icon" icon="sports-score" label="Tracks" onPress={() => router.navigate('/tracks')} />
+      <ImportButton />
+    </>
+  );
   return (
     <Screen
       title={selectedIds ? `${selectedSessions.length} selected` : 'Sessions'}

@@ -23,13 +23,21 @@ interface EditorMapProps {
 
 export function EditorMap({ path, markers, onTouch }: EditorMapProps): ReactNode {
   const [size, onLayout] = useLayoutSize();
-  const transform = useMemo(() => size && fitMap(path, getInsetRect(size, MARKER_RADIUS), findBestRotationDeg(path)), [path, size]);
+  const transform = useMemo(
+    () => size && fitMap(path, getInsetRect(size, MARKER_RADIUS), findBestRotationDeg(path)),
+    [path, size],
+  );
   const buildOutline = useCallback(() => {
     if (transform === null) return [];
-    const points = [...path.eastM].flatMap((eastM, index) => [transform.getX(eastM, path.northM[index]), transform.getY(eastM, path.northM[index])]);
+    const points = [...path.eastM].flatMap((eastM, index) => [
+      transform.getX(eastM, path.northM[index]),
+      transform.getY(eastM, path.northM[index]),
+    ]);
     return [{ kind: 'polyline', points, color: PALETTE.secondaryText, strokeWidth: 4 } as const];
   }, [path, transform]);
-  const dragHandlers = useDragHandlers(({ x, y }) => transform && onTouch(path.projection.getGeoPoint(...transform.getPosition(x, y))));
+  const dragHandlers = useDragHandlers(
+    ({ x, y }) => transform && onTouch(path.projection.getGeoPoint(...transform.getPosition(x, y))),
+  );
   return (
     <DisplayListView
       accessible
@@ -38,7 +46,11 @@ export function EditorMap({ path, markers, onTouch }: EditorMapProps): ReactNode
       onLayout={onLayout}
       {...dragHandlers}
       buildStaticLayer={buildOutline}
-      buildDynamicLayer={() => (transform === null ? [] : markers.flatMap((marker) => buildTrackMarker(marker, path.projection, transform, MARKER_RADIUS)))}
+      buildDynamicLayer={() =>
+        transform === null
+          ? []
+          : markers.flatMap((marker) => buildTrackMarker(marker, path.projection, transform, MARKER_RADIUS))
+      }
       style={styles.map}
     />
   );

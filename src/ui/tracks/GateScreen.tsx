@@ -22,7 +22,10 @@ function GateEditor({ sessionId, path }: { sessionId: string; path: LapPath }): 
   const { trackEditor } = useServices();
   const navigation = useNavigation();
   const runAction = useRunAction();
-  const [gates, setGates] = useState<TrackGates>({ gate: getPlacementAtDistance(path, path.lengthM / 2), finishGate: null });
+  const [gates, setGates] = useState<TrackGates>({
+    gate: getPlacementAtDistance(path, path.lengthM / 2),
+    finishGate: null,
+  });
   const [problemText, setProblemText] = useState<string | null>(null);
   const { markers, handleTouch, controls } = useLineEditing(path, gates, true, (patch) => {
     setGates({ ...gates, ...patch });
@@ -33,7 +36,9 @@ function GateEditor({ sessionId, path }: { sessionId: string; path: LapPath }): 
     const outcome = await trackEditor.placeGate(sessionId, gates.gate, gates.finishGate ?? undefined);
     if (outcome === 'noLap') {
       return setProblemText(
-        gates.finishGate === null ? 'This ride does not pass that line twice, so it has no lap there.' : 'This ride does not pass the start and then the finish.',
+        gates.finishGate === null
+          ? 'This ride does not pass that line twice, so it has no lap there.'
+          : 'This ride does not pass the start and then the finish.',
       );
     }
     showToast(outcome === 'lapsChanged' ? 'Laps timed' : 'Line saved');
@@ -56,7 +61,13 @@ function SessionGate({ sessionId }: { sessionId: string }): ReactNode {
   const trajectory = logState.status === 'loaded' ? logState.log.trajectory : null;
   const path = useMemo(() => trajectory && buildRidePath(trajectory), [trajectory]);
   if (logState.status !== 'loaded') return <UnloadedSession state={logState} />;
-  if (path === null) return <EmptyState icon="gps-off" text="This session has no track to put a line on. Open one in which you rode with GPS." />;
+  if (path === null)
+    return (
+      <EmptyState
+        icon="gps-off"
+        text="This session has no track to put a line on. Open one in which you rode with GPS."
+      />
+    );
   return <GateEditor sessionId={sessionId} path={path} />;
 }
 

@@ -19,13 +19,23 @@ interface TrackDialogProps {
 
 export function TrackNameDialog({ track, onClose }: TrackDialogProps): ReactNode {
   const { trackEditor } = useServices();
-  return <NameDialog title="Name this track" initialName={track.name} nameSchema={trackNameSchema} onSave={(name) => trackEditor.renameTrack(track.id, name)} onClose={onClose} />;
+  return (
+    <NameDialog
+      title="Name this track"
+      initialName={track.name}
+      nameSchema={trackNameSchema}
+      onSave={(name) => trackEditor.renameTrack(track.id, name)}
+      onClose={onClose}
+    />
+  );
 }
 
 function MergeDialog({ track, target, onClose }: TrackDialogProps & { target: Track }): ReactNode {
   const { trackEditor } = useServices();
   const runAction = useRunAction();
-  const warningText = isSameTrack(track, target) ? '' : ' They look like different layouts, and would share one personal best.';
+  const warningText = isSameTrack(track, target)
+    ? ''
+    : ' They look like different layouts, and would share one personal best.';
 
   async function mergeTrack(): Promise<void> {
     if (await runAction(() => trackEditor.mergeTrack(track.id, target.id))) showToast('Tracks merged');
@@ -66,9 +76,15 @@ export function TrackMenu({ track, onClose }: TrackDialogProps): ReactNode {
   if (step !== 'menu') return <MergeDialog track={track} target={step.target} onClose={onClose} />;
   return (
     <Dialog title={track.name} onDismiss={onClose} buttons={<Button label="Close" onPress={onClose} />}>
-      <Button label="Edit line, sectors and turns" onPress={closeAndRun(() => router.navigate(`/tracks/${track.id}/edit`))} />
+      <Button
+        label="Edit line, sectors and turns"
+        onPress={closeAndRun(() => router.navigate(`/tracks/${track.id}/edit`))}
+      />
       <Button label="Rename" onPress={() => setStep('rename')} />
-      <Button label="Share track" onPress={closeAndRun(() => runAction(() => trackExchange.shareTrack(track), 'Could not share the track.'))} />
+      <Button
+        label="Share track"
+        onPress={closeAndRun(() => runAction(() => trackExchange.shareTrack(track), 'Could not share the track.'))}
+      />
       {tracks
         .listNearbyTracks(track.gate, track.lengthM)
         .filter(({ id }) => id !== track.id)

@@ -66,17 +66,34 @@ function TrackEditor({ savedTrack }: { savedTrack: Track }): ReactNode {
   const { markers, handleTouch, controls } = editings[tab];
   return (
     <EditorLayout
-      map={<EditorMap path={path} markers={tab === 'line' ? markers : [...editings.line.markers, ...markers]} onTouch={handleTouch} />}
+      map={
+        <EditorMap
+          path={path}
+          markers={tab === 'line' ? markers : [...editings.line.markers, ...markers]}
+          onTouch={handleTouch}
+        />
+      }
       problemText={problemText}
       saveButton={<Button variant="filled" label="Save track" onPress={saveTrack} />}
     >
       <SegmentedControl label="Part to edit" isLabelHidden options={TAB_OPTIONS} value={tab} onChange={setTab} />
       {controls}
       {tab === 'line' && track.finishGate !== null && (
-        <SwitchRow label="Standing start" description="Time each run from the launch" isOn={track.isStandingStart} onChange={(isStandingStart) => updateTrack({ isStandingStart })} />
+        <SwitchRow
+          label="Standing start"
+          description="Time each run from the launch"
+          isOn={track.isStandingStart}
+          onChange={(isStandingStart) => updateTrack({ isStandingStart })}
+        />
       )}
       {status === 'confirmingDiscard' && (
-        <ConfirmDialog title="Discard your changes?" text="The track stays as it was." confirmLabel="Discard" onConfirm={() => setStatus('closing')} onClose={() => setStatus('editing')} />
+        <ConfirmDialog
+          title="Discard your changes?"
+          text="The track stays as it was."
+          confirmLabel="Discard"
+          onConfirm={() => setStatus('closing')}
+          onClose={() => setStatus('editing')}
+        />
       )}
     </EditorLayout>
   );
@@ -86,7 +103,11 @@ export function TrackEditorScreen(): ReactNode {
   const track = useTrack(useLocalSearchParams<{ id: string }>().id);
   return (
     <Screen title={track?.name ?? 'Track'} isScrollable={false}>
-      {track === null ? <EmptyState icon="sports-score" text="This track is no longer on this phone." /> : <TrackEditor savedTrack={track} />}
+      {track === null ? (
+        <EmptyState icon="sports-score" text="This track is no longer on this phone." />
+      ) : (
+        <TrackEditor savedTrack={track} />
+      )}
     </Screen>
   );
 }

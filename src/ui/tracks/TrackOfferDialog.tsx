@@ -30,12 +30,17 @@ export function TrackOfferDialog(): ReactNode {
       buttons={
         <ButtonRow>
           <Button label="Keep mine" onPress={declineOffer} />
-          <Button variant="filled" label="Use the file’s" onPress={() => runAction(() => trackExchange.answerOffer(true))} />
+          <Button
+            variant="filled"
+            label="Use the file’s"
+            onPress={() => runAction(() => trackExchange.answerOffer(true))}
+          />
         </ButtonRow>
       }
     >
       <AppText>
-        The file has its own {partsText} for “{track.name}”.{'gate' in offer.patch && ' If you use its line, all your sessions there are timed at it.'}
+        The file has its own {partsText} for “{track.name}”.
+        {'gate' in offer.patch && ' If you use its line, all your sessions there are timed at it.'}
       </AppText>
     </Dialog>
   );

@@ -31,7 +31,10 @@ export function TrackNotices({ session, laps }: SessionViewProps): ReactNode {
       {track?.isConfirmed === false && (
         <Section title="New track">
           <AppText>
-            {track.finishGate === null ? 'Is the checkered line on the map where the real one is?' : 'Are the start and finish on the map where the real ones are?'} Your times depend on it.
+            {track.finishGate === null
+              ? 'Is the checkered line on the map where the real one is?'
+              : 'Are the start and finish on the map where the real ones are?'}{' '}
+            Your times depend on it.
           </AppText>
           <ButtonRow>
             <Button label="Move line" onPress={() => router.navigate(`/tracks/${track.id}/edit`)} />
@@ -55,16 +58,26 @@ export function TrackSection({ session, log, timing }: SessionViewProps): ReactN
         {track === null ? (
           <>
             <AppText>No track was found in this session. If you rode laps or runs, place the line yourself.</AppText>
-            <Button icon="sports-score" label="Place start/finish" onPress={() => router.navigate(`/sessions/${session.id}/gate`)} />
+            <Button
+              icon="sports-score"
+              label="Place start/finish"
+              onPress={() => router.navigate(`/sessions/${session.id}/gate`)}
+            />
           </>
         ) : (
           <>
             <View>
               <AppText variant="value">{track.name}</AppText>
-              <AppText variant="caption">{formatTrackLength(track, speedUnit)}. Recognized whenever you ride it in this direction.</AppText>
+              <AppText variant="caption">
+                {formatTrackLength(track, speedUnit)}. Recognized whenever you ride it in this direction.
+              </AppText>
             </View>
             <ButtonRow>
-              <Button icon="sports-score" label="Edit track" onPress={() => router.navigate(`/tracks/${track.id}/edit`)} />
+              <Button
+                icon="sports-score"
+                label="Edit track"
+                onPress={() => router.navigate(`/tracks/${track.id}/edit`)}
+              />
               <Button label="All tracks" onPress={() => router.navigate('/tracks')} />
             </ButtonRow>
           </>

@@ -32,17 +32,27 @@ export function TracksScreen(): ReactNode {
   const [menuTrack, setMenuTrack] = useState<Track | null>(null);
   return (
     <Screen title="Tracks" headerAction={<ImportButton />} isScrollable={rows.length > 0}>
-      {rows.length === 0 && <EmptyState icon="sports-score" text="No tracks yet. Press REC and ride, or import a friend’s track file." />}
+      {rows.length === 0 && (
+        <EmptyState icon="sports-score" text="No tracks yet. Press REC and ride, or import a friend’s track file." />
+      )}
       <View>
         {rows.map(({ track, sessionCount }) => (
           <View key={track.id} style={styles.row}>
             <View style={styles.link}>
               <ListRow onPress={() => router.navigate(`/tracks/${track.id}`)}>
                 <TrackThumbnail track={track} />
-                <RowLabel title={track.name} caption={`${formatTrackLength(track, speedUnit)} · ${formatCount(sessionCount, 'session')}`} />
+                <RowLabel
+                  title={track.name}
+                  caption={`${formatTrackLength(track, speedUnit)} · ${formatCount(sessionCount, 'session')}`}
+                />
               </ListRow>
             </View>
-            <Button variant="icon" icon="more-vert" label={`Options for ${track.name}`} onPress={() => setMenuTrack(track)} />
+            <Button
+              variant="icon"
+              icon="more-vert"
+              label={`Options for ${track.name}`}
+              onPress={() => setMenuTrack(track)}
+            />
           </View>
         ))}
       </View>

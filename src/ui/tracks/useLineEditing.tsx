@@ -22,27 +22,53 @@ export interface Editing {
   controls: ReactNode;
 }
 
-export function useLineEditing(path: LapPath, gates: TrackGates, canBeLoop: boolean, onChange: (patch: Partial<TrackGates>) => void): Editing {
+export function useLineEditing(
+  path: LapPath,
+  gates: TrackGates,
+  canBeLoop: boolean,
+  onChange: (patch: Partial<TrackGates>) => void,
+): Editing {
   const { gate, finishGate } = gates;
   const [selectedLine, setSelectedLine] = useState<keyof typeof LINE_OPTIONS>('gate');
   const line = finishGate === null ? 'gate' : selectedLine;
   const moveLine = (placement: GatePlacement): void => onChange({ [line]: placement });
 
   function setPointToPoint(isOn: boolean): void {
-    onChange({ finishGate: isOn ? snapToPath(path, gate, DEFAULT_FINISH_FRACTION * path.lengthM) : null, isStandingStart: false });
+    onChange({
+      finishGate: isOn ? snapToPath(path, gate, DEFAULT_FINISH_FRACTION * path.lengthM) : null,
+      isStandingStart: false,
+    });
     setSelectedLine('finishGate');
   }
 
   return {
-    markers: [{ placement: gate, kind: 'start' }, ...(finishGate === null ? [] : [{ placement: finishGate, kind: 'finish' } as const])],
+    markers: [
+      { placement: gate, kind: 'start' },
+      ...(finishGate === null ? [] : [{ placement: finishGate, kind: 'finish' } as const]),
+    ],
     handleTouch: (point) => moveLine(snapToPath(path, point)),
     controls: (
       <>
-        {finishGate !== null && <SegmentedControl label="Line to move" isLabelHidden options={LINE_OPTIONS} value={line} onChange={setSelectedLine} />}
+        {finishGate !== null && (
+          <SegmentedControl
+            label="Line to move"
+            isLabelHidden
+            options={LINE_OPTIONS}
+            value={line}
+            onChange={setSelectedLine}
+          />
+        )}
         <AppText variant="caption">Tap or drag on the track to place the line.</AppText>
         <StepButtons path={path} placement={gates[line] ?? gate} onChange={moveLine} />
         <MyPositionButton path={path} onChange={moveLine} />
-        {canBeLoop && <SwitchRow label="Separate finish" description="For a hill climb or a sprint" isOn={finishGate !== null} onChange={setPointToPoint} />}
+        {canBeLoop && (
+          <SwitchRow
+            label="Separate finish"
+            description="For a hill climb or a sprint"
+            isOn={finishGate !== null}
+            onChange={setPointToPoint}
+          />
+        )}
       </>
     ),
   };

@@ -23,15 +23,30 @@ export function useSectorEditing(track: Track, onChange: (patch: Partial<Track>)
   }
 
   return {
-    markers: ends.map((placement, index) => ({ placement, kind: 'label', text: `S${index + 1}`, isSelected: index === selectedIndex })),
+    markers: ends.map((placement, index) => ({
+      placement,
+      kind: 'label',
+      text: `S${index + 1}`,
+      isSelected: index === selectedIndex,
+    })),
     handleTouch: (point) => moveEnd(findNearestIndex(ends, point), snapToPath(path, point)),
     controls: (
       <>
-        <Stepper label="Sectors" steps={SECTOR_COUNTS} value={ends.length + 1} formatValue={String} onChange={(sectorCount) => onChange({ sectorEnds: listSectorEnds(track, sectorCount) })} />
+        <Stepper
+          label="Sectors"
+          steps={SECTOR_COUNTS}
+          value={ends.length + 1}
+          formatValue={String}
+          onChange={(sectorCount) => onChange({ sectorEnds: listSectorEnds(track, sectorCount) })}
+        />
         {ends.length > 0 && (
           <>
             <AppText variant="caption">Drag the end of a sector, or move the end of S{selectedIndex + 1} here.</AppText>
-            <StepButtons path={path} placement={ends[selectedIndex]} onChange={(placement) => moveEnd(selectedIndex, placement)} />
+            <StepButtons
+              path={path}
+              placement={ends[selectedIndex]}
+              onChange={(placement) => moveEnd(selectedIndex, placement)}
+            />
           </>
         )}
       </>

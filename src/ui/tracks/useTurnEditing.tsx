@@ -18,7 +18,11 @@ import type { Editing } from './useLineEditing';
 
 const MAX_NAME_LENGTH = 30;
 const turnFormSchema = z.object({
-  number: z.string().trim().regex(/^[1-9]\d{0,2}$/, 'Enter a number from 1 to 999.').transform(Number),
+  number: z
+    .string()
+    .trim()
+    .regex(/^[1-9]\d{0,2}$/, 'Enter a number from 1 to 999.')
+    .transform(Number),
   name: z.string().trim().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
 });
 
@@ -30,7 +34,10 @@ interface TurnDialogProps {
 }
 
 function TurnDialog({ turn, onChange, onClose }: TurnDialogProps): ReactNode {
-  const form = useForm({ resolver: zodResolver(turnFormSchema), defaultValues: { number: String(turn.number), name: turn.name } });
+  const form = useForm({
+    resolver: zodResolver(turnFormSchema),
+    defaultValues: { number: String(turn.number), name: turn.name },
+  });
 
   function removeTurn(): void {
     onChange(null);
@@ -45,7 +52,12 @@ function TurnDialog({ turn, onChange, onClose }: TurnDialogProps): ReactNode {
       onClose={onClose}
     >
       <TextField label="Name" control={form.control} name="name" />
-      <TextField label="Number (later turns count on from it)" control={form.control} name="number" inputMode="numeric" />
+      <TextField
+        label="Number (later turns count on from it)"
+        control={form.control}
+        name="number"
+        inputMode="numeric"
+      />
       <Button label="Remove this turn" onPress={removeTurn} />
     </FormDialog>
   );
@@ -81,7 +93,11 @@ export function useTurnEditing(track: Track, onChange: (patch: Partial<Track>) =
           </ListRow>
         ))}
         {editedTurn !== null && (
-          <TurnDialog turn={editedTurn} onChange={(turn) => onChange({ turns: replaceTurn(track, editedTurn.saved, turn) })} onClose={() => setEditedTurn(null)} />
+          <TurnDialog
+            turn={editedTurn}
+            onChange={(turn) => onChange({ turns: replaceTurn(track, editedTurn.saved, turn) })}
+            onClose={() => setEditedTurn(null)}
+          />
         )}
       </>
     ),

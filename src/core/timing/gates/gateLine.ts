@@ -39,6 +39,8 @@ export interface GatePass extends CrossingStep {
   totalDistanceM: number;
   /** The time and the offset are then only estimates. */
   isInGap: boolean;
+  /** A position error has put the pass far beside the gate. */
+  isDisplaced?: boolean;
 }
 
 export function createGateLine(placement: GatePlacement): GateLine {

@@ -90,6 +90,7 @@ export function createGateTimer(gates: TrackGates, history: PointHistory, option
 
   function isAccepted(event: GateEvent): boolean {
     if (isRun && event.isLaunch) return Math.abs(event.offsetM) <= (gates.gate.halfWidthM ?? MAX_START_DISTANCE_M);
+    if (event.isLaunch && event.isInGap) return false;
     return ((event.isFinish && finishDetector) || startDetector).isThroughGate(event);
   }
 

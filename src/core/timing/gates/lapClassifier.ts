@@ -21,6 +21,8 @@ const MAX_EXTRA_LENGTH_FRACTION = 0.2;
 const MAX_GAP_FRACTION = 0.4;
 const MAX_GOOD_ACCURACY_M = 10;
 const MAX_TIME_UNCERTAINTY_S = 0.3;
+/** From this scatter and this many shifts, and one a lap, shifts are the receiver's noise and single out no lap. */
+const POOR_RECEIVER = { scatterM: 2, meanResidualM: 4, shiftCount: 5 } as const;
 /** In laps. One lap of another route is a shortcut or a detour, and two outweigh a saved track that has no lap. */
 const TRACK_WEIGHT = 1.5;
 /** This many laps of one route make it a track of its own. */
@@ -74,12 +76,18 @@ function getTotal(
   return end.after[field] - start.before[field];
 }
 
-function hasPoorGps(span: LapSpan): boolean {
-  const isPoor = ({ before, after, speedMps, isLaunch }: LapBoundary): boolean =>
-    before.shift !== null ||
-    after.shift !== null ||
-    (!isLaunch && isGpsPoor((before.accuracyM + after.accuracyM) / 2, speedMps));
-  return isPoor(span.start) || isPoor(span.end) || getTotal(span, 'shiftCount') % 2 === 1;
+function hasPoorPosition({ before, after, speedMps, isLaunch, isDisplaced }: LapBoundary): boolean {
+  return isDisplaced === true || (!isLaunch && isGpsPoor((before.accuracyM + after.accuracyM) / 2, speedMps));
+}
+
+/** True when the lap starts or ends in a position shift, or contains a permanent one. */
+function isShifted(span: LapSpan): boolean {
+  const isInShift = ({ before, after }: LapBoundary): boolean => before.shift !== null || after.shift !== null;
+  return (
+    isInShift(span.start) ||
+    isInShift(span.end) ||
+    (span.end.after.meanResidualM < POOR_RECEIVER.meanResidualM && getTotal(span, 'shiftCount') % 2 === 1)
+  );
 }
 
 function classifyAlone(span: LapSpan, path: RoutePath | null): LapKind {
@@ -95,7 +103,7 @@ function classifyAlone(span: LapSpan, path: RoutePath | null): LapKind {
 function updatePaceKind({ entry, path }: PacedLap, reference: PacedLap): void {
   const { pitLaneMs, unmeasuredGainMs } = compareRoutes(path, reference.path);
   entry.paceKind =
-    pitLaneMs >= MIN_PIT_LANE_MS ? 'pit' : unmeasuredGainMs > 0 && !hasPoorGps(entry) ? 'gpsGap' : 'timed';
+    pitLaneMs >= MIN_PIT_LANE_MS ? 'pit' : unmeasuredGainMs > 0 && !isShifted(entry) ? 'gpsGap' : 'timed';
 }
 
 function classifyRoute(group: RouteGroup, mainGroup: RouteGroup): LapKind {
@@ -112,6 +120,7 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
   const entries: LapEntry[] = [];
   const groups = trackRoute ? [createRouteGroup(trackRoute, true)] : [];
   const fastestLaps = new Map<RouteGroup, PacedLap>();
+  let areShiftsNoise = false;
   let fastestPass = { speedMps: 0, offsetM: 0 };
 
   function isInPitLane({ speedMps, offsetM }: LapBoundary): boolean {
@@ -123,7 +132,7 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
     if (start.isInGap || end.isInGap) return 'gpsGap';
     if (!isRun && isInPitLane(end)) return isInPitLane(start) ? 'pit' : 'in';
     if (!isRun && isInPitLane(start)) return start.isLaunch && ownKind === 'timed' ? 'standing' : 'out';
-    return ownKind === 'timed' ? paceKind : ownKind;
+    return ownKind === 'timed' && !(areShiftsNoise && paceKind === 'gpsGap') ? paceKind : ownKind;
   }
 
   /** A tie goes to the longer route, so that a shortcut is never taken for the track. */
@@ -162,6 +171,9 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
       for (const pass of [span.start, span.end]) {
         if (!pass.isInGap && pass.after.shift === null && pass.speedMps > fastestPass.speedMps) fastestPass = pass;
       }
+      const { scatterM, shiftCount } = span.end.after;
+      areShiftsNoise =
+        scatterM >= POOR_RECEIVER.scatterM && shiftCount >= Math.max(POOR_RECEIVER.shiftCount, entries.length);
       const entry: LapEntry = {
         ...span,
         ownKind: classifyAlone(span, isRun ? null : path),
@@ -177,7 +189,9 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
         let kind = classifyWithoutRoute(entry);
         if (kind === 'timed' && mainGroup !== undefined)
           kind = entry.group === null ? 'gpsGap' : classifyRoute(entry.group, mainGroup);
-        return kind === 'timed' && hasPoorGps(entry) ? 'poorGps' : kind;
+        const isPoor =
+          hasPoorPosition(entry.start) || hasPoorPosition(entry.end) || (!areShiftsNoise && isShifted(entry));
+        return kind === 'timed' && isPoor ? 'poorGps' : kind;
       });
       return { kinds, route: mainGroup?.reference ?? null };
     },

@@ -11,11 +11,13 @@ import {
 /** A launch reaches this speed within MAX_LAUNCH_MS. A race's is above what a rider reaches in leaving a pit box. */
 export const LAUNCH_SPEED_MPS = { race: 15, run: 8 } as const;
 const MAX_LAUNCH_MS = 6500;
-const MIN_STANDSTILL_MS = 1500;
+const MIN_STANDSTILL_MS = 2500;
 /** A phone reports a standstill for up to this long after it has ended. */
 const MAX_SPEED_LAG_MS = 2500;
-/** The launch time is extrapolated from the first points beyond these distances. */
+/** The launch time is extrapolated from the first points beyond these speeds or distances. */
+const FIT_SPEEDS_MPS = [3, 7];
 const FIT_DISTANCES_M = [1.5, 8];
+const MAX_HIGH_RATE_INTERVAL_MS = 250;
 
 /** A hard acceleration from a standstill. Its position is that of the standstill. */
 export interface Launch extends GatePlacement {
@@ -33,20 +35,22 @@ export interface LaunchDetector {
   isPending: () => boolean;
 }
 
-/** Uses the positions, because a phone's speed lags. At constant acceleration, the distance's root is linear in time. */
+/**
+ * At constant acceleration, the speed and the distance's root are linear in time. Uses the distance at a phone's fix
+ * rate, because a phone's speed lags.
+ */
 function estimateLaunchMs(origin: TimingPoint, restPoint: TimingPoint, points: readonly TimingPoint[]): number {
-  const distancesM = points.map((point) => computeSeparationM(origin, point));
-  const [nearIndex, farIndex] = FIT_DISTANCES_M.map(
-    (minM) => distancesM.findLastIndex((distanceM) => distanceM < minM) + 1,
+  const movingMs = points[points.indexOf(restPoint) + 1].timeMs;
+  const isHighRate = movingMs - restPoint.timeMs <= MAX_HIGH_RATE_INTERVAL_MS;
+  const values = points.map((point) => (isHighRate ? point.speedMps : Math.sqrt(computeSeparationM(origin, point))));
+  const [nearIndex, farIndex] = (isHighRate ? FIT_SPEEDS_MPS : FIT_DISTANCES_M.map(Math.sqrt)).map(
+    (minValue) => values.findLastIndex((value) => value < minValue) + 1,
   );
-  const lastIndex = clampValue(farIndex, nearIndex + 1, points.length - 1);
+  const lastIndex = Math.min(Math.max(farIndex, nearIndex + 1), points.length - 1);
   const firstIndex = Math.min(nearIndex, lastIndex - 1);
-  const [nearRoot, farRoot] = [Math.sqrt(distancesM[firstIndex]), Math.sqrt(distancesM[lastIndex])];
   const [nearMs, farMs] = [points[firstIndex].timeMs, points[lastIndex].timeMs];
-  const timeMs = nearMs - (nearRoot * (farMs - nearMs)) / (farRoot - nearRoot) || restPoint.timeMs;
-  return Math.round(
-    clampValue(timeMs, restPoint.timeMs - MAX_SPEED_LAG_MS, points[points.indexOf(restPoint) + 1].timeMs),
-  );
+  const timeMs = nearMs - (values[firstIndex] * (farMs - nearMs)) / (values[lastIndex] - values[firstIndex]);
+  return Math.ceil(clampValue(timeMs || restPoint.timeMs, origin.timeMs, movingMs));
 }
 
 export function createLaunchDetector(minSpeedMps: number): LaunchDetector {

@@ -5,15 +5,18 @@ import type { Gate, GatePlacement } from '../../telemetry/lap';
 import { MAX_PIT_LANE_SPEED_MPS, MIN_RACING_SPEED_FRACTION, TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
 import { createGateLine, measurePass, type GatePass } from './gateLine';
 import { PIT_SPEED_FRACTION, type LapBoundary } from './lapClassifier';
-import { getTravelHeadingDeg, MIN_MOVING_SPEED_MPS, type TimingPoint } from './timingPoint';
+import { computeSeparationM, getTravelHeadingDeg, MIN_MOVING_SPEED_MPS, type TimingPoint } from './timingPoint';
 
 /** Rejects a road that crosses the track at the gate. Real passes of a gate in a corner are measured up to 40°. */
 export const MAX_HEADING_ERROR_DEG = 65;
 /** Fast passes that are further apart belong to different straights. The limit grows with the position scatter. */
-const LINE_SPREAD = { minM: 18, scatterFactor: 4, maxM: 100 } as const;
+const LINE_SPREAD = { minM: 18, scatterFactor: 4, maxM: 70 } as const;
 /** A slow pass further from the racing line is in the pit lane. */
 const RACING_LINE_HALF_WIDTH_M = 9;
 const WIDTH_MARGIN_M = 3;
+/** Measured on the worst phone. */
+const MAX_DISPLACEMENT_M = 200;
+const MAX_LAP_LENGTH_ERROR = 0.25;
 /** Of the ride's top speed. It rejects the pit lane when there is no faster pass yet. */
 const MIN_TOP_SPEED_FRACTION = 1 / 3;
 /** This many passes without a fast one are a slow corner, not the pit lane. */
@@ -58,20 +61,38 @@ export function createPassDetector(placement: GatePlacement): PassDetector {
   const line = createGateLine(gate);
   let passes: GatePass[] = [];
   let [centerM, racingSpeedMps] = [0, Infinity];
+  let maxDisplacementM = MAX_DISPLACEMENT_M;
   let previousAlongM: number | undefined;
 
-  function isForwardPass(pass: GatePass): boolean {
-    const { before, after, offsetM, headingDeg, speedMps, isInGap } = pass;
+  function isForwardPass({ before, after, headingDeg, speedMps, isInGap }: GatePass): boolean {
     // One step's direction is noisy, and the smoothed one lags in a corner.
     const isOblique = [headingDeg, getTravelHeadingDeg(after)].every(
       (estimateDeg) => Math.abs(wrapAngleDeg(estimateDeg - line.headingDeg)) > MAX_HEADING_ERROR_DEG,
     );
-    // A gate can be placed 20 m beside the racing line, which itself varies. The next straight can be 31 m away.
-    const isNear =
-      Math.min(Math.abs(offsetM), Math.abs(offsetM - centerM)) <= (halfWidthM ?? TRACK_HALF_WIDTH_M + getSpreadM(pass));
-    return (
-      isNear && speedMps >= MIN_MOVING_SPEED_MPS && after.jumpCount === before.jumpCount && (isInGap || !isOblique)
-    );
+    return speedMps >= MIN_MOVING_SPEED_MPS && after.jumpCount === before.jumpCount && (isInGap || !isOblique);
+  }
+
+  /** True for a fast pass far beside the gate that comes one lap after the last pass, where no other straight runs. */
+  function isDisplaced(pass: GatePass): boolean {
+    const offsetM = Math.abs(pass.offsetM - centerM);
+    const isFast = pass.isInGap || pass.speedMps >= MIN_RACING_SPEED_FRACTION * racingSpeedMps;
+    if (halfWidthM !== undefined || offsetM <= getSpreadM(pass) || !isFast) return false;
+    const [earlier, last] = passes
+      .filter(isThroughGate)
+      .slice(-2)
+      .map(({ totalDistanceM }) => totalDistanceM);
+    const lapFraction = (pass.totalDistanceM - last) / (last - earlier);
+    if (
+      Math.abs(lapFraction - 1) <= MAX_LAP_LENGTH_ERROR &&
+      offsetM <= maxDisplacementM + computeSeparationM(pass.before, pass.after) / 2
+    )
+      return true;
+    if (!(lapFraction > 1) && pass.after.shift === null) maxDisplacementM = Math.min(maxDisplacementM, offsetM / 2);
+    return false;
+  }
+
+  function isThroughGate(pass: LapBoundary): boolean {
+    return pass.isDisplaced === true || Math.abs(pass.offsetM - centerM) <= (halfWidthM ?? getHalfWidthM(pass));
   }
 
   function getHalfWidthM(pass: LapBoundary): number {
@@ -102,11 +123,15 @@ export function createPassDetector(placement: GatePlacement): PassDetector {
       if (!(beforeM < 0 && previousAlongM >= 0)) return null;
       const pass = measurePass(line, { before, after });
       if (!isForwardPass(pass)) return null;
+      pass.isDisplaced = isDisplaced(pass);
+      // A gate can be placed 20 m beside the racing line, which itself varies. The next straight can be 31 m away.
+      if (Math.abs(pass.offsetM) > (halfWidthM ?? TRACK_HALF_WIDTH_M + getSpreadM(pass)) && !isThroughGate(pass))
+        return null;
       passes = [...passes.slice(1 - MAX_FITTED_PASS_COUNT), pass];
       if (halfWidthM === undefined) fitGate();
       return pass;
     },
-    isThroughGate: (pass) => Math.abs(pass.offsetM - centerM) <= (halfWidthM ?? getHalfWidthM(pass)),
+    isThroughGate,
     getGate: () => gate,
   };
 }

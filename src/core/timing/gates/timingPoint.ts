@@ -7,15 +7,12 @@ import { KMH_PER_MPS, RAD_PER_DEG } from '../../telemetry/units';
 export const MIN_MOVING_SPEED_MPS = 2;
 /** Long enough for position noise not to dominate a velocity. */
 const VELOCITY_BASELINE_S = 0.5;
-/** A step longer than the speeds explain, by this factor and this margin, is an error of position or time. */
-const JUMP_FACTOR = 1.5;
-const JUMP_MARGIN_M = 30;
+/** A step that is this much longer than the speeds explain is a jump: an error of the time, or an outlier. */
+const JUMP_MARGIN_M = 100;
 /** A step is a shift when its residual exceeds both this distance and this multiple of the mean residual. */
 const MIN_SHIFT = { distanceM: 16, meanResidualFactor: 4 } as const;
 /** A shift that is not reversed in this time is permanent. */
 const MAX_SHIFT_DURATION_MS = 25_000;
-/** A longer step is an error of the time, which `jumpCount` counts. */
-const MAX_SHIFT_M = 100;
 const RESIDUAL_TIME_CONSTANT_S = 30;
 const MAX_CORNERING_MPS2 = 12;
 /** Convert a mean step residual and a stated accuracy to a standard deviation per axis. */
@@ -59,7 +56,7 @@ export interface TimingPoint extends GeoPoint {
   totalStoppedMs: number;
   totalGapMs: number;
   jumpCount: number;
-  /** Counts the start and the reversal of each distinct shift. */
+  /** Counts the start and the reversal of each shift. */
   shiftCount: number;
 }
 
@@ -130,12 +127,12 @@ function computeReportedResidualM(previous: TimingPoint, point: TimingPoint, int
 }
 
 /** Returns true for a step that neither the previous velocity nor the reported ones explain. */
-function updateShift(previous: TimingPoint, point: TimingPoint, intervalS: number, isGap: boolean): boolean {
+function updateShift(previous: TimingPoint, point: TimingPoint, intervalS: number, isInterrupted: boolean): boolean {
   point.meanResidualM = previous.meanResidualM;
   point.shiftCount = previous.shiftCount;
   if (previous.shift !== null && point.timeMs - previous.shift.timeMs <= MAX_SHIFT_DURATION_MS)
     point.shift = previous.shift;
-  if (isGap || Number.isNaN(previous.eastMps)) return false;
+  if (isInterrupted || Number.isNaN(previous.eastMps)) return false;
   const eastM = point.eastM - previous.eastM - previous.eastMps * intervalS;
   const northM = point.northM - previous.northM - previous.northMps * intervalS;
   const thresholdM = Math.max(MIN_SHIFT.distanceM, MIN_SHIFT.meanResidualFactor * previous.meanResidualM);
@@ -149,10 +146,9 @@ function updateShift(previous: TimingPoint, point: TimingPoint, intervalS: numbe
   point.meanResidualM +=
     ((Math.min(residualM, thresholdM) - previous.meanResidualM) * intervalS) / RESIDUAL_TIME_CONSTANT_S;
   if (residualM <= thresholdM) return false;
-  if (residualM > MAX_SHIFT_M) return true;
   const isDistinct = thresholdM === MIN_SHIFT.distanceM;
   const isReversal = point.shift !== null && point.shift.eastM * eastM + point.shift.northM * northM < 0;
-  if ((isReversal || point.shift === null) && isDistinct) point.shiftCount++;
+  if (isReversal || point.shift === null) point.shiftCount++;
   point.shift = isReversal ? null : { eastM, northM, timeMs: point.timeMs, isDistinct };
   return true;
 }
@@ -164,8 +160,8 @@ function applyStep(previous: TimingPoint, point: TimingPoint): void {
   if (Number.isNaN(previous.speedMps)) previous.speedMps = stepM / intervalS;
   const isGap = intervalMs > MAX_FIX_GAP_MS;
   const explainedM = Math.max(previous.speedMps, point.speedMps || 0) * intervalS;
-  const isJump = !isGap && stepM > JUMP_FACTOR * explainedM + JUMP_MARGIN_M;
-  const isShift = updateShift(previous, point, intervalS, isGap) || isJump;
+  const isJump = !isGap && stepM > explainedM + JUMP_MARGIN_M;
+  const isShift = updateShift(previous, point, intervalS, isGap || isJump) || isJump;
   if (!isShift && !isGap) updateVelocity(previous, point, intervalS);
   const hasSpeed = !Number.isNaN(point.speedMps);
   if (!hasSpeed)

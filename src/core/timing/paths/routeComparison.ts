@@ -28,8 +28,8 @@ const LENGTH_TOLERANCE = 0.07;
 const NOISE_LENGTH_FACTOR = 5;
 /** The relative error of a distance that was estimated across a GPS gap. */
 const GAP_DISTANCE_ERROR = 0.4;
-/** The relative difference between two laps' times for one section, at the same overall pace. */
-const SECTION_TIME_TOLERANCE = 0.1;
+/** The relative difference between two laps' times for one section, at the same overall pace. A long one can include traffic. */
+const SECTION_TIME_TOLERANCE = { short: 0.1, long: 0.2, minLongMs: 15_000 } as const;
 const REPEAT_CHECK_FRACTIONS = [0.15, 0.25, 0.35];
 /** Of the path's length, so that the neighboring lanes of a very small track are not one. */
 const MAX_REPEAT_OFFSET_FRACTION = 0.01;
@@ -146,10 +146,11 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
       measureReference('elapsedMs'),
     ];
     const paceRatio = Math.min(1, (path.durationMs - sectionMs) / (reference.durationMs - referenceMs));
+    const tolerance = SECTION_TIME_TOLERANCE[sectionMs < SECTION_TIME_TOLERANCE.minLongMs ? 'short' : 'long'];
     const positionErrorMs = (toleranceM * path.durationMs) / path.lengthM;
     unmeasuredGainMs = Math.max(
       unmeasuredGainMs,
-      (paceRatio - SECTION_TIME_TOLERANCE) * referenceMs - sectionMs - positionErrorMs || 0,
+      (paceRatio - tolerance) * referenceMs - sectionMs - positionErrorMs || 0,
     );
   }
   const lengthErrorM =

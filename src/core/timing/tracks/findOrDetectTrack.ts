@@ -1,6 +1,6 @@
 import { scaleComputation, type Computation } from '../../runtime/computation';
 import { measureDistanceM } from '../../telemetry/geodesy';
-import { getLapEndMs, isWholeLap, type Lap } from '../../telemetry/lap';
+import { getLapEndMs, isWholeLap, type GatePlacement, type Lap } from '../../telemetry/lap';
 import type { EstimatedLog, Trajectory } from '../../telemetry/trajectory';
 import { chooseGatePlacement } from '../gates/chooseGatePlacement';
 import type { LapTracker } from '../gates/lapTracker';
@@ -18,6 +18,7 @@ const MAX_CENTERLINE_LAP_COUNT = 7;
 const RUN_MARGIN_MS = 6000;
 /** One fast stretch and a slow return can be a ride on the road. */
 const MIN_DETECTED_RUN_COUNT = 2;
+const MIN_WHOLE_LAP_FRACTION = 1 / 3;
 
 interface GatedLaps {
   gates: TrackGates;
@@ -46,24 +47,29 @@ function* buildDraft(trajectory: Trajectory, { gates, laps }: GatedLaps): Comput
   return yield* buildTrackDraft(paths, gates);
 }
 
-/**
- * Revises a detected loop's gate at the end of the ride, if that loses no lap. A ride that began on the track shows its
- * pit lane only then. An out lap and an in lap contain a whole lap only at a gate away from the pits.
- */
+/** Another gate for a detected loop, or null. A ride that began on the track shows its pit lane only at its end. */
+function proposeGate({ getGates, getTiming, history: { listPoints } }: LapTracker): GatePlacement | null {
+  const gates = getGates();
+  const laps = getTiming()?.laps ?? [];
+  const lastLap = laps.findLast(isWholeLap);
+  if (!gates?.fastestGate) return null;
+  // An out lap and an in lap have a whole lap only at a gate away from the pits, and reception can be poor near them.
+  if (measureDistanceM(gates.gate, gates.fastestGate) > 0)
+    return laps.filter(isWholeLap).length <= MIN_WHOLE_LAP_FRACTION * laps.length ? gates.fastestGate : null;
+  if (lastLap === undefined) return null;
+  const endMs = getLapEndMs(lastLap);
+  const gate = chooseGatePlacement(listPoints(lastLap.startMs, endMs), {
+    pointsAfter: listPoints(endMs),
+    fallbackGate: gates.gate,
+  });
+  return gate === gates.gate ? null : gate;
+}
+
+/** Revises a detected loop's gate at the end of the ride, if that loses no lap. */
 function* reviseDetectedGate(trajectory: Trajectory, tracker: LapTracker): Computation<LapTracker> {
-  const gates = tracker.getGates();
-  const lap = tracker.getTiming()?.laps.findLast(isWholeLap);
-  if (!gates?.fastestGate || (lap !== undefined && measureDistanceM(gates.gate, gates.fastestGate) > 0)) return tracker;
-  const { listPoints } = tracker.history;
-  const gate = lap
-    ? chooseGatePlacement(listPoints(lap.startMs, getLapEndMs(lap)), {
-        pointsAfter: listPoints(getLapEndMs(lap)),
-        fallbackGate: gates.gate,
-      })
-    : gates.fastestGate;
-  if (gate === null || gate === gates.gate) return tracker;
-  const revised = yield* replayFixes(trajectory, { gate });
-  return countWholeLaps(revised) >= countWholeLaps(tracker) ? revised : tracker;
+  const gate = proposeGate(tracker);
+  const revised = gate && (yield* replayFixes(trajectory, { gate }));
+  return revised !== null && countWholeLaps(revised) >= countWholeLaps(tracker) ? revised : tracker;
 }
 
 /** The laps at the gates that the file states or implies. Null when it has none, or they give no lap. */

@@ -32,7 +32,13 @@ interface TrackEditorDependencies {
 
 const formatLapTimes = ({ laps }: EstimatedLog): string => laps.map(({ durationMs }) => durationMs).join();
 
-export function createTrackEditor({ clock, tracks, listSessionIds, loadSession, editSession }: TrackEditorDependencies): TrackEditor {
+export function createTrackEditor({
+  clock,
+  tracks,
+  listSessionIds,
+  loadSession,
+  editSession,
+}: TrackEditorDependencies): TrackEditor {
   return {
     renameTrack: (trackId, name) =>
       tracks.updateTrack(trackId, { name: trackNameSchema.parse(name), isConfirmed: true }),

@@ -15,7 +15,9 @@ const ADDED_TURN_HALF_LENGTH_M = 25;
 export function buildRidePath(trajectory: Trajectory): LapPath | null {
   const { timeMs } = trajectory;
   const path = buildLapPath(trajectory, { startMs: timeMs[0], durationMs: timeMs[timeMs.length - 1] - timeMs[0] });
-  return path !== null && path.lengthM >= 2 * MIN_TRACK_LENGTH_M ? resamplePath({ ...path, isClosed: false }, computeStepCount(path.lengthM)) : null;
+  return path !== null && path.lengthM >= 2 * MIN_TRACK_LENGTH_M
+    ? resamplePath({ ...path, isClosed: false }, computeStepCount(path.lengthM))
+    : null;
 }
 
 /** The nearest point of `path`, moved along it by `advanceM`. A placement keeps to its direction at a crossover. */
@@ -50,9 +52,12 @@ export function buildTurnAt(path: LapPath, apex: GatePlacement): SavedTurn {
 }
 
 /** Why an edited track cannot be saved, or null. */
-export function findTrackProblem(track: TrackDraft): 'finishBeforeStart' | 'emptySector' | 'duplicateTurnNumber' | null {
+export function findTrackProblem(
+  track: TrackDraft,
+): 'finishBeforeStart' | 'emptySector' | 'duplicateTurnNumber' | null {
   const { path, turns, sectorEndsM } = buildTrackGeometry(track);
   if (!(path.lengthM >= MIN_TRACK_LENGTH_M)) return 'finishBeforeStart';
-  if ([...sectorEndsM, path.lengthM].some((endM, index) => endM - (sectorEndsM[index - 1] ?? 0) < MIN_SECTOR_LENGTH_M)) return 'emptySector';
+  if ([...sectorEndsM, path.lengthM].some((endM, index) => endM - (sectorEndsM[index - 1] ?? 0) < MIN_SECTOR_LENGTH_M))
+    return 'emptySector';
   return new Set(turns.map(({ number }) => number)).size < turns.length ? 'duplicateTurnNumber' : null;
 }

@@ -61,11 +61,16 @@ export function createTrackExchange({ tracks, fileStore, shareSheet }: TrackExch
       const saved = tracks.listTracks().find((other) => isSameTrack(track, other));
       if (saved === undefined) return tracks.insertTrack({ ...track, isConfirmed: true }, track.name);
       const { name, gate, finishGate, isStandingStart, sectorEnds, turns } = track;
-      offerStore.setState({ trackId: saved.id, patch: { name, gate, finishGate, isStandingStart, sectorEnds, turns } }, true);
+      offerStore.setState(
+        { trackId: saved.id, patch: { name, gate, finishGate, isStandingStart, sectorEnds, turns } },
+        true,
+      );
       return saved;
     },
     offerFileTrack(track, { log, trackName, splitGates = [] }) {
-      const fileGates = findFileGates(log.fixes, log) ?? (log.gate && { gate: { ...log.gate, halfWidthM: undefined }, finishGate: track.finishGate });
+      const fileGates =
+        findFileGates(log.fixes, log) ??
+        (log.gate && { gate: { ...log.gate, halfWidthM: undefined }, finishGate: track.finishGate });
       const hasOtherGates =
         fileGates !== null &&
         !areSameLines([fileGates.gate, fileGates.finishGate], [track.gate, track.finishGate]) &&
@@ -77,13 +82,15 @@ export function createTrackExchange({ tracks, fileStore, shareSheet }: TrackExch
         ...(name !== track.name && { name }),
         ...(!areSameLines(sectorEnds, track.sectorEnds ?? []) && { sectorEnds }),
       };
-      if (hasOtherGates || (track.isConfirmed && 'sectorEnds' in patch)) offerStore.setState({ trackId: track.id, patch }, true);
+      if (hasOtherGates || (track.isConfirmed && 'sectorEnds' in patch))
+        offerStore.setState({ trackId: track.id, patch }, true);
       else if (!track.isConfirmed && Object.keys(patch).length > 0) tracks.updateTrack(track.id, patch);
     },
     offerStore,
     answerOffer(isAccepted) {
       const offer = offerStore.getState();
-      if (isAccepted && offer !== null) tracks.updateTrack(offer.trackId, { ...offer.patch, ...('name' in offer.patch && { isConfirmed: true }) });
+      if (isAccepted && offer !== null)
+        tracks.updateTrack(offer.trackId, { ...offer.patch, ...('name' in offer.patch && { isConfirmed: true }) });
       offerStore.setState(null, true);
     },
   };

@@ -37,7 +37,9 @@ function isConsistent(track: Track): boolean {
   const path = buildCenterlinePath(track);
   return (
     Math.abs(path.lengthM / track.lengthM - 1) <= MAX_LENGTH_ERROR_FRACTION &&
-    [track.gate, track.finishGate ?? track.gate].every((gate) => measureDistanceM(gate, snapToPath(path, gate)) <= MAX_GATE_OFFSET_M) &&
+    [track.gate, track.finishGate ?? track.gate].every(
+      (gate) => measureDistanceM(gate, snapToPath(path, gate)) <= MAX_GATE_OFFSET_M,
+    ) &&
     findTrackProblem(track) !== 'finishBeforeStart'
   );
 }
@@ -45,7 +47,10 @@ function isConsistent(track: Track): boolean {
 /** Throws a FormatError. */
 export function readTrackFile(file: ReadableFile): Track {
   if (file.sizeBytes > MAX_SIZE_BYTES)
-    throw new FormatError('invalidContent', `the track file has ${file.sizeBytes} bytes, expected at most ${MAX_SIZE_BYTES}`);
+    throw new FormatError(
+      'invalidContent',
+      `the track file has ${file.sizeBytes} bytes, expected at most ${MAX_SIZE_BYTES}`,
+    );
   const text = readText(file, MAX_SIZE_BYTES);
   let content: unknown;
   try {
@@ -54,7 +59,12 @@ export function readTrackFile(file: ReadableFile): Track {
     throw new FormatError('invalidContent', 'the track file is incomplete, or is not JSON');
   }
   const { data, error } = trackFileSchema.safeParse(content);
-  if (error) throw new FormatError('invalidContent', `the track file has an invalid ${error.issues[0].path.join('.') || 'structure'}`);
-  if (!isConsistent(data.track)) throw new FormatError('invalidContent', "the track file's lines or length do not match its centerline");
+  if (error)
+    throw new FormatError(
+      'invalidContent',
+      `the track file has an invalid ${error.issues[0].path.join('.') || 'structure'}`,
+    );
+  if (!isConsistent(data.track))
+    throw new FormatError('invalidContent', "the track file's lines or length do not match its centerline");
   return data.track;
 }
