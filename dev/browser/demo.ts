@@ -21,7 +21,8 @@ export async function runDemo(app: SimulatedApp, builtInRide: GeneratedRide): Pr
   services.recorder.startRecording();
   const endMs = clock.getMonotonicMs() + builtInRide.crossingTimesMs[DEMO_LAP_COUNT] + TIME_INTO_NEXT_LAP_MS;
   while (clock.getMonotonicMs() < endMs) {
-    clock.advanceBy(Math.ceil(Math.min(FAST_FORWARD_STEP_MS, endMs - clock.getMonotonicMs())));
-    await clock.yieldToEventLoop();
+    clock.advanceBy(Math.ceil(Math.min(FAST_FORWARD_STEP_MS, endMs - clock.getMonotonicMs())) - 1);
+    // Also waits for the video encoder.
+    await clock.runFor(1);
   }
 }

@@ -64,7 +64,8 @@ test('three laps with video: after a reload the best lap plays and downloads, an
   await app.shareFile('STOP');
   await app.reloadPage();
 
-  await app.settleLayout();
+  await app.pressControl('Sessions');
+  await app.openSession();
   const { lap, part } = await app.evaluate(async () => {
     const { sessions, videoLibrary } = devHost.services;
     const [{ id }] = sessions.listSessions(1);

@@ -15,6 +15,7 @@ import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useIsRecording } from '../hooks/useIsRecording';
 import { RawLogSection } from '../lean/RawLogSection';
 import { TrackSection } from '../timing/TrackSection';
+import { SessionVideo } from '../video/SessionVideo';
 import { ChannelList } from './ChannelList';
 import { DamageNotice } from './DamageNotice';
 import { LapTableRow } from './LapTableRow';
@@ -71,6 +72,7 @@ function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'sessio
       ListHeaderComponent={
         <ScreenContent>
           <Overview view={view} logState={logState} />
+          <SessionVideo session={session} laps={laps} />
           <Section
             title="Lap table"
             note={laps.length > 0 && view.log?.channels.leanDeg ? 'Peak lean, left and right' : undefined}
