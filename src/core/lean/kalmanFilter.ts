@@ -3,8 +3,13 @@ import { clampValue } from '../runtime/clampValue';
 /** Innovations are clipped at this many standard deviations, which bounds the effect of an outlier. */
 const MAX_INNOVATION_SIGMAS = 4;
 
-function createZeros(length: number): number[] {
+export function createZeros(length: number): number[] {
   return Array.from({ length }, () => 0);
+}
+
+export function clipInnovation(innovation: number, innovationVariance: number): number {
+  const maxInnovation = MAX_INNOVATION_SIGMAS * Math.sqrt(innovationVariance);
+  return clampValue(innovation, -maxInnovation, maxInnovation);
 }
 
 /**
@@ -15,9 +20,9 @@ function createZeros(length: number): number[] {
 export class KalmanFilter {
   readonly state: number[];
   readonly jacobian: number[];
-  private readonly covariance: number[][];
+  protected readonly covariance: number[][];
   /** Covariance of each state with the current equation's value: P·Jᵀ. */
-  private readonly crossCovariance: number[];
+  protected readonly crossCovariance: number[];
 
   constructor(stateCount: number) {
     this.state = createZeros(stateCount);
@@ -26,8 +31,8 @@ export class KalmanFilter {
     this.covariance = this.state.map(() => createZeros(stateCount));
   }
 
-  getSigma(stateIndex: number): number {
-    return Math.sqrt(this.covariance[stateIndex][stateIndex]);
+  getVariance(stateIndex: number): number {
+    return this.covariance[stateIndex][stateIndex];
   }
 
   /** Also removes the state's correlations, so that no other state is affected. */
@@ -40,12 +45,41 @@ export class KalmanFilter {
     this.state[stateIndex] = value;
   }
 
+  copyFrom(source: KalmanFilter): void {
+    for (let rowIndex = 0; rowIndex < this.state.length; rowIndex++) {
+      const [row, sourceRow] = [this.covariance[rowIndex], source.covariance[rowIndex]];
+      this.state[rowIndex] = source.state[rowIndex];
+      for (let index = 0; index < row.length; index++) row[index] = sourceRow[index];
+    }
+  }
+
   limitState(stateIndex: number, minValue: number, maxValue: number): void {
     this.state[stateIndex] = clampValue(this.state[stateIndex], minValue, maxValue);
   }
 
   addProcessNoise(stateIndex: number, sigmaPerSqrtS: number, durationS: number): void {
     this.covariance[stateIndex][stateIndex] += sigmaPerSqrtS * sigmaPerSqrtS * durationS;
+  }
+
+  /** The covariance's part of adding multiples of two other states to state `targetIndex`. The caller changes the state. */
+  coupleStates(targetIndex: number, firstIndex: number, firstFactor: number, secondIndex: number, secondFactor: number): void {
+    const { covariance } = this;
+    const row = covariance[targetIndex];
+    const firstRow = covariance[firstIndex];
+    const secondRow = covariance[secondIndex];
+    const variance = row[targetIndex] + firstFactor * row[firstIndex] + secondFactor * row[secondIndex];
+    for (let index = row.length - 1; index >= 0; index--)
+      covariance[index][targetIndex] = row[index] += firstFactor * firstRow[index] + secondFactor * secondRow[index];
+    row[targetIndex] = variance + firstFactor * row[firstIndex] + secondFactor * row[secondIndex];
+  }
+
+  /** One step of a first-order Gauss-Markov process, whose steady-state standard deviation is `sigma`. */
+  decayState(stateIndex: number, factor: number, sigma: number): void {
+    const { covariance } = this;
+    const row = covariance[stateIndex];
+    for (let index = row.length - 1; index >= 0; index--) covariance[index][stateIndex] = row[index] *= factor;
+    row[stateIndex] = row[stateIndex] * factor + sigma * sigma * (1 - factor * factor);
+    this.state[stateIndex] *= factor;
   }
 
   /** One Euler step of d(state)/dt = `rate`. `jacobian` holds the derivatives of `rate`. */
@@ -64,10 +98,13 @@ export class KalmanFilter {
 
   /** `innovation` is the measured minus the predicted value. `jacobian` holds the derivatives of the predicted one. */
   applyMeasurement(innovation: number, noiseVariance: number): void {
+    this.applyInnovation(innovation, this.consumeJacobian() + noiseVariance);
+  }
+
+  /** Completes a measurement after `consumeJacobian`, for a caller that tests the innovation first. */
+  applyInnovation(innovation: number, innovationVariance: number): void {
     const { state, covariance, crossCovariance } = this;
-    const innovationVariance = this.consumeJacobian() + noiseVariance;
-    const maxInnovation = MAX_INNOVATION_SIGMAS * Math.sqrt(innovationVariance);
-    const clippedInnovation = clampValue(innovation, -maxInnovation, maxInnovation);
+    const clippedInnovation = clipInnovation(innovation, innovationVariance);
     for (let rowIndex = 0; rowIndex < state.length; rowIndex++) {
       const gain = crossCovariance[rowIndex] / innovationVariance;
       const row = covariance[rowIndex];
@@ -79,7 +116,7 @@ export class KalmanFilter {
   }
 
   /** Computes `crossCovariance`, clears `jacobian`, and returns J·P·Jᵀ. */
-  private consumeJacobian(): number {
+  consumeJacobian(): number {
     const { jacobian, covariance, crossCovariance } = this;
     const stateCount = jacobian.length;
     for (let index = 0; index < stateCount; index++) crossCovariance[index] = 0;

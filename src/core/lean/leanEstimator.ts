@@ -13,7 +13,7 @@ import {
   type BikeAxes,
 } from './leanModel';
 import { INITIAL_SIGMA } from './leanNoise';
-import { isValidMotionSample, MotionAverager, type MotionStep } from './motionAverager';
+import { isValidMotionSample, MAX_SAMPLE_INTERVAL_S, MotionAverager, type MotionStep } from './motionAverager';
 import { MAX_LEAN_DEG } from './peakLean';
 import { SlipDetector } from './slipDetector';
 import { advanceStandstillRollRad, computeGravityRollRad, isNearOneG, StandstillDetector } from './standstill';
@@ -22,8 +22,6 @@ import { VelocityAiding } from './velocityAiding';
 
 /** Roll is integrated at every sample, and corrected once per step. Shorter steps are no more accurate. */
 const MIN_STEP_DURATION_S = 0.075;
-/** A longer interval between two samples is a gap, and is not integrated. */
-const MAX_SAMPLE_INTERVAL_S = 0.25;
 /** After a longer gap, the previous roll is discarded. */
 const MAX_BRIDGED_GAP_S = 1;
 /** Twice the rate of the quickest change of direction. The bike is tumbling, or the phone is loose. */

@@ -113,7 +113,7 @@ export class LeanModel {
   }
 
   getSpeedSigmaMps(): number {
-    return this.filter.getSigma(SPEED);
+    return Math.sqrt(this.filter.getVariance(SPEED));
   }
 
   getBiasRadPerSec(): Vector3 {

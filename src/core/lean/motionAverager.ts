@@ -8,6 +8,9 @@ export interface MotionStep {
   gyroRadPerSec: Vector3;
 }
 
+/** A longer interval between two samples is a gap, and is not integrated. */
+export const MAX_SAMPLE_INTERVAL_S = 0.25;
+
 /** Beyond the full scale of any phone's sensors: 4000°/s and 32 g on each axis. */
 const MAX_RATE_RAD_PER_SEC = 125;
 const MAX_ACCEL_MPS2 = 550;

@@ -1,10 +1,9 @@
 /** Lean from gravity, for a bike that is parked, at walking pace or on its side. */
-import { wrapAngleDeg } from '../telemetry/geodesy';
 import type { Vector3 } from '../telemetry/motion';
-import { GRAVITY_MPS2, RAD_PER_DEG } from '../telemetry/units';
+import { GRAVITY_MPS2 } from '../telemetry/units';
 import { MAX_BIAS_RAD_PER_SEC, type BikeAxes } from './leanModel';
 import type { MotionStep } from './motionAverager';
-import { computeDot, computeLowPassWeight, computeNorm, interpolateVector } from './vector';
+import { computeDot, computeLowPassWeight, computeNorm, interpolateVector, wrapAngleRad } from './vector';
 
 /** Averages out an idling engine, and still settles within 2 s. */
 const GRAVITY_TIME_CONSTANT_S = 0.3;
@@ -38,10 +37,6 @@ export function computeGravityRollRad(step: MotionStep, { left, up }: BikeAxes, 
 
 export function isNearOneG({ accelMps2 }: MotionStep): boolean {
   return Math.abs(computeNorm(accelMps2) / GRAVITY_MPS2 - 1) < MAX_STEP_GRAVITY_ERROR_G;
-}
-
-function wrapAngleRad(angleRad: number): number {
-  return wrapAngleDeg(angleRad / RAD_PER_DEG) * RAD_PER_DEG;
 }
 
 /** One step of a complementary filter. */

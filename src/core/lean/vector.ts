@@ -44,3 +44,8 @@ export function computeLowPassWeight(durationS: number, timeConstantS: number): 
 export function interpolateVector(a: Vector3, b: Vector3, fraction: number): Vector3 {
   return [a[0] + fraction * (b[0] - a[0]), a[1] + fraction * (b[1] - a[1]), a[2] + fraction * (b[2] - a[2])];
 }
+
+/** Returns the equivalent angle from −π to π. */
+export function wrapAngleRad(angleRad: number): number {
+  return angleRad - 2 * Math.PI * Math.round(angleRad / (2 * Math.PI));
+}

@@ -7,7 +7,7 @@ export const ABSENT_VALUES = {
 } as Readonly<ChannelValues>;
 
 /** OBD speed is one byte, so this value means "255 km/h or more". */
-const SATURATED_OBD_SPEED_KMH = 255;
+export const SATURATED_OBD_SPEED_KMH = 255;
 
 interface Reading<Value> {
   value: Value | null;

@@ -1,9 +1,25 @@
-import type { FixColumns, TelemetryLog } from './telemetryLog';
+import { MAX_FIX_GAP_MS } from './sample';
+import { findFloorIndex, type FixColumns, type TelemetryLog } from './telemetryLog';
+import { KMH_PER_MPS } from './units';
 
-/** The estimated motion, at strictly increasing times. An unknown value is NaN. */
+const SIGMAS_PER_95_PERCENT = 1.96;
+/** Errors this close in time are correlated, and partly cancel in a lap time. */
+const ERROR_TIME_CONSTANT_MS = 35_000;
+/** A standing start crosses the line at about this speed, whatever the speed at its first movement. */
+const MIN_CROSSING_SPEED_MPS = 3;
+
+/**
+ * The estimated motion: every 100 ms, or at every fix of a precise receiver. It continues through a dropout that can be
+ * bridged. Between rows that are more than MAX_FIX_GAP_MS apart it is unknown, and an unknown value is NaN.
+ * `accuracyM` is the 68 % radius that follows from `positionSigmaM`.
+ */
 export interface Trajectory extends FixColumns {
-  /** One standard deviation per axis, from the residuals and not from the receiver's stated accuracy. */
+  /**
+   * One standard deviation along the direction of travel, from the residuals and not from the receiver's stated
+   * accuracy. It excludes an error that all laps share.
+   */
   positionSigmaM: Float64Array;
+  speedSigmaKmh: Float64Array;
 }
 
 /**
@@ -12,4 +28,18 @@ export interface Trajectory extends FixColumns {
  */
 export interface EstimatedLog extends TelemetryLog {
   trajectory: Trajectory;
+}
+
+function computeCrossingSigmaMs({ timeMs, positionSigmaM, speedKmh }: Trajectory, crossingMs: number): number {
+  const index = findFloorIndex(timeMs, crossingMs);
+  if (timeMs[index] !== crossingMs && !(timeMs[index + 1] - timeMs[index] <= MAX_FIX_GAP_MS)) return NaN;
+  return (1000 * positionSigmaM[index]) / Math.max(MIN_CROSSING_SPEED_MPS, speedKmh[index] / KMH_PER_MPS);
+}
+
+/** The 95 % bound on the error of the time between two line crossings. Null where the trajectory is unknown. */
+export function computeLapUncertaintyMs(trajectory: Trajectory, startMs: number, endMs: number): number | null {
+  const [startSigmaMs, endSigmaMs] = [startMs, endMs].map((timeMs) => computeCrossingSigmaMs(trajectory, timeMs));
+  const correlation = Math.exp((startMs - endMs) / ERROR_TIME_CONSTANT_MS);
+  const varianceMs2 = startSigmaMs ** 2 + endSigmaMs ** 2 - 2 * correlation * startSigmaMs * endSigmaMs;
+  return Number.isNaN(varianceMs2) ? null : Math.ceil(SIGMAS_PER_95_PERCENT * Math.sqrt(varianceMs2));
 }

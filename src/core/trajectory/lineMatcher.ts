@@ -1,0 +1,87 @@
+import type { Computation } from '../runtime/computation';
+import { findFloorIndex } from '../telemetry/telemetryLog';
+import { ROW_DURATION_S } from './sensorHistory';
+import type { FindMeanLine, SmoothedRows } from './smoothRows';
+
+const CELL_SIZE_M = 40;
+const MIN_SPEED_MPS = 8;
+/** A choice of line lasts about this long, so closer rows would add no information. */
+const MATCH_INTERVAL_ROWS = 20;
+/** Rows closer together than this are the same pass. */
+const MIN_PASS_INTERVAL_ROWS = 100;
+/** Per cell, the passes nearest in time, which bounds the work on a long ride. */
+const MAX_PASS_COUNT = 16;
+const MIN_OTHER_PASS_COUNT = 2;
+/** A pass that differs by more is in the pit lane, on another straight or on a slow lap. */
+const MIN_HEADING_COSINE = 0.94;
+const MAX_SPEED_RATIO = 1.3;
+/** The standard deviation of a rider's line between laps. */
+const LINE_SIGMA_M = 1;
+const ROWS_PER_STEP = 10_000;
+
+function getCellKey(eastM: number, northM: number): number {
+  return Math.floor(eastM / CELL_SIZE_M) * 2 ** 21 + Math.floor(northM / CELL_SIZE_M);
+}
+
+/**
+ * Matches a ride against itself. A row's offset from the mean line of all passes is GPS error plus a choice of line,
+ * which makes that line a measurement across the direction of travel. The filter carries it through the corners into
+ * the direction of travel. `getErrorSigmaM` returns the position error that `rows` can have.
+ */
+export function* createLineMatcher(
+  { eastM, northM, headingRad, speedMps }: SmoothedRows,
+  getErrorSigmaM: (row: number) => number,
+): Computation<FindMeanLine> {
+  /** The first row of each pass through a cell. */
+  const cells = new Map<number, number[]>();
+  for (let row = 0; row < eastM.length; row += 2) {
+    if (row % ROWS_PER_STEP === 0) yield row / eastM.length;
+    if (!(speedMps[row] >= MIN_SPEED_MPS)) continue;
+    const key = getCellKey(eastM[row], northM[row]);
+    const entryRows = cells.get(key);
+    if (entryRows === undefined) cells.set(key, [row]);
+    else if (row - entryRows[entryRows.length - 1] > MIN_PASS_INTERVAL_ROWS / 4) entryRows.push(row);
+  }
+
+  function listCandidateRows(row: number): number[] {
+    return [0, 1, 2, 3]
+      .flatMap((corner) => {
+        const key = getCellKey(eastM[row] + ((corner & 1) - 0.5) * CELL_SIZE_M, northM[row] + ((corner >> 1) - 0.5) * CELL_SIZE_M);
+        const entryRows = cells.get(key) ?? [];
+        const index = findFloorIndex(entryRows, row);
+        return entryRows.slice(Math.max(0, index - MAX_PASS_COUNT), index + MAX_PASS_COUNT);
+      })
+      .sort((first, second) => first - second);
+  }
+
+  return (row) => {
+    if (row % MATCH_INTERVAL_ROWS !== 0 || !(speedMps[row] >= MIN_SPEED_MPS)) return null;
+    const [sine, cosine] = [Math.sin(headingRad[row]), Math.cos(headingRad[row])];
+    const errorSigmaM = getErrorSigmaM(row);
+    const maxOffsetM = 4.5 * Math.hypot(LINE_SIGMA_M, errorSigmaM);
+    let [sumM, squareSumM2, passCount, matchedRow] = [0, 0, 1, -Infinity];
+    for (let other of listCandidateRows(row)) {
+      if (Math.min(Math.abs(other - row), other - matchedRow) < MIN_PASS_INTERVAL_ROWS) continue;
+      let stepRows = Infinity;
+      for (let iteration = 0; iteration < 4 && stepRows !== 0; iteration++) {
+        const alongM = (eastM[other] - eastM[row]) * sine + (northM[other] - northM[row]) * cosine;
+        other -= stepRows = Math.round(alongM / (speedMps[other] * ROW_DURATION_S));
+      }
+      const offsetM = (eastM[other] - eastM[row]) * cosine - (northM[other] - northM[row]) * sine;
+      const isMatch =
+        Math.abs(stepRows) <= 1 &&
+        Math.abs(offsetM) < maxOffsetM &&
+        Math.cos(headingRad[other] - headingRad[row]) > MIN_HEADING_COSINE &&
+        Math.abs(Math.log(speedMps[other] / speedMps[row])) < Math.log(MAX_SPEED_RATIO);
+      if (!isMatch) continue;
+      matchedRow = other;
+      sumM += offsetM;
+      squareSumM2 += offsetM * offsetM;
+      passCount++;
+    }
+    if (passCount <= MIN_OTHER_PASS_COUNT) return null;
+    const varianceM2 = (squareSumM2 - (sumM * sumM) / passCount) / (passCount - 1);
+    const meanM = sumM / passCount;
+    return { eastM: eastM[row] + meanM * cosine, northM: northM[row] - meanM * sine, headingRad: headingRad[row], sigmaM: Math.sqrt((LINE_SIGMA_M) ** 2 + (0.5) * varianceM2) };
+  };
+}

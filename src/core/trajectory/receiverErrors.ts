@@ -1,0 +1,138 @@
+import { wrapAngleRad } from '../lean/vector';
+import { clampValue } from '../runtime/clampValue';
+import type { Observation } from './observations';
+
+const MIN_SPEED_MPS = 5;
+const MAX_INTERVAL_S = 2.5;
+const LAG_RANGE_S = [-0.5, 2.8] as const;
+/** Slopes are central differences over twice this. */
+const SLOPE_HALF_SPAN_S = 1;
+/** A chord is compared once the speeds that lag it have arrived. */
+const COMPARISON_DELAY_MS = 1000 * (LAG_RANGE_S[1] + SLOPE_HALF_SPAN_S);
+/** The number of chords that the lags and the noise level average. */
+const LAG_CHORD_COUNT = 600;
+const NOISE_CHORD_COUNT = 200;
+/** A chord's error is clipped at this multiple of the mean, so that one jump does not count as noise. */
+const MAX_ERROR_RATIO = 4;
+
+/** The errors of a GPS receiver. Sigmas are per axis. */
+export interface ReceiverErrors {
+  isHighRate: boolean;
+  speedLagMs: number;
+  speedLagSigmaMs: number;
+  headingLagMs: number;
+  headingLagSigmaMs: number;
+  /** The standard deviation of a chord's length against the reported speed. The three sigmas follow from it. */
+  chordSigmaM: number;
+  velocitySigmaMps: number;
+  scatterSigmaM: number;
+  driftSigmaM: number;
+}
+
+/**
+ * Estimates by how much a reported value lags the chords between positions. A wrong lag leaves an error that is
+ * proportional to the value's slope. The slope's noise is uncorrelated with that error, so the estimate has no bias.
+ */
+class LagEstimate {
+  lagS = 0;
+  /** The sum of the squared slopes, in m²/s⁴. It starts at that of one second of acceleration. */
+  weight = 10;
+
+  addError(error: number, slope: number): void {
+    if (Number.isNaN(error + slope)) return;
+    this.weight += slope * slope + (10 - this.weight) / LAG_CHORD_COUNT;
+    this.lagS = clampValue(this.lagS + (error * slope) / this.weight, ...LAG_RANGE_S);
+  }
+}
+
+/** Compares a receiver's speeds and headings with its own positions. It ignores the accuracy that the receiver states. */
+export class ReceiverErrorEstimator {
+  private readonly isHighRate: boolean;
+  private readonly window: Observation[] = [];
+  private comparedUntilMs = -Infinity;
+  private readonly speedLag = new LagEstimate();
+  private readonly headingLag = new LagEstimate();
+  private meanErrorM: number;
+  private chordCount = 1;
+
+  constructor(isHighRate: boolean) {
+    this.isHighRate = isHighRate;
+    this.meanErrorM = isHighRate ? 0.1 : 0.8;
+  }
+
+  addObservation(observation: Observation): void {
+    const { window } = this;
+    window.push(observation);
+    for (const end of window) {
+      if (end.timeMs <= this.comparedUntilMs || observation.timeMs - end.timeMs < COMPARISON_DELAY_MS) continue;
+      this.comparedUntilMs = end.timeMs;
+      if (end.intervalS <= MAX_INTERVAL_S) this.compareChord(end);
+    }
+    while (window[0].timeMs < this.comparedUntilMs - COMPARISON_DELAY_MS) window.shift();
+  }
+
+  computeErrors(): ReceiverErrors {
+    const chordSigmaM = Math.max(0.05, this.meanErrorM * Math.sqrt(Math.PI / 2));
+    const velocitySigmaMps = (0.41) * chordSigmaM;
+    const driftSigmaM = clampValue((4.3) * chordSigmaM, this.isHighRate ? 0.3 : 1, 3);
+    const scatterVariance = (chordSigmaM ** 2 - 0.7 * velocitySigmaMps ** 2 - driftSigmaM ** 2 / 30) / 0.79;
+    return {
+      isHighRate: this.isHighRate,
+      speedLagMs: 1000 * this.speedLag.lagS,
+      speedLagSigmaMs: (1000 * chordSigmaM) / Math.sqrt(this.speedLag.weight),
+      headingLagMs: 1000 * this.headingLag.lagS,
+      headingLagSigmaMs: (1000 * chordSigmaM) / Math.sqrt(this.headingLag.weight),
+      chordSigmaM,
+      velocitySigmaMps,
+      scatterSigmaM: Math.sqrt(Math.max(scatterVariance, (chordSigmaM / 2) ** 2)),
+      driftSigmaM,
+    };
+  }
+
+  /** NaN in a dropout. */
+  private interpolateReported(key: 'speedMps' | 'headingRad', timeS: number): number {
+    const { window } = this;
+    let index = 1;
+    while (index < window.length && window[index].timeMs < 1000 * timeS) index++;
+    if (index === window.length || window[index].intervalS > MAX_INTERVAL_S) return NaN;
+    const fraction = (timeS - window[index - 1].timeMs / 1000) / window[index].intervalS;
+    const change = window[index][key] - window[index - 1][key];
+    return fraction < 0 ? NaN : window[index - 1][key] + fraction * (key === 'headingRad' ? wrapAngleRad(change) : change);
+  }
+
+  private computeSlope(key: 'speedMps' | 'headingRad', timeS: number): number {
+    const change =
+      this.interpolateReported(key, timeS + SLOPE_HALF_SPAN_S) - this.interpolateReported(key, timeS - SLOPE_HALF_SPAN_S);
+    return (key === 'headingRad' ? wrapAngleRad(change) : change) / (2 * SLOPE_HALF_SPAN_S);
+  }
+
+  private compareChord(end: Observation): void {
+    const { timeMs, intervalS, chordSpeedMps, chordHeadingRad } = end;
+    if (Number.isNaN(end.speedMps)) return this.compareChords(end);
+    const middleS = timeMs / 1000 - intervalS / 2;
+    const [speedTimeS, headingTimeS] = [middleS + this.speedLag.lagS, middleS + this.headingLag.lagS];
+    const speedMps = this.interpolateReported('speedMps', speedTimeS);
+    if (!(speedMps >= MIN_SPEED_MPS)) return;
+    const headingErrorRad = chordHeadingRad - this.interpolateReported('headingRad', headingTimeS);
+    const turnRateRadPerSec = this.computeSlope('headingRad', headingTimeS);
+    const chordPerArc = 1 - ((turnRateRadPerSec || 0) * intervalS) ** 2 / 24;
+    const maxErrorMps = Math.max(3, (MAX_ERROR_RATIO * this.meanErrorM) / intervalS);
+    const alongErrorMps = (chordSpeedMps * Math.cos(headingErrorRad || 0)) / chordPerArc - speedMps;
+    const acrossErrorMps = clampValue(chordSpeedMps * Math.sin(headingErrorRad), -2 * maxErrorMps, 2 * maxErrorMps);
+    this.speedLag.addError(clampValue(alongErrorMps, -maxErrorMps, maxErrorMps), this.computeSlope('speedMps', speedTimeS));
+    this.headingLag.addError(acrossErrorMps, turnRateRadPerSec * speedMps);
+    this.addChordError(Math.abs(alongErrorMps) * intervalS);
+  }
+
+  /** Without reported speeds, noise is the second difference of three chords, beyond what riding explains. */
+  private compareChords({ chordSpeedMps, intervalS, next }: Observation): void {
+    if (next === null || next.next === null || chordSpeedMps < MIN_SPEED_MPS) return;
+    const differenceM = Math.abs(chordSpeedMps - 2 * next.chordSpeedMps + next.next.chordSpeedMps) * intervalS;
+    this.addChordError(Math.max(0.2, (differenceM - 2 * intervalS ** 3) / 2.2));
+  }
+
+  private addChordError(errorM: number): void {
+    this.chordCount = Math.min(NOISE_CHORD_COUNT, this.chordCount + 1);
+    this.meanErrorM += (Math.min(errorM, MAX_ERROR_RATIO * this.meanErrorM + 0.2) - this.meanErrorM) / this.chordCount;
+  }
+}

@@ -1,0 +1,142 @@
+/**
+ * A vehicle on a plane as an extended Kalman filter, in SI units and 100 ms rows. ψ is heading, clockwise from north.
+ *
+ *   d(east)/dt = v·sin ψ        dv/dt = accelerometer + its bias + a
+ *   d(north)/dt = v·cos ψ       dψ/dt = gyroscope + its bias + ω
+ *
+ * a and ω are what the motion sensors do not measure, which is everything while a sensor is absent or not used.
+ */
+import type { KalmanFilter } from '../lean/kalmanFilter';
+import { wrapAngleRad } from '../lean/vector';
+import { clampValue } from '../runtime/clampValue';
+import { ROW_DURATION_S } from './sensorHistory';
+
+export const EAST = 0;
+export const NORTH = 1;
+/** Not wrapped. */
+export const HEADING = 2;
+export const SPEED = 3;
+export const OUTPUT_COUNT = 4;
+export const ACCELERATION = 4;
+export const TURN_RATE = 5;
+/** It also absorbs slope and pitch. */
+const ACCELERATION_BIAS = 6;
+const TURN_RATE_BIAS = 7;
+/** The receiver's slow and fast position errors. Add EAST or NORTH. */
+export const DRIFT = 8;
+export const SCATTER = 10;
+/** m/s per 1000 rpm. */
+export const SPEED_PER_RPM = 12;
+export const STATE_COUNT = 13;
+
+/** The time constants of a and ω, and the range of their sigmas in m/s², with and without a motion sensor. */
+const RATE_NOISE = {
+  acceleration: { sensed: { timeConstantS: 1, min: 0.3, initial: 1 }, unsensed: { timeConstantS: 2, min: 2, initial: 2.5 } },
+  turn: { sensed: { timeConstantS: 0.5, min: 0.5, initial: 1 }, unsensed: { timeConstantS: 2, min: 3, initial: 4 } },
+} as const;
+const MAX_RATE_SIGMA_MPS2 = 10;
+/** Per fix, a sigma changes by this fraction of the excess of the normalized squared innovation. */
+const ADAPTATION = { gain: 0.03, targetRatio: 0.8, maxRatio: 16 } as const;
+/** Slower than this, steering limits the heading rate, and grip does not. */
+const MIN_GRIP_LIMITED_SPEED_MPS = 8;
+/** The biases decay once per second. */
+const BIAS_INTERVAL_ROWS = 10;
+const ACCELERATION_BIAS_NOISE = { decay: 0.95, sigma: 0.1 } as const;
+const TURN_RATE_BIAS_NOISE = { decay: 0.967, sigma: 0.003 } as const;
+/** In m/√s: the antenna's own movement, and the fraction of v·σψ² that the linearization omits. */
+const POSITION_NOISE = { antenna: 0.05, predicted: 0.5, nominal: 0.15 } as const;
+
+/** The acceleration or the heading rate. */
+export interface Rate {
+  value: number;
+  isSensed: boolean;
+  sensedSigmaMps2: number;
+  unsensedSigmaMps2: number;
+}
+
+export class TrajectoryModel {
+  readonly kalman: KalmanFilter;
+  readonly rates: Record<keyof typeof RATE_NOISE, Rate>;
+
+  constructor(kalman: KalmanFilter) {
+    const [acceleration, turn] = [RATE_NOISE.acceleration, RATE_NOISE.turn].map(({ sensed, unsensed }) => ({
+      value: 0,
+      isSensed: false,
+      sensedSigmaMps2: sensed.initial,
+      unsensedSigmaMps2: unsensed.initial,
+    }));
+    this.kalman = kalman;
+    this.rates = { acceleration, turn };
+    kalman.resetState(ACCELERATION_BIAS, 0, 2 * ACCELERATION_BIAS_NOISE.sigma);
+    kalman.resetState(TURN_RATE_BIAS, 0, 2 * TURN_RATE_BIAS_NOISE.sigma);
+  }
+
+  copyFrom({ kalman, rates }: TrajectoryModel): void {
+    this.kalman.copyFrom(kalman);
+    Object.assign(this.rates.acceleration, rates.acceleration);
+    Object.assign(this.rates.turn, rates.turn);
+  }
+
+  /** Sets how far a motion sensor is trusted. `ratio` is a squared innovation over its predicted variance. */
+  adaptRateNoise(name: keyof typeof RATE_NOISE, ratio: number): void {
+    const [rate, { sensed, unsensed }] = [this.rates[name], RATE_NOISE[name]];
+    const factor = 1 + ADAPTATION.gain * (Math.min(ratio, ADAPTATION.maxRatio) - ADAPTATION.targetRatio);
+    if (rate.isSensed) rate.sensedSigmaMps2 = clampValue(rate.sensedSigmaMps2 * factor, sensed.min, MAX_RATE_SIGMA_MPS2);
+    else rate.unsensedSigmaMps2 = clampValue(rate.unsensedSigmaMps2 * factor, unsensed.min, MAX_RATE_SIGMA_MPS2);
+  }
+
+  addPositionNoise(sigmaM: number, durationS = 1): void {
+    this.kalman.addProcessNoise(EAST, sigmaM, durationS);
+    this.kalman.addProcessNoise(NORTH, sigmaM, durationS);
+  }
+
+  /** Starts a row. An absent sensor is NaN. */
+  predictRates(row: number, sensedMps2: number, sensedRadPerSec: number): void {
+    const { kalman } = this;
+    const { state } = kalman;
+    const { acceleration, turn } = this.rates;
+    acceleration.isSensed = !Number.isNaN(sensedMps2);
+    turn.isSensed = !Number.isNaN(sensedRadPerSec);
+    this.decayRate(ACCELERATION, 'acceleration', 1);
+    this.decayRate(TURN_RATE, 'turn', 1 / Math.max(state[SPEED], MIN_GRIP_LIMITED_SPEED_MPS));
+    if (row % BIAS_INTERVAL_ROWS === 0) {
+      kalman.decayState(ACCELERATION_BIAS, ACCELERATION_BIAS_NOISE.decay, ACCELERATION_BIAS_NOISE.sigma);
+      kalman.decayState(TURN_RATE_BIAS, TURN_RATE_BIAS_NOISE.decay, TURN_RATE_BIAS_NOISE.sigma);
+    }
+    acceleration.value = state[ACCELERATION] + (acceleration.isSensed ? sensedMps2 + state[ACCELERATION_BIAS] : 0);
+    turn.value = state[TURN_RATE] + (turn.isSensed ? sensedRadPerSec + state[TURN_RATE_BIAS] : 0);
+  }
+
+  /** Completes the row. It is linearized about the nominal velocity, or about the predicted one if that is NaN. */
+  predictMotion(eastScale: number, nominalHeadingRad: number, nominalSpeedMps: number): void {
+    const { kalman } = this;
+    const { state } = kalman;
+    const { acceleration, turn } = this.rates;
+    const alongM = (state[SPEED] + (acceleration.value * ROW_DURATION_S) / 2) * ROW_DURATION_S;
+    const headingRad = state[HEADING] + (turn.value * ROW_DURATION_S) / 2;
+    const isNominal = !Number.isNaN(nominalHeadingRad);
+    const sine = Math.sin(isNominal ? nominalHeadingRad : headingRad);
+    const cosine = Math.cos(isNominal ? nominalHeadingRad : headingRad);
+    const armM = isNominal ? nominalSpeedMps * ROW_DURATION_S : alongM;
+    const acrossM = isNominal ? armM * wrapAngleRad(headingRad - nominalHeadingRad) : 0;
+    state[EAST] += (alongM * sine + acrossM * cosine) * eastScale;
+    state[NORTH] += alongM * cosine - acrossM * sine;
+    kalman.coupleStates(EAST, SPEED, ROW_DURATION_S * sine, HEADING, armM * cosine);
+    kalman.coupleStates(NORTH, SPEED, ROW_DURATION_S * cosine, HEADING, -armM * sine);
+    const omittedMps = Math.abs(state[SPEED]) * Math.min(1, kalman.getVariance(HEADING));
+    const { antenna, nominal, predicted } = POSITION_NOISE;
+    this.addPositionNoise(antenna + omittedMps * (isNominal ? nominal : predicted), ROW_DURATION_S);
+
+    state[SPEED] += acceleration.value * ROW_DURATION_S;
+    state[HEADING] += turn.value * ROW_DURATION_S;
+    kalman.coupleStates(SPEED, ACCELERATION, ROW_DURATION_S, ACCELERATION_BIAS, acceleration.isSensed ? ROW_DURATION_S : 0);
+    kalman.coupleStates(HEADING, TURN_RATE, ROW_DURATION_S, TURN_RATE_BIAS, turn.isSensed ? ROW_DURATION_S : 0);
+  }
+
+  private decayRate(stateIndex: number, name: keyof typeof RATE_NOISE, unitsPerMps2: number): void {
+    const { isSensed, sensedSigmaMps2, unsensedSigmaMps2 } = this.rates[name];
+    const { timeConstantS } = isSensed ? RATE_NOISE[name].sensed : RATE_NOISE[name].unsensed;
+    const sigma = (isSensed ? sensedSigmaMps2 : unsensedSigmaMps2) * unitsPerMps2;
+    this.kalman.decayState(stateIndex, 1 - ROW_DURATION_S / timeConstantS, sigma);
+  }
+}
