@@ -44,6 +44,9 @@ export class AxesEstimator {
   computeAxes(accelerometerAxis: Vector3): BikeAxes {
     if (computeNorm(this.rollSum) < MIN_ROLL_WEIGHT) return buildAxes(this.forceSum, accelerometerAxis);
     const forward = normalizeVector(this.rollSum);
-    return buildAxes(addScaled(projectOntoPlane(this.yawSum, forward), computeCross(forward, this.pitchSum), 1), forward);
+    return buildAxes(
+      addScaled(projectOntoPlane(this.yawSum, forward), computeCross(forward, this.pitchSum), 1),
+      forward,
+    );
   }
 }

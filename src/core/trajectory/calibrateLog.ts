@@ -75,17 +75,20 @@ export function* calibrateLog({ timeMs, channels, fixes }: TelemetryLog): Comput
     const [gyroX, gyroY, gyroZ] = [readRows('gyroXRadPerSec'), readRows('gyroYRadPerSec'), readRows('gyroZRadPerSec')];
     const [leanDeg, rpm, speedObdKmh] = [readRows('leanDeg'), readRows('rpm'), readRows('speedObdKmh')];
     for (let index = 0; index < length; index++) {
-      calibrator.addRow(
-        {
-          accelMps2: [accelX[index], accelY[index], accelZ[index]],
-          gyroRadPerSec: [gyroX[index], gyroY[index], gyroZ[index]],
-          leanDeg: leanDeg[index],
-          rpm: rpm[index],
-          speedObdKmh: speedObdKmh[index],
-        },
-      );
+      calibrator.addRow({
+        accelMps2: [accelX[index], accelY[index], accelZ[index]],
+        gyroRadPerSec: [gyroX[index], gyroY[index], gyroZ[index]],
+        leanDeg: leanDeg[index],
+        rpm: rpm[index],
+        speedObdKmh: speedObdKmh[index],
+      });
       for (; fixes.timeMs[fixIndex] <= rowTimesMs[index]; fixIndex++) {
-        if (observations.selectFix(fixes.timeMs[fixIndex], fixes.timeMs[fixIndex + 2] - fixes.timeMs[fixIndex] <= 2 * MAX_HIGH_RATE_INTERVAL_MS))
+        if (
+          observations.selectFix(
+            fixes.timeMs[fixIndex],
+            fixes.timeMs[fixIndex + 2] - fixes.timeMs[fixIndex] <= 2 * MAX_HIGH_RATE_INTERVAL_MS,
+          )
+        )
           addObservation(observations.appendFix(readFix(fixes, fixIndex)));
       }
     }
@@ -99,7 +102,7 @@ export function* calibrateLog({ timeMs, channels, fixes }: TelemetryLog): Comput
     segments,
     getCalibration(rowTimeMs) {
       const { timesMs, calibrations } = receivers[Math.max(0, findFloorIndex(receiverStartsMs, rowTimeMs))];
-      return calibrations[findFloorIndex(timesMs, rowTimeMs + (CALIBRATION_LOOKAHEAD_MS))];
+      return calibrations[findFloorIndex(timesMs, rowTimeMs + CALIBRATION_LOOKAHEAD_MS)];
     },
   };
 }

@@ -37,7 +37,7 @@ export function isPreciseReceiver({ isHighRate, chordSigmaM, speedLagMs }: Calib
 }
 
 function keepUsableFit(fit: SensorFit | null): SensorFit | null {
-  return fit !== null && fit.explainedFraction >= (MIN_EXPLAINED_FRACTION) ? fit : null;
+  return fit !== null && fit.explainedFraction >= MIN_EXPLAINED_FRACTION ? fit : null;
 }
 
 /** Estimates a Calibration from one receiver's fixes and the sensors alone, so no error of the filter feeds back. */
@@ -79,9 +79,10 @@ export class Calibrator {
     // One observation late, because a negative lag needs rows after the span.
     this.addLatestSpan();
     const previousRad = recent[recent.length - 1]?.headingRad || 0;
-    if (speedMps >= MIN_MOVING_SPEED_MPS) recent.push({ timeMs, speedMps, headingRad: previousRad + wrapAngleRad(headingRad - previousRad) });
+    if (speedMps >= MIN_MOVING_SPEED_MPS)
+      recent.push({ timeMs, speedMps, headingRad: previousRad + wrapAngleRad(headingRad - previousRad) });
     else recent.length = 0;
-    while (recent.length > 2 && timeMs - recent[1].timeMs >= (MIN_SPAN_MS)) recent.shift();
+    while (recent.length > 2 && timeMs - recent[1].timeMs >= MIN_SPAN_MS) recent.shift();
     if (timeMs - this.calibrationMs < CALIBRATION_INTERVAL_MS) return false;
     this.calibrationMs = timeMs;
     return true;
@@ -112,10 +113,11 @@ export class Calibrator {
     const [start, previous, end] = [recent[0], recent[recent.length - 2], recent[recent.length - 1]];
     if (end.timeMs - start.timeMs > MAX_SPAN_MS) return;
     const [startRow, endRow] = [history.getRow(start.timeMs), history.getRow(end.timeMs)];
-    const decay = Math.exp((previous.timeMs - end.timeMs) / 1000 / (FIT_TIME_CONSTANT_S));
+    const decay = Math.exp((previous.timeMs - end.timeMs) / 1000 / FIT_TIME_CONSTANT_S);
     this.acceleration.addSpan(startRow, endRow, end.speedMps - start.speedMps, decay);
     const turnRad = end.headingRad - start.headingRad;
-    if (end.timeMs - previous.timeMs <= 2500 && !Number.isNaN(turnRad)) this.rotation.addSpan(startRow, endRow, turnRad, decay);
+    if (end.timeMs - previous.timeMs <= 2500 && !Number.isNaN(turnRad))
+      this.rotation.addSpan(startRow, endRow, turnRad, decay);
     const obdSpeedMps = history.getObdSpeedMps(Math.round(endRow));
     if (obdSpeedMps > 0) {
       speedSums.gps += end.speedMps;

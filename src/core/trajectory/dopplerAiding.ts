@@ -17,19 +17,23 @@ const CHORD_ERROR = { speedMps2: 1, headingRadPerSec: 0.05 } as const;
 const MAX_CONSISTENT_RATIO = 16;
 /** No tire gives more, so a larger change between two fixes is an outlier. */
 const MAX_ACCELERATION_MPS2 = 16;
-const MIN_HEADING_OUTLIER_RAD = { sensed: 0.3, unsensed: 1.2 } as const;
+const MIN_HEADING_OUTLIER_RAD = 0.3;
 
 function computeVelocitySigmaMps({ velocitySigmaMps }: Calibration, speedMps: number): number {
-  return (CORRELATION_FACTOR * velocitySigmaMps * clampValue(speedMps, ...NOISE_SPEED_RANGE_MPS)) / NOISE_SPEED_RANGE_MPS[1];
+  return (
+    (CORRELATION_FACTOR * velocitySigmaMps * clampValue(speedMps, ...NOISE_SPEED_RANGE_MPS)) / NOISE_SPEED_RANGE_MPS[1]
+  );
 }
 
 /** True when the positions confirm the predicted heading, and no turn explains the reported one. */
 function contradictsChord(observation: Observation, innovationRad: number, calibration: Calibration): boolean {
   const { headingRad, chordHeadingRad, speedMps, intervalS } = observation;
   const errorRad = wrapAngleRad(headingRad - chordHeadingRad);
-  const excessRad = Math.abs(errorRad) - MIN_HEADING_OUTLIER_RAD.sensed;
+  const excessRad = Math.abs(errorRad) - MIN_HEADING_OUTLIER_RAD;
   const maxTurnRad = (MAX_ACCELERATION_MPS2 * Math.abs(calibration.headingLagMs / 1000 - intervalS / 2)) / speedMps;
-  return excessRad > maxTurnRad && excessRad > Math.abs(errorRad - innovationRad) + (3 * calibration.chordSigmaM) / speedMps;
+  return (
+    excessRad > maxTurnRad && excessRad > Math.abs(errorRad - innovationRad) + (3 * calibration.chordSigmaM) / speedMps
+  );
 }
 
 /**
@@ -53,9 +57,12 @@ export class DopplerAiding {
       : computeVelocitySigmaMps(calibration, speedMps);
     const innovationMps = speedMps - kalman.state[SPEED] - rates.acceleration.value * offsetS;
     const ratio = innovationMps ** 2 / (kalman.getVariance(SPEED) + sigmaMps ** 2);
-    const isImpossible = Math.abs(speedMps - this.measuredSpeedMps) > MAX_ACCELERATION_MPS2 * intervalS;
+    const isImpossible =
+      Math.abs(speedMps - this.measuredSpeedMps) > MAX_ACCELERATION_MPS2 * intervalS &&
+      (isChord || Math.abs(speedMps - observation.chordSpeedMps) > Math.abs(innovationMps) / 2);
     // One wrong position makes two chords wrong.
-    this.wasSpeedSkipped = ratio > MAX_CONSISTENT_RATIO && isImpossible && (!this.wasSpeedSkipped || (isChord && innovationMps > 0));
+    this.wasSpeedSkipped =
+      ratio > MAX_CONSISTENT_RATIO && isImpossible && (!this.wasSpeedSkipped || (isChord && innovationMps > 0));
     if (this.wasSpeedSkipped) return;
     this.measuredSpeedMps = speedMps;
     if (!isChord && speedMps > MIN_MOVING_SPEED_MPS) model.adaptRateNoise('acceleration', ratio);
@@ -73,22 +80,25 @@ export class DopplerAiding {
     const { intervalS } = observation;
     const isChord = Number.isNaN(observation.headingRad);
     const speedMps = isChord || Number.isNaN(observation.speedMps) ? observation.chordSpeedMps : observation.speedMps;
-    if (!(speedMps > MIN_HEADING_SPEED_MPS)) return;
+    if (!(speedMps > MIN_HEADING_SPEED_MPS) || (isChord && this.wasSpeedSkipped)) return;
     const sigmaRad = isChord
       ? (2 * calibration.chordSigmaM) / intervalS / speedMps + CHORD_ERROR.headingRadPerSec * intervalS
       : Math.hypot(computeVelocitySigmaMps(calibration, speedMps), SIDEWAYS_SIGMA_MPS) / speedMps;
     const headingRad = isChord ? observation.chordHeadingRad : observation.headingRad;
     const innovationRad = wrapAngleRad(headingRad - kalman.state[HEADING] - rates.turn.value * offsetS);
-    if (contradictsChord(observation, innovationRad, calibration)) return;
     const ratio = innovationRad ** 2 / (kalman.getVariance(HEADING) + sigmaRad ** 2);
-    if (!isChord && speedMps > 2 * MIN_MOVING_SPEED_MPS) model.adaptRateNoise('turn', ratio);
-    const isLarge = Math.abs(innovationRad) > MIN_HEADING_OUTLIER_RAD[rates.turn.isSensed ? 'sensed' : 'unsensed'];
-    this.wasHeadingSkipped = ratio > MAX_CONSISTENT_RATIO && isLarge && !this.wasHeadingSkipped;
+    const isInconsistent = ratio > MAX_CONSISTENT_RATIO;
+    const contradictsGyroscope =
+      rates.turn.isSensed && isInconsistent && Math.abs(innovationRad) > MIN_HEADING_OUTLIER_RAD;
+    if (speedMps > 2 * MIN_MOVING_SPEED_MPS) model.adaptRateNoise('turn', ratio);
+    this.wasHeadingSkipped = contradictsGyroscope && !this.wasHeadingSkipped;
     if (this.wasHeadingSkipped) return;
-    if (ratio > MAX_CONSISTENT_RATIO) {
-      kalman.addProcessNoise(HEADING, innovationRad, 1);
+    if (!isChord && !rates.turn.isSensed) model.maneuverM += speedMps * Math.abs(innovationRad) * (intervalS || 0);
+    if (isInconsistent) {
+      kalman.addProcessNoise(HEADING, innovationRad / 2, 1);
       model.addPositionNoise(speedMps * innovationRad);
     }
+    if (contradictsChord(observation, innovationRad, calibration)) return;
     kalman.jacobian[HEADING] = 1;
     kalman.jacobian[TURN_RATE] = offsetS;
     kalman.applyMeasurement(innovationRad, sigmaRad ** 2);

@@ -51,9 +51,15 @@ export class EngineAiding {
 }
 
 /** `scale` is the true speed per OBD speed. NaN in it or in `obdSpeedMps` applies nothing. */
-export function applyObdSpeed({ kalman, rates }: TrajectoryModel, row: number, obdSpeedMps: number, scale: number): void {
+export function applyObdSpeed(
+  { kalman, rates }: TrajectoryModel,
+  row: number,
+  obdSpeedMps: number,
+  scale: number,
+): void {
   const speedMps = obdSpeedMps * scale;
-  if (row % OBD_SPEED.intervalRows !== 0 || !(speedMps > 0) || obdSpeedMps * KMH_PER_MPS > SATURATED_OBD_SPEED_KMH - 1) return;
+  if (row % OBD_SPEED.intervalRows !== 0 || !(speedMps > 0) || obdSpeedMps * KMH_PER_MPS > SATURATED_OBD_SPEED_KMH - 1)
+    return;
   const { sigmaMps, relativeSigma, lagS, lagSigmaS } = OBD_SPEED;
   const variance = sigmaMps ** 2 + (relativeSigma * speedMps) ** 2 + (lagSigmaS * rates.acceleration.value) ** 2;
   kalman.jacobian[SPEED] = 1;

@@ -18,7 +18,9 @@ type MotionColumns = Record<(typeof MOTION_CHANNELS)[number], Float64Array>;
 function sampleMotion(trajectory: Trajectory, sampleTimesMs: Float64Array): MotionColumns {
   const startIndex = Math.max(0, findFloorIndex(trajectory.timeMs, sampleTimesMs[0] - MAX_FIX_GAP_MS));
   const endIndex = findFloorIndex(trajectory.timeMs, sampleTimesMs[sampleTimesMs.length - 1] + MAX_FIX_GAP_MS) + 1;
-  const [timeMs, speedKmh, headingDeg] = [trajectory.timeMs, trajectory.speedKmh, trajectory.headingDeg].map((column) => column.subarray(startIndex, endIndex));
+  const [timeMs, speedKmh, headingDeg] = [trajectory.timeMs, trajectory.speedKmh, trajectory.headingDeg].map((column) =>
+    column.subarray(startIndex, endIndex),
+  );
   const count = timeMs.length;
   const [longitudinalG, lateralG] = [new Float64Array(count), new Float64Array(count)];
   for (let index = 0, before = 0, after = 0; index < count; index++) {
@@ -28,7 +30,8 @@ function sampleMotion(trajectory: Trajectory, sampleTimesMs: Float64Array): Moti
     longitudinalG[index] = (speedKmh[after] - speedKmh[before]) * gPerKmh;
     lateralG[index] = speedKmh[index] * wrapAngleDeg(headingDeg[after] - headingDeg[before]) * RAD_PER_DEG * gPerKmh;
   }
-  const resample = (column: Float64Array): Float64Array => resampleColumn(timeMs, column, sampleTimesMs, MAX_FIX_GAP_MS);
+  const resample = (column: Float64Array): Float64Array =>
+    resampleColumn(timeMs, column, sampleTimesMs, MAX_FIX_GAP_MS);
   return { speedKmh: resample(speedKmh), longitudinalG: resample(longitudinalG), lateralG: resample(lateralG) };
 }
 
@@ -36,7 +39,9 @@ function sampleMotion(trajectory: Trajectory, sampleTimesMs: Float64Array): Moti
 function* deriveChannels(log: TelemetryLog, trajectory: Trajectory): Computation<TelemetryLog['channels']> {
   const sampleCount = log.timeMs.length;
   const channels = { ...log.channels };
-  const columns = MOTION_CHANNELS.map((name) => (channels[name] = channels[name]?.slice() ?? new Float64Array(sampleCount).fill(NaN)));
+  const columns = MOTION_CHANNELS.map(
+    (name) => (channels[name] = channels[name]?.slice() ?? new Float64Array(sampleCount).fill(NaN)),
+  );
   for (let startIndex = 0; startIndex < sampleCount; startIndex += SAMPLES_PER_STEP) {
     const motion = sampleMotion(trajectory, log.timeMs.subarray(startIndex, startIndex + SAMPLES_PER_STEP));
     MOTION_CHANNELS.forEach((name, channelIndex) => {
@@ -47,7 +52,9 @@ function* deriveChannels(log: TelemetryLog, trajectory: Trajectory): Computation
     yield startIndex / sampleCount;
   }
   return Object.fromEntries(
-    PUBLIC_CHANNELS.flatMap((name) => (channels[name] !== undefined && hasAnyValue(channels[name]) ? [[name, channels[name]]] : [])),
+    PUBLIC_CHANNELS.flatMap((name) =>
+      channels[name] !== undefined && hasAnyValue(channels[name]) ? [[name, channels[name]]] : [],
+    ),
   );
 }
 

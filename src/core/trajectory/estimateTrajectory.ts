@@ -1,6 +1,6 @@
 import { scaleComputation, type Computation } from '../runtime/computation';
 import { ColumnBuilder } from '../telemetry/columnBuilder';
-import { computeHeadingDeg, wrapAngleDeg } from '../telemetry/geodesy';
+import { computeHeadingDeg, measureDistanceM, wrapAngleDeg } from '../telemetry/geodesy';
 import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { FixColumns, TelemetryLog } from '../telemetry/telemetryLog';
 import type { Trajectory } from '../telemetry/trajectory';
@@ -35,6 +35,16 @@ function* smoothLog(log: CalibratedLog): Computation<SmoothedRows> {
   return yield* scaleComputation(smoothRows(log, { hasSigmas: true, previous, findMeanLine: matchLine }), 0.36, 1);
 }
 
+/** The distance of a fix from the extrapolation of the two before it. */
+function measureJumpM({ timeMs, latitudeDeg, longitudeDeg }: FixColumns, index: number): number {
+  const ratio = (timeMs[index] - timeMs[index - 1]) / (timeMs[index - 1] - timeMs[index - 2]);
+  const extrapolate = (column: Float64Array): number => column[index - 1] + ratio * (column[index - 1] - column[index - 2]);
+  return measureDistanceM(
+    { latitudeDeg: latitudeDeg[index], longitudeDeg: longitudeDeg[index] },
+    { latitudeDeg: extrapolate(latitudeDeg), longitudeDeg: extrapolate(longitudeDeg) },
+  );
+}
+
 /** Joins a precise receiver's own fixes with the smoothed rows everywhere else. */
 function* assembleTrajectory(
   fixes: FixColumns,
@@ -42,10 +52,23 @@ function* assembleTrajectory(
   rows: SmoothedRows,
   isAlreadyEstimated: boolean,
 ): Computation<Trajectory> {
-  const names = ['timeMs', 'latitudeDeg', 'longitudeDeg', 'speedKmh', 'headingDeg', 'altitudeM', 'accuracyM', 'positionSigmaM', 'speedSigmaKmh'] as const;
-  const columns = Object.fromEntries(names.map((name) => [name, new ColumnBuilder()])) as Record<keyof Trajectory, ColumnBuilder>;
+  const names = [
+    'timeMs',
+    'latitudeDeg',
+    'longitudeDeg',
+    'speedKmh',
+    'headingDeg',
+    'altitudeM',
+    'accuracyM',
+    'positionSigmaM',
+    'speedSigmaKmh',
+  ] as const;
+  const columns = Object.fromEntries(names.map((name) => [name, new ColumnBuilder()])) as Record<
+    keyof Trajectory,
+    ColumnBuilder
+  >;
   const { timeMs: timesMs, latitudeDeg, longitudeDeg, altitudeM } = fixes;
-  let [previousOffsetM, isRejected] = [0, false];
+  let isRejected = false;
 
   function pushSigmas(positionSigmaM: number, speedSigmaMps: number): void {
     columns.positionSigmaM.pushValue(positionSigmaM);
@@ -57,7 +80,8 @@ function* assembleTrajectory(
     const timeMs = history.getTimeMs(row);
     if (timeMs - columns.timeMs.getLastValue() < SAMPLE_INTERVAL_MS / 4 || Number.isNaN(rows.eastM[row])) return;
     const position = projection.getGeoPoint(rows.eastM[row], rows.northM[row]);
-    const climbM = ((altitudeM[index + 1] - altitudeM[index]) * (timeMs - timesMs[index])) / (timesMs[index + 1] - timesMs[index]);
+    const climbM =
+      ((altitudeM[index + 1] - altitudeM[index]) * (timeMs - timesMs[index])) / (timesMs[index + 1] - timesMs[index]);
     columns.timeMs.pushValue(timeMs);
     columns.latitudeDeg.pushValue(position.latitudeDeg);
     columns.longitudeDeg.pushValue(position.longitudeDeg);
@@ -68,11 +92,17 @@ function* assembleTrajectory(
   }
 
   function pushFix(index: number, row: number, { driftSigmaM, velocitySigmaMps }: Calibration): void {
-    const [before, after] = [-1, 1].map((step) => Math.abs(timesMs[index + step] - timesMs[index]) <= MAX_HIGH_RATE_INTERVAL_MS ? index + step : index);
+    const [before, after] = [-1, 1].map((step) =>
+      Math.abs(timesMs[index + step] - timesMs[index]) <= MAX_HIGH_RATE_INTERVAL_MS ? index + step : index,
+    );
     const speedKmh = fixes.speedKmh[index] >= 0 ? fixes.speedKmh[index] : Math.max(0, rows.speedMps[row]) * KMH_PER_MPS;
     const smoothedDeg = convertToHeadingDeg(rows.headingRad[row]);
     let headingDeg = fixes.headingDeg[index] >= 0 ? fixes.headingDeg[index] : smoothedDeg;
-    if (speedKmh > MIN_HEADING_SPEED_KMH && Math.abs(wrapAngleDeg(headingDeg - smoothedDeg)) > MAX_HEADING_ERROR_DEG && after > before) {
+    if (
+      speedKmh > MIN_HEADING_SPEED_KMH &&
+      Math.abs(wrapAngleDeg(headingDeg - smoothedDeg)) > MAX_HEADING_ERROR_DEG &&
+      after > before
+    ) {
       headingDeg = computeHeadingDeg(
         projection.getEastM(longitudeDeg[after]) - projection.getEastM(longitudeDeg[before]),
         projection.getNorthM(latitudeDeg[after]) - projection.getNorthM(latitudeDeg[before]),
@@ -92,11 +122,14 @@ function* assembleTrajectory(
     const position = history.getRow(timesMs[index]);
     const [row, nextRow] = [Math.floor(position), Math.ceil(position)];
     const offsetM = Math.hypot(
-      projection.getEastM(longitudeDeg[index]) - rows.eastM[row] - (position - row) * (rows.eastM[nextRow] - rows.eastM[row]),
-      projection.getNorthM(latitudeDeg[index]) - rows.northM[row] - (position - row) * (rows.northM[nextRow] - rows.northM[row]),
+      projection.getEastM(longitudeDeg[index]) -
+        rows.eastM[row] -
+        (position - row) * (rows.eastM[nextRow] - rows.eastM[row]),
+      projection.getNorthM(latitudeDeg[index]) -
+        rows.northM[row] -
+        (position - row) * (rows.northM[nextRow] - rows.northM[row]),
     );
-    isRejected = offsetM > MIN_JUMP_M && (isRejected || offsetM - previousOffsetM > MIN_JUMP_M / 2);
-    previousOffsetM = offsetM;
+    isRejected = offsetM > MIN_JUMP_M && (isRejected || measureJumpM(fixes, index) > MIN_JUMP_M / 2);
   }
 
   for (let index = 0; index < timesMs.length; index++) {

@@ -48,7 +48,13 @@ export class KalmanSmoother extends KalmanFilter {
     this.tape.push(stateIndex, 0, DECAY);
   }
 
-  override coupleStates(targetIndex: number, firstIndex: number, firstFactor: number, secondIndex: number, secondFactor: number): void {
+  override coupleStates(
+    targetIndex: number,
+    firstIndex: number,
+    firstFactor: number,
+    secondIndex: number,
+    secondFactor: number,
+  ): void {
     super.coupleStates(targetIndex, firstIndex, firstFactor, secondIndex, secondFactor);
     this.tape.push(targetIndex, firstIndex, firstFactor, secondIndex, secondFactor, COUPLE);
   }
@@ -66,7 +72,13 @@ export class KalmanSmoother extends KalmanFilter {
 
   override applyInnovation(innovation: number, variance: number): void {
     super.applyInnovation(innovation, variance);
-    this.tape.push(...this.derivatives, ...this.crossCovariance, clipInnovation(innovation, variance), variance, MEASURE);
+    this.tape.push(
+      ...this.derivatives,
+      ...this.crossCovariance,
+      clipInnovation(innovation, variance),
+      variance,
+      MEASURE,
+    );
   }
 
   markRow(row: number): void {
@@ -123,7 +135,8 @@ export class KalmanSmoother extends KalmanFilter {
     function getVariance(weights: number[]): number {
       weights.forEach((weight, outputIndex) => {
         const rowOffset = offset + outputIndex * (stateCount + 1) + 1;
-        for (let index = 0; weight !== 0 && index < stateCount; index++) jacobian[index] += weight * tape[rowOffset + index];
+        for (let index = 0; weight !== 0 && index < stateCount; index++)
+          jacobian[index] += weight * tape[rowOffset + index];
       });
       const filteredVariance = weights.reduce((sum, weight, index) => sum + weight * jacobian[index], 0);
       return Math.max(0, filteredVariance - adjoint.consumeJacobian());

@@ -46,7 +46,10 @@ export function* createLineMatcher(
   function listCandidateRows(row: number): number[] {
     return [0, 1, 2, 3]
       .flatMap((corner) => {
-        const key = getCellKey(eastM[row] + ((corner & 1) - 0.5) * CELL_SIZE_M, northM[row] + ((corner >> 1) - 0.5) * CELL_SIZE_M);
+        const key = getCellKey(
+          eastM[row] + ((corner & 1) - 0.5) * CELL_SIZE_M,
+          northM[row] + ((corner >> 1) - 0.5) * CELL_SIZE_M,
+        );
         const entryRows = cells.get(key) ?? [];
         const index = findFloorIndex(entryRows, row);
         return entryRows.slice(Math.max(0, index - MAX_PASS_COUNT), index + MAX_PASS_COUNT);
@@ -82,6 +85,11 @@ export function* createLineMatcher(
     if (passCount <= MIN_OTHER_PASS_COUNT) return null;
     const varianceM2 = (squareSumM2 - (sumM * sumM) / passCount) / (passCount - 1);
     const meanM = sumM / passCount;
-    return { eastM: eastM[row] + meanM * cosine, northM: northM[row] - meanM * sine, headingRad: headingRad[row], sigmaM: Math.sqrt((LINE_SIGMA_M) ** 2 + (0.5) * varianceM2) };
+    return {
+      eastM: eastM[row] + meanM * cosine,
+      northM: northM[row] - meanM * sine,
+      headingRad: headingRad[row],
+      sigmaM: Math.sqrt(LINE_SIGMA_M ** 2 + 0.5 * varianceM2),
+    };
   };
 }

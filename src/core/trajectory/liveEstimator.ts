@@ -97,8 +97,7 @@ export class LiveEstimator {
       rpm: rpm ?? NaN,
       speedObdKmh: speedObdKmh ?? NaN,
     };
-    while (history.getTimeMs(history.rowCount) <= timeMs + SAMPLE_INTERVAL_MS / 2)
-      this.calibrator.addRow(row);
+    while (history.getTimeMs(history.rowCount) <= timeMs + SAMPLE_INTERVAL_MS / 2) this.calibrator.addRow(row);
     this.estimate = null;
     if (latestFix === null || timeMs - latestFix.timeMs > 2 * MAX_FIX_GAP_MS) return;
     if (this.pendingObservations.length > 0) this.applyObservations(this.pendingObservations.splice(0));
@@ -128,7 +127,12 @@ export class LiveEstimator {
   }
 
   /** Extrapolates to `timeMs` from the filter's row, or from the latest fix of a precise receiver. */
-  private computeEstimate(filter: TrajectoryFilter, { projection }: ObservationList, latestFix: GnssFix, timeMs: number): Estimate {
+  private computeEstimate(
+    filter: TrajectoryFilter,
+    { projection }: ObservationList,
+    latestFix: GnssFix,
+    timeMs: number,
+  ): Estimate {
     const { state } = filter.model.kalman;
     const accelerationMps2 = filter.model.rates.acceleration.value;
     const turnRateRadPerSec = filter.model.rates.turn.value;

@@ -64,7 +64,8 @@ export class ObservationList {
     const isShortInterval = startsHighRate || timeMs - this.lastFixMs <= MAX_HIGH_RATE_INTERVAL_MS;
     this.lastFixMs = timeMs;
     this.otherRateCount = isShortInterval === this.isHighRate ? 0 : this.otherRateCount + 1;
-    if (this.otherRateCount === RATE_CHANGE_INTERVAL_COUNT) [this.isHighRate, this.otherRateCount] = [isShortInterval, 0];
+    if (this.otherRateCount === RATE_CHANGE_INTERVAL_COUNT)
+      [this.isHighRate, this.otherRateCount] = [isShortInterval, 0];
     const minIntervalMs = this.isHighRate ? MIN_HIGH_RATE_OBSERVATION_INTERVAL_MS : MIN_OBSERVATION_INTERVAL_MS;
     return this.last === null || timeMs - this.last.timeMs >= minIntervalMs;
   }
@@ -81,7 +82,12 @@ export class ObservationList {
     const chordNorthM = northM - (last?.northM ?? NaN);
     const speedMps = (fix.speedKmh ?? NaN) / KMH_PER_MPS;
     const chordSpeedMps = Math.hypot(chordEastM, chordNorthM) / intervalS;
-    if (chordSpeedMps === 0 && Number.isNaN(speedMps) && (last?.chordSpeedMps ?? 0) > MAX_STOPPING_MPS2 * (last?.intervalS ?? 0)) return null;
+    if (
+      chordSpeedMps === 0 &&
+      Number.isNaN(speedMps) &&
+      (last?.chordSpeedMps ?? 0) > MAX_STOPPING_MPS2 * (last?.intervalS ?? 0)
+    )
+      return null;
     const isGps = !((fix.accuracyM ?? 0) > MAX_GPS_ACCURACY_M);
     this.last = {
       timeMs: fix.timeMs,

@@ -37,13 +37,15 @@ export class PositionAiding {
       ratio += squareM2 / (kalman.consumeJacobian() + noiseVariance);
     }
     const distanceM = Math.sqrt(squaredDistanceM2);
-    if (intervalS === Infinity || (ratio > OUTLIER.minRatio && distanceM > OUTLIER.minDistanceM)) {
+    const unexplainedM = distanceM - model.maneuverM;
+    model.maneuverM /= 2;
+    if (intervalS === Infinity || (ratio > OUTLIER.minRatio && unexplainedM > OUTLIER.minDistanceM)) {
       if (timeMs - this.acceptedMs <= this.getTimeoutMs(model, distanceM, intervalS)) return;
       model.addPositionNoise(10 * distanceM);
       this.acquiredMs = timeMs;
-    } else if (ratio > SUSPECT.minRatio && distanceM > SUSPECT.minDistanceM) {
+    } else if (ratio > SUSPECT.minRatio) {
       model.addPositionNoise(distanceM * SUSPECT.sigmaPerDistance);
-      for (const axis of [EAST, NORTH]) kalman.addProcessNoise(DRIFT + axis, distanceM * SUSPECT.sigmaPerDistance, 1);
+      if (unexplainedM > SUSPECT.minDistanceM) for (const axis of [EAST, NORTH]) kalman.addProcessNoise(DRIFT + axis, distanceM * SUSPECT.sigmaPerDistance, 1);
     }
     this.acceptedMs = timeMs;
     for (let axis = EAST; axis <= NORTH; axis++)
@@ -60,7 +62,12 @@ export class PositionAiding {
 }
 
 /** Writes the derivatives of one coordinate of a fix, and returns its innovation. */
-function linearizePosition({ kalman }: TrajectoryModel, { eastM, northM }: Observation, axis: number, offsetS: number): number {
+function linearizePosition(
+  { kalman }: TrajectoryModel,
+  { eastM, northM }: Observation,
+  axis: number,
+  offsetS: number,
+): number {
   const { state, jacobian } = kalman;
   const angleRad = state[HEADING] + (axis === EAST ? 0 : Math.PI / 2);
   jacobian[axis] = jacobian[DRIFT + axis] = jacobian[SCATTER + axis] = 1;
@@ -82,5 +89,8 @@ export function applyLine({ kalman }: TrajectoryModel, { eastM, northM, headingR
   const { state, jacobian } = kalman;
   jacobian[EAST] = Math.cos(headingRad);
   jacobian[NORTH] = -Math.sin(headingRad);
-  kalman.applyMeasurement((eastM - state[EAST]) * jacobian[EAST] + (northM - state[NORTH]) * jacobian[NORTH], sigmaM ** 2);
+  kalman.applyMeasurement(
+    (eastM - state[EAST]) * jacobian[EAST] + (northM - state[NORTH]) * jacobian[NORTH],
+    sigmaM ** 2,
+  );
 }

@@ -4,6 +4,8 @@ import type { Observation } from './observations';
 
 const MIN_SPEED_MPS = 5;
 const MAX_INTERVAL_S = 2.5;
+/** A chord through a sharper turn is too far from the path. */
+const MAX_CHORD_TURN_RAD = 0.6;
 const LAG_RANGE_S = [-0.5, 2.8] as const;
 /** Slopes are central differences over twice this. */
 const SLOPE_HALF_SPAN_S = 1;
@@ -73,8 +75,8 @@ export class ReceiverErrorEstimator {
 
   computeErrors(): ReceiverErrors {
     const chordSigmaM = Math.max(0.05, this.meanErrorM * Math.sqrt(Math.PI / 2));
-    const velocitySigmaMps = (0.41) * chordSigmaM;
-    const driftSigmaM = clampValue((4.3) * chordSigmaM, this.isHighRate ? 0.3 : 1, 3);
+    const velocitySigmaMps = 0.41 * chordSigmaM;
+    const driftSigmaM = clampValue(4.3 * chordSigmaM, this.isHighRate ? 0.3 : 1, 3);
     const scatterVariance = (chordSigmaM ** 2 - 0.7 * velocitySigmaMps ** 2 - driftSigmaM ** 2 / 30) / 0.79;
     return {
       isHighRate: this.isHighRate,
@@ -97,12 +99,15 @@ export class ReceiverErrorEstimator {
     if (index === window.length || window[index].intervalS > MAX_INTERVAL_S) return NaN;
     const fraction = (timeS - window[index - 1].timeMs / 1000) / window[index].intervalS;
     const change = window[index][key] - window[index - 1][key];
-    return fraction < 0 ? NaN : window[index - 1][key] + fraction * (key === 'headingRad' ? wrapAngleRad(change) : change);
+    return fraction < 0
+      ? NaN
+      : window[index - 1][key] + fraction * (key === 'headingRad' ? wrapAngleRad(change) : change);
   }
 
   private computeSlope(key: 'speedMps' | 'headingRad', timeS: number): number {
     const change =
-      this.interpolateReported(key, timeS + SLOPE_HALF_SPAN_S) - this.interpolateReported(key, timeS - SLOPE_HALF_SPAN_S);
+      this.interpolateReported(key, timeS + SLOPE_HALF_SPAN_S) -
+      this.interpolateReported(key, timeS - SLOPE_HALF_SPAN_S);
     return (key === 'headingRad' ? wrapAngleRad(change) : change) / (2 * SLOPE_HALF_SPAN_S);
   }
 
@@ -115,11 +120,15 @@ export class ReceiverErrorEstimator {
     if (!(speedMps >= MIN_SPEED_MPS)) return;
     const headingErrorRad = chordHeadingRad - this.interpolateReported('headingRad', headingTimeS);
     const turnRateRadPerSec = this.computeSlope('headingRad', headingTimeS);
+    if (Math.abs(turnRateRadPerSec * intervalS) > MAX_CHORD_TURN_RAD) return;
     const chordPerArc = 1 - ((turnRateRadPerSec || 0) * intervalS) ** 2 / 24;
     const maxErrorMps = Math.max(3, (MAX_ERROR_RATIO * this.meanErrorM) / intervalS);
     const alongErrorMps = (chordSpeedMps * Math.cos(headingErrorRad || 0)) / chordPerArc - speedMps;
     const acrossErrorMps = clampValue(chordSpeedMps * Math.sin(headingErrorRad), -2 * maxErrorMps, 2 * maxErrorMps);
-    this.speedLag.addError(clampValue(alongErrorMps, -maxErrorMps, maxErrorMps), this.computeSlope('speedMps', speedTimeS));
+    this.speedLag.addError(
+      clampValue(alongErrorMps, -maxErrorMps, maxErrorMps),
+      this.computeSlope('speedMps', speedTimeS),
+    );
     this.headingLag.addError(acrossErrorMps, turnRateRadPerSec * speedMps);
     this.addChordError(Math.abs(alongErrorMps) * intervalS);
   }

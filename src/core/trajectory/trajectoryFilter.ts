@@ -39,7 +39,11 @@ export class TrajectoryFilter {
     this.cursors = { speed: head, heading: head, position: head };
     kalman.resetState(EAST, first.eastM, INITIAL_SIGMA.positionM);
     kalman.resetState(NORTH, first.northM, INITIAL_SIGMA.positionM);
-    kalman.resetState(HEADING, first.headingRad >= 0 ? first.headingRad : first.next?.chordHeadingRad || 0, INITIAL_SIGMA.headingRad);
+    kalman.resetState(
+      HEADING,
+      first.headingRad >= 0 ? first.headingRad : first.next?.chordHeadingRad || 0,
+      INITIAL_SIGMA.headingRad,
+    );
     kalman.resetState(SPEED, first.speedMps || 0, INITIAL_SIGMA.speedMps);
   }
 

@@ -31,10 +31,13 @@ export const STATE_COUNT = 13;
 
 /** The time constants of a and ω, and the range of their sigmas in m/s², with and without a motion sensor. */
 const RATE_NOISE = {
-  acceleration: { sensed: { timeConstantS: 1, min: 0.3, initial: 1 }, unsensed: { timeConstantS: 2, min: 2, initial: 2.5 } },
+  acceleration: {
+    sensed: { timeConstantS: 1, min: 0.3, initial: 1 },
+    unsensed: { timeConstantS: 2, min: 2, initial: 2.5 },
+  },
   turn: { sensed: { timeConstantS: 0.5, min: 0.5, initial: 1 }, unsensed: { timeConstantS: 2, min: 3, initial: 4 } },
 } as const;
-const MAX_RATE_SIGMA_MPS2 = 10;
+const MAX_RATE_SIGMA_MPS2 = 30;
 /** Per fix, a sigma changes by this fraction of the excess of the normalized squared innovation. */
 const ADAPTATION = { gain: 0.03, targetRatio: 0.8, maxRatio: 16 } as const;
 /** Slower than this, steering limits the heading rate, and grip does not. */
@@ -56,6 +59,8 @@ export interface Rate {
 
 export class TrajectoryModel {
   readonly kalman: KalmanFilter;
+  /** How far the recent turns that no gyroscope measured can have moved the position. */
+  maneuverM = 0;
   readonly rates: Record<keyof typeof RATE_NOISE, Rate>;
 
   constructor(kalman: KalmanFilter) {
@@ -71,7 +76,8 @@ export class TrajectoryModel {
     kalman.resetState(TURN_RATE_BIAS, 0, 2 * TURN_RATE_BIAS_NOISE.sigma);
   }
 
-  copyFrom({ kalman, rates }: TrajectoryModel): void {
+  copyFrom({ kalman, rates, maneuverM }: TrajectoryModel): void {
+    this.maneuverM = maneuverM;
     this.kalman.copyFrom(kalman);
     Object.assign(this.rates.acceleration, rates.acceleration);
     Object.assign(this.rates.turn, rates.turn);
@@ -81,7 +87,8 @@ export class TrajectoryModel {
   adaptRateNoise(name: keyof typeof RATE_NOISE, ratio: number): void {
     const [rate, { sensed, unsensed }] = [this.rates[name], RATE_NOISE[name]];
     const factor = 1 + ADAPTATION.gain * (Math.min(ratio, ADAPTATION.maxRatio) - ADAPTATION.targetRatio);
-    if (rate.isSensed) rate.sensedSigmaMps2 = clampValue(rate.sensedSigmaMps2 * factor, sensed.min, MAX_RATE_SIGMA_MPS2);
+    if (rate.isSensed)
+      rate.sensedSigmaMps2 = clampValue(rate.sensedSigmaMps2 * factor, sensed.min, MAX_RATE_SIGMA_MPS2);
     else rate.unsensedSigmaMps2 = clampValue(rate.unsensedSigmaMps2 * factor, unsensed.min, MAX_RATE_SIGMA_MPS2);
   }
 
@@ -129,7 +136,13 @@ export class TrajectoryModel {
 
     state[SPEED] += acceleration.value * ROW_DURATION_S;
     state[HEADING] += turn.value * ROW_DURATION_S;
-    kalman.coupleStates(SPEED, ACCELERATION, ROW_DURATION_S, ACCELERATION_BIAS, acceleration.isSensed ? ROW_DURATION_S : 0);
+    kalman.coupleStates(
+      SPEED,
+      ACCELERATION,
+      ROW_DURATION_S,
+      ACCELERATION_BIAS,
+      acceleration.isSensed ? ROW_DURATION_S : 0,
+    );
     kalman.coupleStates(HEADING, TURN_RATE, ROW_DURATION_S, TURN_RATE_BIAS, turn.isSensed ? ROW_DURATION_S : 0);
   }
 
