@@ -29,7 +29,8 @@ function computeVelocitySigmaMps({ velocitySigmaMps }: Calibration, speedMps: nu
 function contradictsChord(observation: Observation, innovationRad: number, calibration: Calibration): boolean {
   const { headingRad, chordHeadingRad, speedMps, intervalS } = observation;
   const errorRad = wrapAngleRad(headingRad - chordHeadingRad);
-  const excessRad = Math.abs(errorRad) - MIN_HEADING_OUTLIER_RAD;
+  const nextErrorRad = wrapAngleRad(headingRad - (observation.next?.chordHeadingRad ?? NaN));
+  const excessRad = Math.min(Math.abs(errorRad), nextErrorRad * Math.sign(errorRad)) - MIN_HEADING_OUTLIER_RAD;
   const maxTurnRad = (MAX_ACCELERATION_MPS2 * Math.abs(calibration.headingLagMs / 1000 - intervalS / 2)) / speedMps;
   return (
     excessRad > maxTurnRad && excessRad > Math.abs(errorRad - innovationRad) + (3 * calibration.chordSigmaM) / speedMps
@@ -66,6 +67,7 @@ export class DopplerAiding {
     if (this.wasSpeedSkipped) return;
     this.measuredSpeedMps = speedMps;
     if (!isChord && speedMps > MIN_MOVING_SPEED_MPS) model.adaptRateNoise('acceleration', ratio);
+    if (ratio > MAX_CONSISTENT_RATIO / 2) observation.addedNoise.accelerationMps2 = (2 * Math.abs(innovationMps)) / intervalS || 0;
     if (ratio > MAX_CONSISTENT_RATIO) {
       kalman.addProcessNoise(SPEED, innovationMps, 1);
       model.addPositionNoise(innovationMps / 2);
@@ -94,6 +96,7 @@ export class DopplerAiding {
     this.wasHeadingSkipped = contradictsGyroscope && !this.wasHeadingSkipped;
     if (this.wasHeadingSkipped) return;
     if (!isChord && !rates.turn.isSensed) model.maneuverM += speedMps * Math.abs(innovationRad) * (intervalS || 0);
+    if (ratio > MAX_CONSISTENT_RATIO / 2) observation.addedNoise.turnMps2 = (2 * speedMps * Math.abs(innovationRad)) / intervalS || 0;
     if (isInconsistent) {
       kalman.addProcessNoise(HEADING, innovationRad / 2, 1);
       model.addPositionNoise(speedMps * innovationRad);

@@ -1,10 +1,10 @@
 import { scaleComputation, type Computation } from '../runtime/computation';
 import { ColumnBuilder } from '../telemetry/columnBuilder';
-import { computeHeadingDeg, measureDistanceM, wrapAngleDeg } from '../telemetry/geodesy';
+import { computeHeadingDeg, wrapAngleDeg } from '../telemetry/geodesy';
 import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { FixColumns, TelemetryLog } from '../telemetry/telemetryLog';
 import type { Trajectory } from '../telemetry/trajectory';
-import { KMH_PER_MPS } from '../telemetry/units';
+import { KMH_PER_MPS, RAD_PER_DEG } from '../telemetry/units';
 import { calibrateLog, type CalibratedLog } from './calibrateLog';
 import { isPreciseReceiver, type Calibration } from './calibrator';
 import { createLineMatcher } from './lineMatcher';
@@ -16,16 +16,27 @@ const FIXES_PER_STEP = 400;
 const ACCURACY_PER_SIGMA = 1.51;
 /** A dropout is bridged if the position sigma in its middle exceeds that at its start by at most this. */
 const MAX_BRIDGED_SIGMA_M = 8;
-/** A precise receiver's position is rejected from a step of this size away from the smoothed one, until it returns. */
-const MIN_JUMP_M = 8;
+/** A precise receiver's position is rejected from a jump until it is this close to the smoothed one again. */
+const MIN_OFFSET_M = 8;
+/** About 4 m. */
+const MIN_JUMP_DEG = 3.6e-5;
 /** A heading that is further than this from the direction of the positions is replaced by it. */
 const MAX_HEADING_ERROR_DEG = 25;
 const MIN_HEADING_SPEED_KMH = 15;
 
-function* smoothLog(log: CalibratedLog): Computation<SmoothedRows> {
-  const isPrecise = ({ timeMs }: { timeMs: number }): boolean => isPreciseReceiver(log.getCalibration(timeMs));
-  if (log.segments.every(({ first, last }) => isPrecise(first) && isPrecise(last)))
-    return yield* smoothRows(log, { hasSigmas: true });
+/** True when every fix is a precise receiver's, and none is missing or jumps. No smoothed position is then used. */
+function* isUninterrupted(fixes: FixColumns, { getCalibration }: CalibratedLog): Computation<boolean> {
+  const { timeMs } = fixes;
+  for (let index = 1; index < timeMs.length; index++) {
+    if (index % FIXES_PER_STEP === 0) yield 0;
+    if (timeMs[index] - timeMs[index - 1] > MAX_HIGH_RATE_INTERVAL_MS || isJump(fixes, index)) return false;
+    if (index % 10 === 1 && !isPreciseReceiver(getCalibration(timeMs[index]))) return false;
+  }
+  return true;
+}
+
+function* smoothLog(fixes: FixColumns, log: CalibratedLog): Computation<SmoothedRows> {
+  if (yield* isUninterrupted(fixes, log)) return yield* smoothRows(log, { hasSigmas: false });
   const previous = yield* scaleComputation(smoothRows(log, { hasSigmas: false }), 0, 0.35);
   const getErrorSigmaM = (row: number): number => {
     const { driftSigmaM, scatterSigmaM } = log.getCalibration(log.history.getTimeMs(row));
@@ -35,14 +46,12 @@ function* smoothLog(log: CalibratedLog): Computation<SmoothedRows> {
   return yield* scaleComputation(smoothRows(log, { hasSigmas: true, previous, findMeanLine: matchLine }), 0.36, 1);
 }
 
-/** The distance of a fix from the extrapolation of the two before it. */
-function measureJumpM({ timeMs, latitudeDeg, longitudeDeg }: FixColumns, index: number): number {
+/** True for a fix that is far from the extrapolation of the two before it. */
+function isJump({ timeMs, latitudeDeg, longitudeDeg }: FixColumns, index: number): boolean {
   const ratio = (timeMs[index] - timeMs[index - 1]) / (timeMs[index - 1] - timeMs[index - 2]);
-  const extrapolate = (column: Float64Array): number => column[index - 1] + ratio * (column[index - 1] - column[index - 2]);
-  return measureDistanceM(
-    { latitudeDeg: latitudeDeg[index], longitudeDeg: longitudeDeg[index] },
-    { latitudeDeg: extrapolate(latitudeDeg), longitudeDeg: extrapolate(longitudeDeg) },
-  );
+  const northDeg = latitudeDeg[index] - (1 + ratio) * latitudeDeg[index - 1] + ratio * latitudeDeg[index - 2];
+  const eastDeg = longitudeDeg[index] - (1 + ratio) * longitudeDeg[index - 1] + ratio * longitudeDeg[index - 2];
+  return Math.hypot(northDeg, eastDeg * Math.cos(latitudeDeg[index] * RAD_PER_DEG)) > MIN_JUMP_DEG;
 }
 
 /** Joins a precise receiver's own fixes with the smoothed rows everywhere else. */
@@ -129,7 +138,7 @@ function* assembleTrajectory(
         rows.northM[row] -
         (position - row) * (rows.northM[nextRow] - rows.northM[row]),
     );
-    isRejected = offsetM > MIN_JUMP_M && (isRejected || measureJumpM(fixes, index) > MIN_JUMP_M / 2);
+    isRejected = offsetM > MIN_OFFSET_M && (isRejected || isJump(fixes, index));
   }
 
   for (let index = 0; index < timesMs.length; index++) {
@@ -158,7 +167,7 @@ export function* estimateTrajectory(log: TelemetryLog): Computation<Trajectory> 
     return { ...fixes, positionSigmaM: unknownColumn, speedSigmaKmh: unknownColumn };
   }
   const calibratedLog = yield* scaleComputation(calibrateLog(log), 0, 0.15);
-  const rows = yield* scaleComputation(smoothLog(calibratedLog), 0.15, 0.95);
+  const rows = yield* scaleComputation(smoothLog(fixes, calibratedLog), 0.15, 0.95);
   // Trackside's shared file has no residuals left, and states the accuracy that was computed from the original ones.
   const isAlreadyEstimated = log.format === 'srt' && fixes.timeMs.every((timeMs) => timeMs % SAMPLE_INTERVAL_MS === 0);
   return yield* scaleComputation(assembleTrajectory(fixes, calibratedLog, rows, isAlreadyEstimated), 0.95, 1);

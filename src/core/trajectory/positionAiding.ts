@@ -24,7 +24,7 @@ export class PositionAiding {
   /** The position was measured `offsetS` after the model's row. */
   applyPosition(model: TrajectoryModel, observation: Observation, offsetS: number, calibration: Calibration): void {
     const { kalman } = model;
-    const { timeMs, networkErrorM } = observation;
+    const { timeMs, networkErrorM, addedNoise } = observation;
     const intervalS = (timeMs - this.decayedMs) / 1000;
     const noiseVariance = WHITE_NOISE_SIGMA_M ** 2 + networkErrorM ** 2;
     let [ratio, squaredDistanceM2] = [0, 0];
@@ -37,7 +37,7 @@ export class PositionAiding {
       ratio += squareM2 / (kalman.consumeJacobian() + noiseVariance);
     }
     const distanceM = Math.sqrt(squaredDistanceM2);
-    const unexplainedM = distanceM - model.maneuverM;
+    const unexplainedM = distanceM - 1.5 * model.maneuverM;
     model.maneuverM /= 2;
     if (intervalS === Infinity || (ratio > OUTLIER.minRatio && unexplainedM > OUTLIER.minDistanceM)) {
       if (timeMs - this.acceptedMs <= this.getTimeoutMs(model, distanceM, intervalS)) return;
@@ -45,8 +45,10 @@ export class PositionAiding {
       this.acquiredMs = timeMs;
     } else if (ratio > SUSPECT.minRatio) {
       model.addPositionNoise(distanceM * SUSPECT.sigmaPerDistance);
-      if (unexplainedM > SUSPECT.minDistanceM) for (const axis of [EAST, NORTH]) kalman.addProcessNoise(DRIFT + axis, distanceM * SUSPECT.sigmaPerDistance, 1);
+      addedNoise.positionM = distanceM / 2;
+      if (unexplainedM > SUSPECT.minDistanceM) addedNoise.driftM = distanceM * SUSPECT.sigmaPerDistance;
     }
+    for (let axis = EAST; axis <= NORTH; axis++) kalman.addProcessNoise(DRIFT + axis, addedNoise.driftM, 1);
     this.acceptedMs = timeMs;
     for (let axis = EAST; axis <= NORTH; axis++)
       kalman.applyMeasurement(linearizePosition(model, observation, axis, offsetS), noiseVariance);

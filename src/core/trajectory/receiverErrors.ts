@@ -4,7 +4,7 @@ import type { Observation } from './observations';
 
 const MIN_SPEED_MPS = 5;
 const MAX_INTERVAL_S = 2.5;
-/** A chord through a sharper turn is too far from the path. */
+/** A chord through a sharper turn is too far from the path to show the noise. */
 const MAX_CHORD_TURN_RAD = 0.6;
 const LAG_RANGE_S = [-0.5, 2.8] as const;
 /** Slopes are central differences over twice this. */
@@ -120,7 +120,6 @@ export class ReceiverErrorEstimator {
     if (!(speedMps >= MIN_SPEED_MPS)) return;
     const headingErrorRad = chordHeadingRad - this.interpolateReported('headingRad', headingTimeS);
     const turnRateRadPerSec = this.computeSlope('headingRad', headingTimeS);
-    if (Math.abs(turnRateRadPerSec * intervalS) > MAX_CHORD_TURN_RAD) return;
     const chordPerArc = 1 - ((turnRateRadPerSec || 0) * intervalS) ** 2 / 24;
     const maxErrorMps = Math.max(3, (MAX_ERROR_RATIO * this.meanErrorM) / intervalS);
     const alongErrorMps = (chordSpeedMps * Math.cos(headingErrorRad || 0)) / chordPerArc - speedMps;
@@ -130,7 +129,8 @@ export class ReceiverErrorEstimator {
       this.computeSlope('speedMps', speedTimeS),
     );
     this.headingLag.addError(acrossErrorMps, turnRateRadPerSec * speedMps);
-    this.addChordError(Math.abs(alongErrorMps) * intervalS);
+    if (!(Math.abs(turnRateRadPerSec * intervalS) > MAX_CHORD_TURN_RAD))
+      this.addChordError(Math.abs(alongErrorMps) * intervalS);
   }
 
   /** Without reported speeds, noise is the second difference of three chords, beyond what riding explains. */

@@ -56,11 +56,14 @@ export class TrajectoryFilter {
 
   /** See `TrajectoryModel.predictMotion` for the parameters. */
   advanceRow(nominalHeadingRad = NaN, nominalSpeedMps = NaN): void {
-    const { model, history, calibration } = this;
+    const { model, history, calibration, cursors } = this;
     const row = ++this.row;
+    model.rates.acceleration.addedSigmaMps2 = cursors.speed.next?.addedNoise.accelerationMps2 ?? 0;
+    model.rates.turn.addedSigmaMps2 = cursors.heading.next?.addedNoise.turnMps2 ?? 0;
+    model.addPositionNoise(cursors.position.next?.addedNoise.positionM ?? 0, ROW_DURATION_S);
     const sensedMps2 = this.readSensor(history.acceleration, calibration.accelerationGains);
     model.predictRates(row, sensedMps2, this.readSensor(history.rotation, calibration.rotationGains));
-    model.predictMotion(this.cursors.position.eastScale, nominalHeadingRad, nominalSpeedMps);
+    model.predictMotion(cursors.position.eastScale, nominalHeadingRad, nominalSpeedMps);
     this.applyObservations(history.getTimeMs(row));
     this.engine.applyRpm(model, row, history.getRpm(row));
     applyObdSpeed(model, row, history.getObdSpeedMps(row), calibration.obdSpeedScale);

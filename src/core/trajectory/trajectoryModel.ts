@@ -50,9 +50,11 @@ const TURN_RATE_BIAS_NOISE = { decay: 0.967, sigma: 0.003 } as const;
 const POSITION_NOISE = { antenna: 0.05, predicted: 0.5, nominal: 0.15 } as const;
 
 /** The acceleration or the heading rate. */
-export interface Rate {
+interface Rate {
   value: number;
   isSensed: boolean;
+  /** For the current row. */
+  addedSigmaMps2: number;
   sensedSigmaMps2: number;
   unsensedSigmaMps2: number;
 }
@@ -67,6 +69,7 @@ export class TrajectoryModel {
     const [acceleration, turn] = [RATE_NOISE.acceleration, RATE_NOISE.turn].map(({ sensed, unsensed }) => ({
       value: 0,
       isSensed: false,
+      addedSigmaMps2: 0,
       sensedSigmaMps2: sensed.initial,
       unsensedSigmaMps2: unsensed.initial,
     }));
@@ -147,9 +150,9 @@ export class TrajectoryModel {
   }
 
   private decayRate(stateIndex: number, name: keyof typeof RATE_NOISE, unitsPerMps2: number): void {
-    const { isSensed, sensedSigmaMps2, unsensedSigmaMps2 } = this.rates[name];
+    const { isSensed, addedSigmaMps2, sensedSigmaMps2, unsensedSigmaMps2 } = this.rates[name];
     const { timeConstantS } = isSensed ? RATE_NOISE[name].sensed : RATE_NOISE[name].unsensed;
-    const sigma = (isSensed ? sensedSigmaMps2 : unsensedSigmaMps2) * unitsPerMps2;
+    const sigma = ((isSensed ? sensedSigmaMps2 : unsensedSigmaMps2) + addedSigmaMps2) * unitsPerMps2;
     this.kalman.decayState(stateIndex, 1 - ROW_DURATION_S / timeConstantS, sigma);
   }
 }
