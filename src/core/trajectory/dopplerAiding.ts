@@ -67,7 +67,8 @@ export class DopplerAiding {
     if (this.wasSpeedSkipped) return;
     this.measuredSpeedMps = speedMps;
     if (!isChord && speedMps > MIN_MOVING_SPEED_MPS) model.adaptRateNoise('acceleration', ratio);
-    if (ratio > MAX_CONSISTENT_RATIO / 2) observation.addedNoise.accelerationMps2 = (2 * Math.abs(innovationMps)) / intervalS || 0;
+    if (ratio > MAX_CONSISTENT_RATIO / 2)
+      observation.addedNoise.accelerationMps2 = (2 * Math.abs(innovationMps)) / intervalS || 0;
     if (ratio > MAX_CONSISTENT_RATIO) {
       kalman.addProcessNoise(SPEED, innovationMps, 1);
       model.addPositionNoise(innovationMps / 2);
@@ -96,7 +97,8 @@ export class DopplerAiding {
     this.wasHeadingSkipped = contradictsGyroscope && !this.wasHeadingSkipped;
     if (this.wasHeadingSkipped) return;
     if (!isChord && !rates.turn.isSensed) model.maneuverM += speedMps * Math.abs(innovationRad) * (intervalS || 0);
-    if (ratio > MAX_CONSISTENT_RATIO / 2) observation.addedNoise.turnMps2 = (2 * speedMps * Math.abs(innovationRad)) / intervalS || 0;
+    if (ratio > MAX_CONSISTENT_RATIO / 2)
+      observation.addedNoise.turnMps2 = (2 * speedMps * Math.abs(innovationRad)) / intervalS || 0;
     if (isInconsistent) {
       kalman.addProcessNoise(HEADING, innovationRad / 2, 1);
       model.addPositionNoise(speedMps * innovationRad);

@@ -14,8 +14,8 @@ import { smoothRows, type SmoothedRows } from './smoothRows';
 const FIXES_PER_STEP = 400;
 /** The radius that holds 68 % of a two-dimensional error, which is how phones state their accuracy. */
 const ACCURACY_PER_SIGMA = 1.51;
-/** A dropout is bridged if the position sigma in its middle exceeds that at its start by at most this. */
-const MAX_BRIDGED_SIGMA_M = 8;
+/** The time between two fixes has rows if its largest sigma exceeds the receiver's by at most this. */
+const MAX_ADDED_SIGMA_M = { interval: 25, dropout: 8 } as const;
 /** A precise receiver's position is rejected from a jump until it is this close to the smoothed one again. */
 const MIN_OFFSET_M = 8;
 /** About 4 m. */
@@ -153,8 +153,10 @@ function* assembleTrajectory(
     if (isFixUsed) pushFix(index, row, calibration);
     else if (!(row > endRow)) pushRow(row, index);
     if (isFixUsed && gapMs <= MAX_HIGH_RATE_INTERVAL_MS) continue;
-    const addedSigmaM = rows.positionSigmaM[Math.round((row + endRow) / 2)] - rows.positionSigmaM[row];
-    if (gapMs <= MAX_FIX_GAP_MS || addedSigmaM <= MAX_BRIDGED_SIGMA_M)
+    let maxSigmaM = 0;
+    for (let gapRow = row + 1; gapRow <= endRow; gapRow++) maxSigmaM = Math.max(maxSigmaM, rows.positionSigmaM[gapRow]);
+    const addedSigmaM = maxSigmaM - Math.hypot(calibration.driftSigmaM, calibration.scatterSigmaM);
+    if (addedSigmaM <= MAX_ADDED_SIGMA_M[gapMs <= MAX_FIX_GAP_MS ? 'interval' : 'dropout'])
       for (let gapRow = row + 1; gapRow <= endRow; gapRow++) pushRow(gapRow, index);
   }
   return Object.fromEntries(names.map((name) => [name, columns[name].getValues()])) as unknown as Trajectory;

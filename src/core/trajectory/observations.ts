@@ -37,7 +37,7 @@ export interface Observation {
    * Process noise for the preceding interval. A filter sets it when it did not predict this observation, so that the
    * next pass spreads over the interval what this one can only apply as a step.
    */
-  addedNoise: { accelerationMps2: number; turnMps2: number; positionM: number; driftM: number };
+  addedNoise: { accelerationMps2: number; turnMps2: number; driftM: number };
   /** A linked list, so that each reader holds its own cursor and consumed observations are garbage collected. */
   next: Observation | null;
 }
@@ -106,7 +106,7 @@ export class ObservationList {
       chordSpeedMps: isGps && chordSpeedMps * KMH_PER_MPS <= MAX_SPEED_KMH ? chordSpeedMps : NaN,
       chordHeadingRad: Math.atan2(chordEastM, chordNorthM),
       isHighRate: this.isHighRate,
-      addedNoise: { accelerationMps2: 0, turnMps2: 0, positionM: 0, driftM: 0 },
+      addedNoise: { accelerationMps2: 0, turnMps2: 0, driftM: 0 },
       next: null,
     };
     if (last !== null) last.next = this.last;

@@ -45,7 +45,6 @@ export class PositionAiding {
       this.acquiredMs = timeMs;
     } else if (ratio > SUSPECT.minRatio) {
       model.addPositionNoise(distanceM * SUSPECT.sigmaPerDistance);
-      addedNoise.positionM = distanceM / 2;
       if (unexplainedM > SUSPECT.minDistanceM) addedNoise.driftM = distanceM * SUSPECT.sigmaPerDistance;
     }
     for (let axis = EAST; axis <= NORTH; axis++) kalman.addProcessNoise(DRIFT + axis, addedNoise.driftM, 1);

@@ -2,6 +2,7 @@ import type { Computation } from '../runtime/computation';
 import type { CalibratedLog } from './calibrateLog';
 import { KalmanSmoother, type VisitMark } from './kalmanSmoother';
 import { applyLine, type LineMeasurement } from './positionAiding';
+import { ROW_DURATION_S } from './sensorHistory';
 import { TrajectoryFilter } from './trajectoryFilter';
 import { EAST, HEADING, NORTH, OUTPUT_COUNT, SPEED, STATE_COUNT } from './trajectoryModel';
 
@@ -11,6 +12,9 @@ const MAX_TAPE_COUNT = 66;
 const LOOKAHEAD_TAPE_COUNT = 6;
 /** Sigmas change slowly, so only every fifth row has its own. */
 const SIGMA_INTERVAL_ROWS = 5;
+/** A step is a difference between a row's displacement and its velocity. It decays by this factor per row. */
+const MIN_STEP_M = 0.4;
+const STEP_DECAY = 0.85;
 
 /** One entry per row of the SensorHistory. NaN between segments. */
 export type SmoothedRows = Record<
@@ -33,18 +37,28 @@ function createSmoothedRows(rowCount: number): SmoothedRows {
   };
 }
 
-function createRowWriter(rows: SmoothedRows, hasSigmas: boolean): VisitMark {
+/** Takes consecutive rows in reverse. It spreads a step in the position over the rows before it, and adds that to their sigma. */
+function createRowWriter(rows: SmoothedRows, hasSigmas: boolean, eastScale: number): VisitMark {
+  let [nextEastM, nextNorthM, shiftEastM, shiftNorthM, positionVariance, speedVariance] = [NaN, NaN, 0, 0, NaN, NaN];
   return (row, outputs, getVariance) => {
-    rows.eastM[row] = outputs[EAST];
-    rows.northM[row] = outputs[NORTH];
+    const sine = Math.sin(outputs[HEADING]);
+    const cosine = Math.cos(outputs[HEADING]);
+    const stepEastM = nextEastM - outputs[EAST] - outputs[SPEED] * ROW_DURATION_S * sine * eastScale;
+    const stepNorthM = nextNorthM - outputs[NORTH] - outputs[SPEED] * ROW_DURATION_S * cosine;
+    const isStep = stepEastM * stepEastM + stepNorthM * stepNorthM > MIN_STEP_M * MIN_STEP_M;
+    shiftEastM = STEP_DECAY * (shiftEastM + (isStep ? stepEastM : 0));
+    shiftNorthM = STEP_DECAY * (shiftNorthM + (isStep ? stepNorthM : 0));
+    rows.eastM[row] = (nextEastM = outputs[EAST]) + shiftEastM;
+    rows.northM[row] = (nextNorthM = outputs[NORTH]) + shiftNorthM;
     rows.headingRad[row] = outputs[HEADING];
     rows.speedMps[row] = outputs[SPEED];
     if (!hasSigmas) return;
-    const isRepeated = row % SIGMA_INTERVAL_ROWS !== 0 && rows.speedSigmaMps[row + 1] >= 0;
-    rows.positionSigmaM[row] = isRepeated
-      ? rows.positionSigmaM[row + 1]
-      : Math.sqrt(getVariance([Math.sin(outputs[HEADING]), Math.cos(outputs[HEADING])]));
-    rows.speedSigmaMps[row] = isRepeated ? rows.speedSigmaMps[row + 1] : Math.sqrt(getVariance([0, 0, 0, 1]));
+    if (row % SIGMA_INTERVAL_ROWS === 0 || Number.isNaN(speedVariance)) {
+      positionVariance = getVariance([sine, cosine]);
+      speedVariance = getVariance([0, 0, 0, 1]);
+    }
+    rows.positionSigmaM[row] = Math.sqrt(positionVariance + shiftEastM * shiftEastM + shiftNorthM * shiftNorthM);
+    rows.speedSigmaMps[row] = Math.sqrt(speedVariance);
   };
 }
 
@@ -61,7 +75,6 @@ export function* smoothRows(
   { hasSigmas, previous, findMeanLine }: PassOptions,
 ): Computation<SmoothedRows> {
   const rows = createSmoothedRows(history.rowCount);
-  const writeRow = createRowWriter(rows, hasSigmas);
   let progress = 0;
   for (const { first, last } of segments) {
     const smoother = new KalmanSmoother(STATE_COUNT, OUTPUT_COUNT);
@@ -84,6 +97,7 @@ export function* smoothRows(
 
       const lookaheadCount = startRow + rowCount === endRow ? 0 : LOOKAHEAD_TAPE_COUNT;
       if (lookaheadCount > 0 && tapes.length < MAX_TAPE_COUNT) continue;
+      const writeRow = createRowWriter(rows, hasSigmas, filter.getEastScale());
       const reverseTape = smoother.createBackwardPass(hasSigmas);
       for (let index = 0; index < tapes.length; index++) {
         reverseTape(tapes[index].tape, index < lookaheadCount ? null : writeRow);

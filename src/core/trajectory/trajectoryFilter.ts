@@ -54,16 +54,19 @@ export class TrajectoryFilter {
     for (const name of ['doppler', 'position', 'engine', 'cursors'] as const) Object.assign(this[name], source[name]);
   }
 
+  getEastScale(): number {
+    return this.cursors.position.eastScale;
+  }
+
   /** See `TrajectoryModel.predictMotion` for the parameters. */
   advanceRow(nominalHeadingRad = NaN, nominalSpeedMps = NaN): void {
     const { model, history, calibration, cursors } = this;
     const row = ++this.row;
     model.rates.acceleration.addedSigmaMps2 = cursors.speed.next?.addedNoise.accelerationMps2 ?? 0;
     model.rates.turn.addedSigmaMps2 = cursors.heading.next?.addedNoise.turnMps2 ?? 0;
-    model.addPositionNoise(cursors.position.next?.addedNoise.positionM ?? 0, ROW_DURATION_S);
     const sensedMps2 = this.readSensor(history.acceleration, calibration.accelerationGains);
     model.predictRates(row, sensedMps2, this.readSensor(history.rotation, calibration.rotationGains));
-    model.predictMotion(cursors.position.eastScale, nominalHeadingRad, nominalSpeedMps);
+    model.predictMotion(this.getEastScale(), nominalHeadingRad, nominalSpeedMps);
     this.applyObservations(history.getTimeMs(row));
     this.engine.applyRpm(model, row, history.getRpm(row));
     applyObdSpeed(model, row, history.getObdSpeedMps(row), calibration.obdSpeedScale);
