@@ -11,7 +11,8 @@ import { LiveEstimator } from '../../src/core/trajectory/liveEstimator';
 import { readMotionSample } from './readMotionSample';
 
 export function extractFixColumns(ride: Ride): FixColumns {
-  const selectFixRows = (column: Float64Array): Float64Array => column.filter((_, row) => !Number.isNaN(ride.latitude_deg[row]));
+  const selectFixRows = (column: Float64Array): Float64Array =>
+    column.filter((_, row) => !Number.isNaN(ride.latitude_deg[row]));
   return {
     timeMs: selectFixRows(ride.t_ms),
     latitudeDeg: selectFixRows(ride.latitude_deg),
@@ -24,7 +25,10 @@ export function extractFixColumns(ride: Ride): FixColumns {
 }
 
 function readFix(fixes: FixColumns, index: number): GnssFix {
-  const entries = Object.entries(fixes).map(([name, column]: [string, Float64Array]) => [name, Number.isNaN(column[index]) ? null : column[index]]);
+  const entries = Object.entries(fixes).map(([name, column]: [string, Float64Array]) => [
+    name,
+    Number.isNaN(column[index]) ? null : column[index],
+  ]);
   return { source: 'phone', ...Object.fromEntries(entries) } as GnssFix;
 }
 
@@ -32,7 +36,10 @@ function readFix(fixes: FixColumns, index: number): GnssFix {
  * The measurements that the app would store for `ride`, with the live estimates as channels. It runs the estimators
  * without services or files, which is several times faster than `simulateRide`. `up` is the lean zero.
  */
-export function recordRideLog(ride: Ride, { up, latencyMs = 300 }: { up?: Vector3; latencyMs?: number } = {}): TelemetryLog {
+export function recordRideLog(
+  ride: Ride,
+  { up, latencyMs = 300 }: { up?: Vector3; latencyMs?: number } = {},
+): TelemetryLog {
   const fixes = extractFixColumns(ride);
   const sampleCount = Math.floor(ride.t_ms[ride.t_ms.length - 1] / SAMPLE_INTERVAL_MS) + 1;
   const timeMs = Float64Array.from({ length: sampleCount }, (_, index) => index * SAMPLE_INTERVAL_MS);
@@ -48,7 +55,11 @@ export function recordRideLog(ride: Ride, { up, latencyMs = 300 }: { up?: Vector
       const motionSample = readMotionSample(ride, row);
       if (motionSample === null) continue;
       estimator.pushMotion(motionSample);
-      latestValues.setChannel('leanDeg', leanEstimator?.pushMotion(motionSample, ride.t_ms[row]) ?? null, ride.t_ms[row]);
+      latestValues.setChannel(
+        'leanDeg',
+        leanEstimator?.pushMotion(motionSample, ride.t_ms[row]) ?? null,
+        ride.t_ms[row],
+      );
     }
     for (; fixes.timeMs[fixIndex] + latencyMs < tickMs; fixIndex++) {
       const fix = readFix(fixes, fixIndex);
@@ -64,5 +75,16 @@ export function recordRideLog(ride: Ride, { up, latencyMs = 300 }: { up?: Vector
     }
   });
   const durationMs = sampleCount * SAMPLE_INTERVAL_MS;
-  return { format: 'srt', startEpochMs: null, utcOffsetMin: null, durationMs, timeMs, channels, fixes, laps: [], flashTimesMs: [], gate: null };
+  return {
+    format: 'srt',
+    startEpochMs: null,
+    utcOffsetMin: null,
+    durationMs,
+    timeMs,
+    channels,
+    fixes,
+    laps: [],
+    flashTimesMs: [],
+    gate: null,
+  };
 }

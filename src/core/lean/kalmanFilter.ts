@@ -62,7 +62,13 @@ export class KalmanFilter {
   }
 
   /** The covariance's part of adding multiples of two other states to state `targetIndex`. The caller changes the state. */
-  coupleStates(targetIndex: number, firstIndex: number, firstFactor: number, secondIndex: number, secondFactor: number): void {
+  coupleStates(
+    targetIndex: number,
+    firstIndex: number,
+    firstFactor: number,
+    secondIndex: number,
+    secondFactor: number,
+  ): void {
     const { covariance } = this;
     const row = covariance[targetIndex];
     const firstRow = covariance[firstIndex];

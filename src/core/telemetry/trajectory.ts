@@ -9,7 +9,7 @@ const ERROR_TIME_CONSTANT_MS = 35_000;
 const MIN_CROSSING_SPEED_MPS = 3;
 
 /**
- * The estimated motion: every 100 ms, or at every fix of a precise receiver. It continues through a dropout that can be
+ * The estimated motion: every 100 ms, or at every fix of a high-rate receiver. It continues through a dropout that can be
  * bridged. Between rows that are more than MAX_FIX_GAP_MS apart it is unknown, and an unknown value is NaN.
  * `accuracyM` is the 68 % radius that follows from `positionSigmaM`.
  */

@@ -31,11 +31,6 @@ export interface Calibration extends ReceiverErrors {
   obdSpeedScale: number;
 }
 
-/** True for a high-rate receiver that no filter would improve. Its own fixes are the trajectory. */
-export function isPreciseReceiver({ isHighRate, chordSigmaM, speedLagMs }: Calibration): boolean {
-  return isHighRate && chordSigmaM < 1 && speedLagMs < 350;
-}
-
 function keepUsableFit(fit: SensorFit | null): SensorFit | null {
   return fit !== null && fit.explainedFraction >= MIN_EXPLAINED_FRACTION ? fit : null;
 }

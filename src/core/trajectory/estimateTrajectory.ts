@@ -1,176 +1,126 @@
 import { scaleComputation, type Computation } from '../runtime/computation';
-import { ColumnBuilder } from '../telemetry/columnBuilder';
-import { computeHeadingDeg, wrapAngleDeg } from '../telemetry/geodesy';
 import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from '../telemetry/sample';
-import type { FixColumns, TelemetryLog } from '../telemetry/telemetryLog';
+import { MAX_SPEED_KMH } from '../telemetry/fixRanges';
+import { clampValue } from '../runtime/clampValue';
+import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { Trajectory } from '../telemetry/trajectory';
-import { KMH_PER_MPS, RAD_PER_DEG } from '../telemetry/units';
+import { KMH_PER_MPS } from '../telemetry/units';
 import { calibrateLog, type CalibratedLog } from './calibrateLog';
-import { isPreciseReceiver, type Calibration } from './calibrator';
+import { ACCURACY_PER_SIGMA, completeHighRateFixes, type HighRateFixes } from './highRateFixes';
 import { createLineMatcher } from './lineMatcher';
 import { convertToHeadingDeg, MAX_HIGH_RATE_INTERVAL_MS } from './observations';
 import { smoothRows, type SmoothedRows } from './smoothRows';
 
-const FIXES_PER_STEP = 400;
-/** The radius that holds 68 % of a two-dimensional error, which is how phones state their accuracy. */
-const ACCURACY_PER_SIGMA = 1.51;
+/** The smoother needs about 10 MB per hour. A longer log keeps its fixes. */
+const MAX_SMOOTHED_DURATION_MS = 10 * 3_600_000;
+const ROWS_PER_STEP = 3000;
 /** The time between two fixes has rows if its largest sigma exceeds the receiver's by at most this. */
 const MAX_ADDED_SIGMA_M = { interval: 25, dropout: 8 } as const;
-/** A precise receiver's position is rejected from a jump until it is this close to the smoothed one again. */
+/** A high-rate receiver's position is rejected from a jump until it is this close to the smoothed one again. */
 const MIN_OFFSET_M = 8;
-/** About 4 m. */
-const MIN_JUMP_DEG = 3.6e-5;
-/** A heading that is further than this from the direction of the positions is replaced by it. */
-const MAX_HEADING_ERROR_DEG = 25;
-const MIN_HEADING_SPEED_KMH = 15;
 
-/** True when every fix is a precise receiver's, and none is missing or jumps. No smoothed position is then used. */
-function* isUninterrupted(fixes: FixColumns, { getCalibration }: CalibratedLog): Computation<boolean> {
-  const { timeMs } = fixes;
-  for (let index = 1; index < timeMs.length; index++) {
-    if (index % FIXES_PER_STEP === 0) yield 0;
-    if (timeMs[index] - timeMs[index - 1] > MAX_HIGH_RATE_INTERVAL_MS || isJump(fixes, index)) return false;
-    if (index % 10 === 1 && !isPreciseReceiver(getCalibration(timeMs[index]))) return false;
-  }
-  return true;
-}
-
-function* smoothLog(fixes: FixColumns, log: CalibratedLog): Computation<SmoothedRows> {
-  if (yield* isUninterrupted(fixes, log)) return yield* smoothRows(log, { hasSigmas: false });
-  const previous = yield* scaleComputation(smoothRows(log, { hasSigmas: false }), 0, 0.35);
+/** The second pass is linearized about the first, and adds the mean line of the laps. */
+function* smoothLog(log: CalibratedLog): Computation<SmoothedRows> {
+  const previous = yield* scaleComputation(smoothRows(log, { hasSigmas: false }), 0, 0.38);
   const getErrorSigmaM = (row: number): number => {
-    const { driftSigmaM, scatterSigmaM } = log.getCalibration(log.history.getTimeMs(row));
-    return Math.hypot(driftSigmaM, scatterSigmaM / 2);
+    const { isHighRate, driftSigmaM, scatterSigmaM } = log.getCalibration(log.history.getTimeMs(row));
+    return isHighRate ? 0 : Math.hypot(driftSigmaM, scatterSigmaM / 2);
   };
-  const matchLine = yield* scaleComputation(createLineMatcher(previous, getErrorSigmaM), 0.35, 0.36);
-  return yield* scaleComputation(smoothRows(log, { hasSigmas: true, previous, findMeanLine: matchLine }), 0.36, 1);
+  const findMeanLine = yield* scaleComputation(createLineMatcher(previous, getErrorSigmaM), 0.38, 0.4);
+  return yield* scaleComputation(smoothRows(log, { hasSigmas: true, previous, findMeanLine }), 0.4, 1);
 }
 
-/** True for a fix that is far from the extrapolation of the two before it. */
-function isJump({ timeMs, latitudeDeg, longitudeDeg }: FixColumns, index: number): boolean {
-  const ratio = (timeMs[index] - timeMs[index - 1]) / (timeMs[index - 1] - timeMs[index - 2]);
-  const northDeg = latitudeDeg[index] - (1 + ratio) * latitudeDeg[index - 1] + ratio * latitudeDeg[index - 2];
-  const eastDeg = longitudeDeg[index] - (1 + ratio) * longitudeDeg[index - 1] + ratio * longitudeDeg[index - 2];
-  return Math.hypot(northDeg, eastDeg * Math.cos(latitudeDeg[index] * RAD_PER_DEG)) > MIN_JUMP_DEG;
-}
-
-/** Joins a precise receiver's own fixes with the smoothed rows everywhere else. */
-function* assembleTrajectory(
-  fixes: FixColumns,
+/** Joins a high-rate receiver's own fixes with the smoothed rows everywhere else. */
+function* mergeRows(
+  { trajectory: fixes, jumpIndexes }: HighRateFixes,
   { history, projection, getCalibration }: CalibratedLog,
   rows: SmoothedRows,
-  isAlreadyEstimated: boolean,
 ): Computation<Trajectory> {
-  const names = [
-    'timeMs',
-    'latitudeDeg',
-    'longitudeDeg',
-    'speedKmh',
-    'headingDeg',
-    'altitudeM',
-    'accuracyM',
-    'positionSigmaM',
-    'speedSigmaKmh',
-  ] as const;
-  const columns = Object.fromEntries(names.map((name) => [name, new ColumnBuilder()])) as Record<
-    keyof Trajectory,
-    ColumnBuilder
-  >;
-  const { timeMs: timesMs, latitudeDeg, longitudeDeg, altitudeM } = fixes;
-  let isRejected = false;
+  const { timeMs: timesMs, altitudeM } = fixes;
+  const names = Object.keys(fixes) as (keyof Trajectory)[];
+  const result = { ...fixes };
+  for (const name of names) result[name] = new Float64Array(timesMs.length + history.rowCount);
+  let [count, nextYieldCount, isRejected] = [0, 0, false];
+  /** The fixes from this index on are not copied yet. */
+  let runStartIndex = 0;
 
-  function pushSigmas(positionSigmaM: number, speedSigmaMps: number): void {
-    columns.positionSigmaM.pushValue(positionSigmaM);
-    columns.accuracyM.pushValue(positionSigmaM * ACCURACY_PER_SIGMA);
-    columns.speedSigmaKmh.pushValue(speedSigmaMps * KMH_PER_MPS);
+  function copyFixes(endIndex: number): void {
+    if (endIndex <= runStartIndex) return;
+    for (const name of names) result[name].set(fixes[name].subarray(runStartIndex, endIndex), count);
+    count += endIndex - runStartIndex;
   }
 
-  function pushRow(row: number, index: number): void {
+  function pushRow(row: number, fixIndex: number): void {
     const timeMs = history.getTimeMs(row);
-    if (timeMs - columns.timeMs.getLastValue() < SAMPLE_INTERVAL_MS / 4 || Number.isNaN(rows.eastM[row])) return;
-    const position = projection.getGeoPoint(rows.eastM[row], rows.northM[row]);
-    const climbM =
-      ((altitudeM[index + 1] - altitudeM[index]) * (timeMs - timesMs[index])) / (timesMs[index + 1] - timesMs[index]);
-    columns.timeMs.pushValue(timeMs);
-    columns.latitudeDeg.pushValue(position.latitudeDeg);
-    columns.longitudeDeg.pushValue(position.longitudeDeg);
-    columns.speedKmh.pushValue(Math.max(0, rows.speedMps[row]) * KMH_PER_MPS);
-    columns.headingDeg.pushValue(convertToHeadingDeg(rows.headingRad[row]));
-    columns.altitudeM.pushValue(altitudeM[index] + (climbM || 0));
-    pushSigmas(rows.positionSigmaM[row], rows.speedSigmaMps[row]);
+    if (timeMs - result.timeMs[count - 1] < SAMPLE_INTERVAL_MS / 4 || Number.isNaN(rows.eastM[row])) return;
+    const { latitudeDeg, longitudeDeg } = projection.getGeoPoint(rows.eastM[row], rows.northM[row]);
+    const fraction = Math.max(0, timeMs - timesMs[fixIndex]) / (timesMs[fixIndex + 1] - timesMs[fixIndex]);
+    result.timeMs[count] = timeMs;
+    result.latitudeDeg[count] = clampValue(latitudeDeg, -90, 90);
+    result.longitudeDeg[count] = longitudeDeg;
+    result.speedKmh[count] = clampValue(rows.speedMps[row] * KMH_PER_MPS, 0, MAX_SPEED_KMH);
+    result.headingDeg[count] = convertToHeadingDeg(rows.headingRad[row]);
+    result.altitudeM[count] = altitudeM[fixIndex] + (fraction * (altitudeM[fixIndex + 1] - altitudeM[fixIndex]) || 0);
+    result.positionSigmaM[count] = rows.positionSigmaM[row];
+    result.accuracyM[count] = rows.positionSigmaM[row] * ACCURACY_PER_SIGMA;
+    result.speedSigmaKmh[count++] = rows.speedSigmaMps[row] * KMH_PER_MPS;
   }
 
-  function pushFix(index: number, row: number, { driftSigmaM, velocitySigmaMps }: Calibration): void {
-    const [before, after] = [-1, 1].map((step) =>
-      Math.abs(timesMs[index + step] - timesMs[index]) <= MAX_HIGH_RATE_INTERVAL_MS ? index + step : index,
+  function measureOffsetM(fixIndex: number): number {
+    const exactRow = history.getRow(timesMs[fixIndex]);
+    const [row, nextRow] = [Math.floor(exactRow), Math.ceil(exactRow)];
+    const interpolateRows = (column: Float64Array): number =>
+      column[row] + (exactRow - row) * (column[nextRow] - column[row]);
+    return Math.hypot(
+      projection.getEastM(fixes.longitudeDeg[fixIndex]) - interpolateRows(rows.eastM),
+      projection.getNorthM(fixes.latitudeDeg[fixIndex]) - interpolateRows(rows.northM),
     );
-    const speedKmh = fixes.speedKmh[index] >= 0 ? fixes.speedKmh[index] : Math.max(0, rows.speedMps[row]) * KMH_PER_MPS;
-    const smoothedDeg = convertToHeadingDeg(rows.headingRad[row]);
-    let headingDeg = fixes.headingDeg[index] >= 0 ? fixes.headingDeg[index] : smoothedDeg;
-    if (
-      speedKmh > MIN_HEADING_SPEED_KMH &&
-      Math.abs(wrapAngleDeg(headingDeg - smoothedDeg)) > MAX_HEADING_ERROR_DEG &&
-      after > before
-    ) {
-      headingDeg = computeHeadingDeg(
-        projection.getEastM(longitudeDeg[after]) - projection.getEastM(longitudeDeg[before]),
-        projection.getNorthM(latitudeDeg[after]) - projection.getNorthM(latitudeDeg[before]),
-      );
-    }
-    columns.timeMs.pushValue(timesMs[index]);
-    columns.latitudeDeg.pushValue(latitudeDeg[index]);
-    columns.longitudeDeg.pushValue(longitudeDeg[index]);
-    columns.speedKmh.pushValue(speedKmh);
-    columns.headingDeg.pushValue(headingDeg);
-    columns.altitudeM.pushValue(altitudeM[index]);
-    const statedSigmaM = isAlreadyEstimated ? fixes.accuracyM[index] / ACCURACY_PER_SIGMA : NaN;
-    pushSigmas(statedSigmaM || driftSigmaM, Math.max(velocitySigmaMps, statedSigmaM / 4 || 0));
   }
 
-  function updateRejection(index: number): void {
-    const position = history.getRow(timesMs[index]);
-    const [row, nextRow] = [Math.floor(position), Math.ceil(position)];
-    const offsetM = Math.hypot(
-      projection.getEastM(longitudeDeg[index]) -
-        rows.eastM[row] -
-        (position - row) * (rows.eastM[nextRow] - rows.eastM[row]),
-      projection.getNorthM(latitudeDeg[index]) -
-        rows.northM[row] -
-        (position - row) * (rows.northM[nextRow] - rows.northM[row]),
-    );
-    isRejected = offsetM > MIN_OFFSET_M && (isRejected || isJump(fixes, index));
-  }
-
+  let calibration = getCalibration(timesMs[0]);
   for (let index = 0; index < timesMs.length; index++) {
-    if (index % FIXES_PER_STEP === 0) yield index / timesMs.length;
-    const calibration = getCalibration(timesMs[index]);
-    const row = Math.round(history.getRow(timesMs[index]));
-    const isPrecise = isPreciseReceiver(calibration);
-    if (isPrecise) updateRejection(index);
-    const isFixUsed = isPrecise && !isRejected;
+    if (count + index >= nextYieldCount) {
+      nextYieldCount += ROWS_PER_STEP;
+      yield index / timesMs.length;
+    }
     const gapMs = timesMs[index + 1] - timesMs[index];
-    const endRow = history.getRow(timesMs[index + 1]) - 0.25;
-    if (isFixUsed) pushFix(index, row, calibration);
-    else if (!(row > endRow)) pushRow(row, index);
-    if (isFixUsed && gapMs <= MAX_HIGH_RATE_INTERVAL_MS) continue;
-    let maxSigmaM = 0;
-    for (let gapRow = row + 1; gapRow <= endRow; gapRow++) maxSigmaM = Math.max(maxSigmaM, rows.positionSigmaM[gapRow]);
-    const addedSigmaM = maxSigmaM - Math.hypot(calibration.driftSigmaM, calibration.scatterSigmaM);
-    if (addedSigmaM <= MAX_ADDED_SIGMA_M[gapMs <= MAX_FIX_GAP_MS ? 'interval' : 'dropout'])
-      for (let gapRow = row + 1; gapRow <= endRow; gapRow++) pushRow(gapRow, index);
+    if (!calibration.isHighRate || gapMs > MAX_HIGH_RATE_INTERVAL_MS) calibration = getCalibration(timesMs[index]);
+    isRejected =
+      calibration.isHighRate && (isRejected || jumpIndexes.has(index)) && measureOffsetM(index) > MIN_OFFSET_M;
+    const isFixKept = calibration.isHighRate && !isRejected;
+    if (isFixKept && gapMs <= MAX_HIGH_RATE_INTERVAL_MS) continue;
+    copyFixes(isFixKept ? index + 1 : index);
+    runStartIndex = index + 1;
+    const fixRow = Math.round(history.getRow(timesMs[index]));
+    const endRow = history.getRow(timesMs[index + 1] - SAMPLE_INTERVAL_MS / 4);
+    if (!isFixKept && !(fixRow > endRow)) pushRow(fixRow, index);
+    const maxSigmaM =
+      Math.hypot(calibration.driftSigmaM, calibration.scatterSigmaM) +
+      MAX_ADDED_SIGMA_M[gapMs <= MAX_FIX_GAP_MS ? 'interval' : 'dropout'];
+    let isBridged = true;
+    for (let row = fixRow + 1; isBridged && row <= endRow; row++) isBridged = rows.positionSigmaM[row] <= maxSigmaM;
+    for (let row = fixRow + 1; isBridged && row <= endRow; row++) pushRow(row, index);
   }
-  return Object.fromEntries(names.map((name) => [name, columns[name].getValues()])) as unknown as Trajectory;
+  for (const name of names) result[name] = result[name].subarray(0, count);
+  return result;
 }
 
 export function* estimateTrajectory(log: TelemetryLog): Computation<Trajectory> {
-  const { fixes } = log;
-  if (fixes.timeMs.length < 2) {
-    const unknownColumn = fixes.timeMs.map(() => NaN);
-    return { ...fixes, positionSigmaM: unknownColumn, speedSigmaKmh: unknownColumn };
+  const { timeMs } = log.fixes;
+  // Only a file that Trackside wrote from a trajectory has a fix at the exact time of each block.
+  const isAccuracyKnown = log.format === 'srt' && timeMs.every((fixMs) => fixMs % SAMPLE_INTERVAL_MS === 0);
+  const fixes = yield* scaleComputation(completeHighRateFixes(log.fixes, isAccuracyKnown), 0, 0.05);
+  if (fixes.isUninterrupted) return fixes.trajectory;
+  if (timeMs[timeMs.length - 1] - timeMs[0] > MAX_SMOOTHED_DURATION_MS) {
+    const unknownColumn = fixes.trajectory.positionSigmaM.fill(NaN);
+    return {
+      ...fixes.trajectory,
+      accuracyM: log.fixes.accuracyM,
+      positionSigmaM: unknownColumn,
+      speedSigmaKmh: unknownColumn,
+    };
   }
-  const calibratedLog = yield* scaleComputation(calibrateLog(log), 0, 0.15);
-  const rows = yield* scaleComputation(smoothLog(fixes, calibratedLog), 0.15, 0.95);
-  // Trackside's shared file has no residuals left, and states the accuracy that was computed from the original ones.
-  const isAlreadyEstimated = log.format === 'srt' && fixes.timeMs.every((timeMs) => timeMs % SAMPLE_INTERVAL_MS === 0);
-  return yield* scaleComputation(assembleTrajectory(fixes, calibratedLog, rows, isAlreadyEstimated), 0.95, 1);
+  const calibratedLog = yield* scaleComputation(calibrateLog(log), 0.05, 0.25);
+  const rows = yield* scaleComputation(smoothLog(calibratedLog), 0.25, 0.95);
+  return yield* scaleComputation(mergeRows(fixes, calibratedLog, rows), 0.95, 1);
 }

@@ -26,7 +26,7 @@ function getCellKey(eastM: number, northM: number): number {
 /**
  * Matches a ride against itself. A row's offset from the mean line of all passes is GPS error plus a choice of line,
  * which makes that line a measurement across the direction of travel. The filter carries it through the corners into
- * the direction of travel. `getErrorSigmaM` returns the position error that `rows` can have.
+ * the direction of travel. `getErrorSigmaM` returns the position error that a row can have, or 0 for one that is not to be corrected.
  */
 export function* createLineMatcher(
   { eastM, northM, headingRad, speedMps }: SmoothedRows,
@@ -61,6 +61,7 @@ export function* createLineMatcher(
     if (row % MATCH_INTERVAL_ROWS !== 0 || !(speedMps[row] >= MIN_SPEED_MPS)) return null;
     const [sine, cosine] = [Math.sin(headingRad[row]), Math.cos(headingRad[row])];
     const errorSigmaM = getErrorSigmaM(row);
+    if (errorSigmaM === 0) return null;
     const maxOffsetM = 4.5 * Math.hypot(LINE_SIGMA_M, errorSigmaM);
     let [sumM, squareSumM2, passCount, matchedRow] = [0, 0, 1, -Infinity];
     for (let other of listCandidateRows(row)) {

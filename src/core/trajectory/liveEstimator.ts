@@ -5,7 +5,7 @@ import type { MotionSample, Vector3 } from '../telemetry/motion';
 import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS, type ChannelValues, type GnssFix } from '../telemetry/sample';
 import type { Sample } from '../telemetry/sampler';
 import { GRAVITY_MPS2, KMH_PER_MPS, RAD_PER_DEG } from '../telemetry/units';
-import { Calibrator, isPreciseReceiver, type Calibration } from './calibrator';
+import { Calibrator, type Calibration } from './calibrator';
 import { convertToHeadingDeg, MAX_BRIDGED_GAP_MS, ObservationList, type Observation } from './observations';
 import { SensorHistory, type SensorRow } from './sensorHistory';
 import { TrajectoryFilter } from './trajectoryFilter';
@@ -126,7 +126,7 @@ export class LiveEstimator {
     current.copyFrom(delayed);
   }
 
-  /** Extrapolates to `timeMs` from the filter's row, or from the latest fix of a precise receiver. */
+  /** Extrapolates to `timeMs` from the filter's row, or from the latest fix of a high-rate receiver. */
   private computeEstimate(
     filter: TrajectoryFilter,
     { projection }: ObservationList,
@@ -136,7 +136,7 @@ export class LiveEstimator {
     const { state } = filter.model.kalman;
     const accelerationMps2 = filter.model.rates.acceleration.value;
     const turnRateRadPerSec = filter.model.rates.turn.value;
-    const isFixUsed = isPreciseReceiver(this.calibration) && latestFix.speedKmh !== null;
+    const isFixUsed = this.calibration.isHighRate && latestFix.speedKmh !== null;
     const elapsedS = (timeMs - (isFixUsed ? latestFix.timeMs : this.history.getTimeMs(filter.row))) / 1000;
     const startSpeedMps = isFixUsed ? (latestFix.speedKmh ?? 0) / KMH_PER_MPS : state[SPEED];
     const startRad = isFixUsed && latestFix.headingDeg !== null ? latestFix.headingDeg * RAD_PER_DEG : state[HEADING];
