@@ -1,59 +1,71 @@
-import { expect, test } from './support/fixtures';
+import { readFile } from 'node:fs/promises';
 
-/** Records the start of the built-in ride, moved north by `shiftDeg`, without rendering it. */
-function recordSession(app, options) {
-  return app.evaluate(async ({ name, durationMs, shiftDeg = 0 }) => {
-    const { services, simulator, builtInRide } = devHost;
-    const { ride } = builtInRide;
-    simulator.player.loadRide({
-      ...ride,
-      latitude_deg: ride.latitude_deg.map((latitudeDeg) => latitudeDeg + shiftDeg),
-    });
-    services.recorder.startRecording();
-    simulator.clock.advanceBy(durationMs);
-    await services.sessionLibrary.editSession((await services.recorder.stopRecording()).id, { name });
-  }, options);
-}
+import { DESKTOP_VIEWPORT, expect, test } from './support/fixtures';
 
-const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+test.use({ viewport: DESKTOP_VIEWPORT });
 
-async function compareWithSession(page, name) {
-  await selectOption(page, 'Others');
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-  await page.getByRole('dialog').getByRole('radio').last().click();
-}
-
-test('a debrief leads to the corner’s charts, and on to the laps of other sessions', async ({ app, page }) => {
-  await app.pressControl('Sessions');
-  await recordSession(app, { name: 'Elsewhere', durationMs: 200_000, shiftDeg: 1 });
-  await recordSession(app, { name: 'Morning', durationMs: 200_000 });
-  await recordSession(app, { name: 'Afternoon', durationMs: 420_000 });
-  await app.openSession('Afternoon');
+test('a generated season: history, result image, debrief, charts, search and selection', async ({ app, page }) => {
+  test.slow();
+  const { screen } = app;
+  const selectOption = (name) => screen.getByRole('radio', { name, exact: true }).click();
+  const getHabit = () => screen.getByRole('button', { name: /^Turn \d .* per lap You / }).first();
+  await app.panel.getByRole('button', { name: 'Load a season' }).click();
+  await expect(screen.getByRole('searchbox')).toBeVisible({ timeout: 60_000 });
+  await app.openSession('Val de Sologne, session 3');
 
   await test.step('the note appears in the track’s history', async () => {
     await app.pressControl('Add tires and settings');
-    await page.getByRole('textbox').fill('Rear 1.7 bar');
+    await screen.getByRole('textbox').fill('Rear 1.7 bar');
     await app.pressControl('Save');
-    await expect(page.getByRole('link', { name: 'This session' })).toContainText('Rear 1.7 bar');
-    await expect(page.getByRole('group', { name: 'Personal best' })).toContainText(/1:\d\d\.\d\d/);
+    await screen.getByRole('link', { name: 'Personal best' }).click();
+    await app.settleLayout();
+    await expect(screen.getByRole('link', { name: /^14:00 Rear 1.7 bar Best 1:\d\d/ })).toBeVisible();
+    await expect(app.getReadout('Days')).toContainText('4');
+    await app.pressControl('Back');
   });
 
-  await test.step('a finding opens its corner with the same loss', async () => {
-    await app.pressControl('Analysis');
-    const finding = page.getByRole('button', { name: /^Turn \d: \d\.\d s\. You / }).first();
-    const [, turnName, lossText] = /^(Turn \d): (\S+)/.exec(await finding.getAttribute('aria-label'));
+  await test.step('the result image is a PNG of the chosen shape', async () => {
+    await app.pressControl('Share image');
+    await selectOption('Portrait');
+    const [download] = await Promise.all([page.waitForEvent('download'), app.pressControl('Share')]);
+    const bytes = await readFile(await download.path());
+    expect([bytes.toString('latin1', 1, 4), bytes.readUInt32BE(16), bytes.readUInt32BE(20)]).toEqual([
+      'PNG',
+      1080,
+      1920,
+    ]);
+    await app.pressControl('Close');
+  });
+
+  await test.step('the first finding opens the debrief, which has the change since the last session', async () => {
+    await getHabit().click();
+    await expect(screen.getByRole('button', { name: /^Turn 4 −0\.\d s .* on none of 6 laps now/ })).toBeVisible();
+  });
+
+  await test.step('against a friend, the time to find is the difference between the laps', async () => {
+    await screen.getByRole('button', { name: 'Against' }).click();
+    await selectOption(/^Faster friend/);
+    const gapS = /\d+\.\d+/.exec(await app.getText('Over the whole lap').innerText())[0];
+    expect(Math.abs(parseFloat(await app.getText('to find in').innerText()) - gapS)).toBeLessThan(0.4);
+  });
+
+  await test.step('a finding opens its turn with the same loss', async () => {
+    const finding = screen.getByRole('button', { name: /^Turn \d \+\d\.\d s You (?!.*last time)/ }).first();
+    const [turnName, lossText] = (await finding.innerText()).split('\n');
     await finding.click();
-    const [shownName, shownLoss] = (await page.getByRole('status').filter({ hasText: 'Turn' }).innerText()).split('\n');
+    const [shownName, shownLoss] = (await screen.getByRole('status').filter({ hasText: 'Turn' }).innerText()).split(
+      '\n',
+    );
     expect(shownName).toBe(turnName);
-    expect(Math.abs(shownLoss - lossText)).toBeLessThan(0.06);
+    expect(Math.abs(shownLoss - parseFloat(lossText))).toBeLessThan(0.06);
   });
 
-  const chart = page.getByRole('slider', { name: 'Cursor' });
+  const chart = screen.getByRole('slider', { name: 'Cursor' });
   const getCursorM = async () => parseInt(await chart.getAttribute('aria-valuetext'));
   await test.step('dragging moves the cursor and recomputes no series', async () => {
     await app.pressControl('Show the whole lap');
     await app.settleLayout();
-    await page.evaluate(() => {
+    await app.evaluate(() => {
       // Every series, and the map's projection, is built with this method.
       const { map } = Float64Array.prototype;
       globalThis.seriesCount = 0;
@@ -66,7 +78,7 @@ test('a debrief leads to the corner’s charts, and on to the laps of other sess
     });
     await chart.dragTo(chart, { sourcePosition: { x: 20, y: 50 }, targetPosition: { x: 150, y: 60 }, steps: 3 });
     expect(await getCursorM()).toBeGreaterThan(1000);
-    expect(await page.evaluate(() => globalThis.seriesCount)).toBe(0);
+    expect(await app.evaluate(() => globalThis.seriesCount)).toBe(0);
   });
 
   await test.step('playback continues from the cursor', async () => {
@@ -77,23 +89,33 @@ test('a debrief leads to the corner’s charts, and on to the laps of other sess
     expect(await getCursorM()).toBeGreaterThan(startM + 40);
   });
 
-  await test.step('a lap of another session is compared, unless it is from another track', async () => {
-    await page.getByRole('button', { name: 'Against lap' }).click();
-    await compareWithSession(page, 'Elsewhere');
-    await expect(page.getByRole('alert')).toContainText('not a whole lap of this track');
-    await expect(page.getByRole('group', { name: 'Delta' })).toBeHidden();
-    await page.getByRole('button', { name: 'Elsewhere' }).click();
-    await compareWithSession(page, 'Morning');
-    await expect(page.getByRole('group', { name: 'Delta' })).toBeVisible();
-    expect(await page.evaluate(() => globalThis.seriesCount)).toBeGreaterThan(0);
+  await test.step('the tables list every turn and every lap, and a lap becomes the delta’s reference', async () => {
+    await selectOption('Turns');
+    await expect(screen.getByRole('button', { name: /^Turn \d, / })).toHaveCount(9);
+    await selectOption('Laps');
+    await app.settleLayout();
+    await selectOption(/^2 1:/);
+    expect(await app.evaluate(() => globalThis.seriesCount)).toBeGreaterThan(0);
+    await app.pressControl('Chase lap 2 on the Console');
+    await expect(app.getControl('Chasing lap 2 on the Console')).toBeVisible();
   });
 
-  await test.step('the tables list every turn and every lap', async () => {
-    await selectOption(page, 'Turns');
-    await expect(page.getByRole('button', { name: /^Turn \d, / })).toHaveCount(9);
-    await selectOption(page, 'Laps');
+  await test.step('a filtered day is selected, shared and deleted', async () => {
+    await app.pressControl('Back');
+    await app.pressControl('Back');
+    await app.pressControl('Filter');
+    await screen.getByRole('button', { name: /^Track\b/ }).click();
+    await selectOption('Kestrel Park');
+    await app.pressControl('Select');
     await app.settleLayout();
-    await page.getByRole('radio', { name: /^2 1:/ }).click();
-    await expect(page.getByRole('button', { name: /^Lap 2/ })).toBeVisible();
+    await screen.getByRole('checkbox', { name: /2026 Kestrel Park/ }).click();
+    const fileNames = [];
+    page.on('download', (download) => fileNames.push(download.suggestedFilename()));
+    await app.pressControl('Share files');
+    await expect.poll(() => fileNames).toHaveLength(2);
+    await app.pressControl('Delete');
+    await screen.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+    await expect(app.getText('No session matches.')).toBeVisible();
+    expect(await app.evaluate(() => devHost.services.sessions.listSessions(99).length)).toBe(7);
   });
 });

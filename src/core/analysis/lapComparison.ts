@@ -67,7 +67,7 @@ export function compareLaps(
   const isReferenceLeanOmitted =
     selected.series.leanDeg !== undefined &&
     reference?.series.leanDeg !== undefined &&
-    !isLeanComparable(selected.log, reference.log);
+    !isLeanComparable(selected, reference);
   if (isReferenceLeanOmitted) delete reference.series.leanDeg;
   return {
     grid,

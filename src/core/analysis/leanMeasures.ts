@@ -2,6 +2,9 @@ import { findPeakLean } from '../lean/peakLean';
 import { createChannelInterpolator } from '../telemetry/logInterpolation';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
+import { RAD_PER_DEG } from '../telemetry/units';
+import { sliceLap } from './lapSamples';
+import type { LapTrace } from './lapTrace';
 import type { Turn } from './trackGrid';
 import type { PassMeasures } from './turnPasses';
 
@@ -9,6 +12,7 @@ import type { PassMeasures } from './turnPasses';
 const RISE_FRACTIONS = { start: 0.2, end: 0.9 } as const;
 /** In a longer rise, the bike was already leaning from the previous turn. */
 const MAX_RISE_MS = 8000;
+const MAX_RATIO_DIFFERENCE = 0.07;
 
 /** Angles are toward the inside of the turn. */
 export interface LeanMeasures {
@@ -17,12 +21,31 @@ export interface LeanMeasures {
   riseMs: number | null;
 }
 
+/** The lap's lean over its balance angle, by least squares. NaN without either. */
+function computeLeanRatio({ log: { timeMs, channels }, lap }: LapTrace): number {
+  const [leansDeg, lateralsG] = [channels.leanDeg, channels.lateralG].map((column) =>
+    column ? sliceLap(timeMs, column, lap) : [],
+  );
+  let [productSum, squareSum] = [0, 0];
+  for (let index = 0; index < leansDeg.length; index++) {
+    const balanceDeg = Math.atan(lateralsG[index]) / RAD_PER_DEG;
+    if (Number.isNaN(balanceDeg + leansDeg[index])) continue;
+    productSum += balanceDeg * leansDeg[index];
+    squareSum += balanceDeg * balanceDeg;
+  }
+  return productSum / squareSum;
+}
+
 /**
  * Trackside measures the chassis angle. Another logger's lean is often the balance angle, which is about a tenth less,
- * and its file does not say which it is.
+ * and no file says which it is. The ratio also detects a logger's lean in a file that was converted.
  */
-export function isLeanComparable(log: TelemetryLog, otherLog: TelemetryLog): boolean {
-  return log === otherLog || (log.format === 'srt' && otherLog.format === 'srt');
+export function isLeanComparable(trace: LapTrace, other: LapTrace): boolean {
+  if (trace.log === other.log) return true;
+  return (
+    trace.log.format === other.log.format &&
+    !(Math.abs(computeLeanRatio(trace) - computeLeanRatio(other)) > MAX_RATIO_DIFFERENCE)
+  );
 }
 
 export function measureLean(

@@ -122,7 +122,7 @@ export function AnalysisView({ session, trackId, analysis }: AnalysisViewProps):
           {isComparing && <ComparisonCharts comparison={comparison} cursor={cursor} />}
           {(isComparing || tab === 'turns') && comparison.isReferenceLeanOmitted && (
             <AppText variant="label" style={styles.leanNote}>
-              The blue lap’s lean is left out: another logger measures a different angle.
+              The blue lap’s lean is left out: it was measured in a different way.
             </AppText>
           )}
           {!isLandscape && (controls || deltaButton)}

@@ -122,7 +122,7 @@ function createApp(page: Page) {
 
     settleLayout,
     /** From the Sessions screen. */
-    async openSession(name: string | RegExp = /^Session 2026/) {
+    async openSession(name: string | RegExp = /^Session 2026|, session \d/) {
       await settleLayout();
       await screen.getByRole('link', { name }).click();
       await expect(screen.getByRole('heading', { name })).toBeVisible();

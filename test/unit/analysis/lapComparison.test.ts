@@ -132,6 +132,19 @@ test('a logger’s lean is not compared with the chassis angle', () => {
   expect(measureSensors(comparison.reference, slowTurn).lean).toBeNull();
 });
 
+test('a balance angle in an SRT file is not compared with the chassis angle', () => {
+  const { leanDeg } = log.channels;
+  const lateralG = leanDeg.map((balanceDeg) => Math.tan((balanceDeg * Math.PI) / 180));
+  const [chassisLap, ...otherLaps] = [1.1, 1.12, 1].map((ratio) =>
+    analyzeLap(
+      grid,
+      { ...log, channels: { lateralG, leanDeg: leanDeg.map((balanceDeg) => ratio * balanceDeg) } },
+      fastLap.lap,
+    ),
+  );
+  expect(otherLaps.map((lap) => compareLaps(grid, chassisLap, lap).isReferenceLeanOmitted)).toEqual([false, true]);
+});
+
 test('a turn has its peak lean, the lean at brake release, the time to full lean and the gear', () => {
   const gearLog = { ...log, channels: { ...log.channels, gear: log.timeMs.map(() => 2) } };
   const { lean, gear } = measureSensors(
