@@ -67,6 +67,13 @@ export function generateFixes({
 }
 
 export function convertToColumns(fixes) {
-  const names = ['timeMs', 'latitudeDeg', 'longitudeDeg', 'speedKmh', 'headingDeg', 'accuracyM'];
+  const names = ['timeMs', 'latitudeDeg', 'longitudeDeg', 'speedKmh', 'headingDeg', 'altitudeM', 'accuracyM'];
   return Object.fromEntries(names.map((name) => [name, Float64Array.from(fixes, (fix) => fix[name])]));
+}
+
+export function buildLog(fixes, fields = {}) {
+  const columns = convertToColumns(fixes);
+  const { timeMs } = columns;
+  const times = { startEpochMs: null, utcOffsetMin: null, durationMs: timeMs.at(-1), timeMs, flashTimesMs: [] };
+  return { format: 'csv', ...times, channels: {}, fixes: columns, laps: [], gate: null, ...fields };
 }

@@ -255,6 +255,12 @@ describe('with faulty GPS', () => {
     expectWholeLaps(listLaps(generateFixes({ lapCount: 12, getErrorM })), 12);
   });
 
+  test('a pass that a position error puts 80 m beside the gate ends a lap, which is never the best', () => {
+    const getErrorM = (distanceM) => [0, -Math.max(0, 80 - Math.abs(distanceM - 3 * LAP_M) / 4)];
+    const kinds = listKinds(generateFixes({ lapCount: 5, getErrorM }));
+    expect(kinds.map((kind) => kind === 'timed')).toEqual([true, true, false, false, true]);
+  });
+
   test('poor accuracy at the gate gives an approximate time that is never the best', () => {
     const laps = listLaps(generateFixes().map((fix) => ({ ...fix, accuracyM: fix.distanceM < 200 ? 40 : 3 })));
     expect(laps.map(formatLapDuration)).toEqual(['~0:37', '0:37.14', '0:37.14']);
