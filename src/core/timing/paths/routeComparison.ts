@@ -1,4 +1,4 @@
-import { findMedian } from '../../runtime/findMedian';
+import { clampValue } from '../../runtime/clampValue';
 import { findCutChicane } from './chicaneComparison';
 import {
   findSegmentIndex,
@@ -16,8 +16,10 @@ export const MIN_RACING_SPEED_FRACTION = 0.7;
 /** Just above 80 km/h, the highest common limit. */
 export const MAX_PIT_LANE_SPEED_MPS = 23;
 
-/** A path deviates beyond this multiple of its median offset, which is 3.4 standard deviations. */
-const TOLERANCE = { medianFactor: 5, maxM: 80 } as const;
+/** Multiples of the offsets' quantiles. The median's is 3.4 standard deviations. The lower one is for mostly different routes. */
+const TOLERANCE_FACTORS = { median: 5, firstQuintile: 20 } as const;
+/** The larger of the two applies. */
+const MAX_TOLERANCE = { distanceM: 25, lengthFraction: 0.03 } as const;
 /** A GPS offset is at most this much beyond the tolerance. */
 const MAX_GPS_OFFSET_M = 60;
 /** Less, or less than the tolerance, is within the error of a phone's positions. */
@@ -84,6 +86,13 @@ function combineGainsM(positionGainM: number, odometerGainM: number, errorM: num
   return Math.sign(positionGainM) * Math.max(0, Math.min(Math.abs(positionGainM), Math.abs(odometerGainM)) - errorM);
 }
 
+/** How far a path can be from the reference without deviating from it. */
+function computeToleranceM({ offsetM }: PathMatch, lengthM: number): number {
+  const sortedM = offsetM.slice().sort();
+  const toleranceM = Math.min(TOLERANCE_FACTORS.median * sortedM[sortedM.length >> 1], TOLERANCE_FACTORS.firstQuintile * sortedM[Math.floor(sortedM.length / 5)]);
+  return clampValue(toleranceM, TRACK_HALF_WIDTH_M, Math.max(MAX_TOLERANCE.distanceM, MAX_TOLERANCE.lengthFraction * lengthM));
+}
+
 function listDeviations(
   { odometerM }: RoutePath,
   { offsetM }: PathMatch,
@@ -111,10 +120,7 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
     findSegmentIndex(reference, wrapDistanceM(reference, distanceM)),
   );
   const isMeasured = path.isMeasured.map((value, index) => value & reference.isMeasured[referenceIndexes[index]]);
-  const toleranceM = Math.min(
-    TOLERANCE.maxM,
-    Math.max(TRACK_HALF_WIDTH_M, TOLERANCE.medianFactor * findMedian(match.offsetM)),
-  );
+  const toleranceM = computeToleranceM(match, reference.lengthM);
   const deviations = listDeviations(path, match, isMeasured, toleranceM);
   let [gainM, gainCount, totalUnmeasuredM, pitLaneMs, unmeasuredGainMs] = [0, 0, 0, 0, 0];
   for (const { startIndex, endIndex, unmeasuredM } of deviations) {
