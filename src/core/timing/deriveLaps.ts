@@ -2,11 +2,9 @@ import { roundGate } from '../formats/srt/srtRounding';
 import { scaleComputation, type Computation } from '../runtime/computation';
 import { findBestLap, getLapEndMs, type Gate, type Lap, type LapInterval, type RunningLap } from '../telemetry/lap';
 import { TIMING_METHODS, type LapEdits, type TimingMethod } from '../telemetry/lapEdits';
-import { findFloorIndex } from '../telemetry/telemetryLog';
-import { computeLapUncertaintyMs, type EstimatedLog } from '../telemetry/trajectory';
-import { KMH_PER_MPS } from '../telemetry/units';
-import { isGpsPoor } from './gates/lapClassifier';
+import type { EstimatedLog } from '../telemetry/trajectory';
 import { replayFixes, replayLog } from './gates/timeLaps';
+import { applyUncertainty } from './lapUncertainty';
 import { buildLapPath } from './paths/lapPath';
 import { TRACK_HALF_WIDTH_M } from './paths/routeComparison';
 import { buildPressedLaps, classifyPressedLaps, isTimedByHand } from './pressedLaps';
@@ -15,7 +13,7 @@ import { classifyLoggerLaps, findFileGates } from './tracks/loggerLaps';
 import type { TrackDraft, TrackGates } from './tracks/track';
 import { buildTrackRoute } from './tracks/trackRecognition';
 
-const MAX_TIMED_UNCERTAINTY_MS = 3000;
+const LAPS_PER_STEP = 10;
 
 export interface SessionLaps {
   /** Null for a session without a lap. */
@@ -40,22 +38,13 @@ function applyExclusions(lap: Lap, intervals: readonly LapInterval[]): Lap {
   return isExcluded && lap.kind === 'timed' ? { ...lap, kind: 'excluded' } : lap;
 }
 
-/** A receiver's stated accuracy is too optimistic to give an uncertainty, but a poor one is reliable. */
-function applyUncertainty(lap: Lap, { trajectory, fixes }: EstimatedLog): Lap {
-  const uncertaintyMs = computeLapUncertaintyMs(trajectory, lap.startMs, getLapEndMs(lap));
-  const hasPoorFix = [lap.startMs, getLapEndMs(lap)].some((timeMs) => {
-    const index = findFloorIndex(fixes.timeMs, timeMs);
-    return isGpsPoor(fixes.accuracyM[index], fixes.speedKmh[index] / KMH_PER_MPS);
-  });
-  const isPoor = lap.kind === 'timed' && (hasPoorFix || (uncertaintyMs ?? 0) > MAX_TIMED_UNCERTAINTY_MS);
-  return { ...lap, uncertaintyMs, kind: isPoor ? 'poorGps' : lap.kind };
-}
-
 function* timeByGps(log: EstimatedLog, track: TrackDraft | TrackGates | null): Computation<MethodTiming> {
   const trackRoute = track !== null && 'centerline' in track ? buildTrackRoute(track) : null;
   const tracker = yield* track === null ? replayLog(log) : replayFixes(log.trajectory, { ...track, trackRoute });
   const { gate = null, laps = [], runningLap = null } = tracker.getTiming() ?? {};
-  return { gate, laps: markSlowDownLap(laps.map((lap) => applyUncertainty(lap, log))), runningLap };
+  const ratedLaps: Lap[] = [];
+  for (const lap of laps) if (ratedLaps.push(applyUncertainty(lap, log)) % LAPS_PER_STEP === 0) yield 1;
+  return { gate, laps: markSlowDownLap(ratedLaps), runningLap };
 }
 
 /** An SRT file has its own kinds. */
