@@ -1,4 +1,3 @@
-import { findMedian } from '../runtime/findMedian';
 import { getLapEndMs, type Lap } from '../telemetry/lap';
 import { findFloorIndex } from '../telemetry/telemetryLog';
 import { computeLapUncertaintyMs, type EstimatedLog } from '../telemetry/trajectory';
@@ -11,21 +10,23 @@ const MAX_TIMED_UNCERTAINTY_MS = 3000;
 /** An offset lasts at most this long on either side of a pass. */
 const WINDOW_HALF_WIDTH_MS = 22_000;
 const FIX_INTERVAL_MS = 900;
-/** Both steps of an offset exceed this distance, and this multiple of the median step. */
-const MIN_OFFSET = { distanceM: 12, medianFactor: 3.5 } as const;
+/** A poor phone's noise alone gives steps of about this size, and the estimator's sigma already covers it. */
+const NOISE_STEP_M = 10;
 const MIN_PASS_SPEED_MPS = 5;
 
 /** How far each fix around a pass leads the integral of the estimated velocity, in the direction of the pass. */
 function listLeads({ fixes, trajectory }: EstimatedLog, passIndex: number): { timeMs: number; leadM: number }[] {
   const { timeMs, speedKmh, headingDeg } = trajectory;
   const line = createGateLine(getTimingFix(trajectory, passIndex));
-  const getSpeedMps = (index: number): number => (speedKmh[index] / KMH_PER_MPS) * Math.cos((headingDeg[index] - line.headingDeg) * RAD_PER_DEG) || 0;
+  const getSpeedMps = (index: number): number =>
+    (speedKmh[index] / KMH_PER_MPS) * Math.cos((headingDeg[index] - line.headingDeg) * RAD_PER_DEG) || 0;
   const leads = [];
   let index = Math.max(0, findFloorIndex(timeMs, timeMs[passIndex] - WINDOW_HALF_WIDTH_MS));
   let [fixIndex, integralM] = [findFloorIndex(fixes.timeMs, timeMs[index]) + 1, 0];
   while (fixes.timeMs[fixIndex] <= timeMs[passIndex] + WINDOW_HALF_WIDTH_MS) {
     const fix = getTimingFix(fixes, fixIndex);
-    for (; timeMs[index + 1] <= fix.timeMs; index++) integralM += ((getSpeedMps(index) + getSpeedMps(index + 1)) * (timeMs[index + 1] - timeMs[index])) / 2000;
+    for (; timeMs[index + 1] <= fix.timeMs; index++)
+      integralM += ((getSpeedMps(index) + getSpeedMps(index + 1)) * (timeMs[index + 1] - timeMs[index])) / 2000;
     const leadM = line.getAlongM(fix) - integralM - (getSpeedMps(index) * (fix.timeMs - timeMs[index])) / 1000;
     leads.push({ timeMs: fix.timeMs, leadM });
     fixIndex = findFloorIndex(fixes.timeMs, fix.timeMs + FIX_INTERVAL_MS) + 1;
@@ -47,14 +48,16 @@ function measureOffsetErrorMs(log: EstimatedLog, passMs: number): number {
     isAfter: leads[index + 2].timeMs > passMs,
     stepM: (leadM + leads[index + 2].leadM - leads[index + 1].leadM - leads[index].leadM) / 2,
   }));
-  const findMaxStepM = (side: 'isBefore' | 'isAfter', sign: number): number => Math.max(0, ...steps.filter((step) => step[side]).map(({ stepM }) => sign * stepM));
-  const offsetM = Math.max(...[-1, 1].map((sign) => Math.sqrt(findMaxStepM('isBefore', sign) * findMaxStepM('isAfter', -sign))));
-  const minOffsetM = Math.max(MIN_OFFSET.distanceM, MIN_OFFSET.medianFactor * findMedian(steps.map(({ stepM }) => Math.abs(stepM))));
+  const findMaxStepM = (side: 'isBefore' | 'isAfter', sign: number): number =>
+    Math.max(0, ...steps.filter((step) => step[side]).map(({ stepM }) => sign * stepM));
+  const offsetM = Math.max(
+    ...[-1, 1].map((sign) => Math.sqrt(findMaxStepM('isBefore', sign) * findMaxStepM('isAfter', -sign))),
+  );
   // An offset that the estimator rejected leaves the fixes that far from the trajectory.
   const fix = getTimingFix(log.fixes, findFloorIndex(log.fixes.timeMs, passMs));
   const estimate = getTimingFix(log.trajectory, findFloorIndex(log.trajectory.timeMs, fix.timeMs));
   const rejectedM = Math.abs(createGateLine(estimate).getAlongM(fix)) || 0;
-  return offsetM >= minOffsetM ? (1000 * Math.max(0, offsetM - rejectedM)) / speedMps : 0;
+  return (1000 * Math.sqrt(Math.max(0, offsetM ** 2 - rejectedM ** 2 - NOISE_STEP_M ** 2))) / speedMps;
 }
 
 /** A receiver's stated accuracy is too optimistic to give an uncertainty, but a poor one is reliable. */

@@ -12,13 +12,24 @@ const { log: LOG, track: TRACK } = timeSession(buildLog(generateFixes()), [], { 
 const listKinds = ({ laps }) => laps.map(({ kind }) => kind);
 const getTimeMs = (lapCount) => Math.round(FIRST_PASS_MS + lapCount * LAP_MS);
 const buildLaps = (...intervalsMs) =>
-  numberLaps(intervalsMs.map(([startMs, endMs]) => ({ startMs, durationMs: endMs - startMs, kind: 'timed', source: 'automatic' })));
+  numberLaps(
+    intervalsMs.map(([startMs, endMs]) => ({
+      startMs,
+      durationMs: endMs - startMs,
+      kind: 'timed',
+      source: 'automatic',
+    })),
+  );
 /** Laps between consecutive positions, which are in laps from the first pass. */
-const buildLoggerLaps = (...positions) => buildLaps(...positions.slice(1).map((end, index) => [positions[index], end].map(getTimeMs)));
+const buildLoggerLaps = (...positions) =>
+  buildLaps(...positions.slice(1).map((end, index) => [positions[index], end].map(getTimeMs)));
 
 describe('presses', () => {
   function derivePressedLaps(...presses) {
-    const edits = { ...NO_LAP_EDITS, presses: presses.map(([button, position]) => ({ button, timeMs: getTimeMs(position) })) };
+    const edits = {
+      ...NO_LAP_EDITS,
+      presses: presses.map(([button, position]) => ({ button, timeMs: getTimeMs(position) })),
+    };
     return runToCompletion(deriveLaps(LOG, TRACK, edits));
   }
 

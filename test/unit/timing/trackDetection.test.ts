@@ -41,20 +41,26 @@ describe('a detected loop', () => {
     expect(listKinds(session)).toEqual(['timed', 'timed', 'timed']);
     const { turns, sectorEndsM } = buildTrackGeometry(session.track);
     expect(turns.length).toBeGreaterThanOrEqual(BUILT_IN_CORNERS.length - 1);
-    expect(sectorEndsM.filter((sectorEndM) => turns.every(({ startM, endM }) => sectorEndM < startM || sectorEndM > endM))).toHaveLength(2);
+    expect(
+      sectorEndsM.filter((sectorEndM) => turns.every(({ startM, endM }) => sectorEndM < startM || sectorEndM > endM)),
+    ).toHaveLength(2);
   });
 
   test('numbers each live lap as the final result does, at a new and at a saved track', () => {
     for (const tracks of [[], [session.track]]) {
       const liveLaps = listLiveTimings(session.log.fixes, tracks).flatMap(({ laps }) => laps);
       expect(liveLaps.at(-1).index).toBe(3);
-      for (const lap of liveLaps) expect(Math.abs(lap.startMs - session.laps[lap.index - 1].startMs)).toBeLessThan(1500);
+      for (const lap of liveLaps)
+        expect(Math.abs(lap.startMs - session.laps[lap.index - 1].startMs)).toBeLessThan(1500);
     }
   });
 
   test('refines a saved track of 32 points, and keeps its gate', () => {
     const { centerline } = session.track;
-    const sparseLine = Array.from({ length: 32 }, (_, index) => centerline[Math.floor((index * centerline.length) / 32)]);
+    const sparseLine = Array.from(
+      { length: 32 },
+      (_, index) => centerline[Math.floor((index * centerline.length) / 32)],
+    );
     const sparse = { ...session.track, gate: sparseLine[16], centerline: sparseLine, turns: null };
     const { track } = timeSession(session.log, [sparse]);
     expect(track).toMatchObject({ id: sparse.id, gate: sparse.gate });
@@ -74,15 +80,31 @@ describe('a detected loop', () => {
 
 describe('no false best', () => {
   test('from a shortcut when every lap has a dropout', () => {
-    const generated = generateRide({ lapCount: 3, cornersByLap: { 2: BUILT_IN_CORNERS.filter((_, index) => index !== 1) } });
+    const generated = generateRide({
+      lapCount: 3,
+      cornersByLap: { 2: BUILT_IN_CORNERS.filter((_, index) => index !== 1) },
+    });
     const dropouts = generated.crossingTimesMs.map((timeMs) => ({ startMs: timeMs - 25_000, durationMs: 4000 }));
     const fixes = extractFixColumns(removeFixes(applyPhoneModel(generated.ride, PHONE_MODELS.good, 1), dropouts));
     expect(listKinds(timeLaps(fixes))).toEqual(['timed', 'partial', 'timed']);
   });
 
-  test.each([[25, 3000], [-30, 20_000], [50, 10_000]])('live from an offset of %i m that lasts %i ms across the gate', (eastM, durationMs) => {
-    const ride = offsetPositions(PHONE_RIDE, { startMs: PRACTICE.crossingTimesMs[1] - durationMs / 2, durationMs }, eastM, 0);
-    expect(listKinds(timeLaps(extractFixColumns(ride), { gate: PRACTICE.gate }))).toEqual(['poorGps', 'poorGps', 'timed']);
+  test.each([
+    [25, 3000],
+    [-30, 20_000],
+    [50, 10_000],
+  ])('live from an offset of %i m that lasts %i ms across the gate', (eastM, durationMs) => {
+    const ride = offsetPositions(
+      PHONE_RIDE,
+      { startMs: PRACTICE.crossingTimesMs[1] - durationMs / 2, durationMs },
+      eastM,
+      0,
+    );
+    expect(listKinds(timeLaps(extractFixColumns(ride), { gate: PRACTICE.gate }))).toEqual([
+      'poorGps',
+      'poorGps',
+      'timed',
+    ]);
   });
 
   test('from a cut chicane that saves only a few meters', () => {
@@ -104,7 +126,8 @@ describe('no false best', () => {
 
   test('and one track in seeded rides with mixed GPS faults', () => {
     const tracks = [];
-    for (const ride of [1, 2, 3].map(generateFaultyRide)) expect(scoreFaultyRide(ride, tracks).falseLapCount, ride.description).toBe(0);
+    for (const ride of [1, 2, 3].map(generateFaultyRide))
+      expect(scoreFaultyRide(ride, tracks).falseLapCount, ride.description).toBe(0);
     expect(tracks).toHaveLength(1);
   });
 });
@@ -124,7 +147,11 @@ describe('a hill climb', () => {
   });
 
   test('runs the live timer from the second launch, or the first at a saved track, and never on the return', () => {
-    const listRunningIndexes = (tracks) => listLiveTimings(session.log.fixes, tracks).map(({ runningLap }) => runningLap?.index ?? 0).join('').replace(/(.)\1+/g, '$1');
+    const listRunningIndexes = (tracks) =>
+      listLiveTimings(session.log.fixes, tracks)
+        .map(({ runningLap }) => runningLap?.index ?? 0)
+        .join('')
+        .replace(/(.)\1+/g, '$1');
     expect(listRunningIndexes([])).toBe('2030');
     expect(listRunningIndexes([session.track])).toBe('102030');
   });
@@ -147,7 +174,10 @@ describe('a race', () => {
 
   test('does not count a slow-down lap that ends on the track', () => {
     const last = session.laps.at(-1);
-    const laps = markSlowDownLap([...session.laps, { ...last, index: 4, startMs: last.startMs + last.durationMs, durationMs: 100_000 }]);
+    const laps = markSlowDownLap([
+      ...session.laps,
+      { ...last, index: 4, startMs: last.startMs + last.durationMs, durationMs: 100_000 },
+    ]);
     expect(laps[3].kind).toBe('in');
     expect([findRace(laps), findBestLap(laps)]).toEqual([findRace(session.laps), session.bestLap]);
   });

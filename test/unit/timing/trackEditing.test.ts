@@ -57,16 +57,21 @@ describe('a track file', () => {
   test('with any damage gives a usable track or a FormatError', () => {
     const offsetArbitrary = fc.oneof(fc.nat(400), fc.nat(text.length));
     fc.assert(
-      fc.property(offsetArbitrary, fc.nat(20), fc.constantFrom('', '9', '-', 'e9', 'null', '"'), (offset, length, insert) => {
-        const file = createFile(text.slice(0, offset) + insert + text.slice(offset + length));
-        let track;
-        try {
-          track = readTrackFile(file);
-        } catch (error) {
-          return error instanceof FormatError;
-        }
-        return buildTrackGeometry(track).path.lengthM > 0;
-      }),
+      fc.property(
+        offsetArbitrary,
+        fc.nat(20),
+        fc.constantFrom('', '9', '-', 'e9', 'null', '"'),
+        (offset, length, insert) => {
+          const file = createFile(text.slice(0, offset) + insert + text.slice(offset + length));
+          let track;
+          try {
+            track = readTrackFile(file);
+          } catch (error) {
+            return error instanceof FormatError;
+          }
+          return buildTrackGeometry(track).path.lengthM > 0;
+        },
+      ),
     );
   });
 
@@ -81,7 +86,10 @@ describe('a track file', () => {
     const { id } = trackExchange.importTrackFile(file);
     expect((await friend.recordRide()).trackId).toBe(id);
     tracks.updateTrack(id, { gate: placeGate() });
-    for (const [isAccepted, gate] of [[false, placeGate()], [true, BACK_STRAIGHT_GATE]]) {
+    for (const [isAccepted, gate] of [
+      [false, placeGate()],
+      [true, BACK_STRAIGHT_GATE],
+    ]) {
       trackExchange.importTrackFile(file);
       trackExchange.answerOffer(isAccepted);
       expect(tracks.listTracks()).toMatchObject([{ name: 'Oval', gate }]);

@@ -22,7 +22,7 @@ const MAX_GAP_FRACTION = 0.4;
 const MAX_GOOD_ACCURACY_M = 10;
 const MAX_TIME_UNCERTAINTY_S = 0.3;
 /** From this scatter and this many shifts, and one a lap, shifts are the receiver's noise and single out no lap. */
-const POOR_RECEIVER = { scatterM: 2, meanResidualM: 4, shiftCount: 5 } as const;
+const POOR_RECEIVER = { scatterM: 2, shiftCount: 5 } as const;
 /** In laps. One lap of another route is a shortcut or a detour, and two outweigh a saved track that has no lap. */
 const TRACK_WEIGHT = 1.5;
 /** This many laps of one route make it a track of its own. */
@@ -86,7 +86,7 @@ function isShifted(span: LapSpan): boolean {
   return (
     isInShift(span.start) ||
     isInShift(span.end) ||
-    (span.end.after.meanResidualM < POOR_RECEIVER.meanResidualM && getTotal(span, 'shiftCount') % 2 === 1)
+    (span.end.after.scatterM < POOR_RECEIVER.scatterM && getTotal(span, 'shiftCount') % 2 === 1)
   );
 }
 

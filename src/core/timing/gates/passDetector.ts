@@ -69,7 +69,11 @@ export function createPassDetector(placement: GatePlacement): PassDetector {
     const isOblique = [headingDeg, getTravelHeadingDeg(after)].every(
       (estimateDeg) => Math.abs(wrapAngleDeg(estimateDeg - line.headingDeg)) > MAX_HEADING_ERROR_DEG,
     );
-    return speedMps >= MIN_MOVING_SPEED_MPS && after.jumpCount === before.jumpCount && (isInGap || !isOblique);
+    return (
+      speedMps >= MIN_MOVING_SPEED_MPS &&
+      after.jumpCount === before.jumpCount &&
+      (isInGap || after.shift !== before.shift || !isOblique)
+    );
   }
 
   /** True for a fast pass far beside the gate that comes one lap after the last pass, where no other straight runs. */

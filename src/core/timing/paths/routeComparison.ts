@@ -89,8 +89,15 @@ function combineGainsM(positionGainM: number, odometerGainM: number, errorM: num
 /** How far a path can be from the reference without deviating from it. */
 function computeToleranceM({ offsetM }: PathMatch, lengthM: number): number {
   const sortedM = offsetM.slice().sort();
-  const toleranceM = Math.min(TOLERANCE_FACTORS.median * sortedM[sortedM.length >> 1], TOLERANCE_FACTORS.firstQuintile * sortedM[Math.floor(sortedM.length / 5)]);
-  return clampValue(toleranceM, TRACK_HALF_WIDTH_M, Math.max(MAX_TOLERANCE.distanceM, MAX_TOLERANCE.lengthFraction * lengthM));
+  const toleranceM = Math.min(
+    TOLERANCE_FACTORS.median * sortedM[sortedM.length >> 1],
+    TOLERANCE_FACTORS.firstQuintile * sortedM[Math.floor(sortedM.length / 5)],
+  );
+  return clampValue(
+    toleranceM,
+    TRACK_HALF_WIDTH_M,
+    Math.max(MAX_TOLERANCE.distanceM, MAX_TOLERANCE.lengthFraction * lengthM),
+  );
 }
 
 function listDeviations(
