@@ -40,7 +40,7 @@ export function sampleRideLog(ride: Ride, intervalMs = 200): EstimatedLog {
     trajectory: {
       ...fixes,
       positionSigmaM: timeMs.map(() => SIGMAS.positionM),
-      ...{ speedSigmaKmh: timeMs.map(() => SIGMAS.speedKmh) },
+      speedSigmaKmh: timeMs.map(() => SIGMAS.speedKmh),
     },
     laps: [],
     flashTimesMs: [],

@@ -2,7 +2,7 @@ import { findFractionalIndex, interpolateAtIndex, sliceRange, type PointRange } 
 import { createChannelInterpolator } from '../telemetry/logInterpolation';
 import { hasAnyValue } from '../telemetry/telemetryLog';
 import type { AnalyzedLap } from './findings';
-import { getSampleTimeMs, resampleColumn } from './lapSamples';
+import { getSampleTimeMs, interpolateAtIndexes } from './lapSamples';
 import { isLeanComparable, measureLean, type LeanMeasures } from './leanMeasures';
 import type { SegmentedGrid, Turn } from './trackGrid';
 
@@ -42,7 +42,7 @@ export interface LapComparison {
 function buildComparedLap(analyzedLap: AnalyzedLap): ComparedLap {
   const { log, samples, sampleIndexes } = analyzedLap;
   const [speedKmh, eastM, northM] = [samples.speedKmh, samples.eastM, samples.northM].map((column) =>
-    resampleColumn(column, sampleIndexes),
+    interpolateAtIndexes(column, sampleIndexes),
   );
   const series: ComparedLap['series'] = { speedKmh };
   for (const name of SENSOR_SERIES) {

@@ -55,7 +55,7 @@ function findRowIndexes({ timeMs }: Trajectory, { elapsedMs }: LapPath, startMs:
 }
 
 /** `column` at each fractional index. NaN where the index is NaN. */
-export function resampleColumn(column: Float64Array, indexes: Float64Array): Float64Array {
+export function interpolateAtIndexes(column: Float64Array, indexes: Float64Array): Float64Array {
   const values = new Float64Array(indexes.length);
   for (let index = 0; index < values.length; index++) values[index] = interpolateAtIndex(column, indexes[index]);
   return values;
@@ -140,9 +140,9 @@ export function sampleLap(grid: TrackGrid, trajectory: Trajectory, lap: LapInter
   const firstIndex = Math.round(MARGIN_MS / intervalMs);
   const lastIndex = eastM.length - 1 - firstIndex;
   const rowIndexes = findRowIndexes(trajectory, path, startMs);
-  const speedKmh = resampleColumn(trajectory.speedKmh, rowIndexes);
-  const positionSigmaM = resampleColumn(trajectory.positionSigmaM, rowIndexes).map((sigmaM) => sigmaM || 2);
-  const speedSigmaKmh = rowIndexes.map(() => 0.6);
+  const speedKmh = interpolateAtIndexes(trajectory.speedKmh, rowIndexes);
+  const positionSigmaM = interpolateAtIndexes(trajectory.positionSigmaM, rowIndexes);
+  const speedSigmaKmh = interpolateAtIndexes(trajectory.speedSigmaKmh, rowIndexes);
   const odometerM = integrateSpeed(speedKmh, path);
 
   const match = matchCenterline(grid, path, firstIndex);

@@ -9,7 +9,7 @@ import { SPEED_UNIT_LABELS, type SpeedUnit } from '../telemetry/units';
 import { formatLapDuration } from '../timing/lapText';
 import { formatDecimal, formatSpeed } from './analysisText';
 import { START_LINE } from './comparisonMap';
-import { resampleColumn } from './lapSamples';
+import { interpolateAtIndexes } from './lapSamples';
 import { createColoring } from './mapColoring';
 import { sortByRank, type SessionAnalysis } from './sessionAnalysis';
 
@@ -66,7 +66,7 @@ function buildSpeedMap({ grid, laps }: SessionAnalysis, top: number, height: num
   const [{ samples, sampleIndexes }] = sortByRank(laps);
   const range = { startIndex: 0, endIndex: grid.stepCount };
   const track = projectCourse(grid, range, { width: WIDTH, height }, findBestRotationDeg(grid));
-  const { getStroke } = createColoring('speed', resampleColumn(samples.speedKmh, sampleIndexes), range);
+  const { getStroke } = createColoring('speed', interpolateAtIndexes(samples.speedKmh, sampleIndexes), range);
   return buildCourseMap(
     { ...track, y: track.y.map((y) => y + top) },
     { getStroke, labels: [], crossLines: [START_LINE] },

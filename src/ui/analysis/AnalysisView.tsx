@@ -14,6 +14,7 @@ import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useServices } from '../servicesContext';
+import { ComparisonVideo } from '../video/ComparisonVideo';
 import { ComparisonCharts } from './ComparisonCharts';
 import { ComparisonControls } from './ComparisonControls';
 import { ComparisonMapPanel } from './ComparisonMapPanel';
@@ -96,12 +97,14 @@ export function AnalysisView({ session, trackId, analysis }: AnalysisViewProps):
             options={options}
             isDebrief={isDebrief}
           />
-          <ComparisonMapPanel
-            comparison={comparison}
-            mainTurns={isDebrief ? mainTurns : null}
-            cursor={cursor}
-            isCursorShown={isComparing}
-          />
+          <ComparisonVideo sessionId={session.id} comparison={comparison} cursor={cursor} isEnabled={isComparing}>
+            <ComparisonMapPanel
+              comparison={comparison}
+              mainTurns={isDebrief ? mainTurns : null}
+              cursor={cursor}
+              isCursorShown={isComparing}
+            />
+          </ComparisonVideo>
           {isLandscape && (controls || deltaButton)}
         </View>
         <View style={styles.panel(isLandscape)}>
