@@ -23,7 +23,7 @@ interface Statement {
 interface DebriefReport {
   habits: (Statement & { lapCount: number; meanLossMs: number })[];
   strengths: Statement[];
-  laps: (Lap & { findings: (Statement & { lossMs: number; referenceLap: number })[] })[];
+  laps: (Lap & { hasReference: boolean; findings: (Statement & { lossMs: number; referenceLap: number })[] })[];
   optimalLapMs: number | null;
 }
 
@@ -57,6 +57,8 @@ export async function buildDebriefReport(filePath: string, referencePath?: strin
     strengths: strengths.map((strength) => ({ turn: strength.turn.number, text: describeStrength(strength) })),
     laps: [...findingsByLap].map(([{ lap }, findings]) => ({
       ...lap,
+      hasReference:
+        referenceLaps !== undefined || analysis.laps.some((other) => other.lap !== lap && other.lap.kind === 'timed'),
       findings: findings.map((finding) => ({
         turn: finding.turn.number,
         lossMs: finding.lossMs,
@@ -76,7 +78,7 @@ export function formatDebriefReport({ habits, strengths, laps, optimalLapMs }: D
     ...(strengths.length > 0 ? [formatSection('What went well', strengths)] : []),
     ...laps.map((lap) =>
       formatSection(
-        `Lap ${lap.index}  ${formatLapDuration(lap)}  ${describeLapLosses(lap.findings)}`,
+        `Lap ${lap.index}  ${formatLapDuration(lap)}  ${describeLapLosses(lap.findings, lap.hasReference)}`,
         lap.findings.map(({ turn, lossMs, text }) => ({ turn, text: `${formatLoss(lossMs)}. ${text}` })),
       ),
     ),

@@ -65,8 +65,8 @@ function describeDifference(difference: Difference, speedUnit: SpeedUnit, isMean
   return [before, describeAmount(difference, speedUnit, isMean), after].filter(Boolean).join(' ');
 }
 
-export function describeLapLosses(findings: readonly Pick<Finding, 'lossMs'>[]): string {
-  if (findings.length === 0) return 'No measurable loss';
+export function describeLapLosses(findings: readonly Pick<Finding, 'lossMs'>[], hasReference = true): string {
+  if (findings.length === 0) return hasReference ? 'No measurable loss' : 'No other timed lap';
   return `${formatLoss(sumLossesMs(findings))} to find in ${formatCount(findings.length, 'turn')}`;
 }
 
@@ -105,7 +105,7 @@ export function describeStrength(strength: Strength): string {
     case 'gain':
       return `You were ${formatLoss(strength.meanGainMs)} faster on ${describeLapCount(strength.lapCount, strength.measuredLapCount)}.`;
     case 'progress':
-      return `Your last ${strength.lapCount} laps averaged ${formatLoss(strength.meanGainMs)} faster here than your first ${strength.lapCount}.`;
+      return `Your last ${strength.lapCount} fast laps averaged ${formatLoss(strength.meanGainMs)} faster here than your first ${strength.lapCount}.`;
     case 'consistency':
       return `Your steadiest braking turn: all ${strength.measuredLapCount} laps were within ${formatLoss(100 * Math.ceil(strength.rangeMs / 100))}.`;
   }

@@ -6,6 +6,8 @@ import type { Turn } from './trackGrid';
 
 const MIN_HABIT_LAP_COUNT = 2;
 const MIN_HABIT_LAP_FRACTION = 0.2;
+/** A loss that is more than this many times any other is traffic or a mistake, and not a part of a habit. */
+const MAX_OUTLIER_FACTOR = 3;
 /** A smaller cost would be shown as 0.0 s. */
 const MIN_COST_MS = 50;
 /** A difference names the habit when its laps have this fraction of all the time lost in the turn. */
@@ -76,8 +78,13 @@ function listTurnFindings(laps: readonly AnalyzedLap[], { turn, lap: referenceLa
   return laps.flatMap((lap) => findLoss(turn, lap, referenceLap) ?? []).sort((a, b) => b.lossMs - a.lossMs);
 }
 
+/** `findings` are sorted by descending loss. */
+function removeOutliers(findings: readonly Finding[]): Finding[] {
+  return findings.filter(({ lossMs }, index) => index > 0 || !(lossMs > MAX_OUTLIER_FACTOR * findings[1]?.lossMs));
+}
+
 function findHabit(laps: readonly AnalyzedLap[], entry: Reference[number]): Habit | null {
-  const allFindings = listTurnFindings(laps, entry);
+  const allFindings = removeOutliers(listTurnFindings(laps, entry));
   const measuredLapCount = listMeasuredLaps(laps, entry.turn).length;
   const minLapCount = Math.max(MIN_HABIT_LAP_COUNT, MIN_HABIT_LAP_FRACTION * measuredLapCount);
   if (allFindings.length < minLapCount) return null;
@@ -142,8 +149,16 @@ export function listStrengths(laps: readonly AnalyzedLap[], reference: Reference
   const progressions = entries.flatMap(({ turn, measuredLaps }) => {
     const lapCount = measuredLaps.length >> 1;
     if (lapCount < MIN_HABIT_LAP_COUNT) return [];
-    const meanGainMs = -computeChangeMs(turn, measuredLaps.slice(-lapCount), measuredLaps.slice(0, lapCount));
-    return meanGainMs > 0 ? { kind: 'progress' as const, turn, lapCount, meanGainMs } : [];
+    const [firstLaps, lastLaps] = [measuredLaps.slice(0, lapCount), measuredLaps.slice(-lapCount)];
+    const [slowestLap] = findLargest(firstLaps, ({ passes }) => passes[turn.order].durationMs);
+    const isGainWithoutSlowest =
+      computeChangeMs(
+        turn,
+        lastLaps,
+        firstLaps.filter((lap) => lap !== slowestLap),
+      ) < 0;
+    const meanGainMs = -computeChangeMs(turn, lastLaps, firstLaps);
+    return isGainWithoutSlowest ? { kind: 'progress' as const, turn, lapCount, meanGainMs } : [];
   });
   const ranges = entries.flatMap(({ turn, measuredLaps }) => {
     const isBraked = measuredLaps.every(({ passes }) => passes[turn.order].measures?.braking);

@@ -98,7 +98,10 @@ interface DebriefListProps {
 function HabitSection({ analysis, debrief: { habits }, onOpenTurn }: DebriefListProps): ReactNode {
   const [maxCount, setMaxCount] = useState(MAIN_TURN_COUNT);
   return (
-    <Section title="Habits">
+    <Section
+      title="Habits"
+      note={analysis.paceLaps.length < analysis.laps.length ? 'Laps within 7 % of your best' : undefined}
+    >
       {habits.slice(0, maxCount).map((habit) => (
         <HabitRow
           key={habit.turn.order}
@@ -182,7 +185,7 @@ function LapSection({
     <Section title={`Lap ${selected.lap.index}${selected.lap === bestLap ? ', your best' : ''}`}>
       <View>
         <AppText variant="title" role="heading">
-          {reference === null && choice === null ? 'One lap is not enough' : describeLapLosses(findings)}
+          {describeLapLosses(findings, choice !== null || reference?.lap.kind === 'timed')}
         </AppText>
         {findings.length === 0 && <AppText>Choose another lap, or something faster to compare against.</AppText>}
         {isAgainstOneLap && reference !== null && <AppText>{describeLapGap(selected.lap, reference.lap)}</AppText>}

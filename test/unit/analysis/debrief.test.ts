@@ -102,7 +102,16 @@ test('a loss that recurs is a habit, and a larger single loss is not', () => {
     /^You were about [67] km\/h slower at the apex on 3 of 5 laps, 0\.[34] s each\.$/,
   );
   expect(strengths[0].turn.number).toBe(3);
-  expect(describeStrength(strengths[0])).toMatch(/^Your last 2 laps averaged 0\.[34] s faster/);
+  expect(describeStrength(strengths[0])).toMatch(/^Your last 2 fast laps averaged 0\.[34] s faster/);
+});
+
+test('one much larger loss is not a part of a habit', () => {
+  const [firstLap, ...otherLaps] = habitAnalysis.paceLaps;
+  const passes = firstLap.passes.map((pass, order) =>
+    order === 2 ? { ...pass, durationMs: pass.durationMs + 3000 } : pass,
+  );
+  const [habit] = buildDebrief({ ...habitAnalysis, paceLaps: [{ ...firstLap, passes }, ...otherLaps] }).habits;
+  expect(describeHabit(habit, 'kmh')).toMatch(/on 2 of 5 laps, 0\.[34] s each/);
 });
 
 test('the optimal lap is the best lap without its findings', () => {
