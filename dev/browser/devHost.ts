@@ -45,7 +45,7 @@ export async function createDevHost(): Promise<DevHost> {
   const builtInRide = generateRide();
   const clock = createVirtualClock({
     startEpochMs: Math.max(Date.now() - WARM_UP_MS, Number(sessionStorage.getItem(EPOCH_STORAGE_KEY))),
-    utcOffsetMin: -new Date().getTimezoneOffset(),
+    utcOffsetMin: (epochMs) => -new Date(epochMs).getTimezoneOffset(),
     yieldToEventLoop,
   });
   addEventListener('pagehide', () => sessionStorage.setItem(EPOCH_STORAGE_KEY, String(clock.getEpochMs())));

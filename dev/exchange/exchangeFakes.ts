@@ -34,6 +34,10 @@ export function createExchangeFakes(): ExchangeFakes {
           if (offeredDocuments.length > 0) copyCount++;
           return Promise.resolve(offeredDocuments.shift() ?? null);
         },
+        pickDocuments() {
+          copyCount += offeredDocuments.length;
+          return Promise.resolve(offeredDocuments.splice(0));
+        },
       },
       incomingDocuments: {
         watchDocuments(listener) {

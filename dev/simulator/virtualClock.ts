@@ -20,7 +20,8 @@ export interface VirtualClock extends Clock {
 
 export interface VirtualClockOptions {
   startEpochMs: number;
-  utcOffsetMin: number;
+  /** A function for a zone with daylight saving time. */
+  utcOffsetMin: number | ((epochMs: number) => number);
   yieldToEventLoop: Clock['yieldToEventLoop'];
 }
 
@@ -50,7 +51,8 @@ export function createVirtualClock(options: VirtualClockOptions): VirtualClock {
   return {
     getMonotonicMs: () => nowMs,
     getEpochMs: () => startEpochMs + nowMs,
-    getUtcOffsetMin: () => utcOffsetMin,
+    getUtcOffsetMin: (epochMs = startEpochMs + nowMs) =>
+      typeof utcOffsetMin === 'number' ? utcOffsetMin : utcOffsetMin(epochMs),
     setTimer(callback, delayMs) {
       const timer = { dueMs: nowMs + Math.max(0, delayMs), callback };
       let index = timers.length;

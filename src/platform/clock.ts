@@ -12,7 +12,7 @@ export function createClock(): PhoneClock {
     originSinceBootMs,
     getMonotonicMs: () => SystemCalls.getMonotonicMs() - originSinceBootMs,
     getEpochMs: () => Date.now(),
-    getUtcOffsetMin: () => -new Date().getTimezoneOffset(),
+    getUtcOffsetMin: (epochMs = Date.now()) => -new Date(epochMs).getTimezoneOffset(),
     setTimer(callback, delayMs) {
       const timerId = setTimeout(callback, Math.max(0, Math.ceil(delayMs)));
       return () => clearTimeout(timerId);

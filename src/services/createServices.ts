@@ -38,7 +38,7 @@ export function createServices(ports: Platform): Services {
   const lean = createLeanServices(platform, shared);
   const devices = createDeviceServices(platform, shared);
   const withTiming = { ...shared, ...lean, ...devices, ...createTimingServices(platform, shared) };
-  const exchange = createExchangeServices(platform, shared);
+  const exchange = createExchangeServices(platform, withTiming);
   const recovery = Promise.all([shared.indexUpdater.recoverSessions(), exchange.backupRestorer.resumeRestore()]);
   const recoveredSessionIds = recovery.then(([sessionIds]) => sessionIds);
   const broadcast = createBroadcastServices(platform, withTiming, recoveredSessionIds);

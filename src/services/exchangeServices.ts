@@ -6,6 +6,7 @@ import { createSessionImporter, type SessionImporter } from '../core/exchange/se
 import { createPreferenceBackup } from '../storage/preferenceBackup';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
+import type { TimingServices } from './timingServices';
 
 export interface ExchangePorts {
   documentPicker: DocumentPicker;
@@ -21,15 +22,16 @@ export interface ExchangeServices extends ExchangePorts {
 
 export function createExchangeServices(
   { clock, database, fileStore, shareSheet, documentPicker, incomingDocuments }: BasePorts & ExchangePorts,
-  services: SharedServices,
+  services: SharedServices & Pick<TimingServices, 'trackExchange'>,
 ): ExchangeServices {
   const { sessions, tracks, vehicleDocuments, sessionStore, sessionLibrary, writeCopy, logger } = services;
+  const { offerFileTrack } = services.trackExchange;
   const { updateIndex } = services.indexUpdater;
   const preferences = createPreferenceBackup(database, services.settingsRepository);
   return {
     documentPicker,
     incomingDocuments,
-    sessionImporter: createSessionImporter({ clock, documentPicker, sessionLibrary, logger }),
+    sessionImporter: createSessionImporter({ clock, sessions, sessionLibrary, offerFileTrack, logger }),
     sessionExporter: createSessionExporter({ clock, sessionLibrary, tracks, shareSheet, writeCopy }),
     backupWriter: createBackupWriter({ clock, fileStore, shareSheet, sessionStore, preferences, logger }),
     backupRestorer: createBackupRestorer({

@@ -6,6 +6,7 @@ import { PALETTE } from '../core/graphics/palette';
 import { BroadcastNotices } from './broadcast/BroadcastNotices';
 import { DialogHost } from './components/DialogHost';
 import { DeviceNotices } from './devices/DeviceNotices';
+import { ImportQueue } from './exchange/ImportQueue';
 import { useReturnToConsole } from './hooks/useReturnToConsole';
 import { RecordingNotices } from './recording/RecordingNotices';
 import { TrackOfferDialog } from './tracks/TrackOfferDialog';
@@ -26,6 +27,7 @@ export function RootLayout(): ReactNode {
       </DialogHost>
       <RecordingNotices />
       <DeviceNotices />
+      <ImportQueue />
       <TrackOfferDialog />
       <BroadcastNotices />
     </GestureHandlerRootView>

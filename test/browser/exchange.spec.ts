@@ -1,20 +1,66 @@
 import { generateRide } from '../../dev/ride/generateRide';
 import { formatRaceBoxCsv, logRide } from '../support/loggerFiles';
+import { formatRcz } from '../support/rczFiles';
 import { addTripHome } from '../support/tripHome';
 import { expect, test, VIEWPORTS } from './support/fixtures';
 
-test('imports a logger’s file after a refused one, and shares it without the trip home', async ({ app, page }) => {
-  async function importFile(name, text) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressControl('Import')]);
-    await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
-  }
-  await app.pressControl('Sessions');
-  await importFile('contacts.csv', 'name,email\n');
-  await expect(app.getText('Trackside cannot read this file')).toBeVisible();
-  await app.pressControl('OK');
-  await expect(app.getText('No sessions yet')).toBeVisible();
+const RIDE = logRide(generateRide({ lapCount: 2 }), 5);
 
-  await importFile('Track day.csv', formatRaceBoxCsv(addTripHome(logRide(generateRide({ lapCount: 2 }), 5))));
+async function pickFiles(app, page, contentByName) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressControl('Import')]);
+  await chooser.setFiles(
+    Object.entries(contentByName).map(([name, content]) => ({
+      name,
+      mimeType: 'text/csv',
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+test('imports several files with one summary', async ({ app, page }) => {
+  const undatedText = formatRaceBoxCsv(logRide(generateRide({ lapCount: 4 }), 5), { hasElapsedTime: true });
+  await app.pressControl('Sessions');
+  await pickFiles(app, page, {
+    'June.rcz': formatRcz(RIDE),
+    'June.csv': formatRaceBoxCsv(RIDE),
+    'contacts.csv': 'name,email\n',
+    'May.csv': undatedText.slice(0, undatedText.indexOf('\n1500,') + 20),
+  });
+  await app.pressControl('Start import');
+  for (const text of [
+    '2 sessions imported',
+    '1 ride already in Sessions',
+    'Trackside cannot read this file',
+    'cut off after 4:59',
+  ]) {
+    await expect(app.getText(text)).toBeVisible();
+  }
+  await app.pressControl('OK');
+  await expect(app.getText('Incomplete')).toBeVisible();
+});
+
+test('a file that another app opens is imported for a friend, and its rider can be changed', async ({ app, page }) => {
+  await page.evaluate(
+    (text) => devHost.simulator.exchange.openDocument('attachment', new TextEncoder().encode(text)),
+    formatRaceBoxCsv(RIDE),
+  );
+  await page.getByRole('radio', { name: 'A friend' }).click();
+  await app.pressControl('Start import');
+  await expect(app.getText('Enter a name.')).toBeVisible();
+  await page.getByLabel('Friend’s name').fill('Anna');
+  await app.pressControl('Start import');
+  await expect(app.getText('Anna').first()).toBeVisible();
+  await app.settleLayout();
+  await app.pressControl('Change rider');
+  await page.getByRole('radio', { name: 'Me', exact: true }).click();
+  await app.pressControl('Save');
+  await expect(app.getText('Me, on')).toBeVisible();
+});
+
+test('shares an imported file without the trip home', async ({ app, page }) => {
+  await app.pressControl('Sessions');
+  await pickFiles(app, page, { 'Track day.csv': formatRaceBoxCsv(addTripHome(RIDE)) });
+  await app.pressControl('Start import');
   await expect(app.getControl('Share file')).toBeVisible();
   await app.pressControl('Share file');
   await expect(app.getText('Share only the track?')).toBeVisible();
@@ -25,7 +71,8 @@ test('imports a logger’s file after a refused one, and shares it without the t
   await app.pressControl('Export CSV');
   const wholeFile = await app.shareFile('Whole recording');
   expect(wholeFile.fileName).toBe('Track day.csv');
-  expect(wholeFile.text.match(/^\d/gm).length - trimmedFile.text.match(/-->/g).length).toBeGreaterThan(1000);
+  const wholeDurationS = Number(wholeFile.text.match(/^[\d.]+/gm).at(-1));
+  expect(wholeDurationS - trimmedFile.text.match(/-->/g).length / 10).toBeGreaterThan(100);
 });
 
 test('STOP after the trip home offers a trimmed copy, and the offer survives a rotation', async ({ app, page }) => {

@@ -13,6 +13,8 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Resolves to null when the rider cancels. */
   pickDocument: () => Promise<PickedDocument | null>;
+  /** Lets the rider select several files. Resolves to none when the rider cancels. */
+  pickDocuments: () => Promise<PickedDocument[]>;
 }
 
 /** The files that the rider opens with this app, or shares to it, from another one. */

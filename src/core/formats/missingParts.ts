@@ -7,7 +7,9 @@ export type MissingPart =
   | { kind: 'gap'; startMs: number; endMs: number }
   | { kind: 'values'; count: number }
   /** The log was downsampled from `sampleCount` samples to fit in memory. */
-  | { kind: 'rate'; sampleCount: number; rateHz: number };
+  | { kind: 'rate'; sampleCount: number; rateHz: number }
+  /** The session has the time of its import. */
+  | { kind: 'date' };
 
 /** Bounds the size of a session's document and of a message. */
 export const MAX_LISTED_GAP_COUNT = 5;
@@ -33,6 +35,8 @@ export function describeMissingPart(part: MissingPart): string {
     }
     case 'gap':
       return `The file is damaged from ${formatDuration(part.startMs)} to ${formatDuration(part.endMs)}. That part is missing.`;
+    case 'date':
+      return 'The file has no date that Trackside can read, so it is listed under the day of its import. Choose “Set date” in the session.';
     case 'values':
       return part.count === 1 ? '1 unreadable value was left out.' : `${part.count} unreadable values were left out.`;
     case 'rate':

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { MissingPart } from '../formats/missingParts';
 import type { RecordingStart } from '../formats/srt/srtWriter';
 import { ID_PATTERN } from '../runtime/documents';
 import { formatLocalIsoTime } from '../telemetry/formatting';
@@ -30,11 +31,21 @@ export const sessionDetailsSchema = z.object({
   obdAdapterId: z.string().nullable().default(null),
 });
 
+const missingPartSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('end'), startMs: z.number(), endMs: z.number().nullable(), lapCount: z.number() }),
+  z.object({ kind: z.literal('gap'), startMs: z.number(), endMs: z.number() }),
+  z.object({ kind: z.literal('values'), count: z.number() }),
+  z.object({ kind: z.literal('rate'), sampleCount: z.number(), rateHz: z.number() }),
+  z.object({ kind: z.literal('date') }),
+]) satisfies z.ZodType<MissingPart>;
+
 /** `session.json`: everything about a session that is not measured and cannot be derived. A new field needs a default. */
 export const sessionDocumentSchema = sessionDetailsSchema.extend({
   fileName: z.string().regex(MEASUREMENT_FILE_PATTERN),
   /** The duration that was recorded, against which later damage shows. Null when it is unknown. */
   expectedDurationMs: z.number().nullable().default(null),
+  /** What an imported file lacks. */
+  missingParts: z.array(missingPartSchema).default([]),
   /** Null until they are read from the lap records of a file that came without a document. */
   lapEdits: lapEditsSchema.nullable().default(null),
   /**

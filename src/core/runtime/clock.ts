@@ -6,8 +6,8 @@ export interface Clock {
   getMonotonicMs: () => number;
   /** The wall clock. It can step in either direction. */
   getEpochMs: () => number;
-  /** Local time minus UTC, for example 120 in a French summer. */
-  getUtcOffsetMin: () => number;
+  /** Local time minus UTC, for example 120 in a French summer. `epochMs` is now by default. */
+  getUtcOffsetMin: (epochMs?: number) => number;
   /** Calls `callback` once. A timer can fire late, and in the background only during a recording or a stream. */
   setTimer: (callback: () => void, delayMs: number) => Unsubscribe;
   /** Lets input and rendering run between the steps of a long computation. Does not depend on timers. */

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { isIncomplete } from '../formats/missingParts';
 import { buildUnindexedSession, type Session, type SessionRepository } from '../recording/session';
 import type { SessionDocument } from '../recording/sessionDocument';
 import type { SessionStore } from '../recording/sessionStore';
@@ -54,9 +55,12 @@ export function getInputVersion(tracks: TrackRepository, trackId: string | null)
   return `${DERIVATION_VERSION}:${track === null ? tracks.listTracks().reduce(sumGates, 0) : getTrackVersion(track)}`;
 }
 
-function findDamage({ log, isDamaged }: Estimate, { expectedDurationMs }: SessionDocument): Session['damage'] {
+function findDamage(
+  { log, isDamaged }: Estimate,
+  { expectedDurationMs, missingParts }: SessionDocument,
+): Session['damage'] {
   if (log.timeMs.length === 0) return 'unreadable';
-  return isDamaged || log.durationMs < (expectedDurationMs ?? 0) ? 'incomplete' : null;
+  return isDamaged || isIncomplete(missingParts) || log.durationMs < (expectedDurationMs ?? 0) ? 'incomplete' : null;
 }
 
 export function createSessionIndexer(dependencies: SessionIndexerDependencies): IndexSession {

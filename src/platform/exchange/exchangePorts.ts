@@ -7,20 +7,31 @@ import type { ExchangePorts } from '../../services/exchangeServices';
 import type { PhoneOs } from '../phoneOs';
 import { createIncomingDocuments, wrapDocumentCopy } from './incomingDocuments';
 
-/** Also deletes the copy that a kill during an earlier import left. Both platforms use this directory name. */
-function deletePickedCopies(): void {
-  const directory = new Directory(Paths.cache, 'DocumentPicker');
-  if (directory.exists) directory.delete();
-}
-
-async function pickDocument(): Promise<PickedDocument | null> {
-  // Neither OS has a type for VBO or NMEA files, so a filter would hide them.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  const asset = assets?.[0];
-  if (asset === undefined) return null;
-  return wrapDocumentCopy(new File(asset.uri), asset.name, deletePickedCopies);
-}
-
 export function createExchangePorts(os: PhoneOs, lifecycle: AppLifecycle): ExchangePorts {
-  return { documentPicker: { pickDocument }, incomingDocuments: createIncomingDocuments(os, lifecycle) };
+  const unreleasedUris = new Set<string>();
+
+  /** The last release also deletes the copies that a kill during an earlier import left. */
+  function releaseCopy(uri: string): void {
+    unreleasedUris.delete(uri);
+    // Both platforms use this directory name.
+    const entry = unreleasedUris.size > 0 ? new File(uri) : new Directory(Paths.cache, 'DocumentPicker');
+    if (entry.exists) entry.delete();
+  }
+
+  async function pickCopies(multiple: boolean): Promise<PickedDocument[]> {
+    // Neither OS has a type for VBO or NMEA files, so a filter would hide them.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true, multiple });
+    return (assets ?? []).map(({ uri, name }) => {
+      unreleasedUris.add(uri);
+      return wrapDocumentCopy(new File(uri), name, () => releaseCopy(uri));
+    });
+  }
+
+  return {
+    documentPicker: {
+      pickDocument: async () => (await pickCopies(false)).at(0) ?? null,
+      pickDocuments: () => pickCopies(true),
+    },
+    incomingDocuments: createIncomingDocuments(os, lifecycle),
+  };
 }

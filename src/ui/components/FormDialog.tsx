@@ -8,6 +8,7 @@ import { Dialog } from './Dialog';
 
 interface FormDialogProps<Values extends FieldValues, Output> {
   title: string;
+  saveLabel?: string;
   form: UseFormReturn<Values, unknown, Output>;
   /** When it throws, the dialog stays open with the typed values. */
   onSave: (values: Output) => unknown;
@@ -17,6 +18,7 @@ interface FormDialogProps<Values extends FieldValues, Output> {
 
 export function FormDialog<Values extends FieldValues, Output>({
   title,
+  saveLabel = 'Save',
   form,
   onSave,
   onClose,
@@ -35,7 +37,7 @@ export function FormDialog<Values extends FieldValues, Output>({
       buttons={
         <ButtonRow>
           <Button label={isDirty ? 'Discard' : 'Cancel'} onPress={onClose} />
-          <Button variant="filled" label="Save" onPress={saveValues} />
+          <Button variant="filled" label={saveLabel} onPress={saveValues} />
         </ButtonRow>
       }
     >

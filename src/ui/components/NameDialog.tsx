@@ -8,19 +8,27 @@ import { TextField } from './TextField';
 
 interface NameDialogProps {
   title: string;
+  label?: string;
   initialName: string;
   nameSchema: z.ZodString;
   onSave: (name: string) => unknown;
   onClose: () => void;
 }
 
-export function NameDialog({ title, initialName, nameSchema, onSave, onClose }: NameDialogProps): ReactNode {
+export function NameDialog({
+  title,
+  label = 'Name',
+  initialName,
+  nameSchema,
+  onSave,
+  onClose,
+}: NameDialogProps): ReactNode {
   const form = useForm({ resolver: zodResolver(z.object({ name: nameSchema })), defaultValues: { name: initialName } });
   return (
     <FormDialog title={title} form={form} onSave={({ name }) => onSave(name)} onClose={onClose}>
       {(saveValues) => (
         <TextField
-          label="Name"
+          label={label}
           control={form.control}
           name="name"
           autoFocus

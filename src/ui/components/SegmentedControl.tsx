@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value extends string> {
   label: string;
   isLabelHidden?: boolean;
+  isVertical?: boolean;
   /** Maps each offered value to its text, in display order. */
   options: Partial<Record<Value, string>>;
   value: Value;
@@ -17,6 +18,7 @@ interface SegmentedControlProps<Value extends string> {
 export function SegmentedControl<Value extends string>({
   label,
   isLabelHidden = false,
+  isVertical = false,
   options,
   value,
   onChange,
@@ -24,7 +26,7 @@ export function SegmentedControl<Value extends string>({
   return (
     <View style={styles.field}>
       {!isLabelHidden && <AppText>{label}</AppText>}
-      <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View role="radiogroup" aria-label={label} style={styles.group(isVertical)}>
         {(Object.entries(options) as [Value, string][]).map(([optionValue, text]) => (
           <Touchable
             key={optionValue}
@@ -46,7 +48,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create((theme) => ({
   field: { gap: theme.space.xs },
-  group: { flexDirection: 'row', gap: theme.space.xs },
+  group: (isVertical: boolean) => ({ flexDirection: isVertical ? 'column' : 'row', gap: theme.space.xs }),
   segment: (isSelected: boolean) => ({
     flex: 1,
     justifyContent: 'center',

@@ -11,13 +11,13 @@ import { EmptyState } from '../components/EmptyState';
 import { Screen, ScreenContent } from '../components/Screen';
 import { Section } from '../components/Section';
 import { ExportSection } from '../exchange/ExportSection';
+import { MissingPartsNotice, RiderSection } from '../exchange/ImportDetails';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useIsRecording } from '../hooks/useIsRecording';
 import { RawLogSection } from '../lean/RawLogSection';
-import { TrackSection } from '../timing/TrackSection';
+import { TrackNotices, TrackSection } from '../tracks/TrackSection';
 import { SessionVideo } from '../video/SessionVideo';
 import { ChannelList } from './ChannelList';
-import { DamageNotice } from './DamageNotice';
 import { LapTableRow } from './LapTableRow';
 import { NoteSection } from './NoteSection';
 import { ManagementSection, SessionActions } from './SessionActions';
@@ -44,9 +44,10 @@ function Overview({ view, logState }: { view: SessionViewProps; logState: Sessio
       </View>
       <View style={styles.column(isLandscape)}>
         {logState.status !== 'loaded' && <UnloadedSession state={logState} />}
-        <DamageNotice session={session} />
+        <MissingPartsNotice session={session} />
         {analysis !== null && <FirstFinding sessionId={session.id} analysis={analysis} />}
         <SessionActions {...view} />
+        <TrackNotices {...view} />
       </View>
     </View>
   );
@@ -88,6 +89,7 @@ function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'sessio
           {view.log !== null && <ChannelList log={view.log} />}
           <ExportSection {...view} />
           <RawLogSection {...view} />
+          <RiderSection session={session} />
           <ManagementSection {...view} />
         </ScreenContent>
       }

@@ -33,6 +33,8 @@ export function describeSession(session: Session): string {
   return [formatSessionDate(session, 'HH:mm'), ...totals].join(' · ');
 }
 
+const DAMAGE_LABELS = { recorded: 'Damaged', imported: 'Incomplete' };
+
 export function SessionBadges({ session }: { session: Session }): ReactNode {
   const isBeingRecorded = useIsRecording(session.id);
   const { state, origin, riderName, damage } = session;
@@ -41,7 +43,7 @@ export function SessionBadges({ session }: { session: Session }): ReactNode {
     <View style={styles.badges}>
       {isBeingRecorded && <Badge text="Recording" color="recording" />}
       {state === 'recording' && !isBeingRecorded && <Badge text="Saving" color="secondaryText" />}
-      {state === 'failed' && <Badge text={damage === null ? 'Interrupted' : 'Damaged'} color="warning" />}
+      {state === 'failed' && <Badge text={damage === null ? 'Interrupted' : DAMAGE_LABELS[origin]} color="warning" />}
       {riderName !== null && <Badge text={riderName} color="reference" />}
       {origin === 'imported' && <Badge text="Imported" color="secondaryText" />}
     </View>

@@ -1,3 +1,5 @@
+import { gzipSync } from 'node:zlib';
+
 import { describe, expect, test } from 'vitest';
 
 import { createMemoryDatabase } from '../../../dev/node/headlessSimulator';
@@ -5,17 +7,27 @@ import { trimToTrack } from '../../../src/core/exchange/trackTrim';
 import { runToCompletion } from '../../../src/core/runtime/computation';
 import { estimateLog } from '../../../src/core/trajectory/estimateLog';
 import { formatAimCsv, formatNmea, formatRaceBoxCsv, formatVbo } from '../../support/loggerFiles';
+import { formatRcz } from '../../support/rczFiles';
 import { createTestApp, parseSrt } from '../../support/testApp';
 import { getLoggedRide, readLog } from '../../support/telemetryFiles';
 import { addTripHome } from '../../support/tripHome';
 
 const RIDE = getLoggedRide();
 
-async function importText(app, text, { fileName = 'ride.csv', ...options } = {}) {
-  app.simulator.exchange.offerDocument(fileName, new TextEncoder().encode(text));
-  const sessionId = await app.services.sessionImporter.importSession(options);
-  return sessionId && app.services.sessions.findSession(sessionId);
+async function importFiles({ services, simulator }, contentByName, options) {
+  for (const [fileName, content] of Object.entries(contentByName))
+    simulator.exchange.offerDocument(fileName, Buffer.from(content));
+  return services.sessionImporter.importDocuments(await services.documentPicker.pickDocuments(), options);
 }
+
+/** Resolves to null after a cancellation. */
+async function importText(app, text, { fileName = 'ride.csv', ...options } = {}) {
+  const [{ error, sessionId = '' }] = await importFiles(app, { [fileName]: text }, options);
+  if (error !== undefined) throw error;
+  return app.services.sessions.findSession(sessionId);
+}
+
+const listStatuses = (results) => results.map(({ status }) => status);
 
 function expectNothingStored({ services, fileStore, simulator }) {
   expect(services.sessions.listSessions(10)).toEqual([]);
@@ -67,6 +79,73 @@ describe('import', () => {
     expect(session).toMatchObject({ name, startedAt: '2026-06-04T09:03:00.000Z', lapCount: 3 });
   });
 
+  test('stores one ride once, whatever its format, and another rider’s at the same time too', async () => {
+    const app = await createTestApp();
+    const followingRows = RIDE.rows.map((row) => ({ ...row, latitudeDeg: row.latitudeDeg + 2e-5 }));
+    const results = await importFiles(app, {
+      'a.rcz': formatRcz(RIDE),
+      'notes.txt': 'tires',
+      'a.csv.gz': gzipSync(formatRaceBoxCsv(RIDE)),
+      'local time.csv': formatAimCsv(RIDE, 3),
+      'no date.csv': formatRaceBoxCsv(RIDE, { hasElapsedTime: true }),
+      'one lap.nmea': formatNmea({ ...RIDE, rows: RIDE.rows.filter(({ lapNumber }) => lapNumber === 2) }),
+      'following.csv': formatRaceBoxCsv({ ...RIDE, rows: followingRows }),
+    });
+    expect(listStatuses(results)).toEqual(['imported', 'failed', ...Array(4).fill('duplicate'), 'imported']);
+    expect(app.services.tracks.listTracks()).toMatchObject([{ name: 'Test Ring', sectorEnds: [{}, {}] }]);
+    expect(app.simulator.exchange.getCopyCount()).toBe(0);
+  });
+
+  test('does not import the shared file of a recording again', async () => {
+    const app = await createTestApp();
+    const session = await app.recordSession(30_000);
+    expect(await importFiles(app, { 'a.SRT': await app.shareText(session) })).toMatchObject([
+      { status: 'duplicate', sessionId: session.id },
+    ]);
+  });
+
+  test('a cancellation keeps the finished files', async () => {
+    const [app, controller] = [await createTestApp(), new AbortController()];
+    const options = { signal: controller.signal, onProgress: (_, index) => index === 1 && controller.abort() };
+    const results = await importFiles(app, { a: 'Time,RPM\n0,1\n1,2', b: 'Time,RPM\n0,7\n1,8', c: '' }, options);
+    expect([...listStatuses(results), app.simulator.exchange.getCopyCount()]).toEqual([
+      'imported',
+      'cancelled',
+      'cancelled',
+      0,
+    ]);
+    expect(results[0].missingParts).toEqual([{ kind: 'date' }]);
+  });
+
+  test('only the rider’s own import holds a personal best', async () => {
+    const app = await createTestApp();
+    const { sessions, sessionLibrary, vehicles } = app.services;
+    const vehicleId = vehicles.getActiveVehicle().id;
+    const { id, trackId } = await importText(app, formatAimCsv(RIDE, 3), { owner: { riderName: null, vehicleId } });
+    expect(sessions.findPersonalBest(trackId, vehicleId).sessionId).toBe(id);
+    await sessionLibrary.editSession(id, { riderName: 'Anna', vehicleId: null });
+    expect(sessions.findPersonalBest(trackId, vehicleId)).toBeNull();
+  });
+
+  test('a truncated file is incomplete, and the whole file replaces it and keeps its note', async () => {
+    const app = await createTestApp();
+    const text = `Duration,${RIDE.rows.at(-1).timeMs / 1000}\n${formatAimCsv(RIDE, 3)}`;
+    const { id, damage } = await importText(app, text.slice(0, text.length / 2));
+    expect(damage).toBe('incomplete');
+    await app.services.sessionLibrary.editSession(id, { note: 'Wet' });
+    await importText(app, text);
+    expect(app.services.sessions.listSessions(9)).toMatchObject([{ damage: null, note: 'Wet', lapCount: 3 }]);
+  });
+
+  test.each([
+    ['UTC', formatNmea(RIDE), '2026-06-04T09:03:00.000Z'],
+    ['local time', formatAimCsv(RIDE, 3), '2026-06-04T07:03:00.000Z'],
+  ])('a summer log in %s that is imported in winter gets the summer offset', async (_name, text, startedAt) => {
+    const getUtcOffsetMin = (epochMs) => (Math.abs(epochMs - RIDE.startEpochMs) < 86_400_000 ? 120 : 60);
+    const app = await createTestApp({}, (platform) => ({ ...platform, clock: { ...platform.clock, getUtcOffsetMin } }));
+    expect(await importText(app, text)).toMatchObject({ startedAt, utcOffsetMin: 120 });
+  });
+
   test('a rebuilt database still knows that the session is imported', async () => {
     const app = await createTestApp();
     const { id, bestLapMs, startedAt } = await importText(app, formatRaceBoxCsv(RIDE));
@@ -95,7 +174,6 @@ describe('import', () => {
     const text = formatRaceBoxCsv(RIDE);
     const setStorageLevel = (level) => app.simulator.storage.store.setState({ level });
     const controller = new AbortController();
-    expect(await app.services.sessionImporter.importSession()).toBeNull();
     const cancelMidway = (fraction) => fraction > 0.5 && controller.abort();
     expect(await importText(app, text, { signal: controller.signal, onProgress: cancelMidway })).toBeNull();
     await expect(importText(app, '1\n00:00:01,000 --> 00:00:02,000\n<i>A film</i>\n\n')).rejects.toThrow(

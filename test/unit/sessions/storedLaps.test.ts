@@ -166,7 +166,7 @@ describe('presses', () => {
 test('an import keeps the logger’s lap times when the gate is saved, and also offers GPS laps', async () => {
   const { services, simulator } = await createOvalApp();
   simulator.exchange.offerDocument('friend.csv', new TextEncoder().encode(formatAimCsv(getLoggedRide(), 3)));
-  await services.sessionImporter.importSession();
+  await services.sessionImporter.importDocuments(await services.documentPicker.pickDocuments());
   const [{ id }] = services.sessions.listSessions(1);
   const { timing, track } = await services.sessionLibrary.loadSession(id);
   expect(await services.trackEditor.placeGate(id, track.centerline[track.centerline.length >> 1])).toBe(

@@ -26,10 +26,27 @@ export interface CsvHeader<Column extends CsvColumn> {
   sampleColumns: string[][];
 }
 
-export function parseRows(text: string, delimiter: string): { rows: string[][]; isQuoteOpen: boolean } {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  // Rows that the parser's closures still reach survive every minor collection, which takes a third of the time.
-  return { rows: data.splice(0), isQuoteOpen: errors.some(({ code }) => code === 'MissingQuotes') };
+/** Passes on each row but the last, which has no line end. No row is retained, so that it dies in a minor collection. */
+export function parseRows(
+  text: string,
+  delimiter: string,
+  pushRow: (row: string[]) => void,
+): { lastRow: string[]; isQuoteOpen: boolean } {
+  let lastResult: Papa.ParseStepResult<string[]> | undefined;
+  let lastRow: string[] | undefined;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step(result) {
+      if (lastRow !== undefined) pushRow(lastRow);
+      lastRow = result.data;
+      lastResult = result;
+    },
+  });
+  return {
+    lastRow: lastRow ?? [],
+    isQuoteOpen: lastResult?.errors.some(({ code }) => code === 'MissingQuotes') ?? false,
+  };
 }
 
 /** A spreadsheet's error value, such as "#DIV/0!", is not a comment. */
@@ -67,7 +84,9 @@ export function findHeader<Column extends CsvColumn>(
   selectColumns: SelectColumns<Column>,
 ): CsvHeader<Column> | null {
   for (const delimiter of DELIMITERS) {
-    const { rows } = parseRows(headText, delimiter);
+    const rows: string[][] = [];
+    const { lastRow } = parseRows(headText, delimiter, (row) => rows.push(row));
+    if (lastRow.length > 0) rows.push(lastRow);
     let header: CsvHeader<Column> | null = null;
     for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
       const names = rows[rowIndex];

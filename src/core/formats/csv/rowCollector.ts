@@ -1,5 +1,4 @@
 import { FormatError, quoteText } from '../formatError';
-import { assertLineCount } from '../limits';
 import { addMetadataLine, type MetadataEntries } from '../table/metadata';
 import { RowBuffer, type ReadLosses } from '../table/rowBuffer';
 import { DAMAGED_LINE } from '../textChunker';
@@ -26,7 +25,7 @@ export interface CsvTable<Column extends CsvColumn> {
 /** Sorts a file's rows, from its first, into metadata and columns of numbers. */
 export interface RowCollector<Column extends CsvColumn> {
   delimiter: string;
-  pushRows: (rows: string[][]) => void;
+  pushRow: (row: string[]) => void;
   getRowCount: () => number;
   /** `lastRow` has no line end. It is dropped when it is shorter than the row before it: the file was cut. */
   finishTable: (lastRow: string[]) => CsvTable<Column>;
@@ -126,23 +125,19 @@ export function createRowCollector<Column extends CsvColumn>(
     lastCellCount = row.length;
   }
 
-  function pushRows(rows: string[][]): void {
-    for (let index = 0; index < rows.length; index++) {
-      const row = rows[index];
-      const rowIndex = rowCount++;
-      if (rowIndex < header.rowIndex || isComment(row))
-        for (const line of formatMetadataLines(row)) addMetadataLine(entries, line);
-      else if (rowIndex >= header.firstDataRowIndex) readDataRow(row);
-    }
-    assertLineCount(rowCount);
+  function pushRow(row: string[]): void {
+    const rowIndex = rowCount++;
+    if (rowIndex < header.rowIndex || isComment(row))
+      for (const line of formatMetadataLines(row)) addMetadataLine(entries, line);
+    else if (rowIndex >= header.firstDataRowIndex) readDataRow(row);
   }
 
   return {
     delimiter: header.delimiter,
-    pushRows,
+    pushRow,
     getRowCount: () => rowCount,
     finishTable(lastRow) {
-      if (lastRow.length >= lastCellCount || lastRow[0]?.[0] === '#') pushRows([lastRow]);
+      if (lastRow.length >= lastCellCount || lastRow[0]?.[0] === '#') pushRow(lastRow);
       else if (/^[\d\0]/.test(lastRow.join(''))) buffer.skipDamagedRow();
       const maxInvalidCount = MAX_INVALID_FRACTION * (buffer.length + buffer.losses.mergedRowCount);
       for (const { isRequired, invalidCount, firstError } of readers) {

@@ -73,9 +73,10 @@ export const RIDER_ACTIONS = {
   enableRawLog: (_scenario, { rawLogSettings }) => rawLogSettings.updateValues({ isEnabled: true }),
   enableAutomaticRecording: (_scenario, { timingSettings }) =>
     timingSettings.updateValues({ isAutomaticRecordingEnabled: true }),
-  importFile({ simulator }, { sessionImporter }) {
+  async importFile({ simulator }, { documentPicker, sessionImporter }) {
     simulator.exchange.offerDocument('friend.csv', IMPORTED_FILE);
-    return sessionImporter.importSession();
+    const [result] = await sessionImporter.importDocuments(await documentPicker.pickDocuments());
+    if (result.status === 'failed') throw result.error;
   },
   exportSession: createSessionAction(async (session, { sessionExporter }) =>
     (await sessionExporter.prepareShare(session, 'csv')).shareWhole(),

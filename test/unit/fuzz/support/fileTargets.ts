@@ -4,15 +4,20 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { timeSession } from '../../../../bench/harness/timeSession';
+import { zipSync } from 'fflate';
+
 import { runInTemporaryDirectory } from '../../../../bench/harness/temporaryDirectory';
 import { readTelemetryFile } from '../../../../companion/files/readTelemetryFile';
 import { generateRide } from '../../../../dev/ride/generateRide';
 import { trimToTrack } from '../../../../src/core/exchange/trackTrim';
 import { FormatError } from '../../../../src/core/formats/formatError';
+import { MAX_DURATION_MS } from '../../../../src/core/formats/limits';
 import { RIDE_COLUMNS } from '../../../../src/core/formats/ride';
 import { parseRideCsv } from '../../../../src/core/formats/rideCsvReader';
+import { sessionDocumentSchema } from '../../../../src/core/recording/sessionDocument';
 import * as loggerFiles from '../../../support/loggerFiles';
-import { formatLog, readLog } from '../../../support/telemetryFiles';
+import { buildRczEntries } from '../../../support/rczFiles';
+import { formatLog, readLog, readTelemetryText } from '../../../support/telemetryFiles';
 import { assertClearError, assertPlausible, assertValidLog } from './invariants';
 
 const CROSSING_TIMES_MS = [1000, 2600, 4400];
@@ -31,8 +36,10 @@ function buildShortRide() {
 
 /** Reads a file and then does what an import, `laps` and `convert` do with it. */
 export async function checkTelemetryFile(bytes) {
-  const log = await readLog(bytes).catch((error) => assertClearError(error, FormatError));
-  if (log === undefined) return;
+  const file = await readTelemetryText(bytes).catch((error) => assertClearError(error, FormatError));
+  if (file === undefined) return;
+  const { log, missingParts } = file;
+  sessionDocumentSchema.shape.missingParts.parse(missingParts);
   assertValidLog(log);
   const { log: estimatedLog, gate, laps, lapsByMethod, track } = timeSession(log);
   for (const methodLaps of Object.values(lapsByMethod)) assertValidLog({ ...log, gate, laps: methodLaps });
@@ -63,7 +70,7 @@ function checkRideCsv(text) {
   } catch (error) {
     return assertClearError(error, FormatError);
   }
-  assert(ride.t_ms.every((timeMs, index) => timeMs >= (ride.t_ms[index - 1] ?? 0) && timeMs <= 86_400_000));
+  assert(ride.t_ms.every((timeMs, index) => timeMs >= (ride.t_ms[index - 1] ?? 0) && timeMs <= MAX_DURATION_MS));
   for (const name of RIDE_COLUMNS.slice(1)) assert(!ride[name].some((value) => Math.abs(value) > 30_000), name);
   assertPlausible({ latitudeDeg: ride.latitude_deg, rpm: ride.rpm, throttlePct: ride.throttle_pct });
 }
@@ -85,6 +92,25 @@ const LOG = { ...(await readLog(loggerFiles.formatTrackAddictCsv(RIDE, true))), 
 const SRT_BLOCKS = formatLog(LOG, 'srt').split(/(?<=\n\n)/);
 const SRT_EVENT_TEXT = SRT_BLOCKS.filter((block) => /gate_|last_lap/.test(block)).join('');
 
+const RCZ_ENTRIES = buildRczEntries(RIDE);
+const RCZ_OPTIONS = { mtime: RIDE.startEpochMs };
+
+/** The entry is mutated before it is archived, so that the damage passes the checksum. */
+function createRczEntryTarget(entryPath) {
+  return {
+    ...createFileTarget(RCZ_ENTRIES[entryPath]),
+    checkInput: (text) =>
+      checkTelemetryFile(zipSync({ ...RCZ_ENTRIES, [entryPath]: Buffer.from(text, 'latin1') }, RCZ_OPTIONS)),
+  };
+}
+
+function formatIrregularCsv(header, formatCells) {
+  const lines = RIDE.rows.map(
+    (row, index) => `${formatCells(row, String(index).padStart(2, '0'))},${row.latitudeDeg},${row.longitudeDeg}`,
+  );
+  return [`${header},Lat,Lon`, ...lines].join('\n');
+}
+
 export const FILE_TARGETS = {
   SRT: createFileTarget(SRT_BLOCKS.join(''), SRT_BLOCKS.join('').replace(/\[\w+_ms: \d+\] /g, '')),
   'SRT laps, flash and gate': createFileTarget(SRT_EVENT_TEXT),
@@ -103,5 +129,26 @@ export const FILE_TARGETS = {
   ),
   GPX: createFileTarget(formatLog(LOG, 'gpx'), loggerFiles.formatGpx(RIDE)),
   NMEA: createFileTarget(loggerFiles.formatNmea(RIDE)),
+  'CSV with dates, lap times and a summary': createFileTarget(
+    formatIrregularCsv(
+      'LAPINDEX,DATE,TIME,TIME_LAP,GEAR,LATERALG',
+      (row, second) => `${1 + Math.floor(second / 10)},09-MAY-26,10:00:${second}.00,${second % 10},N,0.2`,
+    ),
+    formatIrregularCsv(
+      'datetime,course\n2026-05-09,Full\nDuration,90\nGPS Time',
+      (_, second) => `Sat May 09 11:00:${second} GMT+01:00 2026`,
+    ),
+    formatIrregularCsv(
+      '"Interval"|"ms"|0|0|1,"Lap"|""|0|0|1,Time Lap',
+      (row, second) => `${row.timeMs},${second % 10 ? ',' : `${1 + second / 10},2`}`,
+    ),
+  ),
+  gzip: createFileTarget(gzipSync(formatLog(LOG, 'csv')), gzipSync(formatLog(LOG, 'vbo'), { level: 0 })),
+  RCZ: createFileTarget(zipSync(RCZ_ENTRIES, RCZ_OPTIONS)),
+  ...Object.fromEntries(
+    ['session.json', 'trackId.json', 'channel_1_100_0_1_1', 'channel_1_100_0_3_1', 'channel2_5_200_10024_10024_3'].map(
+      (entryPath) => [`RCZ ${entryPath}`, createRczEntryTarget(entryPath)],
+    ),
+  ),
   'ride CSV': { samples: [formatRideCsv(GENERATED_RIDE)], checkInput: checkRideCsv },
 };

@@ -3,7 +3,7 @@ import assert from 'node:assert';
 import { Command, InvalidArgumentError } from 'commander';
 
 import { addLapsCommand } from '../../../../companion/commands/laps';
-import { addRenderCommand } from '../../../../companion/commands/render';
+import { addVideoCommands } from '../../../../companion/commands/video';
 import { encodeRaceBoxFrame, formatNmeaFix, formatNmeaSentence } from '../../../../dev/devices/fixEncoders';
 import { obdExtension } from '../../../../dev/devices/obdExtension';
 import { leanExtension } from '../../../../dev/lean/leanExtension';
@@ -84,7 +84,7 @@ function checkSyncCode(text) {
 
 function listOptionParsers() {
   const program = new Command();
-  for (const addCommand of [addLapsCommand, addRenderCommand]) addCommand(program);
+  for (const addCommand of [addLapsCommand, addVideoCommands]) addCommand(program);
   const companionOptions = program.commands.flatMap(({ options }) => options);
   const options = [...companionOptions, ...leanExtension.commandOptions, ...obdExtension.commandOptions];
   return options.flatMap(({ parseArg }) => parseArg ?? []);

@@ -1,0 +1,85 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+
+import { resolveLocalStart } from '../../core/exchange/sessionImporter';
+import { describeMissingPart, type MissingPart } from '../../core/formats/missingParts';
+import { parseDateTime } from '../../core/formats/timeParsers';
+import type { Session } from '../../core/recording/session';
+import { formatSessionDate } from '../../core/season/sessionDays';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
+import { NameDialog } from '../components/NameDialog';
+import { Section } from '../components/Section';
+import { useSessionQuery } from '../hooks/useSessionQuery';
+import { useServices } from '../servicesContext';
+import { DamageNotice } from '../sessions/DamageNotice';
+import { OwnerDialog } from './OwnerDialog';
+
+const dateTextSchema = z
+  .string()
+  .refine((text) => (parseDateTime(text)?.epochMs ?? 0) > 0, 'Write it like 2026-06-19 15:40.');
+
+function useMissingParts(sessionId: string): MissingPart[] {
+  return useSessionQuery(
+    useCallback(({ sessionStore }) => sessionStore.readDocument(sessionId)?.missingParts ?? [], [sessionId]),
+  );
+}
+
+/** What an imported file lacks, or else what the stored measurements have lost. */
+export function MissingPartsNotice({ session }: { session: Session }): ReactNode {
+  const missingParts = useMissingParts(session.id).filter(({ kind }) => kind !== 'values');
+  if (missingParts.length === 0 || session.damage === 'unreadable') return <DamageNotice session={session} />;
+  return <AppText color="warning">{missingParts.map(describeMissingPart).join(' ')}</AppText>;
+}
+
+export function RiderSection({ session }: { session: Session }): ReactNode {
+  const { clock, sessionLibrary, vehicles } = useServices();
+  const vehicleName = useStore(
+    vehicles.store,
+    (state) => state.vehicles.find(({ id }) => id === session.vehicleId)?.name,
+  );
+  const missingParts = useMissingParts(session.id);
+  const [openDialog, setOpenDialog] = useState<'owner' | 'date' | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
+
+  function saveDate(text: string): Promise<unknown> {
+    const { startEpochMs, utcOffsetMin } = resolveLocalStart(parseDateTime(text)?.epochMs ?? NaN, clock);
+    const startedAt = new Date(startEpochMs).toISOString();
+    return sessionLibrary.editSession(session.id, {
+      startedAt,
+      utcOffsetMin,
+      missingParts: missingParts.filter(({ kind }) => kind !== 'date'),
+    });
+  }
+
+  return (
+    <Section title="Rider">
+      <AppText>{session.riderName ?? (vehicleName === undefined ? 'Me' : `Me, on ${vehicleName}`)}</AppText>
+      <ButtonRow>
+        <Button icon="person" label="Change rider" onPress={() => setOpenDialog('owner')} />
+        {session.origin === 'imported' && (
+          <Button icon="event" label="Set date" onPress={() => setOpenDialog('date')} />
+        )}
+      </ButtonRow>
+      {openDialog === 'owner' && (
+        <OwnerDialog
+          initialOwner={session}
+          onSave={(owner) => sessionLibrary.editSession(session.id, owner)}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'date' && (
+        <NameDialog
+          title="When was this ride?"
+          label="Date and time"
+          initialName={formatSessionDate(session, 'yyyy-MM-dd HH:mm')}
+          nameSchema={dateTextSchema}
+          onSave={saveDate}
+          onClose={closeDialog}
+        />
+      )}
+    </Section>
+  );
+}

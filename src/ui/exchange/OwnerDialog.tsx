@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+
+import type { SessionOwner } from '../../core/exchange/sessionImporter';
+import { sessionNameSchema } from '../../core/recording/sessionFiles';
+import { AppText } from '../components/AppText';
+import { FormDialog } from '../components/FormDialog';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { TextField } from '../components/TextField';
+import { useServices } from '../servicesContext';
+
+const ownerFormSchema = z.discriminatedUnion('rider', [
+  z.object({ rider: z.literal('me'), friendName: z.string(), vehicleId: z.string() }),
+  z.object({ rider: z.literal('friend'), friendName: sessionNameSchema, vehicleId: z.string() }),
+]);
+
+interface OwnerDialogProps {
+  /** Names the files to import. Without it, the dialog edits a stored session. */
+  importText?: string;
+  initialOwner?: SessionOwner;
+  onSave: (owner: SessionOwner) => unknown;
+  onClose: () => void;
+}
+
+export function OwnerDialog({ importText, initialOwner, onSave, onClose }: OwnerDialogProps): ReactNode {
+  const { vehicles } = useServices();
+  const vehicleList = useStore(vehicles.store, (state) => state.vehicles);
+  const form = useForm<z.infer<typeof ownerFormSchema>>({
+    resolver: zodResolver(ownerFormSchema),
+    defaultValues: {
+      rider: initialOwner?.riderName ? 'friend' : 'me',
+      friendName: initialOwner?.riderName ?? '',
+      vehicleId: (vehicleList.find(({ id }) => id === initialOwner?.vehicleId) ?? vehicles.getActiveVehicle()).id,
+    },
+  });
+  const { field: rider } = useController({ control: form.control, name: 'rider' });
+  const { field: vehicle } = useController({ control: form.control, name: 'vehicleId' });
+
+  function saveOwner(values: z.infer<typeof ownerFormSchema>): unknown {
+    if (values.rider === 'friend') return onSave({ riderName: values.friendName, vehicleId: null });
+    vehicles.ensureSaved(values.vehicleId);
+    return onSave({ riderName: null, vehicleId: values.vehicleId });
+  }
+
+  return (
+    <FormDialog
+      title="Who was riding?"
+      saveLabel={importText && 'Start import'}
+      form={form}
+      onSave={saveOwner}
+      onClose={onClose}
+    >
+      {importText !== undefined && <AppText numberOfLines={2}>{importText}</AppText>}
+      <SegmentedControl
+        label="Rider"
+        isLabelHidden
+        options={{ me: 'Me', friend: 'A friend' }}
+        value={rider.value}
+        onChange={rider.onChange}
+      />
+      {rider.value === 'me' ? (
+        <SegmentedControl
+          label="Vehicle"
+          isVertical={vehicleList.length > 2}
+          options={Object.fromEntries(vehicleList.map(({ id, name }) => [id, name]))}
+          value={vehicle.value}
+          onChange={vehicle.onChange}
+        />
+      ) : (
+        <TextField label="Friend’s name" control={form.control} name="friendName" autoCapitalize="words" />
+      )}
+      <AppText variant="caption">Only your own laps count toward your history and personal bests.</AppText>
+    </FormDialog>
+  );
+}

@@ -1,1 +1,0 @@
-export { TrackSection } from '../tracks/TrackSection';
