@@ -6,7 +6,7 @@ import type { LapTrace } from './lapTrace';
 /** A turn with a lower peak was taken without braking. */
 const MIN_BRAKING_G = 0.2;
 /** Fractions of the peak deceleration. The distance between the outer two is how ill-defined the onset is. */
-const ONSET_FRACTIONS = { earliest: 0.4, nominal: 0.5, latest: 0.6 } as const;
+const ONSET_FRACTIONS = { earliest: 0.3, nominal: 0.5, latest: 0.65 } as const;
 const RELEASE_FRACTION = 0.4;
 const MIN_DRIVE_G = 0.08;
 /** Of the lap's throttle range, because a closed throttle reads up to 20 % over OBD. */
@@ -73,7 +73,7 @@ function findSustainedRise(
   return null;
 }
 
-/** Where the speed starts to rise, and the range of that point for half and for twice the threshold. */
+/** Where the speed starts to rise, and the range of that point for a lower and a higher threshold. */
 export function findDriveStart(
   { accelerationG, intervalMs }: LapSamples,
   range: PointRange,

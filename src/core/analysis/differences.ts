@@ -4,11 +4,12 @@ import type { ControlPoint, PassMeasures } from './turnPasses';
 /** In standard deviations. It is lower than a loss's, because only the turns that have a loss are tested. */
 const MIN_Z_SCORE = 2.5;
 /** Smaller differences are real on a logger, but a rider cannot act on them. */
-const MIN_AMOUNTS = { speedKmh: 2, distanceM: 5, brakingG: 0.1 } as const;
+const MIN_AMOUNTS = { speedKmh: 2, distanceM: 5, lineLengthM: 3, brakingG: 0.1 } as const;
 /** The timing error of a control point: a floor, plus the time in which a moderate acceleration covers the speed's error. */
 const CONTROL_SIGMA = { minS: 0.04, perKmhS: 0.1 } as const;
 /** The interval between two throttle readings on a slow OBD adapter. */
 const THROTTLE_INTERVAL_S = 0.4;
+const MIN_DRIVE_DELAY_FRACTION = 0.25;
 /** Where speed changes, a distance error is also a speed error. */
 const SPEED_GRADIENT_KMH_PER_M = { level: 0, accelerating: 0.5, braking: 1.2 } as const;
 
@@ -92,20 +93,22 @@ export function listDifferences(pass: PassMeasures, reference: PassMeasures): Di
 
   const amounts = subtractMeasures(pass, reference);
   const isOnsetStated = arePointsDistinct(pass.braking?.onset, reference.braking?.onset);
+  // A throttle that is held near the threshold crosses it far from where the drive starts.
+  const isPickupStated = !(amounts.driveStartM < MIN_DRIVE_DELAY_FRACTION * amounts.throttlePickupM);
   const isDriveStated =
     Number.isNaN(amounts.throttlePickupM) && arePointsDistinct(pass.driveStart, reference.driveStart);
   /** `sign` is that of the amounts that lose time; 0 accepts both. */
   const thresholds: [measure: Measure, sign: -1 | 0 | 1, minAmount: number][] = [
     ['brakingPointM', 0, isOnsetStated ? computeMinM(pass.approachSpeedKmh, controlSigmaS) : Infinity],
     ['apexSpeedKmh', 0, computeMinKmh([pass, reference].every(hasSlowestPoint) ? 'level' : 'accelerating')],
-    ['throttlePickupM', 1, computeMinM(pass.minSpeedKmh, THROTTLE_INTERVAL_S / 2)],
+    ['throttlePickupM', 1, isPickupStated ? computeMinM(pass.minSpeedKmh, THROTTLE_INTERVAL_S / 2) : Infinity],
     ['driveStartM', 1, isDriveStated ? computeMinM(pass.minSpeedKmh, 2 * controlSigmaS) : Infinity],
     ['exitSpeedKmh', -1, computeMinKmh('accelerating')],
     ['approachSpeedKmh', -1, computeMinKmh('accelerating')],
     ['entrySpeedKmh', -1, computeMinKmh('braking')],
     ['straightSpeedKmh', -1, computeMinKmh('accelerating')],
     ['peakBrakingG', -1, Math.max(MIN_AMOUNTS.brakingG, MIN_Z_SCORE * brakingSigmaG)],
-    ['lineLengthM', 1, Math.SQRT2 * computeMinM(0, 0)],
+    ['lineLengthM', 1, Math.max(MIN_AMOUNTS.lineLengthM, MIN_Z_SCORE * Math.SQRT2 * distanceSigmaM)],
   ];
   return thresholds
     .filter(([measure, sign, minAmount]) => Math.abs(amounts[measure]) > minAmount && amounts[measure] * sign >= 0)

@@ -11,11 +11,13 @@ import { computeMean, getSampleTimeMs, type LapSamples } from './lapSamples';
 import { getLoopDistanceM, type LapTrace } from './lapTrace';
 import type { SegmentedGrid, Turn } from './trackGrid';
 
-const MIN_STRAIGHT_M = 80;
+const MIN_STRAIGHT_M = 40;
 /** The error that a different choice of line adds to a distance along the centerline. */
 const MIN_DISTANCE_SIGMA_M = 0.4;
 /** Position errors this close in time are correlated, and partly cancel in a duration. */
 const ERROR_TIME_CONSTANT_MS = 7000;
+/** Below this, a position does not determine a time. The ends of a run have the run's own times. */
+const MIN_MOVING_SPEED_KMH = 15;
 /** Bounds the time per meter at a standing start. */
 const MIN_BOUNDARY_SPEED_KMH = 30;
 
@@ -57,7 +59,7 @@ export interface PassMeasures {
 export interface TurnPass {
   /** Through the turn's segment. A lap's passes add up to its duration. */
   durationMs: number;
-  /** Null when the segment has a GPS gap or leaves the track. `durationMs` is then an estimate. */
+  /** Null when the segment has a GPS gap, leaves the track or has a stop at one end. `durationMs` is then an estimate. */
   measures: PassMeasures | null;
 }
 
@@ -100,6 +102,9 @@ export function measureTurnPasses(grid: SegmentedGrid, trace: LapTrace): TurnPas
       endIndex: findSample(endIndex),
     }));
     if (sliceRange(samples.speedKmh, roundOutward(segmentSamples)).includes(NaN)) return null;
+    const [approachSpeedKmh, endSpeedKmh] = interpolateEnds(samples.speedKmh, segmentSamples);
+    const isStoppedAt = (pointIndex: number, speedKmh: number): boolean => speedKmh < MIN_MOVING_SPEED_KMH && (isLoop || pointIndex % stepCount > 0);
+    if (isStoppedAt(segment.startIndex, approachSpeedKmh) || isStoppedAt(segment.endIndex, endSpeedKmh)) return null;
     const getAfterApexM = (sampleIndex: number): number => interpolateAtIndex(samples.distanceM, sampleIndex) - apexM;
     const buildControlPoint = (sampleIndex: number, { startIndex, endIndex }: PointRange): ControlPoint => ({
       distanceM: getAfterApexM(sampleIndex),
@@ -117,7 +122,6 @@ export function measureTurnPasses(grid: SegmentedGrid, trace: LapTrace): TurnPas
     const driveRange = roundOutward({ ...segmentSamples, startIndex: braking?.onsetIndex ?? arcSamples.startIndex });
     const drive = findDriveStart(samples, driveRange);
     const pickupIndex = findPickup(driveRange);
-    const [approachSpeedKmh, endSpeedKmh] = interpolateEnds(samples.speedKmh, segmentSamples);
     const [entrySpeedKmh, exitSpeedKmh] = interpolateEnds(samples.speedKmh, arcSamples);
     const [startOdometerM, endOdometerM] = interpolateEnds(samples.odometerM, segmentSamples);
     const { minValue } = findExtent([

@@ -203,7 +203,7 @@ function LapSection({
       ))}
       {unmeasuredTurns.length > 0 && (
         <AppText variant="caption" color="warning">
-          Left out, because the GPS was missing or off the track: {joinPhrases(unmeasuredTurns.map(formatTurnName))}.
+          Left out, because the GPS was missing, or you stopped or left the track: {joinPhrases(unmeasuredTurns.map(formatTurnName))}.
         </AppText>
       )}
     </Section>

@@ -86,6 +86,16 @@ test('a turn in a GPS gap is omitted, and the others keep their losses', () => {
   expect(findings.map(({ turn }) => turn.number)).toEqual([2, 7]);
 });
 
+test('a stop between two turns is attributed to neither', () => {
+  const { lap, elapsedMs } = analysis.laps[0];
+  const stopMs = lap.startMs + elapsedMs[analysis.grid.turns[3].segment.startIndex];
+  const stopLog = mapTrajectory(log, (column, name) =>
+    name === 'speedKmh' ? column.map((speedKmh, row) => (Math.abs(log.timeMs[row] - stopMs) < 400 ? 5 : speedKmh)) : column,
+  );
+  const { passes } = analyzeLap(analysis.grid, stopLog, lap);
+  expect(passes.flatMap(({ measures }, order) => (measures ? [] : order))).toEqual([2, 3]);
+});
+
 test('a harder deceleration on the straight is not compared with the turn’s braking point', () => {
   const [{ lap, passes }] = analysis.laps;
   const liftMs = passes[0].measures.timesMs.apex - 11_000;
