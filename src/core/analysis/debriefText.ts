@@ -78,7 +78,10 @@ export function describeLapGap(lap: LapInterval, referenceLap: LapInterval): str
 export function describeFinding({ differences }: Pick<Finding, 'differences'>, speedUnit: SpeedUnit): string {
   if (differences.length === 0) return 'No single difference is large enough to measure.';
   const measures = Object.keys(PHRASES);
-  const largestSpeedLosses = differences.filter(({ measure }) => measure.endsWith('Kmh')).sort((first, second) => first.amount - second.amount).slice(0, 1);
+  const largestSpeedLosses = differences
+    .filter(({ measure }) => measure.endsWith('Kmh'))
+    .sort((first, second) => first.amount - second.amount)
+    .slice(0, 1);
   const phrases = [...new Set([...largestSpeedLosses, ...differences])]
     .slice(0, MAX_DIFFERENCE_COUNT)
     .sort((first, second) => measures.indexOf(first.measure) - measures.indexOf(second.measure))

@@ -1,4 +1,4 @@
-import { buildCourseMap } from '../graphics/courseMap';
+import { buildCourseMap, type Stroke } from '../graphics/courseMap';
 import { findBestRotationDeg, projectCourse } from '../graphics/courseProjection';
 import { scaleDisplayList, type Color, type DisplayList, type DrawCommand, type Size } from '../graphics/displayList';
 import { PALETTE } from '../graphics/palette';
@@ -22,6 +22,7 @@ export const RESULT_IMAGE_SIZES = {
 const WIDTH = 360;
 const MARGIN = 22;
 const HEADER_HEIGHT = 46;
+const TRACK_WIDTH = 5.5;
 /** A portrait image is shown as a story, whose controls cover its top and its bottom. */
 const LAYOUTS = {
   square: { marginY: 18, lapFontSize: 48, footerHeight: 56 },
@@ -66,7 +67,11 @@ function buildSpeedMap({ grid, laps }: SessionAnalysis, top: number, height: num
   const [{ samples, sampleIndexes }] = sortByRank(laps);
   const range = { startIndex: 0, endIndex: grid.stepCount };
   const track = projectCourse(grid, range, { width: WIDTH, height }, findBestRotationDeg(grid));
-  const { getStroke } = createColoring('speed', interpolateAtIndexes(samples.speedKmh, sampleIndexes), range);
+  const coloring = createColoring('speed', interpolateAtIndexes(samples.speedKmh, sampleIndexes), range);
+  const getStroke = (index: number): Stroke => ({
+    color: coloring.getStroke(index)?.color ?? PALETTE.rule,
+    strokeWidth: TRACK_WIDTH,
+  });
   return buildCourseMap(
     { ...track, y: track.y.map((y) => y + top) },
     { getStroke, labels: [], crossLines: [START_LINE] },

@@ -103,7 +103,8 @@ export function measureTurnPasses(grid: SegmentedGrid, trace: LapTrace): TurnPas
     }));
     if (sliceRange(samples.speedKmh, roundOutward(segmentSamples)).includes(NaN)) return null;
     const [approachSpeedKmh, endSpeedKmh] = interpolateEnds(samples.speedKmh, segmentSamples);
-    const isStoppedAt = (pointIndex: number, speedKmh: number): boolean => speedKmh < MIN_MOVING_SPEED_KMH && (isLoop || pointIndex % stepCount > 0);
+    const isStoppedAt = (pointIndex: number, speedKmh: number): boolean =>
+      speedKmh < MIN_MOVING_SPEED_KMH && (isLoop || pointIndex % stepCount > 0);
     if (isStoppedAt(segment.startIndex, approachSpeedKmh) || isStoppedAt(segment.endIndex, endSpeedKmh)) return null;
     const getAfterApexM = (sampleIndex: number): number => interpolateAtIndex(samples.distanceM, sampleIndex) - apexM;
     const buildControlPoint = (sampleIndex: number, { startIndex, endIndex }: PointRange): ControlPoint => ({

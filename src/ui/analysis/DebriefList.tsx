@@ -203,7 +203,8 @@ function LapSection({
       ))}
       {unmeasuredTurns.length > 0 && (
         <AppText variant="caption" color="warning">
-          Left out, because the GPS was missing, or you stopped or left the track: {joinPhrases(unmeasuredTurns.map(formatTurnName))}.
+          Left out, because the GPS was missing, or you stopped or left the track:{' '}
+          {joinPhrases(unmeasuredTurns.map(formatTurnName))}.
         </AppText>
       )}
     </Section>

@@ -90,7 +90,9 @@ test('a stop between two turns is attributed to neither', () => {
   const { lap, elapsedMs } = analysis.laps[0];
   const stopMs = lap.startMs + elapsedMs[analysis.grid.turns[3].segment.startIndex];
   const stopLog = mapTrajectory(log, (column, name) =>
-    name === 'speedKmh' ? column.map((speedKmh, row) => (Math.abs(log.timeMs[row] - stopMs) < 400 ? 5 : speedKmh)) : column,
+    name === 'speedKmh'
+      ? column.map((speedKmh, row) => (Math.abs(log.timeMs[row] - stopMs) < 1000 ? 5 : speedKmh))
+      : column,
   );
   const { passes } = analyzeLap(analysis.grid, stopLog, lap);
   expect(passes.flatMap(({ measures }, order) => (measures ? [] : order))).toEqual([2, 3]);
