@@ -5,11 +5,13 @@ import { rawLogSettingsSchema, startRawLog, type RawLogSettings } from '../core/
 import { recordSessionZero } from '../core/lean/sessionZero';
 import { createZeroHold, type ZeroHold } from '../core/lean/zeroHold';
 import type { SettingsGroup } from '../core/runtime/settings';
+import { createTrajectoryMonitor, type TrajectoryMonitor } from '../core/trajectory/trajectoryMonitor';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
 
 export interface LeanServices {
   leanMonitor: LeanMonitor;
+  trajectoryMonitor: TrajectoryMonitor;
   zeroHold: ZeroHold;
   rawLogSettings: SettingsGroup<RawLogSettings>;
   rawLogLibrary: RawLogLibrary;
@@ -18,7 +20,8 @@ export interface LeanServices {
 export function createLeanServices({ fileStore, motion }: BasePorts, services: SharedServices): LeanServices {
   const { clock, logger, sampler, fixFeed, sensorReferences, vehicles, shareCopy } = services;
   const onMotion = createMotionFeed(motion, logger);
-  const leanMonitor = createLeanMonitor({ clock, onMotion, fixFeed, sampler, sensorReferences, vehicles, logger });
+  const leanMonitor = createLeanMonitor({ clock, onMotion, sampler, sensorReferences, vehicles, logger });
+  const trajectoryMonitor = createTrajectoryMonitor({ clock, onMotion, onFix: fixFeed.onFix, sampler, sensorReferences, logger });
   const zeroHold = createZeroHold({ clock, motion, onMotion, sampler, setZero: leanMonitor.setZero, logger });
   const rawLogSettings = services.openSettings('rawLog', rawLogSettingsSchema);
 
@@ -29,9 +32,10 @@ export function createLeanServices({ fileStore, motion }: BasePorts, services: S
       ? startRawLog({ clock, fileStore, onMotion, fixFeed, sampler, vehicles, logger }, recording)
       : undefined,
   );
-  services.addDisposers(leanMonitor.dispose, zeroHold.cancelHold);
+  services.addDisposers(leanMonitor.dispose, trajectoryMonitor.dispose, zeroHold.cancelHold);
   return {
     leanMonitor,
+    trajectoryMonitor,
     zeroHold,
     rawLogSettings,
     rawLogLibrary: createRawLogLibrary({ clock, fileStore, shareCopy }),

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { FixFeed } from '../gnss/fixFeed';
 import type { Clock } from '../runtime/clock';
 import { runIsolated, type Logger } from '../runtime/logger';
 import { subscribeWhile, type ReferenceCounter, type ReadonlyStore } from '../runtime/store';
@@ -40,7 +39,6 @@ export interface LeanMonitor {
 interface LeanMonitorDependencies {
   clock: Clock;
   onMotion: Subscribe<MotionSample>;
-  fixFeed: FixFeed;
   sampler: Sampler;
   sensorReferences: ReferenceCounter;
   vehicles: Vehicles;
@@ -54,7 +52,7 @@ function selectCalibrationKey(settings: VehicleSettings): string {
 }
 
 export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMonitor {
-  const { clock, onMotion, fixFeed, sampler, sensorReferences, vehicles, logger } = dependencies;
+  const { clock, onMotion, sampler, sensorReferences, vehicles, logger } = dependencies;
   const store = createStore<LeanStatus>(() => ({ isZeroMissing: false, isMountSuspect: false, peak: NO_PEAK_LEAN }));
   let estimator: LeanEstimator | null = null;
   let pushPeakSample = createPeakTracker();
@@ -99,8 +97,9 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
     if (isMountSuspect !== store.getState().isMountSuspect) store.setState({ isMountSuspect });
   }
 
-  function handleTick({ timeMs, values: { leanDeg, speedKmh, speedObdKmh } }: Sample): void {
+  function handleTick({ timeMs, values: { fix, leanDeg, speedKmh, speedObdKmh } }: Sample): void {
     if (estimator === null) return;
+    if (fix !== null) estimator.pushFix(fix);
     // The sampler substitutes OBD speed only without GPS, and never a saturated one.
     if (speedKmh !== null && speedKmh === speedObdKmh) estimator.pushObdSpeed(speedKmh, timeMs);
     const peak = pushPeakSample(timeMs, leanDeg ?? NaN, estimator.isRiding ? (speedKmh ?? NaN) : 0);
@@ -110,7 +109,6 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
   function subscribeToInputs(): Unsubscribe {
     return combineSubscriptions(
       onMotion(isolateListener(logger, 'Estimating lean', handleMotion)),
-      fixFeed.onFix(isolateListener(logger, 'Applying a fix to lean', (fix) => estimator?.pushFix(fix))),
       sampler.onSample(isolateListener(logger, 'Applying a tick to lean', handleTick)),
     );
   }

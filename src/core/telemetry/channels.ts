@@ -42,7 +42,7 @@ const SPEED = { dimension: 'speed', range: FIX_RANGES.speedKmh, maxGapMs: MAX_FI
 const PERCENTAGE = { dimension: 'fraction', range: [-10, 110], maxGapMs: 2500 } as const;
 const G_FORCE = { dimension: 'acceleration', range: [-8, 8], maxGapMs: MAX_FIX_GAP_MS } as const;
 const MEAN_ACCELERATION = { srtDecimalCount: 2, range: [-320, 320], maxGapMs: 200 } as const;
-const MEAN_ANGULAR_RATE = { srtDecimalCount: 4, range: [-70, 70], maxGapMs: 200 } as const;
+const MEAN_ANGULAR_RATE = { srtDecimalCount: 3, range: [-70, 70], maxGapMs: 200 } as const;
 
 // prettier-ignore
 const PUBLIC_DEFINITIONS = {
@@ -120,12 +120,14 @@ const PUBLIC_DEFINITIONS = {
 
 /** Means over one sample, in the device frame of `MotionSample`. */
 const INTERNAL_DEFINITIONS = {
-  accelXMps2: { ...MEAN_ACCELERATION, srtKey: 'accel_x' },
-  accelYMps2: { ...MEAN_ACCELERATION, srtKey: 'accel_y' },
-  accelZMps2: { ...MEAN_ACCELERATION, srtKey: 'accel_z' },
-  gyroXRadPerSec: { ...MEAN_ANGULAR_RATE, srtKey: 'gyro_x' },
-  gyroYRadPerSec: { ...MEAN_ANGULAR_RATE, srtKey: 'gyro_y' },
-  gyroZRadPerSec: { ...MEAN_ANGULAR_RATE, srtKey: 'gyro_z' },
+  accelXMps2: { ...MEAN_ACCELERATION, srtKey: 'ax' },
+  accelYMps2: { ...MEAN_ACCELERATION, srtKey: 'ay' },
+  accelZMps2: { ...MEAN_ACCELERATION, srtKey: 'az' },
+  gyroXRadPerSec: { ...MEAN_ANGULAR_RATE, srtKey: 'gx' },
+  gyroYRadPerSec: { ...MEAN_ANGULAR_RATE, srtKey: 'gy' },
+  gyroZRadPerSec: { ...MEAN_ANGULAR_RATE, srtKey: 'gz' },
+  /** Not a mean: a code of LEAN_FLAGS, while lean needs a correction after the ride. */
+  leanFlag: { srtKey: 'lean_flag', srtDecimalCount: 0, range: [1, 2], maxGapMs: 200, interpolation: 'step' },
 } as const satisfies Record<string, ChannelDefinition>;
 
 export type PublicChannel = keyof typeof PUBLIC_DEFINITIONS;

@@ -4,7 +4,7 @@ import type { Clock } from '../runtime/clock';
 import type { ReferenceCounter, ReadonlyStore } from '../runtime/store';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../runtime/subscription';
 import type { SensorChannel } from './channels';
-import { createLatestValues } from './latestValues';
+import { createLatestValues, type AgePolicy } from './latestValues';
 import { SAMPLE_INTERVAL_MS, type ChannelValues, type GnssFix } from './sample';
 
 export interface Sample {
@@ -22,6 +22,8 @@ export interface Sampler {
   displayStore: ReadonlyStore<Sample>;
   /** Every tick, with the file's age limit applied. */
   onSample: Subscribe<Sample>;
+  /** Fires before a sample of either kind is published. The listener replaces measured values by estimates. */
+  onRawSample: Subscribe<Sample>;
   setFix: (fix: GnssFix) => void;
   /** Null makes the channel absent immediately. */
   setChannel: (channel: SensorChannel, value: number | null) => void;
@@ -40,12 +42,15 @@ export function createSampler({
 }): Sampler {
   const latestValues = createLatestValues();
   const samples = createEmitter<Sample>();
-  const displayStore = createStore<Sample>(() => readDisplaySample(Math.floor(clock.getMonotonicMs())));
+  const rawSamples = createEmitter<Sample>();
+  const displayStore = createStore<Sample>(() => readSample(Math.floor(clock.getMonotonicMs()), 'displayed'));
   let nextTickMs = Infinity;
   let cancelTimer: Unsubscribe | undefined;
 
-  function readDisplaySample(timeMs: number): Sample {
-    return { timeMs, values: latestValues.readValues(timeMs, 'displayed') };
+  function readSample(timeMs: number, policy: AgePolicy): Sample {
+    const sample = { timeMs, values: latestValues.readValues(timeMs, policy) };
+    rawSamples.emit(sample);
+    return sample;
   }
 
   function emitDueTicks(): number {
@@ -53,8 +58,8 @@ export function createSampler({
     while (nextTickMs <= nowMs) {
       const timeMs = nextTickMs;
       nextTickMs += SAMPLE_INTERVAL_MS;
-      if (samples.getListenerCount() > 0) samples.emit({ timeMs, values: latestValues.readValues(timeMs, 'recorded') });
-      if (nextTickMs > nowMs) displayStore.setState(readDisplaySample(timeMs), true);
+      if (samples.getListenerCount() > 0) samples.emit(readSample(timeMs, 'recorded'));
+      if (nextTickMs > nowMs) displayStore.setState(readSample(timeMs, 'displayed'), true);
     }
     return nowMs;
   }
@@ -85,6 +90,7 @@ export function createSampler({
   return {
     displayStore,
     onSample: samples.subscribe,
+    onRawSample: rawSamples.subscribe,
     setFix: (fix) => latestValues.setFix(fix, emitDueTicks()),
     setChannel: (channel, value) => latestValues.setChannel(channel, value, emitDueTicks()),
     emitDueTicks,

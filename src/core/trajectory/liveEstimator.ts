@@ -30,6 +30,9 @@ interface Estimate {
 export class LiveEstimator {
   private readonly averager = new MotionAverager();
   private readonly history: SensorHistory;
+  private readonly onFilteredFix?: (fix: GnssFix) => void;
+  /** The phone's fixes that the current filter has not reached yet. */
+  private readonly unfilteredFixes: GnssFix[] = [];
   private calibrator: Calibrator;
   private calibration: Calibration;
   private observations: ObservationList | null = null;
@@ -42,7 +45,8 @@ export class LiveEstimator {
   private estimate: Estimate | null = null;
 
   /** Times are monotonic. `startMs` is that of the first tick. */
-  constructor(startMs: number) {
+  constructor(startMs: number, onFilteredFix?: (fix: GnssFix) => void) {
+    this.onFilteredFix = onFilteredFix;
     this.history = new SensorHistory(startMs, HISTORY_ROW_COUNT);
     this.calibrator = new Calibrator(this.history, false);
     this.calibration = this.calibrator.computeCalibration();
@@ -59,11 +63,13 @@ export class LiveEstimator {
     if (this.observations === null || fix.timeMs - (this.latestFix?.timeMs ?? 0) > MAX_BRIDGED_GAP_MS) {
       this.observations = new ObservationList(fix);
       this.filters = null;
-      this.pendingObservations.length = 0;
+      this.pendingObservations.length = this.unfilteredFixes.length = 0;
     }
     this.latestFix = fix;
     const observation = this.observations.selectFix(fix.timeMs) ? this.observations.appendFix(fix) : null;
     if (observation !== null) this.pendingObservations.push(observation);
+    if (observation !== null && !observation.isHighRate) this.unfilteredFixes.push(fix);
+    else for (const nextFix of [...this.unfilteredFixes.splice(0), fix]) this.onFilteredFix?.(nextFix);
   }
 
   /** Replaces the sample's position and speed, where they are present, by the estimates for its time. */
@@ -103,7 +109,14 @@ export class LiveEstimator {
     if (this.pendingObservations.length > 0) this.applyObservations(this.pendingObservations.splice(0));
     if (this.filters === null || this.observations === null) return;
     const { current } = this.filters;
-    while (current.row < history.rowCount - 1) current.advanceRow();
+    for (;;) {
+      while (this.unfilteredFixes[0]?.timeMs <= history.getTimeMs(current.row + 0.5)) {
+        const [fix] = this.unfilteredFixes.splice(0, 1);
+        this.onFilteredFix?.(this.computeEstimate(current, this.observations, fix, fix.timeMs).fix);
+      }
+      if (current.row >= history.rowCount - 1) break;
+      current.advanceRow();
+    }
     this.estimate = this.computeEstimate(current, this.observations, latestFix, timeMs);
   }
 
@@ -118,8 +131,8 @@ export class LiveEstimator {
     const createFilter = (): TrajectoryFilter =>
       new TrajectoryFilter(new KalmanFilter(STATE_COUNT), history, calibration, observations[0]);
     const { delayed, current } = (this.filters ??= { delayed: createFilter(), current: createFilter() });
-    const maxLagMs = Math.max(calibration.speedLagMs, calibration.headingLagMs, 500);
-    const delayedMs = observations[observations.length - 1].timeMs + MIN_NEXT_FIX_INTERVAL_MS - maxLagMs;
+    const maxLagMs = Math.max(calibration.speedLagMs, calibration.headingLagMs, MIN_NEXT_FIX_INTERVAL_MS);
+    const delayedMs = observations[0].timeMs + MIN_NEXT_FIX_INTERVAL_MS - maxLagMs;
     const delayedRow = Math.min(Math.floor(history.getRow(delayedMs)), history.rowCount - 1);
     delayed.calibration = calibration;
     while (delayed.row < delayedRow) delayed.advanceRow();
