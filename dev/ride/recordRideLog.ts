@@ -68,6 +68,7 @@ export function recordRideLog(
     }
     const sample = { timeMs: tickMs, values: latestValues.readValues(tickMs, 'recorded') };
     estimator.refineSample(sample);
+    sample.values.leanFlag = leanEstimator?.leanFlag ?? null;
     if (sample.values.fix !== null) leanEstimator?.pushFix(sample.values.fix);
     for (const name of LOG_CHANNELS) {
       const value = sample.values[name];

@@ -34,7 +34,7 @@ export function createSessionServices(
     createId,
   );
   const sessionStore = createSessionStore({ fileStore, sessions, vehicles, logger });
-  const loadEstimate = createEstimateLoader({ clock, fileStore, logger });
+  const loadEstimate = createEstimateLoader({ clock, fileStore, vehicles, logger });
   const indexSession = createSessionIndexer({ clock, fileStore, sessionStore, sessions, tracks, loadEstimate, logger });
   const indexStatus = openSettings('indexStatus', indexStatusSchema);
   const indexUpdater = createIndexUpdater({

@@ -35,6 +35,9 @@ const UNUSABLE_MOUNT_SHIFT_RAD = 60 * RAD_PER_DEG;
 /** The forward axis is stored only under this roll, so never at the start of a fall. */
 const MAX_UPRIGHT_ROLL_RAD = 10 * RAD_PER_DEG;
 
+/** The values of the `leanFlag` channel, which are stored in recordings. */
+export const LEAN_FLAGS = { noForwardAxis: 1, mountMoved: 2 } as const;
+
 interface LeanEstimatorOptions {
   /** True directly after zeroing, when lean is known to be 0. */
   isUpright?: boolean;
@@ -50,6 +53,8 @@ export class LeanEstimator {
   isMountSuspect = false;
   /** True once the phone rests in its mount again after a fall or handling, which can corrupt the bias and axes. */
   needsRestart = false;
+  /** Why lean is to be checked after the ride, or null. */
+  leanFlag: number | null = null;
   /** The stored axes. A standstill uses these and the raw gyroscope, so no error of the filter can reach it. */
   private zeroAxes: BikeAxes;
   private readonly model: LeanModel;
@@ -136,6 +141,7 @@ export class LeanEstimator {
     const isMoving = this.isMoving();
     const isFalling = isMoving && this.isFalling(step);
     this.isRiding = isMoving && !isFalling;
+    this.leanFlag = null;
     if (this.isRiding) this.applyRidingStep(step);
     else if (isFalling) this.applyStandstillStep(step, this.model.axes, 0);
     else this.applyStandstillStep(step, this.zeroAxes, speedMps ?? 0);
@@ -195,7 +201,10 @@ export class LeanEstimator {
 
     const upLoadG = computeDot(accelMps2, model.axes.up) / GRAVITY_MPS2;
     slipDetector.addStep(model.yawResidualG, model.pitchResidualG, upLoadG, durationS);
+    const wasInPlace = this.mountShiftRad <= SUSPECT_MOUNT_SHIFT_RAD;
     this.mountShiftRad = computeAngleRad(model.axes.up, this.zeroAxes.up);
+    const hasMoved = mountNoiseRadPerSqrtS > 0 || (wasInPlace && this.mountShiftRad > SUSPECT_MOUNT_SHIFT_RAD);
+    if (hasMoved || slipDetector.isLeanUnusable) this.leanFlag = LEAN_FLAGS.mountMoved;
     if (mountNoiseRadPerSqrtS > 0) this.wasDisturbed = true;
 
     this.learnForward(
@@ -211,6 +220,7 @@ export class LeanEstimator {
     const { model, forwardLearner } = this;
     forwardLearner.addStep(rateRadPerSec, model.axes.up, this.getUnfilteredSpeedMps(), durationS);
     const weight = forwardLearner.limitWeight(maxWeight);
+    if (weight < FORWARD_WEIGHT.stored / 2) this.leanFlag ??= LEAN_FLAGS.noForwardAxis;
     const impliedRollRad = CHASSIS_ROLL_FACTOR * forwardLearner.impliedLeanRad;
     if (weight >= FORWARD_WEIGHT.usable) model.setForward(forwardLearner.weight, FORWARD_WEIGHT.noise / weight);
     else if (!model.isForwardKnown) model.resetRoll(impliedRollRad, INITIAL_SIGMA.impliedRollRad);

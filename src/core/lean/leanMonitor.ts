@@ -109,6 +109,7 @@ export function createLeanMonitor(dependencies: LeanMonitorDependencies): LeanMo
   function subscribeToInputs(): Unsubscribe {
     return combineSubscriptions(
       onMotion(isolateListener(logger, 'Estimating lean', handleMotion)),
+      sampler.onRawSample(({ values }) => (values.leanFlag = estimator?.leanFlag ?? null)),
       sampler.onSample(isolateListener(logger, 'Applying a tick to lean', handleTick)),
     );
   }

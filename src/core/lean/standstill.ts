@@ -1,4 +1,5 @@
 /** Lean from gravity, for a bike that is parked, at walking pace or on its side. */
+import { clampValue } from '../runtime/clampValue';
 import type { Vector3 } from '../telemetry/motion';
 import { GRAVITY_MPS2 } from '../telemetry/units';
 import { MAX_BIAS_RAD_PER_SEC, type BikeAxes } from './leanModel';
@@ -7,6 +8,8 @@ import { computeDot, computeLowPassWeight, computeNorm, interpolateVector, wrapA
 
 /** Averages out an idling engine, and still settles within 2 s. */
 const GRAVITY_TIME_CONSTANT_S = 0.3;
+/** A bump can read 1 g in any direction, so a step's disagreement with the gyroscope is clipped at 20°. */
+const MAX_GRAVITY_ERROR_RAD = 0.35;
 /** Further than this from 1 g, a step shows a launch, braking or a saturated sensor instead of gravity. */
 const MAX_STEP_GRAVITY_ERROR_G = 0.1;
 /** The same limit for the low-passed magnitude. A corner at 18° exceeds it. */
@@ -45,7 +48,8 @@ export function advanceStandstillRollRad(rollRad: number, step: MotionStep, axes
   const isRolling = Math.abs(rollRateRadPerSec) > MAX_BIAS_RAD_PER_SEC;
   const changeRad = isRolling ? rollRateRadPerSec * step.durationS : 0;
   const midStepRollRad = rollRad + changeRad / 2;
-  const errorRad = isNearOneG(step) ? wrapAngleRad(computeGravityRollRad(step, axes, speedMps) - midStepRollRad) : 0;
+  const gravityErrorRad = wrapAngleRad(computeGravityRollRad(step, axes, speedMps) - midStepRollRad);
+  const errorRad = isNearOneG(step) ? clampValue(gravityErrorRad, -MAX_GRAVITY_ERROR_RAD, MAX_GRAVITY_ERROR_RAD) : 0;
   return wrapAngleRad(rollRad + changeRad + computeLowPassWeight(step.durationS, GRAVITY_TIME_CONSTANT_S) * errorRad);
 }
 

@@ -11,10 +11,11 @@ import {
 import type { Clock } from '../runtime/clock';
 import { runInSteps, scaleProgress, type ReportProgress } from '../runtime/computation';
 import { readWholeFile, replaceFile, type FileStore } from '../runtime/fileStore';
-import type { Logger } from '../runtime/logger';
+import { runIsolated, type Logger } from '../runtime/logger';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { EstimatedLog } from '../telemetry/trajectory';
 import { estimateLog } from '../trajectory/estimateLog';
+import type { Vehicles } from '../vehicles/vehicles';
 import { readMeasurements, type Measurements } from './measurements';
 
 /** Increment it when a reader, the estimator or lap timing changes its result. Every session is then derived again. */
@@ -50,11 +51,12 @@ interface CacheEntry extends Estimate {
 interface EstimateCacheDependencies {
   clock: Clock;
   fileStore: FileStore;
+  vehicles: Pick<Vehicles, 'store' | 'updateVehicle'>;
   logger: Logger;
 }
 
 /** Returns a function that takes a session's estimate from memory, else from the cache, else from its measurements. */
-export function createEstimateLoader({ clock, fileStore, logger }: EstimateCacheDependencies): LoadEstimate {
+export function createEstimateLoader({ clock, fileStore, vehicles, logger }: EstimateCacheDependencies): LoadEstimate {
   let recentEntries: CacheEntry[] = [];
 
   function readCacheFile(cachePath: string, key: string): CacheEntry | null {
@@ -78,7 +80,7 @@ export function createEstimateLoader({ clock, fileStore, logger }: EstimateCache
     }
   }
 
-  return async ({ id, fileName, startedAt, utcOffsetMin }, onProgress, parsedLog) => {
+  return async ({ id, fileName, startedAt, utcOffsetMin, vehicleId }, onProgress, parsedLog) => {
     const sizesBytes = [fileName, FIX_LOG_FILE_NAME].map((name) => fileStore.getFileSize(getSessionFilePath(id, name)));
     const key = [DERIVATION_VERSION, id, startedAt, utcOffsetMin, ...sizesBytes].join();
     const cachePath = `${getSessionCacheDirectory(id)}/estimate.msgpack`;
@@ -88,8 +90,12 @@ export function createEstimateLoader({ clock, fileStore, logger }: EstimateCache
       const { log, isDamaged } = parsedLog
         ? { log: parsedLog, isDamaged: false }
         : await readMeasurements(getSessionDirectory(id), fileName, readOptions);
-      const estimation = estimateLog({ ...log, startEpochMs: Date.parse(startedAt), utcOffsetMin });
+      const vehicle = vehicles.store.getState().vehicles.find((candidate) => candidate.id === vehicleId);
+      const estimation = estimateLog({ ...log, startEpochMs: Date.parse(startedAt), utcOffsetMin }, vehicle?.gearRatios);
       entry = { key, isDamaged, log: await runInSteps(estimation, clock, scaleProgress(onProgress, 0.4, 1)) };
+      const { gearRatios = [] } = entry.log;
+      if (vehicle !== undefined && gearRatios.length > 0 && gearRatios.join() !== vehicle.gearRatios.join())
+        runIsolated(logger, `Storing the gear ratios of vehicle ${vehicle.id}`, () => vehicles.updateVehicle(vehicle.id, { gearRatios }));
       // A restore can repair the measurements without changing their size.
       if (isDamaged) return entry;
       await writeCacheFile(cachePath, entry);

@@ -28,6 +28,8 @@ export interface Trajectory extends FixColumns {
  */
 export interface EstimatedLog extends TelemetryLog {
   trajectory: Trajectory;
+  /** In rpm per km/h, from first gear on. Empty when they are unknown. */
+  gearRatios?: readonly number[];
 }
 
 function computeCrossingSigmaMs({ timeMs, positionSigmaM, speedKmh }: Trajectory, crossingMs: number): number {

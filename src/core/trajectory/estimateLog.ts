@@ -5,7 +5,9 @@ import { MAX_FIX_GAP_MS } from '../telemetry/sample';
 import { findFloorIndex, hasAnyValue, type TelemetryLog } from '../telemetry/telemetryLog';
 import type { EstimatedLog, Trajectory } from '../telemetry/trajectory';
 import { GRAVITY_MPS2, KMH_PER_MPS, RAD_PER_DEG } from '../telemetry/units';
+import { correctLean } from './correctLean';
 import { estimateTrajectory } from './estimateTrajectory';
+import { deriveGears, learnGearRatios } from './gears';
 import { resampleColumn } from './resampleColumn';
 
 const SAMPLES_PER_STEP = 2000;
@@ -35,8 +37,8 @@ function sampleMotion(trajectory: Trajectory, sampleTimesMs: Float64Array): Moti
   return { speedKmh: resample(speedKmh), longitudinalG: resample(longitudinalG), lateralG: resample(lateralG) };
 }
 
-/** The public channels, with speed and accelerations from the trajectory wherever that has them. */
-function* deriveChannels(log: TelemetryLog, trajectory: Trajectory): Computation<TelemetryLog['channels']> {
+/** The log's channels, with speed and accelerations from the trajectory wherever that has them. */
+function* deriveMotionChannels(log: TelemetryLog, trajectory: Trajectory): Computation<TelemetryLog['channels']> {
   const sampleCount = log.timeMs.length;
   const channels = { ...log.channels };
   const columns = MOTION_CHANNELS.map(
@@ -51,16 +53,18 @@ function* deriveChannels(log: TelemetryLog, trajectory: Trajectory): Computation
     });
     yield startIndex / sampleCount;
   }
-  return Object.fromEntries(
-    PUBLIC_CHANNELS.flatMap((name) =>
-      channels[name] !== undefined && hasAnyValue(channels[name]) ? [[name, channels[name]]] : [],
-    ),
-  );
+  return channels;
 }
 
-/** Depends on no track, gate or edit. */
-export function* estimateLog(log: TelemetryLog): Computation<EstimatedLog> {
-  const trajectory = yield* scaleComputation(estimateTrajectory(log), 0, 0.95);
-  const channels = yield* scaleComputation(deriveChannels(log, trajectory), 0.95, 1);
-  return { ...log, channels, trajectory };
+/** Depends on no track, gate or edit. `knownGearRatios` are those that the vehicle's earlier sessions showed. */
+export function* estimateLog(log: TelemetryLog, knownGearRatios: readonly number[] = []): Computation<EstimatedLog> {
+  const trajectory = yield* scaleComputation(estimateTrajectory(log), 0, 0.92);
+  const channels = yield* scaleComputation(deriveMotionChannels(log, trajectory), 0.92, 0.97);
+  channels.leanDeg = correctLean(log.timeMs, channels);
+  const gearRatios = yield* scaleComputation(learnGearRatios(log.timeMs, channels, knownGearRatios), 0.97, 0.98);
+  // A logger's own gear is kept. That of a recording is from the live speed and the earlier ratios.
+  if (channels.gear === undefined || channels.accelXMps2 !== undefined)
+    channels.gear = yield* scaleComputation(deriveGears(channels, gearRatios), 0.98, 1);
+  const names = PUBLIC_CHANNELS.filter((name) => channels[name] !== undefined && hasAnyValue(channels[name]));
+  return { ...log, channels: Object.fromEntries(names.map((name) => [name, channels[name]])), trajectory, gearRatios };
 }

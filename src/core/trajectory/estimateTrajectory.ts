@@ -6,13 +6,16 @@ import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { Trajectory } from '../telemetry/trajectory';
 import { KMH_PER_MPS } from '../telemetry/units';
 import { calibrateLog, type CalibratedLog } from './calibrateLog';
+import type { Calibration } from './calibrator';
 import { ACCURACY_PER_SIGMA, completeHighRateFixes, type HighRateFixes } from './highRateFixes';
 import { createLineMatcher } from './lineMatcher';
 import { convertToHeadingDeg, MAX_HIGH_RATE_INTERVAL_MS } from './observations';
-import { smoothRows, type SmoothedRows } from './smoothRows';
+import { smoothRows, type FindMeanLine, type SmoothedRows } from './smoothRows';
 
 /** The smoother needs about 10 MB per hour. A longer log keeps its fixes. */
 const MAX_SMOOTHED_DURATION_MS = 10 * 3_600_000;
+/** The median spread of the laps omits those that are too far off to match, so it understates the drift. */
+const DRIFT_PER_SPREAD = 1.5;
 const ROWS_PER_STEP = 3000;
 /** The time between two fixes has rows if its largest sigma exceeds the receiver's by at most this. */
 const MAX_ADDED_SIGMA_M = { interval: 25, dropout: 8 } as const;
@@ -22,12 +25,15 @@ const MIN_OFFSET_M = 8;
 /** The second pass is linearized about the first, and adds the mean line of the laps. */
 function* smoothLog(log: CalibratedLog): Computation<SmoothedRows> {
   const previous = yield* scaleComputation(smoothRows(log, { hasSigmas: false }), 0, 0.38);
-  const getErrorSigmaM = (row: number): number => {
-    const { isHighRate, driftSigmaM, scatterSigmaM } = log.getCalibration(log.history.getTimeMs(row));
-    return isHighRate ? 0 : Math.hypot(driftSigmaM, scatterSigmaM / 2);
-  };
-  const findMeanLine = yield* scaleComputation(createLineMatcher(previous, getErrorSigmaM), 0.38, 0.4);
-  return yield* scaleComputation(smoothRows(log, { hasSigmas: true, previous, findMeanLine }), 0.4, 1);
+  const matcher = yield* scaleComputation(createLineMatcher(previous), 0.38, 0.4);
+  const minDriftSigmaM = DRIFT_PER_SPREAD * matcher.spreadM;
+  function getCalibration(timeMs: number): Calibration {
+    const calibration = log.getCalibration(timeMs);
+    return calibration.isHighRate || calibration.driftSigmaM >= minDriftSigmaM ? calibration : { ...calibration, driftSigmaM: minDriftSigmaM };
+  }
+  const findMeanLine: FindMeanLine = (row, { isHighRate, driftSigmaM, scatterSigmaM }) =>
+    isHighRate ? null : matcher.findMeanLine(row, driftSigmaM + scatterSigmaM / 4);
+  return yield* scaleComputation(smoothRows({ ...log, getCalibration }, { hasSigmas: true, previous, findMeanLine }), 0.4, 1);
 }
 
 /** Joins a high-rate receiver's own fixes with the smoothed rows everywhere else. */

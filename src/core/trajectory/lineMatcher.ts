@@ -1,7 +1,8 @@
 import type { Computation } from '../runtime/computation';
 import { findFloorIndex } from '../telemetry/telemetryLog';
+import type { LineMeasurement } from './positionAiding';
 import { ROW_DURATION_S } from './sensorHistory';
-import type { FindMeanLine, SmoothedRows } from './smoothRows';
+import type { SmoothedRows } from './smoothRows';
 
 const CELL_SIZE_M = 40;
 const MIN_SPEED_MPS = 8;
@@ -17,7 +18,17 @@ const MIN_HEADING_COSINE = 0.94;
 const MAX_SPEED_RATIO = 1.3;
 /** The standard deviation of a rider's line between laps. */
 const LINE_SIGMA_M = 1;
+const MAX_OFFSET_SIGMAS = 4.5;
+/** The spread is the median over this many rows, beyond what different lines can explain. */
+const SPREAD = { rowCount: 100, minRowCount: 20, lineM: 2.5 } as const;
 const ROWS_PER_STEP = 10_000;
+
+interface LineMatcher {
+  /** The standard deviation of the position error that the distances between the laps show. */
+  spreadM: number;
+  /** Null for most rows. `errorSigmaM` is the position error that a row can have. */
+  findMeanLine: (row: number, errorSigmaM: number) => LineMeasurement | null;
+}
 
 function getCellKey(eastM: number, northM: number): number {
   return Math.floor(eastM / CELL_SIZE_M) * 2 ** 21 + Math.floor(northM / CELL_SIZE_M);
@@ -26,12 +37,11 @@ function getCellKey(eastM: number, northM: number): number {
 /**
  * Matches a ride against itself. A row's offset from the mean line of all passes is GPS error plus a choice of line,
  * which makes that line a measurement across the direction of travel. The filter carries it through the corners into
- * the direction of travel. `getErrorSigmaM` returns the position error that a row can have, or 0 for one that is not to be corrected.
+ * the direction of travel.
  */
 export function* createLineMatcher(
   { eastM, northM, headingRad, speedMps }: SmoothedRows,
-  getErrorSigmaM: (row: number) => number,
-): Computation<FindMeanLine> {
+): Computation<LineMatcher> {
   /** The first row of each pass through a cell. */
   const cells = new Map<number, number[]>();
   for (let row = 0; row < eastM.length; row += 2) {
@@ -57,12 +67,10 @@ export function* createLineMatcher(
       .sort((first, second) => first - second);
   }
 
-  return (row) => {
-    if (row % MATCH_INTERVAL_ROWS !== 0 || !(speedMps[row] >= MIN_SPEED_MPS)) return null;
+  /** The mean and variance of the offsets of all passes from `row`, positive to the right. */
+  function measureOffsets(row: number, maxOffsetM: number): { meanM: number; varianceM2: number } | null {
+    if (!(speedMps[row] >= MIN_SPEED_MPS)) return null;
     const [sine, cosine] = [Math.sin(headingRad[row]), Math.cos(headingRad[row])];
-    const errorSigmaM = getErrorSigmaM(row);
-    if (errorSigmaM === 0) return null;
-    const maxOffsetM = 4.5 * Math.hypot(LINE_SIGMA_M, errorSigmaM);
     let [sumM, squareSumM2, passCount, matchedRow] = [0, 0, 1, -Infinity];
     for (let other of listCandidateRows(row)) {
       if (Math.min(Math.abs(other - row), other - matchedRow) < MIN_PASS_INTERVAL_ROWS) continue;
@@ -84,13 +92,28 @@ export function* createLineMatcher(
       passCount++;
     }
     if (passCount <= MIN_OTHER_PASS_COUNT) return null;
-    const varianceM2 = (squareSumM2 - (sumM * sumM) / passCount) / (passCount - 1);
-    const meanM = sumM / passCount;
-    return {
-      eastM: eastM[row] + meanM * cosine,
-      northM: northM[row] - meanM * sine,
-      headingRad: headingRad[row],
-      sigmaM: Math.sqrt(LINE_SIGMA_M ** 2 + 0.5 * varianceM2),
-    };
+    return { meanM: sumM / passCount, varianceM2: (squareSumM2 - (sumM * sumM) / passCount) / (passCount - 1) };
+  }
+
+  const variancesM2: number[] = [];
+  for (let index = 0; index < SPREAD.rowCount; index++) {
+    const offsets = measureOffsets(Math.floor((index * eastM.length) / SPREAD.rowCount), CELL_SIZE_M);
+    if (offsets !== null) variancesM2.push(offsets.varianceM2);
+    if (index % 25 === 0) yield 1;
+  }
+  const medianM2 = Float64Array.from(variancesM2).sort()[variancesM2.length >> 1];
+  const spreadM = variancesM2.length < SPREAD.minRowCount ? 0 : Math.sqrt(Math.max(0, medianM2 - SPREAD.lineM ** 2));
+
+  return {
+    spreadM,
+    findMeanLine(row, errorSigmaM) {
+      const offsets = row % MATCH_INTERVAL_ROWS === 0 ? measureOffsets(row, MAX_OFFSET_SIGMAS * Math.hypot(LINE_SIGMA_M, errorSigmaM)) : null;
+      return offsets && {
+        eastM: eastM[row] + offsets.meanM * Math.cos(headingRad[row]),
+        northM: northM[row] - offsets.meanM * Math.sin(headingRad[row]),
+        headingRad: headingRad[row],
+        sigmaM: Math.sqrt(LINE_SIGMA_M ** 2 + offsets.varianceM2 / 2),
+      };
+    },
   };
 }

@@ -4,7 +4,7 @@ import type { Observation } from './observations';
 
 const MIN_SPEED_MPS = 5;
 const MAX_INTERVAL_S = 2.5;
-/** A chord through a sharper turn is too far from the path to show the noise. */
+/** A chord through a sharper turn differs from the path even without noise. */
 const MAX_CHORD_TURN_RAD = 0.6;
 const LAG_RANGE_S = [-0.5, 2.8] as const;
 /** Slopes are central differences over twice this. */
@@ -14,7 +14,7 @@ const COMPARISON_DELAY_MS = 1000 * (LAG_RANGE_S[1] + SLOPE_HALF_SPAN_S);
 /** The number of chords that the lags and the noise level average. */
 const LAG_CHORD_COUNT = 600;
 const NOISE_CHORD_COUNT = 200;
-/** A chord's error is clipped at this multiple of the mean, so that one jump does not count as noise. */
+/** A chord's error is clipped at this multiple of the RMS error, so that one jump does not count as noise. */
 const MAX_ERROR_RATIO = 4;
 
 /** The errors of a GPS receiver. Sigmas are per axis. */
@@ -54,12 +54,12 @@ export class ReceiverErrorEstimator {
   private comparedUntilMs = -Infinity;
   private readonly speedLag = new LagEstimate();
   private readonly headingLag = new LagEstimate();
-  private meanErrorM: number;
+  private rmsErrorM: number;
   private chordCount = 1;
 
   constructor(isHighRate: boolean) {
     this.isHighRate = isHighRate;
-    this.meanErrorM = isHighRate ? 0.1 : 0.8;
+    this.rmsErrorM = isHighRate ? 0.1 : 0.8;
   }
 
   addObservation(observation: Observation): void {
@@ -74,7 +74,7 @@ export class ReceiverErrorEstimator {
   }
 
   computeErrors(): ReceiverErrors {
-    const chordSigmaM = Math.max(0.05, this.meanErrorM * Math.sqrt(Math.PI / 2));
+    const chordSigmaM = Math.max(0.05, this.rmsErrorM);
     const velocitySigmaMps = 0.41 * chordSigmaM;
     const driftSigmaM = clampValue(4.3 * chordSigmaM, this.isHighRate ? 0.3 : 1, 3);
     const scatterVariance = (chordSigmaM ** 2 - 0.7 * velocitySigmaMps ** 2 - driftSigmaM ** 2 / 30) / 0.79;
@@ -121,7 +121,7 @@ export class ReceiverErrorEstimator {
     const headingErrorRad = chordHeadingRad - this.interpolateReported('headingRad', headingTimeS);
     const turnRateRadPerSec = this.computeSlope('headingRad', headingTimeS);
     const chordPerArc = 1 - ((turnRateRadPerSec || 0) * intervalS) ** 2 / 24;
-    const maxErrorMps = Math.max(3, (MAX_ERROR_RATIO * this.meanErrorM) / intervalS);
+    const maxErrorMps = Math.max(3, (MAX_ERROR_RATIO * this.rmsErrorM) / intervalS);
     const alongErrorMps = (chordSpeedMps * Math.cos(headingErrorRad || 0)) / chordPerArc - speedMps;
     const acrossErrorMps = clampValue(chordSpeedMps * Math.sin(headingErrorRad), -2 * maxErrorMps, 2 * maxErrorMps);
     this.speedLag.addError(
@@ -129,8 +129,9 @@ export class ReceiverErrorEstimator {
       this.computeSlope('speedMps', speedTimeS),
     );
     this.headingLag.addError(acrossErrorMps, turnRateRadPerSec * speedMps);
-    if (!(Math.abs(turnRateRadPerSec * intervalS) > MAX_CHORD_TURN_RAD))
-      this.addChordError(Math.abs(alongErrorMps) * intervalS);
+    const excessTurnRad = Math.max(0, Math.abs(turnRateRadPerSec * intervalS) - MAX_CHORD_TURN_RAD || 0);
+    const errorMps = Math.abs(alongErrorMps) - (speedMps * excessTurnRad) / 2;
+    if (errorMps >= 0) this.addChordError(errorMps * intervalS);
   }
 
   /** Without reported speeds, noise is the second difference of three chords, beyond what riding explains. */
@@ -142,6 +143,7 @@ export class ReceiverErrorEstimator {
 
   private addChordError(errorM: number): void {
     this.chordCount = Math.min(NOISE_CHORD_COUNT, this.chordCount + 1);
-    this.meanErrorM += (Math.min(errorM, MAX_ERROR_RATIO * this.meanErrorM + 0.2) - this.meanErrorM) / this.chordCount;
+    const clippedM = Math.min(errorM, MAX_ERROR_RATIO * this.rmsErrorM + 0.2);
+    this.rmsErrorM = Math.sqrt(this.rmsErrorM ** 2 + (clippedM ** 2 - this.rmsErrorM ** 2) / this.chordCount);
   }
 }

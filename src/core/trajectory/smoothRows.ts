@@ -1,5 +1,6 @@
 import type { Computation } from '../runtime/computation';
 import type { CalibratedLog } from './calibrateLog';
+import type { Calibration } from './calibrator';
 import { KalmanSmoother, type VisitMark } from './kalmanSmoother';
 import { applyLine, type LineMeasurement } from './positionAiding';
 import { ROW_DURATION_S } from './sensorHistory';
@@ -23,7 +24,7 @@ export type SmoothedRows = Record<
 >;
 
 /** The mean line of the laps that pass a row's position. */
-export type FindMeanLine = (row: number) => LineMeasurement | null;
+export type FindMeanLine = (row: number, calibration: Calibration) => LineMeasurement | null;
 
 function createSmoothedRows(rowCount: number): SmoothedRows {
   const createColumn = (): Float64Array => new Float64Array(rowCount).fill(NaN);
@@ -88,7 +89,7 @@ export function* smoothRows(
         if (row % 10 === 0) filter.calibration = getCalibration(history.getTimeMs(row));
         if (previous === undefined) filter.advanceRow();
         else filter.advanceRow((previous.headingRad[row - 1] + previous.headingRad[row]) / 2, previous.speedMps[row]);
-        const line = findMeanLine?.(row) ?? null;
+        const line = findMeanLine?.(row, filter.calibration) ?? null;
         if (line !== null) applyLine(filter.model, line);
         smoother.markRow(row);
       }

@@ -114,6 +114,11 @@ export class TrajectoryModel {
       kalman.decayState(TURN_RATE_BIAS, TURN_RATE_BIAS_NOISE.decay, TURN_RATE_BIAS_NOISE.sigma);
     }
     acceleration.value = state[ACCELERATION] + (acceleration.isSensed ? sensedMps2 + state[ACCELERATION_BIAS] : 0);
+    if (state[SPEED] + acceleration.value * ROW_DURATION_S < 0) {
+      // Braking ends at a standstill.
+      acceleration.value = -state[SPEED] / ROW_DURATION_S;
+      state[ACCELERATION] = 0;
+    }
     turn.value = state[TURN_RATE] + (turn.isSensed ? sensedRadPerSec + state[TURN_RATE_BIAS] : 0);
   }
 

@@ -6,6 +6,8 @@ import { combineSubscriptions, createEmitter, type Subscribe, type Unsubscribe }
 import type { MotionSample } from '../telemetry/motion';
 import type { GnssFix } from '../telemetry/sample';
 import type { Sampler } from '../telemetry/sampler';
+import type { Vehicles } from '../vehicles/vehicles';
+import { findGear } from './gears';
 import { LiveEstimator } from './liveEstimator';
 
 /** Makes the sampler's position and speed the estimates for each tick's own time, while the sensors run. */
@@ -21,18 +23,25 @@ interface TrajectoryMonitorDependencies {
   onFix: Subscribe<GnssFix>;
   sampler: Sampler;
   sensorReferences: ReferenceCounter;
+  vehicles: Pick<Vehicles, 'getActiveVehicle'>;
   logger: Logger;
 }
 
 export function createTrajectoryMonitor(dependencies: TrajectoryMonitorDependencies): TrajectoryMonitor {
-  const { clock, onMotion, onFix, sampler, sensorReferences, logger } = dependencies;
+  const { clock, onMotion, onFix, sampler, sensorReferences, vehicles, logger } = dependencies;
   const filteredFixes = createEmitter<GnssFix>();
   const dispose = sensorReferences.subscribeWhileAcquired(() => {
     const estimator = new LiveEstimator(Math.floor(clock.getMonotonicMs()), filteredFixes.emit);
     return combineSubscriptions(
       onMotion((sample) => estimator.pushMotion(sample)),
       onFix((fix) => estimator.pushFix(fix)),
-      sampler.onRawSample(isolateListener(logger, 'Estimating the trajectory', (sample) => estimator.refineSample(sample))),
+      sampler.onRawSample(
+        isolateListener(logger, 'Estimating the trajectory', (sample) => {
+ estimator.refineSample(sample);
+ const { rpm, speedKmh, lateralG } = sample.values;
+ if (rpm !== null && speedKmh !== null) sample.values.gear = findGear(vehicles.getActiveVehicle().gearRatios, rpm, speedKmh, lateralG ?? 0);
+}),
+      ),
     );
   });
   return { onFilteredFix: filteredFixes.subscribe, dispose };

@@ -41,6 +41,8 @@ export const vehicleSchema = vehicleProfileSchema.extend({
   sortIndex: z.number().default(0),
   obdAdapterId: z.string().nullable().default(null),
   leanZero: leanZeroSchema.nullable().default(null),
+  /** Learned from its sessions: rpm per km/h, from first gear on. */
+  gearRatios: z.array(z.number().positive()).readonly().default([]),
 });
 
 export type VehicleProfile = z.infer<typeof vehicleProfileSchema>;

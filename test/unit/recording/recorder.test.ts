@@ -24,7 +24,7 @@ describe('recorder', () => {
   test('fixes keep their own times despite latency, jitter and a wall-clock step', async () => {
     const app = await createTestApp();
     app.clock.setTimer(() => app.clock.stepWallClock(-3_600_000), 4100);
-    const { fixes, timeMs } = parseSrt(app.readText((await app.recordSession(10_000)).filePath));
+    const { fixes, timeMs } = (await app.services.sessionLibrary.loadSession((await app.recordSession(10_000)).id)).log;
     expect([...fixes.timeMs]).toEqual(Array.from({ length: 10 }, (_, index) => index * 1000));
     expect(timeMs).toHaveLength(100);
   });
