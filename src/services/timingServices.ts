@@ -4,6 +4,7 @@ import { subscribeWhile, type ReadonlyStore } from '../core/runtime/store';
 import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../core/runtime/subscription';
 import { subscribeWhileForeground } from '../core/runtime/whileForeground';
 import type { LapInterval } from '../core/telemetry/lap';
+import type { GnssFix } from '../core/telemetry/sample';
 import { createTrackEditor, type TrackEditor } from '../core/timing/tracks/trackEditor';
 import { createTrackExchange, type TrackExchange } from '../core/timing/tracks/trackExchange';
 import { recordAutomatically } from '../core/timing/live/automaticRecording';
@@ -33,7 +34,7 @@ export interface TimingServices extends TimingPorts {
   startBlackout: () => Unsubscribe;
 }
 
-export function createTimingServices(ports: BasePorts & TimingPorts, services: SharedServices): TimingServices {
+export function createTimingServices(ports: BasePorts & TimingPorts, services: SharedServices, onFix: Subscribe<GnssFix>): TimingServices {
   const settings = services.timingSettings.store;
   const { sampler, lapTimer, recorder, tracks, sessions, sessionLibrary, atSpeedStore, vehicles, logger } = services;
   const getVehicleId = (): string => vehicles.getActiveVehicle().id;
@@ -44,7 +45,7 @@ export function createTimingServices(ports: BasePorts & TimingPorts, services: S
     settings,
     tracks,
     logger,
-    onFix: services.fixFeed.onFix,
+    onFix,
     atSpeedStore,
     loadReferencePaths: createReferencePathLoader({ clock: ports.clock, sessions, loadSession, getVehicleId, logger }),
   });

@@ -8,8 +8,8 @@ import { computeDot, computeLowPassWeight, computeNorm, interpolateVector, wrapA
 
 /** Averages out an idling engine, and still settles within 2 s. */
 const GRAVITY_TIME_CONSTANT_S = 0.3;
-/** A bump can read 1 g in any direction, so a step's disagreement with the gyroscope is clipped at 20°. */
-const MAX_GRAVITY_ERROR_RAD = 0.35;
+/** A bump can read 1 g in any direction, so a step's disagreement with the gyroscope is clipped at 35°. */
+const MAX_GRAVITY_ERROR_RAD = 0.61;
 /** Further than this from 1 g, a step shows a launch, braking or a saturated sensor instead of gravity. */
 const MAX_STEP_GRAVITY_ERROR_G = 0.1;
 /** The same limit for the low-passed magnitude. A corner at 18° exceeds it. */

@@ -59,7 +59,13 @@ export class DopplerAiding {
     const innovationMps = speedMps - kalman.state[SPEED] - rates.acceleration.value * offsetS;
     const ratio = innovationMps ** 2 / (kalman.getVariance(SPEED) + sigmaMps ** 2);
     // Some phones repeat the previous speed when they have no new one.
-    if (speedMps === this.measuredSpeedMps && speedMps > MIN_MOVING_SPEED_MPS && ratio > 1 && rates.acceleration.isSensed) return;
+    if (
+      speedMps === this.measuredSpeedMps &&
+      speedMps > MIN_MOVING_SPEED_MPS &&
+      ratio > 1 &&
+      rates.acceleration.isSensed
+    )
+      return;
     const isImpossible =
       Math.abs(speedMps - this.measuredSpeedMps) > MAX_ACCELERATION_MPS2 * intervalS &&
       (isChord || Math.abs(speedMps - observation.chordSpeedMps) > Math.abs(innovationMps) / 2);

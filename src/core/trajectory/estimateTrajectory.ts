@@ -29,11 +29,17 @@ function* smoothLog(log: CalibratedLog): Computation<SmoothedRows> {
   const minDriftSigmaM = DRIFT_PER_SPREAD * matcher.spreadM;
   function getCalibration(timeMs: number): Calibration {
     const calibration = log.getCalibration(timeMs);
-    return calibration.isHighRate || calibration.driftSigmaM >= minDriftSigmaM ? calibration : { ...calibration, driftSigmaM: minDriftSigmaM };
+    return calibration.isHighRate || calibration.driftSigmaM >= minDriftSigmaM
+      ? calibration
+      : { ...calibration, driftSigmaM: minDriftSigmaM };
   }
   const findMeanLine: FindMeanLine = (row, { isHighRate, driftSigmaM, scatterSigmaM }) =>
     isHighRate ? null : matcher.findMeanLine(row, driftSigmaM + scatterSigmaM / 4);
-  return yield* scaleComputation(smoothRows({ ...log, getCalibration }, { hasSigmas: true, previous, findMeanLine }), 0.4, 1);
+  return yield* scaleComputation(
+    smoothRows({ ...log, getCalibration }, { hasSigmas: true, previous, findMeanLine }),
+    0.4,
+    1,
+  );
 }
 
 /** Joins a high-rate receiver's own fixes with the smoothed rows everywhere else. */

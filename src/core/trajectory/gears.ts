@@ -53,7 +53,10 @@ export function findGear(
   return (gearRatios.length > 1 && findGearIndex(gearRatios, computeRatio(rpm, speedKmh, lateralG)) + 1) || null;
 }
 
-export function* deriveGears({ rpm, speedKmh, lateralG }: TelemetryLog['channels'], gearRatios: readonly number[]): Computation<Float64Array | undefined> {
+export function* deriveGears(
+  { rpm, speedKmh, lateralG }: TelemetryLog['channels'],
+  gearRatios: readonly number[],
+): Computation<Float64Array | undefined> {
   if (rpm === undefined || speedKmh === undefined || gearRatios.length < 2) return undefined;
   const gears = new Float64Array(rpm.length);
   for (let index = 0; index < gears.length; index++) {
@@ -88,8 +91,10 @@ function findPeakRatios(counts: ReadonlyMap<number, number>): number[] {
 
 function truncateAtMissingGear(ratios: number[]): number[] {
   const getStep = (index: number): number => Math.log(ratios[index - 1] / ratios[index]);
-  const endIndex = ratios.findIndex(
-    (_, index) => index === 1 ? getStep(1) < STEP_LIMITS.minFirst || getStep(1) > STEP_LIMITS.maxFirst : getStep(index) > STEP_LIMITS.growth * getStep(index - 1),
+  const endIndex = ratios.findIndex((_, index) =>
+    index === 1
+      ? getStep(1) < STEP_LIMITS.minFirst || getStep(1) > STEP_LIMITS.maxFirst
+      : getStep(index) > STEP_LIMITS.growth * getStep(index - 1),
   );
   return endIndex < 0 ? ratios : ratios.slice(0, endIndex);
 }
@@ -126,7 +131,8 @@ export function* learnGearRatios(
       continue;
     const bin = Math.round(Math.log(ratio) * BINS_PER_UNIT);
     counts.set(bin, (counts.get(bin) ?? 0) + 1);
-    if (sampledMs - standstillMs < LAUNCH.maxDurationMs && speedKmh[index] < LAUNCH.maxSpeedKmh) launchRatios.push(ratio);
+    if (sampledMs - standstillMs < LAUNCH.maxDurationMs && speedKmh[index] < LAUNCH.maxSpeedKmh)
+      launchRatios.push(ratio);
   }
 
   const countMatches = (ratios: readonly number[] | null): number =>

@@ -39,9 +39,7 @@ function getCellKey(eastM: number, northM: number): number {
  * which makes that line a measurement across the direction of travel. The filter carries it through the corners into
  * the direction of travel.
  */
-export function* createLineMatcher(
-  { eastM, northM, headingRad, speedMps }: SmoothedRows,
-): Computation<LineMatcher> {
+export function* createLineMatcher({ eastM, northM, headingRad, speedMps }: SmoothedRows): Computation<LineMatcher> {
   /** The first row of each pass through a cell. */
   const cells = new Map<number, number[]>();
   for (let row = 0; row < eastM.length; row += 2) {
@@ -107,13 +105,18 @@ export function* createLineMatcher(
   return {
     spreadM,
     findMeanLine(row, errorSigmaM) {
-      const offsets = row % MATCH_INTERVAL_ROWS === 0 ? measureOffsets(row, MAX_OFFSET_SIGMAS * Math.hypot(LINE_SIGMA_M, errorSigmaM)) : null;
-      return offsets && {
-        eastM: eastM[row] + offsets.meanM * Math.cos(headingRad[row]),
-        northM: northM[row] - offsets.meanM * Math.sin(headingRad[row]),
-        headingRad: headingRad[row],
-        sigmaM: Math.sqrt(LINE_SIGMA_M ** 2 + offsets.varianceM2 / 2),
-      };
+      const offsets =
+        row % MATCH_INTERVAL_ROWS === 0
+          ? measureOffsets(row, MAX_OFFSET_SIGMAS * Math.hypot(LINE_SIGMA_M, errorSigmaM))
+          : null;
+      return (
+        offsets && {
+          eastM: eastM[row] + offsets.meanM * Math.cos(headingRad[row]),
+          northM: northM[row] - offsets.meanM * Math.sin(headingRad[row]),
+          headingRad: headingRad[row],
+          sigmaM: Math.sqrt(LINE_SIGMA_M ** 2 + offsets.varianceM2 / 2),
+        }
+      );
     },
   };
 }

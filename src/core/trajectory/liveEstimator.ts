@@ -112,7 +112,10 @@ export class LiveEstimator {
     for (;;) {
       while (this.unfilteredFixes[0]?.timeMs <= history.getTimeMs(current.row + 0.5)) {
         const [fix] = this.unfilteredFixes.splice(0, 1);
-        this.onFilteredFix?.(this.computeEstimate(current, this.observations, fix, fix.timeMs).fix);
+        const filteredFix = this.computeEstimate(current, this.observations, fix, fix.timeMs).fix;
+        // Without a gyroscope, the filter does not improve a fix's own position.
+        const { latitudeDeg, longitudeDeg } = current.model.rates.turn.isSensed ? filteredFix : fix;
+        this.onFilteredFix?.({ ...filteredFix, latitudeDeg, longitudeDeg });
       }
       if (current.row >= history.rowCount - 1) break;
       current.advanceRow();

@@ -28,6 +28,7 @@ export interface Observation {
   headingRad: number;
   /** The stated error of a position from Wi-Fi or a cell tower, else 0. */
   networkErrorM: number;
+  hasStatedAccuracy: boolean;
   /** From the previous observation: the interval, and the mean velocity along the chord. */
   intervalS: number;
   chordSpeedMps: number;
@@ -101,6 +102,7 @@ export class ObservationList {
       eastScale,
       speedMps,
       headingRad: (fix.headingDeg ?? NaN) * RAD_PER_DEG,
+      hasStatedAccuracy: (fix.accuracyM ?? 0) > 0,
       networkErrorM: isGps ? 0 : (fix.accuracyM ?? 0),
       intervalS,
       chordSpeedMps: isGps && chordSpeedMps * KMH_PER_MPS <= MAX_SPEED_KMH ? chordSpeedMps : NaN,

@@ -12,7 +12,7 @@ const OUTLIER = { minRatio: 36, minDistanceM: 10 } as const;
 /** From this ratio, an accepted position can be an offset too small to reject, so the position is uncertain by it. */
 const SUSPECT = { minRatio: 14, minDistanceM: 6, sigmaPerDistance: 1 / 3 } as const;
 /** An offset is rejected for at most this long. Multipath does not reach `maxDistanceM`: the phone was moved. */
-const REJECTION = { timeoutMs: 25_000, maxDistanceM: 300 } as const;
+const REJECTION = { timeoutMs: 25_000, maxDistanceM: 300, minSpeedMps: 1 } as const;
 
 /** Applies positions, and rejects offsets that the velocities and the motion sensors contradict. */
 export class PositionAiding {
@@ -54,7 +54,8 @@ export class PositionAiding {
   }
 
   /** No longer than the positions were consistent before, because those can be the wrong ones. */
-  private getTimeoutMs({ rates }: TrajectoryModel, distanceM: number, intervalS: number): number {
+  private getTimeoutMs({ kalman, rates }: TrajectoryModel, distanceM: number, intervalS: number): number {
+    if (kalman.state[SPEED] < REJECTION.minSpeedMps) return 0;
     const consistentMs = this.acceptedMs - this.acquiredMs;
     if (distanceM > REJECTION.maxDistanceM) return Math.min(consistentMs, MAX_FIX_GAP_MS);
     // Without a gyroscope, a dropout can hide any turn.

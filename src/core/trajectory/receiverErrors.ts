@@ -17,6 +17,11 @@ const NOISE_CHORD_COUNT = 200;
 /** A chord's error is clipped at this multiple of the RMS error, so that one jump does not count as noise. */
 const MAX_ERROR_RATIO = 4;
 
+/** These proportions hold for a good and a poor phone alike. */
+const PER_CHORD_SIGMA = { velocity: 0.41, drift: 5.5 } as const;
+/** `offset` is for the chord error of exact fixes. A phone smooths its positions, which can hide its drift. */
+const DRIFT_SIGMA_M = { offset: 0.6, min: 0.3, phoneMin: 1, max: 3 } as const;
+
 /** The errors of a GPS receiver. Sigmas are per axis. */
 export interface ReceiverErrors {
   isHighRate: boolean;
@@ -56,6 +61,7 @@ export class ReceiverErrorEstimator {
   private readonly headingLag = new LagEstimate();
   private rmsErrorM: number;
   private chordCount = 1;
+  private isPhone = false;
 
   constructor(isHighRate: boolean) {
     this.isHighRate = isHighRate;
@@ -65,6 +71,7 @@ export class ReceiverErrorEstimator {
   addObservation(observation: Observation): void {
     const { window } = this;
     window.push(observation);
+    this.isPhone = !this.isHighRate && observation.hasStatedAccuracy;
     for (const end of window) {
       if (end.timeMs <= this.comparedUntilMs || observation.timeMs - end.timeMs < COMPARISON_DELAY_MS) continue;
       this.comparedUntilMs = end.timeMs;
@@ -75,8 +82,9 @@ export class ReceiverErrorEstimator {
 
   computeErrors(): ReceiverErrors {
     const chordSigmaM = Math.max(0.05, this.rmsErrorM);
-    const velocitySigmaMps = 0.41 * chordSigmaM;
-    const driftSigmaM = clampValue(4.3 * chordSigmaM, this.isHighRate ? 0.3 : 1, 3);
+    const velocitySigmaMps = PER_CHORD_SIGMA.velocity * chordSigmaM;
+    const driftSigmaM = clampValue(PER_CHORD_SIGMA.drift * chordSigmaM - DRIFT_SIGMA_M.offset, this.isPhone ? DRIFT_SIGMA_M.phoneMin : DRIFT_SIGMA_M.min, DRIFT_SIGMA_M.max);
+    // Each factor is that process's share of the variance of a 1 s chord, from its time constant.
     const scatterVariance = (chordSigmaM ** 2 - 0.7 * velocitySigmaMps ** 2 - driftSigmaM ** 2 / 30) / 0.79;
     return {
       isHighRate: this.isHighRate,
@@ -111,6 +119,13 @@ export class ReceiverErrorEstimator {
     return (key === 'headingRad' ? wrapAngleRad(change) : change) / (2 * SLOPE_HALF_SPAN_S);
   }
 
+  /** The mean speed over an interval minus the linear interpolation at its middle, from the speed's curvature. */
+  private estimateInterpolationErrorMps(timeS: number, intervalS: number): number {
+    const [before, middle, after] = [-intervalS, 0, intervalS].map((offsetS) => this.interpolateReported('speedMps', timeS + offsetS));
+    const fraction = (this.speedLag.lagS / intervalS + 1.5) % 1;
+    return (before - 2 * middle + after) * (1 / 24 - (fraction * (1 - fraction)) / 2) || 0;
+  }
+
   private compareChord(end: Observation): void {
     const { timeMs, intervalS, chordSpeedMps, chordHeadingRad } = end;
     if (Number.isNaN(end.speedMps)) return this.compareChords(end);
@@ -122,7 +137,8 @@ export class ReceiverErrorEstimator {
     const turnRateRadPerSec = this.computeSlope('headingRad', headingTimeS);
     const chordPerArc = 1 - ((turnRateRadPerSec || 0) * intervalS) ** 2 / 24;
     const maxErrorMps = Math.max(3, (MAX_ERROR_RATIO * this.rmsErrorM) / intervalS);
-    const alongErrorMps = (chordSpeedMps * Math.cos(headingErrorRad || 0)) / chordPerArc - speedMps;
+    const noiseAngleRad = Math.min(Math.abs(wrapAngleRad(headingErrorRad)), (3 * this.rmsErrorM) / intervalS / speedMps) || 0;
+    const alongErrorMps = (chordSpeedMps * Math.cos(noiseAngleRad)) / chordPerArc - speedMps - this.estimateInterpolationErrorMps(speedTimeS, intervalS);
     const acrossErrorMps = clampValue(chordSpeedMps * Math.sin(headingErrorRad), -2 * maxErrorMps, 2 * maxErrorMps);
     this.speedLag.addError(
       clampValue(alongErrorMps, -maxErrorMps, maxErrorMps),

@@ -37,10 +37,11 @@ export function createTrajectoryMonitor(dependencies: TrajectoryMonitorDependenc
       onFix((fix) => estimator.pushFix(fix)),
       sampler.onRawSample(
         isolateListener(logger, 'Estimating the trajectory', (sample) => {
- estimator.refineSample(sample);
- const { rpm, speedKmh, lateralG } = sample.values;
- if (rpm !== null && speedKmh !== null) sample.values.gear = findGear(vehicles.getActiveVehicle().gearRatios, rpm, speedKmh, lateralG ?? 0);
-}),
+          estimator.refineSample(sample);
+          const { rpm, speedKmh, lateralG } = sample.values;
+          if (rpm !== null && speedKmh !== null)
+            sample.values.gear = findGear(vehicles.getActiveVehicle().gearRatios, rpm, speedKmh, lateralG ?? 0);
+        }),
       ),
     );
   });

@@ -93,6 +93,7 @@ describe('recorder', () => {
     await clock.runFor(3200);
     simulator.storage.store.setState({ level: 'full' });
     await clock.runFor(1000);
+    await expect.poll(() => services.sessions.listSessions(1)[0].sampleCount).toBeGreaterThan(0);
     const [session] = services.sessions.listSessions(1);
     expect(session).toMatchObject({ state: 'failed', sampleCount: parseSrt(readText(session.filePath)).timeMs.length });
     expect(session.sampleCount).toBeGreaterThanOrEqual(30);
