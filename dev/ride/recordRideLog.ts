@@ -38,7 +38,11 @@ function readFix(fixes: FixColumns, index: number): GnssFix {
  */
 export function recordRideLog(
   ride: Ride,
-  { up, latencyMs = 300, onFilteredFix }: { up?: Vector3; latencyMs?: number; onFilteredFix?: (fix: GnssFix) => void } = {},
+  {
+    up,
+    latencyMs = 300,
+    onFilteredFix,
+  }: { up?: Vector3; latencyMs?: number; onFilteredFix?: (fix: GnssFix) => void } = {},
 ): TelemetryLog {
   const fixes = extractFixColumns(ride);
   const sampleCount = Math.floor(ride.t_ms[ride.t_ms.length - 1] / SAMPLE_INTERVAL_MS) + 1;

@@ -37,7 +37,12 @@ export function createServices(ports: Platform): Services {
   const shared = { ...stored, ...createRecordingServices(platform, stored) };
   const lean = createLeanServices(platform, shared);
   const devices = createDeviceServices(platform, shared);
-  const withTiming = { ...shared, ...lean, ...devices, ...createTimingServices(platform, shared, lean.trajectoryMonitor.onFilteredFix) };
+  const withTiming = {
+    ...shared,
+    ...lean,
+    ...devices,
+    ...createTimingServices(platform, shared, lean.trajectoryMonitor.onFilteredFix),
+  };
   const exchange = createExchangeServices(platform, withTiming);
   const recovery = Promise.all([shared.indexUpdater.recoverSessions(), exchange.backupRestorer.resumeRestore()]);
   const recoveredSessionIds = recovery.then(([sessionIds]) => sessionIds);

@@ -21,7 +21,15 @@ export function createLeanServices({ fileStore, motion }: BasePorts, services: S
   const { clock, logger, sampler, fixFeed, sensorReferences, vehicles, shareCopy } = services;
   const onMotion = createMotionFeed(motion, logger);
   const leanMonitor = createLeanMonitor({ clock, onMotion, sampler, sensorReferences, vehicles, logger });
-  const trajectoryMonitor = createTrajectoryMonitor({ clock, onMotion, onFix: fixFeed.onFix, sampler, sensorReferences, vehicles, logger });
+  const trajectoryMonitor = createTrajectoryMonitor({
+    clock,
+    onMotion,
+    onFix: fixFeed.onFix,
+    sampler,
+    sensorReferences,
+    vehicles,
+    logger,
+  });
   const zeroHold = createZeroHold({ clock, motion, onMotion, sampler, setZero: leanMonitor.setZero, logger });
   const rawLogSettings = services.openSettings('rawLog', rawLogSettingsSchema);
 

@@ -34,7 +34,11 @@ export interface TimingServices extends TimingPorts {
   startBlackout: () => Unsubscribe;
 }
 
-export function createTimingServices(ports: BasePorts & TimingPorts, services: SharedServices, onFix: Subscribe<GnssFix>): TimingServices {
+export function createTimingServices(
+  ports: BasePorts & TimingPorts,
+  services: SharedServices,
+  onFix: Subscribe<GnssFix>,
+): TimingServices {
   const settings = services.timingSettings.store;
   const { sampler, lapTimer, recorder, tracks, sessions, sessionLibrary, atSpeedStore, vehicles, logger } = services;
   const getVehicleId = (): string => vehicles.getActiveVehicle().id;

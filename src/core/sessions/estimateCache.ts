@@ -91,11 +91,16 @@ export function createEstimateLoader({ clock, fileStore, vehicles, logger }: Est
         ? { log: parsedLog, isDamaged: false }
         : await readMeasurements(getSessionDirectory(id), fileName, readOptions);
       const vehicle = vehicles.store.getState().vehicles.find((candidate) => candidate.id === vehicleId);
-      const estimation = estimateLog({ ...log, startEpochMs: Date.parse(startedAt), utcOffsetMin }, vehicle?.gearRatios);
+      const estimation = estimateLog(
+        { ...log, startEpochMs: Date.parse(startedAt), utcOffsetMin },
+        vehicle?.gearRatios,
+      );
       entry = { key, isDamaged, log: await runInSteps(estimation, clock, scaleProgress(onProgress, 0.4, 1)) };
       const { gearRatios = [] } = entry.log;
       if (vehicle !== undefined && gearRatios.length > 0 && gearRatios.join() !== vehicle.gearRatios.join())
-        runIsolated(logger, `Storing the gear ratios of vehicle ${vehicle.id}`, () => vehicles.updateVehicle(vehicle.id, { gearRatios }));
+        runIsolated(logger, `Storing the gear ratios of vehicle ${vehicle.id}`, () =>
+          vehicles.updateVehicle(vehicle.id, { gearRatios }),
+        );
       // A restore can repair the measurements without changing their size.
       if (isDamaged) return entry;
       await writeCacheFile(cachePath, entry);

@@ -10,7 +10,7 @@ const WHITE_NOISE_SIGMA_M = 0.1;
 /** A position is an outlier beyond both limits. The ratio is the squared innovation over its variance. */
 const OUTLIER = { minRatio: 36, minDistanceM: 10 } as const;
 /** From this ratio, an accepted position can be an offset too small to reject, so the position is uncertain by it. */
-const SUSPECT = { minRatio: 14, minDistanceM: 6, sigmaPerDistance: 1 / 3 } as const;
+const SUSPECT = { minRatio: 14, minDistanceM: 6, maxDistanceM: 60, sigmaPerDistance: 1 / 3 } as const;
 /** An offset is rejected for at most this long. Multipath does not reach `maxDistanceM`: the phone was moved. */
 const REJECTION = { timeoutMs: 25_000, maxDistanceM: 300, minSpeedMps: 1 } as const;
 
@@ -45,7 +45,8 @@ export class PositionAiding {
       this.acquiredMs = timeMs;
     } else if (ratio > SUSPECT.minRatio) {
       model.addPositionNoise(distanceM * SUSPECT.sigmaPerDistance);
-      if (unexplainedM > SUSPECT.minDistanceM) addedNoise.driftM = distanceM * SUSPECT.sigmaPerDistance;
+      if (unexplainedM > SUSPECT.minDistanceM && distanceM < SUSPECT.maxDistanceM)
+        addedNoise.driftM = distanceM * SUSPECT.sigmaPerDistance;
     }
     for (let axis = EAST; axis <= NORTH; axis++) kalman.addProcessNoise(DRIFT + axis, addedNoise.driftM, 1);
     this.acceptedMs = timeMs;

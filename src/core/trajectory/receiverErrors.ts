@@ -83,7 +83,11 @@ export class ReceiverErrorEstimator {
   computeErrors(): ReceiverErrors {
     const chordSigmaM = Math.max(0.05, this.rmsErrorM);
     const velocitySigmaMps = PER_CHORD_SIGMA.velocity * chordSigmaM;
-    const driftSigmaM = clampValue(PER_CHORD_SIGMA.drift * chordSigmaM - DRIFT_SIGMA_M.offset, this.isPhone ? DRIFT_SIGMA_M.phoneMin : DRIFT_SIGMA_M.min, DRIFT_SIGMA_M.max);
+    const driftSigmaM = clampValue(
+      PER_CHORD_SIGMA.drift * chordSigmaM - DRIFT_SIGMA_M.offset,
+      this.isPhone ? DRIFT_SIGMA_M.phoneMin : DRIFT_SIGMA_M.min,
+      DRIFT_SIGMA_M.max,
+    );
     // Each factor is that process's share of the variance of a 1 s chord, from its time constant.
     const scatterVariance = (chordSigmaM ** 2 - 0.7 * velocitySigmaMps ** 2 - driftSigmaM ** 2 / 30) / 0.79;
     return {
@@ -121,7 +125,9 @@ export class ReceiverErrorEstimator {
 
   /** The mean speed over an interval minus the linear interpolation at its middle, from the speed's curvature. */
   private estimateInterpolationErrorMps(timeS: number, intervalS: number): number {
-    const [before, middle, after] = [-intervalS, 0, intervalS].map((offsetS) => this.interpolateReported('speedMps', timeS + offsetS));
+    const [before, middle, after] = [-intervalS, 0, intervalS].map((offsetS) =>
+      this.interpolateReported('speedMps', timeS + offsetS),
+    );
     const fraction = (this.speedLag.lagS / intervalS + 1.5) % 1;
     return (before - 2 * middle + after) * (1 / 24 - (fraction * (1 - fraction)) / 2) || 0;
   }
@@ -137,8 +143,12 @@ export class ReceiverErrorEstimator {
     const turnRateRadPerSec = this.computeSlope('headingRad', headingTimeS);
     const chordPerArc = 1 - ((turnRateRadPerSec || 0) * intervalS) ** 2 / 24;
     const maxErrorMps = Math.max(3, (MAX_ERROR_RATIO * this.rmsErrorM) / intervalS);
-    const noiseAngleRad = Math.min(Math.abs(wrapAngleRad(headingErrorRad)), (3 * this.rmsErrorM) / intervalS / speedMps) || 0;
-    const alongErrorMps = (chordSpeedMps * Math.cos(noiseAngleRad)) / chordPerArc - speedMps - this.estimateInterpolationErrorMps(speedTimeS, intervalS);
+    const noiseAngleRad =
+      Math.min(Math.abs(wrapAngleRad(headingErrorRad)), (3 * this.rmsErrorM) / intervalS / speedMps) || 0;
+    const alongErrorMps =
+      (chordSpeedMps * Math.cos(noiseAngleRad)) / chordPerArc -
+      speedMps -
+      this.estimateInterpolationErrorMps(speedTimeS, intervalS);
     const acrossErrorMps = clampValue(chordSpeedMps * Math.sin(headingErrorRad), -2 * maxErrorMps, 2 * maxErrorMps);
     this.speedLag.addError(
       clampValue(alongErrorMps, -maxErrorMps, maxErrorMps),

@@ -39,7 +39,9 @@ describe('automatic recording', () => {
     app.clock.advanceBy(durationMs + REST_TIMEOUT_MS - 5000);
     expect(app.isRecording()).toBe(true);
     await app.clock.runFor(10_000);
-    await expect.poll(() => app.services.sessions.listSessions(2), { timeout: 10_000 }).toMatchObject([{ state: 'finished', lapCount: 3 }]);
+    await expect
+      .poll(() => app.services.sessions.listSessions(2), { timeout: 10_000 })
+      .toMatchObject([{ state: 'finished', lapCount: 3 }]);
     expect(app.sharedItems).toEqual([]);
   });
 
