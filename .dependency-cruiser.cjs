@@ -19,6 +19,7 @@ const PURE_LIBRARIES = [
   'fflate',
   'date-fns',
   'sanitize-filename',
+  'pretty-bytes',
   'react-native-logs',
 ];
 
