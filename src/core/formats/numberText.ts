@@ -6,7 +6,6 @@ const PLUS = 43;
 const MINUS = 45;
 const DOT = 46;
 const DIGIT_ZERO = 48;
-const TENTHS_TEXTS = ['.0', '.1', '.2', '.3', '.4', '.5', '.6', '.7', '.8', '.9'];
 
 function parseFiniteNumber(text: string): number {
   const value = Number(text);
@@ -34,19 +33,12 @@ export function parseDecimal(text: string): number {
   return firstCode === MINUS ? -value : value;
 }
 
-/** Like `toFixed` for up to 7 decimals, at several times its speed, and never a negative zero. NaN gives "NaN". */
+/** Like `toFixed`, but never a negative zero. */
 export function formatFixed(value: number, decimalCount: number): string {
-  const scale = POWERS_OF_TEN[decimalCount];
-  const scaledValue = Math.round(Math.abs(value) * scale);
-  const sign = value < 0 && scaledValue > 0 ? '-' : '';
-  if (decimalCount === 0 || Number.isNaN(value)) return sign + scaledValue;
-  const integerPart = Math.floor(scaledValue / scale);
-  const fraction = scaledValue - integerPart * scale;
-  // Adding `scale` keeps the fraction's leading zeros.
-  return sign + integerPart + (decimalCount === 1 ? TENTHS_TEXTS[fraction] : '.' + String(fraction + scale).slice(1));
+  return roundFixed(value, decimalCount).toFixed(decimalCount);
 }
 
-/** The number that the text of `formatFixed` denotes. */
+/** Rounds a half away from zero. */
 export function roundFixed(value: number, decimalCount: number): number {
   const scale = POWERS_OF_TEN[decimalCount];
   const magnitude = Math.round(Math.abs(value) * scale) / scale;

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
 import { formatFixed, roundFixed } from '../../../src/core/formats/numberText';
+import { TextBuffer } from '../../../src/core/formats/textBuffer';
 import { createChannelInterpolator } from '../../../src/core/telemetry/logInterpolation';
 import { findMaxValue, listChannelNames } from '../../../src/core/telemetry/telemetryLog';
 import { formatRaceChronoCsv, logRide } from '../../support/loggerFiles';
@@ -142,11 +143,13 @@ describe.each(['=1+1', 'a,=1+1;@b\t+c', '"</name> & ]]> <gpx >', 'x\n[data]\n00:
   },
 );
 
-test('formatFixed is within half a unit of the value, with the requested decimals and no negative zero', () => {
+test('appendFixed is within half a unit of the value, with the requested decimals and no negative zero', () => {
   fc.assert(
     fc.property(fc.double({ min: -1e6, max: 1e6, noNaN: true }), fc.nat(7), (value, decimalCount) => {
-      const text = formatFixed(value, decimalCount);
-      expect(text).toBe((Number(text) + 0).toFixed(decimalCount));
+      const buffer = new TextBuffer();
+      buffer.appendFixed(value, decimalCount);
+      const text = buffer.takeText();
+      expect(text).toBe(formatFixed(value, decimalCount));
       expect(roundFixed(value, decimalCount)).toBe(Number(text));
       expect(Math.abs(Number(text) - value)).toBeLessThan(0.51 * 10 ** -decimalCount);
     }),

@@ -16,6 +16,7 @@ const GREATER_THAN = 62;
 const MAX_TOKEN_BYTES = 2_000_000;
 /** Bounds the parser's stack of open elements. */
 const MAX_DEPTH = 100;
+const POINT_TAG = '<trkpt';
 const MAX_ERROR_COUNT = 100;
 const BINARY_PATTERN = /\0|(?:\ufffd[^]{0,3}){8}/;
 /** RaceBox stores its start/finish line as a waypoint. */
@@ -29,7 +30,7 @@ export function createGpxReader(maxValueCount: number): LogReader {
   const entries: MetadataEntries = new Map();
   let parser: Parser | null = createParser();
   let firstError: FormatError | undefined;
-  let errorCount = 0;
+  let [pointCount, errorCount] = [0, 0];
   let isClosed = false;
   let isInTrackPoint = false;
   let waypoint: GeoPoint | null = null;
@@ -51,6 +52,7 @@ export function createGpxReader(maxValueCount: number): LogReader {
     if (name !== 'trkpt' && name !== 'wpt') return;
     const { lat = '', lon = '' } = getAttributes();
     isInTrackPoint = name === 'trkpt';
+    pointCount += Number(isInTrackPoint);
     if (isInTrackPoint) points.startPoint(lat, lon);
     else waypoint = { latitudeDeg: Number(lat), longitudeDeg: Number(lon) };
   }
@@ -83,27 +85,28 @@ export function createGpxReader(maxValueCount: number): LogReader {
     [parser, isInTrackPoint, depth] = [null, false, 0];
   }
 
-  /** `text` holds at most one point, so that an error costs no other. */
-  function parseText(text: string): void {
+  /** Returns the text after the point at which an error occurred. */
+  function parseText(wholeText: string): string {
+    const startOffset = parser === null ? wholeText.indexOf(POINT_TAG) : 0;
+    if (startOffset < 0) return '';
+    const text = wholeText.slice(startOffset);
+    const firstPointCount = pointCount;
     try {
-      if (parser === null && text.startsWith('<trkpt')) parser = createParser().write('<gpx><trk><trkseg>');
-      parser?.write(text);
+      (parser ??= createParser().write('<gpx><trk><trkseg>')).write(text);
+      return '';
     } catch (error) {
       if (!(error instanceof FormatError) || error.code !== 'invalidContent') throw error;
       firstError ??= error;
       if (rows.length === 0 || ++errorCount > MAX_ERROR_COUNT) throw firstError;
       skipDamage();
+      return ['', ...text.split(POINT_TAG).slice(1 + Math.max(1, pointCount - firstPointCount))].join(POINT_TAG);
     }
   }
 
   function parseChunk(text: string): void {
     text.split(BINARY_PATTERN).forEach((part, partIndex) => {
       if (partIndex > 0) skipDamage();
-      for (let offset = 0, endOffset; offset < part.length; offset = endOffset) {
-        endOffset = part.indexOf('<trkpt', offset + 1);
-        if (endOffset < 0) endOffset = part.length;
-        parseText(part.slice(offset, endOffset));
-      }
+      for (let remainder = part; remainder !== ''; ) remainder = parseText(remainder);
     });
   }
 

@@ -6,9 +6,9 @@ import { KMH_PER_MPS } from '../../telemetry/units';
 import { assertHasFixes, listExportedChannels } from '../exportedChannels';
 import { formatFixed } from '../numberText';
 import { flattenName, formatMetadataLines } from '../table/metadata';
-import type { TextBuffer } from '../textBuffer';
+import { defineField, encodeLiteral, type NumberField, type TextBuffer } from '../textBuffer';
 import { createRecordEncoder, type TextDocument } from '../textDocument';
-import { appendTimeOfDay, createDateFormatter } from '../timeText';
+import { appendClockTime, createDateFormatter, getTimeOfDayMs } from '../timeText';
 
 function escapeXml(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
@@ -18,28 +18,18 @@ function formatPosition({ latitudeDeg, longitudeDeg }: GeoPoint): string {
   return `lat="${formatFixed(latitudeDeg, 7)}" lon="${formatFixed(longitudeDeg, 7)}"`;
 }
 
-interface ValueElement {
-  openingTag: string;
-  closingTag: string;
-  decimalCount: number;
+function defineElement(name: string, decimalCount: number): NumberField {
+  return defineField(`<${name}>`, decimalCount, `</${name}>`);
 }
 
-function defineElement(name: string, decimalCount: number): ValueElement {
-  return { openingTag: `<${name}>`, closingTag: `</${name}>`, decimalCount };
-}
-
+const LATITUDE = defineField('<trkpt lat="', 7, '"');
+const LONGITUDE = defineField(' lon="', 7, '">');
+const TIME_END = encodeLiteral('Z</time>');
+const POINT_END = encodeLiteral('</trkpt>\n');
 const ALTITUDE = defineElement('ele', 1);
 const HEADING = defineElement('course', 1);
 const SPEED = defineElement('speed', 3);
 const ACCURACY = defineElement('ts:accuracy_m', 1);
-
-/** Appends nothing for NaN. */
-function appendElement(buffer: TextBuffer, element: ValueElement, value: number): void {
-  if (Number.isNaN(value)) return;
-  buffer.appendText(element.openingTag);
-  buffer.appendFixed(value, element.decimalCount);
-  buffer.appendText(element.closingTag);
-}
 
 function formatHead(log: TelemetryLog, sessionName: string): string {
   return [
@@ -57,7 +47,7 @@ function formatHead(log: TelemetryLog, sessionName: string): string {
 export function buildGpxDocument(log: TelemetryLog, sessionName: string): TextDocument {
   assertHasFixes(log, 'GPX');
   const { fixes } = log;
-  const formatDate = createDateFormatter();
+  const formatDate = createDateFormatter('<time>', 'T');
   const channels = listExportedChannels(log).map(({ channel, identifier, decimalCount }) => ({
     element: defineElement(`ts:${identifier}`, decimalCount),
     interpolate: createChannelInterpolator(log, channel),
@@ -67,23 +57,18 @@ export function buildGpxDocument(log: TelemetryLog, sessionName: string): TextDo
     const timeMs = fixes.timeMs[index];
     const epochMs = (log.startEpochMs ?? 0) + timeMs;
     if (index > 0 && timeMs - fixes.timeMs[index - 1] > MAX_FIX_GAP_MS) buffer.appendText('</trkseg>\n<trkseg>\n');
-    buffer.appendText('<trkpt lat="');
-    buffer.appendFixed(fixes.latitudeDeg[index], 7);
-    buffer.appendText('" lon="');
-    buffer.appendFixed(fixes.longitudeDeg[index], 7);
-    buffer.appendText('">');
-    appendElement(buffer, ALTITUDE, fixes.altitudeM[index]);
-    buffer.appendText('<time>');
-    buffer.appendText(formatDate(epochMs));
-    buffer.appendText('T');
-    appendTimeOfDay(buffer, epochMs, ':');
-    buffer.appendText('Z</time>');
+    buffer.appendField(LATITUDE, fixes.latitudeDeg[index]);
+    buffer.appendField(LONGITUDE, fixes.longitudeDeg[index]);
+    buffer.appendField(ALTITUDE, fixes.altitudeM[index]);
+    buffer.appendLiteral(formatDate(epochMs));
+    appendClockTime(buffer, getTimeOfDayMs(epochMs));
+    buffer.appendLiteral(TIME_END);
     // The schema excludes 360.
-    appendElement(buffer, HEADING, (Math.round(fixes.headingDeg[index] * 10) % 3600) / 10);
-    appendElement(buffer, SPEED, fixes.speedKmh[index] / KMH_PER_MPS);
-    appendElement(buffer, ACCURACY, fixes.accuracyM[index]);
-    for (const { element, interpolate } of channels) appendElement(buffer, element, interpolate(timeMs) ?? NaN);
-    buffer.appendText('</trkpt>\n');
+    buffer.appendField(HEADING, (Math.round(fixes.headingDeg[index] * 10) % 3600) / 10);
+    buffer.appendField(SPEED, fixes.speedKmh[index] / KMH_PER_MPS);
+    buffer.appendField(ACCURACY, fixes.accuracyM[index]);
+    for (const { element, interpolate } of channels) buffer.appendField(element, interpolate(timeMs));
+    buffer.appendLiteral(POINT_END);
   }
 
   const tail = '</trkseg>\n</trk>\n</gpx>\n';

@@ -6,8 +6,9 @@ import { SAMPLE_INTERVAL_MS, type GnssFix } from '../../telemetry/sample';
 import { findFloorIndex, type FixColumns, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { createFixSchedule } from '../fixSchedule';
 import { createRunningLapFinder } from '../lapRecord';
-import type { TextDocument } from '../textDocument';
-import { createSrtFormatter } from './srtWriter';
+import type { TextBuffer } from '../textBuffer';
+import { createRecordEncoder, type TextDocument } from '../textDocument';
+import { createSrtAppender } from './srtWriter';
 
 /** A little over one block, so that 10 Hz fixes with jitter all get a block. */
 const MAX_FIX_WAIT_MS = 120;
@@ -50,7 +51,6 @@ export function buildSrtDocument(log: TelemetryLog): TextDocument {
   const blockTimesMs = listBlockTimesMs(log);
   const blockCount = blockTimesMs.length;
   const start = { startEpochMs: log.startEpochMs ?? 0, utcOffsetMin: log.utcOffsetMin ?? 0 };
-  const formatBlock = createSrtFormatter(start, log.gate, blockCount * SAMPLE_INTERVAL_MS);
   const scheduleFix = createFixSchedule(log.fixes, MAX_FIX_WAIT_MS);
   const findRunningLap = createRunningLapFinder(log);
   const lapByBlock = assignRecordBlocks(blockTimesMs, [...log.laps, ...(log.replacedLaps ?? [])]);
@@ -59,9 +59,10 @@ export function buildSrtDocument(log: TelemetryLog): TextDocument {
   );
   const channels = PUBLIC_CHANNELS.filter((channel) => channel === 'speedKmh' || log.channels[channel] !== undefined);
   const interpolators = channels.map((channel) => createChannelInterpolator(log, channel));
+  const appendBlock = createSrtAppender(start, { gate: log.gate, durationMs: blockCount * SAMPLE_INTERVAL_MS, channels });
   const values = { ...ABSENT_VALUES };
 
-  function formatRecord(index: number): string {
+  function appendRecord(buffer: TextBuffer, index: number): void {
     const timeMs = blockTimesMs[index];
     const fixIndex = scheduleFix(timeMs);
     const fix = fixIndex < 0 ? null : getFix(log.fixes, fixIndex);
@@ -69,7 +70,7 @@ export function buildSrtDocument(log: TelemetryLog): TextDocument {
     for (let channelIndex = 0; channelIndex < channels.length; channelIndex++)
       values[channels[channelIndex]] = interpolators[channelIndex](timeMs);
     values.speedKmh = fix?.speedKmh ?? values.speedKmh;
-    return formatBlock({
+    appendBlock(buffer, {
       index,
       values,
       fixAgeMs: fix && timeMs - fix.timeMs,
@@ -79,11 +80,5 @@ export function buildSrtDocument(log: TelemetryLog): TextDocument {
     });
   }
 
-  function encodeRecords(startIndex: number, endIndex: number): Uint8Array {
-    let text = '';
-    for (let index = startIndex; index < endIndex; index++) text += formatRecord(index);
-    return new TextEncoder().encode(text);
-  }
-
-  return { head: '', recordCount: blockCount, encodeRecords, tail: '' };
+  return { head: '', recordCount: blockCount, encodeRecords: createRecordEncoder(appendRecord), tail: '' };
 }

@@ -1,8 +1,8 @@
 import { CHANNELS, LOG_CHANNELS, type LogChannel } from '../../telemetry/channels';
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap, type RunningLap } from '../../telemetry/lap';
 import { SAMPLE_INTERVAL_MS, type ChannelValues } from '../../telemetry/sample';
-import { formatFixed } from '../numberText';
-import { createDateFormatter, formatClockTime, getTimeOfDayMs } from '../timeText';
+import { defineField, encodeLiteral, TextBuffer, type NumberField } from '../textBuffer';
+import { appendClockTime, createDateFormatter, getTimeOfDayMs } from '../timeText';
 import { roundCoordinate } from './srtRounding';
 
 export const SRT_MIME_TYPE = 'application/x-subrip';
@@ -29,99 +29,124 @@ export interface RecordingStart {
   utcOffsetMin: number;
 }
 
-function formatCoordinate(coordinateDeg: number): string {
-  return formatFixed(roundCoordinate(coordinateDeg), 6);
+function definePair(key: string, decimalCount = 0): NumberField {
+  return defineField(`[${key}: `, decimalCount, '] ');
 }
 
-/** `opening` is the whole text before the value, which saves two concatenations per pair. */
-function formatPair(opening: string, value: number | null, decimalCount = 0): string {
-  return value === null ? '' : opening + formatFixed(value, decimalCount) + '] ';
-}
-
-function createChannelFormatter(channels: readonly LogChannel[]): (values: ChannelValues) => string {
-  const openings = channels.map((channel) => `[${CHANNELS[channel].srtKey}: `);
-  const decimalCounts = channels.map((channel) => CHANNELS[channel].srtDecimalCount);
-  return (values) => {
-    let text = '';
-    for (let index = 0; index < channels.length; index++) {
-      const value = values[channels[index]];
-      if (typeof value === 'number') text += formatPair(openings[index], value, decimalCounts[index]);
-    }
-    return text;
-  };
-}
+const BLOCK_NUMBER = defineField('', 0, '\n');
+const ARROW = encodeLiteral(' --> ');
+const FRAME_COUNT = defineField('\n<font size="28">FrameCnt: ', 0, `, DiffTime: ${SAMPLE_INTERVAL_MS}ms\n`);
+const LATITUDE = definePair('latitude', 6);
+const LONGITUDE = definePair('longitude', 6);
+const RELATIVE_ALTITUDE = defineField('[rel_alt: ', 1, ' ');
+const ALTITUDE = defineField('abs_alt: ', 1, '] ');
+const LAP_NUMBER = defineField('[lap: ', 0, '] [laptime: ');
+const LAP_TIME = defineField('] [laptime_ms: ', 0, '] ');
+/** Without this key, dji_srt_parser replaces the speed with one derived from repeated positions. */
+const SPEED_2D = definePair('speed_twod', 1);
+const HEADING = definePair('heading', 1);
+const FIX_AGE = definePair('fix_age_ms');
+const FIX_ACCURACY = definePair('fix_accuracy', 1);
+const BLOCK_END = encodeLiteral('</font>\n\n');
 
 /** The specification puts these before the lap keys, in this order. */
 const LEADING_CHANNELS: readonly LogChannel[] = ['speedKmh', 'rpm', 'leanDeg'];
-const formatLeadingPairs = createChannelFormatter(LEADING_CHANNELS);
-const formatTrailingPairs = createChannelFormatter(
-  LOG_CHANNELS.filter((channel) => !LEADING_CHANNELS.includes(channel)),
-);
 
-/** Each pair ends in a space. */
-export function formatLapPairs(blockTimeMs: number, { runningLap, closedLap }: BlockLaps): string {
-  let text = '';
+type ChannelPair = { channel: LogChannel; field: NumberField };
+
+function defineChannelPair(channel: LogChannel): ChannelPair {
+  return { channel, field: definePair(CHANNELS[channel].srtKey, CHANNELS[channel].srtDecimalCount) };
+}
+
+function appendChannelPairs(buffer: TextBuffer, pairs: readonly ChannelPair[], values: ChannelValues): void {
+  for (let index = 0; index < pairs.length; index++) buffer.appendField(pairs[index].field, values[pairs[index].channel]);
+}
+
+function appendLapPairs(buffer: TextBuffer, blockTimeMs: number, { runningLap, closedLap }: BlockLaps): void {
   if (runningLap !== null) {
     const elapsedMs = Math.max(0, blockTimeMs - runningLap.startMs);
-    text += `[lap: ${runningLap.index}] [laptime: ${formatClockTime(elapsedMs, '.')}] [laptime_ms: ${elapsedMs}] `;
+    buffer.appendField(LAP_NUMBER, runningLap.index);
+    appendClockTime(buffer, elapsedMs);
+    buffer.appendField(LAP_TIME, elapsedMs);
   }
   if (closedLap !== null) {
-    text += `[last_lap_start_ms: ${closedLap.startMs}] [last_lap_ms: ${closedLap.durationMs}] `;
-    text += `[last_lap_kind: ${LAP_KINDS.indexOf(closedLap.kind)}] `;
-    text += `[last_lap_source: ${LAP_SOURCES.indexOf(closedLap.source)}] `;
+    buffer.appendText(`[last_lap_start_ms: ${closedLap.startMs}] [last_lap_ms: ${closedLap.durationMs}] `);
+    buffer.appendText(`[last_lap_kind: ${LAP_KINDS.indexOf(closedLap.kind)}] `);
+    buffer.appendText(`[last_lap_source: ${LAP_SOURCES.indexOf(closedLap.source)}] `);
   }
-  return text;
 }
 
-/** For the first block. Each pair ends in a space. */
-export function formatGatePairs(gate: Gate): string {
-  return (
-    `[gate_lat: ${formatCoordinate(gate.latitudeDeg)}] [gate_lon: ${formatCoordinate(gate.longitudeDeg)}] ` +
-    formatPair('[gate_heading: ', gate.headingDeg, 1) +
-    formatPair('[gate_half_width: ', gate.halfWidthM, 1)
-  );
+function appendGatePairs(buffer: TextBuffer, gate: Gate): void {
+  buffer.appendField(definePair('gate_lat', 6), roundCoordinate(gate.latitudeDeg));
+  buffer.appendField(definePair('gate_lon', 6), roundCoordinate(gate.longitudeDeg));
+  buffer.appendField(definePair('gate_heading', 1), gate.headingDeg);
+  buffer.appendField(definePair('gate_half_width', 1), gate.halfWidthM);
 }
 
-/** Returns a function that formats one recording's blocks, which it must be given in order. */
-export function createSrtFormatter(
+/** What is known of a file that is written after its recording. */
+interface FileDetails {
+  gate?: Gate | null;
+  durationMs?: number;
+  /** The channels that can have a value. */
+  channels?: readonly LogChannel[];
+}
+
+/** Returns a function that appends one recording's blocks, which it must be given in order. */
+export function createSrtAppender(
   { startEpochMs, utcOffsetMin }: RecordingStart,
-  gate: Gate | null = null,
-  durationMs: number | null = null,
-): (block: SrtBlock) => string {
+  { gate, durationMs, channels = LOG_CHANNELS }: FileDetails = {},
+): (buffer: TextBuffer, block: SrtBlock) => void {
   const localStartMs = startEpochMs + utcOffsetMin * 60_000;
-  const formatDate = createDateFormatter();
+  const formatDate = createDateFormatter('', ' ');
+  const leadingPairs = LEADING_CHANNELS.map(defineChannelPair);
+  const trailingPairs = channels.filter((channel) => !LEADING_CHANNELS.includes(channel)).map(defineChannelPair);
   let firstAltitudeM: number | undefined;
 
-  function formatPositionPairs({ fix }: ChannelValues): string {
-    if (fix === null) return '';
-    const text = `[latitude: ${formatCoordinate(fix.latitudeDeg)}] [longitude: ${formatCoordinate(fix.longitudeDeg)}] `;
-    if (fix.altitudeM === null) return text;
+  function appendPositionPairs(buffer: TextBuffer, { fix }: ChannelValues): void {
+    if (fix === null) return;
+    buffer.appendField(LATITUDE, roundCoordinate(fix.latitudeDeg));
+    buffer.appendField(LONGITUDE, roundCoordinate(fix.longitudeDeg));
+    if (fix.altitudeM === null) return;
     firstAltitudeM ??= fix.altitudeM;
-    const relativeAltitude = formatFixed(fix.altitudeM - firstAltitudeM, 1);
-    return `${text}[rel_alt: ${relativeAltitude} abs_alt: ${formatFixed(fix.altitudeM, 1)}] `;
+    buffer.appendField(RELATIVE_ALTITUDE, fix.altitudeM - firstAltitudeM);
+    buffer.appendField(ALTITUDE, fix.altitudeM);
   }
 
-  return function formatBlock(block) {
+  return (buffer, block) => {
     const { index, values, flashMs } = block;
     const timeMs = index * SAMPLE_INTERVAL_MS;
-    return (
-      `${index + 1}\n${formatClockTime(timeMs, ',')} --> ${formatClockTime(timeMs + SAMPLE_INTERVAL_MS, ',')}\n` +
-      `<font size="28">FrameCnt: ${index + 1}, DiffTime: ${SAMPLE_INTERVAL_MS}ms\n` +
-      `${formatDate(localStartMs + timeMs)} ${formatClockTime(getTimeOfDayMs(localStartMs + timeMs), '.')}\n` +
-      formatPositionPairs(values) +
-      formatLeadingPairs(values) +
-      formatLapPairs(timeMs, block) +
-      formatTrailingPairs(values) +
-      // Without this key, dji_srt_parser replaces the speed with one derived from repeated positions.
-      formatPair('[speed_twod: ', values.speedKmh, 1) +
-      formatPair('[utc_offset_min: ', index === 0 ? utcOffsetMin : null) +
-      formatPair('[duration_ms: ', index === 0 ? durationMs : null) +
-      formatPair('[heading: ', values.fix?.headingDeg ?? null, 1) +
-      formatPair('[fix_age_ms: ', block.fixAgeMs) +
-      formatPair('[fix_accuracy: ', values.fix?.accuracyM ?? null, 1) +
-      (flashMs === null ? '' : `[flash: 1] [flash_ms: ${flashMs}] `) +
-      (index === 0 && gate !== null ? formatGatePairs(gate) : '') +
-      '</font>\n\n'
-    );
+    buffer.appendField(BLOCK_NUMBER, index + 1);
+    appendClockTime(buffer, timeMs, ',');
+    buffer.appendLiteral(ARROW);
+    appendClockTime(buffer, timeMs + SAMPLE_INTERVAL_MS, ',');
+    buffer.appendField(FRAME_COUNT, index + 1);
+    buffer.appendLiteral(formatDate(localStartMs + timeMs));
+    appendClockTime(buffer, getTimeOfDayMs(localStartMs + timeMs));
+    buffer.appendText('\n');
+    appendPositionPairs(buffer, values);
+    appendChannelPairs(buffer, leadingPairs, values);
+    appendLapPairs(buffer, timeMs, block);
+    appendChannelPairs(buffer, trailingPairs, values);
+    buffer.appendField(SPEED_2D, values.speedKmh);
+    if (index === 0) {
+      buffer.appendField(definePair('utc_offset_min'), utcOffsetMin);
+      buffer.appendField(definePair('duration_ms'), durationMs);
+    }
+    buffer.appendField(HEADING, values.fix?.headingDeg);
+    buffer.appendField(FIX_AGE, block.fixAgeMs);
+    buffer.appendField(FIX_ACCURACY, values.fix?.accuracyM);
+    if (flashMs !== null) buffer.appendText(`[flash: 1] [flash_ms: ${flashMs}] `);
+    if (index === 0 && gate) appendGatePairs(buffer, gate);
+    buffer.appendLiteral(BLOCK_END);
+  };
+}
+
+/** Like `createSrtAppender`, for one block's text at a time. */
+export function createSrtFormatter(start: RecordingStart): (block: SrtBlock) => string {
+  const appendBlock = createSrtAppender(start);
+  const buffer = new TextBuffer();
+  return (block) => {
+    appendBlock(buffer, block);
+    return buffer.takeText();
   };
 }

@@ -10,7 +10,7 @@ import { assertHasFixes, listExportedChannels } from '../exportedChannels';
 import { flattenName, formatMetadataLines } from '../table/metadata';
 import { TextBuffer } from '../textBuffer';
 import { createRecordEncoder, type TextDocument } from '../textDocument';
-import { appendTimeOfDay } from '../timeText';
+import { appendClockTime, getTimeOfDayMs } from '../timeText';
 import { MINUTES_PER_DEG_EAST, MINUTES_PER_DEG_NORTH } from './vboGate';
 
 /** Phones report no satellite count, and VBO readers take a count of 0 for "no fix". */
@@ -53,7 +53,7 @@ function formatStartLine(gate: Gate): string {
     appendLongitude(buffer, point);
     appendLatitude(buffer, point);
   }
-  return `Start  ${new TextDecoder().decode(buffer.takeBytes())} ¬ Start / Finish`;
+  return `Start  ${buffer.takeText()} ¬ Start / Finish`;
 }
 
 /** Every fix, and the samples between fixes, so that lean and engine channels keep their rate beside 1 Hz GPS. */
@@ -141,7 +141,7 @@ export function buildVboDocument(log: TelemetryLog, sessionName: string): TextDo
     const fixPosition = { latitudeDeg: fixes.latitudeDeg[fixIndex], longitudeDeg: fixes.longitudeDeg[fixIndex] };
     const position = (fraction > 0 && interpolatePosition(fixes, timeMs)) || fixPosition;
     buffer.appendText(NOMINAL_SATELLITE_CELL);
-    appendTimeOfDay(buffer, (log.startEpochMs ?? 0) + timeMs, '');
+    appendClockTime(buffer, getTimeOfDayMs((log.startEpochMs ?? 0) + timeMs), '.', '');
     appendLatitude(buffer, position);
     appendLongitude(buffer, position);
     for (const { getValue, decimalCount, minDigitCount } of columns) {
