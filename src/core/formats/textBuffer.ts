@@ -40,7 +40,8 @@ export class TextBuffer {
   /** Faster than `appendText` for more than a few characters. Assumes a little-endian CPU. */
   appendLiteral({ words, length }: Literal): void {
     this.reserveBytes(8 * words.length);
-    for (let index = 0; index < words.length; index++) this.view.setFloat64(this.length + 8 * index, words[index], true);
+    for (let index = 0; index < words.length; index++)
+      this.view.setFloat64(this.length + 8 * index, words[index], true);
     this.length += length;
   }
 

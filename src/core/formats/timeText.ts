@@ -7,7 +7,12 @@ export function getTimeOfDayMs(epochMs: number): number {
 }
 
 /** Appends `HH:MM:SS.mmm` for a `timeMs` of 0 or more. Truncates. */
-export function appendClockTime(buffer: TextBuffer, timeMs: number, decimalSeparator = '.', fieldSeparator = ':'): void {
+export function appendClockTime(
+  buffer: TextBuffer,
+  timeMs: number,
+  decimalSeparator = '.',
+  fieldSeparator = ':',
+): void {
   const totalSeconds = Math.floor(timeMs / 1000);
   const totalMinutes = Math.floor(totalSeconds / 60);
   buffer.appendFixed(Math.floor(totalMinutes / 60), 0, 2);
@@ -25,7 +30,8 @@ export function createDateFormatter(prefix: string, suffix: string): (epochMs: n
   let dateText = encodeLiteral('');
   return (epochMs) => {
     const dayIndex = Math.floor(epochMs / MS_PER_DAY);
-    if (dayIndex !== formattedDayIndex) dateText = encodeLiteral(prefix + new Date(dayIndex * MS_PER_DAY).toISOString().split('T')[0] + suffix);
+    if (dayIndex !== formattedDayIndex)
+      dateText = encodeLiteral(prefix + new Date(dayIndex * MS_PER_DAY).toISOString().split('T')[0] + suffix);
     formattedDayIndex = dayIndex;
     return dateText;
   };

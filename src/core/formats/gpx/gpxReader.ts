@@ -106,7 +106,7 @@ export function createGpxReader(maxValueCount: number): LogReader {
   function parseChunk(text: string): void {
     text.split(BINARY_PATTERN).forEach((part, partIndex) => {
       if (partIndex > 0) skipDamage();
-      for (let remainder = part; remainder !== ''; ) remainder = parseText(remainder);
+      for (let remainder = part; remainder !== '';) remainder = parseText(remainder);
     });
   }
 

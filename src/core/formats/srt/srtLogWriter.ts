@@ -59,7 +59,11 @@ export function buildSrtDocument(log: TelemetryLog): TextDocument {
   );
   const channels = PUBLIC_CHANNELS.filter((channel) => channel === 'speedKmh' || log.channels[channel] !== undefined);
   const interpolators = channels.map((channel) => createChannelInterpolator(log, channel));
-  const appendBlock = createSrtAppender(start, { gate: log.gate, durationMs: blockCount * SAMPLE_INTERVAL_MS, channels });
+  const appendBlock = createSrtAppender(start, {
+    gate: log.gate,
+    durationMs: blockCount * SAMPLE_INTERVAL_MS,
+    channels,
+  });
   const values = { ...ABSENT_VALUES };
 
   function appendRecord(buffer: TextBuffer, index: number): void {

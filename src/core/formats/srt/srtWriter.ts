@@ -59,7 +59,8 @@ function defineChannelPair(channel: LogChannel): ChannelPair {
 }
 
 function appendChannelPairs(buffer: TextBuffer, pairs: readonly ChannelPair[], values: ChannelValues): void {
-  for (let index = 0; index < pairs.length; index++) buffer.appendField(pairs[index].field, values[pairs[index].channel]);
+  for (let index = 0; index < pairs.length; index++)
+    buffer.appendField(pairs[index].field, values[pairs[index].channel]);
 }
 
 function appendLapPairs(buffer: TextBuffer, blockTimeMs: number, { runningLap, closedLap }: BlockLaps): void {
