@@ -2,7 +2,7 @@ import { connectFastAdapter } from '../devices/deviceFakes';
 import { setDemoZero } from '../lean/demoZero';
 import type { GeneratedRide } from '../ride/generateRide';
 import type { SimulatedApp } from '../simulator/createSimulator';
-import { PHONE_GPS_DELIVERY } from '../simulator/fakeLocation';
+import { GOOD_PHONE_DELIVERY } from '../simulator/fakeLocation';
 
 const DEMO_LAP_COUNT = 3;
 const TIME_INTO_NEXT_LAP_MS = 30_000;
@@ -14,7 +14,8 @@ export async function runDemo(app: SimulatedApp, builtInRide: GeneratedRide): Pr
   const { clock, player, location } = app.simulator;
   await services.recorder.stopRecording();
   services.lapTimer.pressButton('finish');
-  location.store.setState(PHONE_GPS_DELIVERY);
+  // A ride CSV sets its own rate. Otherwise the panel's choice of phone stays.
+  if (location.store.getState().rateHz === null) location.store.setState(GOOD_PHONE_DELIVERY);
   player.loadRide(builtInRide.ride);
   setDemoZero(app);
   connectFastAdapter(services);

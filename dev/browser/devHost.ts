@@ -6,7 +6,7 @@ import { createBrowserExchangePorts } from '../exchange/browserExchangePorts';
 import { generateRide, type GeneratedRide } from '../ride/generateRide';
 import { createSimulator, type SimulatedApp } from '../simulator/createSimulator';
 import { injectPortFailures, type FailingPort } from '../simulator/failingPorts';
-import { PHONE_GPS_DELIVERY } from '../simulator/fakeLocation';
+import { GOOD_PHONE_DELIVERY } from '../simulator/fakeLocation';
 import { createVirtualClock, followRealTime } from '../simulator/virtualClock';
 import { createBrowserTimingPorts } from '../timing/browserTimingPorts';
 import { openBrowserStorage, type BrowserStorage } from './browserStorage';
@@ -52,7 +52,7 @@ export async function createDevHost(): Promise<DevHost> {
   const simulator = createSimulator({
     clock,
     ride: builtInRide.ride,
-    gpsDelivery: PHONE_GPS_DELIVERY,
+    gpsDelivery: GOOD_PHONE_DELIVERY,
     fileStore,
     database,
   });

@@ -28,6 +28,7 @@ export const PHONE_GPS_DELIVERY: GpsDelivery = {
   accuracyM: 3,
   phoneModel: 'none',
 };
+export const GOOD_PHONE_DELIVERY: GpsDelivery = { ...PHONE_GPS_DELIVERY, accuracyM: null, phoneModel: 'good' };
 export const NATIVE_GPS_DELIVERY: GpsDelivery = {
   rateHz: null,
   latencyMs: 0,

@@ -52,11 +52,15 @@ function createColumnInterpolator(
   };
 }
 
-/** Speed comes from the fixes at their own times where they exist, because samples repeat a late fix. */
-export function createChannelInterpolator(log: TelemetryLog, channel: LogChannel): Interpolator<number> {
+/** Speed comes from the trajectory, else from the fixes at their own times, because samples can repeat a late fix. */
+export function createChannelInterpolator(
+  log: TelemetryLog & { trajectory?: FixColumns },
+  channel: LogChannel,
+): Interpolator<number> {
+  const fixes = log.trajectory ?? log.fixes;
   const interpolateSamples = createColumnInterpolator(log.timeMs, log.channels[channel], channel);
-  if (channel !== 'speedKmh' || !hasAnyValue(log.fixes.speedKmh)) return interpolateSamples;
-  const interpolateFixes = createColumnInterpolator(log.fixes.timeMs, log.fixes.speedKmh, channel);
+  if (channel !== 'speedKmh' || !hasAnyValue(fixes.speedKmh)) return interpolateSamples;
+  const interpolateFixes = createColumnInterpolator(fixes.timeMs, fixes.speedKmh, channel);
   return (timeMs) => interpolateFixes(timeMs) ?? interpolateSamples(timeMs);
 }
 

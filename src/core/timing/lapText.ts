@@ -1,4 +1,4 @@
-import { formatDuration, formatLapTime } from '../telemetry/formatting';
+import { formatDuration, formatLapTime, formatRunningTime } from '../telemetry/formatting';
 import type { Lap, LapKind } from '../telemetry/lap';
 
 /** Why a lap cannot be the best, short enough for the Console. */
@@ -15,9 +15,21 @@ export const LAP_KIND_LABELS: Record<LapKind, string> = {
   otherTrack: 'Layout',
 };
 
-/** `m:ss.hh`, or `~m:ss` when the GPS at the gate does not support a precise time. */
-export function formatLapDuration({ kind, durationMs }: Pick<Lap, 'kind' | 'durationMs'>): string {
-  return kind === 'poorGps' || kind === 'gpsGap' ? `~${formatDuration(durationMs + 500)}` : formatLapTime(durationMs);
+const MAX_PRECISE_UNCERTAINTY_MS = 300;
+
+export function isLapUncertain({ uncertaintyMs }: Pick<Lap, 'uncertaintyMs'>): boolean {
+  return (uncertaintyMs ?? 0) > MAX_PRECISE_UNCERTAINTY_MS;
+}
+
+/** Rounded up to hundredths of a second. */
+export function formatUncertainty(uncertaintyMs: number): string {
+  return `±${(Math.ceil(uncertaintyMs / 10) / 100).toFixed(2)}\u00a0s`;
+}
+
+/** `m:ss.hh`; `~m:ss.t` for an uncertain lap; or `~m:ss` when the GPS at the gate supports no precise time. */
+export function formatLapDuration(lap: Pick<Lap, 'kind' | 'durationMs' | 'uncertaintyMs'>): string {
+  if (lap.kind === 'poorGps' || lap.kind === 'gpsGap') return `~${formatDuration(lap.durationMs + 500)}`;
+  return isLapUncertain(lap) ? `~${formatRunningTime(lap.durationMs + 50)}` : formatLapTime(lap.durationMs);
 }
 
 /** The difference of the two times as they are displayed, which can be 10 ms from the exact one. */

@@ -11,6 +11,7 @@ import { ButtonRow } from '../components/ButtonRow';
 import { Dialog } from '../components/Dialog';
 import { Section } from '../components/Section';
 import { OptionRow } from '../sessions/OptionRow';
+import { BestLapText } from '../sessions/SessionSummary';
 import { useSessionLaps } from '../sessions/useRouteSession';
 import { LapOptions } from './LapOptions';
 import type { LapSelection, ReferenceChoice } from './useLapSelection';
@@ -122,9 +123,10 @@ export function ReferencePicker({ session, selection, options, onClose }: Picker
               key={other.id}
               title={getSessionName(other)}
               caption={other.note || formatSessionDate(other)}
-              lapMs={other.bestLapMs}
               onPress={() => setOpenSession(other)}
-            />
+            >
+              <BestLapText sessionId={other.id} color="text" />
+            </OptionRow>
           ))}
         </View>
         {otherSessions.length > maxCount && <Button label="Show more" onPress={() => setMaxCount(2 * maxCount)} />}

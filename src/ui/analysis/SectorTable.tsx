@@ -26,7 +26,7 @@ function LapStatistics({ analysis: { bestLap, optimalLapMs, paceLaps } }: { anal
   return (
     <View style={styles.statistics}>
       <StatisticRow>
-        <LapTimeStatistic label="Best lap" durationMs={bestLap?.durationMs ?? null} color="best" />
+        <Statistic label="Best lap" value={bestLap ? formatLapDuration(bestLap) : ABSENT_TEXT} color="best" />
         <LapTimeStatistic label="Optimal lap" durationMs={optimalLapMs} />
         <Statistic label="Consistency" value={spreadMs === null ? ABSENT_TEXT : `±${(spreadMs / 1000).toFixed(2)} s`} />
       </StatisticRow>

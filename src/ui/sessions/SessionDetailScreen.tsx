@@ -16,6 +16,7 @@ import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useIsRecording } from '../hooks/useIsRecording';
 import { RawLogSection } from '../lean/RawLogSection';
 import { TrackNotices, TrackSection } from '../tracks/TrackSection';
+import { GpsQualitySection } from '../trajectory/GpsQualitySection';
 import { SessionVideo } from '../video/SessionVideo';
 import { ChannelList } from './ChannelList';
 import { LapTableRow } from './LapTableRow';
@@ -84,6 +85,7 @@ function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'sessio
       }
       ListFooterComponent={
         <ScreenContent>
+          <GpsQualitySection {...view} />
           <NoteSection {...view} />
           <TrackSection {...view} />
           {view.log !== null && <ChannelList log={view.log} />}

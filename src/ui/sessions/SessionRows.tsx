@@ -81,7 +81,7 @@ export function SessionRow({
       </View>
       <View role="group" aria-label="Best lap" style={styles.best}>
         <AppText variant="label">Best</AppText>
-        <BestLapText session={session} fontSize={22} />
+        <BestLapText sessionId={session.id} fontSize={22} />
       </View>
     </SelectableRow>
   );

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { formatCount } from '../../core/analysis/analysisText';
 import type { Session } from '../../core/recording/session';
 import { formatSessionDate } from '../../core/season/sessionDays';
-import { ABSENT_TEXT, formatDelta, formatDuration, formatLapTime } from '../../core/telemetry/formatting';
+import { ABSENT_TEXT, formatDelta, formatDuration } from '../../core/telemetry/formatting';
 import { findBestLap, findMedianLap } from '../../core/telemetry/lap';
 import { computeDisplayedGapMs, formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
@@ -51,15 +51,18 @@ export function SessionBadges({ session }: { session: Session }): ReactNode {
 }
 
 /** From the lap's row, which has the uncertainty that the time is marked with. */
-export function BestLapText({ session, fontSize }: { session: Session; fontSize: number }): ReactNode {
-  const bestLap = findBestLap(useSessionLaps(session.id));
+export function BestLapText({
+  sessionId,
+  fontSize = 19,
+  color = 'best',
+}: {
+  sessionId: string;
+  fontSize?: number;
+  color?: 'best' | 'text';
+}): ReactNode {
+  const bestLap = findBestLap(useSessionLaps(sessionId));
   return (
-    <AppText
-      variant="value"
-      color={bestLap ? 'best' : 'secondaryText'}
-      maxFontSizeMultiplier={1.2}
-      style={{ fontSize }}
-    >
+    <AppText variant="value" color={bestLap ? color : 'secondaryText'} maxFontSizeMultiplier={1.2} style={{ fontSize }}>
       {bestLap ? formatLapDuration(bestLap) : ABSENT_TEXT}
     </AppText>
   );
@@ -79,7 +82,7 @@ function PersonalBestLink({ session }: { session: Session }): ReactNode {
   const gapText =
     bestLapMs !== null && riderName === null && timingMethod !== 'pressed'
       ? `${formatDelta(computeDisplayedGapMs(bestLapMs, best.durationMs))} to personal best`
-      : `Personal best ${formatLapTime(best.durationMs)}`;
+      : `Personal best ${formatLapDuration(best)}`;
   return (
     <Touchable
       role="link"
@@ -109,7 +112,7 @@ export function SessionSummary({ session, children }: { session: Session; childr
         <View style={styles.best}>
           <View accessible role="group" aria-label="Best lap">
             <AppText variant="label">Best lap</AppText>
-            <BestLapText session={session} fontSize={52} />
+            <BestLapText sessionId={session.id} fontSize={52} />
           </View>
           <PersonalBestLink session={session} />
         </View>

@@ -10,6 +10,8 @@ import { buildScatterPlot } from '../../core/graphics/scatterPlot';
 import { formatSessionDate } from '../../core/season/sessionDays';
 import { buildHistoryPlot, listHistoryDays, type HistoryDay } from '../../core/season/trackHistory';
 import { formatLapTime } from '../../core/telemetry/formatting';
+import { findBestLap } from '../../core/telemetry/lap';
+import { formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
@@ -25,15 +27,19 @@ import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useServices } from '../servicesContext';
 import { useTrack } from '../tracks/useTrack';
 import { LapTimeStatistic } from './LapTimeStatistic';
+import { BestLapText } from './SessionSummary';
+import { useSessionLaps } from './useRouteSession';
 
 const LIST_STYLE = { flex: 1 };
 
 function HistoryChart({ days, bestLapMs }: { days: HistoryDay[]; bestLapMs: number }): ReactNode {
+  const bestSession = days.flatMap((day) => day.sessions).find((session) => session.bestLapMs === bestLapMs);
+  const bestLap = findBestLap(useSessionLaps(bestSession?.id ?? ''));
   const buildChart = useCallback((size: Size) => buildScatterPlot(buildHistoryPlot(days), size), [days]);
   return (
     <View style={styles.overview}>
       <StatisticRow>
-        <LapTimeStatistic label="Personal best" durationMs={bestLapMs} color="best" />
+        {bestLap && <Statistic label="Personal best" value={formatLapDuration(bestLap)} color="best" />}
         <LapTimeStatistic label="Typical, last day" durationMs={days[0].typicalLapMs} />
         <Statistic label="Days" value={String(days.length)} />
       </StatisticRow>
@@ -72,9 +78,7 @@ function DaySection({ day: { sessions, typicalLapMs }, bestLapMs }: { day: Histo
                 maxLineCount={3}
               />
               {session.bestLapMs === bestLapMs && <Badge text="Best" color="best" />}
-              <AppText variant="strong" color={session.bestLapMs === bestLapMs ? 'best' : 'text'}>
-                {formatLapTime(session.bestLapMs)}
-              </AppText>
+              <BestLapText sessionId={session.id} color={session.bestLapMs === bestLapMs ? 'best' : 'text'} />
             </ListRow>
           ))}
         </View>

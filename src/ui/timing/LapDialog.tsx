@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Lap, LapKind } from '../../core/telemetry/lap';
-import { formatLapDuration } from '../../core/timing/lapText';
+import { formatLapDuration, formatUncertainty } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
@@ -63,6 +63,9 @@ export function LapDialog({
       }
     >
       <AppText>{EXPLANATIONS[lap.kind]}</AppText>
+      {lap.uncertaintyMs !== null && (
+        <AppText color="secondaryText">This time is right to {formatUncertainty(lap.uncertaintyMs)}.</AppText>
+      )}
     </Dialog>
   );
 }
