@@ -11,8 +11,8 @@ const VELOCITY_BASELINE_S = 0.5;
 const JUMP_MARGIN_M = 100;
 /** A step is a shift when its residual exceeds both this distance and this multiple of the mean residual. */
 const MIN_SHIFT = { distanceM: 16, meanResidualFactor: 4 } as const;
-/** A shift that is not reversed in this time is permanent. */
-const MAX_SHIFT_DURATION_MS = 25_000;
+/** A shift that is not reversed in this time is permanent. In an estimated trajectory, a step is a correction. */
+const MAX_SHIFT_DURATION_MS = { measured: 25_000, estimated: 3000 } as const;
 const RESIDUAL_TIME_CONSTANT_S = 30;
 const MAX_CORNERING_MPS2 = 12;
 /** Convert a mean step residual and a stated accuracy to a standard deviation per axis. */
@@ -101,6 +101,8 @@ export function buildTimingPoint(
     jumpCount: 0,
     shiftCount: 0,
   };
+  const maxShiftMs = MAX_SHIFT_DURATION_MS[fix.positionSigmaM ? 'estimated' : 'measured'];
+  if (previous?.shift && fix.timeMs - previous.shift.timeMs <= maxShiftMs) point.shift = previous.shift;
   if (previous !== null) applyStep(previous, point);
   point.scatterM =
     (fix.positionSigmaM ?? NaN) ||
@@ -130,8 +132,6 @@ function computeReportedResidualM(previous: TimingPoint, point: TimingPoint, int
 function updateShift(previous: TimingPoint, point: TimingPoint, intervalS: number, isInterrupted: boolean): boolean {
   point.meanResidualM = previous.meanResidualM;
   point.shiftCount = previous.shiftCount;
-  if (previous.shift !== null && point.timeMs - previous.shift.timeMs <= MAX_SHIFT_DURATION_MS)
-    point.shift = previous.shift;
   if (isInterrupted || Number.isNaN(previous.eastMps)) return false;
   const eastM = point.eastM - previous.eastM - previous.eastMps * intervalS;
   const northM = point.northM - previous.northM - previous.northMps * intervalS;
