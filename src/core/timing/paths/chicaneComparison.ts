@@ -1,5 +1,4 @@
 import { clampValue } from '../../runtime/clampValue';
-import { findMedian } from '../../runtime/findMedian';
 import { computeHeadingDeg, wrapAngleDeg } from '../../telemetry/geodesy';
 import { findSegmentIndex, type LapPath } from './lapPath';
 
@@ -7,8 +6,9 @@ import { findSegmentIndex, type LapPath } from './lapPath';
 const WINDOW = { lengthFraction: 1 / 14, minM: 60, maxM: 180 } as const;
 /** Of a window. It is also the margin that allows for an error of the match. */
 const WINDOW_STEP_FRACTION = 1 / 6;
-/** A chicane turns out and back by more than this angle, and this multiple of the median heading difference. */
-const MIN_EXCURSION = { angleDeg: 30, noiseFactor: 8 } as const;
+/** A chicane turns out and back by more than this angle, and this multiple of a quantile of the heading differences. */
+const MIN_EXCURSION = { angleDeg: 30, noiseFactor: 4 } as const;
+const NOISE_QUANTILE = 0.8;
 /** A cut keeps less than this fraction of the excursion. */
 const MAX_CUT_FRACTION = 0.3;
 
@@ -48,9 +48,8 @@ export function findCutChicane(
   const segmentIndexes = referenceIndexes.subarray(0, -1);
   const pathDeg = unwrapHeadings(segmentIndexes.map((_, index) => getHeadingDeg(path, index)));
   const referenceDeg = unwrapHeadings(segmentIndexes.map((index) => getHeadingDeg(reference, index)));
-  const noiseDeg = findMedian(
-    pathDeg.map((headingDeg, index) => Math.abs(wrapAngleDeg(headingDeg - referenceDeg[index]))),
-  );
+  const differencesDeg = pathDeg.map((headingDeg, index) => Math.abs(wrapAngleDeg(headingDeg - referenceDeg[index])));
+  const noiseDeg = differencesDeg.sort()[Math.floor(NOISE_QUANTILE * differencesDeg.length)];
   const minExcursionDeg = Math.max(MIN_EXCURSION.angleDeg, MIN_EXCURSION.noiseFactor * noiseDeg);
   const windowM = clampValue(WINDOW.lengthFraction * path.lengthM, WINDOW.minM, WINDOW.maxM);
   const stepM = Math.max(WINDOW_STEP_FRACTION * windowM, path.lengthM / pathDeg.length);

@@ -160,7 +160,8 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
     ];
     const paceRatio = Math.min(1, (path.durationMs - sectionMs) / (reference.durationMs - referenceMs));
     const tolerance = SECTION_TIME_TOLERANCE[sectionMs < SECTION_TIME_TOLERANCE.minLongMs ? 'short' : 'long'];
-    const positionErrorMs = (toleranceM * path.durationMs) / path.lengthM;
+    const stepErrorM = Math.max(0, odometerGainM - positionGainM);
+    const positionErrorMs = ((toleranceM + stepErrorM) * path.durationMs) / path.lengthM;
     unmeasuredGainMs = Math.max(
       unmeasuredGainMs,
       (paceRatio - tolerance) * referenceMs - sectionMs - positionErrorMs || 0,
@@ -170,13 +171,13 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
     LENGTH_TOLERANCE * reference.lengthM +
     GAP_DISTANCE_ERROR * totalUnmeasuredM +
     NOISE_LENGTH_FACTOR * (toleranceM - TRACK_HALF_WIDTH_M);
+  const totalGainM = getOdometerLengthM(reference) - getOdometerLengthM(path);
+  // A large gain that the whole lap does not show is a match to the wrong part of the reference.
+  const isMismatch = Math.abs(gainM) - Math.sign(gainM) * totalGainM > lengthErrorM;
   const minGainM = Math.max(MIN_GAIN_M, toleranceM * Math.sqrt(gainCount));
   gainM =
-    combineGainsM(
-      reference.lengthM - path.lengthM,
-      getOdometerLengthM(reference) - getOdometerLengthM(path),
-      lengthErrorM,
-    ) || (Math.abs(gainM) >= minGainM ? gainM : 0);
+    combineGainsM(reference.lengthM - path.lengthM, totalGainM, lengthErrorM) ||
+    (Math.abs(gainM) >= minGainM && !isMismatch ? gainM : 0);
   if (gainM !== 0) return { relation: gainM > 0 ? 'shorter' : 'longer', pitLaneMs: 0, unmeasuredGainMs: 0 };
   const isDifferent = deviations.some(({ maxOffsetM }) => maxOffsetM > toleranceM + MAX_GPS_OFFSET_M);
   const relation = isDifferent ? 'different' : findCutChicane(path, reference, referenceIndexes, isMeasured);
