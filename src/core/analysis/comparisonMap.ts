@@ -1,5 +1,5 @@
-import { buildCourseMap, type CourseMap, type CourseMark, type Stroke } from '../graphics/courseMap';
-import type { ProjectedCourse } from '../graphics/courseProjection';
+import { buildLineMap, type LineMap, type LineMark, type Stroke } from '../graphics/lineMap';
+import type { ProjectedLine } from '../graphics/lineProjection';
 import type { Color, DisplayList, DrawCommand } from '../graphics/displayList';
 import { PALETTE } from '../graphics/palette';
 import { isIndexInRange } from '../graphics/pointRange';
@@ -12,18 +12,18 @@ const LOSS_STROKE: Stroke = { color: PALETTE.slower, strokeWidth: 6 };
 /** The two laps' lines replace the centerline. */
 const HIDDEN_STROKE: Stroke = { color: '#00000000', strokeWidth: 1 };
 const LINE_WIDTH = 2;
-export const START_LINE: CourseMark = { index: 0, color: PALETTE.text };
+export const START_LINE: LineMark = { index: 0, color: PALETTE.text };
 
-function buildTurnLabel({ number, apexIndex }: Turn, color: Color): CourseMap['labels'][number] {
+function buildTurnLabel({ number, apexIndex }: Turn, color: Color): LineMap['labels'][number] {
   return { index: apexIndex, text: String(number), color };
 }
 
 export function buildDebriefMap(
-  track: ProjectedCourse,
+  track: ProjectedLine,
   { turns }: SegmentedGrid,
   mainTurns: readonly Turn[],
 ): DisplayList {
-  return buildCourseMap(track, {
+  return buildLineMap(track, {
     getStroke: (index) => (mainTurns.some(({ arc }) => isIndexInRange(index, arc)) ? LOSS_STROKE : PLAIN_STROKE),
     labels: turns.map((turn) =>
       buildTurnLabel(turn, mainTurns.includes(turn) ? PALETTE.slower : PALETTE.secondaryText),
@@ -33,7 +33,7 @@ export function buildDebriefMap(
 }
 
 function buildRiddenLine(
-  { transform, range }: ProjectedCourse,
+  { transform, range }: ProjectedLine,
   { eastM, northM }: ComparedLap,
   color: Color,
 ): DrawCommand {
@@ -45,13 +45,13 @@ function buildRiddenLine(
 
 /** The whole lap with its start line, or one turn with each lap's braking point and, if they differ, its line. */
 export function buildComparisonMap(
-  track: ProjectedCourse,
+  track: ProjectedLine,
   comparison: LapComparison,
   { getStroke }: MapColoring,
 ): DisplayList {
   const { grid, turn, selected, reference } = comparison;
   const labels = grid.turns.map((eachTurn) => buildTurnLabel(eachTurn, PALETTE.text));
-  if (turn === null) return buildCourseMap(track, { getStroke, labels, crossLines: [START_LINE] });
+  if (turn === null) return buildLineMap(track, { getStroke, labels, crossLines: [START_LINE] });
   const laps = [
     ...(reference ? [{ lap: reference, color: PALETTE.reference }] : []),
     { lap: selected, color: PALETTE.text },
@@ -63,7 +63,7 @@ export function buildComparisonMap(
   const hasLines = areLinesDistinct(comparison);
   return [
     ...(hasLines ? laps.map(({ lap, color }) => buildRiddenLine(track, lap, color)) : []),
-    ...buildCourseMap(track, {
+    ...buildLineMap(track, {
       getStroke: hasLines ? () => HIDDEN_STROKE : getStroke,
       labels: [...labels, ...crossLines.slice(-1).map((mark) => ({ ...mark, text: 'Brake' }))],
       crossLines,
@@ -72,7 +72,7 @@ export function buildComparisonMap(
 }
 
 /** Both laps at the moment when the selected lap is at the cursor. */
-export function listPositionMarks(comparison: LapComparison, cursorIndex: number): CourseMark[] {
+export function listPositionMarks(comparison: LapComparison, cursorIndex: number): LineMark[] {
   const referenceIndex = findReferenceIndex(comparison, cursorIndex);
   const selectedMark = { index: cursorIndex, color: PALETTE.text };
   return referenceIndex === null ? [selectedMark] : [{ index: referenceIndex, color: PALETTE.reference }, selectedMark];

@@ -1,4 +1,4 @@
-import type { Stroke } from '../graphics/courseMap';
+import type { Stroke } from '../graphics/lineMap';
 import { PALETTE } from '../graphics/palette';
 import { findExtent, sliceRange, type PointRange } from '../graphics/pointRange';
 import { clampValue } from '../runtime/clampValue';

@@ -1,5 +1,5 @@
-import { buildCourseMap, type Stroke } from '../graphics/courseMap';
-import { findBestRotationDeg, projectCourse } from '../graphics/courseProjection';
+import { buildLineMap, type Stroke } from '../graphics/lineMap';
+import { findBestRotationDeg, projectLine } from '../graphics/lineProjection';
 import { scaleDisplayList, type Color, type DisplayList, type DrawCommand, type Size } from '../graphics/displayList';
 import { PALETTE } from '../graphics/palette';
 import { findExtent } from '../graphics/pointRange';
@@ -66,13 +66,13 @@ function fitFontSize(text: string, maxFontSize: number, maxWidth: number): numbe
 function buildSpeedMap({ grid, laps }: SessionAnalysis, top: number, height: number): DisplayList {
   const [{ samples, sampleIndexes }] = sortByRank(laps);
   const range = { startIndex: 0, endIndex: grid.stepCount };
-  const track = projectCourse(grid, range, { width: WIDTH, height }, findBestRotationDeg(grid));
+  const track = projectLine(grid, range, { width: WIDTH, height }, findBestRotationDeg(grid));
   const coloring = createColoring('speed', interpolateAtIndexes(samples.speedKmh, sampleIndexes), range);
   const getStroke = (index: number): Stroke => ({
     color: coloring.getStroke(index)?.color ?? PALETTE.rule,
     strokeWidth: TRACK_WIDTH,
   });
-  return buildCourseMap(
+  return buildLineMap(
     { ...track, y: track.y.map((y) => y + top) },
     { getStroke, labels: [], crossLines: [START_LINE] },
   );

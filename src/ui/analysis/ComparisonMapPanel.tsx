@@ -8,8 +8,8 @@ import { buildComparisonMap, buildDebriefMap, listPositionMarks } from '../../co
 import { areLinesDistinct, type LapComparison } from '../../core/analysis/lapComparison';
 import { listMapColorings, type ColoringName } from '../../core/analysis/mapColoring';
 import type { Turn } from '../../core/analysis/trackGrid';
-import { buildPositionMarkers } from '../../core/graphics/courseMap';
-import { findBestRotationDeg, findNearestIndex, projectCourse } from '../../core/graphics/courseProjection';
+import { buildPositionMarkers } from '../../core/graphics/lineMap';
+import { findBestRotationDeg, findNearestIndex, projectLine } from '../../core/graphics/lineProjection';
 import { DisplayListView } from '../components/DisplayListView';
 import { useDragHandlers } from '../hooks/useDragHandlers';
 import { useLayoutSize } from '../hooks/useLayoutSize';
@@ -39,7 +39,7 @@ export function ComparisonMapPanel({
   const rotationDeg = useMemo(() => findBestRotationDeg(grid), [grid]);
   const [size, onLayout] = useLayoutSize();
   const projectedTrack = useMemo(
-    () => size && projectCourse(grid, range, size, rotationDeg),
+    () => size && projectLine(grid, range, size, rotationDeg),
     [grid, range, size, rotationDeg],
   );
   const buildMap = useCallback(() => {

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { PLAIN_STROKE, START_LINE } from '../../core/analysis/comparisonMap';
 import { trimToTrack } from '../../core/exchange/trackTrim';
-import { buildCourseMap } from '../../core/graphics/courseMap';
-import { findBestRotationDeg, projectCourse } from '../../core/graphics/courseProjection';
+import { buildLineMap } from '../../core/graphics/lineMap';
+import { findBestRotationDeg, projectLine } from '../../core/graphics/lineProjection';
 import { getInsetRect, type DisplayList, type Size } from '../../core/graphics/displayList';
 import { fitMap } from '../../core/graphics/fitMap';
 import { PALETTE } from '../../core/graphics/palette';
@@ -28,11 +28,11 @@ function buildSessionOutline({ log, track, timing }: OutlineProps, size: Size): 
     return buildTrackOutline(trajectory, fitMapProjection(trajectory, getInsetRect(size, 4 * MARGIN)), PLAIN_STROKE);
   }
   const range = { startIndex: 0, endIndex: path.eastM.length - 1 };
-  const projected = projectCourse(path, range, size, findBestRotationDeg(buildTrackGeometry(track).path), {
+  const projected = projectLine(path, range, size, findBestRotationDeg(buildTrackGeometry(track).path), {
     x: 10,
     y: 10,
   });
-  return buildCourseMap(projected, { getStroke: () => PLAIN_STROKE, labels: [], crossLines: [START_LINE] });
+  return buildLineMap(projected, { getStroke: () => PLAIN_STROKE, labels: [], crossLines: [START_LINE] });
 }
 
 export function TrackOutline({ log, track, timing }: OutlineProps): ReactNode {

@@ -2,7 +2,7 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { getInsetRect } from '../../core/graphics/displayList';
-import { findBestRotationDeg } from '../../core/graphics/courseProjection';
+import { findBestRotationDeg } from '../../core/graphics/lineProjection';
 import { fitMap } from '../../core/graphics/fitMap';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackMarker, type TrackMarker } from '../../core/graphics/gateMarker';

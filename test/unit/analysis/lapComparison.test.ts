@@ -11,7 +11,7 @@ import {
   measureSensors,
 } from '../../../src/core/analysis/lapComparison';
 import { listMapColorings } from '../../../src/core/analysis/mapColoring';
-import { findBestRotationDeg, findNearestIndex, projectCourse } from '../../../src/core/graphics/courseProjection';
+import { findBestRotationDeg, findNearestIndex, projectLine } from '../../../src/core/graphics/lineProjection';
 import { buildChartCursor, buildDistanceChart, findChartIndex } from '../../../src/core/graphics/distanceChart';
 import { PALETTE } from '../../../src/core/graphics/palette';
 import { analyzeLap, analyzeLog, buildLog, offsetColumn } from './analysisFixtures';
@@ -69,7 +69,7 @@ test('the cursor is drawn at the touch position, on the chart and on the map', (
   const [, dot] = buildChartCursor(chart, SIZE, findChartIndex(chart.range, SIZE.width, 123));
   expect(dot.x).toBeCloseTo(123);
   expect(findChartIndex(chart.range, SIZE.width, 9999)).toBe(grid.stepCount);
-  const course = projectCourse(grid, wholeLaps.range, SIZE, 30);
+  const course = projectLine(grid, wholeLaps.range, SIZE, 30);
   expect(findNearestIndex(course, { x: course.x[77], y: course.y[77] })).toBe(77);
 });
 
@@ -77,7 +77,7 @@ test('the map is rotated to fill its view, and never mirrored', () => {
   expect(findBestRotationDeg(grid, 2)).toBe(0);
   const rotationDeg = findBestRotationDeg(grid, 0.5);
   expect(Math.abs(rotationDeg)).toBeGreaterThanOrEqual(75);
-  const { x, y } = projectCourse(grid, wholeLaps.range, SIZE, rotationDeg);
+  const { x, y } = projectLine(grid, wholeLaps.range, SIZE, rotationDeg);
   // With y downward, a clockwise loop has a positive signed area.
   expect(
     x.subarray(1).reduce((sum, nextX, index) => sum + x[index] * y[index + 1] - nextX * y[index], 0),
@@ -90,7 +90,7 @@ test('the map numbers every turn, and colors only the slow ones as a loss', () =
     ({ apexIndex }) => timeColoring.ramp.indexOf(timeColoring.getStroke(apexIndex)) > 2,
   );
   expect(lostTurns.map(({ number }) => number)).toEqual([2, 5, 7]);
-  const commands = buildComparisonMap(projectCourse(grid, wholeLaps.range, SIZE), wholeLaps, timeColoring);
+  const commands = buildComparisonMap(projectLine(grid, wholeLaps.range, SIZE), wholeLaps, timeColoring);
   const labels = commands.filter(({ kind, color }) => kind === 'text' && color === PALETTE.text);
   expect(labels.map(({ text }) => text).join('')).toBe('123456789');
 });
@@ -169,7 +169,7 @@ test('both lines are drawn only when their separation exceeds the position uncer
   function countBlueLines(lapLog) {
     const comparison = compareLaps(grid, analyzeLap(grid, lapLog, slowLap.lap), fastLap, slowTurn);
     const commands = buildComparisonMap(
-      projectCourse(grid, comparison.range, SIZE),
+      projectLine(grid, comparison.range, SIZE),
       comparison,
       listMapColorings(comparison)[0],
     );

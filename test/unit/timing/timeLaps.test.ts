@@ -56,7 +56,7 @@ describe('at a placed gate', () => {
     );
   });
 
-  test('laps continue to be numbered and timed after the gate is final', () => {
+  test('20 laps are numbered and timed', () => {
     const laps = listLaps(generateFixes({ lapCount: 20 }));
     expectWholeLaps(laps, 20);
     expect(laps.at(-1).index).toBe(20);
@@ -238,7 +238,7 @@ describe('with faulty GPS', () => {
     );
   });
 
-  test('a position that shifts along the track at the gate, and stays, gives no precise time', () => {
+  test('a persistent position shift at the gate gives no precise time', () => {
     const fixes = generateFixes({ getErrorM: (distanceM) => [distanceM > LAP_M - 25 ? 25 : 0, 0] });
     expect(listKinds(fixes)).toEqual(['poorGps', 'poorGps', 'timed']);
   });
@@ -250,7 +250,7 @@ describe('with faulty GPS', () => {
     expectWholeLaps(listLaps(fixes.map((fix) => ({ ...fix, speedKmh: NaN }))), 10, 2 * LAP_MS, 150);
   });
 
-  test('drift that takes the racing line out of a final gate loses no lap', () => {
+  test('the gate follows lateral drift', () => {
     const getErrorM = (distanceM) => [0, Math.max(0, 5 * (distanceM / LAP_M - 9))];
     expectWholeLaps(listLaps(generateFixes({ lapCount: 12, getErrorM })), 12);
   });
@@ -319,7 +319,7 @@ describe('without a gate', () => {
     expect(detectLaps(generateFixes({ track: createOval(5000, 4), startM: -2400, endM: 7400 }))).toBeNull();
   });
 
-  test.each([2, 5])('the track takes over from %i loops around the paddock', (loopCount) => {
+  test.each([2, 5])('the track is detected after %i loops around the paddock', (loopCount) => {
     const paddock = createOval(150, 20);
     const paddockM = loopCount * paddock.lengthM;
     function getPosition(distanceM) {

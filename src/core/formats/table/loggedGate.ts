@@ -1,3 +1,4 @@
+import { findMedian } from '../../runtime/findMedian';
 import { computeHeadingDeg, createLocalProjection, measureDistanceM, type GeoPoint } from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
 import { interpolatePosition } from '../../telemetry/logInterpolation';
@@ -34,10 +35,6 @@ export function orientGate(fixes: FixColumns, point: GeoPoint): Gate | null {
   }
   if (eastSum === 0 && northSum === 0) return null;
   return { ...point, headingDeg: computeHeadingDeg(eastSum, northSum), halfWidthM: DEFAULT_HALF_WIDTH_M };
-}
-
-function findMedian(values: number[]): number {
-  return values.sort((a, b) => a - b)[values.length >> 1];
 }
 
 /** Null for a point-to-point run, which ends away from its start. */

@@ -26,7 +26,7 @@ interface Waypoint {
   totalDistanceM: number;
 }
 
-/** Detects that the path has followed its earlier self, in the same direction, for MIN_OVERLAP_M. */
+/** Detects that the path has overlapped an earlier part of itself, in the same direction, for MIN_OVERLAP_M. */
 interface LoopDetector {
   /** Returns the time at which the loop that closes at `after` began, or null. It repeats after each MIN_OVERLAP_M. */
   pushStep: (before: TimingPoint, after: TimingPoint) => number | null;

@@ -31,7 +31,7 @@ function isStale(previous: TimingPoint, { latitudeDeg, longitudeDeg, speedKmh }:
 
 /**
  * Returns a function that takes one recording's fixes in order, and passes on their points, without stale fixes and
- * outliers. An implausible fix waits for the next one, which shows whether it was an outlier or a lasting change.
+ * outliers. An implausible fix is buffered until the next one, which shows whether it was an outlier or a persistent change.
  */
 export function createOutlierFilter(pushPoint: (point: TimingPoint) => void): (fix: TimingFix) => void {
   let projection: LocalProjection | undefined;

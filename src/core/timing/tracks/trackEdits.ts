@@ -11,7 +11,7 @@ const MIN_TRACK_LENGTH_M = 50;
 const MIN_SECTOR_LENGTH_M = 5;
 const ADDED_TURN_HALF_LENGTH_M = 25;
 
-/** The line on which the rider can put the gates of a session without a track. Null for a ride that went nowhere. */
+/** The line on which the rider can put the gates of a session without a track. Null for a ride that is too short. */
 export function buildRidePath(trajectory: Trajectory): LapPath | null {
   const { timeMs } = trajectory;
   const path = buildLapPath(trajectory, { startMs: timeMs[0], durationMs: timeMs[timeMs.length - 1] - timeMs[0] });

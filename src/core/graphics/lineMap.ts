@@ -1,4 +1,4 @@
-import type { Point, ProjectedCourse } from './courseProjection';
+import type { Point, ProjectedLine } from './lineProjection';
 import type { Color, DisplayList, DrawCommand } from './displayList';
 import { PALETTE } from './palette';
 import { interpolateAtIndex, isIndexInRange } from './pointRange';
@@ -7,7 +7,7 @@ import { estimateTextWidth } from './textWidth';
 const LABEL_OFFSET = 14;
 const LABEL_FONT_SIZE = 15;
 const LABEL_DIRECTION_COUNT = 12;
-/** A label keeps clear of this many points of the course. */
+/** A label keeps clear of this many points of the line. */
 const OBSTACLE_COUNT = 200;
 const MARKER_RADIUS = 6;
 
@@ -30,22 +30,22 @@ export interface Stroke {
 
 const INACTIVE_STROKE: Stroke = { color: PALETTE.rule, strokeWidth: 2 };
 
-/** Something at a fractional point index of the course. */
-export interface CourseMark {
+/** Something at a fractional point index of the line. */
+export interface LineMark {
   index: number;
   color: Color;
 }
 
-export interface CourseMap {
+export interface LineMap {
   /** Consecutive points with the same object are drawn as one line. Null is a point without a value. */
   getStroke: (index: number) => Stroke | null;
-  labels: readonly (CourseMark & { text: string })[];
+  labels: readonly (LineMark & { text: string })[];
   /** Lines across the track. */
-  crossLines: readonly CourseMark[];
+  crossLines: readonly LineMark[];
 }
 
 /** Wider strokes are painted last, so that a narrow one never cuts into their ends. */
-function buildStrokes({ x, y, range }: ProjectedCourse, { getStroke }: CourseMap): DrawCommand[] {
+function buildStrokes({ x, y, range }: ProjectedLine, { getStroke }: LineMap): DrawCommand[] {
   const lines: (Stroke & { kind: 'polyline'; points: number[] })[] = [];
   let previousStroke: Stroke | undefined;
   for (let index = 0; index < x.length - 1; index++) {
@@ -57,7 +57,7 @@ function buildStrokes({ x, y, range }: ProjectedCourse, { getStroke }: CourseMap
   return lines.sort((first, second) => first.strokeWidth - second.strokeWidth);
 }
 
-function buildSymbol({ x, y }: ProjectedCourse, { index, color }: CourseMark, symbol: TrackSymbol): DrawCommand[] {
+function buildSymbol({ x, y }: ProjectedLine, { index, color }: LineMark, symbol: TrackSymbol): DrawCommand[] {
   const fromIndex = Math.min(Math.floor(index), x.length - 2);
   const angleRad = Math.atan2(y[fromIndex + 1] - y[fromIndex], x[fromIndex + 1] - x[fromIndex]);
   const points = symbol.flatMap(([along, across]) => [
@@ -70,34 +70,34 @@ function buildSymbol({ x, y }: ProjectedCourse, { index, color }: CourseMark, sy
   ];
 }
 
-/** The center, beside `anchor`, at which a label that reaches `reach` further to each side is clearest of the obstacles. */
-function findLabelCenter(anchor: Point, reach: number, obstacles: readonly Point[]): Point {
+/** The center, beside `anchor`, at which a label that extends `halfWidth` further to each side is furthest from the obstacles. */
+function findLabelCenter(anchor: Point, halfWidth: number, obstacles: readonly Point[]): Point {
   let [bestCenter, maxClearance] = [anchor, -1];
   for (let direction = 0; direction < LABEL_DIRECTION_COUNT; direction++) {
     const angleRad = (2 * Math.PI * direction) / LABEL_DIRECTION_COUNT;
-    const x = anchor.x + (LABEL_OFFSET + reach) * Math.cos(angleRad);
+    const x = anchor.x + (LABEL_OFFSET + halfWidth) * Math.cos(angleRad);
     const y = anchor.y + LABEL_OFFSET * Math.sin(angleRad);
     let clearance = Infinity;
     for (const obstacle of obstacles)
-      clearance = Math.min(clearance, Math.max(0, Math.abs(obstacle.x - x) - reach) ** 2 + (obstacle.y - y) ** 2);
+      clearance = Math.min(clearance, Math.max(0, Math.abs(obstacle.x - x) - halfWidth) ** 2 + (obstacle.y - y) ** 2);
     if (clearance > maxClearance) [bestCenter, maxClearance] = [{ x, y }, clearance];
   }
   return bestCenter;
 }
 
-function buildLabels(course: ProjectedCourse, labels: CourseMap['labels']): DrawCommand[] {
-  const { startIndex, endIndex } = course.range;
-  const getPoint = (index: number): Point => ({ x: course.x[Math.round(index)], y: course.y[Math.round(index)] });
+function buildLabels(line: ProjectedLine, labels: LineMap['labels']): DrawCommand[] {
+  const { startIndex, endIndex } = line.range;
+  const getPoint = (index: number): Point => ({ x: line.x[Math.round(index)], y: line.y[Math.round(index)] });
   const obstacles = Array.from({ length: OBSTACLE_COUNT }, (_, step) =>
     getPoint(startIndex + ((endIndex - startIndex) * step) / OBSTACLE_COUNT),
   );
   return labels.flatMap(({ index, text, color }) => {
-    const reach = estimateTextWidth(text.slice(1), LABEL_FONT_SIZE) / 2;
-    const { x, y } = findLabelCenter(getPoint(index), reach, obstacles);
+    const halfWidth = estimateTextWidth(text.slice(1), LABEL_FONT_SIZE) / 2;
+    const { x, y } = findLabelCenter(getPoint(index), halfWidth, obstacles);
     const radius = LABEL_FONT_SIZE / 3;
     obstacles.push(
-      { x: x - reach - radius, y },
-      { x: x + reach + radius, y },
+      { x: x - halfWidth - radius, y },
+      { x: x + halfWidth + radius, y },
       { x, y: y - radius },
       { x, y: y + radius },
     );
@@ -107,18 +107,18 @@ function buildLabels(course: ProjectedCourse, labels: CourseMap['labels']): Draw
   });
 }
 
-export function buildCourseMap(course: ProjectedCourse, map: CourseMap): DisplayList {
-  const isShown = ({ index }: CourseMark): boolean => isIndexInRange(index, course.range);
+export function buildLineMap(line: ProjectedLine, map: LineMap): DisplayList {
+  const isShown = ({ index }: LineMark): boolean => isIndexInRange(index, line.range);
   return [
-    ...buildStrokes(course, map),
-    ...map.crossLines.filter(isShown).flatMap((mark) => buildSymbol(course, mark, CROSS_LINE)),
-    ...buildSymbol(course, { index: course.range.endIndex, color: PALETTE.text }, DIRECTION_ARROW),
-    ...buildLabels(course, map.labels.filter(isShown)),
+    ...buildStrokes(line, map),
+    ...map.crossLines.filter(isShown).flatMap((mark) => buildSymbol(line, mark, CROSS_LINE)),
+    ...buildSymbol(line, { index: line.range.endIndex, color: PALETTE.text }, DIRECTION_ARROW),
+    ...buildLabels(line, map.labels.filter(isShown)),
   ];
 }
 
 /** Each marker is smaller than the one before it, so that all stay visible at one position. */
-export function buildPositionMarkers({ x, y }: ProjectedCourse, marks: readonly CourseMark[]): DisplayList {
+export function buildPositionMarkers({ x, y }: ProjectedLine, marks: readonly LineMark[]): DisplayList {
   return marks.flatMap(({ index, color }, order): DrawCommand[] => {
     const center = { kind: 'circle', x: interpolateAtIndex(x, index), y: interpolateAtIndex(y, index) } as const;
     const radius = MARKER_RADIUS + 3.5 * (marks.length - 1 - order);

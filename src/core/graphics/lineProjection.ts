@@ -1,13 +1,14 @@
+import type { PlanarLine } from '../timing/paths/lapPath';
 import type { Size } from './displayList';
 import { fitMap, type MapTransform } from './fitMap';
 import { sliceRange, type PointRange } from './pointRange';
 
-/** Leaves room for the turn numbers. */
+/** Reserves space for the turn numbers. */
 const MARGIN = { x: 32, y: 22 } as const;
 /** Gives a track one rotation for every view. */
 const DEFAULT_ASPECT_RATIO = 1.4;
 const ROTATION_STEP_DEG = 15;
-/** North stays up unless a rotation enlarges the course by more than this factor. */
+/** North stays up unless a rotation enlarges the line by more than this factor. */
 const MIN_ROTATION_GAIN = 1.15;
 
 export interface Point {
@@ -15,11 +16,8 @@ export interface Point {
   y: number;
 }
 
-/** A closed line, by course point. */
-export type CourseLine = Record<'eastM' | 'northM', Float64Array>;
-
-/** The course in pixels, scaled so that `range` fills the view. */
-export interface ProjectedCourse {
+/** The line in pixels, scaled so that `range` fills the view. */
+export interface ProjectedLine {
   x: Float64Array;
   y: Float64Array;
   range: PointRange;
@@ -27,7 +25,7 @@ export interface ProjectedCourse {
 }
 
 /** The rotation at which the whole line is largest in a view whose width is `aspectRatio` times its height. */
-export function findBestRotationDeg(line: CourseLine, aspectRatio = DEFAULT_ASPECT_RATIO): number {
+export function findBestRotationDeg(line: PlanarLine, aspectRatio = DEFAULT_ASPECT_RATIO): number {
   const computeScale = (rotationDeg: number): number =>
     fitMap(line, { x: 0, y: 0, width: aspectRatio, height: 1 }, rotationDeg).pixelsPerMeter;
   let [bestRotationDeg, maxScale] = [0, MIN_ROTATION_GAIN * computeScale(0)];
@@ -38,13 +36,13 @@ export function findBestRotationDeg(line: CourseLine, aspectRatio = DEFAULT_ASPE
   return bestRotationDeg;
 }
 
-export function projectCourse(
-  line: CourseLine,
+export function projectLine(
+  line: PlanarLine,
   range: PointRange,
   { width, height }: Size,
   rotationDeg = 0,
   margin: Point = MARGIN,
-): ProjectedCourse {
+): ProjectedLine {
   const { eastM, northM } = line;
   const transform = fitMap(
     { eastM: sliceRange(eastM, range), northM: sliceRange(northM, range) },
@@ -57,7 +55,7 @@ export function projectCourse(
   return { x, y, range, transform };
 }
 
-export function findNearestIndex({ x, y, range }: ProjectedCourse, point: Point): number {
+export function findNearestIndex({ x, y, range }: ProjectedLine, point: Point): number {
   let [nearestIndex, minSquaredDistance] = [range.startIndex, Infinity];
   for (let index = range.startIndex; index <= range.endIndex; index++) {
     const squaredDistance = (x[index] - point.x) ** 2 + (y[index] - point.y) ** 2;
