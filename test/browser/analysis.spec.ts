@@ -43,7 +43,7 @@ test('a generated season: history, result image, debrief, charts, search and sel
   });
 
   await test.step('against a friend, the time to find is the difference between the laps', async () => {
-    await screen.getByRole('button', { name: 'Against' }).click();
+    await screen.getByRole('button', { name: /^Against/ }).click();
     await selectOption(/^Faster friend/);
     const gapS = /\d+\.\d+/.exec(await app.getText('Over the whole lap').innerText())[0];
     expect(Math.abs(parseFloat(await app.getText('to find in').innerText()) - gapS)).toBeLessThan(0.4);

@@ -15,7 +15,7 @@ export interface PersonalResult extends Pick<
 > {
   bestLapMs: number;
   /** The median of its `timed` laps. */
-  typicalLapMs: number;
+  medianLapMs: number;
 }
 
 /** Each list is newest first. Every method throws on a database error. */
@@ -29,7 +29,7 @@ export interface HistoryDay {
   sessions: PersonalResult[];
   bestLapMs: number;
   /** The median of the sessions' median laps. */
-  typicalLapMs: number;
+  medianLapMs: number;
 }
 
 /** Newest first. A result without a vehicle counts for each. */
@@ -38,18 +38,18 @@ export function listHistoryDays(results: readonly PersonalResult[], vehicleId: s
   return groupByDay(vehicleResults).map((sessions) => ({
     sessions,
     bestLapMs: Math.min(...sessions.map(({ bestLapMs }) => bestLapMs)),
-    typicalLapMs: sessions.map(({ typicalLapMs }) => typicalLapMs).sort((a, b) => a - b)[(sessions.length - 1) >> 1],
+    medianLapMs: sessions.map(({ medianLapMs }) => medianLapMs).sort((a, b) => a - b)[(sessions.length - 1) >> 1],
   }));
 }
 
-/** The days are equally spaced, so that a winter does not take half of the width. */
+/** The days are equally spaced, so that an interval of months does not take half of the width. */
 export function buildHistoryPlot(newestFirstDays: readonly HistoryDay[]): ScatterPlot {
   const days = [...newestFirstDays].reverse();
   const xValues = days.map((_, index) => index);
-  const [typicalS, bestS] = (['typicalLapMs', 'bestLapMs'] as const).map((field) =>
+  const [medianS, bestS] = (['medianLapMs', 'bestLapMs'] as const).map((field) =>
     days.map((day) => day[field] / 1000),
   );
-  const { minValue, maxValue } = findExtent([typicalS, bestS]);
+  const { minValue, maxValue } = findExtent([medianS, bestS]);
   const hasOneYear = days[0].sessions[0].startedAt.slice(0, 4) === newestFirstDays[0].sessions[0].startedAt.slice(0, 4);
   const radius = days.length > 40 ? 1 : 4;
   return {
@@ -65,7 +65,7 @@ export function buildHistoryPlot(newestFirstDays: readonly HistoryDay[]): Scatte
       formatTick: (lapS) => (Number.isInteger(lapS) ? formatDuration(1000 * lapS) : ''),
     },
     series: [
-      { xValues, yValues: typicalS, color: PALETTE.text, radius, strokeWidth: 1.5 },
+      { xValues, yValues: medianS, color: PALETTE.text, radius, strokeWidth: 1.5 },
       { xValues, yValues: bestS, color: PALETTE.best, radius: radius + 1, strokeWidth: 3 },
     ],
   };

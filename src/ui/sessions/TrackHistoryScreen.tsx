@@ -40,7 +40,7 @@ function HistoryChart({ days, bestLapMs }: { days: HistoryDay[]; bestLapMs: numb
     <View style={styles.overview}>
       <StatisticRow>
         {bestLap && <Statistic label="Personal best" value={formatLapDuration(bestLap)} color="best" />}
-        <LapTimeStatistic label="Typical, last day" durationMs={days[0].typicalLapMs} />
+        <LapTimeStatistic label="Typical, last day" durationMs={days[0].medianLapMs} />
         <Statistic label="Days" value={String(days.length)} />
       </StatisticRow>
       <DisplayListView
@@ -64,10 +64,10 @@ function HistoryChart({ days, bestLapMs }: { days: HistoryDay[]; bestLapMs: numb
   );
 }
 
-function DaySection({ day: { sessions, typicalLapMs }, bestLapMs }: { day: HistoryDay; bestLapMs: number }): ReactNode {
+function DaySection({ day: { sessions, medianLapMs }, bestLapMs }: { day: HistoryDay; bestLapMs: number }): ReactNode {
   return (
     <ScreenContent>
-      <Section title={formatSessionDate(sessions[0], 'EEE d MMM yyyy')} note={`Typical ${formatLapTime(typicalLapMs)}`}>
+      <Section title={formatSessionDate(sessions[0], 'EEE d MMM yyyy')} note={`Typical ${formatLapTime(medianLapMs)}`}>
         <View>
           {sessions.map((session) => (
             <ListRow key={session.id} role="link" onPress={() => router.push(`/sessions/${session.id}`)}>
@@ -95,7 +95,7 @@ export function TrackHistoryScreen(): ReactNode {
   const ownSessions = useSessionQuery(
     useCallback(({ sessionHistory }) => sessionHistory.listPersonalResults(trackId), [trackId]),
   );
-  const vehicleIds = [...new Set(ownSessions.flatMap((session) => session.vehicleId ?? []))];
+  const vehicleIds = useMemo(() => [...new Set(ownSessions.flatMap((session) => session.vehicleId ?? []))], [ownSessions]);
   const vehicleId = vehicleIds.find((id) => id === chosenId) ?? vehicleIds.at(0) ?? null;
   const days = useMemo(() => listHistoryDays(ownSessions, vehicleId), [ownSessions, vehicleId]);
   const bestLapMs = Math.min(...days.map((day) => day.bestLapMs));

@@ -94,8 +94,8 @@ test('a track’s history has the best and the median of the laps that count, pe
 
   const days = listHistoryDays(sessionHistory.listPersonalResults('ring'), 'bike');
   expect(days).toMatchObject([
-    { bestLapMs: sessions.findPersonalBest('ring', 'bike').durationMs, typicalLapMs: 86_000 },
-    { bestLapMs: 90_000, typicalLapMs: 92_000 },
+    { bestLapMs: sessions.findPersonalBest('ring', 'bike').durationMs, medianLapMs: 86_000 },
+    { bestLapMs: 90_000, medianLapMs: 92_000 },
   ]);
   const commands = buildScatterPlot(buildHistoryPlot(days), { width: 350, height: 200 });
   expect(commands.map(({ text }) => text)).toEqual(expect.arrayContaining(['1:24', '1:32', '1 May', '14 Jun']));
