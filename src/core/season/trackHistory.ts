@@ -46,9 +46,7 @@ export function listHistoryDays(results: readonly PersonalResult[], vehicleId: s
 export function buildHistoryPlot(newestFirstDays: readonly HistoryDay[]): ScatterPlot {
   const days = [...newestFirstDays].reverse();
   const xValues = days.map((_, index) => index);
-  const [medianS, bestS] = (['medianLapMs', 'bestLapMs'] as const).map((field) =>
-    days.map((day) => day[field] / 1000),
-  );
+  const [medianS, bestS] = (['medianLapMs', 'bestLapMs'] as const).map((field) => days.map((day) => day[field] / 1000));
   const { minValue, maxValue } = findExtent([medianS, bestS]);
   const hasOneYear = days[0].sessions[0].startedAt.slice(0, 4) === newestFirstDays[0].sessions[0].startedAt.slice(0, 4);
   const radius = days.length > 40 ? 1 : 4;

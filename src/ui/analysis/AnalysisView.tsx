@@ -52,7 +52,10 @@ export function AnalysisView({ session, trackId, analysis }: AnalysisViewProps):
   const { grid } = analysis;
 
   const [isDebrief, isComparing] = [tab === 'debrief', tab === 'compare'];
-  const turn = useMemo(() => grid.turns.find(({ order }) => tab === 'compare' && order === turnOrder), [grid, tab, turnOrder]);
+  const turn = useMemo(
+    () => grid.turns.find(({ order }) => tab === 'compare' && order === turnOrder),
+    [grid, tab, turnOrder],
+  );
   const debrief = useMemo(
     () => (referenceLaps === null || referenceLaps.value?.length ? buildDebrief(analysis, referenceLaps?.value) : null),
     [analysis, referenceLaps],

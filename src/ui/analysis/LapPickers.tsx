@@ -5,6 +5,7 @@ import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import type { Session } from '../../core/recording/session';
 import { formatSessionDate, hasDefaultName } from '../../core/season/sessionDays';
 import { findBestLap, type Lap } from '../../core/telemetry/lap';
+import { formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
@@ -105,11 +106,13 @@ export function ReferencePicker({ session, selection, options, onClose }: Picker
             option && (
               <OptionRow
                 key={index}
-                {...option}
+                caption={option.caption}
                 title={option.name}
                 isChecked={isChosen(option)}
                 onPress={() => selectReference(option)}
-              />
+              >
+                {option.lap && <AppText variant="strong">{formatLapDuration(option.lap)}</AppText>}
+              </OptionRow>
             ),
         )}
       </View>

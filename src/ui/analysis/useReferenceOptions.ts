@@ -10,7 +10,7 @@ import type { ReferenceChoice } from './useLapSelection';
 
 export interface ReferenceOption extends ReferenceChoice {
   caption: string;
-  lapMs?: number;
+  lap?: Lap;
 }
 
 export interface ReferenceOptions {
@@ -32,7 +32,7 @@ function buildLapOption(name: string, session: Session | null, lap: Lap | null):
       caption: formatSessionDate(session),
       sessionIds: [session.id],
       lapIndex: lap.index,
-      lapMs: lap.durationMs,
+      lap,
     }
   );
 }

@@ -95,7 +95,10 @@ export function TrackHistoryScreen(): ReactNode {
   const ownSessions = useSessionQuery(
     useCallback(({ sessionHistory }) => sessionHistory.listPersonalResults(trackId), [trackId]),
   );
-  const vehicleIds = useMemo(() => [...new Set(ownSessions.flatMap((session) => session.vehicleId ?? []))], [ownSessions]);
+  const vehicleIds = useMemo(
+    () => [...new Set(ownSessions.flatMap((session) => session.vehicleId ?? []))],
+    [ownSessions],
+  );
   const vehicleId = vehicleIds.find((id) => id === chosenId) ?? vehicleIds.at(0) ?? null;
   const days = useMemo(() => listHistoryDays(ownSessions, vehicleId), [ownSessions, vehicleId]);
   const bestLapMs = Math.min(...days.map((day) => day.bestLapMs));
