@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type ManualGesture } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
@@ -27,10 +27,8 @@ interface TimerButtonProps {
 }
 
 /** Acts on touch-down. Android's own touch events send every finger to the first one's view; a gesture gets its own. */
-function TimerButton({ button, emphasis, onTouch }: TimerButtonProps): ReactNode {
-  const [isPressed, setIsPressed] = useState(false);
-  const label = button.toUpperCase();
-  const gesture = Gesture.Manual()
+function createTouchGesture({ button, onTouch }: Omit<TimerButtonProps, 'emphasis'>, setIsPressed: (isPressed: boolean) => void): ManualGesture {
+  return Gesture.Manual()
     .onTouchesDown(({ changedTouches: [touch] }) => {
       scheduleOnRN(onTouch, button, touch.absoluteX, touch.absoluteY, Date.now());
       scheduleOnRN(setIsPressed, true);
@@ -39,8 +37,13 @@ function TimerButton({ button, emphasis, onTouch }: TimerButtonProps): ReactNode
       if (numberOfTouches === 0) stateManager.fail();
     })
     .onFinalize(() => scheduleOnRN(setIsPressed, false));
+}
+
+function TimerButton({ button, emphasis, onTouch }: TimerButtonProps): ReactNode {
+  const [isPressed, setIsPressed] = useState(false);
+  const label = button.toUpperCase();
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={createTouchGesture({ button, onTouch }, setIsPressed)}>
       <View
         accessible
         role="button"

@@ -41,14 +41,16 @@ test('saved devices reconnect at launch, and forgotten ones do not', async () =>
 });
 
 test('a lost adapter is retried every 5 s while the recording continues without its values', async () => {
-  const { services, clock, devices, recordSession, readText } = await createConnectedApp();
-  const startMs = clock.getMonotonicMs();
   const attemptTimesMs = [];
-  const { connect } = devices.ble.port;
-  devices.ble.port.connect = (...parameters) => {
-    attemptTimesMs.push(clock.getMonotonicMs() - startMs);
-    return connect(...parameters);
-  };
+  const { services, clock, devices, recordSession, readText } = await createConnectedApp((platform) => {
+    const connect = (...parameters) => {
+      attemptTimesMs.push(platform.clock.getMonotonicMs());
+      return platform.bleCentral.connect(...parameters);
+    };
+    return { ...platform, bleCentral: { ...platform.bleCentral, connect } };
+  });
+  const startMs = clock.getMonotonicMs();
+  attemptTimesMs.length = 0;
   const statuses = [];
   services.obdAdapter.store.subscribe(({ status }) => statuses.push(status));
   clock.setTimer(() => devices.adapterPower.setState(false), 2000);
@@ -56,7 +58,7 @@ test('a lost adapter is retried every 5 s while the recording continues without 
   const session = await recordSession(20_000);
   const { rpm } = parseSrt(readText(session.filePath)).channels;
 
-  expect(attemptTimesMs).toEqual([7000, 12_000, 17_000]);
+  expect(attemptTimesMs.map((timeMs) => timeMs - startMs)).toEqual([7000, 12_000, 17_000]);
   expect(statuses).toEqual(['lost', 'connected']);
   expect([rpm.slice(0, 20), rpm.slice(21, 170), rpm.slice(180, 200)].map((part) => [...new Set(part)])).toEqual([
     [1726],

@@ -6,7 +6,6 @@ import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../../ru
 import { getLapEndMs, type Lap } from '../../telemetry/lap';
 import type { GnssFix } from '../../telemetry/sample';
 import type { Sampler } from '../../telemetry/sampler';
-import type { GateTiming } from '../gates/gateTimer';
 import { createLapTracker } from '../gates/lapTracker';
 import type { TimingFix } from '../gates/timingPoint';
 import type { LapTimer } from '../lapTimer';
