@@ -27,7 +27,10 @@ interface TimerButtonProps {
 }
 
 /** Acts on touch-down. Android's own touch events send every finger to the first one's view; a gesture gets its own. */
-function createTouchGesture({ button, onTouch }: Omit<TimerButtonProps, 'emphasis'>, setIsPressed: (isPressed: boolean) => void): ManualGesture {
+function createTouchGesture(
+  { button, onTouch }: Omit<TimerButtonProps, 'emphasis'>,
+  setIsPressed: (isPressed: boolean) => void,
+): ManualGesture {
   return Gesture.Manual()
     .onTouchesDown(({ changedTouches: [touch] }) => {
       scheduleOnRN(onTouch, button, touch.absoluteX, touch.absoluteY, Date.now());

@@ -7,10 +7,10 @@ import { computeDisplayedGapMs } from '../../core/timing/lapText';
 import { selectGpsQuality } from '../../core/timing/live/gpsQuality';
 import { getValidPredictionMs } from '../../core/timing/live/liveDelta';
 import type { CompletedSector } from '../../core/timing/live/sectorTimer';
-import { useLiveSample } from '../hooks/useLiveStore';
+import { useLiveSample, useLiveStore } from '../hooks/useLiveStore';
 import { useServices } from '../servicesContext';
 
-/** Counts from the sector's end, which a phone's fix reports about a second late. */
+/** Counts from the sector's end. A phone's fix reports the end of a lap about a second late. */
 const SECTOR_DISPLAY_MS = 4000;
 const GPS_PROBLEM_TEXTS = { noFix: 'No GPS', poor: 'Poor GPS', good: null };
 const REFERENCE_NAMES = { session: 'session best', today: 'today’s best', allTime: 'personal best' };
@@ -30,8 +30,8 @@ interface DeltaView {
 
 export function useLiveDelta(runningLap: RunningLap | null): DeltaView {
   const { liveDeltaStore, timingSettings } = useServices();
-  // Read at each tick, so that a 25 Hz receiver does not render more often than the other instruments.
-  const { deltaMs, reference } = useLiveSample(liveDeltaStore.getState);
+  const deltaMs = useLiveStore(liveDeltaStore, (state) => state.deltaMs && 10 * Math.round(state.deltaMs / 10));
+  const reference = useLiveStore(liveDeltaStore, (state) => state.reference);
   const predictedMs = useLiveSample(({ timeMs }) =>
     getValidPredictionMs(liveDeltaStore.getState(), timeMs - (runningLap?.startMs ?? timeMs)),
   );

@@ -42,7 +42,7 @@ test('saved devices reconnect at launch, and forgotten ones do not', async () =>
 
 test('a lost adapter is retried every 5 s while the recording continues without its values', async () => {
   const attemptTimesMs = [];
-  const { services, clock, devices, recordSession, readText } = await createConnectedApp((platform) => {
+  const { services, clock, devices, recordSession, readText } = await createConnectedApp({}, (platform) => {
     const connect = (...parameters) => {
       attemptTimesMs.push(platform.clock.getMonotonicMs());
       return platform.bleCentral.connect(...parameters);

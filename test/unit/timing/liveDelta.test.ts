@@ -18,6 +18,8 @@ function followSecondLap(fixes, gate = placeGate()) {
     return tracker.getTiming().runningLap?.index === 2 ? [state] : [];
   });
   return {
+    computeDelta,
+    latestPoint: tracker.history.listPoints(0).at(-1),
     states,
     sectors: [...sectors],
     deltasMs: states.map(({ deltaMs }) => deltaMs),
@@ -82,6 +84,12 @@ test('the two sectors whose boundary is in a GPS gap are not timed', () => {
     ({ distanceM }) => Math.abs(distanceM - (4 / 3) * OVAL.lengthM) > 60,
   );
   expect(followSecondLap(fixes).sectors).toMatchObject([{ index: 3 }]);
+});
+
+test('between two fixes, the delta follows the estimated speed', () => {
+  const { computeDelta, latestPoint } = followSecondLap(generateFixes({ endM: 1.5 * OVAL.lengthM }));
+  const getDeltaMs = (meanSpeedMps) => computeDelta(latestPoint, { durationMs: 1000, meanSpeedMps }).deltaMs;
+  expect([27, 30, NaN].map(getDeltaMs)).toEqual([100, 0, 0].map((deltaMs) => expect.closeTo(deltaMs, -1)));
 });
 
 test('a prediction below the elapsed time is absent', () => {

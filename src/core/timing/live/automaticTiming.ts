@@ -5,9 +5,10 @@ import { createReferenceCounter, type ReadonlyStore } from '../../runtime/store'
 import { combineSubscriptions, type Subscribe, type Unsubscribe } from '../../runtime/subscription';
 import { getLapEndMs, type Lap } from '../../telemetry/lap';
 import type { GnssFix } from '../../telemetry/sample';
-import type { Sampler } from '../../telemetry/sampler';
+import type { Sample, Sampler } from '../../telemetry/sampler';
+import { KMH_PER_MPS } from '../../telemetry/units';
 import { createLapTracker } from '../gates/lapTracker';
-import type { TimingFix } from '../gates/timingPoint';
+import type { TimingFix, TimingPoint } from '../gates/timingPoint';
 import type { LapTimer } from '../lapTimer';
 import { NO_GPS_LAPS } from '../lapTimerState';
 import type { LapPath } from '../paths/lapPath';
@@ -72,32 +73,41 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
     const computeDelta = createLiveDelta({ tracker, getSettings: settings.getState, loadReferencePaths });
     // The tracker's history is shorter than a session, and a pressed lap must keep its classification.
     const paths = new Map<string, LapPath | null>();
-    let latestPointMs = -Infinity;
+    let latestPoint: TimingPoint | null = null;
+    /** The live filter's speeds since `latestPoint`. */
+    const recentSpeeds: { timeMs: number; speedMps: number }[] = [];
     let pendingPathEndMs = Infinity;
 
     function buildPath(lap: Lap): LapPath | null {
       const key = `${lap.startMs} ${lap.durationMs}`;
-      if (getLapEndMs(lap) > latestPointMs) pendingPathEndMs = getLapEndMs(lap);
+      if (latestPoint === null || getLapEndMs(lap) > latestPoint.timeMs) pendingPathEndMs = getLapEndMs(lap);
       else if (!paths.has(key)) paths.set(key, tracker.history.buildPath(lap));
       return paths.get(key) ?? null;
     }
 
     function handleFix(fix: GnssFix): void {
       const previousTiming = tracker.getTiming();
-      const point = tracker.pushFix(convertFix(fix));
+      latestPoint = tracker.pushFix(convertFix(fix)) ?? latestPoint;
       const timing = tracker.getTiming();
-      latestPointMs = point?.timeMs ?? latestPointMs;
-      if (timing !== previousTiming || latestPointMs >= pendingPathEndMs) {
+      if (timing !== previousTiming || (latestPoint !== null && latestPoint.timeMs >= pendingPathEndMs)) {
         pendingPathEndMs = Infinity;
         lapTimer.setGpsLaps({ ...NO_GPS_LAPS, ...timing, buildPath });
       }
-      if (point !== null) deltaStore.setState(computeDelta(point), true);
+    }
+
+    function handleSample({ timeMs, values: { fix, speedKmh } }: Sample): void {
+      const point = latestPoint;
+      if (fix === null || point === null) return clearDelta();
+      recentSpeeds.push({ timeMs, speedMps: (speedKmh ?? NaN) / KMH_PER_MPS });
+      while (recentSpeeds.length > 1 && recentSpeeds[0].timeMs < point.timeMs) recentSpeeds.shift();
+      const meanSpeedMps = recentSpeeds.reduce((sum, { speedMps }) => sum + speedMps, 0) / recentSpeeds.length;
+      deltaStore.setState(computeDelta(point, { durationMs: timeMs - point.timeMs, meanSpeedMps }), true);
     }
 
     lapTimer.setGpsLaps({ ...NO_GPS_LAPS, buildPath });
     return combineSubscriptions(
       onFix((fix) => runIsolated(logger, 'Timing a fix', () => handleFix(fix))),
-      sampler.displayStore.subscribe(({ values }) => values.fix === null && clearDelta()),
+      sampler.displayStore.subscribe((sample) => runIsolated(logger, 'Updating the delta', () => handleSample(sample))),
       () => lapTimer.setGpsLaps({ laps: tracker.getTiming()?.laps ?? [], runningLap: null, buildPath }),
       clearDelta,
     );

@@ -1,4 +1,6 @@
 import { findBestLap, getLapEndMs, type Lap } from '../../telemetry/lap';
+import { interpolateColumn } from '../../telemetry/logInterpolation';
+import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { startsAtGate } from '../gates/gateLine';
 import type { GateTiming } from '../gates/gateTimer';
 import type { LapTracker } from '../gates/lapTracker';
@@ -11,6 +13,8 @@ import { createSectorTimer, type CompletedSector } from './sectorTimer';
 
 /** Centering the gate moves a lap's start by a few milliseconds. */
 const SAME_LAP_TOLERANCE_MS = 500;
+/** With a less accurate receiver, extrapolation adds more noise than it removes lag. */
+const MAX_EXTRAPOLATED_ACCURACY_M = 5;
 
 export interface LiveDeltaState {
   /** The running lap against the reference lap at the same position; negative is faster. Null while unknown. */
@@ -65,12 +69,30 @@ interface Comparison {
   reference: DeltaReference;
   path: LapPath;
   startMs: number;
+  latest?: { point: TimingPoint; deltaMs: number | null };
   followPoint: ReturnType<typeof createDeltaFollower>;
   timeSector: ReturnType<typeof createSectorTimer>;
 }
 
-/** Returns a function that takes each point that `tracker` returns. */
-export function createLiveDelta(dependencies: LiveDeltaDependencies): (point: TimingPoint) => LiveDeltaState {
+/** The riding since a point, which is about a second old on a phone. */
+interface Extrapolation {
+  durationMs: number;
+  meanSpeedMps: number;
+}
+
+/** The time lost since the point at `referenceMs` of `path`. 0 near the line, where the delta has its own prediction. */
+function extrapolateLossMs(path: LapPath, referenceMs: number, { durationMs, meanSpeedMps }: Extrapolation): number {
+  if (durationMs > MAX_FIX_GAP_MS || path.durationMs - referenceMs < MAX_FIX_GAP_MS) return 0;
+  const startM = interpolateColumn(path.elapsedMs, path.distanceM, referenceMs, Infinity) ?? NaN;
+  const endM = startM + (meanSpeedMps * durationMs) / 1000;
+  if (Number.isNaN(endM)) return 0;
+  return Math.round(durationMs - (interpolateAtDistance(path, path.elapsedMs, endM) - referenceMs));
+}
+
+/** Returns a function that takes the latest point of `tracker`, possibly several times. */
+export function createLiveDelta(
+  dependencies: LiveDeltaDependencies,
+): (point: TimingPoint, extrapolation?: Extrapolation) => LiveDeltaState {
   const { tracker, getSettings, loadReferencePaths } = dependencies;
   let timing: GateTiming | null = null;
   let settings = getSettings();
@@ -129,13 +151,16 @@ export function createLiveDelta(dependencies: LiveDeltaDependencies): (point: Ti
     tracker.history.listPoints(startMs).slice(0, -1).forEach(followPoint);
   }
 
-  return (point) => {
+  return (point, extrapolation) => {
     if (hasNewPaths || tracker.getTiming() !== timing || getSettings() !== settings) {
       [hasNewPaths, timing, settings] = [false, tracker.getTiming(), getSettings()];
       if (timing !== null) updateComparison(timing);
     }
     if (comparison === null) return NO_DELTA;
-    const deltaMs = followPoint(point);
+    if (comparison.latest?.point !== point) comparison.latest = { point, deltaMs: followPoint(point) };
+    let { deltaMs } = comparison.latest;
+    if (deltaMs !== null && extrapolation !== undefined && !(point.accuracyM > MAX_EXTRAPOLATED_ACCURACY_M))
+      deltaMs += extrapolateLossMs(comparison.path, point.timeMs - comparison.startMs - deltaMs, extrapolation);
     const predictedLapMs = deltaMs === null ? null : comparison.path.durationMs + deltaMs;
     return { deltaMs, predictedLapMs, reference: comparison.reference, lastSector };
   };
