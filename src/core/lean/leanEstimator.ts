@@ -17,7 +17,7 @@ import { isValidMotionSample, MAX_SAMPLE_INTERVAL_S, MotionAverager, type Motion
 import { MAX_LEAN_DEG } from './peakLean';
 import { SlipDetector } from './slipDetector';
 import { advanceStandstillRollRad, computeGravityRollRad, isNearOneG, StandstillDetector } from './standstill';
-import { addScaled, computeAngleRad, computeDot, computeNorm } from './vector';
+import { addScaled, computeAngleRad, computeDot, computeNorm, wrapAngleRad } from './vector';
 import { VelocityAiding } from './velocityAiding';
 
 /** Roll is integrated at every sample, and corrected once per step. Shorter steps are no more accurate. */
@@ -34,6 +34,9 @@ const SUSPECT_MOUNT_SHIFT_RAD = 20 * RAD_PER_DEG;
 const UNUSABLE_MOUNT_SHIFT_RAD = 60 * RAD_PER_DEG;
 /** The forward axis is stored only under this roll, so never at the start of a fall. */
 const MAX_UPRIGHT_ROLL_RAD = 10 * RAD_PER_DEG;
+
+/** The output follows the gyroscope at any rate, and a correction at this one, so that a correction is never a step. */
+const MAX_CORRECTION_RAD_PER_SEC = 0.9;
 
 /** The values of the `leanFlag` channel, which are stored in recordings. */
 export const LEAN_FLAGS = { noForwardAxis: 1, mountMoved: 2 } as const;
@@ -55,7 +58,7 @@ export class LeanEstimator {
   needsRestart = false;
   /** Why lean is to be checked after the ride, or null. */
   leanFlag: number | null = null;
-  /** The stored axes. A standstill uses these and the raw gyroscope, so no error of the filter can reach it. */
+  /** The stored axes. Unless the mount has moved, a standstill uses these, so no error of the filter can reach it. */
   private zeroAxes: BikeAxes;
   private readonly model: LeanModel;
   private readonly aiding: VelocityAiding;
@@ -67,6 +70,8 @@ export class LeanEstimator {
   private previousSensorTimeMs: number | null = null;
   private isRollKnown: boolean;
   private wasDisturbed = false;
+  /** The part of the model's corrections that the output does not show yet. */
+  private pendingCorrectionRad = 0;
   private rollBiasRadPerSec = 0;
   private rollRateRadPerSec = 0;
   /** The angle between the estimated up axis and the zero's. */
@@ -111,7 +116,7 @@ export class LeanEstimator {
           this.rollBiasRadPerSec * averager.durationS +
           this.rollRateRadPerSec * leadS
         : 0;
-    const leanDeg = (model.getRollRad() + rollSinceStepRad) / RAD_PER_DEG;
+    const leanDeg = (model.getRollRad() - this.pendingCorrectionRad + rollSinceStepRad) / RAD_PER_DEG;
     const isUnusable =
       this.mountShiftRad > UNUSABLE_MOUNT_SHIFT_RAD ||
       (this.isRiding ? this.slipDetector.isLeanUnusable : this.standstillDetector.isPitched);
@@ -139,12 +144,17 @@ export class LeanEstimator {
     this.standstillDetector.addStep(step, this.zeroAxes, this.model.getRollRad());
     const speedMps = this.aiding.getMeasuredSpeedMps();
     const isMoving = this.isMoving();
+    const axes = isMoving || this.mountShiftRad > SUSPECT_MOUNT_SHIFT_RAD ? this.model.axes : this.zeroAxes;
     const isFalling = isMoving && this.isFalling(step);
     this.isRiding = isMoving && !isFalling;
     this.leanFlag = null;
+    const rollRateRadPerSec = this.isRiding && !this.model.isForwardKnown ? 0 : computeDot(step.gyroRadPerSec, axes.forward);
+    const integratedRollRad = this.model.getRollRad() + rollRateRadPerSec * step.durationS;
     if (this.isRiding) this.applyRidingStep(step);
-    else if (isFalling) this.applyStandstillStep(step, this.model.axes, 0);
-    else this.applyStandstillStep(step, this.zeroAxes, speedMps ?? 0);
+    else this.applyStandstillStep(step, axes, isFalling ? 0 : (speedMps ?? 0));
+    const correctionRad = this.pendingCorrectionRad + wrapAngleRad(this.model.getRollRad() - integratedRollRad);
+    const maxCorrectionRad = MAX_CORRECTION_RAD_PER_SEC * step.durationS;
+    this.pendingCorrectionRad = correctionRad - clampValue(correctionRad, -maxCorrectionRad, maxCorrectionRad);
 
     const mayBeHandled = speedMps === null && computeNorm(step.gyroRadPerSec) > MIN_HANDLING_RATE_RAD_PER_SEC;
     if (isFalling || mayBeHandled) this.wasDisturbed = true;

@@ -7,6 +7,8 @@ import { RAD_PER_DEG } from '../telemetry/units';
 const SLIP_WINDOW_MS = { before: 60_000, after: 20_000 } as const;
 /** Beyond the difference that tires and the rider's position make, after a low-pass filter with this weight per sample. */
 const DISAGREEMENT = { minDeg: 5, weight: 0.1 } as const;
+/** Without a forward axis, lean follows the yaw rate, which is right while the bike goes nearly straight. */
+const MAX_UNCONFIRMED_DEG = 10;
 /** The low-pass filter delays a disagreement by up to this many samples. */
 const MARGIN_SAMPLE_COUNT = 20;
 
@@ -25,7 +27,10 @@ export function correctLean(
   const correctedDeg = leanDeg.slice();
   const windows: { startMs: number; endMs: number }[] = [];
   for (let index = 0; index < leanFlag.length; index++) {
-    if (leanFlag[index] === LEAN_FLAGS.noForwardAxis) correctedDeg[index] = getBalancedDeg(index);
+    if (leanFlag[index] === LEAN_FLAGS.noForwardAxis) {
+ const balancedDeg = getBalancedDeg(index);
+ if (!Number.isNaN(balancedDeg) || Math.abs(leanDeg[index]) > MAX_UNCONFIRMED_DEG) correctedDeg[index] = balancedDeg;
+}
     if (leanFlag[index] !== LEAN_FLAGS.mountMoved) continue;
     const startMs = timeMs[index] - SLIP_WINDOW_MS.before;
     if (startMs > (windows.at(-1)?.endMs ?? -Infinity)) windows.push({ startMs, endMs: NaN });

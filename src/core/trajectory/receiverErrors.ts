@@ -3,14 +3,11 @@ import { clampValue } from '../runtime/clampValue';
 import type { Observation } from './observations';
 
 const MIN_SPEED_MPS = 5;
-const MAX_INTERVAL_S = 2.5;
+/** An interval of more than this multiple of the usual one is a dropout. */
+const MAX_INTERVAL_RATIO = 1.6;
 /** A chord through a sharper turn differs from the path even without noise. */
 const MAX_CHORD_TURN_RAD = 0.6;
 const LAG_RANGE_S = [-0.5, 2.8] as const;
-/** Slopes are central differences over twice this. */
-const SLOPE_HALF_SPAN_S = 1;
-/** A chord is compared once the speeds that lag it have arrived. */
-const COMPARISON_DELAY_MS = 1000 * (LAG_RANGE_S[1] + SLOPE_HALF_SPAN_S);
 /** The number of chords that the lags and the noise level average. */
 const LAG_CHORD_COUNT = 600;
 const NOISE_CHORD_COUNT = 200;
@@ -61,6 +58,8 @@ export class ReceiverErrorEstimator {
   private readonly headingLag = new LagEstimate();
   private rmsErrorM: number;
   private chordCount = 1;
+  /** The usual time between observations, and at least 1 s. */
+  private intervalS = 1;
   private isPhone = false;
 
   constructor(isHighRate: boolean) {
@@ -71,20 +70,24 @@ export class ReceiverErrorEstimator {
   addObservation(observation: Observation): void {
     const { window } = this;
     window.push(observation);
+    const minIntervalS = Math.min(...window.slice(-4).map(({ intervalS }) => intervalS || Infinity));
+    if (window.length > 2 && minIntervalS < Infinity) this.intervalS = Math.max(1, minIntervalS);
+    // A chord is compared once the speeds that lag it have arrived.
+    const delayMs = 1000 * (LAG_RANGE_S[1] + this.intervalS);
     this.isPhone = !this.isHighRate && observation.hasStatedAccuracy;
     for (const end of window) {
-      if (end.timeMs <= this.comparedUntilMs || observation.timeMs - end.timeMs < COMPARISON_DELAY_MS) continue;
+      if (end.timeMs <= this.comparedUntilMs || observation.timeMs - end.timeMs < delayMs) continue;
       this.comparedUntilMs = end.timeMs;
-      if (end.intervalS <= MAX_INTERVAL_S) this.compareChord(end);
+      if (end.intervalS <= MAX_INTERVAL_RATIO * this.intervalS) this.compareChord(end);
     }
-    while (window[0].timeMs < this.comparedUntilMs - COMPARISON_DELAY_MS) window.shift();
+    while (window[0].timeMs < this.comparedUntilMs - delayMs - 1000 * this.intervalS) window.shift();
   }
 
   computeErrors(): ReceiverErrors {
     const chordSigmaM = Math.max(0.05, this.rmsErrorM);
-    const velocitySigmaMps = PER_CHORD_SIGMA.velocity * chordSigmaM;
+    const velocitySigmaMps = (PER_CHORD_SIGMA.velocity * chordSigmaM) / this.intervalS;
     const driftSigmaM = clampValue(
-      PER_CHORD_SIGMA.drift * chordSigmaM - DRIFT_SIGMA_M.offset,
+      (PER_CHORD_SIGMA.drift * chordSigmaM) / this.intervalS - DRIFT_SIGMA_M.offset,
       this.isPhone ? DRIFT_SIGMA_M.phoneMin : DRIFT_SIGMA_M.min,
       DRIFT_SIGMA_M.max,
     );
@@ -108,7 +111,7 @@ export class ReceiverErrorEstimator {
     const { window } = this;
     let index = 1;
     while (index < window.length && window[index].timeMs < 1000 * timeS) index++;
-    if (index === window.length || window[index].intervalS > MAX_INTERVAL_S) return NaN;
+    if (index === window.length || window[index].intervalS > MAX_INTERVAL_RATIO * this.intervalS) return NaN;
     const fraction = (timeS - window[index - 1].timeMs / 1000) / window[index].intervalS;
     const change = window[index][key] - window[index - 1][key];
     return fraction < 0
@@ -118,9 +121,9 @@ export class ReceiverErrorEstimator {
 
   private computeSlope(key: 'speedMps' | 'headingRad', timeS: number): number {
     const change =
-      this.interpolateReported(key, timeS + SLOPE_HALF_SPAN_S) -
-      this.interpolateReported(key, timeS - SLOPE_HALF_SPAN_S);
-    return (key === 'headingRad' ? wrapAngleRad(change) : change) / (2 * SLOPE_HALF_SPAN_S);
+      this.interpolateReported(key, timeS + this.intervalS) -
+      this.interpolateReported(key, timeS - this.intervalS);
+    return (key === 'headingRad' ? wrapAngleRad(change) : change) / (2 * this.intervalS);
   }
 
   /** The mean speed over an interval minus the linear interpolation at its middle, from the speed's curvature. */
