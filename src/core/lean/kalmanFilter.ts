@@ -47,7 +47,8 @@ export class KalmanFilter {
 
   copyFrom(source: KalmanFilter): void {
     for (let rowIndex = 0; rowIndex < this.state.length; rowIndex++) {
-      const [row, sourceRow] = [this.covariance[rowIndex], source.covariance[rowIndex]];
+      const row = this.covariance[rowIndex];
+      const sourceRow = source.covariance[rowIndex];
       this.state[rowIndex] = source.state[rowIndex];
       for (let index = 0; index < row.length; index++) row[index] = sourceRow[index];
     }

@@ -148,7 +148,8 @@ export class LeanEstimator {
     const isFalling = isMoving && this.isFalling(step);
     this.isRiding = isMoving && !isFalling;
     this.leanFlag = null;
-    const rollRateRadPerSec = this.isRiding && !this.model.isForwardKnown ? 0 : computeDot(step.gyroRadPerSec, axes.forward);
+    const rollRateRadPerSec =
+      this.isRiding && !this.model.isForwardKnown ? 0 : computeDot(step.gyroRadPerSec, axes.forward);
     const integratedRollRad = this.model.getRollRad() + rollRateRadPerSec * step.durationS;
     if (this.isRiding) this.applyRidingStep(step);
     else this.applyStandstillStep(step, axes, isFalling ? 0 : (speedMps ?? 0));

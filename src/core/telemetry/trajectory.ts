@@ -4,7 +4,7 @@ import { KMH_PER_MPS } from './units';
 
 const SIGMAS_PER_95_PERCENT = 1.96;
 /** Errors this close in time are correlated, and partly cancel in a lap time. */
-const ERROR_TIME_CONSTANT_MS = 35_000;
+const ERROR_TIME_CONSTANT_MS = 60_000;
 /** A standing start crosses the line at about this speed, whatever the speed at its first movement. */
 const MIN_CROSSING_SPEED_MPS = 3;
 

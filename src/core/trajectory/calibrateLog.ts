@@ -1,7 +1,8 @@
+import { clampValue } from '../runtime/clampValue';
 import type { Computation } from '../runtime/computation';
 import { CHANNELS, type LogChannel } from '../telemetry/channels';
 import type { LocalProjection } from '../telemetry/geodesy';
-import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
+import { MAX_RECORDED_AGE_MS, SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import { findFloorIndex, type FixColumns, type TelemetryLog } from '../telemetry/telemetryLog';
 import { Calibrator, type Calibration } from './calibrator';
 import { MAX_HIGH_RATE_INTERVAL_MS, ObservationList, type Observation, type ObservedFix } from './observations';
@@ -18,7 +19,7 @@ export interface Segment {
   last: Observation;
 }
 
-/** The smoother's inputs, in 100 ms rows from the first fix to the last. */
+/** The smoother's inputs, in 100 ms rows from the first fix until the last expires. */
 export interface CalibratedLog {
   history: SensorHistory;
   projection: LocalProjection;
@@ -40,7 +41,9 @@ function readFix(fixes: FixColumns, index: number): ObservedFix {
 /** `log` must have a fix. */
 export function* calibrateLog({ timeMs, channels, fixes }: TelemetryLog): Computation<CalibratedLog> {
   const originMs = Math.floor(fixes.timeMs[0] / SAMPLE_INTERVAL_MS) * SAMPLE_INTERVAL_MS;
-  const rowCount = Math.ceil((fixes.timeMs[fixes.timeMs.length - 1] - originMs) / SAMPLE_INTERVAL_MS) + 1;
+  const lastFixMs = fixes.timeMs[fixes.timeMs.length - 1];
+  const endMs = clampValue(timeMs[timeMs.length - 1] || 0, lastFixMs, lastFixMs + MAX_RECORDED_AGE_MS);
+  const rowCount = Math.ceil((endMs - originMs) / SAMPLE_INTERVAL_MS) + 1;
   const history = new SensorHistory(originMs, rowCount);
   const observations = new ObservationList(readFix(fixes, 0));
   const segments: Segment[] = [];

@@ -28,9 +28,10 @@ export function correctLean(
   const windows: { startMs: number; endMs: number }[] = [];
   for (let index = 0; index < leanFlag.length; index++) {
     if (leanFlag[index] === LEAN_FLAGS.noForwardAxis) {
- const balancedDeg = getBalancedDeg(index);
- if (!Number.isNaN(balancedDeg) || Math.abs(leanDeg[index]) > MAX_UNCONFIRMED_DEG) correctedDeg[index] = balancedDeg;
-}
+      const balancedDeg = getBalancedDeg(index);
+      if (!Number.isNaN(balancedDeg) || Math.abs(leanDeg[index]) > MAX_UNCONFIRMED_DEG)
+        correctedDeg[index] = balancedDeg;
+    }
     if (leanFlag[index] !== LEAN_FLAGS.mountMoved) continue;
     const startMs = timeMs[index] - SLIP_WINDOW_MS.before;
     if (startMs > (windows.at(-1)?.endMs ?? -Infinity)) windows.push({ startMs, endMs: NaN });

@@ -104,8 +104,10 @@ function* mergeRows(
     copyFixes(isFixKept ? index + 1 : index);
     runStartIndex = index + 1;
     const fixRow = Math.round(history.getRow(timesMs[index]));
-    const endRow = history.getRow(timesMs[index + 1] - SAMPLE_INTERVAL_MS / 4);
-    if (!isFixKept && !(fixRow > endRow)) pushRow(fixRow, index);
+    const endRow = Number.isNaN(gapMs)
+      ? history.rowCount - 1
+      : history.getRow(timesMs[index + 1] - SAMPLE_INTERVAL_MS / 4);
+    if (!isFixKept && fixRow <= endRow) pushRow(fixRow, index);
     const maxSigmaM =
       Math.hypot(calibration.driftSigmaM, calibration.scatterSigmaM) +
       MAX_ADDED_SIGMA_M[gapMs <= MAX_FIX_GAP_MS ? 'interval' : 'dropout'];

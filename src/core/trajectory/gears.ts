@@ -113,7 +113,7 @@ export function* learnGearRatios(
     return knownRatios;
   const counts = new Map<number, number>();
   const launchRatios: number[] = [];
-  let [standstillMs, sampledMs] = [-Infinity, -Infinity];
+  let [standstillMs, sampledMs, maxSteadyLaunchRatio] = [-Infinity, -Infinity, 0];
   for (let index = 0; index < timeMs.length; index++) {
     if (index % SAMPLES_PER_STEP === 0) yield index / timeMs.length;
     if (speedKmh[index] < MIN_SPEED_KMH / 2) standstillMs = timeMs[index];
@@ -124,6 +124,8 @@ export function* learnGearRatios(
     let before = findFloorIndex(timeMs, sampledMs - LEARNING.spanMs);
     while (Number.isNaN(rpm[before]) && sampledMs - timeMs[before] < 2 * LEARNING.spanMs) before--;
     const ratio = computeRatio(rpm[index], speedKmh[index], lateralG[index]);
+    const isLaunch = sampledMs - standstillMs < LAUNCH.maxDurationMs && speedKmh[index] < LAUNCH.maxSpeedKmh;
+    if (isLaunch) launchRatios.push(ratio);
     const change = Math.abs(ratio / computeRatio(rpm[before], speedKmh[before], lateralG[before]) - 1);
     if (!(
       change < LEARNING.maxChange && speedKmh[index] / speedKmh[before] - 1 > Math.max(change, LEARNING.minSpeedChange)
@@ -131,8 +133,7 @@ export function* learnGearRatios(
       continue;
     const bin = Math.round(Math.log(ratio) * BINS_PER_UNIT);
     counts.set(bin, (counts.get(bin) ?? 0) + 1);
-    if (sampledMs - standstillMs < LAUNCH.maxDurationMs && speedKmh[index] < LAUNCH.maxSpeedKmh)
-      launchRatios.push(ratio);
+    if (isLaunch) maxSteadyLaunchRatio = Math.max(maxSteadyLaunchRatio, ratio);
   }
 
   const countMatches = (ratios: readonly number[] | null): number =>
@@ -148,5 +149,8 @@ export function* learnGearRatios(
   const newRatios = ratios.filter((ratio) => findGearIndex(knownRatios, ratio) < 0);
   if (newRatios.length < ratios.length && newRatios.every((ratio) => ratio < lastKnownRatio))
     return truncateAtMissingGear([...knownRatios, ...newRatios]);
-  return findGearIndex(ratios, Math.max(0, ...launchRatios)) === 0 ? truncateAtMissingGear(ratios) : [];
+  const hasFirstGear =
+    launchRatios.some((ratio) => findGearIndex(ratios, ratio) === 0) &&
+    Math.log(maxSteadyLaunchRatio / ratios[0]) < STEP_LIMITS.minFirst;
+  return hasFirstGear ? truncateAtMissingGear(ratios) : [];
 }

@@ -72,17 +72,16 @@ export class KalmanSmoother extends KalmanFilter {
 
   override applyInnovation(innovation: number, variance: number): void {
     super.applyInnovation(innovation, variance);
-    this.tape.push(
-      ...this.derivatives,
-      ...this.crossCovariance,
-      clipInnovation(innovation, variance),
-      variance,
-      MEASURE,
-    );
+    this.appendValues(this.derivatives);
+    this.appendValues(this.crossCovariance);
+    this.tape.push(clipInnovation(innovation, variance), variance, MEASURE);
   }
 
   markRow(row: number): void {
-    for (let index = 0; index < this.outputCount; index++) this.tape.push(this.state[index], ...this.covariance[index]);
+    for (let index = 0; index < this.outputCount; index++) {
+      this.tape.push(this.state[index]);
+      this.appendValues(this.covariance[index]);
+    }
     this.tape.push(row, MARK);
   }
 
@@ -165,5 +164,10 @@ export class KalmanSmoother extends KalmanFilter {
         }
       }
     };
+  }
+
+  /** Babel compiles a spread argument to a copy of the array. */
+  private appendValues(values: number[]): void {
+    Array.prototype.push.apply(this.tape, values);
   }
 }

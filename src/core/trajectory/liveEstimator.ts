@@ -74,6 +74,7 @@ export class LiveEstimator {
 
   /** Replaces the sample's position and speed, where they are present, by the estimates for its time. */
   refineSample({ timeMs, values }: Sample): void {
+    if (this.latestFix === null && values.fix !== null) this.pushFix(values.fix);
     if (timeMs !== this.tickMs) this.advanceTo(timeMs, values);
     const { motionMeans, estimate } = this;
     if (motionMeans !== null) {
@@ -118,7 +119,7 @@ export class LiveEstimator {
         this.onFilteredFix?.({ ...filteredFix, latitudeDeg, longitudeDeg });
       }
       if (current.row >= history.rowCount - 1) break;
-      current.advanceRow();
+      current.advanceStep();
     }
     this.estimate = this.computeEstimate(current, this.observations, latestFix, timeMs);
   }
@@ -138,7 +139,7 @@ export class LiveEstimator {
     const delayedMs = observations[0].timeMs + MIN_NEXT_FIX_INTERVAL_MS - maxLagMs;
     const delayedRow = Math.min(Math.floor(history.getRow(delayedMs)), history.rowCount - 1);
     delayed.calibration = calibration;
-    while (delayed.row < delayedRow) delayed.advanceRow();
+    while (delayed.row < delayedRow) delayed.advanceStep();
     current.copyFrom(delayed);
   }
 

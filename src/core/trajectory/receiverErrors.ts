@@ -121,8 +121,7 @@ export class ReceiverErrorEstimator {
 
   private computeSlope(key: 'speedMps' | 'headingRad', timeS: number): number {
     const change =
-      this.interpolateReported(key, timeS + this.intervalS) -
-      this.interpolateReported(key, timeS - this.intervalS);
+      this.interpolateReported(key, timeS + this.intervalS) - this.interpolateReported(key, timeS - this.intervalS);
     return (key === 'headingRad' ? wrapAngleRad(change) : change) / (2 * this.intervalS);
   }
 

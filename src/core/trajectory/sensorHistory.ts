@@ -101,7 +101,7 @@ export class SensorHistory {
   }
 
   getRpm(row: number): number {
-    return row < 0 ? NaN : this.rpm[row % this.rpm.length];
+    return row < 0 || row >= this.rowCount ? NaN : this.rpm[row % this.rpm.length];
   }
 
   getObdSpeedMps(row: number): number {

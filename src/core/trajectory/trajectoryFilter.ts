@@ -16,7 +16,7 @@ function getMeasurementTimeMs({ timeMs, intervalS }: Observation, reportedValue:
   return timeMs - (Number.isNaN(reportedValue) ? 500 * intervalS || 0 : lagMs);
 }
 
-/** Advances TrajectoryModel row by row, and applies each measurement at the time at which it was true. */
+/** Advances TrajectoryModel step by step, and applies each measurement at the time at which it was true. */
 export class TrajectoryFilter {
   readonly model: TrajectoryModel;
   readonly doppler = new DopplerAiding();
@@ -24,18 +24,26 @@ export class TrajectoryFilter {
   /** The latest row of the history that is applied. */
   row: number;
   private readonly history: SensorHistory;
+  private readonly rowsPerStep: number;
   private readonly position = new PositionAiding();
   private readonly engine = new EngineAiding();
   /** The latest observation of which each part is applied. */
   private readonly cursors: Record<'speed' | 'heading' | 'position', Observation>;
   private readonly integrals = [0, 0, 0, 0];
 
-  constructor(kalman: KalmanFilter, history: SensorHistory, calibration: Calibration, first: Observation) {
+  constructor(
+    kalman: KalmanFilter,
+    history: SensorHistory,
+    calibration: Calibration,
+    first: Observation,
+    rowsPerStep = 1,
+  ) {
     const head = { ...first, next: first };
-    this.model = new TrajectoryModel(kalman);
+    this.model = new TrajectoryModel(kalman, rowsPerStep * ROW_DURATION_S);
+    this.rowsPerStep = rowsPerStep;
     this.history = history;
     this.calibration = calibration;
-    this.row = Math.floor(history.getRow(first.timeMs)) - 1;
+    this.row = (Math.floor(history.getRow(first.timeMs) / rowsPerStep) - 1) * rowsPerStep;
     this.cursors = { speed: head, heading: head, position: head };
     kalman.resetState(EAST, first.eastM, INITIAL_SIGMA.positionM);
     kalman.resetState(NORTH, first.northM, INITIAL_SIGMA.positionM);
@@ -59,9 +67,9 @@ export class TrajectoryFilter {
   }
 
   /** See `TrajectoryModel.predictMotion` for the parameters. */
-  advanceRow(nominalHeadingRad = NaN, nominalSpeedMps = NaN): void {
+  advanceStep(nominalHeadingRad = NaN, nominalSpeedMps = NaN): void {
     const { model, history, calibration, cursors } = this;
-    const row = ++this.row;
+    const row = (this.row += this.rowsPerStep);
     model.rates.acceleration.addedSigmaMps2 = cursors.speed.next?.addedNoise.accelerationMps2 ?? 0;
     model.rates.turn.addedSigmaMps2 = cursors.heading.next?.addedNoise.turnMps2 ?? 0;
     const sensedMps2 = this.readSensor(history.acceleration, calibration.accelerationGains);
@@ -76,27 +84,27 @@ export class TrajectoryFilter {
     const { model, calibration, cursors } = this;
     for (let next = cursors.speed.next; next !== null; next = next.next) {
       const offsetS = (getMeasurementTimeMs(next, next.speedMps, calibration.speedLagMs) - rowTimeMs) / 1000;
-      if (offsetS > ROW_DURATION_S / 2) break;
+      if (offsetS > model.stepS / 2) break;
       this.doppler.applySpeed(model, (cursors.speed = next), offsetS, calibration);
     }
     for (let next = cursors.heading.next; next !== null; next = next.next) {
       const offsetS = (getMeasurementTimeMs(next, next.headingRad, calibration.headingLagMs) - rowTimeMs) / 1000;
-      if (offsetS > ROW_DURATION_S / 2) break;
+      if (offsetS > model.stepS / 2) break;
       this.doppler.applyHeading(model, (cursors.heading = next), offsetS, calibration);
     }
     for (let next = cursors.position.next; next !== null; next = next.next) {
       const offsetS = (next.timeMs - rowTimeMs) / 1000;
-      if (offsetS > ROW_DURATION_S / 2) break;
+      if (offsetS > model.stepS / 2) break;
       this.position.applyPosition(model, (cursors.position = next), offsetS, calibration);
     }
   }
 
-  /** The row's mean rate, or NaN. */
+  /** The step's mean rate, or NaN. */
   private readSensor(sensor: IntegralHistory, gains: number[] | null): number {
     const { integrals } = this;
     if (gains === null || !(this.doppler.measuredSpeedMps >= MIN_MOVING_SPEED_MPS)) return NaN;
     const endRow = Math.min(this.row - this.calibration.motionLeadMs / SAMPLE_INTERVAL_MS, this.history.rowCount - 1);
-    if (!sensor.integrateRows(endRow - 1, endRow, integrals)) return NaN;
-    return (gains[0] * integrals[0] + gains[1] * integrals[1] + gains[2] * integrals[2]) / ROW_DURATION_S + gains[3];
+    if (!sensor.integrateRows(endRow - this.rowsPerStep, endRow, integrals)) return NaN;
+    return (gains[0] * integrals[0] + gains[1] * integrals[1] + gains[2] * integrals[2]) / this.model.stepS + gains[3];
   }
 }

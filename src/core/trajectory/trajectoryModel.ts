@@ -1,5 +1,5 @@
 /**
- * A vehicle on a plane as an extended Kalman filter, in SI units and 100 ms rows. ψ is heading, clockwise from north.
+ * A vehicle on a plane as an extended Kalman filter, in SI units. ψ is heading, clockwise from north.
  *
  *   d(east)/dt = v·sin ψ        dv/dt = accelerometer + its bias + a
  *   d(north)/dt = v·cos ψ       dψ/dt = gyroscope + its bias + ω
@@ -9,7 +9,6 @@
 import type { KalmanFilter } from '../lean/kalmanFilter';
 import { wrapAngleRad } from '../lean/vector';
 import { clampValue } from '../runtime/clampValue';
-import { ROW_DURATION_S } from './sensorHistory';
 
 export const EAST = 0;
 export const NORTH = 1;
@@ -61,11 +60,12 @@ interface Rate {
 
 export class TrajectoryModel {
   readonly kalman: KalmanFilter;
+  readonly stepS: number;
   /** How far the recent turns that no gyroscope measured can have moved the position. */
   maneuverM = 0;
   readonly rates: Record<keyof typeof RATE_NOISE, Rate>;
 
-  constructor(kalman: KalmanFilter) {
+  constructor(kalman: KalmanFilter, stepS: number) {
     const [acceleration, turn] = [RATE_NOISE.acceleration, RATE_NOISE.turn].map(({ sensed, unsensed }) => ({
       value: 0,
       isSensed: false,
@@ -74,6 +74,7 @@ export class TrajectoryModel {
       unsensedSigmaMps2: unsensed.initial,
     }));
     this.kalman = kalman;
+    this.stepS = stepS;
     this.rates = { acceleration, turn };
     kalman.resetState(ACCELERATION_BIAS, 0, 2 * ACCELERATION_BIAS_NOISE.sigma);
     kalman.resetState(TURN_RATE_BIAS, 0, 2 * TURN_RATE_BIAS_NOISE.sigma);
@@ -100,9 +101,9 @@ export class TrajectoryModel {
     this.kalman.addProcessNoise(NORTH, sigmaM, durationS);
   }
 
-  /** Starts a row. An absent sensor is NaN. */
+  /** Starts the step that ends at `row`. An absent sensor is NaN. */
   predictRates(row: number, sensedMps2: number, sensedRadPerSec: number): void {
-    const { kalman } = this;
+    const { kalman, stepS } = this;
     const { state } = kalman;
     const { acceleration, turn } = this.rates;
     acceleration.isSensed = !Number.isNaN(sensedMps2);
@@ -114,50 +115,44 @@ export class TrajectoryModel {
       kalman.decayState(TURN_RATE_BIAS, TURN_RATE_BIAS_NOISE.decay, TURN_RATE_BIAS_NOISE.sigma);
     }
     acceleration.value = state[ACCELERATION] + (acceleration.isSensed ? sensedMps2 + state[ACCELERATION_BIAS] : 0);
-    if (state[SPEED] + acceleration.value * ROW_DURATION_S < 0) {
+    if (state[SPEED] + acceleration.value * stepS < 0) {
       // Braking ends at a standstill.
-      acceleration.value = -state[SPEED] / ROW_DURATION_S;
+      acceleration.value = -state[SPEED] / stepS;
       state[ACCELERATION] = 0;
     }
     turn.value = state[TURN_RATE] + (turn.isSensed ? sensedRadPerSec + state[TURN_RATE_BIAS] : 0);
   }
 
-  /** Completes the row. It is linearized about the nominal velocity, or about the predicted one if that is NaN. */
+  /** Completes the step. It is linearized about the nominal velocity, or about the predicted one if that is NaN. */
   predictMotion(eastScale: number, nominalHeadingRad: number, nominalSpeedMps: number): void {
-    const { kalman } = this;
+    const { kalman, stepS } = this;
     const { state } = kalman;
     const { acceleration, turn } = this.rates;
-    const alongM = (state[SPEED] + (acceleration.value * ROW_DURATION_S) / 2) * ROW_DURATION_S;
-    const headingRad = state[HEADING] + (turn.value * ROW_DURATION_S) / 2;
+    const alongM = (state[SPEED] + (acceleration.value * stepS) / 2) * stepS;
+    const headingRad = state[HEADING] + (turn.value * stepS) / 2;
     const isNominal = !Number.isNaN(nominalHeadingRad);
     const sine = Math.sin(isNominal ? nominalHeadingRad : headingRad);
     const cosine = Math.cos(isNominal ? nominalHeadingRad : headingRad);
-    const armM = isNominal ? nominalSpeedMps * ROW_DURATION_S : alongM;
+    const armM = isNominal ? nominalSpeedMps * stepS : alongM;
     const acrossM = isNominal ? armM * wrapAngleRad(headingRad - nominalHeadingRad) : 0;
     state[EAST] += (alongM * sine + acrossM * cosine) * eastScale;
     state[NORTH] += alongM * cosine - acrossM * sine;
-    kalman.coupleStates(EAST, SPEED, ROW_DURATION_S * sine, HEADING, armM * cosine);
-    kalman.coupleStates(NORTH, SPEED, ROW_DURATION_S * cosine, HEADING, -armM * sine);
+    kalman.coupleStates(EAST, SPEED, stepS * sine, HEADING, armM * cosine);
+    kalman.coupleStates(NORTH, SPEED, stepS * cosine, HEADING, -armM * sine);
     const omittedMps = Math.abs(state[SPEED]) * Math.min(1, kalman.getVariance(HEADING));
     const { antenna, nominal, predicted } = POSITION_NOISE;
-    this.addPositionNoise(antenna + omittedMps * (isNominal ? nominal : predicted), ROW_DURATION_S);
+    this.addPositionNoise(antenna + omittedMps * (isNominal ? nominal : predicted), stepS);
 
-    state[SPEED] += acceleration.value * ROW_DURATION_S;
-    state[HEADING] += turn.value * ROW_DURATION_S;
-    kalman.coupleStates(
-      SPEED,
-      ACCELERATION,
-      ROW_DURATION_S,
-      ACCELERATION_BIAS,
-      acceleration.isSensed ? ROW_DURATION_S : 0,
-    );
-    kalman.coupleStates(HEADING, TURN_RATE, ROW_DURATION_S, TURN_RATE_BIAS, turn.isSensed ? ROW_DURATION_S : 0);
+    state[SPEED] += acceleration.value * stepS;
+    state[HEADING] += turn.value * stepS;
+    kalman.coupleStates(SPEED, ACCELERATION, stepS, ACCELERATION_BIAS, acceleration.isSensed ? stepS : 0);
+    kalman.coupleStates(HEADING, TURN_RATE, stepS, TURN_RATE_BIAS, turn.isSensed ? stepS : 0);
   }
 
   private decayRate(stateIndex: number, name: keyof typeof RATE_NOISE, unitsPerMps2: number): void {
     const { isSensed, addedSigmaMps2, sensedSigmaMps2, unsensedSigmaMps2 } = this.rates[name];
     const { timeConstantS } = isSensed ? RATE_NOISE[name].sensed : RATE_NOISE[name].unsensed;
     const sigma = ((isSensed ? sensedSigmaMps2 : unsensedSigmaMps2) + addedSigmaMps2) * unitsPerMps2;
-    this.kalman.decayState(stateIndex, 1 - ROW_DURATION_S / timeConstantS, sigma);
+    this.kalman.decayState(stateIndex, 1 - this.stepS / timeConstantS, sigma);
   }
 }
