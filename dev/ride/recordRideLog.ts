@@ -38,19 +38,15 @@ function readFix(fixes: FixColumns, index: number): GnssFix {
  */
 export function recordRideLog(
   ride: Ride,
-  {
-    up,
-    latencyMs = 300,
-    onFilteredFix,
-  }: { up?: Vector3; latencyMs?: number; onFilteredFix?: (fix: GnssFix) => void } = {},
+  { up, latencyMs = 300 }: { up?: Vector3; latencyMs?: number } = {},
 ): TelemetryLog {
   const fixes = extractFixColumns(ride);
   const sampleCount = Math.floor(ride.t_ms[ride.t_ms.length - 1] / SAMPLE_INTERVAL_MS) + 1;
   const timeMs = Float64Array.from({ length: sampleCount }, (_, index) => index * SAMPLE_INTERVAL_MS);
   const channels: TelemetryLog['channels'] = {};
   const latestValues = createLatestValues();
-  const estimator = new LiveEstimator(0, onFilteredFix);
   const leanEstimator = up === undefined ? null : new LeanEstimator(buildLeanZero(up, 0));
+  const estimator = new LiveEstimator(0);
   let [row, fixIndex] = [0, 0];
   timeMs.forEach((tickMs, index) => {
     for (; ride.t_ms[row] < tickMs; row++) {

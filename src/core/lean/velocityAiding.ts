@@ -7,6 +7,8 @@ import { MEASUREMENT_NOISE, SPEED_SIGMA_MPS } from './leanNoise';
 
 /** Outlasts one missed fix at 1 Hz. */
 const MAX_SPEED_AGE_MS = 3000;
+/** The trajectory filter's ten speeds per second share one error. */
+const ESTIMATE_CORRELATION_FACTOR = 3;
 /** Faster than any motorcycle on a track. */
 const MAX_SPEED_MPS = 125;
 /** A speed whose error exceeds both of these is from a bad fix. */
@@ -63,10 +65,14 @@ export class VelocityAiding {
     this.turnHistory.timeMs.length = this.turnHistory.angleRad.length = 0;
   }
 
-  applyFix({ timeMs, speedKmh, headingDeg, accuracyM }: GnssFix): void {
+  applyFix({ timeMs, speedKmh, headingDeg, accuracyM, speedSigmaMps = 0 }: GnssFix): void {
     if (speedKmh === null || (accuracyM ?? 0) > MAX_FIX_ERROR_M) return;
     const speedMps = speedKmh / KMH_PER_MPS;
-    if (!this.applySpeed(speedMps, SPEED_SIGMA_MPS.gps, timeMs) || speedMps < MIN_HEADING_SPEED_MPS) return;
+    if (
+      !this.applySpeed(speedMps, Math.max(SPEED_SIGMA_MPS.gps, ESTIMATE_CORRELATION_FACTOR * speedSigmaMps), timeMs) ||
+      speedMps < MIN_HEADING_SPEED_MPS
+    )
+      return;
     if (headingDeg !== null && Math.abs(headingDeg) <= 360) this.applyHeading(headingDeg, timeMs);
   }
 

@@ -175,6 +175,7 @@ export class LiveEstimator {
         altitudeM: latestFix.altitudeM,
         accuracyM: latestFix.accuracyM,
         source: latestFix.source,
+        speedSigmaMps: isFixUsed ? 0 : Math.sqrt(filter.model.kalman.getVariance(SPEED)),
       },
       longitudinalG: speedMps > 0 ? accelerationMps2 / GRAVITY_MPS2 : 0,
       lateralG: (speedMps * turnRateRadPerSec) / GRAVITY_MPS2,
