@@ -1,4 +1,4 @@
-import type { PreferenceBackup, Preferences } from '../core/backup/backupFormat';
+import type { PreferenceBackup } from '../core/backup/backupFormat';
 import type { SettingsRepository } from '../core/runtime/settings';
 import type { SqlDatabase } from './sqlDatabase';
 
@@ -17,9 +17,7 @@ export function createPreferenceBackup(
         [INDEX_STATUS_GROUP],
       );
       return {
-        settings: Object.fromEntries(
-          groups.map(({ groupName, valuesJson }) => [groupName, JSON.parse(valuesJson)]),
-        ) as Preferences['settings'],
+        settings: Object.fromEntries(groups.map(({ groupName, valuesJson }) => [groupName, JSON.parse(valuesJson)])),
         devices: executeSql(`SELECT ${DEVICE_COLUMNS.join()} FROM devices`),
       };
     },

@@ -1,7 +1,6 @@
 import { createDeviceLink, type DeviceLink, type DeviceLinkDependencies } from '../bluetooth/deviceLink';
 import type { SavedDevice } from '../bluetooth/savedDevices';
 import type { Recorder } from '../recording/recorder';
-import { runIsolated } from '../runtime/logger';
 import { combineSubscriptions } from '../runtime/subscription';
 import type { Sampler } from '../telemetry/sampler';
 import { selectActiveVehicle, type Vehicles } from '../vehicles/vehicles';
@@ -22,7 +21,7 @@ interface ObdAdapterDependencies extends DeviceLinkDependencies {
 }
 
 export function createObdAdapter(dependencies: ObdAdapterDependencies): ObdAdapter {
-  const { deviceRepository, vehicles, recorder, logger } = dependencies;
+  const { deviceRepository, vehicles, recorder } = dependencies;
   const engineChannels = createEngineChannels(dependencies.sampler);
 
   function readSavedDevice(): SavedDevice | null {

@@ -9,7 +9,9 @@ const MAX_ARCHIVE_BYTES = 0xffff_ffff;
 const MAX_ENTRY_COUNT = 0xffff;
 const MAX_DIRECTORY_BYTES = 16_000_000;
 /** Each takes under three frames on a phone. Deflate expands a chunk at most 1,032 times. */
-const CHUNK_BYTES = { deflate: 32 * 1024, inflate: 8 * 1024, skip: 1024 * 1024 } as const;
+const CHUNK_BYTES = { deflate: 16 * 1024, inflate: 4 * 1024, skip: 1024 * 1024 } as const;
+/** A small hash table is a quarter faster on Hermes, for a 5 % larger archive. */
+const DEFLATE_OPTIONS = { level: 1, mem: 2 } as const;
 
 const END_RECORD = { signature: 0x06054b50, sizeBytes: 22, maxCommentBytes: 0xffff } as const;
 const DIRECTORY_HEADER = { signature: 0x02014b50, sizeBytes: 46 } as const;
@@ -47,7 +49,7 @@ export async function writeZipArchive(
     writer.writeBytes(chunk);
   });
   for (const { path, openReader } of files) {
-    const entry = Object.assign(new ZipDeflate(path, { level: 1 }), { mtime: modifiedEpochMs });
+    const entry = Object.assign(new ZipDeflate(path, DEFLATE_OPTIONS), { mtime: modifiedEpochMs });
     const reader = openReader();
     try {
       entryCount++;

@@ -26,7 +26,7 @@ export function TimingMethodSection({ session, timing }: { session: Session; tim
     <Section title="Timing">
       <SegmentedControl
         label="Lap times from"
-        options={Object.fromEntries(methods.map((name) => [name, labels[name]])) as Record<TimingMethod, string>}
+        options={Object.fromEntries(methods.map((name) => [name, labels[name]]))}
         value={method}
         onChange={(name) => void runAction(() => sessionLibrary.setTimingMethod(session.id, name))}
       />
