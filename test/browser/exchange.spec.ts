@@ -18,7 +18,10 @@ async function pickFiles(app, page, contentByName) {
 }
 
 test('imports several files with one summary', async ({ app, page }) => {
-  const undatedText = formatRaceBoxCsv(logRide(generateRide({ lapCount: 4 }), 5), { hasElapsedTime: true });
+  const undatedText = formatRaceBoxCsv(logRide(generateRide({ lapCount: 4 }), 5), { hasElapsedTime: true }).replace(
+    ',Lap,',
+    ',Other,',
+  );
   await app.pressControl('Sessions');
   await pickFiles(app, page, {
     'June.rcz': formatRcz(RIDE),

@@ -7,7 +7,7 @@ export const MAX_FILE_BYTES = 500_000_000;
 export const MAX_DURATION_H = 36;
 export const MAX_DURATION_MS = MAX_DURATION_H * MS_PER_HOUR;
 /** A reader downsamples a file with more values, so that it fits in a phone's memory. Each takes 8 bytes. */
-export const MAX_VALUE_COUNT = 4_000_000;
+export const MAX_VALUE_COUNT = 2_500_000;
 /** Bounds a reader's time. Holds 8 hours at 100 Hz. */
 const MAX_ROW_COUNT = 3_000_000;
 /** Without it, two rows could become an SRT file of 100 MB. */

@@ -49,7 +49,6 @@ export function ImportSummary({ results, onClose }: { results: ImportResult[]; o
   return (
     <Dialog
       title={importedCount === 0 ? 'Nothing was imported' : `${formatCount(importedCount, 'session')} imported`}
-      isNotice
       onDismiss={onClose}
       buttons={<Button variant="filled" label="OK" onPress={onClose} />}
     >

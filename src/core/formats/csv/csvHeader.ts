@@ -16,7 +16,8 @@ export interface CsvColumn {
 export type SelectColumns<Column extends CsvColumn> = (labels: string[]) => Column[] | null;
 
 export interface CsvHeader<Column extends CsvColumn> {
-  delimiter: string;
+  /** For the header's delimiter. */
+  parseRows: ParseRows;
   names: string[];
   columns: Column[];
   /** The rows before this index are metadata. */
@@ -26,26 +27,14 @@ export interface CsvHeader<Column extends CsvColumn> {
   sampleColumns: string[][];
 }
 
-/** Passes on each row but the last, which has no line end. No row is retained, so that it dies in a minor collection. */
-export function parseRows(
-  text: string,
-  delimiter: string,
-  pushRow: (row: string[]) => void,
-): { lastRow: string[]; isQuoteOpen: boolean } {
-  let lastResult: Papa.ParseStepResult<string[]> | undefined;
-  let lastRow: string[] | undefined;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step(result) {
-      if (lastRow !== undefined) pushRow(lastRow);
-      lastRow = result.data;
-      lastResult = result;
-    },
-  });
-  return {
-    lastRow: lastRow ?? [],
-    isQuoteOpen: lastResult?.errors.some(({ code }) => code === 'MissingQuotes') ?? false,
+export type ParseRows = (text: string) => { rows: string[][]; isQuoteOpen: boolean };
+
+/** `Papa.parse` builds a parser per call, whose closures retain each chunk's rows until a major collection. */
+function createRowParser(delimiter: string): ParseRows {
+  const parser = new Papa.Parser({ delimiter, newline: '\n' });
+  return (text) => {
+    const { data, errors } = parser.parse(text, 0, false) as Papa.ParseResult<string[]>;
+    return { rows: data, isQuoteOpen: errors.some(({ code }) => code === 'MissingQuotes') };
   };
 }
 
@@ -84,9 +73,8 @@ export function findHeader<Column extends CsvColumn>(
   selectColumns: SelectColumns<Column>,
 ): CsvHeader<Column> | null {
   for (const delimiter of DELIMITERS) {
-    const rows: string[][] = [];
-    const { lastRow } = parseRows(headText, delimiter, (row) => rows.push(row));
-    if (lastRow.length > 0) rows.push(lastRow);
+    const parseRows = createRowParser(delimiter);
+    const { rows } = parseRows(headText);
     let header: CsvHeader<Column> | null = null;
     for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
       const names = rows[rowIndex];
@@ -100,7 +88,7 @@ export function findHeader<Column extends CsvColumn>(
         .filter((row) => !isComment(row));
       const sampleColumns = columns.map(({ cellIndex }) => dataRows.map((row) => row[cellIndex] ?? ''));
       if (columns.length > (header?.columns.length ?? 0))
-        header = { delimiter, names, columns, rowIndex, firstDataRowIndex, sampleColumns };
+        header = { parseRows, names, columns, rowIndex, firstDataRowIndex, sampleColumns };
     }
     if (header !== null) return header;
   }

@@ -1,9 +1,7 @@
-import Papa from 'papaparse';
-
 import { FormatError } from '../formatError';
 import { assertLineCount } from '../limits';
 import { createLineChunker, DAMAGED_LINE } from '../textChunker';
-import { findHeader, parseRows, type CsvColumn, type SelectColumns } from './csvHeader';
+import { findHeader, type CsvColumn, type SelectColumns } from './csvHeader';
 import { createRowCollector, type CsvTable, type RowCollector } from './rowCollector';
 
 /** The header must be within this many characters of the start. */
@@ -45,17 +43,17 @@ export function createCsvTableReader<Column extends CsvColumn>(
 
   /** Collects the pending rows up to the last line end, and returns the cells after it. */
   function collectRows(rowCollector: RowCollector<Column>, isFinal: boolean): string[] {
-    const { delimiter, pushRow, getRowCount } = rowCollector;
-    const { lastRow, isQuoteOpen } = parseRows(pendingText, delimiter, pushRow);
+    const { parseRows, pushRow, getRowCount } = rowCollector;
+    const { rows, isQuoteOpen } = parseRows(pendingText);
+    // A quoted cell can hold line ends, so later lines can still close it.
+    if (isQuoteOpen && !isFinal && pendingText.length <= MAX_PENDING_LENGTH) return [];
     pendingText = '';
+    const lastRow = rows.pop() ?? [];
+    for (let index = 0; index < rows.length; index++) pushRow(rows[index]);
     assertLineCount(getRowCount());
     if (!isQuoteOpen) return lastRow;
-    // The open cell holds the rest of the text. Later lines can still close it; otherwise its lines are rows.
-    const openCell = lastRow.pop() ?? '';
-    if (!isFinal && openCell.length <= MAX_PENDING_LENGTH) {
-      pendingText = `${Papa.unparse([[...lastRow, '']], { delimiter })}"${openCell}`;
-      return [];
-    }
+    // The open cell holds the rest of the text. Its lines after the first are whole rows.
+    const openCell = lastRow[lastRow.length - 1];
     if (!openCell.includes('\n')) return [DAMAGED_LINE];
     if (++openQuoteCount > MAX_OPEN_QUOTE_COUNT) {
       throw new FormatError('invalidContent', `row ${getRowCount() + 1} has a quotation mark that is never closed`);

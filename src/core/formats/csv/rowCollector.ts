@@ -3,7 +3,7 @@ import { addMetadataLine, type MetadataEntries } from '../table/metadata';
 import { RowBuffer, type ReadLosses } from '../table/rowBuffer';
 import { DAMAGED_LINE } from '../textChunker';
 import { createNumberParsers, createTimeParser } from './cellParsers';
-import { isComment, type CsvColumn, type CsvHeader } from './csvHeader';
+import { isComment, type CsvColumn, type CsvHeader, type ParseRows } from './csvHeader';
 
 const AMBIGUOUS_NUMBER_PATTERN = /^[+-]?\d+[.,]\d{3}$/;
 /** A column with a larger share of invalid cells is in an unsupported notation, and not merely damaged. */
@@ -24,7 +24,7 @@ export interface CsvTable<Column extends CsvColumn> {
 
 /** Sorts a file's rows, from its first, into metadata and columns of numbers. */
 export interface RowCollector<Column extends CsvColumn> {
-  delimiter: string;
+  parseRows: ParseRows;
   pushRow: (row: string[]) => void;
   getRowCount: () => number;
   /** `lastRow` has no line end. It is dropped when it is shorter than the row before it: the file was cut. */
@@ -133,7 +133,7 @@ export function createRowCollector<Column extends CsvColumn>(
   }
 
   return {
-    delimiter: header.delimiter,
+    parseRows: header.parseRows,
     pushRow,
     getRowCount: () => rowCount,
     finishTable(lastRow) {
