@@ -7,8 +7,10 @@ import { RAD_PER_DEG } from '../telemetry/units';
 const SLIP_WINDOW_MS = { before: 60_000, after: 20_000 } as const;
 /** Beyond the difference that tires and the rider's position make, after a low-pass filter with this weight per sample. */
 const DISAGREEMENT = { minDeg: 5, weight: 0.1 } as const;
-/** Without a forward axis, lean follows the yaw rate, which is right while the bike goes nearly straight. */
+/** Wrong axes matter little while the bike goes nearly straight, so this much lean is kept without a trajectory. */
 const MAX_UNCONFIRMED_DEG = 10;
+/** In a longer dropout, the trajectory's corners are not an independent measurement. */
+const MAX_FIX_INTERVAL_MS = 5000;
 /** The low-pass filter delays a disagreement by up to this many samples. */
 const MARGIN_SAMPLE_COUNT = 20;
 
@@ -18,12 +20,15 @@ const MARGIN_SAMPLE_COUNT = 20;
  * it disagrees with the balance.
  */
 export function correctLean(
-  timeMs: Float64Array,
+  { timeMs, fixes }: Pick<TelemetryLog, 'timeMs' | 'fixes'>,
   { leanDeg, leanFlag, lateralG }: TelemetryLog['channels'],
 ): Float64Array | undefined {
   if (leanDeg === undefined || leanFlag === undefined) return leanDeg;
-  const getBalancedDeg = (index: number): number =>
-    (CHASSIS_ROLL_FACTOR * Math.atan(lateralG?.[index] ?? NaN)) / RAD_PER_DEG;
+  function getBalancedDeg(index: number): number {
+    const fixIndex = findFloorIndex(fixes.timeMs, timeMs[index]);
+    if (fixes.timeMs[fixIndex + 1] - fixes.timeMs[fixIndex] > MAX_FIX_INTERVAL_MS) return NaN;
+    return (CHASSIS_ROLL_FACTOR * Math.atan(lateralG?.[index] ?? NaN)) / RAD_PER_DEG;
+  }
   const correctedDeg = leanDeg.slice();
   const windows: { startMs: number; endMs: number }[] = [];
   for (let index = 0; index < leanFlag.length; index++) {
@@ -43,7 +48,10 @@ export function correctLean(
     for (let index = findFloorIndex(timeMs, startMs) + 1; timeMs[index] <= endMs; index++) {
       const errorDeg = leanDeg[index] - getBalancedDeg(index);
       meanErrorDeg += DISAGREEMENT.weight * ((errorDeg || 0) - meanErrorDeg);
-      const isUnconfirmed = Number.isNaN(errorDeg) && leanFlag[index] === LEAN_FLAGS.mountMoved;
+      const isUnconfirmed =
+        Number.isNaN(errorDeg) &&
+        leanFlag[index] === LEAN_FLAGS.mountMoved &&
+        Math.abs(leanDeg[index]) > MAX_UNCONFIRMED_DEG;
       if (isUnconfirmed || Math.abs(meanErrorDeg) > DISAGREEMENT.minDeg)
         correctedDeg.fill(NaN, Math.max(0, index - MARGIN_SAMPLE_COUNT), index + MARGIN_SAMPLE_COUNT / 2);
     }

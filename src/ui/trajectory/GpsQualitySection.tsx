@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { formatUncertainty, isLapUncertain } from '../../core/timing/lapText';
-import { isTrajectoryPoor } from '../../core/trajectory/gpsQuality';
+import { hasPoorReception } from '../../core/trajectory/gpsQuality';
 import { AppText } from '../components/AppText';
 import { Section } from '../components/Section';
 import type { SessionViewProps } from '../sessions/sessionView';
@@ -15,7 +15,7 @@ const ADVICE = [
 export function GpsQualitySection({ laps, log }: SessionViewProps): ReactNode {
   const uncertaintiesMs = laps.flatMap(({ kind, uncertaintyMs }) => (kind === 'timed' ? (uncertaintyMs ?? []) : []));
   const typicalMs = uncertaintiesMs.sort((first, second) => first - second).at(uncertaintiesMs.length >> 1);
-  const isPoor = log !== null && isTrajectoryPoor(log.trajectory);
+  const isPoor = log !== null && hasPoorReception(log);
   if (typicalMs === undefined && !isPoor) return null;
   return (
     <Section title="GPS accuracy">

@@ -12,7 +12,7 @@ import { runToCompletion } from '../../../src/core/runtime/computation';
 import { computeLapUncertaintyMs } from '../../../src/core/telemetry/trajectory';
 import { formatLapDuration } from '../../../src/core/timing/lapText';
 import { estimateLog } from '../../../src/core/trajectory/estimateLog';
-import { isTrajectoryPoor } from '../../../src/core/trajectory/gpsQuality';
+import { hasPoorReception } from '../../../src/core/trajectory/gpsQuality';
 
 const { ride: trueRide, crossingTimesMs } = generateRide({ seed: 4, lapCount: 1 });
 const trueFixes = extractFixColumns(trueRide);
@@ -44,7 +44,7 @@ describe('a phone', () => {
     expect(measureErrors(liveLog).speedKmh).toBeLessThan(limits.liveKmh);
     expect(errors.speedKmh).toBeLessThan(limits.speedKmh);
     expect(errors.positionM).toBeLessThan(limits.positionM);
-    expect(isTrajectoryPoor(log.trajectory)).toBe(modelName === 'poor');
+    expect(hasPoorReception(log)).toBe(modelName === 'poor');
   });
 
   const { drawNormal } = createRandom(1);
