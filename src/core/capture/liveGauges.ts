@@ -11,9 +11,9 @@ import type { SettingsGroup } from '../runtime/settings';
 import type { ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
 import { findBestLap } from '../telemetry/lap';
-import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS, type GnssFix } from '../telemetry/sample';
+import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { Sample, Sampler } from '../telemetry/sampler';
-import { GRAVITY_MPS2, KMH_PER_MPS, type UnitSettings } from '../telemetry/units';
+import type { UnitSettings } from '../telemetry/units';
 import type { LapTimer } from '../timing/lapTimer';
 import type { Vehicles } from '../vehicles/vehicles';
 import type { CaptureSettings } from './captureSettings';
@@ -23,8 +23,6 @@ import { getVideoBudget } from './videoBudget';
 
 /** Keeps a persistent failure from filling the log. */
 const RETRY_DELAY_MS = 5000;
-/** Over a shorter interval, the speed noise of a fast receiver would dominate the acceleration. */
-const MIN_ACCELERATION_INTERVAL_MS = 300;
 
 /** These gauges are left out until their value has been present once. */
 const SOURCE_VALUES: Partial<Record<GaugeId, keyof GaugeValues>> = {
@@ -48,19 +46,9 @@ export interface GaugeDependencies {
   logger: Logger;
 }
 
-/** Returns a function that gives the longitudinal acceleration in g from successive fixes. */
-function createAccelerationMeter(): (fix: GnssFix | null) => number | null {
-  let previous: { timeMs: number; speedKmh: number } | null = null;
-  let accelerationG: number | null = null;
-  return (fix) => {
-    if (fix === null || fix.speedKmh === null) return null;
-    const intervalMs = fix.timeMs - (previous?.timeMs ?? -Infinity);
-    if (intervalMs < MIN_ACCELERATION_INTERVAL_MS) return accelerationG;
-    const speedChangeMps = (fix.speedKmh - (previous?.speedKmh ?? 0)) / KMH_PER_MPS;
-    accelerationG = intervalMs > MAX_FIX_GAP_MS ? null : (speedChangeMps * 1000) / intervalMs / GRAVITY_MPS2;
-    previous = { timeMs: fix.timeMs, speedKmh: fix.speedKmh };
-    return accelerationG;
-  };
+/** Keeps sensor noise from sending a new bitmap on every tick. */
+function roundToStep(value: number | null, step: number): number | null {
+  return value === null ? null : Math.round(value / step) * step;
 }
 
 /** Shows the sampler's ticks on `overlay`, with the rider's current gauges, units and vehicle. Disposes of `overlay`. */
@@ -69,7 +57,6 @@ export function showLiveGauges(
   { overlay, frame, updateMap }: { overlay: Overlay; frame: Size; updateMap: UpdateLiveMap },
 ): Unsubscribe {
   const { settingsStore, unitSettings, vehicles, lapTimer, getDeltaMs, powerStore, sampler, logger } = dependencies;
-  const measureAccelerationG = createAccelerationMeter();
   const idsWithSource = new Set<GaugeId>();
   let layoutInputs: object = {};
   let nextUpdateMs = -Infinity;
@@ -81,9 +68,8 @@ export function showLiveGauges(
       rpm: values.rpm,
       throttlePct: values.throttlePct,
       gear: values.gear,
-      longitudinalG: measureAccelerationG(values.fix),
-      // Rounded, so that sensor noise does not send a new bitmap on every tick.
-      leanDeg: values.leanDeg === null ? null : Math.round(values.leanDeg),
+      longitudinalG: roundToStep(values.longitudinalG, 0.05),
+      leanDeg: roundToStep(values.leanDeg, 1),
       position: values.fix,
       lapIndex: runningLap?.index ?? null,
       // The text is truncated to tenths and stays for one interval. The interval's end keeps its error under 100 ms.

@@ -11,7 +11,7 @@ import { runInSteps, type Computation, type ReportProgress } from '../runtime/co
 import type { ShareSheet } from '../runtime/devicePorts';
 import { readJsonDocument, writeJsonDocument } from '../runtime/documents';
 import { CACHE_DIRECTORY, type FileStore } from '../runtime/fileStore';
-import type { Logger } from '../runtime/logger';
+import { runIsolated, type Logger } from '../runtime/logger';
 import { createEmitter, type Subscribe } from '../runtime/subscription';
 import { createTaskQueue } from '../runtime/taskQueue';
 import { cutVideoFile, indexVideoFile, type Mp4Dependencies, type TimeRange } from './mp4File';
@@ -20,6 +20,8 @@ import { getDurationMs } from './mp4Index';
 /** Video never uses this space, so that telemetry can. */
 const RESERVED_BYTES = 250_000_000;
 const PART_NAME_PATTERN = /^part-(\d+)\.mp4$/;
+/** Holds the id of the session whose cache has a clip. */
+const LATEST_CLIP_PATH = `${CACHE_DIRECTORY}/latest-clip.json`;
 const SESSIONS_PER_STEP = 25;
 
 /** `startMs` is the recording time of the first frame. `durationMs` is null until the file is indexed. */
@@ -134,7 +136,16 @@ export function createVideoLibrary(dependencies: VideoLibraryDependencies): Vide
     });
   }
 
+  /** A clip is kept until the next clip or part, because a share target can read it after the share sheet has closed. */
+  function deleteLatestClip(): void {
+    runIsolated(logger, 'Deleting the latest clip', () => {
+      const sessionId = readJsonDocument(fileStore, LATEST_CLIP_PATH, z.string());
+      if (sessionId !== null) fileStore.deletePath(getClipDirectory(sessionId));
+    });
+  }
+
   function createPart(sessionId: string, estimatedStartMs: number): OpenPart {
+    deleteLatestClip();
     const getPartPath = (partNumber: number): string => `${getVideoDirectory(sessionId)}/part-${partNumber}.mp4`;
     const isUsed = (path: string): boolean =>
       [path, getDocumentPath(path)].some((used) => fileStore.getFileSize(used) !== null);
@@ -156,15 +167,12 @@ export function createVideoLibrary(dependencies: VideoLibraryDependencies): Vide
     };
   }
 
-  /** Only the latest clip is kept, because a share target can read it after the share sheet has closed. */
   async function cutClip(
     { sessionId, part, range, name }: ExportRequest,
     onProgress?: ReportProgress,
   ): Promise<string> {
-    fileStore
-      .listDirectory(`${CACHE_DIRECTORY}/${SESSIONS_DIRECTORY}`)
-      .map(getClipDirectory)
-      .forEach(fileStore.deletePath);
+    deleteLatestClip();
+    writeJsonDocument(fileStore, LATEST_CLIP_PATH, sessionId);
     assertSpaceForFile(
       fileStore,
       part.sizeBytes * Math.min(1, (range.endMs - range.startMs) / (part.endMs - part.startMs)),

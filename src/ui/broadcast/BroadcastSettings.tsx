@@ -10,12 +10,10 @@ import { useServices } from '../servicesContext';
 import { RecordVideoSwitch, VideoStorage } from '../video/VideoSettings';
 import { AudioSourceControl, ResolutionControl, VideoSourceControl } from './SourceControls';
 
-/** Only imported logs have a gear, because the adapter's channels include none. */
-const LIVE_GAUGE_IDS = GAUGE_IDS.filter((id) => id !== 'gear');
-
 const GAUGE_DESCRIPTIONS: Partial<Record<GaugeId, string>> = {
   rpm: 'Needs an OBD adapter.',
   throttle: 'Needs an OBD adapter.',
+  gear: 'Needs an OBD adapter, and an earlier session to learn the gears.',
   delta: 'Time gained or lost.',
   lean: 'Motorcycles only.',
 };
@@ -43,7 +41,7 @@ export function BroadcastSettings(): ReactNode {
         />
       </Section>
       <Section title="Overlay gauges">
-        {LIVE_GAUGE_IDS.map((id) => (
+        {GAUGE_IDS.map((id) => (
           <SwitchRow
             key={id}
             label={GAUGE_LABELS[id]}

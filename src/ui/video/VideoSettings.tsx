@@ -15,9 +15,11 @@ import { ProblemPanel } from '../components/ProblemPanel';
 import { RowLabel } from '../components/RowLabel';
 import { SwitchRow } from '../components/SwitchRow';
 import { useRunAction } from '../hooks/useRunAction';
+import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useSettings } from '../hooks/useSettings';
 import { useWhileVisible } from '../hooks/useWhileVisible';
 import { useServices } from '../servicesContext';
+import { useSessionTitle } from '../sessions/useRouteSession';
 
 const LISTED_VIDEO_COUNT = 3;
 
@@ -69,9 +71,21 @@ export function StreamCopySwitch(): ReactNode {
   );
 }
 
+function VideoSizeRow({ sessionId, sizeBytes }: { sessionId: string; sizeBytes: number }): ReactNode {
+  const title = useSessionTitle(
+    useSessionQuery(useCallback(({ sessions }) => sessions.findSession(sessionId), [sessionId])),
+  );
+  return (
+    <ListRow onPress={() => router.navigate(`/sessions/${sessionId}`)}>
+      <RowLabel variant="body" title={title} />
+      <AppText variant="caption">{prettyBytes(sizeBytes)}</AppText>
+    </ListRow>
+  );
+}
+
 /** The space that videos take, and links to the sessions with the largest. */
 export function VideoStorage(): ReactNode {
-  const { videoLibrary, sessions } = useServices();
+  const { videoLibrary } = useServices();
   const runAction = useRunAction();
   const [sizes, setSizes] = useState<{ sessionId: string; sizeBytes: number }[] | null>(null);
   useWhileVisible(
@@ -86,11 +100,8 @@ export function VideoStorage(): ReactNode {
   return (
     <>
       <AppText>Videos take {totalBytes === undefined ? '…' : prettyBytes(totalBytes)} on this phone.</AppText>
-      {sizes?.slice(0, LISTED_VIDEO_COUNT).map(({ sessionId, sizeBytes }) => (
-        <ListRow key={sessionId} onPress={() => router.navigate(`/sessions/${sessionId}`)}>
-          <RowLabel variant="body" title={sessions.findSession(sessionId)?.name ?? sessionId} />
-          <AppText variant="caption">{prettyBytes(sizeBytes)}</AppText>
-        </ListRow>
+      {sizes?.slice(0, LISTED_VIDEO_COUNT).map((size) => (
+        <VideoSizeRow key={size.sessionId} {...size} />
       ))}
     </>
   );
