@@ -12,7 +12,7 @@ interface TextChunker {
 }
 
 /**
- * `findLastBoundary` returns the offset of an ASCII byte after which the text can be cut, or -1. Cutting there
+ * `findLastBoundary` returns the offset of an ASCII byte after which the text can be split, or -1. That offset
  * splits no character, so the decoder needs no `stream` option, which is Expo's slow path.
  */
 export function createTextChunker(findLastBoundary: (bytes: Uint8Array) => number): TextChunker {

@@ -24,7 +24,7 @@ export function appendClockTime(
   buffer.appendDigits(timeMs - totalSeconds * 1000, 3);
 }
 
-/** Returns a function that gives the UTC date as `YYYY-MM-DD`, which is quick for a time on the same day as the last. */
+/** Returns a function that gives the UTC date as `YYYY-MM-DD` between two texts. It caches the last day. */
 export function createDateFormatter(prefix: string, suffix: string): (epochMs: number) => Literal {
   let formattedDayIndex = NaN;
   let dateText = encodeLiteral('');

@@ -92,7 +92,7 @@ test('beacon markers are read in any order, with grouping, and under a name with
   expect(laps).toMatchObject([{ startMs: 997_250, durationMs: 74_250 }]);
 });
 
-test('an impossible value in an SRT file costs only that value', async () => {
+test('only the out-of-range value of an SRT block is dropped', async () => {
   const text = formatLog(await readLog(formatRaceChronoCsv(RIDE, 3)), 'srt');
   const { durationMs, laps, fixes } = await readLog(text);
   const log = await readLog(
@@ -116,7 +116,7 @@ describe('refusals', () => {
     ['another table', 'name,email\nA,B\n', 'unknownFormat', 'expected SRT, GPX, VBO, NMEA, RCZ, or CSV'],
     ['a header alone', 'Time,RPM\n', 'noSamples', 'no data rows'],
     ['a speed without a unit or positions', 'Time,Speed\n0,50\n1,60\n', 'ambiguousUnit', 'Speed (mph)'],
-    ['a speed that fits no unit', formatRaceBoxCsv(RIDE, { kmhPerUnit: 1.852 }), 'ambiguousUnit', 'ambiguous'],
+    ['a speed that matches no unit', formatRaceBoxCsv(RIDE, { kmhPerUnit: 1.852 }), 'ambiguousUnit', 'ambiguous'],
     ['coordinates in minutes', 'Time,Lat,Lon\n0,2883.3,1054.2\n', 'invalidCoordinates', 'decimal degrees'],
     ['a comma that can group or divide', 'Time;RPM\n0;4,120\n', 'ambiguousNumber', '"4,120", whose comma is ambiguous'],
     [

@@ -95,7 +95,7 @@ describe.each(['srt', 'csv', 'gpx', 'vbo'])('%s export', (format) => {
   });
 });
 
-test('an SRT file of a 25 Hz log has true fixes only, among them the first and the fastest', async () => {
+test('an SRT file of a 25 Hz log has measured fixes only, among them the first and the fastest', async () => {
   const ride = logRide(getShortRide());
   const log = await readLog(formatRaceChronoCsv({ ...ride, rows: ride.rows.slice(0, 2500) }, 3));
   const { fixes, channels } = await readLog(formatLog(log, 'srt'));

@@ -20,7 +20,7 @@ const TEXTS = {
   NMEA: formatNmea(RIDE),
 };
 
-function expectTrueFixes({ fixes }) {
+function expectOriginalFixes({ fixes }) {
   for (const field of ['latitudeDeg', 'longitudeDeg']) {
     expect(
       findMaxDifference(
@@ -45,7 +45,7 @@ test.each(Object.entries(TEXTS_WITH_DURATION))(
           expect(missingParts).toMatchObject([
             { kind: 'end', startMs: log.durationMs, endMs: expect.closeTo(DURATION_MS, -3) },
           ]);
-          expectTrueFixes(log);
+          expectOriginalFixes(log);
         },
       ),
       { numRuns: 8 },
@@ -70,7 +70,7 @@ describe.each(Object.entries(TEXTS))('%s', (_name, text) => {
     );
     expect(missingParts[0]).toMatchObject({ kind: 'gap', endMs: expect.closeTo(0.6 * DURATION_MS, -4.5) });
     expect(log.durationMs).toBeCloseTo(DURATION_MS, -3);
-    expectTrueFixes(log);
+    expectOriginalFixes(log);
   });
 });
 
@@ -81,7 +81,7 @@ test.each([
   ['GPX', /(?<=09:04:10[^]*?)<ele>/, '<<ele>'],
   ['VBO', /(?<=090410\.00 )\S+/, 'x'],
   ['NMEA', /GNRMC,090410/, 'GNRMC,090411'],
-])('one bad value in %s costs at most its row', async (name, pattern, replacement) => {
+])('one invalid value in %s drops at most its row', async (name, pattern, replacement) => {
   const { log, missingParts } = await readTelemetryText(TEXTS[name].replace(pattern, replacement));
   expect(log.timeMs.length).toBeGreaterThanOrEqual(RIDE.rows.length - 1);
   expect(missingParts).toEqual([{ kind: 'values', count: 1 }]);

@@ -97,7 +97,7 @@ describe('quirks', () => {
     expect([log.startEpochMs, log.durationMs]).toEqual([startEpochMs, RIDE.rows.at(-1).timeMs]);
   });
 
-  test('an NMEA sentence that the next one cuts off costs no fix', async () => {
+  test('a truncated GGA sentence drops no fix', async () => {
     const log = await readLog(FILES.NMEA.replace(/,M,47\.0,M,,\*..\r\n/, ''));
     expect(log.fixes.timeMs).toHaveLength(RIDE.rows.length);
   });

@@ -143,7 +143,7 @@ describe('SRT reader', () => {
     );
   });
 
-  test('a file cut at any byte gives every whole block and nothing of the cut one', () => {
+  test('a file truncated at any byte gives every complete block and no partial one', () => {
     const text = formatFile([FULL_BLOCK, {}, FULL_BLOCK]);
     for (let length = 0; length <= text.length; length++) {
       const wholeBlockCount = text.slice(0, length).split('</font>').length - 1;
@@ -220,7 +220,7 @@ describe('lap keys', () => {
   });
 });
 
-test.each([0, 3])('a wrong, later time in block %i costs that block alone', (blockIndex) => {
+test.each([0, 3])('an invalid future time in block %i drops only that block', (blockIndex) => {
   const text = formatFile(Array(8).fill({ values: { fix: FIX }, fixAgeMs: 0 }));
   const log = parseSrt(text.replace(`00:00:00,${blockIndex}00 --> 00`, `09:00:00,${blockIndex}00 --> 09`));
   expect([log.timeMs.length, log.fixes.timeMs.length, log.durationMs]).toEqual([7, 7, 800]);

@@ -27,7 +27,7 @@ export interface RowCollector<Column extends CsvColumn> {
   parseRows: ParseRows;
   pushRow: (row: string[]) => void;
   getRowCount: () => number;
-  /** `lastRow` has no line end. It is dropped when it is shorter than the row before it: the file was cut. */
+  /** `lastRow` has no line end. It is dropped when it is shorter than the row before it: the file is truncated. */
   finishTable: (lastRow: string[]) => CsvTable<Column>;
 }
 

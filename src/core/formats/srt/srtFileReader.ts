@@ -15,7 +15,7 @@ function addDerivedMotion(log: TelemetryLog): TelemetryLog {
   return hasAnyValue(speedKmh) ? { ...log, fixes, channels: { speedKmh, ...log.channels } } : log;
 }
 
-/** For a file from elsewhere, which can be too large, or ordinary subtitles. */
+/** For an external file, which can be too large, or ordinary subtitles. */
 export function createSrtFileReader(maxValueCount: number): LogReader {
   const { pushChunk, getBlockCount, finishLog, listMissingParts } = createSrtReader(maxValueCount);
   return {

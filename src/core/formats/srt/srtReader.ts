@@ -18,7 +18,7 @@ const SPEED_VALUE_INDEX = getChannelValueIndex('speedKmh');
 const REPEATED_POSITION_INTERVAL_MS = 2000;
 const MAX_BLOCK_STEP_MS = 2000;
 const MAX_FIX_AGE_MS = QUANTITIES.fixAgeMs.range[1];
-const MAX_FALSE_BLOCK_COUNT = 100;
+const MAX_REVERTED_BLOCK_COUNT = 100;
 const SIZE_CHECK_SAMPLE_COUNT = 1024;
 const MINUTES_PER_DAY = 1440;
 const WALL_CLOCK_PATTERN = /(\d{4})-(\d\d)-(\d\d)[ T](\d\d):(\d\d):(\d\d)(?:[.,](\d{3}))?/;
@@ -96,7 +96,7 @@ export function createSrtReader(maxValueCount = Infinity): SrtReader {
     const longitudeDeg = values[KEY.longitude];
     const fixAgeMs = values[KEY.fix_age_ms];
     const fixTimeMs = blockTimeMs - Math.round(fixAgeMs || 0);
-    // A fix from the future would hide every fix up to its time.
+    // After a fix with a future time, every fix up to that time would be rejected as out of order.
     if (fixAgeMs > MAX_FIX_AGE_MS || fixAgeMs < -MAX_BLOCK_STEP_MS) return;
     const intervalMs = fixTimeMs - fixes.timeMs.getLastValue();
     if (intervalMs <= 0 || !isValidPosition(latitudeDeg, longitudeDeg)) return;
@@ -112,13 +112,13 @@ export function createSrtReader(maxValueCount = Infinity): SrtReader {
     fixes.accuracyM.pushValue(values[KEY.fix_accuracy]);
   }
 
-  /** A few blocks with a wrong, later time would otherwise hide every block up to that time. */
-  function undoFalseJump(nextStartMs: number): boolean {
+  /** After blocks with an invalid future time, every block up to that time would be rejected as out of order. */
+  function revertInvalidJump(nextStartMs: number): boolean {
     if (lengthsBeforeJump === null || timeMs.getLastValue() - nextStartMs <= MAX_BLOCK_STEP_MS) return false;
     const [blockCount] = lengthsBeforeJump;
     const timesMs = timeMs.getValues();
     const isInsideJump = !(nextStartMs <= timesMs[blockCount - 1]) && nextStartMs < timesMs[blockCount];
-    if (!isInsideJump || timeMs.length - blockCount > MAX_FALSE_BLOCK_COUNT) return false;
+    if (!isInsideJump || timeMs.length - blockCount > MAX_REVERTED_BLOCK_COUNT) return false;
     lengthsBeforeJump.forEach((length, index) => (allColumns[index].length = length));
     lengthsBeforeJump = null;
     return true;
@@ -156,7 +156,7 @@ export function createSrtReader(maxValueCount = Infinity): SrtReader {
 
   function handleBlock(startMs: number, endMs: number, values: Float64Array): void {
     const stepMs = startMs - timeMs.getLastValue();
-    if (endMs < startMs || (stepMs <= 0 && !undoFalseJump(startMs))) return;
+    if (endMs < startMs || (stepMs <= 0 && !revertInvalidJump(startMs))) return;
     if (!(stepMs <= MAX_BLOCK_STEP_MS)) lengthsBeforeJump = allColumns.map(({ length }) => length);
     if (timeMs.length === 0) {
       utcOffsetMin ??= Math.abs(values[KEY.utc_offset_min]) < MINUTES_PER_DAY ? values[KEY.utc_offset_min] : null;

@@ -148,7 +148,7 @@ function scanBlockText(bytes: Uint8Array, startOffset: number, values: Float64Ar
 
 /**
  * Splits bracketed-dialect SRT bytes into blocks of numbers. A chunk can end at any byte. A block starts at its
- * time range and is whole once a line of pairs or its closing tag has ended; a cut block is dropped.
+ * time range and is whole once a line of pairs or its closing tag has ended; a truncated block is dropped.
  */
 export function createSrtScanner({ handleBlock, handleFirstBlockText }: SrtScannerHandlers): SrtScanner {
   const values = new Float64Array(SRT_VALUE_COUNT + 1);

@@ -37,7 +37,7 @@ function isFixInterval(intervalMs: number): boolean {
 }
 
 /**
- * Where the time jumps while the path goes on by one sample, the logger's clock has stepped. A step back would
+ * Where the time jumps while the path advances by one sample, the logger's clock has stepped. A step back would
  * shorten a lap, so each such step is removed from `timesMs` in place. Returns the steps' corrected times, in order.
  */
 export function removeClockSteps(positions: TimedPositions): number[] {

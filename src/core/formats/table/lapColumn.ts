@@ -41,7 +41,7 @@ function groupLapRows(lapNumbers: Float64Array): LapRows[] {
   return groups;
 }
 
-/** A lap time column holds either the time since the lap's start, or the lap's duration. What it does not tell is NaN. */
+/** A lap time column holds either the time since the lap's start, or the lap's duration. The other field is NaN. */
 function readLapTimes({ timeMs, columns }: SampleTable, { firstIndex, lastIndex }: LapRows): LapInterval {
   const [firstMs, lastMs] = [firstIndex, lastIndex].map((index) => columns.lapTimeMs?.[index] ?? NaN);
   const spanMs = timeMs[lastIndex] - timeMs[firstIndex];

@@ -9,10 +9,10 @@ import type { LapRecord } from '../lapRecord';
 /** Covers a track's width and leaves out its pit lane. */
 const DEFAULT_HALF_WIDTH_M = 12;
 const MAX_PASS_DISTANCE_M = 30;
-/** Passes within about this distance of a point weigh alike. */
+/** Passes within about this distance of a point have equal weight. */
 const RACING_LINE_SPREAD_M = 3;
 
-/** A gate at `point` in the direction of the fast passes nearest to it. Null when the path stays away from it. */
+/** A gate at `point` in the direction of the fast passes nearest to it. Null without a pass in range. */
 export function orientGate(fixes: FixColumns, point: GeoPoint): Gate | null {
   const { timeMs, latitudeDeg, longitudeDeg } = fixes;
   const { getEastM, getNorthM } = createLocalProjection(point);

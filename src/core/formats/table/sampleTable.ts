@@ -27,7 +27,7 @@ export interface SampleTable {
   timeMs: Float64Array;
   /** The same axis in the file's row order. It can be the same array as `timeMs`. */
   fileTimesMs: Float64Array;
-  /** The UTC time of the axis's zero, when a column tells it. */
+  /** The UTC time of the axis's zero, when a column provides it. */
   axisEpochMs: number | null;
   /** Where the time axis was corrected. */
   clockStepTimesMs: number[];

@@ -8,8 +8,8 @@ const MIN_SAMPLE_COUNT = 2;
 const MAX_SCALE_ERROR = 0.2;
 
 /**
- * Compares a speed column that has no unit with the speed of the positions. Returns null when no unit fits, and
- * when knots fit best, because position noise makes mph look like knots.
+ * Compares a speed column that has no unit with the speed of the positions. Returns null when no unit matches, and
+ * when knots match best, because position noise makes mph indistinguishable from knots.
  */
 export function inferSpeedUnit(statedSpeeds: Float64Array, derivedSpeedsKmh: Float64Array): Unit | null {
   let [productSum, squareSum, sampleCount] = [0, 0, 0];

@@ -17,7 +17,7 @@ export const WORST_CASES = {
   'SRT with an endless first block': [SRT_HEAD, 'text\n'],
   'SRT with huge numbers': [SRT_HEAD, `[rpm: ${'9'.repeat(300)}] [lean: 0.${'9'.repeat(9000)}]\n`],
   'SRT with one repeated block': ['', `${SRT_HEAD}[last_lap_start_ms: 0] [last_lap_ms: 9] [flash: 1]\n`],
-  'SRT that claims 23 hours': [`${SRT_HEAD}[rpm: 1]\n23:00:00,000 --> 23:00:00,100\n[rpm: 1]`, '\n'],
+  'SRT that spans 23 hours': [`${SRT_HEAD}[rpm: 1]\n23:00:00,000 --> 23:00:00,100\n[rpm: 1]`, '\n'],
   'CSV without line ends': [CSV_HEAD, '1,'],
   'CSV of empty rows': [CSV_HEAD, '\r\n'],
   'CSV of empty cells': [CSV_HEAD, `${fillLine(',')}\n`],
@@ -27,7 +27,7 @@ export const WORST_CASES = {
   'CSV with huge numbers': [CSV_HEAD, `1,${fillLine('9')}\n`],
   'CSV with huge times': [CSV_HEAD, `${fillLine('9')}:0,1\n`],
   'CSV with a huge date': [`Date,${'1 a'.repeat(30_000)}\n${CSV_HEAD}`, '# a: b\n'],
-  'CSV that claims 23 hours': [`${CSV_HEAD}82800,1400\n`, '# comment\n'],
+  'CSV that spans 23 hours': [`${CSV_HEAD}82800,1400\n`, '# comment\n'],
   'CSV with alternating beacon markers': [
     `Time,Lat,Lon\n${joinRows(2000, (index) => `${index / 10},1,${1 + index / 1e5}\n`)}`,
     `# Beacon Markers: ${fillLine('1 190 ')}\n`,
