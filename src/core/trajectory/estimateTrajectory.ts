@@ -12,8 +12,8 @@ import { createLineMatcher } from './lineMatcher';
 import { convertToHeadingDeg, MAX_HIGH_RATE_INTERVAL_MS } from './observations';
 import { smoothRows, type FindMeanLine, type SmoothedRows } from './smoothRows';
 
-/** The smoother needs about 10 MB per hour. A longer log keeps its fixes. */
-const MAX_SMOOTHED_DURATION_MS = 10 * 3_600_000;
+/** A longer log keeps its fixes, which bounds memory. It is `sparse` with under half as many samples as rows. */
+const MAX_SMOOTHED_DURATION_MS = { sparse: 3 * 3_600_000, dense: 10 * 3_600_000 } as const;
 /** The median spread of the laps omits those that are too far off to match, so it understates the drift. */
 const DRIFT_PER_SPREAD = 1.5;
 const ROWS_PER_STEP = 3000;
@@ -125,7 +125,9 @@ export function* estimateTrajectory(log: TelemetryLog): Computation<Trajectory> 
   const isAccuracyKnown = log.format === 'srt' && timeMs.every((fixMs) => fixMs % SAMPLE_INTERVAL_MS === 0);
   const fixes = yield* scaleComputation(completeHighRateFixes(log.fixes, isAccuracyKnown), 0, 0.05);
   if (fixes.isUninterrupted) return fixes.trajectory;
-  if (timeMs[timeMs.length - 1] - timeMs[0] > MAX_SMOOTHED_DURATION_MS) {
+  const durationMs = timeMs[timeMs.length - 1] - timeMs[0];
+  const density = 2 * log.timeMs.length < durationMs / SAMPLE_INTERVAL_MS ? 'sparse' : 'dense';
+  if (durationMs > MAX_SMOOTHED_DURATION_MS[density]) {
     const unknownColumn = fixes.trajectory.positionSigmaM.fill(NaN);
     return {
       ...fixes.trajectory,
