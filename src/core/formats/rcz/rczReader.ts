@@ -16,9 +16,9 @@ import { buildTelemetryFile } from '../table/telemetryFile';
 import { alignHeadingDeg } from '../vbo/vboGate';
 import { COORDINATE_UNITS_PER_DEG, mergeChannels, selectChannelPaths } from './rczChannels';
 
-/** The entries are held in memory. The channels' limit holds 8 hours of GPS at 25 Hz. */
+/** The entries are held in memory. The channels' limit holds 4 hours of GPS at 25 Hz. */
 const MAX_DOCUMENT_BYTES = 2_000_000;
-const MAX_CHANNEL_BYTES = 24_000_000;
+const MAX_CHANNEL_BYTES = 14_000_000;
 const MAX_ENTRY_COUNT = 1000;
 const TRAP_TYPES = { startFinish: 3, split: 4 };
 
