@@ -3,7 +3,7 @@ import { scaleComputation, type Computation } from '../runtime/computation';
 import { findBestLap, getLapEndMs, type Gate, type Lap, type LapInterval, type RunningLap } from '../telemetry/lap';
 import { TIMING_METHODS, type LapEdits, type TimingMethod } from '../telemetry/lapEdits';
 import type { EstimatedLog } from '../telemetry/trajectory';
-import { replayFixes, replayLog } from './gates/timeLaps';
+import { listFinalLaps, replayFixes, replayLog } from './gates/timeLaps';
 import { applyUncertainty } from './lapUncertainty';
 import { buildLapPath } from './paths/lapPath';
 import { TRACK_HALF_WIDTH_M } from './paths/routeComparison';
@@ -41,7 +41,8 @@ function applyExclusions(lap: Lap, intervals: readonly LapInterval[]): Lap {
 function* timeByGps(log: EstimatedLog, track: TrackDraft | TrackGates | null): Computation<MethodTiming> {
   const trackRoute = track !== null && 'centerline' in track ? buildTrackRoute(track) : null;
   const tracker = yield* track === null ? replayLog(log) : replayFixes(log.trajectory, { ...track, trackRoute });
-  const { gate = null, laps = [], runningLap = null } = tracker.getTiming() ?? {};
+  const { gate = null, runningLap = null } = tracker.getTiming() ?? {};
+  const laps = yield* scaleComputation(listFinalLaps(log, tracker), 1, 1);
   const ratedLaps: Lap[] = [];
   for (const lap of laps) if (ratedLaps.push(applyUncertainty(lap, log)) % LAPS_PER_STEP === 0) yield 1;
   return { gate, laps: markSlowDownLap(ratedLaps), runningLap };

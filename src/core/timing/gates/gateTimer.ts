@@ -14,6 +14,8 @@ const MIN_LAP_LENGTH_M = 100;
 const MIN_DEPARTURE_M = 20;
 /** A race's grid lies within this distance of the line. */
 const MAX_GRID_DISTANCE_M = 300;
+/** Of the distance ridden. A race starts on a straight, unlike most restarts after a spin. */
+const MIN_LAUNCH_STRAIGHTNESS = 0.6;
 /** A run's standing start lies within this distance of its gate, which includes the position error. */
 export const MAX_START_DISTANCE_M = 25;
 /** After a launch, a slower pass of the start gate is timed from the launch: its time is too sensitive to drift. */
@@ -80,6 +82,8 @@ export function createGateTimer(gates: TrackGates, history: PointHistory, option
     const isAligned = Math.abs(wrapAngleDeg(launch.headingDeg - line.headingDeg)) <= MAX_HEADING_ERROR_DEG;
     if (!isAligned || Math.abs(alongM) > (isRun ? MAX_START_DISTANCE_M : MAX_GRID_DISTANCE_M)) return;
     const { totalDistanceM } = before;
+    if (!isRun && computeSeparationM(before, after) < MIN_LAUNCH_STRAIGHTNESS * (after.totalDistanceM - totalDistanceM))
+      return;
     const isInGap = after.totalGapMs > before.totalGapMs;
     addEvent(
       { before, after, timeMs, offsetM: line.getOffsetM(launch), speedMps: 0, totalDistanceM, isInGap, isLaunch: true },

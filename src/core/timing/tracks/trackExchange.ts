@@ -15,7 +15,8 @@ import { formatTrackFile, readTrackFile, TRACK_FILE } from './trackFile';
 import { buildCenterlinePath } from './trackPath';
 import { isSameTrack } from './trackRecognition';
 
-const SAME_LINE_TOLERANCE_M = 5;
+/** A line that is inferred from a lap column is up to one row late. */
+const SAME_LINE_TOLERANCE_M = 15;
 
 /** What a file has for a saved track, and the track lacks. */
 export interface TrackOffer {
