@@ -3,6 +3,9 @@ import type { Track, TrackRepository } from '../timing/tracks/track';
 import type { Vehicle } from '../vehicles/vehicles';
 import { buildSessionTitle, formatSessionDate, getLocalDay, groupByDay } from './sessionDays';
 
+/** The sessions of one track day, so that one query usually reaches the end of the last day. */
+const LOOKAHEAD_COUNT = 6;
+
 export const FILTER_FIELDS = ['trackId', 'vehicleId', 'riderName'] as const;
 export type FilterField = (typeof FILTER_FIELDS)[number];
 
@@ -35,7 +38,7 @@ export function isFilterActive(filter: SessionFilter): boolean {
 
 /** At least `minCount` sessions, in whole days, because a title counts the earlier sessions of its day. */
 function listWholeDays(sessions: SessionListSources['sessions'], minCount: number): Session[] {
-  for (let maxCount = 2 * minCount; ; maxCount *= 2) {
+  for (let maxCount = minCount + LOOKAHEAD_COUNT; ; maxCount *= 2) {
     const rows = sessions.listSessions(maxCount);
     if (rows.length < maxCount) return rows;
     const lastDay = getLocalDay(rows[maxCount - 1]);
