@@ -59,7 +59,7 @@ export interface PassMeasures {
 export interface TurnPass {
   /** Through the turn's segment. A lap's passes add up to its duration. */
   durationMs: number;
-  /** Null when the segment has a GPS gap, leaves the track or has a stop at one end. `durationMs` is then an estimate. */
+  /** Null when the segment has a GPS gap, leaves the track, includes the pit lane or has a stop at one end. `durationMs` is then an estimate. */
   measures: PassMeasures | null;
 }
 
@@ -94,6 +94,8 @@ export function measureTurnPasses(grid: SegmentedGrid, trace: LapTrace): TurnPas
   const findPickup = createPickupFinder(trace);
 
   function measurePass({ apexIndex, arc, segment, order }: Turn): PassMeasures | null {
+    if ((trace.lap.kind === 'out' && order === 0) || (trace.lap.kind === 'in' && order === turns.length - 1))
+      return null;
     const apexM = getLoopDistanceM(grid, trace.loopStartM, apexIndex);
     const findSample = (pointIndex: number): number =>
       findFractionalIndex(samples.distanceM, apexM + (pointIndex - apexIndex) * stepM);

@@ -98,6 +98,11 @@ test('a stop between two turns is attributed to neither', () => {
   expect(passes.flatMap(({ measures }, order) => (measures ? [] : order))).toEqual([2, 3]);
 });
 
+test('the turns that include the pit lane are not measured', () => {
+  const [outLap, inLap] = ['out', 'in'].map((kind) => analyzeLap(analysis.grid, log, { ...log.laps[0], kind }));
+  expect([outLap, inLap].map(({ passes }) => passes.findIndex(({ measures }) => measures === null))).toEqual([0, 8]);
+});
+
 test('a harder deceleration on the straight is not compared with the turn’s braking point', () => {
   const [{ lap, passes }] = analysis.laps;
   const liftMs = passes[0].measures.timesMs.apex - 11_000;
