@@ -3,8 +3,11 @@ import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 
 import { createMemoryDatabase } from '../../../dev/node/headlessSimulator';
+import { groupDocuments } from '../../../src/core/exchange/documentGroups';
 import { trimToTrack } from '../../../src/core/exchange/trackTrim';
 import { runToCompletion } from '../../../src/core/runtime/computation';
+import { readWholeFile } from '../../../src/core/runtime/fileStore';
+import { formatTrackFile } from '../../../src/core/timing/tracks/trackFile';
 import { estimateLog } from '../../../src/core/trajectory/estimateLog';
 import { formatAimCsv, formatNmea, formatRaceBoxCsv, formatVbo } from '../../support/loggerFiles';
 import { formatRcz } from '../../support/rczFiles';
@@ -101,6 +104,29 @@ describe('import', () => {
     const session = await app.recordSession(30_000);
     expect(await importFiles(app, { 'a.SRT': await app.shareText(session) })).toMatchObject([
       { status: 'duplicate', sessionId: session.id },
+    ]);
+  });
+
+  test('backups, tracks and sessions are identified by their content', async () => {
+    const app = await createTestApp();
+    const { backupWriter, documentPicker, tracks } = app.services;
+    await importText(app, formatRaceBoxCsv(RIDE));
+    await backupWriter.shareBackup();
+    const backup = readWholeFile(app.fileStore, app.sharedItems.at(-1).filePath);
+    const contents = [
+      formatRcz(RIDE),
+      backup,
+      backup.subarray(0, 500),
+      formatTrackFile(tracks.listTracks()[0]),
+      'text',
+    ];
+    for (const content of contents) app.simulator.exchange.offerDocument('attachment', Buffer.from(content));
+    const groups = groupDocuments(await documentPicker.pickDocuments());
+    expect(groups.map(({ kind, documents }) => `${documents.length} ${kind}`)).toEqual([
+      '1 backup',
+      '1 backup',
+      '1 track',
+      '2 sessions',
     ]);
   });
 
