@@ -23,7 +23,8 @@ export interface GnssFix extends GnssMeasurement {
   /** When the fix was measured, as an integer on the monotonic clock. It arrives later. */
   timeMs: number;
   source: GnssSource;
-  /** One standard deviation. Only a fix that the trajectory filter estimated has it. */
+  /** Standard deviations. Only a fix that the trajectory filter estimated has them. */
+  positionSigmaM?: number;
   speedSigmaMps?: number;
 }
 

@@ -7,7 +7,7 @@ import { ACCELERATION, HEADING, SPEED, TURN_RATE, type TrajectoryModel } from '.
 /** Consecutive velocity errors are correlated, and the filter treats them as independent. */
 const CORRELATION_FACTOR = 1.3;
 /** Velocity noise is proportional to the speed within this range. */
-const NOISE_SPEED_RANGE_MPS = [4.5, 15] as const;
+const NOISE_SPEED_RANGE_MPS = [2, 15] as const;
 /** The antenna's own sideways movement as a bike rolls. */
 const SIDEWAYS_SIGMA_MPS = 0.2;
 const MIN_HEADING_SPEED_MPS = 1;

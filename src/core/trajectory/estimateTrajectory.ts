@@ -21,6 +21,8 @@ const ROWS_PER_STEP = 3000;
 const MAX_ADDED_SIGMA_M = { interval: 25, dropout: 8 } as const;
 /** A high-rate receiver's position is rejected from a jump until it is this close to the smoothed one again. */
 const MIN_OFFSET_M = 8;
+/** Where the fixes show almost no error to correct, the trajectory is shifted to pass through them. */
+const ANCHOR = { maxDriftM: 1, transitionM: 0.3, maxOffsetM: 4 } as const;
 
 /** The second pass is linearized about the first, and adds the mean line of the laps. */
 function* smoothLog(log: CalibratedLog): Computation<SmoothedRows> {
@@ -55,6 +57,14 @@ function* mergeRows(
   let [count, nextYieldCount, isRejected] = [0, 0, false];
   /** The fixes from this index on are not copied yet. */
   let runStartIndex = 0;
+  let calibration = getCalibration(timesMs[0]);
+  let [shiftM, nextShiftM] = [[0, 0], [0, 0]];
+
+  function computeAnchorShiftM(fixIndex: number): number[] {
+    const weight = Math.min(1, (ANCHOR.maxDriftM - calibration.driftSigmaM) / ANCHOR.transitionM);
+    const offsetM = weight > 0 ? measureOffsetM(fixIndex) : [NaN];
+    return Math.hypot(...offsetM) < ANCHOR.maxOffsetM ? offsetM.map((valueM) => weight * valueM) : [0, 0];
+  }
 
   function copyFixes(endIndex: number): void {
     if (endIndex <= runStartIndex) return;
@@ -65,31 +75,31 @@ function* mergeRows(
   function pushRow(row: number, fixIndex: number): void {
     const timeMs = history.getTimeMs(row);
     if (timeMs - result.timeMs[count - 1] < SAMPLE_INTERVAL_MS / 4 || Number.isNaN(rows.eastM[row])) return;
-    const { latitudeDeg, longitudeDeg } = projection.getGeoPoint(rows.eastM[row], rows.northM[row]);
-    const fraction = Math.max(0, timeMs - timesMs[fixIndex]) / (timesMs[fixIndex + 1] - timesMs[fixIndex]);
+    const fraction = Math.max(0, timeMs - timesMs[fixIndex]) / (timesMs[fixIndex + 1] - timesMs[fixIndex]) || 0;
+    const { latitudeDeg, longitudeDeg } = projection.getGeoPoint(rows.eastM[row] + shiftM[0] + fraction * (nextShiftM[0] - shiftM[0]), rows.northM[row] + shiftM[1] + fraction * (nextShiftM[1] - shiftM[1]));
     result.timeMs[count] = timeMs;
     result.latitudeDeg[count] = clampValue(latitudeDeg, -90, 90);
     result.longitudeDeg[count] = longitudeDeg;
     result.speedKmh[count] = clampValue(rows.speedMps[row] * KMH_PER_MPS, 0, MAX_SPEED_KMH);
     result.headingDeg[count] = convertToHeadingDeg(rows.headingRad[row]);
     result.altitudeM[count] = altitudeM[fixIndex] + (fraction * (altitudeM[fixIndex + 1] - altitudeM[fixIndex]) || 0);
-    result.positionSigmaM[count] = rows.positionSigmaM[row];
-    result.accuracyM[count] = rows.positionSigmaM[row] * ACCURACY_PER_SIGMA;
+    result.positionSigmaM[count] = Math.hypot(rows.positionSigmaM[row], calibration.hiddenDriftSigmaM);
+    result.accuracyM[count] = result.positionSigmaM[count] * ACCURACY_PER_SIGMA;
     result.speedSigmaKmh[count++] = rows.speedSigmaMps[row] * KMH_PER_MPS;
   }
 
-  function measureOffsetM(fixIndex: number): number {
+  /** East and north of the smoothed position. */
+  function measureOffsetM(fixIndex: number): [number, number] {
     const exactRow = history.getRow(timesMs[fixIndex]);
     const [row, nextRow] = [Math.floor(exactRow), Math.ceil(exactRow)];
     const interpolateRows = (column: Float64Array): number =>
       column[row] + (exactRow - row) * (column[nextRow] - column[row]);
-    return Math.hypot(
+    return [
       projection.getEastM(fixes.longitudeDeg[fixIndex]) - interpolateRows(rows.eastM),
       projection.getNorthM(fixes.latitudeDeg[fixIndex]) - interpolateRows(rows.northM),
-    );
+    ];
   }
 
-  let calibration = getCalibration(timesMs[0]);
   for (let index = 0; index < timesMs.length; index++) {
     if (count + index >= nextYieldCount) {
       nextYieldCount += ROWS_PER_STEP;
@@ -98,11 +108,13 @@ function* mergeRows(
     const gapMs = timesMs[index + 1] - timesMs[index];
     if (!calibration.isHighRate || gapMs > MAX_HIGH_RATE_INTERVAL_MS) calibration = getCalibration(timesMs[index]);
     isRejected =
-      calibration.isHighRate && (isRejected || jumpIndexes.has(index)) && measureOffsetM(index) > MIN_OFFSET_M;
+      calibration.isHighRate && (isRejected || jumpIndexes.has(index)) && Math.hypot(...measureOffsetM(index)) > MIN_OFFSET_M;
     const isFixKept = calibration.isHighRate && !isRejected;
     if (isFixKept && gapMs <= MAX_HIGH_RATE_INTERVAL_MS) continue;
     copyFixes(isFixKept ? index + 1 : index);
     runStartIndex = index + 1;
+    shiftM = computeAnchorShiftM(index);
+    nextShiftM = computeAnchorShiftM(index + 1);
     const fixRow = Math.round(history.getRow(timesMs[index]));
     const endRow = Number.isNaN(gapMs)
       ? history.rowCount - 1

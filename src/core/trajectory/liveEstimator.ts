@@ -15,6 +15,7 @@ import { EAST, HEADING, NORTH, SPEED, STATE_COUNT } from './trajectoryModel';
 const HISTORY_ROW_COUNT = 300;
 /** The next fix is expected no sooner than this after the latest. */
 const MIN_NEXT_FIX_INTERVAL_MS = 800;
+const MAX_RESTING_SPEED_MPS = 1;
 const ABSENT_VECTOR: Vector3 = [NaN, NaN, NaN];
 
 interface Estimate {
@@ -157,7 +158,9 @@ export class LiveEstimator {
     const elapsedS = (timeMs - (isFixUsed ? latestFix.timeMs : this.history.getTimeMs(filter.row))) / 1000;
     const startSpeedMps = isFixUsed ? (latestFix.speedKmh ?? 0) / KMH_PER_MPS : state[SPEED];
     const startRad = isFixUsed && latestFix.headingDeg !== null ? latestFix.headingDeg * RAD_PER_DEG : state[HEADING];
-    const speedMps = Math.max(0, startSpeedMps + accelerationMps2 * elapsedS);
+    // At rest, the positions that are newer than the latest speed hold only noise.
+    const isAtRest = !isFixUsed && filter.doppler.measuredSpeedMps < MAX_RESTING_SPEED_MPS && !(this.history.getObdSpeedMps(filter.row) > 0);
+    const speedMps = isAtRest ? filter.doppler.measuredSpeedMps : Math.max(0, startSpeedMps + accelerationMps2 * elapsedS);
     const distanceM = ((Math.max(0, startSpeedMps) + speedMps) / 2) * elapsedS;
     const meanRad = startRad + (turnRateRadPerSec * elapsedS) / 2;
     const [eastM, northM] = [distanceM * Math.sin(meanRad), distanceM * Math.cos(meanRad)];
@@ -175,6 +178,7 @@ export class LiveEstimator {
         altitudeM: latestFix.altitudeM,
         accuracyM: latestFix.accuracyM,
         source: latestFix.source,
+        positionSigmaM: Math.hypot(this.calibration.driftSigmaM, this.calibration.scatterSigmaM),
         speedSigmaMps: isFixUsed ? 0 : Math.sqrt(filter.model.kalman.getVariance(SPEED)),
       },
       longitudinalG: speedMps > 0 ? accelerationMps2 / GRAVITY_MPS2 : 0,

@@ -15,9 +15,9 @@ const NOISE_CHORD_COUNT = 200;
 const MAX_ERROR_RATIO = 4;
 
 /** These proportions hold for a good and a poor phone alike. */
-const PER_CHORD_SIGMA = { velocity: 0.41, drift: 5.5 } as const;
+const PER_CHORD_SIGMA = { velocity: 0.41, drift: 12 } as const;
 /** `offset` is for the chord error of exact fixes. A phone smooths its positions, which can hide its drift. */
-const DRIFT_SIGMA_M = { offset: 0.6, min: 0.3, phoneMin: 1, max: 3 } as const;
+const DRIFT_SIGMA_M = { offset: 3, min: 0.1, max: 3, phoneMin: 1, loggerMin: 0.3 } as const;
 
 /** The errors of a GPS receiver. Sigmas are per axis. */
 export interface ReceiverErrors {
@@ -31,6 +31,8 @@ export interface ReceiverErrors {
   velocitySigmaMps: number;
   scatterSigmaM: number;
   driftSigmaM: number;
+  /** Drift that the speeds share, so that they cannot correct it. It only adds to the uncertainty. */
+  hiddenDriftSigmaM: number;
 }
 
 /**
@@ -86,11 +88,8 @@ export class ReceiverErrorEstimator {
   computeErrors(): ReceiverErrors {
     const chordSigmaM = Math.max(0.05, this.rmsErrorM);
     const velocitySigmaMps = (PER_CHORD_SIGMA.velocity * chordSigmaM) / this.intervalS;
-    const driftSigmaM = clampValue(
-      (PER_CHORD_SIGMA.drift * chordSigmaM) / this.intervalS - DRIFT_SIGMA_M.offset,
-      this.isPhone ? DRIFT_SIGMA_M.phoneMin : DRIFT_SIGMA_M.min,
-      DRIFT_SIGMA_M.max,
-    );
+    const { offset, min, max, phoneMin, loggerMin } = DRIFT_SIGMA_M;
+    const driftSigmaM = clampValue((PER_CHORD_SIGMA.drift * chordSigmaM) / this.intervalS - offset, min, max);
     // Each factor is that process's share of the variance of a 1 s chord, from its time constant.
     const scatterVariance = (chordSigmaM ** 2 - 0.7 * velocitySigmaMps ** 2 - driftSigmaM ** 2 / 30) / 0.79;
     return {
@@ -103,6 +102,7 @@ export class ReceiverErrorEstimator {
       velocitySigmaMps,
       scatterSigmaM: Math.sqrt(Math.max(scatterVariance, (chordSigmaM / 2) ** 2)),
       driftSigmaM,
+      hiddenDriftSigmaM: Math.sqrt(Math.max(0, (this.isPhone ? phoneMin : loggerMin) ** 2 - driftSigmaM ** 2)),
     };
   }
 

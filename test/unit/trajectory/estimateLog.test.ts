@@ -44,6 +44,7 @@ describe('a phone', () => {
     expect(measureErrors(liveLog).speedKmh).toBeLessThan(limits.liveKmh);
     expect(errors.speedKmh).toBeLessThan(limits.speedKmh);
     expect(errors.positionM).toBeLessThan(limits.positionM);
+    expect(Math.max(...liveLog.channels.speedKmh.slice(5, 25))).toBeLessThan(1);
     expect(hasPoorReception(log)).toBe(modelName === 'poor');
   });
 
