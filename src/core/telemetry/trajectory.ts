@@ -1,4 +1,4 @@
-import { MAX_FIX_GAP_MS } from './sample';
+import { MAX_FIX_GAP_MS, type GnssFix } from './sample';
 import { findFloorIndex, type FixColumns, type TelemetryLog } from './telemetryLog';
 import { KMH_PER_MPS } from './units';
 
@@ -44,4 +44,11 @@ export function computeLapUncertaintyMs(trajectory: Trajectory, startMs: number,
   const correlation = Math.exp((startMs - endMs) / ERROR_TIME_CONSTANT_MS);
   const varianceMs2 = startSigmaMs ** 2 + endSigmaMs ** 2 - 2 * correlation * startSigmaMs * endSigmaMs;
   return Number.isNaN(varianceMs2) ? null : Math.ceil(SIGMAS_PER_95_PERCENT * Math.sqrt(varianceMs2));
+}
+
+/** An approximate bound for a live lap of about a minute, from the filtered fix that closed it. */
+export function computeLiveUncertaintyMs({ positionSigmaM, speedKmh }: GnssFix): number | null {
+  if (positionSigmaM === undefined || speedKmh === null) return null;
+  const sigmaMs = (1000 * positionSigmaM) / Math.max(MIN_CROSSING_SPEED_MPS, speedKmh / KMH_PER_MPS);
+  return Math.ceil(SIGMAS_PER_95_PERCENT * sigmaMs * Math.sqrt(2 * (1 - Math.exp(-1))));
 }

@@ -58,7 +58,10 @@ function* mergeRows(
   /** The fixes from this index on are not copied yet. */
   let runStartIndex = 0;
   let calibration = getCalibration(timesMs[0]);
-  let [shiftM, nextShiftM] = [[0, 0], [0, 0]];
+  let [shiftM, nextShiftM] = [
+    [0, 0],
+    [0, 0],
+  ];
 
   function computeAnchorShiftM(fixIndex: number): number[] {
     const weight = Math.min(1, (ANCHOR.maxDriftM - calibration.driftSigmaM) / ANCHOR.transitionM);
@@ -76,7 +79,10 @@ function* mergeRows(
     const timeMs = history.getTimeMs(row);
     if (timeMs - result.timeMs[count - 1] < SAMPLE_INTERVAL_MS / 4 || Number.isNaN(rows.eastM[row])) return;
     const fraction = Math.max(0, timeMs - timesMs[fixIndex]) / (timesMs[fixIndex + 1] - timesMs[fixIndex]) || 0;
-    const { latitudeDeg, longitudeDeg } = projection.getGeoPoint(rows.eastM[row] + shiftM[0] + fraction * (nextShiftM[0] - shiftM[0]), rows.northM[row] + shiftM[1] + fraction * (nextShiftM[1] - shiftM[1]));
+    const { latitudeDeg, longitudeDeg } = projection.getGeoPoint(
+      rows.eastM[row] + shiftM[0] + fraction * (nextShiftM[0] - shiftM[0]),
+      rows.northM[row] + shiftM[1] + fraction * (nextShiftM[1] - shiftM[1]),
+    );
     result.timeMs[count] = timeMs;
     result.latitudeDeg[count] = clampValue(latitudeDeg, -90, 90);
     result.longitudeDeg[count] = longitudeDeg;
@@ -108,7 +114,9 @@ function* mergeRows(
     const gapMs = timesMs[index + 1] - timesMs[index];
     if (!calibration.isHighRate || gapMs > MAX_HIGH_RATE_INTERVAL_MS) calibration = getCalibration(timesMs[index]);
     isRejected =
-      calibration.isHighRate && (isRejected || jumpIndexes.has(index)) && Math.hypot(...measureOffsetM(index)) > MIN_OFFSET_M;
+      calibration.isHighRate &&
+      (isRejected || jumpIndexes.has(index)) &&
+      Math.hypot(...measureOffsetM(index)) > MIN_OFFSET_M;
     const isFixKept = calibration.isHighRate && !isRejected;
     if (isFixKept && gapMs <= MAX_HIGH_RATE_INTERVAL_MS) continue;
     copyFixes(isFixKept ? index + 1 : index);

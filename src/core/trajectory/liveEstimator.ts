@@ -159,8 +159,13 @@ export class LiveEstimator {
     const startSpeedMps = isFixUsed ? (latestFix.speedKmh ?? 0) / KMH_PER_MPS : state[SPEED];
     const startRad = isFixUsed && latestFix.headingDeg !== null ? latestFix.headingDeg * RAD_PER_DEG : state[HEADING];
     // At rest, the positions that are newer than the latest speed hold only noise.
-    const isAtRest = !isFixUsed && filter.doppler.measuredSpeedMps < MAX_RESTING_SPEED_MPS && !(this.history.getObdSpeedMps(filter.row) > 0);
-    const speedMps = isAtRest ? filter.doppler.measuredSpeedMps : Math.max(0, startSpeedMps + accelerationMps2 * elapsedS);
+    const isAtRest =
+      !isFixUsed &&
+      filter.doppler.measuredSpeedMps < MAX_RESTING_SPEED_MPS &&
+      !(this.history.getObdSpeedMps(filter.row) > 0);
+    const speedMps = isAtRest
+      ? filter.doppler.measuredSpeedMps
+      : Math.max(0, startSpeedMps + accelerationMps2 * elapsedS);
     const distanceM = ((Math.max(0, startSpeedMps) + speedMps) / 2) * elapsedS;
     const meanRad = startRad + (turnRateRadPerSec * elapsedS) / 2;
     const [eastM, northM] = [distanceM * Math.sin(meanRad), distanceM * Math.cos(meanRad)];

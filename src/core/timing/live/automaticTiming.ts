@@ -7,6 +7,7 @@ import { getLapEndMs, type Lap } from '../../telemetry/lap';
 import type { GnssFix } from '../../telemetry/sample';
 import type { Sample, Sampler } from '../../telemetry/sampler';
 import { KMH_PER_MPS } from '../../telemetry/units';
+import { computeLiveUncertaintyMs } from '../../telemetry/trajectory';
 import { createLapTracker } from '../gates/lapTracker';
 import type { TimingFix, TimingPoint } from '../gates/timingPoint';
 import type { LapTimer } from '../lapTimer';
@@ -85,13 +86,23 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
       return paths.get(key) ?? null;
     }
 
+    const uncertaintiesMs = new Map<number, number | null>();
+    /** A lap keeps the uncertainty from `fix`, the one that closed it. */
+    function addUncertainties(laps: readonly Lap[] = [], fix?: GnssFix): Lap[] {
+      return laps.map((lap) => {
+        if (fix !== undefined && !uncertaintiesMs.has(lap.index))
+          uncertaintiesMs.set(lap.index, computeLiveUncertaintyMs(fix));
+        return { ...lap, uncertaintyMs: uncertaintiesMs.get(lap.index) ?? null };
+      });
+    }
+
     function handleFix(fix: GnssFix): void {
       const previousTiming = tracker.getTiming();
       latestPoint = tracker.pushFix(convertFix(fix)) ?? latestPoint;
       const timing = tracker.getTiming();
       if (timing !== previousTiming || (latestPoint !== null && latestPoint.timeMs >= pendingPathEndMs)) {
         pendingPathEndMs = Infinity;
-        lapTimer.setGpsLaps({ ...NO_GPS_LAPS, ...timing, buildPath });
+        lapTimer.setGpsLaps({ ...NO_GPS_LAPS, ...timing, laps: addUncertainties(timing?.laps, fix), buildPath });
       }
     }
 
@@ -108,7 +119,7 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
     return combineSubscriptions(
       onFix((fix) => runIsolated(logger, 'Timing a fix', () => handleFix(fix))),
       sampler.displayStore.subscribe((sample) => runIsolated(logger, 'Updating the delta', () => handleSample(sample))),
-      () => lapTimer.setGpsLaps({ laps: tracker.getTiming()?.laps ?? [], runningLap: null, buildPath }),
+      () => lapTimer.setGpsLaps({ laps: addUncertainties(tracker.getTiming()?.laps), runningLap: null, buildPath }),
       clearDelta,
     );
   }
