@@ -6,13 +6,20 @@ import { getErrorMessage } from '../../src/core/runtime/errors';
 import { formatDuration } from '../../src/core/telemetry/formatting';
 import type { DevHost } from '../browser/devHost';
 import { generateRide, type RideOptions } from '../ride/generateRide';
+import { TRACKS } from '../season/loadSeason';
 import { NATIVE_GPS_DELIVERY } from '../simulator/fakeLocation';
 import { FileInput, PanelSection, Select } from './controls';
 
 const SPEED_OPTIONS = Object.fromEntries([1, 2, 5, 10, 30, 100].map((speed) => [speed, `${speed}×`]));
 
-const RIDE_LABELS = { practice: 'Track day', race: 'Race', runs: 'Hill climb' };
+const RIDE_LABELS = {
+  practice: 'Track day',
+  secondTrack: 'Track day at another track',
+  race: 'Race',
+  runs: 'Hill climb',
+};
 const RIDE_OPTIONS: Record<string, RideOptions> = {
+  secondTrack: TRACKS['Kestrel Park'],
   race: { format: 'race', lapCount: 4 },
   runs: { format: 'runs', lapCount: 4, origin: { latitudeDeg: 45.4, longitudeDeg: 3.1 } },
 };

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
@@ -26,9 +27,10 @@ export function SeasonPanel({ host }: { host: DevHost }): ReactNode {
       <button disabled={progressFraction !== null} onClick={() => void showSeason()}>
         Load a season
       </button>
+      <button onClick={() => host.simulator.clock.stepWallClock(millisecondsInDay)}>Skip to the next day</button>
       <p>
         {progressFraction === null
-          ? 'Five track days, with a faster friend'
+          ? 'The season has five track days, with a faster friend.'
           : `${Math.round(100 * progressFraction)} %`}
       </p>
       {errorText !== '' && <p role="alert">{errorText}</p>}

@@ -15,7 +15,7 @@ const LAP_COUNT = 6;
 const PACE_DEVIATION = 0.012;
 const HABIT_PACE_FACTOR = 0.88;
 
-const TRACKS: Record<string, Pick<RideOptions, 'corners' | 'origin'>> = {
+export const TRACKS: Record<string, Pick<RideOptions, 'corners' | 'origin'>> = {
   'Val de Sologne': {},
   'Kestrel Park': {
     origin: { latitudeDeg: 52.41, longitudeDeg: -0.62 },

@@ -14,7 +14,7 @@ test('a generated season: history, result image, debrief, charts, search and sel
   await app.openSession('Val de Sologne, session 3');
 
   await test.step('the note appears in the track’s history', async () => {
-    await app.pressControl('Add tires and settings');
+    await app.pressControl('Add a note');
     await screen.getByRole('textbox').fill('Rear 1.7 bar');
     await app.pressControl('Save');
     await screen.getByRole('link', { name: 'Personal best' }).click();

@@ -57,7 +57,7 @@ test('a file that another app opens is imported for a friend, and its rider can 
   await app.pressControl('Change rider');
   await page.getByRole('radio', { name: 'Me', exact: true }).click();
   await app.pressControl('Save');
-  await expect(app.getText('Me, on')).toBeVisible();
+  await expect(app.getText('Me · My motorcycle')).toBeVisible();
 });
 
 test('shares an imported file without the trip home', async ({ app, page }) => {

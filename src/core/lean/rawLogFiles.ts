@@ -6,7 +6,7 @@ import { readChunks, type FileStore, type FileWriter } from '../runtime/fileStor
 import type { LeanZero } from '../vehicles/vehicles';
 
 /** The ride CSV has no column for the zero, so the file's name carries it, also when it is shared. */
-const FILE_NAME_PATTERN = /^sensors((?:\.up_([-\d._]+))?\.csv)$/;
+const FILE_NAME_PATTERN = /^sensors((?:\.up_[-\d._]+)?\.csv)$/;
 const LINE_FEED = 10;
 
 interface RawLog {
@@ -14,8 +14,6 @@ interface RawLog {
   fileSizeBytes: number;
   /** Ends the name of the file and of its shared copy. */
   extension: string;
-  /** The value for `simulate --up-vector`. Null when there was no zero. */
-  upVectorText: string | null;
 }
 
 export interface RawLogLibrary {
@@ -54,8 +52,7 @@ export function createRawLogLibrary({ clock, fileStore, shareCopy }: RawLogLibra
         const match = FILE_NAME_PATTERN.exec(fileName);
         if (match === null) continue;
         const filePath = `${directory}/${fileName}`;
-        const upVectorText = match[2]?.replace(/_/g, ',') ?? null;
-        return { filePath, fileSizeBytes: fileStore.getFileSize(filePath) ?? 0, extension: match[1], upVectorText };
+        return { filePath, fileSizeBytes: fileStore.getFileSize(filePath) ?? 0, extension: match[1] };
       }
       return null;
     },

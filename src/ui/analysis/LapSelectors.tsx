@@ -71,12 +71,13 @@ export function LapSelectors(props: LapSelectorsProps): ReactNode {
 
 const styles = StyleSheet.create(({ colors, space, minTouchSize }) => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.rule },
-  selector: (isWide: boolean) => ({
-    flex: isWide ? 1.5 : 1,
+  selector: (canShrink: boolean) => ({
+    flexGrow: 1,
+    flexShrink: canShrink ? 1 : 0,
     justifyContent: 'center',
     minHeight: minTouchSize,
     paddingVertical: space.xs,
-    paddingLeft: space.lg,
+    paddingLeft: space.md,
   }),
   valueRow: { flexDirection: 'row', alignItems: 'center' },
   value: { flexShrink: 1, fontSize: 21 },

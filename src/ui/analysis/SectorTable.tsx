@@ -13,7 +13,6 @@ import { formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
 import { Badge } from '../components/Badge';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { useUnits } from '../hooks/useUnits';
-import { LapTimeStatistic } from '../sessions/LapTimeStatistic';
 import { CellText, TableCell, TableHeader, TableNote, TableRow } from './Table';
 
 const LIST_STYLE = { flex: 1 };
@@ -27,7 +26,12 @@ function LapStatistics({ analysis: { bestLap, optimalLapMs, paceLaps } }: { anal
     <View style={styles.statistics}>
       <StatisticRow>
         <Statistic label="Best lap" value={bestLap ? formatLapDuration(bestLap) : ABSENT_TEXT} color="best" />
-        <LapTimeStatistic label="Optimal lap" durationMs={optimalLapMs} />
+        <Statistic
+          label="Optimal lap"
+          value={
+            bestLap && optimalLapMs !== null ? formatLapDuration({ ...bestLap, durationMs: optimalLapMs }) : ABSENT_TEXT
+          }
+        />
         <Statistic label="Consistency" value={spreadMs === null ? ABSENT_TEXT : `±${(spreadMs / 1000).toFixed(2)} s`} />
       </StatisticRow>
     </View>
@@ -129,7 +133,7 @@ export function SectorTable(props: SectorTableProps): ReactNode {
         ListFooterComponent={
           <TableNote>
             Purple is the best. The optimal lap is your best lap without the losses that its debrief lists. Consistency
-            is the standard deviation of the laps within 7 % of the best.
+            is how much your laps vary, among those within 7 % of the best.
           </TableNote>
         }
       />

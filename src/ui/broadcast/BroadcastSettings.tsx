@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { MAX_OUTAGE_MS } from '../../core/broadcast/connectionState';
 import { GAUGE_IDS, GAUGE_LABELS, type GaugeId } from '../../core/graphics/gauges/gauge';
+import { ActionRow } from '../components/ActionRow';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
 import { Section } from '../components/Section';
 import { SwitchRow } from '../components/SwitchRow';
 import { useSettings } from '../hooks/useSettings';
@@ -18,39 +21,58 @@ const GAUGE_DESCRIPTIONS: Partial<Record<GaugeId, string>> = {
   lean: 'Motorcycles only.',
 };
 
-export function BroadcastSettings(): ReactNode {
-  const [{ overlayGauges, isRetryUnlimited }, saveSettings] = useSettings(useServices().streamSettings);
-  useWhileVisible(useServices().capture.watchUsbDevices);
+function GaugeSetting(): ReactNode {
+  const [{ overlayGauges }, saveSettings] = useSettings(useServices().streamSettings);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = (): void => setIsOpen(false);
   const setGaugeShown = (gaugeId: GaugeId, isShown: boolean): unknown =>
     saveSettings({ overlayGauges: GAUGE_IDS.filter((id) => (id === gaugeId ? isShown : overlayGauges.includes(id))) });
   return (
     <>
-      <Section title="Camera">
-        <RecordVideoSwitch />
-        <VideoSourceControl />
-        <ResolutionControl label="Default resolution" />
-        <AudioSourceControl label="Default audio source" />
-        <VideoStorage />
-      </Section>
-      <Section title="Stream">
-        <SwitchRow
-          label="Keep trying"
-          description={`Otherwise reconnecting stops after ${MAX_OUTAGE_MS / 1000} s.`}
-          isOn={isRetryUnlimited}
-          onChange={(isOn) => saveSettings({ isRetryUnlimited: isOn })}
-        />
-      </Section>
-      <Section title="Overlay gauges">
-        {GAUGE_IDS.map((id) => (
-          <SwitchRow
-            key={id}
-            label={GAUGE_LABELS[id]}
-            description={GAUGE_DESCRIPTIONS[id]}
-            isOn={overlayGauges.includes(id)}
-            onChange={(isShown) => setGaugeShown(id, isShown)}
-          />
-        ))}
-      </Section>
+      <ActionRow
+        icon="speed"
+        label="Overlay gauges"
+        caption={`${overlayGauges.length} of ${GAUGE_IDS.length} on`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Dialog
+          title="Overlay gauges"
+          onDismiss={closeDialog}
+          buttons={<Button variant="filled" label="Done" onPress={closeDialog} />}
+        >
+          {GAUGE_IDS.map((id) => (
+            <SwitchRow
+              key={id}
+              label={GAUGE_LABELS[id]}
+              description={GAUGE_DESCRIPTIONS[id]}
+              isOn={overlayGauges.includes(id)}
+              onChange={(isShown) => setGaugeShown(id, isShown)}
+            />
+          ))}
+        </Dialog>
+      )}
     </>
+  );
+}
+
+export function BroadcastSettings(): ReactNode {
+  const [{ isRetryUnlimited }, saveSettings] = useSettings(useServices().streamSettings);
+  useWhileVisible(useServices().capture.watchUsbDevices);
+  return (
+    <Section title="Video and stream">
+      <RecordVideoSwitch />
+      <VideoSourceControl />
+      <ResolutionControl />
+      <AudioSourceControl />
+      <SwitchRow
+        label="Keep reconnecting"
+        description={`Otherwise a lost stream ends after ${MAX_OUTAGE_MS / 1000}\u00a0s.`}
+        isOn={isRetryUnlimited}
+        onChange={(isOn) => saveSettings({ isRetryUnlimited: isOn })}
+      />
+      <GaugeSetting />
+      <VideoStorage />
+    </Section>
   );
 }

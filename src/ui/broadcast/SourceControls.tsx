@@ -18,11 +18,11 @@ export function VideoSourceControl(): ReactNode {
   );
 }
 
-export function ResolutionControl({ label }: { label: string }): ReactNode {
+export function ResolutionControl(): ReactNode {
   const [settings, saveSettings] = useSettings(useServices().streamSettings);
   return (
     <SegmentedControl
-      label={label}
+      label="Resolution"
       options={{ '480p': '480p', '720p': '720p', '1080p': '1080p' }}
       value={settings.resolution}
       onChange={(resolution) => saveSettings({ resolution })}
@@ -30,11 +30,11 @@ export function ResolutionControl({ label }: { label: string }): ReactNode {
   );
 }
 
-export function AudioSourceControl({ label }: { label: string }): ReactNode {
+export function AudioSourceControl(): ReactNode {
   const [settings, saveSettings] = useSettings(useServices().streamSettings);
   return (
     <SegmentedControl
-      label={label}
+      label="Audio source"
       options={{ phone: 'Phone', camera: 'Camera' }}
       value={settings.audioSource}
       onChange={(audioSource) => saveSettings({ audioSource })}

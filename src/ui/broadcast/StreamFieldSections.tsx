@@ -85,7 +85,7 @@ function ResolutionField(): ReactNode {
   const gigabytesPerHour = (videoBitrateBps + audioBitrateBps) * GIGABYTES_PER_HOUR_PER_BPS;
   return (
     <>
-      <ResolutionControl label="Resolution" />
+      <ResolutionControl />
       <AppText variant="caption">
         Sends {formatBitrate(videoBitrateBps)}, about {gigabytesPerHour.toFixed(1)} GB of data an hour.
       </AppText>
@@ -115,7 +115,7 @@ export function StreamFieldSections({ form }: { form: StreamForm }): ReactNode {
         <StreamCopySwitch />
         <VideoSourceControl />
         {!isActive && !isVideoOn && <ResolutionField />}
-        <AudioSourceControl label="Audio source" />
+        <AudioSourceControl />
       </Section>
     </>
   );

@@ -29,7 +29,7 @@ export const ERROR_TEXTS: Record<BroadcastError, { title: string; advice: string
   timedOut: { title: 'The server did not answer', advice: 'Check your signal, the ingest URL and the key.' },
   connectionLost: {
     title: 'Connection lost',
-    advice: `It did not return in ${MAX_OUTAGE_MS / 1000} s. To wait longer, turn on Keep trying in Settings.`,
+    advice: `It did not return in ${MAX_OUTAGE_MS / 1000} s. To wait longer, turn on Keep reconnecting in Settings.`,
   },
   overheated: { title: 'The phone got too hot', advice: 'Recording still works. Let the phone cool, then retry.' },
   batteryEmpty: { title: 'The battery got too low', advice: 'Recording still works. Plug the phone in, then retry.' },

@@ -7,11 +7,9 @@ import { describeMissingPart, type MissingPart } from '../../core/formats/missin
 import { parseDateTime } from '../../core/formats/timeParsers';
 import type { Session } from '../../core/recording/session';
 import { formatSessionDate } from '../../core/season/sessionDays';
+import { ActionRow } from '../components/ActionRow';
 import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
 import { NameDialog } from '../components/NameDialog';
-import { Section } from '../components/Section';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useServices } from '../servicesContext';
 import { DamageNotice } from '../sessions/DamageNotice';
@@ -34,7 +32,8 @@ export function MissingPartsNotice({ session }: { session: Session }): ReactNode
   return <AppText color="warning">{missingParts.map(describeMissingPart).join(' ')}</AppText>;
 }
 
-export function RiderSection({ session }: { session: Session }): ReactNode {
+/** The rider, and the date of an imported session. */
+export function OwnerRows({ session }: { session: Session }): ReactNode {
   const { clock, sessionLibrary, vehicles } = useServices();
   const vehicleName = useStore(
     vehicles.store,
@@ -55,14 +54,21 @@ export function RiderSection({ session }: { session: Session }): ReactNode {
   }
 
   return (
-    <Section title="Rider">
-      <AppText>{session.riderName ?? (vehicleName === undefined ? 'Me' : `Me, on ${vehicleName}`)}</AppText>
-      <ButtonRow>
-        <Button icon="person" label="Change rider" onPress={() => setOpenDialog('owner')} />
-        {session.origin === 'imported' && (
-          <Button icon="event" label="Set date" onPress={() => setOpenDialog('date')} />
-        )}
-      </ButtonRow>
+    <>
+      <ActionRow
+        icon="person"
+        label="Change rider"
+        caption={session.riderName ?? (vehicleName === undefined ? 'Me' : `Me · ${vehicleName}`)}
+        onPress={() => setOpenDialog('owner')}
+      />
+      {session.origin === 'imported' && (
+        <ActionRow
+          icon="event"
+          label="Set date"
+          caption={formatSessionDate(session)}
+          onPress={() => setOpenDialog('date')}
+        />
+      )}
       {openDialog === 'owner' && (
         <OwnerDialog
           initialOwner={session}
@@ -80,6 +86,6 @@ export function RiderSection({ session }: { session: Session }): ReactNode {
           onClose={closeDialog}
         />
       )}
-    </Section>
+    </>
   );
 }

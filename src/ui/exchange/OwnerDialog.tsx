@@ -61,7 +61,7 @@ export function OwnerDialog({ importText, initialOwner, onSave, onClose }: Owner
         value={rider.value}
         onChange={rider.onChange}
       />
-      {rider.value === 'me' ? (
+      {rider.value === 'me' && vehicleList.length > 1 && (
         <SegmentedControl
           label="Vehicle"
           isVertical={vehicleList.length > 2}
@@ -69,7 +69,8 @@ export function OwnerDialog({ importText, initialOwner, onSave, onClose }: Owner
           value={vehicle.value}
           onChange={vehicle.onChange}
         />
-      ) : (
+      )}
+      {rider.value === 'friend' && (
         <TextField label="Friend’s name" control={form.control} name="friendName" autoCapitalize="words" />
       )}
       <AppText variant="caption">Only your own laps count toward your history and personal bests.</AppText>

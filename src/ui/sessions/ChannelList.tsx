@@ -8,8 +8,8 @@ export function ChannelList({ log }: { log: TelemetryLog }): ReactNode {
   const labels = useMemo(() => listChannelNames(log).map(getChannelLabel), [log]);
   return (
     <Section title="Channels">
-      <AppText>{labels.length === 0 ? 'No sensor data was recorded.' : labels.join(' · ')}</AppText>
-      <AppText variant="caption">Sync flashes: {log.flashTimesMs.length}</AppText>
+      <AppText variant="caption">{labels.length === 0 ? 'No sensor data was recorded.' : labels.join(' · ')}</AppText>
+      {log.flashTimesMs.length > 0 && <AppText variant="caption">Sync flashes: {log.flashTimesMs.length}</AppText>}
     </Section>
   );
 }

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
-import { Section } from '../components/Section';
 import { ShareFileButton } from '../exchange/ShareFileButton';
 import { ResultImageButton } from './ResultImageButton';
 import type { SessionViewProps } from './sessionView';
@@ -25,17 +24,6 @@ export function SessionActions(props: SessionViewProps): ReactNode {
         {analysis?.bestLap && <ResultImageButton session={session} analysis={analysis} bestLap={analysis.bestLap} />}
       </ButtonRow>
     </View>
-  );
-}
-
-export function ManagementSection({ onOpenDialog }: SessionViewProps): ReactNode {
-  return (
-    <Section title="This session">
-      <ButtonRow>
-        <Button icon="edit" label="Rename" onPress={() => onOpenDialog('rename')} />
-        <Button icon="delete-outline" label="Delete" onPress={() => onOpenDialog('delete')} />
-      </ButtonRow>
-    </Section>
   );
 }
 

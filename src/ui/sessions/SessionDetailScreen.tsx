@@ -7,25 +7,25 @@ import { findBestLap } from '../../core/telemetry/lap';
 import { FirstFinding } from '../analysis/DebriefList';
 import { useSessionAnalysis } from '../analysis/useSessionAnalysis';
 import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen, ScreenContent } from '../components/Screen';
 import { Section } from '../components/Section';
 import { ExportSection } from '../exchange/ExportSection';
-import { MissingPartsNotice, RiderSection } from '../exchange/ImportDetails';
+import { MissingPartsNotice } from '../exchange/ImportDetails';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useIsRecording } from '../hooks/useIsRecording';
-import { RawLogSection } from '../lean/RawLogSection';
-import { TrackNotices, TrackSection } from '../tracks/TrackSection';
-import { GpsQualitySection } from '../trajectory/GpsQualitySection';
+import { TrackNotices } from '../tracks/SessionTrack';
 import { SessionVideo } from '../video/SessionVideo';
 import { ChannelList } from './ChannelList';
+import { DetailsSection } from './DetailsSection';
 import { LapTableRow } from './LapTableRow';
-import { NoteSection } from './NoteSection';
-import { ManagementSection, SessionActions } from './SessionActions';
+import { SessionActions } from './SessionActions';
 import { SessionDialogs } from './SessionDialogs';
 import { MissingSession, UnloadedSession } from './SessionStates';
 import { SessionSummary } from './SessionSummary';
 import type { SessionDialog, SessionViewProps } from './sessionView';
+import { TimingSection } from './TimingSection';
 import { TrackOutline } from './TrackOutline';
 import { useRouteSession, useSessionLaps, useSessionTitle } from './useRouteSession';
 import { useLoadedSession, type SessionLoadState } from './useLoadedSession';
@@ -69,14 +69,13 @@ function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'sessio
       renderItem={({ item }) => <LapTableRow {...view} lap={item} bestLap={bestLap} />}
       estimatedItemSize={48}
       recycleItems={false}
-
       style={LIST_STYLE}
       ListHeaderComponent={
         <ScreenContent>
           <Overview view={view} logState={logState} />
           <SessionVideo session={session} laps={laps} />
           <Section
-            title="Lap table"
+            title="Laps"
             note={laps.length > 0 && view.log?.channels.leanDeg ? 'Peak lean, left and right' : undefined}
           >
             {laps.length === 0 && <AppText>No laps were timed in this session.</AppText>}
@@ -85,14 +84,11 @@ function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'sessio
       }
       ListFooterComponent={
         <ScreenContent>
-          <GpsQualitySection {...view} />
-          <NoteSection {...view} />
-          <TrackSection {...view} />
-          {view.log !== null && <ChannelList log={view.log} />}
+          <TimingSection {...view} />
+          <DetailsSection {...view} />
           <ExportSection {...view} />
-          <RawLogSection {...view} />
-          <RiderSection session={session} />
-          <ManagementSection {...view} />
+          {view.log !== null && <ChannelList log={view.log} />}
+          <Button icon="delete-outline" label="Delete" onPress={() => onOpenDialog('delete')} />
         </ScreenContent>
       }
     />

@@ -17,7 +17,6 @@ import { Statistic, StatisticRow } from '../components/Statistic';
 import { Touchable } from '../components/Touchable';
 import { useIsRecording } from '../hooks/useIsRecording';
 import { useSessionQuery } from '../hooks/useSessionQuery';
-import { LapTimeStatistic } from './LapTimeStatistic';
 import { useSessionLaps } from './useRouteSession';
 
 function formatFileSize({ fileSizeBytes }: Session): string {
@@ -68,6 +67,11 @@ export function BestLapText({
   );
 }
 
+export function useMedianLapText(sessionId: string): string {
+  const medianLap = findMedianLap(useSessionLaps(sessionId).filter(({ kind }) => kind === 'timed'));
+  return medianLap ? formatLapDuration(medianLap) : ABSENT_TEXT;
+}
+
 /** Opens the track's history. */
 function PersonalBestLink({ session }: { session: Session }): ReactNode {
   const { trackId, vehicleId, bestLapMs, riderName, timingMethod } = session;
@@ -103,7 +107,7 @@ function PersonalBestLink({ session }: { session: Session }): ReactNode {
 
 /** A session's result, from the index alone. `children` fill the space beside the best lap. */
 export function SessionSummary({ session, children }: { session: Session; children: ReactNode }): ReactNode {
-  const medianLap = findMedianLap(useSessionLaps(session.id).filter(({ kind }) => kind === 'timed'));
+  const medianLapText = useMedianLapText(session.id);
   return (
     <View style={styles.summary}>
       <AppText variant="caption">{formatSessionDate(session)}</AppText>
@@ -121,7 +125,7 @@ export function SessionSummary({ session, children }: { session: Session; childr
       {session.endedAt !== null && (
         <StatisticRow>
           <Statistic label="Laps" value={String(session.lapCount)} />
-          <LapTimeStatistic label="Typical lap" durationMs={medianLap?.durationMs ?? null} />
+          <Statistic label="Typical lap" value={medianLapText} />
           <Statistic label="Duration" value={formatDuration(session.durationMs)} />
           <Statistic label="File size" value={formatFileSize(session)} />
         </StatisticRow>

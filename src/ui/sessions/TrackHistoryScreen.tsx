@@ -9,7 +9,6 @@ import type { Size } from '../../core/graphics/displayList';
 import { buildScatterPlot } from '../../core/graphics/scatterPlot';
 import { formatSessionDate } from '../../core/season/sessionDays';
 import { buildHistoryPlot, listHistoryDays, type HistoryDay } from '../../core/season/trackHistory';
-import { formatLapTime } from '../../core/telemetry/formatting';
 import { findBestLap } from '../../core/telemetry/lap';
 import { formatLapDuration } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
@@ -26,21 +25,25 @@ import { Statistic, StatisticRow } from '../components/Statistic';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useServices } from '../servicesContext';
 import { useTrack } from '../tracks/useTrack';
-import { LapTimeStatistic } from './LapTimeStatistic';
-import { BestLapText } from './SessionSummary';
+import { BestLapText, useMedianLapText } from './SessionSummary';
 import { useSessionLaps } from './useRouteSession';
 
 const LIST_STYLE = { flex: 1 };
 
+function useDayMedianText({ sessions, medianLapMs }: HistoryDay): string {
+  return useMedianLapText(sessions.find((session) => session.medianLapMs === medianLapMs)?.id ?? '');
+}
+
 function HistoryChart({ days, bestLapMs }: { days: HistoryDay[]; bestLapMs: number }): ReactNode {
   const bestSession = days.flatMap((day) => day.sessions).find((session) => session.bestLapMs === bestLapMs);
   const bestLap = findBestLap(useSessionLaps(bestSession?.id ?? ''));
+  const medianText = useDayMedianText(days[0]);
   const buildChart = useCallback((size: Size) => buildScatterPlot(buildHistoryPlot(days), size), [days]);
   return (
     <View style={styles.overview}>
       <StatisticRow>
         {bestLap && <Statistic label="Personal best" value={formatLapDuration(bestLap)} color="best" />}
-        <LapTimeStatistic label="Typical, last day" durationMs={days[0].medianLapMs} />
+        <Statistic label="Typical, last day" value={medianText} />
         <Statistic label="Days" value={String(days.length)} />
       </StatisticRow>
       <DisplayListView
@@ -64,10 +67,12 @@ function HistoryChart({ days, bestLapMs }: { days: HistoryDay[]; bestLapMs: numb
   );
 }
 
-function DaySection({ day: { sessions, medianLapMs }, bestLapMs }: { day: HistoryDay; bestLapMs: number }): ReactNode {
+function DaySection({ day, bestLapMs }: { day: HistoryDay; bestLapMs: number }): ReactNode {
+  const { sessions } = day;
+  const medianText = useDayMedianText(day);
   return (
     <ScreenContent>
-      <Section title={formatSessionDate(sessions[0], 'EEE d MMM yyyy')} note={`Typical ${formatLapTime(medianLapMs)}`}>
+      <Section title={formatSessionDate(sessions[0], 'EEE d MMM yyyy')} note={`Typical ${medianText}`}>
         <View>
           {sessions.map((session) => (
             <ListRow key={session.id} role="link" onPress={() => router.push(`/sessions/${session.id}`)}>

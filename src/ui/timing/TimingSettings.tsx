@@ -33,11 +33,9 @@ export function TimingSettings(): ReactNode {
         value={settings.deltaReference}
         onChange={(deltaReference) => saveSettings({ deltaReference })}
       />
-      <AppText variant="caption">
-        {settings.selectedLap === null
-          ? 'Or choose any lap in Analysis.'
-          : `The chosen lap is “${settings.selectedLap.name}”. At other tracks, you chase the session’s best.`}
-      </AppText>
+      {settings.selectedLap !== null && settings.deltaReference === 'selected' && (
+        <AppText variant="caption">{settings.selectedLap.name}. At other tracks, the session best.</AppText>
+      )}
       <SwitchRow
         label="Spoken lap times"
         description="For a helmet intercom."
@@ -46,7 +44,7 @@ export function TimingSettings(): ReactNode {
       />
       <SwitchRow
         label="Automatic recording"
-        description={`Starts when you ride off, and stops after ${REST_TIMEOUT_MS / 60_000} minutes at rest. Leave Trackside open: it keeps the screen and GPS on.`}
+        description={`From riding off until ${REST_TIMEOUT_MS / 60_000} minutes at rest. Leave Trackside open.`}
         isOn={settings.isAutomaticRecordingEnabled}
         onChange={(isAutomaticRecordingEnabled) => saveSettings({ isAutomaticRecordingEnabled })}
       />

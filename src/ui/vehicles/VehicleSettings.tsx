@@ -34,11 +34,7 @@ export function VehicleSettings(): ReactNode {
         ))}
       </View>
       <Button icon="add" label="Add vehicle" isDisabled={isRecording} onPress={() => setIsAdding(true)} />
-      <AppText variant="caption">
-        {isRecording
-          ? 'Stop the recording to change vehicles.'
-          : 'Each keeps its own lean zero, adapter and best laps.'}
-      </AppText>
+      {isRecording && <AppText variant="caption">Stop the recording to change vehicles.</AppText>}
       {isAdding && (
         <VehicleDialog
           title="Add vehicle"

@@ -60,9 +60,7 @@ function VideoSwitch({
 }
 
 export function RecordVideoSwitch(): ReactNode {
-  return (
-    <VideoSwitch name="isVideoRecorded" label="Record video" purpose="REC also films, with the gauges chosen below." />
-  );
+  return <VideoSwitch name="isVideoRecorded" label="Record video" purpose="REC also films, with gauges." />;
 }
 
 export function StreamCopySwitch(): ReactNode {
@@ -87,7 +85,7 @@ function VideoSizeRow({ sessionId, sizeBytes }: { sessionId: string; sizeBytes: 
 export function VideoStorage(): ReactNode {
   const { videoLibrary } = useServices();
   const runAction = useRunAction();
-  const [sizes, setSizes] = useState<{ sessionId: string; sizeBytes: number }[] | null>(null);
+  const [sizes, setSizes] = useState<{ sessionId: string; sizeBytes: number }[]>([]);
   useWhileVisible(
     useCallback(() => {
       const measureSizes = (): void =>
@@ -96,11 +94,12 @@ export function VideoStorage(): ReactNode {
       return videoLibrary.onChange(measureSizes);
     }, [videoLibrary, runAction]),
   );
-  const totalBytes = sizes?.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  if (sizes.length === 0) return null;
+  const totalBytes = sizes.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   return (
     <>
-      <AppText>Videos take {totalBytes === undefined ? '…' : prettyBytes(totalBytes)} on this phone.</AppText>
-      {sizes?.slice(0, LISTED_VIDEO_COUNT).map((size) => (
+      <AppText>Videos take {prettyBytes(totalBytes)} on this phone.</AppText>
+      {sizes.slice(0, LISTED_VIDEO_COUNT).map((size) => (
         <VideoSizeRow key={size.sessionId} {...size} />
       ))}
     </>

@@ -54,7 +54,7 @@ test('network loss is retried after 2, 4 and then every 8 s, fails at 60 s, and 
   expect(app.services.sessions.findSession(id)).toMatchObject({ state: 'finished', sampleCount: 900 });
 });
 
-test('with Keep trying, refusals of a key that has worked are retried past 60 s, and elapsed time continues', async () => {
+test('with isRetryUnlimited, refusals of a key that has worked are retried past 60 s, and elapsed time continues', async () => {
   const app = await createStreamingApp();
   app.services.streamSettings.updateValues({ isRetryUnlimited: true });
   await app.startBroadcast();

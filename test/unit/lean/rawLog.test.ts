@@ -59,7 +59,7 @@ test('carries a zero that was set after REC', async () => {
   app.services.recorder.startRecording();
   app.services.leanMonitor.setZero(buildLeanZero([-0.28, 0, 0.96], 0));
   const session = await app.recordSession(1000);
-  expect(app.services.rawLogLibrary.findRawLog(session.id).upVectorText).toBe('-0.2800,0.0000,0.9600');
+  expect(app.services.rawLogLibrary.findRawLog(session.id).extension).toBe('.up_-0.2800_0.0000_0.9600.csv');
   expect(session.leanZeroOffsetDeg).toBeCloseTo(16.3, 1);
 });
 

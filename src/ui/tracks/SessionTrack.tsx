@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { formatCount } from '../../core/analysis/analysisText';
 import { formatLapTime } from '../../core/telemetry/formatting';
 import { findRace } from '../../core/timing/race';
+import { ActionRow } from '../components/ActionRow';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { Section } from '../components/Section';
 import { useUnits } from '../hooks/useUnits';
 import type { SessionViewProps } from '../sessions/sessionView';
-import { TimingMethodSection } from '../timing/TimingMethodSection';
 import { TrackNameDialog } from './TrackDialogs';
 import { formatTrackLength } from './trackText';
 import { useTrack } from './useTrack';
@@ -32,7 +31,7 @@ export function TrackNotices({ session, laps }: SessionViewProps): ReactNode {
         <Section title="New track">
           <AppText>
             {track.finishGate === null
-              ? 'Is the checkered line on the map where the real one is?'
+              ? 'Is the start/finish line on the map where the real one is?'
               : 'Are the start and finish on the map where the real ones are?'}{' '}
             Your times depend on it.
           </AppText>
@@ -47,42 +46,23 @@ export function TrackNotices({ session, laps }: SessionViewProps): ReactNode {
   );
 }
 
-export function TrackSection({ session, log, timing }: SessionViewProps): ReactNode {
+export function TrackRow({ session, log }: SessionViewProps): ReactNode {
   const { speedUnit } = useUnits();
   const track = useTrack(session.trackId);
-  if (log === null || timing === null || log.fixes.timeMs.length === 0) return null;
-  return (
-    <>
-      <TimingMethodSection session={session} timing={timing} />
-      <Section title="Track">
-        {track === null ? (
-          <>
-            <AppText>No track was found in this session. If you rode laps or runs, place the line yourself.</AppText>
-            <Button
-              icon="sports-score"
-              label="Place start/finish"
-              onPress={() => router.navigate(`/sessions/${session.id}/gate`)}
-            />
-          </>
-        ) : (
-          <>
-            <View>
-              <AppText variant="value">{track.name}</AppText>
-              <AppText variant="caption">
-                {formatTrackLength(track, speedUnit)}. Recognized whenever you ride it in this direction.
-              </AppText>
-            </View>
-            <ButtonRow>
-              <Button
-                icon="sports-score"
-                label="Edit track"
-                onPress={() => router.navigate(`/tracks/${track.id}/edit`)}
-              />
-              <Button label="All tracks" onPress={() => router.navigate('/tracks')} />
-            </ButtonRow>
-          </>
-        )}
-      </Section>
-    </>
+  if (log === null || log.fixes.timeMs.length === 0) return null;
+  return track === null ? (
+    <ActionRow
+      icon="sports-score"
+      label="Place start/finish"
+      caption="No track was found. If you rode laps or runs, place the line yourself."
+      onPress={() => router.navigate(`/sessions/${session.id}/gate`)}
+    />
+  ) : (
+    <ActionRow
+      icon="sports-score"
+      label="Edit track"
+      caption={`${track.name} · ${formatTrackLength(track, speedUnit)}`}
+      onPress={() => router.navigate(`/tracks/${track.id}/edit`)}
+    />
   );
 }
