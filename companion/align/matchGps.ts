@@ -54,7 +54,7 @@ export function matchGps(cameraLog: TelemetryLog, log: EstimatedLog): Alignment 
   });
 
   const clockOffsetMs = (cameraLog.startEpochMs ?? NaN) - (log.startEpochMs ?? NaN);
-  const peaks = findCorrelationPeaks(cameraSpeed, sessionSpeed, MIN_CORRELATION)
+  const peaks = findCorrelationPeaks([[cameraSpeed, sessionSpeed]], MIN_CORRELATION)
     .map(refineCandidate)
     .filter(isNear)
     .sort((a, b) => b.correlation - a.correlation);

@@ -19,12 +19,13 @@ const MAX_ROLL_AXIS_OFFSET = 0.25;
 /** The signals are smooth, so a fit uses only every third sample. */
 const FIT_STRIDE = 3;
 const SEGMENT_SAMPLE_COUNT = 10_000 / SIGNAL_INTERVAL_MS;
-/** From a fisheye to a field of view of 35°, in lengths of the frame's long side. */
+/** Pan per radian of yaw, from a fisheye to a field of view of 35°, in lengths of the frame's long side. */
 const FOCAL_LENGTH_RANGE = [0.2, 1.6];
+const MAX_ROLL_GAIN_ERROR = 0.4;
 const MAX_CANDIDATE_RESIDUAL = 0.35;
 const MAX_CANDIDATE_COUNT = 4;
 /** The bounds of a match that is applied without a question. */
-const CERTAIN_FIT = { maxPanResidual: 0.08, minTurnCount: 1.7, minDurationMs: 55_000, minCostRatio: 4 };
+const CERTAIN_FIT = { maxResidual: 0.08, minTurnCount: 1.7, minDurationMs: 55_000, minCostRatio: 4 };
 /** Two laps drift apart, so the bound on the spread grows with the footage. Slow turns are timed less exactly. */
 const SPREAD_BOUND = { durationFraction: 0.001, maxMs: 95, slowTurnDistanceM: 0.7 };
 /** The session must explain most of the footage's turning, unless they overlap for longer than a lap. */
@@ -42,11 +43,10 @@ export interface CameraMotion {
 
 export interface PictureFit {
   offsetMs: number;
-  /** The share of the variance that the session leaves unexplained. */
-  panResidual: number;
-  rollResidual: number;
-  /** Pan per radian of yaw, in lengths of the frame's long side. */
-  focalLength: number;
+  /** The share of the variance that the session leaves unexplained, in the better of pan and roll. */
+  residual: number;
+  /** The product of both shares. */
+  cost: number;
   /** The standard deviation of the offsets that segments of the footage would choose on their own. */
   spreadMs: number;
   /** The effective number of segments that have a turn. */
@@ -162,8 +162,10 @@ function measureSpread(fits: Regression[], indexes: number[]): Pick<PictureFit, 
   };
 }
 
-function getCost({ panResidual, rollResidual }: PictureFit): number {
-  return panResidual * rollResidual;
+/** Under a featureless sky, only the roll is measurable. It has the opposite sign in a camera that faces back. */
+function listPeakLags({ panRate, rollRateRad }: CameraMotion, session: SessionMotion): number[] {
+  const pairs = [[panRate, session.yawRateRad], [rollRateRad, session.rollRateRad], [rollRateRad.map((rate) => -rate), session.rollRateRad]];
+  return findCorrelationPeaks(pairs, MIN_PEAK_CORRELATION);
 }
 
 /** The offsets at which the session's turns resemble the camera's, the best first. */
@@ -171,17 +173,19 @@ export function listPictureFits(camera: CameraMotion, session: SessionMotion): P
   const knownIndexes = listKnownIndexes(camera.rollRateRad).filter((index) => index % FIT_STRIDE === 0);
   const sumTurning = (indexes: number[], getWeight = (_index: number): number => 1): number =>
     indexes.reduce((sum, index) => sum + getWeight(index) * camera.panRate[index] ** 2, 0);
-  const fits = findCorrelationPeaks(camera.panRate, session.yawRateRad, MIN_PEAK_CORRELATION).map((peakLag) => {
+  const fits = listPeakLags(camera, session).map((peakLag) => {
     const indexes = knownIndexes.filter((index) => Number.isFinite(session.rollRateRad[index + peakLag]));
     const lag = refineLag(peakLag, (trialLag) =>
       fitMotion(camera, session, indexes, trialLag).reduce((product, fit) => product * fit.residualFraction, 1),
     );
     const [panFit, rollFit] = fitMotion(camera, session, indexes, lag);
+    const focalLength = panFit.coefficients[0] + panFit.coefficients[1];
+    const isPanPlausible = focalLength >= FOCAL_LENGTH_RANGE[0] && focalLength <= FOCAL_LENGTH_RANGE[1];
+    const isRollPlausible = Math.abs(Math.abs(rollFit.coefficients[0]) - 1) <= MAX_ROLL_GAIN_ERROR;
     return {
       offsetMs: Math.round(lag * SIGNAL_INTERVAL_MS),
-      panResidual: panFit.residualFraction,
-      rollResidual: rollFit.residualFraction,
-      focalLength: panFit.coefficients[0] + panFit.coefficients[1],
+      residual: Math.min(isPanPlausible ? panFit.residualFraction : 1, isRollPlausible ? rollFit.residualFraction : 1),
+      cost: panFit.residualFraction * rollFit.residualFraction,
       coverage: sumTurning(indexes) / sumTurning(knownIndexes),
       turnSpeedMps: sumTurning(indexes, (index) => session.speedMps[index + peakLag] || 0) / sumTurning(indexes),
       durationMs: indexes.length * FIT_STRIDE * SIGNAL_INTERVAL_MS,
@@ -189,26 +193,18 @@ export function listPictureFits(camera: CameraMotion, session: SessionMotion): P
       ...measureSpread([panFit, rollFit], indexes),
     };
   });
-  const [minFocalLength, maxFocalLength] = FOCAL_LENGTH_RANGE;
-  return fits
-    .filter(
-      (fit) =>
-        fit.panResidual <= MAX_CANDIDATE_RESIDUAL &&
-        fit.focalLength >= minFocalLength &&
-        fit.focalLength <= maxFocalLength,
-    )
-    .sort((a, b) => getCost(a) - getCost(b));
+  return fits.filter(({ residual }) => residual <= MAX_CANDIDATE_RESIDUAL).sort((a, b) => a.cost - b.cost);
 }
 
 function isCertainFit(fit: PictureFit): boolean {
-  const { panResidual, spreadMs, turnCount, durationMs } = fit;
+  const { residual, spreadMs, turnCount, durationMs } = fit;
   const tolerance = fit.spanMs >= MULTIPLE_LAP_SPAN_MS && turnCount >= 2 * CERTAIN_FIT.minTurnCount ? 2 : 1;
   const maxSpreadMs = Math.max(
     SPREAD_BOUND.durationFraction * durationMs,
     (1000 * SPREAD_BOUND.slowTurnDistanceM) / fit.turnSpeedMps,
   );
   return (
-    panResidual <= tolerance * CERTAIN_FIT.maxPanResidual &&
+    residual <= tolerance * CERTAIN_FIT.maxResidual &&
     spreadMs <= tolerance * Math.min(maxSpreadMs, SPREAD_BOUND.maxMs) &&
     turnCount >= CERTAIN_FIT.minTurnCount &&
     durationMs >=
@@ -226,14 +222,14 @@ export function matchPicture(
   const fits = listPictureFits(camera, session);
   if (fits.length === 0) return null;
   const candidates = fits
-    .filter((fit) => getCost(fit) <= CERTAIN_FIT.minCostRatio * getCost(fits[0]))
+    .filter((fit) => fit.cost <= CERTAIN_FIT.minCostRatio * fits[0].cost)
     .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ offsetMs, panResidual }): Candidate => ({
+    .map(({ offsetMs, residual }): Candidate => ({
       offsetMs,
       driftPpm: 0,
       method: 'motion',
       evidence: [],
-      correlation: Math.sqrt(1 - panResidual),
+      correlation: Math.sqrt(1 - residual),
     }));
   return {
     status: candidates.length > 1 ? 'ambiguous' : isCertainFit(fits[0]) ? 'aligned' : 'doubtful',

@@ -58,7 +58,7 @@ export function createMotionTracker(footage: Footage): MotionTracker {
     if (frames.length < 2) return;
     const weights = computePixelWeights(selectMovingFrames(frames), size);
     let previous = buildPyramid(frames[0].luma, size);
-    let initialMotion: FrameMotion = [0, 0, 0, 0];
+    let initialMotion: FrameMotion = [0, 0, 0];
     for (let index = 1; index < frames.length; index++) {
       const [startMs, endMs] = [frames[index - 1].timeMs, frames[index].timeMs];
       const next = buildPyramid(frames[index].luma, size);
@@ -66,7 +66,7 @@ export function createMotionTracker(footage: Footage): MotionTracker {
         const [xPx, yPx, rotationRad] = estimateFrameMotion(previous, next, weights, initialMotion);
         steps.push({ startMs, endMs, pan: -xPx / longSidePx, rollRad: -rotationRad });
         // Damped, so that a wrong estimate does not persist.
-        initialMotion = [0.8 * xPx, 0.5 * yPx, 0.5 * rotationRad, 0];
+        initialMotion = [0.8 * xPx, 0.5 * yPx, 0.5 * rotationRad];
       }
       previous = next;
     }

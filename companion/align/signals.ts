@@ -17,8 +17,8 @@ const MIN_COURSE_SPEED_MPS = 1.5;
 const LEVER_ARM_M = 1;
 const TIRE_SLIP_RAD_PER_MPS2 = 0.008;
 const MAX_COURSE_LEAD_S = 0.25;
-const SEARCH_SAMPLE_COUNT = 500;
-const SEARCH_LAG_STEP = 2;
+const SEARCH_SAMPLE_COUNT = 200;
+const SEARCH_LAG_STEP = 3;
 /** Closer correlation peaks are one match. */
 const MIN_PEAK_SEPARATION = 5000 / SIGNAL_INTERVAL_MS;
 const MAX_PEAK_COUNT = 12;
@@ -121,8 +121,8 @@ export function correlateSignals(
   return (count * sumXY - sumX * sumY) / Math.sqrt((count * sumXX - sumX ** 2) * (count * sumYY - sumY ** 2));
 }
 
-/** The lags, in samples, of the highest peaks. The signals must overlap by a minute, or by most of the shorter one. */
-export function findCorrelationPeaks(video: Signal, session: Signal, minCorrelation: number): number[] {
+/** The signals must overlap by a minute, or by most of the shorter one. */
+function listCorrelations([video, session]: Signal[], minCorrelation: number): { lag: number; correlation: number }[] {
   const knownIndexes = listKnownIndexes(video);
   const minOverlap = Math.min(60_000 / SIGNAL_INTERVAL_MS, 0.8 * knownIndexes.length, 0.8 * session.length);
   const stride = Math.min(2 * HALF_WINDOW, Math.ceil(knownIndexes.length / SEARCH_SAMPLE_COUNT));
@@ -132,6 +132,12 @@ export function findCorrelationPeaks(video: Signal, session: Signal, minCorrelat
     const correlation = correlateSignals(video, session, indexes, lag, minOverlap / stride);
     if (correlation >= minCorrelation) scores.push({ lag, correlation });
   }
+  return scores;
+}
+
+/** The lags, in samples, of the highest peaks of any pair of a video's signal and a session's. */
+export function findCorrelationPeaks(signalPairs: Signal[][], minCorrelation: number): number[] {
+  const scores = signalPairs.flatMap((pair) => listCorrelations(pair, minCorrelation));
   const lags: number[] = [];
   for (const { lag } of scores.sort((a, b) => b.correlation - a.correlation)) {
     if (lags.length < MAX_PEAK_COUNT && lags.every((other) => Math.abs(other - lag) > MIN_PEAK_SEPARATION))
