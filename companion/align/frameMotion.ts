@@ -90,7 +90,12 @@ export function solveNormalEquations(rows: number[][]): number[] {
 }
 
 /** By row and column, without the blocks that have no texture. Each starts with the expansion of its coarser block. */
-function buildBlocks({ values, width, height }: Level, weights: Float32Array, stride: number, coarserBlocks: Block[][]): Block[][] {
+function buildBlocks(
+  { values, width, height }: Level,
+  weights: Float32Array,
+  stride: number,
+  coarserBlocks: Block[][],
+): Block[][] {
   const blocks: Block[][] = [];
   for (let y = 1; y < height - 1; y++) {
     for (let x = 1 + (y % stride); x < width - 1; x += stride) {
@@ -101,7 +106,10 @@ function buildBlocks({ values, width, height }: Level, weights: Float32Array, st
       if (gradientX * gradientX + gradientY * gradientY < MIN_GRADIENT ** 2) continue;
       const row = Math.floor(y / BLOCK_SIDE_PX);
       const column = Math.floor(x / BLOCK_SIDE_PX);
-      const { pixels } = ((blocks[row] ??= [])[column] ??= { pixels: [], expansion: coarserBlocks[row >> 1]?.[column >> 1]?.expansion ?? 0 });
+      const { pixels } = ((blocks[row] ??= [])[column] ??= {
+        pixels: [],
+        expansion: coarserBlocks[row >> 1]?.[column >> 1]?.expansion ?? 0,
+      });
       pixels.push(x - (width - 1) / 2, y - (height - 1) / 2, values[index], gradientX, gradientY, weights[index]);
     }
   }

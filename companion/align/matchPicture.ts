@@ -164,7 +164,11 @@ function measureSpread(fits: Regression[], indexes: number[]): Pick<PictureFit, 
 
 /** Under a featureless sky, only the roll is measurable. It has the opposite sign in a camera that faces back. */
 function listPeakLags({ panRate, rollRateRad }: CameraMotion, session: SessionMotion): number[] {
-  const pairs = [[panRate, session.yawRateRad], [rollRateRad, session.rollRateRad], [rollRateRad.map((rate) => -rate), session.rollRateRad]];
+  const pairs = [
+    [panRate, session.yawRateRad],
+    [rollRateRad, session.rollRateRad],
+    [rollRateRad.map((rate) => -rate), session.rollRateRad],
+  ];
   return findCorrelationPeaks(pairs, MIN_PEAK_CORRELATION);
 }
 
