@@ -58,6 +58,12 @@ test('the laps that the header lists after the last row are counted', async () =
   expect([log.laps, missingParts[0].lapCount]).toEqual([LOG.laps.slice(0, 1), 2]);
 });
 
+test('a total row does not make a file incomplete', async () => {
+  expect((await readTelemetryText('Time,RPM\n0,1\n1,2\nTotal,3\n')).missingParts).toEqual([
+    { kind: 'values', count: 1 },
+  ]);
+});
+
 describe.each(Object.entries(TEXTS))('%s', (_name, text) => {
   test('that is whole has no missing part', async () => {
     expect((await readTelemetryText(text)).missingParts).toEqual([]);

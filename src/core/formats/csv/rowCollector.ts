@@ -94,7 +94,9 @@ export function createRowCollector<Column extends CsvColumn>(
     timeReader.firstError ??= hasTime
       ? new FormatError('invalidContent', `row ${rowCount} has ${row.length} cells, but the header has ${names.length}`)
       : new FormatError('invalidTimes', `${describeCell(row, timeReader)}, expected a number or an ISO 8601 time`);
-    buffer.skipDamagedRow();
+    // A spreadsheet's total row is complete, and so no sign of truncation.
+    if (row.length === lastCellCount) buffer.losses.invalidValueCount++;
+    else buffer.skipDamagedRow();
   }
 
   /** False for a blank row, a repeated header and a note. */
