@@ -29,10 +29,13 @@ function measureTexts() {
   );
   return elements.map((element) => {
     const { left, right, top, bottom } = element.getBoundingClientRect();
-    const isOutside = left < 0 || top < 0 || right > innerWidth || bottom > innerHeight;
+    const fontSize = parseFloat(getComputedStyle(element).fontSize);
+    // A number has no descender, so the bottom 0.2 em of its line box is empty.
+    const inkBottom = /[a-z]/.test(element.textContent) ? bottom : bottom - 0.2 * fontSize;
+    const isOutside = left < 0 || top < 0 || right > innerWidth || inkBottom > innerHeight;
     return {
       text: element.textContent,
-      fontSize: parseFloat(getComputedStyle(element).fontSize),
+      fontSize,
       isClipped: isOutside || element.scrollWidth > element.clientWidth + 1,
     };
   });

@@ -127,7 +127,7 @@ const styles = StyleSheet.create(({ colors, space, cornerRadius }, { screen }) =
     backgroundColor: colors[backgroundColor],
   }),
   header: { flexDirection: 'row', gap: space.sm },
-  caption: { fontSize: Math.round(Math.min(screen.width, screen.height) * 0.053) },
+  caption: { fontSize: Math.min(28, Math.round(Math.min(screen.width, screen.height) * 0.053)) },
   fill: { flex: 1 },
   bar: { height: Math.max(14, Math.round(screen.height * 0.028)) },
 }));
