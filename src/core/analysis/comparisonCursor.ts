@@ -21,7 +21,7 @@ export interface ComparisonCursor {
   store: ReadonlyStore<CursorState>;
   /** Pauses playback. */
   moveCursor: (index: number) => void;
-  /** Moves the cursor at the selected lap's pace to the end of the range. It starts over unless it was paused or moved. */
+  /** Moves the cursor at the selected lap's pace to the end of the range. It restarts unless it was paused or moved. */
   startPlayback: () => void;
   pausePlayback: () => void;
   /** Until it is unsubscribed, playback takes its position from a video player instead of the clock. */

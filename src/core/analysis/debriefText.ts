@@ -48,7 +48,7 @@ const PHRASES: Record<Measure, [before: string, after?: string]> = {
   lineLengthM: ['took a line', 'longer'],
 };
 
-/** A mean over several laps is approximate, and is rounded to say so. */
+/** A mean over several laps is approximate, and is rounded accordingly. */
 function describeAmount({ measure, amount }: Difference, speedUnit: SpeedUnit, isMean: boolean): string {
   if (measure === 'peakBrakingG') return `${Math.abs(amount).toFixed(2)} g`;
   if (measure.endsWith('Kmh')) return `${isMean ? 'about ' : ''}${describeSpeed(amount, speedUnit)}`;

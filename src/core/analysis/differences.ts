@@ -13,7 +13,7 @@ const MIN_DRIVE_DELAY_FRACTION = 0.25;
 /** Where speed changes, a distance error is also a speed error. */
 const SPEED_GRADIENT_KMH_PER_M = { level: 0, accelerating: 0.5, braking: 1.2 } as const;
 
-/** What a debrief can state. Lean is absent on purpose: a debrief must never suggest more of it. */
+/** What a debrief can state. Lean is deliberately omitted: a debrief must never suggest more of it. */
 export type Measure =
   | 'approachSpeedKmh'
   | 'brakingPointM'
@@ -37,7 +37,9 @@ function hasSlowestPoint({ entrySpeedKmh, minSpeedKmh, exitSpeedKmh }: PassMeasu
   return minSpeedKmh < Math.min(entrySpeedKmh, exitSpeedKmh);
 }
 
-/** True when the two decelerations overlap on the track. Otherwise one is a lift or a dab that the other lap lacks. */
+/**
+ * True when the two decelerations overlap on the track. Otherwise one is a brief deceleration that the other lap lacks.
+ */
 function isBrakingPaired({ braking: first }: PassMeasures, { braking: second }: PassMeasures): boolean {
   return (
     first !== null &&

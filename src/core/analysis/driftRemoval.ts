@@ -1,4 +1,4 @@
-/** Long enough to see the track in several directions, and short against the minute over which a receiver drifts. */
+/** Long enough to cover several headings of the track, and short against the minute over which a receiver drifts. */
 const SHIFT_TIME_CONSTANT_S = 10;
 /** Regularizes the shift along a long straight, where no lateral offset measures it. In seconds of offsets. */
 const SHIFT_PRIOR_S = 0.5;

@@ -10,7 +10,7 @@ const MIN_HABIT_LAP_FRACTION = 0.2;
 const MAX_OUTLIER_FACTOR = 3;
 /** A smaller cost would be shown as 0.0 s. */
 const MIN_COST_MS = 50;
-/** A difference names the habit when its laps have this fraction of all the time lost in the turn. */
+/** A difference is the habit's cause when its laps have this fraction of all the time lost in the turn. */
 const MIN_CAUSE_LOSS_FRACTION = 0.5;
 /** Causes before their effects. Only the sign of `amount` is used. */
 const HABIT_CAUSES: readonly Difference[] = [

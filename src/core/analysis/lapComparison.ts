@@ -33,7 +33,7 @@ export interface LapComparison {
   turn: Turn | null;
   /** The part of the track that is shown. */
   range: PointRange;
-  /** The point at which the two laps are level: the line, or the start of the shown turn's segment. */
+  /** The point at which the delta is 0: the line, or the start of the shown turn's segment. */
   originIndex: number;
   /** At each grid point, the time that `selected` has lost since the origin. Null without a reference. */
   deltaMs: Float64Array | null;

@@ -2,7 +2,7 @@ import type { Clock } from '../runtime/clock';
 import { runIsolated, type Logger } from '../runtime/logger';
 import type { Unsubscribe } from '../runtime/subscription';
 
-/** A timer that is this late is taken to be stopped. */
+/** A timer that is this late is treated as stopped. */
 const MAX_TIMER_DELAY_MS = 200;
 
 /** A clock whose timers also fire from input events, because Android stops timers in the background. */

@@ -8,7 +8,7 @@ import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription'
 /** Exceeds the duration of a pairing dialog or a share sheet, which put an Android app in the background. */
 const IDLE_DELAY_MS = 30_000;
 
-/** How much the app currently needs its Bluetooth devices. */
+/** The app's current use of its Bluetooth devices. */
 export interface DeviceUsage {
   /** A screen or a recording consumes live values. */
   isSampling: boolean;

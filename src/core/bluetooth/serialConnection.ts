@@ -7,7 +7,7 @@ import type { SerialProfile } from './serialProfiles';
 /** Covers connection, service discovery and a pairing dialog. iOS has no timeout of its own. */
 const SETUP_TIMEOUT_MS = 30_000;
 
-/** What a protocol sees of its connection. */
+/** The interface of a connection for its protocol. */
 export interface SerialPort {
   writeBytes: (bytes: Uint8Array) => void;
   /** The device has answered in this protocol. Repeated calls do nothing. */

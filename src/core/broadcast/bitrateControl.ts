@@ -6,7 +6,7 @@ const CONGESTED_BUFFER_SECONDS = 1;
 const EMPTY_BUFFER_SECONDS = 0.3;
 /** A queue that shrinks by this much per report needs no further reduction. A full queue neither grows nor shrinks. */
 const MIN_DRAIN_SECONDS = 0.2;
-/** A reduction aims at this fraction of the throughput, which leaves room for audio and for the queue to drain. */
+/** A reduction targets this fraction of the throughput, which leaves bandwidth for audio and for the queue to drain. */
 const THROUGHPUT_RATIO = 0.7;
 const REDUCTION_RATIOS = { min: 0.5, max: 0.75 };
 const EMPTY_REPORTS_BEFORE_INCREASE = 5;

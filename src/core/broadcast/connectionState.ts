@@ -34,7 +34,7 @@ export type ConnectionInput = ConnectionEvent | { kind: 'tick' };
 interface ConnectionContext {
   nowMs: number;
   isRetryUnlimited: boolean;
-  /** An interrupted camera gives the connection nothing to send. */
+  /** The connection sends no data while the camera is interrupted. */
   isInterrupted: boolean;
 }
 

@@ -24,7 +24,7 @@ import { getVideoBudget } from './videoBudget';
 /** Keeps a persistent failure from filling the log. */
 const RETRY_DELAY_MS = 5000;
 
-/** These gauges are left out until their value has been present once. */
+/** These gauges are omitted until their value has been present once. */
 const SOURCE_VALUES: Partial<Record<GaugeId, keyof GaugeValues>> = {
   speed: 'speedKmh',
   rpm: 'rpm',

@@ -4,7 +4,7 @@ import type { Lap } from '../telemetry/lap';
 import type { GnssFix } from '../telemetry/sample';
 
 const INITIAL_SPACING_M = 8;
-/** A longer path is thinned, so that a ride without laps costs no more as it grows. */
+/** A longer path is decimated, so that a ride without laps costs no more as it grows. */
 const MAX_POINT_COUNT = 2000;
 const MAX_ACCURACY_M = 30;
 /** A new path repaints the map's static layer. */

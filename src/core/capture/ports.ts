@@ -90,7 +90,7 @@ export interface CapturePermissionStatus {
 }
 
 export interface CapturePermissions {
-  /** Prompts for what is missing. On Android it also asks for notifications, whose denial changes nothing. */
+  /** Prompts for what is missing. On Android it also requests notifications, whose denial changes nothing. */
   requestPermissions: () => Promise<CapturePermissionStatus>;
   /** Never prompts. */
   readPermissions: () => Promise<CapturePermissionStatus>;

@@ -46,7 +46,7 @@ export function isPlausibleGate({ latitudeDeg, longitudeDeg, headingDeg, halfWid
   );
 }
 
-/** Leaves out a start, lap, flash or gate that a damaged file states and that no recording can have. */
+/** Drops a start, lap, flash or gate that a damaged file states and that no recording can have. */
 export function keepPlausibleEvents(log: TelemetryLog): TelemetryLog {
   const { startEpochMs, utcOffsetMin, replacedLaps, runningLaps, gate } = log;
   const eventRangeMs: Range = [-EVENT_TOLERANCE_MS, log.durationMs + EVENT_TOLERANCE_MS];

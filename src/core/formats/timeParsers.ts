@@ -21,7 +21,7 @@ const MONTH_PATTERNS = [
   /^(nov|lis)/,
   /^(d[eéi][czs]|gru)/,
 ];
-/** A longer text is no date, and would make the patterns slow. */
+/** A longer text is not a date, and would make the patterns slow. */
 const MAX_DATE_LENGTH = 100;
 
 export interface DateTime {

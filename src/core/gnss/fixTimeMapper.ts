@@ -4,7 +4,7 @@ import type { GnssSource } from '../telemetry/sample';
 const MAX_PLAUSIBLE_LATENCY_MS: Record<GnssSource, number> = { phone: 1500, external: 400 };
 /** Absorbs the rounding of two clocks that are read one after the other. */
 const CLOCK_READ_TOLERANCE_MS = 5;
-/** A smaller change of an offset cannot be told from delivery jitter. */
+/** A smaller change of an offset cannot be distinguished from delivery jitter. */
 const MIN_CLOCK_STEP_MS = 250;
 /** Fixes that stay this late for this long indicate a step of the source's clock, not a stalled thread. */
 const MAX_SUSTAINED_LATENCY_MS = 3000;
@@ -54,7 +54,7 @@ export function createFixTimeMapper(source: GnssSource): FixTimeMapper {
     arrivalOffsetsMs = arrivalOffsetsMs.map((previousOffsetMs) => previousOffsetMs + stepMs);
   }
 
-  /** Minutes after a cold start, a receiver can learn of leap seconds and set its UTC back by whole seconds. */
+  /** Minutes after a cold start, a receiver can decode the leap second count and set its UTC back by whole seconds. */
   function followLeapSeconds(fixEpochMs: number, arrivalOffsetMs: number): void {
     if (fixEpochMs <= previousFixEpochMs) {
       applyStep(1000 * Math.round((arrivalOffsetMs - Math.min(...arrivalOffsetsMs)) / 1000));

@@ -27,11 +27,11 @@ function estimateTravelTimeMs(first: GnssFix, second: GnssFix): number {
 }
 
 /**
- * The correction to the times of a source that takes over, so that a running lap neither gains nor loses time.
+ * The correction to the times of a source that becomes active, so that a running lap neither gains nor loses time.
  *
  * Each source's offset is estimated separately, and the estimates differ when the phone's clock is wrong. If both
  * sources stamp satellite time, the interval between their stamps is exact. If the phone stamps its own clock, the
- * interval between the mapped times is the better one. The distance traveled tells which applies.
+ * interval between the mapped times is the better one. The distance traveled determines which applies.
  */
 export function computeHandoverShiftMs(previous: StampedFix, next: StampedFix): number {
   const mappedIntervalMs = next.fix.timeMs - previous.fix.timeMs;

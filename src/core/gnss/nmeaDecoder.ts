@@ -32,7 +32,7 @@ interface Epoch {
   isEmitted: boolean;
 }
 
-/** Passes on each `$…*hh`. A `$` always starts a sentence, so a truncated one costs only itself. */
+/** Passes on each `$…*hh`. A `$` always starts a sentence, so a truncated one corrupts no other. */
 function createSentenceSplitter(onSentence: (text: string) => void): NmeaDecoder['pushBytes'] {
   const characterCodes: number[] = [];
   let length = 0;

@@ -7,7 +7,7 @@ import { estimateTextWidth } from './textWidth';
 const LABEL_OFFSET = 14;
 const LABEL_FONT_SIZE = 15;
 const LABEL_DIRECTION_COUNT = 12;
-/** A label keeps clear of this many points of the line. */
+/** A label avoids this many points of the line. */
 const OBSTACLE_COUNT = 200;
 const MARKER_RADIUS = 6;
 
@@ -30,7 +30,7 @@ export interface Stroke {
 
 const INACTIVE_STROKE: Stroke = { color: PALETTE.rule, strokeWidth: 2 };
 
-/** Something at a fractional point index of the line. */
+/** A mark at a fractional point index of the line. */
 export interface LineMark {
   index: number;
   color: Color;
@@ -44,7 +44,7 @@ export interface LineMap {
   crossLines: readonly LineMark[];
 }
 
-/** Wider strokes are painted last, so that a narrow one never cuts into their ends. */
+/** Wider strokes are painted last, so that a narrow one never overlaps their ends. */
 function buildStrokes({ x, y, range }: ProjectedLine, { getStroke }: LineMap): DrawCommand[] {
   const lines: (Stroke & { kind: 'polyline'; points: number[] })[] = [];
   let previousStroke: Stroke | undefined;

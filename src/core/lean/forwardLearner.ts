@@ -76,7 +76,7 @@ export class ForwardLearner {
     this.weight = addScaled(this.weight, computeCross(up, horizontalRate), pitchChangeRad);
     if (this.filteredDurationS < SETTLING_DURATION_S) return;
 
-    // Both at the same speed, so that the jump at each new fix is not taken for a roll.
+    // Both at the same speed, so that the jump at each new fix is not classified as a roll.
     const previousLeanRad = computeImpliedLeanRad(speedMps, computeDot(previousRate, up));
     this.weight = addScaled(this.weight, horizontalRate, leanRad - previousLeanRad);
   }

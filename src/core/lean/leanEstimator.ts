@@ -30,7 +30,7 @@ const MAX_RIDING_RATE_RAD_PER_SEC = 5;
 const MIN_HANDLING_RATE_RAD_PER_SEC = 1;
 /** More than a zero that was set on the side stand, which the filter corrects without a warning. */
 const SUSPECT_MOUNT_SHIFT_RAD = 20 * RAD_PER_DEG;
-/** Further than this from the zero, the filter can settle on the mirror image of the true axes. */
+/** Further than this from the zero, the filter can converge to the mirror image of the true axes. */
 const UNUSABLE_MOUNT_SHIFT_RAD = 60 * RAD_PER_DEG;
 /** The forward axis is stored only under this roll, so never at the start of a fall. */
 const MAX_UPRIGHT_ROLL_RAD = 10 * RAD_PER_DEG;
@@ -58,7 +58,7 @@ export class LeanEstimator {
   needsRestart = false;
   /** Why lean is to be checked after the ride, or null. */
   leanFlag: number | null = null;
-  /** The stored axes. Unless the mount has moved, a standstill uses these, so no error of the filter can reach it. */
+  /** The stored axes. Unless the mount has moved, a standstill uses these, so no error of the filter affects it. */
   private zeroAxes: BikeAxes;
   private readonly model: LeanModel;
   private readonly aiding: VelocityAiding;
@@ -96,7 +96,7 @@ export class LeanEstimator {
     else this.averager.addSample(sample, intervalS);
     this.previousSensorTimeMs = sample.sensorTimeMs;
     if (this.averager.durationS >= MIN_STEP_DURATION_S) this.applyStep(this.averager.takeStep(), nowMs);
-    // The value stands until the next sample, so it is for the middle of that interval.
+    // The value is held until the next sample, so it is for the middle of that interval.
     return this.readLeanDeg(clampValue(intervalS, 0, MIN_STEP_DURATION_S) / 2);
   }
 

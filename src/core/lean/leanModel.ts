@@ -24,7 +24,7 @@ const ROLL = 0;
 const HEADING = 1;
 /** v, m/s. */
 const SPEED = 2;
-/** a, m/s². It carries v from one fix to the next. */
+/** a, m/s². It propagates v from one fix to the next. */
 const ACCELERATION = 3;
 /** Gyroscope bias about the device's x, y and z axes, rad/s. */
 const BIAS = [4, 5, 6] as const;
@@ -140,7 +140,7 @@ export class LeanModel {
     this.isForwardKnown = true;
   }
 
-  /** Lets the up axis move faster than a firm mount allows. */
+  /** Lets the up axis move faster than a rigid mount allows. */
   addMountNoise(sigmaRadPerSqrtS: number, durationS: number): void {
     this.filter.addProcessNoise(MOUNT_ROLL, sigmaRadPerSqrtS, durationS);
     this.filter.addProcessNoise(MOUNT_PITCH, sigmaRadPerSqrtS, durationS);
@@ -269,7 +269,7 @@ export class LeanModel {
     }
     if (!this.isForwardKnown) return;
     jacobian[MOUNT_ROLL] = byQ * this.balancedR - byR * this.balancedQ;
-    // The term byR·p is omitted: countersteering also makes r follow p, and would be taken for a pitched mount.
+    // The term byR·p is omitted: countersteering also makes r follow p, and would be attributed to a pitched mount.
     jacobian[MOUNT_PITCH] = -byP * (this.balancedR + this.meanExcessR);
   }
 

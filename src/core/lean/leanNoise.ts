@@ -14,7 +14,7 @@ export const PROCESS_NOISE = {
   accelerationMps2: 3,
   /** Thermal drift: 0.2°/s in 20 minutes. */
   biasRadPerSec: 1e-4,
-  /** A creeping mount: 1° in 20 minutes. */
+  /** A slowly slipping mount: 1° in 20 minutes. */
   mountRollRad: 5e-4,
   /** Smaller than `mountRollRad`, because brake dive and an error in k both resemble a pitched mount. */
   mountPitchRad: 1e-4,
@@ -48,7 +48,7 @@ export const INITIAL_SIGMA = {
   impliedRollRad: 0.15,
   /** After a gap in the samples, the bike may be in any corner. */
   unknownRollRad: 0.4,
-  /** One fix, carried over its latency. */
+  /** One fix, extrapolated over its latency. */
   headingRad: 0.03,
   speedMps: 1,
   accelerationMps2: 3,

@@ -7,7 +7,7 @@ import { isValidMotionSample } from './motionAverager';
 
 export const RIDE_CSV_HEADER = `${RIDE_COLUMNS.join(',')}\n`;
 
-/** A row is held back for this long, so that a late fix can be written before it. */
+/** A row is buffered for this long, so that a late fix can be written before it. */
 export const MAX_ROW_DELAY_MS = 2000;
 
 /** Turns events into ride CSV rows, ordered by the time at which they were measured. Times are monotonic. */

@@ -27,7 +27,7 @@ const MIN_STILL_DURATION_S = 0.5;
 const MIN_TILT_DURATION_S = 0.3;
 /** A pitch of 28°, which is steeper than any paddock. */
 const MAX_PITCH_MPS2 = 4.6;
-/** Longer than gentle braking can imitate a pitched phone at rest. */
+/** Longer than gentle braking can resemble a pitched phone at rest. */
 const MIN_REST_DURATION_S = 2;
 
 /** Removes the centripetal force at `speedMps` from the accelerometer. */

@@ -5,7 +5,7 @@ import { KMH_PER_MPS, RAD_PER_DEG } from '../telemetry/units';
 import type { LeanModel } from './leanModel';
 import { MEASUREMENT_NOISE, SPEED_SIGMA_MPS } from './leanNoise';
 
-/** Outlasts one missed fix at 1 Hz. */
+/** Exceeds the gap of one missed fix at 1 Hz. */
 const MAX_SPEED_AGE_MS = 3000;
 /** The trajectory filter's ten speeds per second share one error. */
 const ESTIMATE_CORRELATION_FACTOR = 3;

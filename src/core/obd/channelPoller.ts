@@ -15,7 +15,7 @@ interface ChannelPollerOptions {
   requestForms: RequestForms;
   engineChannels: EngineChannels;
   expectedChannels: readonly ObdChannel[];
-  /** Runs the next step now, or once values are needed again. */
+  /** Runs the next step now, or when sampling resumes. */
   runWhenSampling: (runStep: () => void) => void;
   /** `interrupted`: the values stopped, or the adapter reset itself. `unanswered`: no value ever arrived. */
   onEnd: (reason: 'interrupted' | 'unanswered') => void;

@@ -1,6 +1,6 @@
 import { OBD_CHANNELS, type ObdChannel } from './pids';
 
-/** A channel that has answered on this connection keeps its turns until it misses this many in a row. */
+/** A channel that has answered on this connection keeps its slots until this many consecutive misses. */
 const MAX_MISS_COUNT = 5;
 const MIN_PROBE_DELAY_MS = 1000;
 const MAX_PROBE_DELAY_MS = 60_000;
@@ -14,7 +14,7 @@ interface PollSchedule {
 interface ChannelState {
   isUntried: boolean;
   missCount: number;
-  /** Null while the channel has regular turns. */
+  /** Null while the channel has regular slots. */
   nextProbeMs: number | null;
 }
 
@@ -30,7 +30,7 @@ function countTrailingZeroBits(value: number): number {
 }
 
 /**
- * A weighted round-robin in which each channel gets half the turns of the one before it:
+ * A weighted round-robin in which each channel gets half the slots of the one before it:
  * rpm, throttle, rpm, speed, rpm, throttle, rpm, a temperature. At 4 requests a second, that keeps every channel
  * within the age for which displays hold it.
  */
@@ -43,7 +43,7 @@ export function createPollSchedule({ expectedChannels, hasAnswered, startMs }: P
     }),
   ) as Record<ObdChannel, ChannelState>;
   let activeChannels = listActiveChannels();
-  /** Odd turns belong to the first of `activeChannels`. */
+  /** Odd slots belong to the first of `activeChannels`. */
   let turn = 0;
 
   function listActiveChannels(): readonly ObdChannel[] {
@@ -95,7 +95,7 @@ export function createPollSchedule({ expectedChannels, hasAnswered, startMs }: P
     recordResult(channels, hasValues, nowMs) {
       const primaryChannel = activeChannels[0];
       for (const channel of channels) updateChannel(channel, hasValues, nowMs);
-      // A pair replaces the primary channel's next turn, and its first miss repeats its turn.
+      // A pair replaces the primary channel's next slot, and its first miss repeats its slot.
       if (channels.length > 1 && hasValues) turn++;
       else if (turn % 2 === 1 && states[primaryChannel].missCount === 1) turn--;
     },

@@ -152,7 +152,7 @@ export function parseReply(command: string, text: string): Reply {
   return command.startsWith('AT') ? parseAtReply(command, text, compactText) : parseObdReply(command, compactText);
 }
 
-/** For text that no command asked for. */
+/** For unsolicited text. */
 export function isResetMessage(text: string): boolean {
   return findError(text.replace(/ /g, '')) === 'adapterReset';
 }

@@ -72,7 +72,7 @@ export function createRequestForms(): RequestForms {
     buildRequest(channels) {
       let baseCommand = '01';
       for (const channel of channels) baseCommand += CHANNEL_PIDS[channel].pid;
-      // After a failure the plain form is used, so that a silent ECU does not count against the suffix.
+      // After a failure the plain form is used, so that an unresponsive ECU does not count against the suffix.
       const responseCount =
         scores.responseCount > 0 && wasLastReplyComplete ? responseCounts.get(baseCommand) : undefined;
       if (responseCount !== undefined) {

@@ -1,6 +1,6 @@
 import { padInteger } from '../telemetry/formatting';
 
-/** What the QR code on the Sync screen says. */
+/** The payload of the Sync screen's QR code. */
 export interface SyncCode {
   /** Identifies the recording. */
   startEpochMs: number;

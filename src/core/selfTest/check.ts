@@ -22,7 +22,7 @@ export interface CheckContext {
 export interface Check {
   id: string;
   title: string;
-  /** Says what an optional check needs. Such a check runs only when the rider chooses it. */
+  /** The prerequisite of an optional check. Such a check runs only when the rider chooses it. */
   optionalHint?: string;
   /** The advice when `run` throws. */
   errorAdvice?: string;

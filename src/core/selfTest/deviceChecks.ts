@@ -15,7 +15,7 @@ const BLUETOOTH_ADVICE: Record<Exclude<BluetoothState, 'on'>, string> = {
   unknown: 'Bluetooth did not start. Turn it off and on, and check again.',
 };
 
-/** Only the rider can tell whether an output was perceptible. */
+/** Only the rider can confirm that an output was perceptible. */
 async function confirmOutput(
   context: CheckContext,
   playOutput: () => void,

@@ -2,7 +2,7 @@ export const MAX_SPEED_KMH = 540;
 
 export type Range = readonly [minValue: number, maxValue: number];
 
-/** A value outside its range is no measurement, whether a receiver or a file reports it. */
+/** A value outside its range is invalid, whether a receiver or a file reports it. */
 export const FIX_RANGES = {
   altitudeM: [-1000, 20_000],
   speedKmh: [0, MAX_SPEED_KMH],

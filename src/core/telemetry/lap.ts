@@ -2,7 +2,7 @@ import type { GeoPoint } from './geodesy';
 
 /**
  * Only a `timed` lap can be the best. `partial` is a lap that FINISH closed within the minimum lap time, or one that
- * left out part of the track. `poorGps` is a whole lap whose start or end has too inaccurate a position.
+ * omitted part of the track. `poorGps` is a whole lap whose start or end has too inaccurate a position.
  * `standing` is the opening lap of a race, timed from the launch. `otherTrack` took another route than the session's track.
  * A kind's array index is its `last_lap_kind` code in SRT files: append, never reorder.
  */

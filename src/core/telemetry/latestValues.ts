@@ -39,7 +39,7 @@ function getUnexpiredValue<Value>(reading: Reading<Value>, nowMs: number, maxAge
 export function createLatestValues(): LatestValues {
   const fix = createReading<GnssFix>();
   const gpsSpeedKmh = createReading<number>();
-  /** Only the channels that have a producer, so that the others cost nothing per tick. */
+  /** Only the channels that have a producer, so that the others add no work per tick. */
   const readings = new Map<SensorChannel, Reading<number>>();
 
   return {

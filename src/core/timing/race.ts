@@ -20,7 +20,7 @@ export function markSlowDownLap(laps: readonly Lap[]): Lap[] {
   return laps.map((lap) => (isSlowDown && lap === lastLap ? { ...lap, kind: 'in' } : lap));
 }
 
-/** The lap count and the total time from the launch to the flag. Null for a session that is no race. */
+/** The lap count and the total time from the launch to the flag. Null for a session that is not a race. */
 export function findRace(laps: readonly Lap[]): { lapCount: number; durationMs: number } | null {
   const raceLaps = listRaceLaps(laps);
   const lastLap = raceLaps.at(-1);

@@ -4,7 +4,7 @@ import type { Vector3 } from '../telemetry/motion';
 import { RAD_PER_DEG } from '../telemetry/units';
 import type { SensorRow } from './sensorHistory';
 
-/** Per row. It forgets a previous mount with a time constant of 100 s. */
+/** Per row. The weight of a previous mount decays with a time constant of 100 s. */
 const DECAY = 0.999;
 /** The length of `rollSum` after about one corner, in rad²/s. */
 const MIN_ROLL_WEIGHT = 0.3;

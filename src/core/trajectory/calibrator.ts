@@ -8,10 +8,10 @@ import type { SensorHistory, SensorRow } from './sensorHistory';
 
 /** Slower than this, the phone can be in a hand or the bike on its stand, and GPS heading is noise. */
 export const MIN_MOVING_SPEED_MPS = 3;
-/** The regressions compare changes over this long, which lifts them above a poor receiver's noise. */
+/** The regressions compare changes over this long, so that they exceed a poor receiver's noise. */
 const MIN_SPAN_MS = 1900;
 const MAX_SPAN_MS = 12_000;
-/** The fits forget a previous mount with this time constant. */
+/** A previous mount's weight in the fits decays with this time constant. */
 const FIT_TIME_CONSTANT_S = 200;
 const CALIBRATION_INTERVAL_MS = 3900;
 const RIDGE_WEIGHT = { acceleration: 2, rotation: 0.01 } as const;

@@ -39,7 +39,7 @@ function contradictsChord(observation: Observation, innovationRad: number, calib
 
 /**
  * Applies speeds and headings, each measured `offsetS` after the model's row. For a fix without one, it applies that of
- * the chord. A single outlier is skipped; after a second one, the prediction is taken to be wrong.
+ * the chord. A single outlier is skipped; after a second one, the prediction is treated as wrong.
  */
 export class DopplerAiding {
   /** NaN until the first one. */

@@ -14,7 +14,7 @@ import { smoothRows, type FindMeanLine, type SmoothedRows } from './smoothRows';
 
 /** A longer log keeps its fixes, which bounds memory. It is `sparse` with under half as many samples as rows. */
 const MAX_SMOOTHED_DURATION_MS = { sparse: 3 * 3_600_000, dense: 10 * 3_600_000 } as const;
-/** The median spread of the laps omits those that are too far off to match, so it understates the drift. */
+/** The median spread of the laps omits those that are too distant to match, so it understates the drift. */
 const DRIFT_PER_SPREAD = 1.5;
 const ROWS_PER_STEP = 3000;
 /** The time between two fixes has rows if its largest sigma exceeds the receiver's by at most this. */

@@ -23,7 +23,9 @@ const PEAK = { halfWidthBins: 2, minSeparationBins: 5, minSampleCount: 8, minFra
 const MIN_MATCHED_FRACTION = 0.75;
 /** First gear is in use this soon after a standstill. */
 const LAUNCH = { maxDurationMs: 8000, maxSpeedKmh: 35 } as const;
-/** Steps between gears shrink, so a step that exceeds the previous one by this factor hides a gear that was not used. */
+/**
+ * Steps between gears shrink, so a step that exceeds the previous one by this factor skips a gear that was not used.
+ */
 const STEP_LIMITS = { minFirst: Math.log(1.17), maxFirst: Math.log(2.05), growth: 1.5 } as const;
 const SAMPLES_PER_STEP = 5000;
 

@@ -14,7 +14,10 @@ const FIXES_PER_STEP = 2000;
 const MIN_JUMP_M = 4;
 /** A missing speed or heading is that of the positions within this time. */
 const HALF_SPAN_MS = 260;
-/** Some loggers interpolate headings the wrong way round, so one that is this far from the positions' is replaced. */
+/**
+ * Some loggers interpolate headings across the wrap in the wrong direction, so one that is this far from the positions'
+ * is replaced.
+ */
 const MAX_HEADING_ERROR_DEG = 25;
 const MIN_MOVING_SPEED_KMH = 15;
 /** The position sigma is a multiple of the mean difference per second between the path and the integrated speed. */

@@ -64,7 +64,7 @@ export class ObservationList {
     this.originCosine = Math.cos(firstFix.latitudeDeg * RAD_PER_DEG);
   }
 
-  /** Call for every fix. Returns whether to append it. A caller that knows the next fixes passes `startsHighRate`. */
+  /** Call for every fix. Returns whether to append it. A caller that has the next fixes passes `startsHighRate`. */
   selectFix(timeMs: number, startsHighRate = false): boolean {
     if (startsHighRate) this.isHighRate = true;
     const isShortInterval = startsHighRate || timeMs - this.lastFixMs <= MAX_HIGH_RATE_INTERVAL_MS;

@@ -3,7 +3,7 @@ import { clampValue } from '../runtime/clampValue';
 import type { Observation } from './observations';
 
 const MIN_SPEED_MPS = 5;
-/** An interval of more than this multiple of the usual one is a dropout. */
+/** An interval of more than this multiple of the typical one is a dropout. */
 const MAX_INTERVAL_RATIO = 1.6;
 /** A chord through a sharper turn differs from the path even without noise. */
 const MAX_CHORD_TURN_RAD = 0.6;
@@ -16,7 +16,7 @@ const MAX_ERROR_RATIO = 4;
 
 /** These proportions hold for a good and a poor phone alike. */
 const PER_CHORD_SIGMA = { velocity: 0.41, drift: 12 } as const;
-/** `offset` is for the chord error of exact fixes. A phone smooths its positions, which can hide its drift. */
+/** `offset` is for the chord error of exact fixes. A phone smooths its positions, which can mask its drift. */
 const DRIFT_SIGMA_M = { offset: 3, min: 0.1, max: 3, phoneMin: 1, loggerMin: 0.3 } as const;
 
 /** The errors of a GPS receiver. Sigmas are per axis. */
@@ -60,7 +60,7 @@ export class ReceiverErrorEstimator {
   private readonly headingLag = new LagEstimate();
   private rmsErrorM: number;
   private chordCount = 1;
-  /** The usual time between observations, and at least 1 s. */
+  /** The typical time between observations, and at least 1 s. */
   private intervalS = 1;
   private isPhone = false;
 

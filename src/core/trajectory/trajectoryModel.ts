@@ -87,7 +87,7 @@ export class TrajectoryModel {
     Object.assign(this.rates.turn, rates.turn);
   }
 
-  /** Sets how far a motion sensor is trusted. `ratio` is a squared innovation over its predicted variance. */
+  /** Adapts a motion sensor's weight. `ratio` is a squared innovation over its predicted variance. */
   adaptRateNoise(name: keyof typeof RATE_NOISE, ratio: number): void {
     const [rate, { sensed, unsensed }] = [this.rates[name], RATE_NOISE[name]];
     const factor = 1 + ADAPTATION.gain * (Math.min(ratio, ADAPTATION.maxRatio) - ADAPTATION.targetRatio);

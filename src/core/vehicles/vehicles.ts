@@ -24,7 +24,7 @@ export const vehicleProfileSchema = z.object({
   redlineRpm: rpmSchema,
 });
 
-/** How the phone sits on the bike. The vectors are in the device frame. */
+/** The phone's orientation on the bike. The vectors are in the device frame. */
 const leanZeroSchema = z.object({
   up: unitVectorSchema,
   forward: unitVectorSchema,

@@ -41,7 +41,7 @@ export interface OpenPart {
 }
 
 export interface PhotoLibrary {
-  /** Asks for the permission to add, and copies the file. Resolves to false when the permission is denied. */
+  /** Requests the permission to add, and copies the file. Resolves to false when the permission is denied. */
   saveVideo: (filePath: string) => Promise<boolean>;
 }
 

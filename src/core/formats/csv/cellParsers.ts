@@ -59,7 +59,7 @@ export function createNumberParsers(sampleColumns: readonly string[][]): CellPar
   const commaCount = columnMarks.filter(({ hasComma }) => hasComma).length;
   if (commaCount === 0) return columnMarks.map(() => createNumberParser(pointCount > 0 ? 'point' : 'unknown'));
   if (pointCount === 0) return columnMarks.map(() => createNumberParser('comma'));
-  // A spreadsheet leaves the mark unchanged in a column that it took for text.
+  // A spreadsheet leaves the mark unchanged in a column that it parsed as text.
   const parseNumber = createNumberParser('both');
   const ambiguousPattern = pointCount < commaCount ? POINT_GROUPED_PATTERN : COMMA_GROUPED_PATTERN;
   return columnMarks.map(({ hasPoint, hasComma }) =>

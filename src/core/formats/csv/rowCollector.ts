@@ -16,13 +16,13 @@ export interface CsvTable<Column extends CsvColumn> {
   columns: (Column & { values: Float64Array })[];
   entries: MetadataEntries;
   losses: ReadLosses;
-  /** Describes the first cell or row that was left out. */
+  /** Describes the first cell or row that was skipped. */
   firstError: FormatError | null;
   /** The first text of each time column, which shows its zone. */
   timeTexts: string[];
 }
 
-/** Sorts a file's rows, from its first, into metadata and columns of numbers. */
+/** Partitions a file's rows, from its first, into metadata and columns of numbers. */
 export interface RowCollector<Column extends CsvColumn> {
   parseRows: ParseRows;
   pushRow: (row: string[]) => void;

@@ -24,7 +24,7 @@ export function createPointCollector(rows: RowBuffer): PointCollector {
   /** −1 for a name that is not read. */
   const columnIndexByName = new Map<string, number>();
 
-  /** The first name of a quantity keeps it. Only <time> is a time. */
+  /** The first name that matches a quantity takes precedence. Only <time> is a time. */
   function addName(name: string): number {
     const match = findColumns([name], IMPLIED_UNITS).find(
       ({ quantity, unit }) =>

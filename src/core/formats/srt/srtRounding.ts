@@ -2,19 +2,19 @@ import type { Gate } from '../../telemetry/lap';
 import { roundFixed } from '../numberText';
 
 /**
- * The coordinate that a reader gets back from the file. Other readers take an exact zero for a missing coordinate,
+ * The coordinate after a round trip through the file. Other readers interpret an exact zero as a missing coordinate,
  * so it becomes the smallest nonzero value (0.11 m).
  */
 export function roundCoordinate(coordinateDeg: number): number {
   return roundFixed(coordinateDeg, 6) || 1e-6;
 }
 
-/** The speed, accuracy, heading or width that a reader gets back from the file. NaN for an absent one. */
+/** The speed, accuracy, heading or width after a round trip through the file. NaN for an absent one. */
 export function roundMeasurement(value: number | null): number {
   return value === null ? NaN : roundFixed(value, 1);
 }
 
-/** The gate that a reader gets back from the file. */
+/** The gate after a round trip through the file. */
 export function roundGate(gate: Gate): Gate {
   return {
     latitudeDeg: roundCoordinate(gate.latitudeDeg),

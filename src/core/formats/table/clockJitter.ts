@@ -2,7 +2,7 @@ import { MS_PER_DAY } from '../timeText';
 import { MIN_DEG_PER_MS, type TimedPositions } from './clockSteps';
 
 const SECOND_MS = 1000;
-/** A seconds field that is out of step shows only at this row interval or less. */
+/** An unsynchronized seconds field is detectable only at this row interval or less. */
 const MAX_SUBSECOND_INTERVAL_MS = 500;
 const MAX_MIDNIGHT_GAP_MS = 60_000;
 const MAX_NEIGHBOR_OFFSET = 5;
@@ -39,7 +39,9 @@ export function repairSecondsField(timesMs: Float64Array): void {
   }
 }
 
-/** True when the step to row `index` covers as much ground as the nearest steps of one second. Null at a standstill. */
+/**
+ * True when the step to row `index` covers as much distance as the nearest steps of one second. Null at a standstill.
+ */
 function isOneSecondStep({ timesMs, latitudesDeg, longitudesDeg }: TimedPositions, index: number): boolean | null {
   const eastScale = Math.cos((latitudesDeg[index] * Math.PI) / 180);
   const measureStepDeg = (endIndex: number): number =>

@@ -32,7 +32,7 @@ interface LabelParts {
   unitNames: string[];
 }
 
-/** Numbers are left out: they are device and channel indexes. */
+/** Numbers are omitted: they are device and channel indexes. */
 function splitWords(text: string): string[] {
   return text
     .replace(/\//g, 'p')

@@ -6,7 +6,7 @@ import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import type { LapRecord } from '../lapRecord';
 
-/** Covers a track's width and leaves out its pit lane. */
+/** Covers a track's width and excludes its pit lane. */
 const DEFAULT_HALF_WIDTH_M = 12;
 const MAX_PASS_DISTANCE_M = 30;
 /** Passes within about this distance of a point have equal weight. */

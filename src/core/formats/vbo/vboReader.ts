@@ -17,7 +17,7 @@ const FIXED_UNITS: Partial<Record<Quantity, Unit>> = {
   latitudeDeg: { names: [], scale: 1 / MINUTES_PER_DEG_NORTH },
   longitudeDeg: { names: [], scale: 1 / MINUTES_PER_DEG_EAST },
 };
-/** Satellites, time, latitude, longitude, velocity, heading and height, which `[channel units]` leaves out. */
+/** Satellites, time, latitude, longitude, velocity, heading and height, which `[channel units]` omits. */
 const STANDARD_COLUMN_COUNT = 7;
 /** In characters. Bounds the memory for the sections other than `[data]`. */
 const MAX_PREAMBLE_LENGTH = 200_000;
@@ -75,7 +75,7 @@ function parseStartLine(sections: Sections): number[] | undefined {
   return line?.split(/\s+/).slice(1, 5).map(Number);
 }
 
-/** Splitting at a pattern is slow, so it is left for the lines that need it. */
+/** Splitting at a pattern is slow, so it is applied only to the lines that require it. */
 function splitCells(line: string): string[] {
   const cells = line.split(' ');
   return cells.includes('') || line.includes('\t') ? line.split(/\s+/) : cells;

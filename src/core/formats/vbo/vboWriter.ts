@@ -13,7 +13,7 @@ import { createRecordEncoder, type TextDocument } from '../textDocument';
 import { appendClockTime, getTimeOfDayMs } from '../timeText';
 import { MINUTES_PER_DEG_EAST, MINUTES_PER_DEG_NORTH } from './vboGate';
 
-/** Phones report no satellite count, and VBO readers take a count of 0 for "no fix". */
+/** Phones report no satellite count, and VBO readers interpret a count of 0 as "no fix". */
 const NOMINAL_SATELLITE_CELL = '010 ';
 
 interface VboColumn {

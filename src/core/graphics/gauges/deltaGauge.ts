@@ -7,7 +7,7 @@ const SIZE = { width: 405, height: 46 };
 const BAR = { centerX: 184, halfWidth: 82, y: 14, height: 18 };
 const FULL_SCALE_MS = 2000;
 const READOUT = { x: 384, y: 36, fontSize: 36, align: 'right' } as const;
-/** A larger delta does not fit, and says only that the lap is lost. */
+/** A larger delta does not fit, and its exact value is of no use. */
 const MAX_DISPLAYED_MS = 999_900;
 
 export const DELTA_GAUGE: GaugeDesign = {

@@ -40,7 +40,7 @@ export function buildText(
   return { kind: 'text', text, x, y, fontSize, align, color };
 }
 
-/** 12 pixels at 480p: the smallest text that survives encoding. */
+/** 12 pixels at 480p: the smallest text that is legible after encoding. */
 const LABEL_FONT_SIZE = 27;
 
 export function buildLabel(text: string, position: Pick<TextCommand, 'x' | 'y' | 'align'>): DrawCommand {

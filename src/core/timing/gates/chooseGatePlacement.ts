@@ -18,7 +18,7 @@ const MAX_PIT_LANE_STEP_M = 80;
 const MAX_ACCESS_POINT_COUNT = 150;
 /** A grid is on the loop, this far before the line. */
 const GRID = { maxOffsetM: 10, distanceM: 40 } as const;
-/** Of the loop's top speed. At a slower point, a position error costs too much time. */
+/** Of the loop's top speed. At a slower point, a position error causes too large a time error. */
 const MIN_SPEED_FRACTION = 0.45;
 const MAX_CANDIDATE_COUNT = 40;
 

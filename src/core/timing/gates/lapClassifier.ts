@@ -21,7 +21,7 @@ const MAX_EXTRA_LENGTH_FRACTION = 0.2;
 const MAX_GAP_FRACTION = 0.4;
 const MAX_GOOD_ACCURACY_M = 10;
 const MAX_TIME_UNCERTAINTY_S = 0.3;
-/** From this scatter and this many shifts, and one a lap, shifts are the receiver's noise and single out no lap. */
+/** From this scatter and this many shifts, and one a lap, shifts are the receiver's noise and mark no lap. */
 const POOR_RECEIVER = { scatterM: 2, shiftCount: 5 } as const;
 /** In laps. One lap of another route is a shortcut or a detour, and two outweigh a saved track that has no lap. */
 const TRACK_WEIGHT = 1.5;
@@ -135,7 +135,7 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
     return ownKind === 'timed' && !(areShiftsNoise && paceKind === 'gpsGap') ? paceKind : ownKind;
   }
 
-  /** A tie goes to the longer route, so that a shortcut is never taken for the track. */
+  /** A tie goes to the longer route, so that a shortcut is never selected as the track. */
   function findMainGroup(): RouteGroup | undefined {
     const weights = new Map(
       groups

@@ -37,7 +37,7 @@ export function timeLaps(fixes: TimingColumns, options: LapTrackerOptions = {}):
   return runToCompletion(replayFixes(fixes, options)).getTiming();
 }
 
-/** Whole laps decide, and then the fewest others. */
+/** Ranks by the count of whole laps, and then by the fewest others. */
 function computeLapScore(tracker: LapTracker): number {
   const laps = tracker.getTiming()?.laps ?? [];
   const wholeLapCount = laps.filter(isWholeLap).length;

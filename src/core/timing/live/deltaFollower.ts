@@ -6,7 +6,7 @@ import { MAX_LINE_OFFSET_M, PathMatcher } from '../paths/pathMatcher';
 
 /** A search of the whole path costs as much as fifty windowed ones. */
 const SEARCH_INTERVAL_MS = 1000;
-/** A larger delta is a stop, and says nothing about pace. */
+/** A larger delta is a stop, and does not measure pace. */
 const MAX_DELTA_MS = 99_000;
 const SPEED_BASELINE_M = 5;
 

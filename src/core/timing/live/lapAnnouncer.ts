@@ -22,7 +22,7 @@ const UNTIMED_ANNOUNCEMENTS: Record<Exclude<LapKind, 'timed'>, string> = {
   otherTrack: 'Other layout',
 };
 
-/** As a pit crew says it. Speech engines read "1:05.3" as a time of day. */
+/** In the spoken form of a lap time. Speech engines read "1:05.3" as a time of day. */
 function formatSpokenTime(durationMs: number): string {
   const tenths = Math.round(durationMs / 100);
   const [minutes, seconds] = [Math.floor(tenths / 600), (tenths % 600) / 10];

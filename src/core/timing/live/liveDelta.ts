@@ -41,7 +41,7 @@ export type LoadReferencePaths = (
   selectedLap: TimingSettings['selectedLap'],
 ) => Promise<ReferencePaths>;
 
-/** The fastest candidate is the reference, so a lap of this session replaces a record that it beats. */
+/** The fastest candidate is the reference, so a lap of this session replaces a slower record. */
 const CANDIDATES: Record<DeltaReference, DeltaReference[]> = {
   session: ['session'],
   today: ['today', 'session'],

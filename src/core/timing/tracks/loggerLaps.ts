@@ -48,7 +48,7 @@ export function* classifyLoggerLaps(
   for (const lap of laps.filter(isCounted)) {
     const span = readSpan(fixes, lap, gate);
     if (span === null) continue;
-    // A logger's first lap begins wherever it was switched on, which is no launch.
+    // A logger's first lap begins wherever it was switched on, which is not a launch.
     classifier.pushLap(
       { start: { ...span.start, isLaunch: finishGate !== null && span.start.isLaunch }, end: span.end },
       span.path,
