@@ -1,6 +1,6 @@
 import { createEmitter, type Subscribe, type Unsubscribe } from '../core/runtime/subscription';
 
-/** For a native call that has no remedy when it fails, such as a window change while Android has no activity. */
+/** For a native call whose failure is unrecoverable, such as a window change while Android has no activity. */
 export function ignoreRejection(call: Promise<unknown>): void {
   call.catch(() => {});
 }

@@ -3,7 +3,7 @@ import { createTaskQueue } from '../core/runtime/taskQueue';
 import type { Speech } from '../core/timing/live/lapAnnouncer';
 
 const LANGUAGE_TAG = 'en-US';
-/** An engine whose process died, or whose audio a call interrupted, reports no end of its utterance. */
+/** An engine whose process was killed, or whose audio a call interrupted, reports no end of its utterance. */
 const UTTERANCE_TIMEOUT_MS = 15_000;
 
 interface SpeechEngine {

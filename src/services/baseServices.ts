@@ -50,7 +50,7 @@ export interface BasePorts {
   powerMonitor: PowerMonitor;
 }
 
-/** What every feature builds on. */
+/** The services on which every feature depends. */
 export interface BaseServices extends Pick<BasePorts, 'clock' | 'lifecycle' | 'haptics'> {
   logger: RollingLog;
   openSettings: <Values extends object>(groupName: string, schema: ZodType<Values>) => SettingsGroup<Values>;

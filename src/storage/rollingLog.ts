@@ -39,7 +39,7 @@ export function createRollingLog({ clock, fileStore, shareSheet }: RollingLogDep
         writer.close();
       }
     } catch {
-      // A storage error has nowhere to be logged, and must not reach the caller's own error handling.
+      // A storage error cannot be logged, and must not reach the caller's own error handling.
     }
   }
 

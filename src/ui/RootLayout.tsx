@@ -14,7 +14,7 @@ import { TrackOfferDialog } from './tracks/TrackOfferDialog';
 const SCREEN_OPTIONS = {
   headerShown: false,
   autoHideHomeIndicator: true,
-  // From iOS 26 a drag anywhere goes back by default, which would take over the charts' cursor.
+  // From iOS 26 a drag anywhere goes back by default, which would intercept drags of the charts' cursor.
   fullScreenGestureEnabled: false,
   contentStyle: { backgroundColor: PALETTE.background },
 };

@@ -13,8 +13,8 @@ export function readOrientation(os: PhoneOs): Promise<Orientation> {
 }
 
 export function createScreenRotationReader(os: PhoneOs): () => ScreenRotationDeg {
-  // On Android, expo-screen-orientation reports no turn from one landscape to the other, and its names do not say
-  // how a tablet's sensor axes lie.
+  // On Android, expo-screen-orientation reports no turn from one landscape to the other, and its names do not identify
+  // a tablet's sensor axes.
   if (os === 'android') return () => SystemCalls.getDisplayRotationDeg();
 
   let orientation = Orientation.UNKNOWN;

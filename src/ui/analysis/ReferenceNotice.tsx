@@ -6,7 +6,7 @@ import { AppText } from '../components/AppText';
 import { ProgressBar } from '../components/ProgressBar';
 import type { LapSelection } from './useLapSelection';
 
-/** Says why the chosen reference is not shown. */
+/** Shows why the chosen reference is not shown. */
 export function ReferenceNotice({ referenceLaps }: Pick<LapSelection, 'referenceLaps'>): ReactNode {
   if (referenceLaps === null || referenceLaps.value?.length) return null;
   return (

@@ -38,7 +38,7 @@ function LapStatistics({ analysis: { bestLap, optimalLapMs, paceLaps } }: { anal
   );
 }
 
-/** A lap that cannot be the best says why, instead of its sectors. */
+/** A lap that cannot be the best shows the reason instead of its sectors. */
 function SectorCells({ row: { lap, sectorTimesMs }, bestTimesMs }: { row: LapRow; bestTimesMs: number[] }): ReactNode {
   if (lap.kind !== 'timed' || sectorTimesMs === null) {
     return (

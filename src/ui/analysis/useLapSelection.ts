@@ -18,13 +18,13 @@ export interface ReferenceChoice {
 export interface LapSelection {
   /** The lap that the rider chose. Null for all laps. */
   chosenLap: AnalyzedLap | null;
-  /** The white lap: that of the open finding, else the chosen one, else the best. */
+  /** The selected lap: that of the open finding, else the chosen one, else the best. */
   selected: AnalyzedLap;
   /** Null for the session's own best passes. */
   choice: ReferenceChoice | null;
   /** Null without a choice. */
   referenceLaps: LoadState<AnalyzedLap[]> | null;
-  /** The blue lap: that of the open finding, else the fastest reference lap that is not the white one. */
+  /** The reference lap: that of the open finding, else the fastest reference lap that is not the selected one. */
   reference: AnalyzedLap | null;
   selectLap: (lap: Lap | null) => void;
   selectReference: (choice: ReferenceChoice | null) => void;

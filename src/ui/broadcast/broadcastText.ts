@@ -44,7 +44,7 @@ export const ERROR_TEXTS: Record<BroadcastError, { title: string; advice: string
   },
 };
 
-/** What the rider should know about the running picture, most important first. */
+/** The notices about the running capture, most important first. */
 export function listNotices({ isInterrupted, videoFallback, audioFallback, videoReducedBy }: CaptureState): string[] {
   return [
     isInterrupted && 'Camera paused: a call or another app has it',

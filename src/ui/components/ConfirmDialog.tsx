@@ -14,7 +14,7 @@ interface ConfirmDialogProps {
   onClose: () => void;
 }
 
-/** Asks before an action that loses data. */
+/** Requests confirmation before an action that loses data. */
 export function ConfirmDialog({ title, text, confirmLabel, onConfirm, onClose }: ConfirmDialogProps): ReactNode {
   function confirmAction(): void {
     onClose();

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-/** An empty or failed state. `text` says what to do next. */
+/** An empty or failed state. `text` states the next action. */
 export function EmptyState({
   icon,
   text,

@@ -11,7 +11,7 @@ interface IconProps {
   color?: PaletteColor;
 }
 
-/** Decorative: the control or the text beside it carries the name. */
+/** Decorative: the control or the text beside it has the accessible name. */
 export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactNode {
   return <MaterialIcons aria-hidden name={name} size={size} color={PALETTE[color]} />;
 }

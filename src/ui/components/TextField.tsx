@@ -10,7 +10,7 @@ interface TextFieldProps<Values extends FieldValues, Output> extends Omit<TextIn
   label: string;
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** Called after the form has seen the blur. */
+  /** Called after the form has handled the blur. */
   onBlur?: () => void;
 }
 

@@ -5,7 +5,8 @@ import { Platform } from 'react-native';
 const ANDROID_LONG_DURATION_S = 0.001;
 
 function presentToast(text: string, durationS: number, haptic: 'none' | 'error'): void {
-  // iOS cuts the title and the message at about 34 characters each, or fewer with an icon. Android shows only the title.
+  // iOS truncates the title and the message at about 34 characters each, or fewer with an icon. Android shows only the
+  // title.
   const [title, ...clauses] = Platform.OS === 'ios' ? text.split(/[.:] /) : [text];
   toast({
     title,

@@ -15,7 +15,7 @@ function announceLinkChanges(link: DeviceLink, subject: string): Unsubscribe {
   });
 }
 
-/** Tells the rider, on any screen, when a device drops out or returns. */
+/** Notifies the rider, on any screen, when a device drops out or returns. */
 export function DeviceNotices(): ReactNode {
   const { obdAdapter, externalReceiver } = useServices();
   useEffect(

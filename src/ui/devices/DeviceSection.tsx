@@ -26,7 +26,7 @@ interface DeviceSectionProps {
   children: ReactNode;
 }
 
-/** Asks first only during a recording, which would lose the device's channels. */
+/** Requests confirmation only during a recording, which would lose the device's channels. */
 function ForgetButton({ link }: { link: DeviceLink }): ReactNode {
   const isRecording = useIsRecording();
   const [isConfirming, setIsConfirming] = useState(false);

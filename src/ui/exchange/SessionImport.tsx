@@ -10,7 +10,7 @@ import { useServices } from '../servicesContext';
 import { ImportSummary } from './ImportSummary';
 import { OwnerDialog } from './OwnerDialog';
 
-/** Asks whose the files are, imports them with progress, and ends in one summary or in the only session. */
+/** Prompts for the files' rider, imports them with progress, and ends in one summary or in the only session. */
 export function SessionImport({ documents, onClose }: { documents: PickedDocument[]; onClose: () => void }): ReactNode {
   const { sessionImporter } = useServices();
   const controller = useRef<AbortController | null>(null);

@@ -12,7 +12,7 @@ function subscribeToKeyboard(onChange: () => void): Unsubscribe {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-/** In landscape, the keyboard leaves room only for the field that is being edited. */
+/** In landscape, the keyboard leaves space only for the field that is being edited. */
 export function useHasSpaceForFooter(): boolean {
   const isLandscape = useIsLandscape();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());

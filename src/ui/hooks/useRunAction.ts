@@ -6,7 +6,7 @@ import { useServices } from '../servicesContext';
 /** Resolves to whether the action succeeded. Never rejects. */
 type RunAction = (action: () => unknown, failureText?: string) => Promise<boolean>;
 
-/** Runs something that the rider asked for. A failure is logged, and `failureText` is shown. */
+/** Runs an action that the rider requested. A failure is logged, and `failureText` is shown. */
 export function useRunAction(): RunAction {
   const { logger } = useServices();
   return useCallback(

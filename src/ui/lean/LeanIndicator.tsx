@@ -45,7 +45,7 @@ export function LeanIndicator(): ReactNode {
     haptics.playImpact();
     showToast(ZERO_OUTCOME_TEXTS.set);
   }
-  // On a smooth straight, the rider's body on the dial could pass for a long-press at rest.
+  // On a smooth straight, the rider's body on the dial could register as a long-press at rest.
   const startHold = (): void => (isRiding(sampler) ? reportOutcome('moving') : zeroHold.startHold(reportOutcome));
   const releaseHold = (): void => {
     if (zeroHold.releaseHold()) showToast(ZERO_HINT);

@@ -19,7 +19,7 @@ const NOTICES = {
 /** Outside React, because Android remounts the tree when it recreates the activity. */
 const dismissedSessionIds = new Set<string>();
 
-/** Tells the rider, on any screen, about a recording that they did not end themselves. */
+/** Notifies the rider, on any screen, about a recording that they did not end themselves. */
 export function RecordingNotices(): ReactNode {
   const { recorder, recoveredSessionIds } = useServices();
   const [notice, setNotice] = useState<{ kind: keyof typeof NOTICES; sessionId: string } | null>(null);

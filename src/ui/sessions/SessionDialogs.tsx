@@ -18,7 +18,7 @@ interface SessionDialogsProps {
   onClose: () => void;
 }
 
-/** Render it outside the lap list: on a phone, a scroll view takes a dialog's first tap to close the keyboard. */
+/** Render it outside the lap list: on a phone, a scroll view consumes a dialog's first tap to close the keyboard. */
 export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsProps): ReactNode {
   const { sessionLibrary } = useServices();
   const title = useSessionTitle(session);

@@ -23,7 +23,7 @@ const EXPLANATIONS: Record<LapKind, string> = {
   standing: 'This lap was timed from a standing start, so it is never the best flying lap.',
 };
 
-/** Says whether a lap counts and why, and lets the rider exclude it or count it again. */
+/** Shows whether a lap counts and why, and lets the rider exclude it or count it again. */
 export function LapDialog({
   sessionId,
   lap,

@@ -34,7 +34,7 @@ const IDLE_HINT_TEXTS: Record<IdleHint, string> = {
   noStorage: 'Free some storage before you record.',
 };
 
-/** Says what happens next, where the Console otherwise shows the delta. */
+/** Shows the idle hint, where the Console otherwise shows the delta. */
 function Hint({ text }: { text: string }): ReactNode {
   return (
     <AppText variant="caption" allowFontScaling={false} numberOfLines={2} style={styles.centered}>

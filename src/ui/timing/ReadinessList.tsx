@@ -21,7 +21,7 @@ function AllowLocationButton(): ReactNode {
   const { phoneGps } = useServices();
   async function allowLocation(): Promise<void> {
     const wasAnswered = phoneGps.permissionStore.getState() !== 'undetermined';
-    // After an earlier answer, the OS may refuse without asking again.
+    // After an earlier answer, the OS may deny the request without a prompt.
     if ((await phoneGps.requestPermission()) !== 'granted' && wasAnswered) phoneGps.openSystemSettings();
   }
   return <Button color="warning" label="Allow location" onPress={allowLocation} />;

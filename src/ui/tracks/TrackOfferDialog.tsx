@@ -10,7 +10,7 @@ import { useServices } from '../servicesContext';
 
 const PART_TEXTS = { gate: 'start/finish line', sectorEnds: 'sectors', turns: 'turns', name: 'name' };
 
-/** Asks whether a saved track should take an imported file's line, sectors and name. */
+/** Prompts to update a saved track with an imported file's line, sectors and name. */
 export function TrackOfferDialog(): ReactNode {
   const { tracks, trackExchange } = useServices();
   const runAction = useRunAction();
