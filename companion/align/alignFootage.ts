@@ -36,7 +36,7 @@ async function sampleCameraMotion(footage: Footage, { signal, onProgress }: Alig
   return buildCameraMotion(tracker.finishSteps());
 }
 
-/** The Sync screen is the more exact. The motion says which flash was filmed, and overrules a flash that is none. */
+/** The Sync screen is the more exact. The motion identifies the filmed flash, and rejects a false positive. */
 function combineAlignments(bySyncScreen: Alignment, byMotion: Alignment | null): Alignment {
   const { status, candidates } = bySyncScreen;
   if (byMotion?.status !== 'aligned') {

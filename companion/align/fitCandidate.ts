@@ -4,7 +4,7 @@ import type { Candidate, SyncPoint } from './alignment';
 const MAX_DRIFT_PPM = 500;
 /** Over a shorter span, one frame of error looks like more drift than clocks have. */
 const MIN_DRIFT_SPAN_MS = 120_000;
-/** Of the footage. Extrapolating further would multiply the error of the evidence. */
+/** Of the footage. Extrapolating further would multiply the error of the sync points. */
 const MIN_DRIFT_SPAN_FRACTION = 0.5;
 /** Enough for footage of any length. */
 const SUFFICIENT_DRIFT_SPAN_MS = 600_000;
@@ -23,7 +23,7 @@ function computeMean(evidence: readonly SyncPoint[], getValue: (item: SyncPoint)
   return evidence.reduce((sum, item) => sum + getValue(item), 0) / evidence.length;
 }
 
-/** The least-squares slope of the offset. Null when the evidence spans too little of the footage. */
+/** The least-squares slope of the offset. Null when the sync points span too little of the footage. */
 function fitDriftPpm(evidence: readonly SyncPoint[], footageDurationMs: number): number | null {
   if (evidence.length < 2) return null;
   const spanMs = evidence[evidence.length - 1].videoMs - evidence[0].videoMs;

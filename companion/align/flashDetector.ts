@@ -24,7 +24,7 @@ interface GridFrame {
 export interface Pulse {
   onsetMs: number;
   region: Region;
-  /** Large and bright enough to be taken for a flash without a second one. */
+  /** Large and bright enough to be accepted as a flash without a second one. */
   isHighConfidence: boolean;
 }
 

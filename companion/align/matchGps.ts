@@ -65,7 +65,7 @@ export function matchGps(cameraLog: TelemetryLog, log: EstimatedLog): Alignment 
   if (isLongEnough && best >= MIN_UNCONFIRMED_CORRELATION && 1 - best <= MAX_RESIDUAL_RATIO * (1 - second)) {
     return buildAlignment('aligned', [peaks[0]]);
   }
-  // At a steady speed, or with little overlap, only the clocks are left.
+  // At a steady speed, or with little overlap, the offset comes from the clocks alone.
   const byClock = buildCandidate(clockOffsetMs / SIGNAL_INTERVAL_MS);
   const candidates = Number.isFinite(clockOffsetMs) && isNear(byClock) ? [byClock] : peaks.slice(0, 1);
   return candidates.length === 0 ? null : buildAlignment('doubtful', candidates);

@@ -82,7 +82,7 @@ function matchFlashes(pulses: readonly Pulse[], log: SyncLog, video: VideoClock)
   return buildFailure(isDiscontinuous ? 'discontinuous' : 'ambiguous', rankByCameraClock(candidates, log, video));
 }
 
-/** Codes say which flash is which. Without them, an offset is accepted only when no other explains as many flashes. */
+/** Codes identify each flash. Without them, an offset is accepted only when no other explains as many flashes. */
 export function matchObservations({ pulses, codes }: Observations, log: SyncLog, video: VideoClock): Alignment {
   if (codes.length === 0) return matchFlashes(pulses, log, video);
   const sequences = listCodeSequences(codes, log.startEpochMs);

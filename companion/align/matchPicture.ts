@@ -24,13 +24,13 @@ const FOCAL_LENGTH_RANGE = [0.2, 1.6];
 const MAX_ROLL_GAIN_ERROR = 0.4;
 const MAX_CANDIDATE_RESIDUAL = 0.35;
 const MAX_CANDIDATE_COUNT = 4;
-/** The bounds of a match that is applied without a question. */
+/** The bounds of a match that is applied without confirmation. */
 const CERTAIN_FIT = { maxResidual: 0.08, minTurnCount: 1.7, minDurationMs: 55_000, minCostRatio: 4 };
 /** Two laps drift apart, so the bound on the spread grows with the footage. Slow turns are timed less exactly. */
 const SPREAD_BOUND = { durationFraction: 0.001, maxMs: 95, slowTurnDistanceM: 0.7 };
 /** The session must explain most of the footage's turning, unless they overlap for longer than a lap. */
 const COVERAGE_BOUND = { minFraction: 0.85, sufficientDurationMs: 180_000 };
-/** Another session cannot keep pace for this long, so longer footage may have twice the residual and the spread. */
+/** Another session cannot stay aligned for this long, so longer footage may have twice the residual and the spread. */
 const MULTIPLE_LAP_SPAN_MS = 480_000;
 
 /** Smoothed like the rates of a SessionMotion. */
@@ -47,7 +47,7 @@ export interface PictureFit {
   residual: number;
   /** The product of both shares. */
   cost: number;
-  /** The standard deviation of the offsets that segments of the footage would choose on their own. */
+  /** The standard deviation of the offsets that are fitted to each segment of the footage alone. */
   spreadMs: number;
   /** The effective number of segments that have a turn. */
   turnCount: number;

@@ -15,12 +15,12 @@ export const SPARSE_CODE_INTERVAL_MS = 625;
 const DENSE_CODE_INTERVAL_MS = 25;
 /** Keyframes that are further apart can miss a code. Cameras write one or two a second. */
 const MAX_KEYFRAME_INTERVAL_MS = 1200;
-/** A logged flash is looked for when a code was read within this time of it. */
+/** A logged flash is searched for when a code was read within this time of it. */
 const MAX_CODE_TO_FLASH_MS = 30_000;
 const FLASH_SCAN_MARGIN_MS = 1500;
 /** A match of the motion is off by the lag of the phone's GPS. */
 const MOTION_SCAN_MARGIN_MS = 2500;
-/** Nobody holds the phone to the camera above this speed. */
+/** The Sync screen is not searched for above this speed. */
 const MAX_SYNC_SPEED_KMH = 10;
 const STOP_SEARCH_INTERVAL_MS = 2000;
 const MAX_DENSE_SCAN_COUNT = 4;
@@ -42,7 +42,7 @@ function buildFlashInterval(onsetMs: number, marginMs = FLASH_SCAN_MARGIN_MS): I
   return [onsetMs - marginMs, onsetMs + marginMs];
 }
 
-/** The first and the last decide the drift. */
+/** The first and the last determine the drift. */
 function selectOuterIntervals(intervals: Interval[]): Interval[] {
   return intervals.toSpliced(MAX_DENSE_SCAN_COUNT / 2, intervals.length - MAX_DENSE_SCAN_COUNT);
 }
@@ -55,7 +55,9 @@ function predictFlashIntervals(codes: readonly CodeReading[], log: SyncLog): Int
   });
 }
 
-/** Decodes only the keyframes, and then the flashes that their codes predict. Null when that could miss evidence. */
+/**
+ * Decodes only the keyframes, and then the flashes that their codes predict. Null when that could miss a sync point.
+ */
 async function scanByKeyframes(log: SyncLog, footage: Footage, options: AlignOptions): Promise<Observations | null> {
   if (log.startEpochMs === null) return null;
   const scanOptions = { signal: options.signal, codeIntervalMs: SPARSE_CODE_INTERVAL_MS };
@@ -96,7 +98,7 @@ async function scanByMapping(
   return { pulses: atFlashes.pulses, codes: [...codes, ...atFlashes.codes] };
 }
 
-/** Looks for the Sync screen without decoding every frame. Null when only a full scan can tell. */
+/** Searches for the Sync screen without decoding every frame. Null when a full scan is required. */
 export function searchSyncScreen(
   log: TelemetryLog,
   footage: Footage,

@@ -46,7 +46,7 @@ function applyPlacement(gauge: Gauge, frame: Size, { x, y, scale }: Placement): 
   };
 }
 
-/** In a lap's own video, the timer waits at 0 before the lap, and holds the finished time after it. */
+/** In a lap's own video, the timer stays at 0 before the lap, and holds the finished time after it. */
 function readClipValues(readValues: (timeMs: number) => GaugeValues, lap: Lap, timeMs: number): GaugeValues {
   const values = { ...readValues(timeMs), lapIndex: lap.index, finishedLap: null };
   if (timeMs < lap.startMs) return { ...values, lapElapsedMs: 0, deltaMs: null };

@@ -45,7 +45,9 @@ async function fetchMessage<Message>(route: string, body?: object): Promise<Mess
   return parseMessage<Message>(text);
 }
 
-/** Keeps the identity of each part of `previous` that `next` repeats, so that the player and memoized values survive. */
+/**
+ * Keeps the identity of each part of `previous` that `next` repeats, so that the player and memoized values are reused.
+ */
 function shareStructure<Value>(previous: Value, next: Value): Value {
   if (JSON.stringify(previous) === JSON.stringify(next)) return previous;
   if (previous && next && typeof next === 'object' && !ArrayBuffer.isView(next)) {

@@ -8,8 +8,8 @@ import { pollServer } from './client';
 let firstClick: { control: Element | null; text?: string } = { control: null };
 
 /**
- * The second click of a double click is dropped when another control has moved under the pointer. A clicked control
- * gives up the focus, so that Space plays the video and does not press it again.
+ * The second click of a double click is dropped when another control has moved under the pointer. A clicked control is
+ * blurred, so that Space plays the video and does not press it again.
  */
 function handlePointerClick(event: MouseEvent): void {
   if (event.detail === 0) return;

@@ -5,7 +5,7 @@ import { listDirectory } from './directoryListing';
 import type { Project } from './project';
 import { COMMAND_SCHEMAS, listingRequestSchema, serializeMessage, type CommandName } from './protocol';
 
-/** The page polls the state. A stream per tab would use up the browser's six connections to this server. */
+/** The page polls the state. A stream per tab would exhaust the browser's six connections to this server. */
 export function createApiRouter({ store, sources, commands }: Project): Router {
   let version = 0;
   store.subscribe(() => version++);

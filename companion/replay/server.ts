@@ -18,7 +18,7 @@ const RESPONSE_HEADERS = {
   'X-Content-Type-Options': 'nosniff',
 };
 
-/** Host defeats DNS rebinding. Origin and Sec-Fetch-Site defeat another site's scripts, forms and media elements. */
+/** Host blocks DNS rebinding. Origin and Sec-Fetch-Site block another site's scripts, forms and media elements. */
 const rejectForeignRequests: RequestHandler = (request, response, next) => {
   const { host, origin = `http://${host}`, 'sec-fetch-site': site = 'none' } = request.headers;
   const isOwnHost = ['127.0.0.1', 'localhost'].some((name) => host === `${name}:${request.socket.localPort}`);

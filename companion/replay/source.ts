@@ -91,7 +91,7 @@ export function createSource(): Source {
       // Alone, an unreadable file is an error and not a warning.
       await openFootage([filePath]);
       const footage = await openFootage([...filePaths, filePath]);
-      // A GoPro's earlier chapter goes in front.
+      // A GoPro's earlier chapter is prepended.
       const prependedMs = footage.chapters.find((chapter) => chapter.filePath === filePaths[0])?.startMs ?? 0;
       const manualMappings = store
         .getState()

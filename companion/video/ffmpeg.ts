@@ -30,7 +30,7 @@ interface FfmpegOptions {
   signal?: AbortSignal;
 }
 
-/** With the protocol spelled out, a colon or a leading dash in the name means nothing to ffmpeg. */
+/** With an explicit protocol, a colon or a leading dash in the name has no special meaning in ffmpeg. */
 export function formatFileUrl(filePath: string): string {
   return `file:${path.resolve(filePath)}`;
 }
@@ -67,7 +67,7 @@ export async function runFfmpeg<Result>(
   const killChild = (): boolean => child.kill('SIGKILL');
   let log = '';
   child.stderr.setEncoding('utf8').on('data', (text: string) => (log = (log + text).slice(-MAX_LOG_LENGTH)));
-  // EPIPE only says that ffmpeg has ended. Its exit code and its log say why.
+  // EPIPE only indicates that ffmpeg has exited. Its exit code and its log have the cause.
   child.stdin.on('error', () => undefined);
   signal?.addEventListener('abort', killChild);
   if (signal?.aborted) killChild();

@@ -117,7 +117,7 @@ export async function openFootage(videoPaths: readonly string[]): Promise<Footag
   return { ...chapters[0], firstFrameMs, durationMs, chapters, warnings };
 }
 
-/** Opens `filePath` with the other chapters in its directory. A damaged chapter before it is left out. */
+/** Opens `filePath` with the other chapters in its directory. A damaged chapter before it is omitted. */
 export async function openWithChapters(filePath: string): Promise<Footage> {
   const siblings = await listVisibleEntries(path.dirname(filePath)).catch(() => []);
   const filePaths = findChapterPaths(

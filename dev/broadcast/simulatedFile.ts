@@ -24,7 +24,7 @@ export interface FileEnvironment {
   conditions: ReadonlyStore<StreamConditions>;
 }
 
-/** `recordFile` for any of the stand-in encoders, with the faults of `conditions`. */
+/** `recordFile` for any of the fake encoders, with the faults of `conditions`. */
 export function createFileRecorder(
   { clock, fileStore, conditions }: FileEnvironment,
   startEncoder: StartFileEncoder,

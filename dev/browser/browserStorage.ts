@@ -13,7 +13,7 @@ interface StorageSchema extends DBSchema {
   sqlite: { key: 'image'; value: Uint8Array };
 }
 
-/** Files and SQLite live in memory, and IndexedDB keeps a copy so that they survive a reload. */
+/** Files and SQLite are held in memory, and IndexedDB keeps a copy so that they survive a reload. */
 export interface BrowserStorage {
   fileStore: FileStore;
   database: SqlDatabase;

@@ -21,7 +21,7 @@ const ALL_COMMANDS: SettingCommands = {
   ATAT2: { hasShortTimeout: true },
 };
 
-/** What an adapter sees through the diagnostic connector. */
+/** The vehicle's state at the diagnostic connector. */
 export interface DiagnosticConnector {
   powerStore: ReadonlyStore<boolean>;
   ignitionStore: ReadonlyStore<boolean>;

@@ -89,7 +89,7 @@ export function createFakeMotion({ player, phone, location }: SimulationContext)
   let pushEvent: ((event: MotionSample) => void) | null = null;
   let addParkedMotion = createParkedMotion();
   /**
-   * The rider lays a flat phone so that its screen reads correctly whenever the app asks for the rotation, which it
+   * The rider lays a flat phone so that its screen reads correctly whenever the app reads the rotation, which it
    * does to set a zero. At other times the screen rotates without the phone moving, as it does in a corner.
    */
   let flatRotationDeg: ScreenRotationDeg | null = null;

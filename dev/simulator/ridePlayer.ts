@@ -54,7 +54,7 @@ function estimateRestingAccelMps2(ride: Ride): Vector3 {
   const uprightAccels: Vector3[] = [];
   let restingCount = 0;
   for (let row = 0; row < ride.t_ms.length; row++) {
-    // A standstill at the start is the best evidence, because gentle acceleration also passes the limits below.
+    // A standstill at the start is the most reliable, because gentle acceleration also passes the limits below.
     if (ride.speed_mps[row] < MAX_RESTING_SPEED_MPS) restingCount = uprightAccels.length;
     else if (ride.speed_mps[row] >= MAX_RESTING_SPEED_MPS && restingCount >= MIN_RESTING_SAMPLE_COUNT) break;
     const sample = readMotionSample(ride, row);

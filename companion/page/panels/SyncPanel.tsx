@@ -76,7 +76,9 @@ function getSyncPointFrame({ kind, videoMs }: SyncPoint): SyncPointFrame {
   return { caption: `Flash at ${formatLapTime(videoMs)}`, timeMs: videoMs + FLASH_CENTER_MS };
 }
 
-/** The first and the last evidence, of both kinds if possible. An undecided flash is shown with its number instead. */
+/**
+ * The first and the last sync point, of both kinds if possible. An undecided flash is shown with its number instead.
+ */
 function selectSyncPointFrames([first, ...others]: readonly SyncPoint[], status: AlignmentStatus): SyncPointFrame[] {
   const last = others.findLast(({ kind }) => kind !== first.kind) ?? others.at(-1);
   if (first.kind === 'flash' && (status === 'ambiguous' || last === undefined)) {
