@@ -4,7 +4,7 @@ import { readSyncCodes } from '../../companion/align/codeReader';
 import { createSrtReader } from '../../src/core/formats/srt/srtReader';
 import { expect, test, VIEWPORTS } from './support/fixtures';
 
-/** Reads the screen as a camera would that sees it 300 pixels wide. */
+/** Reads the screen at a width of 300 pixels, as in footage. */
 async function filmScreen(page) {
   const image = await loadImage(await page.screenshot());
   const size = { width: 300, height: Math.round((300 * image.height) / image.width) };

@@ -86,7 +86,7 @@ const RACECHRONO_HEADERS = {
   ],
 };
 
-/** The OBD speed is a constant 10 m/s and the calculated speed 1 m/s, so that a confusion of the three shows. */
+/** The OBD speed is a constant 10 m/s and the calculated speed 1 m/s, so that a test detects the wrong one. */
 export function formatRaceChronoCsv({ rows, startEpochMs }: LoggedRide, version: 2 | 3): string {
   const preamble = [
     '\uFEFFThis file is created using RaceChrono Pro v9.1.3.',

@@ -7,7 +7,7 @@ export const chunkSizesArbitrary = fc.array(
   },
 );
 
-/** Cuts `bytes` into chunks whose sizes repeat `chunkSizes`. */
+/** Splits `bytes` into chunks whose sizes repeat `chunkSizes`. */
 export function splitBytes(bytes, chunkSizes) {
   const chunks = [];
   for (let offset = 0; offset < bytes.length; offset += chunks.at(-1).length) {

@@ -18,7 +18,7 @@ export const VIEWPORTS = {
 /** Wide enough for the simulator panel. The app is then in a frame. */
 export const DESKTOP_VIEWPORT = { width: 1320, height: 900 };
 
-/** Chromium's notes on software rendering, and errors that a test throws on purpose. */
+/** Chromium's notes on software rendering, and errors that a test injects. */
 const EXPECTED_MESSAGE_PATTERN = /GL Driver Message|software WebGL|Injected failure/;
 
 const START_TIME_MS = Date.parse('2026-06-14T12:00:00Z');
@@ -108,7 +108,7 @@ function createApp(page: Page) {
     recentLaps: screen.getByRole('list', { name: 'Last laps' }).getByRole('listitem'),
     pressControl,
     runFor,
-    /** Much quicker than `runFor`: the services see every event, but the page renders only at the end. */
+    /** Much faster than `runFor`: the services receive every event, but the page renders only at the end. */
     async fastForward(durationMs) {
       await page.clock.fastForward(durationMs - 100);
       await runFor(100);

@@ -52,7 +52,7 @@ describe('the command', () => {
     });
   });
 
-  test('says "no flash found" of footage without the phone', async () => {
+  test('reports "no flash found" for footage without the phone', async () => {
     await writePhoneVideo('plain.mp4', { ...SMALL_FRAME, durationMs: 20_000, isInView: () => false });
     const result = await runCompanion(['align', writeSrt('one.SRT', { flashTimesMs: [5000] }), 'plain.mp4']);
     expect(result).toMatchObject({
@@ -75,7 +75,7 @@ describe('flashes', () => {
     expect(result.evidence).toHaveLength(2);
   });
 
-  test('reveal a gap that was closed', async () => {
+  test('identify a cut in the footage', async () => {
     const getTelemetryMs = (videoMs) => videoMs + (videoMs < 10_000 ? 39_123 : 41_123);
     const { status, candidates } = await renderAndAlign({ ...TWO_FLASHES, getTelemetryMs });
     expect(status).toBe('discontinuous');
@@ -111,7 +111,7 @@ describe('the code', () => {
   });
 
   test.each([600, 1000, 1400])(
-    'says which flash was filmed, in two seconds that start %d ms before it',
+    'identifies the filmed flash, in two seconds that start %d ms before it',
     async (leadMs) => {
       const isInView = (videoMs) => videoMs >= 2000 - leadMs && videoMs < 4000 - leadMs;
       const result = await renderAndAlign({

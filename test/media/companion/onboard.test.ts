@@ -128,7 +128,7 @@ test.each([
   [2, 3],
   [3, 2],
 ])('compare shows laps %d and %d at one position at both ends of the lap', async (...lapIndexes) => {
-  // The luma counts the frames, so it says which instant a pane shows.
+  // The luma counts the frames, so it identifies the instant that a pane shows.
   const source = "color=size=32x18:rate=10:duration=340,geq=lum='20+2*mod(N,100)':cb=128:cr=128,scale=320:180";
   await runFfmpeg('-f', 'lavfi', '-i', source, '-preset', 'ultrafast', '-crf', '0', getPath('counter.mp4'));
   const lapArgs = ['--lap', String(lapIndexes[0]), '--against-lap', String(lapIndexes[1])];

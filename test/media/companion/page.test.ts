@@ -126,7 +126,7 @@ test('from choosing the files to the exported best lap', async () => {
   await expect(page.getByText('Saved as')).toBeHidden();
 });
 
-test('an ambiguous flash is left to the user, and playback crosses chapters', async () => {
+test('an ambiguous flash requires the user to choose, and playback crosses chapters', async () => {
   await writePhoneVideo('GX010007.MP4', { durationMs: 2000, frameRateHz: 25, offsetMs: 2480, flashTimesMs: [3500] });
   await writePhoneVideo('GX020007.MP4', { durationMs: 1000, frameRateHz: 25 });
   const { page, timer, offsetField, pressButton } = await openPage(['replay', 'ride.SRT']);
@@ -141,7 +141,7 @@ test('an ambiguous flash is left to the user, and playback crosses chapters', as
   await expect(timer).toHaveText('0:02.96');
 });
 
-test('10-bit HEVC is previewed, synced by hand, and its export can be cancelled', async () => {
+test('10-bit HEVC is previewed, synced manually, and its export can be cancelled', async () => {
   const clipPath = await writeVideo('clip.mp4', { args: ['-c:v', 'libx265', '-pix_fmt', 'yuv420p10le'] });
   await runFfmpeg('-stream_loop', '300', '-i', clipPath, '-c', 'copy', getPath('hevc.mp4'));
   const { page, timer, offsetField, pressButton } = await openPage(['replay', 'ride.SRT', 'hevc.mp4']);
@@ -275,7 +275,7 @@ test('eight tabs load', async () => {
   }
 });
 
-test('the server requires its token, answers only its own page, and serves only the chosen files', async () => {
+test('the server requires its token, accepts only same-origin requests, and serves only the chosen files', async () => {
   await writeVideo('chosen.mp4');
   await writeVideo('other.mp4');
   writeFileSync(getPath('playlist.mp4'), 'ffconcat version 1.0\nfile other.mp4\n');

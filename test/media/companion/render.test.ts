@@ -95,7 +95,7 @@ describe('values', () => {
     ],
     ['wall-clock lines in whole seconds', { editBlock: (text) => text.replace(/\.\d{3}\n\[/, '.000\n[') }],
     ['6 % of its blocks missing', { editBlock: (text, index) => (index % 16 === 9 ? '' : text) }],
-  ])('a file with %s stays in time', async (_name, options) => {
+  ])('a file with %s stays synchronized', async (_name, options) => {
     const telemetryPath = writeSrt('flawed.SRT', { durationMs: 215_000, ...options });
     const outputPath = await renderFile(await writeVideo('in.mp4'), { telemetryPath, offsetMs: 208_000 });
     expect(await readDisplayedSpeed(outputPath, 880)).toBe(getSpeedKmh(208_880));

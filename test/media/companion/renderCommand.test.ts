@@ -13,7 +13,7 @@ const { directory, getPath, listFfmpegProcesses, runCompanion, writePhoneVideo, 
 const startRender = (args, env?) =>
   runCompanion(['render', 'ride.SRT', '--offset-ms', '0', '--output', 'out.mp4', ...args], env);
 
-/** Leaves out the progress lines, which depend on the machine's speed. */
+/** Omits the progress lines, which depend on the machine's speed. */
 async function runRender(args, env?) {
   const { exitCode, stderr } = await startRender(args, env);
   return { exitCode, stderr: stderr.replace(/^Rendering.*/gm, '').trim() };
@@ -109,24 +109,27 @@ test('a damaged last chapter gets a warning, and the chapters before it are rend
   expect((await probeStreams(getPath('first.mp4'))).video.nb_frames).toBe('175');
 });
 
-test('a missing ffmpeg gets one line', async () => {
+test('a missing ffmpeg fails with a one-line error', async () => {
   const { stderr } = await runRender(['in.mp4'], { PATH: directory });
   expect(stderr).toMatch(/^error: .* was not found on the PATH; install ffmpeg 5.1 or later$/);
 });
 
-test.runIf(process.platform === 'linux')('a full disk gets one line, and the earlier output is kept', async () => {
-  // The real ffmpeg runs, with its output file linked to the device that is always full.
-  const script = `#!/bin/bash\noutput="\${@: -1}"\nln -s /dev/full "\${output#file:}"\nexec ${which.sync('ffmpeg')} -y "$@"\n`;
-  mkdirSync(getPath('full'));
-  writeFileSync(getPath('full/ffmpeg'), script, { mode: 0o755 });
-  writeFileSync(getPath('full/out.mp4'), 'earlier');
-  const { stderr } = await runRender(['in.mp4', '--output', 'full/out.mp4'], {
-    PATH: getPath('full') + path.delimiter + process.env.PATH,
-  });
-  expect(stderr).toBe('error: full/out.mp4: no space left on the disk');
-  expect(readdirSync(getPath('full'))).toEqual(['ffmpeg', 'out.mp4']);
-  expect(readFileSync(getPath('full/out.mp4'), 'utf8')).toBe('earlier');
-});
+test.runIf(process.platform === 'linux')(
+  'a full disk fails with a one-line error, and the earlier output is kept',
+  async () => {
+    // The real ffmpeg runs, with its output file linked to the device that is always full.
+    const script = `#!/bin/bash\noutput="\${@: -1}"\nln -s /dev/full "\${output#file:}"\nexec ${which.sync('ffmpeg')} -y "$@"\n`;
+    mkdirSync(getPath('full'));
+    writeFileSync(getPath('full/ffmpeg'), script, { mode: 0o755 });
+    writeFileSync(getPath('full/out.mp4'), 'earlier');
+    const { stderr } = await runRender(['in.mp4', '--output', 'full/out.mp4'], {
+      PATH: getPath('full') + path.delimiter + process.env.PATH,
+    });
+    expect(stderr).toBe('error: full/out.mp4: no space left on the disk');
+    expect(readdirSync(getPath('full'))).toEqual(['ffmpeg', 'out.mp4']);
+    expect(readFileSync(getPath('full/out.mp4'), 'utf8')).toBe('earlier');
+  },
+);
 
 test.each(['SIGINT', 'SIGTERM'])('it shows the time remaining, and %s leaves no file and no ffmpeg', async (signal) => {
   const namesBefore = readdirSync(directory);

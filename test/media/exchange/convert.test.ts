@@ -45,7 +45,7 @@ test('GPSBabel reads every point of our GPX, with its time and speed', async () 
   ).toBeLessThan(0.03);
 });
 
-test('we read the GPX 1.1 that GPSBabel makes of ours, which keeps the name', async () => {
+test('the GPX 1.1 that GPSBabel converts from our export is read, with its name', async () => {
   const text = await runGpsBabel('gpx,gpxver=1.1');
   const log = await readLog(text);
   expect(text).toContain('<name>Tom &amp; &lt;Jerry&gt; 🏍</name>');

@@ -169,7 +169,7 @@ test('an unknown GATT profile is found among other services, and saved', async (
   expect(app.getObdStatus()).toBe('live');
 });
 
-test('insufficient authentication asks for pairing instead of retrying', async () => {
+test('insufficient authentication requests pairing instead of retrying', async () => {
   const app = await createDeviceTestApp();
   let isBonded = false;
   const commands = app.connectScriptedAdapter((_, link) => {

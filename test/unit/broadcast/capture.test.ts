@@ -154,7 +154,7 @@ test.each([
   'setOverlayBitmap',
   'publish',
   'enableBackgroundCapture',
-])('an exception from %s is logged and does not disturb the recording', async (functionName) => {
+])('an exception from %s is logged and does not affect the recording', async (functionName) => {
   const app = await createStreamingApp();
   app.publisher[functionName].mockImplementation(() => {
     throw new Error('Native failure');

@@ -87,7 +87,7 @@ test('refusals until the end of an outage report the key', async () => {
   expect(app.getState().error).toBe('keyExpired');
 });
 
-test('a server that never answers times out', async () => {
+test('a server that never responds times out', async () => {
   const app = await createStreamingApp();
   scriptServer(app);
   await app.startBroadcast();

@@ -121,7 +121,7 @@ test.each(['480p', '1080p'])('Skia and Canvas 2D paint matching pictures at %s',
   for (const gauge of createGauges(ENCODER_PRESETS[resolution], GAUGE_IDS, OPTIONS)) {
     const surface = rasterizer.createSurface(gauge.bounds);
     surface.setStaticLayer(gauge.staticLayer);
-    // An earlier picture must leave no trace.
+    // No pixel of an earlier picture may remain.
     surface.renderPixels([{ kind: 'rect', ...gauge.bounds, x: 0, y: 0, color: '#00FF00' }]);
     const skiaPixels = surface.renderPixels(gauge.buildDynamicLayer(VALUES));
     surface.dispose();

@@ -18,7 +18,7 @@ const listOffsets = ({ candidates }) => candidates.map(({ offsetMs }) => offsetM
 const buildCode = (videoMs, elapsedMs, startEpochMs = START_EPOCH_MS) => ({ videoMs, elapsedMs, startEpochMs });
 
 describe('matching', () => {
-  test('flashes at both ends of 20 minutes keep every frame in time, whatever the offset and the drift', () => {
+  test('flashes at both ends of 20 minutes keep every frame synchronized, whatever the offset and the drift', () => {
     const mappings = fc.record({
       offsetMs: fc.integer({ min: -60_000, max: 29_000 }),
       driftPpm: fc.integer({ min: -300, max: 300 }),
@@ -36,7 +36,7 @@ describe('matching', () => {
     );
   });
 
-  test('a frame of error between two close flashes is not taken for drift', () => {
+  test('a frame of error between two close flashes is not fitted as drift', () => {
     expect(matchPulses([1000, 31_033], [30_000, 60_000]).candidates).toMatchObject([{ driftPpm: 0 }]);
   });
 
@@ -62,7 +62,7 @@ describe('matching', () => {
     });
   });
 
-  test('a flash after lost frames reveals them', () => {
+  test('a flash after lost frames identifies the gap', () => {
     const alignment = matchPulses([1000, 31_000, 60_000], [30_000, 60_000, 90_000]);
     expect(listOffsets(alignment)).toContain(29_000);
     expect(alignment.status).toBe('discontinuous');

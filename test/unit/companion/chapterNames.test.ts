@@ -11,14 +11,14 @@ test("chapters are sorted under both of GoPro's schemes, and other files keep th
   expect(orderChapters(['b.mp4', 'a.mp4']).filePaths).toEqual(['b.mp4', 'a.mp4']);
 });
 
-test('a missing chapter or another video is refused, since the gauges would be out of time after it', () => {
+test('a missing chapter or another video is refused, since the gauges would be unsynchronized after it', () => {
   expect(() => orderChapters(['GX010042.MP4', 'GX030042.MP4'])).toThrow(
     'GX030042.MP4: this is chapter 3, expected chapter 2',
   );
   expect(() => orderChapters(['GX010042.MP4', 'GX020043.MP4'])).toThrow('not a chapter of the same video');
 });
 
-test('one chapter finds its neighbors, but no proxy, other video or chapter after a gap', () => {
+test('the adjacent chapters are found, but no proxy, other video or chapter after a gap', () => {
   const names = [
     'GL010042.LRV',
     'GX010042.THM',

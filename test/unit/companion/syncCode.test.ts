@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { formatSyncCode, parseSyncCode } from '../../../src/core/recording/syncCode';
 import { getSyncCodeText } from '../../../src/core/recording/syncFlasher';
 
-test('any code survives a round trip and fits the smallest QR code', () => {
+test('any code round-trips and fits the smallest QR code', () => {
   const codes = fc.record({ startEpochMs: fc.integer({ min: 0, max: 9e12 }), elapsedMs: fc.nat(86_400_000) });
   fc.assert(
     fc.property(codes, (code) => {

@@ -131,7 +131,7 @@ describe('dates', () => {
     expect(parseDateTime(text).epochMs).toBe(Date.parse(isoText));
   });
 
-  test.each(['03/04/2026', '31 February 2026', '19 kesäkuuta 2022'])('%s is not guessed', (text) => {
+  test.each(['03/04/2026', '31 February 2026', '19 kesäkuuta 2022'])('%s is rejected as ambiguous', (text) => {
     expect(parseDateTime(text)).toBeNull();
   });
 

@@ -172,7 +172,7 @@ describe('import', () => {
     expect(await importText(app, text)).toMatchObject({ startedAt, utcOffsetMin: 120 });
   });
 
-  test('a rebuilt database still knows that the session is imported', async () => {
+  test('a rebuilt database still marks the session as imported', async () => {
     const app = await createTestApp();
     const { id, bestLapMs, startedAt } = await importText(app, formatRaceBoxCsv(RIDE));
     const { services } = await app.relaunchApp({ database: await createMemoryDatabase() });

@@ -25,7 +25,7 @@ test.each([RACEBOX_RECEIVER, NMEA_RECEIVER])('$name replaces the phone at $rateH
   expect(['external', 'phone'].map(app.services.fixFeed.getRateHz)).toEqual([model.rateHz, 1]);
 });
 
-test.each([25, 1])('the phone takes over within 2 s whenever a %i Hz receiver stops', async (rateHz) => {
+test.each([25, 1])('the phone is the source within 2 s whenever a %i Hz receiver stops', async (rateHz) => {
   const app = await createDeviceTestApp();
   const { peripherals, receiverPower } = app.devices;
   peripherals.unshift(createReceiverPeripheral(app.simulator, { ...RACEBOX_RECEIVER, rateHz }, receiverPower));

@@ -210,7 +210,7 @@ describe('recovery', () => {
     expect(getValues().rpm).toBe(1400);
   });
 
-  test('ignition off is its own state, and clears by itself', async () => {
+  test('ignition off is a separate state, and clears automatically', async () => {
     const { services, clock, devices, getObdStatus } = await createDeviceTestApp();
     services.obdAdapter.connectDevice(CLONE_ADAPTER);
     for (const [isIgnitionOn, expectedStatus] of [

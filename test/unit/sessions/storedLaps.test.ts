@@ -139,7 +139,7 @@ describe('an exclusion', () => {
 });
 
 describe('presses', () => {
-  test('an accidental START costs no GPS lap', async () => {
+  test('an accidental START removes no GPS lap', async () => {
     const { app } = await createAppWithSession();
     expect((await app.recordRide({}, { 500: 'start' })).lapCount).toBe(3);
   });

@@ -57,7 +57,7 @@ test.each([100, 1000])(
     const { deltasMs } = followSecondLap(generateFixes({ track, intervalMs, getErrorM, getSpeedMps: () => 10 }));
     expect(deltasMs).not.toContain(null);
     expect(findLargestStep(deltasMs)).toBeLessThan(0.4 * intervalMs);
-    // At the apex, the drift is along the track and worth 0.8 s. The other leg is up to 60 s away.
+    // At the apex, the drift is along the track and equivalent to 0.8 s. The other leg is up to 60 s away.
     expect(Math.max(...deltasMs.map(Math.abs))).toBeLessThan(1000);
     expect(Math.abs(deltasMs.at(-1))).toBeLessThan(20);
   },

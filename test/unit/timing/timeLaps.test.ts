@@ -91,7 +91,7 @@ describe('at a placed gate', () => {
     expect(listKinds(fixes, { ...placeGate(), halfWidthM: 25 })).toEqual(['out', 'timed', 'timed', 'in']);
   });
 
-  test('a file’s narrow gate stays narrow when the usual width would include a neighboring lane', () => {
+  test('a file’s narrow gate stays narrow when the default width would include a neighboring lane', () => {
     const fixes = convertToColumns(generateFixes({ lapCount: 4, ...describePitLane(9, 0, 4 * LAP_M) }));
     const log = { format: 'vbo', trajectory: fixes, laps: [], gate: { ...placeGate(), halfWidthM: 5 } };
     expectWholeLaps(runToCompletion(replayLog(log)).getTiming().laps, 2);

@@ -20,7 +20,7 @@ export const LAPS = [
   { index: 3, startMs: 6000, durationMs: 2500, kind: 'timed', source: 'manual' },
 ];
 
-/** Rises by 1 km/h with each frame of 25 fps, so the speed in a frame says which instant it shows. */
+/** Rises by 1 km/h with each frame of 25 fps, so the speed in a frame identifies its instant. */
 export const getSpeedKmh = (timeMs) => (timeMs % 12_000) / 40;
 
 export function getValues(timeMs) {

@@ -6,7 +6,7 @@ const STALLED_TIMER_POLL_MS = 100;
 /** Faults that outlive a process. */
 export function createFaults() {
   return {
-    /** The process dies during this storage operation from now. */
+    /** The process is killed during this storage operation from now. */
     operationsUntilKill: Infinity,
     isNextWriteShort: false,
     databaseErrorProbability: 0,
