@@ -51,7 +51,7 @@ test('a new track is named, edited, shared, deleted and imported again', async (
   await expect(app.getText('New track')).toHaveCount(0);
 
   await app.settleLayout();
-  await app.pressControl('All tracks');
+  for (const name of ['Back', 'Sessions', 'Tracks']) await app.pressControl(name);
   await app.pressControl('Options for Val de Vienne');
   const { fileName, text } = await app.shareFile('Share track');
   expect(fileName).toMatch(/^Val.de.Vienne\.track\.json$/);
