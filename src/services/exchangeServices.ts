@@ -28,12 +28,13 @@ export function createExchangeServices(
   const { offerFileTrack } = services.trackExchange;
   const { updateIndex } = services.indexUpdater;
   const preferences = createPreferenceBackup(database, services.settingsRepository);
+  const backupWriter = createBackupWriter({ clock, fileStore, shareSheet, sessionStore, preferences, logger });
   return {
     documentPicker,
     incomingDocuments,
     sessionImporter: createSessionImporter({ clock, sessions, sessionLibrary, offerFileTrack, logger }),
     sessionExporter: createSessionExporter({ clock, sessionLibrary, tracks, shareSheet, writeCopy }),
-    backupWriter: createBackupWriter({ clock, fileStore, shareSheet, sessionStore, preferences, logger }),
+    backupWriter,
     backupRestorer: createBackupRestorer({
       clock,
       fileStore,
@@ -43,6 +44,7 @@ export function createExchangeServices(
       vehicleDocuments,
       preferences,
       updateIndex,
+      markBackedUp: backupWriter.markBackedUp,
       logger,
     }),
   };

@@ -11,6 +11,10 @@ test('a generated season: history, result image, debrief, charts, search and sel
   const getHabit = () => screen.getByRole('button', { name: /^Turn \d .* per lap You / }).first();
   await app.panel.getByRole('button', { name: 'Load a season' }).click();
   await expect(screen.getByRole('searchbox')).toBeVisible({ timeout: 60_000 });
+  await app.settleLayout();
+  // Each canvas holds a WebGL context, of which Chromium keeps 16.
+  await expect(screen.getByRole('link').locator('canvas')).toHaveCount(0);
+  await expect(screen.getByRole('link').locator('img').first()).toHaveJSProperty('naturalWidth', 192);
   await app.openSession('Val de Sologne, session 3');
 
   await test.step('the note appears in the track’s history', async () => {

@@ -38,4 +38,5 @@ test('a backup restores the session, its track and its best lap on a fresh insta
     await expect(app.getText(expectedText)).toBeVisible();
   }
   expect(await readLibrary()).toEqual(library);
+  await expect(app.getText('not backed up yet')).toBeHidden();
 });

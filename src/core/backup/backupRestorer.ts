@@ -5,6 +5,7 @@ import type { IndexUpdater } from '../sessions/indexUpdater';
 import { BACKUP_TASK_KEY, type PreferenceBackup } from './backupFormat';
 import { mergeStagedBackup, type MergeDependencies, type RestoreResult } from './backupMerge';
 import { getStagedPath, readStagedManifest, stageBackup, STAGING_DIRECTORY } from './backupStaging';
+import type { BackupWriter } from './backupWriter';
 
 /** Exists once the staged backup is verified. From then on, an interrupted restore is completed at the next launch. */
 const VERIFIED_PATH = getStagedPath('verified.json');
@@ -25,16 +26,18 @@ export interface BackupRestorer {
 interface BackupRestorerDependencies extends MergeDependencies {
   preferences: PreferenceBackup;
   updateIndex: IndexUpdater['updateIndex'];
+  markBackedUp: BackupWriter['markBackedUp'];
 }
 
 export function createBackupRestorer(dependencies: BackupRestorerDependencies): BackupRestorer {
-  const { fileStore, sessionStore, preferences, updateIndex, logger } = dependencies;
+  const { fileStore, sessionStore, preferences, updateIndex, markBackedUp, logger } = dependencies;
 
   /** Merges a verified backup, and deletes any other. */
   async function finishRestore(): Promise<RestoreResult | null> {
     const manifest = fileStore.getFileSize(VERIFIED_PATH) === null ? null : readStagedManifest(fileStore);
     if (manifest !== null) preferences.mergePreferences(manifest);
     const result = manifest && (await mergeStagedBackup(dependencies, manifest.sessionIds));
+    if (manifest !== null) markBackedUp(manifest.sessionIds);
     fileStore.deletePath(VERIFIED_PATH);
     fileStore.deletePath(STAGING_DIRECTORY);
     return result;

@@ -26,13 +26,15 @@ const STATUS_PATH = 'last-backup.json';
 const ARCHIVE_DIRECTORY = `${CACHE_DIRECTORY}/backup`;
 const FREE_SPACE_CHECK_INTERVAL_BYTES = 5_000_000;
 
-const backupStatusSchema = z.object({ epochMs: z.number(), sessionIds: z.array(z.string()) });
+const backupStatusSchema = z.object({ sessionIds: z.array(z.string()) });
 
-/** The last backup that reached a share target. */
+/** The sessions of the last backup that reached a share target, and those restored since. */
 export type BackupStatus = z.infer<typeof backupStatusSchema>;
 
 export interface BackupWriter {
   statusStore: ReadonlyStore<BackupStatus | null>;
+  /** Adds the sessions of a restored archive to the status. Never throws. */
+  markBackedUp: (sessionIds: string[]) => void;
   /** Writes the archive and opens the share sheet. Resolves to false when the rider closes the sheet instead. */
   shareBackup: (onProgress?: ReportProgress) => Promise<boolean>;
 }
@@ -52,6 +54,11 @@ export function createBackupWriter(dependencies: BackupWriterDependencies): Back
   runIsolated(logger, 'Reading the backup status', () =>
     statusStore.setState(readJsonDocument(fileStore, STATUS_PATH, backupStatusSchema), true),
   );
+
+  function saveStatus(status: BackupStatus): void {
+    writeJsonDocument(fileStore, STATUS_PATH, status);
+    statusStore.setState(status, true);
+  }
 
   function writeArchive(archivePath: string, sessionIds: string[], onProgress?: ReportProgress): Promise<void> {
     const files = listBackupFiles(fileStore, sessionIds);
@@ -80,20 +87,22 @@ export function createBackupWriter(dependencies: BackupWriterDependencies): Back
 
   return {
     statusStore,
+    markBackedUp: (sessionIds) =>
+      runIsolated(logger, 'Saving the backup status', () =>
+        saveStatus({ sessionIds: [...new Set([...(statusStore.getState()?.sessionIds ?? []), ...sessionIds])] }),
+      ),
     async shareBackup(onProgress) {
       const sessionIds = fileStore
         .listDirectory(SESSIONS_DIRECTORY)
         .filter((id) => !sessionStore.openSessionIds.has(id));
-      const status = { epochMs: clock.getEpochMs(), sessionIds };
-      const date = formatLocalIsoTime(status.epochMs, clock.getUtcOffsetMin()).slice(0, 10);
+      const date = formatLocalIsoTime(clock.getEpochMs(), clock.getUtcOffsetMin()).slice(0, 10);
       const archivePath = `${ARCHIVE_DIRECTORY}/Trackside backup ${date}.zip`;
       await sessionStore.enqueueTask(BACKUP_TASK_KEY, () => {
         fileStore.deletePath(ARCHIVE_DIRECTORY);
         return writeArchive(archivePath, sessionIds, onProgress);
       });
       if (!(await shareSheet.shareFile(archivePath, 'application/zip'))) return false;
-      writeJsonDocument(fileStore, STATUS_PATH, status);
-      statusStore.setState(status, true);
+      saveStatus({ sessionIds });
       return true;
     },
   };

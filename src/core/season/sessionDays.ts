@@ -41,7 +41,8 @@ export function buildSessionTitle(
   sessions: readonly Session[],
   trackName: string | undefined,
 ): string {
-  if (trackName === undefined || !hasDefaultName(session)) return session.name;
+  // A logger's file is often named for its track alone.
+  if (trackName === undefined || !(hasDefaultName(session) || session.name === trackName)) return session.name;
   const earlierSessions = sessions.filter(
     (other) =>
       other.startedAt < session.startedAt &&

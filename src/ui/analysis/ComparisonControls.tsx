@@ -8,6 +8,7 @@ import type { Turn } from '../../core/analysis/trackGrid';
 import type { LapComparison } from '../../core/analysis/lapComparison';
 import { getDeltaColor } from '../../core/graphics/palette';
 import { formatDelta } from '../../core/telemetry/formatting';
+import { computeDisplayedGapMs } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { useWhileVisible } from '../hooks/useWhileVisible';
@@ -21,7 +22,11 @@ interface ComparisonControlsProps {
 
 /** Playback, and steps from the whole lap through each turn. */
 export function ComparisonControls({ comparison, cursor, onSelectTurn }: ComparisonControlsProps): ReactNode {
-  const { grid, turn, range, deltaMs } = comparison;
+  const { grid, turn, range, deltaMs, selected, reference } = comparison;
+  const gapMs =
+    turn === null && reference !== null
+      ? computeDisplayedGapMs(selected.lap.durationMs, reference.lap.durationMs)
+      : deltaMs?.[range.endIndex];
   const isPlaying = useStore(cursor.store, (state) => state.isPlaying);
   useWhileVisible(useCallback(() => cursor.pausePlayback, [cursor]));
 
@@ -42,9 +47,9 @@ export function ComparisonControls({ comparison, cursor, onSelectTurn }: Compari
           <AppText variant="strong" allowFontScaling={false} numberOfLines={1}>
             {turn === null ? 'Lap' : `Turn ${turn.number}`}
           </AppText>
-          {deltaMs && (
-            <AppText variant="strong" color={getDeltaColor(deltaMs[range.endIndex])} allowFontScaling={false}>
-              {formatDelta(deltaMs[range.endIndex])}
+          {gapMs !== undefined && (
+            <AppText variant="strong" color={getDeltaColor(gapMs)} allowFontScaling={false}>
+              {formatDelta(gapMs)}
             </AppText>
           )}
         </View>

@@ -20,6 +20,8 @@ import type { ReferenceOptions } from './useReferenceOptions';
 
 const PAGE_SIZE = 10;
 
+const formatShortDate = (session: Session): string => formatSessionDate(session, 'd MMM yyyy, HH:mm');
+
 function SessionLapOptions({ session, onSelect }: { session: Session; onSelect: (lap: Lap) => void }): ReactNode {
   const laps = useSessionLaps(session.id);
   return <LapOptions laps={laps} bestLap={findBestLap(laps)} onSelect={onSelect} />;
@@ -68,7 +70,7 @@ export function ReferencePicker({ session, selection, options, onClose }: Picker
   }
   function getSessionName(other: Session): string {
     if (other.id === session.id) return 'This session';
-    return other.riderName ?? (hasDefaultName(other) ? formatSessionDate(other, 'd MMM, HH:mm') : other.name);
+    return other.riderName ?? (hasDefaultName(other) ? formatShortDate(other) : other.name);
   }
   if (openSession !== null) {
     const name = getSessionName(openSession);
@@ -125,7 +127,7 @@ export function ReferencePicker({ session, selection, options, onClose }: Picker
             <OptionRow
               key={other.id}
               title={getSessionName(other)}
-              caption={other.note || formatSessionDate(other)}
+              caption={other.note || (getSessionName(other) === formatShortDate(other) ? '' : formatSessionDate(other))}
               onPress={() => setOpenSession(other)}
             >
               <BestLapText sessionId={other.id} color="text" />

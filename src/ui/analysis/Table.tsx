@@ -55,9 +55,9 @@ export function TableRow(props: Omit<TouchableProps, 'style'>): ReactNode {
 
 export function TableNote({ children }: { children: ReactNode }): ReactNode {
   return (
-    <AppText variant="caption" style={styles.note}>
-      {children}
-    </AppText>
+    <View style={styles.note}>
+      <AppText variant="caption">{children}</AppText>
+    </View>
   );
 }
 

@@ -18,6 +18,8 @@ export interface ControlTouch extends TouchPoint {
   control: object;
   /** What a press of the control did at that time. */
   meaning: string;
+  /** Whether the promise of the control's previous press was unsettled at that time. */
+  isPending?: boolean;
 }
 
 const measureDistancePx = (from: TouchPoint, to: TouchPoint): number => Math.hypot(to.x - from.x, to.y - from.y);
@@ -28,10 +30,10 @@ export function isHoldOrSwipe(start: TouchPoint, end: TouchPoint): boolean {
 
 /**
  * True when `start` is the second half of a double tap that ended at `previous`, and would have another effect:
- * its control has changed its meaning, or another control has appeared or moved there.
+ * its control has changed its meaning or would repeat a pending action, or another control has appeared or moved there.
  */
 export function isMisdirectedDoubleTap(previous: ControlTouch | null, start: ControlTouch): boolean {
   if (previous === null || !(start.timeMs - previous.timeMs < DOUBLE_TAP_INTERVAL_MS)) return false;
-  if (start.control === previous.control) return start.meaning !== previous.meaning;
+  if (start.control === previous.control) return start.meaning !== previous.meaning || start.isPending === true;
   return measureDistancePx(previous, start) <= DOUBLE_TAP_RADIUS_PX;
 }

@@ -26,6 +26,7 @@ export function useGuardedPress(
   const services = useContext(ServicesContext);
   const appearedAtMs = useContext(AppearanceTimeContext);
   const control = useRef({ meaning, changedAtMs: -Infinity });
+  const pendingCount = useRef(0);
   const start = useRef<{ touch: ControlTouch; isMisdirected: boolean } | null>(null);
 
   useLayoutEffect(() => {
@@ -41,7 +42,20 @@ export function useGuardedPress(
 
   function readTouch({ nativeEvent, timeStamp }: GestureResponderEvent): ControlTouch {
     // A click, unlike a touch, has no `timestamp`.
-    return { x: nativeEvent.pageX, y: nativeEvent.pageY, timeMs: nativeEvent.timestamp ?? timeStamp, control, meaning };
+    return {
+      x: nativeEvent.pageX,
+      y: nativeEvent.pageY,
+      timeMs: nativeEvent.timestamp ?? timeStamp,
+      control,
+      meaning,
+      isPending: pendingCount.current > 0,
+    };
+  }
+
+  function runPress(): void {
+    const result = onPress?.();
+    pendingCount.current++;
+    void Promise.resolve(result).finally(() => pendingCount.current--);
   }
 
   return {
@@ -63,7 +77,7 @@ export function useGuardedPress(
           (atSpeedStore.getState() && isHoldOrSwipe(start.current.touch, touch)));
       start.current = null;
       lastReleaseStore.setState({ touch, handledAtMs: clock.getMonotonicMs() });
-      if (!isAccidental) onPress?.();
+      if (!isAccidental) runPress();
     },
   };
 }

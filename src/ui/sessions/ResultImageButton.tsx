@@ -1,16 +1,15 @@
-import { Skia } from '@shopify/react-native-skia';
 import { useCallback, useContext, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { buildResultImage, RESULT_IMAGE_SIZES, type SessionResult } from '../../core/analysis/resultImage';
-import type { DisplayList, Size } from '../../core/graphics/displayList';
+import type { Size } from '../../core/graphics/displayList';
 import type { Session } from '../../core/recording/session';
 import { formatSessionDate } from '../../core/season/sessionDays';
-import type { PaintDisplayList } from '../../rendering/skiaPainter';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { Dialog } from '../components/Dialog';
 import { DisplayListView, PainterContext } from '../components/DisplayListView';
+import { renderPng } from '../components/renderPng';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useRunAction } from '../hooks/useRunAction';
 import { useUnits } from '../hooks/useUnits';
@@ -19,21 +18,6 @@ import { useTrack } from '../tracks/useTrack';
 
 type Shape = keyof typeof RESULT_IMAGE_SIZES;
 const SHAPE_LABELS: Record<Shape, string> = { square: 'Square', portrait: 'Portrait' };
-
-function encodePng(
-  paintDisplayList: PaintDisplayList | null,
-  displayList: DisplayList,
-  { width, height }: Size,
-): Uint8Array {
-  const surface = paintDisplayList && Skia.Surface.Make(width, height);
-  if (!paintDisplayList || !surface) throw new Error(`Skia has no font, or no surface of ${width}x${height} pixels`);
-  paintDisplayList(surface.getCanvas(), displayList);
-  const image = surface.makeImageSnapshot();
-  const bytes = image.encodeToBytes();
-  image.dispose();
-  surface.dispose();
-  return bytes;
-}
 
 export function ResultImageButton({
   session,
@@ -58,7 +42,10 @@ export function ResultImageButton({
     shareCopy(session, {
       extension: '.png',
       mimeType: 'image/png',
-      writeContent: (writer) => Promise.resolve(writer.writeBytes(encodePng(paintDisplayList, buildImage(size), size))),
+      writeContent: (writer) =>
+        Promise.resolve(
+          writer.writeBytes(renderPng(paintDisplayList, buildImage(size), size, (image) => image.encodeToBytes())),
+        ),
     });
   const closeDialog = (): void => setShape(null);
   return (

@@ -110,8 +110,10 @@ export function SessionSummary({ session, children }: { session: Session; childr
   const medianLapText = useMedianLapText(session.id);
   return (
     <View style={styles.summary}>
-      <AppText variant="caption">{formatSessionDate(session)}</AppText>
-      <SessionBadges session={session} />
+      <View style={styles.dateRow}>
+        <AppText variant="caption">{formatSessionDate(session)}</AppText>
+        <SessionBadges session={session} />
+      </View>
       <View style={styles.result}>
         <View style={styles.best}>
           <View accessible role="group" aria-label="Best lap">
@@ -136,6 +138,7 @@ export function SessionSummary({ session, children }: { session: Session; childr
 
 const styles = StyleSheet.create(({ space, minTouchSize }) => ({
   summary: { gap: space.xs },
+  dateRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   result: { flexDirection: 'row', minHeight: 150 },
   best: { flexShrink: 1, justifyContent: 'center' },

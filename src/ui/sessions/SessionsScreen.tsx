@@ -1,6 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { isFilterActive, listSessionItems, type SessionFilter } from '../../core/season/sessionList';
 import { BackupNotice } from '../backup/BackupControls';
@@ -17,6 +18,10 @@ const PAGE_SIZE = 20;
 /** LegendList sizes its pool of rows from the estimate, so a low one leaves capacity for a new session. */
 const MIN_ROW_HEIGHT = 48;
 const LIST_STYLE = { flex: 1 };
+/** On the web, LegendList would pass these to a DOM element. */
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
 const EMPTY_FILTER: SessionFilter = { searchText: '' };
 
 export function SessionsScreen(): ReactNode {
@@ -96,8 +101,7 @@ export function SessionsScreen(): ReactNode {
           estimatedItemSize={MIN_ROW_HEIGHT}
           recycleItems
           ListHeaderComponent={<BackupNotice />}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          {...KEYBOARD_PROPS}
           onEndReached={() => setMinCount(Math.max(minCount, items.length))}
           style={LIST_STYLE}
         />

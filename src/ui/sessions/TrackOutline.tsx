@@ -1,4 +1,5 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useContext, useMemo, type ReactNode } from 'react';
+import { Image } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PLAIN_STROKE, START_LINE } from '../../core/analysis/comparisonMap';
@@ -14,9 +15,13 @@ import { buildLapPath } from '../../core/timing/paths/lapPath';
 import type { Track } from '../../core/timing/tracks/track';
 import { buildTrackGeometry } from '../../core/timing/tracks/trackGeometry';
 import { AppText } from '../components/AppText';
-import { DisplayListView } from '../components/DisplayListView';
+import { DisplayListView, PainterContext } from '../components/DisplayListView';
+import { renderPng } from '../components/renderPng';
 
 const MARGIN = 3;
+/** Pixels per point. */
+const THUMBNAIL_SCALE = 3;
+const THUMBNAIL_SIZE = { width: 64 * THUMBNAIL_SCALE, height: 46 * THUMBNAIL_SCALE };
 
 type OutlineProps = Pick<LoadedSession, 'log' | 'track' | 'timing'>;
 
@@ -57,24 +62,43 @@ export function TrackOutline({ log, track, timing }: OutlineProps): ReactNode {
   );
 }
 
-export function TrackThumbnail({ track }: { track: Track }): ReactNode {
-  const buildOutline = useCallback(
-    (size: Size): DisplayList => {
-      const { path } = buildTrackGeometry(track);
-      const { getX, getY } = fitMap(path, getInsetRect(size, MARGIN), findBestRotationDeg(path));
-      const points = Array.from(path.eastM, (eastM, index) => [
-        getX(eastM, path.northM[index]),
-        getY(eastM, path.northM[index]),
-      ]).flat();
-      return [{ kind: 'polyline', points, color: PALETTE.text, strokeWidth: 2 }];
-    },
-    [track],
+function buildThumbnail(track: Track): DisplayList {
+  const { path } = buildTrackGeometry(track);
+  const { getX, getY } = fitMap(
+    path,
+    getInsetRect(THUMBNAIL_SIZE, THUMBNAIL_SCALE * MARGIN),
+    findBestRotationDeg(path),
   );
-  return <DisplayListView aria-hidden buildStaticLayer={buildOutline} style={styles.thumbnail} />;
+  const points = Array.from(path.eastM, (eastM, index) => [
+    getX(eastM, path.northM[index]),
+    getY(eastM, path.northM[index]),
+  ]).flat();
+  return [{ kind: 'polyline', points, color: PALETTE.text, strokeWidth: 2 * THUMBNAIL_SCALE }];
+}
+
+/** An image, because a Skia view in each row of a list would exceed a browser's 16 WebGL contexts. */
+export function TrackThumbnail({ track }: { track: Track }): ReactNode {
+  const paintDisplayList = useContext(PainterContext);
+  const base64 = useMemo(
+    () =>
+      paintDisplayList &&
+      renderPng(paintDisplayList, buildThumbnail(track), THUMBNAIL_SIZE, (image) => image.encodeToBase64()),
+    [paintDisplayList, track],
+  );
+  return (
+    base64 !== null && (
+      <Image
+        aria-hidden
+        source={{ uri: `data:image/png;base64,${base64}` }}
+        fadeDuration={0}
+        style={styles.thumbnail}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({
   outline: { flex: 1, minWidth: 100 },
   note: { flex: 1, alignSelf: 'center', textAlign: 'right' },
-  thumbnail: { width: 64, height: 46 },
+  thumbnail: { width: THUMBNAIL_SIZE.width / THUMBNAIL_SCALE, height: THUMBNAIL_SIZE.height / THUMBNAIL_SCALE },
 });

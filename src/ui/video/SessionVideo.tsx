@@ -12,7 +12,6 @@ import { listClips, type VideoClip } from '../../core/video/videoClips';
 import type { ExportRequest, VideoPart } from '../../core/video/videoLibrary';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { ProgressBar } from '../components/ProgressBar';
 import { Section } from '../components/Section';
@@ -75,16 +74,29 @@ function ClipActions({ session, clip, title }: { session: Session; clip: VideoCl
 
   return (
     <>
-      <ButtonRow>
+      <View style={styles.actions}>
         <Button
           icon="share"
           label={clip.lap === null ? 'Share video' : 'Share this lap'}
           isDisabled={isBusy}
           onPress={() => exportClip('shareSheet')}
+          style={styles.shareButton}
         />
-        <Button icon="save-alt" label="Save to photos" isDisabled={isBusy} onPress={() => exportClip('photoLibrary')} />
-        <Button icon="delete-outline" label="Delete video" isDisabled={isBusy} onPress={() => setConfirming(true)} />
-      </ButtonRow>
+        <Button
+          variant="icon"
+          icon="save-alt"
+          label="Save to photos"
+          isDisabled={isBusy}
+          onPress={() => exportClip('photoLibrary')}
+        />
+        <Button
+          variant="icon"
+          icon="delete-outline"
+          label="Delete video"
+          isDisabled={isBusy}
+          onPress={() => setConfirming(true)}
+        />
+      </View>
       {isBusy && <ProgressBar label="Preparing the video" fraction={progress} />}
       {isConfirming && (
         <ConfirmDialog
@@ -170,6 +182,8 @@ const styles = StyleSheet.create(({ colors, space, minTouchSize, cornerRadius })
     minWidth: 0,
     gap: space.sm,
   }),
+  actions: { flexDirection: 'row', gap: space.sm },
+  shareButton: { flex: 1 },
   options: { flexGrow: 0 },
   option: (isSelected: boolean) => ({
     justifyContent: 'center',

@@ -14,6 +14,7 @@ import { ListRow } from '../components/ListRow';
 import { ProblemPanel } from '../components/ProblemPanel';
 import { RowLabel } from '../components/RowLabel';
 import { SwitchRow } from '../components/SwitchRow';
+import { useIsRecording } from '../hooks/useIsRecording';
 import { useRunAction } from '../hooks/useRunAction';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useSettings } from '../hooks/useSettings';
@@ -46,7 +47,7 @@ function VideoSwitch({
 
   // Go Live explains a missing permission itself, at Start.
   const isErrorShown = hasRequested || (name === 'isVideoRecorded' && settings[name]);
-  const description = `${purpose} About ${Math.round(((fileBitrateBps + audioBitrateBps) * 60) / 8e6)} MB a minute.`;
+  const description = `${purpose} About ${Math.round(((fileBitrateBps + audioBitrateBps) * 60) / 8e6)}\u00a0MB a minute.`;
   return (
     <>
       <SwitchRow label={label} description={description} isOn={settings[name]} onChange={changeSetting} />
@@ -63,7 +64,11 @@ export function RecordVideoSwitch(): ReactNode {
   return <VideoSwitch name="isVideoRecorded" label="Record video" purpose="REC also films, with gauges." />;
 }
 
+/** Hidden while REC is filming, when "off" would be false. */
 export function StreamCopySwitch(): ReactNode {
+  const { isVideoRecorded } = useStore(useServices().videoSettings.store);
+  const isRecording = useIsRecording();
+  if (isVideoRecorded && isRecording) return null;
   return (
     <VideoSwitch name="isStreamCopyKept" label="Keep a copy" purpose="Going live starts a recording with video." />
   );

@@ -41,6 +41,11 @@ test('sessions are grouped by local day and track, and numbered for each rider',
   );
 });
 
+test('imported sessions that have the name of their track are numbered', () => {
+  const rows = ['06-14T11:00', '06-14T10:00'].map((localTime) => buildSession(localTime, { name: 'Nürburgring' }));
+  expect(listTitles({}, 20, rows)).toEqual(['day', 'Nürburgring, session 2', 'Nürburgring, session 1']);
+});
+
 test.each([
   [{ searchText: ' NURBURG 100% ' }, 'Nürburgring, session 3'],
   [{ searchText: 'june wet' }, 'Wet race'],
