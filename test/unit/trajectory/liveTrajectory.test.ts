@@ -4,8 +4,7 @@ import { connectFastAdapter } from '../../../dev/devices/deviceFakes';
 import { generateRide } from '../../../dev/ride/generateRide';
 import { createErrorMeter } from '../../../dev/ride/trajectoryErrors';
 import { GOOD_PHONE_DELIVERY } from '../../../dev/simulator/fakeLocation';
-import { parseSrt } from '../../support/testApp';
-import { createTestApp } from '../../support/testApp';
+import { createTestApp, parseSrt } from '../../support/testApp';
 
 test('a recording has an estimate for each block, and its gears are shown live in the next one', async () => {
   const { ride } = generateRide({ lapCount: 1 });
