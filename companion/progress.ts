@@ -1,10 +1,12 @@
+import type { ReportProgress } from '../src/core/runtime/computation';
+
 const REPORT_INTERVAL_MS = 250;
 const MIN_ESTIMATE_DURATION_MS = 1500;
 
 export interface TaskControls {
   signal: AbortSignal;
   /** `fraction` is from 0 to 1. A task that has several passes counts each from 0. */
-  onProgress: (fraction: number) => void;
+  onProgress: ReportProgress;
 }
 
 export interface TaskProgress {

@@ -1,3 +1,4 @@
+import { computeMean } from '../../src/core/runtime/statistics';
 import type { Candidate, SyncPoint } from './alignment';
 
 /** Several times the error of a camera's crystal. A larger difference is a discontinuity. */
@@ -19,31 +20,26 @@ export function isConsistent(a: SyncPoint, b: SyncPoint, toleranceMs: number): b
   return Math.abs(getOffsetMs(a) - getOffsetMs(b)) <= toleranceMs + maxDriftMs;
 }
 
-function computeMean(evidence: readonly SyncPoint[], getValue: (item: SyncPoint) => number): number {
-  return evidence.reduce((sum, item) => sum + getValue(item), 0) / evidence.length;
-}
-
 /** The least-squares slope of the offset. Null when the sync points span too little of the footage. */
-function fitDriftPpm(evidence: readonly SyncPoint[], footageDurationMs: number): number | null {
-  if (evidence.length < 2) return null;
-  const spanMs = evidence[evidence.length - 1].videoMs - evidence[0].videoMs;
+function fitDriftPpm(syncPoints: readonly SyncPoint[], footageDurationMs: number): number | null {
+  if (syncPoints.length < 2) return null;
+  const spanMs = syncPoints[syncPoints.length - 1].videoMs - syncPoints[0].videoMs;
   const minSpanMs = Math.min(SUFFICIENT_DRIFT_SPAN_MS, MIN_DRIFT_SPAN_FRACTION * footageDurationMs);
   if (spanMs < Math.max(MIN_DRIFT_SPAN_MS, minSpanMs)) return null;
-  const meanVideoMs = computeMean(evidence, ({ videoMs }) => videoMs);
-  const covariance = computeMean(evidence, (item) => (item.videoMs - meanVideoMs) * getOffsetMs(item));
-  return (covariance / computeMean(evidence, ({ videoMs }) => (videoMs - meanVideoMs) ** 2)) * 1e6;
+  const meanVideoMs = computeMean(syncPoints.map(({ videoMs }) => videoMs));
+  const covariance = computeMean(syncPoints.map((item) => (item.videoMs - meanVideoMs) * getOffsetMs(item)));
+  return (covariance / computeMean(syncPoints.map(({ videoMs }) => (videoMs - meanVideoMs) ** 2))) * 1e6;
 }
 
 /** Flashes are more exact than codes and have another latency, so the two kinds are never averaged together. */
 export function fitCandidate(unorderedSyncPoints: readonly SyncPoint[], footageDurationMs: number): Candidate {
-  const evidence = unorderedSyncPoints.toSorted((a, b) => a.videoMs - b.videoMs);
-  const flashes = evidence.filter(({ kind }) => kind === 'flash');
-  const codes = evidence.filter(({ kind }) => kind === 'qr');
+  const syncPoints = unorderedSyncPoints.toSorted((a, b) => a.videoMs - b.videoMs);
+  const flashes = syncPoints.filter(({ kind }) => kind === 'flash');
+  const codes = syncPoints.filter(({ kind }) => kind === 'qr');
   const driftPpm = fitDriftPpm(flashes, footageDurationMs) ?? fitDriftPpm(codes, footageDurationMs) ?? 0;
   const offsetMs = computeMean(
-    flashes.length > 0 ? flashes : codes,
-    (item) => getOffsetMs(item) - (item.videoMs * driftPpm) / 1e6,
+    (flashes.length > 0 ? flashes : codes).map((item) => getOffsetMs(item) - (item.videoMs * driftPpm) / 1e6),
   );
   const method = codes.length === 0 ? 'flash' : flashes.length === 0 ? 'qr' : 'qr+flash';
-  return { offsetMs: Math.round(offsetMs), driftPpm: Math.round(driftPpm * 10) / 10, method, evidence };
+  return { offsetMs: Math.round(offsetMs), driftPpm: Math.round(driftPpm * 10) / 10, method, evidence: syncPoints };
 }

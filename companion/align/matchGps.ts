@@ -1,3 +1,4 @@
+import { findQuantile } from '../../src/core/runtime/statistics';
 import { measureDistanceM } from '../../src/core/telemetry/geodesy';
 import { createChannelInterpolator, interpolatePosition } from '../../src/core/telemetry/logInterpolation';
 import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
@@ -32,7 +33,7 @@ function measureSeparationM({ fixes }: TelemetryLog, { trajectory }: EstimatedLo
     const [camera, session] = [interpolatePosition(fixes, timeMs), interpolatePosition(trajectory, timeMs + offsetMs)];
     return camera && session ? [measureDistanceM(camera, session)] : [];
   });
-  return distancesM.sort((a, b) => a - b)[distancesM.length >> 1] ?? Infinity;
+  return distancesM.length === 0 ? Infinity : findQuantile(distancesM, 0.5);
 }
 
 /** GPS time selects the lap, speed gives the offset, and the positions confirm it. `cameraLog` is in footage time. */

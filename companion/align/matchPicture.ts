@@ -1,4 +1,4 @@
-import { clampValue } from '../../src/core/runtime/clampValue';
+import { clampMagnitude } from '../../src/core/runtime/clampValue';
 import { rankByCameraClock, type Alignment, type Candidate, type SyncLog, type VideoClock } from './alignment';
 import { solveNormalEquations } from './frameMotion';
 import type { MotionStep } from './motionTracker';
@@ -124,7 +124,7 @@ function fitMotion(camera: CameraMotion, session: SessionMotion, indexes: number
   const columns = [session.yawRateRad, session.leanedYawRateRad, session.speedMps].map(readSession);
   const rollFit = fitRegression(readCamera(camera.rollRateRad), [readSession(session.rollRateRad), ...columns]);
   const { coefficients } = fitRegression(pan, [coupling, ...columns]);
-  const axisOffset = clampValue(coefficients[0], -MAX_ROLL_AXIS_OFFSET, MAX_ROLL_AXIS_OFFSET);
+  const axisOffset = clampMagnitude(coefficients[0], MAX_ROLL_AXIS_OFFSET);
   return [
     fitRegression(
       pan.map((value, row) => value - axisOffset * coupling[row]),

@@ -1,3 +1,4 @@
+import type { ReportProgress } from '../../src/core/runtime/computation';
 import type { Footage } from '../video/footage';
 import { limitSize } from '../video/frameSize';
 import { buildLumaFilter, decodeLumaFrames, type DecodeOptions, type LumaOutput } from '../video/lumaFrames';
@@ -14,7 +15,7 @@ const MAX_CODE_FRAME_LONG_SIDE_PX = 1920;
 export interface ScanOptions extends DecodeOptions {
   /** The least time between two frames that are searched for a code. */
   codeIntervalMs: number;
-  onProgress?: (fraction: number) => void;
+  onProgress?: ReportProgress;
 }
 
 interface ScanResult extends Observations {

@@ -1,6 +1,7 @@
 import type { Writable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
+import type { ReportProgress } from '../../src/core/runtime/computation';
 import { formatDuration } from '../../src/core/telemetry/formatting';
 import { getTelemetryMs, type TimeMapping } from '../align/timeMapping';
 import type { Layer } from '../canvas/layers';
@@ -37,7 +38,7 @@ export interface OutputOptions extends EncoderChoice {
 
 export interface RenderControls {
   signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
+  onProgress?: ReportProgress;
   onWarning: (message: string) => void;
 }
 

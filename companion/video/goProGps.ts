@@ -5,6 +5,7 @@ import goProTelemetry from 'gopro-telemetry';
 import type { TelemetryFile } from '../../src/core/formats/logReader';
 import { METERS, MILLISECONDS, MPS, OWN_UNIT } from '../../src/core/formats/table/quantities';
 import { buildTelemetryFile } from '../../src/core/formats/table/telemetryFile';
+import { findQuantile } from '../../src/core/runtime/statistics';
 import { nameFileInErrors } from '../commandLine';
 import { readFfmpegOutput } from './ffmpeg';
 import { openWithChapters, type Chapter, type Footage } from './footage';
@@ -47,9 +48,8 @@ async function readChapterSamples({ filePath, gpmfStreamIndex, startMs }: Chapte
 export async function readGoProGps({ chapters }: Footage): Promise<TelemetryFile | null> {
   const samples = (await Promise.all(chapters.map(readChapterSamples))).flat();
   if (samples.length === 0) return null;
-  const startEpochMs = samples.map(({ date, cts }) => Math.round(date.getTime() - cts)).sort((a, b) => a - b)[
-    samples.length >> 1
-  ];
+  const startEpochsMs = samples.map(({ date, cts }) => Math.round(date.getTime() - cts));
+  const startEpochMs = findQuantile(startEpochsMs, 0.5);
   // The first row has only a time, so that the log starts with the footage and not with the first fix.
   const buildColumn = (getValue: (sample: GpsSample) => number, firstValue = NaN): Float64Array =>
     new Float64Array([firstValue].concat(samples.map(getValue)));

@@ -1,10 +1,11 @@
+import { clampValue } from '../../src/core/runtime/clampValue';
 import type { EngineState } from '../simulator/ridePlayer';
 import type { AdapterModel } from './adapterModels';
 
 const TEMPERATURE_OFFSET_C = 40;
 
 function formatBytes(value: number, byteCount: number): string {
-  const clampedValue = Math.max(0, Math.min(256 ** byteCount - 1, Math.round(value)));
+  const clampedValue = clampValue(Math.round(value), 0, 256 ** byteCount - 1);
   return clampedValue
     .toString(16)
     .toUpperCase()

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { addScaled, scaleVector } from '../../src/core/lean/vector';
-import { clampValue } from '../../src/core/runtime/clampValue';
+import { clampMagnitude } from '../../src/core/runtime/clampValue';
 import { createEmitter } from '../../src/core/runtime/subscription';
 import type { MotionBatch, MotionSample, MotionSource, ScreenRotationDeg } from '../../src/core/telemetry/motion';
 import { RAD_PER_DEG } from '../../src/core/telemetry/units';
@@ -60,8 +60,7 @@ function createParkedMotion(): (sample: MotionSample, state: MotionState) => Mot
     const computeSine = (frequencyHz: number): number => Math.sin((2 * Math.PI * frequencyHz * sensorTimeMs) / 1000);
     const intervalS = (sensorTimeMs - (previousTimeMs ?? sensorTimeMs)) / 1000;
     const targetDeg = tiltDeg + (isShaking ? SHAKE.amplitudeDeg * computeSine(SHAKE.frequencyHz) : 0);
-    const rateDegPerSec =
-      intervalS > 0 ? clampValue((targetDeg - rollDeg) / intervalS, -TILT_RATE_DEG_PER_SEC, TILT_RATE_DEG_PER_SEC) : 0;
+    const rateDegPerSec = intervalS > 0 ? clampMagnitude((targetDeg - rollDeg) / intervalS, TILT_RATE_DEG_PER_SEC) : 0;
     previousTimeMs = sensorTimeMs;
     rollDeg += rateDegPerSec * intervalS;
     const vibration = isEngineIdling ? computeSine(IDLE_RPM / 60) * (isMountLoose ? LOOSE_MOUNT_GAIN : 1) : 0;

@@ -1,9 +1,10 @@
 import type { Ride } from '../../src/core/formats/ride';
+import { computeRms } from '../../src/core/runtime/statistics';
 import { measureDistanceM } from '../../src/core/telemetry/geodesy';
+import { resampleColumn } from '../../src/core/telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../src/core/telemetry/sample';
 import type { FixColumns, TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { GRAVITY_MPS2, KMH_PER_MPS } from '../../src/core/telemetry/units';
-import { resampleColumn } from '../../src/core/trajectory/resampleColumn';
 import { extractFixColumns } from './recordRideLog';
 
 export const MIN_SCORED_SPEED_KMH = 18;
@@ -13,12 +14,6 @@ const HALF_SPAN_MS = 250;
 const ROLL_PER_BALANCE_ANGLE = 1.1;
 
 export type TrajectoryErrors = Record<'speedKmh' | 'positionM' | 'longitudinalG' | 'leanDeg', number>;
-
-/** Ignores NaN. */
-export function computeRms(values: Iterable<number>): number {
-  const squares = Float64Array.from(values, (value) => value * value).filter((square) => square >= 0);
-  return Math.sqrt(squares.reduce((sum, square) => sum + square, 0) / squares.length);
-}
 
 /** Returns a function that gives the RMS errors of a log's channels and of `fixes` against a 10 to 25 Hz `trueRide`. */
 export function createErrorMeter(

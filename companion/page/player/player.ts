@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Size } from '../../../src/core/graphics/displayList';
+import { clampValue } from '../../../src/core/runtime/clampValue';
 import type { ReadonlyStore } from '../../../src/core/runtime/store';
 import { SAMPLE_INTERVAL_MS } from '../../../src/core/telemetry/sample';
 import type { EstimatedLog } from '../../../src/core/telemetry/trajectory';
@@ -49,7 +50,7 @@ export function getCanvasSize({ width, height }: Size, isVertical: boolean): Siz
 export function createClockPlayer(durationMs: number): Player {
   const store = createStore<PlayerState>(() => INITIAL_PLAYER_STATE);
   const lastSampleMs = durationMs - SAMPLE_INTERVAL_MS;
-  const seekTo = (timeMs: number): void => store.setState({ timeMs: Math.max(0, Math.min(lastSampleMs, timeMs)) });
+  const seekTo = (timeMs: number): void => store.setState({ timeMs: clampValue(timeMs, 0, lastSampleMs) });
   let frameId = 0;
 
   function advanceFrom(previousMs: number): void {

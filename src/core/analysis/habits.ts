@@ -1,6 +1,6 @@
+import { computeMean } from '../runtime/statistics';
 import type { Difference } from './differences';
 import { findLoss, isSignificant, type AnalyzedLap, type Finding, type Reference } from './findings';
-import { computeMean } from './lapSamples';
 import { MIN_SPREAD_LAP_COUNT } from './lapTable';
 import type { Turn } from './trackGrid';
 

@@ -118,17 +118,6 @@ function differentiateSpeed(speedKmh: Float64Array, intervalMs: number): Float64
   );
 }
 
-/** Ignores NaN. */
-export function computeMean(values: ArrayLike<number>): number {
-  let [sum, valueCount] = [0, 0];
-  for (let index = 0; index < values.length; index++) {
-    if (Number.isNaN(values[index])) continue;
-    sum += values[index];
-    valueCount++;
-  }
-  return sum / valueCount;
-}
-
 /** Matches the lap to the grid. Returns null unless it covers the track once; a lap of a loop can start anywhere. */
 export function sampleLap(grid: TrackGrid, trajectory: Trajectory, lap: LapInterval): LapSamples | null {
   const { lengthM, projection } = grid.path;

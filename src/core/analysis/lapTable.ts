@@ -1,9 +1,10 @@
 import { findExtent, interpolateAtIndex } from '../graphics/pointRange';
 import { findPeakLean } from '../lean/peakLean';
+import { computeMean } from '../runtime/statistics';
 import { findBestLap, getLapEndMs, type Lap, type LapInterval } from '../telemetry/lap';
 import { findMaxValue } from '../telemetry/telemetryLog';
 import type { EstimatedLog } from '../telemetry/trajectory';
-import { computeMean, sliceLap } from './lapSamples';
+import { sliceLap } from './lapSamples';
 import type { LapTrace } from './lapTrace';
 import type { TrackGrid } from './trackGrid';
 

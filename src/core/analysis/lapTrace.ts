@@ -1,8 +1,9 @@
 import { findFractionalIndex, interpolateAtIndex } from '../graphics/pointRange';
 import { clampValue } from '../runtime/clampValue';
+import { computeMean } from '../runtime/statistics';
 import type { Lap } from '../telemetry/lap';
 import type { EstimatedLog } from '../telemetry/trajectory';
-import { computeMean, getSampleTimeMs, sampleLap, type LapSamples } from './lapSamples';
+import { getSampleTimeMs, sampleLap, type LapSamples } from './lapSamples';
 import type { TrackGrid } from './trackGrid';
 
 /** A lap that starts this close to the track's line is measured from that line. */

@@ -2,6 +2,7 @@ import type { Stroke } from '../graphics/lineMap';
 import { PALETTE } from '../graphics/palette';
 import { findExtent, sliceRange, type PointRange } from '../graphics/pointRange';
 import { clampValue } from '../runtime/clampValue';
+import { computeRms } from '../runtime/statistics';
 import type { LapComparison } from './lapComparison';
 
 /** The delta's slope is taken over this many grid points on each side, which averages out position noise. */
@@ -45,9 +46,7 @@ export function createColoring(name: ColoringName, values: Float64Array, range: 
   if (name === 'time') {
     // The root mean square, because one large loss would otherwise leave the rest of the lap gray.
     const visibleValues = sliceRange(values, range);
-    const rootMeanSquare = Math.sqrt(
-      visibleValues.reduce((sum, value) => sum + value * value, 0) / visibleValues.length,
-    );
+    const rootMeanSquare = computeRms(visibleValues);
     maxValue = Math.max(MIN_FULL_SCALE_MS_PER_M, 1.5 * rootMeanSquare);
     minValue = -maxValue;
   }

@@ -5,9 +5,10 @@ import {
   sliceRange,
   type PointRange,
 } from '../graphics/pointRange';
+import { computeMean } from '../runtime/statistics';
 import { KMH_PER_MPS } from '../telemetry/units';
 import { createPickupFinder, findBrakingEvent, findDriveStart } from './controlPoints';
-import { computeMean, getSampleTimeMs, type LapSamples } from './lapSamples';
+import { getSampleTimeMs, type LapSamples } from './lapSamples';
 import { getLoopDistanceM, type LapTrace } from './lapTrace';
 import type { SegmentedGrid, Turn } from './trackGrid';
 

@@ -1,7 +1,7 @@
 import { FlateErrorCode, Gunzip, ZipPassThrough, type FlateError } from 'fflate';
 
+import { concatenateBytes } from '../runtime/concatenateBytes';
 import type { ReadableFile } from '../runtime/fileStore';
-import { concatenateBytes } from './bytes';
 import { FormatError } from './formatError';
 import { assertFileSize } from './limits';
 

@@ -1,4 +1,4 @@
-import { concatenateBytes } from './bytes';
+import { concatenateBytes } from '../runtime/concatenateBytes';
 import { FormatError } from './formatError';
 
 const LINE_FEED = 10;

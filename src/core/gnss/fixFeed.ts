@@ -1,3 +1,4 @@
+import { clampValue } from '../runtime/clampValue';
 import type { Clock } from '../runtime/clock';
 import { createRateMeter, type RateMeter } from '../runtime/rateMeter';
 import { createEmitter, type Subscribe } from '../runtime/subscription';
@@ -74,7 +75,7 @@ export function createFixFeed({ clock, sampler }: { clock: Clock; sampler: Sampl
   function isExternalActive(nowMs: number): boolean {
     const { rateMeter, lastArrivalMs } = sources.external;
     const timeoutMs = (MAX_MISSED_FIX_COUNT * 1000) / (rateMeter.getRateHz() ?? 1);
-    return nowMs - lastArrivalMs <= Math.min(MAX_EXTERNAL_TIMEOUT_MS, Math.max(MIN_EXTERNAL_TIMEOUT_MS, timeoutMs));
+    return nowMs - lastArrivalMs <= clampValue(timeoutMs, MIN_EXTERNAL_TIMEOUT_MS, MAX_EXTERNAL_TIMEOUT_MS);
   }
 
   function publishFix(stampedFix: StampedFix): void {

@@ -1,4 +1,4 @@
-import { clampValue } from '../runtime/clampValue';
+import { clampMagnitude } from '../runtime/clampValue';
 import type { Vector3 } from '../telemetry/motion';
 import { GRAVITY_MPS2 } from '../telemetry/units';
 import {
@@ -39,7 +39,7 @@ export const FORWARD_WEIGHT = {
 } as const;
 
 export function computeImpliedLeanRad(speedMps: number, yawRateRadPerSec: number): number {
-  return Math.asin(clampValue((-speedMps * yawRateRadPerSec) / GRAVITY_MPS2, -MAX_YAW_LOAD_G, MAX_YAW_LOAD_G));
+  return Math.asin(clampMagnitude((-speedMps * yawRateRadPerSec) / GRAVITY_MPS2, MAX_YAW_LOAD_G));
 }
 
 /**

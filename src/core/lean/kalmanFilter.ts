@@ -1,4 +1,4 @@
-import { clampValue } from '../runtime/clampValue';
+import { clampMagnitude, clampValue } from '../runtime/clampValue';
 
 /** Innovations are clipped at this many standard deviations, which bounds the effect of an outlier. */
 const MAX_INNOVATION_SIGMAS = 4;
@@ -9,7 +9,7 @@ export function createZeros(length: number): number[] {
 
 export function clipInnovation(innovation: number, innovationVariance: number): number {
   const maxInnovation = MAX_INNOVATION_SIGMAS * Math.sqrt(innovationVariance);
-  return clampValue(innovation, -maxInnovation, maxInnovation);
+  return clampMagnitude(innovation, maxInnovation);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { clampValue } from '../runtime/clampValue';
+import { clampMagnitude, clampValue } from '../runtime/clampValue';
 import type { MotionSample, Vector3 } from '../telemetry/motion';
 import type { GnssFix } from '../telemetry/sample';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../telemetry/units';
@@ -122,7 +122,7 @@ export class LeanEstimator {
       (this.isRiding ? this.slipDetector.isLeanUnusable : this.standstillDetector.isPitched);
     this.isMountSuspect =
       isUnusable || this.mountShiftRad > SUSPECT_MOUNT_SHIFT_RAD || Math.abs(leanDeg) > MAX_LEAN_DEG;
-    return this.isRollKnown && !isUnusable ? clampValue(leanDeg, -MAX_LEAN_DEG, MAX_LEAN_DEG) : null;
+    return this.isRollKnown && !isUnusable ? clampMagnitude(leanDeg, MAX_LEAN_DEG) : null;
   }
 
   private skipGap(gapS: number): void {
@@ -155,7 +155,7 @@ export class LeanEstimator {
     else this.applyStandstillStep(step, axes, isFalling ? 0 : (speedMps ?? 0));
     const correctionRad = this.pendingCorrectionRad + wrapAngleRad(this.model.getRollRad() - integratedRollRad);
     const maxCorrectionRad = MAX_CORRECTION_RAD_PER_SEC * step.durationS;
-    this.pendingCorrectionRad = correctionRad - clampValue(correctionRad, -maxCorrectionRad, maxCorrectionRad);
+    this.pendingCorrectionRad = correctionRad - clampMagnitude(correctionRad, maxCorrectionRad);
 
     const mayBeHandled = speedMps === null && computeNorm(step.gyroRadPerSec) > MIN_HANDLING_RATE_RAD_PER_SEC;
     if (isFalling || mayBeHandled) this.wasDisturbed = true;

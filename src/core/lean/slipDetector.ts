@@ -1,4 +1,4 @@
-import { clampValue } from '../runtime/clampValue';
+import { clampMagnitude } from '../runtime/clampValue';
 import { computeLowPassWeight } from './vector';
 
 /** No corner gives more. A larger residual is from an impact, and is clipped. */
@@ -18,7 +18,7 @@ const MOUNT_NOISE = { perModelErrorG: 0.3, max: 0.015 } as const;
 const MIN_UP_LOAD_G = -0.2;
 
 function clipResidualG(residualG: number): number {
-  return clampValue(residualG, -MAX_RESIDUAL_G, MAX_RESIDUAL_G);
+  return clampMagnitude(residualG, MAX_RESIDUAL_G);
 }
 
 /** Detects a phone that has moved in its mount: no lean angle then satisfies both balance equations. */

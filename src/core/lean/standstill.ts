@@ -1,5 +1,5 @@
 /** Lean from gravity, for a bike that is parked, at walking pace or on its side. */
-import { clampValue } from '../runtime/clampValue';
+import { clampMagnitude } from '../runtime/clampValue';
 import type { Vector3 } from '../telemetry/motion';
 import { GRAVITY_MPS2 } from '../telemetry/units';
 import { MAX_BIAS_RAD_PER_SEC, type BikeAxes } from './leanModel';
@@ -49,7 +49,7 @@ export function advanceStandstillRollRad(rollRad: number, step: MotionStep, axes
   const changeRad = isRolling ? rollRateRadPerSec * step.durationS : 0;
   const midStepRollRad = rollRad + changeRad / 2;
   const gravityErrorRad = wrapAngleRad(computeGravityRollRad(step, axes, speedMps) - midStepRollRad);
-  const errorRad = isNearOneG(step) ? clampValue(gravityErrorRad, -MAX_GRAVITY_ERROR_RAD, MAX_GRAVITY_ERROR_RAD) : 0;
+  const errorRad = isNearOneG(step) ? clampMagnitude(gravityErrorRad, MAX_GRAVITY_ERROR_RAD) : 0;
   return wrapAngleRad(rollRad + changeRad + computeLowPassWeight(step.durationS, GRAVITY_TIME_CONSTANT_S) * errorRad);
 }
 

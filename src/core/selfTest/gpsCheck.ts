@@ -1,6 +1,7 @@
 import type { PhoneGps } from '../gnss/phoneGps';
 import type { LocationPermission, LocationSource, PhoneFix } from '../gnss/ports';
 import type { Clock } from '../runtime/clock';
+import { computeMean } from '../runtime/statistics';
 import { evaluateRequirements, type Check } from './check';
 
 const FIRST_FIX_TIMEOUT_MS = 45_000;
@@ -53,7 +54,7 @@ export function createGpsCheck(
       const { epochMs, accuracyM, speedAccuracyMps } = fixes[fixes.length - 1];
       const spanMs = Math.max(epochMs - fixes[0].epochMs, MEASUREMENT_DURATION_MS - 1000);
       const rateHz = (1000 * (fixes.length - 1)) / spanMs;
-      const meanDelayMs = fixes.reduce((sumMs, { delayMs }) => sumMs + delayMs, 0) / fixes.length;
+      const meanDelayMs = computeMean(fixes.map(({ delayMs }) => delayMs));
       const texts = [
         `${rateHz.toFixed(1)} Hz`,
         `${(meanDelayMs / 1000).toFixed(1)} s late`,

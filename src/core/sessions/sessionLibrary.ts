@@ -10,7 +10,7 @@ import type { SessionStore } from '../recording/sessionStore';
 import type { Clock } from '../runtime/clock';
 import { scaleProgress, type ReportProgress } from '../runtime/computation';
 import { readChunks, replaceFile, type FileStore, type ReadableFile } from '../runtime/fileStore';
-import { getLapEndMs, type LapInterval } from '../telemetry/lap';
+import { containsMidpoint, type LapInterval } from '../telemetry/lap';
 import type { LapEdits, TimingMethod } from '../telemetry/lapEdits';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { LoadEstimate } from './estimateCache';
@@ -44,11 +44,6 @@ interface SessionLibraryDependencies {
   sessionStore: SessionStore;
   loadEstimate: LoadEstimate;
   indexSession: IndexSession;
-}
-
-function containsMiddle(lap: LapInterval, { startMs, durationMs }: LapInterval): boolean {
-  const middleMs = startMs + durationMs / 2;
-  return middleMs >= lap.startMs && middleMs < getLapEndMs(lap);
 }
 
 export function createSessionLibrary(dependencies: SessionLibraryDependencies): SessionLibrary {
@@ -89,7 +84,7 @@ export function createSessionLibrary(dependencies: SessionLibraryDependencies): 
     setLapExclusion: (sessionId, lap, isExcluded) =>
       editLaps(sessionId, ({ excludedIntervals }) => ({
         excludedIntervals: [
-          ...excludedIntervals.filter((interval) => !containsMiddle(lap, interval)),
+          ...excludedIntervals.filter((interval) => !containsMidpoint(lap, interval)),
           ...(isExcluded ? [lap] : []),
         ],
       })),

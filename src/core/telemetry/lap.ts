@@ -77,3 +77,8 @@ export function findBestLap<AnyLap extends Lap>(laps: readonly AnyLap[]): AnyLap
 export function findMedianLap<AnyLap extends Pick<Lap, 'durationMs'>>(laps: readonly AnyLap[]): AnyLap | undefined {
   return [...laps].sort((a, b) => a.durationMs - b.durationMs)[(laps.length - 1) >> 1];
 }
+
+export function containsMidpoint(lap: LapInterval, { startMs, durationMs }: LapInterval): boolean {
+  const middleMs = startMs + durationMs / 2;
+  return middleMs >= lap.startMs && middleMs < getLapEndMs(lap);
+}

@@ -64,7 +64,12 @@ export function createChannelInterpolator(
   return (timeMs) => interpolateFixes(timeMs) ?? interpolateSamples(timeMs);
 }
 
-/** A cubic Hermite spline through fix `index` and the next, with tangents from their neighbors. */
+/** A cubic Hermite spline minus its chord, along one axis. The tangents are velocity × the chord's duration. */
+export function computeSplineOffset(fraction: number, chord: number, startTangent: number, endTangent: number): number {
+  return fraction * (1 - fraction) * ((1 - fraction) * (startTangent - chord) - fraction * (endTangent - chord));
+}
+
+/** The spline through fix `index` and the next, with tangents from their neighbors. */
 function interpolateCoordinate(
   timesMs: Float64Array,
   coordinatesDeg: Float64Array,
@@ -75,13 +80,13 @@ function interpolateCoordinate(
     wrapAngleDeg(coordinatesDeg[toIndex] - coordinatesDeg[fromIndex]) / (timesMs[toIndex] - timesMs[fromIndex]);
   const previousIndex = timesMs[index] - timesMs[index - 1] <= MAX_FIX_GAP_MS ? index - 1 : index;
   const followingIndex = timesMs[index + 2] - timesMs[index + 1] <= MAX_FIX_GAP_MS ? index + 2 : index + 1;
-  const elapsedMs = timeMs - timesMs[index];
-  const fraction = elapsedMs / (timesMs[index + 1] - timesMs[index]);
-  const meanSlope =
-    computeSlope(previousIndex, index + 1) * (1 - fraction) ** 2 +
-    computeSlope(index, index + 1) * fraction * (3 - 2 * fraction) +
-    computeSlope(index, followingIndex) * fraction * (fraction - 1);
-  return wrapAngleDeg(coordinatesDeg[index] + meanSlope * elapsedMs);
+  const intervalMs = timesMs[index + 1] - timesMs[index];
+  const fraction = (timeMs - timesMs[index]) / intervalMs;
+  const chordDeg = wrapAngleDeg(coordinatesDeg[index + 1] - coordinatesDeg[index]);
+  const startTangentDeg = computeSlope(previousIndex, index + 1) * intervalMs;
+  const endTangentDeg = computeSlope(index, followingIndex) * intervalMs;
+  const offsetDeg = computeSplineOffset(fraction, chordDeg, startTangentDeg, endTangentDeg);
+  return wrapAngleDeg(coordinatesDeg[index] + fraction * chordDeg + offsetDeg);
 }
 
 /** A smooth path through the fixes. Null before the first fix, after the last, and in a gap of more than 2.5 s. */
@@ -96,4 +101,29 @@ export function interpolatePosition(fixes: FixColumns, timeMs: number): GeoPoint
   }
   const isWithinSample = timeMs - fixes.timeMs[index] < SAMPLE_INTERVAL_MS;
   return isWithinSample ? { latitudeDeg: fixes.latitudeDeg[index], longitudeDeg: fixes.longitudeDeg[index] } : null;
+}
+
+/** Linear interpolation at increasing `newTimesMs`, between the values that are at most `maxGapMs` apart. Else NaN. */
+export function resampleColumn(
+  timesMs: Float64Array,
+  values: Float64Array | undefined,
+  newTimesMs: Float64Array,
+  maxGapMs: number,
+): Float64Array {
+  const count = newTimesMs.length;
+  const result = new Float64Array(count).fill(NaN);
+  if (values === undefined) return result;
+  const endIndex = findFloorIndex(timesMs, newTimesMs[count - 1] + maxGapMs) + 1;
+  let [beforeMs, before, newIndex] = [-Infinity, NaN, 0];
+  for (let index = Math.max(0, findFloorIndex(timesMs, newTimesMs[0] - maxGapMs)); index < endIndex; index++) {
+    const value = values[index];
+    if (Number.isNaN(value)) continue;
+    const timeMs = timesMs[index];
+    const slope = timeMs - beforeMs <= maxGapMs ? (value - before) / (timeMs - beforeMs) : NaN;
+    for (; newIndex < count && newTimesMs[newIndex] <= timeMs; newIndex++)
+      result[newIndex] = newTimesMs[newIndex] === timeMs ? value : before + slope * (newTimesMs[newIndex] - beforeMs);
+    beforeMs = timeMs;
+    before = value;
+  }
+  return result;
 }

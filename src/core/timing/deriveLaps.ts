@@ -1,6 +1,14 @@
 import { roundGate } from '../formats/srt/srtRounding';
 import { scaleComputation, type Computation } from '../runtime/computation';
-import { findBestLap, getLapEndMs, type Gate, type Lap, type LapInterval, type RunningLap } from '../telemetry/lap';
+import {
+  containsMidpoint,
+  findBestLap,
+  getLapEndMs,
+  type Gate,
+  type Lap,
+  type LapInterval,
+  type RunningLap,
+} from '../telemetry/lap';
 import { TIMING_METHODS, type LapEdits, type TimingMethod } from '../telemetry/lapEdits';
 import type { EstimatedLog } from '../telemetry/trajectory';
 import { listFinalLaps, replayFixes, replayLog } from './gates/timeLaps';
@@ -31,10 +39,7 @@ export interface SessionLaps {
 type MethodTiming = Pick<SessionLaps, 'gate' | 'runningLap'> & { laps: readonly Lap[] };
 
 function applyExclusions(lap: Lap, intervals: readonly LapInterval[]): Lap {
-  const isExcluded = intervals.some(({ startMs, durationMs }) => {
-    const middleMs = startMs + durationMs / 2;
-    return middleMs >= lap.startMs && middleMs < getLapEndMs(lap);
-  });
+  const isExcluded = intervals.some((interval) => containsMidpoint(lap, interval));
   return isExcluded && lap.kind === 'timed' ? { ...lap, kind: 'excluded' } : lap;
 }
 

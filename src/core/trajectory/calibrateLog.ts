@@ -2,11 +2,11 @@ import { clampValue } from '../runtime/clampValue';
 import type { Computation } from '../runtime/computation';
 import { CHANNELS, type LogChannel } from '../telemetry/channels';
 import type { LocalProjection } from '../telemetry/geodesy';
+import { resampleColumn } from '../telemetry/logInterpolation';
 import { MAX_RECORDED_AGE_MS, SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import { findFloorIndex, type FixColumns, type TelemetryLog } from '../telemetry/telemetryLog';
 import { Calibrator, type Calibration } from './calibrator';
 import { MAX_HIGH_RATE_INTERVAL_MS, ObservationList, type Observation, type ObservedFix } from './observations';
-import { resampleColumn } from './resampleColumn';
 import { SensorHistory } from './sensorHistory';
 
 const ROWS_PER_STEP = 500;

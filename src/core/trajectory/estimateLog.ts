@@ -1,6 +1,7 @@
 import { scaleComputation, type Computation } from '../runtime/computation';
 import { PUBLIC_CHANNELS } from '../telemetry/channels';
 import { wrapAngleDeg } from '../telemetry/geodesy';
+import { resampleColumn } from '../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../telemetry/sample';
 import { findFloorIndex, hasAnyValue, type TelemetryLog } from '../telemetry/telemetryLog';
 import type { EstimatedLog, Trajectory } from '../telemetry/trajectory';
@@ -8,7 +9,6 @@ import { GRAVITY_MPS2, KMH_PER_MPS, RAD_PER_DEG } from '../telemetry/units';
 import { correctLean } from './correctLean';
 import { estimateTrajectory } from './estimateTrajectory';
 import { deriveGears, learnGearRatios } from './gears';
-import { resampleColumn } from './resampleColumn';
 
 const SAMPLES_PER_STEP = 2000;
 /** Accelerations are central differences over twice this, which averages the noise of a 25 Hz receiver. */

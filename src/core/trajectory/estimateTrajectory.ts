@@ -1,7 +1,7 @@
 import { scaleComputation, type Computation } from '../runtime/computation';
 import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import { MAX_SPEED_KMH } from '../telemetry/fixRanges';
-import { clampValue } from '../runtime/clampValue';
+import { clampMagnitude, clampValue } from '../runtime/clampValue';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { Trajectory } from '../telemetry/trajectory';
 import { KMH_PER_MPS } from '../telemetry/units';
@@ -84,7 +84,7 @@ function* mergeRows(
       rows.northM[row] + shiftM[1] + fraction * (nextShiftM[1] - shiftM[1]),
     );
     result.timeMs[count] = timeMs;
-    result.latitudeDeg[count] = clampValue(latitudeDeg, -90, 90);
+    result.latitudeDeg[count] = clampMagnitude(latitudeDeg, 90);
     result.longitudeDeg[count] = longitudeDeg;
     result.speedKmh[count] = clampValue(rows.speedMps[row] * KMH_PER_MPS, 0, MAX_SPEED_KMH);
     result.headingDeg[count] = convertToHeadingDeg(rows.headingRad[row]);

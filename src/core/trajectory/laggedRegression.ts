@@ -1,4 +1,5 @@
 import { createZeros } from '../lean/kalmanFilter';
+import { clampMagnitude, clampValue } from '../runtime/clampValue';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { IntegralHistory } from './sensorHistory';
 
@@ -61,11 +62,11 @@ export class LaggedRegression {
     if (this.spanCount < MIN_SPAN_COUNT) return null;
     const reducedMatrices = this.moments.map((moments) => this.eliminateTerms(moments));
     const residuals = reducedMatrices.map((matrix) => matrix[matrix.length - 1]);
-    const bestIndex = Math.min(LAG_COUNT - 2, Math.max(1, residuals.indexOf(Math.min(...residuals))));
+    const bestIndex = clampValue(residuals.indexOf(Math.min(...residuals)), 1, LAG_COUNT - 2);
     const [before, best, after] = residuals.slice(bestIndex - 1, bestIndex + 2);
     const curvature = before - 2 * best + after;
     if (!(curvature > 0)) return null;
-    const shift = Math.max(-1, Math.min(1, (before - after) / (2 * curvature)));
+    const shift = clampMagnitude((before - after) / (2 * curvature), 1);
     const residualVariance = Math.max(0, best) / (this.spanCount - MATRIX_SIZE);
     return {
       gains: substituteGains(reducedMatrices[bestIndex]),

@@ -1,4 +1,5 @@
 import type { Computation } from '../runtime/computation';
+import { findQuantile } from '../runtime/statistics';
 import { findFloorIndex } from '../telemetry/telemetryLog';
 import type { LineMeasurement } from './positionAiding';
 import { ROW_DURATION_S } from './sensorHistory';
@@ -99,7 +100,7 @@ export function* createLineMatcher({ eastM, northM, headingRad, speedMps }: Smoo
     if (offsets !== null) variancesM2.push(offsets.varianceM2);
     if (index % 25 === 0) yield 1;
   }
-  const medianM2 = Float64Array.from(variancesM2).sort()[variancesM2.length >> 1];
+  const medianM2 = findQuantile(variancesM2, 0.5);
   const spreadM = variancesM2.length < SPREAD.minRowCount ? 0 : Math.sqrt(Math.max(0, medianM2 - SPREAD.lineM ** 2));
 
   return {

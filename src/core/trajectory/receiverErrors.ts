@@ -1,5 +1,5 @@
 import { wrapAngleRad } from '../lean/vector';
-import { clampValue } from '../runtime/clampValue';
+import { clampMagnitude, clampValue } from '../runtime/clampValue';
 import type { Observation } from './observations';
 
 const MIN_SPEED_MPS = 5;
@@ -152,10 +152,7 @@ export class ReceiverErrorEstimator {
       speedMps -
       this.estimateInterpolationErrorMps(speedTimeS, intervalS);
     const acrossErrorMps = clampValue(chordSpeedMps * Math.sin(headingErrorRad), -2 * maxErrorMps, 2 * maxErrorMps);
-    this.speedLag.addError(
-      clampValue(alongErrorMps, -maxErrorMps, maxErrorMps),
-      this.computeSlope('speedMps', speedTimeS),
-    );
+    this.speedLag.addError(clampMagnitude(alongErrorMps, maxErrorMps), this.computeSlope('speedMps', speedTimeS));
     this.headingLag.addError(acrossErrorMps, turnRateRadPerSec * speedMps);
     const excessTurnRad = Math.max(0, Math.abs(turnRateRadPerSec * intervalS) - MAX_CHORD_TURN_RAD || 0);
     const errorMps = Math.abs(alongErrorMps) - (speedMps * excessTurnRad) / 2;

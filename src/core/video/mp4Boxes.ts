@@ -1,3 +1,4 @@
+import { concatenateBytes } from '../runtime/concatenateBytes';
 import type { RandomAccessFile } from '../runtime/fileStore';
 
 /** ISO/IEC 14496-12. A box is its size, its four-letter type and its content. Here a `Box` includes that header. */
@@ -63,14 +64,7 @@ function encodeBytes(part: BytesLike): Uint8Array {
 }
 
 export function joinBytes(...parts: BytesLike[]): Uint8Array {
-  const encodedParts = parts.map(encodeBytes);
-  const bytes = new Uint8Array(encodedParts.reduce((sum, { length }) => sum + length, 0));
-  let offset = 0;
-  for (const part of encodedParts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
+  return concatenateBytes(...parts.map(encodeBytes));
 }
 
 export function buildBox(type: string, ...content: BytesLike[]): Box {

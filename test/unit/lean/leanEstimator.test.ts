@@ -10,7 +10,7 @@ import { LeanEstimator } from '../../../src/core/lean/leanEstimator';
 import { buildLeanZero } from '../../../src/core/lean/leanZero';
 import { findPeakLean } from '../../../src/core/lean/peakLean';
 import { addScaled, computeAngleRad, scaleVector } from '../../../src/core/lean/vector';
-import { clampValue } from '../../../src/core/runtime/clampValue';
+import { clampMagnitude } from '../../../src/core/runtime/clampValue';
 import { RAD_PER_DEG } from '../../../src/core/telemetry/units';
 import {
   buildManeuver,
@@ -270,7 +270,7 @@ describe.each([
         fixes: fixes.slice(timeS - 1, timeS),
       };
       const rollDeg = getRollDeg(timeS);
-      expect(Math.abs(replayLean(estimator, inputs).at(-1) - clampValue(rollDeg, -70, 70))).toBeLessThan(1);
+      expect(Math.abs(replayLean(estimator, inputs).at(-1) - clampMagnitude(rollDeg, 70))).toBeLessThan(1);
       if (Math.abs(rollDeg) !== 70) expect(estimator.isMountSuspect).toBe(Math.abs(rollDeg) > 70);
     }
   });

@@ -1,4 +1,4 @@
-import { concatenateBytes } from '../bytes';
+import { concatenateBytes } from '../../runtime/concatenateBytes';
 import {
   KEY_HASH_MASK,
   KEY_HASH_MULTIPLIER,

@@ -1,4 +1,5 @@
-import { findMedian } from '../../runtime/findMedian';
+import { clampValue } from '../../runtime/clampValue';
+import { findMedian } from '../../runtime/statistics';
 import { computeHeadingDeg, createLocalProjection, measureDistanceM, type GeoPoint } from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
 import { interpolatePosition } from '../../telemetry/logInterpolation';
@@ -22,7 +23,7 @@ export function orientGate(fixes: FixColumns, point: GeoPoint): Gate | null {
     const eastStepM = getEastM(longitudeDeg[index]) - eastM;
     const northStepM = getNorthM(latitudeDeg[index]) - northM;
     const squaredStep = eastStepM * eastStepM + northStepM * northStepM;
-    const nearestFraction = Math.min(1, Math.max(0, -(eastM * eastStepM + northM * northStepM) / squaredStep));
+    const nearestFraction = clampValue(-(eastM * eastStepM + northM * northStepM) / squaredStep, 0, 1);
     const squaredDistance = (eastM + nearestFraction * eastStepM) ** 2 + (northM + nearestFraction * northStepM) ** 2;
     const intervalMs = timeMs[index] - timeMs[index - 1];
     if (squaredDistance <= MAX_PASS_DISTANCE_M ** 2 && intervalMs <= MAX_FIX_GAP_MS) {

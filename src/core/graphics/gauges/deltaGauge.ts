@@ -1,7 +1,8 @@
+import { clampMagnitude } from '../../runtime/clampValue';
 import { ABSENT_TEXT, formatDelta } from '../../telemetry/formatting';
 import { getDeltaColor, PALETTE } from '../palette';
 import type { GaugeDesign } from './gauge';
-import { buildLabel, buildPanel, buildStripe, buildText, clampMagnitude, GAUGE_COLORS } from './gaugeStyle';
+import { buildLabel, buildPanel, buildStripe, buildText, GAUGE_COLORS } from './gaugeStyle';
 
 const SIZE = { width: 405, height: 46 };
 const BAR = { centerX: 184, halfWidth: 82, y: 14, height: 18 };

@@ -1,7 +1,7 @@
-import { clampValue } from '../../runtime/clampValue';
+import { clampMagnitude, clampValue } from '../../runtime/clampValue';
 import { ABSENT_TEXT } from '../../telemetry/formatting';
 import type { GaugeDesign } from './gauge';
-import { buildLabel, buildPanel, buildStripe, buildText, clampMagnitude, GAUGE_COLORS } from './gaugeStyle';
+import { buildLabel, buildPanel, buildStripe, buildText, GAUGE_COLORS } from './gaugeStyle';
 
 const THROTTLE_BAR = { x: 146, y: 8, width: 244, height: 18 };
 

@@ -1,4 +1,3 @@
-import { clampValue } from '../../runtime/clampValue';
 import type { Color, DrawCommand, Rect } from '../displayList';
 import { PALETTE } from '../palette';
 
@@ -45,8 +44,4 @@ const LABEL_FONT_SIZE = 27;
 
 export function buildLabel(text: string, position: Pick<TextCommand, 'x' | 'y' | 'align'>): DrawCommand {
   return buildText(text, { ...position, fontSize: LABEL_FONT_SIZE }, GAUGE_COLORS.label);
-}
-
-export function clampMagnitude(value: number, maxMagnitude: number): number {
-  return clampValue(value, -maxMagnitude, maxMagnitude);
 }

@@ -1,8 +1,9 @@
+import { clampMagnitude } from '../../runtime/clampValue';
 import { ABSENT_TEXT } from '../../telemetry/formatting';
 import { RAD_PER_DEG } from '../../telemetry/units';
 import type { Color, DrawCommand } from '../displayList';
 import type { GaugeDesign } from './gauge';
-import { buildText, clampMagnitude, GAUGE_COLORS } from './gaugeStyle';
+import { buildText, GAUGE_COLORS } from './gaugeStyle';
 
 const SIZE = { width: 244, height: 196 };
 /** The tire's contact patch. */

@@ -1,6 +1,7 @@
+import { clampMagnitude } from '../../runtime/clampValue';
 import { buildTrackOutline, fitMapProjection } from '../trackMap';
 import type { GaugeDesign } from './gauge';
-import { clampMagnitude, GAUGE_COLORS } from './gaugeStyle';
+import { GAUGE_COLORS } from './gaugeStyle';
 
 const SIZE = { width: 300, height: 240 };
 const MARKER_RADIUS = 14;

@@ -1,8 +1,9 @@
 import { clampValue } from '../../runtime/clampValue';
 import { computeHeadingDeg, createLocalProjection, wrapAngleDeg, type GeoPoint } from '../../telemetry/geodesy';
 import type { GatePlacement } from '../../telemetry/lap';
+import { computeSplineOffset } from '../../telemetry/logInterpolation';
 import { RAD_PER_DEG } from '../../telemetry/units';
-import { computeCurveOffsetM, getPlacementAtDistance, type LapPath } from '../paths/lapPath';
+import { getPlacementAtDistance, type LapPath } from '../paths/lapPath';
 import { MAX_LINE_OFFSET_M } from '../paths/pathMatcher';
 import type { TimingPoint } from './timingPoint';
 
@@ -76,7 +77,7 @@ function createCurveOffsetFunction(
   );
   if (!deviationsDeg.every((deviationDeg) => Math.abs(deviationDeg) <= MAX_HEADING_DEVIATION_DEG)) return () => 0;
   const [startSlope, endSlope] = deviationsDeg.map((deviationDeg) => deviationDeg * RAD_PER_DEG);
-  return (fraction) => computeCurveOffsetM(fraction, 0, startSlope, endSlope);
+  return (fraction) => computeSplineOffset(fraction, 0, startSlope, endSlope);
 }
 
 /**

@@ -46,7 +46,7 @@ function estimateLaunchMs(origin: TimingPoint, restPoint: TimingPoint, points: r
   const [nearIndex, farIndex] = (isHighRate ? FIT_SPEEDS_MPS : FIT_DISTANCES_M.map(Math.sqrt)).map(
     (minValue) => values.findLastIndex((value) => value < minValue) + 1,
   );
-  const lastIndex = Math.min(Math.max(farIndex, nearIndex + 1), points.length - 1);
+  const lastIndex = clampValue(farIndex, nearIndex + 1, points.length - 1);
   const firstIndex = Math.min(nearIndex, lastIndex - 1);
   const [nearMs, farMs] = [points[firstIndex].timeMs, points[lastIndex].timeMs];
   const timeMs = nearMs - (values[firstIndex] * (farMs - nearMs)) / (values[lastIndex] - values[firstIndex]);

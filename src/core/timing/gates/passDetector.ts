@@ -1,5 +1,6 @@
 import { roundGate } from '../../formats/srt/srtRounding';
-import { findMedian } from '../../runtime/findMedian';
+import { clampValue } from '../../runtime/clampValue';
+import { findMedian } from '../../runtime/statistics';
 import { wrapAngleDeg } from '../../telemetry/geodesy';
 import type { Gate, GatePlacement } from '../../telemetry/lap';
 import { MAX_PIT_LANE_SPEED_MPS, MIN_RACING_SPEED_FRACTION, TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
@@ -34,7 +35,7 @@ export interface PassDetector {
 }
 
 function getSpreadM({ after }: LapBoundary): number {
-  return Math.min(LINE_SPREAD.maxM, Math.max(LINE_SPREAD.minM, LINE_SPREAD.scatterFactor * after.scatterM));
+  return clampValue(LINE_SPREAD.scatterFactor * after.scatterM, LINE_SPREAD.minM, LINE_SPREAD.maxM);
 }
 
 /** The fast passes on the straight nearest to the placement. */

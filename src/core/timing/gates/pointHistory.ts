@@ -1,4 +1,4 @@
-import { findMedian } from '../../runtime/findMedian';
+import { findMedian } from '../../runtime/statistics';
 import { getLapEndMs, type LapInterval } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';

@@ -1,5 +1,5 @@
 import { runToCompletion, scaleComputation, type Computation } from '../../runtime/computation';
-import { findMedian } from '../../runtime/findMedian';
+import { findMedian } from '../../runtime/statistics';
 import { isWholeLap, type GatePlacement, type Lap } from '../../telemetry/lap';
 import type { EstimatedLog } from '../../telemetry/trajectory';
 import type { GateTiming } from './gateTimer';

@@ -1,4 +1,5 @@
 import { clampValue } from '../../runtime/clampValue';
+import { findQuantile } from '../../runtime/statistics';
 import { computeHeadingDeg, wrapAngleDeg } from '../../telemetry/geodesy';
 import { findSegmentIndex, type LapPath } from './lapPath';
 
@@ -49,7 +50,7 @@ export function findCutChicane(
   const pathDeg = unwrapHeadings(segmentIndexes.map((_, index) => getHeadingDeg(path, index)));
   const referenceDeg = unwrapHeadings(segmentIndexes.map((index) => getHeadingDeg(reference, index)));
   const differencesDeg = pathDeg.map((headingDeg, index) => Math.abs(wrapAngleDeg(headingDeg - referenceDeg[index])));
-  const noiseDeg = differencesDeg.sort()[Math.floor(NOISE_QUANTILE * differencesDeg.length)];
+  const noiseDeg = findQuantile(differencesDeg, NOISE_QUANTILE);
   const minExcursionDeg = Math.max(MIN_EXCURSION.angleDeg, MIN_EXCURSION.noiseFactor * noiseDeg);
   const windowM = clampValue(WINDOW.lengthFraction * path.lengthM, WINDOW.minM, WINDOW.maxM);
   const stepM = Math.max(WINDOW_STEP_FRACTION * windowM, path.lengthM / pathDeg.length);

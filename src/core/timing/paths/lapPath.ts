@@ -1,6 +1,7 @@
 import { clampValue } from '../../runtime/clampValue';
 import { computeHeadingDeg, createLocalProjection, type LocalProjection } from '../../telemetry/geodesy';
 import type { GatePlacement, LapInterval } from '../../telemetry/lap';
+import { computeSplineOffset } from '../../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
@@ -41,16 +42,6 @@ function estimateVelocity(fixes: PathFixes, index: number, { getEastM, getNorthM
   return [eastM * scale, northM * scale];
 }
 
-/** A cubic Hermite curve minus its chord, along one axis. The tangents are velocity × the chord's duration. */
-export function computeCurveOffsetM(
-  fraction: number,
-  chordM: number,
-  startTangentM: number,
-  endTangentM: number,
-): number {
-  return fraction * (1 - fraction) * ((1 - fraction) * (startTangentM - chordM) - fraction * (endTangentM - chordM));
-}
-
 function fillPositions(
   { projection, eastM, northM, elapsedMs }: PlanarLine & Pick<LapPath, 'projection' | 'elapsedMs'>,
   fixes: PathFixes,
@@ -59,7 +50,7 @@ function fillPositions(
   const { timeMs, latitudeDeg, longitudeDeg } = fixes;
   const { getEastM, getNorthM } = projection;
   const lastFixIndex = timeMs.length - 2;
-  let fixIndex = Math.max(0, Math.min(lastFixIndex, findFloorIndex(timeMs, startMs)));
+  let fixIndex = clampValue(findFloorIndex(timeMs, startMs), 0, lastFixIndex);
   for (let index = 0; index < elapsedMs.length;) {
     while (fixIndex < lastFixIndex && timeMs[fixIndex + 1] <= startMs + elapsedMs[index]) fixIndex++;
     const intervalMs = timeMs[fixIndex + 1] - timeMs[fixIndex];
@@ -72,12 +63,12 @@ function fillPositions(
     const end = isCurved ? estimateVelocity(fixes, fixIndex + 1, projection) : null;
     const intervalS = intervalMs / 1000;
     do {
-      const fraction = Math.max(0, Math.min(1, (startMs + elapsedMs[index] - timeMs[fixIndex]) / intervalMs));
+      const fraction = clampValue((startMs + elapsedMs[index] - timeMs[fixIndex]) / intervalMs, 0, 1);
       eastM[index] = fixEastM + fraction * chordEastM;
       northM[index] = fixNorthM + fraction * chordNorthM;
       if (start === null || end === null) continue;
-      eastM[index] += computeCurveOffsetM(fraction, chordEastM, start[0] * intervalS, end[0] * intervalS);
-      northM[index] += computeCurveOffsetM(fraction, chordNorthM, start[1] * intervalS, end[1] * intervalS);
+      eastM[index] += computeSplineOffset(fraction, chordEastM, start[0] * intervalS, end[0] * intervalS);
+      northM[index] += computeSplineOffset(fraction, chordNorthM, start[1] * intervalS, end[1] * intervalS);
     } while (++index < elapsedMs.length && startMs + elapsedMs[index] < timeMs[fixIndex + 1]);
   }
 }
@@ -139,14 +130,14 @@ export function resamplePath(path: LapPath, stepCount: number, startM = 0, lengt
 
 /** The index of the point that starts the segment containing `distanceM`. */
 export function findSegmentIndex(path: LapPath, distanceM: number): number {
-  return Math.max(0, Math.min(path.distanceM.length - 2, findFloorIndex(path.distanceM, distanceM)));
+  return clampValue(findFloorIndex(path.distanceM, distanceM), 0, path.distanceM.length - 2);
 }
 
 /** Interpolates one of the path's columns at `distanceM`, which is clamped to the path. */
 export function interpolateAtDistance(path: LapPath, column: Float64Array, distanceM: number): number {
   const index = findSegmentIndex(path, distanceM);
   const fraction = (distanceM - path.distanceM[index]) / (path.distanceM[index + 1] - path.distanceM[index]) || 0;
-  return column[index] + Math.max(0, Math.min(1, fraction)) * (column[index + 1] - column[index]);
+  return column[index] + clampValue(fraction, 0, 1) * (column[index + 1] - column[index]);
 }
 
 /** The position and the direction of travel at `distanceM`. */

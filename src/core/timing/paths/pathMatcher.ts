@@ -1,3 +1,4 @@
+import { clampMagnitude } from '../../runtime/clampValue';
 import { computeHeadingDeg } from '../../telemetry/geodesy';
 import type { GatePlacement } from '../../telemetry/lap';
 import { RAD_PER_DEG } from '../../telemetry/units';
@@ -44,7 +45,7 @@ export class PathMatcher {
     const maxCorrectionM = MAX_CORRECTION_FRACTION * advanceM;
     const halfLengthM = Math.max(WINDOW_HALF_LENGTH_M, maxCorrectionM);
     const correctionM = this.searchWindow(eastM, northM, NaN, expectedM, halfLengthM, CONTINUITY_WEIGHT) - expectedM;
-    this.distanceM = expectedM + Math.max(-maxCorrectionM, Math.min(maxCorrectionM, correctionM));
+    this.distanceM = expectedM + clampMagnitude(correctionM, maxCorrectionM);
     return this.distanceM;
   }
 
@@ -83,7 +84,7 @@ export class PathMatcher {
         if (cost < bestCost) {
           bestCost = cost;
           bestSquaredOffset = squaredOffset;
-          bestDistanceM = candidateM + Math.max(-maxOverrunM, Math.min(maxOverrunM, projectedM - alongM));
+          bestDistanceM = candidateM + clampMagnitude(projectedM - alongM, maxOverrunM);
         }
       }
       if (++index === segmentCount) {

@@ -1,5 +1,5 @@
 import type { Computation } from '../../runtime/computation';
-import { findMedian } from '../../runtime/findMedian';
+import { findMedian } from '../../runtime/statistics';
 import { findRepresentativePath } from '../gates/routeGroups';
 import { findSegmentIndex, getPlacementAtDistance, measureLine, resamplePath, type LapPath } from '../paths/lapPath';
 import { matchPath } from '../paths/pathMatcher';

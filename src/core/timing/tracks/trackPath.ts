@@ -1,6 +1,8 @@
+import { clampValue } from '../../runtime/clampValue';
 import { createLocalProjection, measureDistanceM } from '../../telemetry/geodesy';
+import { computeSplineOffset } from '../../telemetry/logInterpolation';
 import { RAD_PER_DEG } from '../../telemetry/units';
-import { computeCurveOffsetM, measureLine, resamplePath, wrapDistanceM, type LapPath } from '../paths/lapPath';
+import { measureLine, resamplePath, wrapDistanceM, type LapPath } from '../paths/lapPath';
 import { locatePlacement } from '../paths/pathMatcher';
 import { MAX_CENTERLINE_POINT_COUNT, type Track, type TrackDraft } from './track';
 
@@ -25,7 +27,7 @@ export function buildCenterlinePath({ centerline, lengthM }: Pick<Track, 'center
       const [startM, endM] = [index, index + 1].map(
         (end) => stepM * getComponent(points[end].headingDeg * RAD_PER_DEG),
       );
-      return valuesM[index] + fraction * chordM + computeCurveOffsetM(fraction, chordM, startM, endM);
+      return valuesM[index] + fraction * chordM + computeSplineOffset(fraction, chordM, startM, endM);
     });
   const eastM = interpolateAxis(
     points.map(({ longitudeDeg }) => projection.getEastM(longitudeDeg)),
@@ -39,7 +41,7 @@ export function buildCenterlinePath({ centerline, lengthM }: Pick<Track, 'center
 }
 
 export function computeStepCount(lengthM: number): number {
-  return Math.min(MAX_CENTERLINE_POINT_COUNT - 1, Math.max(MIN_STEP_COUNT, Math.ceil(lengthM / MAX_STEP_M)));
+  return clampValue(Math.ceil(lengthM / MAX_STEP_M), MIN_STEP_COUNT, MAX_CENTERLINE_POINT_COUNT - 1);
 }
 
 /** The centerline from the start gate to the finish, in equal steps. Its length is 0 if the finish precedes the start. */
