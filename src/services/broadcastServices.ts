@@ -37,9 +37,29 @@ export interface BroadcastServices extends Pick<BroadcastPorts, 'getPlaybackUri'
   videoRecorder: VideoRecorder;
 }
 
+type Dependencies = Pick<
+  SharedServices & TimingServices,
+  | 'clock'
+  | 'lifecycle'
+  | 'logger'
+  | 'sampler'
+  | 'powerStore'
+  | 'openSettings'
+  | 'sensorReferences'
+  | 'unitSettings'
+  | 'vehicles'
+  | 'lapTimer'
+  | 'liveDeltaStore'
+  | 'phoneGps'
+  | 'sessionModeReferences'
+  | 'automaticTiming'
+  | 'recorder'
+  | 'addDisposers'
+>;
+
 export function createBroadcastServices(
   ports: BasePorts & BroadcastPorts,
-  services: SharedServices & TimingServices,
+  services: Dependencies,
   recoveredSessionIds: Promise<string[]>,
 ): BroadcastServices {
   const { streamPublisher, secureStorage, shareSheet, photoLibrary, fileStore, getPlaybackUri } = ports;

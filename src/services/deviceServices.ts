@@ -21,9 +21,23 @@ export interface DeviceServices {
   externalReceiver: DeviceLink;
 }
 
+type Dependencies = Pick<
+  SharedServices,
+  | 'lifecycle'
+  | 'logger'
+  | 'sampler'
+  | 'fixFeed'
+  | 'vehicles'
+  | 'recorder'
+  | 'sensorReferences'
+  | 'sessionModeReferences'
+  | 'clock'
+  | 'addDisposers'
+>;
+
 export function createDeviceServices(
   { bleCentral, database }: BasePorts & DevicePorts,
-  services: SharedServices,
+  services: Dependencies,
 ): DeviceServices {
   const { lifecycle, logger, sampler, fixFeed, vehicles, recorder, sensorReferences, sessionModeReferences } = services;
   const clock = createBackgroundClock(services.clock, logger);

@@ -20,9 +20,23 @@ export interface ExchangeServices extends ExchangePorts {
   backupRestorer: BackupRestorer;
 }
 
+type Dependencies = Pick<
+  SharedServices & TimingServices,
+  | 'sessions'
+  | 'tracks'
+  | 'vehicleDocuments'
+  | 'sessionStore'
+  | 'sessionLibrary'
+  | 'writeCopy'
+  | 'logger'
+  | 'trackExchange'
+  | 'indexUpdater'
+  | 'settingsRepository'
+>;
+
 export function createExchangeServices(
   { clock, database, fileStore, shareSheet, documentPicker, incomingDocuments }: BasePorts & ExchangePorts,
-  services: SharedServices & Pick<TimingServices, 'trackExchange'>,
+  services: Dependencies,
 ): ExchangeServices {
   const { sessions, tracks, vehicleDocuments, sessionStore, sessionLibrary, writeCopy, logger } = services;
   const { offerFileTrack } = services.trackExchange;

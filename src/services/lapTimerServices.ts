@@ -11,7 +11,9 @@ export interface LapTimerServices {
   atSpeedStore: ReadonlyStore<boolean>;
 }
 
-export function createLapTimerServices(services: BaseServices): LapTimerServices {
+type Dependencies = Pick<BaseServices, 'openSettings' | 'clock' | 'sampler' | 'addDisposers' | 'sessionModeReferences'>;
+
+export function createLapTimerServices(services: Dependencies): LapTimerServices {
   const timingSettings = services.openSettings('timing', timingSettingsSchema);
   const lapTimer = createLapTimer({ clock: services.clock, sampler: services.sampler, settings: timingSettings.store });
   const atSpeed = watchAtSpeed(services.clock, services.sampler);

@@ -17,7 +17,21 @@ export interface LeanServices {
   rawLogLibrary: RawLogLibrary;
 }
 
-export function createLeanServices({ fileStore, motion }: BasePorts, services: SharedServices): LeanServices {
+type Dependencies = Pick<
+  SharedServices,
+  | 'clock'
+  | 'logger'
+  | 'sampler'
+  | 'fixFeed'
+  | 'sensorReferences'
+  | 'vehicles'
+  | 'shareCopy'
+  | 'openSettings'
+  | 'recorder'
+  | 'addDisposers'
+>;
+
+export function createLeanServices({ fileStore, motion }: BasePorts, services: Dependencies): LeanServices {
   const { clock, logger, sampler, fixFeed, sensorReferences, vehicles, shareCopy } = services;
   const onMotion = createMotionFeed(motion, logger);
   const leanMonitor = createLeanMonitor({ clock, onMotion, sampler, sensorReferences, vehicles, logger });

@@ -14,9 +14,25 @@ export interface RecordingServices {
 /** The services that exist before any feature's. */
 export type SharedServices = BaseServices & LapTimerServices & SessionServices & RecordingServices;
 
+type Dependencies = Pick<
+  SharedServices,
+  | 'sampler'
+  | 'fixFeed'
+  | 'sensorReferences'
+  | 'sessionStore'
+  | 'lapTimer'
+  | 'timingSettings'
+  | 'logger'
+  | 'sessionLibrary'
+  | 'vehicles'
+  | 'phoneGps'
+  | 'sessionModeReferences'
+  | 'addDisposers'
+>;
+
 export function createRecordingServices(
   { clock, createId, fileStore, display, lifecycle }: BasePorts,
-  services: BaseServices & LapTimerServices & SessionServices,
+  services: Dependencies,
 ): RecordingServices {
   const { sampler, fixFeed, sensorReferences, sessionStore, lapTimer, timingSettings, logger } = services;
   const recorder = createRecorder({

@@ -28,10 +28,22 @@ export interface SelfTestServices {
   selfTest: SelfTest;
 }
 
+type Dependencies = Pick<
+  SharedServices,
+  | 'logger'
+  | 'phoneGps'
+  | 'recorder'
+  | 'sensorReferences'
+  | 'sessionModeReferences'
+  | 'settingsRepository'
+  | 'fixFeed'
+  | 'addDisposers'
+>;
+
 /** `ports` must not be isolated, so that a failure reaches its check. */
 export function createSelfTestServices(
   ports: BasePorts & DevicePorts & TimingPorts & BroadcastPorts & SelfTestPorts,
-  services: SharedServices,
+  services: Dependencies,
   capture: Capture,
 ): SelfTestServices {
   const { clock, createId, fileStore, lifecycle, location, motion, shareSheet, deviceDescription } = ports;

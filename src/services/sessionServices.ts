@@ -24,9 +24,11 @@ export interface SessionServices extends CopySharer {
   sessionAnalyzer: SessionAnalyzer;
 }
 
+type Dependencies = Pick<BaseServices, 'logger' | 'vehicles' | 'openSettings' | 'addDisposers'>;
+
 export function createSessionServices(
   { clock, createId, database, fileStore, shareSheet }: BasePorts,
-  { logger, vehicles, openSettings, addDisposers }: BaseServices,
+  { logger, vehicles, openSettings, addDisposers }: Dependencies,
 ): SessionServices {
   const sessions = createSessionRepository(database);
   const tracks = createTrackRepository(

@@ -34,9 +34,27 @@ export interface TimingServices extends TimingPorts {
   startBlackout: () => Unsubscribe;
 }
 
+type Dependencies = Pick<
+  SharedServices,
+  | 'sampler'
+  | 'lapTimer'
+  | 'recorder'
+  | 'tracks'
+  | 'sessions'
+  | 'sessionLibrary'
+  | 'atSpeedStore'
+  | 'vehicles'
+  | 'logger'
+  | 'timingSettings'
+  | 'sensorReferences'
+  | 'sessionModeReferences'
+  | 'addDisposers'
+  | 'lifecycle'
+>;
+
 export function createTimingServices(
   ports: BasePorts & TimingPorts,
-  services: SharedServices,
+  services: Dependencies,
   onFix: Subscribe<GnssFix>,
 ): TimingServices {
   const settings = services.timingSettings.store;
