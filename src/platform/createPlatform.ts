@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform as ReactNativePlatform } from 'react-native';
 
@@ -5,7 +6,6 @@ import { getSpeechOutput } from '../../modules/speech-output';
 import type { Platform } from '../services/createServices';
 import { createBroadcastPorts } from './broadcast/broadcastPorts';
 import { createClock } from './clock';
-import { describeDevice } from './deviceDescription';
 import { createDevicePorts } from './devices/devicePorts';
 import { createDisplay } from './display/display';
 import { createExchangePorts } from './exchange/exchangePorts';
@@ -17,8 +17,15 @@ import { createPowerMonitor } from './powerMonitor';
 import { createShareSheet } from './shareSheet';
 import { createSpeech } from './speech';
 import { openDatabase } from './storage/database';
-import { createFileStore } from './storage/fileStore';
-import { prepareStorageRoots } from './storage/storageRoots';
+import { createFileStore, prepareStorageRoots } from './storage/fileStore';
+
+function describeDevice(): string {
+  const systemText =
+    ReactNativePlatform.OS === 'android'
+      ? `${ReactNativePlatform.constants.Manufacturer} ${ReactNativePlatform.constants.Model}, Android ${ReactNativePlatform.constants.Release}`
+      : `iOS ${ReactNativePlatform.Version}`;
+  return `${systemText}, Trackside ${Constants.expoConfig?.version}`;
+}
 
 /** Throws when the storage is unusable. Storage is opened first, so that such a failure leaves no subscription. */
 export function createPlatform(): Platform {

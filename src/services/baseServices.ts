@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { createFixFeed, type FixFeed } from '../core/gnss/fixFeed';
@@ -21,7 +21,6 @@ import type { Unsubscribe } from '../core/runtime/subscription';
 import type { MotionSource } from '../core/telemetry/motion';
 import { createSampler, type Sampler } from '../core/telemetry/sampler';
 import type { UnitSettings } from '../core/telemetry/units';
-import { unitSettingsSchema } from '../core/telemetry/unitSettings';
 import {
   createVehicles,
   VEHICLES_DIRECTORY,
@@ -34,6 +33,11 @@ import { migrateStorage } from '../storage/migrations';
 import { createRollingLog, type RollingLog } from '../storage/rollingLog';
 import { createSettingsRepository } from '../storage/settingsRepository';
 import type { SqlDatabase } from '../storage/sqlDatabase';
+
+const unitSettingsSchema = z.object({
+  speedUnit: z.enum(['kmh', 'mph']).default('kmh'),
+  tempUnit: z.enum(['celsius', 'fahrenheit']).default('celsius'),
+}) satisfies ZodType<UnitSettings>;
 
 export interface BasePorts {
   clock: Clock;

@@ -2,10 +2,12 @@ import { createLeanMonitor, type LeanMonitor } from '../core/lean/leanMonitor';
 import { createMotionFeed } from '../core/lean/motionFeed';
 import { createRawLogLibrary, type RawLogLibrary } from '../core/lean/rawLogFiles';
 import { rawLogSettingsSchema, startRawLog, type RawLogSettings } from '../core/lean/rawLogRecorder';
-import { recordSessionZero } from '../core/lean/sessionZero';
 import { createZeroHold, type ZeroHold } from '../core/lean/zeroHold';
+import type { ActiveRecording } from '../core/recording/recorder';
 import type { SettingsGroup } from '../core/runtime/settings';
+import type { Unsubscribe } from '../core/runtime/subscription';
 import { createTrajectoryMonitor, type TrajectoryMonitor } from '../core/trajectory/trajectoryMonitor';
+import { selectActiveLeanZero, type Vehicles } from '../core/vehicles/vehicles';
 import type { BasePorts } from './baseServices';
 import type { SharedServices } from './recordingServices';
 
@@ -30,6 +32,16 @@ type Dependencies = Pick<
   | 'recorder'
   | 'addDisposers'
 >;
+
+/** Keeps a session's `leanZeroOffsetDeg` equal to that of the latest zero that it was recorded with. */
+function recordSessionZero(vehicles: Vehicles, { updateDocument }: ActiveRecording): Unsubscribe {
+  function storeOffset(): void {
+    const zero = selectActiveLeanZero(vehicles.store.getState());
+    if (zero !== null) updateDocument({ leanZeroOffsetDeg: zero.leanZeroOffsetDeg });
+  }
+  storeOffset();
+  return vehicles.store.subscribe(storeOffset);
+}
 
 export function createLeanServices({ fileStore, motion }: BasePorts, services: Dependencies): LeanServices {
   const { clock, logger, sampler, fixFeed, sensorReferences, vehicles, shareCopy } = services;
