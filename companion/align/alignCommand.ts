@@ -33,9 +33,9 @@ export function requireCandidate({ status, candidates }: Alignment, footage: Foo
   throw new Error(`${footage.chapters[0].filePath}: ${FAILURE_CAUSES[status]}${advice}`);
 }
 
-function formatEvidence(evidence: SyncPoint): string {
-  const name = getSyncPointName(evidence);
-  return `${name.padEnd(10)} ${formatLapTime(evidence.videoMs)} in the video, ${formatLapTime(evidence.telemetryMs)} in the file`;
+function formatSyncPoint(syncPoint: SyncPoint): string {
+  const name = getSyncPointName(syncPoint);
+  return `${name.padEnd(10)} ${formatLapTime(syncPoint.videoMs)} in the video, ${formatLapTime(syncPoint.telemetryMs)} in the file`;
 }
 
 function formatCandidate({ offsetMs, driftPpm, method, evidence, correlation }: Candidate): string {
@@ -44,7 +44,7 @@ function formatCandidate({ offsetMs, driftPpm, method, evidence, correlation }: 
     `Drift      ${driftPpm} ppm`,
     `Method     ${method}`,
     ...(correlation === undefined ? [] : [`Match      ${(100 * correlation).toFixed(1)} %`]),
-    ...evidence.map(formatEvidence),
+    ...evidence.map(formatSyncPoint),
   ].join('\n');
 }
 

@@ -69,6 +69,6 @@ export function rankByCameraClock(
   return candidates.toSorted((a, b) => computeErrorMs(a) - computeErrorMs(b) || 0);
 }
 
-export function getSyncPointName(evidence: SyncPoint): string {
-  return evidence.kind === 'qr' ? 'Sync code' : `Flash ${evidence.flashNumber}`;
+export function getSyncPointName(syncPoint: SyncPoint): string {
+  return syncPoint.kind === 'qr' ? 'Sync code' : `Flash ${syncPoint.flashNumber}`;
 }

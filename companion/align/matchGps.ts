@@ -62,8 +62,8 @@ export function matchGps(cameraLog: TelemetryLog, log: EstimatedLog): Alignment 
   const confirmed = peaks.find(({ offsetMs }) => Math.abs(offsetMs - clockOffsetMs) <= MAX_CLOCK_ERROR_MS);
   if (confirmed !== undefined) return buildAlignment('aligned', [confirmed]);
   const [best = 0, second = 0] = peaks.map(({ correlation }) => correlation);
-  const isLongEnough = indexes.length * SIGNAL_INTERVAL_MS >= 60_000;
-  if (isLongEnough && best >= MIN_UNCONFIRMED_CORRELATION && 1 - best <= MAX_RESIDUAL_RATIO * (1 - second)) {
+  const hasMinDuration = indexes.length * SIGNAL_INTERVAL_MS >= 60_000;
+  if (hasMinDuration && best >= MIN_UNCONFIRMED_CORRELATION && 1 - best <= MAX_RESIDUAL_RATIO * (1 - second)) {
     return buildAlignment('aligned', [peaks[0]]);
   }
   // At a steady speed, or with little overlap, the offset comes from the clocks alone.

@@ -25,7 +25,7 @@ const MAX_ROLL_GAIN_ERROR = 0.4;
 const MAX_CANDIDATE_RESIDUAL = 0.35;
 const MAX_CANDIDATE_COUNT = 4;
 /** The bounds of a match that is applied without confirmation. */
-const CERTAIN_FIT = { maxResidual: 0.08, minTurnCount: 1.7, minDurationMs: 55_000, minCostRatio: 4 };
+const UNAMBIGUOUS_FIT = { maxResidual: 0.08, minTurnCount: 1.7, minDurationMs: 55_000, minCostRatio: 4 };
 /** Two laps drift apart, so the bound on the spread grows with the footage. Slow turns are timed less exactly. */
 const SPREAD_BOUND = { durationFraction: 0.001, maxMs: 95, slowTurnDistanceM: 0.7 };
 /** The session must explain most of the footage's turning, unless they overlap for longer than a lap. */
@@ -200,19 +200,19 @@ export function listPictureFits(camera: CameraMotion, session: SessionMotion): P
   return fits.filter(({ residual }) => residual <= MAX_CANDIDATE_RESIDUAL).sort((a, b) => a.cost - b.cost);
 }
 
-function isCertainFit(fit: PictureFit): boolean {
+function isUnambiguousFit(fit: PictureFit): boolean {
   const { residual, spreadMs, turnCount, durationMs } = fit;
-  const tolerance = fit.spanMs >= MULTIPLE_LAP_SPAN_MS && turnCount >= 2 * CERTAIN_FIT.minTurnCount ? 2 : 1;
+  const tolerance = fit.spanMs >= MULTIPLE_LAP_SPAN_MS && turnCount >= 2 * UNAMBIGUOUS_FIT.minTurnCount ? 2 : 1;
   const maxSpreadMs = Math.max(
     SPREAD_BOUND.durationFraction * durationMs,
     (1000 * SPREAD_BOUND.slowTurnDistanceM) / fit.turnSpeedMps,
   );
   return (
-    residual <= tolerance * CERTAIN_FIT.maxResidual &&
+    residual <= tolerance * UNAMBIGUOUS_FIT.maxResidual &&
     spreadMs <= tolerance * Math.min(maxSpreadMs, SPREAD_BOUND.maxMs) &&
-    turnCount >= CERTAIN_FIT.minTurnCount &&
+    turnCount >= UNAMBIGUOUS_FIT.minTurnCount &&
     durationMs >=
-      (fit.coverage >= COVERAGE_BOUND.minFraction ? CERTAIN_FIT.minDurationMs : COVERAGE_BOUND.sufficientDurationMs)
+      (fit.coverage >= COVERAGE_BOUND.minFraction ? UNAMBIGUOUS_FIT.minDurationMs : COVERAGE_BOUND.sufficientDurationMs)
   );
 }
 
@@ -226,7 +226,7 @@ export function matchPicture(
   const fits = listPictureFits(camera, session);
   if (fits.length === 0) return null;
   const candidates = fits
-    .filter((fit) => fit.cost <= CERTAIN_FIT.minCostRatio * fits[0].cost)
+    .filter((fit) => fit.cost <= UNAMBIGUOUS_FIT.minCostRatio * fits[0].cost)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ offsetMs, residual }): Candidate => ({
       offsetMs,
@@ -236,7 +236,7 @@ export function matchPicture(
       correlation: Math.sqrt(1 - residual),
     }));
   return {
-    status: candidates.length > 1 ? 'ambiguous' : isCertainFit(fits[0]) ? 'aligned' : 'doubtful',
+    status: candidates.length > 1 ? 'ambiguous' : isUnambiguousFit(fits[0]) ? 'aligned' : 'doubtful',
     candidates: rankByCameraClock(candidates, log, video),
     warnings: [],
     signal: { kind: 'panRate', values: camera.panRate },

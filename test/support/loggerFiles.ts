@@ -174,14 +174,19 @@ function offsetFromGate(gate: Gate, angleDeg: number, distanceM: number): GeoPoi
 /** RaceBox has `time` first and the gate's ends; Racelogic has `sats` first and the gate's center, here with mph. */
 export function formatVbo({ rows, startEpochMs, gate }: LoggedRide, vendor: 'racebox' | 'racelogic'): string {
   const isRaceBox = vendor === 'racebox';
-  const toMinutes = (point: GeoPoint): string[] =>
+  const convertToMinutes = (point: GeoPoint): string[] =>
     [point.latitudeDeg * 60, point.longitudeDeg * -60].map((value) => value.toFixed(6));
   const startLine = isRaceBox
-    ? [offsetFromGate(gate, 90, 9), offsetFromGate(gate, -90, 9)].flatMap(toMinutes)
-    : [gate, offsetFromGate(gate, 180, 30)].flatMap((point) => toMinutes(point).reverse());
+    ? [offsetFromGate(gate, 90, 9), offsetFromGate(gate, -90, 9)].flatMap(convertToMinutes)
+    : [gate, offsetFromGate(gate, 180, 30)].flatMap((point) => convertToMinutes(point).reverse());
   const formatRow = (row: LoggerRow): string => {
     const speed = (row.speedKmh / (isRaceBox ? 1 : KMH_PER_MPH)).toFixed(3);
-    const cells = [formatTimeOfDay(startEpochMs + row.timeMs), ...toMinutes(row), speed, row.headingDeg.toFixed(2)];
+    const cells = [
+      formatTimeOfDay(startEpochMs + row.timeMs),
+      ...convertToMinutes(row),
+      speed,
+      row.headingDeg.toFixed(2),
+    ];
     const text = `${cells.join(' ')} +${row.altitudeM.toFixed(2)}`;
     return isRaceBox ? `${text} ${row.leanDeg.toFixed(1)} 14` : `140 ${text} +${row.rpm.toExponential(6)} 194.0 `;
   };

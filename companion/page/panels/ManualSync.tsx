@@ -45,7 +45,7 @@ export function ManualSync({
     elapsedMs: 0,
   });
   const telemetryMs = intervals[intervalIndex].startMs + elapsedMs;
-  function selectMoment(index: number, newPoint: GeoPoint | null): void {
+  function selectSyncPosition(index: number, newPoint: GeoPoint | null): void {
     setMoment({
       intervalIndex: index,
       point: newPoint,
@@ -70,7 +70,7 @@ export function ManualSync({
           className="map"
           label="Map for the sync"
           buildDisplayList={buildMap}
-          onPoint={(x, y, size) => selectMoment(intervalIndex, fitProjection(log, size).getGeoPoint(x, y))}
+          onPoint={(x, y, size) => selectSyncPosition(intervalIndex, fitProjection(log, size).getGeoPoint(x, y))}
         />
       )}
       {point === null ? (
@@ -81,7 +81,7 @@ export function ManualSync({
       ) : (
         <p className="secondary">
           Pause the video at the red dot, {formatLapTime(elapsedMs)} after this moment.{' '}
-          <button className="link" onClick={() => selectMoment(intervalIndex, null)}>
+          <button className="link" onClick={() => selectSyncPosition(intervalIndex, null)}>
             Clear
           </button>
         </p>
@@ -91,7 +91,7 @@ export function ManualSync({
           className="fill"
           aria-label="Moment"
           value={intervalIndex}
-          onChange={(event) => selectMoment(Number(event.target.value), point)}
+          onChange={(event) => selectSyncPosition(Number(event.target.value), point)}
         >
           {log.laps.map((lap, index) => (
             <option key={lap.index} value={index}>

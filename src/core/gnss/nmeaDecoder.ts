@@ -69,7 +69,7 @@ function subtractTimesOfDay(laterMs: number, earlierMs: number): number {
   return differenceMs - Math.round(differenceMs / MS_PER_DAY) * MS_PER_DAY;
 }
 
-function toFiniteOrNull(value: number | null | undefined): number | null {
+function convertToFiniteOrNull(value: number | null | undefined): number | null {
   return typeof value === 'number' && Number.isFinite(value) ? value : null;
 }
 
@@ -97,10 +97,10 @@ export function createNmeaDecoder(onFix: (fix: RawFix) => void): NmeaDecoder {
       epochMs,
       latitudeDeg,
       longitudeDeg,
-      altitudeM: toFiniteOrNull(recentGga?.alt),
-      speedKmh: toFiniteOrNull(rmc?.speed),
-      headingDeg: toFiniteOrNull(rmc?.track),
-      accuracyM: toFiniteOrNull((recentGga?.hdop ?? NaN) * ACCURACY_M_PER_HDOP),
+      altitudeM: convertToFiniteOrNull(recentGga?.alt),
+      speedKmh: convertToFiniteOrNull(rmc?.speed),
+      headingDeg: convertToFiniteOrNull(rmc?.track),
+      accuracyM: convertToFiniteOrNull((recentGga?.hdop ?? NaN) * ACCURACY_M_PER_HDOP),
     };
   }
 

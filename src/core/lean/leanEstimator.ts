@@ -212,9 +212,9 @@ export class LeanEstimator {
 
     const upLoadG = computeDot(accelMps2, model.axes.up) / GRAVITY_MPS2;
     slipDetector.addStep(model.yawResidualG, model.pitchResidualG, upLoadG, durationS);
-    const wasInPlace = this.mountShiftRad <= SUSPECT_MOUNT_SHIFT_RAD;
+    const wasMountAligned = this.mountShiftRad <= SUSPECT_MOUNT_SHIFT_RAD;
     this.mountShiftRad = computeAngleRad(model.axes.up, this.zeroAxes.up);
-    const hasMoved = mountNoiseRadPerSqrtS > 0 || (wasInPlace && this.mountShiftRad > SUSPECT_MOUNT_SHIFT_RAD);
+    const hasMoved = mountNoiseRadPerSqrtS > 0 || (wasMountAligned && this.mountShiftRad > SUSPECT_MOUNT_SHIFT_RAD);
     if (hasMoved || slipDetector.isLeanUnusable) this.leanFlag = LEAN_FLAGS.mountMoved;
     if (mountNoiseRadPerSqrtS > 0) this.wasDisturbed = true;
 

@@ -32,12 +32,12 @@ function formatCells(firstColumn: RideColumn, cells: string[]): string {
 /** `originMs` becomes `t_ms` 0. */
 export function createRideCsvEncoder(originMs: number): RideCsvEncoder {
   const rows: { timeMs: number; cellText: string }[] = [];
-  let takenUntilMs = originMs;
+  let flushedUntilMs = originMs;
   /** Monotonic time minus sensor time, from the sample that arrived soonest. */
   let sensorOffsetMs = Infinity;
 
   function insertRow(timeMs: number, cellText: string): void {
-    if (timeMs < takenUntilMs) return;
+    if (timeMs < flushedUntilMs) return;
     let index = rows.length;
     for (; index > 0 && rows[index - 1].timeMs > timeMs; index--) rows[index] = rows[index - 1];
     rows[index] = { timeMs, cellText };
@@ -69,7 +69,7 @@ export function createRideCsvEncoder(originMs: number): RideCsvEncoder {
       insertRow(timeMs, formatCells('rpm', [formatCell(rpm, 0), formatCell(throttlePct, 1)]));
     },
     takeText(untilMs) {
-      takenUntilMs = Math.max(takenUntilMs, untilMs);
+      flushedUntilMs = Math.max(flushedUntilMs, untilMs);
       const keptIndex = rows.findIndex(({ timeMs }) => timeMs > untilMs);
       return rows
         .splice(0, keptIndex < 0 ? rows.length : keptIndex)

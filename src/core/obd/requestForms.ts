@@ -97,9 +97,9 @@ export function createRequestForms(): RequestForms {
       }
     },
     getTimingCommand() {
-      const isShortTimeoutUseful = scores.responseCount <= 0 && scores.shortTimeout > 0;
-      if (isShortTimeoutSet) return isShortTimeoutUseful ? null : 'ATAT1';
-      return isShortTimeoutUseful && wasLastReplyComplete ? 'ATAT2' : null;
+      const shouldUseShortTimeout = scores.responseCount <= 0 && scores.shortTimeout > 0;
+      if (isShortTimeoutSet) return shouldUseShortTimeout ? null : 'ATAT1';
+      return shouldUseShortTimeout && wasLastReplyComplete ? 'ATAT2' : null;
     },
     recordTimingReply(reply) {
       isShortTimeoutSet = !isShortTimeoutSet && reply.kind === 'acknowledgement';

@@ -8,7 +8,7 @@ export type CheckResult =
 export interface CheckContext {
   showInstruction: (text: string) => void;
   /** Shows one button per answer, and resolves to the pressed one. */
-  askRider: <Answer extends string>(text: string, answers: readonly Answer[]) => Promise<Answer>;
+  promptRider: <Answer extends string>(text: string, answers: readonly Answer[]) => Promise<Answer>;
   /** Polls `isMet`. Resolves to false after `timeoutMs`. */
   waitUntil: (isMet: () => boolean, timeoutMs: number) => Promise<boolean>;
   waitFor: (durationMs: number) => Promise<unknown>;

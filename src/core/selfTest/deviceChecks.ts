@@ -24,7 +24,7 @@ async function confirmOutput(
 ): Promise<CheckResult> {
   for (;;) {
     playOutput();
-    const answer = await context.askRider(question, ['Yes', 'No', 'Again']);
+    const answer = await context.promptRider(question, ['Yes', 'No', 'Again']);
     if (answer !== 'Again') return evaluateRequirements('', [answer === 'Yes', advice]);
   }
 }

@@ -105,7 +105,7 @@ export function createTiltCheck(motion: MotionSource): Check {
     title: 'Lean direction',
     errorAdvice: SENSOR_ADVICE,
     async run(context) {
-      await context.askRider('Hold the phone in front of you, as it sits on the upright bike.', ['Ready']);
+      await context.promptRider('Hold the phone in front of you, as it sits on the upright bike.', ['Ready']);
       context.showInstruction('Hold it still.');
       const rotationRad = motion.getScreenRotationDeg() * RAD_PER_DEG;
       const { samples } = await collectMotion(motion, context);
@@ -154,7 +154,7 @@ export function createVibrationCheck(motion: MotionSource): Check {
     optionalHint: 'Needs the bike, with its engine running',
     errorAdvice: SENSOR_ADVICE,
     async run(context) {
-      await context.askRider('Put the phone in its mount. Start the engine in neutral, in the open air.', ['Ready']);
+      await context.promptRider('Put the phone in its mount. Start the engine in neutral, in the open air.', ['Ready']);
       context.showInstruction(`Keep the bike still. Rev slowly up and down for ${REV_DURATION_S} seconds.`);
       const totals = await collectMotion(motion, context);
       let driftDegPerSec = 0;

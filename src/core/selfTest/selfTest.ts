@@ -103,7 +103,7 @@ export function createSelfTest(dependencies: SelfTestDependencies): SelfTest {
         }
         addDisposers(stopPolling);
       });
-    const askRider: CheckContext['askRider'] = (text, labels) =>
+    const promptRider: CheckContext['promptRider'] = (text, labels) =>
       createWait((resolve) =>
         showPrompt(
           text,
@@ -111,7 +111,7 @@ export function createSelfTest(dependencies: SelfTestDependencies): SelfTest {
         ),
       );
     const waitFor: CheckContext['waitFor'] = (durationMs) => waitUntil(() => false, durationMs);
-    const context = { showInstruction: showPrompt, askRider, waitUntil, waitFor, reportError, addDisposers };
+    const context = { showInstruction: showPrompt, promptRider, waitUntil, waitFor, reportError, addDisposers };
 
     showPrompt('Checking…');
     Promise.resolve(context).then(check.run).then(endCheck, reportError);

@@ -15,7 +15,7 @@ import { listFinalLaps, replayFixes, replayLog } from './gates/timeLaps';
 import { applyUncertainty } from './lapUncertainty';
 import { buildLapPath } from './paths/lapPath';
 import { TRACK_HALF_WIDTH_M } from './paths/routeComparison';
-import { buildPressedLaps, classifyPressedLaps, isTimedByHand } from './pressedLaps';
+import { buildPressedLaps, classifyPressedLaps, isTimedManually } from './pressedLaps';
 import { markSlowDownLap } from './race';
 import { classifyLoggerLaps, findFileGates } from './tracks/loggerLaps';
 import type { TrackDraft, TrackGates } from './tracks/track';
@@ -94,7 +94,7 @@ export function* deriveLaps(
   const preferences = [
     edits.timingMethod,
     'file',
-    isTimedByHand(timings.pressed.laps, gps.laps) ? 'pressed' : 'gps',
+    isTimedManually(timings.pressed.laps, gps.laps) ? 'pressed' : 'gps',
   ] as const;
   const method = preferences.find((name) => name !== null && name in lapsByMethod) ?? null;
   const laps = lapsByMethod[method ?? 'gps'] ?? [];

@@ -1,7 +1,7 @@
 import { getLapEndMs, isWholeLap, type Lap, type RunningLap } from '../telemetry/lap';
 import type { LapPress } from '../telemetry/lapEdits';
 import type { LapPath } from './paths/lapPath';
-import { buildPressedLaps, classifyPressedLaps, isTimedByHand } from './pressedLaps';
+import { buildPressedLaps, classifyPressedLaps, isTimedManually } from './pressedLaps';
 
 export type LapButton = LapPress['button'];
 
@@ -46,7 +46,8 @@ export function computeLapTimerState(inputs: LapTimerInputs): { state: LapTimerS
   const pressed = buildPressedLaps(presses, minLapMs);
   const laps = classifyPressedLaps(pressed.laps, gps.laps, gps.buildPath);
   const runningLap = isPressedLapDiscarded ? null : pressed.runningLap;
-  if (isTimedByHand(laps, gps.laps)) return { state: { mode: 'manual', runningLap, laps }, strayTimeoutAtMs: Infinity };
+  if (isTimedManually(laps, gps.laps))
+    return { state: { mode: 'manual', runningLap, laps }, strayTimeoutAtMs: Infinity };
   if (runningLap === null)
     return { state: { mode: 'automatic', runningLap: gps.runningLap, laps: gps.laps }, strayTimeoutAtMs: Infinity };
   const earlierLaps = gps.laps.filter(({ startMs }) => startMs < runningLap.startMs);

@@ -63,6 +63,6 @@ export function classifyPressedLaps(
 }
 
 /** False for stray presses, which must not hide the GPS laps. `pressedLaps` are classified. */
-export function isTimedByHand(pressedLaps: readonly Lap[], gpsLaps: readonly Lap[]): boolean {
+export function isTimedManually(pressedLaps: readonly Lap[], gpsLaps: readonly Lap[]): boolean {
   return gpsLaps.length === 0 ? pressedLaps.length > 0 : pressedLaps.some(isWholeLap);
 }

@@ -32,9 +32,13 @@ function sampleMotion(trajectory: Trajectory, sampleTimesMs: Float64Array): Moti
     longitudinalG[index] = (speedKmh[after] - speedKmh[before]) * gPerKmh;
     lateralG[index] = speedKmh[index] * wrapAngleDeg(headingDeg[after] - headingDeg[before]) * RAD_PER_DEG * gPerKmh;
   }
-  const resample = (column: Float64Array): Float64Array =>
+  const resampleAtSamples = (column: Float64Array): Float64Array =>
     resampleColumn(timeMs, column, sampleTimesMs, MAX_FIX_GAP_MS);
-  return { speedKmh: resample(speedKmh), longitudinalG: resample(longitudinalG), lateralG: resample(lateralG) };
+  return {
+    speedKmh: resampleAtSamples(speedKmh),
+    longitudinalG: resampleAtSamples(longitudinalG),
+    lateralG: resampleAtSamples(lateralG),
+  };
 }
 
 /** The log's channels, with speed and accelerations from the trajectory wherever that has them. */

@@ -29,11 +29,11 @@ const EXPLANATIONS: Record<MissingPermission, { title: string; text: string }> =
 
 interface LocationDialogProps {
   permission: MissingPermission;
-  onRecordAnyway: () => void;
+  onRecordWithoutGps: () => void;
   onDismiss: () => void;
 }
 
-export function LocationDialog({ permission, onRecordAnyway, onDismiss }: LocationDialogProps): ReactNode {
+export function LocationDialog({ permission, onRecordWithoutGps, onDismiss }: LocationDialogProps): ReactNode {
   const { phoneGps } = useServices();
   const openSettings = (): void => {
     onDismiss();
@@ -46,7 +46,7 @@ export function LocationDialog({ permission, onRecordAnyway, onDismiss }: Locati
       buttons={
         <ButtonRow>
           <Button label="Cancel" onPress={onDismiss} />
-          <Button label="Record without GPS" onPress={onRecordAnyway} />
+          <Button label="Record without GPS" onPress={onRecordWithoutGps} />
           <Button variant="filled" label="Open phone settings" onPress={openSettings} />
         </ButtonRow>
       }

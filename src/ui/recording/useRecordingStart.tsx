@@ -61,7 +61,7 @@ export function useRecordingStart({ requestSecondTap }: SecondTap): RecordingSta
         {missingPermission !== null && (
           <LocationDialog
             permission={missingPermission}
-            onRecordAnyway={startRecording}
+            onRecordWithoutGps={startRecording}
             onDismiss={() => setMissingPermission(null)}
           />
         )}

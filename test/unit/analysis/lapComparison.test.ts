@@ -69,8 +69,8 @@ test('the cursor is drawn at the touch position, on the chart and on the map', (
   const [, dot] = buildChartCursor(chart, SIZE, findChartIndex(chart.range, SIZE.width, 123));
   expect(dot.x).toBeCloseTo(123);
   expect(findChartIndex(chart.range, SIZE.width, 9999)).toBe(grid.stepCount);
-  const course = projectLine(grid, wholeLaps.range, SIZE, 30);
-  expect(findNearestIndex(course, { x: course.x[77], y: course.y[77] })).toBe(77);
+  const projectedLine = projectLine(grid, wholeLaps.range, SIZE, 30);
+  expect(findNearestIndex(projectedLine, { x: projectedLine.x[77], y: projectedLine.y[77] })).toBe(77);
 });
 
 test('the map is rotated to fill its view, and never mirrored', () => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createGaugeValueReader } from '../../../companion/gauges/gaugeValues';
-import { parseLog, serializeLog } from '../../../companion/replay/protocol';
+import { parseMessage, serializeMessage } from '../../../companion/replay/protocol';
 import { createSrtFormatter } from '../../../src/core/formats/srt/srtWriter';
 import { parseSrt } from '../../support/testApp';
 
@@ -38,7 +38,7 @@ test('the lap values refer to the laps that are complete at that time', () => {
 
 test('the page receives the same log, absent values included', () => {
   const log = generateCircleLog();
-  expect(parseLog(serializeLog(log))).toEqual(log);
+  expect(parseMessage(serializeMessage(log))).toEqual(log);
 });
 
 test('a lap that was still running at STOP shows the time that the file has', () => {

@@ -7,7 +7,7 @@ import { formatLog, getLoggedRide, readLog } from '../../support/telemetryFiles'
 
 const RIDE = { ...getLoggedRide(), rows: getLoggedRide().rows.filter((_, index) => index % 8 === 0) };
 
-function saveAgain(text, { changeCell = (cell) => cell, changeRows = (rows) => rows, ...options }) {
+function resaveInSpreadsheet(text, { changeCell = (cell) => cell, changeRows = (rows) => rows, ...options }) {
   const rows = Papa.parse(text, { delimiter: ',' }).data;
   const cellCount = Math.max(...rows.map(({ length }) => length));
   const paddedRows = rows.map((row) => Array.from({ length: cellCount }, (_, index) => changeCell(row[index] ?? '')));
@@ -40,13 +40,13 @@ describe.each(Object.entries(SPREADSHEETS))('saved again with %s', (_description
       formatAimCsv(RIDE, 3),
     ];
     for (const text of [...texts, formatLog(await readLog(texts[1]), 'csv')]) {
-      expect(await readLog(saveAgain(text, options))).toEqual(await readLog(text));
+      expect(await readLog(resaveInSpreadsheet(text, options))).toEqual(await readLog(text));
     }
   });
 
   test('a ride CSV gives the same ride', () => {
     const text = 't_ms,accel_z_mps2,latitude_deg,rpm\n0,9.81,47.25,4120\n1500,9.75,,\n';
-    const ride = parseRideCsv(saveAgain(text, options));
+    const ride = parseRideCsv(resaveInSpreadsheet(text, options));
     expect([ride.t_ms, ride.accel_z_mps2, ride.rpm, ride.speed_mps].map((column) => [...column])).toEqual([
       [0, 1500],
       [9.81, 9.75],

@@ -46,8 +46,8 @@ describe('opening the database', async () => {
       const database = new Database(app.fileStore.getFileSize(DATABASE_FILE_NAME) === null ? undefined : bytes);
       return { ...createSqlJsDatabase(database), close: () => database.close() };
     }
-    const isSetAside = () => app.fileStore.getFileSize(`${DATABASE_FILE_NAME}.corrupt`) === bytes.length;
-    return { app, openConnection, isSetAside };
+    const wasRenamed = () => app.fileStore.getFileSize(`${DATABASE_FILE_NAME}.corrupt`) === bytes.length;
+    return { app, openConnection, wasRenamed };
   }
 
   test.each([
@@ -55,15 +55,15 @@ describe('opening the database', async () => {
     ['schema page', (bytes) => bytes.fill(0xff, 100, 4096)],
     ['table page', (image) => image.fill(0xff, 4096, 8192)],
   ])('a file with a damaged %s is renamed, and the sessions are indexed again', async (_part, damageFile) => {
-    const { app, openConnection, isSetAside } = await createFixture(damageFile);
+    const { app, openConnection, wasRenamed } = await createFixture(damageFile);
     const { id, sampleCount } = await app.recordSession(2000);
     const { services } = await app.relaunchApp({ database: openIntactDatabase(app.fileStore, openConnection) });
-    expect(isSetAside()).toBe(true);
+    expect(wasRenamed()).toBe(true);
     expect(services.sessions.findSession(id)).toMatchObject({ sampleCount, state: 'finished' });
   });
 
   test('an intact file is kept, also when the check fails for another reason', async () => {
-    const { app, openConnection, isSetAside } = await createFixture(() => {});
+    const { app, openConnection, wasRenamed } = await createFixture(() => {});
     openIntactDatabase(app.fileStore, openConnection);
     openIntactDatabase(app.fileStore, () => ({
       ...openConnection(),
@@ -71,6 +71,6 @@ describe('opening the database', async () => {
         throw new Error('database or disk is full');
       },
     }));
-    expect(isSetAside()).toBe(false);
+    expect(wasRenamed()).toBe(false);
   });
 });

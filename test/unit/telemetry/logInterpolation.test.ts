@@ -6,7 +6,7 @@ import {
   interpolatePosition,
 } from '../../../src/core/telemetry/logInterpolation';
 
-const toColumn = (values) => Float64Array.from(values);
+const convertToColumn = (values) => Float64Array.from(values);
 
 test.each([
   [-1, null],
@@ -17,16 +17,16 @@ test.each([
   [5050, 50],
   [5100, null],
 ])('a column with a short and a long gap has, at %i ms, the value %j', (timeMs, expectedValue) => {
-  const timesMs = toColumn([0, 100, 200, 300, 400, 5000]);
-  expect(interpolateColumn(timesMs, toColumn([10, NaN, NaN, 40, NaN, 50]), timeMs, 1000)).toBe(expectedValue);
+  const timesMs = convertToColumn([0, 100, 200, 300, 400, 5000]);
+  expect(interpolateColumn(timesMs, convertToColumn([10, NaN, NaN, 40, NaN, 50]), timeMs, 1000)).toBe(expectedValue);
 });
 
 test('speed follows the fixes at their own times, and the samples where there is no fix', () => {
   const interpolateSpeed = createChannelInterpolator(
     {
-      timeMs: toColumn([300, 1300, 9000]),
-      channels: { speedKmh: toColumn([100, 120, 55]) },
-      fixes: { timeMs: toColumn([0, 1000]), speedKmh: toColumn([100, 120]) },
+      timeMs: convertToColumn([300, 1300, 9000]),
+      channels: { speedKmh: convertToColumn([100, 120, 55]) },
+      fixes: { timeMs: convertToColumn([0, 1000]), speedKmh: convertToColumn([100, 120]) },
     },
     'speedKmh',
   );
@@ -39,7 +39,7 @@ test('positions between 1 Hz fixes follow a curve, also across the antimeridian'
     latitudeDeg: radiusDeg * Math.cos(timeMs / 2500),
     longitudeDeg: ((radiusDeg * (Math.sin(timeMs / 2500) - 0.5) + 360) % 360) - 180,
   });
-  const timeMs = toColumn([0, 1000, 2000, 3000]);
+  const timeMs = convertToColumn([0, 1000, 2000, 3000]);
   const fixes = {
     timeMs,
     latitudeDeg: timeMs.map((fixMs) => getPoint(fixMs).latitudeDeg),

@@ -9,7 +9,7 @@ const SOURCE_BY_WORD = new Map([
   ['calc', 'calculated'] as const,
 ]);
 
-const MEANING_BY_NAME = new Map(
+const COLUMN_MAPPING_BY_NAME = new Map(
   Object.entries(QUANTITIES).flatMap(([quantity, { columnNames }]) =>
     columnNames.split(' ').map((name, rank) => [name, { quantity: quantity as Quantity, rank }] as const),
   ),
@@ -61,12 +61,12 @@ function splitLabel(label: string): LabelParts {
   };
 }
 
-function findMeaning(nameWords: string[], source?: string): { quantity: Quantity; rank: number } | undefined {
+function findColumnMapping(nameWords: string[], source?: string): { quantity: Quantity; rank: number } | undefined {
   const name = nameWords.join('');
-  const meaning = MEANING_BY_NAME.get(name);
-  if (source === undefined) return meaning;
+  const mapping = COLUMN_MAPPING_BY_NAME.get(name);
+  if (source === undefined) return mapping;
   // "Lean angle *calc" ranks after "Lean angle".
-  return MEANING_BY_NAME.get(`${source}:${name}`) ?? (meaning && { ...meaning, rank: meaning.rank + 0.5 });
+  return COLUMN_MAPPING_BY_NAME.get(`${source}:${name}`) ?? (mapping && { ...mapping, rank: mapping.rank + 0.5 });
 }
 
 function findUnit(quantity: Quantity, unitNames: readonly string[]): Unit | undefined {
@@ -80,17 +80,17 @@ function interpretLabel(
   impliedUnits: ImpliedUnits,
 ): { quantity: Quantity; unit: Unit | null; rank: number } | null {
   const { nameWords, source, unitNames } = splitLabel(label.slice(0, MAX_LABEL_LENGTH));
-  const wholeNameMeaning = findMeaning(nameWords, source);
-  const meaning = wholeNameMeaning ?? findMeaning(nameWords.slice(0, -1), source);
-  if (meaning === undefined) return null;
-  const { quantity } = meaning;
+  const wholeNameMapping = findColumnMapping(nameWords, source);
+  const mapping = wholeNameMapping ?? findColumnMapping(nameWords.slice(0, -1), source);
+  if (mapping === undefined) return null;
+  const { quantity } = mapping;
   // The last word can be the unit, as in "speed_mps" and "KPH".
   const suffixUnit = findUnit(quantity, nameWords.slice(-1));
-  if (wholeNameMeaning === undefined && suffixUnit === undefined) return null;
+  if (wholeNameMapping === undefined && suffixUnit === undefined) return null;
   const { dimension } = QUANTITIES[quantity];
   const impliedUnit = unitNames[0] === '' ? impliedUnits[dimension] : undefined;
   const unit = suffixUnit ?? findUnit(quantity, unitNames) ?? impliedUnit ?? DIMENSIONS[dimension].defaultUnit ?? null;
-  return unit !== null || quantity === 'speedKmh' || quantity === 'altitudeM' ? { ...meaning, unit } : null;
+  return unit !== null || quantity === 'speedKmh' || quantity === 'altitudeM' ? { ...mapping, unit } : null;
 }
 
 /** Returns the best column of each quantity that `labels` name, in the order of QUANTITIES. */

@@ -11,7 +11,7 @@ export const MINUTES_PER_DEG_EAST = -60;
 const MAX_ALONG_TRACK_DEG = 45;
 const MIN_HALF_WIDTH_M = 1;
 
-function toGeoPoint(latitudeMinutes: number, longitudeMinutes: number): GeoPoint {
+function convertToGeoPoint(latitudeMinutes: number, longitudeMinutes: number): GeoPoint {
   return {
     latitudeDeg: latitudeMinutes / MINUTES_PER_DEG_NORTH,
     longitudeDeg: longitudeMinutes / MINUTES_PER_DEG_EAST,
@@ -48,10 +48,10 @@ function buildGateFromCenter(fixes: FixColumns, center: GeoPoint, trackPoint: Ge
  * RaceBox gives latitude first: the two ends. Some converters give the two ends with longitude first.
  */
 export function interpretStartLine(fixes: FixColumns, [a, b, c, d]: readonly number[]): Gate | null {
-  const [firstPoint, secondPoint] = [toGeoPoint(b, a), toGeoPoint(d, c)];
+  const [firstPoint, secondPoint] = [convertToGeoPoint(b, a), convertToGeoPoint(d, c)];
   return (
     buildGateFromCenter(fixes, firstPoint, secondPoint) ??
-    buildGateFromEnds(fixes, toGeoPoint(a, b), toGeoPoint(c, d)) ??
+    buildGateFromEnds(fixes, convertToGeoPoint(a, b), convertToGeoPoint(c, d)) ??
     buildGateFromEnds(fixes, firstPoint, secondPoint)
   );
 }

@@ -90,7 +90,7 @@ function isShifted(span: LapSpan): boolean {
   );
 }
 
-function classifyAlone(span: LapSpan, path: RoutePath | null): LapKind {
+function classifyWithoutReference(span: LapSpan, path: RoutePath | null): LapKind {
   const gapMs = getTotal(span, 'totalGapMs');
   if (getTotal(span, 'totalStoppedMs') >= MIN_PIT_STOP_MS) return 'pit';
   // A sequence of outliers jumps out and back. A jump that is not reversed means that time or distance is missing.
@@ -176,7 +176,7 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
         scatterM >= POOR_RECEIVER.scatterM && shiftCount >= Math.max(POOR_RECEIVER.shiftCount, entries.length);
       const entry: LapEntry = {
         ...span,
-        ownKind: classifyAlone(span, isRun ? null : path),
+        ownKind: classifyWithoutReference(span, isRun ? null : path),
         paceKind: 'timed',
         group: null,
       };

@@ -15,15 +15,15 @@ export function pickItem({ random }, items) {
 }
 
 /** Sets a fault now, and clears it after a random time. */
-function injectTemporarily(scenario, setFault, faultyValues, healthyValue) {
+function injectTemporarily(scenario, setFault, faultyValues, nominalValue) {
   setFault(pickItem(scenario, faultyValues));
-  scenario.faultClearers.push(() => setFault(healthyValue));
+  scenario.faultClearers.push(() => setFault(nominalValue));
   const durationMs = pickItem(scenario, [200, 1500, 4000, 12_000, 70_000]) * scenario.random.drawUniform();
-  scenario.simulator.clock.setTimer(() => setFault(healthyValue), Math.round(durationMs));
+  scenario.simulator.clock.setTimer(() => setFault(nominalValue), Math.round(durationMs));
 }
 
-const createStoreFault = (getStore, faultyValues, healthyValue) => (scenario) =>
-  injectTemporarily(scenario, getStore(scenario.simulator).setState, faultyValues, healthyValue);
+const createStoreFault = (getStore, faultyValues, nominalValue) => (scenario) =>
+  injectTemporarily(scenario, getStore(scenario.simulator).setState, faultyValues, nominalValue);
 
 /** Runs `action` on a random session that the screens would offer it for. */
 const createSessionAction = (action) => (scenario, services) => {
