@@ -41,7 +41,7 @@ export interface CameraMotion {
   couplingRateRad: Signal;
 }
 
-export interface PictureFit {
+interface PictureFit {
   offsetMs: number;
   /** The share of the variance that the session leaves unexplained, in the better of pan and roll. */
   residual: number;
@@ -173,7 +173,7 @@ function listPeakLags({ panRate, rollRateRad }: CameraMotion, session: SessionMo
 }
 
 /** The offsets at which the session's turns resemble the camera's, the best first. */
-export function listPictureFits(camera: CameraMotion, session: SessionMotion): PictureFit[] {
+function listPictureFits(camera: CameraMotion, session: SessionMotion): PictureFit[] {
   const knownIndexes = listKnownIndexes(camera.rollRateRad).filter((index) => index % FIT_STRIDE === 0);
   const sumTurning = (indexes: number[], getWeight = (_index: number): number => 1): number =>
     indexes.reduce((sum, index) => sum + getWeight(index) * camera.panRate[index] ** 2, 0);

@@ -42,7 +42,7 @@ const LATE_FIX_PERIOD = 97;
 const REPEATED_FIX_PERIOD = 41;
 const EXTRA_DELAY_MS = 400;
 
-export interface LocationState extends GpsDelivery {
+interface LocationState extends GpsDelivery {
   permission: LocationPermission;
   hasFix: boolean;
   isBackgroundEnabled: boolean;

@@ -5,7 +5,7 @@ import { createEmitter, type Subscribe } from '../../src/core/runtime/subscripti
 import type { ScreenRotationDeg } from '../../src/core/telemetry/motion';
 import type { BasePorts } from '../../src/services/baseServices';
 
-export interface PhoneState {
+interface PhoneState {
   screenRotationDeg: ScreenRotationDeg;
   isInSessionMode: boolean;
   isOrientationLocked: boolean;

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FileStore } from '../../src/core/runtime/fileStore';
 
 const FREE_BYTES_BY_LEVEL = { ample: 32e9, low: 40e6, full: 0 } as const;
-export type StorageLevel = keyof typeof FREE_BYTES_BY_LEVEL;
+type StorageLevel = keyof typeof FREE_BYTES_BY_LEVEL;
 
 export interface FakeStorage {
   fileStore: FileStore;

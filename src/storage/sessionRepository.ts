@@ -4,10 +4,10 @@ import { findBestLap, type Lap } from '../core/telemetry/lap';
 import { runTransaction, type SqlDatabase, type SqlValue } from './sqlDatabase';
 
 const LAP_FIELDS = ['index', 'startMs', 'durationMs', 'uncertaintyMs', 'kind', 'source'] satisfies (keyof Lap)[];
-export const LAP_COLUMNS_SQL = LAP_FIELDS.map((field) => `laps."${field}" AS "${field}"`).join(', ');
+const LAP_COLUMNS_SQL = LAP_FIELDS.map((field) => `laps."${field}" AS "${field}"`).join(', ');
 
 /** The laps that count for a personal best. Parameters: trackId, vehicleId. */
-export const PERSONAL_LAPS_SQL = `FROM sessions JOIN laps ON sessionId = id
+const PERSONAL_LAPS_SQL = `FROM sessions JOIN laps ON sessionId = id
   WHERE trackId = ? AND (vehicleId IS NULL OR vehicleId = ?)
     AND riderName IS NULL AND kind = 'timed' AND source = 'automatic'`;
 

@@ -22,7 +22,7 @@ export const manifestSchema = preferencesSchema.extend({
   sessionIds: z.array(z.string()),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 
 /** The settings and the saved devices, which only the database holds. */
 export interface PreferenceBackup {

@@ -29,7 +29,7 @@ const FREE_SPACE_CHECK_INTERVAL_BYTES = 5_000_000;
 const backupStatusSchema = z.object({ sessionIds: z.array(z.string()) });
 
 /** The sessions of the last backup that reached a share target, and those restored since. */
-export type BackupStatus = z.infer<typeof backupStatusSchema>;
+type BackupStatus = z.infer<typeof backupStatusSchema>;
 
 export interface BackupWriter {
   statusStore: ReadonlyStore<BackupStatus | null>;

@@ -8,7 +8,7 @@ const PADDING = 10;
 const AXIS_HEIGHT = 24;
 const MIN_TICK_SPACING = { x: 40, y: 28 } as const;
 
-export interface PlotAxis {
+interface PlotAxis {
   minValue: number;
   maxValue: number;
   /** An empty text omits the tick. */

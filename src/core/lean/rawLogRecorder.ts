@@ -14,7 +14,7 @@ import { getRawLogPath } from './rawLogFiles';
 import { createRideCsvEncoder, MAX_ROW_DELAY_MS, RIDE_CSV_HEADER } from './rideCsvEncoder';
 
 /** The raw log ends here, which leaves space for a whole day of recording and for its shared copy. */
-export const MIN_FREE_BYTES_FOR_RAW_LOG = 250_000_000;
+const MIN_FREE_BYTES_FOR_RAW_LOG = 250_000_000;
 const FLUSH_INTERVAL_MS = 1000;
 const FREE_SPACE_CHECK_INTERVAL_MS = 10_000;
 

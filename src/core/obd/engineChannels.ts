@@ -10,7 +10,7 @@ import type { ObdValues } from './replyParser';
 /** `noChannels`: an ECU answers, but has none of the five channels. */
 export type EcuStatus = 'searching' | 'live' | 'ignitionOff' | 'noChannels';
 
-export interface EngineState {
+interface EngineState {
   ecuStatus: EcuStatus;
   /** Those that the ECU reported as unsupported or left unanswered, and that have never answered on this connection. */
   unsupportedChannels: readonly ObdChannel[];

@@ -40,16 +40,16 @@ export interface ActiveRecording {
   updateDocument: (patch: SessionPatch) => void;
 }
 
-export interface RecorderState {
+interface RecorderState {
   recording: ActiveRecording | null;
   flashCount: number;
 }
 
 /** Starts work that accompanies a recording, and returns the function that ends it. */
-export type RecordingHook = (recording: ActiveRecording) => Unsubscribe | void;
+type RecordingHook = (recording: ActiveRecording) => Unsubscribe | void;
 
 /** Laps on the monotonic clock. */
-export interface LapFeed {
+interface LapFeed {
   store: ReadonlyStore<{ runningLap: RunningLap | null }>;
   onLapClosed: Subscribe<Lap>;
 }

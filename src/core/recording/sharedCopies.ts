@@ -5,7 +5,7 @@ import type { Session } from './session';
 import { buildSharedFileName, getSessionCacheDirectory } from './sessionFiles';
 import type { SessionStore } from './sessionStore';
 
-export interface SharedCopy {
+interface SharedCopy {
   /** Includes its dot. */
   extension: string;
   mimeType: string;

@@ -6,7 +6,7 @@ import type { EstimatedLog } from '../telemetry/trajectory';
 import { getTimingVersion, type Track } from '../timing/tracks/track';
 
 /** The presses and exclusions that a file's lap records imply. */
-export function extractLapEdits({ laps, replacedLaps = [] }: TelemetryLog): LapEdits {
+function extractLapEdits({ laps, replacedLaps = [] }: TelemetryLog): LapEdits {
   const presses: LapPress[] = [];
   for (const lap of [...replacedLaps, ...laps.filter(({ source }) => source === 'manual')]) {
     const lastPress = presses.at(-1);

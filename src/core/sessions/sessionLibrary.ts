@@ -16,7 +16,7 @@ import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { LoadEstimate } from './estimateCache';
 import type { IndexSession, LoadedSession } from './sessionIndexer';
 
-export interface SessionImport {
+interface SessionImport {
   original: ReadableFile & { fileName: string };
   /** What `readTelemetry` returned for `original`, so that it is not read twice. */
   log: TelemetryLog;

@@ -1,6 +1,6 @@
 import type { LapInterval } from '../telemetry/lap';
 
-export const LAP_LEAD_IN_MS = 3000;
+const LAP_LEAD_IN_MS = 3000;
 /** How long a video shows a lap's time after the lap ends. */
 export const FINISHED_LAP_HOLD_MS = 4000;
 

@@ -14,7 +14,7 @@ const ROWS_PER_STEP = 500;
 const CALIBRATION_LOOKAHEAD_MS = 200_000;
 
 /** Observations without a gap of more than MAX_BRIDGED_GAP_MS, linked from `first` to `last`. */
-export interface Segment {
+interface Segment {
   first: Observation;
   last: Observation;
 }

@@ -4,7 +4,7 @@ import { ROW_DURATION_S } from './sensorHistory';
 import { SPEED, SPEED_PER_RPM, type TrajectoryModel } from './trajectoryModel';
 
 /** Below either, the clutch can be open. */
-export const MIN_DRIVEN_RPM = 2000;
+const MIN_DRIVEN_RPM = 2000;
 const MIN_DRIVEN_SPEED_MPS = 5;
 const MAX_RPM_INTERVAL_S = 0.6;
 /** An rpm that implies more is a gear change, a blip or wheelspin. */

@@ -4,7 +4,7 @@ import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { IntegralHistory } from './sensorHistory';
 
 /** The candidates are from −0.4 s to 2.8 s. */
-export const MIN_LAG_ROWS = -4;
+const MIN_LAG_ROWS = -4;
 const LAG_STEP_ROWS = 2;
 const LAG_COUNT = 17;
 /** Three sensor terms and a constant. The response is stored as one more term. */

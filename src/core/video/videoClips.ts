@@ -15,7 +15,7 @@ export interface VideoClip {
 }
 
 /** The part that holds the most of `range`, or undefined when none holds any. */
-export function findPart(parts: readonly VideoPart[], { startMs, endMs }: TimeRange): VideoPart | undefined {
+function findPart(parts: readonly VideoPart[], { startMs, endMs }: TimeRange): VideoPart | undefined {
   const getOverlapMs = (part: VideoPart): number => Math.min(endMs, part.endMs) - Math.max(startMs, part.startMs);
   return parts
     .filter((part) => getOverlapMs(part) > 0)

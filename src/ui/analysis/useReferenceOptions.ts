@@ -8,7 +8,7 @@ import type { Services } from '../../services/createServices';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import type { ReferenceChoice } from './useLapSelection';
 
-export interface ReferenceOption extends ReferenceChoice {
+interface ReferenceOption extends ReferenceChoice {
   caption: string;
   lap?: Lap;
 }

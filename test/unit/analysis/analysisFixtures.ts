@@ -19,7 +19,7 @@ export function timeLog(log, gate, finishGate = null) {
   return runToCompletion(deriveLaps({ ...log, laps: [] }, { gate, finishGate }, NO_LAP_EDITS)).laps;
 }
 
-export function detectTrack(log, gate, finishGate = null) {
+function detectTrack(log, gate, finishGate = null) {
   return runToCompletion(findOrDetectTrack({ ...log, laps: [] }, [], { gate, finishGate })).draft;
 }
 

@@ -10,7 +10,7 @@ export function roundCoordinate(coordinateDeg: number): number {
 }
 
 /** The speed, accuracy, heading or width after a round trip through the file. NaN for an absent one. */
-export function roundMeasurement(value: number | null): number {
+function roundMeasurement(value: number | null): number {
   return value === null ? NaN : roundFixed(value, 1);
 }
 

@@ -33,7 +33,7 @@ export function getValidPredictionMs({ predictedLapMs }: LiveDeltaState, elapsed
   return predictedLapMs !== null && predictedLapMs >= elapsedMs ? predictedLapMs : null;
 }
 
-export type ReferencePaths = Partial<Record<DeltaReference, LapPath | null>>;
+type ReferencePaths = Partial<Record<DeltaReference, LapPath | null>>;
 
 /** Resolves to the reference laps that stored sessions have at the track. Never rejects. */
 export type LoadReferencePaths = (

@@ -19,7 +19,7 @@ import { isSameTrack } from './trackRecognition';
 const SAME_LINE_TOLERANCE_M = 15;
 
 /** What a file has for a saved track, and the track lacks. */
-export interface TrackOffer {
+interface TrackOffer {
   trackId: string;
   patch: Partial<Omit<Track, 'id'>>;
 }
