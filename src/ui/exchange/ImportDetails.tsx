@@ -12,12 +12,20 @@ import { AppText } from '../components/AppText';
 import { NameDialog } from '../components/NameDialog';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useServices } from '../servicesContext';
-import { DamageNotice } from '../sessions/DamageNotice';
 import { OwnerDialog } from './OwnerDialog';
 
 const dateTextSchema = z
   .string()
   .refine((text) => (parseDateTime(text)?.epochMs ?? 0) > 0, 'Write it like 2026-06-19 15:40.');
+
+const DAMAGE_TEXTS = {
+  incomplete: 'Part of this recording is damaged. You see and share everything that can still be read.',
+  unreadable: 'Nothing of this recording can be read. The phone may have lost power before it was saved.',
+} as const;
+
+function DamageNotice({ session: { damage } }: { session: Session }): ReactNode {
+  return damage && <AppText color="warning">{DAMAGE_TEXTS[damage]} Restoring a backup of it repairs it.</AppText>;
+}
 
 function useMissingParts(sessionId: string): MissingPart[] {
   return useSessionQuery(
