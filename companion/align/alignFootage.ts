@@ -11,7 +11,7 @@ import { scanFootage } from './scanFootage';
 import { buildSessionMotion } from './signals';
 import { matchSyncScreen, searchSyncScreen, SPARSE_CODE_INTERVAL_MS, type AlignOptions } from './syncScreenSearch';
 
-/** Shorter footage is decoded whole at once. */
+/** Shorter footage is decoded whole in one pass. */
 const MIN_SAMPLED_DURATION_MS = 300_000;
 const WINDOW_COUNT = 8;
 const WINDOW_DURATION_MS = 24_000;

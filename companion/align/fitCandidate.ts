@@ -3,7 +3,7 @@ import type { Candidate, SyncPoint } from './alignment';
 
 /** Several times the error of a camera's crystal. A larger difference is a discontinuity. */
 const MAX_DRIFT_PPM = 500;
-/** Over a shorter span, one frame of error looks like more drift than clocks have. */
+/** Over a shorter span, one frame of error implies more drift than clocks have. */
 const MIN_DRIFT_SPAN_MS = 120_000;
 /** Of the footage. Extrapolating further would multiply the error of the sync points. */
 const MIN_DRIFT_SPAN_FRACTION = 0.5;

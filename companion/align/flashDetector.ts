@@ -104,7 +104,7 @@ function findPulse(frames: readonly GridFrame[], onsetIndex: number, gridSize: S
   const darkLuma = meanLumas[onsetIndex - 2];
   const lumaStep = meanLumas[onsetIndex + 1] - darkLuma;
   const endIndex = meanLumas.findIndex((luma, index) => index > onsetIndex && luma < darkLuma + lumaStep / 2);
-  // An edge is somewhere between two frames.
+  // An edge lies between two frames.
   const getEdgeMs = (index: number): number => (frames[index - 1].timeMs + frames[index].timeMs) / 2;
   if (endIndex < 0 || getEdgeMs(endIndex) - getEdgeMs(onsetIndex) < MIN_DURATION_MS) return null;
   if (isMovingFront(frames, onsetIndex, region, meanLumas[onsetIndex] - meanLumas[onsetIndex - 1], gridSize))

@@ -148,7 +148,7 @@ function accumulateBlock({ pixels, expansion }: Block, next: Level, motion: Fram
       for (let column = row; column < 5; column++) sums[5 * row + column] += factor * terms[column];
     }
   }
-  // A block that matches nowhere, like near asphalt at speed, would only hold the estimate at its initial value.
+  // A block without a match, such as near asphalt at speed, would only hold the estimate at its initial value.
   const reliability = 1 / (1 + (squaredResidualSum / (varianceSum || 1)) ** 2);
   for (let index = 0; index < sums.length; index++) sums[index] *= reliability;
   const priorWeight = (2 * reliability) / (TYPICAL_EXPANSION ** 2 + expansion ** 2);

@@ -27,7 +27,7 @@ export function buildSpeedSignal(log: TelemetryLog): Signal {
   return smoothSignal(sampleSignal(log.durationMs, createChannelInterpolator(log, 'speedKmh')));
 }
 
-/** The median distance between the two receivers. Infinite when they never have a position at once. */
+/** The median distance between the two receivers. Infinite when they never have a position simultaneously. */
 function measureSeparationM({ fixes }: TelemetryLog, { trajectory }: EstimatedLog, offsetMs: number): number {
   const distancesM = [...fixes.timeMs].flatMap((timeMs) => {
     const [camera, session] = [interpolatePosition(fixes, timeMs), interpolatePosition(trajectory, timeMs + offsetMs)];

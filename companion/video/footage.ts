@@ -45,7 +45,7 @@ function buildChapterArgs(chapters: readonly Chapter[]): string[] {
 
 /**
  * A seek in a container without an index lands between keyframes, and decoding resumes at the next one. It therefore
- * goes further back, and those frames get negative timestamps, which ffmpeg drops.
+ * seeks earlier, and those frames get negative timestamps, which ffmpeg drops.
  */
 function buildSeekArgs({ hasIndex, firstFrameMs, frameRateHz }: Footage, timeMs: number): string[] {
   if (hasIndex) return ['-ss', formatFfmpegTime(firstFrameMs + timeMs)];

@@ -17,7 +17,9 @@ const SHAKE = { frequencyHz: 1.5, amplitudeDeg: 8 } as const;
 /** Amplitudes about the right, forward and up axes. The rate's is 13°/s, well above the limit for a zero. */
 const IDLE_VIBRATION = { accelMps2: [0.2, 1.5, 2.5], gyroRadPerSec: [0.2, 0.06, 0.09] } as const;
 
-/** `pitchDeg` raises the screen toward the rider. Gravity decides the screen's rotation unless the phone lies flat. */
+/**
+ * `pitchDeg` raises the screen toward the rider. Gravity determines the screen's rotation unless the phone lies flat.
+ */
 const MOUNTS = {
   flat: { pitchDeg: 0, screenRotationDeg: null },
   upright: { pitchDeg: 90, screenRotationDeg: 0 },

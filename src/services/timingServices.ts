@@ -91,7 +91,7 @@ export function createTimingServices(
     subscribeWhile(isUnrecordedRideStore, Boolean, () =>
       combineSubscriptions(automaticTiming.acquire(), keepSensorsRunning()),
     ),
-    // Braking and cornering look like a rotation to the OS.
+    // The OS detects braking and cornering as a rotation.
     subscribeWhile(atSpeedStore, Boolean, () =>
       subscribeWhileForeground(services.lifecycle, ports.display.lockOrientation),
     ),

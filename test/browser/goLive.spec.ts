@@ -131,7 +131,7 @@ test('Retry after a failed Preview only previews, and a double tap on Start, Ret
   await expect(getStreamState(app)).toHaveText('Stream ended');
 });
 
-test('a URL with an instance keeps the key, a bad link does not block Start, and only a sending stream reads Live', async ({
+test('a URL with an instance keeps the key, an invalid link does not block Start, and only a sending stream reads Live', async ({
   app,
 }) => {
   await fillDestination(app);

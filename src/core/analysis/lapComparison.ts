@@ -90,7 +90,7 @@ export function findReferenceIndex({ selected, reference, originIndex }: LapComp
   return findFractionalIndex(reference.elapsedMs, reference.elapsedMs[originIndex] + sinceOriginMs);
 }
 
-/** True when, somewhere in the shown turn, the two lines are further apart than their positions are uncertain. */
+/** True when, at any point in the shown turn, the two lines are further apart than their positions are uncertain. */
 export function areLinesDistinct({ selected, reference, turn }: LapComparison): boolean {
   if (reference === null || turn === null) return false;
   const getSigmaM = ({ samples, sampleIndexes }: ComparedLap, index: number): number =>

@@ -38,7 +38,7 @@ function computeLeanRatio({ log: { timeMs, channels }, lap }: LapTrace): number 
 
 /**
  * Trackside measures the chassis angle. Another logger's lean is often the balance angle, which is about a tenth less,
- * and no file says which it is. The ratio also detects a logger's lean in a file that was converted.
+ * and no file specifies which it is. The ratio also detects a logger's lean in a file that was converted.
  */
 export function isLeanComparable(trace: LapTrace, other: LapTrace): boolean {
   if (trace.log === other.log) return true;

@@ -30,14 +30,14 @@ export type ConnectionEvent =
   /** The attempt's last event. `detail` is the library's text for the log; the core removes the key from it. */
   | { kind: 'failed'; failure: ConnectionFailure; detail: string };
 
-/** A capture device with an RTMP client. It never retries, applies a timeout or changes the bitrate by itself. */
+/** A capture device with an RTMP client. It never retries, applies a timeout or changes the bitrate automatically. */
 export interface StreamPublisher extends CaptureDevice {
   /** Applies to the stream's running encoder and to later connections, and never to a file. */
   setVideoBitrate: (bitrateBps: number) => void;
   /**
    * One attempt to connect and publish, with TLS host verification. The returned function closes the connection, and
    * `listener` is never called after it, or synchronously. The core closes every attempt, failed ones included, before
-   * it starts the next, which can follow at once.
+   * it starts the next, which can follow immediately.
    */
   publish: (destination: StreamDestination, listener: (event: ConnectionEvent) => void) => Unsubscribe;
 }

@@ -17,7 +17,7 @@ const SCHEMELESS_LINK_PATTERN = /^(?:[\w-]+\.)+[a-z]{2,}(?:\/\S*)?$/i;
 /** Web pages insert these to wrap long text. */
 const ZERO_WIDTH_PATTERN = /[\u200B-\u200F\u2060]/g;
 const MAX_PORT = 65_535;
-/** A shorter key can be part of an unrelated word by chance. */
+/** A shorter key can be a substring of an unrelated word. */
 const MIN_DISTINCTIVE_KEY_LENGTH = 8;
 
 function trimPastedText(text: string): string {

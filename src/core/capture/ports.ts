@@ -45,7 +45,7 @@ export interface OverlayBitmap extends Rect {
 
 /**
  * Camera, compositor and encoders. It holds no policy: it never retries, applies a timeout or falls back to another
- * source by itself.
+ * source automatically.
  *
  * The core awaits each promise of this interface before it requests the next, except `stopCapture`, which can
  * interrupt a pending source selection. Except for `watchUsbDevices`, every call is between `startCapture`

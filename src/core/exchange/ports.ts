@@ -2,7 +2,7 @@ import type { FileReader } from '../runtime/fileStore';
 import type { Unsubscribe } from '../runtime/subscription';
 
 export interface PickedDocument {
-  /** As the rider sees it, with its extension. */
+  /** The display name, with its extension. */
   fileName: string;
   sizeBytes: number;
   openReader: () => FileReader;

@@ -1,6 +1,6 @@
 import type { GnssSource } from '../telemetry/sample';
 
-/** The wall clock is trusted when it implies that the earliest delivery took at most this long. */
+/** The wall clock is used when it implies that the earliest delivery took at most this long. */
 const MAX_PLAUSIBLE_LATENCY_MS: Record<GnssSource, number> = { phone: 1500, external: 400 };
 /** Absorbs the rounding of two clocks that are read one after the other. */
 const CLOCK_READ_TOLERANCE_MS = 5;
@@ -10,7 +10,7 @@ const MIN_CLOCK_STEP_MS = 250;
 const MAX_SUSTAINED_LATENCY_MS = 3000;
 /** Fixes stamped before a wall-clock step can still be in flight; after this many, the source did not follow it. */
 const MAX_IN_FLIGHT_FIX_COUNT = 3;
-/** A fix that seems to be measured this long after its arrival proves the offset wrong. */
+/** A fix whose mapped time is this long after its arrival invalidates the offset. */
 const MAX_NEGATIVE_LATENCY_MS = 750;
 const ARRIVAL_WINDOW_SIZE = 16;
 

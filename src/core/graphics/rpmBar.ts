@@ -19,7 +19,7 @@ export function countRpmSegments(rpm: number): number {
   return Math.ceil(rpm / RPM_PER_SEGMENT);
 }
 
-/** A rising row of segments. At the redline the whole bar changes color, which peripheral vision can see. */
+/** A rising row of segments. At the redline the whole bar changes color, which is visible in peripheral vision. */
 export function buildRpmBar(
   { width, height }: Size,
   { maxRpm, redlineRpm, litSegmentCount, isAtRedline }: RpmBarState,

@@ -30,7 +30,7 @@ export const FORWARD_WEIGHT = {
   usable: 0.02,
   /** The weight of a stored axis: the first corner outweighs it if the phone was turned since. */
   stored: 0.1,
-  /** The limit while the mount seems to have moved. */
+  /** The limit while a slip of the mount is suspected. */
   maxAfterSlip: 0.3,
   /** Enough to store the axis. */
   settled: 1.5,

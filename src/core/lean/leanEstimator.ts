@@ -24,7 +24,7 @@ import { VelocityAiding } from './velocityAiding';
 const MIN_STEP_DURATION_S = 0.075;
 /** After a longer gap, the previous roll is discarded. */
 const MAX_BRIDGED_GAP_S = 1;
-/** Twice the rate of the quickest change of direction. The bike is tumbling, or the phone is loose. */
+/** Twice the rate of the fastest change of direction. The bike is tumbling, or the phone is loose. */
 const MAX_RIDING_RATE_RAD_PER_SEC = 5;
 /** Without a speed, a phone in the hand is classified as riding. Picking one up turns it faster than this. */
 const MIN_HANDLING_RATE_RAD_PER_SEC = 1;

@@ -30,7 +30,7 @@ export interface LeanStatus {
 /** Publishes the active motorcycle's lean to the sampler while the sensor reference count is above 0. */
 export interface LeanMonitor {
   store: ReadonlyStore<LeanStatus>;
-  /** Stores a zero that was measured just now. Throws, and changes nothing, when it cannot be saved. */
+  /** Stores a newly measured zero. Throws, and changes nothing, when it cannot be saved. */
   setZero: (zero: LeanZero) => void;
   resetPeak: () => void;
   dispose: Unsubscribe;

@@ -22,7 +22,7 @@ const MAX_OFF_AXIS_RATIO = 0.5;
 const MAX_ROLL_FROM_BIAS_RAD = 0.14;
 /** A balanced bike never sustains this much lateral force, which is a static tilt of 12°. */
 const MIN_TILT_MPS2 = 2;
-/** How long a moving bike can meet each test by chance. */
+/** How long a moving bike can be a false positive of each test. */
 const MIN_STILL_DURATION_S = 0.5;
 const MIN_TILT_DURATION_S = 0.3;
 /** A pitch of 28°, which is steeper than any paddock. */

@@ -11,13 +11,13 @@ const MAX_SPEED_AGE_MS = 3000;
 const ESTIMATE_CORRELATION_FACTOR = 3;
 /** Faster than any motorcycle on a track. */
 const MAX_SPEED_MPS = 125;
-/** A speed whose error exceeds both of these is from a bad fix. */
+/** A speed whose error exceeds both of these is from an outlier. */
 const SPEED_GATE = { sigmas: 4, minMps: 5 } as const;
 /** A less accurate fix comes from Wi-Fi or a cell tower, and has no Doppler speed. */
 const MAX_FIX_ERROR_M = 50;
 /** GPS course is noise at a lower speed. */
 const MIN_HEADING_SPEED_MPS = 5;
-/** A larger innovation is a bad fix: 10 standard deviations. */
+/** A larger innovation is an outlier: 10 standard deviations. */
 const MAX_HEADING_ERROR_RAD = 0.2;
 /** At least 2.4 s of steps, which exceeds a fix's latency. */
 const HISTORY_STEP_COUNT = 32;
@@ -108,7 +108,7 @@ export class VelocityAiding {
     const predictedDeg = (model.getHeadingRad() - turnSinceFixRad) / RAD_PER_DEG;
     const errorRad = wrapAngleDeg(headingDeg - predictedDeg) * RAD_PER_DEG;
     const headingRad = model.getHeadingRad() + errorRad;
-    // A reset moves no other state. After a bad fix, the next good one resets the heading again.
+    // A reset moves no other state. After an outlier, the next valid fix resets the heading again.
     if (intervalS === Infinity || Math.abs(errorRad) > MAX_HEADING_ERROR_RAD) model.resetHeading(headingRad);
     else model.applyHeading(headingRad, MEASUREMENT_NOISE.headingRad / Math.sqrt(Math.min(1, intervalS)));
   }

@@ -12,7 +12,7 @@ import { measureLeanZero, ZERO_HOLD_MS, type ZeroRefusal } from './leanZero';
 /** Above GPS noise. Braking or accelerating in a straight line rotates nothing, but tilts the measured gravity. */
 const MAX_SPEED_CHANGE_KMH = 5;
 
-/** One frame of the progress display, which looks complete by then. */
+/** One frame of the progress display, which is drawn complete by then. */
 const RELEASE_TOLERANCE_MS = 100;
 
 export type ZeroOutcome = 'set' | 'notSaved' | ZeroRefusal;

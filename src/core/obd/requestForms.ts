@@ -38,7 +38,7 @@ export interface RequestForms {
   recordAdapterReset: () => void;
 }
 
-/** Null unless every requested channel has a value: a pair that lost two bytes looks like a valid first PID. */
+/** Null unless every requested channel has a value: a pair that lost two bytes parses as a valid first PID. */
 export function getCompleteValues({ channels }: Pick<ObdRequest, 'channels'>, reply: Reply): ObdValues | null {
   return reply.kind === 'values' && channels.every((channel) => reply.values[channel] !== undefined)
     ? reply.values

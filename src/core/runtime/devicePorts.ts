@@ -18,7 +18,7 @@ export interface Haptics {
 }
 
 export interface ShareSheet {
-  /** `filePath` is under CACHE_DIRECTORY and has the name that the recipient sees. False when the rider cancels. */
+  /** `filePath` is under CACHE_DIRECTORY and has the shared file's name. False when the rider cancels. */
   shareFile: (filePath: string, mimeType: string) => Promise<boolean>;
   /** Like `shareFile`, for several files of one type. */
   shareFiles: (filePaths: readonly string[], mimeType: string) => Promise<void>;

@@ -110,7 +110,7 @@ function readCentralDirectory(file: ReadableFile): { directory: DataView; entryC
 
 /**
  * Lists the entries in file order. fflate's streaming reader is not used: it finds an entry's end by searching the
- * compressed data for a signature, which also occurs there by chance, and it verifies no checksum.
+ * compressed data for a signature, which can also occur in that data, and it verifies no checksum.
  */
 export function listZipEntries(file: ReadableFile): ZipEntry[] {
   const { directory, entryCount } = readCentralDirectory(file);

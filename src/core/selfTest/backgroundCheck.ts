@@ -24,7 +24,7 @@ interface BackgroundCheckDependencies {
   fileStore: FileStore;
   phoneGps: Pick<PhoneGps, 'acquireBackgroundUpdates' | 'permissionStore'>;
   speech: Speech;
-  /** By the name that the rider sees. */
+  /** Keyed by display name. */
   sources: Record<string, Subscribe<unknown>>;
 }
 

@@ -23,7 +23,7 @@ const MAX_DIP_SINE = 0.5;
 const REV_DURATION_S = 10;
 /** Peaks are then about 4 g, the full scale of some phones' accelerometers. */
 const MAX_VIBRATION_G = 2.5;
-/** The limit for setting the zero. A parked bike that seems to turn faster for a whole second indicates aliasing. */
+/** The limit for setting the zero. A higher measured rate on a parked bike for a whole second indicates aliasing. */
 const MAX_DRIFT_DEG_PER_SEC = 5;
 
 const SENSOR_ADVICE =

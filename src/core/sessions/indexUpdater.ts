@@ -22,7 +22,7 @@ export interface IndexUpdater {
   loadSession: IndexSession;
   /** Call at launch. Resolves to the ids of the recordings that a kill interrupted, once those are indexed. */
   recoverSessions: () => Promise<string[]>;
-  /** Indexes each session whose row is missing or outdated. It runs by itself after a change to a track. */
+  /** Indexes each session whose row is missing or outdated. It runs automatically after a change to a track. */
   updateIndex: (onProgress?: ReportProgress) => Promise<void>;
   dispose: Unsubscribe;
 }

@@ -22,7 +22,7 @@ export function formatLapTime(durationMs: number): string {
   return `${formatDuration(hundredths * 10)}.${padInteger(hundredths % 100, 2)}`;
 }
 
-/** `m:ss.t`, truncated like a stopwatch. */
+/** `m:ss.t`, truncated. */
 export function formatRunningTime(elapsedMs: number): string {
   return `${formatDuration(elapsedMs)}.${Math.floor(elapsedMs / 100) % 10}`;
 }

@@ -6,7 +6,7 @@ import { ignoreRejection } from '../nativeCalls';
 import type { PhoneOs } from '../phoneOs';
 import { convertBleError, convertCharacteristic } from './bleConversion';
 
-/** Fills one link-layer packet, and holds a whole RaceBox frame. iOS negotiates the MTU by itself. */
+/** Fills one link-layer packet, and holds a whole RaceBox frame. iOS negotiates the MTU automatically. */
 const ANDROID_MTU_BYTES = 247;
 
 export function openGattConnection(os: PhoneOs, deviceId: string, listener: GattListener): GattConnection {
@@ -19,7 +19,7 @@ export function openGattConnection(os: PhoneOs, deviceId: string, listener: Gatt
 
   async function connectDevice(): Promise<void> {
     // On Android, a scan that starts just after `connect` discards the peripheral, and its connection could never be
-    // closed. Both start when Bluetooth turns on, so the scan goes first.
+    // closed. Both start when Bluetooth turns on, so the scan is started first.
     await Promise.resolve();
     if (isOpen) await BleManager.connect(deviceId);
     if (!isOpen) return;

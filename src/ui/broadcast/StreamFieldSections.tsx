@@ -22,7 +22,7 @@ const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, autoC
 const MIN_PASTED_LENGTH = 8;
 const GIGABYTES_PER_HOUR_PER_BPS = 3600 / 8 / 1e9;
 
-/** A pasted URL is split at once, so that its key is not left on screen. A typed one is split on blur. */
+/** A pasted URL is split immediately, so that its key is not left on screen. A typed one is split on blur. */
 function isPaste(previousText: string, text: string): boolean {
   const changeIndex = [...text].findIndex((character, index) => character !== previousText[index]);
   return changeIndex >= 0 && !previousText.endsWith(text.slice(changeIndex + MIN_PASTED_LENGTH - 1));

@@ -3,7 +3,7 @@ import { Skia, type SkImage } from '@shopify/react-native-skia';
 import type { DisplayList, Size } from '../../core/graphics/displayList';
 import type { PaintDisplayList } from '../../rendering/skiaPainter';
 
-/** Paints `displayList` on a raster surface, and returns what `encodeImage` makes of it. */
+/** Paints `displayList` on a raster surface, and returns the result of `encodeImage`. */
 export function renderPng<Encoded>(
   paintDisplayList: PaintDisplayList | null,
   displayList: DisplayList,

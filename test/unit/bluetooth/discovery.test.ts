@@ -65,7 +65,7 @@ test('a service that only notifies is valid for a receiver but not for an adapte
   ]);
 });
 
-test('an advertisement prefers its own name to the cached one, and a beacon is skipped', () => {
+test('an advertised name overrides the cached one, and a beacon is skipped', () => {
   const peripheral = { id: 'A', name: 'Old', rssi: 127, advertising: { localName: 'VEEPEAK', serviceUUIDs: ['FFF0'] } };
   expect(convertAdvertisement(peripheral)).toEqual({ id: 'A', name: 'VEEPEAK', rssiDbm: -100, serviceUuids: ['fff0'] });
   expect(convertAdvertisement({ ...peripheral, advertising: { isConnectable: false } })).toBeNull();

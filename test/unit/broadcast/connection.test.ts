@@ -111,7 +111,7 @@ test('a connection that sends nothing for 10 s is replaced, also while JavaScrip
   expect(app.publisher.publish).toHaveBeenCalledTimes(2);
 });
 
-test('a server that accepts and closes at once times out after 60 s', async () => {
+test('a server that accepts and closes immediately times out after 60 s', async () => {
   const app = await createStreamingApp();
   app.publisher.publish.mockImplementation((_destination, listener) =>
     app.clock.setTimer(() => {

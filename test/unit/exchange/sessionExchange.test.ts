@@ -195,7 +195,7 @@ describe('import', () => {
     expect(await services.recoveredSessionIds).toEqual([]);
   });
 
-  test('a cancellation, a bad file, low storage and a full disk each leave nothing', async () => {
+  test('a cancellation, an invalid file, low storage and a full disk each leave nothing', async () => {
     const app = await createTestApp();
     const text = formatRaceBoxCsv(RIDE);
     const setStorageLevel = (level) => app.simulator.storage.store.setState({ level });

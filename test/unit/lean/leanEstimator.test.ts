@@ -243,7 +243,7 @@ describe.each([
     expect(findMaxError(sliceSeconds(leanDeg, 5), () => -30)).toBeLessThan(0.3);
   });
 
-  test('follows a quick tilt', () => {
+  test('follows a fast tilt', () => {
     const ride = buildManeuver({ durationS: 4, speedMps: 0, getRollDeg: (timeS) => -30 * computeRamp(timeS, 2, 2.3) });
     expect(findMaxError(sliceSeconds(estimateLean(prepareRide(ride)), 2.4), () => -30)).toBeLessThan(0.5);
   });

@@ -141,7 +141,7 @@ test.each([
   [216, true],
   [255, false],
 ])('without a fix, an OBD speed of %i km/h is used: %s', async (speedKmh, isUsed) => {
-  // In a shallow, constant curve, the gyroscope alone cannot tell speed from lean.
+  // In a shallow, constant curve, the gyroscope alone cannot distinguish speed from lean.
   const ride = removeFixes(
     buildManeuver({ durationS: 20, speedMps: speedKmh / 3.6, getRollDeg: (timeS) => 15 * computeRamp(timeS, 3, 5) }),
   );
@@ -153,7 +153,7 @@ test.each([
   expect(Math.abs(app.getLeanDeg() - 15) < 2).toBe(isUsed);
 });
 
-test('carrying the phone around without a fix leaves no error once it is back in its mount', async () => {
+test('moving the unmounted phone without a fix leaves no error once it is back in its mount', async () => {
   const parkedRide = buildManeuver({ durationS: 70, speedMps: 0, getRollDeg: () => -10 });
   const ride = mapMotion(removeFixes(parkedRide), (sample) => {
     const timeS = sample.sensorTimeMs / 1000;

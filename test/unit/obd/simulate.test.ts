@@ -32,7 +32,7 @@ test("--obd records the TCP adapter's channels instead of the ride's", async () 
   expect(channels.throttlePct).toBeUndefined();
 });
 
-test('--obd fails with the address and the cause when the server is no adapter', async () => {
+test('--obd fails with the address and the cause when the server is not an adapter', async () => {
   await expect(simulateWithServer((socket) => socket.resume().end())).rejects.toThrow(
     /^tcp:\/\/127\.0\.0\.1:\d+: the adapter closed the connection$/,
   );

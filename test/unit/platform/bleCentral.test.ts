@@ -41,7 +41,7 @@ test('a scan that starts together with a connection reaches the library first', 
   expect(BleManager.scan).toHaveBeenCalledBefore(vi.mocked(BleManager.connect));
 });
 
-test('a connection that is closed at once is never opened', async () => {
+test('a connection that is closed immediately is never opened', async () => {
   openConnection().connection.close();
   await settlePromises();
   expect(BleManager.connect).not.toHaveBeenCalled();

@@ -56,7 +56,7 @@ test("the first failure is an attempt's last event", () => {
   expect(events).toEqual([FAILURE]);
 });
 
-test('USB devices are reported at once, and then only when they change', () => {
+test('USB devices are reported immediately, and then only when they change', () => {
   const { publisher, emitter } = createFixture();
   const reports = [];
   publisher.watchUsbDevices(({ hasCamera }) => reports.push(hasCamera));

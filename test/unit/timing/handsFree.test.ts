@@ -32,7 +32,7 @@ describe('automatic recording', () => {
     return { ...app, isRecording: () => app.services.recorder.store.getState().recording !== null };
   }
 
-  test('starts on riding off, and stops after minutes at rest without opening the share sheet', async () => {
+  test('starts at riding speed, and stops after minutes at rest without opening the share sheet', async () => {
     const app = await createArmedApp();
     const durationMs = app.startRide({ startM: -300 });
     expect(app.isRecording()).toBe(false);
@@ -58,7 +58,7 @@ describe('automatic recording', () => {
     expect(app.isRecording()).toBe(true);
   });
 
-  test('does not stop while the rider waits to go out, or after losing GPS at speed', async () => {
+  test('does not stop before the ride has started, or after losing GPS at speed', async () => {
     const app = await createArmedApp();
     app.services.recorder.startRecording();
     app.clock.advanceBy(REST_TIMEOUT_MS + 5000);

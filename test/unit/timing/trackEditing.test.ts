@@ -97,7 +97,7 @@ describe('a track file', () => {
   });
 });
 
-test('a logger’s name and splits go to a new track at once, and its line is only offered', async () => {
+test('a logger’s name and splits are applied to a new track immediately, and its line is only offered', async () => {
   const { tracks, trackExchange } = (await createOvalApp()).services;
   const { id } = tracks.insertTrack(TRACK);
   const splitGates = [placeGate(0, 100, 270)];

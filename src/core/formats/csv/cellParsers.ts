@@ -52,7 +52,7 @@ function createNumberParser(decimalMark: DecimalMark): CellParser {
   };
 }
 
-/** Returns a parser for each column. The columns' first cells decide whether "4,120" is 4120 or 4.12. */
+/** Returns a parser for each column. The columns' first cells determine whether "4,120" is 4120 or 4.12. */
 export function createNumberParsers(sampleColumns: readonly string[][]): CellParser[] {
   const columnMarks = sampleColumns.map(findDecimalMarks);
   const pointCount = columnMarks.filter(({ hasPoint }) => hasPoint).length;

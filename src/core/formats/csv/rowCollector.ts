@@ -94,7 +94,7 @@ export function createRowCollector<Column extends CsvColumn>(
     timeReader.firstError ??= hasTime
       ? new FormatError('invalidContent', `row ${rowCount} has ${row.length} cells, but the header has ${names.length}`)
       : new FormatError('invalidTimes', `${describeCell(row, timeReader)}, expected a number or an ISO 8601 time`);
-    // A spreadsheet's total row is complete, and so no sign of truncation.
+    // A spreadsheet's total row is complete, so it does not indicate truncation.
     if (row.length === lastCellCount) buffer.losses.invalidValueCount++;
     else buffer.skipDamagedRow();
   }

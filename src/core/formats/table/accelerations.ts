@@ -58,7 +58,10 @@ function computeCorrelation(
   return count < MIN_STEP_COUNT ? 0 : correlation || 0;
 }
 
-/** Loggers differ in their axes and signs. Sets the table's g columns to ours, by their correlation with the fixes. */
+/**
+ * Loggers differ in their axes and signs. Sets the table's g columns to our axes and signs, by their correlation with
+ * the fixes.
+ */
 export function orientAccelerations({ timeMs, columns }: SampleTable, fixes: FixColumns): void {
   let steps: MotionStep[] | undefined;
   for (const direction of ['longitudinalG', 'lateralG'] as const) {

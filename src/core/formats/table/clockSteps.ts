@@ -1,6 +1,6 @@
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 
-/** About 3 m/s. Below it, position noise can look like one more step of the path. */
+/** About 3 m/s. Below it, position noise can equal one more step of the path. */
 export const MIN_DEG_PER_MS = 3e-8;
 /** At a lower rate, a jump forward can be a logger's automatic pause at a standstill. */
 const MAX_INTERVAL_BEFORE_FORWARD_STEP_MS = 250;

@@ -41,7 +41,7 @@ export function convertColumn(values: Float64Array, quantity: Quantity, { scale,
   const isTime = QUANTITIES[quantity].dimension === 'time';
   for (let index = 0; index < values.length; index++) {
     let value = (values[index] - zero) * scale;
-    // Only a Unix time in milliseconds is this large, whatever its label says.
+    // Only a Unix time in milliseconds is this large, regardless of its label.
     if (isTime) value = Math.round(values[index] >= MIN_EPOCH_MS ? values[index] : value);
     values[index] = value >= minValue && value <= maxValue ? value : NaN;
   }

@@ -97,7 +97,7 @@ interface LoopContext {
 }
 
 /**
- * Puts the gate where tracks have their line: just after the grid, or level with the place where the ride joined or
+ * Puts the gate where tracks have their line: just after the grid, or level with the point where the ride joined or
  * left the pit lane, so that no flying lap is lost. Without either, it is at the fastest point.
  * It avoids slow points, GPS gaps, and a crossover or a neighboring straight that would go through the same gate.
  */

@@ -14,7 +14,7 @@ import { addToRouteGroup, compareGroups, createRouteGroup, type RouteGroup } fro
 export const PIT_SPEED_FRACTION = 0.45;
 /** A shorter stop is a spin or a stall, which belongs to the lap. */
 export const MIN_PIT_STOP_MS = 30_000;
-/** A shorter detour is a run wide, which belongs to the lap. */
+/** A shorter detour is a track excursion, which belongs to the lap. */
 const MIN_PIT_LANE_MS = 6000;
 const MAX_EXTRA_LENGTH_FRACTION = 0.2;
 /** A lap needs positions for more than the rest of its time. */
@@ -43,7 +43,7 @@ export interface ClassifierOptions {
   routeDecay?: number;
 }
 
-/** Decides which laps can be the best. A later lap can change the kind of an earlier one. */
+/** Determines which laps can be the best. A later lap can change the kind of an earlier one. */
 export interface LapClassifier {
   /** `path` is null for a lap that is longer than the point history. */
   pushLap: (span: LapSpan, path: RoutePath | null) => void;

@@ -28,7 +28,7 @@ function findFastEndIndex(points: readonly TimingPoint[]): number {
 }
 
 /**
- * Recognizes an open track at its second launch: the riding since an earlier launch at the same place was one fast
+ * Recognizes an open track at its second launch: the riding since an earlier launch at the same position was one fast
  * run and a slow return. The finish is just before that run's final braking.
  */
 export function detectRunGates(

@@ -17,12 +17,15 @@ const MIN_RIDING_CHANGES = [
 interface AutomaticRecordingDependencies {
   sampler: Sampler;
   recorder: Recorder;
-  /** Set to whether riding off would start a recording. After STOP or a refused start, that needs a rest first. */
+  /**
+   * Set to whether reaching riding speed would start a recording. After STOP or a refused start, that needs a rest
+   * first.
+   */
   isArmedStore: StoreApi<boolean>;
   logger: Logger;
 }
 
-/** Starts a recording on riding off. Stops one, however it was started, after riding and then a long rest. */
+/** Starts a recording at riding speed. Stops one, however it was started, after riding and then a long rest. */
 export function recordAutomatically(dependencies: AutomaticRecordingDependencies): Unsubscribe {
   const { sampler, recorder, isArmedStore, logger } = dependencies;
   let motion: 'riding' | 'rolling' | 'resting' | 'lost' = 'resting';

@@ -52,7 +52,7 @@ export const trackSchema = z.object({
     .default(null),
   /** Null until they are detected. */
   turns: z.array(turnSchema).max(MAX_TURN_COUNT).nullable().default(null),
-  /** False until the rider has been asked for the name and the line. */
+  /** False until the rider has been prompted for the name and the line. */
   isConfirmed: z.boolean().default(false),
 });
 

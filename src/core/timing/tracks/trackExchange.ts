@@ -28,7 +28,10 @@ export interface TrackExchange {
   shareTrack: (track: Track) => Promise<void>;
   /** Saves an unknown track, and makes an offer for a saved one. Returns the saved track. Throws a FormatError. */
   importTrackFile: (file: ReadableFile) => Track;
-  /** Offers the line, splits and name of an imported session's file. An unconfirmed track at the same line takes them at once. */
+  /**
+   * Offers the line, splits and name of an imported session's file. An unconfirmed track at the same line adopts them
+   * immediately.
+   */
   offerFileTrack: (track: Track, file: Pick<TelemetryFile, 'log' | 'trackName' | 'splitGates'>) => void;
   offerStore: ReadonlyStore<TrackOffer | null>;
   answerOffer: (isAccepted: boolean) => void;

@@ -14,7 +14,7 @@ const TOKENS = [
   ...['\r\n', '\n\n', '\xef\xbb\xbf', '\xe2\x80\xa8', '<!--', '<![CDATA[', '&#x110000;', '</font>', '__proto__'],
 ];
 
-/** Picks one of `samples`, in which each character is a byte, and damages it in a few places. */
+/** Picks one of `samples`, in which each character is a byte, and corrupts it at a few offsets. */
 export function mutateSample(samples, { drawUniform }) {
   const drawIndex = (count) => Math.floor(drawUniform() * count);
   const drawItem = (items) => items[drawIndex(items.length)];
