@@ -38,7 +38,7 @@ function LicenseSection({ title, libraries, text }: (typeof LICENSES)[number]): 
 export function LicensesScreen(): ReactNode {
   return (
     <Screen title="Licenses">
-      <AppText>Trackside includes these libraries.</AppText>
+      <AppText>Trackside includes these libraries and fonts.</AppText>
       {LICENSES.map((license) => (
         <LicenseSection key={license.title} {...license} />
       ))}
