@@ -38,7 +38,18 @@ test('a generated season: history, result image, debrief, charts, search and sel
       1080,
       1920,
     ]);
+  });
+
+  await test.step('a double tap on Share opens one share sheet', async () => {
+    await app.evaluate(() => {
+      globalThis.shareCount = 0;
+      // As on a phone, the promise is pending while the sheet is open.
+      devHost.simulator.platform.shareSheet.shareFile = () => new Promise(() => globalThis.shareCount++);
+    });
+    await app.getControl('Share').dblclick();
     await app.pressControl('Close');
+    await app.settleLayout();
+    expect(await app.evaluate(() => globalThis.shareCount)).toBe(1);
   });
 
   await test.step('the first finding opens the debrief, which has the change since the last session', async () => {
@@ -122,4 +133,17 @@ test('a generated season: history, result image, debrief, charts, search and sel
     await expect(app.getText('No session matches.')).toBeVisible();
     expect(await app.evaluate(() => devHost.services.sessions.listSessions(99).length)).toBe(7);
   });
+});
+
+test('on a hill climb with poor GPS, the typical and the optimal lap are marked as uncertain', async ({ app }) => {
+  await app.panel.getByLabel('GPS errors').selectOption('poor');
+  await app.panel.getByLabel('Event').selectOption('runs');
+  await app.fastForward(5000);
+  await app.pressControl('REC');
+  await app.fastForward(560_000);
+  await app.shareFile('STOP');
+  await expect(app.getReadout('Typical lap')).toHaveText(/~0:4\d\.\d$/);
+  await app.pressControl('Analysis');
+  await app.screen.getByRole('radio', { name: 'Laps', exact: true }).click();
+  await expect(app.getReadout('Optimal lap')).toHaveText(/~0:4\d\.\d$/);
 });

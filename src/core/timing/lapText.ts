@@ -1,4 +1,4 @@
-import { formatDuration, formatLapTime, formatRunningTime } from '../telemetry/formatting';
+import { ABSENT_TEXT, formatDuration, formatLapTime, formatRunningTime } from '../telemetry/formatting';
 import type { Lap, LapKind } from '../telemetry/lap';
 
 /** Why a lap cannot be the best, short enough for the Console. */
@@ -30,6 +30,11 @@ export function formatUncertainty(uncertaintyMs: number): string {
 export function formatLapDuration(lap: Pick<Lap, 'kind' | 'durationMs' | 'uncertaintyMs'>): string {
   if (lap.kind === 'poorGps' || lap.kind === 'gpsGap') return `~${formatDuration(lap.durationMs + 500)}`;
   return isLapUncertain(lap) ? `~${formatRunningTime(lap.durationMs + 50)}` : formatLapTime(lap.durationMs);
+}
+
+/** The optimal lap is derived from `bestLap`, so it has the same uncertainty. */
+export function formatOptimalLap({ bestLap, optimalLapMs }: { bestLap: Lap | null; optimalLapMs: number | null }): string {
+  return bestLap && optimalLapMs !== null ? formatLapDuration({ ...bestLap, durationMs: optimalLapMs }) : ABSENT_TEXT;
 }
 
 /** The difference of the two times as they are displayed, which can be 10 ms from the exact one. */

@@ -23,7 +23,7 @@ import type { Turn } from '../../core/analysis/trackGrid';
 import { getDeltaColor } from '../../core/graphics/palette';
 import type { Session } from '../../core/recording/session';
 import { formatSessionDate } from '../../core/season/sessionDays';
-import { formatLapTime } from '../../core/telemetry/formatting';
+import { formatOptimalLap } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
@@ -119,7 +119,7 @@ function HabitSection({ analysis, debrief: { habits }, onOpenTurn }: DebriefList
         <AppText>
           {analysis.paceLaps.length < 2
             ? 'Habits need two laps within 7 % of your best.'
-            : 'No turn cost you measurable time again and again.'}
+            : 'No turn cost you time lap after lap.'}
         </AppText>
       )}
     </Section>
@@ -190,7 +190,7 @@ function LapSection({
         {findings.length === 0 && <AppText>Choose another lap, or something faster to compare against.</AppText>}
         {isAgainstOneLap && reference !== null && <AppText>{describeLapGap(selected.lap, reference.lap)}</AppText>}
         {findings.length > 0 && choice === null && selected.lap === bestLap && optimalLapMs !== null && (
-          <AppText>That makes your optimal lap {formatLapTime(optimalLapMs)}.</AppText>
+          <AppText>That makes your optimal lap {formatOptimalLap(analysis)}.</AppText>
         )}
       </View>
       {findings.map((finding) => (

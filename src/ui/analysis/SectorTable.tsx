@@ -9,7 +9,7 @@ import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
-import { formatLapDuration, LAP_KIND_LABELS } from '../../core/timing/lapText';
+import { formatLapDuration, formatOptimalLap, LAP_KIND_LABELS } from '../../core/timing/lapText';
 import { Badge } from '../components/Badge';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { useUnits } from '../hooks/useUnits';
@@ -26,12 +26,7 @@ function LapStatistics({ analysis: { bestLap, optimalLapMs, paceLaps } }: { anal
     <View style={styles.statistics}>
       <StatisticRow>
         <Statistic label="Best lap" value={bestLap ? formatLapDuration(bestLap) : ABSENT_TEXT} color="best" />
-        <Statistic
-          label="Optimal lap"
-          value={
-            bestLap && optimalLapMs !== null ? formatLapDuration({ ...bestLap, durationMs: optimalLapMs }) : ABSENT_TEXT
-          }
-        />
+        <Statistic label="Optimal lap" value={formatOptimalLap({ bestLap, optimalLapMs })} />
         <Statistic label="Consistency" value={spreadMs === null ? ABSENT_TEXT : `±${(spreadMs / 1000).toFixed(2)} s`} />
       </StatisticRow>
     </View>
