@@ -48,7 +48,8 @@ function wrapText(text: string, maxWidth: number): string[] {
 function describeTurn({ selected, reference }: LapPair, turn: Turn, speedUnit: SpeedUnit): string {
   const [loss, gain] = [findLoss(turn, selected, reference), findLoss(turn, reference, selected)];
   if (loss !== null) return `${formatLoss(loss.lossMs)} lost. ${describeFinding(loss, speedUnit)}`;
-  if (gain !== null) return `${formatLoss(gain.lossMs)} gained. On the blue lap, ${describeFinding(gain, speedUnit).replace('You', 'you')}`;
+  if (gain !== null)
+    return `${formatLoss(gain.lossMs)} gained. On the blue lap, ${describeFinding(gain, speedUnit).replace('You', 'you')}`;
   return 'no measurable difference.';
 }
 

@@ -33,7 +33,13 @@ export function formatLapDuration(lap: Pick<Lap, 'kind' | 'durationMs' | 'uncert
 }
 
 /** The optimal lap is derived from `bestLap`, so it has the same uncertainty. */
-export function formatOptimalLap({ bestLap, optimalLapMs }: { bestLap: Lap | null; optimalLapMs: number | null }): string {
+export function formatOptimalLap({
+  bestLap,
+  optimalLapMs,
+}: {
+  bestLap: Lap | null;
+  optimalLapMs: number | null;
+}): string {
   return bestLap && optimalLapMs !== null ? formatLapDuration({ ...bestLap, durationMs: optimalLapMs }) : ABSENT_TEXT;
 }
 

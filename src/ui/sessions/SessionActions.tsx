@@ -13,12 +13,14 @@ export function SessionActions(props: SessionViewProps): ReactNode {
   const { session, analysis } = props;
   return (
     <View style={styles.actions}>
-      <Button
-        variant="filled"
-        icon="insights"
-        label="Analysis"
-        onPress={() => router.navigate(`/sessions/${session.id}/analysis`)}
-      />
+      {session.lapCount > 0 && (
+        <Button
+          variant="filled"
+          icon="insights"
+          label="Analysis"
+          onPress={() => router.navigate(`/sessions/${session.id}/analysis`)}
+        />
+      )}
       <ButtonRow>
         <ShareFileButton {...props} />
         {analysis?.bestLap && <ResultImageButton session={session} analysis={analysis} bestLap={analysis.bestLap} />}

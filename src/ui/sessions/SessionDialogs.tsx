@@ -44,7 +44,7 @@ export function SessionDialogs({ session, openDialog, onClose }: SessionDialogsP
       return (
         <ConfirmDialog
           title="Delete this session?"
-          text={`“${title}” and its file will be removed from this phone. This cannot be undone.`}
+          text={`“${title}” will be removed from this phone, with its file and any video. This cannot be undone.`}
           confirmLabel="Delete"
           onConfirm={deleteSession}
           onClose={onClose}

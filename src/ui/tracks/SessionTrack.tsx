@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { formatCount } from '../../core/analysis/analysisText';
-import { formatLapTime } from '../../core/telemetry/formatting';
+import { formatLapDuration } from '../../core/timing/lapText';
 import { findRace } from '../../core/timing/race';
 import { ActionRow } from '../components/ActionRow';
 import { AppText } from '../components/AppText';
@@ -20,11 +20,14 @@ export function TrackNotices({ session, laps }: SessionViewProps): ReactNode {
   const track = useTrack(session.trackId);
   const [isNaming, setIsNaming] = useState(false);
   const race = findRace(laps);
+  // Like the opening lap, the total is measured from the launch to a gate crossing.
+  const uncertaintyMs = laps.findLast(({ kind }) => kind === 'standing')?.uncertaintyMs ?? null;
   return (
     <>
       {race !== null && (
         <AppText variant="value">
-          Race time {formatLapTime(race.durationMs)}, {formatCount(race.lapCount, 'lap')}
+          Race time {formatLapDuration({ ...race, kind: 'standing', uncertaintyMs })},{' '}
+          {formatCount(race.lapCount, 'lap')}
         </AppText>
       )}
       {track?.isConfirmed === false && (
