@@ -43,7 +43,7 @@ export async function buildSceneOptions({
   };
 }
 
-/** Refuses a wrong output before the alignment, which can take minutes. */
+/** Rejects an invalid output path before the alignment, which can take minutes. */
 export async function openInputs(telemetryPath: string, videoPaths: string[], outputPath: string): Promise<Inputs> {
   await checkOutputPath(outputPath, [telemetryPath, ...videoPaths]);
   if (path.extname(outputPath) === '') throw new Error(`${outputPath}: the name needs an extension, such as .mp4`);

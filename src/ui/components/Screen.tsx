@@ -14,7 +14,7 @@ interface ScreenProps {
   title: string;
   /** Shown at the end of the header. */
   headerAction?: ReactNode;
-  /** False when the children scroll by themselves or fill the screen. */
+  /** False when the children have their own scroll view or fill the screen. */
   isScrollable?: boolean;
   children: ReactNode;
 }
