@@ -99,10 +99,17 @@ export class TrajectoryFilter {
     }
   }
 
+  /** True from two fixes before the first moving one, so that the accelerometer measures a launch. */
+  private isRiding(): boolean {
+    if (this.doppler.measuredSpeedMps >= MIN_MOVING_SPEED_MPS) return true;
+    const { next } = this.cursors.speed;
+    return (next?.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS || (next?.next?.speedMps ?? 0) >= 2 * MIN_MOVING_SPEED_MPS;
+  }
+
   /** The step's mean rate, or NaN. */
   private readSensor(sensor: IntegralHistory, gains: number[] | null): number {
     const { integrals } = this;
-    if (gains === null || !(this.doppler.measuredSpeedMps >= MIN_MOVING_SPEED_MPS)) return NaN;
+    if (gains === null || !this.isRiding()) return NaN;
     const endRow = Math.min(this.row - this.calibration.motionLeadMs / SAMPLE_INTERVAL_MS, this.history.rowCount - 1);
     if (!sensor.integrateRows(endRow - this.rowsPerStep, endRow, integrals)) return NaN;
     return (gains[0] * integrals[0] + gains[1] * integrals[1] + gains[2] * integrals[2]) / this.model.stepS + gains[3];
