@@ -58,7 +58,7 @@ async function runWithApp(
   const services = await nameFileInErrors(directoryPath, () => createServices(simulator.platform));
   try {
     await services.recoveredSessionIds;
-    await services.indexUpdater.updateIndex();
+    await services.indexUpdater.verifySessions();
     await runAction({ services, simulator });
   } finally {
     services.dispose();

@@ -40,9 +40,17 @@ export function createExchangeServices(
 ): ExchangeServices {
   const { sessions, tracks, vehicleDocuments, sessionStore, sessionLibrary, writeCopy, logger } = services;
   const { offerFileTrack } = services.trackExchange;
-  const { updateIndex } = services.indexUpdater;
+  const { updateIndex, verifySessions } = services.indexUpdater;
   const preferences = createPreferenceBackup(database, services.settingsRepository);
-  const backupWriter = createBackupWriter({ clock, fileStore, shareSheet, sessionStore, preferences, logger });
+  const backupWriter = createBackupWriter({
+    clock,
+    fileStore,
+    shareSheet,
+    sessionStore,
+    preferences,
+    verifySessions,
+    logger,
+  });
   return {
     documentPicker,
     incomingDocuments,

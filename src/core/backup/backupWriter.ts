@@ -12,6 +12,7 @@ import { CACHE_DIRECTORY, createByteReader, replaceFile, type FileStore } from '
 import { runIsolated, type Logger } from '../runtime/logger';
 import type { ReadonlyStore } from '../runtime/store';
 import { writeZipArchive } from '../runtime/zipArchive';
+import type { IndexUpdater } from '../sessions/indexUpdater';
 import { formatLocalIsoTime } from '../telemetry/formatting';
 import {
   BACKUP_TASK_KEY,
@@ -45,11 +46,12 @@ interface BackupWriterDependencies {
   shareSheet: ShareSheet;
   sessionStore: SessionStore;
   preferences: Pick<PreferenceBackup, 'readPreferences'>;
+  verifySessions: IndexUpdater['verifySessions'];
   logger: Logger;
 }
 
 export function createBackupWriter(dependencies: BackupWriterDependencies): BackupWriter {
-  const { clock, fileStore, shareSheet, sessionStore, preferences, logger } = dependencies;
+  const { clock, fileStore, shareSheet, sessionStore, preferences, verifySessions, logger } = dependencies;
   const statusStore = createStore<BackupStatus | null>(() => null);
   runIsolated(logger, 'Reading the backup status', () =>
     statusStore.setState(readJsonDocument(fileStore, STATUS_PATH, backupStatusSchema), true),
@@ -101,6 +103,8 @@ export function createBackupWriter(dependencies: BackupWriterDependencies): Back
         fileStore.deletePath(ARCHIVE_DIRECTORY);
         return writeArchive(archivePath, sessionIds, onProgress);
       });
+      // The rider must learn of damage while an earlier backup can still repair it.
+      void verifySessions();
       if (!(await shareSheet.shareFile(archivePath, 'application/zip'))) return false;
       saveStatus({ sessionIds });
       return true;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { SessionRepository } from '../recording/session';
-import { SESSIONS_DIRECTORY } from '../recording/sessionFiles';
+import { getSessionCacheDirectory, getSessionDirectory, SESSIONS_DIRECTORY } from '../recording/sessionFiles';
 import type { SessionStore } from '../recording/sessionStore';
 import type { Clock } from '../runtime/clock';
 import type { ReportProgress } from '../runtime/computation';
@@ -11,6 +11,7 @@ import type { Logger } from '../runtime/logger';
 import type { SettingsGroup } from '../runtime/settings';
 import type { Unsubscribe } from '../runtime/subscription';
 import type { TrackRepository } from '../timing/tracks/track';
+import { hasZeroBytes } from './measurements';
 import { getInputVersion, MissingSessionError, type IndexSession } from './sessionIndexer';
 
 /** A new database has no such group, which is how its loss is detected without listing the sessions at each launch. */
@@ -24,6 +25,8 @@ export interface IndexUpdater {
   recoverSessions: () => Promise<string[]>;
   /** Indexes each session whose row is missing or outdated. It runs automatically after a change to a track. */
   updateIndex: (onProgress?: ReportProgress) => Promise<void>;
+  /** Reads every recording, and indexes those again that were damaged after their row was written. */
+  verifySessions: () => Promise<void>;
   dispose: Unsubscribe;
 }
 
@@ -81,10 +84,26 @@ export function createIndexUpdater(dependencies: IndexUpdaterDependencies): Inde
       indexStatus.updateValues({ isComplete: true });
   }
 
-  const updateIndex: IndexUpdater['updateIndex'] = (onProgress) =>
+  async function indexDamagedSessions(): Promise<void> {
+    for (const { id, filePath, fileSizeBytes, damage } of sessions.listSessions(Number.MAX_SAFE_INTEGER)) {
+      if (isDisposed) return;
+      if (damage !== null || sessionStore.openSessionIds.has(id)) continue;
+      await sessionStore.enqueueTask(id, async () => {
+        const hasOtherSize = fileStore.getFileSize(filePath) !== fileSizeBytes;
+        if (!hasOtherSize && !(await hasZeroBytes(getSessionDirectory(id), { clock, fileStore }))) return;
+        sessionStore.createMarker(id);
+        fileStore.deletePath(getSessionCacheDirectory(id));
+      });
+    }
+    await indexOutdatedSessions();
+  }
+
+  const enqueueUpdate = (runUpdate: () => Promise<void>): Promise<void> =>
     (lastUpdate = lastUpdate
-      .then(() => indexOutdatedSessions(onProgress))
+      .then(runUpdate)
       .catch((error: unknown) => logger.error('Updating the index failed', error)));
+  const updateIndex: IndexUpdater['updateIndex'] = (onProgress) =>
+    enqueueUpdate(() => indexOutdatedSessions(onProgress));
 
   function isInterruptedRecording(sessionId: string): boolean {
     try {
@@ -110,6 +129,7 @@ export function createIndexUpdater(dependencies: IndexUpdaterDependencies): Inde
       return interruptedIds;
     },
     updateIndex,
+    verifySessions: () => enqueueUpdate(indexDamagedSessions),
     dispose() {
       isDisposed = true;
       unsubscribe();

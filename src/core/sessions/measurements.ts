@@ -22,6 +22,8 @@ interface ReadOptions {
   onProgress?: ReportProgress;
 }
 
+type PushChunk = (chunk: Uint8Array) => void;
+
 /** Adds an empty sample for each missing block, so that the fixes of that time can be used. */
 function fillMissingSamples(log: TelemetryLog, durationMs: number): TelemetryLog {
   const timeMs = new Float64Array(Math.ceil(durationMs / SAMPLE_INTERVAL_MS)).map(
@@ -36,36 +38,39 @@ function fillMissingSamples(log: TelemetryLog, durationMs: number): TelemetryLog
   return { ...log, timeMs, channels, durationMs: timeMs.length * SAMPLE_INTERVAL_MS };
 }
 
-async function readRecording(
+async function readRecordingFiles(
   directoryPath: string,
+  pushSrtChunk: PushChunk,
+  pushFixChunk: PushChunk,
   { clock, fileStore, onProgress }: ReadOptions,
-): Promise<Measurements> {
-  const [srtReader, fixReader] = [createSrtReader(), createFixLogReader()];
-  let hasZeroBytes = false;
+): Promise<{ hasZeroBytes: boolean }> {
+  const result = { hasZeroBytes: false };
 
-  async function readFile(
-    fileName: string,
-    pushChunk: (chunk: Uint8Array) => void,
-    reportProgress?: ReportProgress,
-  ): Promise<void> {
+  async function readFile(fileName: string, pushChunk: PushChunk, reportProgress?: ReportProgress): Promise<void> {
     const filePath = `${directoryPath}/${fileName}`;
     const sizeBytes = fileStore.getFileSize(filePath);
     if (sizeBytes === null) return;
     await readChunks(fileStore.openReader(filePath), clock, (chunk, offsetBytes) => {
       reportProgress?.(offsetBytes / sizeBytes);
-      hasZeroBytes ||= chunk.includes(0);
+      result.hasZeroBytes ||= chunk.includes(0);
       pushChunk(chunk);
     });
   }
 
-  await readFile(RECORDING_FILE_NAME, srtReader.pushChunk, onProgress);
-  await readFile(FIX_LOG_FILE_NAME, fixReader.pushChunk);
+  await readFile(RECORDING_FILE_NAME, pushSrtChunk, onProgress);
+  await readFile(FIX_LOG_FILE_NAME, pushFixChunk);
+  return result;
+}
+
+async function readRecording(directoryPath: string, options: ReadOptions): Promise<Measurements> {
+  const [srtReader, fixReader] = [createSrtReader(), createFixLogReader()];
+  const files = await readRecordingFiles(directoryPath, srtReader.pushChunk, fixReader.pushChunk, options);
   const [blockLog, loggedFixes] = [srtReader.finishLog(), fixReader.finishFixes()];
   const lastFixMs = loggedFixes.timeMs[loggedFixes.timeMs.length - 1] ?? 0;
   const log = { ...blockLog, fixes: fillFixGaps(loggedFixes, blockLog.fixes) };
   const hasMissingBlocks =
     log.timeMs.length * SAMPLE_INTERVAL_MS < log.durationMs || lastFixMs > log.durationMs + 2 * MAX_FIX_GAP_MS;
-  if (!hasMissingBlocks) return { log, isDamaged: hasZeroBytes };
+  if (!hasMissingBlocks) return { log, isDamaged: files.hasZeroBytes };
   return { log: fillMissingSamples(log, Math.max(log.durationMs, lastFixMs + 1)), isDamaged: true };
 }
 
@@ -80,6 +85,12 @@ async function readOriginal(filePath: string, { clock, fileStore, onProgress }: 
     if (!(error instanceof FormatError)) throw error;
   }
   return { log: createSrtReader().finishLog(), isDamaged: true };
+}
+
+/** Finds what lost writes leave in a recording, without parsing it. */
+export async function hasZeroBytes(directoryPath: string, options: ReadOptions): Promise<boolean> {
+  const ignoreChunk = (): void => undefined;
+  return (await readRecordingFiles(directoryPath, ignoreChunk, ignoreChunk, options)).hasZeroBytes;
 }
 
 /** Reads a session's stored measurements. Damage is reported, and only an I/O error throws. */

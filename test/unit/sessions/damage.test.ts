@@ -40,6 +40,19 @@ test.each([
   expect(parseSrt(await app.shareText(session)).fixes.timeMs.at(-1)).toBeGreaterThan(28_000);
 });
 
+test.each([
+  ['zero bytes', (bytes) => bytes.fill(0, 5000, 9000)],
+  ['a missing end', (bytes) => bytes.subarray(0, 5000)],
+])('a backup detects %s in a recording that is already indexed', async (_name, changeBytes) => {
+  const app = await createTestApp();
+  const [damaged, intact] = [await app.recordSession(30_000), await app.recordSession(5000)];
+  overwriteFile(app.fileStore, damaged.filePath, changeBytes(readWholeFile(app.fileStore, damaged.filePath)));
+  const { services } = await app.relaunchApp();
+  await services.backupWriter.shareBackup();
+  await services.indexUpdater.updateIndex();
+  expect([damaged, intact].map(({ id }) => services.sessions.findSession(id).damage)).toEqual(['incomplete', null]);
+});
+
 test('a damaged document is kept, and rebuilt from the recording', async () => {
   const { app, session } = await damageSession({ 'session.json': fillWithZeros });
   expect(session).toMatchObject({ state: 'finished', durationMs: 30_000, startedAt: '2026-06-14T12:00:00.000Z' });
