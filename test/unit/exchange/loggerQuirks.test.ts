@@ -99,19 +99,38 @@ describe('lap cells', () => {
     expect(listDurationsMs(await readLog(text.slice(0, -2000)))).toEqual(LAP_DURATIONS_MS.slice(0, 2));
   });
 
-  test('a running lap time gives exact laps, and the last lap if it ends on the line', async () => {
+  describe('a running lap time', () => {
     const buildCrossing = (index, lapNumber) => ({ ...RIDE.gate, timeMs: CROSSINGS_MS[index], lapNumber });
     const rows = [...[1, 2, 3, 3].map((lapNumber, index) => buildCrossing(index, lapNumber)), ...LAP_ROWS].sort(
       (a, b) => a.timeMs - b.timeMs,
     );
-    const listCells = ({ timeMs, lapNumber }) => [
-      380 + lapNumber,
-      timeMs / 1000,
-      (timeMs - CROSSINGS_MS[lapNumber - 1]) / 1000,
-    ];
-    const readRows = (tableRows) => readLog(formatTable('LAPINDEX,TIME,TIME_LAP', tableRows, listCells));
-    expect(listDurationsMs(await readRows(rows))).toEqual(LAP_DURATIONS_MS);
-    expect(listDurationsMs(await readRows(rows.slice(0, -2)))).toEqual(LAP_DURATIONS_MS.slice(0, 2));
+    const formatRows = (tableRows, invalidIndex = -1) =>
+      formatTable('LAPINDEX,TIME,TIME_LAP', tableRows, ({ timeMs, lapNumber }, index) => [
+        380 + lapNumber,
+        timeMs / 1000,
+        index === invalidIndex ? '0.0x' : (timeMs - CROSSINGS_MS[lapNumber - 1]) / 1000,
+      ]);
+
+    test('gives exact laps, and the last lap if it ends on the line', async () => {
+      expect(listDurationsMs(await readLog(formatRows(rows)))).toEqual(LAP_DURATIONS_MS);
+      expect(listDurationsMs(await readLog(formatRows(rows.slice(0, -2))))).toEqual(LAP_DURATIONS_MS.slice(0, 2));
+    });
+
+    test.each([1, 2, 3])(
+      'with an invalid first or last cell in lap %i gives every lap, and reports the cell',
+      async (lapNumber) => {
+        const lapNumbers = rows.map((row) => row.lapNumber);
+        for (const invalidIndex of [lapNumbers.indexOf(lapNumber), lapNumbers.lastIndexOf(lapNumber)]) {
+          const { log, missingParts } = await readTelemetryText(formatRows(rows, invalidIndex));
+          expect([listDurationsMs(log), missingParts]).toEqual([LAP_DURATIONS_MS, [{ kind: 'values', count: 1 }]]);
+        }
+      },
+    );
+
+    test('that starts in the middle of a lap is not read as the duration of that lap', async () => {
+      const laterRows = rows.filter(({ timeMs }) => timeMs >= CROSSINGS_MS[0] + LAP_DURATIONS_MS[0] / 2);
+      expect(listDurationsMs(await readLog(formatRows(laterRows)))).toEqual(LAP_DURATIONS_MS.slice(1));
+    });
   });
 });
 

@@ -77,6 +77,8 @@ export function createRowCollector<Column extends CsvColumn>(
   }
 
   function readInvalidCell(row: string[], reader: CellReader): number {
+    // A second time column only adds the date.
+    if (reader.isTime && reader.quantity !== 'lapTimeMs') return NaN;
     const cell = row[reader.cellIndex].trim();
     if (reader.quantity === 'gear' && cell === 'N') return 0;
     if (AMBIGUOUS_NUMBER_PATTERN.test(cell)) {
@@ -119,9 +121,7 @@ export function createRowCollector<Column extends CsvColumn>(
     if (row.length > names.length && hasExtraNumbers(row)) return skipRow(row, true);
     for (let index = 1; index < readers.length; index++) {
       const reader = readers[index];
-      // A second time column only adds the date or a lap time.
-      values[index] =
-        reader.parseCell(row[reader.cellIndex] ?? '') ?? (reader.isTime ? NaN : readInvalidCell(row, reader));
+      values[index] = reader.parseCell(row[reader.cellIndex] ?? '') ?? readInvalidCell(row, reader);
     }
     buffer.commitRow();
     lastCellCount = row.length;

@@ -6,6 +6,8 @@ import type { SampleTable } from './sampleTable';
 
 /** A lap column changes at the first fix after the crossing. */
 const MAX_LAP_COLUMN_DELAY_MS = MAX_FIX_GAP_MS;
+/** A row's time and its lap time are rounded separately, to centiseconds at worst. */
+const MAX_ROUNDING_ERROR_MS = 10;
 const MAX_CLOSING_DISTANCE_M = 20;
 const MAX_CLOSING_ERROR_M = 1;
 
@@ -41,15 +43,22 @@ function groupLapRows(lapNumbers: Float64Array): LapRows[] {
   return groups;
 }
 
-/** A lap time column holds either the time since the lap's start, or the lap's duration. The other field is NaN. */
-function readLapTimes({ timeMs, columns }: SampleTable, { firstIndex, lastIndex }: LapRows): LapInterval {
-  const [firstMs, lastMs] = [firstIndex, lastIndex].map((index) => columns.lapTimeMs?.[index] ?? NaN);
-  const spanMs = timeMs[lastIndex] - timeMs[firstIndex];
+/**
+ * A lap time column holds either the time since the lap's start, or the lap's duration. The other field is NaN. The
+ * lap's first and last rows with a value decide.
+ */
+function readLapTimes({ timeMs, columns: { lapTimeMs } }: SampleTable, rows: LapRows): LapInterval {
+  if (lapTimeMs === undefined) return { startMs: NaN, durationMs: NaN };
+  let { firstIndex, lastIndex } = rows;
+  while (firstIndex < lastIndex && Number.isNaN(lapTimeMs[firstIndex])) firstIndex++;
+  while (lastIndex > firstIndex && Number.isNaN(lapTimeMs[lastIndex])) lastIndex--;
+  const startMs = timeMs[firstIndex] - lapTimeMs[firstIndex];
   const isRunning =
-    firstMs <= MAX_LAP_COLUMN_DELAY_MS &&
-    lastMs > firstMs &&
-    Math.abs(lastMs - firstMs - spanMs) <= MAX_LAP_COLUMN_DELAY_MS;
-  return isRunning ? { startMs: timeMs[firstIndex] - firstMs, durationMs: NaN } : { startMs: NaN, durationMs: firstMs };
+    lapTimeMs[lastIndex] > lapTimeMs[firstIndex] &&
+    Math.abs(timeMs[lastIndex] - lapTimeMs[lastIndex] - startMs) <= MAX_LAP_COLUMN_DELAY_MS;
+  if (!isRunning) return { startMs: NaN, durationMs: lapTimeMs[firstIndex] };
+  const isAtFirstRow = Math.abs(timeMs[rows.firstIndex] - startMs) <= MAX_LAP_COLUMN_DELAY_MS;
+  return { startMs: isAtFirstRow ? startMs : NaN, durationMs: NaN };
 }
 
 /** True when the fix at `endMs` is on the line through the fix at `startMs`, as in an export of whole laps. */
@@ -84,8 +93,8 @@ export function listColumnLaps(
     const lastRowMs = timeMs[group.lastIndex];
     let endMs = nextGroup ? preferStated(timeMs[nextGroup.firstIndex], readLapTimes(table, nextGroup).startMs) : NaN;
     const isFollowed = endMs - lastRowMs <= MAX_LAP_COLUMN_DELAY_MS;
-    if (!isFollowed && stated.startMs === timeMs[group.firstIndex] && endsAtStartLine(path, startMs, lastRowMs))
-      endMs = lastRowMs;
+    const startsAtRow = Math.abs(stated.startMs - timeMs[group.firstIndex]) <= MAX_ROUNDING_ERROR_MS;
+    if (!isFollowed && startsAtRow && endsAtStartLine(path, timeMs[group.firstIndex], lastRowMs)) endMs = lastRowMs;
     const statedMs = durationMsByLapNumber.get(group.lapNumber) ?? stated.durationMs;
     const durationMs = preferStated((Number.isNaN(endMs) ? lastRowMs : endMs) - startMs, statedMs);
     const hasBothEnds = (groupIndex > 0 || !Number.isNaN(stated.startMs)) && !Number.isNaN(endMs);
