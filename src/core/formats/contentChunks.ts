@@ -1,15 +1,12 @@
-import { FlateErrorCode, Gunzip, ZipPassThrough, type FlateError } from 'fflate';
+import { Inflate, Z_BUF_ERROR } from 'pako';
 
-import { concatenateBytes } from '../runtime/concatenateBytes';
-import type { ReadableFile } from '../runtime/fileStore';
+import { CHUNK_BYTES, type ReadableFile } from '../runtime/fileStore';
 import { FormatError } from './formatError';
 import { assertFileSize } from './limits';
 
-/** The cells of a larger chunk would outlive the engine's young generation. */
-export const CHUNK_BYTES = 64 * 1024;
 /** Deflate expands by at most 1,032 times, which bounds one step's output. */
-const COMPRESSED_CHUNK_BYTES = 8 * 1024;
-const GZIP_TRAILER_BYTES = 8;
+const COMPRESSED_CHUNK_BYTES = 4 * 1024;
+const GZIP_SIGNATURE = [0x1f, 0x8b];
 /** From this much output, the compression ratio so far predicts the whole size to within the margin. */
 const MIN_PREDICTING_BYTES = 32_000_000;
 const PREDICTION_MARGIN = 1.1;
@@ -17,40 +14,22 @@ const PREDICTION_MARGIN = 1.1;
 /** The content before it was whole. */
 export class TruncatedGzipError extends FormatError {}
 
-/** Returns a function from compressed chunks, the last of them empty, to content. fflate itself verifies no CRC. */
-function createGzipDecoder(): (chunk: Uint8Array) => Uint8Array[] {
-  const createChecksum = (): ZipPassThrough => Object.assign(new ZipPassThrough(''), { ondata: () => undefined });
+/** Returns a function from compressed chunks, the last of them empty, to content. */
+function createGzipDecoder(): (chunk: Uint8Array) => Generator<Uint8Array> {
   const outputChunks: Uint8Array[] = [];
-  let checksum = createChecksum();
-  let trailer: Uint8Array = new Uint8Array(GZIP_TRAILER_BYTES);
-  const gunzip = new Gunzip((bytes) => {
-    checksum.push(bytes);
-    outputChunks.push(bytes);
-  });
-  gunzip.onmember = () => (checksum = createChecksum());
-  return (chunk) => {
-    const isFinal = chunk.length === 0;
-    trailer = concatenateBytes(trailer, chunk.subarray(-GZIP_TRAILER_BYTES)).slice(-GZIP_TRAILER_BYTES);
-    try {
-      gunzip.push(chunk, isFinal);
-    } catch (error) {
-      const isTruncated = isFinal && (error as FlateError).code === FlateErrorCode.UnexpectedEOF;
-      throw new (isTruncated ? TruncatedGzipError : FormatError)(
-        'invalidContent',
-        'the gzip data is damaged or incomplete',
-      );
+  let inflate: Inflate | undefined;
+  return function* (chunk) {
+    // pako continues with the next member only within a chunk.
+    if (inflate === undefined || (inflate.ended && chunk[0] === GZIP_SIGNATURE[0])) {
+      inflate = new Inflate({ chunkSize: CHUNK_BYTES });
+      inflate.onData = (bytes) => outputChunks.push(bytes);
     }
-    if (isFinal) checksum.push(chunk, true);
-    if (isFinal && checksum.crc !== new DataView(trailer.buffer).getInt32(0, true)) {
-      throw new FormatError('invalidContent', 'the gzip data is damaged: it does not match its checksum');
-    }
-    return outputChunks.splice(0);
+    const isValid = inflate.push(chunk, chunk.length === 0);
+    if (!isValid && inflate.err !== Z_BUF_ERROR)
+      throw new FormatError('invalidContent', `the gzip data is damaged: ${inflate.msg}`);
+    yield* outputChunks.splice(0);
+    if (!isValid) throw new TruncatedGzipError('invalidContent', 'the gzip data is damaged or incomplete');
   };
-}
-
-function* splitBytes(bytes: Uint8Array, maxByteCount: number): Generator<Uint8Array> {
-  for (let offset = 0; offset < bytes.length; offset += maxByteCount)
-    yield bytes.subarray(offset, offset + maxByteCount);
 }
 
 /** Yields the file's content, decompressed if it is gzip, within the size limit. `fraction` is the progress after `chunk`. */
@@ -62,19 +41,21 @@ export function* readContentChunks({
   const reader = openReader();
   try {
     let bytes = reader.readBytes(CHUNK_BYTES);
-    const decodeGzip = bytes[0] === 0x1f && bytes[1] === 0x8b ? createGzipDecoder() : null;
+    const decodeGzip = GZIP_SIGNATURE.every((byte, index) => bytes[index] === byte) ? createGzipDecoder() : null;
+    const stepBytes = decodeGzip === null ? CHUNK_BYTES : COMPRESSED_CHUNK_BYTES;
     let [inputBytes, outputBytes] = [0, 0];
     for (; bytes.length > 0; bytes = reader.readBytes(CHUNK_BYTES)) {
-      for (const input of splitBytes(bytes, decodeGzip === null ? CHUNK_BYTES : COMPRESSED_CHUNK_BYTES)) {
+      for (let offset = 0; offset < bytes.length; offset += stepBytes) {
+        const input = bytes.subarray(offset, offset + stepBytes);
         const fraction = Math.min(1, (inputBytes += input.length) / sizeBytes);
-        for (const output of decodeGzip?.(input) ?? [input]) {
-          assertFileSize((outputBytes += output.length));
+        for (const chunk of decodeGzip?.(input) ?? [input]) {
+          assertFileSize((outputBytes += chunk.length));
           if (outputBytes > MIN_PREDICTING_BYTES) assertFileSize(outputBytes / fraction / PREDICTION_MARGIN);
-          for (const chunk of splitBytes(output, CHUNK_BYTES)) yield { chunk, fraction };
+          yield { chunk, fraction };
         }
       }
     }
-    for (const chunk of decodeGzip?.(bytes) ?? []) if (chunk.length > 0) yield { chunk, fraction: 1 };
+    for (const chunk of decodeGzip?.(bytes) ?? []) yield { chunk, fraction: 1 };
   } finally {
     reader.close();
   }

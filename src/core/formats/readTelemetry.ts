@@ -10,9 +10,9 @@ interface ReadOptions extends ProgressOptions {
   createLogReader: (format: InputFormat) => LogReader | ArchiveReader | Promise<LogReader | ArchiveReader>;
 }
 
-/** A power loss leaves a run of zero bytes of any length. One byte of it is enough to mark the damage. */
+/** A power loss leaves a run of zero bytes of any length. One that spans chunks could exceed the limit of a line. */
 function collapseZeroRuns(chunk: Uint8Array): Uint8Array {
-  return chunk.includes(0) ? chunk.filter((byte, index) => byte !== 0 || chunk[index - 1] !== 0) : chunk;
+  return chunk[0] === 0 ? chunk.filter((byte, index) => byte !== 0 || chunk[index - 1] !== 0) : chunk;
 }
 
 async function parseFile(source: ReadableFile, options: ReadOptions): Promise<TelemetryFile> {

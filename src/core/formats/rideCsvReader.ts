@@ -1,6 +1,6 @@
-import type { ReadableFile } from '../runtime/fileStore';
+import { CHUNK_BYTES, type ReadableFile } from '../runtime/fileStore';
 import { FIX_RANGES, type Range } from '../telemetry/fixRanges';
-import { CHUNK_BYTES, readContentChunks } from './contentChunks';
+import { readContentChunks } from './contentChunks';
 import type { CsvColumn } from './csv/csvHeader';
 import { createCsvTableReader } from './csv/csvTable';
 import type { CsvTable } from './csv/rowCollector';

@@ -7,6 +7,12 @@ const POWERS_OF_TEN = [1, 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7];
 const MINUS = 45;
 const DOT = 46;
 const DIGIT_ZERO = 48;
+const WORD_BYTES = 8;
+/** The ASCII of "00" to "99", as little-endian 16-bit words. */
+const DIGIT_PAIRS = Uint16Array.from(
+  { length: 100 },
+  (_, pair) => DIGIT_ZERO + Math.floor(pair / 10) + 256 * (DIGIT_ZERO + (pair % 10)),
+);
 
 /** ASCII text in words of 8 bytes, none of which is a NaN. */
 export interface Literal {
@@ -25,60 +31,89 @@ export interface NumberField {
   prefix: Literal;
   decimalCount: number;
   suffix: Literal;
+  /** The integer part is padded with zeros to this count. */
+  minDigitCount: number;
 }
 
-export function defineField(prefix: string, decimalCount: number, suffix: string): NumberField {
-  return { prefix: encodeLiteral(prefix), decimalCount, suffix: encodeLiteral(suffix) };
+export function defineField(prefix: string, decimalCount: number, suffix = '', minDigitCount = 1): NumberField {
+  return { prefix: encodeLiteral(prefix), decimalCount, suffix: encodeLiteral(suffix), minDigitCount };
+}
+
+/** Each `write` function returns the offset after its text. This one assumes a little-endian CPU. */
+function writeLiteral(view: DataView, offset: number, { words, length }: Literal): number {
+  for (let index = 0; index < length; index += WORD_BYTES) view.setFloat64(offset + index, words[index >> 3], true);
+  return offset + length;
+}
+
+/** Writes a 32-bit integer of 0 or more, and of at most `digitCount` digits, padded with zeros. */
+function writeDigits(view: DataView, offset: number, integer: number, digitCount: number): number {
+  let remainder = integer | 0;
+  let pairOffset = offset + digitCount - 2;
+  for (; pairOffset >= offset; pairOffset -= 2) {
+    const quotient = (remainder / 100) | 0;
+    view.setUint16(pairOffset, DIGIT_PAIRS[remainder - quotient * 100], true);
+    remainder = quotient;
+  }
+  if (pairOffset + 1 === offset) view.setUint8(offset, DIGIT_ZERO + remainder);
+  return offset + digitCount;
 }
 
 /** Builds ASCII text as bytes, which is several times as fast as concatenating and encoding strings. */
 export class TextBuffer {
-  length = 0;
-  private bytes = new Uint8Array(INITIAL_CAPACITY_BYTES);
-  private view = new DataView(this.bytes.buffer);
+  private length = 0;
+  /** On Hermes, reading a typed array's length is a call. */
+  private capacity = INITIAL_CAPACITY_BYTES;
+  private view = new DataView(new ArrayBuffer(INITIAL_CAPACITY_BYTES));
 
-  /** Faster than `appendText` for more than a few characters. Assumes a little-endian CPU. */
-  appendLiteral({ words, length }: Literal): void {
-    this.reserveBytes(8 * words.length);
-    for (let index = 0; index < words.length; index++)
-      this.view.setFloat64(this.length + 8 * index, words[index], true);
-    this.length += length;
+  /** Faster than `appendText` for more than a few characters. */
+  appendLiteral(literal: Literal): void {
+    if (this.length + literal.length + WORD_BYTES > this.capacity) this.growBy(literal.length + WORD_BYTES);
+    this.length = writeLiteral(this.view, this.length, literal);
   }
 
-  /** Appends nothing for an absent value. */
-  appendField(field: NumberField, value: number | null | undefined): void {
-    if (typeof value !== 'number' || Number.isNaN(value)) return;
-    this.appendLiteral(field.prefix);
-    this.appendFixed(value, field.decimalCount);
-    this.appendLiteral(field.suffix);
+  /** Appends nothing for an absent value. The number is that of `formatFixed`. */
+  appendField({ prefix, decimalCount, suffix, minDigitCount }: NumberField, value: number | null | undefined): void {
+    if (typeof value !== 'number') return;
+    const scale = POWERS_OF_TEN[decimalCount];
+    const scaledValue = Math.round((value < 0 ? -value : value) * scale);
+    if (!(scaledValue / scale <= MAX_INT32)) {
+      if (Number.isNaN(value)) return;
+      this.appendLiteral(prefix);
+      this.appendText(formatFixed(value, decimalCount));
+      return this.appendLiteral(suffix);
+    }
+    const maxByteCount = prefix.length + MAX_NUMBER_BYTES + suffix.length + WORD_BYTES;
+    if (this.length + maxByteCount > this.capacity) this.growBy(maxByteCount);
+    const { view } = this;
+    const integerPart = (scaledValue / scale) | 0;
+    let digitCount = minDigitCount;
+    for (let limit = POWERS_OF_TEN[minDigitCount]; integerPart >= limit; limit *= 10) digitCount++;
+    let offset = writeLiteral(view, this.length, prefix);
+    if (value < 0 && scaledValue > 0) view.setUint8(offset++, MINUS);
+    offset = writeDigits(view, offset, integerPart, digitCount);
+    if (decimalCount > 0) {
+      view.setUint8(offset, DOT);
+      offset = writeDigits(view, offset + 1, scaledValue - integerPart * scale, decimalCount);
+    }
+    this.length = writeLiteral(view, offset, suffix);
   }
 
   appendText(asciiText: string): void {
-    const bytes = this.reserveBytes(asciiText.length);
-    const offset = this.length;
-    for (let index = 0; index < asciiText.length; index++) bytes[offset + index] = asciiText.charCodeAt(index);
-    this.length += asciiText.length;
+    const { length } = asciiText;
+    if (this.length + length > this.capacity) this.growBy(length);
+    for (let index = 0; index < length; index++) this.view.setUint8(this.length++, asciiText.charCodeAt(index));
   }
 
-  /** Appends the text of `formatFixed`, with its integer part padded with zeros to `minDigitCount`. */
-  appendFixed(value: number, decimalCount: number, minDigitCount = 1): void {
-    const scale = POWERS_OF_TEN[decimalCount];
-    const scaledValue = Math.round(Math.abs(value) * scale);
-    const integerPart = Math.floor(scaledValue / scale);
-    if (!(integerPart <= MAX_INT32)) return this.appendText(formatFixed(value, decimalCount));
-    const bytes = this.reserveBytes(MAX_NUMBER_BYTES);
-    if (value < 0 && scaledValue > 0) bytes[this.length++] = MINUS;
-    let digitCount = minDigitCount;
-    for (let limit = POWERS_OF_TEN[minDigitCount]; integerPart >= limit; limit *= 10) digitCount++;
-    this.appendDigits(integerPart, digitCount);
-    if (decimalCount === 0) return;
-    bytes[this.length++] = DOT;
-    this.appendDigits(scaledValue - integerPart * scale, decimalCount);
+  /** Appends `prefix` and an integer of 0 or more, padded with zeros to `digitCount`, which must hold it. */
+  appendDigits(prefix: Literal, integer: number, digitCount: number): void {
+    const maxByteCount = prefix.length + digitCount + WORD_BYTES;
+    if (this.length + maxByteCount > this.capacity) this.growBy(maxByteCount);
+    this.length = writeDigits(this.view, writeLiteral(this.view, this.length, prefix), integer, digitCount);
   }
 
   /** Returns a copy of the content, and empties the buffer. */
   takeBytes(): Uint8Array {
-    const bytes = this.bytes.slice(0, this.length);
+    const bytes = new Uint8Array(this.view.buffer.slice(0, this.length));
     this.length = 0;
     return bytes;
   }
@@ -88,25 +123,10 @@ export class TextBuffer {
     return String.fromCharCode.apply(null, this.takeBytes() as unknown as number[]);
   }
 
-  /** Appends the last `digitCount` digits of a 32-bit integer of 0 or more. */
-  appendDigits(integer: number, digitCount: number): void {
-    const bytes = this.reserveBytes(digitCount);
-    const { length } = this;
-    for (let offset = length + digitCount - 1, remainder = integer | 0; offset >= length; offset--) {
-      const quotient = (remainder / 10) | 0;
-      bytes[offset] = DIGIT_ZERO + remainder - quotient * 10;
-      remainder = quotient;
-    }
-    this.length += digitCount;
-  }
-
-  private reserveBytes(byteCount: number): Uint8Array {
-    if (this.length + byteCount > this.bytes.length) {
-      const grownBytes = new Uint8Array(2 * (this.length + byteCount));
-      grownBytes.set(this.bytes);
-      this.bytes = grownBytes;
-      this.view = new DataView(grownBytes.buffer);
-    }
-    return this.bytes;
+  private growBy(byteCount: number): void {
+    this.capacity = 2 * (this.length + byteCount);
+    const bytes = new Uint8Array(this.capacity);
+    bytes.set(new Uint8Array(this.view.buffer));
+    this.view = new DataView(bytes.buffer);
   }
 }

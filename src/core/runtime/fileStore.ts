@@ -3,7 +3,8 @@ import type { Clock } from './clock';
 /** Files under this directory can be given to the share sheet, and the OS may delete them. */
 export const CACHE_DIRECTORY = 'cache';
 
-const CHUNK_SIZE_BYTES = 256 * 1024;
+/** A phone parses a chunk of text in under three frames, and its cells are collected in the young generation. */
+export const CHUNK_BYTES = 64 * 1024;
 
 export interface FileWriter {
   /** Throws on a full disk, possibly after writing a prefix of `bytes`. */
@@ -64,7 +65,7 @@ export async function readChunks(
 ): Promise<void> {
   try {
     let offsetBytes = 0;
-    for (let chunk = reader.readBytes(CHUNK_SIZE_BYTES); chunk.length > 0; chunk = reader.readBytes(CHUNK_SIZE_BYTES)) {
+    for (let chunk = reader.readBytes(CHUNK_BYTES); chunk.length > 0; chunk = reader.readBytes(CHUNK_BYTES)) {
       if (offsetBytes > 0) await clock.yieldToEventLoop();
       consumeChunk(chunk, offsetBytes);
       offsetBytes += chunk.length;

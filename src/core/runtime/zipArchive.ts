@@ -1,22 +1,25 @@
-import { Inflate, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Deflate, Inflate } from 'pako';
 
 import type { Clock } from './clock';
-import { CodedError, getErrorMessage } from './errors';
+import { concatenateBytes } from './concatenateBytes';
+import { CodedError } from './errors';
 import type { FileReader, FileWriter, ReadableFile } from './fileStore';
 
-/** Without the ZIP64 extension, which fflate does not write. */
+/** Without the ZIP64 extension. */
 const MAX_ARCHIVE_BYTES = 0xffff_ffff;
 const MAX_ENTRY_COUNT = 0xffff;
 const MAX_DIRECTORY_BYTES = 16_000_000;
 /** Each takes under three frames on a phone. Deflate expands a chunk at most 1,032 times. */
 const CHUNK_BYTES = { deflate: 16 * 1024, inflate: 4 * 1024, skip: 1024 * 1024 } as const;
-/** A small hash table is a quarter faster on Hermes, for a 5 % larger archive. */
-const DEFLATE_OPTIONS = { level: 1, mem: 2 } as const;
 
 const END_RECORD = { signature: 0x06054b50, sizeBytes: 22, maxCommentBytes: 0xffff } as const;
 const DIRECTORY_HEADER = { signature: 0x02014b50, sizeBytes: 46 } as const;
 const LOCAL_HEADER = { signature: 0x04034b50, sizeBytes: 30 } as const;
-const STORED_METHOD = 0;
+const DATA_DESCRIPTOR_SIGNATURE = 0x08074b50;
+const FORMAT_VERSION = 20;
+const FLAGS = { hasDataDescriptor: 1 << 3, hasUtf8Path: 1 << 11 } as const;
+const METHODS = { stored: 0, deflate: 8 } as const;
 
 export class ArchiveError extends CodedError<'damaged' | 'tooLarge'> {}
 
@@ -35,36 +38,97 @@ interface ArchiveOptions {
   onBytes: (byteCount: number) => void;
 }
 
-/** Streams `files` into a ZIP archive, in constant memory. */
+function encodeUint16s(...values: number[]): Uint8Array {
+  return Uint8Array.from(values.flatMap((value) => [value, value >>> 8]));
+}
+
+function encodeUint32s(...values: number[]): Uint8Array {
+  return encodeUint16s(...values.flatMap((value) => [value, value >>> 16]));
+}
+
+/** Sections 4.3.7 and 4.3.12 of PKWARE's APPNOTE.TXT. `modified` is stored as local time in MS-DOS format. */
+function encodeHeaders(entry: ZipEntry, modified: Date): Record<'local' | 'directory', Uint8Array> {
+  const path = new TextEncoder().encode(entry.path);
+  const time = (modified.getHours() << 11) | (modified.getMinutes() << 5) | (modified.getSeconds() >> 1);
+  const date =
+    (Math.max(0, modified.getFullYear() - 1980) << 9) | ((modified.getMonth() + 1) << 5) | modified.getDate();
+  const fields = concatenateBytes(
+    encodeUint16s(FORMAT_VERSION, FLAGS.hasDataDescriptor | FLAGS.hasUtf8Path, entry.method, time, date),
+    encodeUint32s(entry.crc, entry.compressedBytes, entry.sizeBytes),
+    encodeUint16s(path.length, 0),
+  );
+  return {
+    local: concatenateBytes(encodeUint32s(LOCAL_HEADER.signature), fields, path),
+    directory: concatenateBytes(
+      encodeUint32s(DIRECTORY_HEADER.signature),
+      encodeUint16s(FORMAT_VERSION),
+      fields,
+      encodeUint16s(0, 0, 0),
+      encodeUint32s(0, entry.offsetBytes),
+      path,
+    ),
+  };
+}
+
+/**
+ * Streams `files` into a ZIP archive, in constant memory. A ZIP library's own compressor would be too slow on Hermes,
+ * where pako is about twice as fast as fflate.
+ */
 export async function writeZipArchive(
   writer: FileWriter,
   files: Iterable<Pick<ReadableFile, 'openReader'> & { path: string }>,
   { clock, onBytes, modifiedEpochMs }: ArchiveOptions & { modifiedEpochMs: number },
 ): Promise<void> {
-  let [archiveBytes, entryCount] = [0, 0];
-  const zip = new Zip((error, chunk) => {
-    if (error !== null) throw error;
-    if ((archiveBytes += chunk.length) > MAX_ARCHIVE_BYTES || entryCount > MAX_ENTRY_COUNT)
+  const modified = new Date(modifiedEpochMs);
+  const directoryHeaders: Uint8Array[] = [];
+  let archiveBytes = 0;
+  function writeBytes(bytes: Uint8Array): void {
+    if ((archiveBytes += bytes.length) > MAX_ARCHIVE_BYTES || directoryHeaders.length > MAX_ENTRY_COUNT)
       throw new ArchiveError('tooLarge', `the archive exceeds ${MAX_ARCHIVE_BYTES} bytes or ${MAX_ENTRY_COUNT} files`);
-    writer.writeBytes(chunk);
-  });
-  for (const { path, openReader } of files) {
-    const entry = Object.assign(new ZipDeflate(path, DEFLATE_OPTIONS), { mtime: modifiedEpochMs });
-    const reader = openReader();
-    try {
-      entryCount++;
-      zip.add(entry);
-      for (let chunk; (chunk = reader.readBytes(CHUNK_BYTES.deflate)).length > 0;) {
-        entry.push(chunk);
-        onBytes(chunk.length);
-        await clock.yieldToEventLoop();
-      }
-      entry.push(new Uint8Array(0), true);
-    } finally {
-      reader.close();
-    }
+    writer.writeBytes(bytes);
   }
-  zip.end();
+
+  async function writeEntry(path: string, reader: FileReader): Promise<void> {
+    const entry = {
+      path,
+      offsetBytes: archiveBytes,
+      method: METHODS.deflate,
+      sizeBytes: 0,
+      compressedBytes: 0,
+      crc: 0,
+    };
+    writeBytes(encodeHeaders(entry, modified).local);
+    const deflate = new Deflate({ level: 1, raw: true });
+    deflate.onData = (bytes) => {
+      entry.compressedBytes += bytes.length;
+      writeBytes(bytes);
+    };
+    for (let chunk; (chunk = reader.readBytes(CHUNK_BYTES.deflate)).length > 0;) {
+      entry.sizeBytes += chunk.length;
+      entry.crc = CRC32.buf(chunk, entry.crc);
+      deflate.push(chunk);
+      onBytes(chunk.length);
+      await clock.yieldToEventLoop();
+    }
+    deflate.push(new Uint8Array(0), true);
+    writeBytes(encodeUint32s(DATA_DESCRIPTOR_SIGNATURE, entry.crc, entry.compressedBytes, entry.sizeBytes));
+    directoryHeaders.push(encodeHeaders(entry, modified).directory);
+  }
+
+  for (const { path, openReader } of files) {
+    const reader = openReader();
+    await writeEntry(path, reader).finally(reader.close);
+  }
+  const [directoryOffset, entryCount] = [archiveBytes, directoryHeaders.length];
+  directoryHeaders.forEach(writeBytes);
+  writeBytes(
+    concatenateBytes(
+      encodeUint32s(END_RECORD.signature),
+      encodeUint16s(0, 0, entryCount, entryCount),
+      encodeUint32s(archiveBytes - directoryOffset, directoryOffset),
+      encodeUint16s(0),
+    ),
+  );
 }
 
 /** Returns a function that reads a range. The ranges must ascend, and lie within the file. */
@@ -108,10 +172,7 @@ function readCentralDirectory(file: ReadableFile): { directory: DataView; entryC
   return { directory, entryCount: tail.getUint16(offset + 10, true) };
 }
 
-/**
- * Lists the entries in file order. fflate's streaming reader is not used: it finds an entry's end by searching the
- * compressed data for a signature, which can also occur in that data, and it verifies no checksum.
- */
+/** Lists the entries in file order, from the central directory: a local header need not state the entry's size. */
 export function listZipEntries(file: ReadableFile): ZipEntry[] {
   const { directory, entryCount } = readCentralDirectory(file);
   const getUint16 = (offset: number): number => directory.getUint16(offset, true);
@@ -141,19 +202,21 @@ export function listZipEntries(file: ReadableFile): ZipEntry[] {
 
 /** Returns a function that takes an entry's compressed chunks, and returns their content. It verifies size and CRC. */
 function createEntryDecoder(entry: ZipEntry): (chunk: Uint8Array, isFinal: boolean) => Uint8Array[] {
-  const checksum = Object.assign(new ZipPassThrough(entry.path), { ondata: () => undefined });
+  const inflate = new Inflate({ raw: true });
   let outputChunks: Uint8Array[] = [];
-  const inflate = entry.method === STORED_METHOD ? null : new Inflate((chunk) => outputChunks.push(chunk));
+  let [sizeBytes, crc] = [0, 0];
+  function pushOutput(chunk: Uint8Array): void {
+    sizeBytes += chunk.length;
+    crc = CRC32.buf(chunk, crc);
+    outputChunks.push(chunk);
+  }
+  inflate.onData = pushOutput;
   return (chunk, isFinal) => {
-    outputChunks = inflate === null ? [chunk] : [];
-    try {
-      inflate?.push(chunk, isFinal);
-    } catch (error) {
-      throw new ArchiveError('damaged', `${entry.path} cannot be decompressed: ${getErrorMessage(error)}`);
-    }
-    for (const outputChunk of outputChunks) checksum.push(outputChunk);
-    if (isFinal) checksum.push(new Uint8Array(0), true);
-    if (checksum.size > entry.sizeBytes || (isFinal && checksum.crc >>> 0 !== entry.crc))
+    outputChunks = [];
+    if (entry.method === METHODS.stored) pushOutput(chunk);
+    else if (!inflate.push(chunk, isFinal))
+      throw new ArchiveError('damaged', `${entry.path} cannot be decompressed: ${inflate.msg}`);
+    if (sizeBytes > entry.sizeBytes || (isFinal && crc >>> 0 !== entry.crc))
       throw new ArchiveError('damaged', `${entry.path} does not match its size and checksum`);
     return outputChunks;
   };

@@ -74,6 +74,13 @@ describe('a gzipped file', () => {
       expect(await readTelemetryText(bytes)).toEqual(await readTelemetryText(text));
   });
 
+  test('continues after a member that ends exactly with a chunk', async () => {
+    const splitIndex = 4096 - gzipSync('', { level: 0 }).length;
+    const members = [text.slice(0, splitIndex), text.slice(splitIndex)].map((part) => gzipSync(part, { level: 0 }));
+    expect(members[0]).toHaveLength(4096);
+    expect(await readTelemetryText(Buffer.concat(members))).toEqual(await readTelemetryText(text));
+  });
+
   test('that is truncated gives its whole rows, and is incomplete', async () => {
     const { log, missingParts } = await readTelemetryText(gzipSync(text).subarray(0, 12_000));
     expect(log.fixes.speedKmh).toEqual((await readLog(text)).fixes.speedKmh.subarray(0, log.timeMs.length));
@@ -83,7 +90,7 @@ describe('a gzipped file', () => {
   test('with a changed digit is refused', async () => {
     const bytes = gzipSync(text, { level: 0 });
     bytes[bytes.indexOf('1.027')]++;
-    await expect(readLog(bytes)).rejects.toThrow('checksum');
+    await expect(readLog(bytes)).rejects.toThrow('the gzip data is damaged: incorrect data check');
   });
 });
 

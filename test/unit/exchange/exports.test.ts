@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
 import { formatFixed, roundFixed } from '../../../src/core/formats/numberText';
-import { TextBuffer } from '../../../src/core/formats/textBuffer';
+import { defineField, TextBuffer } from '../../../src/core/formats/textBuffer';
 import { createChannelInterpolator } from '../../../src/core/telemetry/logInterpolation';
 import { findMaxValue, listChannelNames } from '../../../src/core/telemetry/telemetryLog';
 import { formatRaceChronoCsv, logRide } from '../../support/loggerFiles';
@@ -143,11 +143,11 @@ describe.each(['=1+1', 'a,=1+1;@b\t+c', '"</name> & ]]> <gpx >', 'x\n[data]\n00:
   },
 );
 
-test('appendFixed is within half a unit of the value, with the requested decimals and no negative zero', () => {
+test('appendField is within half a unit of the value, with the requested decimals and no negative zero', () => {
   fc.assert(
     fc.property(fc.double({ min: -1e6, max: 1e6, noNaN: true }), fc.nat(7), (value, decimalCount) => {
       const buffer = new TextBuffer();
-      buffer.appendFixed(value, decimalCount);
+      buffer.appendField(defineField('', decimalCount), value);
       const text = buffer.takeText();
       expect(text).toBe(formatFixed(value, decimalCount));
       expect(roundFixed(value, decimalCount)).toBe(Number(text));

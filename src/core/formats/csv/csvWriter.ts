@@ -6,8 +6,11 @@ import { listExportedChannels } from '../exportedChannels';
 import { createFixSchedule } from '../fixSchedule';
 import { createRunningLapFinder } from '../lapRecord';
 import { formatMetadataLines } from '../table/metadata';
-import type { TextBuffer } from '../textBuffer';
+import { defineField, type TextBuffer } from '../textBuffer';
 import { createRecordEncoder, type TextDocument } from '../textDocument';
+
+const TIME_CELL = defineField('', 3);
+const CELL_BY_DECIMAL_COUNT = Array.from({ length: 8 }, (_, decimalCount) => defineField(',', decimalCount));
 
 interface ValueColumn {
   csvLabel: string;
@@ -27,8 +30,8 @@ function listFixColumns(fixes: FixColumns): ValueColumn[] {
 
 /** Includes the delimiter before the cell. */
 function appendCell(buffer: TextBuffer, value: number, decimalCount: number): void {
-  buffer.appendText(',');
-  if (!Number.isNaN(value)) buffer.appendFixed(value, decimalCount);
+  if (Number.isNaN(value)) buffer.appendText(',');
+  else buffer.appendField(CELL_BY_DECIMAL_COUNT[decimalCount], value);
 }
 
 function appendCells(buffer: TextBuffer, columns: readonly ValueColumn[], rowIndex: number): void {
@@ -62,7 +65,7 @@ export function buildCsvDocument(log: TelemetryLog, sessionName: string): TextDo
     const timeMs = log.timeMs[index];
     const fixIndex = scheduleFix(timeMs);
     const fixSpeedKmh = fixIndex < 0 ? NaN : fixes.speedKmh[fixIndex];
-    buffer.appendFixed(timeMs / 1000, 3);
+    buffer.appendField(TIME_CELL, timeMs / 1000);
     if (startEpochMs !== null) appendCell(buffer, (startEpochMs + timeMs) / 1000, 3);
     appendCell(buffer, findRunningLap(timeMs)?.index ?? 0, 0);
     appendCell(buffer, Number(fixIndex !== previousFixIndex && fixIndex >= 0), 0);

@@ -18,9 +18,14 @@ const MAX_TOKEN_BYTES = 2_000_000;
 const MAX_DEPTH = 100;
 const POINT_TAG = '<trkpt';
 const MAX_ERROR_COUNT = 100;
-const BINARY_PATTERN = /\0|(?:\ufffd[^]{0,3}){8}/;
+const BINARY_PATTERN = /\0+|(?:\ufffd[^]{0,3}){8}/;
 /** RaceBox stores its start/finish line as a waypoint. */
 const GATE_NAME_PATTERN = /^start\W*(finish)?$/i;
+
+/** On Hermes, the pattern takes a fifth of the XML parser's time, so it is applied only where it can match. */
+function splitAtBinaryData(text: string): string[] {
+  return text.includes('\0') || text.includes('\ufffd') ? text.split(BINARY_PATTERN) : [text];
+}
 
 /** Reads GPX 1.0 and 1.1. The points of every track and segment are joined. Invalid XML is skipped up to the next point. */
 export function createGpxReader(maxValueCount: number): LogReader {
@@ -104,7 +109,7 @@ export function createGpxReader(maxValueCount: number): LogReader {
   }
 
   function parseChunk(text: string): void {
-    text.split(BINARY_PATTERN).forEach((part, partIndex) => {
+    splitAtBinaryData(text).forEach((part, partIndex) => {
       if (partIndex > 0) skipDamage();
       for (let remainder = part; remainder !== '';) remainder = parseText(remainder);
     });

@@ -13,16 +13,19 @@ import { createSrtAppender } from './srtWriter';
 /** A little over one block, so that 10 Hz fixes with jitter all get a block. */
 const MAX_FIX_WAIT_MS = 120;
 
+function replaceNaNWithNull(value: number): number | null {
+  return Number.isNaN(value) ? null : value;
+}
+
 function getFix(fixes: FixColumns, index: number): GnssFix {
-  const getValue = (column: Float64Array): number | null => (Number.isNaN(column[index]) ? null : column[index]);
   return {
     timeMs: fixes.timeMs[index],
     latitudeDeg: fixes.latitudeDeg[index],
     longitudeDeg: fixes.longitudeDeg[index],
-    altitudeM: getValue(fixes.altitudeM),
-    speedKmh: getValue(fixes.speedKmh),
-    headingDeg: getValue(fixes.headingDeg),
-    accuracyM: getValue(fixes.accuracyM),
+    altitudeM: replaceNaNWithNull(fixes.altitudeM[index]),
+    speedKmh: replaceNaNWithNull(fixes.speedKmh[index]),
+    headingDeg: replaceNaNWithNull(fixes.headingDeg[index]),
+    accuracyM: replaceNaNWithNull(fixes.accuracyM[index]),
     source: 'external',
   };
 }

@@ -34,6 +34,7 @@ function definePair(key: string, decimalCount = 0): NumberField {
 }
 
 const BLOCK_NUMBER = defineField('', 0, '\n');
+const COMMA = encodeLiteral(',');
 const ARROW = encodeLiteral(' --> ');
 const FRAME_COUNT = defineField('\n<font size="28">FrameCnt: ', 0, `, DiffTime: ${SAMPLE_INTERVAL_MS}ms\n`);
 const LATITUDE = definePair('latitude', 6);
@@ -117,9 +118,9 @@ export function createSrtAppender(
     const { index, values, flashMs } = block;
     const timeMs = index * SAMPLE_INTERVAL_MS;
     buffer.appendField(BLOCK_NUMBER, index + 1);
-    appendClockTime(buffer, timeMs, ',');
+    appendClockTime(buffer, timeMs, COMMA);
     buffer.appendLiteral(ARROW);
-    appendClockTime(buffer, timeMs + SAMPLE_INTERVAL_MS, ',');
+    appendClockTime(buffer, timeMs + SAMPLE_INTERVAL_MS, COMMA);
     buffer.appendField(FRAME_COUNT, index + 1);
     buffer.appendLiteral(formatDate(localStartMs + timeMs));
     appendClockTime(buffer, getTimeOfDayMs(localStartMs + timeMs));

@@ -8,36 +8,39 @@ import { RAD_PER_DEG } from '../../telemetry/units';
 import { interpolateFixValue } from '../estimatedFixes';
 import { assertHasFixes, listExportedChannels } from '../exportedChannels';
 import { flattenName, formatMetadataLines } from '../table/metadata';
-import { TextBuffer } from '../textBuffer';
+import { defineField, encodeLiteral, TextBuffer, type NumberField } from '../textBuffer';
 import { createRecordEncoder, type TextDocument } from '../textDocument';
-import { appendClockTime, getTimeOfDayMs } from '../timeText';
+import { appendClockTime, getTimeOfDayMs, POINT } from '../timeText';
 import { MINUTES_PER_DEG_EAST, MINUTES_PER_DEG_NORTH } from './vboGate';
 
 /** Phones report no satellite count, and VBO readers interpret a count of 0 as "no fix". */
-const NOMINAL_SATELLITE_CELL = '010 ';
+const NOMINAL_SATELLITE_CELL = encodeLiteral('010 ');
+const NO_SEPARATOR = encodeLiteral('');
+/** VBOX loggers pad with zeros. */
+const LATITUDE = defineField('', 6, '', 4);
+const LONGITUDE = defineField('', 6, '', 5);
 
 interface VboColumn {
   headerName: string;
   columnName: string;
-  decimalCount: number;
-  /** VBOX loggers pad with zeros. */
-  minDigitCount: number;
+  /** Includes the space before the cell. */
+  field: NumberField;
   /** `fraction` is where the row lies between fix `fixIndex` and the next. An absent value is written as "NaN". */
   getValue: (timeMs: number, fixIndex: number, fraction: number) => number;
 }
 
 /** Includes the space before the cell. */
-function appendCoordinate(buffer: TextBuffer, minutes: number, minDigitCount: number): void {
+function appendCoordinate(buffer: TextBuffer, minutes: number, field: NumberField): void {
   buffer.appendText(minutes < 0 ? ' -' : ' +');
-  buffer.appendFixed(Math.abs(minutes), 6, minDigitCount);
+  buffer.appendField(field, Math.abs(minutes));
 }
 
 function appendLatitude(buffer: TextBuffer, { latitudeDeg }: GeoPoint): void {
-  appendCoordinate(buffer, latitudeDeg * MINUTES_PER_DEG_NORTH, 4);
+  appendCoordinate(buffer, latitudeDeg * MINUTES_PER_DEG_NORTH, LATITUDE);
 }
 
 function appendLongitude(buffer: TextBuffer, { longitudeDeg }: GeoPoint): void {
-  appendCoordinate(buffer, longitudeDeg * MINUTES_PER_DEG_EAST, 5);
+  appendCoordinate(buffer, longitudeDeg * MINUTES_PER_DEG_EAST, LONGITUDE);
 }
 
 /** Racelogic's convention: the center, then a point behind it, with longitude first. */
@@ -91,7 +94,12 @@ function listColumns(log: TelemetryLog): VboColumn[] {
     decimalCount: number,
     getValue: VboColumn['getValue'],
     minDigitCount = 1,
-  ): VboColumn => ({ headerName, columnName: headerName.split(' ')[0], decimalCount, minDigitCount, getValue });
+  ): VboColumn => ({
+    headerName,
+    columnName: headerName.split(' ')[0],
+    field: defineField(' ', decimalCount, '', minDigitCount),
+    getValue,
+  });
   return [
     ...fixColumns
       .filter(([values]) => hasAnyValue(values))
@@ -140,13 +148,15 @@ export function buildVboDocument(log: TelemetryLog, sessionName: string): TextDo
     const fraction = fixAgeMs && fixAgeMs / (fixes.timeMs[fixIndex + 1] - fixes.timeMs[fixIndex]);
     const fixPosition = { latitudeDeg: fixes.latitudeDeg[fixIndex], longitudeDeg: fixes.longitudeDeg[fixIndex] };
     const position = (fraction > 0 && interpolatePosition(fixes, timeMs)) || fixPosition;
-    buffer.appendText(NOMINAL_SATELLITE_CELL);
-    appendClockTime(buffer, getTimeOfDayMs((log.startEpochMs ?? 0) + timeMs), '.', '');
+    buffer.appendLiteral(NOMINAL_SATELLITE_CELL);
+    appendClockTime(buffer, getTimeOfDayMs((log.startEpochMs ?? 0) + timeMs), POINT, NO_SEPARATOR);
     appendLatitude(buffer, position);
     appendLongitude(buffer, position);
-    for (const { getValue, decimalCount, minDigitCount } of columns) {
-      buffer.appendText(' ');
-      buffer.appendFixed(getValue(timeMs, fixIndex, fraction), decimalCount, minDigitCount);
+    for (let columnIndex = 0; columnIndex < columns.length; columnIndex++) {
+      const { field, getValue } = columns[columnIndex];
+      const value = getValue(timeMs, fixIndex, fraction);
+      if (Number.isNaN(value)) buffer.appendText(' NaN');
+      else buffer.appendField(field, value);
     }
     buffer.appendText('\r\n');
   }
