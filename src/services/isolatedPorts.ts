@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../core/runtime/subscription';
+import { startIsolated } from '../core/runtime/subscription';
 import type { BasePorts } from './baseServices';
 import type { DevicePorts } from './deviceServices';
 import type { TimingPorts } from './timingServices';
@@ -6,20 +6,9 @@ import type { TimingPorts } from './timingServices';
 type OptionalPorts = Pick<BasePorts, 'location' | 'motion' | 'display' | 'haptics' | 'powerMonitor'> &
   DevicePorts &
   TimingPorts;
-type ErrorListener = (error: unknown) => void;
-
-function startIsolated(start: () => Unsubscribe | void, onError: ErrorListener): Unsubscribe {
-  try {
-    const unsubscribe = start();
-    if (unsubscribe) return unsubscribe;
-  } catch (error) {
-    onError(error);
-  }
-  return () => {};
-}
 
 /** The app launches and records without any of these ports, so their exceptions must not reach its callers. */
-export function isolatePorts(ports: OptionalPorts, logError: ErrorListener): OptionalPorts {
+export function isolatePorts(ports: OptionalPorts, logError: (error: unknown) => void): OptionalPorts {
   const { location, motion, display, haptics, powerMonitor, bleCentral, speech } = ports;
   return {
     location: {

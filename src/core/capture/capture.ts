@@ -2,9 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AppLifecycle } from '../runtime/devicePorts';
-import { runIsolated, type Logger } from '../runtime/logger';
+import { runIsolated } from '../runtime/logger';
 import { createReferenceCounter, type ReadonlyStore } from '../runtime/store';
-import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
+import { combineSubscriptions, startIsolated, type Unsubscribe } from '../runtime/subscription';
 import { createPipelineOpener, type PipelineDependencies } from './capturePipeline';
 import { ENCODER_PRESETS } from './captureSettings';
 import { CLOSED_CAMERA_STATE, type CaptureError, type CaptureState } from './captureState';
@@ -40,13 +40,6 @@ export interface Capture {
 interface CaptureDependencies extends Omit<PipelineDependencies, 'store'> {
   capturePermissions: CapturePermissions;
   lifecycle: AppLifecycle;
-}
-
-/** An exception from either `subscribe` or the function that it returns is only logged. */
-function subscribeIsolated(logger: Logger, description: string, subscribe: () => Unsubscribe): Unsubscribe {
-  let unsubscribe: Unsubscribe | undefined;
-  runIsolated(logger, description, () => void (unsubscribe = subscribe()));
-  return () => runIsolated(logger, description, () => unsubscribe?.());
 }
 
 export function createCapture(dependencies: CaptureDependencies): Capture {
@@ -130,9 +123,11 @@ export function createCapture(dependencies: CaptureDependencies): Capture {
     openSystemSettings: capturePermissions.openSystemSettings,
     dispose: combineSubscriptions(
       cameraReferences.subscribeWhileAcquired(openCamera),
-      usbReferences.subscribeWhileAcquired(() => subscribeIsolated(logger, 'Watching USB devices', followUsbDevices)),
+      usbReferences.subscribeWhileAcquired(() =>
+        startIsolated(followUsbDevices, (error) => logger.error('Watching USB devices failed', error)),
+      ),
       backgroundReferences.subscribeWhileAcquired(() =>
-        subscribeIsolated(logger, 'Background capture', enableBackgroundCapture),
+        startIsolated(enableBackgroundCapture, (error) => logger.error('Background capture failed', error)),
       ),
       lifecycle.subscribe(({ isForeground }) => {
         if (isForeground && store.getState().permissionError !== null) void checkAccess();

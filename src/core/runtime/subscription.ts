@@ -31,3 +31,14 @@ export function createEmitter<Event = void>(): Emitter<Event> {
 export function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
+
+/** Passes an exception from `start`, or from the function that it returns, to `onError`. */
+export function startIsolated(start: () => Unsubscribe | void, onError: (error: unknown) => void): Unsubscribe {
+  try {
+    const unsubscribe = start();
+    if (unsubscribe) return () => void startIsolated(() => void unsubscribe(), onError);
+  } catch (error) {
+    onError(error);
+  }
+  return () => {};
+}
