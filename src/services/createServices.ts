@@ -146,7 +146,18 @@ export function createServices(ports: Platform): Services {
 
   const selfTest = createSelfTestServices(
     ports,
-    { logger, phoneGps, recorder, sensorReferences, sessionModeReferences, settingsRepository, fixFeed, addDisposers },
+    {
+      logger,
+      phoneGps,
+      recorder,
+      sensorReferences,
+      sessionModeReferences,
+      settingsRepository,
+      fixFeed,
+      sampler,
+      lapTimer,
+      addDisposers,
+    },
     broadcast.capture,
   );
 

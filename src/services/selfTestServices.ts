@@ -11,6 +11,7 @@ import { createGpsCheck } from '../core/selfTest/gpsCheck';
 import { createMotionRateCheck, createTiltCheck, createVibrationCheck } from '../core/selfTest/motionChecks';
 import { createSelfTest, type SelfTest } from '../core/selfTest/selfTest';
 import { createDatabaseCheck, createFileCheck, createSecureStorageCheck } from '../core/selfTest/storageChecks';
+import { createTestRecorder } from '../core/selfTest/testRecording';
 import { createVideoCheck } from '../core/selfTest/videoCheck';
 import type { BasePorts } from './baseServices';
 import type { BroadcastPorts } from './broadcastServices';
@@ -37,6 +38,8 @@ type Dependencies = Pick<
   | 'sessionModeReferences'
   | 'settingsRepository'
   | 'fixFeed'
+  | 'sampler'
+  | 'lapTimer'
   | 'addDisposers'
 >;
 
@@ -47,9 +50,18 @@ export function createSelfTestServices(
   capture: Capture,
 ): SelfTestServices {
   const { clock, createId, fileStore, lifecycle, location, motion, shareSheet, deviceDescription } = ports;
-  const { logger, phoneGps, recorder, sensorReferences, sessionModeReferences } = services;
-  const logError = (error: unknown): void => logger.error('A port failed in the background check', error);
-  const isolated = isolatePorts(ports, logError);
+  const { logger, phoneGps, recorder, sampler, fixFeed, lapTimer, sensorReferences, sessionModeReferences } = services;
+  const { speech } = isolatePorts(ports, (error) => logger.error('A port failed in the background check', error));
+  const startRecording = createTestRecorder({
+    clock,
+    createId,
+    fileStore,
+    sampler,
+    fixFeed,
+    sensorReferences,
+    lapFeed: lapTimer,
+    logger,
+  });
   const selfTest = createSelfTest({
     clock,
     logger,
@@ -67,14 +79,7 @@ export function createSelfTestServices(
       createSpeechCheck(ports.speech),
       createHapticsCheck(ports.haptics),
       createGpsCheck(clock, location, phoneGps),
-      createBackgroundCheck({
-        clock,
-        lifecycle,
-        fileStore,
-        phoneGps,
-        speech: isolated.speech,
-        sources: { GPS: services.fixFeed.onFix, motion: (listener) => isolated.motion.watchMotion(listener, logError) },
-      }),
+      createBackgroundCheck({ clock, lifecycle, phoneGps, speech, startRecording }),
       createVibrationCheck(motion),
       createBluetoothCheck(ports.bleCentral),
       createVideoCheck({ capture, captureDevice: ports.streamPublisher, fileStore, clock }),

@@ -2,8 +2,8 @@ import type { PreferenceBackup } from '../core/backup/backupFormat';
 import type { SettingsRepository } from '../core/runtime/settings';
 import type { SqlDatabase } from './sqlDatabase';
 
-/** It describes this phone's database, and is not a setting. */
-const INDEX_STATUS_GROUP = 'indexStatus';
+/** They describe this phone's database, and are not settings. */
+const LOCAL_GROUP_NAMES = ['indexStatus', 'selfTest'];
 const DEVICE_COLUMNS = ['kind', 'id', 'name', 'serviceUuid', 'notifyCharUuid', 'writeCharUuid', 'lastConnectedAt'];
 
 export function createPreferenceBackup(
@@ -13,9 +13,8 @@ export function createPreferenceBackup(
   return {
     readPreferences() {
       const groups = executeSql<{ groupName: string; valuesJson: string }>(
-        `SELECT * FROM settings WHERE groupName != ? AND json_valid(valuesJson) AND valuesJson LIKE '{%'`,
-        [INDEX_STATUS_GROUP],
-      );
+        `SELECT * FROM settings WHERE json_valid(valuesJson) AND valuesJson LIKE '{%'`,
+      ).filter(({ groupName }) => !LOCAL_GROUP_NAMES.includes(groupName));
       return {
         settings: Object.fromEntries(groups.map(({ groupName, valuesJson }) => [groupName, JSON.parse(valuesJson)])),
         devices: executeSql(`SELECT ${DEVICE_COLUMNS.join()} FROM devices`),
@@ -29,7 +28,7 @@ export function createPreferenceBackup(
         );
       }
       for (const [groupName, values] of Object.entries(settings)) {
-        if (groupName !== INDEX_STATUS_GROUP && settingsRepository.readGroup(groupName) === undefined)
+        if (!LOCAL_GROUP_NAMES.includes(groupName) && settingsRepository.readGroup(groupName) === undefined)
           settingsRepository.writeGroup(groupName, values);
       }
     },

@@ -69,7 +69,7 @@ export interface Recorder {
   dispose: Unsubscribe;
 }
 
-interface RecorderDependencies {
+export interface RecorderDependencies {
   clock: Clock;
   createId: () => string;
   fileStore: FileStore;
@@ -77,7 +77,10 @@ interface RecorderDependencies {
   fixFeed: Pick<FixFeed, 'onFix' | 'onReplacedFix'>;
   sensorReferences: ReferenceCounter;
   lapFeed: LapFeed;
-  sessionStore: SessionStore;
+  sessionStore: Pick<
+    SessionStore,
+    'openSession' | 'openSessionIds' | 'writeDocument' | 'closeSession' | 'removeSession'
+  >;
   indexSession: (sessionId: string, onProgress?: ReportProgress) => Promise<{ session: Session }>;
   getVehicleId: () => string;
   logger: Logger;

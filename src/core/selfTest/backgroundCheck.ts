@@ -1,15 +1,15 @@
 import type { PhoneGps } from '../gnss/phoneGps';
 import { setRepeatingTimer, type Clock } from '../runtime/clock';
 import type { AppLifecycle } from '../runtime/devicePorts';
-import { writeText, type FileStore } from '../runtime/fileStore';
-import type { Subscribe } from '../runtime/subscription';
 import type { Speech } from '../timing/live/lapAnnouncer';
 import { evaluateRequirements, measureMaxGapMs, type Check } from './check';
+import type { TestRecording } from './testRecording';
 
-const FILE_PATH = 'self-test.tmp';
-const WRITE_INTERVAL_MS = 500;
+const SIZE_POLL_INTERVAL_MS = 250;
 /** Long enough for two fixes, which shows the sources that work before the screen is locked. */
 const BASELINE_DURATION_MS = 2500;
+/** More blocks than one fix fills. */
+const MIN_BASELINE_BLOCK_COUNT = 12;
 const REQUESTED_LOCK_MS = 15_000;
 const MIN_LOCK_MS = 10_000;
 const MAX_GAP_MS = 2500;
@@ -21,57 +21,44 @@ const RESTRICTION_ADVICE =
 interface BackgroundCheckDependencies {
   clock: Clock;
   lifecycle: AppLifecycle;
-  fileStore: FileStore;
   phoneGps: Pick<PhoneGps, 'acquireBackgroundUpdates' | 'permissionStore'>;
   speech: Speech;
-  /** Keyed by display name. */
-  sources: Record<string, Subscribe<unknown>>;
+  startRecording: () => TestRecording;
 }
 
-/** Holds what a recording holds, without creating a session. A source that already fails has a line of its own. */
+/** Records while the screen is locked, and measures the gaps in the file. A source that already fails has a line of its own. */
 export function createBackgroundCheck(dependencies: BackgroundCheckDependencies): Check {
-  const { clock, lifecycle, fileStore, phoneGps, speech, sources } = dependencies;
-
-  const onWrite: Subscribe<void> = (listener) => {
-    function appendLine(): void {
-      try {
-        const writer = fileStore.openWriter(FILE_PATH);
-        try {
-          writeText(writer, '\n');
-        } finally {
-          writer.close();
-        }
-        listener();
-      } catch {
-        // A failed write is measured as a gap.
-      }
-    }
-    return setRepeatingTimer(clock, appendLine, WRITE_INTERVAL_MS);
-  };
-
+  const { clock, lifecycle, phoneGps, speech, startRecording } = dependencies;
   return {
     id: 'background',
     title: 'Recording with the screen locked',
+    errorAdvice: 'The test recording could not be saved. Free up space and check again.',
     async run(context) {
-      const series = Object.entries({ ...sources, saving: onWrite }).map(([name, subscribe]) => {
-        const timesMs: number[] = [];
-        context.addDisposers(subscribe(() => timesMs.push(clock.getMonotonicMs())));
-        return { name, timesMs };
-      });
-      context.addDisposers(phoneGps.acquireBackgroundUpdates(), () => fileStore.deletePath(FILE_PATH));
+      const { originMs, getSizeBytes, readLog, dispose } = startRecording();
+      const getRecordingMs = (): number => clock.getMonotonicMs() - originMs;
+      const writeTimesMs: number[] = [];
+      let sizeBytes = 0;
+      function pollFileSize(): void {
+        const previousBytes = sizeBytes;
+        sizeBytes = getSizeBytes();
+        if (sizeBytes > previousBytes) writeTimesMs.push(getRecordingMs());
+      }
+      context.addDisposers(
+        setRepeatingTimer(clock, pollFileSize, SIZE_POLL_INTERVAL_MS),
+        phoneGps.acquireBackgroundUpdates(),
+        dispose,
+      );
       await context.waitFor(BASELINE_DURATION_MS);
-      const workingSeries = series.filter(({ timesMs }) => timesMs.length > 1);
-      if (workingSeries.length === 0) return { status: 'skipped', measurement: 'there is nothing to record' };
 
       let [startMs, endMs] = [NaN, NaN];
       let cancelReminder = (): void => {};
       function handleLifecycle({ isForeground }: { isForeground: boolean }): void {
         cancelReminder();
         if (isForeground) {
-          endMs = clock.getMonotonicMs();
+          endMs = getRecordingMs();
           if (endMs - startMs < MIN_LOCK_MS) context.showInstruction(`That was too short. ${LOCK_INSTRUCTION}`);
         } else {
-          startMs = clock.getMonotonicMs();
+          startMs = getRecordingMs();
           cancelReminder = clock.setTimer(() => speech.speakText('Unlock the phone.'), REQUESTED_LOCK_MS);
         }
       }
@@ -79,7 +66,16 @@ export function createBackgroundCheck(dependencies: BackgroundCheckDependencies)
       context.showInstruction(LOCK_INSTRUCTION);
       await context.waitUntil(() => endMs - startMs >= MIN_LOCK_MS, Infinity);
 
-      const gaps = workingSeries.map(({ name, timesMs }) => ({
+      const { timeMs, fixes, channels } = await readLog();
+      const sources = {
+        GPS: [...fixes.timeMs],
+        motion: [...timeMs].filter((_, index) => !Number.isNaN(channels.accelXMps2?.[index] ?? NaN)),
+      };
+      const isInBaseline = (blockMs: number): boolean => blockMs > startMs - BASELINE_DURATION_MS && blockMs <= startMs;
+      const workingSources = Object.entries(sources).filter(
+        ([, timesMs]) => timesMs.filter(isInBaseline).length >= MIN_BASELINE_BLOCK_COUNT,
+      );
+      const gaps = [...workingSources, ['saving', writeTimesMs] as const].map(([name, timesMs]) => ({
         name,
         gapMs: measureMaxGapMs(timesMs, startMs, endMs),
       }));

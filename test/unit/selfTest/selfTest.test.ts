@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import { FAILING_PORT_LABELS, injectPortFailures } from '../../../dev/simulator/failingPorts';
 import { PHONE_GPS_DELIVERY } from '../../../dev/simulator/fakeLocation';
+import { createPreferenceBackup } from '../../../src/storage/preferenceBackup';
 import { createTestApp } from '../../support/testApp';
 
 async function createFixture(failingPort = 'none') {
@@ -48,23 +49,27 @@ async function createFixture(failingPort = 'none') {
 }
 
 test('a working phone passes within a minute, and the report has the measurements but no position or key', async () => {
-  const { selfTest, simulator, clock, sharedItems, runChecks, expectNothingHeld } = await createFixture();
+  const { selfTest, services, simulator, clock, sharedItems, runChecks, expectNothingHeld } = await createFixture();
   await simulator.platform.secureStorage.writeSecret('streamKey', 'live-secret');
   expect(await runChecks()).toEqual([]);
   expect(clock.getMonotonicMs()).toBeLessThan(60_000);
   expectNothingHeld();
+  expect(services.sessions.listSessions(1)).toEqual([]);
+  const preferenceBackup = createPreferenceBackup(simulator.platform.database, services.settingsRepository);
+  expect(preferenceBackup.readPreferences().settings).not.toHaveProperty('selfTest');
 
   await selfTest.shareReport();
   const [{ text }] = sharedItems;
   expect(text).toContain('Motion sensors – Passed: 100 Hz');
   expect(text).toContain('Lean direction – Passed: 30° left by gravity, 30° left by the gyroscope');
   expect(text).toContain('GPS – Passed: 1.0 Hz, 0.3 s late, position ±3 m');
+  expect(text).toMatch(/locked – Passed: longest gaps in 15 s were GPS 0\.\d s, motion 0\.1 s, saving 0\.\d s/);
   expect(text).not.toMatch(/\d\.\d{3}|live-secret/);
 });
 
 test.each([
   ['storage', { level: 'low' }, ['files'], /free up space/],
-  ['storage', { level: 'full' }, ['files', 'video'], /could not save/],
+  ['storage', { level: 'full' }, ['files', 'background', 'video'], /could not save/],
   ['motion', { hasSensorData: false }, ['motion', 'tilt', 'vibration'], /needs an accelerometer/],
   ['motion', { sensorFault: 'slow', isEngineIdling: false }, ['motion'], /too slow/],
   ['motion', { sensorFault: 'gaps' }, ['motion'], /pause/],
