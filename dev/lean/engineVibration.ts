@@ -1,22 +1,27 @@
 import { createEmptyRide, type Ride } from '../../src/core/formats/ride';
 import { ACCEL_COLUMNS, GYRO_COLUMNS } from './rideFaults';
 
-const EVENTS_PER_ROW = 4;
+const RIDE_RATE_HZ = 100;
 const AMPLITUDES = [
   { columns: GYRO_COLUMNS, amplitude: 0.5 },
   { columns: ACCEL_COLUMNS, amplitude: 10 },
 ];
 
 /**
- * Resamples a generated 100 Hz ride to 400 Hz, and adds the engine's first and second orders to every axis, each with
+ * Resamples a generated 100 Hz ride to `rateHz`, and adds the engine's first and second orders to every axis, each with
  * 0.5 rad/s and 10 m/s². A null `steadyRpm` follows the ride's own rpm. With `isFiltered`, an event is the mean over
- * its 2.5 ms, as a model of the sensor's anti-aliasing filter; otherwise it is an instantaneous value.
+ * its interval, as a model of the sensor's anti-aliasing filter; otherwise it is an instantaneous value.
  */
-export function addEngineVibration(ride: Ride, steadyRpm: number | null, isFiltered = false): Ride {
-  const result = createEmptyRide((ride.t_ms.length - 1) * EVENTS_PER_ROW);
-  const intervalMs = (ride.t_ms[1] - ride.t_ms[0]) / EVENTS_PER_ROW;
+export function addEngineVibration(
+  ride: Ride,
+  steadyRpm: number | null,
+  { isFiltered = false, rateHz = 400 } = {},
+): Ride {
+  const eventsPerRow = rateHz / RIDE_RATE_HZ;
+  const result = createEmptyRide((ride.t_ms.length - 1) * eventsPerRow);
+  const intervalMs = (ride.t_ms[1] - ride.t_ms[0]) / eventsPerRow;
   for (const column of Object.keys(ride) as (keyof Ride)[]) {
-    ride[column].subarray(0, -1).forEach((value, row) => (result[column][row * EVENTS_PER_ROW] = value));
+    ride[column].subarray(0, -1).forEach((value, row) => (result[column][row * eventsPerRow] = value));
   }
   let rpm = 0;
   let crankRad = 0;
@@ -32,7 +37,7 @@ export function addEngineVibration(ride: Ride, steadyRpm: number | null, isFilte
       columns.forEach((column, axis) => {
         const vibration = firstGain * Math.sin(crankRad + axis) + secondGain * Math.sin(2 * crankRad + 2 * axis + 1);
         // A generated row is the mean of the interval that ends at it.
-        result[column][row] = ride[column][Math.ceil(row / EVENTS_PER_ROW)] + amplitude * vibration;
+        result[column][row] = ride[column][Math.ceil(row / eventsPerRow)] + amplitude * vibration;
       });
     }
   }
