@@ -145,6 +145,22 @@ test('REC never prompts for the camera, and the video starts once it is allowed'
   expect(requestPermissions).not.toHaveBeenCalled();
 });
 
+test.each([true, false])(
+  'saving to photos with the permission %s reports that, and leaves no copy',
+  async (isGranted) => {
+    const app = await createVideoApp();
+    const { originMs } = await app.recordFor(3000);
+    const { id, parts } = await app.stopRecording();
+    await app.runWith({ isPhotoLibraryGranted: isGranted }, 0);
+    const savedTimesMs = [];
+    app.simulator.phone.onShare(({ filePath }) => savedTimesMs.push(readFrameTimesMs(app, filePath)[0] - originMs));
+    const request = { sessionId: id, part: parts[0], range: { startMs: 1000, endMs: 3000 }, name: 'Lap 1' };
+    expect(await app.services.videoLibrary.exportClip({ ...request, target: 'photoLibrary' })).toBe(isGranted);
+    expect(savedTimesMs).toEqual(isGranted ? [1000] : []);
+    expect(app.fileStore.listDirectory(`cache/sessions/${id}/video`)).toEqual([]);
+  },
+);
+
 test('a clip starts at the keyframe before its range, and video is deleted alone or with its session', async () => {
   const app = await createVideoApp();
   const { videoLibrary, sessionLibrary, sessions } = app.services;
