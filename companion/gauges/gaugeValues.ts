@@ -1,5 +1,5 @@
 import type { GaugeValues } from '../../src/core/graphics/gauges/gauge';
-import { findFinishedLap } from '../../src/core/graphics/gauges/lapTimerGauge';
+import { buildCompleteLapValues, type CompleteLapValues } from '../../src/core/graphics/gauges/lapTimerGauge';
 import { findBestLap, type Lap } from '../../src/core/telemetry/lap';
 import {
   createChannelInterpolator,
@@ -10,7 +10,7 @@ import type { TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { createDeltaInterpolator } from './lapDeltas';
 
 type DisplayedLap = Pick<Lap, 'index' | 'startMs' | 'durationMs'>;
-type LapValues = Pick<GaugeValues, 'lapIndex' | 'lapElapsedMs' | 'lastLapMs' | 'bestLapMs' | 'finishedLap' | 'deltaMs'>;
+type LapValues = Pick<GaugeValues, 'lapIndex' | 'lapElapsedMs' | 'deltaMs'> & CompleteLapValues;
 
 /** Complete laps come first, because their times are exact. The samples add a lap that was running at STOP. */
 export function listDisplayedLaps({ laps, runningLaps = [] }: TelemetryLog): DisplayedLap[] {
@@ -38,9 +38,7 @@ function createLapValueReader(log: TelemetryLog): (timeMs: number) => LapValues 
     return {
       lapIndex: lap?.index ?? null,
       lapElapsedMs: lap === undefined ? null : timeMs - lap.startMs,
-      lastLapMs: completeLaps.at(-1)?.durationMs ?? null,
-      bestLapMs: bestLap?.durationMs ?? null,
-      finishedLap: findFinishedLap(completeLaps, timeMs),
+      ...buildCompleteLapValues(completeLaps, timeMs),
       deltaMs: lap === undefined || bestLap === null ? null : getDeltaMs(lap, bestLap, timeMs),
     };
   };

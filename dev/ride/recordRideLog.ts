@@ -10,6 +10,8 @@ import { KMH_PER_MPS } from '../../src/core/telemetry/units';
 import { LiveEstimator } from '../../src/core/trajectory/liveEstimator';
 import { readMotionSample } from './readMotionSample';
 
+const MAX_TRUE_FIX_INTERVAL_MS = 110;
+
 export function extractFixColumns(ride: Ride): FixColumns {
   const selectFixRows = (column: Float64Array): Float64Array =>
     column.filter((_, row) => !Number.isNaN(ride.latitude_deg[row]));
@@ -22,6 +24,12 @@ export function extractFixColumns(ride: Ride): FixColumns {
     altitudeM: selectFixRows(ride.altitude_m),
     accuracyM: selectFixRows(ride.accuracy_m),
   };
+}
+
+/** True for a ride whose fixes, at 10 Hz or more, can be the truth for a phone model. */
+export function hasHighRateFixes(ride: Ride): boolean {
+  const { timeMs } = extractFixColumns(ride);
+  return (timeMs[timeMs.length - 1] - timeMs[0]) / timeMs.length <= MAX_TRUE_FIX_INTERVAL_MS;
 }
 
 function readFix(fixes: FixColumns, index: number): GnssFix {

@@ -81,6 +81,7 @@ export function createBroadcastServices(
     vehicles: services.vehicles,
     lapTimer: services.lapTimer,
     getDeltaMs: () => services.liveDeltaStore.getState().deltaMs,
+    getPredictedLap: services.automaticTiming.getPredictedLap,
   });
   const broadcaster = createBroadcaster({
     capture,

@@ -3,18 +3,18 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Size } from '../graphics/displayList';
 import type { GaugeId, GaugeValues } from '../graphics/gauges/gauge';
 import { createGauges } from '../graphics/gauges/gaugeLayout';
-import { findFinishedLap } from '../graphics/gauges/lapTimerGauge';
+import { buildCompleteLapValues, type CompleteLapValues } from '../graphics/gauges/lapTimerGauge';
 import type { GeoPath } from '../graphics/trackMap';
 import type { PowerStatus } from '../runtime/devicePorts';
 import type { Logger } from '../runtime/logger';
 import type { SettingsGroup } from '../runtime/settings';
 import type { ReadonlyStore } from '../runtime/store';
 import { combineSubscriptions, type Unsubscribe } from '../runtime/subscription';
-import { findBestLap } from '../telemetry/lap';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { Sample, Sampler } from '../telemetry/sampler';
 import type { UnitSettings } from '../telemetry/units';
 import type { LapTimer } from '../timing/lapTimer';
+import type { PredictedLap } from '../timing/live/passPredictor';
 import type { Vehicles } from '../vehicles/vehicles';
 import type { CaptureSettings } from './captureSettings';
 import type { UpdateLiveMap } from './liveMap';
@@ -41,6 +41,7 @@ export interface GaugeDependencies {
   vehicles: Vehicles;
   lapTimer: LapTimer;
   getDeltaMs: () => number | null;
+  getPredictedLap: () => PredictedLap | null;
   powerStore: ReadonlyStore<PowerStatus>;
   sampler: Sampler;
   logger: Logger;
@@ -49,6 +50,21 @@ export interface GaugeDependencies {
 /** Keeps sensor noise from sending a new bitmap on every tick. */
 function roundToStep(value: number | null, step: number): number | null {
   return value === null ? null : Math.round(value / step) * step;
+}
+
+/** The lap timer gauge's values from the tick at `timeMs` until the next. */
+export function readLapValues(
+  { lapTimer, getPredictedLap }: Pick<GaugeDependencies, 'lapTimer' | 'getPredictedLap'>,
+  timeMs: number,
+): Pick<GaugeValues, 'lapIndex' | 'lapElapsedMs'> & CompleteLapValues {
+  const { mode, runningLap, laps } = lapTimer.store.getState();
+  const lap: PredictedLap | null = (mode === 'automatic' ? getPredictedLap() : null) ?? runningLap;
+  return {
+    lapIndex: lap?.index ?? null,
+    // The text is truncated to tenths and stays for one interval. The interval's end keeps its error under 100 ms.
+    lapElapsedMs: lap && Math.min(lap.endMs ?? Infinity, timeMs + SAMPLE_INTERVAL_MS - 1) - lap.startMs,
+    ...buildCompleteLapValues(laps, timeMs),
+  };
 }
 
 /** Shows the sampler's ticks on `overlay`, with the rider's current gauges, units and vehicle. Disposes of `overlay`. */
@@ -62,7 +78,6 @@ export function showLiveGauges(
   let nextUpdateMs = -Infinity;
 
   function readGaugeValues({ timeMs, values }: Sample): GaugeValues {
-    const { runningLap, laps } = lapTimer.store.getState();
     return {
       speedKmh: values.speedKmh,
       rpm: values.rpm,
@@ -71,12 +86,7 @@ export function showLiveGauges(
       longitudinalG: roundToStep(values.longitudinalG, 0.05),
       leanDeg: roundToStep(values.leanDeg, 1),
       position: values.fix,
-      lapIndex: runningLap?.index ?? null,
-      // The text is truncated to tenths and stays for one interval. The interval's end keeps its error under 100 ms.
-      lapElapsedMs: runningLap === null ? null : timeMs + SAMPLE_INTERVAL_MS - 1 - runningLap.startMs,
-      lastLapMs: laps.at(-1)?.durationMs ?? null,
-      bestLapMs: findBestLap(laps)?.durationMs ?? null,
-      finishedLap: findFinishedLap(laps, timeMs),
+      ...readLapValues(dependencies, timeMs),
       deltaMs: getDeltaMs(),
     };
   }

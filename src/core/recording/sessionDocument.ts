@@ -4,6 +4,7 @@ import type { MissingPart } from '../formats/missingParts';
 import type { RecordingStart } from '../formats/srt/srtWriter';
 import { ID_PATTERN } from '../runtime/documents';
 import { formatLocalIsoTime } from '../telemetry/formatting';
+import { gatePlacementSchema } from '../telemetry/lap';
 import { lapEditsSchema } from '../telemetry/lapEdits';
 import { MEASUREMENT_FILE_PATTERN, RECORDING_FILE_NAME } from './sessionFiles';
 
@@ -46,6 +47,8 @@ export const sessionDocumentSchema = sessionDetailsSchema.extend({
   expectedDurationMs: z.number().nullable().default(null),
   /** What an imported file lacks. */
   missingParts: z.array(missingPartSchema).default([]),
+  /** The gates at which the laps were timed during the recording. */
+  liveGates: z.object({ gate: gatePlacementSchema, finishGate: gatePlacementSchema.nullable() }).nullable().catch(null),
   /** Null until they are read from the lap records of a file that came without a document. */
   lapEdits: lapEditsSchema.nullable().default(null),
   /**

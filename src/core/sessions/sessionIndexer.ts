@@ -13,6 +13,7 @@ import { createTaskQueue } from '../runtime/taskQueue';
 import type { LapEdits } from '../telemetry/lapEdits';
 import type { EstimatedLog } from '../telemetry/trajectory';
 import { applyTiming, deriveLaps, type SessionLaps } from '../timing/deriveLaps';
+import { adoptLiveGates } from '../timing/live/liveGates';
 import { findOrDetectTrack } from '../timing/tracks/findOrDetectTrack';
 import type { Track, TrackRepository } from '../timing/tracks/track';
 import { recoverDocument } from './documentRecovery';
@@ -75,7 +76,8 @@ export function createSessionIndexer(dependencies: SessionIndexerDependencies): 
     const result = await runInSteps(findOrDetectTrack(log, savedTracks), clock);
     if (!shallow(savedTracks, tracks.listTracks())) return findTrackOf(document, estimate);
     if (result === null) return null;
-    if ('draft' in result) return document.trackId === null ? tracks.insertTrack(result.draft) : null;
+    if ('draft' in result)
+      return document.trackId === null ? tracks.insertTrack(adoptLiveGates(result.draft, document.liveGates)) : null;
     if (result.track !== tracks.findTrack(result.track.id)) tracks.saveTrack(result.track);
     return result.track;
   }

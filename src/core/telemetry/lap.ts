@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { GeoPoint } from './geodesy';
 
 /**
@@ -54,6 +56,12 @@ export interface GatePlacement extends GeoPoint {
   headingDeg: number;
   halfWidthM?: number;
 }
+
+export const gatePlacementSchema = z.object({
+  latitudeDeg: z.number().min(-90).max(90),
+  longitudeDeg: z.number().min(-180).max(180),
+  headingDeg: z.number().min(-360).max(360),
+}) satisfies z.ZodType<GatePlacement>;
 
 export function getLapEndMs({ startMs, durationMs }: LapInterval): number {
   return startMs + durationMs;

@@ -26,10 +26,14 @@ export function formatUncertainty(uncertaintyMs: number): string {
   return `±${(Math.ceil(uncertaintyMs / 10) / 100).toFixed(2)}\u00a0s`;
 }
 
+export function formatUncertainTime(durationMs: number): string {
+  return `~${formatRunningTime(durationMs + 50)}`;
+}
+
 /** `m:ss.hh`; `~m:ss.t` for an uncertain lap; or `~m:ss` when the GPS at the gate supports no precise time. */
 export function formatLapDuration(lap: Pick<Lap, 'kind' | 'durationMs' | 'uncertaintyMs'>): string {
   if (lap.kind === 'poorGps' || lap.kind === 'gpsGap') return `~${formatDuration(lap.durationMs + 500)}`;
-  return isLapUncertain(lap) ? `~${formatRunningTime(lap.durationMs + 50)}` : formatLapTime(lap.durationMs);
+  return isLapUncertain(lap) ? formatUncertainTime(lap.durationMs) : formatLapTime(lap.durationMs);
 }
 
 /** The optimal lap is derived from `bestLap`, so it has the same uncertainty. */

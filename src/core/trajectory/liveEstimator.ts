@@ -2,10 +2,11 @@ import { KalmanFilter } from '../lean/kalmanFilter';
 import { isValidMotionSample, MAX_SAMPLE_INTERVAL_S, MotionAverager } from '../lean/motionAverager';
 import { createLocalProjection } from '../telemetry/geodesy';
 import type { MotionSample, Vector3 } from '../telemetry/motion';
-import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS, type ChannelValues, type GnssFix } from '../telemetry/sample';
+import { SAMPLE_INTERVAL_MS, type ChannelValues, type GnssFix } from '../telemetry/sample';
 import type { Sample } from '../telemetry/sampler';
 import { GRAVITY_MPS2, KMH_PER_MPS, RAD_PER_DEG } from '../telemetry/units';
 import { Calibrator, type Calibration } from './calibrator';
+import { bridgeDropout } from './dropoutBridge';
 import { convertToHeadingDeg, MAX_BRIDGED_GAP_MS, ObservationList, type Observation } from './observations';
 import { SensorHistory, type SensorRow } from './sensorHistory';
 import { TrajectoryFilter } from './trajectoryFilter';
@@ -15,6 +16,8 @@ import { EAST, HEADING, NORTH, SPEED, STATE_COUNT } from './trajectoryModel';
 const HISTORY_ROW_COUNT = 300;
 /** The next fix is expected no sooner than this after the latest. */
 const MIN_NEXT_FIX_INTERVAL_MS = 800;
+/** The filter predicts for this long after the latest fix. */
+const MAX_PREDICTION_MS = 10_000;
 const MAX_RESTING_SPEED_MPS = 1;
 const ABSENT_VECTOR: Vector3 = [NaN, NaN, NaN];
 
@@ -34,6 +37,9 @@ export class LiveEstimator {
   private readonly onFilteredFix?: (fix: GnssFix) => void;
   /** The phone's fixes that the current filter has not reached yet. */
   private readonly unfilteredFixes: GnssFix[] = [];
+  /** The estimate of each tick since `filteredFix` arrived. */
+  private readonly predictions: GnssFix[] = [];
+  private filteredFix: GnssFix | null = null;
   private calibrator: Calibrator;
   private calibration: Calibration;
   private observations: ObservationList | null = null;
@@ -70,7 +76,7 @@ export class LiveEstimator {
     const observation = this.observations.selectFix(fix.timeMs) ? this.observations.appendFix(fix) : null;
     if (observation !== null) this.pendingObservations.push(observation);
     if (observation !== null && !observation.isHighRate) this.unfilteredFixes.push(fix);
-    else for (const nextFix of [...this.unfilteredFixes.splice(0), fix]) this.onFilteredFix?.(nextFix);
+    else for (const nextFix of [...this.unfilteredFixes.splice(0), fix]) this.emitFix(nextFix);
   }
 
   /** Replaces the sample's position and speed, where they are present, by the estimates for its time. */
@@ -107,7 +113,7 @@ export class LiveEstimator {
     };
     while (history.getTimeMs(history.rowCount) <= timeMs + SAMPLE_INTERVAL_MS / 2) this.calibrator.addRow(row);
     this.estimate = null;
-    if (latestFix === null || timeMs - latestFix.timeMs > 2 * MAX_FIX_GAP_MS) return;
+    if (latestFix === null || timeMs - latestFix.timeMs > MAX_PREDICTION_MS) return;
     if (this.pendingObservations.length > 0) this.applyObservations(this.pendingObservations.splice(0));
     if (this.filters === null || this.observations === null) return;
     const { current } = this.filters;
@@ -117,12 +123,20 @@ export class LiveEstimator {
         const filteredFix = this.computeEstimate(current, this.observations, fix, fix.timeMs).fix;
         // Without a gyroscope, the filter does not improve a fix's own position.
         const { latitudeDeg, longitudeDeg } = current.model.rates.turn.isSensed ? filteredFix : fix;
-        this.onFilteredFix?.({ ...filteredFix, latitudeDeg, longitudeDeg });
+        this.emitFix({ ...filteredFix, latitudeDeg, longitudeDeg });
       }
       if (current.row >= history.rowCount - 1) break;
       current.advanceStep();
     }
     this.estimate = this.computeEstimate(current, this.observations, latestFix, timeMs);
+    this.predictions.push(this.estimate.fix);
+  }
+
+  private emitFix(fix: GnssFix): void {
+    const bridgeFixes = this.filteredFix === null ? [] : bridgeDropout(this.filteredFix, this.predictions, fix);
+    this.filteredFix = fix;
+    this.predictions.length = 0;
+    for (const nextFix of [...bridgeFixes, fix]) this.onFilteredFix?.(nextFix);
   }
 
   private applyObservations(observations: Observation[]): void {

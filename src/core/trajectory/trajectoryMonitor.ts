@@ -12,7 +12,7 @@ import { LiveEstimator } from './liveEstimator';
 
 /** Makes the sampler's position and speed the estimates for each tick's own time, while the sensors run. */
 export interface TrajectoryMonitor {
-  /** Every fix, at its own time, with the position and velocity that the filter has for that time. */
+  /** Every fix, at its own time, with the position and velocity that the filter has for that time. A short dropout is bridged. */
   onFilteredFix: Subscribe<GnssFix>;
   dispose: Unsubscribe;
 }

@@ -45,6 +45,9 @@ export interface GaugeValues {
   lapElapsedMs: number | null;
   lastLapMs: number | null;
   bestLapMs: number | null;
+  /** An uncertain time is shown as `~m:ss.t`. The finished lap is the last one. */
+  isLastLapUncertain?: boolean;
+  isBestLapUncertain?: boolean;
   /** A lap that has just ended. It replaces the last and best times, and the running time if there is none. */
   finishedLap: { index: number; durationMs: number; isBest: boolean } | null;
   /** Negative is faster than the reference lap. */

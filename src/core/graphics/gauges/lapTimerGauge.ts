@@ -1,6 +1,7 @@
 import { ABSENT_TEXT, formatDuration, formatLapTime, formatRunningTime } from '../../telemetry/formatting';
-import { findBestLap, type Lap } from '../../telemetry/lap';
+import { findBestLap, getLapEndMs, type Lap } from '../../telemetry/lap';
 import { FINISHED_LAP_HOLD_MS } from '../../timing/lapClip';
+import { formatUncertainTime, isLapUncertain } from '../../timing/lapText';
 import type { DisplayList } from '../displayList';
 import { PALETTE } from '../palette';
 import type { GaugeDesign, GaugeValues } from './gauge';
@@ -21,29 +22,51 @@ function formatTime(timeMs: number | null, formatWithFraction: (timeMs: number) 
   return timeMs < MAX_FRACTIONAL_TIME_MS ? formatWithFraction(Math.max(0, timeMs)) : formatDuration(timeMs);
 }
 
-/** The lap whose time is held at `timeMs`. `completeLaps` are those that have ended by then. */
-export function findFinishedLap(completeLaps: readonly Lap[], timeMs: number): GaugeValues['finishedLap'] {
-  const lap = completeLaps.at(-1);
-  if (lap === undefined || timeMs - lap.startMs - lap.durationMs >= HOLD_MS) return null;
-  return { index: lap.index, durationMs: lap.durationMs, isBest: lap === findBestLap(completeLaps) };
+function formatCompleteLap(durationMs: number | null, isUncertain = false): string {
+  return formatTime(durationMs, isUncertain ? formatUncertainTime : formatLapTime);
 }
 
-function buildMainRow({ lapIndex, lapElapsedMs, finishedLap }: GaugeValues): DisplayList {
+export type CompleteLapValues = Pick<
+  GaugeValues,
+  'lastLapMs' | 'bestLapMs' | 'isLastLapUncertain' | 'isBestLapUncertain' | 'finishedLap'
+>;
+
+/** `completeLaps` are those that have ended by `timeMs`. */
+export function buildCompleteLapValues(completeLaps: readonly Lap[], timeMs: number): CompleteLapValues {
+  const [lap, bestLap] = [completeLaps.at(-1), findBestLap(completeLaps)];
+  if (lap === undefined) return { lastLapMs: null, bestLapMs: null, finishedLap: null };
+  const { index, durationMs, kind } = lap;
+  return {
+    lastLapMs: durationMs,
+    bestLapMs: bestLap?.durationMs ?? null,
+    isLastLapUncertain: isLapUncertain(lap) || kind === 'poorGps' || kind === 'gpsGap',
+    isBestLapUncertain: bestLap !== null && isLapUncertain(bestLap),
+    finishedLap: timeMs - getLapEndMs(lap) < HOLD_MS ? { index, durationMs, isBest: lap === bestLap } : null,
+  };
+}
+
+function buildMainRow({ lapIndex, lapElapsedMs, finishedLap, isLastLapUncertain }: GaugeValues): DisplayList {
   const heldLap = lapElapsedMs === null ? finishedLap : null;
   const lapText = String(heldLap?.index ?? lapIndex ?? ABSENT_TEXT);
   return [
     buildText(lapText, { x: 118, y: 56, fontSize: lapText.length > 2 ? 40 : 52, align: 'center' }),
     heldLap === null
       ? buildText(formatTime(lapElapsedMs, formatRunningTime), { x: 396, y: 63, fontSize: 70, align: 'right' })
-      : buildText(formatTime(heldLap.durationMs, formatLapTime), { x: 404, y: 60, fontSize: 62, align: 'right' }),
+      : buildText(formatCompleteLap(heldLap.durationMs, isLastLapUncertain), {
+          x: 404,
+          y: 60,
+          fontSize: 62,
+          align: 'right',
+        }),
   ];
 }
 
-function buildHistoryRow({ lastLapMs, bestLapMs, finishedLap }: GaugeValues): DisplayList {
+function buildHistoryRow(values: GaugeValues): DisplayList {
+  const { lastLapMs, bestLapMs, finishedLap, isLastLapUncertain, isBestLapUncertain } = values;
   if (finishedLap === null) {
     return [
-      buildText(formatTime(lastLapMs, formatLapTime), { ...HISTORY_STYLE, x: 95 }),
-      buildText(formatTime(bestLapMs, formatLapTime), { ...HISTORY_STYLE, x: 289 }, PALETTE.best),
+      buildText(formatCompleteLap(lastLapMs, isLastLapUncertain), { ...HISTORY_STYLE, x: 95 }),
+      buildText(formatCompleteLap(bestLapMs, isBestLapUncertain), { ...HISTORY_STYLE, x: 289 }, PALETTE.best),
     ];
   }
   const { index, durationMs, isBest } = finishedLap;
@@ -51,7 +74,7 @@ function buildHistoryRow({ lastLapMs, bestLapMs, finishedLap }: GaugeValues): Di
   return [
     buildPanel(HISTORY_ROW, isBest ? PALETTE.best : GAUGE_COLORS.text),
     buildText(`LAP ${index}${isBest ? '  BEST' : ''}`, { ...HISTORY_STYLE, x: 28 }, PALETTE.background),
-    buildText(formatTime(durationMs, formatLapTime), timeStyle, PALETTE.background),
+    buildText(formatCompleteLap(durationMs, isLastLapUncertain), timeStyle, PALETTE.background),
   ];
 }
 
