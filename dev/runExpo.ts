@@ -1,6 +1,7 @@
 // Runs the Expo CLI on the dev project, offline, with the WebAssembly files that the fakes load.
 import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { Command } from 'commander';
@@ -15,11 +16,15 @@ const WASM_MODULES = ['canvaskit-wasm/bin/full/canvaskit.wasm', 'sql.js/dist/sql
 // EXPO_UNSTABLE_HEADLESS turns off the desktop DevTools shell and the Bonjour announcement.
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
+const MAX_WORKER_COUNT = 6;
+
 async function runExpo(expoArguments: string[], environment: Record<string, string> = {}): Promise<void> {
   for (const wasmModule of WASM_MODULES) {
     cpSync(require.resolve(wasmModule), path.join(import.meta.dirname, 'public', path.basename(wasmModule)));
   }
-  await execaNode(require.resolve('expo/bin/cli'), expoArguments, {
+  // Metro's default is one worker on two cores.
+  const workerCount = Math.min(availableParallelism(), MAX_WORKER_COUNT);
+  await execaNode(require.resolve('expo/bin/cli'), [...expoArguments, '--max-workers', String(workerCount)], {
     cwd: import.meta.dirname,
     env: { ...EXPO_ENVIRONMENT, ...environment },
     // "localhost" then binds 127.0.0.1, which every client reaches.

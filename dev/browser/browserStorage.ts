@@ -29,9 +29,12 @@ async function openFileStore(indexedDb: IDBPDatabase<StorageSchema>): Promise<Fi
     chunks.push(bytes);
     files.set(filePath, chunks);
   }
-  return createMemoryFileStore(files, (filePaths, unchangedChunkCount) => {
+  /** The changed files. All writes of one task share a transaction, because fast playback makes thousands. */
+  const unchangedChunkCounts = new Map<string, number>();
+
+  function saveChunks(): void {
     const transaction = indexedDb.transaction('chunks', 'readwrite');
-    for (const filePath of filePaths.filter((path) => !path.startsWith(`${CACHE_DIRECTORY}/`))) {
+    for (const [filePath, unchangedChunkCount] of unchangedChunkCounts) {
       void transaction.store.delete(IDBKeyRange.bound([filePath, unchangedChunkCount], [filePath, Infinity]));
       const chunks = files.get(filePath) ?? [];
       for (let index = unchangedChunkCount; index < chunks.length; index++) {
@@ -39,6 +42,14 @@ async function openFileStore(indexedDb: IDBPDatabase<StorageSchema>): Promise<Fi
       }
     }
     transaction.commit();
+    unchangedChunkCounts.clear();
+  }
+
+  return createMemoryFileStore(files, (filePaths, unchangedChunkCount) => {
+    for (const filePath of filePaths.filter((path) => !path.startsWith(`${CACHE_DIRECTORY}/`))) {
+      if (unchangedChunkCounts.size === 0) queueMicrotask(saveChunks);
+      unchangedChunkCounts.set(filePath, Math.min(unchangedChunkCount, unchangedChunkCounts.get(filePath) ?? Infinity));
+    }
   });
 }
 

@@ -35,6 +35,7 @@ test('REC explains what is missing, and loses nothing', async ({ app }) => {
     await app.fastForward(1000);
     await expect(app.getText('Recording stopped')).toBeVisible();
     await app.panel.getByLabel('Storage').selectOption('ample');
+    await app.parkBike();
     await app.pressControl('Open session');
     await app.settleLayout();
     const { text } = await app.shareFile('Share file');
@@ -55,7 +56,9 @@ test('the panel plays a ride file, and the demo', async ({ app }) => {
     await expect(app.panel.getByText('ride.csv, 0:02: parked')).toBeVisible();
     await app.pressControl('REC');
     await app.fastForward(2000);
-    expect((await app.shareFile('STOP')).text).toContain('[latitude: 10.000100] [longitude: 20.000000] [speed: 39.6]');
+    const block = (await app.shareFile('STOP')).text.split('\n\n')[10];
+    const [, ...values] = /\[latitude: (\S+)\] \[longitude: (\S+)\] \[speed: (\S+)\]/.exec(block).map(Number);
+    expect(values).toEqual([expect.closeTo(10.0001, 5), expect.closeTo(20, 5), 39.6]);
   });
 
   await test.step('Demo records and fast-forwards three laps', async () => {

@@ -68,6 +68,7 @@ test('a recording and its name survive reloads', async ({ app }) => {
     await app.pressControl('Open session');
     await app.settleLayout();
     await expect(app.getText('Interrupted')).toBeVisible();
+    await expect(app.getControl('Analysis')).toBeHidden();
     expect(listCueStarts((await app.shareFile('Share file')).text).length).toBeGreaterThanOrEqual(44);
   });
 

@@ -70,6 +70,12 @@ function createApp(page: Page) {
   /** Advances the page's clock, which is otherwise paused. */
   const runFor = (durationMs) => page.clock.runFor(durationMs);
 
+  /** Much faster than `runFor`: the services receive every event, but the page renders only at the end. */
+  async function fastForward(durationMs) {
+    await page.clock.fastForward(durationMs - 100);
+    await runFor(100);
+  }
+
   /** Runs a function in the app's window, where `devHost` is a global. */
   const evaluate = (pageFunction, argument?) => page.frames().at(-1).evaluate(pageFunction, argument);
 
@@ -108,10 +114,10 @@ function createApp(page: Page) {
     recentLaps: screen.getByRole('list', { name: 'Last laps' }).getByRole('listitem'),
     pressControl,
     runFor,
-    /** Much faster than `runFor`: the services receive every event, but the page renders only at the end. */
-    async fastForward(durationMs) {
-      await page.clock.fastForward(durationMs - 100);
-      await runFor(100);
+    fastForward,
+    async parkBike() {
+      await evaluate(() => devHost.simulator.player.parkBike());
+      await fastForward(10_000);
     },
     evaluate,
     /** Presses a control that opens the share sheet, and returns the file. */
