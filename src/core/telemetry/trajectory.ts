@@ -5,8 +5,10 @@ import { KMH_PER_MPS } from './units';
 const SIGMAS_PER_95_PERCENT = 1.96;
 /** Errors this close in time are correlated, and partly cancel in a lap time. */
 const ERROR_TIME_CONSTANT_MS = 60_000;
-/** A standing start crosses the line at about this speed, whatever the speed at its first movement. */
-const MIN_CROSSING_SPEED_MPS = 3;
+/** A lap that starts more slowly starts with a launch. */
+const MIN_CROSSING_SPEED_MPS = 2;
+/** A launch's time is extrapolated from its first speeds, which multiplies their error. Its acceleration is not constant. */
+const LAUNCH = { windowMs: 1500, speedErrorFactor: 3, minSigmaMs: 50 } as const;
 
 /**
  * The estimated motion: every 100 ms, or at every fix of a high-rate receiver. It continues through a dropout that can be
@@ -38,10 +40,23 @@ function computeCrossingSigmaMs({ timeMs, positionSigmaM, speedKmh }: Trajectory
   return (1000 * positionSigmaM[index]) / Math.max(MIN_CROSSING_SPEED_MPS, speedKmh[index] / KMH_PER_MPS);
 }
 
-/** The 95 % bound on the error of the time between two line crossings. Null where the trajectory is unknown. */
+/** The speeds give a launch's time, so no position error affects it. NaN when the lap does not start with one. */
+function computeLaunchSigmaMs({ timeMs, speedKmh, speedSigmaKmh }: Trajectory, startMs: number): number {
+  const [first, middle, last] = [0, 0.5, 1].map((fraction) =>
+    findFloorIndex(timeMs, startMs + fraction * LAUNCH.windowMs),
+  );
+  const minSpeedKmh = MIN_CROSSING_SPEED_MPS * KMH_PER_MPS;
+  if (!(speedKmh[first] < minSpeedKmh && speedKmh[last] > minSpeedKmh)) return NaN;
+  const sigmaMs = (LAUNCH.speedErrorFactor * speedSigmaKmh[middle] * LAUNCH.windowMs) / speedKmh[last];
+  return Math.hypot(sigmaMs, LAUNCH.minSigmaMs);
+}
+
+/** The 95 % bound on the error of the time from a launch or a crossing to a crossing. Null where the trajectory is unknown. */
 export function computeLapUncertaintyMs(trajectory: Trajectory, startMs: number, endMs: number): number | null {
-  const [startSigmaMs, endSigmaMs] = [startMs, endMs].map((timeMs) => computeCrossingSigmaMs(trajectory, timeMs));
-  const correlation = Math.exp((startMs - endMs) / ERROR_TIME_CONSTANT_MS);
+  const launchSigmaMs = computeLaunchSigmaMs(trajectory, startMs);
+  const startSigmaMs = launchSigmaMs || computeCrossingSigmaMs(trajectory, startMs);
+  const endSigmaMs = computeCrossingSigmaMs(trajectory, endMs);
+  const correlation = launchSigmaMs ? 0 : Math.exp((startMs - endMs) / ERROR_TIME_CONSTANT_MS);
   const varianceMs2 = startSigmaMs ** 2 + endSigmaMs ** 2 - 2 * correlation * startSigmaMs * endSigmaMs;
   return Number.isNaN(varianceMs2) ? null : Math.ceil(SIGMAS_PER_95_PERCENT * Math.sqrt(varianceMs2));
 }

@@ -60,11 +60,16 @@ function measureOffsetErrorMs(log: EstimatedLog, passMs: number): number {
   return (1000 * Math.sqrt(Math.max(0, offsetM ** 2 - rejectedM ** 2 - NOISE_STEP_M ** 2))) / speedMps;
 }
 
-/** A receiver's stated accuracy is too optimistic to give an uncertainty, but a poor one is reliable. */
-function hasPoorFix({ fixes }: EstimatedLog, passMs: number): boolean {
+/**
+ * True for a poor stated accuracy that `uncertaintyMs` does not cover. A stated accuracy is too optimistic to give an
+ * uncertainty, but a poor one is reliable.
+ */
+function hasPoorFix({ fixes }: EstimatedLog, passMs: number, uncertaintyMs: number): boolean {
   const index = findFloorIndex(fixes.timeMs, passMs);
-  const speedMps = fixes.speedKmh[index] / KMH_PER_MPS;
-  return speedMps >= MIN_PASS_SPEED_MPS && isGpsPoor(fixes.accuracyM[index], speedMps);
+  const [accuracyM, speedMps] = [fixes.accuracyM[index], fixes.speedKmh[index] / KMH_PER_MPS];
+  return (
+    speedMps >= MIN_PASS_SPEED_MPS && isGpsPoor(accuracyM, speedMps) && (1000 * accuracyM) / speedMps > uncertaintyMs
+  );
 }
 
 /** Sets a GPS lap's uncertainty, and marks a lap that is too uncertain to be the best. */
@@ -73,6 +78,8 @@ export function applyUncertainty(lap: Lap, log: EstimatedLog): Lap {
   const estimatedMs = computeLapUncertaintyMs(log.trajectory, ...passesMs);
   const offsetErrorsMs = passesMs.map((passMs) => measureOffsetErrorMs(log, passMs));
   const uncertaintyMs = estimatedMs && Math.ceil(Math.hypot(estimatedMs, ...offsetErrorsMs));
-  const isPoor = passesMs.some((passMs) => hasPoorFix(log, passMs)) || (uncertaintyMs ?? 0) > MAX_TIMED_UNCERTAINTY_MS;
+  const isPoor =
+    passesMs.some((passMs) => hasPoorFix(log, passMs, uncertaintyMs ?? 0)) ||
+    (uncertaintyMs ?? 0) > MAX_TIMED_UNCERTAINTY_MS;
   return { ...lap, uncertaintyMs, kind: isPoor && lap.kind === 'timed' ? 'poorGps' : lap.kind };
 }

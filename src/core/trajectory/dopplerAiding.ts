@@ -17,6 +17,8 @@ const CHORD_ERROR = { speedMps2: 1, headingRadPerSec: 0.05 } as const;
 const MAX_CONSISTENT_RATIO = 16;
 /** No tire gives more, so a larger change between two fixes is an outlier. */
 const MAX_ACCELERATION_MPS2 = 16;
+/** A noisier receiver does not measure the same speed twice. */
+const MAX_REPEATABLE_SIGMA_MPS = 1;
 const MIN_HEADING_OUTLIER_RAD = 0.3;
 
 function computeVelocitySigmaMps({ velocitySigmaMps }: Calibration, speedMps: number): number {
@@ -59,13 +61,8 @@ export class DopplerAiding {
     const innovationMps = speedMps - kalman.state[SPEED] - rates.acceleration.value * offsetS;
     const ratio = innovationMps ** 2 / (kalman.getVariance(SPEED) + sigmaMps ** 2);
     // Some phones repeat the previous speed when they have no new one.
-    if (
-      speedMps === this.measuredSpeedMps &&
-      speedMps > MIN_MOVING_SPEED_MPS &&
-      ratio > 1 &&
-      rates.acceleration.isSensed
-    )
-      return;
+    const isRepeated = speedMps === this.measuredSpeedMps && speedMps > MIN_MOVING_SPEED_MPS;
+    if (isRepeated && (sigmaMps > MAX_REPEATABLE_SIGMA_MPS || (ratio > 1 && rates.acceleration.isSensed))) return;
     const isImpossible =
       Math.abs(speedMps - this.measuredSpeedMps) > MAX_ACCELERATION_MPS2 * intervalS &&
       (isChord || Math.abs(speedMps - observation.chordSpeedMps) > Math.abs(innovationMps) / 2);

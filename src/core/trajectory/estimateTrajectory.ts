@@ -16,6 +16,8 @@ import { smoothRows, type FindMeanLine, type SmoothedRows } from './smoothRows';
 const MAX_SMOOTHED_DURATION_MS = { sparse: 3 * 3_600_000, dense: 10 * 3_600_000 } as const;
 /** The median spread of the laps omits those that are too distant to match, so it understates the drift. */
 const DRIFT_PER_SPREAD = 1.5;
+/** Laps that still disagree after the correction have errors outside the model. Fitted to a phone with 20 m of scatter. */
+const SIGMA_DOUBLING_SPREAD_M = 1.8;
 const ROWS_PER_STEP = 3000;
 /** The time between two fixes has rows if its largest sigma exceeds the receiver's by at most this. */
 const MAX_ADDED_SIGMA_M = { interval: 25, dropout: 8 } as const;
@@ -24,8 +26,14 @@ const MIN_OFFSET_M = 8;
 /** Where the fixes show almost no error to correct, the trajectory is shifted to pass through them. */
 const ANCHOR = { maxDriftM: 1, transitionM: 0.3, maxOffsetM: 4 } as const;
 
+interface SmoothedLog {
+  rows: SmoothedRows;
+  /** The actual position error per `rows.positionSigmaM`. */
+  sigmaFactor: number;
+}
+
 /** The second pass is linearized about the first, and adds the mean line of the laps. */
-function* smoothLog(log: CalibratedLog): Computation<SmoothedRows> {
+function* smoothLog(log: CalibratedLog): Computation<SmoothedLog> {
   const previous = yield* scaleComputation(smoothRows(log, { hasSigmas: false }), 0, 0.38);
   const matcher = yield* scaleComputation(createLineMatcher(previous), 0.38, 0.4);
   const minDriftSigmaM = DRIFT_PER_SPREAD * matcher.spreadM;
@@ -37,18 +45,20 @@ function* smoothLog(log: CalibratedLog): Computation<SmoothedRows> {
   }
   const findMeanLine: FindMeanLine = (row, { isHighRate, driftSigmaM, scatterSigmaM }) =>
     isHighRate ? null : matcher.findMeanLine(row, driftSigmaM + scatterSigmaM / 4);
-  return yield* scaleComputation(
+  const rows = yield* scaleComputation(
     smoothRows({ ...log, getCalibration }, { hasSigmas: true, previous, findMeanLine }),
     0.4,
-    1,
+    0.98,
   );
+  const { spreadM } = matcher.spreadM === 0 ? matcher : yield* scaleComputation(createLineMatcher(rows), 0.98, 1);
+  return { rows, sigmaFactor: 1 + spreadM / SIGMA_DOUBLING_SPREAD_M };
 }
 
 /** Joins a high-rate receiver's own fixes with the smoothed rows everywhere else. */
 function* mergeRows(
   { trajectory: fixes, jumpIndexes }: HighRateFixes,
   { history, projection, getCalibration }: CalibratedLog,
-  rows: SmoothedRows,
+  { rows, sigmaFactor }: SmoothedLog,
 ): Computation<Trajectory> {
   const { timeMs: timesMs, altitudeM } = fixes;
   const names = Object.keys(fixes) as (keyof Trajectory)[];
@@ -89,7 +99,7 @@ function* mergeRows(
     result.speedKmh[count] = clampValue(rows.speedMps[row] * KMH_PER_MPS, 0, MAX_SPEED_KMH);
     result.headingDeg[count] = convertToHeadingDeg(rows.headingRad[row]);
     result.altitudeM[count] = altitudeM[fixIndex] + (fraction * (altitudeM[fixIndex + 1] - altitudeM[fixIndex]) || 0);
-    result.positionSigmaM[count] = Math.hypot(rows.positionSigmaM[row], calibration.hiddenDriftSigmaM);
+    result.positionSigmaM[count] = Math.hypot(sigmaFactor * rows.positionSigmaM[row], calibration.hiddenDriftSigmaM);
     result.accuracyM[count] = result.positionSigmaM[count] * ACCURACY_PER_SIGMA;
     result.speedSigmaKmh[count++] = rows.speedSigmaMps[row] * KMH_PER_MPS;
   }

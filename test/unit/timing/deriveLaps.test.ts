@@ -62,7 +62,7 @@ describe('a logger’s file', () => {
 
   test('has its lap from the pit lane marked as an out lap', () => {
     const fixes = generateFixes({ startM: -30, getSpeedMps: (distanceM) => Math.min(30, Math.max(8, distanceM / 5)) });
-    const { laps } = timeSession(buildLog(fixes), [], { gate: placeGate(), finishGate: null });
+    const { laps } = timeSession(buildLog(fixes), [], { gate: { ...placeGate(), halfWidthM: 12 }, finishGate: null });
     const timing = timeSession(buildLog(fixes, { laps: laps.map((lap) => ({ ...lap, kind: 'timed' })) }));
     expect(listKinds(timing)).toEqual(['out', 'timed', 'timed']);
   });

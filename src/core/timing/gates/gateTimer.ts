@@ -3,11 +3,17 @@ import type { Gate, Lap, LapInterval, RunningLap } from '../../telemetry/lap';
 import { MAX_PIT_LANE_SPEED_MPS, TRACK_HALF_WIDTH_M, type RoutePath } from '../paths/routeComparison';
 import type { TrackGates } from '../tracks/track';
 import { createGateLine } from './gateLine';
-import { createLapClassifier, MIN_PIT_STOP_MS, type ClassifierOptions, type LapBoundary } from './lapClassifier';
+import {
+  createLapClassifier,
+  isInPitLane,
+  MIN_PIT_STOP_MS,
+  type ClassifierOptions,
+  type LapBoundary,
+} from './lapClassifier';
 import { createLaunchDetector, LAUNCH_SPEED_MPS, type Launch } from './launchDetector';
 import { createPassDetector, MAX_HEADING_ERROR_DEG } from './passDetector';
 import type { PointHistory } from './pointHistory';
-import { computeSeparationM, type TimingPoint } from './timingPoint';
+import { computeSeparationM, MIN_ERRATIC_SCATTER_M, type TimingPoint } from './timingPoint';
 
 /** Two passes make a lap only with this much riding between them, which also went this far from the first. */
 const MIN_LAP_LENGTH_M = 100;
@@ -16,6 +22,8 @@ const MIN_DEPARTURE_M = 20;
 const MAX_GRID_DISTANCE_M = 300;
 /** Of the distance ridden. A race starts on a straight, unlike most restarts after a spin. */
 const MIN_LAUNCH_STRAIGHTNESS = 0.6;
+/** After a longer gap, racing speed does not show a launch. */
+const MAX_LAUNCH_GAP_MS = 5000;
 /** A run's standing start lies within this distance of its gate, which includes the position error. */
 export const MAX_START_DISTANCE_M = 25;
 /** After a launch, a slower pass of the start gate is timed from the launch: its time is too sensitive to drift. */
@@ -94,7 +102,7 @@ export function createGateTimer(gates: TrackGates, history: PointHistory, option
 
   function isAccepted(event: GateEvent): boolean {
     if (isRun && event.isLaunch) return Math.abs(event.offsetM) <= (gates.gate.halfWidthM ?? MAX_START_DISTANCE_M);
-    if (event.isLaunch && event.isInGap) return false;
+    if (event.isLaunch && event.after.totalGapMs - event.before.totalGapMs > MAX_LAUNCH_GAP_MS) return false;
     return ((event.isFinish && finishDetector) || startDetector).isThroughGate(event);
   }
 
@@ -105,11 +113,20 @@ export function createGateTimer(gates: TrackGates, history: PointHistory, option
     events = events.slice(events.indexOf(end));
   }
 
+  /**
+   * Whether a gate without a width accepts a pass at the pit exit depends on a few meters, by which the live positions
+   * and the trajectory differ. That lap is never listed, so that both give the later laps the same numbers.
+   */
+  function isOpeningOutLap(lapStart: GateEvent, end: GateEvent): boolean {
+    if (intervals.length > 0 || gates.gate.halfWidthM !== undefined || lapStart.isLaunch) return false;
+    return lapStart.after.scatterM < MIN_ERRATIC_SCATTER_M && isInPitLane(lapStart, end);
+  }
+
   function applyLoopEvent(event: GateEvent): void {
     if (start !== null && !event.isLaunch) {
       const lengthM = event.totalDistanceM - start.totalDistanceM - start.runUpM;
       if (event.departureCount <= start.departureCount || lengthM < MIN_LAP_LENGTH_M) return;
-      closeLap(start, event);
+      if (!isOpeningOutLap(start, event)) closeLap(start, event);
     }
     start = event;
   }

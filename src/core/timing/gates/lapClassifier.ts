@@ -1,3 +1,4 @@
+import { findMedian } from '../../runtime/statistics';
 import type { LapKind } from '../../telemetry/lap';
 import {
   compareRoutes,
@@ -9,6 +10,7 @@ import {
 } from '../paths/routeComparison';
 import type { GatePass } from './gateLine';
 import { addToRouteGroup, compareGroups, createRouteGroup, type RouteGroup } from './routeGroups';
+import { MIN_ERRATIC_SCATTER_M } from './timingPoint';
 
 /** Pit lanes are measured at 0.16 to 0.3 of the racing speed, and cool-down laps on the track from 0.5. */
 export const PIT_SPEED_FRACTION = 0.45;
@@ -27,8 +29,11 @@ const POOR_RECEIVER = { scatterM: 2, shiftCount: 5 } as const;
 const TRACK_WEIGHT = 1.5;
 /** This many laps of one route make it a track of its own. */
 const MIN_OTHER_TRACK_LAP_COUNT = 3;
+/** Of the median lap time. A lap below `timed` can have taken a shortcut, and one above `missedPass` is two laps. */
+const DURATION_FRACTIONS = { whole: 0.85, timed: 0.95, missedPass: 1.5 } as const;
 
 export type LapBoundary = Omit<GatePass, 'headingDeg'> & { isLaunch?: boolean };
+type PassPace = Pick<GatePass, 'speedMps' | 'offsetM'>;
 
 /** The riding from one pass or launch to the next pass. */
 export interface LapSpan {
@@ -57,6 +62,7 @@ interface LapEntry extends LapSpan {
   /** From its speeds against another lap's. */
   paceKind: LapKind;
   group: RouteGroup | null;
+  scatterM: number;
 }
 
 interface PacedLap {
@@ -67,6 +73,11 @@ interface PacedLap {
 /** True when the position is too uncertain for a time in tenths of a second. An unknown accuracy is not poor. */
 export function isGpsPoor(accuracyM: number, speedMps: number): boolean {
   return accuracyM > MAX_GOOD_ACCURACY_M && accuracyM / speedMps > MAX_TIME_UNCERTAINTY_S;
+}
+
+export function isInPitLane(pass: PassPace, racingPass: PassPace): boolean {
+  const isOffLine = Math.abs(pass.offsetM - racingPass.offsetM) > TRACK_HALF_WIDTH_M;
+  return pass.speedMps < (isOffLine ? MIN_RACING_SPEED_FRACTION : PIT_SPEED_FRACTION) * racingPass.speedMps;
 }
 
 function getTotal(
@@ -94,8 +105,7 @@ function classifyWithoutReference(span: LapSpan, path: RoutePath | null): LapKin
   const gapMs = getTotal(span, 'totalGapMs');
   if (getTotal(span, 'totalStoppedMs') >= MIN_PIT_STOP_MS) return 'pit';
   // A sequence of outliers jumps out and back. A jump that is not reversed means that time or distance is missing.
-  if (getTotal(span, 'jumpCount') % 2 === 1 || gapMs > MAX_GAP_FRACTION * (span.end.timeMs - span.start.timeMs))
-    return 'gpsGap';
+  if (getTotal(span, 'jumpCount') % 2 === 1 || gapMs > MAX_GAP_FRACTION * getDurationMs(span)) return 'gpsGap';
   if (path !== null && hasRepeatedRoute(path)) return gapMs > 0 ? 'gpsGap' : 'pit';
   return 'timed';
 }
@@ -115,6 +125,16 @@ function classifyRoute(group: RouteGroup, mainGroup: RouteGroup): LapKind {
   return lengthRatio > 1 + MAX_EXTRA_LENGTH_FRACTION ? 'otherTrack' : 'timed';
 }
 
+const getDurationMs = ({ start, end }: LapSpan): number => end.timeMs - start.timeMs;
+
+/** For an erratic receiver, whose lap times are more reliable than its routes and speeds. */
+function classifyByDuration(span: LapSpan, medianMs: number): LapKind {
+  const fraction = getDurationMs(span) / medianMs;
+  if (getTotal(span, 'totalStoppedMs') >= MIN_PIT_STOP_MS) return 'pit';
+  if (span.start.isInGap || span.end.isInGap || fraction > DURATION_FRACTIONS.missedPass) return 'gpsGap';
+  return fraction < DURATION_FRACTIONS.whole ? 'partial' : fraction < DURATION_FRACTIONS.timed ? 'poorGps' : 'timed';
+}
+
 /** `isRun` is true for an open track, whose gates have no pit lane. */
 export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1 }: ClassifierOptions): LapClassifier {
   const entries: LapEntry[] = [];
@@ -123,15 +143,11 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
   let areShiftsNoise = false;
   let fastestPass = { speedMps: 0, offsetM: 0 };
 
-  function isInPitLane({ speedMps, offsetM }: LapBoundary): boolean {
-    const isOffLine = Math.abs(offsetM - fastestPass.offsetM) > TRACK_HALF_WIDTH_M;
-    return speedMps < (isOffLine ? MIN_RACING_SPEED_FRACTION : PIT_SPEED_FRACTION) * fastestPass.speedMps;
-  }
-
   function classifyWithoutRoute({ start, end, ownKind, paceKind }: LapEntry): LapKind {
     if (start.isInGap || end.isInGap) return 'gpsGap';
-    if (!isRun && isInPitLane(end)) return isInPitLane(start) ? 'pit' : 'in';
-    if (!isRun && isInPitLane(start)) return start.isLaunch && ownKind === 'timed' ? 'standing' : 'out';
+    const [startsInPits, endsInPits] = [start, end].map((pass) => !isRun && isInPitLane(pass, fastestPass));
+    if (endsInPits) return startsInPits ? 'pit' : 'in';
+    if (startsInPits) return start.isLaunch && ownKind === 'timed' ? 'standing' : 'out';
     return ownKind === 'timed' && !(areShiftsNoise && paceKind === 'gpsGap') ? paceKind : ownKind;
   }
 
@@ -179,15 +195,19 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
         ownKind: classifyWithoutReference(span, isRun ? null : path),
         paceKind: 'timed',
         group: null,
+        scatterM: path?.scatterM ?? scatterM,
       };
       if (path !== null && classifyWithoutRoute(entry) === 'timed') addToGroup({ entry, path });
       entries.push(entry);
     },
     classifyLaps() {
       const mainGroup = findMainGroup();
+      const isErratic = findMedian(entries.map(({ scatterM }) => scatterM)) >= MIN_ERRATIC_SCATTER_M;
+      const medianMs = findMedian(entries.map(getDurationMs));
       const kinds = entries.map((entry) => {
         let kind = classifyWithoutRoute(entry);
-        if (kind === 'timed' && mainGroup !== undefined)
+        if (isErratic && kind !== 'standing') kind = classifyByDuration(entry, medianMs);
+        else if (kind === 'timed' && mainGroup !== undefined)
           kind = entry.group === null ? 'gpsGap' : classifyRoute(entry.group, mainGroup);
         const isPoor =
           hasPoorPosition(entry.start) || hasPoorPosition(entry.end) || (!areShiftsNoise && isShifted(entry));

@@ -6,7 +6,13 @@ import type { Gate, GatePlacement } from '../../telemetry/lap';
 import { MAX_PIT_LANE_SPEED_MPS, MIN_RACING_SPEED_FRACTION, TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
 import { createGateLine, measurePass, type GatePass } from './gateLine';
 import { PIT_SPEED_FRACTION, type LapBoundary } from './lapClassifier';
-import { computeSeparationM, getTravelHeadingDeg, MIN_MOVING_SPEED_MPS, type TimingPoint } from './timingPoint';
+import {
+  computeSeparationM,
+  getTravelHeadingDeg,
+  MIN_ERRATIC_SCATTER_M,
+  MIN_MOVING_SPEED_MPS,
+  type TimingPoint,
+} from './timingPoint';
 
 /** Rejects a road that crosses the track at the gate. Real passes of a gate in a corner are measured up to 40°. */
 export const MAX_HEADING_ERROR_DEG = 65;
@@ -101,9 +107,15 @@ export function createPassDetector(placement: GatePlacement): PassDetector {
   }
 
   function getHalfWidthM(pass: LapBoundary): number {
-    const speedFraction = pass.speedMps / racingSpeedMps;
-    if (speedFraction >= MIN_RACING_SPEED_FRACTION || pass.speedMps > MAX_PIT_LANE_SPEED_MPS) return getSpreadM(pass);
-    return speedFraction >= PIT_SPEED_FRACTION ? TRACK_HALF_WIDTH_M : RACING_LINE_HALF_WIDTH_M;
+    const { speedMps, after, isLaunch } = pass;
+    const speedFraction = speedMps / racingSpeedMps;
+    const isFast = speedFraction >= MIN_RACING_SPEED_FRACTION || speedMps > MAX_PIT_LANE_SPEED_MPS;
+    if (isFast || after.scatterM >= MIN_ERRATIC_SCATTER_M) return getSpreadM(pass);
+    const isPitSpeed = speedFraction < PIT_SPEED_FRACTION;
+    if (!after.isScattered) return isPitSpeed ? RACING_LINE_HALF_WIDTH_M : TRACK_HALF_WIDTH_M;
+    if (isLaunch) return TRACK_HALF_WIDTH_M;
+    // Scatter would accept a pass in the pit lane at random, and so change the numbers of all later laps.
+    return isPitSpeed ? -Infinity : getSpreadM(pass);
   }
 
   function fitGate(): void {

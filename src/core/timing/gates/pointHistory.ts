@@ -27,10 +27,8 @@ export interface PointHistory {
 function buildRoutePath(path: LapPath, points: readonly TimingPoint[], startMs: number): RoutePath {
   const odometerM = new Float64Array(path.elapsedMs.length);
   const isMeasured = new Uint8Array(odometerM.length);
-  const maxScatterM = Math.max(
-    MAX_SCATTER.distanceM,
-    MAX_SCATTER.medianFactor * findMedian(points.map(({ scatterM }) => scatterM)),
-  );
+  const scatterM = findMedian(points.map((point) => point.scatterM));
+  const maxScatterM = Math.max(MAX_SCATTER.distanceM, MAX_SCATTER.medianFactor * scatterM);
   for (let index = 0, afterIndex = 1; index < odometerM.length; index++) {
     const timeMs = startMs + path.elapsedMs[index];
     while (afterIndex < points.length - 1 && points[afterIndex].timeMs < timeMs) afterIndex++;
@@ -45,7 +43,7 @@ function buildRoutePath(path: LapPath, points: readonly TimingPoint[], startMs: 
         after.scatterM <= maxScatterM,
     );
   }
-  return { ...path, odometerM, isMeasured };
+  return { ...path, odometerM, isMeasured, scatterM };
 }
 
 export function createPointHistory(): PointHistory {

@@ -18,6 +18,11 @@ const MAX_CORNERING_MPS2 = 12;
 /** Convert a mean step residual and a stated accuracy to a standard deviation per axis. */
 const SCATTER_FACTORS = { residual: 0.5, accuracy: 0.7 } as const;
 
+/** Between a good and a poor phone's. Estimation about halves it. */
+const MIN_POOR_SCATTER_M = { measured: 4, estimated: 2.2 } as const;
+/** From this scatter, neither the positions nor the speeds show which route a lap took. */
+export const MIN_ERRATIC_SCATTER_M = 10;
+
 /** One row of `FixColumns`: an unknown value is NaN. */
 export interface TimingFix extends GeoPoint {
   timeMs: number;
@@ -33,6 +38,7 @@ export type PlanarPoint = Record<'eastM' | 'northM', number>;
 /** A fix with running totals, so that any two points describe the riding between them. */
 export interface TimingPoint extends GeoPoint {
   timeMs: number;
+  /** As the receiver states it. NaN in an estimated trajectory. */
   accuracyM: number;
   reportedHeadingDeg: number;
   /** From the first fix. */
@@ -49,6 +55,8 @@ export interface TimingPoint extends GeoPoint {
   meanResidualM: number;
   /** The standard deviation of the position, per axis. */
   scatterM: number;
+  /** True when the position cannot distinguish the pit lane from the racing line. */
+  isScattered: boolean;
   /** A sudden position offset that has not been reversed yet. That of a poor receiver is not distinct from its noise. */
   shift: (PlanarPoint & { timeMs: number; isDistinct: boolean }) | null;
   topSpeedMps: number;
@@ -79,11 +87,12 @@ export function buildTimingPoint(
   previous: TimingPoint | null,
   projection: LocalProjection,
 ): TimingPoint {
+  const origin = fix.positionSigmaM ? 'estimated' : 'measured';
   const point: TimingPoint = {
     timeMs: fix.timeMs,
     latitudeDeg: fix.latitudeDeg,
     longitudeDeg: fix.longitudeDeg,
-    accuracyM: fix.accuracyM,
+    accuracyM: origin === 'measured' ? fix.accuracyM : NaN,
     reportedHeadingDeg: fix.headingDeg,
     eastM: projection.getEastM(fix.longitudeDeg),
     northM: projection.getNorthM(fix.latitudeDeg),
@@ -93,6 +102,7 @@ export function buildTimingPoint(
     stepErrorM: 0,
     meanResidualM: fix.accuracyM || 0,
     scatterM: 0,
+    isScattered: false,
     shift: null,
     topSpeedMps: 0,
     totalDistanceM: 0,
@@ -101,12 +111,13 @@ export function buildTimingPoint(
     jumpCount: 0,
     shiftCount: 0,
   };
-  const maxShiftMs = MAX_SHIFT_DURATION_MS[fix.positionSigmaM ? 'estimated' : 'measured'];
+  const maxShiftMs = MAX_SHIFT_DURATION_MS[origin];
   if (previous?.shift && fix.timeMs - previous.shift.timeMs <= maxShiftMs) point.shift = previous.shift;
   if (previous !== null) applyStep(previous, point);
   point.scatterM =
     (fix.positionSigmaM ?? NaN) ||
     Math.max(SCATTER_FACTORS.residual * point.meanResidualM, SCATTER_FACTORS.accuracy * fix.accuracyM || 0);
+  point.isScattered = point.scatterM >= MIN_POOR_SCATTER_M[origin];
   return point;
 }
 

@@ -20,8 +20,9 @@ export const MAX_PIT_LANE_SPEED_MPS = 23;
 const TOLERANCE_FACTORS = { median: 5, firstQuintile: 20 } as const;
 /** The larger of the two applies. */
 const MAX_TOLERANCE = { distanceM: 25, lengthFraction: 0.03 } as const;
-/** A GPS offset is at most this much beyond the tolerance. */
+/** A GPS offset is at most this much beyond the tolerance, plus the position error. */
 const MAX_GPS_OFFSET_M = 60;
+const MAX_ERROR_PER_SCATTER = 3;
 /** Less, or less than the tolerance, is within the error of a phone's positions. */
 const MIN_GAIN_M = 20;
 /** Whole laps differ by up to 4 % in length. */
@@ -41,6 +42,8 @@ export interface RoutePath extends LapPath {
   odometerM: Float64Array;
   /** 0 for a point in a GPS gap or a position shift. */
   isMeasured: Uint8Array;
+  /** The median standard deviation of the positions. */
+  scatterM: number;
 }
 
 export interface RouteComparison {
@@ -127,7 +130,8 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
     findSegmentIndex(reference, wrapDistanceM(reference, distanceM)),
   );
   const isMeasured = path.isMeasured.map((value, index) => value & reference.isMeasured[referenceIndexes[index]]);
-  const toleranceM = computeToleranceM(match, reference.lengthM);
+  const positionErrorM = MAX_ERROR_PER_SCATTER * Math.max(path.scatterM, reference.scatterM);
+  const toleranceM = Math.max(positionErrorM, computeToleranceM(match, reference.lengthM));
   const deviations = listDeviations(path, match, isMeasured, toleranceM);
   let [gainM, gainCount, totalUnmeasuredM, pitLaneMs, unmeasuredGainMs] = [0, 0, 0, 0, 0];
   for (const { startIndex, endIndex, unmeasuredM } of deviations) {
@@ -148,7 +152,7 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
       );
       if (
         isMeasured[index] &&
-        match.offsetM[index] > TRACK_HALF_WIDTH_M &&
+        match.offsetM[index] > Math.max(TRACK_HALF_WIDTH_M, positionErrorM) &&
         getSegmentSpeedMps(path, index) < maxSpeedMps
       )
         pitLaneMs += path.elapsedMs[1];
@@ -179,14 +183,17 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
     combineGainsM(reference.lengthM - path.lengthM, totalGainM, lengthErrorM) ||
     (Math.abs(gainM) >= minGainM && !isMismatch ? gainM : 0);
   if (gainM !== 0) return { relation: gainM > 0 ? 'shorter' : 'longer', pitLaneMs: 0, unmeasuredGainMs: 0 };
-  const isDifferent = deviations.some(({ maxOffsetM }) => maxOffsetM > toleranceM + MAX_GPS_OFFSET_M);
+  const isDifferent = deviations.some(({ maxOffsetM }) => maxOffsetM > toleranceM + MAX_GPS_OFFSET_M + positionErrorM);
   const relation = isDifferent ? 'different' : findCutChicane(path, reference, referenceIndexes, isMeasured);
   return { relation, pitLaneMs, unmeasuredGainMs };
 }
 
 /** True for a path that goes around more than once: its second half then passes every point of its first. */
-export function hasRepeatedRoute(path: LapPath): boolean {
-  const maxOffsetM = Math.min(TRACK_HALF_WIDTH_M, MAX_REPEAT_OFFSET_FRACTION * path.lengthM);
+export function hasRepeatedRoute(path: LapPath & { scatterM?: number }): boolean {
+  const maxOffsetM = Math.min(
+    Math.max(TRACK_HALF_WIDTH_M, MAX_ERROR_PER_SCATTER * (path.scatterM ?? 0)),
+    MAX_REPEAT_OFFSET_FRACTION * path.lengthM,
+  );
   return REPEAT_CHECK_FRACTIONS.every((fraction) => {
     const placement = getPlacementAtDistance(path, fraction * path.lengthM);
     return locatePlacement(path, placement, path.lengthM / 2).offsetM <= maxOffsetM;

@@ -15,6 +15,8 @@ const MAX_OFFSET_M = 70;
 const PASS_COUNT = 2;
 const SMOOTHING_HALF_WIDTH = 2;
 
+type MaskedPath = LapPath & Pick<RoutePath, 'isMeasured'>;
+
 /** To about 1 cm. */
 const roundCoordinate = (valueDeg: number): number => Math.round(valueDeg * 1e7) / 1e7;
 
@@ -64,7 +66,7 @@ function* computeMedianLine(
   reference: LapPath,
   paths: readonly RoutePath[],
   isClosed: boolean,
-): Computation<Omit<RoutePath, 'odometerM'>> {
+): Computation<MaskedPath> {
   const stepCount = computeStepCount(reference.lengthM);
   const grid = { ...resamplePath({ ...reference, isClosed }, stepCount), isClosed };
   const samples = Array.from({ length: stepCount + Number(!isClosed) }, () => ({
@@ -99,9 +101,7 @@ export function* buildTrackDraft(
   )
     return null;
   const isClosed = finishGate === null;
-  let line: Omit<RoutePath, 'odometerM'> = isClosed
-    ? { ...representative, ...closeLoop(representative) }
-    : representative;
+  let line: MaskedPath = isClosed ? { ...representative, ...closeLoop(representative) } : representative;
   for (let pass = 0; pass < PASS_COUNT; pass++) line = yield* computeMedianLine(line, paths, isClosed);
   yield 0;
   const stepCount = computeStepCount(line.lengthM);

@@ -32,7 +32,7 @@ export function buildTrackRoute(track: TrackDraft): RoutePath | null {
       if (track.centerline.at(fraction * track.centerline.length)?.isUnmeasured) isMeasured[index] = 0;
     });
   }
-  const route = { ...path, odometerM: path.distanceM, isMeasured };
+  const route = { ...path, odometerM: path.distanceM, isMeasured, scatterM: 0 };
   routeCache.set(track, route);
   return route;
 }
