@@ -1,18 +1,19 @@
-import { buildDebrief } from '../../src/core/analysis/debrief';
+import { buildDebrief, hasReference } from '../../src/core/analysis/debrief';
 import {
   describeFinding,
   describeHabit,
+  describeLapGap,
   describeLapLosses,
   describeStrength,
   formatLoss,
 } from '../../src/core/analysis/debriefText';
 import type { AnalyzedLap } from '../../src/core/analysis/findings';
-import { analyzeLaps, analyzeSession, type SessionAnalysis } from '../../src/core/analysis/sessionAnalysis';
+import { analyzeLaps, type SessionAnalysis } from '../../src/core/analysis/sessionAnalysis';
 import { runToCompletion } from '../../src/core/runtime/computation';
-import { formatLapTime } from '../../src/core/telemetry/formatting';
 import { findBestLap, type Lap } from '../../src/core/telemetry/lap';
-import { formatLapDuration } from '../../src/core/timing/lapText';
+import { formatLapDuration, formatOptimalLap } from '../../src/core/timing/lapText';
 import type { TrackDraft } from '../../src/core/timing/tracks/track';
+import { analyzeSessionLaps } from '../compare/lapPair';
 import { readSession } from '../files/readSession';
 
 interface Statement {
@@ -20,10 +21,18 @@ interface Statement {
   text: string;
 }
 
+interface LapReport extends Lap {
+  hasReference: boolean;
+  /** Null against the session's own laps. */
+  gapText: string | null;
+  findings: (Statement & { lossMs: number; referenceLap: number })[];
+}
+
 interface DebriefReport {
   habits: (Statement & { lapCount: number; meanLossMs: number })[];
   strengths: Statement[];
-  laps: (Lap & { hasReference: boolean; findings: (Statement & { lossMs: number; referenceLap: number })[] })[];
+  laps: LapReport[];
+  bestLap: Lap | null;
   optimalLapMs: number | null;
 }
 
@@ -41,12 +50,13 @@ async function readReferenceLaps(
 }
 
 export async function buildDebriefReport(filePath: string, referencePath?: string): Promise<DebriefReport> {
-  const { log, track } = await readSession(filePath);
-  const analysis = track && runToCompletion(analyzeSession(log, track, log.laps));
-  if (!track || !analysis) throw new Error(`${filePath}: the file has no whole lap of a track`);
+  const session = await readSession(filePath);
+  const analysis = analyzeSessionLaps(session);
+  if (!session.track || !analysis) throw new Error(`${filePath}: the file has no whole lap of a track`);
   const referenceLaps =
-    referencePath === undefined ? undefined : await readReferenceLaps(referencePath, track, analysis);
-  const { habits, strengths, findingsByLap } = buildDebrief(analysis, referenceLaps);
+    referencePath === undefined ? undefined : await readReferenceLaps(referencePath, session.track, analysis);
+  const debrief = buildDebrief(analysis, referenceLaps);
+  const { habits, strengths, findingsByLap } = debrief;
   return {
     habits: habits.map((habit) => ({
       turn: habit.turn.number,
@@ -55,10 +65,10 @@ export async function buildDebriefReport(filePath: string, referencePath?: strin
       text: describeHabit(habit, 'kmh'),
     })),
     strengths: strengths.map((strength) => ({ turn: strength.turn.number, text: describeStrength(strength) })),
-    laps: [...findingsByLap].map(([{ lap }, findings]) => ({
-      ...lap,
-      hasReference:
-        referenceLaps !== undefined || analysis.laps.some((other) => other.lap !== lap && other.lap.kind === 'timed'),
+    laps: [...findingsByLap].map(([analyzedLap, findings]) => ({
+      ...analyzedLap.lap,
+      hasReference: hasReference(debrief, analyzedLap),
+      gapText: referenceLaps ? describeLapGap(analyzedLap.lap, referenceLaps[0].lap) : null,
       findings: findings.map((finding) => ({
         turn: finding.turn.number,
         lossMs: finding.lossMs,
@@ -66,22 +76,33 @@ export async function buildDebriefReport(filePath: string, referencePath?: strin
         text: describeFinding(finding, 'kmh'),
       })),
     })),
+    bestLap: analysis.bestLap,
     optimalLapMs: analysis.optimalLapMs,
   };
 }
 
-export function formatDebriefReport({ habits, strengths, laps, optimalLapMs }: DebriefReport): string {
-  const formatSection = (title: string, statements: readonly Statement[]): string =>
-    [title, ...statements.map(({ turn, text }) => `  Turn ${turn}: ${text}`)].join('\n');
+function formatSection(title: string, statements: readonly Statement[]): string {
+  return [title, ...statements.map(({ turn, text }) => `  Turn ${turn}: ${text}`)].join('\n');
+}
+
+function formatLapReport({ findings, gapText, ...lap }: LapReport): string {
+  const title = `Lap ${lap.index}  ${formatLapDuration(lap)}  ${describeLapLosses(findings, lap.hasReference)}`;
+  return formatSection(
+    gapText === null ? title : `${title}. ${gapText}`,
+    findings.map(({ turn, lossMs, referenceLap, text }) => ({
+      turn,
+      text: `${formatLoss(lossMs)}${gapText === null ? ` against lap ${referenceLap}` : ''}. ${text}`,
+    })),
+  );
+}
+
+export function formatDebriefReport(report: DebriefReport): string {
+  const { habits, strengths, laps, optimalLapMs } = report;
+  const hasOptimalLap = optimalLapMs !== null && laps.every(({ gapText }) => gapText === null);
   return [
     formatSection(habits.length > 0 ? 'Habits' : 'No habits', habits),
     ...(strengths.length > 0 ? [formatSection('What went well', strengths)] : []),
-    ...laps.map((lap) =>
-      formatSection(
-        `Lap ${lap.index}  ${formatLapDuration(lap)}  ${describeLapLosses(lap.findings, lap.hasReference)}`,
-        lap.findings.map(({ turn, lossMs, text }) => ({ turn, text: `${formatLoss(lossMs)}. ${text}` })),
-      ),
-    ),
-    ...(optimalLapMs === null ? [] : [`Optimal lap  ${formatLapTime(optimalLapMs)}`]),
+    ...laps.map(formatLapReport),
+    ...(hasOptimalLap ? [`Optimal lap  ${formatOptimalLap(report)}`] : []),
   ].join('\n\n');
 }

@@ -49,7 +49,7 @@ function describeTurn({ selected, reference }: LapPair, turn: Turn, speedUnit: S
   const [loss, gain] = [findLoss(turn, selected, reference), findLoss(turn, reference, selected)];
   if (loss !== null) return `${formatLoss(loss.lossMs)} lost. ${describeFinding(loss, speedUnit)}`;
   if (gain !== null)
-    return `${formatLoss(gain.lossMs)} gained. On the blue lap, ${describeFinding(gain, speedUnit).replace('You', 'you')}`;
+    return `${formatLoss(gain.lossMs)} gained. On the blue lap, ${describeFinding(gain, speedUnit).replace(/^./, (letter) => letter.toLowerCase())}`;
   return 'no measurable difference.';
 }
 

@@ -2,16 +2,18 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { buildComparisonChart, LANE_TEXTS, type ComparisonChart } from '../../../src/core/analysis/comparisonChart';
-import { buildDebrief } from '../../../src/core/analysis/debrief';
+import { buildDebrief, hasReference } from '../../../src/core/analysis/debrief';
 import {
   describeFinding,
   describeHabit,
+  describeLapGap,
   describeLapLosses,
   describeStrength,
   formatLoss,
   formatTurnName,
 } from '../../../src/core/analysis/debriefText';
-import type { AnalyzedLap } from '../../../src/core/analysis/findings';
+import type { AnalyzedLap, Finding } from '../../../src/core/analysis/findings';
+import { getMedianFinding } from '../../../src/core/analysis/habits';
 import { compareLaps } from '../../../src/core/analysis/lapComparison';
 import type { SessionAnalysis } from '../../../src/core/analysis/sessionAnalysis';
 import type { Turn } from '../../../src/core/analysis/trackGrid';
@@ -25,6 +27,7 @@ import {
 import { interpolateAtIndex } from '../../../src/core/graphics/pointRange';
 import { clampValue } from '../../../src/core/runtime/clampValue';
 import { ABSENT_TEXT } from '../../../src/core/telemetry/formatting';
+import { getLapEndMs } from '../../../src/core/telemetry/lap';
 import { SPEED_UNIT_LABELS } from '../../../src/core/telemetry/units';
 import { getTelemetryMs, getVideoMs } from '../../align/timeMapping';
 import { findIndexAtTime, getTimeAtIndexMs } from '../../compare/lapPair';
@@ -103,17 +106,19 @@ function Charts(props: LapProps & { reference: AnalyzedLap | null }): ReactNode 
 function Debrief({
   analysis,
   selected,
-  referenceLaps,
-  seekToIndex,
-}: LapProps & { referenceLaps?: AnalyzedLap[] }): ReactNode {
+  chosenReference,
+  onOpenTurn,
+}: LapProps &
+  Pick<Comparison, 'chosenReference'> & { onOpenTurn: (turn: Turn, finding?: Finding) => void }): ReactNode {
   const { speedUnit } = useGaugeSettings();
-  const { habits, strengths, findingsByLap } = useMemo(
-    () => buildDebrief(analysis, referenceLaps),
-    [analysis, referenceLaps],
+  const debrief = useMemo(
+    () => buildDebrief(analysis, chosenReference === null ? undefined : [chosenReference]),
+    [analysis, chosenReference],
   );
+  const { habits, strengths, findingsByLap } = debrief;
   const findings = findingsByLap.get(selected) ?? [];
-  const renderEntry = (turn: Turn, text: string): ReactNode => (
-    <button key={turn.order + text} className="entry" onClick={() => seekToIndex(turn.segment.startIndex)}>
+  const renderEntry = (turn: Turn, text: string, finding?: Finding): ReactNode => (
+    <button key={turn.order + text} className="entry" onClick={() => onOpenTurn(turn, finding)}>
       <span>
         <strong>{formatTurnName(turn)}</strong> · {text}
       </span>
@@ -123,18 +128,20 @@ function Debrief({
     <section aria-label="Debrief" className="columns">
       <div>
         <h3>
-          Lap {selected.lap.index}: {describeLapLosses(findings)}
+          Lap {selected.lap.index}: {describeLapLosses(findings, hasReference(debrief, selected))}
         </h3>
         <p className="secondary">
-          Against the fastest pass through each turn in {referenceLaps ? 'the other' : 'this'} session.
+          {chosenReference === null
+            ? 'Against your fastest pass through each turn in this session.'
+            : chosenReference !== selected && describeLapGap(selected.lap, chosenReference.lap)}
         </p>
         {findings.map((finding) =>
-          renderEntry(finding.turn, `${formatLoss(finding.lossMs)}. ${describeFinding(finding, speedUnit)}`),
+          renderEntry(finding.turn, `${formatLoss(finding.lossMs)}. ${describeFinding(finding, speedUnit)}`, finding),
         )}
       </div>
       <div>
         {habits.length > 0 && <h3>Habits</h3>}
-        {habits.map((habit) => renderEntry(habit.turn, describeHabit(habit, speedUnit)))}
+        {habits.map((habit) => renderEntry(habit.turn, describeHabit(habit, speedUnit), getMedianFinding(habit)))}
         {strengths.length > 0 && <h3>What went well</h3>}
         {strengths.map((strength) => renderEntry(strength.turn, describeStrength(strength)))}
       </div>
@@ -144,7 +151,7 @@ function Debrief({
 
 /** The app's charts and debrief, for the lap that is playing. */
 export function AnalysisSection({ comparison, ...view }: PlaybackProps & { comparison: Comparison }): ReactNode {
-  const { analysis, selected, reference, otherLaps, shownPair } = comparison;
+  const { analysis, selected, chosenReference, reference, otherLaps, shownPair } = comparison;
   const { player, mapping } = view;
   if (analysis === null || selected === null) return null;
   const options = [...analysis.laps, ...otherLaps];
@@ -154,14 +161,16 @@ export function AnalysisSection({ comparison, ...view }: PlaybackProps & { compa
         {formatLapOption(option.lap, option.log)}
       </option>
     ));
-  // A frame inside either end, so that the playhead stays in this lap.
-  const [firstMs, lastMs] = [
-    selected.lap.startMs + 1000 / player.frameRateHz,
-    selected.lap.startMs + selected.lap.durationMs - 1000 / player.frameRateHz,
-  ];
-  function seekToIndex(index: number): void {
-    if (mapping && selected)
-      player.seekTo(getVideoMs(mapping, clampValue(getTimeAtIndexMs(selected, index), firstMs, lastMs)));
+  function seekToIndex(index: number, analyzedLap = selected): void {
+    if (mapping === null || analyzedLap === null) return;
+    // A frame inside either end, so that the playhead stays in that lap.
+    const frameMs = 1000 / player.frameRateHz;
+    const [firstMs, lastMs] = [analyzedLap.lap.startMs + frameMs, getLapEndMs(analyzedLap.lap) - frameMs];
+    player.seekTo(getVideoMs(mapping, clampValue(getTimeAtIndexMs(analyzedLap, index), firstMs, lastMs)));
+  }
+  function openTurn(turn: Turn, finding?: Finding): void {
+    comparison.openFinding(finding);
+    seekToIndex(turn.approachIndex, finding?.lap);
   }
   const props = { ...view, analysis, selected, seekToIndex };
   return (
@@ -172,9 +181,12 @@ export function AnalysisSection({ comparison, ...view }: PlaybackProps & { compa
           Compare with
           <select
             className="reference"
-            value={reference === null ? '' : options.indexOf(reference)}
+            value={chosenReference === null ? -1 : options.indexOf(chosenReference)}
             onChange={(event) => comparison.setReference(options[Number(event.target.value)])}
           >
+            <option value={-1}>
+              This session{chosenReference === null && reference !== null && ` · lap ${reference.lap.index}`}
+            </option>
             {renderOptions(analysis.laps)}
             {otherLaps.length > 0 && <optgroup label={comparison.otherName}>{renderOptions(otherLaps)}</optgroup>}
           </select>
@@ -191,7 +203,7 @@ export function AnalysisSection({ comparison, ...view }: PlaybackProps & { compa
         )}
       </div>
       <Charts {...props} reference={reference === selected ? null : reference} />
-      <Debrief {...props} referenceLaps={reference !== null && otherLaps.includes(reference) ? otherLaps : undefined} />
+      <Debrief {...props} chosenReference={chosenReference} onOpenTurn={openTurn} />
     </>
   );
 }

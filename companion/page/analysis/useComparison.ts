@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { AnalyzedLap } from '../../../src/core/analysis/findings';
-import type { SessionAnalysis } from '../../../src/core/analysis/sessionAnalysis';
+import type { AnalyzedLap, Finding } from '../../../src/core/analysis/findings';
+import { sortByRank, type SessionAnalysis } from '../../../src/core/analysis/sessionAnalysis';
 import { getLapEndMs } from '../../../src/core/telemetry/lap';
 import { getTelemetryMs, type TimeMapping } from '../../align/timeMapping';
 import { analyzeLap, analyzeSessionLaps, pairLaps, timeAtSameGate, type LapPair } from '../../compare/lapPair';
@@ -24,11 +24,15 @@ export interface Comparison {
   analysis: SessionAnalysis | null;
   /** The lap under the playhead, or the next one. */
   selected: AnalyzedLap | null;
+  /** Null for the session's own best passes. */
+  chosenReference: AnalyzedLap | null;
+  /** The chosen lap, else that of the open finding, else the fastest other lap. */
   reference: AnalyzedLap | null;
   /** The other session's laps on this track. */
   otherLaps: AnalyzedLap[];
   otherName: string;
-  setReference: (lap: AnalyzedLap) => void;
+  setReference: (lap?: AnalyzedLap) => void;
+  openFinding: (finding?: Finding) => void;
   /** True when both laps have footage. */
   canShowPair: boolean;
   shownPair: ShownPair | null;
@@ -41,7 +45,8 @@ export function useComparison(
   other: LoadedSource,
 ): Comparison {
   const [session, otherSession] = [own.session, other.session];
-  const [chosenReference, setReference] = useState<AnalyzedLap>();
+  const [chosenLap, setReference] = useState<AnalyzedLap>();
+  const [finding, openFinding] = useState<Finding>();
   const [isPairShown, setPairShown] = useState(false);
   const analysis = useMemo(() => analyzeSessionLaps(session), [session]);
   const otherLaps = useMemo(() => {
@@ -54,9 +59,10 @@ export function useComparison(
     const telemetryMs = mapping === null ? 0 : getTelemetryMs(mapping, timeMs);
     return laps.find(({ lap }) => telemetryMs < getLapEndMs(lap)) ?? laps.at(-1) ?? null;
   });
+  const chosenReference = [...laps, ...otherLaps].find((lap) => lap === chosenLap) ?? null;
   const reference =
-    [...laps, ...otherLaps].find((lap) => lap === chosenReference) ??
-    laps.find(({ lap }) => lap === analysis?.bestLap) ??
+    chosenReference ??
+    (finding?.lap === selected ? finding.referenceLap : sortByRank(laps).find((lap) => lap !== selected)) ??
     null;
   const pair = useMemo(
     () => (analysis && selected !== reference ? pairLaps(analysis.grid, selected, reference) : null),
@@ -74,7 +80,7 @@ export function useComparison(
     findFilmedRange(pair.reference.lap, footage, referenceMapping);
   const sessionNames = [own.source, source].map(({ telemetry }) => telemetry?.name ?? '');
   return {
-    ...{ analysis, selected, reference, otherLaps, setReference, setPairShown },
+    ...{ analysis, selected, chosenReference, reference, otherLaps, setReference, openFinding, setPairShown },
     otherName: other.source.telemetry?.name ?? '',
     canShowPair: Boolean(isFilmed),
     shownPair:

@@ -1,4 +1,4 @@
-import { findExtent, type PointRange } from '../graphics/pointRange';
+import { findExtent, interpolateAtIndex, type PointRange } from '../graphics/pointRange';
 import { createChannelInterpolator } from '../telemetry/logInterpolation';
 import { getSampleTimeMs, sliceLap, type LapSamples } from './lapSamples';
 import type { LapTrace } from './lapTrace';
@@ -13,6 +13,8 @@ const MIN_DRIVE_G = 0.08;
 const OPEN_THROTTLE_FRACTION = 0.15;
 /** Longer than a blip on a downshift. */
 const MIN_DRIVE_MS = 800;
+/** A throttle that is open at a higher deceleration is the engine's own, as in a series of downshifts. */
+const MAX_PICKUP_DECELERATION_G = 0.3;
 
 /** One continuous deceleration. Indexes are fractional sample indexes. */
 export interface BrakingEvent {
@@ -93,5 +95,10 @@ export function createPickupFinder({ log, lap, samples }: LapTrace): (range: Poi
   const thresholdPct = minValue + OPEN_THROTTLE_FRACTION * (maxValue - minValue);
   const interpolateThrottle = createChannelInterpolator(log, 'throttlePct');
   const getThrottlePct = (index: number): number => interpolateThrottle(getSampleTimeMs(samples, index)) ?? NaN;
-  return (range) => findSustainedRise(getThrottlePct, thresholdPct, range, samples.intervalMs);
+  return (range) => {
+    const index = findSustainedRise(getThrottlePct, thresholdPct, range, samples.intervalMs);
+    if (index === null) return null;
+    const accelerationG = interpolateAtIndex(samples.accelerationG, index + MIN_DRIVE_MS / 2 / samples.intervalMs);
+    return accelerationG < -MAX_PICKUP_DECELERATION_G ? null : index;
+  };
 }

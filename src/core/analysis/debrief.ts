@@ -13,6 +13,8 @@ export interface Debrief {
   strengths: Strength[];
   /** Has each of the analysis's laps, in order. */
   findingsByLap: Map<AnalyzedLap, Finding[]>;
+  /** The laps that the session was measured against. */
+  referenceLaps: readonly AnalyzedLap[];
 }
 
 /** Measures the session against the fastest pass through each turn among `referenceLaps`, by default its own. */
@@ -22,7 +24,12 @@ export function buildDebrief(analysis: SessionAnalysis, referenceLaps?: readonly
     habits: listHabits(analysis.paceLaps, reference),
     strengths: listStrengths(analysis.paceLaps, reference),
     findingsByLap: new Map(analysis.laps.map((lap) => [lap, listFindings(lap, reference)])),
+    referenceLaps: referenceLaps ?? analysis.laps.filter(({ lap }) => lap.kind === 'timed'),
   };
+}
+
+export function hasReference({ referenceLaps }: Debrief, lap: AnalyzedLap): boolean {
+  return referenceLaps.some((referenceLap) => referenceLap !== lap);
 }
 
 /** The turns of the largest habits or, without habits, of the largest findings of `lap`. */

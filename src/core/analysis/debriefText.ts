@@ -15,6 +15,8 @@ import type { Habit, HabitChange, Strength } from './habits';
 import type { Turn } from './trackGrid';
 
 const MAX_DIFFERENCE_COUNT = 3;
+/** The deficit at the apex replaces that at the slowest point when it is this many times as large. */
+const MIN_APEX_DEFICIT_FACTOR = 1.5;
 
 /** "a", "a and b", or "a, b and c". */
 export function joinPhrases(phrases: readonly string[]): string {
@@ -36,15 +38,18 @@ function describeSpeed(amountKmh: number, speedUnit: SpeedUnit): string {
 
 /** In the order in which they happen in a turn. The amount goes between the two parts. */
 const PHRASES: Record<Measure, [before: string, after?: string]> = {
+  startSpeedKmh: ['started the lap'],
   approachSpeedKmh: ['arrived'],
   brakingPointM: ['braked'],
   peakBrakingG: ['slowed at', 'less'],
   entrySpeedKmh: ['turned in'],
+  minSpeedKmh: ['were', 'at your slowest point'],
   apexSpeedKmh: ['were', 'at the apex'],
   driveStartM: ['started the drive'],
   throttlePickupM: ['opened the throttle'],
   exitSpeedKmh: ['came out'],
   straightSpeedKmh: ['ended the next straight'],
+  finishSpeedKmh: ['crossed the line'],
   lineLengthM: ['took a line', 'longer'],
 };
 
@@ -75,7 +80,17 @@ export function describeLapGap(lap: LapInterval, referenceLap: LapInterval): str
   return `Over the whole lap, you were ${(Math.abs(gapMs) / 1000).toFixed(2)} s ${gapMs < 0 ? 'faster' : 'slower'}.`;
 }
 
-export function describeFinding({ differences }: Pick<Finding, 'differences'>, speedUnit: SpeedUnit): string {
+/** The slowest point is usually near the apex, so a sentence has only one of the two speeds. */
+function omitSecondMidTurnSpeed(differences: readonly Difference[]): Difference[] {
+  const [slowest, apex] = ['minSpeedKmh', 'apexSpeedKmh'].map((name) =>
+    differences.find(({ measure }) => measure === name),
+  );
+  const omitted = slowest && apex && (apex.amount < MIN_APEX_DEFICIT_FACTOR * slowest.amount ? slowest : apex);
+  return differences.filter((difference) => difference !== omitted);
+}
+
+export function describeFinding(finding: Pick<Finding, 'differences'>, speedUnit: SpeedUnit): string {
+  const differences = omitSecondMidTurnSpeed(finding.differences);
   if (differences.length === 0) return 'No single difference is large enough to measure.';
   const measures = Object.keys(PHRASES);
   const largestSpeedLosses = differences

@@ -11,19 +11,22 @@ const CONTROL_SIGMA = { minS: 0.04, perKmhS: 0.1 } as const;
 const THROTTLE_INTERVAL_S = 0.4;
 const MIN_DRIVE_DELAY_FRACTION = 0.25;
 /** Where speed changes, a distance error is also a speed error. */
-const SPEED_GRADIENT_KMH_PER_M = { level: 0, accelerating: 0.5, braking: 1.2 } as const;
+const TYPICAL_ACCELERATION_G = { level: 0, accelerating: 0.45, braking: 1 } as const;
 
 /** What a debrief can state. Lean is deliberately omitted: a debrief must never suggest more of it. */
 export type Measure =
+  | 'startSpeedKmh'
   | 'approachSpeedKmh'
   | 'brakingPointM'
   | 'peakBrakingG'
   | 'entrySpeedKmh'
+  | 'minSpeedKmh'
   | 'apexSpeedKmh'
   | 'driveStartM'
   | 'throttlePickupM'
   | 'exitSpeedKmh'
   | 'straightSpeedKmh'
+  | 'finishSpeedKmh'
   | 'lineLengthM';
 
 export interface Difference {
@@ -63,17 +66,19 @@ export function subtractMeasures(pass: PassMeasures, reference: PassMeasures): R
   const subtractValues = (getValue: (measures: PassMeasures) => number | null | undefined): number =>
     (getValue(pass) ?? NaN) - (getValue(reference) ?? NaN);
   const isPaired = isBrakingPaired(pass, reference);
-  const apexMeasure = [pass, reference].every(hasSlowestPoint) ? 'minSpeedKmh' : 'apexSpeedKmh';
   return {
+    startSpeedKmh: subtractValues(({ startSpeedKmh }) => startSpeedKmh),
     approachSpeedKmh: pass.approachSpeedKmh - reference.approachSpeedKmh,
     brakingPointM: isPaired ? subtractValues(({ braking }) => braking?.onset.distanceM) : NaN,
     peakBrakingG: isPaired ? subtractValues(({ braking }) => braking?.peakG) : NaN,
     entrySpeedKmh: pass.entrySpeedKmh - reference.entrySpeedKmh,
-    apexSpeedKmh: pass[apexMeasure] - reference[apexMeasure],
+    minSpeedKmh: [pass, reference].every(hasSlowestPoint) ? pass.minSpeedKmh - reference.minSpeedKmh : NaN,
+    apexSpeedKmh: pass.apexSpeedKmh - reference.apexSpeedKmh,
     driveStartM: subtractValues(({ driveStart }) => driveStart?.distanceM),
     throttlePickupM: subtractValues(({ throttlePickupM }) => throttlePickupM),
     exitSpeedKmh: pass.exitSpeedKmh - reference.exitSpeedKmh,
     straightSpeedKmh: subtractValues(({ straightSpeedKmh }) => straightSpeedKmh),
+    finishSpeedKmh: subtractValues(({ finishSpeedKmh }) => finishSpeedKmh),
     lineLengthM: pass.lineLengthM - reference.lineLengthM,
   };
 }
@@ -87,11 +92,10 @@ export function listDifferences(pass: PassMeasures, reference: PassMeasures): Di
   const brakingSigmaG = (Math.SQRT2 * speedSigmaKmh) / (KMH_PER_MPS * GRAVITY_MPS2);
   const computeMinM = (speedKmh: number, sigmaS: number): number =>
     Math.max(MIN_AMOUNTS.distanceM, MIN_Z_SCORE * Math.hypot(distanceSigmaM, (speedKmh / KMH_PER_MPS) * sigmaS));
-  const computeMinKmh = (phase: keyof typeof SPEED_GRADIENT_KMH_PER_M): number =>
-    Math.max(
-      MIN_AMOUNTS.speedKmh,
-      MIN_Z_SCORE * Math.hypot(speedSigmaKmh, SPEED_GRADIENT_KMH_PER_M[phase] * distanceSigmaM),
-    );
+  function computeMinKmh(phase: keyof typeof TYPICAL_ACCELERATION_G, speedKmh: number | null): number {
+    const gradientKmhPerM = (TYPICAL_ACCELERATION_G[phase] * GRAVITY_MPS2 * KMH_PER_MPS ** 2) / (speedKmh ?? NaN);
+    return Math.max(MIN_AMOUNTS.speedKmh, MIN_Z_SCORE * Math.hypot(speedSigmaKmh, gradientKmhPerM * distanceSigmaM));
+  }
 
   const amounts = subtractMeasures(pass, reference);
   const isOnsetStated = arePointsDistinct(pass.braking?.onset, reference.braking?.onset);
@@ -102,13 +106,16 @@ export function listDifferences(pass: PassMeasures, reference: PassMeasures): Di
   /** `sign` is that of the amounts that lose time; 0 accepts both. */
   const thresholds: [measure: Measure, sign: -1 | 0 | 1, minAmount: number][] = [
     ['brakingPointM', 0, isOnsetStated ? computeMinM(pass.approachSpeedKmh, controlSigmaS) : Infinity],
-    ['apexSpeedKmh', 0, computeMinKmh([pass, reference].every(hasSlowestPoint) ? 'level' : 'accelerating')],
+    ['minSpeedKmh', 0, computeMinKmh('level', reference.minSpeedKmh)],
+    ['apexSpeedKmh', -1, computeMinKmh('accelerating', reference.apexSpeedKmh)],
     ['throttlePickupM', 1, isPickupStated ? computeMinM(pass.minSpeedKmh, THROTTLE_INTERVAL_S / 2) : Infinity],
     ['driveStartM', 1, isDriveStated ? computeMinM(pass.minSpeedKmh, 2 * controlSigmaS) : Infinity],
-    ['exitSpeedKmh', -1, computeMinKmh('accelerating')],
-    ['approachSpeedKmh', -1, computeMinKmh('accelerating')],
-    ['entrySpeedKmh', -1, computeMinKmh('braking')],
-    ['straightSpeedKmh', -1, computeMinKmh('accelerating')],
+    ['exitSpeedKmh', -1, computeMinKmh('accelerating', reference.exitSpeedKmh)],
+    ['approachSpeedKmh', -1, computeMinKmh('accelerating', reference.approachSpeedKmh)],
+    ['entrySpeedKmh', -1, computeMinKmh('braking', reference.entrySpeedKmh)],
+    ['straightSpeedKmh', -1, computeMinKmh('accelerating', reference.straightSpeedKmh)],
+    ['finishSpeedKmh', -1, computeMinKmh('accelerating', reference.finishSpeedKmh)],
+    ['startSpeedKmh', -1, computeMinKmh('accelerating', reference.startSpeedKmh)],
     ['peakBrakingG', -1, Math.max(MIN_AMOUNTS.brakingG, MIN_Z_SCORE * brakingSigmaG)],
     ['lineLengthM', 1, Math.max(MIN_AMOUNTS.lineLengthM, MIN_Z_SCORE * Math.SQRT2 * distanceSigmaM)],
   ];

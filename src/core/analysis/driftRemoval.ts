@@ -4,6 +4,9 @@ const SHIFT_TIME_CONSTANT_S = 10;
 const SHIFT_PRIOR_S = 0.5;
 /** Longer than a phone's position scatter lasts, and shorter than a turn, whose choice of line changes its length. */
 const FUSION_TIME_CONSTANT_S = 3;
+const JUMP_WINDOW_MS = 2000;
+/** Without a jump, a lap's largest disagreement in that window is about this many standard deviations of a position. */
+const JUMP_Z_SCORE = 4;
 
 /** A lap's samples, at equal time intervals, against the centerline. */
 export interface CenterlineMatch {
@@ -74,4 +77,29 @@ export function fuseDistances(matchedM: Float64Array, odometerM: Float64Array, i
   for (let index = 0, previousM = -Infinity; index < distancesM.length; previousM = distancesM[index++])
     distancesM[index] = Math.max(previousM, odometerM[index] + (distancesM[index] / weights[index] || 0));
   return distancesM;
+}
+
+/**
+ * `positionSigmaM`, raised around a position jump: an advance of `riddenM` that `odometerM` lacks, or the reverse.
+ * `fuseDistances` spreads such a jump over the neighboring turns, where it would pass for a shorter line.
+ */
+export function raiseSigmaAtJumps(
+  positionSigmaM: Float64Array,
+  riddenM: Float64Array,
+  odometerM: Float64Array,
+  intervalMs: number,
+): Float64Array {
+  const halfCount = Math.round(JUMP_WINDOW_MS / 2 / intervalMs);
+  const decay = Math.exp(-intervalMs / 1000 / FUSION_TIME_CONSTANT_S);
+  const raisedM = positionSigmaM.slice();
+  for (let center = halfCount; center < riddenM.length - halfCount; center++) {
+    const first = center - halfCount;
+    const last = center + halfCount;
+    const jumpM = Math.abs(riddenM[last] - riddenM[first] - odometerM[last] + odometerM[first]);
+    const jumpSigmaM = jumpM - JUMP_Z_SCORE * positionSigmaM[center];
+    for (let index = center, sigmaM = jumpSigmaM; sigmaM > raisedM[index]; sigmaM *= decay) raisedM[index--] = sigmaM;
+    for (let index = center + 1, sigmaM = jumpSigmaM; sigmaM > raisedM[index]; sigmaM *= decay)
+      raisedM[index++] = sigmaM;
+  }
+  return raisedM;
 }

@@ -1,5 +1,5 @@
 import { computeMean } from '../runtime/statistics';
-import type { Difference } from './differences';
+import type { Difference, Measure } from './differences';
 import { findLoss, isSignificant, type AnalyzedLap, type Finding, type Reference } from './findings';
 import { MIN_SPREAD_LAP_COUNT } from './lapTable';
 import type { Turn } from './trackGrid';
@@ -12,17 +12,24 @@ const MAX_OUTLIER_FACTOR = 3;
 const MIN_COST_MS = 50;
 /** A difference is the habit's cause when its laps have this fraction of all the time lost in the turn. */
 const MIN_CAUSE_LOSS_FRACTION = 0.5;
-/** Causes before their effects. Only the sign of `amount` is used. */
-const HABIT_CAUSES: readonly Difference[] = [
-  { measure: 'brakingPointM', amount: -1 },
-  { measure: 'apexSpeedKmh', amount: -1 },
-  { measure: 'throttlePickupM', amount: 1 },
-  { measure: 'driveStartM', amount: 1 },
-  { measure: 'approachSpeedKmh', amount: -1 },
-  { measure: 'entrySpeedKmh', amount: -1 },
-  { measure: 'exitSpeedKmh', amount: -1 },
-  { measure: 'straightSpeedKmh', amount: -1 },
-  { measure: 'lineLengthM', amount: 1 },
+/** Causes before their effects. Within a group, the largest total amount comes first. */
+const HABIT_CAUSES: readonly { measures: Measure[]; sign: -1 | 1 }[] = [
+  { measures: ['brakingPointM'], sign: -1 },
+  { measures: ['minSpeedKmh'], sign: -1 },
+  { measures: ['apexSpeedKmh'], sign: -1 },
+  { measures: ['throttlePickupM', 'driveStartM'], sign: 1 },
+  {
+    measures: [
+      'startSpeedKmh',
+      'approachSpeedKmh',
+      'entrySpeedKmh',
+      'exitSpeedKmh',
+      'straightSpeedKmh',
+      'finishSpeedKmh',
+    ],
+    sign: -1,
+  },
+  { measures: ['lineLengthM'], sign: 1 },
 ];
 
 /** A loss that recurs in one turn. */
@@ -83,13 +90,22 @@ function removeOutliers(findings: readonly Finding[]): Finding[] {
   return findings.filter(({ lossMs }, index) => index > 0 || !(lossMs > MAX_OUTLIER_FACTOR * findings[1]?.lossMs));
 }
 
+/** In the order of HABIT_CAUSES. Only the sign of each `amount` is meaningful. */
+function listCandidateCauses(findings: readonly Finding[]): Difference[] {
+  const sumMagnitudes = (cause: Difference): number =>
+    findings.reduce((sum, finding) => sum + Math.abs(findAmount(finding, cause) ?? 0), 0);
+  return HABIT_CAUSES.flatMap(({ measures, sign }) =>
+    measures.map((measure) => ({ measure, amount: sign })).sort((a, b) => sumMagnitudes(b) - sumMagnitudes(a)),
+  );
+}
+
 function findHabit(laps: readonly AnalyzedLap[], entry: Reference[number]): Habit | null {
   const allFindings = removeOutliers(listTurnFindings(laps, entry));
   const measuredLapCount = listMeasuredLaps(laps, entry.turn).length;
   const minLapCount = Math.max(MIN_HABIT_LAP_COUNT, MIN_HABIT_LAP_FRACTION * measuredLapCount);
   if (allFindings.length < minLapCount) return null;
   const cause =
-    HABIT_CAUSES.find((candidate) => {
+    listCandidateCauses(allFindings).find((candidate) => {
       const findings = filterByCause(allFindings, candidate);
       return (
         findings.length >= minLapCount &&

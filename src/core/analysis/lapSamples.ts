@@ -7,7 +7,7 @@ import type { Trajectory } from '../telemetry/trajectory';
 import { GRAVITY_MPS2, KMH_PER_MPS } from '../telemetry/units';
 import { buildLapPath, getPlacementAtDistance, type LapPath } from '../timing/paths/lapPath';
 import { locatePlacement, MAX_LINE_OFFSET_M, PathMatcher } from '../timing/paths/pathMatcher';
-import { estimateShift, fuseDistances, type CenterlineMatch } from './driftRemoval';
+import { estimateShift, fuseDistances, raiseSigmaAtJumps, type CenterlineMatch } from './driftRemoval';
 import type { TrackGrid } from './trackGrid';
 
 /** Covers a braking point before the line, and an early or late LAP press. */
@@ -168,7 +168,7 @@ export function sampleLap(grid: TrackGrid, trajectory: Trajectory, lap: LapInter
     odometerM,
     speedKmh,
     accelerationG: differentiateSpeed(speedKmh, intervalMs),
-    positionSigmaM,
+    positionSigmaM: raiseSigmaAtJumps(positionSigmaM, path.distanceM, odometerM, intervalMs),
     speedSigmaKmh,
     lapStartDistanceM: interpolateAtIndex(distanceM, MARGIN_MS / intervalMs),
   };

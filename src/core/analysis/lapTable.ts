@@ -7,6 +7,7 @@ import type { EstimatedLog } from '../telemetry/trajectory';
 import { sliceLap } from './lapSamples';
 import type { LapTrace } from './lapTrace';
 import type { TrackGrid } from './trackGrid';
+import { estimateSigmas } from './turnPasses';
 
 /** A lap slower than this multiple of the best is a warm-up, a cool-down or traffic. */
 const MAX_PACE_LAP_FACTOR = 1.07;
@@ -21,6 +22,8 @@ export interface LapRow extends Peaks {
   lap: Lap;
   /** Null for a lap that does not cover the track. A sector with an end in a GPS gap is NaN. */
   sectorTimesMs: number[] | null;
+  /** A 95 % bound on the error of each of them. */
+  sectorUncertaintyMs: number | null;
 }
 
 /** The `timed` laps within 107 % of the best. */
@@ -55,6 +58,18 @@ export function measureSectorTimes(
       : Math.round(interpolateAtIndex(elapsedMs, pointIndex));
   });
   return splitsMs.map((splitMs, sectorIndex) => splitMs - (splitsMs[sectorIndex - 1] ?? 0));
+}
+
+export function estimateSectorUncertaintyMs(
+  { sectorEndIndexes }: TrackGrid,
+  { samples, sampleIndexes }: LapTrace,
+): number {
+  const boundaries = [0, ...sectorEndIndexes].map((pointIndex) => sampleIndexes[Math.round(pointIndex)]);
+  const sigmasMs = sectorEndIndexes.map(
+    (_, index) =>
+      estimateSigmas(samples, { startIndex: boundaries[index], endIndex: boundaries[index + 1] }).durationMs,
+  );
+  return 2 * findExtent([sigmasMs]).maxValue;
 }
 
 /** Among the `timed` laps. Infinity for a sector that none has. */

@@ -44,11 +44,12 @@ export function traceLap(grid: TrackGrid, log: EstimatedLog, lap: Lap): LapTrace
   const { stepCount, isLoop, path } = grid;
   const isAutomatic = lap.source === 'automatic';
   const isNearLine = Math.abs(lapStartDistanceM) <= (isAutomatic ? MAX_GATE_DISTANCE_M : MAX_PRESS_DISTANCE_M);
-  const loopStartM = !isLoop || (isNearLine && distanceM[0] <= 0) ? 0 : lapStartDistanceM;
+  // A run and a race's first lap can start from rest, where a position does not determine a time.
+  const isFlyingLap = isLoop && lap.kind !== 'standing';
+  const loopStartM = !isFlyingLap || (isNearLine && distanceM[0] <= 0) ? 0 : lapStartDistanceM;
   if (isLoop && distanceM[distanceM.length - 1] < loopStartM + path.lengthM) return null;
 
-  // A run can start from rest, where a position does not determine a time.
-  const [startMs, endMs] = isLoop
+  const [startMs, endMs] = isFlyingLap
     ? [0, path.lengthM].map((alongM) => getSampleTimeMs(samples, findFractionalIndex(distanceM, loopStartM + alongM)))
     : [lap.startMs, lap.startMs + lap.durationMs];
   const durationMs = isAutomatic ? lap.durationMs : endMs - startMs;
@@ -57,11 +58,11 @@ export function traceLap(grid: TrackGrid, log: EstimatedLog, lap: Lap): LapTrace
   const sampleIndexes = new Float64Array(stepCount + 1).map((_, index) =>
     findFractionalIndex(distanceM, getLoopDistanceM(grid, loopStartM, index)),
   );
-  const lineMs = isLoop ? getSampleTimeMs(samples, sampleIndexes[0]) : startMs;
+  const lineMs = isFlyingLap ? getSampleTimeMs(samples, sampleIndexes[0]) : startMs;
   const elapsedMs = new Float64Array(stepCount + 1);
   for (let index = 1; index < stepCount; index++) {
     const sinceLineMs = (getSampleTimeMs(samples, sampleIndexes[index]) - lineMs) * timeScale;
-    const isBeforeLine = isLoop && sinceLineMs < 0;
+    const isBeforeLine = isFlyingLap && sinceLineMs < 0;
     elapsedMs[index] = clampValue(sinceLineMs + (isBeforeLine ? durationMs : 0), elapsedMs[index - 1], durationMs);
   }
   elapsedMs[stepCount] = durationMs;

@@ -4,7 +4,14 @@ import type { EstimatedLog } from '../telemetry/trajectory';
 import type { TrackDraft } from '../timing/tracks/track';
 import { buildTrackGeometry } from '../timing/tracks/trackGeometry';
 import { buildReference, listFindings, sumLossesMs, type AnalyzedLap, type Reference } from './findings';
-import { findBestSectorTimes, listPaceLaps, measurePeaks, measureSectorTimes, type LapRow } from './lapTable';
+import {
+  estimateSectorUncertaintyMs,
+  findBestSectorTimes,
+  listPaceLaps,
+  measurePeaks,
+  measureSectorTimes,
+  type LapRow,
+} from './lapTable';
 import { computeMeanSpeeds, traceLap, type LapTrace } from './lapTrace';
 import { buildTrackGrid, segmentGrid, type SegmentedGrid } from './trackGrid';
 import { measureTurnPasses } from './turnPasses';
@@ -64,7 +71,12 @@ export function* analyzeSession(
     yield (TRACING_PROGRESS_FRACTION * rows.length) / laps.length;
     const trace = traceLap(trackGrid, log, lap);
     if (trace !== null) traces.push(trace);
-    rows.push({ lap, sectorTimesMs: trace && measureSectorTimes(trackGrid, trace), ...measurePeaks(log, lap) });
+    rows.push({
+      lap,
+      sectorTimesMs: trace && measureSectorTimes(trackGrid, trace),
+      sectorUncertaintyMs: trace && estimateSectorUncertaintyMs(trackGrid, trace),
+      ...measurePeaks(log, lap),
+    });
   }
   if (traces.length === 0) return null;
   yield TRACING_PROGRESS_FRACTION;

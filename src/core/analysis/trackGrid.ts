@@ -24,6 +24,8 @@ export interface TrackGrid {
 export interface Turn extends Pick<TrackTurn, 'number' | 'name' | 'direction'> {
   /** The turn's index in riding order. The rider can edit `number`. */
   order: number;
+  /** Just before the fastest point ahead of the turn. It starts the segment of every turn but the first. */
+  approachIndex: number;
   apexIndex: number;
   /** The curved part. */
   arc: PointRange;
@@ -46,9 +48,9 @@ export function buildTrackGrid({ path, sectorEndsM }: TrackGeometry): TrackGrid 
 /** Divides the lap among the turns. A slow exit costs time along the straight that follows it. */
 export function segmentGrid(grid: TrackGrid, turns: readonly TrackTurn[], meanSpeedKmh: Float64Array): SegmentedGrid {
   const getIndex = (distanceM: number): number => clampValue(Math.round(distanceM / grid.stepM), 0, grid.stepCount);
-  function findSegmentStart(order: number): number {
-    if (order === 0 || order === turns.length) return order === 0 ? 0 : grid.stepCount;
-    const minIndex = getIndex(Math.min(turns[order - 1].endM, turns[order].apexM));
+  function findApproachIndex(order: number): number {
+    if (order === turns.length) return grid.stepCount;
+    const minIndex = order === 0 ? 0 : getIndex(Math.min(turns[order - 1].endM, turns[order].apexM));
     let fastestIndex = minIndex;
     for (let index = minIndex, maxIndex = getIndex(turns[order].startM); index <= maxIndex; index++)
       if (meanSpeedKmh[index] > meanSpeedKmh[fastestIndex]) fastestIndex = index;
@@ -64,9 +66,10 @@ export function segmentGrid(grid: TrackGrid, turns: readonly TrackTurn[], meanSp
       name,
       direction,
       order,
+      approachIndex: findApproachIndex(order),
       apexIndex: getIndex(apexM),
       arc: { startIndex: getIndex(startM), endIndex: getIndex(endM) },
-      segment: { startIndex: findSegmentStart(order), endIndex: findSegmentStart(order + 1) },
+      segment: { startIndex: order === 0 ? 0 : findApproachIndex(order), endIndex: findApproachIndex(order + 1) },
     })),
   };
 }

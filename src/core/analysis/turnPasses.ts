@@ -31,7 +31,8 @@ export interface ControlPoint {
 
 /** Null is a value that the pass lacks, such as the braking of a flat-out bend. Lean is in `leanMeasures.ts`. */
 export interface PassMeasures {
-  /** At the start of the segment. */
+  /** At the line, for a first turn that a straight leads to. */
+  startSpeedKmh: number | null;
   approachSpeedKmh: number;
   braking: { onset: ControlPoint; releaseM: number; releaseMs: number; peakG: number } | null;
   /** At the start of the arc. */
@@ -46,8 +47,10 @@ export interface PassMeasures {
   throttlePickupM: number | null;
   /** At the end of the arc. */
   exitSpeedKmh: number;
-  /** At the end of the segment, when a straight leads there. */
+  /** At the next turn's approach, when a straight leads there. */
   straightSpeedKmh: number | null;
+  /** At the line, for a last turn that a straight follows. */
+  finishSpeedKmh: number | null;
   /** The length of the ridden line through the segment. */
   lineLengthM: number;
   /** The recording times at the start, the apex and the end of the arc. */
@@ -60,7 +63,7 @@ export interface PassMeasures {
 export interface TurnPass {
   /** Through the turn's segment. A lap's passes add up to its duration. */
   durationMs: number;
-  /** Null when the segment has a GPS gap, leaves the track, includes the pit lane or has a stop at one end. `durationMs` is then an estimate. */
+  /** Null when the segment has a GPS gap, leaves the track, includes the pit lane or a race's start, or has a stop at one end. `durationMs` is then an estimate. */
   measures: PassMeasures | null;
 }
 
@@ -74,7 +77,7 @@ function interpolateEnds(column: Float64Array, { startIndex, endIndex }: PointRa
 }
 
 /** A duration is wrong by the time that it takes to cover the position errors at the segment's two ends. */
-function estimateSigmas(samples: LapSamples, segment: PointRange): PassMeasures['sigma'] {
+export function estimateSigmas(samples: LapSamples, segment: PointRange): PassMeasures['sigma'] {
   const { maxValue } = findExtent([sliceRange(samples.positionSigmaM, roundOutward(segment))]);
   const distanceM = Math.hypot(MIN_DISTANCE_SIGMA_M, maxValue);
   const correlation = Math.exp(((segment.startIndex - segment.endIndex) * samples.intervalMs) / ERROR_TIME_CONSTANT_MS);
@@ -94,9 +97,10 @@ export function measureTurnPasses(grid: SegmentedGrid, trace: LapTrace): TurnPas
   const { turns, stepM, stepCount, isLoop } = grid;
   const findPickup = createPickupFinder(trace);
 
-  function measurePass({ apexIndex, arc, segment, order }: Turn): PassMeasures | null {
-    if ((trace.lap.kind === 'out' && order === 0) || (trace.lap.kind === 'in' && order === turns.length - 1))
-      return null;
+  function measurePass({ approachIndex, apexIndex, arc, segment, order }: Turn): PassMeasures | null {
+    const { kind } = trace.lap;
+    const isLastTurn = order === turns.length - 1;
+    if ((order === 0 && (kind === 'out' || kind === 'standing')) || (isLastTurn && kind === 'in')) return null;
     const apexM = getLoopDistanceM(grid, trace.loopStartM, apexIndex);
     const findSample = (pointIndex: number): number =>
       findFractionalIndex(samples.distanceM, apexM + (pointIndex - apexIndex) * stepM);
@@ -105,10 +109,10 @@ export function measureTurnPasses(grid: SegmentedGrid, trace: LapTrace): TurnPas
       endIndex: findSample(endIndex),
     }));
     if (sliceRange(samples.speedKmh, roundOutward(segmentSamples)).includes(NaN)) return null;
-    const [approachSpeedKmh, endSpeedKmh] = interpolateEnds(samples.speedKmh, segmentSamples);
+    const [startSpeedKmh, endSpeedKmh] = interpolateEnds(samples.speedKmh, segmentSamples);
     const isStoppedAt = (pointIndex: number, speedKmh: number): boolean =>
       speedKmh < MIN_MOVING_SPEED_KMH && (isLoop || pointIndex % stepCount > 0);
-    if (isStoppedAt(segment.startIndex, approachSpeedKmh) || isStoppedAt(segment.endIndex, endSpeedKmh)) return null;
+    if (isStoppedAt(segment.startIndex, startSpeedKmh) || isStoppedAt(segment.endIndex, endSpeedKmh)) return null;
     const getAfterApexM = (sampleIndex: number): number => interpolateAtIndex(samples.distanceM, sampleIndex) - apexM;
     const buildControlPoint = (sampleIndex: number, { startIndex, endIndex }: PointRange): ControlPoint => ({
       distanceM: getAfterApexM(sampleIndex),
@@ -131,8 +135,10 @@ export function measureTurnPasses(grid: SegmentedGrid, trace: LapTrace): TurnPas
     const { minValue } = findExtent([
       samples.speedKmh.subarray(Math.ceil(arcSamples.startIndex), arcSamples.endIndex + 1),
     ]);
+    const hasExitStraight = (segment.endIndex - arc.endIndex) * stepM >= MIN_STRAIGHT_M;
     return {
-      approachSpeedKmh,
+      startSpeedKmh: (approachIndex - segment.startIndex) * stepM >= MIN_STRAIGHT_M ? startSpeedKmh : null,
+      approachSpeedKmh: interpolateAtIndex(samples.speedKmh, findSample(approachIndex)),
       braking: braking && {
         onset: buildControlPoint(braking.onsetIndex, braking.onsetRange),
         releaseM: getAfterApexM(braking.releaseIndex),
@@ -146,7 +152,8 @@ export function measureTurnPasses(grid: SegmentedGrid, trace: LapTrace): TurnPas
       driveStart: drive && buildControlPoint(drive.index, drive.range),
       throttlePickupM: pickupIndex === null ? null : getAfterApexM(pickupIndex),
       exitSpeedKmh,
-      straightSpeedKmh: (segment.endIndex - arc.endIndex) * stepM >= MIN_STRAIGHT_M ? endSpeedKmh : null,
+      straightSpeedKmh: hasExitStraight && !isLastTurn ? endSpeedKmh : null,
+      finishSpeedKmh: hasExitStraight && isLastTurn ? endSpeedKmh : null,
       lineLengthM: endOdometerM - startOdometerM,
       timesMs: {
         entry: getSampleTimeMs(samples, arcSamples.startIndex),

@@ -4,7 +4,13 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { formatCount } from '../../core/analysis/analysisText';
-import { buildDebrief, listChangesSince, MAIN_TURN_COUNT, type Debrief } from '../../core/analysis/debrief';
+import {
+  buildDebrief,
+  hasReference,
+  listChangesSince,
+  MAIN_TURN_COUNT,
+  type Debrief,
+} from '../../core/analysis/debrief';
 import {
   describeFinding,
   describeHabit,
@@ -185,7 +191,7 @@ function LapSection({
     <Section title={`Lap ${selected.lap.index}${selected.lap === bestLap ? ', your best' : ''}`}>
       <View>
         <AppText variant="title" role="heading">
-          {describeLapLosses(findings, choice !== null || reference?.lap.kind === 'timed')}
+          {describeLapLosses(findings, hasReference(debrief, selected))}
         </AppText>
         {findings.length === 0 && <AppText>Choose another lap, or something faster to compare against.</AppText>}
         {isAgainstOneLap && reference !== null && <AppText>{describeLapGap(selected.lap, reference.lap)}</AppText>}
@@ -203,7 +209,7 @@ function LapSection({
       ))}
       {unmeasuredTurns.length > 0 && (
         <AppText variant="caption" color="warning">
-          Left out, because the GPS was missing, or you stopped or left the track:{' '}
+          Left out, because the GPS was missing, or you stood still or left the track:{' '}
           {joinPhrases(unmeasuredTurns.map(formatTurnName))}.
         </AppText>
       )}

@@ -9,7 +9,7 @@ import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import { ABSENT_TEXT } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
-import { formatLapDuration, formatOptimalLap, LAP_KIND_LABELS } from '../../core/timing/lapText';
+import { formatLapDuration, formatOptimalLap, isLapUncertain, LAP_KIND_LABELS } from '../../core/timing/lapText';
 import { Badge } from '../components/Badge';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { useUnits } from '../hooks/useUnits';
@@ -34,7 +34,9 @@ function LapStatistics({ analysis: { bestLap, optimalLapMs, paceLaps } }: { anal
 }
 
 /** A lap that cannot be the best shows the reason instead of its sectors. */
-function SectorCells({ row: { lap, sectorTimesMs }, bestTimesMs }: { row: LapRow; bestTimesMs: number[] }): ReactNode {
+function SectorCells({ row, bestTimesMs }: { row: LapRow; bestTimesMs: number[] }): ReactNode {
+  const { lap, sectorTimesMs } = row;
+  const isUncertain = isLapUncertain({ uncertaintyMs: row.sectorUncertaintyMs });
   if (lap.kind !== 'timed' || sectorTimesMs === null) {
     return (
       <TableCell weight={WEIGHTS.sectors}>
@@ -46,8 +48,8 @@ function SectorCells({ row: { lap, sectorTimesMs }, bestTimesMs }: { row: LapRow
     <View style={styles.sectors}>
       {sectorTimesMs.map((sectorMs, sectorIndex) => (
         <View key={sectorIndex} style={styles.sector(Math.min(MAX_SECTOR_COLUMN_COUNT, sectorTimesMs.length))}>
-          <CellText color={sectorMs === bestTimesMs[sectorIndex] ? 'best' : 'secondaryText'}>
-            {formatDecimal(sectorMs / 1000, 2)}
+          <CellText color={sectorMs === bestTimesMs[sectorIndex] && !isUncertain ? 'best' : 'secondaryText'}>
+            {isUncertain && sectorMs > 0 ? `~${formatDecimal(sectorMs / 1000, 1)}` : formatDecimal(sectorMs / 1000, 2)}
           </CellText>
         </View>
       ))}
@@ -127,8 +129,9 @@ export function SectorTable(props: SectorTableProps): ReactNode {
         style={LIST_STYLE}
         ListFooterComponent={
           <TableNote>
-            Purple is the best. The optimal lap is your best lap without the losses that its debrief lists. Consistency
-            is how much your laps vary, among those within 7 % of the best.
+            Purple is the best, and ~ marks a time that the GPS leaves uncertain. The optimal lap is your best lap
+            without its losses to the other laps of this session. Consistency is how much your laps vary, among those
+            within 7 % of the best.
           </TableNote>
         }
       />

@@ -53,7 +53,7 @@ test.each([80, 1000])('names the three slow turns within 0.1 s and no other, wit
   expectKnownLosses(findings);
   // Turn 2 has a radius of 55 m and is ridden at 42°, which is 79 km/h. 14 % of that is 11 km/h.
   const texts = findings[1].map((finding) => describeFinding(finding, 'kmh'));
-  expect(texts[0]).toMatch(/were 1[012] km\/h slower at the apex/);
+  expect(texts[0]).toMatch(/were 1[012] km\/h slower at your slowest point/);
   expect(texts.join()).not.toMatch(/lean|°/i);
 });
 
@@ -112,11 +112,55 @@ test('a harder deceleration on the straight is not compared with the turn’s br
   expect(listDifferences(measures, passes[0].measures).map(({ measure }) => measure)).not.toContain('brakingPointM');
 });
 
+test('a slowest point before the apex is not described as the speed at the apex', () => {
+  const [{ lap, passes }] = analysis.laps;
+  const { entry, apex } = passes[1].measures.timesMs;
+  const dipLog = offsetColumn(log, 'speedKmh', (timeMs) => (Math.abs(timeMs - (entry + apex) / 2) < 300 ? -8 : 0));
+  const differences = listDifferences(analyzeLap(analysis.grid, dipLog, lap).passes[1].measures, passes[1].measures);
+  expect(describeFinding({ differences }, 'kmh')).toMatch(/slower at your slowest point/);
+  expect(differences.map(({ measure }) => measure)).not.toContain('apexSpeedKmh');
+});
+
+test('the speed at the line is not the speed of arrival at the first turn', () => {
+  const [, , { lap, passes }] = analysis.laps;
+  const slowLog = offsetColumn(log, 'speedKmh', (timeMs) => (Math.abs(timeMs - lap.startMs) < 400 ? -6 : 0));
+  const differences = listDifferences(analyzeLap(analysis.grid, slowLog, lap).passes[0].measures, passes[0].measures);
+  expect(describeFinding({ differences }, 'kmh')).toBe('You started the lap 6 km/h slower.');
+});
+
+test('a race’s start from behind the line is a loss in no turn', () => {
+  const { startMs, durationMs } = log.laps[2];
+  const firstLap = { ...log.laps[2], kind: 'standing', startMs: startMs - 2000, durationMs: durationMs + 2000 };
+  expect(listFindings(log, [log.laps[0], firstLap])).toEqual([[], []]);
+});
+
+test('a jump of the position is not a shorter line that the other laps lose time to', () => {
+  const jumpMs = analysis.laps[0].passes[3].measures.timesMs.entry;
+  const jumpLog = mapTrajectory(log, (column, name) =>
+    name === 'timeMs'
+      ? column.subarray(0, -3)
+      : column.filter((_, row) => !(log.timeMs[row] > jumpMs && log.timeMs[row - 3] <= jumpMs)),
+  );
+  const laps = timeLog(jumpLog, RIDE.gate);
+  expect(laps[2].durationMs - laps[0].durationMs).toBeCloseTo(600, -2);
+  expect(listFindings(jumpLog, laps)[2]).toHaveLength(0);
+});
+
+test('a throttle that opens under hard braking is no pickup', () => {
+  const [{ lap, passes }] = analysis.laps;
+  const { releaseMs } = passes[0].measures.braking;
+  const findPickupM = (openMs) => {
+    const throttlePct = log.timeMs.map((timeMs) => (timeMs < openMs ? 0 : 50));
+    return analyzeLap(analysis.grid, { ...log, channels: { throttlePct } }, lap).passes[0].measures.throttlePickupM;
+  };
+  expect([releaseMs - 1500, releaseMs + 200].map(findPickupM)).toEqual([null, expect.any(Number)]);
+});
+
 test('a loss that recurs is a habit, and a larger single loss is not', () => {
   const { habits, strengths } = buildDebrief(habitAnalysis);
   expect(habits.map(({ turn }) => turn.number)).toEqual([3]);
   expect(describeHabit(habits[0], 'kmh')).toMatch(
-    /^You were about [67] km\/h slower at the apex on 3 of 5 laps, 0\.[34] s each\.$/,
+    /^You were about [67] km\/h slower at your slowest point on 3 of 5 laps, 0\.[34] s each\.$/,
   );
   expect(strengths[0].turn.number).toBe(3);
   expect(describeStrength(strengths[0])).toMatch(/^Your last 2 fast laps averaged 0\.[34] s faster/);

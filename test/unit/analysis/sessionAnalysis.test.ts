@@ -7,7 +7,16 @@ import { listTurnLosses } from '../../../src/core/analysis/lapComparison';
 import { computeSpreadMs } from '../../../src/core/analysis/lapTable';
 import { analyzeSession } from '../../../src/core/analysis/sessionAnalysis';
 import { getPlacementAtDistance } from '../../../src/core/timing/paths/lapPath';
-import { analyzeLap, analyzeLog, buildLog, buildManualLaps, mapTrajectory, RIDE, timeLog } from './analysisFixtures';
+import {
+  analyzeLap,
+  analyzeLog,
+  buildLog,
+  buildManualLaps,
+  mapTrajectory,
+  offsetColumn,
+  RIDE,
+  timeLog,
+} from './analysisFixtures';
 
 const RIDE_FIX_RATE_HZ = 25;
 const log = buildLog();
@@ -101,6 +110,12 @@ test('refuses a lap of another track, of a shorter variant and in the other dire
   }
   const reversedLog = mapTrajectory(log, (column, name) => (name === 'timeMs' ? column : column.toReversed()));
   expect(analyzeLap(grid, reversedLog, log.laps[1])).toBeNull();
+});
+
+test('sector times are as uncertain as the positions', () => {
+  const poorLog = offsetColumn(log, 'positionSigmaM', () => 6);
+  expect(analysis.rows[0].sectorUncertaintyMs).toBeLessThan(150);
+  expect(analyzeLog(poorLog).rows[0].sectorUncertaintyMs).toBeGreaterThan(300);
 });
 
 test('a manual lap that is half a lap or two laps is not compared', () => {

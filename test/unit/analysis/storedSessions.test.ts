@@ -29,7 +29,9 @@ test('the companion finds in the shared file what the app finds in the session',
       [2, 7, 5],
     ]);
     findings.forEach(({ lossMs }, index) => expect(Math.abs(lossMs - expectedFindings[index].lossMs)).toBeLessThan(20));
-    expect(formatDebriefReport(report)).toMatch(/^Lap 2 .* to find in 3 turns\n {2}Turn 2: 0\.\d s\. You /m);
+    expect(formatDebriefReport(report)).toMatch(
+      /^Lap 2 .* to find in 3 turns\n {2}Turn 2: 0\.\d s against lap [13]\. You /m,
+    );
 
     writeFileSync(otherPath, text.replaceAll(/(latitude|lat): 47\./g, '$1: 48.'));
     await expect(buildDebriefReport(filePath, otherPath)).rejects.toThrow(/other\.SRT: .* same track/);
