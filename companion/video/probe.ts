@@ -45,6 +45,10 @@ export interface VideoProperties {
   creationEpochMs: number | null;
 }
 
+export interface Packet extends TimeRange {
+  byteCount: number;
+}
+
 interface ProbedStream {
   index: number;
   codec_type: string;
@@ -145,20 +149,21 @@ export async function probeVideo(inputArgs: readonly string[]): Promise<VideoPro
   };
 }
 
-export async function listPackets(inputArgs: readonly string[], streamIndex: number): Promise<TimeRange[]> {
+export async function listPackets(inputArgs: readonly string[], streamIndex: number): Promise<Packet[]> {
   const args = [
     '-of',
     'json',
     '-select_streams',
     String(streamIndex),
     '-show_entries',
-    'packet=pts_time,dts_time,duration_time',
+    'packet=pts_time,dts_time,duration_time,size',
   ];
   const output = await readFfmpegOutput([...args, ...inputArgs], { program: 'ffprobe' });
   const { packets = [] } = JSON.parse(String(output)) as { packets?: Partial<Record<string, string>>[] };
   return packets.map((packet) => ({
     startMs: 1000 * Number(packet.pts_time ?? packet.dts_time ?? 0),
     durationMs: 1000 * Number(packet.duration_time ?? 0),
+    byteCount: Number(packet.size),
   }));
 }
 

@@ -8,6 +8,7 @@ import { zipSync } from 'fflate';
 
 import { runInTemporaryDirectory } from '../../../../bench/harness/temporaryDirectory';
 import { readTelemetryFile } from '../../../../companion/files/readTelemetryFile';
+import { parseGpmfPackets } from '../../../../companion/video/gpmf';
 import { generateRide } from '../../../../dev/ride/generateRide';
 import { trimToTrack } from '../../../../src/core/exchange/trackTrim';
 import { FormatError } from '../../../../src/core/formats/formatError';
@@ -15,6 +16,7 @@ import { MAX_DURATION_MS } from '../../../../src/core/formats/limits';
 import { RIDE_COLUMNS } from '../../../../src/core/formats/ride';
 import { parseRideCsv } from '../../../../src/core/formats/rideCsvReader';
 import { sessionDocumentSchema } from '../../../../src/core/recording/sessionDocument';
+import { encodeGpmfPackets } from '../../../support/gpmfPackets';
 import * as loggerFiles from '../../../support/loggerFiles';
 import { buildRczEntries } from '../../../support/rczFiles';
 import { formatLog, readLog, readTelemetryText } from '../../../support/telemetryFiles';
@@ -111,6 +113,28 @@ function formatIrregularCsv(header, formatCells) {
   return [`${header},Lat,Lon`, ...lines].join('\n');
 }
 
+/** The second of three packets is mutated. */
+function createGpmfTarget(streamKey) {
+  const getFix = (videoMs) => RIDE.rows[Math.floor(videoMs / 200)];
+  const [first, second, third] = encodeGpmfPackets({
+    durationS: 3,
+    startEpochMs: RIDE.startEpochMs,
+    getFix,
+    streamKey,
+  });
+  return {
+    ...createFileTarget(second),
+    async checkInput(text) {
+      const packets = [first, Buffer.from(text, 'latin1'), third].map((data, index) => ({
+        data,
+        startMs: 1000 * index,
+        durationMs: 1000,
+      }));
+      assertValidLog((await parseGpmfPackets(packets)).log);
+    },
+  };
+}
+
 export const FILE_TARGETS = {
   SRT: createFileTarget(SRT_BLOCKS.join(''), SRT_BLOCKS.join('').replace(/\[\w+_ms: \d+\] /g, '')),
   'SRT laps, flash and gate': createFileTarget(SRT_EVENT_TEXT),
@@ -150,5 +174,7 @@ export const FILE_TARGETS = {
       (entryPath) => [`RCZ ${entryPath}`, createRczEntryTarget(entryPath)],
     ),
   ),
+  'GoPro GPS5': createGpmfTarget('GPS5'),
+  'GoPro GPS9': createGpmfTarget('GPS9'),
   'ride CSV': { samples: [formatRideCsv(GENERATED_RIDE)], checkInput: checkRideCsv },
 };
