@@ -41,8 +41,15 @@ function findLastLineEnd(bytes: Uint8Array): number {
 /** Replaces a line with a zero byte, whose parts before and after that byte belong to different rows. */
 export const DAMAGED_LINE = '\0';
 
+/** A pattern would take several times as long. */
+function hasBareCarriageReturn(text: string): boolean {
+  let offset = text.indexOf('\r');
+  while (offset >= 0 && text[offset + 1] === '\n') offset = text.indexOf('\r', offset + 2);
+  return offset >= 0;
+}
+
 function normalizeLines(text: string): string {
-  const lines = /\r(?!\n)/.test(text) ? text.replace(/\r\n?/g, '\n') : text;
+  const lines = hasBareCarriageReturn(text) ? text.replace(/\r\n?/g, '\n') : text;
   if (!lines.includes('\0')) return lines;
   return lines
     .split('\n')

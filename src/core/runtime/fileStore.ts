@@ -4,7 +4,7 @@ import type { Clock } from './clock';
 export const CACHE_DIRECTORY = 'cache';
 
 /** A phone parses a chunk of text in under three frames, and its cells are collected in the young generation. */
-export const CHUNK_BYTES = 64 * 1024;
+export const CHUNK_BYTES = 32 * 1024;
 
 export interface FileWriter {
   /** Throws on a full disk, possibly after writing a prefix of `bytes`. */

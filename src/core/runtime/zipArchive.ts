@@ -12,6 +12,8 @@ const MAX_ENTRY_COUNT = 0xffff;
 const MAX_DIRECTORY_BYTES = 16_000_000;
 /** Each takes under three frames on a phone. Deflate expands a chunk at most 1,032 times. */
 const CHUNK_BYTES = { deflate: 16 * 1024, inflate: 4 * 1024, skip: 1024 * 1024 } as const;
+/** Only the legacy hash can use a small table, which is faster to slide. */
+const DEFLATE_OPTIONS = { raw: true, level: 1, legacyHash: true, memLevel: 6 } as const;
 
 const END_RECORD = { signature: 0x06054b50, sizeBytes: 22, maxCommentBytes: 0xffff } as const;
 const DIRECTORY_HEADER = { signature: 0x02014b50, sizeBytes: 46 } as const;
@@ -72,7 +74,7 @@ function encodeHeaders(entry: ZipEntry, modified: Date): Record<'local' | 'direc
 
 /**
  * Streams `files` into a ZIP archive, in constant memory. A ZIP library's own compressor would be too slow on Hermes,
- * where pako is about twice as fast as fflate.
+ * where pako is 1.7 times as fast as fflate.
  */
 export async function writeZipArchive(
   writer: FileWriter,
@@ -98,7 +100,7 @@ export async function writeZipArchive(
       crc: 0,
     };
     writeBytes(encodeHeaders(entry, modified).local);
-    const deflate = new Deflate({ level: 1, raw: true });
+    const deflate = new Deflate(DEFLATE_OPTIONS);
     deflate.onData = (bytes) => {
       entry.compressedBytes += bytes.length;
       writeBytes(bytes);

@@ -3,11 +3,13 @@ const INITIAL_CAPACITY = 1024;
 /** A Float64Array that grows by doubling. */
 export class ColumnBuilder {
   length = 0;
+  /** On Hermes, reading a typed array's length is a call. */
+  private capacity = INITIAL_CAPACITY;
   private values = new Float64Array(INITIAL_CAPACITY);
 
   pushValue(value: number): void {
-    if (this.length === this.values.length) {
-      const grownValues = new Float64Array(this.length * 2);
+    if (this.length === this.capacity) {
+      const grownValues = new Float64Array((this.capacity *= 2));
       grownValues.set(this.values);
       this.values = grownValues;
     }

@@ -5,6 +5,10 @@ const COUPLE = 0;
 const DECAY = 1;
 const MEASURE = 2;
 const MARK = 3;
+const INITIAL_TAPE_CAPACITY = 4096;
+
+/** Babel compiles each `super` call to a search of the prototype chain. */
+const BASE = KalmanFilter.prototype;
 
 /** The state is the adjoint vector λ, and the covariance is the adjoint matrix Λ. */
 class Adjoint extends KalmanFilter {
@@ -35,7 +39,9 @@ export class KalmanSmoother extends KalmanFilter {
   /** The outputs are the first `outputCount` states. */
   private readonly outputCount: number;
   private readonly derivatives: number[];
-  private tape: number[] = [];
+  private tape = new Float64Array(INITIAL_TAPE_CAPACITY);
+  private tapeCapacity = INITIAL_TAPE_CAPACITY;
+  private tapeLength = 0;
 
   constructor(stateCount: number, outputCount: number) {
     super(stateCount);
@@ -44,8 +50,8 @@ export class KalmanSmoother extends KalmanFilter {
   }
 
   override resetState(stateIndex: number, value: number, sigma: number): void {
-    super.resetState(stateIndex, value, sigma);
-    this.tape.push(stateIndex, 0, DECAY);
+    BASE.resetState.call(this, stateIndex, value, sigma);
+    this.recordDecay(stateIndex, 0);
   }
 
   override coupleStates(
@@ -55,51 +61,64 @@ export class KalmanSmoother extends KalmanFilter {
     secondIndex: number,
     secondFactor: number,
   ): void {
-    super.coupleStates(targetIndex, firstIndex, firstFactor, secondIndex, secondFactor);
-    this.tape.push(targetIndex, firstIndex, firstFactor, secondIndex, secondFactor, COUPLE);
+    BASE.coupleStates.call(this, targetIndex, firstIndex, firstFactor, secondIndex, secondFactor);
+    const offset = this.appendOperation(COUPLE, 5);
+    const { tape } = this;
+    tape[offset] = targetIndex;
+    tape[offset + 1] = firstIndex;
+    tape[offset + 2] = firstFactor;
+    tape[offset + 3] = secondIndex;
+    tape[offset + 4] = secondFactor;
   }
 
   override decayState(stateIndex: number, factor: number, sigma: number): void {
-    super.decayState(stateIndex, factor, sigma);
-    this.tape.push(stateIndex, factor, DECAY);
+    BASE.decayState.call(this, stateIndex, factor, sigma);
+    this.recordDecay(stateIndex, factor);
   }
 
   override consumeJacobian(): number {
     const { derivatives, jacobian } = this;
     for (let index = 0; index < jacobian.length; index++) derivatives[index] = jacobian[index];
-    return super.consumeJacobian();
+    return BASE.consumeJacobian.call(this);
   }
 
   override applyInnovation(innovation: number, variance: number): void {
-    super.applyInnovation(innovation, variance);
-    this.appendValues(this.derivatives);
-    this.appendValues(this.crossCovariance);
-    this.tape.push(clipInnovation(innovation, variance), variance, MEASURE);
+    BASE.applyInnovation.call(this, innovation, variance);
+    const stateCount = this.state.length;
+    const offset = this.appendOperation(MEASURE, 2 * stateCount + 2);
+    const { tape } = this;
+    tape.set(this.derivatives, offset);
+    tape.set(this.crossCovariance, offset + stateCount);
+    tape[offset + 2 * stateCount] = clipInnovation(innovation, variance);
+    tape[offset + 2 * stateCount + 1] = variance;
   }
 
   markRow(row: number): void {
-    for (let index = 0; index < this.outputCount; index++) {
-      this.tape.push(this.state[index]);
-      this.appendValues(this.covariance[index]);
+    const { state, covariance, outputCount } = this;
+    let offset = this.appendOperation(MARK, outputCount * (state.length + 1) + 1);
+    const { tape } = this;
+    for (let index = 0; index < outputCount; index++, offset += state.length + 1) {
+      tape[offset] = state[index];
+      tape.set(covariance[index], offset + 1);
     }
-    this.tape.push(row, MARK);
+    tape[offset] = row;
   }
 
   /** Returns the operations since the previous call. */
-  takeTape(): number[] {
-    const { tape } = this;
-    this.tape = [];
+  takeTape(): Float64Array {
+    const tape = this.tape.slice(0, this.tapeLength);
+    this.tapeLength = 0;
     return tape;
   }
 
   /** Returns a function that takes consecutive tapes, latest first, and visits their marks in reverse order. */
-  createBackwardPass(hasVariance: boolean): (tape: readonly number[], visitMark: VisitMark | null) => void {
+  createBackwardPass(hasVariance: boolean): (tape: Float64Array, visitMark: VisitMark | null) => void {
     const { outputCount } = this;
     const stateCount = this.state.length;
     const adjoint = new Adjoint(stateCount);
     const { state, jacobian } = adjoint;
     const [outputs, derivatives] = [createZeros(outputCount), createZeros(stateCount)];
-    let tape: readonly number[] = [];
+    let tape: Float64Array = new Float64Array(0);
     let offset = 0;
 
     function reverseCoupling(targetIndex: number, sourceIndex: number, factor: number): void {
@@ -166,8 +185,22 @@ export class KalmanSmoother extends KalmanFilter {
     };
   }
 
-  /** Babel compiles a spread argument to a copy of the array. */
-  private appendValues(values: number[]): void {
-    Array.prototype.push.apply(this.tape, values);
+  private recordDecay(stateIndex: number, factor: number): void {
+    const offset = this.appendOperation(DECAY, 2);
+    this.tape[offset] = stateIndex;
+    this.tape[offset + 1] = factor;
+  }
+
+  /** Returns the offset at which the caller writes the operands. It can replace `tape`. */
+  private appendOperation(operation: number, operandCount: number): number {
+    const offset = this.tapeLength;
+    this.tapeLength += operandCount + 1;
+    if (this.tapeLength > this.tapeCapacity) {
+      const grownTape = new Float64Array((this.tapeCapacity *= 2));
+      grownTape.set(this.tape);
+      this.tape = grownTape;
+    }
+    this.tape[offset + operandCount] = operation;
+    return offset;
   }
 }

@@ -95,7 +95,7 @@ export function* smoothRows(
     const filter = new TrajectoryFilter(smoother, history, getCalibration(first.timeMs), first, ROWS_PER_STEP);
     // The fixes of the second after the last observation were skipped, and still need rows.
     const endRow = Math.min(history.rowCount - 1, Math.ceil(history.getRow(last.timeMs + 1000))) + ROWS_PER_STEP;
-    const tapes: { tape: number[]; rowCount: number }[] = [];
+    const tapes: { tape: Float64Array; rowCount: number }[] = [];
     for (let startRow = filter.row + ROWS_PER_STEP; startRow < endRow; startRow += ROWS_PER_TAPE) {
       const rowCount = Math.min(ROWS_PER_TAPE, endRow - startRow);
       for (let row = startRow; row < startRow + rowCount; row += ROWS_PER_STEP) {

@@ -21,11 +21,17 @@ function removeTypography(cell: string): string {
 }
 
 /** Only a number that cannot be a grouped integer, as "4,120" can, shows the mark. */
-function findDecimalMarks(paddedCells: readonly string[]): { hasPoint: boolean; hasComma: boolean } {
-  const cells = paddedCells.map(removeTypography);
-  const hasPoint = cells.some((cell) => POINT_DECIMAL_PATTERN.test(cell) && !POINT_GROUPED_PATTERN.test(cell));
-  const hasComma = cells.some((cell) => COMMA_DECIMAL_PATTERN.test(cell) && !COMMA_GROUPED_PATTERN.test(cell));
-  return { hasPoint, hasComma };
+function findDecimalMarks(cells: readonly string[]): { hasPoint: boolean; hasComma: boolean } {
+  const hasMark = (mark: string, decimalPattern: RegExp, groupedPattern: RegExp): boolean =>
+    cells.some((cell) => {
+      if (!cell.includes(mark)) return false;
+      const text = removeTypography(cell);
+      return decimalPattern.test(text) && !groupedPattern.test(text);
+    });
+  return {
+    hasPoint: hasMark('.', POINT_DECIMAL_PATTERN, POINT_GROUPED_PATTERN),
+    hasComma: hasMark(',', COMMA_DECIMAL_PATTERN, COMMA_GROUPED_PATTERN),
+  };
 }
 
 /** Returns the text in JavaScript's notation, or null. */

@@ -44,8 +44,7 @@ export function isComment(row: readonly string[]): boolean {
 }
 
 /** The rows between the names and the data, which give units and sources. */
-function listAnnotationRows(followingRows: string[][], timeCellIndex: number): string[][] {
-  const rows = followingRows.slice(0, MAX_ANNOTATION_ROW_COUNT);
+function listAnnotationRows(rows: string[][], timeCellIndex: number): string[][] {
   const isData = (row: string[]): boolean =>
     /\d/.test(row[timeCellIndex] ?? '') || row.some((cell) => /\d[.,]\d/.test(cell));
   const endIndex = rows.findIndex((row) => isComment(row) || isData(row));
@@ -80,7 +79,7 @@ export function findHeader<Column extends CsvColumn>(
       const names = rows[rowIndex];
       const namedColumns = !/^\d/.test(names[0]) && names.some(startsWithLetter) ? selectColumns(names) : null;
       if (namedColumns === null || namedColumns.length <= (header?.columns.length ?? 0)) continue;
-      const annotationRows = listAnnotationRows(rows.slice(rowIndex + 1), namedColumns[0].cellIndex);
+      const annotationRows = listAnnotationRows(rows.slice(rowIndex + 1, rowIndex + 1 + MAX_ANNOTATION_ROW_COUNT), namedColumns[0].cellIndex);
       const columns = selectColumns(annotateNames(names, annotationRows)) ?? namedColumns;
       const firstDataRowIndex = rowIndex + 1 + annotationRows.length;
       const dataRows = rows

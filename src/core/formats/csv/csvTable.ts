@@ -4,7 +4,7 @@ import { createLineChunker, DAMAGED_LINE } from '../textChunker';
 import { findHeader, type CsvColumn, type SelectColumns } from './csvHeader';
 import { createRowCollector, type CsvTable, type RowCollector } from './rowCollector';
 
-/** The header must be within this many characters of the start. */
+/** The header must be within this many bytes of the start. */
 const HEAD_LENGTH = 128 * 1024;
 /** Text after an open quote is parsed again with each chunk, up to this length. */
 const MAX_PENDING_LENGTH = 1_000_000;
@@ -28,15 +28,19 @@ export function createCsvTableReader<Column extends CsvColumn>(
   maxValueCount: number,
 ): CsvTableReader<Column> {
   const chunker = createLineChunker();
+  /** Whole lines that are not parsed yet. They accumulate until the header is read. */
+  let queuedTexts: string[] = [];
   let pendingText = '';
+  let headByteCount = 0;
   let openQuoteCount = 0;
   let collector: RowCollector<Column> | undefined;
 
   function readHeader(): RowCollector<Column> {
     // RaceCapture's header cells, such as `"RPM"|"rpm"|0|9000|10`, are not valid CSV.
-    pendingText = pendingText.replace(/"(\w[\w ]{0,50})"\|/g, '$1|');
-    const headLength = pendingText.length <= HEAD_LENGTH ? HEAD_LENGTH : pendingText.lastIndexOf('\n', HEAD_LENGTH) + 1;
-    const header = findHeader(pendingText.slice(0, headLength), layout.selectColumns);
+    queuedTexts = queuedTexts.map((text) => (text.includes('"|') ? text.replace(/"(\w[\w ]{0,50})"\|/g, '$1|') : text));
+    const text = queuedTexts.join('');
+    const headLength = text.length <= HEAD_LENGTH ? HEAD_LENGTH : text.lastIndexOf('\n', HEAD_LENGTH) + 1;
+    const header = findHeader(text.slice(0, headLength), layout.selectColumns);
     if (header === null) throw new FormatError('unknownFormat', layout.noHeaderMessage);
     return createRowCollector(header, maxValueCount);
   }
@@ -64,12 +68,17 @@ export function createCsvTableReader<Column extends CsvColumn>(
 
   return {
     pushChunk(chunk) {
-      pendingText += chunker.decodeChunk(chunk);
-      if (collector !== undefined || pendingText.length > HEAD_LENGTH) collectRows((collector ??= readHeader()), false);
+      queuedTexts.push(chunker.decodeChunk(chunk));
+      if (collector !== undefined) {
+        // Two texts per chunk empty the queue without one long step.
+        pendingText += queuedTexts.splice(0, 2).join('');
+        collectRows(collector, false);
+      } else if ((headByteCount += chunk.length) > HEAD_LENGTH) collector = readHeader();
     },
     finishTable() {
-      pendingText += chunker.decodeRemainder();
+      queuedTexts.push(chunker.decodeRemainder());
       collector ??= readHeader();
+      pendingText += queuedTexts.join('');
       return collector.finishTable(collectRows(collector, true));
     },
   };

@@ -1,4 +1,5 @@
 import { FormatError, quoteText } from '../formatError';
+import { parseDecimal } from '../numberText';
 import { addMetadataLine, type MetadataEntries } from '../table/metadata';
 import { RowBuffer, type ReadLosses } from '../table/rowBuffer';
 import { DAMAGED_LINE } from '../textChunker';
@@ -62,6 +63,8 @@ export function createRowCollector<Column extends CsvColumn>(
     isTime: msPerUnit !== undefined,
     isRequired: index === 0 || REQUIRED_QUANTITIES.includes(quantity),
     parseCell: msPerUnit === undefined ? numberParsers[index] : createTimeParser(numberParsers[index], msPerUnit),
+    /** True when `parseCell` agrees with `parseDecimal` on every number, and the cells are not clock times. */
+    isPlainDecimal: numberParsers[index]('1.234') === 1.234 && !sampleColumns[index][0]?.includes(':'),
     invalidCount: 0,
     firstError: null as FormatError | null,
   }));
@@ -110,9 +113,15 @@ export function createRowCollector<Column extends CsvColumn>(
     return row.slice(names.length).some((cell) => /^\s*[+-]?\d/.test(cell));
   }
 
+  function readCell(row: string[], reader: CellReader): number | undefined {
+    const cell = row[reader.cellIndex] ?? '';
+    const value = reader.isPlainDecimal ? parseDecimal(cell) : NaN;
+    return Number.isNaN(value) ? reader.parseCell(cell) : value;
+  }
+
   function readDataRow(row: string[]): void {
     const values = buffer.row;
-    values[0] = timeReader.parseCell(row[timeReader.cellIndex] ?? '') ?? NaN;
+    values[0] = readCell(row, timeReader) ?? NaN;
     if (Number.isNaN(values[0])) {
       if (hasAnyNumber(row)) skipRow(row, false);
       else if (row[0] === DAMAGED_LINE || row[0].includes('\ufffd')) buffer.skipDamagedRow();
@@ -121,7 +130,7 @@ export function createRowCollector<Column extends CsvColumn>(
     if (row.length > names.length && hasExtraNumbers(row)) return skipRow(row, true);
     for (let index = 1; index < readers.length; index++) {
       const reader = readers[index];
-      values[index] = reader.parseCell(row[reader.cellIndex] ?? '') ?? readInvalidCell(row, reader);
+      values[index] = readCell(row, reader) ?? readInvalidCell(row, reader);
     }
     buffer.commitRow();
     lastCellCount = row.length;

@@ -9,7 +9,7 @@ import { MPS } from '../table/quantities';
 import { RowBuffer } from '../table/rowBuffer';
 import { buildTelemetryFile } from '../table/telemetryFile';
 import { createTextChunker } from '../textChunker';
-import { createPointCollector } from './pointCollector';
+import { createPointCollector, removePrefix } from './pointCollector';
 
 const GREATER_THAN = 62;
 /** The parser buffers an incomplete token, and scans it again with each chunk. */
@@ -37,13 +37,13 @@ export function createGpxReader(maxValueCount: number): LogReader {
   let firstError: FormatError | undefined;
   let [pointCount, errorCount] = [0, 0];
   let isClosed = false;
-  let isInTrackPoint = false;
+  /** 0 outside a track point. */
+  let pointDepth = 0;
   let waypoint: GeoPoint | null = null;
   let gatePoint: GeoPoint | null = null;
   let elementText = '';
   let bytesSinceLastTag = 0;
   let depth = 0;
-  const removePrefix = (name: string): string => name.slice(name.indexOf(':') + 1);
 
   function rejectXml(cause: string): never {
     throw new FormatError('invalidContent', `invalid XML after ${rows.length} track points: ${cause}`);
@@ -52,34 +52,40 @@ export function createGpxReader(maxValueCount: number): LogReader {
   function openElement(qualifiedName: string, getAttributes: () => Record<string, string | undefined>): void {
     bytesSinceLastTag = 0;
     if (++depth > MAX_DEPTH) rejectXml(`elements are nested more than ${MAX_DEPTH} deep`);
-    const name = removePrefix(qualifiedName);
     elementText = '';
+    if (pointDepth > 0 && qualifiedName !== 'trkpt') return;
+    const name = removePrefix(qualifiedName);
     if (name !== 'trkpt' && name !== 'wpt') return;
     const { lat = '', lon = '' } = getAttributes();
-    isInTrackPoint = name === 'trkpt';
-    pointCount += Number(isInTrackPoint);
-    if (isInTrackPoint) points.startPoint(lat, lon);
-    else waypoint = { latitudeDeg: Number(lat), longitudeDeg: Number(lon) };
+    if (name === 'trkpt') {
+      pointDepth = depth;
+      pointCount++;
+      points.startPoint(lat, lon);
+    } else waypoint = { latitudeDeg: Number(lat), longitudeDeg: Number(lon) };
   }
 
-  function closeElement(qualifiedName: string): void {
-    depth--;
-    const name = removePrefix(qualifiedName);
-    if (name === 'trkpt') {
-      isInTrackPoint = false;
-      points.endPoint();
-    } else if (isInTrackPoint) points.setValue(name, elementText);
-    else if (name === 'gpx') isClosed = true;
+  function readMetadataElement(name: string): void {
+    if (name === 'gpx') isClosed = true;
     else if (name === 'wpt') waypoint = null;
     else if (name === 'name' && GATE_NAME_PATTERN.test(elementText.trim())) gatePoint ??= waypoint;
     else if (name === 'desc') for (const line of elementText.split(/[\r\n]/)) addMetadataLine(entries, line);
+  }
+
+  function closeElement(qualifiedName: string): void {
+    if (pointDepth === 0) readMetadataElement(removePrefix(qualifiedName));
+    else if (depth > pointDepth) points.setValue(qualifiedName, elementText);
+    else {
+      pointDepth = 0;
+      points.endPoint();
+    }
+    depth--;
     elementText = '';
   }
 
   function createParser(): Parser {
     return new Parser()
       .on('openTag', openElement)
-      .on('text', (text, decodeEntities) => (elementText += isInTrackPoint ? text : decodeEntities(text)))
+      .on('text', (text, decodeEntities) => (elementText += pointDepth > 0 ? text : decodeEntities(text)))
       .on('cdata', (text) => (elementText += text))
       .on('closeTag', closeElement)
       .on('error', ({ message }) => rejectXml(message));
@@ -87,7 +93,7 @@ export function createGpxReader(maxValueCount: number): LogReader {
 
   function skipDamage(): void {
     if (!isClosed) rows.skipDamagedRow();
-    [parser, isInTrackPoint, depth] = [null, false, 0];
+    [parser, pointDepth, depth] = [null, 0, 0];
   }
 
   /** Returns the text after the point at which an error occurred. */

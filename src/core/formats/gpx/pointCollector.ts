@@ -14,9 +14,17 @@ const TIME_INDEX = 0;
 /** Builds rows from track points. A point's children and extensions are matched by name, like a table's columns. */
 interface PointCollector {
   startPoint: (latitudeText: string, longitudeText: string) => void;
-  setValue: (elementName: string, text: string) => void;
+  setValue: (qualifiedName: string, text: string) => void;
   endPoint: () => void;
   finishColumns: () => RawColumn[];
+}
+
+export function removePrefix(qualifiedName: string): string {
+  return qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+}
+
+function isAbsent(text: string): boolean {
+  return /^\s*(NaN\s*)?$/.test(text);
 }
 
 export function createPointCollector(rows: RowBuffer): PointCollector {
@@ -25,24 +33,23 @@ export function createPointCollector(rows: RowBuffer): PointCollector {
   const columnIndexByName = new Map<string, number>();
 
   /** The first name that matches a quantity takes precedence. Only <time> is a time. */
-  function addName(name: string): number {
+  function addName(qualifiedName: string): number {
+    const name = removePrefix(qualifiedName);
     const match = findColumns([name], IMPLIED_UNITS).find(
       ({ quantity, unit }) =>
         (unit !== MILLISECONDS || name === 'time') && columns.every((column) => column.quantity !== quantity),
     );
-    const columnIndex = match === undefined ? -1 : rows.addColumn(match.quantity);
+    const columnIndex = match === undefined ? (columnIndexByName.get(name) ?? -1) : rows.addColumn(match.quantity);
     if (match !== undefined) columns.push(match);
-    if (match !== undefined || columnIndexByName.size < MAX_NAME_COUNT) columnIndexByName.set(name, columnIndex);
+    if (match !== undefined || columnIndexByName.size < MAX_NAME_COUNT) columnIndexByName.set(name, columnIndex).set(qualifiedName, columnIndex);
     return columnIndex;
   }
 
-  function setValue(name: string, paddedText: string): void {
-    const text = paddedText.trim();
-    if (text === '' || text === 'NaN') return;
-    const columnIndex = columnIndexByName.get(name) ?? addName(name);
+  function setValue(qualifiedName: string, text: string): void {
+    const columnIndex = columnIndexByName.get(qualifiedName) ?? (isAbsent(text) ? -1 : addName(qualifiedName));
     if (columnIndex < 0 || !Number.isNaN(rows.row[columnIndex])) return;
-    const value = columnIndex === TIME_INDEX ? parseIsoTimeMs(text) : parseDecimal(text);
-    if (Number.isNaN(value)) rows.losses.invalidValueCount++;
+    const value = columnIndex === TIME_INDEX ? parseIsoTimeMs(text.trim()) : parseDecimal(text);
+    if (Number.isNaN(value) && !isAbsent(text)) rows.losses.invalidValueCount++;
     rows.row[columnIndex] = value;
   }
 

@@ -148,7 +148,7 @@ export function createSrtReader(maxValueCount = Infinity): SrtReader {
       const { column, valueIndex } = channelColumns[index];
       // A column is padded only up to its last value, so that an absent channel takes no memory.
       if (Number.isNaN(values[valueIndex])) continue;
-      column.setLength(timeMs.length - 1);
+      if (column.length !== timeMs.length - 1) column.setLength(timeMs.length - 1);
       column.pushValue(values[valueIndex]);
     }
     readFix(startMs, values);

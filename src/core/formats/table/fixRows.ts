@@ -32,8 +32,9 @@ interface Fixes {
 }
 
 function pickFixes(table: SampleTable, rowIndexes: Uint32Array): Fixes {
-  const timeMs = new Float64Array(rowIndexes.length);
-  for (let index = 0; index < timeMs.length; index++) timeMs[index] = getFixTimeMs(table, rowIndexes[index]);
+  const timeMs = pickValues(table.timeMs, rowIndexes).slice();
+  if (table.columns.fixAgeMs !== undefined)
+    for (let index = 0; index < timeMs.length; index++) timeMs[index] = getFixTimeMs(table, rowIndexes[index]);
   const positions = {
     timeMs,
     latitudeDeg: pickValues(table.columns.latitudeDeg, rowIndexes),

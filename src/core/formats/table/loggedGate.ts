@@ -13,13 +13,26 @@ const MAX_PASS_DISTANCE_M = 30;
 /** Passes within about this distance of a point have equal weight. */
 const RACING_LINE_SPREAD_M = 3;
 
+/** The index of each value whose step from the previous one touches the range. */
+function listStepsInRange(values: Float64Array, minValue: number, maxValue: number): number[] {
+  const indexes: number[] = [];
+  for (let index = 1, { length } = values; index < length; index++) {
+    const previous = values[index - 1];
+    const value = values[index];
+    if ((previous >= minValue || value >= minValue) && (previous <= maxValue || value <= maxValue)) indexes.push(index);
+  }
+  return indexes;
+}
+
 /** A gate at `point` in the direction of the fast passes nearest to it. Null without a pass in range. */
 export function orientGate(fixes: FixColumns, point: GeoPoint): Gate | null {
   const { timeMs, latitudeDeg, longitudeDeg } = fixes;
-  const { getEastM, getNorthM } = createLocalProjection(point);
+  const { getEastM, getNorthM, getGeoPoint } = createLocalProjection(point);
+  const [southDeg, northDeg] = [-1, 1].map((sign) => getGeoPoint(0, sign * MAX_PASS_DISTANCE_M).latitudeDeg);
   let [eastSum, northSum] = [0, 0];
-  let [eastM, northM] = [getEastM(longitudeDeg[0]), getNorthM(latitudeDeg[0])];
-  for (let index = 1; index < timeMs.length; index++) {
+  for (const index of listStepsInRange(latitudeDeg, southDeg, northDeg)) {
+    const eastM = getEastM(longitudeDeg[index - 1]);
+    const northM = getNorthM(latitudeDeg[index - 1]);
     const eastStepM = getEastM(longitudeDeg[index]) - eastM;
     const northStepM = getNorthM(latitudeDeg[index]) - northM;
     const squaredStep = eastStepM * eastStepM + northStepM * northStepM;
@@ -31,8 +44,6 @@ export function orientGate(fixes: FixColumns, point: GeoPoint): Gate | null {
       eastSum += weight * eastStepM;
       northSum += weight * northStepM;
     }
-    eastM += eastStepM;
-    northM += northStepM;
   }
   if (eastSum === 0 && northSum === 0) return null;
   return { ...point, headingDeg: computeHeadingDeg(eastSum, northSum), halfWidthM: DEFAULT_HALF_WIDTH_M };

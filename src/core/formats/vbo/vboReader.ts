@@ -75,10 +75,13 @@ function parseStartLine(sections: Sections): number[] | undefined {
   return line?.split(/\s+/).slice(1, 5).map(Number);
 }
 
-/** Splitting at a pattern is slow, so it is applied only to the lines that require it. */
+/** Omits empty cells. Splitting at a pattern would take several times as long. */
 function splitCells(line: string): string[] {
   const cells = line.split(' ');
-  return cells.includes('') || line.includes('\t') ? line.split(/\s+/) : cells;
+  if (cells[cells.length - 1] === '\r') cells.pop();
+  for (let index = 0; index < cells.length; index++)
+    if (cells[index].length === 0) return cells.filter((cell) => cell.length > 0);
+  return cells;
 }
 
 /** Reads Racelogic's VBOX text format, as VBOX loggers, RaceBox, RaceChrono and Trackside write it. */
@@ -89,43 +92,51 @@ export function createVboReader(maxValueCount: number): LogReader {
   const rows = new RowBuffer([], maxValueCount);
   let columns: LabeledColumn[] = [];
   let [previousCellCount, expectedCellCount] = [0, 0];
-  let lineNumber = 0;
+  let lineCount = 0;
   let preambleLength = 0;
 
-  function readDataLine(line: string): void {
-    const cells = splitCells(line);
+  function readDataRow(cells: string[]): void {
     if (columns.length === 0) {
       columns = selectColumns(sections);
       for (const { quantity } of columns) rows.addColumn(quantity);
     }
     // A power loss leaves a truncated line, or two lines joined. A new cell count is valid from its second line.
-    const hasTime = !Number.isNaN(parseDecimal(cells[columns[0].cellIndex] ?? ''));
+    rows.row[0] = parseDecimal(cells[columns[0].cellIndex] ?? '');
+    const hasTime = !Number.isNaN(rows.row[0]);
     if (hasTime && (cells.length === previousCellCount || rows.length === 0)) expectedCellCount = cells.length;
     previousCellCount = cells.length;
     if (!hasTime || cells.length !== expectedCellCount) return rows.skipDamagedRow();
-    for (let index = 0; index < columns.length; index++) {
+    for (let index = 1; index < columns.length; index++) {
       const cell = cells[columns[index].cellIndex] ?? '';
-      rows.row[index] = parseDecimal(cell);
-      if (Number.isNaN(rows.row[index]) && !/^[+-]?nan$/i.test(cell)) rows.losses.invalidValueCount++;
+      const value = (rows.row[index] = parseDecimal(cell));
+      if (Number.isNaN(value) && !/^[+-]?nan\r?$/i.test(cell)) rows.losses.invalidValueCount++;
     }
     rows.commitRow();
   }
 
-  function readLine(paddedLine: string): void {
-    const line = paddedLine.trim();
-    assertLineCount(++lineNumber);
-    if (line === '') return;
+  function readPreambleLine(line: string): void {
     if (line[0] === '[' && line.endsWith(']')) sectionName = line.slice(1, -1).toLowerCase();
-    else if (sectionName === 'data') readDataLine(line);
+    else if (sectionName === 'data') rows.skipDamagedRow();
     else if ((preambleLength += sectionName.length + line.length) > MAX_PREAMBLE_LENGTH) return;
     else if (sections.has(sectionName)) sections.get(sectionName)?.push(line);
     else sections.set(sectionName, [line]);
   }
 
+  function readLines(text: string): void {
+    const lines = (text.includes('\t') ? text.replace(/\t/g, ' ') : text).split('\n');
+    assertLineCount((lineCount += lines.length - 1));
+    for (let index = 0; index < lines.length; index++) {
+      const cells = splitCells(lines[index]);
+      if (cells.length === 0) continue;
+      if (sectionName === 'data' && cells[0][0] !== '[') readDataRow(cells);
+      else readPreambleLine(lines[index].trim());
+    }
+  }
+
   return {
-    pushChunk: (chunk) => chunker.decodeChunk(chunk).split('\n').slice(0, -1).forEach(readLine),
+    pushChunk: (chunk) => readLines(chunker.decodeChunk(chunk)),
     finishFile(yieldToEventLoop) {
-      chunker.decodeRemainder().split('\n').forEach(readLine);
+      readLines(chunker.decodeRemainder());
       if (rows.length === 0) throw new FormatError('noSamples', 'the VBO file has no valid row in a [data] section');
       const rawColumns = rows.attachValues(columns);
       const entries = listMetadataEntries(sections);
