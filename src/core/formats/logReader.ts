@@ -14,6 +14,8 @@ export interface TelemetryFile {
   trackName?: string;
   /** The lines that end each sector but the last, in the order of travel. */
   splitGates?: Gate[];
+  /** True when the file states no line, so that any line follows from its laps. */
+  isGateInferred?: boolean;
   /** True when `log.startEpochMs` is a local time of an unknown zone, read as UTC. */
   isStartLocal: boolean;
   /** True for our own formats, which state each lap's kind. */

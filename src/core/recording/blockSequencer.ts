@@ -1,4 +1,5 @@
-import { createSrtFormatter, type RecordingStart } from '../formats/srt/srtWriter';
+import { createSrtAppender, type RecordingStart } from '../formats/srt/srtWriter';
+import { TextBuffer } from '../formats/textBuffer';
 import { getLapEndMs, type Lap, type RunningLap } from '../telemetry/lap';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import type { Sample } from '../telemetry/sampler';
@@ -14,7 +15,7 @@ export interface BlockSequencer {
   /** Releases the held sample, and with it every lap and flash that no block carries yet. Returns the duration. */
   finishBlocks: (stopMs: number) => number;
   /** Returns the whole blocks released since the last call. */
-  takeText: () => string;
+  takeBytes: () => Uint8Array;
 }
 
 interface HeldSample extends Sample {
@@ -22,19 +23,19 @@ interface HeldSample extends Sample {
 }
 
 export function createBlockSequencer(originMs: number, start: RecordingStart): BlockSequencer {
-  const formatBlock = createSrtFormatter(start);
+  const appendBlock = createSrtAppender(start);
+  const buffer = new TextBuffer();
   const pendingLaps: Lap[] = [];
   const pendingFlashesMs: number[] = [];
   let heldSample: HeldSample | null = null;
   let blockCount = 0;
-  let text = '';
 
   function releaseBlock({ values, runningLap }: HeldSample, isFinal: boolean): void {
     const timeMs = blockCount * SAMPLE_INTERVAL_MS;
     const isLapDue = pendingLaps.length > 0 && (isFinal || getLapEndMs(pendingLaps[0]) < timeMs);
     const isFlashDue =
       pendingFlashesMs.length > 0 && (isFinal || pendingFlashesMs[0] < timeMs + SAMPLE_INTERVAL_MS / 2);
-    text += formatBlock({
+    appendBlock(buffer, {
       index: blockCount++,
       values,
       fixAgeMs: values.fix === null ? null : originMs + timeMs - values.fix.timeMs,
@@ -61,10 +62,6 @@ export function createBlockSequencer(originMs: number, start: RecordingStart): B
       }
       return blockCount * SAMPLE_INTERVAL_MS;
     },
-    takeText() {
-      const releasedText = text;
-      text = '';
-      return releasedText;
-    },
+    takeBytes: () => buffer.takeBytes(),
   };
 }

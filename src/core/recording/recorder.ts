@@ -158,7 +158,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     if (!recording.isDocumentSaved) saveDocument(recording);
     const { fixText } = recording;
     recording.fixText = '';
-    return recording.files.appendTexts(recording.sequencer.takeText(), fixText);
+    return recording.files.appendBytes(recording.sequencer.takeBytes(), new TextEncoder().encode(fixText));
   }
 
   function handleSample(recording: OpenRecording, sample: Sample): void {

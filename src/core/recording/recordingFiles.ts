@@ -1,11 +1,11 @@
-import { writeText, type FileStore, type FileWriter } from '../runtime/fileStore';
+import type { FileStore, FileWriter } from '../runtime/fileStore';
 import { runIsolated, type Logger } from '../runtime/logger';
 import { FIX_LOG_FILE_NAME, getSessionFilePath, RECORDING_FILE_NAME } from './sessionFiles';
 
 /** The two files that a recording appends to. No method throws or rejects. */
 export interface RecordingFiles {
   /** Returns false from the first failed write on, and then writes nothing, so only a file's end can be truncated. */
-  appendTexts: (blockText: string, fixText: string) => boolean;
+  appendBytes: (blockBytes: Uint8Array, fixBytes: Uint8Array) => boolean;
   syncFiles: () => Promise<void>;
   closeFiles: () => void;
 }
@@ -26,9 +26,9 @@ export function openRecordingFiles(fileStore: FileStore, logger: Logger, session
     throw error;
   }
   return {
-    appendTexts(...texts) {
+    appendBytes(...chunks) {
       try {
-        if (isIntact) texts.forEach((text, index) => text !== '' && writeText(writers[index], text));
+        if (isIntact) chunks.forEach((bytes, index) => bytes.length > 0 && writers[index].writeBytes(bytes));
       } catch (error) {
         isIntact = false;
         logger.error(`Writing session ${sessionId} failed`, error);

@@ -225,10 +225,10 @@ function createEntryDecoder(entry: ZipEntry): (chunk: Uint8Array, isFinal: boole
 }
 
 /** Streams each of `entries`, which are in file order, to its own writer. */
-export async function extractZipEntries(
+export async function extractZipEntries<Entry extends ZipEntry>(
   file: ReadableFile,
-  entries: readonly ZipEntry[],
-  { clock, onBytes, openWriter }: ArchiveOptions & { openWriter: (entry: ZipEntry) => FileWriter },
+  entries: readonly Entry[],
+  { clock, onBytes, openWriter }: ArchiveOptions & { openWriter: (entry: Entry) => FileWriter },
 ): Promise<void> {
   const reader = file.openReader();
   const readBytes = createRangeReader(reader);

@@ -1,5 +1,3 @@
-import { decode, encode, ExtensionCodec } from '@msgpack/msgpack';
-
 import type { SessionDocument } from '../recording/sessionDocument';
 import { assertSpaceForFile } from '../recording/freeSpace';
 import {
@@ -10,12 +8,13 @@ import {
 } from '../recording/sessionFiles';
 import type { Clock } from '../runtime/clock';
 import { runInSteps, scaleProgress, type ReportProgress } from '../runtime/computation';
-import { readWholeFile, replaceFile, type FileStore } from '../runtime/fileStore';
+import { replaceFile, type FileStore } from '../runtime/fileStore';
 import { runIsolated, type Logger } from '../runtime/logger';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { EstimatedLog } from '../telemetry/trajectory';
 import { estimateLog } from '../trajectory/estimateLog';
 import type { Vehicles } from '../vehicles/vehicles';
+import { encodeColumnFile, readColumnFile } from './columnFile';
 import { readMeasurements, type Measurements } from './measurements';
 
 /** Increment it when a reader, the estimator or lap timing changes its result. Every session is then derived again. */
@@ -23,18 +22,6 @@ export const DERIVATION_VERSION = 1;
 
 /** The open session, and the one that it is compared with. */
 const MEMORY_ENTRY_COUNT = 2;
-
-/** A type's index is its code in the file. MessagePack has its own type for Uint8Array. */
-const ARRAY_TYPES = [Float64Array, Float32Array, Int32Array];
-const extensionCodec = new ExtensionCodec();
-ARRAY_TYPES.forEach((ArrayType, type) =>
-  extensionCodec.register({
-    type,
-    encode: (value) =>
-      value instanceof ArrayType ? new Uint8Array(value.buffer, value.byteOffset, value.byteLength) : null,
-    decode: (bytes) => new ArrayType(bytes.slice().buffer),
-  }),
-);
 
 export type Estimate = Measurements<EstimatedLog>;
 /** `parsedLog` replaces reading the measurements, for a caller that has just read them. */
@@ -61,8 +48,9 @@ export function createEstimateLoader({ clock, fileStore, vehicles, logger }: Est
 
   function readCacheFile(cachePath: string, key: string): CacheEntry | null {
     try {
-      if (fileStore.getFileSize(cachePath) === null) return null;
-      const entry = decode(readWholeFile(fileStore, cachePath), { extensionCodec }) as CacheEntry;
+      const sizeBytes = fileStore.getFileSize(cachePath);
+      if (sizeBytes === null) return null;
+      const entry = readColumnFile(fileStore.openReader(cachePath), sizeBytes) as CacheEntry;
       return entry.key === key ? entry : null;
     } catch (error) {
       logger.warn(`Reading ${cachePath} failed`, error);
@@ -72,9 +60,14 @@ export function createEstimateLoader({ clock, fileStore, vehicles, logger }: Est
 
   async function writeCacheFile(cachePath: string, entry: CacheEntry): Promise<void> {
     try {
-      const bytes = encode(entry, { extensionCodec, ignoreUndefined: true });
-      assertSpaceForFile(fileStore, bytes.length);
-      await replaceFile(fileStore, cachePath, (writer) => Promise.resolve(writer.writeBytes(bytes)));
+      const parts = encodeColumnFile(entry);
+      assertSpaceForFile(
+        fileStore,
+        parts.reduce((sum, { length }) => sum + length, 0),
+      );
+      await replaceFile(fileStore, cachePath, (writer) =>
+        Promise.resolve(parts.forEach((part) => writer.writeBytes(part))),
+      );
     } catch (error) {
       logger.warn(`Writing ${cachePath} failed`, error);
     }
@@ -83,7 +76,7 @@ export function createEstimateLoader({ clock, fileStore, vehicles, logger }: Est
   return async ({ id, fileName, startedAt, utcOffsetMin, vehicleId }, onProgress, parsedLog) => {
     const sizesBytes = [fileName, FIX_LOG_FILE_NAME].map((name) => fileStore.getFileSize(getSessionFilePath(id, name)));
     const key = [DERIVATION_VERSION, id, startedAt, utcOffsetMin, ...sizesBytes].join();
-    const cachePath = `${getSessionCacheDirectory(id)}/estimate.msgpack`;
+    const cachePath = `${getSessionCacheDirectory(id)}/estimate.bin`;
     let entry = recentEntries.find((recentEntry) => recentEntry.key === key) ?? readCacheFile(cachePath, key);
     if (entry === null) {
       const readOptions = { clock, fileStore, onProgress: scaleProgress(onProgress, 0, 0.4) };

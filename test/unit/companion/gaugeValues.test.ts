@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createGaugeValueReader } from '../../../companion/gauges/gaugeValues';
 import { parseMessage, serializeMessage } from '../../../companion/replay/protocol';
-import { createSrtFormatter } from '../../../src/core/formats/srt/srtWriter';
+import { createSrtFormatter } from '../../support/srtBlocks';
 import { parseSrt } from '../../support/testApp';
 
 const LAPS = [

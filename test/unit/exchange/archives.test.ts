@@ -45,6 +45,41 @@ describe('a RaceChrono archive', () => {
     );
   });
 
+  const buildCanEntries = (channelId, timesMs, getValue) => ({
+    [`channel2_12_200_${channelId}_${channelId}_3`]: new Uint8Array(Float64Array.from(timesMs, getValue).buffer),
+    [`channel_12_200_${channelId}_1_1`]: new Uint8Array(
+      BigInt64Array.from(timesMs.map((timeMs) => BigInt(RIDE.startEpochMs + timeMs))).buffer,
+    ),
+  });
+
+  test.each([
+    ['gear', { 1004: 3 }, 3],
+    ['brakePct', { 1002: 40 }, 40],
+    ['brakePressureBar', { 1033: 1200 }, 12],
+    ['throttlePct', { 10071: 70 }, 70],
+    ['throttlePct', { 10025: 60, 10071: 70 }, 60],
+  ])('gives %s from the channels %o', async (channel, valueById, expectedValue) => {
+    const canEntries = Object.entries(valueById).map(([id, value]) => buildCanEntries(id, [0, 1000], () => value));
+    const log = await readLog(zipSync(Object.assign(buildRczEntries(RIDE), ...canEntries)));
+    expect(createChannelInterpolator(log, channel)(500)).toBe(expectedValue);
+  });
+
+  test.each([0, 1])('downsamples a long CAN channel with its times, at compression level %i', async (level) => {
+    const timesMs = Array.from({ length: 110_000 }, (_, index) => index);
+    const canEntries = buildCanEntries(1002, timesMs, (timeMs) => timeMs % 100);
+    const { timeMs, channels } = await readLog(zipSync({ ...buildRczEntries(RIDE), ...canEntries }, { level }));
+    const keptTimesMs = timeMs.filter((sampleMs, index) => channels.brakePct[index] === sampleMs % 100);
+    expect([keptTimesMs.length, channels.brakePct.filter(Number.isFinite).length]).toEqual([36_667, 36_667]);
+  });
+
+  test('of one lap gives that lap, and is complete although it lists the others', async () => {
+    const [, startMs, endMs] = RIDE.crossingTimesMs.map(Math.round);
+    const rows = RIDE.rows.filter(({ timeMs }) => timeMs > startMs - 4000 && timeMs < endMs + 4000);
+    const entries = Object.entries(buildRczEntries({ ...RIDE, rows })).reverse();
+    const { log, missingParts } = await readTelemetryText(zipSync(Object.fromEntries(entries)));
+    expect([log.laps.map(({ durationMs }) => durationMs), missingParts]).toEqual([[endMs - startMs], []]);
+  });
+
   test('is read from its primary receiver only', async () => {
     const entries = buildRczEntries(RIDE);
     const phoneEntries = {
@@ -60,7 +95,7 @@ describe('a RaceChrono archive', () => {
     ['expands past its stated size', 8, 'invalidContent'],
   ])('is refused when an entry %s', async (_name, sizeBytes, code) => {
     const bytes = Buffer.from(formatRcz(RIDE));
-    bytes.writeUInt32LE(sizeBytes, bytes.lastIndexOf('PK\x01\x02') + 24);
+    bytes.writeUInt32LE(sizeBytes, bytes.lastIndexOf('PK\x01\x02', bytes.lastIndexOf('channel_1_100_0_3_1')) + 24);
     await expect(readLog(bytes)).rejects.toMatchObject({ code });
   });
 });

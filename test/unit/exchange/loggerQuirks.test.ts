@@ -229,3 +229,22 @@ test('parseDecimal agrees with Number', () => {
     { numRuns: 1000 },
   );
 });
+
+test('positions that RaceChrono interpolated between the fixes of a 1 Hz receiver are not fixes', async () => {
+  const lines = Array.from({ length: 200 }, (_, index) => [
+    index / 20,
+    Math.floor(index / 20),
+    1,
+    45 + index / 1e5,
+    9,
+    22,
+    20,
+  ]);
+  const head = [
+    'timestamp,bearing,device_update_rate,latitude,longitude,speed,device_update_rate',
+    's,deg,Hz,deg,deg,m/s,Hz',
+    ',100: gps,100: gps,100: gps,100: gps,100: gps,calc',
+  ];
+  const { timeMs, fixes } = await readLog([...head, ...lines].join('\n'));
+  expect([timeMs.length, [...fixes.timeMs]]).toEqual([200, Array.from({ length: 10 }, (_, index) => 1000 * index)]);
+});

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { createSrtReader } from '../../../src/core/formats/srt/srtReader';
-import { createSrtFormatter } from '../../../src/core/formats/srt/srtWriter';
+import { createSrtFormatter } from '../../support/srtBlocks';
 import { parseSrt } from '../../support/testApp';
 
 const START = { startEpochMs: Date.UTC(2026, 5, 14, 12, 3, 27), utcOffsetMin: 120 };

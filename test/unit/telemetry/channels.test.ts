@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { createSrtFormatter } from '../../../src/core/formats/srt/srtWriter';
 import { CHANNELS, LOG_CHANNELS, PUBLIC_CHANNELS } from '../../../src/core/telemetry/channels';
 import { createLatestValues } from '../../../src/core/telemetry/latestValues';
 import { createChannelInterpolator } from '../../../src/core/telemetry/logInterpolation';
 import { listChannelNames } from '../../../src/core/telemetry/telemetryLog';
+import { createSrtFormatter } from '../../support/srtBlocks';
 import { formatLog, readLog } from '../../support/telemetryFiles';
 
 const BLOCK_INDEXES = [0, 1, 2, 3];

@@ -109,6 +109,25 @@ test('a logger’s name and splits are applied to a new track immediately, and i
   }
 });
 
+test('a line is not offered again after it was declined, nor when it is inferred and at most one fix late', async () => {
+  const { tracks, trackExchange } = (await createOvalApp()).services;
+  const track = tracks.insertTrack(TRACK);
+  function isOffered(eastM, isGateInferred) {
+    const fixes = generateFixes().filter(({ timeMs }) => timeMs % 1000 === 0);
+    const log = buildLog(fixes, { gate: { ...placeGate(eastM), halfWidthM: 12 } });
+    trackExchange.offerFileTrack(track, { log, isGateInferred });
+    const offer = trackExchange.offerStore.getState();
+    trackExchange.answerOffer(false);
+    return offer !== null;
+  }
+  expect([isOffered(25, true), isOffered(25, false), isOffered(27, false), isOffered(130, true)]).toEqual([
+    false,
+    true,
+    false,
+    true,
+  ]);
+});
+
 test('merging moves every session to the remaining track', async () => {
   const app = await createOvalApp();
   const { sessions, tracks, trackEditor } = app.services;

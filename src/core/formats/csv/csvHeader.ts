@@ -79,7 +79,10 @@ export function findHeader<Column extends CsvColumn>(
       const names = rows[rowIndex];
       const namedColumns = !/^\d/.test(names[0]) && names.some(startsWithLetter) ? selectColumns(names) : null;
       if (namedColumns === null || namedColumns.length <= (header?.columns.length ?? 0)) continue;
-      const annotationRows = listAnnotationRows(rows.slice(rowIndex + 1, rowIndex + 1 + MAX_ANNOTATION_ROW_COUNT), namedColumns[0].cellIndex);
+      const annotationRows = listAnnotationRows(
+        rows.slice(rowIndex + 1, rowIndex + 1 + MAX_ANNOTATION_ROW_COUNT),
+        namedColumns[0].cellIndex,
+      );
       const columns = selectColumns(annotateNames(names, annotationRows)) ?? namedColumns;
       const firstDataRowIndex = rowIndex + 1 + annotationRows.length;
       const dataRows = rows

@@ -41,7 +41,8 @@ export function createPointCollector(rows: RowBuffer): PointCollector {
     );
     const columnIndex = match === undefined ? (columnIndexByName.get(name) ?? -1) : rows.addColumn(match.quantity);
     if (match !== undefined) columns.push(match);
-    if (match !== undefined || columnIndexByName.size < MAX_NAME_COUNT) columnIndexByName.set(name, columnIndex).set(qualifiedName, columnIndex);
+    if (match !== undefined || columnIndexByName.size < MAX_NAME_COUNT)
+      columnIndexByName.set(name, columnIndex).set(qualifiedName, columnIndex);
     return columnIndex;
   }
 

@@ -1,5 +1,6 @@
 import type { Computation } from '../../runtime/computation';
-import { MILLISECONDS, MPS, OWN_UNIT, type Quantity, type Unit } from '../table/quantities';
+import type { ZipEntry } from '../../runtime/zipArchive';
+import { KILOPASCALS, MILLISECONDS, MPS, OWN_UNIT, type Quantity, type Unit } from '../table/quantities';
 import type { RowBuffer } from '../table/rowBuffer';
 import type { RawColumn } from '../table/sampleTable';
 
@@ -7,7 +8,9 @@ import type { RawColumn } from '../table/sampleTable';
 const CHANNEL_PATH_PATTERN = /^((?:[^/]+\/)?)channel2?_((\d+)_(\d+)_\d+)_(\d+)_(\d)$/;
 const GPS_DEVICE_TYPE = '1';
 const FLOAT64_ENCODING = '3';
-const ROWS_PER_STEP = 5000;
+const ROWS_PER_STEP = 2000;
+/** A CAN device sends up to 100 values a second per channel. Downsampling to this size keeps 14 a second for an hour. */
+const MAX_VEHICLE_FILE_BYTES = 400_000;
 export const COORDINATE_UNITS_PER_DEG = 6_000_000;
 
 interface ChannelLayout {
@@ -48,13 +51,21 @@ const GPS_LAYOUTS: Partial<Record<string, ChannelLayout[]>> = {
   30007: [defineInt32('accuracyM', 0.001)],
 };
 
+const THROTTLE_LAYOUTS = defineFloat64('throttlePct');
+/** Read only from an archive without the throttle. */
+const ACCELERATOR_LAYOUTS = defineFloat64('throttlePct');
+
 /** From an OBD or CAN device. */
 const VEHICLE_LAYOUTS: Partial<Record<string, ChannelLayout[]>> = {
   4: defineFloat64('speedObdKmh', MPS),
+  1002: defineFloat64('brakePct'),
+  1004: defineFloat64('gear'),
+  1033: defineFloat64('brakePressureBar', KILOPASCALS),
   10024: defineFloat64('rpm'),
-  10025: defineFloat64('throttlePct'),
+  10025: THROTTLE_LAYOUTS,
   10026: defineFloat64('coolantC'),
   10029: defineFloat64('intakeC'),
+  10071: ACCELERATOR_LAYOUTS,
 };
 
 interface ChannelFile {
@@ -74,17 +85,32 @@ function parseChannelPath(path: string): ChannelFile | null {
   return layouts ? { streamName: directory + stream, gpsDeviceId: isGps ? Number(deviceId) : null, layouts } : null;
 }
 
+/** Only every `stride`th value of 8 bytes is kept. */
+export type SampledEntry = ZipEntry & { stride?: number };
+
 /** The files of the known channels and of their times. Of several GPS receivers, only the primary one is read. */
-export function selectChannelPaths(paths: readonly string[], primaryGpsId: number | undefined): Set<string> {
-  const files = paths.map(parseChannelPath);
-  const gpsIds = files.flatMap((file) => file?.gpsDeviceId ?? []);
+export function selectChannelEntries(entries: readonly ZipEntry[], primaryGpsId: number | undefined): SampledEntry[] {
+  const knownFiles = entries.flatMap((entry) => {
+    const file = parseChannelPath(entry.path);
+    return file === null ? [] : { ...file, entry };
+  });
+  const gpsIds = knownFiles.flatMap(({ gpsDeviceId }) => gpsDeviceId ?? []);
   const gpsId = gpsIds.find((id) => id === primaryGpsId) ?? gpsIds[0];
-  const streamNames = new Set(
-    files.flatMap((file) =>
-      file && file.layouts[0] !== TIME_LAYOUT && (file.gpsDeviceId ?? gpsId) === gpsId ? file.streamName : [],
-    ),
+  const hasThrottle = knownFiles.some(({ layouts }) => layouts === THROTTLE_LAYOUTS);
+  const files = knownFiles.filter(
+    ({ gpsDeviceId, layouts }) => (gpsDeviceId ?? gpsId) === gpsId && !(hasThrottle && layouts === ACCELERATOR_LAYOUTS),
   );
-  return new Set(paths.filter((_, index) => streamNames.has(files[index]?.streamName ?? '')));
+  const strideByStream = new Map(
+    files
+      .filter(({ layouts }) => layouts[0] !== TIME_LAYOUT)
+      .map(({ streamName, gpsDeviceId, entry }) => [
+        streamName,
+        gpsDeviceId === null ? Math.max(1, Math.ceil(entry.sizeBytes / MAX_VEHICLE_FILE_BYTES)) : 1,
+      ]),
+  );
+  return files
+    .filter(({ streamName }) => strideByStream.has(streamName))
+    .map(({ entry, streamName }) => ({ ...entry, stride: strideByStream.get(streamName) }));
 }
 
 interface Stream {

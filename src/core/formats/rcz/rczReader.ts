@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { runInSteps } from '../../runtime/computation';
 import { getErrorMessage } from '../../runtime/errors';
-import type { ReadableFile } from '../../runtime/fileStore';
-import { ArchiveError, extractZipEntries, listZipEntries, type ZipEntry } from '../../runtime/zipArchive';
+import type { FileWriter, ReadableFile } from '../../runtime/fileStore';
+import { ArchiveError, extractZipEntries, listZipEntries } from '../../runtime/zipArchive';
 import type { Gate } from '../../telemetry/lap';
+import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { FormatError, NativeFormatError, quoteText } from '../formatError';
 import { assertFileSize } from '../limits';
 import type { ArchiveReader, ProgressOptions, TelemetryFile } from '../logReader';
@@ -14,12 +15,13 @@ import { flattenName } from '../table/metadata';
 import { RowBuffer } from '../table/rowBuffer';
 import { buildTelemetryFile } from '../table/telemetryFile';
 import { alignHeadingDeg } from '../vbo/vboGate';
-import { COORDINATE_UNITS_PER_DEG, mergeChannels, selectChannelPaths } from './rczChannels';
+import { COORDINATE_UNITS_PER_DEG, mergeChannels, selectChannelEntries, type SampledEntry } from './rczChannels';
 
 /** The entries are held in memory. The channels' limit holds 4 hours of GPS at 25 Hz. */
 const MAX_DOCUMENT_BYTES = 2_000_000;
 const MAX_CHANNEL_BYTES = 14_000_000;
 const MAX_ENTRY_COUNT = 1000;
+const VALUE_BYTES = 8;
 const TRAP_TYPES = { startFinish: 3, split: 4 };
 
 const sessionSchema = z.object({
@@ -43,14 +45,32 @@ const trapSchema = z.object({
 /** A track from RaceChrono's library is stored without its traps. */
 const trackSchema = z.object({ track: z.object({ traps: z.array(trapSchema).default([]) }).optional() });
 
+function getKeptBytes({ sizeBytes, stride = 1 }: SampledEntry): number {
+  return stride === 1 ? sizeBytes : VALUE_BYTES * Math.ceil(Math.floor(sizeBytes / VALUE_BYTES) / stride);
+}
+
+/** Each chunk but the last must hold whole values. */
+function createSamplingWriter(content: Uint8Array, stride = 1): FileWriter {
+  let [inputBytes, keptBytes] = [0, 0];
+  function writeBytes(bytes: Uint8Array): void {
+    const copiedBytes = stride === 1 ? bytes.length : VALUE_BYTES;
+    for (; keptBytes < content.length && keptBytes * stride < inputBytes + bytes.length; keptBytes += copiedBytes) {
+      const offset = keptBytes * stride - inputBytes;
+      content.set(bytes.subarray(offset, offset + copiedBytes), keptBytes);
+    }
+    inputBytes += bytes.length;
+  }
+  return { writeBytes, close: () => undefined };
+}
+
 async function extractEntries(
   file: ReadableFile,
-  entries: readonly ZipEntry[],
+  entries: readonly SampledEntry[],
   maxBytes: number,
   { clock, onProgress }: ProgressOptions,
 ): Promise<Map<string, Uint8Array>> {
   const totalBytes = entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-  if (totalBytes > maxBytes || entries.length > MAX_ENTRY_COUNT) {
+  if (entries.reduce((sum, entry) => sum + getKeptBytes(entry), 0) > maxBytes || entries.length > MAX_ENTRY_COUNT) {
     const limit = `${MAX_ENTRY_COUNT} entries and ${maxBytes / 1e6} MB`;
     throw new FormatError(
       'tooLarge',
@@ -65,11 +85,10 @@ async function extractEntries(
       extractedBytes += byteCount;
       onProgress?.(extractedBytes / Math.max(1, totalBytes));
     },
-    openWriter({ path, sizeBytes }) {
-      const content = new Uint8Array(sizeBytes);
-      const startBytes = extractedBytes;
-      contentByPath.set(path, content);
-      return { writeBytes: (bytes) => content.set(bytes, extractedBytes - startBytes), close: () => undefined };
+    openWriter(entry) {
+      const content = new Uint8Array(getKeptBytes(entry));
+      contentByPath.set(entry.path, content);
+      return createSamplingWriter(content, entry.stride);
     },
   });
   return contentByPath;
@@ -122,19 +141,16 @@ async function readSession(
   const documents = await extractEntries(file, documentEntries, MAX_DOCUMENT_BYTES, { clock });
   const { title, trackName, laps } = parseDocument(documents, 'session.json', sessionSchema);
   const traps = parseDocument(documents, 'trackId.json', trackSchema).track?.traps ?? [];
-  const channelPaths = selectChannelPaths(
-    paths,
-    parseDocument(documents, 'sessionfragment.json', fragmentSchema).primaryGpsDeviceIndex,
-  );
-  const channels = await extractEntries(
-    file,
-    entries.filter(({ path }) => channelPaths.has(path)),
-    MAX_CHANNEL_BYTES,
-    options,
-  );
+  const { primaryGpsDeviceIndex } = parseDocument(documents, 'sessionfragment.json', fragmentSchema);
+  const channelEntries = selectChannelEntries(entries, primaryGpsDeviceIndex);
+  const channels = await extractEntries(file, channelEntries, MAX_CHANNEL_BYTES, options);
   const rows = new RowBuffer([], maxValueCount);
   const columns = await runInSteps(mergeChannels(channels, rows), clock, options.onProgress);
   channels.clear();
+  const timesMs = columns.find(({ quantity }) => quantity === 'timeMs')?.values ?? [];
+  // The export of one lap lists every lap of its session.
+  const isInRows = (timeMs: number): boolean =>
+    timeMs >= timesMs[0] - MAX_FIX_GAP_MS && timeMs <= timesMs[timesMs.length - 1] + MAX_FIX_GAP_MS;
   const gate = listGates(traps, TRAP_TYPES.startFinish).pop();
   const telemetryFile = await buildTelemetryFile(
     {
@@ -147,7 +163,7 @@ async function readSession(
         ),
       ),
       statedLaps: laps.flatMap(({ startTimestamp: startMs, finishTimestamp: endMs, isInvalid }) =>
-        endMs && Number.isSafeInteger(endMs)
+        endMs && Number.isSafeInteger(endMs) && isInRows(startMs) && isInRows(endMs)
           ? { startMs, durationMs: endMs - startMs, isExcluded: isInvalid === true }
           : [],
       ),

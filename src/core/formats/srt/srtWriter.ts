@@ -1,7 +1,7 @@
 import { CHANNELS, LOG_CHANNELS, type LogChannel } from '../../telemetry/channels';
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap, type RunningLap } from '../../telemetry/lap';
 import { SAMPLE_INTERVAL_MS, type ChannelValues } from '../../telemetry/sample';
-import { defineField, encodeLiteral, TextBuffer, type NumberField } from '../textBuffer';
+import type { TextBuffer, defineField, encodeLiteral, type NumberField } from '../textBuffer';
 import { appendClockTime, createDateFormatter, getTimeOfDayMs } from '../timeText';
 import { roundCoordinate } from './srtRounding';
 
@@ -14,7 +14,7 @@ interface BlockLaps {
   closedLap: Lap | null;
 }
 
-interface SrtBlock extends BlockLaps {
+export interface SrtBlock extends BlockLaps {
   /** Starts at 0. The block covers 100 ms from `index` × 100 ms. */
   index: number;
   values: ChannelValues;
@@ -140,15 +140,5 @@ export function createSrtAppender(
     if (flashMs !== null) buffer.appendText(`[flash: 1] [flash_ms: ${flashMs}] `);
     if (index === 0 && gate) appendGatePairs(buffer, gate);
     buffer.appendLiteral(BLOCK_END);
-  };
-}
-
-/** Like `createSrtAppender`, for one block's text at a time. */
-export function createSrtFormatter(start: RecordingStart): (block: SrtBlock) => string {
-  const appendBlock = createSrtAppender(start);
-  const buffer = new TextBuffer();
-  return (block) => {
-    appendBlock(buffer, block);
-    return buffer.takeText();
   };
 }

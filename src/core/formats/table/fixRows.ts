@@ -11,6 +11,8 @@ const MAX_HELD_POSITION_MS = 2000;
 const MAX_POSITION_ERROR_M = 100;
 const MAX_BRAKING_MPS2 = 12;
 const SPEED_NOISE_MPS = 3;
+/** Above this rate, interpolated positions are as good as the fixes. */
+const MAX_LOW_RATE_HZ = 6;
 
 /** Returns `values` itself when every row is picked. */
 export function pickValues(values: Float64Array | undefined, rowIndexes: Uint32Array): Float64Array {
@@ -43,8 +45,21 @@ function pickFixes(table: SampleTable, rowIndexes: Uint32Array): Fixes {
   return { fixRows: rowIndexes, positions, path: projectPath(positions) };
 }
 
+/**
+ * RaceChrono interpolates the positions of a slow receiver at the times of its other sensors, and repeats the heading. A
+ * heading can also repeat by chance, or at a standstill.
+ */
+function isInterpolated({ timeMs, columns }: SampleTable, rowIndex: number, fixRowIndex: number): boolean {
+  const rateHz = columns.fixRateHz?.[rowIndex] ?? NaN;
+  return (
+    rateHz <= MAX_LOW_RATE_HZ &&
+    Object.is(columns.headingDeg?.[rowIndex], columns.headingDeg?.[fixRowIndex]) &&
+    timeMs[rowIndex] - timeMs[fixRowIndex] < Math.min(MAX_HELD_POSITION_MS, (columns.headingDeg ? 2000 : 1000) / rateHz)
+  );
+}
+
 function findNewPositionRows(table: SampleTable): Uint32Array {
-  const { latitudeDeg, longitudeDeg, isNewFix, speedKmh } = table.columns;
+  const { latitudeDeg, longitudeDeg, isNewFix, speedKmh, fixRateHz } = table.columns;
   if (latitudeDeg === undefined || longitudeDeg === undefined) return new Uint32Array(0);
   const rowIndexes = new Uint32Array(latitudeDeg.length);
   let fixCount = 0;
@@ -73,6 +88,7 @@ function findNewPositionRows(table: SampleTable): Uint32Array {
       !((speedKmh?.[rowIndex] ?? NaN) < MAX_STANDSTILL_SPEED) &&
       (timeMs - lastTimeMs < MAX_HELD_POSITION_MS || !canHaveStopped());
     if (isHeld || timeMs <= lastTimeMs) continue;
+    if (fixRateHz !== undefined && fixCount > 0 && isInterpolated(table, rowIndex, lastRowIndex)) continue;
     rowIndexes[fixCount++] = rowIndex;
     lastRowIndex = rowIndex;
     lastTimeMs = timeMs;

@@ -17,6 +17,7 @@ export const KNOTS: Unit = { names: ['knots', 'kts', 'kt', 'kn'], scale: 1.852 }
 export const METERS: Unit = { names: ['m', 'meters', 'metres'], scale: 1 };
 export const FEET: Unit = { names: ['ft', 'feet'], scale: METERS_PER_FOOT };
 export const CELSIUS: Unit = { names: ['c', 'degc', 'celsius'], scale: 1 };
+export const KILOPASCALS: Unit = { names: ['kpa'], scale: 0.01 };
 export const MILLISECONDS: Unit = { names: ['ms', 'msec', 'millisecond', 'milliseconds'], scale: 1 };
 const SECONDS: Unit = { names: ['s', 'sec', 'seconds'], scale: 1000 };
 const DEGREES: Unit = { names: ['deg', 'degrees'], scale: 1 };
@@ -39,7 +40,7 @@ export const DIMENSIONS: Record<Dimension, { units: readonly Unit[]; defaultUnit
   pressure: {
     units: [
       { names: ['bar'], scale: 1 },
-      { names: ['kpa'], scale: 0.01 },
+      KILOPASCALS,
       { names: ['mpa'], scale: 10 },
       { names: ['psi'], scale: 0.0689476 },
     ],
@@ -62,6 +63,7 @@ export const QUANTITIES = {
   fixAgeMs: { dimension: 'time', range: [-60_000, 60_000], columnNames: 'gps:delay' },
   // Absent in a row that repeats the last fix.
   isNewFix: { dimension: 'count', range: [1, 1], columnNames: 'gps:update' },
+  fixRateHz: { dimension: 'count', range: [0.1, 1000], columnNames: 'gps:deviceupdaterate deviceupdaterate' },
   latitudeDeg: { dimension: 'angle', range: [-90, 90], columnNames: 'latitude lat' },
   longitudeDeg: { dimension: 'angle', range: [-180, 180], columnNames: 'longitude long lon lng' },
   altitudeM: { dimension: 'length', range: FIX_RANGES.altitudeM, columnNames: 'altitude elevation height ele alt' },

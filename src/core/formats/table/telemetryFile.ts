@@ -47,6 +47,7 @@ interface Timeline {
   missingLapCount: number;
   flashTimesMs: number[];
   gate: Gate | null;
+  isGateInferred: boolean;
 }
 
 /** Rows may have been deleted since the export, so events outside the remaining rows are dropped. */
@@ -71,6 +72,7 @@ function buildOwnTimeline(
       .filter((lap) => isInside(getLapEndMs(lap))),
     flashTimesMs: recording.flashTimesMs.map((flashMs) => originMs + flashMs).filter(isInside),
     gate: recording.gate,
+    isGateInferred: false,
   };
 }
 
@@ -90,6 +92,7 @@ function buildLoggerTimeline(
     missingLapCount,
     flashTimesMs: [],
     gate: statedGate ?? locateGate(fixes, laps),
+    isGateInferred: !statedGate,
   };
 }
 
@@ -171,6 +174,7 @@ export async function buildTelemetryFile(
   return {
     name: metadata.name,
     trackName: metadata.trackName,
+    isGateInferred: timeline.isGateInferred,
     missingParts: listMissingParts(table, timeline, losses),
     isStartLocal: startTime?.isLocal ?? false,
     hasLapKinds: isOwnExport,

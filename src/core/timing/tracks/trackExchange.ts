@@ -6,6 +6,8 @@ import type { ShareSheet } from '../../runtime/devicePorts';
 import { CACHE_DIRECTORY, replaceFile, writeText, type FileStore, type ReadableFile } from '../../runtime/fileStore';
 import type { ReadonlyStore } from '../../runtime/store';
 import type { GatePlacement } from '../../telemetry/lap';
+import { findMaxValue, type FixColumns } from '../../telemetry/telemetryLog';
+import { KMH_PER_MPS } from '../../telemetry/units';
 import { createGateLine } from '../gates/gateLine';
 import { MAX_LINE_OFFSET_M, locatePlacement } from '../paths/pathMatcher';
 import { findFileGates } from './loggerLaps';
@@ -15,7 +17,7 @@ import { formatTrackFile, readTrackFile, TRACK_FILE } from './trackFile';
 import { buildCenterlinePath } from './trackPath';
 import { isSameTrack } from './trackRecognition';
 
-/** A line that is inferred from a lap column is up to one row late. */
+/** Two receivers differ by up to this. */
 const SAME_LINE_TOLERANCE_M = 15;
 
 /** What a file has for a saved track, and the track lacks. */
@@ -30,9 +32,12 @@ export interface TrackExchange {
   importTrackFile: (file: ReadableFile) => Track;
   /**
    * Offers the line, splits and name of an imported session's file. An unconfirmed track at the same line adopts them
-   * immediately.
+   * immediately. A declined offer is not repeated until the next launch.
    */
-  offerFileTrack: (track: Track, file: Pick<TelemetryFile, 'log' | 'trackName' | 'splitGates'>) => void;
+  offerFileTrack: (
+    track: Track,
+    file: Pick<TelemetryFile, 'log' | 'trackName' | 'splitGates' | 'isGateInferred'>,
+  ) => void;
   offerStore: ReadonlyStore<TrackOffer | null>;
   answerOffer: (isAccepted: boolean) => void;
 }
@@ -43,17 +48,35 @@ interface TrackExchangeDependencies {
   shareSheet: ShareSheet;
 }
 
-function areSameLines(lines: readonly (GatePlacement | null)[], others: readonly (GatePlacement | null)[]): boolean {
+function areSameLines(
+  lines: readonly (GatePlacement | null)[],
+  others: readonly (GatePlacement | null)[],
+  addedToleranceM = 0,
+): boolean {
   return lines.every((line, index) => {
     const other = others.at(index) ?? null;
     if (line === null || other === null) return line === other;
     const { getAlongM, getOffsetM } = createGateLine(line);
-    return Math.abs(getAlongM(other)) <= SAME_LINE_TOLERANCE_M && Math.abs(getOffsetM(other)) <= MAX_LINE_OFFSET_M;
+    return (
+      Math.abs(getAlongM(other)) <= SAME_LINE_TOLERANCE_M + addedToleranceM &&
+      Math.abs(getOffsetM(other)) <= MAX_LINE_OFFSET_M
+    );
   });
+}
+
+/** A line that is inferred from a lap column is up to one fix late. */
+function estimateMaxFixStepM({ timeMs, speedKmh }: FixColumns): number {
+  const intervalS = (timeMs[timeMs.length - 1] - timeMs[0]) / timeMs.length / 1000;
+  return ((findMaxValue(speedKmh) ?? 0) / KMH_PER_MPS) * intervalS || 0;
+}
+
+function listOfferedLines({ patch }: TrackOffer): (GatePlacement | null)[] {
+  return [patch.gate ?? null, patch.finishGate ?? null, ...(patch.sectorEnds ?? [])];
 }
 
 export function createTrackExchange({ tracks, fileStore, shareSheet }: TrackExchangeDependencies): TrackExchange {
   const offerStore = createStore<TrackOffer | null>(() => null);
+  const declinedOffers: TrackOffer[] = [];
   return {
     async shareTrack(track) {
       const filePath = `${CACHE_DIRECTORY}/tracks/${buildSharedFileName(track.name, TRACK_FILE.extension)}`;
@@ -71,13 +94,15 @@ export function createTrackExchange({ tracks, fileStore, shareSheet }: TrackExch
       );
       return saved;
     },
-    offerFileTrack(track, { log, trackName, splitGates = [] }) {
+    offerFileTrack(track, { log, trackName, splitGates = [], isGateInferred }) {
+      const toleranceM = isGateInferred ? estimateMaxFixStepM(log.fixes) : 0;
       const fileGates =
         findFileGates(log.fixes, log) ??
         (log.gate && { gate: { ...log.gate, halfWidthM: undefined }, finishGate: track.finishGate });
       const hasOtherGates =
         fileGates !== null &&
-        !areSameLines([fileGates.gate, fileGates.finishGate], [track.gate, track.finishGate]) &&
+        (fileGates.finishGate === null) === (track.finishGate === null) &&
+        !areSameLines([fileGates.gate, fileGates.finishGate], [track.gate, track.finishGate], toleranceM) &&
         locatePlacement(buildCenterlinePath(track), fileGates.gate).offsetM <= MAX_LINE_OFFSET_M;
       const name = trackNameSchema.safeParse(trackName).data ?? track.name;
       const sectorEnds = splitGates.slice(0, MAX_SECTOR_COUNT - 1);
@@ -86,8 +111,11 @@ export function createTrackExchange({ tracks, fileStore, shareSheet }: TrackExch
         ...(name !== track.name && { name }),
         ...(!areSameLines(sectorEnds, track.sectorEnds ?? []) && { sectorEnds }),
       };
-      if (hasOtherGates || (track.isConfirmed && 'sectorEnds' in patch))
-        offerStore.setState({ trackId: track.id, patch }, true);
+      const offer = { trackId: track.id, patch };
+      const isSameOffer = (other: TrackOffer): boolean =>
+        other.trackId === track.id && areSameLines(listOfferedLines(offer), listOfferedLines(other), toleranceM);
+      if (declinedOffers.some(isSameOffer)) return;
+      if (hasOtherGates || (track.isConfirmed && 'sectorEnds' in patch)) offerStore.setState(offer, true);
       else if (!track.isConfirmed && Object.keys(patch).length > 0) tracks.updateTrack(track.id, patch);
     },
     offerStore,
@@ -95,6 +123,7 @@ export function createTrackExchange({ tracks, fileStore, shareSheet }: TrackExch
       const offer = offerStore.getState();
       if (isAccepted && offer !== null)
         tracks.updateTrack(offer.trackId, { ...offer.patch, ...('name' in offer.patch && { isConfirmed: true }) });
+      else if (offer !== null) declinedOffers.push(offer);
       offerStore.setState(null, true);
     },
   };

@@ -10,7 +10,7 @@ import { renderPhoneVideo } from '../../../../bench/footage/renderPhoneVideo';
 import { readSession } from '../../../../companion/files/readSession';
 import { generateRide } from '../../../../dev/ride/generateRide';
 import { simulateRide } from '../../../../dev/simulate/simulateRide';
-import { createSrtFormatter } from '../../../../src/core/formats/srt/srtWriter';
+import { createSrtFormatter } from '../../../support/srtBlocks';
 
 export const START_EPOCH_MS = Date.UTC(2026, 5, 14, 12, 0, 0, 321);
 
