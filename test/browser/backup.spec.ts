@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+
+import { formatTrackFile } from '../../src/core/timing/tracks/trackFile';
 import { expect, test } from './support/fixtures';
 
 test('a backup restores the session, its track and its best lap on a fresh install', async ({ app, page }) => {
@@ -32,11 +35,23 @@ test('a backup restores the session, its track and its best lap on a fresh insta
   await app.waitUntilLoaded();
   await restoreFile({ name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from('PK') });
   await expect(app.getText('This file is not a whole backup')).toBeVisible();
-  for (const expectedText of ['1 session added.', 'This phone already had 1 session.']) {
-    await app.pressControl('OK');
-    await restoreFile(await download.path());
-    await expect(app.getText(expectedText)).toBeVisible();
-  }
+  await app.pressControl('OK');
+  await restoreFile(await download.path());
+  await expect(app.getText('1 session added.')).toBeVisible();
+  await app.pressControl('OK');
+
+  await test.step('from another app, a track and a backup each need a confirmation', async () => {
+    await page.evaluate(
+      (files) => files.forEach((bytes) => devHost.simulator.exchange.openDocument('attachment', bytes)),
+      [new TextEncoder().encode(formatTrackFile(library.tracks[0])), new Uint8Array(readFileSync(await download.path()))],
+    );
+    await expect(app.getText('Add this track?')).toBeVisible();
+    await app.pressControl('Cancel');
+    await expect(app.getText('Restore this backup?')).toBeVisible();
+    await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();
+    await expect(app.getText('This phone already had 1 session.')).toBeVisible();
+    expect(await app.evaluate(() => devHost.simulator.exchange.getCopyCount())).toBe(0);
+  });
   expect(await readLibrary()).toEqual(library);
   await expect(app.getText('not backed up yet')).toBeHidden();
 });

@@ -1,7 +1,7 @@
 import { CHANNELS, LOG_CHANNELS, type LogChannel } from '../../telemetry/channels';
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap, type RunningLap } from '../../telemetry/lap';
 import { SAMPLE_INTERVAL_MS, type ChannelValues } from '../../telemetry/sample';
-import type { TextBuffer, defineField, encodeLiteral, type NumberField } from '../textBuffer';
+import { defineField, encodeLiteral, type NumberField, type TextBuffer } from '../textBuffer';
 import { appendClockTime, createDateFormatter, getTimeOfDayMs } from '../timeText';
 import { roundCoordinate } from './srtRounding';
 

@@ -1,6 +1,6 @@
 import { MAX_SPEED_KMH } from '../../telemetry/fixRanges';
 import { isValidPosition, measureDistanceM, type GeoPoint } from '../../telemetry/geodesy';
-import type { FixColumns } from '../../telemetry/telemetryLog';
+import { findMaxValue, type FixColumns } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
 import { measureChordM, projectPath, type Path } from './path';
 import type { SampleTable } from './sampleTable';
@@ -49,19 +49,19 @@ function pickFixes(table: SampleTable, rowIndexes: Uint32Array): Fixes {
  * RaceChrono interpolates the positions of a slow receiver at the times of its other sensors, and repeats the heading. A
  * heading can also repeat by chance, or at a standstill.
  */
-function isInterpolated({ timeMs, columns }: SampleTable, rowIndex: number, fixRowIndex: number): boolean {
-  const rateHz = columns.fixRateHz?.[rowIndex] ?? NaN;
+function isInterpolated({ timeMs, columns }: SampleTable, rateHz: number, rowIndex: number, fixRowIndex: number): boolean {
+  const maxAgeMs = Math.min(MAX_HELD_POSITION_MS, (columns.headingDeg ? 2000 : 1000) / rateHz);
   return (
-    rateHz <= MAX_LOW_RATE_HZ &&
     Object.is(columns.headingDeg?.[rowIndex], columns.headingDeg?.[fixRowIndex]) &&
-    timeMs[rowIndex] - timeMs[fixRowIndex] < Math.min(MAX_HELD_POSITION_MS, (columns.headingDeg ? 2000 : 1000) / rateHz)
+    timeMs[rowIndex] - timeMs[fixRowIndex] < maxAgeMs
   );
 }
 
 function findNewPositionRows(table: SampleTable): Uint32Array {
-  const { latitudeDeg, longitudeDeg, isNewFix, speedKmh, fixRateHz } = table.columns;
+  const { latitudeDeg, longitudeDeg, isNewFix, speedKmh } = table.columns;
   if (latitudeDeg === undefined || longitudeDeg === undefined) return new Uint32Array(0);
   const rowIndexes = new Uint32Array(latitudeDeg.length);
+  const rateHz = findMaxValue(table.columns.fixRateHz) ?? Infinity;
   let fixCount = 0;
   let lastTimeMs = -Infinity;
   let lastRowIndex = 0;
@@ -88,7 +88,7 @@ function findNewPositionRows(table: SampleTable): Uint32Array {
       !((speedKmh?.[rowIndex] ?? NaN) < MAX_STANDSTILL_SPEED) &&
       (timeMs - lastTimeMs < MAX_HELD_POSITION_MS || !canHaveStopped());
     if (isHeld || timeMs <= lastTimeMs) continue;
-    if (fixRateHz !== undefined && fixCount > 0 && isInterpolated(table, rowIndex, lastRowIndex)) continue;
+    if (rateHz <= MAX_LOW_RATE_HZ && fixCount > 0 && isInterpolated(table, rateHz, rowIndex, lastRowIndex)) continue;
     rowIndexes[fixCount++] = rowIndex;
     lastRowIndex = rowIndex;
     lastTimeMs = timeMs;
