@@ -43,7 +43,10 @@ test('a backup restores the session, its track and its best lap on a fresh insta
   await test.step('from another app, a track and a backup each need a confirmation', async () => {
     await page.evaluate(
       (files) => files.forEach((bytes) => devHost.simulator.exchange.openDocument('attachment', bytes)),
-      [new TextEncoder().encode(formatTrackFile(library.tracks[0])), new Uint8Array(readFileSync(await download.path()))],
+      [
+        new TextEncoder().encode(formatTrackFile(library.tracks[0])),
+        new Uint8Array(readFileSync(await download.path())),
+      ],
     );
     await expect(app.getText('Add this track?')).toBeVisible();
     await app.pressControl('Cancel');

@@ -49,7 +49,12 @@ function pickFixes(table: SampleTable, rowIndexes: Uint32Array): Fixes {
  * RaceChrono interpolates the positions of a slow receiver at the times of its other sensors, and repeats the heading. A
  * heading can also repeat by chance, or at a standstill.
  */
-function isInterpolated({ timeMs, columns }: SampleTable, rateHz: number, rowIndex: number, fixRowIndex: number): boolean {
+function isInterpolated(
+  { timeMs, columns }: SampleTable,
+  rateHz: number,
+  rowIndex: number,
+  fixRowIndex: number,
+): boolean {
   const maxAgeMs = Math.min(MAX_HELD_POSITION_MS, (columns.headingDeg ? 2000 : 1000) / rateHz);
   return (
     Object.is(columns.headingDeg?.[rowIndex], columns.headingDeg?.[fixRowIndex]) &&
