@@ -27,7 +27,6 @@ const PAGE_CSS = `
  * how react-native-safe-area-context measures the insets. They also draw the camera cutout and the home indicator.
  */
 const CUTOUT_CSS = `
-  #root { user-select: none; }
   [style*='safe-area-inset'] { padding: 47px 0 34px !important; }
   body::before, body::after { content: ''; position: fixed; z-index: 9999; border-radius: 15px; background: #5b5f66; }
   body::before { top: 10px; left: calc(50% - 50px); width: 100px; height: 30px; }

@@ -16,6 +16,8 @@ const TOAST_OPTIONS = {
 
 export async function startDevApp(): Promise<void> {
   const host = await createDevHost();
+  // As on a phone, a double tap selects no text.
+  document.body.style.userSelect = 'none';
   const panelContainer = findPanelContainer();
   if (panelContainer !== null) showPhoneCutout();
   registerRootComponent(() => (

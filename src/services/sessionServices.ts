@@ -3,7 +3,8 @@ import type { SessionRepository } from '../core/recording/session';
 import { createSessionStore, type SessionStore } from '../core/recording/sessionStore';
 import { createCopySharer, type CopySharer } from '../core/recording/sharedCopies';
 import { openDocumentCollection } from '../core/runtime/documents';
-import type { SessionHistory } from '../core/season/trackHistory';
+import { buildSharedName } from '../core/season/sessionDays';
+import { findSessionTitle, type SessionHistory } from '../core/season/trackHistory';
 import { createEstimateLoader } from '../core/sessions/estimateCache';
 import { createIndexUpdater, indexStatusSchema, type IndexUpdater } from '../core/sessions/indexUpdater';
 import { createSessionIndexer } from '../core/sessions/sessionIndexer';
@@ -31,6 +32,7 @@ export function createSessionServices(
   { logger, vehicles, openSettings, addDisposers }: Dependencies,
 ): SessionServices {
   const sessions = createSessionRepository(database);
+  const sessionHistory = createSessionHistoryRepository(database);
   const tracks = createTrackRepository(
     openDocumentCollection({ fileStore, logger }, TRACKS_DIRECTORY, trackSchema),
     createId,
@@ -63,8 +65,13 @@ export function createSessionServices(
       indexSession: indexUpdater.loadSession,
     }),
     indexUpdater,
-    sessionHistory: createSessionHistoryRepository(database),
+    sessionHistory,
     sessionAnalyzer: createSessionAnalyzer({ clock, loadSession: indexSession }),
-    ...createCopySharer({ fileStore, shareSheet, sessionStore }),
+    ...createCopySharer({
+      fileStore,
+      shareSheet,
+      sessionStore,
+      getSharedName: (session) => buildSharedName(session, findSessionTitle({ tracks, sessionHistory }, session)),
+    }),
   };
 }

@@ -4,10 +4,6 @@ import { formatTrackFile } from '../../src/core/timing/tracks/trackFile';
 import { expect, test } from './support/fixtures';
 
 test('a backup restores the session, its track and its best lap on a fresh install', async ({ app, page }) => {
-  async function restoreFile(file) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressControl('Restore')]);
-    await chooser.setFiles(file);
-  }
   const readLibrary = () =>
     app.evaluate(() => {
       const { sessions, tracks } = devHost.services;
@@ -33,10 +29,10 @@ test('a backup restores the session, its track and its best lap on a fresh insta
   await app.evaluate(() => devHost.eraseStorage());
   await page.goto(`${process.env.DEV_HOST_URL}/settings`);
   await app.waitUntilLoaded();
-  await restoreFile({ name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from('PK') });
+  await app.pickFiles('Restore', { 'backup.zip': 'PK' });
   await expect(app.getText('This file is not a whole backup')).toBeVisible();
   await app.pressControl('OK');
-  await restoreFile(await download.path());
+  await app.pickFiles('Restore', { 'backup.zip': readFileSync(await download.path()) });
   await expect(app.getText('1 session added.')).toBeVisible();
   await app.pressControl('OK');
 
@@ -48,7 +44,7 @@ test('a backup restores the session, its track and its best lap on a fresh insta
         new Uint8Array(readFileSync(await download.path())),
       ],
     );
-    await expect(app.getText('Add this track?')).toBeVisible();
+    await expect(app.getText('Import this track?')).toBeVisible();
     await app.pressControl('Cancel');
     await expect(app.getText('Restore this backup?')).toBeVisible();
     await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();

@@ -6,24 +6,13 @@ import { expect, test, VIEWPORTS } from './support/fixtures';
 
 const RIDE = logRide(generateRide({ lapCount: 2 }), 5);
 
-async function pickFiles(app, page, contentByName) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressControl('Import')]);
-  await chooser.setFiles(
-    Object.entries(contentByName).map(([name, content]) => ({
-      name,
-      mimeType: 'text/csv',
-      buffer: Buffer.from(content),
-    })),
-  );
-}
-
 test('imports several files with one summary', async ({ app, page }) => {
   const undatedText = formatRaceBoxCsv(logRide(generateRide({ lapCount: 4 }), 5), { hasElapsedTime: true }).replace(
     ',Lap,',
     ',Other,',
   );
   await app.pressControl('Sessions');
-  await pickFiles(app, page, {
+  await app.pickFiles('Import', {
     'June.rcz': formatRcz(RIDE),
     'June.csv': formatRaceBoxCsv(RIDE),
     'contacts.csv': 'name,email\n',
@@ -42,10 +31,13 @@ test('imports several files with one summary', async ({ app, page }) => {
   await expect(app.getText('Incomplete')).toBeVisible();
 });
 
-test('a file that another app opens is imported for a friend, and its rider can be changed', async ({ app, page }) => {
+test('a file that another app opens is imported for a friend, reassigned, and shared without the trip home', async ({
+  app,
+  page,
+}) => {
   await page.evaluate(
-    (text) => devHost.simulator.exchange.openDocument('attachment', new TextEncoder().encode(text)),
-    formatRaceBoxCsv(RIDE),
+    (text) => devHost.simulator.exchange.openDocument('Track day', new TextEncoder().encode(text)),
+    formatRaceBoxCsv(addTripHome(RIDE)),
   );
   await page.getByRole('radio', { name: 'A friend' }).click();
   await app.pressControl('Start import');
@@ -58,13 +50,7 @@ test('a file that another app opens is imported for a friend, and its rider can 
   await page.getByRole('radio', { name: 'Me', exact: true }).click();
   await app.pressControl('Save');
   await expect(app.getText('Me · My motorcycle')).toBeVisible();
-});
 
-test('shares an imported file without the trip home', async ({ app, page }) => {
-  await app.pressControl('Sessions');
-  await pickFiles(app, page, { 'Track day.csv': formatRaceBoxCsv(addTripHome(RIDE)) });
-  await app.pressControl('Start import');
-  await expect(app.getControl('Share file')).toBeVisible();
   await app.pressControl('Share file');
   await expect(app.getText('Share only the track?')).toBeVisible();
   const trimmedFile = await app.shareFile('Track only');

@@ -44,3 +44,11 @@ export function fitMap({ eastM, northM }: PlanarLine, bounds: Rect, rotationDeg 
     pixelsPerMeter: scale,
   };
 }
+
+/** The points of a polyline: x and y of each vertex in turn. */
+export function listMapPoints({ eastM, northM }: PlanarLine, { getX, getY }: MapTransform): number[] {
+  return Array.from(eastM, (pointEastM, index) => [
+    getX(pointEastM, northM[index]),
+    getY(pointEastM, northM[index]),
+  ]).flat();
+}

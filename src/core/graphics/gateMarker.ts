@@ -14,6 +14,19 @@ export type TrackMarker = { placement: GatePlacement } & (
   { kind: 'start' | 'finish' } | { kind: 'label'; text: string; isSelected?: boolean }
 );
 
+export function listGateMarkers({
+  gate,
+  finishGate,
+}: {
+  gate: GatePlacement;
+  finishGate: GatePlacement | null;
+}): TrackMarker[] {
+  return [
+    { placement: gate, kind: 'start' },
+    ...(finishGate === null ? [] : [{ placement: finishGate, kind: 'finish' } as const]),
+  ];
+}
+
 /** `headingDeg` is clockwise from the top of the view. */
 function buildCheckeredLine(x: number, y: number, headingDeg: number, radius: number, hasArrow: boolean): DisplayList {
   const squareSize = radius / SQUARES_TO_ARROW_TIP;

@@ -25,13 +25,19 @@ interface SharedCopyDependencies {
   fileStore: FileStore;
   shareSheet: ShareSheet;
   sessionStore: SessionStore;
+  getSharedName: (session: Session) => string;
 }
 
-export function createCopySharer({ fileStore, shareSheet, sessionStore }: SharedCopyDependencies): CopySharer {
+export function createCopySharer({
+  fileStore,
+  shareSheet,
+  sessionStore,
+  getSharedName,
+}: SharedCopyDependencies): CopySharer {
   async function writeCopy(session: Session, { extension, writeContent }: SharedCopy): Promise<string> {
     // A copy is at most about as large as the recording.
     if (sessionStore.openSessionIds.size > 0) assertSpaceForFile(fileStore, session.fileSizeBytes);
-    const copyPath = `${getSessionCacheDirectory(session.id)}/${buildSharedFileName(session.name, extension)}`;
+    const copyPath = `${getSessionCacheDirectory(session.id)}/${buildSharedFileName(getSharedName(session), extension)}`;
     await sessionStore.enqueueTask(session.id, () => {
       if (sessionStore.readDocument(session.id) === null) throw new Error(`Session ${session.id} does not exist`);
       return replaceFile(fileStore, copyPath, writeContent);

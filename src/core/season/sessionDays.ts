@@ -4,7 +4,8 @@ import type { Session } from '../recording/session';
 import { formatLocalIsoTime } from '../telemetry/formatting';
 
 const MS_PER_DAY = 86_400_000;
-const DEFAULT_NAME_PATTERN = /^Session \d{4}-\d\d-\d\d \d\d\.\d\d$/;
+/** A recording's own name, or the one that an import takes from a file that `buildSharedName` named. */
+const DEFAULT_NAME_PATTERN = /^(Session \d{4}-\d\d-\d\d \d\d\.\d\d|\d{4}-\d\d-\d\d .+, session \d+)$/;
 
 type SessionStart = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
 
@@ -50,6 +51,11 @@ export function buildSessionTitle(
       getLocalDay(other) === getLocalDay(session),
   );
   return `${trackName}, session ${earlierSessions.length + 1}`;
+}
+
+/** Names a shared file. A generated `title` repeats on each day, so it follows the date. */
+export function buildSharedName(session: Session, title: string): string {
+  return title === session.name ? title : `${formatSessionDate(session, 'yyyy-MM-dd')} ${title}`;
 }
 
 /** True for the same rider on the same vehicle. A session without a vehicle matches each. */

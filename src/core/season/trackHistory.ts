@@ -3,7 +3,8 @@ import { findExtent } from '../graphics/pointRange';
 import type { ScatterPlot } from '../graphics/scatterPlot';
 import type { Session } from '../recording/session';
 import { formatDuration } from '../telemetry/formatting';
-import { formatSessionDate, groupByDay } from './sessionDays';
+import type { TrackRepository } from '../timing/tracks/track';
+import { buildSessionTitle, formatSessionDate, groupByDay } from './sessionDays';
 
 /** Above and below the lap times, so that the axis always has a whole second. */
 const CHART_MARGIN_S = 0.7;
@@ -22,6 +23,14 @@ export interface PersonalResult extends Pick<
 export interface SessionHistory {
   listTrackSessions: (trackId: string) => Session[];
   listPersonalResults: (trackId: string) => PersonalResult[];
+}
+
+export function findSessionTitle(
+  { tracks, sessionHistory }: { tracks: TrackRepository; sessionHistory: SessionHistory },
+  session: Session,
+): string {
+  const track = tracks.findTrack(session.trackId);
+  return track ? buildSessionTitle(session, sessionHistory.listTrackSessions(track.id), track.name) : session.name;
 }
 
 export interface HistoryDay {

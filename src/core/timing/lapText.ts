@@ -1,4 +1,4 @@
-import { ABSENT_TEXT, formatDuration, formatLapTime, formatRunningTime } from '../telemetry/formatting';
+import { ABSENT_TEXT, formatDelta, formatDuration, formatLapTime, formatRunningTime } from '../telemetry/formatting';
 import type { Lap, LapKind } from '../telemetry/lap';
 
 /** Why a lap cannot be the best, short enough for the Console. */
@@ -50,6 +50,14 @@ export function formatOptimalLap({
 /** The difference of the two times as they are displayed, which can be 10 ms from the exact one. */
 export function computeDisplayedGapMs(durationMs: number, referenceMs: number): number {
   return 10 * (Math.round(durationMs / 10) - Math.round(referenceMs / 10));
+}
+
+/** The signed gap to `reference`, which has only tenths of a second when either lap is uncertain. */
+export function formatLapGap(lap: Lap, reference: Lap): string {
+  if (![lap, reference].some(isLapUncertain))
+    return formatDelta(computeDisplayedGapMs(lap.durationMs, reference.durationMs));
+  const tenthCount = Math.round(lap.durationMs / 100) - Math.round(reference.durationMs / 100);
+  return formatDelta(100 * tenthCount).replace(/(\.\d)0$/, '$1');
 }
 
 /** "Best", or why the lap cannot be the best. Empty for any other lap. */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
+import { formatCount } from '../../core/analysis/analysisText';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
@@ -10,7 +11,7 @@ import { Section } from '../components/Section';
 import { useRunAction } from '../hooks/useRunAction';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useServices } from '../servicesContext';
-import { formatSessionCount, useBackupTasks } from './useBackupTasks';
+import { useBackupTasks } from './useBackupTasks';
 
 /** Null when the last backup holds every closed session. */
 function useBackupWarning(): string | null {
@@ -24,7 +25,7 @@ function useBackupWarning(): string | null {
       [status],
     ),
   );
-  return missingCount === 0 ? null : `${formatSessionCount(missingCount)} not backed up yet`;
+  return missingCount === 0 ? null : `${formatCount(missingCount, 'session')} not backed up yet`;
 }
 
 export function BackupSection(): ReactNode {
@@ -72,11 +73,14 @@ export function BackupNotice(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create(({ space }) => ({
+const styles = StyleSheet.create(({ space, maxContentWidth }) => ({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
+    width: '100%',
+    maxWidth: maxContentWidth,
+    marginHorizontal: 'auto',
     paddingLeft: space.lg,
     paddingRight: space.md,
     paddingBottom: space.sm,

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 
+import { formatCount } from '../../core/analysis/analysisText';
 import type { RestoreResult } from '../../core/backup/backupMerge';
 import type { ReportProgress } from '../../core/runtime/computation';
 import { CodedError } from '../../core/runtime/errors';
@@ -33,14 +34,10 @@ interface BackupTasks {
   taskDialog: ReactNode;
 }
 
-export function formatSessionCount(sessionCount: number): string {
-  return sessionCount === 1 ? '1 session' : `${sessionCount} sessions`;
-}
-
 function describeRestore({ addedCount, repairedCount, existingCount }: RestoreResult): Message {
-  const sentences = [`${formatSessionCount(addedCount)} added.`];
-  if (repairedCount > 0) sentences.push(`${formatSessionCount(repairedCount)} repaired.`);
-  if (existingCount > 0) sentences.push(`This phone already had ${formatSessionCount(existingCount)}.`);
+  const sentences = [`${formatCount(addedCount, 'session')} added.`];
+  if (repairedCount > 0) sentences.push(`${formatCount(repairedCount, 'session')} repaired.`);
+  if (existingCount > 0) sentences.push(`This phone already had ${formatCount(existingCount, 'session')}.`);
   return { title: 'Backup restored', text: sentences.join(' ') };
 }
 

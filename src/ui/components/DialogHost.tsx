@@ -36,7 +36,7 @@ function DialogPanel({ title, isNotice = false, onDismiss, buttons, children }: 
         style={[styles.backdrop, safeAreaPadding]}
       >
         <View role={isNotice ? 'alertdialog' : undefined} style={styles.panel}>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <ScrollView persistentScrollbar keyboardShouldPersistTaps="handled">
             <View style={styles.content}>
               <AppText variant="title" role="heading" numberOfLines={2}>
                 {title}

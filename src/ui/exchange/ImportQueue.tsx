@@ -21,8 +21,8 @@ const CONFIRMATION_TEXTS = {
     text: 'Its sessions, tracks and vehicles are added to those on this phone.',
   },
   track: {
-    title: 'Add this track?',
-    label: 'Add track',
+    title: 'Import this track?',
+    label: 'Import track',
     text: 'It comes with its start/finish line, sectors and turn names.',
   },
 };
@@ -59,8 +59,7 @@ export function ImportQueue(): ReactNode {
   const [document] = documents;
   const { title, label, text } = CONFIRMATION_TEXTS[kind];
   function addTrack(file: PickedDocument): void {
-    trackExchange.importTrackFile(file);
-    router.navigate('/tracks');
+    router.navigate(`/tracks/${trackExchange.importTrackFile(file).id}`);
   }
   async function finishDocument(action?: (file: PickedDocument) => unknown): Promise<void> {
     dequeueGroup();

@@ -4,12 +4,17 @@ import type { ViewProps } from 'react-native';
 
 import { UNINTERRUPTED_PATHS } from '../navigation';
 import { useServices } from '../servicesContext';
+import { useIsRecording } from './useIsRecording';
 
 const RETURN_TIMEOUT_MS = 10_000;
 
-/** Closes a screen that was opened at speed and gets no touch. Returns the props of a view around all screens. */
+/**
+ * Closes a screen that gets no touch after it was opened at speed, or after a recording started automatically. Returns
+ * the props of a view around all screens.
+ */
 export function useReturnToConsole(): Pick<ViewProps, 'onStartShouldSetResponderCapture'> {
-  const { clock, atSpeedStore, recorder, lapTimer } = useServices();
+  const { clock, atSpeedStore, lapTimer } = useServices();
+  const isRecording = useIsRecording();
   const pathname = usePathname();
   const handleTouch = useRef<(() => void) | null>(null);
 
@@ -22,14 +27,14 @@ export function useReturnToConsole(): Pick<ViewProps, 'onStartShouldSetResponder
     handleTouch.current = () => {
       cancelTimer();
       // Without a recording or a lap, a second touch is a passenger's.
-      const isInSession = recorder.store.getState().recording !== null || lapTimer.store.getState().runningLap !== null;
+      const isInSession = isRecording || lapTimer.store.getState().runningLap !== null;
       if (isInSession) cancelTimer = clock.setTimer(closeScreen, RETURN_TIMEOUT_MS);
     };
     return () => {
       cancelTimer();
       handleTouch.current = null;
     };
-  }, [pathname, clock, atSpeedStore, recorder, lapTimer]);
+  }, [pathname, isRecording, clock, atSpeedStore, lapTimer]);
 
   return {
     onStartShouldSetResponderCapture() {

@@ -1,4 +1,3 @@
-import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -12,6 +11,7 @@ import { useSessionShare } from '../exchange/useSessionShare';
 import { useLiveSample } from '../hooks/useLiveStore';
 import { useServices } from '../servicesContext';
 import { useRecordingStart } from './useRecordingStart';
+import { useResultNavigation } from './useResultNavigation';
 
 export const STOP_CONFIRMATION = { prompt: 'Stop recording?', label: 'Confirm STOP' };
 
@@ -26,8 +26,8 @@ function RecordingTime({ originMs }: { originMs: number }): ReactNode {
 
 /** The REC / STOP toggle. */
 export function RecordButton({ secondTap }: { secondTap: SecondTap }): ReactNode {
-  const { recorder, atSpeedStore, haptics } = useServices();
-  const navigation = useNavigation();
+  const { recorder, haptics } = useServices();
+  useResultNavigation();
   const recording = useStore(recorder.store, (state) => state.recording);
   const { requestRecording, startDialog } = useRecordingStart(secondTap);
   const { shareSession, progressFraction, trimDialog } = useSessionShare(
@@ -40,9 +40,6 @@ export function RecordButton({ secondTap }: { secondTap: SecondTap }): ReactNode
     setSavedFraction(0);
     const session = await recorder.stopRecording(setSavedFraction);
     setSavedFraction(1);
-    const isIdle = navigation.isFocused() && recorder.store.getState().recording === null && !atSpeedStore.getState();
-    if (isIdle && session !== null && session.bestLapMs !== null && session.trackId !== null)
-      router.navigate(`/sessions/${session.id}`);
     if (session !== null) await shareSession(session, 'srt');
     setSavedFraction(null);
   }

@@ -18,7 +18,7 @@ export function DetailsSection(view: SessionViewProps): ReactNode {
         caption={session.note || 'Tires, pressures and settings'}
         onPress={() => onOpenDialog('note')}
       />
-      <TrackRow {...view} />
+      {view.laps.length > 0 && <TrackRow {...view} />}
       <OwnerRows session={session} />
       <ActionRow icon="edit" label="Rename" onPress={() => onOpenDialog('rename')} />
     </View>

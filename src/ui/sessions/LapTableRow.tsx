@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { formatDelta } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
-import { computeDisplayedGapMs, formatLapDuration, getLapNote } from '../../core/timing/lapText';
+import { formatLapDuration, formatLapGap, getLapNote } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
@@ -20,9 +19,7 @@ interface LapTableRowProps extends SessionViewProps {
 function LapStanding({ lap, bestLap }: Pick<LapTableRowProps, 'lap' | 'bestLap'>): ReactNode {
   const note = getLapNote(lap, bestLap);
   if (note !== '' || bestLap === null) return <Badge text={note} color={getLapColor(lap, bestLap)} />;
-  return (
-    <AppText color="secondaryText">{formatDelta(computeDisplayedGapMs(lap.durationMs, bestLap.durationMs))}</AppText>
-  );
+  return <AppText color="secondaryText">{formatLapGap(lap, bestLap)}</AppText>;
 }
 
 export function LapTableRow({ lap, bestLap, log, onOpenDialog }: LapTableRowProps): ReactNode {

@@ -1,4 +1,5 @@
 import { useCallback, useContext, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { buildResultImage, RESULT_IMAGE_SIZES, type SessionResult } from '../../core/analysis/resultImage';
@@ -11,9 +12,11 @@ import { Dialog } from '../components/Dialog';
 import { DisplayListView, PainterContext } from '../components/DisplayListView';
 import { renderPng } from '../components/renderPng';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useRunAction } from '../hooks/useRunAction';
 import { useUnits } from '../hooks/useUnits';
 import { useServices } from '../servicesContext';
+import { TrackNameDialog } from '../tracks/TrackDialogs';
 import { useTrack } from '../tracks/useTrack';
 
 type Shape = keyof typeof RESULT_IMAGE_SIZES;
@@ -28,7 +31,10 @@ export function ResultImageButton({
   const paintDisplayList = useContext(PainterContext);
   const runAction = useRunAction();
   const { speedUnit } = useUnits();
-  const trackName = useTrack(session.trackId)?.name ?? '';
+  const isLandscape = useIsLandscape();
+  const track = useTrack(session.trackId);
+  const trackName = track?.name ?? '';
+  const [isNaming, setIsNaming] = useState(false);
   const [shape, setShape] = useState<Shape | null>(null);
   const dateText = [
     formatSessionDate(session, 'd MMMM yyyy'),
@@ -72,24 +78,34 @@ export function ResultImageButton({
             </ButtonRow>
           }
         >
-          <SegmentedControl label="Shape" isLabelHidden options={SHAPE_LABELS} value={shape} onChange={setShape} />
-          <DisplayListView
-            accessible
-            role="img"
-            aria-label="Result image"
-            buildStaticLayer={buildImage}
-            style={styles.preview(shape)}
-          />
+          <View style={styles.content(isLandscape)}>
+            <View style={styles.controls}>
+              <SegmentedControl label="Shape" isLabelHidden options={SHAPE_LABELS} value={shape} onChange={setShape} />
+              {track?.isConfirmed === false && (
+                <Button icon="edit" label="Name this track" onPress={() => setIsNaming(true)} />
+              )}
+            </View>
+            <DisplayListView
+              accessible
+              role="img"
+              aria-label="Result image"
+              buildStaticLayer={buildImage}
+              style={styles.preview(shape)}
+            />
+          </View>
         </Dialog>
       )}
+      {track !== null && isNaming && <TrackNameDialog track={track} onClose={() => setIsNaming(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create(({ colors }, { screen }) => ({
+const styles = StyleSheet.create(({ colors, space }, { screen }) => ({
+  content: (isLandscape: boolean) => ({ flexDirection: isLandscape ? 'row' : 'column', gap: space.lg }),
+  controls: { flexGrow: 1, gap: space.sm },
   preview: (shape: Shape) => {
     const aspectRatio = RESULT_IMAGE_SIZES[shape].width / RESULT_IMAGE_SIZES[shape].height;
-    const width = Math.min(0.78 * screen.width, 0.48 * screen.height * aspectRatio, 440);
+    const width = Math.min(0.78 * screen.width, 0.44 * screen.height * aspectRatio, 440);
     return {
       width,
       aspectRatio,

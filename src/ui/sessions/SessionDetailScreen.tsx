@@ -15,7 +15,7 @@ import { ExportSection } from '../exchange/ExportSection';
 import { MissingPartsNotice } from '../exchange/ImportDetails';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useIsRecording } from '../hooks/useIsRecording';
-import { TrackNotices } from '../tracks/SessionTrack';
+import { TrackNotices, TrackRow } from '../tracks/SessionTrack';
 import { SessionVideo } from '../video/SessionVideo';
 import { ChannelList } from './ChannelList';
 import { DetailsSection } from './DetailsSection';
@@ -79,6 +79,7 @@ function SessionDetail({ session, onOpenDialog }: Pick<SessionViewProps, 'sessio
             note={laps.length > 0 && view.log?.channels.leanDeg ? 'Peak lean, left and right' : undefined}
           >
             {laps.length === 0 && <AppText>No laps were timed in this session.</AppText>}
+            {laps.length === 0 && <TrackRow {...view} />}
           </Section>
         </ScreenContent>
       }
@@ -115,6 +116,10 @@ export function SessionDetailScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create(({ space }) => ({
-  overview: (isLandscape: boolean) => ({ flexDirection: isLandscape ? 'row' : 'column', gap: space.lg }),
+  overview: (isLandscape: boolean) => ({
+    flexDirection: isLandscape ? 'row' : 'column',
+    rowGap: space.lg,
+    columnGap: 2 * space.lg,
+  }),
   column: (isLandscape: boolean) => ({ flexGrow: 1, flexBasis: isLandscape ? 0 : 'auto', gap: space.md }),
 }));

@@ -131,8 +131,16 @@ export function SessionFilters({ filter, onChange, children }: FilterProps & { c
   );
 }
 
-const styles = StyleSheet.create(({ colors, fonts, space, cornerRadius, minTouchSize }) => ({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, padding: space.sm },
+const styles = StyleSheet.create(({ colors, fonts, space, cornerRadius, maxContentWidth, minTouchSize }) => ({
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    width: '100%',
+    maxWidth: maxContentWidth,
+    marginHorizontal: 'auto',
+    padding: space.sm,
+  },
   control: (isActive: boolean) => ({
     minHeight: minTouchSize,
     paddingLeft: space.md,

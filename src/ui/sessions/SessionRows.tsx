@@ -49,7 +49,11 @@ export function DayRow({
   checkbox,
 }: CheckboxProps & { track: Track | null; sessions: Session[] }): ReactNode {
   return (
-    <SelectableRow isHeading checkbox={checkbox} href={track && `/tracks/${track.id}`}>
+    <SelectableRow
+      isHeading
+      checkbox={checkbox}
+      href={track && `/tracks/${track.id}?vehicleId=${sessions.find(({ vehicleId }) => vehicleId)?.vehicleId ?? ''}`}
+    >
       {track && <TrackThumbnail track={track} />}
       <View style={styles.texts}>
         <AppText variant="title" numberOfLines={1} style={styles.date}>

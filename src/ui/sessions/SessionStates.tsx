@@ -25,3 +25,7 @@ export function UnloadedSession({ state }: { state: Exclude<SessionLoadState, { 
     </ScreenContent>
   );
 }
+
+export function MissingTrack(): ReactNode {
+  return <EmptyState icon="sports-score" text="This track is no longer on this phone." />;
+}

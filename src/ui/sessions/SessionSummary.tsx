@@ -3,13 +3,14 @@ import prettyBytes from 'pretty-bytes';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
 
 import { formatCount } from '../../core/analysis/analysisText';
 import type { Session } from '../../core/recording/session';
 import { formatSessionDate } from '../../core/season/sessionDays';
-import { ABSENT_TEXT, formatDelta, formatDuration } from '../../core/telemetry/formatting';
+import { ABSENT_TEXT, formatDuration } from '../../core/telemetry/formatting';
 import { findBestLap, findMedianLap } from '../../core/telemetry/lap';
-import { computeDisplayedGapMs, formatLapDuration } from '../../core/timing/lapText';
+import { formatLapDuration, formatLapGap } from '../../core/timing/lapText';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
@@ -17,6 +18,7 @@ import { Statistic, StatisticRow } from '../components/Statistic';
 import { Touchable } from '../components/Touchable';
 import { useIsRecording } from '../hooks/useIsRecording';
 import { useSessionQuery } from '../hooks/useSessionQuery';
+import { useServices } from '../servicesContext';
 import { useSessionLaps } from './useRouteSession';
 
 function formatFileSize({ fileSizeBytes }: Session): string {
@@ -74,7 +76,8 @@ export function useMedianLapText(sessionId: string): string {
 
 /** Opens the track's history. */
 function PersonalBestLink({ session }: { session: Session }): ReactNode {
-  const { trackId, vehicleId, bestLapMs, riderName, timingMethod } = session;
+  const { trackId, vehicleId, riderName, timingMethod } = session;
+  const bestLap = findBestLap(useSessionLaps(session.id));
   const best = useSessionQuery(
     useCallback(
       ({ sessions, vehicles }) =>
@@ -84,9 +87,9 @@ function PersonalBestLink({ session }: { session: Session }): ReactNode {
   );
   if (best === null) return null;
   const gapText =
-    bestLapMs !== null && riderName === null && timingMethod !== 'pressed'
-      ? `${formatDelta(computeDisplayedGapMs(bestLapMs, best.durationMs))} to personal best`
-      : `Personal best ${formatLapDuration(best)}`;
+    bestLap !== null && riderName === null && timingMethod !== 'pressed'
+      ? `${formatLapGap(bestLap, best)} to personal best`
+      : `${riderName === null ? 'Personal' : 'Your'} best ${formatLapDuration(best)}`;
   return (
     <Touchable
       role="link"
@@ -108,10 +111,17 @@ function PersonalBestLink({ session }: { session: Session }): ReactNode {
 /** A session's result, from the index alone. `children` fill the space beside the best lap. */
 export function SessionSummary({ session, children }: { session: Session; children: ReactNode }): ReactNode {
   const medianLapText = useMedianLapText(session.id);
+  // A personal best belongs to a vehicle, so the vehicle is named when there are several.
+  const vehicleName = useStore(useServices().vehicles.store, ({ vehicles }) =>
+    vehicles.length > 1 ? vehicles.find(({ id }) => id === session.vehicleId)?.name : undefined,
+  );
   return (
     <View style={styles.summary}>
       <View style={styles.dateRow}>
-        <AppText variant="caption">{formatSessionDate(session)}</AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {formatSessionDate(session)}
+          {vehicleName !== undefined && ` · ${vehicleName}`}
+        </AppText>
         <SessionBadges session={session} />
       </View>
       <View style={styles.result}>
@@ -129,7 +139,6 @@ export function SessionSummary({ session, children }: { session: Session; childr
           <Statistic label="Laps" value={String(session.lapCount)} />
           <Statistic label="Typical lap" value={medianLapText} />
           <Statistic label="Duration" value={formatDuration(session.durationMs)} />
-          <Statistic label="File size" value={formatFileSize(session)} />
         </StatisticRow>
       )}
     </View>

@@ -100,7 +100,7 @@ export function SessionsScreen(): ReactNode {
           }
           estimatedItemSize={MIN_ROW_HEIGHT}
           recycleItems
-          ListHeaderComponent={<BackupNotice />}
+          ListHeaderComponent={selectedIds ? null : <BackupNotice />}
           {...KEYBOARD_PROPS}
           onEndReached={() => setMinCount(Math.max(minCount, items.length))}
           style={LIST_STYLE}

@@ -11,11 +11,10 @@ import { formatSessionDate } from '../../core/season/sessionDays';
 import { buildHistoryPlot, listHistoryDays, type HistoryDay } from '../../core/season/trackHistory';
 import { findBestLap } from '../../core/telemetry/lap';
 import { formatLapDuration } from '../../core/timing/lapText';
+import type { Track } from '../../core/timing/tracks/track';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
-import { Button } from '../components/Button';
 import { DisplayListView } from '../components/DisplayListView';
-import { EmptyState } from '../components/EmptyState';
 import { ListRow } from '../components/ListRow';
 import { RowLabel } from '../components/RowLabel';
 import { Screen, ScreenContent } from '../components/Screen';
@@ -23,9 +22,13 @@ import { Section } from '../components/Section';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { useSessionQuery } from '../hooks/useSessionQuery';
+import { navigateBack } from '../navigation';
 import { useServices } from '../servicesContext';
+import { TrackMenuButton } from '../tracks/TrackDialogs';
 import { useTrack } from '../tracks/useTrack';
+import { MissingTrack } from './SessionStates';
 import { BestLapText, useMedianLapText } from './SessionSummary';
+import { TrackMap } from './TrackOutline';
 import { useSessionLaps } from './useRouteSession';
 
 const LIST_STYLE = { flex: 1 };
@@ -34,18 +37,36 @@ function useDayMedianText({ sessions, medianLapMs }: HistoryDay): string {
   return useMedianLapText(sessions.find((session) => session.medianLapMs === medianLapMs)?.id ?? '');
 }
 
-function HistoryChart({ days, bestLapMs }: { days: HistoryDay[]; bestLapMs: number }): ReactNode {
+function HistoryStatistics({ days, bestLapMs }: { days: HistoryDay[]; bestLapMs: number }): ReactNode {
   const bestSession = days.flatMap((day) => day.sessions).find((session) => session.bestLapMs === bestLapMs);
   const bestLap = findBestLap(useSessionLaps(bestSession?.id ?? ''));
   const medianText = useDayMedianText(days[0]);
+  return (
+    <StatisticRow>
+      {bestLap && <Statistic label="Personal best" value={formatLapDuration(bestLap)} color="best" />}
+      <Statistic label="Typical, last day" value={medianText} />
+      <Statistic label="Days" value={String(days.length)} />
+    </StatisticRow>
+  );
+}
+
+/** Until there are two days to compare, the track's map replaces the chart. */
+function HistoryChart({ track, days }: { track: Track; days: HistoryDay[] }): ReactNode {
   const buildChart = useCallback((size: Size) => buildScatterPlot(buildHistoryPlot(days), size), [days]);
+  if (days.length < 2) {
+    return (
+      <View style={styles.overview}>
+        <TrackMap track={track} style={styles.chart} />
+        <AppText variant="caption">
+          {days.length === 0
+            ? 'You have no lap here that was timed by GPS. Press REC before you ride out.'
+            : 'From your second day here, a chart shows your progress.'}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <View style={styles.overview}>
-      <StatisticRow>
-        {bestLap && <Statistic label="Personal best" value={formatLapDuration(bestLap)} color="best" />}
-        <Statistic label="Typical, last day" value={medianText} />
-        <Statistic label="Days" value={String(days.length)} />
-      </StatisticRow>
       <DisplayListView
         accessible
         role="img"
@@ -113,20 +134,11 @@ export function TrackHistoryScreen(): ReactNode {
   return (
     <Screen
       title={track?.name ?? 'Track'}
-      headerAction={
-        track && (
-          <Button
-            variant="icon"
-            icon="edit"
-            label="Edit track"
-            onPress={() => router.navigate(`/tracks/${trackId}/edit`)}
-          />
-        )
-      }
+      headerAction={track && <TrackMenuButton track={track} onRemove={navigateBack} />}
       isScrollable={false}
     >
-      {days.length === 0 ? (
-        <EmptyState icon="timeline" text="You have no lap here that was timed by GPS. Press REC before you ride out." />
+      {track === null ? (
+        <MissingTrack />
       ) : (
         <LegendList
           data={days}
@@ -142,12 +154,14 @@ export function TrackHistoryScreen(): ReactNode {
                 <SegmentedControl
                   label="Vehicle"
                   isLabelHidden
+                  isVertical={vehicleIds.length > 3}
                   options={Object.fromEntries(vehicleNames)}
                   value={vehicleId}
                   onChange={setChosenId}
                 />
               )}
-              <HistoryChart days={days} bestLapMs={bestLapMs} />
+              {days.length > 0 && <HistoryStatistics days={days} bestLapMs={bestLapMs} />}
+              <HistoryChart track={track} days={days} />
             </ScreenContent>
           }
         />

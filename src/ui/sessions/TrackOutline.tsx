@@ -1,43 +1,58 @@
 import { useCallback, useContext, useMemo, type ReactNode } from 'react';
-import { Image } from 'react-native';
+import { Image, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { PLAIN_STROKE, START_LINE } from '../../core/analysis/comparisonMap';
+import { PLAIN_STROKE } from '../../core/analysis/comparisonMap';
 import { trimToTrack } from '../../core/exchange/trackTrim';
-import { buildLineMap } from '../../core/graphics/lineMap';
-import { findBestRotationDeg, projectLine } from '../../core/graphics/lineProjection';
-import { getInsetRect, type DisplayList, type Size } from '../../core/graphics/displayList';
-import { fitMap } from '../../core/graphics/fitMap';
+import { buildTrackMarker, listGateMarkers } from '../../core/graphics/gateMarker';
+import { findBestRotationDeg } from '../../core/graphics/lineProjection';
+import { getInsetRect, type DisplayList, type Rect, type Size } from '../../core/graphics/displayList';
+import { fitMap, listMapPoints, type MapTransform } from '../../core/graphics/fitMap';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackOutline, fitMapProjection } from '../../core/graphics/trackMap';
 import type { LoadedSession } from '../../core/sessions/sessionIndexer';
-import { buildLapPath } from '../../core/timing/paths/lapPath';
+import { buildLapPath, type LapPath } from '../../core/timing/paths/lapPath';
 import type { Track } from '../../core/timing/tracks/track';
 import { buildTrackGeometry } from '../../core/timing/tracks/trackGeometry';
 import { AppText } from '../components/AppText';
 import { DisplayListView, PainterContext } from '../components/DisplayListView';
 import { renderPng } from '../components/renderPng';
 
-const MARGIN = 3;
+const MARKER_RADIUS = 19;
+const OUTLINE_MARGIN = 14;
+const THUMBNAIL_MARGIN = 3;
 /** Pixels per point. */
 const THUMBNAIL_SCALE = 3;
 const THUMBNAIL_SIZE = { width: 64 * THUMBNAIL_SCALE, height: 46 * THUMBNAIL_SCALE };
 
 type OutlineProps = Pick<LoadedSession, 'log' | 'track' | 'timing'>;
 
-/** The best lap, in the track's one orientation. Without one, the whole ride but a trip to or from the track. */
+/** Fits `path` into `rect`, in the track's one orientation. */
+function projectPath(track: Track, path: LapPath, rect: Rect): { transform: MapTransform; points: number[] } {
+  const transform = fitMap(path, rect, findBestRotationDeg(buildTrackGeometry(track).path));
+  return { transform, points: listMapPoints(path, transform) };
+}
+
+function buildMarkedOutline(track: Track, path: LapPath, size: Size): DisplayList {
+  const { transform, points } = projectPath(track, path, getInsetRect(size, OUTLINE_MARGIN));
+  return [
+    { kind: 'polyline', points, ...PLAIN_STROKE },
+    ...listGateMarkers(track).flatMap((marker) => buildTrackMarker(marker, path.projection, transform, MARKER_RADIUS)),
+  ];
+}
+
+/** The best lap. Without one, the whole ride but a trip to or from the track. */
 function buildSessionOutline({ log, track, timing }: OutlineProps, size: Size): DisplayList {
   const path = timing.bestLap && buildLapPath(log.trajectory, timing.bestLap);
   if (track === null || path === null) {
     const { trajectory } = trimToTrack(log, track ? [track] : [])?.log ?? log;
-    return buildTrackOutline(trajectory, fitMapProjection(trajectory, getInsetRect(size, 4 * MARGIN)), PLAIN_STROKE);
+    return buildTrackOutline(
+      trajectory,
+      fitMapProjection(trajectory, getInsetRect(size, OUTLINE_MARGIN)),
+      PLAIN_STROKE,
+    );
   }
-  const range = { startIndex: 0, endIndex: path.eastM.length - 1 };
-  const projected = projectLine(path, range, size, findBestRotationDeg(buildTrackGeometry(track).path), {
-    x: 10,
-    y: 10,
-  });
-  return buildLineMap(projected, { getStroke: () => PLAIN_STROKE, labels: [], crossLines: [START_LINE] });
+  return buildMarkedOutline(track, path, size);
 }
 
 export function TrackOutline({ log, track, timing }: OutlineProps): ReactNode {
@@ -62,17 +77,17 @@ export function TrackOutline({ log, track, timing }: OutlineProps): ReactNode {
   );
 }
 
-function buildThumbnail(track: Track): DisplayList {
-  const { path } = buildTrackGeometry(track);
-  const { getX, getY } = fitMap(
-    path,
-    getInsetRect(THUMBNAIL_SIZE, THUMBNAIL_SCALE * MARGIN),
-    findBestRotationDeg(path),
+export function TrackMap({ track, style }: { track: Track; style: ViewStyle }): ReactNode {
+  const buildOutline = useCallback(
+    (size: Size) => buildMarkedOutline(track, buildTrackGeometry(track).path, size),
+    [track],
   );
-  const points = Array.from(path.eastM, (eastM, index) => [
-    getX(eastM, path.northM[index]),
-    getY(eastM, path.northM[index]),
-  ]).flat();
+  return <DisplayListView accessible role="img" aria-label="Track map" buildStaticLayer={buildOutline} style={style} />;
+}
+
+function buildThumbnail(track: Track): DisplayList {
+  const rect = getInsetRect(THUMBNAIL_SIZE, THUMBNAIL_SCALE * THUMBNAIL_MARGIN);
+  const { points } = projectPath(track, buildTrackGeometry(track).path, rect);
   return [{ kind: 'polyline', points, color: PALETTE.text, strokeWidth: 2 * THUMBNAIL_SCALE }];
 }
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { Session } from '../../core/recording/session';
-import { buildSessionTitle } from '../../core/season/sessionDays';
+import { findSessionTitle } from '../../core/season/trackHistory';
 import type { Lap } from '../../core/telemetry/lap';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 
@@ -14,14 +14,7 @@ export function useRouteSession(): Session | null {
 
 export function useSessionTitle(session: Session | null): string {
   return useSessionQuery(
-    useCallback(
-      ({ sessionHistory, tracks }) => {
-        const track = session && tracks.findTrack(session.trackId);
-        if (session === null || track === null) return session?.name ?? 'Session';
-        return buildSessionTitle(session, sessionHistory.listTrackSessions(track.id), track.name);
-      },
-      [session],
-    ),
+    useCallback((services) => (session ? findSessionTitle(services, session) : 'Session'), [session]),
   );
 }
 

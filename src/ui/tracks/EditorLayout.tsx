@@ -27,7 +27,7 @@ export function EditorLayout({ map, problemText, saveButton, children }: EditorL
         <ScrollView>
           <View style={styles.column}>{children}</View>
         </ScrollView>
-        <View style={styles.column}>
+        <View style={[styles.column, styles.footer]}>
           {problemText !== null && (
             <AppText variant="caption" color="warning" role="alert">
               {problemText}
@@ -40,8 +40,9 @@ export function EditorLayout({ map, problemText, saveButton, children }: EditorL
   );
 }
 
-const styles = StyleSheet.create(({ space }) => ({
+const styles = StyleSheet.create(({ colors, space }) => ({
   editor: (isLandscape: boolean) => ({ flex: 1, flexDirection: isLandscape ? 'row' : 'column', userSelect: 'none' }),
   controls: (isLandscape: boolean) => ({ flex: isLandscape ? 0.9 : 1.5 }),
   column: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { borderTopWidth: 1, borderColor: colors.rule },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { getInsetRect } from '../../core/graphics/displayList';
 import { findBestRotationDeg } from '../../core/graphics/lineProjection';
-import { fitMap } from '../../core/graphics/fitMap';
+import { fitMap, listMapPoints } from '../../core/graphics/fitMap';
 import { PALETTE } from '../../core/graphics/palette';
 import { buildTrackMarker, type TrackMarker } from '../../core/graphics/gateMarker';
 import type { GeoPoint } from '../../core/telemetry/geodesy';
@@ -29,10 +29,7 @@ export function EditorMap({ path, markers, onTouch }: EditorMapProps): ReactNode
   );
   const buildOutline = useCallback(() => {
     if (transform === null) return [];
-    const points = [...path.eastM].flatMap((eastM, index) => [
-      transform.getX(eastM, path.northM[index]),
-      transform.getY(eastM, path.northM[index]),
-    ]);
+    const points = listMapPoints(path, transform);
     return [{ kind: 'polyline', points, color: PALETTE.secondaryText, strokeWidth: 4 } as const];
   }, [path, transform]);
   const dragHandlers = useDragHandlers(

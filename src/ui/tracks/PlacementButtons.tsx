@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { formatDistance } from '../../core/telemetry/formatting';
 import { measureDistanceM } from '../../core/telemetry/geodesy';
 import type { GatePlacement } from '../../core/telemetry/lap';
+import { METERS_PER_FOOT } from '../../core/telemetry/units';
 import type { LapPath } from '../../core/timing/paths/lapPath';
 import { MAX_LINE_OFFSET_M } from '../../core/timing/paths/pathMatcher';
 import { snapToPath } from '../../core/timing/tracks/trackEdits';
@@ -13,7 +14,7 @@ import { useUnits } from '../hooks/useUnits';
 import { useWhileVisible } from '../hooks/useWhileVisible';
 import { useServices } from '../servicesContext';
 
-const STEP_M = 10;
+const STEPS_M = { kmh: 10, mph: 30 * METERS_PER_FOOT };
 
 interface PlacementProps {
   path: LapPath;
@@ -21,11 +22,13 @@ interface PlacementProps {
 }
 
 export function StepButtons({ path, placement, onChange }: PlacementProps & { placement: GatePlacement }): ReactNode {
-  const stepText = formatDistance(STEP_M, useUnits().speedUnit);
+  const { speedUnit } = useUnits();
+  const stepM = STEPS_M[speedUnit];
+  const stepText = formatDistance(stepM, speedUnit);
   return (
     <ButtonRow>
-      <Button label={`${stepText} earlier`} onPress={() => onChange(snapToPath(path, placement, -STEP_M))} />
-      <Button label={`${stepText} later`} onPress={() => onChange(snapToPath(path, placement, STEP_M))} />
+      <Button label={`${stepText} earlier`} onPress={() => onChange(snapToPath(path, placement, -stepM))} />
+      <Button label={`${stepText} later`} onPress={() => onChange(snapToPath(path, placement, stepM))} />
     </ButtonRow>
   );
 }

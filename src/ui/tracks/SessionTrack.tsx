@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { formatCount } from '../../core/analysis/analysisText';
 import { formatLapDuration } from '../../core/timing/lapText';
@@ -9,16 +9,25 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { Section } from '../components/Section';
+import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useUnits } from '../hooks/useUnits';
 import type { SessionViewProps } from '../sessions/sessionView';
 import { TrackNameDialog } from './TrackDialogs';
 import { formatTrackLength } from './trackText';
 import { useTrack } from './useTrack';
 
-/** A race's total time, and at a new track, the request to name it and check its line. */
+/** A race's total time, and in the rider's first session at a track, the request to name it and check its line. */
 export function TrackNotices({ session, laps }: SessionViewProps): ReactNode {
   const track = useTrack(session.trackId);
   const [isNaming, setIsNaming] = useState(false);
+  const isFirstSession = useSessionQuery(
+    useCallback(
+      ({ sessionHistory }) =>
+        sessionHistory.listTrackSessions(session.trackId ?? '').findLast(({ riderName }) => riderName === null)?.id ===
+        session.id,
+      [session],
+    ),
+  );
   const race = findRace(laps);
   // Like the opening lap, the total is measured from the launch to a gate crossing.
   const uncertaintyMs = laps.findLast(({ kind }) => kind === 'standing')?.uncertaintyMs ?? null;
@@ -30,7 +39,7 @@ export function TrackNotices({ session, laps }: SessionViewProps): ReactNode {
           {formatCount(race.lapCount, 'lap')}
         </AppText>
       )}
-      {track?.isConfirmed === false && (
+      {isFirstSession && track?.isConfirmed === false && (
         <Section title="New track">
           <AppText>
             {track.finishGate === null

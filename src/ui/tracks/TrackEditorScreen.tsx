@@ -7,7 +7,6 @@ import { findTrackProblem } from '../../core/timing/tracks/trackEdits';
 import { buildCenterlinePath } from '../../core/timing/tracks/trackPath';
 import { Button } from '../components/Button';
 import { ConfirmDialog } from '../components/ConfirmDialog';
-import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { SwitchRow } from '../components/SwitchRow';
@@ -15,8 +14,10 @@ import { showToast } from '../components/toasts';
 import { useRunAction } from '../hooks/useRunAction';
 import { navigateBack } from '../navigation';
 import { useServices } from '../servicesContext';
+import { MissingTrack } from '../sessions/SessionStates';
 import { EditorLayout } from './EditorLayout';
 import { EditorMap } from './EditorMap';
+import { TrackNameDialog } from './TrackDialogs';
 import { useLineEditing } from './useLineEditing';
 import { useSectorEditing } from './useSectorEditing';
 import { useTrack } from './useTrack';
@@ -101,13 +102,17 @@ function TrackEditor({ savedTrack }: { savedTrack: Track }): ReactNode {
 
 export function TrackEditorScreen(): ReactNode {
   const track = useTrack(useLocalSearchParams<{ id: string }>().id);
+  const [isRenaming, setIsRenaming] = useState(false);
   return (
-    <Screen title={track?.name ?? 'Track'} isScrollable={false}>
-      {track === null ? (
-        <EmptyState icon="sports-score" text="This track is no longer on this phone." />
-      ) : (
-        <TrackEditor savedTrack={track} />
-      )}
+    <Screen
+      title={track?.name ?? 'Track'}
+      headerAction={
+        track && <Button variant="icon" icon="edit" label="Rename track" onPress={() => setIsRenaming(true)} />
+      }
+      isScrollable={false}
+    >
+      {track !== null && isRenaming && <TrackNameDialog track={track} onClose={() => setIsRenaming(false)} />}
+      {track === null ? <MissingTrack /> : <TrackEditor savedTrack={track} />}
     </Screen>
   );
 }

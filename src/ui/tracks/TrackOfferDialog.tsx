@@ -14,7 +14,7 @@ const PART_TEXTS = { gate: 'start/finish line', sectorEnds: 'sectors', turns: 't
 export function TrackOfferDialog(): ReactNode {
   const { tracks, trackExchange } = useServices();
   const runAction = useRunAction();
-  const offer = useStore(trackExchange.offerStore);
+  const offer = useStore(trackExchange.offerStore).at(0) ?? null;
   const track = offer && tracks.findTrack(offer.trackId);
   if (offer === null || track === null) return null;
   const partsText = Object.entries(PART_TEXTS)
@@ -24,6 +24,7 @@ export function TrackOfferDialog(): ReactNode {
   const declineOffer = (): void => trackExchange.answerOffer(false);
   return (
     <Dialog
+      key={track.id}
       title="Use this file’s track setup?"
       isNotice
       onDismiss={declineOffer}

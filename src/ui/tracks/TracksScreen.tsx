@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { formatCount } from '../../core/analysis/analysisText';
 import type { Track } from '../../core/timing/tracks/track';
 import type { Services } from '../../services/createServices';
-import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ListRow } from '../components/ListRow';
 import { RowLabel } from '../components/RowLabel';
@@ -15,7 +14,7 @@ import { ImportButton } from '../exchange/ImportButton';
 import { useSessionQuery } from '../hooks/useSessionQuery';
 import { useUnits } from '../hooks/useUnits';
 import { TrackThumbnail } from '../sessions/TrackOutline';
-import { TrackMenu } from './TrackDialogs';
+import { TrackMenuButton } from './TrackDialogs';
 import { formatTrackLength } from './trackText';
 
 function listTrackRows({ tracks, sessions }: Services): { track: Track; sessionCount: number }[] {
@@ -29,7 +28,6 @@ function listTrackRows({ tracks, sessions }: Services): { track: Track; sessionC
 export function TracksScreen(): ReactNode {
   const rows = useSessionQuery(listTrackRows);
   const { speedUnit } = useUnits();
-  const [menuTrack, setMenuTrack] = useState<Track | null>(null);
   return (
     <Screen title="Tracks" headerAction={<ImportButton />} isScrollable={rows.length > 0}>
       {rows.length === 0 && (
@@ -38,27 +36,22 @@ export function TracksScreen(): ReactNode {
       <View>
         {rows.map(({ track, sessionCount }) => (
           <View key={track.id} style={styles.row}>
-            <View style={styles.link}>
-              <ListRow onPress={() => router.navigate(`/tracks/${track.id}`)}>
-                <TrackThumbnail track={track} />
-                <RowLabel
-                  title={track.name}
-                  caption={`${formatTrackLength(track, speedUnit)} · ${formatCount(sessionCount, 'session')}`}
-                />
-              </ListRow>
-            </View>
-            <Button
-              variant="icon"
-              icon="more-vert"
-              label={`Options for ${track.name}`}
-              onPress={() => setMenuTrack(track)}
-            />
+            <ListRow role="link" onPress={() => router.navigate(`/tracks/${track.id}`)} style={styles.link}>
+              <TrackThumbnail track={track} />
+              <RowLabel
+                title={track.name}
+                caption={`${formatTrackLength(track, speedUnit)} · ${formatCount(sessionCount, 'session')}`}
+              />
+            </ListRow>
+            <TrackMenuButton track={track} />
           </View>
         ))}
       </View>
-      {menuTrack !== null && <TrackMenu track={menuTrack} onClose={() => setMenuTrack(null)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' }, link: { flex: 1 } });
+const styles = StyleSheet.create(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.rule },
+  link: { flex: 1, borderBottomWidth: 0 },
+}));

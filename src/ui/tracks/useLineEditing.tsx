@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import type { TrackMarker } from '../../core/graphics/gateMarker';
+import { listGateMarkers, type TrackMarker } from '../../core/graphics/gateMarker';
 import type { GeoPoint } from '../../core/telemetry/geodesy';
 import type { GatePlacement } from '../../core/telemetry/lap';
 import type { LapPath } from '../../core/timing/paths/lapPath';
@@ -42,10 +42,7 @@ export function useLineEditing(
   }
 
   return {
-    markers: [
-      { placement: gate, kind: 'start' },
-      ...(finishGate === null ? [] : [{ placement: finishGate, kind: 'finish' } as const]),
-    ],
+    markers: listGateMarkers(gates),
     handleTouch: (point) => moveLine(snapToPath(path, point)),
     controls: (
       <>

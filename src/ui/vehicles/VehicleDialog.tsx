@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { vehicleFormSchema } from '../../core/vehicles/vehicleForm';
 import { DEFAULT_RPM_RANGES, type VehicleProfile } from '../../core/vehicles/vehicles';
+import { Button } from '../components/Button';
 import { FormDialog } from '../components/FormDialog';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { TextField } from '../components/TextField';
@@ -21,10 +22,11 @@ interface VehicleDialogProps {
   title: string;
   initialProfile: VehicleProfile;
   onSave: (profile: VehicleProfile) => unknown;
+  onDelete?: () => void;
   onClose: () => void;
 }
 
-export function VehicleDialog({ title, initialProfile, onSave, onClose }: VehicleDialogProps): ReactNode {
+export function VehicleDialog({ title, initialProfile, onSave, onDelete, onClose }: VehicleDialogProps): ReactNode {
   const form = useForm({
     resolver: zodResolver(vehicleFormSchema),
     defaultValues: {
@@ -58,6 +60,7 @@ export function VehicleDialog({ title, initialProfile, onSave, onClose }: Vehicl
           </View>
         ))}
       </View>
+      {onDelete && <Button icon="delete-outline" label="Delete vehicle" onPress={onDelete} />}
     </FormDialog>
   );
 }

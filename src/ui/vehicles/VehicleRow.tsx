@@ -42,14 +42,6 @@ export function VehicleRow({ vehicle, isActive, isDeletable, isLocked }: Vehicle
         />
         <RowLabel title={vehicle.name} caption={describeVehicle(vehicle)} />
       </Touchable>
-      {isDeletable && !isLocked && (
-        <Button
-          variant="icon"
-          icon="delete-outline"
-          label={`Delete ${vehicle.name}`}
-          onPress={() => setOpenDialog('delete')}
-        />
-      )}
       {!isLocked && (
         <Button variant="icon" icon="edit" label={`Edit ${vehicle.name}`} onPress={() => setOpenDialog('edit')} />
       )}
@@ -58,6 +50,7 @@ export function VehicleRow({ vehicle, isActive, isDeletable, isLocked }: Vehicle
           title="Edit vehicle"
           initialProfile={vehicle}
           onSave={(profile) => vehicles.updateVehicle(vehicle.id, profile)}
+          onDelete={isDeletable ? () => setOpenDialog('delete') : undefined}
           onClose={closeDialog}
         />
       )}

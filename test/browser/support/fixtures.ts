@@ -125,7 +125,13 @@ function createApp(page: Page) {
       const [download] = await Promise.all([page.waitForEvent('download'), pressControl(controlName)]);
       return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
     },
-
+    /** Presses a control that opens the document picker, and picks files with this content. */
+    async pickFiles(controlName, contentByName) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(controlName)]);
+      await chooser.setFiles(
+        Object.entries(contentByName).map(([name, content]) => ({ name, mimeType: '', buffer: Buffer.from(content) })),
+      );
+    },
     settleLayout,
     /** From the Sessions screen. */
     async openSession(name: string | RegExp = /^Session 2026|, session \d/) {

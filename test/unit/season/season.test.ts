@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { buildScatterPlot } from '../../../src/core/graphics/scatterPlot';
 import { buildUnindexedSession } from '../../../src/core/recording/session';
 import { buildSessionDocument } from '../../../src/core/recording/sessionDocument';
+import { buildSharedName } from '../../../src/core/season/sessionDays';
 import { listSessionItems } from '../../../src/core/season/sessionList';
 import { buildHistoryPlot, listHistoryDays } from '../../../src/core/season/trackHistory';
 import { createTestApp } from '../../support/testApp';
@@ -39,6 +40,13 @@ test('sessions are grouped by local day and track, and numbered for each rider',
   expect(listTitles({}).join(' | ')).toBe(
     'day | Most, session 1 | day | Session 2026-06-14 18.00 | day | Nürburgring, session 3 | Nürburgring, session 1 | Wet race | Nürburgring, session 1',
   );
+});
+
+test('a shared file has the date before a generated title, and its import is numbered again', () => {
+  const [numbered, named] = [SESSIONS[2], SESSIONS[4]];
+  const name = buildSharedName(numbered, 'Nordschleife, session 3');
+  expect([name, buildSharedName(named, named.name)]).toEqual(['2026-06-14 Nordschleife, session 3', 'Wet race']);
+  expect(listTitles({}, 20, [{ ...numbered, name }])).toEqual(['day', 'Nürburgring, session 1']);
 });
 
 test('imported sessions that have the name of their track are numbered', () => {

@@ -95,6 +95,15 @@ describe('a track file', () => {
       expect(tracks.listTracks()).toMatchObject([{ name: 'Oval', gate }]);
     }
   });
+
+  test('of a saved track offers only the parts that differ', async () => {
+    const { tracks, trackExchange } = (await createOvalApp()).services;
+    const { id } = tracks.insertTrack(TRACK, TRACK.name);
+    trackExchange.importTrackFile(createFile(text));
+    expect(trackExchange.offerStore.getState()).toEqual([]);
+    trackExchange.importTrackFile(createFile(formatTrackFile({ ...TRACK, name: 'Oval' })));
+    expect(trackExchange.offerStore.getState()).toEqual([{ trackId: id, patch: { name: 'Oval' } }]);
+  });
 });
 
 test('a logger’s name and splits are applied to a new track immediately, and its line is only offered', async () => {
@@ -105,7 +114,7 @@ test('a logger’s name and splits are applied to a new track immediately, and i
     const log = buildLog(generateFixes(), { gate: { ...placeGate(eastM), halfWidthM: 12 } });
     trackExchange.offerFileTrack(tracks.findTrack(id), { log, trackName: 'Oval', splitGates });
     expect(tracks.findTrack(id)).toMatchObject({ name: 'Oval', sectorEnds: splitGates, gate: placeGate() });
-    expect(trackExchange.offerStore.getState()?.patch.gate).toEqual(eastM === 0 ? undefined : placeGate(eastM));
+    expect(trackExchange.offerStore.getState()[0]?.patch.gate).toEqual(eastM === 0 ? undefined : placeGate(eastM));
   }
 });
 
@@ -116,9 +125,9 @@ test('a line is not offered again after it was declined, nor when it is inferred
     const fixes = generateFixes().filter(({ timeMs }) => timeMs % 1000 === 0);
     const log = buildLog(fixes, { gate: { ...placeGate(eastM), halfWidthM: 12 } });
     trackExchange.offerFileTrack(track, { log, isGateInferred });
-    const offer = trackExchange.offerStore.getState();
+    const offers = trackExchange.offerStore.getState();
     trackExchange.answerOffer(false);
-    return offer !== null;
+    return offers.length > 0;
   }
   expect([isOffered(25, true), isOffered(25, false), isOffered(27, false), isOffered(130, true)]).toEqual([
     false,
@@ -126,6 +135,16 @@ test('a line is not offered again after it was declined, nor when it is inferred
     false,
     true,
   ]);
+});
+
+test('an import of many files leaves one offer for each track', async () => {
+  const { tracks, trackExchange } = (await createOvalApp()).services;
+  const savedTracks = [tracks.insertTrack(TRACK), tracks.insertTrack(TRACK)];
+  const log = buildLog(generateFixes(), { gate: { ...placeGate(100), halfWidthM: 12 } });
+  for (const track of [...savedTracks, ...savedTracks]) trackExchange.offerFileTrack(track, { log });
+  for (const isAccepted of [true, false]) trackExchange.answerOffer(isAccepted);
+  expect(savedTracks.map(({ id }) => tracks.findTrack(id).gate)).toEqual([placeGate(100), placeGate()]);
+  expect(trackExchange.offerStore.getState()).toEqual([]);
 });
 
 test('merging moves every session to the remaining track', async () => {

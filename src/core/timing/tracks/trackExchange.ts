@@ -11,7 +11,7 @@ import { KMH_PER_MPS } from '../../telemetry/units';
 import { createGateLine } from '../gates/gateLine';
 import { MAX_LINE_OFFSET_M, locatePlacement } from '../paths/pathMatcher';
 import { findFileGates } from './loggerLaps';
-import { MAX_SECTOR_COUNT, type Track, type TrackRepository } from './track';
+import { MAX_SECTOR_COUNT, trackSchema, type Track, type TrackRepository } from './track';
 import { trackNameSchema } from './trackEditor';
 import { formatTrackFile, readTrackFile, TRACK_FILE } from './trackFile';
 import { buildCenterlinePath } from './trackPath';
@@ -28,7 +28,7 @@ interface TrackOffer {
 
 export interface TrackExchange {
   shareTrack: (track: Track) => Promise<void>;
-  /** Saves an unknown track, and makes an offer for a saved one. Returns the saved track. Throws a FormatError. */
+  /** Saves an unknown track, or offers what differs from a saved one. Returns the saved track. Throws a FormatError. */
   importTrackFile: (file: ReadableFile) => Track;
   /**
    * Offers the line, splits and name of an imported session's file. An unconfirmed track at the same line adopts them
@@ -38,7 +38,9 @@ export interface TrackExchange {
     track: Track,
     file: Pick<TelemetryFile, 'log' | 'trackName' | 'splitGates' | 'isGateInferred'>,
   ) => void;
-  offerStore: ReadonlyStore<TrackOffer | null>;
+  /** The unanswered offers, at most one per track. */
+  offerStore: ReadonlyStore<TrackOffer[]>;
+  /** Answers the first offer. */
   answerOffer: (isAccepted: boolean) => void;
 }
 
@@ -75,8 +77,11 @@ function listOfferedLines({ patch }: TrackOffer): (GatePlacement | null)[] {
 }
 
 export function createTrackExchange({ tracks, fileStore, shareSheet }: TrackExchangeDependencies): TrackExchange {
-  const offerStore = createStore<TrackOffer | null>(() => null);
+  const offerStore = createStore<TrackOffer[]>(() => []);
   const declinedOffers: TrackOffer[] = [];
+  function enqueueOffer(offer: TrackOffer): void {
+    offerStore.setState((offers) => [...offers.filter(({ trackId }) => trackId !== offer.trackId), offer], true);
+  }
   return {
     async shareTrack(track) {
       const filePath = `${CACHE_DIRECTORY}/tracks/${buildSharedFileName(track.name, TRACK_FILE.extension)}`;
@@ -88,10 +93,11 @@ export function createTrackExchange({ tracks, fileStore, shareSheet }: TrackExch
       const saved = tracks.listTracks().find((other) => isSameTrack(track, other));
       if (saved === undefined) return tracks.insertTrack({ ...track, isConfirmed: true }, track.name);
       const { name, gate, finishGate, isStandingStart, sectorEnds, turns } = track;
-      offerStore.setState(
-        { trackId: saved.id, patch: { name, gate, finishGate, isStandingStart, sectorEnds, turns } },
-        true,
+      const changedParts = [{ gate, finishGate, isStandingStart }, { sectorEnds }, { turns }, { name }].filter(
+        (part) => JSON.stringify(trackSchema.parse({ ...saved, ...part })) !== JSON.stringify(trackSchema.parse(saved)),
       );
+      const patch = changedParts.reduce<TrackOffer['patch']>((merged, part) => ({ ...merged, ...part }), {});
+      if (changedParts.length > 0) enqueueOffer({ trackId: saved.id, patch });
       return saved;
     },
     offerFileTrack(track, { log, trackName, splitGates = [], isGateInferred }) {
@@ -115,16 +121,16 @@ export function createTrackExchange({ tracks, fileStore, shareSheet }: TrackExch
       const isSameOffer = (other: TrackOffer): boolean =>
         other.trackId === track.id && areSameLines(listOfferedLines(offer), listOfferedLines(other), toleranceM);
       if (declinedOffers.some(isSameOffer)) return;
-      if (hasOtherGates || (track.isConfirmed && 'sectorEnds' in patch)) offerStore.setState(offer, true);
+      if (hasOtherGates || (track.isConfirmed && 'sectorEnds' in patch)) enqueueOffer(offer);
       else if (!track.isConfirmed && Object.keys(patch).length > 0) tracks.updateTrack(track.id, patch);
     },
     offerStore,
     answerOffer(isAccepted) {
-      const offer = offerStore.getState();
-      if (isAccepted && offer !== null)
+      const [offer, ...otherOffers] = offerStore.getState();
+      if (isAccepted && offer !== undefined)
         tracks.updateTrack(offer.trackId, { ...offer.patch, ...('name' in offer.patch && { isConfirmed: true }) });
-      else if (offer !== null) declinedOffers.push(offer);
-      offerStore.setState(null, true);
+      else if (offer !== undefined) declinedOffers.push(offer);
+      offerStore.setState(otherOffers, true);
     },
   };
 }
