@@ -43,8 +43,9 @@ export function selectLapInputs(
   }
   // In format 1, selecting GPS timing marked the pressed laps as replaced.
   const timingMethod = edits.timingMethod ?? (log.replacedLaps?.length ? 'gps' : null);
+  const liveLaps = log.laps.filter(({ source }) => source === 'automatic');
   return {
-    log: { ...log, laps: [], replacedLaps: [], runningLaps: [], gate: null },
+    log: { ...log, laps: [], liveLaps, replacedLaps: [], runningLaps: [], gate: null },
     edits: { ...edits, timingMethod },
   };
 }

@@ -1,3 +1,4 @@
+import type { Lap } from './lap';
 import { MAX_FIX_GAP_MS, type GnssFix } from './sample';
 import { findFloorIndex, type FixColumns, type TelemetryLog } from './telemetryLog';
 import { KMH_PER_MPS } from './units';
@@ -32,6 +33,8 @@ export interface EstimatedLog extends TelemetryLog {
   trajectory: Trajectory;
   /** In rpm per km/h, from first gear on. Empty when they are unknown. */
   gearRatios?: readonly number[];
+  /** The GPS laps that the Console listed, when `laps` are to be derived again. */
+  liveLaps?: readonly Lap[];
 }
 
 function computeCrossingSigmaMs({ timeMs, positionSigmaM, speedKmh }: Trajectory, crossingMs: number): number {

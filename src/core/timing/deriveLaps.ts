@@ -11,7 +11,8 @@ import {
 } from '../telemetry/lap';
 import { TIMING_METHODS, type LapEdits, type TimingMethod } from '../telemetry/lapEdits';
 import type { EstimatedLog } from '../telemetry/trajectory';
-import { listFinalLaps, replayFixes, replayLog } from './gates/timeLaps';
+import { replayFixes, replayLog } from './gates/timeLaps';
+import { keepLiveNumbers } from './lapNumbers';
 import { applyUncertainty } from './lapUncertainty';
 import { buildLapPath } from './paths/lapPath';
 import { TRACK_HALF_WIDTH_M } from './paths/routeComparison';
@@ -46,11 +47,11 @@ function applyExclusions(lap: Lap, intervals: readonly LapInterval[]): Lap {
 function* timeByGps(log: EstimatedLog, track: TrackDraft | TrackGates | null): Computation<MethodTiming> {
   const trackRoute = track !== null && 'centerline' in track ? buildTrackRoute(track) : null;
   const tracker = yield* track === null ? replayLog(log) : replayFixes(log.trajectory, { ...track, trackRoute });
-  const { gate = null, runningLap = null } = tracker.getTiming() ?? {};
-  const laps = yield* scaleComputation(listFinalLaps(log, tracker), 1, 1);
+  const { gate = null, laps: trackedLaps = [], runningLap = null } = tracker.getTiming() ?? {};
   const ratedLaps: Lap[] = [];
-  for (const lap of laps) if (ratedLaps.push(applyUncertainty(lap, log)) % LAPS_PER_STEP === 0) yield 1;
-  return { gate, laps: markSlowDownLap(ratedLaps), runningLap };
+  for (const lap of trackedLaps) if (ratedLaps.push(applyUncertainty(lap, log)) % LAPS_PER_STEP === 0) yield 1;
+  const laps = markSlowDownLap(keepLiveNumbers(ratedLaps, log.liveLaps ?? []));
+  return { gate, laps, runningLap: runningLap && { ...runningLap, index: laps.length + 1 } };
 }
 
 /** An SRT file has its own kinds. */

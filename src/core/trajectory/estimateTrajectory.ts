@@ -11,9 +11,8 @@ import { ACCURACY_PER_SIGMA, completeHighRateFixes, type HighRateFixes } from '.
 import { createLineMatcher } from './lineMatcher';
 import { convertToHeadingDeg, MAX_HIGH_RATE_INTERVAL_MS } from './observations';
 import { smoothRows, type FindMeanLine, type SmoothedRows } from './smoothRows';
+import { joinTrajectories, splitFixes } from './splitFixes';
 
-/** A longer log keeps its fixes, which bounds memory. It is `sparse` with under half as many samples as rows. */
-const MAX_SMOOTHED_DURATION_MS = { sparse: 3 * 3_600_000, dense: 10 * 3_600_000 } as const;
 /** The median spread of the laps omits those that are too distant to match, so it understates the drift. */
 const DRIFT_PER_SPREAD = 1.5;
 /** Laps that still disagree after the correction have errors outside the model. Fitted to a phone with 20 m of scatter. */
@@ -149,24 +148,23 @@ function* mergeRows(
   return result;
 }
 
-export function* estimateTrajectory(log: TelemetryLog): Computation<Trajectory> {
-  const { timeMs } = log.fixes;
-  // Only a file that Trackside wrote from a trajectory has a fix at the exact time of each block.
-  const isAccuracyKnown = log.format === 'srt' && timeMs.every((fixMs) => fixMs % SAMPLE_INTERVAL_MS === 0);
+function* estimatePart(log: TelemetryLog, isAccuracyKnown: boolean): Computation<Trajectory> {
   const fixes = yield* scaleComputation(completeHighRateFixes(log.fixes, isAccuracyKnown), 0, 0.05);
   if (fixes.isUninterrupted) return fixes.trajectory;
-  const durationMs = timeMs[timeMs.length - 1] - timeMs[0];
-  const density = 2 * log.timeMs.length < durationMs / SAMPLE_INTERVAL_MS ? 'sparse' : 'dense';
-  if (durationMs > MAX_SMOOTHED_DURATION_MS[density]) {
-    const unknownColumn = fixes.trajectory.positionSigmaM.fill(NaN);
-    return {
-      ...fixes.trajectory,
-      accuracyM: log.fixes.accuracyM,
-      positionSigmaM: unknownColumn,
-      speedSigmaKmh: unknownColumn,
-    };
-  }
   const calibratedLog = yield* scaleComputation(calibrateLog(log), 0.05, 0.25);
-  const rows = yield* scaleComputation(smoothLog(calibratedLog), 0.25, 0.95);
-  return yield* scaleComputation(mergeRows(fixes, calibratedLog, rows), 0.95, 1);
+  const smoothedLog = yield* scaleComputation(smoothLog(calibratedLog), 0.25, 0.95);
+  return yield* scaleComputation(mergeRows(fixes, calibratedLog, smoothedLog), 0.95, 1);
+}
+
+export function* estimateTrajectory(log: TelemetryLog): Computation<Trajectory> {
+  // Only a file that Trackside wrote from a trajectory has a fix at the exact time of each block.
+  const isAccuracyKnown = log.format === 'srt' && log.fixes.timeMs.every((fixMs) => fixMs % SAMPLE_INTERVAL_MS === 0);
+  const parts = splitFixes(log.fixes);
+  if (parts.length <= 1) return yield* estimatePart(log, isAccuracyKnown);
+  const trajectories: Trajectory[] = [];
+  for (const [index, fixes] of parts.entries()) {
+    const estimation = estimatePart({ ...log, fixes }, isAccuracyKnown);
+    trajectories.push(yield* scaleComputation(estimation, index / parts.length, (index + 1) / parts.length));
+  }
+  return joinTrajectories(trajectories);
 }

@@ -62,7 +62,7 @@ describe('a logger’s file', () => {
 
   test('has its lap from the pit lane marked as an out lap', () => {
     const fixes = generateFixes({ startM: -30, getSpeedMps: (distanceM) => Math.min(30, Math.max(8, distanceM / 5)) });
-    const { laps } = timeSession(buildLog(fixes), [], { gate: { ...placeGate(), halfWidthM: 12 }, finishGate: null });
+    const { laps } = timeSession(buildLog(fixes), [], { gate: placeGate(), finishGate: null });
     const timing = timeSession(buildLog(fixes, { laps: laps.map((lap) => ({ ...lap, kind: 'timed' })) }));
     expect(listKinds(timing)).toEqual(['out', 'timed', 'timed']);
   });
@@ -78,5 +78,32 @@ describe('a logger’s file', () => {
     const { track, lapsByMethod } = timeSession(buildLog(generateFixes(), { laps }));
     expect([track.finishGate.headingDeg, lapsByMethod.file]).toEqual([expect.closeTo(270, 0), laps]);
     expect(lapsByMethod.gps.map(({ durationMs }) => durationMs)).toEqual(Array(3).fill(expect.closeTo(LAP_MS / 2, -2)));
+  });
+});
+
+describe('a lap keeps the number that it had on the Console', () => {
+  const fixes = generateFixes({ getSpeedMps: (distanceM) => (distanceM < 50 ? 10 : SPEED_MPS) });
+  const { log, laps } = timeSession(buildLog(fixes), [], TRACK);
+  const deriveAfter = (liveLaps, estimatedLog) =>
+    runToCompletion(deriveLaps({ ...estimatedLog, liveLaps: numberLaps(liveLaps) }, TRACK, NO_LAP_EDITS));
+
+  test('when only the trajectory has the out lap', () => {
+    expect(deriveAfter(laps.slice(1), log)).toMatchObject({
+      laps: [
+        { ...laps[1], index: 1 },
+        { ...laps[2], index: 2 },
+      ],
+      runningLap: { index: 3 },
+    });
+  });
+
+  test('when only the Console had the out lap', () => {
+    const laterLog = timeSession(buildLog(fixes.filter(({ distanceM }) => distanceM > 20))).log;
+    const timing = deriveAfter(laps, laterLog);
+    expect(timing.laps.map(({ index, kind }) => `${index} ${kind}`)).toEqual(['1 out', '2 timed', '3 timed']);
+  });
+
+  test('unless that would remove a whole lap', () => {
+    expect(listKinds(deriveAfter(buildLoggerLaps(1, 2, 3), LOG))).toEqual(['timed', 'timed', 'timed']);
   });
 });

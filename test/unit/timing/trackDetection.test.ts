@@ -9,7 +9,7 @@ import { applyPhoneModel, PHONE_MODELS } from '../../../dev/ride/phoneModel';
 import { extractFixColumns, recordRideLog } from '../../../dev/ride/recordRideLog';
 import { addChicane, BUILT_IN_CORNERS } from '../../../dev/ride/track';
 import { measureDistanceM } from '../../../src/core/telemetry/geodesy';
-import { findBestLap } from '../../../src/core/telemetry/lap';
+import { findBestLap, isWholeLap } from '../../../src/core/telemetry/lap';
 import { createLapTracker } from '../../../src/core/timing/gates/lapTracker';
 import { timeLaps } from '../../../src/core/timing/gates/timeLaps';
 import { getTimingFix } from '../../../src/core/timing/gates/timingPoint';
@@ -132,6 +132,21 @@ describe('no false best', () => {
   });
 });
 
+test('a receiver that scatters by 20 m has every lap, each within its uncertainty', () => {
+  const { ride } = generateRide({ lapCount: 6 });
+  const model = { ...PHONE_MODELS.poor, driftM: { sigma: 20, correlationMs: 20_000 }, statedAccuracyM: 16 };
+  const fixes = extractFixColumns(applyPhoneModel(ride, model, 1));
+  const gate = { ...PRACTICE.gate, halfWidthM: undefined };
+  const log = { ...buildLog([]), timeMs: fixes.timeMs, fixes };
+  const laps = timeSession(log, [], { gate, finishGate: null }).laps.filter(isWholeLap);
+  const crossingsMs = listCrossingTimesMs(ride, gate, 10);
+  for (const [index, endMs] of crossingsMs.slice(1).entries()) {
+    const lap = laps.find(({ startMs }) => Math.abs(startMs - crossingsMs[index]) < 3000);
+    expect(Math.abs(lap.durationMs - endMs + crossingsMs[index])).toBeLessThan(lap.uncertaintyMs);
+  }
+  expect(crossingsMs).toHaveLength(7);
+});
+
 describe('a hill climb', () => {
   const generated = generateRide({ format: 'runs', lapCount: 3 });
   const session = timeSession(recordWithPhone(generated));
@@ -142,7 +157,8 @@ describe('a hill climb', () => {
     expect(listKinds(session)).toEqual(['timed', 'timed', 'timed']);
     session.laps.forEach(({ durationMs, uncertaintyMs }, index) => {
       const trueMs = finishTimesMs[index] - generated.crossingTimesMs[2 * index];
-      expect(Math.abs(durationMs - trueMs)).toBeLessThan(Math.min(250, uncertaintyMs));
+      expect(Math.abs(durationMs - trueMs)).toBeLessThan(Math.min(100, uncertaintyMs));
+      expect(uncertaintyMs).toBeLessThan(300);
     });
   });
 

@@ -13,6 +13,7 @@ import { computeLapUncertaintyMs } from '../../../src/core/telemetry/trajectory'
 import { formatLapDuration } from '../../../src/core/timing/lapText';
 import { estimateLog } from '../../../src/core/trajectory/estimateLog';
 import { hasPoorReception } from '../../../src/core/trajectory/gpsQuality';
+import { splitFixes } from '../../../src/core/trajectory/splitFixes';
 
 const { ride: trueRide, crossingTimesMs } = generateRide({ seed: 4, lapCount: 1 });
 const trueFixes = extractFixColumns(trueRide);
@@ -116,6 +117,29 @@ test('a 25 Hz receiver keeps its own fixes, and is more certain than a phone', (
   const log = runEstimator({ ...phoneLog, fixes: trueFixes });
   for (const name of ['timeMs', 'latitudeDeg', 'speedKmh']) expect(log.trajectory[name]).toEqual(trueFixes[name]);
   expect(getUncertaintyMs(log)).toBeLessThan(getUncertaintyMs(estimatedLog) / 2);
+});
+
+describe('a long log', () => {
+  const HOUR_MS = 3_600_000;
+
+  test('is split at its slowest fix into parts of at most 3 hours', () => {
+    const timeMs = new Float64Array(1900).map((_, index) => 10_000 * index);
+    const speedKmh = timeMs.map((fixMs) => (fixMs === 2.5 * HOUR_MS ? 0 : 100));
+    expect(splitFixes({ timeMs, speedKmh }).map((part) => part.timeMs.at(-1))).toEqual([2.5 * HOUR_MS, timeMs.at(-1)]);
+  });
+
+  test('has the same uncertainty after 12 hours as at its start', () => {
+    const fixes = Object.fromEntries(
+      Object.entries(phoneLog.fixes).map(([name, column]) => [
+        name,
+        Float64Array.of(...column, ...column.map((value) => value + (name === 'timeMs' ? 12 * HOUR_MS : 0))),
+      ]),
+    );
+    const log = runEstimator({ ...phoneLog, timeMs: fixes.timeMs, channels: {}, fixes });
+    const laterTimesMs = crossingTimesMs.map((timeMs) => timeMs + 12 * HOUR_MS);
+    expect(computeLapUncertaintyMs(log.trajectory, ...laterTimesMs)).toBeCloseTo(getUncertaintyMs(log), -1);
+    expect(getUncertaintyMs(log)).toBeGreaterThan(0);
+  });
 });
 
 test('a lap is marked from an uncertainty above 0.3 s', () => {

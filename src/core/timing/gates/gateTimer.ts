@@ -3,17 +3,11 @@ import type { Gate, Lap, LapInterval, RunningLap } from '../../telemetry/lap';
 import { MAX_PIT_LANE_SPEED_MPS, TRACK_HALF_WIDTH_M, type RoutePath } from '../paths/routeComparison';
 import type { TrackGates } from '../tracks/track';
 import { createGateLine } from './gateLine';
-import {
-  createLapClassifier,
-  isInPitLane,
-  MIN_PIT_STOP_MS,
-  type ClassifierOptions,
-  type LapBoundary,
-} from './lapClassifier';
+import { createLapClassifier, MIN_PIT_STOP_MS, type ClassifierOptions, type LapBoundary } from './lapClassifier';
 import { createLaunchDetector, LAUNCH_SPEED_MPS, type Launch } from './launchDetector';
 import { createPassDetector, MAX_HEADING_ERROR_DEG } from './passDetector';
 import type { PointHistory } from './pointHistory';
-import { computeSeparationM, MIN_ERRATIC_SCATTER_M, type TimingPoint } from './timingPoint';
+import { computeSeparationM, type TimingPoint } from './timingPoint';
 
 /** Two passes make a lap only with this much riding between them, which also went this far from the first. */
 const MIN_LAP_LENGTH_M = 100;
@@ -113,20 +107,11 @@ export function createGateTimer(gates: TrackGates, history: PointHistory, option
     events = events.slice(events.indexOf(end));
   }
 
-  /**
-   * Whether a gate without a width accepts a pass at the pit exit depends on a few meters, by which the live positions
-   * and the trajectory differ. That lap is never listed, so that both give the later laps the same numbers.
-   */
-  function isOpeningOutLap(lapStart: GateEvent, end: GateEvent): boolean {
-    if (intervals.length > 0 || gates.gate.halfWidthM !== undefined || lapStart.isLaunch) return false;
-    return lapStart.after.scatterM < MIN_ERRATIC_SCATTER_M && isInPitLane(lapStart, end);
-  }
-
   function applyLoopEvent(event: GateEvent): void {
     if (start !== null && !event.isLaunch) {
       const lengthM = event.totalDistanceM - start.totalDistanceM - start.runUpM;
       if (event.departureCount <= start.departureCount || lengthM < MIN_LAP_LENGTH_M) return;
-      if (!isOpeningOutLap(start, event)) closeLap(start, event);
+      closeLap(start, event);
     }
     start = event;
   }

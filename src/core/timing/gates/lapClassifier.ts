@@ -75,7 +75,7 @@ export function isGpsPoor(accuracyM: number, speedMps: number): boolean {
   return accuracyM > MAX_GOOD_ACCURACY_M && accuracyM / speedMps > MAX_TIME_UNCERTAINTY_S;
 }
 
-export function isInPitLane(pass: PassPace, racingPass: PassPace): boolean {
+function isInPitLane(pass: PassPace, racingPass: PassPace): boolean {
   const isOffLine = Math.abs(pass.offsetM - racingPass.offsetM) > TRACK_HALF_WIDTH_M;
   return pass.speedMps < (isOffLine ? MIN_RACING_SPEED_FRACTION : PIT_SPEED_FRACTION) * racingPass.speedMps;
 }

@@ -1,16 +1,11 @@
 import { runToCompletion, scaleComputation, type Computation } from '../../runtime/computation';
-import { findMedian } from '../../runtime/statistics';
-import { isWholeLap, type GatePlacement, type Lap } from '../../telemetry/lap';
+import { isWholeLap, type GatePlacement } from '../../telemetry/lap';
 import type { EstimatedLog } from '../../telemetry/trajectory';
 import type { GateTiming } from './gateTimer';
 import { createLapTracker, type LapTracker, type LapTrackerOptions } from './lapTracker';
 import { getTimingFix, type TimingColumns } from './timingPoint';
 
 const FIXES_PER_STEP = 500;
-/** In a receiver without lag or noise, the median step at speed agrees this closely with the reported speeds. */
-const EXACT_RECEIVER = { maxStepErrorM: 0.4, minSpeedMps: 10 } as const;
-/** A larger difference is a GPS fault that the estimator corrected. */
-const MAX_SMOOTHING_ERROR_MS = 150;
 
 /** Replays fixes through the live tracker. The route with the most laps is the session's. */
 export function* replayFixes(fixes: TimingColumns, options: LapTrackerOptions): Computation<LapTracker> {
@@ -63,24 +58,4 @@ export function* replayLog(log: EstimatedLog): Computation<LapTracker> {
   // Another logger's gate can be far from the line that was ridden.
   const detected = yield* scaleComputation(replayFixes(log.trajectory, {}), 0.7, 1);
   return detected.getTiming() === null ? tracker : detected;
-}
-
-/**
- * The laps that `tracker` timed on the trajectory. Smoothing can only add error to an exact receiver's sparse fixes, so
- * those give the times themselves.
- */
-export function* listFinalLaps({ fixes, trajectory }: EstimatedLog, tracker: LapTracker): Computation<readonly Lap[]> {
-  const [gates, laps] = [tracker.getGates(), tracker.getTiming()?.laps ?? []];
-  if (gates === null || laps.length === 0 || 2 * fixes.timeMs.length > trajectory.timeMs.length) return laps;
-  const { history, getTiming } = yield* replayFixes(fixes, gates);
-  const fixLaps = getTiming()?.laps ?? [];
-  const fastPoints = history.listPoints(-Infinity).filter(({ speedMps }) => speedMps >= EXACT_RECEIVER.minSpeedMps);
-  // Without reported speeds, every step error is 0.
-  const stepErrorM = findMedian(fastPoints.map((point) => point.stepErrorM)) || Infinity;
-  const agreesWithFixes = (lap: Lap, index: number): boolean =>
-    (['startMs', 'durationMs'] as const).every(
-      (name) => Math.abs(lap[name] - fixLaps[index]?.[name]) <= MAX_SMOOTHING_ERROR_MS,
-    );
-  if (stepErrorM > EXACT_RECEIVER.maxStepErrorM || !laps.every(agreesWithFixes)) return laps;
-  return laps.map((lap, index) => ({ ...fixLaps[index], kind: lap.kind }));
 }

@@ -1,0 +1,22 @@
+import { containsMidpoint, getLapEndMs, isWholeLap, type Lap } from '../telemetry/lap';
+
+/**
+ * Whether the pit exit crosses the gate depends on a few meters, by which the live positions and the trajectory differ.
+ * Adds or removes the out lap, so that `laps` have the numbers of `liveLaps`. It removes no whole lap and no launch.
+ */
+export function keepLiveNumbers(laps: readonly Lap[], liveLaps: readonly Lap[]): Lap[] {
+  const [first, second, liveFirst, liveSecond] = [laps.at(0), laps.at(1), liveLaps.at(0), liveLaps.at(1)];
+  const result = [...laps];
+  if (first === undefined || liveFirst === undefined || liveFirst.startMs < 0) return result;
+  if (second && containsMidpoint(second, liveFirst) && !isWholeLap(first) && first.kind !== 'standing') {
+    result.shift();
+  } else if (
+    liveSecond?.startMs === getLapEndMs(liveFirst) &&
+    containsMidpoint(first, liveSecond) &&
+    !containsMidpoint(first, liveFirst)
+  ) {
+    const kind = liveFirst.kind === 'standing' ? 'standing' : 'out';
+    result.unshift({ ...liveFirst, durationMs: first.startMs - liveFirst.startMs, kind });
+  }
+  return result.map((lap, index) => ({ ...lap, index: index + 1 }));
+}

@@ -1,0 +1,55 @@
+import { findFloorIndex, type FixColumns } from '../telemetry/telemetryLog';
+import type { Trajectory } from '../telemetry/trajectory';
+import { MAX_BRIDGED_GAP_MS } from './observations';
+
+/** The smoother needs about 7 MB per hour, apart from its result. */
+const PART_DURATION_MS = { min: 2 * 3_600_000, max: 3 * 3_600_000 } as const;
+/** A part has rows for the time between its fixes too. */
+const MAX_GAP_MS = 600_000;
+
+/** One past the last fix of the part. A full part ends before a gap or at its slowest fix, where no lap is timed. */
+function findEndIndex({ timeMs, speedKmh }: FixColumns, startIndex: number): number {
+  const lastIndex = findFloorIndex(timeMs, timeMs[startIndex] + PART_DURATION_MS.max);
+  let [slowestIndex, minSpeedKmh] = [lastIndex, Infinity];
+  for (let index = startIndex; index < lastIndex; index++) {
+    const gapMs = timeMs[index + 1] - timeMs[index];
+    if (gapMs > MAX_GAP_MS) return index + 1;
+    const endSpeedKmh = gapMs > MAX_BRIDGED_GAP_MS ? 0 : speedKmh[index];
+    if (endSpeedKmh < minSpeedKmh && timeMs[index] - timeMs[startIndex] >= PART_DURATION_MS.min)
+      [slowestIndex, minSpeedKmh] = [index, endSpeedKmh];
+  }
+  return 1 + (lastIndex === timeMs.length - 1 ? lastIndex : slowestIndex);
+}
+
+/** Splits a long log's fixes into views that are smoothed one by one, which bounds memory. */
+export function splitFixes(fixes: FixColumns): FixColumns[] {
+  const parts: FixColumns[] = [];
+  for (let startIndex = 0; startIndex < fixes.timeMs.length;) {
+    const [part, endIndex] = [{ ...fixes }, findEndIndex(fixes, startIndex)];
+    for (const name of Object.keys(fixes) as (keyof FixColumns)[])
+      part[name] = fixes[name].subarray(startIndex, endIndex);
+    parts.push(part);
+    startIndex = endIndex;
+  }
+  return parts;
+}
+
+/** Each part ends where the next one begins. It empties `parts` column by column, so that no row is in memory twice. */
+export function joinTrajectories(parts: readonly Trajectory[]): Trajectory {
+  const counts = parts.map(({ timeMs }, index) => {
+    const nextStartMs = parts.at(index + 1)?.timeMs[0] ?? Infinity;
+    return 1 + findFloorIndex(timeMs, nextStartMs - 1);
+  });
+  const totalCount = counts.reduce((sum, count) => sum + count, 0);
+  const result = { ...parts[0] };
+  for (const name of Object.keys(result) as (keyof Trajectory)[]) {
+    result[name] = new Float64Array(totalCount);
+    let offset = 0;
+    parts.forEach((part, index) => {
+      result[name].set(part[name].subarray(0, counts[index]), offset);
+      part[name] = new Float64Array();
+      offset += counts[index];
+    });
+  }
+  return result;
+}
