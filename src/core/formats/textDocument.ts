@@ -31,7 +31,7 @@ export async function writeDocument(
 ): Promise<void> {
   writeText(writer, head);
   for (let startIndex = 0; startIndex < recordCount; startIndex += RECORDS_PER_CHUNK) {
-    if (startIndex > 0) await clock.yieldToEventLoop();
+    await clock.yieldToEventLoop();
     writer.writeBytes(encodeRecords(startIndex, Math.min(recordCount, startIndex + RECORDS_PER_CHUNK)));
     onProgress?.(startIndex / recordCount);
   }

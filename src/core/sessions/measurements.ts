@@ -66,6 +66,7 @@ async function readRecording(directoryPath: string, options: ReadOptions): Promi
   const [srtReader, fixReader] = [createSrtReader(), createFixLogReader()];
   const files = await readRecordingFiles(directoryPath, srtReader.pushChunk, fixReader.pushChunk, options);
   const [blockLog, loggedFixes] = [srtReader.finishLog(), fixReader.finishFixes()];
+  await options.clock.yieldToEventLoop();
   const lastFixMs = loggedFixes.timeMs[loggedFixes.timeMs.length - 1] ?? 0;
   const log = { ...blockLog, fixes: fillFixGaps(loggedFixes, blockLog.fixes) };
   const hasMissingBlocks =

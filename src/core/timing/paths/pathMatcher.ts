@@ -9,6 +9,8 @@ export const MAX_LINE_OFFSET_M = 30;
 
 /** A search of the whole path picks the wrong section where a track crosses or approaches itself. */
 const WINDOW_HALF_LENGTH_M = 30;
+/** Searched first. Its best cost limits how far a better point can be. */
+const INNER_HALF_LENGTH_M = 8;
 /** Weighs the squared distance from the expected point against the squared offset, to keep to one leg of a hairpin. */
 const CONTINUITY_WEIGHT = 0.1;
 /** The matched distance advances by the ridden distance, plus or minus this fraction of it. */
@@ -25,6 +27,8 @@ export class PathMatcher {
   distanceM: number;
   /** From the last position to the path. Infinity when no segment qualified. */
   offsetM = 0;
+  /** Of the last search's best point. */
+  private cost = 0;
   private readonly path: LapPath;
 
   constructor(path: LapPath, startDistanceM = 0) {
@@ -44,8 +48,10 @@ export class PathMatcher {
     const expectedM = this.distanceM + advanceM;
     const maxCorrectionM = MAX_CORRECTION_FRACTION * advanceM;
     const halfLengthM = Math.max(WINDOW_HALF_LENGTH_M, maxCorrectionM);
-    const correctionM = this.searchWindow(eastM, northM, NaN, expectedM, halfLengthM, CONTINUITY_WEIGHT) - expectedM;
-    this.distanceM = expectedM + clampMagnitude(correctionM, maxCorrectionM);
+    let matchM = this.searchWindow(eastM, northM, NaN, expectedM, INNER_HALF_LENGTH_M, CONTINUITY_WEIGHT);
+    const rangeM = Math.min(halfLengthM, Math.sqrt(this.cost / CONTINUITY_WEIGHT));
+    if (rangeM > INNER_HALF_LENGTH_M) matchM = this.searchWindow(eastM, northM, NaN, expectedM, rangeM, CONTINUITY_WEIGHT);
+    this.distanceM = expectedM + clampMagnitude(matchM - expectedM, maxCorrectionM);
     return this.distanceM;
   }
 
@@ -93,6 +99,7 @@ export class PathMatcher {
         loopStartM += lengthM;
       }
     }
+    this.cost = bestCost;
     this.offsetM = Math.sqrt(bestSquaredOffset);
     return bestDistanceM;
   }
