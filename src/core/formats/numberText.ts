@@ -33,6 +33,23 @@ export function parseDecimal(text: string): number {
   return firstCode === MINUS ? -value : value;
 }
 
+/**
+ * Sets each of `values` from the cell at the same index of `cellIndexes`, or to NaN where that is −1. Returns false if
+ * any is NaN. It uses no closure or object, so V8 keeps its optimized code between files.
+ */
+export function parseDecimalCells(
+  cells: readonly string[],
+  cellIndexes: readonly number[],
+  values: Float64Array,
+): boolean {
+  let sum = 0;
+  for (let index = 0; index < cellIndexes.length; index++) {
+    const cellIndex = cellIndexes[index];
+    sum += values[index] = cellIndex >= 0 && cellIndex < cells.length ? parseDecimal(cells[cellIndex]) : NaN;
+  }
+  return !Number.isNaN(sum);
+}
+
 /** Like `toFixed`, but never a negative zero. */
 export function formatFixed(value: number, decimalCount: number): string {
   return roundFixed(value, decimalCount).toFixed(decimalCount);

@@ -111,10 +111,14 @@ export class TextBuffer {
     this.length = writeDigits(this.view, writeLiteral(this.view, this.length, prefix), integer, digitCount);
   }
 
+  clearContent(): void {
+    this.length = 0;
+  }
+
   /** Returns a copy of the content, and empties the buffer. */
   takeBytes(): Uint8Array {
     const bytes = new Uint8Array(this.view.buffer.slice(0, this.length));
-    this.length = 0;
+    this.clearContent();
     return bytes;
   }
 

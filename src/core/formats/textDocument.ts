@@ -4,6 +4,9 @@ import { TextBuffer } from './textBuffer';
 
 const RECORDS_PER_CHUNK = 500;
 
+/** Every document shares it, which keeps its capacity, and on V8 the optimized code of its methods. */
+const sharedBuffer = new TextBuffer();
+
 /** A file's text, in chunks that are formatted as they are written. */
 export interface TextDocument {
   head: string;
@@ -16,10 +19,10 @@ export interface TextDocument {
 export function createRecordEncoder(
   appendRecord: (buffer: TextBuffer, index: number) => void,
 ): TextDocument['encodeRecords'] {
-  const buffer = new TextBuffer();
   return (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index++) appendRecord(buffer, index);
-    return buffer.takeBytes();
+    sharedBuffer.clearContent();
+    for (let index = startIndex; index < endIndex; index++) appendRecord(sharedBuffer, index);
+    return sharedBuffer.takeBytes();
   };
 }
 

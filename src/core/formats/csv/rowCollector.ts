@@ -1,5 +1,5 @@
 import { FormatError, quoteText } from '../formatError';
-import { parseDecimal } from '../numberText';
+import { parseDecimalCells } from '../numberText';
 import { addMetadataLine, type MetadataEntries } from '../table/metadata';
 import { RowBuffer, type ReadLosses } from '../table/rowBuffer';
 import { DAMAGED_LINE } from '../textChunker';
@@ -63,13 +63,15 @@ export function createRowCollector<Column extends CsvColumn>(
     isTime: msPerUnit !== undefined,
     isRequired: index === 0 || REQUIRED_QUANTITIES.includes(quantity),
     parseCell: msPerUnit === undefined ? numberParsers[index] : createTimeParser(numberParsers[index], msPerUnit),
-    /** True when `parseCell` agrees with `parseDecimal` on every number, and the cells are not clock times. */
-    isPlainDecimal: numberParsers[index]('1.234') === 1.234 && !sampleColumns[index][0]?.includes(':'),
     invalidCount: 0,
     firstError: null as FormatError | null,
   }));
   type CellReader = (typeof readers)[number];
   const [timeReader] = readers;
+  /** −1 for a column of clock times, and for one in which a point is not always the decimal mark. */
+  const decimalCellIndexes = columns.map(({ cellIndex }, index) =>
+    numberParsers[index]('1.234') === 1.234 && !sampleColumns[index][0]?.includes(':') ? cellIndex : -1,
+  );
   const buffer = new RowBuffer(columns, maxValueCount);
   const entries: MetadataEntries = new Map();
   let rowCount = 0;
@@ -113,25 +115,27 @@ export function createRowCollector<Column extends CsvColumn>(
     return row.slice(names.length).some((cell) => /^\s*[+-]?\d/.test(cell));
   }
 
-  function readCell(row: string[], reader: CellReader): number | undefined {
-    const cell = row[reader.cellIndex] ?? '';
-    const value = reader.isPlainDecimal ? parseDecimal(cell) : NaN;
-    return Number.isNaN(value) ? reader.parseCell(cell) : value;
+  /** Reads the cells that are not plain decimals. */
+  function completeValues(row: string[], values: Float64Array): void {
+    for (let index = 1; index < readers.length; index++) {
+      if (!Number.isNaN(values[index])) continue;
+      const reader = readers[index];
+      const cell = row[reader.cellIndex];
+      if (cell) values[index] = reader.parseCell(cell) ?? readInvalidCell(row, reader);
+    }
   }
 
   function readDataRow(row: string[]): void {
     const values = buffer.row;
-    values[0] = readCell(row, timeReader) ?? NaN;
+    const isComplete = parseDecimalCells(row, decimalCellIndexes, values);
+    if (Number.isNaN(values[0])) values[0] = timeReader.parseCell(row[timeReader.cellIndex] ?? '') ?? NaN;
     if (Number.isNaN(values[0])) {
       if (hasAnyNumber(row)) skipRow(row, false);
       else if (row[0] === DAMAGED_LINE || row[0].includes('\ufffd')) buffer.skipDamagedRow();
       return;
     }
     if (row.length > names.length && hasExtraNumbers(row)) return skipRow(row, true);
-    for (let index = 1; index < readers.length; index++) {
-      const reader = readers[index];
-      values[index] = readCell(row, reader) ?? readInvalidCell(row, reader);
-    }
+    if (!isComplete) completeValues(row, values);
     buffer.commitRow();
     lastCellCount = row.length;
   }

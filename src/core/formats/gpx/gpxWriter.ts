@@ -67,7 +67,8 @@ export function buildGpxDocument(log: TelemetryLog, sessionName: string): TextDo
     buffer.appendField(HEADING, (Math.round(fixes.headingDeg[index] * 10) % 3600) / 10);
     buffer.appendField(SPEED, fixes.speedKmh[index] / KMH_PER_MPS);
     buffer.appendField(ACCURACY, fixes.accuracyM[index]);
-    for (const { element, interpolate } of channels) buffer.appendField(element, interpolate(timeMs));
+    for (let channelIndex = 0; channelIndex < channels.length; channelIndex++)
+      buffer.appendField(channels[channelIndex].element, channels[channelIndex].interpolate(timeMs));
     buffer.appendLiteral(POINT_END);
   }
 

@@ -13,6 +13,11 @@ export interface ReadLosses {
   mergedRowCount: number;
 }
 
+/** V8 discards a method's optimized code with the last instance, and keeps this function's. */
+function storeRow(columns: readonly Float64Array[], rowIndex: number, row: Float64Array): void {
+  for (let index = 0; index < columns.length; index++) columns[index][rowIndex] = row[index];
+}
+
 /**
  * Collects a file's rows as columns. Whenever they exceed `maxValueCount` values, it halves the row rate, and keeps the
  * rows that start a lap or have a new fix in preference to their neighbors.
@@ -48,7 +53,7 @@ export class RowBuffer {
       this.mergeRowPair(this.length - 2, this.length - 2);
       this.length--;
     }
-    for (let index = 0; index < columns.length; index++) columns[index][this.length] = row[index];
+    storeRow(columns, this.length, row);
     assertRowCount(++this.length + this.losses.mergedRowCount);
     if (this.length * columns.length > this.maxValueCount) this.halveRate();
   }

@@ -1,7 +1,7 @@
 import { FormatError } from '../formatError';
 import { assertLineCount } from '../limits';
 import type { LogReader } from '../logReader';
-import { parseDecimal } from '../numberText';
+import { parseDecimalCells } from '../numberText';
 import { findColumns, type LabeledColumn } from '../table/columnLabels';
 import { addMetadataLine, parseMetadata, type MetadataEntries } from '../table/metadata';
 import { CELSIUS, KMH, METERS, MILLISECONDS, type Quantity, type Unit } from '../table/quantities';
@@ -91,6 +91,7 @@ export function createVboReader(maxValueCount: number): LogReader {
   let sectionName = '';
   const rows = new RowBuffer([], maxValueCount);
   let columns: LabeledColumn[] = [];
+  let cellIndexes: number[] = [];
   let [previousCellCount, expectedCellCount] = [0, 0];
   let lineCount = 0;
   let preambleLength = 0;
@@ -98,18 +99,18 @@ export function createVboReader(maxValueCount: number): LogReader {
   function readDataRow(cells: string[]): void {
     if (columns.length === 0) {
       columns = selectColumns(sections);
+      cellIndexes = columns.map(({ cellIndex }) => cellIndex);
       for (const { quantity } of columns) rows.addColumn(quantity);
     }
     // A power loss leaves a truncated line, or two lines joined. A new cell count is valid from its second line.
-    rows.row[0] = parseDecimal(cells[columns[0].cellIndex] ?? '');
+    const isComplete = parseDecimalCells(cells, cellIndexes, rows.row);
     const hasTime = !Number.isNaN(rows.row[0]);
     if (hasTime && (cells.length === previousCellCount || rows.length === 0)) expectedCellCount = cells.length;
     previousCellCount = cells.length;
     if (!hasTime || cells.length !== expectedCellCount) return rows.skipDamagedRow();
-    for (let index = 1; index < columns.length; index++) {
-      const cell = cells[columns[index].cellIndex] ?? '';
-      const value = (rows.row[index] = parseDecimal(cell));
-      if (Number.isNaN(value) && !/^[+-]?nan\r?$/i.test(cell)) rows.losses.invalidValueCount++;
+    for (let index = 1; !isComplete && index < cellIndexes.length; index++) {
+      const cell = cells[cellIndexes[index]] ?? '';
+      if (Number.isNaN(rows.row[index]) && !/^[+-]?nan\r?$/i.test(cell)) rows.losses.invalidValueCount++;
     }
     rows.commitRow();
   }

@@ -50,7 +50,8 @@ export class PathMatcher {
     const halfLengthM = Math.max(WINDOW_HALF_LENGTH_M, maxCorrectionM);
     let matchM = this.searchWindow(eastM, northM, NaN, expectedM, INNER_HALF_LENGTH_M, CONTINUITY_WEIGHT);
     const rangeM = Math.min(halfLengthM, Math.sqrt(this.cost / CONTINUITY_WEIGHT));
-    if (rangeM > INNER_HALF_LENGTH_M) matchM = this.searchWindow(eastM, northM, NaN, expectedM, rangeM, CONTINUITY_WEIGHT);
+    if (rangeM > INNER_HALF_LENGTH_M)
+      matchM = this.searchWindow(eastM, northM, NaN, expectedM, rangeM, CONTINUITY_WEIGHT);
     this.distanceM = expectedM + clampMagnitude(matchM - expectedM, maxCorrectionM);
     return this.distanceM;
   }
