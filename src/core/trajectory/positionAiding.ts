@@ -20,6 +20,8 @@ export class PositionAiding {
   private acceptedMs = -Infinity;
   /** The start of the current run of consistent positions. */
   private acquiredMs = NaN;
+  /** The first position after the latest dropout, and the largest offset that its prediction could not have shown. */
+  private reacquisition: (Pick<Observation, 'timeMs' | 'addedNoise'> & { hiddenOffsetM: number }) | null = null;
 
   /** The position was measured `offsetS` after the model's row. */
   applyPosition(model: TrajectoryModel, observation: Observation, offsetS: number, calibration: Calibration): void {
@@ -39,7 +41,17 @@ export class PositionAiding {
     const distanceM = Math.sqrt(squaredDistanceM2);
     const unexplainedM = distanceM - 1.5 * model.maneuverM;
     model.maneuverM /= 2;
-    if (intervalS === Infinity || (ratio > OUTLIER.minRatio && unexplainedM > OUTLIER.minDistanceM)) {
+    const isOutlier = ratio > OUTLIER.minRatio && unexplainedM > OUTLIER.minDistanceM;
+    const { reacquisition } = this;
+    if (
+      isOutlier &&
+      reacquisition !== null &&
+      timeMs - reacquisition.timeMs <= REJECTION.timeoutMs &&
+      distanceM < reacquisition.hiddenOffsetM
+    ) {
+      // This step can be the end of an offset that began in the dropout, so the positions on both sides are uncertain.
+      addedNoise.driftM = reacquisition.addedNoise.driftM = distanceM * SUSPECT.sigmaPerDistance;
+    } else if (isOutlier || intervalS === Infinity) {
       if (timeMs - this.acceptedMs <= this.getTimeoutMs(model, distanceM, intervalS)) return;
       model.addPositionNoise(10 * distanceM);
       this.acquiredMs = timeMs;
@@ -50,6 +62,8 @@ export class PositionAiding {
     }
     for (let axis = EAST; axis <= NORTH; axis++) kalman.addProcessNoise(DRIFT + axis, addedNoise.driftM, 1);
     this.acceptedMs = timeMs;
+    if (intervalS * 1000 > MAX_FIX_GAP_MS && intervalS < Infinity)
+      this.reacquisition = { timeMs, addedNoise, hiddenOffsetM: distanceM * Math.sqrt(SUSPECT.minRatio / ratio) };
     for (let axis = EAST; axis <= NORTH; axis++)
       kalman.applyMeasurement(linearizePosition(model, observation, axis, offsetS), noiseVariance);
   }

@@ -20,6 +20,8 @@ import { buildLog, createOval, generateFixes, placeGate } from './syntheticRide'
 const PRACTICE = generateRide({ lapCount: 3 });
 const PHONE_RIDE = applyPhoneModel(PRACTICE.ride, PHONE_MODELS.good, 1);
 const recordWithPhone = ({ ride }, seed = 1) => recordRideLog(applyPhoneModel(ride, PHONE_MODELS.good, seed));
+const PRACTICE_GATES = { gate: { ...PRACTICE.gate, halfWidthM: undefined }, finishGate: null };
+const buildFixLog = (fixes) => buildLog([], { timeMs: fixes.timeMs, fixes });
 const listKinds = ({ laps }) => laps.map(({ kind }) => kind);
 
 /** Each state of the live timing. */
@@ -107,6 +109,15 @@ describe('no false best', () => {
     ]);
   });
 
+  test('from an offset that begins in a dropout before the gate, without motion data', () => {
+    const [firstMs, passMs] = PRACTICE.crossingTimesMs;
+    const offsetRide = offsetPositions(PHONE_RIDE, { startMs: passMs - 6000, durationMs: 9000 }, 30, 15);
+    const fixes = extractFixColumns(removeFixes(offsetRide, [{ startMs: passMs - 11_000, durationMs: 6000 }]));
+    const { laps } = timeSession(buildFixLog(fixes), [], PRACTICE_GATES);
+    expect(listKinds({ laps })).toEqual(['timed', 'timed', 'timed']);
+    expect(Math.abs(laps[0].durationMs - passMs + firstMs)).toBeLessThan(laps[0].uncertaintyMs);
+  });
+
   test('from a cut chicane that saves only a few meters', () => {
     const generated = generateRide({ lapCount: 3, corners: addChicane(14), cornersByLap: { 2: BUILT_IN_CORNERS } });
     expect(listKinds(timeSession(recordWithPhone(generated)))).toEqual(['timed', 'partial', 'timed']);
@@ -136,10 +147,8 @@ test('a receiver that scatters by 20 m has every lap, each within its uncertaint
   const { ride } = generateRide({ lapCount: 6 });
   const model = { ...PHONE_MODELS.poor, driftM: { sigma: 20, correlationMs: 20_000 }, statedAccuracyM: 16 };
   const fixes = extractFixColumns(applyPhoneModel(ride, model, 1));
-  const gate = { ...PRACTICE.gate, halfWidthM: undefined };
-  const log = { ...buildLog([]), timeMs: fixes.timeMs, fixes };
-  const laps = timeSession(log, [], { gate, finishGate: null }).laps.filter(isWholeLap);
-  const crossingsMs = listCrossingTimesMs(ride, gate, 10);
+  const laps = timeSession(buildFixLog(fixes), [], PRACTICE_GATES).laps.filter(isWholeLap);
+  const crossingsMs = listCrossingTimesMs(ride, PRACTICE.gate, 10);
   for (const [index, endMs] of crossingsMs.slice(1).entries()) {
     const lap = laps.find(({ startMs }) => Math.abs(startMs - crossingsMs[index]) < 3000);
     expect(Math.abs(lap.durationMs - endMs + crossingsMs[index])).toBeLessThan(lap.uncertaintyMs);
