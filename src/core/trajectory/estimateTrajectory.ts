@@ -24,6 +24,9 @@ const MAX_ADDED_SIGMA_M = { interval: 25, dropout: 8 } as const;
 const MIN_OFFSET_M = 8;
 /** Where the fixes show almost no error to correct, the trajectory is shifted to pass through them. */
 const ANCHOR = { maxDriftM: 1, transitionM: 0.3, maxOffsetM: 4 } as const;
+/** It then passes through their speeds too, unless those lag as a phone's do. */
+const SPEED_ANCHOR = { maxLagMs: 200, maxOffsetMps: 2.5 } as const;
+const NO_SHIFT = { eastM: 0, northM: 0, speedMps: 0 };
 
 interface SmoothedLog {
   rows: SmoothedRows;
@@ -67,15 +70,17 @@ function* mergeRows(
   /** The fixes from this index on are not copied yet. */
   let runStartIndex = 0;
   let calibration = getCalibration(timesMs[0]);
-  let [shiftM, nextShiftM] = [
-    [0, 0],
-    [0, 0],
-  ];
+  let [shift, nextShift] = [NO_SHIFT, NO_SHIFT];
 
-  function computeAnchorShiftM(fixIndex: number): number[] {
+  function computeAnchorShift(fixIndex: number): typeof NO_SHIFT {
     const weight = Math.min(1, (ANCHOR.maxDriftM - calibration.driftSigmaM) / ANCHOR.transitionM);
-    const offsetM = weight > 0 ? measureOffsetM(fixIndex) : [NaN];
-    return Math.hypot(...offsetM) < ANCHOR.maxOffsetM ? offsetM.map((valueM) => weight * valueM) : [0, 0];
+    if (weight <= 0) return NO_SHIFT;
+    const [eastM, northM] = measureOffsetM(fixIndex);
+    if (!(Math.hypot(eastM, northM) < ANCHOR.maxOffsetM)) return NO_SHIFT;
+    const speedMps = fixes.speedKmh[fixIndex] / KMH_PER_MPS - interpolateRows(rows.speedMps, fixIndex);
+    const isSpeedExact =
+      Math.abs(calibration.speedLagMs) <= SPEED_ANCHOR.maxLagMs && Math.abs(speedMps) <= SPEED_ANCHOR.maxOffsetMps;
+    return { eastM: weight * eastM, northM: weight * northM, speedMps: isSpeedExact ? weight * speedMps : 0 };
   }
 
   function copyFixes(endIndex: number): void {
@@ -89,13 +94,14 @@ function* mergeRows(
     if (timeMs - result.timeMs[count - 1] < SAMPLE_INTERVAL_MS / 4 || Number.isNaN(rows.eastM[row])) return;
     const fraction = Math.max(0, timeMs - timesMs[fixIndex]) / (timesMs[fixIndex + 1] - timesMs[fixIndex]) || 0;
     const { latitudeDeg, longitudeDeg } = projection.getGeoPoint(
-      rows.eastM[row] + shiftM[0] + fraction * (nextShiftM[0] - shiftM[0]),
-      rows.northM[row] + shiftM[1] + fraction * (nextShiftM[1] - shiftM[1]),
+      rows.eastM[row] + shift.eastM + fraction * (nextShift.eastM - shift.eastM),
+      rows.northM[row] + shift.northM + fraction * (nextShift.northM - shift.northM),
     );
+    const speedMps = rows.speedMps[row] + shift.speedMps + fraction * (nextShift.speedMps - shift.speedMps);
     result.timeMs[count] = timeMs;
     result.latitudeDeg[count] = clampMagnitude(latitudeDeg, 90);
     result.longitudeDeg[count] = longitudeDeg;
-    result.speedKmh[count] = clampValue(rows.speedMps[row] * KMH_PER_MPS, 0, MAX_SPEED_KMH);
+    result.speedKmh[count] = clampValue(speedMps * KMH_PER_MPS, 0, MAX_SPEED_KMH);
     result.headingDeg[count] = convertToHeadingDeg(rows.headingRad[row]);
     result.altitudeM[count] = altitudeM[fixIndex] + (fraction * (altitudeM[fixIndex + 1] - altitudeM[fixIndex]) || 0);
     result.positionSigmaM[count] = Math.hypot(sigmaFactor * rows.positionSigmaM[row], calibration.hiddenDriftSigmaM);
@@ -103,15 +109,17 @@ function* mergeRows(
     result.speedSigmaKmh[count++] = rows.speedSigmaMps[row] * KMH_PER_MPS;
   }
 
+  function interpolateRows(column: Float64Array, fixIndex: number): number {
+    const exactRow = history.getRow(timesMs[fixIndex]);
+    const row = Math.floor(exactRow);
+    return column[row] + (exactRow - row) * (column[Math.ceil(exactRow)] - column[row]);
+  }
+
   /** East and north of the smoothed position. */
   function measureOffsetM(fixIndex: number): [number, number] {
-    const exactRow = history.getRow(timesMs[fixIndex]);
-    const [row, nextRow] = [Math.floor(exactRow), Math.ceil(exactRow)];
-    const interpolateRows = (column: Float64Array): number =>
-      column[row] + (exactRow - row) * (column[nextRow] - column[row]);
     return [
-      projection.getEastM(fixes.longitudeDeg[fixIndex]) - interpolateRows(rows.eastM),
-      projection.getNorthM(fixes.latitudeDeg[fixIndex]) - interpolateRows(rows.northM),
+      projection.getEastM(fixes.longitudeDeg[fixIndex]) - interpolateRows(rows.eastM, fixIndex),
+      projection.getNorthM(fixes.latitudeDeg[fixIndex]) - interpolateRows(rows.northM, fixIndex),
     ];
   }
 
@@ -130,8 +138,8 @@ function* mergeRows(
     if (isFixKept && gapMs <= MAX_HIGH_RATE_INTERVAL_MS) continue;
     copyFixes(isFixKept ? index + 1 : index);
     runStartIndex = index + 1;
-    shiftM = computeAnchorShiftM(index);
-    nextShiftM = computeAnchorShiftM(index + 1);
+    shift = computeAnchorShift(index);
+    nextShift = computeAnchorShift(index + 1);
     const fixRow = Math.round(history.getRow(timesMs[index]));
     const endRow = Number.isNaN(gapMs)
       ? history.rowCount - 1

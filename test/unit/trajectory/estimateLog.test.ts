@@ -119,6 +119,12 @@ test('a 25 Hz receiver keeps its own fixes, and is more certain than a phone', (
   expect(getUncertaintyMs(log)).toBeLessThan(getUncertaintyMs(estimatedLog) / 2);
 });
 
+test('an exact receiver at 1 Hz keeps its speeds', () => {
+  const fixes = filterFixes(trueFixes, (timeMs) => timeMs % 1000 === 0);
+  const { speedKmh } = runEstimator({ ...phoneLog, channels: {}, fixes }).channels;
+  for (let index = 100; index < 150; index++) expect(speedKmh[10 * index]).toBeCloseTo(fixes.speedKmh[index]);
+});
+
 describe('a long log', () => {
   const HOUR_MS = 3_600_000;
 
