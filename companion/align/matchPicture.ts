@@ -28,6 +28,8 @@ const MAX_CANDIDATE_COUNT = 4;
 const UNAMBIGUOUS_FIT = { maxResidual: 0.08, minTurnCount: 1.7, minDurationMs: 55_000, minCostRatio: 4 };
 /** Two laps drift apart, so the bound on the spread grows with the footage. Slow turns are timed less exactly. */
 const SPREAD_BOUND = { durationFraction: 0.001, maxMs: 95, slowTurnDistanceM: 0.7 };
+/** Noise has no preferred form, whereas a similar lap differs mostly in timing. A smaller spread is a frame's jitter. */
+const TIMING_BOUND = { maxFraction: 0.11, negligibleSpreadMs: 25 };
 /** The session must explain most of the footage's turning, unless they overlap for longer than a lap. */
 const COVERAGE_BOUND = { minFraction: 0.85, sufficientDurationMs: 180_000 };
 /** Another session cannot stay aligned for this long, so longer footage may have twice the residual and the spread. */
@@ -49,6 +51,8 @@ interface PictureFit {
   cost: number;
   /** The standard deviation of the offsets that are fitted to each segment of the footage alone. */
   spreadMs: number;
+  /** The share of the residuals that those offsets would remove, averaged over pan and roll. */
+  timingFraction: number;
   /** The effective number of segments that have a turn. */
   turnCount: number;
   /** The share of the footage's turning that is inside the session. */
@@ -135,7 +139,10 @@ function fitMotion(camera: CameraMotion, session: SessionMotion, indexes: number
 }
 
 /** Another lap has the same turns, but reaches each a little earlier or later. This measures by how much. */
-function measureSpread(fits: Regression[], indexes: number[]): Pick<PictureFit, 'spreadMs' | 'turnCount'> {
+function measureSpread(
+  fits: Regression[],
+  indexes: number[],
+): Pick<PictureFit, 'spreadMs' | 'timingFraction' | 'turnCount'> {
   const segments = new Map<number, { information: number; score: number }>();
   for (const { predicted, residuals } of fits) {
     const weight = 1 / (computeDotProduct(residuals, residuals) || 1);
@@ -158,6 +165,7 @@ function measureSpread(fits: Regression[], indexes: number[]): Pick<PictureFit, 
   }
   return {
     spreadMs: Math.sqrt(squaredShiftSum / informationSum),
+    timingFraction: squaredShiftSum / fits.length,
     turnCount: informationSum ** 2 / squaredInformationSum,
   };
 }
@@ -210,6 +218,8 @@ function isUnambiguousFit(fit: PictureFit): boolean {
   return (
     residual <= tolerance * UNAMBIGUOUS_FIT.maxResidual &&
     spreadMs <= tolerance * Math.min(maxSpreadMs, SPREAD_BOUND.maxMs) &&
+    (spreadMs <= tolerance * TIMING_BOUND.negligibleSpreadMs ||
+      fit.timingFraction <= tolerance * TIMING_BOUND.maxFraction) &&
     turnCount >= UNAMBIGUOUS_FIT.minTurnCount &&
     durationMs >=
       (fit.coverage >= COVERAGE_BOUND.minFraction ? UNAMBIGUOUS_FIT.minDurationMs : COVERAGE_BOUND.sufficientDurationMs)

@@ -22,6 +22,8 @@ const DESIGN_SHORT_SIDE = 1080;
 const TITLE_HEIGHT = 130;
 const MARGIN = 32;
 const CAPTION_FONT_SIZE = 42;
+const CAPTION_TOP = 100;
+const CAPTION_LINE_SPACING = 1.24;
 const LAYOUTS = {
   landscape: {
     panes: [0, 964].map((x) => ({ x, y: 150, width: 956, height: 680 })),
@@ -39,9 +41,16 @@ export interface PairLabels {
   sessionNames: string[];
 }
 
-function wrapText(text: string, maxWidth: number): string[] {
-  const maxLength = Math.floor(maxWidth / estimateTextWidth(' ', CAPTION_FONT_SIZE));
-  return text.match(new RegExp(`\\S.{0,${maxLength - 1}}(?= |$)`, 'g')) ?? [];
+/** Wraps `text`, but not between a number and its unit. The font shrinks until the lines fit below the gap. */
+export function buildCaption(text: string, { width, height }: Size, fontSize = CAPTION_FONT_SIZE): DisplayList {
+  const maxLength = Math.floor(width / estimateTextWidth(' ', fontSize));
+  const lines = text.match(new RegExp(`\\S.{0,${maxLength - 1}}(?<!\\d)(?= |$)`, 'g')) ?? [];
+  const getBaselineY = (index: number): number => CAPTION_TOP + CAPTION_LINE_SPACING * fontSize * (index + 1);
+  if (getBaselineY(lines.length - 1) + fontSize / 3 > height)
+    return buildCaption(text, { width, height }, fontSize - 2);
+  return lines.map((line, index) =>
+    buildText(line, { x: width / 2, y: getBaselineY(index), fontSize, align: 'center' }),
+  );
 }
 
 /** The debrief's finding in `turn`, for whichever lap lost time there. */
@@ -85,12 +94,10 @@ function createTitleLayer(
 
 function createCaptionLayer(bounds: Rect, pair: LapPair, speedUnit: SpeedUnit): Layer {
   const { selected, reference } = pair;
-  const center = { x: bounds.width / 2, align: 'center' } as const;
-  const captions = pair.segments.map(({ turn }): DisplayList => {
-    if (turn === null) return [];
-    const lines = wrapText(`${formatTurnName(turn)}: ${describeTurn(pair, turn, speedUnit)}`, bounds.width);
-    return lines.map((line, index) => buildText(line, { ...center, y: 152 + 52 * index, fontSize: CAPTION_FONT_SIZE }));
-  });
+  const centerX = bounds.width / 2;
+  const captions = pair.segments.map(({ turn }) =>
+    turn === null ? [] : buildCaption(`${formatTurnName(turn)}: ${describeTurn(pair, turn, speedUnit)}`, bounds),
+  );
   function getGapMs(timeMs: number): number {
     if (timeMs >= getLapEndMs(selected.lap))
       return computeDisplayedGapMs(selected.lap.durationMs, reference.lap.durationMs);
@@ -99,12 +106,12 @@ function createCaptionLayer(bounds: Rect, pair: LapPair, speedUnit: SpeedUnit): 
   }
   return {
     bounds,
-    staticLayer: [buildText('Gap', { x: center.x - 60, y: 88, fontSize: 48, align: 'right' }, PALETTE.secondaryText)],
+    staticLayer: [buildText('Gap', { x: centerX - 60, y: 88, fontSize: 48, align: 'right' }, PALETTE.secondaryText)],
     buildDynamicLayer(timeMs) {
       const gapMs = getGapMs(timeMs);
       const gapText = buildText(
         formatDelta(gapMs),
-        { x: center.x - 36, y: 88, fontSize: 80, align: 'left' },
+        { x: centerX - 36, y: 88, fontSize: 80, align: 'left' },
         PALETTE[getDeltaColor(gapMs)],
       );
       return [gapText, ...captions[findSegmentIndex(pair, timeMs)]];

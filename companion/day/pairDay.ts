@@ -5,7 +5,6 @@ import { scaleProgress } from '../../src/core/runtime/computation';
 import { getErrorMessage } from '../../src/core/runtime/errors';
 import { findBestLap, type Lap } from '../../src/core/telemetry/lap';
 import { createAligner } from '../align/alignFootage';
-import type { Candidate } from '../align/alignment';
 import { nameFileInErrors } from '../commandLine';
 import {
   EXPORT_NAME_PATTERN,
@@ -21,12 +20,9 @@ import { buildGaugeScene, type FilmedSession, type SceneOptions } from '../rende
 import { findFilmedRange } from '../render/renderRange';
 import { findChapterPaths } from '../video/chapterNames';
 import { listChapterPaths, openFootage, type Footage } from '../video/footage';
+import { getResidual, hasRival, type SessionMatch } from './rivalMatches';
 
-interface DayPair extends FilmedSession {
-  /** `saved` is an offset that the user set in the page. */
-  method: Candidate['method'] | 'saved';
-  correlation?: number;
-}
+type DayPair = FilmedSession & Omit<SessionMatch, 'session'>;
 
 export interface Day {
   pairs: DayPair[];
@@ -52,42 +48,40 @@ async function listFiles(inputPath: string): Promise<string[]> {
   return entries.filter(({ name }) => isInput(name)).map((entry) => entry.path);
 }
 
-/** A part of a video shows only one session, although a consistent rider's laps can resemble another's. */
-function isBetterMatch(pair: DayPair, other: DayPair): boolean {
-  const [startMs, otherStartMs] = [-pair.mapping.offsetMs, -other.mapping.offsetMs];
-  const isOverlapping =
-    startMs < otherStartMs + other.session.log.durationMs && otherStartMs < startMs + pair.session.log.durationMs;
-  return isOverlapping && (pair.correlation ?? 1) > (other.correlation ?? 1);
+/** `doubtful` has the matches of the picture that must not be applied, the best first. */
+async function pairFootage(
+  footage: Footage,
+  sessions: readonly Session[],
+  controls: TaskControls,
+): Promise<Record<'pairs' | 'doubtful', DayPair[]>> {
+  const alignSession = createAligner(footage, controls);
+  async function listMatches(session: Session, isExhaustive: boolean): Promise<(DayPair & { isAligned: boolean })[]> {
+    const mapping = readSavedMapping(session.log, footage);
+    if (mapping !== null) return [{ session, footage, mapping, method: 'saved', isAligned: true }];
+    const { status, candidates, signal } = await alignSession(session.log, isExhaustive);
+    return candidates.flatMap((candidate) => {
+      const { method, correlation } = candidate;
+      // Every session flashes at the same interval, so flashes alone do not identify one.
+      const isAligned = status === 'aligned' && (method !== 'flash' || signal !== undefined);
+      return isAligned || method === 'motion'
+        ? { session, footage, mapping: candidate, method, correlation, isAligned }
+        : [];
+    });
+  }
+
+  let matches: Awaited<ReturnType<typeof listMatches>> = [];
+  for (const isExhaustive of [false, true]) {
+    matches = [];
+    for (const session of sessions) matches.push(...(await listMatches(session, isExhaustive)));
+    const pairs = matches.filter((match) => match.isAligned && !hasRival(match, matches));
+    if (pairs.length > 0) return { pairs, doubtful: [] };
+  }
+  return { pairs: [], doubtful: matches.sort((a, b) => getResidual(a) - getResidual(b)) };
 }
 
-async function pairFootage(footage: Footage, sessions: readonly Session[], controls: TaskControls): Promise<DayPair[]> {
-  const alignSession = createAligner(footage, controls);
-  const pairs: DayPair[] = [];
-  for (const isExhaustive of [false, true]) {
-    for (const session of pairs.length === 0 ? sessions : []) {
-      const mapping = readSavedMapping(session.log, footage);
-      if (mapping !== null) {
-        pairs.push({ session, footage, mapping, method: 'saved' });
-        continue;
-      }
-      const {
-        status,
-        candidates: [candidate],
-        signal,
-      } = await alignSession(session.log, isExhaustive);
-      // Every session flashes at the same interval, so flashes alone do not identify one.
-      if (status === 'aligned' && (candidate.method !== 'flash' || signal !== undefined)) {
-        pairs.push({
-          session,
-          footage,
-          mapping: candidate,
-          method: candidate.method,
-          correlation: candidate.correlation,
-        });
-      }
-    }
-  }
-  return pairs.filter((pair) => !pairs.some((other) => isBetterMatch(other, pair)));
+function describeUnpairedVideo(videoPath: string, likeliest: DayPair | undefined): string {
+  const advice = likeliest ? ` It may show ${path.basename(likeliest.session.filePath)}: open the two to check.` : '';
+  return `${path.basename(videoPath)} matches no session for certain.${advice}`;
 }
 
 /** Aligns every video among `inputPaths`, which are files or directories, with every session among them. */
@@ -119,10 +113,12 @@ export async function pairDay(inputPaths: readonly string[], { signal, onProgres
     };
     try {
       const footage = await openFootage(chapterPaths);
-      const pairs = await nameFileInErrors(chapterPaths[0], () => pairFootage(footage, sessions, controls));
+      const { pairs, doubtful } = await nameFileInErrors(chapterPaths[0], () =>
+        pairFootage(footage, sessions, controls),
+      );
       day.pairs.push(...pairs);
       day.warnings.push(...footage.warnings);
-      if (pairs.length === 0) day.warnings.push(`${path.basename(chapterPaths[0])} matches no session for certain.`);
+      if (pairs.length === 0) day.warnings.push(describeUnpairedVideo(chapterPaths[0], doubtful.at(0)));
     } catch (error) {
       skipFile(error);
     }

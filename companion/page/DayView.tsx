@@ -35,8 +35,18 @@ export function DayView({
   return (
     <main className="welcome day">
       <h2>Match a day’s sessions and videos</h2>
-      <DirectoryChoice label="Sessions are in" directoryPath={sessionDirectory} onChange={setSessionDirectory} />
-      <DirectoryChoice label="Videos are in" directoryPath={videoDirectory} onChange={setVideoDirectory} />
+      <DirectoryChoice
+        label="Sessions are in"
+        confirmLabel="Use this folder"
+        directoryPath={sessionDirectory}
+        onChange={setSessionDirectory}
+      />
+      <DirectoryChoice
+        label="Videos are in"
+        confirmLabel="Use this folder"
+        directoryPath={videoDirectory}
+        onChange={setVideoDirectory}
+      />
       {dayJob?.status === 'running' ? (
         <Progress label="Matching" {...dayJob} onCancel={() => void sendCommand('cancelPairing', {})} />
       ) : (

@@ -16,6 +16,8 @@ const EMPTY_TEXTS: Record<ListingRequest['kind'], string | null> = {
 
 interface FileDialogProps extends ListingRequest {
   title: string;
+  /** Of the button that chooses a directory. */
+  confirmLabel?: string;
   /** Why the last choice was refused. */
   errorMessage?: string | null;
   onChoose: (path: string) => void | Promise<void>;
@@ -68,6 +70,7 @@ function showModal(dialog: HTMLDialogElement | null): void {
 /** Browses this computer's directories through the server, so that a chosen file is used where it is. */
 export function FileDialog({
   title,
+  confirmLabel = 'Save here',
   kind,
   directoryPath,
   errorMessage = null,
@@ -142,7 +145,7 @@ export function FileDialog({
         <button onClick={onClose}>Cancel</button>
         {kind === 'directory' && (
           <button className="primary" onClick={() => void submitTypedPath(true)}>
-            Save here
+            {confirmLabel}
           </button>
         )}
       </div>
@@ -152,10 +155,12 @@ export function FileDialog({
 
 export function DirectoryChoice({
   label,
+  confirmLabel,
   directoryPath,
   onChange,
 }: {
   label: string;
+  confirmLabel?: string;
   directoryPath: string;
   onChange: (path: string) => void;
 }): ReactNode {
@@ -175,6 +180,7 @@ export function DirectoryChoice({
       {isOpen && (
         <FileDialog
           title="Choose folder"
+          confirmLabel={confirmLabel}
           kind="directory"
           directoryPath={directoryPath}
           onChoose={chooseDirectory}

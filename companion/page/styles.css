@@ -81,6 +81,9 @@ header {
   grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: 8px;
 }
+.debrief {
+  column-gap: 32px;
+}
 
 .welcome {
   display: grid;

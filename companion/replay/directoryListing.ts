@@ -17,7 +17,7 @@ const HOME_SUBDIRECTORIES = ['Desktop', 'Downloads', 'Movies', 'Videos'];
 
 /** Accepts a path as file managers and shells copy it: in quotes, as a URL, or from `~`. */
 function resolveTypedPath(text: string): string {
-  const typedPath = text.replace(/^\s*(["'])(.*)\1\s*$/, '$2');
+  const typedPath = text.trim().replace(/^(["'])(.*)\1$/, '$2');
   return typedPath.startsWith('file://')
     ? fileURLToPath(typedPath)
     : path.resolve(typedPath.replace(/^~(?=$|\/)/, homedir));

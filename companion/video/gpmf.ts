@@ -61,7 +61,9 @@ async function parsePacket({ data, startMs, durationMs }: GpmfPacket): Promise<G
     { stream: ['GPS'], repeatSticky: true, ellipsoid: true },
   );
   const { GPS9, GPS5 } = devices[1]?.streams ?? {};
-  return ((GPS9 ?? GPS5)?.samples ?? []).map((sample) => ({ ...sample, cts: startMs + sample.cts })).filter(hasFix);
+  return ((GPS9 ?? GPS5)?.samples ?? [])
+    .map((sample) => ({ ...sample, cts: startMs + sample.cts, value: sample.value.map(Number) }))
+    .filter(hasFix);
 }
 
 /** The GPS log of the undamaged packets. Null when they have no fix. */

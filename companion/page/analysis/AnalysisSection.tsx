@@ -125,7 +125,7 @@ function Debrief({
     </button>
   );
   return (
-    <section aria-label="Debrief" className="columns">
+    <section aria-label="Debrief" className="columns debrief">
       <div>
         <h3>
           Lap {selected.lap.index}: {describeLapLosses(findings, hasReference(debrief, selected))}
@@ -163,10 +163,10 @@ export function AnalysisSection({ comparison, ...view }: PlaybackProps & { compa
     ));
   function seekToIndex(index: number, analyzedLap = selected): void {
     if (mapping === null || analyzedLap === null) return;
-    // A frame inside either end, so that the playhead stays in that lap.
+    // A seek rounds down to a frame, and the playhead must stay in that turn and that lap.
     const frameMs = 1000 / player.frameRateHz;
     const [firstMs, lastMs] = [analyzedLap.lap.startMs + frameMs, getLapEndMs(analyzedLap.lap) - frameMs];
-    player.seekTo(getVideoMs(mapping, clampValue(getTimeAtIndexMs(analyzedLap, index), firstMs, lastMs)));
+    player.seekTo(getVideoMs(mapping, clampValue(getTimeAtIndexMs(analyzedLap, index) + frameMs, firstMs, lastMs)));
   }
   function openTurn(turn: Turn, finding?: Finding): void {
     comparison.openFinding(finding);
