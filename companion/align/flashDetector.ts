@@ -1,5 +1,5 @@
 import type { Size } from '../../src/core/graphics/displayList';
-import { findLargestRegion, isNearRegion, type Region } from './gridRegions';
+import { findLargestRegion, isAtBorder, isNearRegion, type Region } from './gridRegions';
 
 // Times from the first bright frame. A flash is 200 ms, plus the phone's latency in removing it.
 const BRIGHT_UNTIL_MS = 130;
@@ -11,6 +11,8 @@ const MIN_LUMA_STEP = 24;
 const MIN_CELL_COUNT = 12;
 const MIN_CONFIDENT_LUMA_STEP = 50;
 const MIN_CONFIDENT_CELL_COUNT = 40;
+/** Near scenery crosses the frame's border within a few frames. A screen that is cut off there is larger than this. */
+const MIN_CONFIDENT_BORDER_CELL_COUNT = 250;
 /** A bright object that moves gives a series of pulses, each within this time of the next. */
 const MAX_MOTION_GAP_MS = 200;
 
@@ -109,7 +111,8 @@ function findPulse(frames: readonly GridFrame[], onsetIndex: number, gridSize: S
   if (endIndex < 0 || getEdgeMs(endIndex) - getEdgeMs(onsetIndex) < MIN_DURATION_MS) return null;
   if (isMovingFront(frames, onsetIndex, region, meanLumas[onsetIndex] - meanLumas[onsetIndex - 1], gridSize))
     return null;
-  const isHighConfidence = region.cellCount >= MIN_CONFIDENT_CELL_COUNT && lumaStep >= MIN_CONFIDENT_LUMA_STEP;
+  const minCellCount = isAtBorder(region, gridSize) ? MIN_CONFIDENT_BORDER_CELL_COUNT : MIN_CONFIDENT_CELL_COUNT;
+  const isHighConfidence = region.cellCount >= minCellCount && lumaStep >= MIN_CONFIDENT_LUMA_STEP;
   return { onsetMs: getEdgeMs(onsetIndex), region, isHighConfidence };
 }
 

@@ -37,6 +37,10 @@ export function findLargestRegion(
   return { region: { x, y, width, height, cellCount: cellIndexes.length }, cellIndexes };
 }
 
+export function isAtBorder({ x, y, width, height }: Rect, gridSize: Size): boolean {
+  return Math.min(x, y, gridSize.width - x - width, gridSize.height - y - height) === 0;
+}
+
 export function isNearRegion(a: Rect, b: Rect, maxGapCellCount = 6): boolean {
   return (
     Math.max(a.x - b.x - b.width, b.x - a.x - a.width) <= maxGapCellCount &&

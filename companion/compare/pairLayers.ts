@@ -26,8 +26,8 @@ const CAPTION_TOP = 100;
 const CAPTION_LINE_SPACING = 1.24;
 const LAYOUTS = {
   landscape: {
-    panes: [0, 964].map((x) => ({ x, y: 150, width: 956, height: 680 })),
-    caption: { x: 200, y: 832, width: 1520, height: 240 },
+    panes: [0, 964].map((x) => ({ x, y: 220, width: 956, height: 538 })),
+    caption: { x: 200, y: 776, width: 1520, height: 284 },
   },
   portrait: {
     panes: [200, 1230].map((y) => ({ x: 0, y, width: 1080, height: 608 })),

@@ -14,6 +14,12 @@ const FILE_NAME_PATTERNS: Record<ListingRequest['kind'], RegExp[]> = {
   directory: [],
 };
 const HOME_SUBDIRECTORIES = ['Desktop', 'Downloads', 'Movies', 'Videos'];
+const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+/** `npm run` is usually typed in the project's own directory, which has none of the rider's files. */
+function getInitialDirectory(): string {
+  return path.relative(PROJECT_DIRECTORY, '.') === '' ? homedir() : '.';
+}
 
 /** Accepts a path as file managers and shells copy it: in quotes, as a URL, or from `~`. */
 function resolveTypedPath(text: string): string {
@@ -42,7 +48,7 @@ async function listShortcuts(): Promise<NamedPath[]> {
 
 /** A browser's own file picker withholds the path, which would mean copying gigabytes. The page browses with this. */
 export async function listDirectory(request: ListingRequest): Promise<DirectoryListing> {
-  const typedPath = resolveTypedPath(request.directoryPath);
+  const typedPath = resolveTypedPath(request.directoryPath || getInitialDirectory());
   const isFile = (await nameFileInErrors(typedPath, () => stat(typedPath))).isFile();
   const directoryPath = isFile ? path.dirname(typedPath) : typedPath;
   const parentPath = path.dirname(directoryPath);

@@ -51,8 +51,8 @@ export function getMapping({ manualMappings, alignmentJob: job }: SourceState): 
 
 export const listingRequestSchema = z.object({
   kind: z.enum(['telemetry', 'video', 'directory']),
-  /** Can also name a file. */
-  directoryPath: z.string().default('.'),
+  /** Can also name a file. Empty for the initial directory. */
+  directoryPath: z.string().default(''),
 });
 export type ListingRequest = z.infer<typeof listingRequestSchema>;
 

@@ -39,7 +39,7 @@ function ChooseDialog({
     <FileDialog
       title={DIALOG_TITLES[command]}
       kind={isTelemetry ? 'telemetry' : 'video'}
-      directoryPath={(isTelemetry ? telemetry : (footage ?? telemetry))?.directoryPath ?? '.'}
+      directoryPath={(isTelemetry ? telemetry : (footage ?? telemetry))?.directoryPath ?? ''}
       errorMessage={errorMessage && `This file can’t be opened. ${errorMessage}`}
       onChoose={openFile}
       onClose={onClose}
