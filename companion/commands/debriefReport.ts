@@ -68,7 +68,7 @@ export async function buildDebriefReport(filePath: string, referencePath?: strin
     laps: [...findingsByLap].map(([analyzedLap, findings]) => ({
       ...analyzedLap.lap,
       hasReference: hasReference(debrief, analyzedLap),
-      gapText: referenceLaps ? describeLapGap(analyzedLap.lap, referenceLaps[0].lap) : null,
+      gapText: referenceLaps ? describeLapGap(analyzedLap.lap, referenceLaps[0].lap, findings) : null,
       findings: findings.map((finding) => ({
         turn: finding.turn.number,
         lossMs: finding.lossMs,

@@ -1,7 +1,12 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { buildComparisonChart, LANE_TEXTS, type ComparisonChart } from '../../../src/core/analysis/comparisonChart';
+import {
+  buildComparisonChart,
+  formatLaneValue,
+  LANE_TEXTS,
+  type ComparisonChart,
+} from '../../../src/core/analysis/comparisonChart';
 import { buildDebrief, hasReference } from '../../../src/core/analysis/debrief';
 import {
   describeFinding,
@@ -24,9 +29,7 @@ import {
   CHART_AXIS_HEIGHT,
   findChartIndex,
 } from '../../../src/core/graphics/distanceChart';
-import { interpolateAtIndex } from '../../../src/core/graphics/pointRange';
 import { clampValue } from '../../../src/core/runtime/clampValue';
-import { ABSENT_TEXT } from '../../../src/core/telemetry/formatting';
 import { getLapEndMs } from '../../../src/core/telemetry/lap';
 import { SPEED_UNIT_LABELS } from '../../../src/core/telemetry/units';
 import { getTelemetryMs, getVideoMs } from '../../align/timeMapping';
@@ -58,21 +61,17 @@ function ChartCursor({
   return (
     <>
       <div className="lanes" style={{ paddingTop: CHART_AXIS_HEIGHT }}>
-        {chart.lanes.map(({ name, weight, selectedValues, referenceValues }) => {
-          function formatValue(values?: Float64Array): ReactNode {
-            const value = values && interpolateAtIndex(values, index);
-            return value === undefined ? null : Number.isNaN(value) ? ABSENT_TEXT : LANE_TEXTS[name].formatValue(value);
-          }
-          return (
-            <p key={name} style={{ flex: weight }}>
-              <span className="secondary">
-                {LANE_TEXTS[name].label} {name === 'speedKmh' && SPEED_UNIT_LABELS[speedUnit]}
-              </span>
-              <strong>{formatValue(selectedValues)}</strong>{' '}
-              <strong className="reference">{formatValue(referenceValues)}</strong>
-            </p>
-          );
-        })}
+        {chart.lanes.map((lane) => (
+          <p key={lane.name} style={{ flex: lane.weight }}>
+            <span className="secondary">
+              {LANE_TEXTS[lane.name].label} {lane.name === 'speedKmh' && SPEED_UNIT_LABELS[speedUnit]}
+            </span>
+            <strong>{lane.selectedValues && formatLaneValue(lane, lane.selectedValues, index)}</strong>{' '}
+            <strong className="reference">
+              {lane.referenceValues && formatLaneValue(lane, lane.referenceValues, index)}
+            </strong>
+          </p>
+        ))}
       </div>
       <Drawing
         label="Charts"
@@ -133,7 +132,7 @@ function Debrief({
         <p className="secondary">
           {chosenReference === null
             ? 'Against your fastest pass through each turn in this session.'
-            : chosenReference !== selected && describeLapGap(selected.lap, chosenReference.lap)}
+            : chosenReference !== selected && describeLapGap(selected.lap, chosenReference.lap, findings)}
         </p>
         {findings.map((finding) =>
           renderEntry(finding.turn, `${formatLoss(finding.lossMs)}. ${describeFinding(finding, speedUnit)}`, finding),

@@ -1,8 +1,8 @@
 import type { ChartLane, DistanceChart } from '../graphics/distanceChart';
 import { PALETTE } from '../graphics/palette';
-import { findExtent, sliceRange } from '../graphics/pointRange';
+import { findExtent, interpolateAtIndex, sliceRange } from '../graphics/pointRange';
 import type { PlotSeries, ScatterPlot } from '../graphics/scatterPlot';
-import { formatDelta } from '../telemetry/formatting';
+import { ABSENT_TEXT, formatDelta } from '../telemetry/formatting';
 import { convertSpeed, type SpeedUnit } from '../telemetry/units';
 import { formatDecimal, formatLeanWithSide } from './analysisText';
 import type { ComparedLap, LapComparison, SeriesName } from './lapComparison';
@@ -105,4 +105,10 @@ export function buildGLeanPlot({ selected, reference }: LapComparison): ScatterP
     },
     series,
   };
+}
+
+/** A lane's readout for one lap, at a fractional grid point. */
+export function formatLaneValue({ name }: ComparisonLane, values: Float64Array, index: number): string {
+  const value = interpolateAtIndex(values, index);
+  return Number.isNaN(value) ? ABSENT_TEXT : LANE_TEXTS[name].formatValue(value);
 }

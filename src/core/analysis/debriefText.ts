@@ -15,6 +15,8 @@ import type { Habit, HabitChange, Strength } from './habits';
 import type { Turn } from './trackGrid';
 
 const MAX_DIFFERENCE_COUNT = 3;
+/** More than the rounding of a lap's losses adds up to. */
+const MIN_REMAINDER_MS = 400;
 /** The deficit at the apex replaces that at the slowest point when it is this many times as large. */
 const MIN_APEX_DEFICIT_FACTOR = 1.5;
 
@@ -75,9 +77,18 @@ export function describeLapLosses(findings: readonly Pick<Finding, 'lossMs'>[], 
   return `${formatLoss(sumLossesMs(findings))} to find in ${formatCount(findings.length, 'turn')}`;
 }
 
-export function describeLapGap(lap: LapInterval, referenceLap: LapInterval): string {
+/** Also accounts for the part of the gap that `findings` do not. */
+export function describeLapGap(
+  lap: LapInterval,
+  referenceLap: LapInterval,
+  findings: readonly Pick<Finding, 'lossMs'>[],
+): string {
   const gapMs = computeDisplayedGapMs(lap.durationMs, referenceLap.durationMs);
-  return `Over the whole lap, you were ${(Math.abs(gapMs) / 1000).toFixed(2)} s ${gapMs < 0 ? 'faster' : 'slower'}.`;
+  const gapText = `Over the whole lap, you were ${(Math.abs(gapMs) / 1000).toFixed(2)} s ${gapMs < 0 ? 'faster' : 'slower'}.`;
+  const remainderMs = gapMs - sumLossesMs(findings);
+  return remainderMs < MIN_REMAINDER_MS
+    ? gapText
+    : `${gapText} Of that, ${formatLoss(remainderMs)} can’t be traced to a turn.`;
 }
 
 /** The slowest point is usually near the apex, so a sentence has only one of the two speeds. */

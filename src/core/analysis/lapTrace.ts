@@ -9,6 +9,8 @@ import type { TrackGrid } from './trackGrid';
 /** A lap that starts this close to the track's line is measured from that line. */
 const MAX_GATE_DISTANCE_M = 25;
 const MAX_PRESS_DISTANCE_M = 100;
+/** A logger's lap time that is further from its positions' was rounded to its rows, and is not spread over the turns. */
+const MAX_LOGGER_ERROR_MS = 300;
 
 /** A lap by grid point. */
 export interface LapTrace {
@@ -24,7 +26,7 @@ export interface LapTrace {
   sampleIndexes: Float64Array;
   /** At each grid point, from 0 to `durationMs`. Never decreases. */
   elapsedMs: Float64Array;
-  /** The lap time. For a manual lap, it is without the error of the two presses. */
+  /** The lap time. It is without the error of a manual lap's presses, or of a logger's rounding. */
   durationMs: number;
 }
 
@@ -52,7 +54,8 @@ export function traceLap(grid: TrackGrid, log: EstimatedLog, lap: Lap): LapTrace
   const [startMs, endMs] = isFlyingLap
     ? [0, path.lengthM].map((alongM) => getSampleTimeMs(samples, findFractionalIndex(distanceM, loopStartM + alongM)))
     : [lap.startMs, lap.startMs + lap.durationMs];
-  const durationMs = isAutomatic ? lap.durationMs : endMs - startMs;
+  const isRounded = lap.uncertaintyMs === null && Math.abs(endMs - startMs - lap.durationMs) > MAX_LOGGER_ERROR_MS;
+  const durationMs = isAutomatic && !isRounded ? lap.durationMs : endMs - startMs;
   // The drift in a gate's lap time is spread over the lap, so that the turns add up to the time on screen.
   const timeScale = durationMs / (endMs - startMs);
   const sampleIndexes = new Float64Array(stepCount + 1).map((_, index) =>

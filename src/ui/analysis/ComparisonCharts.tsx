@@ -3,7 +3,12 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import { buildComparisonChart, LANE_TEXTS, type ComparisonLane } from '../../core/analysis/comparisonChart';
+import {
+  buildComparisonChart,
+  formatLaneValue,
+  LANE_TEXTS,
+  type ComparisonLane,
+} from '../../core/analysis/comparisonChart';
 import type { ComparisonCursor } from '../../core/analysis/comparisonCursor';
 import type { LapComparison } from '../../core/analysis/lapComparison';
 import type { Size } from '../../core/graphics/displayList';
@@ -15,7 +20,7 @@ import {
 } from '../../core/graphics/distanceChart';
 import { getDeltaColor, type PaletteColor } from '../../core/graphics/palette';
 import { interpolateAtIndex } from '../../core/graphics/pointRange';
-import { ABSENT_TEXT, formatDistance } from '../../core/telemetry/formatting';
+import { formatDistance } from '../../core/telemetry/formatting';
 import { SPEED_UNIT_LABELS } from '../../core/telemetry/units';
 import { AppText } from '../components/AppText';
 import { DisplayListView } from '../components/DisplayListView';
@@ -38,7 +43,7 @@ function LaneReadout({
   isCompact: boolean;
 }): ReactNode {
   const { speedUnit } = useUnits();
-  const { label, formatValue } = LANE_TEXTS[lane.name];
+  const { label } = LANE_TEXTS[lane.name];
   function renderValue(values: Float64Array | undefined, color: PaletteColor): ReactNode {
     if (values === undefined) return null;
     const value = interpolateAtIndex(values, cursorIndex);
@@ -49,7 +54,7 @@ function LaneReadout({
         allowFontScaling={false}
         style={styles.value}
       >
-        {Number.isNaN(value) ? ABSENT_TEXT : formatValue(value)}
+        {formatLaneValue(lane, values, cursorIndex)}
       </AppText>
     );
   }

@@ -194,7 +194,9 @@ function LapSection({
           {describeLapLosses(findings, hasReference(debrief, selected))}
         </AppText>
         {findings.length === 0 && <AppText>Choose another lap, or something faster to compare against.</AppText>}
-        {isAgainstOneLap && reference !== null && <AppText>{describeLapGap(selected.lap, reference.lap)}</AppText>}
+        {isAgainstOneLap && reference !== null && (
+          <AppText>{describeLapGap(selected.lap, reference.lap, findings)}</AppText>
+        )}
         {findings.length > 0 && choice === null && selected.lap === bestLap && optimalLapMs !== null && (
           <AppText>That makes your optimal lap {formatOptimalLap(analysis)}.</AppText>
         )}

@@ -6,6 +6,7 @@ import {
   describeFinding,
   describeHabit,
   describeHabitChange,
+  describeLapGap,
   describeLapLosses,
   describeStrength,
 } from '../../../src/core/analysis/debriefText';
@@ -62,6 +63,22 @@ test('early and late LAP presses do not change the losses', () => {
   expectKnownLosses(
     listFindings(log, buildManualLaps(RIDE.crossingTimesMs.map((timeMs, index) => timeMs + pressErrorsMs[index]))),
   );
+});
+
+test('a logger’s lap times in whole seconds do not change the losses', () => {
+  const errorsMs = [900, -700, -600];
+  const laps = log.laps.map((lap, index) => ({
+    ...lap,
+    durationMs: lap.durationMs + errorsMs[index],
+    uncertaintyMs: null,
+  }));
+  expectKnownLosses(listFindings(log, laps));
+});
+
+test('the part of a gap that no finding explains is stated', () => {
+  const describeGap = (lossMs) => describeLapGap({ durationMs: 75_000 }, { durationMs: 71_500 }, [{ lossMs }]);
+  expect(describeGap(3300)).toBe('Over the whole lap, you were 3.50 s slower.');
+  expect(describeGap(1000)).toMatch(/slower\. Of that, 2\.5 s can’t be traced to a turn\.$/);
 });
 
 test.each(['latitudeDeg', 'longitudeDeg'])('a lap that is shifted 5 m in %s has the same time in each turn', (name) => {

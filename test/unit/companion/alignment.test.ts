@@ -106,6 +106,11 @@ describe('the flash detector', () => {
     expect(pulses).toMatchObject([{ onsetMs: 980, isHighConfidence: true }]);
   });
 
+  test('needs a second flash to accept a small pulse at the border, where near scenery passes', () => {
+    const pulses = detectPulses((x, y, timeMs) => isOnScreen(x, y - 14) && timeMs >= 1000 && timeMs < 1200);
+    expect(pulses).toMatchObject([{ isHighConfidence: false }]);
+  });
+
   test.each([
     ['a glint', (x, y, timeMs) => isOnScreen(x, y) && timeMs >= 1000 && timeMs < 1080],
     ['a light that stays on', (x, y, timeMs) => isOnScreen(x, y) && timeMs >= 1000 && timeMs < 1600],
