@@ -14,6 +14,7 @@ import { formatLapDuration } from '../../../src/core/timing/lapText';
 import { estimateLog } from '../../../src/core/trajectory/estimateLog';
 import { hasPoorReception } from '../../../src/core/trajectory/gpsQuality';
 import { splitFixes } from '../../../src/core/trajectory/splitFixes';
+import { buildLog, generateFixes } from '../timing/syntheticRide';
 
 const { ride: trueRide, crossingTimesMs } = generateRide({ seed: 4, lapCount: 1 });
 const trueFixes = extractFixColumns(trueRide);
@@ -120,9 +121,9 @@ test('a 25 Hz receiver keeps its own fixes, and is more certain than a phone', (
 });
 
 test('an exact receiver at 1 Hz keeps its speeds', () => {
-  const fixes = filterFixes(trueFixes, (timeMs) => timeMs % 1000 === 0);
-  const { speedKmh } = runEstimator({ ...phoneLog, channels: {}, fixes }).channels;
-  for (let index = 100; index < 150; index++) expect(speedKmh[10 * index]).toBeCloseTo(fixes.speedKmh[index]);
+  const log = buildLog(generateFixes({ getSpeedMps: (distanceM) => 20 + 4 * Math.sin(distanceM / 60) }));
+  const { speedKmh } = runEstimator(log).channels;
+  for (let index = 20; index < 150; index++) expect(speedKmh[index]).toBeCloseTo(log.fixes.speedKmh[index], 4);
 });
 
 describe('a long log', () => {
