@@ -38,19 +38,45 @@ function recognizeValue(pixels, candidates, getValues) {
 
 const listAround = (center, step) => Array.from({ length: 21 }, (_, index) => center + (index - 10) * step);
 
+/** Unlike `fastForward`, it waits for the encoder. */
+const rideFor = (app, durationMs) => app.evaluate((timeMs) => devHost.simulator.clock.runFor(timeMs), durationMs);
+
+async function openSessionVideo(app) {
+  await app.pressControl('Sessions');
+  await app.openSession();
+  return app.evaluate(async () => {
+    const { sessions, videoLibrary } = devHost.services;
+    const [{ id }] = sessions.listSessions(1);
+    return { laps: sessions.listLaps(id), part: (await videoLibrary.loadParts(id))[0] };
+  });
+}
+
+/** The largest error of the running time in the player's frames at `elapsedTimesMs` into the lap. */
+async function measureLapTimeErrorMs(app, { lapStartS, lapIndex }, elapsedTimesMs) {
+  const { frames } = await app.evaluate(decodeLapTimer, {
+    url: await app.screen.locator('video').getAttribute('src'),
+    timesS: elapsedTimesMs.map((elapsedMs) => lapStartS + elapsedMs / 1000),
+    bounds: LAP_TIMER.bounds,
+  });
+  const errorsMs = elapsedTimesMs.map((elapsedMs, index) => {
+    const candidatesMs = [NaN, ...listAround(Math.round(elapsedMs / 100) * 100, 100).filter((timeMs) => timeMs >= 0)];
+    const getValues = (timeMs) => ({ lapIndex, lapElapsedMs: Number.isNaN(timeMs) ? null : timeMs });
+    return Math.abs(recognizeValue(frames[index], candidatesMs, getValues) - elapsedMs);
+  });
+  return Math.max(...errorsMs);
+}
+
 test('three laps with video: after a reload the best lap plays and downloads, and its frames show its times', async ({
   app,
   page,
 }) => {
-  /** Unlike `fastForward`, it waits for the encoder. */
-  const rideFor = (durationMs) => app.evaluate((timeMs) => devHost.simulator.clock.runFor(timeMs), durationMs);
   await app.pressControl('Settings');
   await app.screen.getByRole('switch', { name: 'Record video' }).click();
   await app.screen.getByRole('radio', { name: '480p' }).click();
   await app.pressControl('Back');
   await expect(app.getText(/^Video at REC · \d+\+? min free$/)).toBeVisible();
   await app.pressControl('REC');
-  await rideFor(1030);
+  await rideFor(app, 1030);
   await expect(app.getText(/^Camera on/)).toBeVisible();
   for (const [buttonName, durationMs] of [
     ['START', 11_240],
@@ -59,37 +85,22 @@ test('three laps with video: after a reload the best lap plays and downloads, an
     ['FINISH', 500],
   ]) {
     await app.pressControl(buttonName);
-    await rideFor(durationMs);
+    await rideFor(app, durationMs);
   }
   await app.shareFile('STOP');
   await app.reloadPage();
 
-  await app.pressControl('Sessions');
-  await app.openSession();
-  const { lap, part } = await app.evaluate(async () => {
-    const { sessions, videoLibrary } = devHost.services;
-    const [{ id }] = sessions.listSessions(1);
-    return { lap: sessions.listLaps(id)[1], part: (await videoLibrary.loadParts(id))[0] };
-  });
-  const lapStartS = (lap.startMs - part.startMs) / 1000;
+  const { laps, part } = await openSessionVideo(app);
+  const lapStartS = (laps[1].startMs - part.startMs) / 1000;
   const video = page.locator('video');
   await expect(app.getControl('Play lap 2')).toHaveText('Lap 2 · Best0:10.37');
   expect(await video.evaluate(({ currentTime }) => currentTime)).toBeCloseTo(lapStartS - 3, 2);
   await app.pressControl('Play lap 2');
   await expect.poll(() => video.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(lapStartS - 2.8);
 
-  const elapsedTimesMs = [310, 2790, 5055, 9930];
-  const timesS = elapsedTimesMs.map((elapsedMs) => lapStartS + elapsedMs / 1000);
-  const { frames } = await app.evaluate(decodeLapTimer, {
-    url: await video.getAttribute('src'),
-    timesS,
-    bounds: LAP_TIMER.bounds,
-  });
-  for (const [index, elapsedMs] of elapsedTimesMs.entries()) {
-    const candidatesMs = listAround(Math.round(elapsedMs / 100) * 100, 100);
-    const displayedMs = recognizeValue(frames[index], candidatesMs, (lapElapsedMs) => ({ lapIndex: 2, lapElapsedMs }));
-    expect(Math.abs(displayedMs - elapsedMs)).toBeLessThanOrEqual(100);
-  }
+  expect(await measureLapTimeErrorMs(app, { lapStartS, lapIndex: 2 }, [310, 2790, 5055, 9930])).toBeLessThanOrEqual(
+    100,
+  );
 
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressControl('Share this lap')]);
   expect(download.suggestedFilename()).toMatch(/ - Lap 2\.mp4$/);
@@ -108,4 +119,28 @@ test('three laps with video: after a reload the best lap plays and downloads, an
   await app.pressControl('Delete all video');
   await expect(video).toHaveCount(0);
   await expect(app.screen.getByRole('row')).toHaveCount(3);
+});
+
+test("a GPS lap's time starts at the line in the video, before the phone reports the pass, and saves to photos", async ({
+  app,
+  page,
+}) => {
+  await app.pressControl('REC');
+  // The built-in ride's first lap ends after 170 s. Only that moment is encoded.
+  await app.fastForward(167_000);
+  await app.evaluate(() => {
+    devHost.services.streamSettings.updateValues({ resolution: '480p' });
+    devHost.services.videoSettings.updateValues({ isVideoRecorded: true });
+  });
+  await rideFor(app, 7000);
+  await app.evaluate(() => devHost.services.recorder.stopRecording());
+
+  const { laps, part } = await openSessionVideo(app);
+  const lapStartS = (laps[0].startMs + laps[0].durationMs - part.startMs) / 1000;
+  // Tenths of a second take up 100 ms, and the stored crossing can differ from the live one.
+  expect(await measureLapTimeErrorMs(app, { lapStartS, lapIndex: 2 }, [150, 450, 850, 2350])).toBeLessThanOrEqual(150);
+
+  await Promise.all([page.waitForEvent('download'), app.pressControl('Save to photos')]);
+  await app.runFor(100);
+  await expect(app.getText('Saved to your photos')).toBeVisible();
 });
