@@ -10,6 +10,9 @@ import { useServices } from '../servicesContext';
 import { VIDEO_ERROR_TEXTS } from '../video/videoText';
 import { ERROR_TEXTS, listNotices } from './broadcastText';
 
+/** These screens show the video's error in a line of their own, and a toast would cover their times. */
+const VIDEO_STATUS_PATHS = ['/', '/lock'];
+
 function announceStreamError({ error }: BroadcastState, previous: BroadcastState): void {
   if (error !== null && error !== previous.error) showErrorToast(ERROR_TEXTS[error].title);
 }
@@ -26,8 +29,13 @@ function announceNotice(state: CaptureState, previous: CaptureState): void {
 /** Announces errors and notices of the camera. Go Live lists those of the stream itself. */
 export function BroadcastNotices(): ReactNode {
   const { broadcaster, capture, videoRecorder } = useServices();
-  const isOnGoLive = usePathname() === '/go-live';
-  useEffect(() => videoRecorder.store.subscribe(announceVideoError), [videoRecorder]);
+  const pathname = usePathname();
+  const isOnGoLive = pathname === '/go-live';
+  const hasVideoStatus = VIDEO_STATUS_PATHS.includes(pathname);
+  useEffect(
+    () => (hasVideoStatus ? undefined : videoRecorder.store.subscribe(announceVideoError)),
+    [videoRecorder, hasVideoStatus],
+  );
   useEffect(() => {
     if (isOnGoLive) return undefined;
     return combineSubscriptions(

@@ -7,7 +7,7 @@ import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 
-const LINKS: { label: string; icon: IconName; href: Href }[] = [
+export const CONSOLE_LINKS: { label: string; icon: IconName; href: Href }[] = [
   { label: 'Sessions', icon: 'format-list-numbered', href: '/sessions' },
   { label: 'Sync', icon: 'flare', href: '/sync' },
   { label: 'Devices', icon: 'bluetooth', href: '/devices' },
@@ -19,7 +19,7 @@ const LINKS: { label: string; icon: IconName; href: Href }[] = [
 export function ConsoleLinks(): ReactNode {
   return (
     <View role="navigation" style={styles.links}>
-      {LINKS.map(({ label, icon, href }) => (
+      {CONSOLE_LINKS.map(({ label, icon, href }) => (
         <Touchable key={label} role="link" aria-label={label} onPress={() => router.navigate(href)} style={styles.link}>
           <Icon name={icon} />
           <AppText variant="label" allowFontScaling={false} style={styles.label}>

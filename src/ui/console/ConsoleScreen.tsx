@@ -12,7 +12,7 @@ import { useWhileVisible } from '../hooks/useWhileVisible';
 import { RecordButton } from '../recording/RecordButton';
 import { useServices } from '../servicesContext';
 import { LapButtons } from '../timing/LapButtons';
-import { ConsoleLinks } from './ConsoleLinks';
+import { CONSOLE_LINKS, ConsoleLinks } from './ConsoleLinks';
 import { ConsoleFrame, Instruments } from './Instruments';
 
 /** The controls stay mounted through a rotation, which keeps their dialogs open. */
@@ -25,7 +25,7 @@ function Controls(): ReactNode {
         <RecordButton secondTap={secondTap} />
         <BroadcastControls />
       </View>
-      <View style={styles.group(isLandscape)}>{secondTap.control ?? <ConsoleLinks />}</View>
+      <View style={styles.group(isLandscape, CONSOLE_LINKS.length)}>{secondTap.control ?? <ConsoleLinks />}</View>
     </View>
   );
 }
@@ -50,7 +50,8 @@ const styles = StyleSheet.create(({ space, minTouchSize }, { screen }) => ({
     flexDirection: isLandscape ? 'row' : 'column',
     gap: isLandscape ? space.xs : 2,
   }),
-  group: (isLandscape: boolean) => ({
+  group: (isLandscape: boolean, controlCount = 0) => ({
+    minWidth: controlCount * minTouchSize,
     flex: isLandscape ? 1 : undefined,
     flexDirection: 'row',
     gap: space.sm,

@@ -32,7 +32,7 @@ const styles = StyleSheet.create(({ space }) => ({
     alignSelf: 'center',
     gap: space.xs,
     width: '100%',
-    maxWidth: 210,
+    maxWidth: 200,
   },
   number: { flex: 1 },
   unit: { width: 38, fontSize: 16, letterSpacing: 0 },

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, type ManualGesture } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -44,6 +44,7 @@ function createTouchGesture(
 
 function TimerButton({ button, emphasis, onTouch }: TimerButtonProps): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
+  const { width, height } = useWindowDimensions();
   const label = button.toUpperCase();
   return (
     <GestureDetector gesture={createTouchGesture({ button, onTouch }, setIsPressed)}>
@@ -60,7 +61,7 @@ function TimerButton({ button, emphasis, onTouch }: TimerButtonProps): ReactNode
           variant="title"
           color={TEXT_COLORS[emphasis]}
           allowFontScaling={false}
-          style={styles.label(button === 'lap')}
+          style={{ fontSize: Math.min(width, height) * (button === 'lap' ? 0.12 : 0.072) }}
         >
           {label}
         </AppText>
@@ -113,5 +114,4 @@ const styles = StyleSheet.create((theme, { screen }) => ({
     backgroundColor: emphasis === 'primary' ? theme.colors.text : theme.colors.background,
     opacity: isPressed ? theme.pressedOpacity : 1,
   }),
-  label: (isWide: boolean) => ({ fontSize: Math.min(screen.width, screen.height) * (isWide ? 0.12 : 0.072) }),
 }));

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { Session } from '../../core/recording/session';
+import { buildSharedName } from '../../core/season/sessionDays';
 import { formatDuration } from '../../core/telemetry/formatting';
 import type { Lap } from '../../core/telemetry/lap';
 import { formatLapDuration } from '../../core/timing/lapText';
@@ -20,6 +21,7 @@ import { Touchable } from '../components/Touchable';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../servicesContext';
+import { useSessionTitle } from '../sessions/useRouteSession';
 import { PartPlayer, type Playback } from './PartPlayer';
 import { useVideoParts } from './useVideoParts';
 
@@ -57,12 +59,13 @@ function ClipOption(props: { clip: VideoClip; title: string; isSelected: boolean
 function ClipActions({ session, clip, title }: { session: Session; clip: VideoClip; title: string }): ReactNode {
   const { videoLibrary } = useServices();
   const runAction = useRunAction();
+  const sharedName = buildSharedName(session, useSessionTitle(session));
   const [progress, setProgress] = useState<number | null>(null);
   const [isConfirming, setConfirming] = useState(false);
   const isBusy = progress !== null;
 
   async function exportClip(target: ExportRequest['target']): Promise<void> {
-    const request = { ...clip, sessionId: session.id, name: `${session.name} - ${title}`, target };
+    const request = { ...clip, sessionId: session.id, name: `${sharedName} - ${title}`, target };
     setProgress(0);
     await runAction(async () => {
       if (!(await videoLibrary.exportClip(request, setProgress)))

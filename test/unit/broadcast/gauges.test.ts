@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { buildCompleteLapValues } from '../../../src/core/graphics/gauges/lapTimerGauge';
 import { paintDisplayList } from '../../../companion/canvas/canvasPainter';
 import { createNodeCanvas } from '../../../companion/canvas/nodeCanvas';
 import { loadHeadlessRasterizer } from '../../../dev/broadcast/headlessSkia';
@@ -133,4 +134,16 @@ test.each(['480p', '1080p'])('Skia and Canvas 2D paint matching pictures at %s',
     expect(skiaPixels.includes(255), gauge.id).toBe(true);
     expect.soft(differentBytes.length / skiaPixels.length, gauge.id).toBeLessThan(0.02);
   }
+});
+
+test('the lap timer shows an uncertain lap in tenths, with a tilde', () => {
+  const laps = [
+    { index: 1, startMs: 0, durationMs: 60_120, uncertaintyMs: 100, kind: 'timed' },
+    { index: 2, startMs: 60_120, durationMs: 61_260, uncertaintyMs: 500, kind: 'timed' },
+  ];
+  const [{ buildDynamicLayer }] = createGauges({ width: 1920, height: 1080 }, ['lapTimer'], {});
+  const listTexts = (timeMs) =>
+    buildDynamicLayer({ ...VALUES, ...buildCompleteLapValues(laps, timeMs) }).map(({ text }) => text);
+  expect(listTexts(122_000)).toContain('~1:01.3');
+  expect(listTexts(130_000).slice(-2)).toEqual(['~1:01.3', '1:00.12']);
 });

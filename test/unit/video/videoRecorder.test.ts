@@ -223,10 +223,9 @@ test("on a known track, the burned-in GPS lap time is within 100 ms of the sessi
     frames.push({ timeMs: app.clock.getMonotonicMs(), text: app.readGaugeTexts('lapTimer').at(-3) });
   }
   const laps = sessions.listLaps((await recorder.stopRecording()).id).filter(({ kind }) => kind === 'timed');
-  // A crossing is known only when the fix after it has arrived.
   const errorsMs = laps.flatMap(({ startMs, durationMs }) =>
     frames
-      .filter(({ timeMs }) => timeMs > startMs + 2000 && timeMs < startMs + durationMs)
+      .filter(({ timeMs }) => timeMs > startMs && timeMs < startMs + durationMs)
       .map(({ timeMs, text }) => Math.abs(text[0] * 60_000 + text.slice(2) * 1000 - (timeMs - startMs))),
   );
   expect(errorsMs.length).toBeGreaterThan(100);
