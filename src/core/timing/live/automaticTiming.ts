@@ -75,7 +75,7 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
       getSettings: settings.getState,
       loadReferencePaths,
     });
-    const passPredictor = createPassPredictor(getTiming, () => {
+    const passPredictor = createPassPredictor(lapFeed, () => {
       const timing = getTiming();
       return timing === null ? nearbyTracks : [{ ...tracker.getGates(), ...timing }];
     });

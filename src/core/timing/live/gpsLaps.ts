@@ -12,6 +12,8 @@ import type { LaunchOnsets } from './launchOnsets';
 
 /** A clutch takes about this long to engage. */
 const ONSET_UNCERTAINTY_MS = 300;
+/** An onset further from the tracker's launch is another movement, such as the stop at the line. */
+const MAX_LAUNCH_ERROR_MS = 3500;
 
 /** The start or the end of a lap, with the uncertainty of a lap between two such. */
 interface Boundary {
@@ -20,12 +22,14 @@ interface Boundary {
 }
 
 /** A tracker's laps, with their uncertainties and with launches timed by the accelerometer. */
-interface GpsLapFeed {
+export interface GpsLapFeed {
   /** Returns true when `getLaps` has a new result. */
   pushFix: (fix: GnssFix) => boolean;
   getLaps: () => LapTimerInputs['gps'];
   getTiming: LapTracker['getTiming'];
   getLatestPoint: () => TimingPoint | null;
+  /** Of the last point up to `timeMs`. 0 in a gap. */
+  getSpeedMps: (timeMs: number) => number;
   /** True from a pit stop until the next pass of the gate. The lap cannot count, so it is not shown as running. */
   isLapAbandoned: () => boolean;
 }
@@ -52,6 +56,8 @@ export function createGpsLapFeed(tracker: LapTracker, findOnsetMs: LaunchOnsets[
   let stoppedBeforeLapMs = 0;
 
   const isLapAbandoned = (): boolean => (latestPoint?.totalStoppedMs ?? 0) - stoppedBeforeLapMs >= MIN_PIT_STOP_MS;
+  const getSpeedMps = (timeMs: number): number =>
+    tracker.history.listPoints(timeMs - MAX_FIX_GAP_MS, timeMs).at(-1)?.speedMps ?? 0;
 
   function buildPath(lap: Lap): LapPath | null {
     const key = `${lap.startMs} ${lap.durationMs}`;
@@ -61,10 +67,9 @@ export function createGpsLapFeed(tracker: LapTracker, findOnsetMs: LaunchOnsets[
   }
 
   function measureBoundary(timeMs: number, fix: GnssFix, canBeLaunch: boolean): Boundary {
-    const speedMps = tracker.history.listPoints(timeMs - MAX_FIX_GAP_MS, timeMs).at(-1)?.speedMps ?? 0;
-    const uncertaintyMs = computeLiveUncertaintyMs({ ...fix, speedKmh: speedMps * KMH_PER_MPS });
+    const uncertaintyMs = computeLiveUncertaintyMs({ ...fix, speedKmh: getSpeedMps(timeMs) * KMH_PER_MPS });
     const isRefined = canBeLaunch && uncertaintyMs !== null && uncertaintyMs > ONSET_UNCERTAINTY_MS;
-    const onsetMs = isRefined ? findOnsetMs(timeMs, uncertaintyMs) : undefined;
+    const onsetMs = isRefined ? findOnsetMs(timeMs, Math.min(uncertaintyMs, MAX_LAUNCH_ERROR_MS)) : undefined;
     return onsetMs === undefined ? { timeMs, uncertaintyMs } : { timeMs: onsetMs, uncertaintyMs: ONSET_UNCERTAINTY_MS };
   }
 
@@ -105,6 +110,7 @@ export function createGpsLapFeed(tracker: LapTracker, findOnsetMs: LaunchOnsets[
     }),
     getTiming: () => timing,
     getLatestPoint: () => latestPoint,
+    getSpeedMps,
     isLapAbandoned,
   };
 }

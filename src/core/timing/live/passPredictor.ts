@@ -4,9 +4,11 @@ import { SAMPLE_INTERVAL_MS, type GnssFix } from '../../telemetry/sample';
 import { KMH_PER_MPS } from '../../telemetry/units';
 import { createGateLine } from '../gates/gateLine';
 import type { GateTiming } from '../gates/gateTimer';
+import { PIT_SPEED_FRACTION } from '../gates/lapClassifier';
 import { MAX_HEADING_ERROR_DEG } from '../gates/passDetector';
-import { TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
+import { MAX_PIT_LANE_SPEED_MPS, TRACK_HALF_WIDTH_M } from '../paths/routeComparison';
 import type { TrackGates } from '../tracks/track';
+import type { GpsLapFeed } from './gpsLaps';
 
 /** A slower pass is a launch or walking pace, which the tracker may not count. */
 const MIN_PASS_SPEED_MPS = 7;
@@ -49,7 +51,10 @@ function predictPassMs(estimate: GnssFix, gate: GatePlacement): number {
  * A phone reports a pass about a second late, and a video frame cannot be corrected afterwards. `listGates` returns the
  * gates that the tracker is watching.
  */
-export function createPassPredictor(getTiming: () => GateTiming | null, listGates: () => TrackGates[]): PassPredictor {
+export function createPassPredictor(
+  { getTiming, getSpeedMps }: GpsLapFeed,
+  listGates: () => TrackGates[],
+): PassPredictor {
   let prediction: { lap: PredictedLap; passMs: number; timing: GateTiming | null } | null = null;
 
   function predictLap(estimate: GnssFix, { gate, finishGate, isStandingStart }: TrackGates): PredictedLap | null {
@@ -57,9 +62,13 @@ export function createPassPredictor(getTiming: () => GateTiming | null, listGate
     const isFinish = finishGate !== null && runningLap !== null;
     const passMs = isFinish || !isStandingStart ? predictPassMs(estimate, isFinish ? finishGate : gate) : NaN;
     if (!(passMs - (runningLap?.startMs ?? -Infinity) > CONFIRMATION_TIMEOUT_MS)) return null;
-    return isFinish
-      ? { ...runningLap, endMs: passMs }
-      : { index: (runningLap?.index ?? laps.length) + 1, startMs: passMs };
+    if (isFinish) return { ...runningLap, endMs: passMs };
+    // The tracker may not count a pass at the pit exit.
+    const speedMps = (estimate.speedKmh ?? 0) / KMH_PER_MPS;
+    if (runningLap === null)
+      return speedMps > MAX_PIT_LANE_SPEED_MPS ? { index: laps.length + 1, startMs: passMs } : null;
+    const isOutLap = laps.length === 0 && getSpeedMps(runningLap.startMs) < PIT_SPEED_FRACTION * speedMps;
+    return { index: runningLap.index + (isOutLap ? 0 : 1), startMs: passMs };
   }
 
   return {
