@@ -17,8 +17,11 @@ async function decodeLapTimer({ url, timesS, bounds: { x, y, width, height } }) 
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   const frames = [];
   for (const timeS of timesS) {
-    video.currentTime = timeS;
-    await new Promise((resolve) => (video.onseeked = resolve));
+    const targetS = Math.min(timeS, video.duration - 0.01);
+    video.currentTime = targetS;
+    // `seeked` does not guarantee that the frame is ready to draw.
+    const waitForFrame = () => new Promise((resolve) => video.requestVideoFrameCallback((_, frame) => resolve(frame)));
+    while (Math.abs((await waitForFrame()).mediaTime - targetS) > 0.1);
     context.drawImage(video, -x, -y);
     frames.push(context.getImageData(0, 0, width, height).data);
   }
