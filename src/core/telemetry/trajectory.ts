@@ -64,9 +64,9 @@ export function computeLapUncertaintyMs(trajectory: Trajectory, startMs: number,
   return Number.isNaN(varianceMs2) ? null : Math.ceil(SIGMAS_PER_95_PERCENT * Math.sqrt(varianceMs2));
 }
 
-/** An approximate bound for a live lap of about a minute, from the filtered fix that closed it. */
+/** An approximate bound for a live lap between two filtered fixes like this one, whose errors are independent. */
 export function computeLiveUncertaintyMs({ positionSigmaM, speedKmh }: GnssFix): number | null {
   if (positionSigmaM === undefined || speedKmh === null) return null;
   const sigmaMs = (1000 * positionSigmaM) / Math.max(MIN_CROSSING_SPEED_MPS, speedKmh / KMH_PER_MPS);
-  return Math.ceil(SIGMAS_PER_95_PERCENT * sigmaMs * Math.sqrt(2 * (1 - Math.exp(-1))));
+  return Math.ceil(SIGMAS_PER_95_PERCENT * sigmaMs * Math.SQRT2);
 }

@@ -3,20 +3,16 @@ import { z } from 'zod';
 import { ID_PATTERN } from '../../runtime/documents';
 import type { Subscribe } from '../../runtime/subscription';
 import type { GeoPoint } from '../../telemetry/geodesy';
+import { gatePlacementSchema } from '../../telemetry/lap';
 
 export const MAX_SECTOR_COUNT = 8;
 export const MAX_CENTERLINE_POINT_COUNT = 4000;
 export const MAX_TURN_COUNT = 400;
 export const MAX_LENGTH_M = 200_000;
 
-const placementSchema = z.object({
-  latitudeDeg: z.number().min(-90).max(90),
-  longitudeDeg: z.number().min(-180).max(180),
-  headingDeg: z.number().min(-360).max(360),
-});
-const gateSchema = placementSchema.extend({ halfWidthM: z.number().positive().optional() });
+const gateSchema = gatePlacementSchema.extend({ halfWidthM: z.number().positive().optional() });
 /** `isUnmeasured` marks a point at which every lap had a GPS gap. */
-const centerlinePointSchema = placementSchema.extend({ isUnmeasured: z.boolean().optional() });
+const centerlinePointSchema = gatePlacementSchema.extend({ isUnmeasured: z.boolean().optional() });
 const distanceSchema = z.number().min(0).max(MAX_LENGTH_M);
 
 /** A turn by its position, which is valid for any session and any gate. */
@@ -25,7 +21,7 @@ const turnSchema = z.object({
   number: z.int().min(1).max(999).nullable().default(null),
   name: z.string().max(80).default(''),
   direction: z.enum(['left', 'right']),
-  apex: placementSchema,
+  apex: gatePlacementSchema,
   /** The lengths of the arc before and after the apex. */
   entryM: distanceSchema,
   exitM: distanceSchema,
@@ -46,7 +42,7 @@ export const trackSchema = z.object({
   centerline: z.array(centerlinePointSchema).min(2).max(MAX_CENTERLINE_POINT_COUNT),
   /** The end of each sector but the last. Null selects the default sectors. */
   sectorEnds: z
-    .array(placementSchema)
+    .array(gatePlacementSchema)
     .max(MAX_SECTOR_COUNT - 1)
     .nullable()
     .default(null),
