@@ -15,6 +15,7 @@ import type { Track } from '../../core/timing/tracks/track';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { DisplayListView } from '../components/DisplayListView';
+import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { RowLabel } from '../components/RowLabel';
 import { Screen, ScreenContent } from '../components/Screen';
@@ -105,6 +106,7 @@ function DaySection({ day, bestLapMs }: { day: HistoryDay; bestLapMs: number }):
               />
               {session.bestLapMs === bestLapMs && <Badge text="Best" color="best" />}
               <BestLapText sessionId={session.id} color={session.bestLapMs === bestLapMs ? 'best' : 'text'} />
+              <Icon name="chevron-right" color="secondaryText" />
             </ListRow>
           ))}
         </View>
