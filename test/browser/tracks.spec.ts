@@ -25,7 +25,7 @@ test.describe('a new user who only presses REC', () => {
     await app.fastForward(420_000);
     await app.shareFile('STOP');
     await app.settleLayout();
-    await expect(app.getText('Race time')).toHaveText(/^Race time (5:0[56]\.\d\d|~5:0[56]\.\d), 4 laps$/);
+    await expect(app.getReadout('Race time, 4 laps')).toHaveText(/laps(5:0[56]\.\d\d|~5:0[56]\.\d)$/);
   });
 });
 

@@ -131,7 +131,7 @@ export function createSessionImporter({
     const duplicate = replaced === null ? await findDuplicate(log, start) : null;
     if (duplicate !== null) return { fileName, status: 'duplicate', sessionId: duplicate.id };
 
-    const name = shortenName(file.name ?? fileName.replace(/\.[^.]*(\.gz)?$/i, ''));
+    const name = shortenName(file.name ?? fileName.replace(/\.[^.]*(\.gz)?$/i, '').replaceAll('_', ' '));
     const missingParts: MissingPart[] = [
       ...file.missingParts,
       ...(log.startEpochMs === null ? [{ kind: 'date' as const }] : []),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
 import { navigateBack } from '../navigation';
 import { ActivityBadge } from './ActivityBadge';
@@ -21,9 +22,16 @@ interface ScreenProps {
 
 /** The frame of every screen but the Console: safe area, header with Back, and keyboard avoidance. */
 export function Screen({ title, headerAction, isScrollable = true, children }: ScreenProps): ReactNode {
+  // In portrait, the activity badge would leave no width for the title.
+  const isLandscape = useIsLandscape();
   const isTitleLong = title.length > MAX_ONE_LINE_TITLE_LENGTH;
   return (
     <View style={[styles.screen, useSafeAreaPadding()]}>
+      {!isLandscape && (
+        <View style={styles.activity}>
+          <ActivityBadge />
+        </View>
+      )}
       <View style={styles.header}>
         <Button variant="icon" icon="arrow-back" label="Back" onPress={navigateBack} />
         <AppText
@@ -34,7 +42,7 @@ export function Screen({ title, headerAction, isScrollable = true, children }: S
         >
           {title}
         </AppText>
-        <ActivityBadge />
+        {isLandscape && <ActivityBadge />}
         {headerAction}
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -67,6 +75,7 @@ const styles = StyleSheet.create(({ colors, space, maxContentWidth }) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  activity: { flexDirection: 'row', justifyContent: 'center' },
   fill: { flex: 1 },
   longTitle: { fontSize: 20 },
   content: { width: '100%', maxWidth: maxContentWidth, marginHorizontal: 'auto', gap: space.xl, padding: space.lg },

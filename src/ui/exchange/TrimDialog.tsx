@@ -25,11 +25,11 @@ export function TrimDialog(props: TrimDialogProps): ReactNode {
   const { removedMs, progressFraction, onShareTrimmed, onShareWhole, onDismiss } = props;
   const choices = (
     <>
-      <Button variant="filled" icon="content-cut" label="Track only" onPress={onShareTrimmed} />
       <ButtonRow>
         <Button label="Cancel" onPress={onDismiss} />
         <Button label="Whole recording" onPress={onShareWhole} />
       </ButtonRow>
+      <Button variant="filled" icon="content-cut" label="Track only" onPress={onShareTrimmed} />
     </>
   );
   return (

@@ -15,7 +15,7 @@ import { ExportSection } from '../exchange/ExportSection';
 import { MissingPartsNotice } from '../exchange/ImportDetails';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useIsRecording } from '../hooks/useIsRecording';
-import { TrackNotices, TrackRow } from '../tracks/SessionTrack';
+import { NewTrackPrompt, TrackRow } from '../tracks/SessionTrack';
 import { SessionVideo } from '../video/SessionVideo';
 import { ChannelList } from './ChannelList';
 import { DetailsSection } from './DetailsSection';
@@ -48,7 +48,7 @@ function Overview({ view, logState }: { view: SessionViewProps; logState: Sessio
         <MissingPartsNotice session={session} />
         {analysis !== null && <FirstFinding sessionId={session.id} analysis={analysis} />}
         <SessionActions {...view} />
-        <TrackNotices {...view} />
+        <NewTrackPrompt session={session} />
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ import type { SessionLoadState } from './useLoadedSession';
 
 export function MissingSession(): ReactNode {
   return (
-    <EmptyState icon="search-off" text="This session is no longer on the phone.">
+    <EmptyState icon="search-off" text="This session is no longer on this phone.">
       <Button label="Show sessions" onPress={() => router.dismissTo('/sessions')} />
     </EmptyState>
   );

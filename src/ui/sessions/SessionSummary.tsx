@@ -11,6 +11,7 @@ import { formatSessionDate } from '../../core/season/sessionDays';
 import { ABSENT_TEXT, formatDuration } from '../../core/telemetry/formatting';
 import { findBestLap, findMedianLap } from '../../core/telemetry/lap';
 import { formatLapDuration, formatLapGap } from '../../core/timing/lapText';
+import { findRace } from '../../core/timing/race';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
@@ -108,6 +109,21 @@ function PersonalBestLink({ session }: { session: Session }): ReactNode {
   );
 }
 
+/** A race's total time, else the recording's duration. */
+function TotalTime({ session }: { session: Session }): ReactNode {
+  const laps = useSessionLaps(session.id);
+  const race = findRace(laps);
+  if (race === null) return <Statistic label="Duration" value={formatDuration(session.durationMs)} />;
+  // Like the opening lap, the total is measured from the launch to a gate crossing.
+  const uncertaintyMs = laps.findLast(({ kind }) => kind === 'standing')?.uncertaintyMs ?? null;
+  return (
+    <Statistic
+      label={`Race time, ${formatCount(race.lapCount, 'lap')}`}
+      value={formatLapDuration({ ...race, kind: 'standing', uncertaintyMs })}
+    />
+  );
+}
+
 /** A session's result, from the index alone. `children` fill the space beside the best lap. */
 export function SessionSummary({ session, children }: { session: Session; children: ReactNode }): ReactNode {
   const medianLapText = useMedianLapText(session.id);
@@ -138,7 +154,7 @@ export function SessionSummary({ session, children }: { session: Session; childr
         <StatisticRow>
           <Statistic label="Laps" value={String(session.lapCount)} />
           <Statistic label="Typical lap" value={medianLapText} />
-          <Statistic label="Duration" value={formatDuration(session.durationMs)} />
+          <TotalTime session={session} />
         </StatisticRow>
       )}
     </View>

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { formatCount } from '../../core/analysis/analysisText';
-import { formatLapDuration } from '../../core/timing/lapText';
-import { findRace } from '../../core/timing/race';
+import type { Session } from '../../core/recording/session';
 import { ActionRow } from '../components/ActionRow';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -16,45 +14,40 @@ import { TrackNameDialog } from './TrackDialogs';
 import { formatTrackLength } from './trackText';
 import { useTrack } from './useTrack';
 
-/** A race's total time, and in the rider's first session at a track, the request to name it and check its line. */
-export function TrackNotices({ session, laps }: SessionViewProps): ReactNode {
-  const track = useTrack(session.trackId);
-  const [isNaming, setIsNaming] = useState(false);
-  const isFirstSession = useSessionQuery(
+/** The owner's first recording at the track, or without one, their first import. */
+function useIsFirstSession({ id, trackId }: Session): boolean {
+  return useSessionQuery(
     useCallback(
-      ({ sessionHistory }) =>
-        sessionHistory.listTrackSessions(session.trackId ?? '').findLast(({ riderName }) => riderName === null)?.id ===
-        session.id,
-      [session],
+      ({ sessionHistory }) => {
+        const ownSessions = sessionHistory
+          .listTrackSessions(trackId ?? '')
+          .filter(({ riderName }) => riderName === null);
+        return (ownSessions.findLast(({ origin }) => origin === 'recorded') ?? ownSessions.at(-1))?.id === id;
+      },
+      [id, trackId],
     ),
   );
-  const race = findRace(laps);
-  // Like the opening lap, the total is measured from the launch to a gate crossing.
-  const uncertaintyMs = laps.findLast(({ kind }) => kind === 'standing')?.uncertaintyMs ?? null;
+}
+
+/** Prompts, in one session per track, for the track's name and a check of its line. */
+export function NewTrackPrompt({ session }: { session: Session }): ReactNode {
+  const track = useTrack(session.trackId);
+  const [isNaming, setIsNaming] = useState(false);
+  if (!useIsFirstSession(session) || track === null || track.isConfirmed) return null;
   return (
-    <>
-      {race !== null && (
-        <AppText variant="value">
-          Race time {formatLapDuration({ ...race, kind: 'standing', uncertaintyMs })},{' '}
-          {formatCount(race.lapCount, 'lap')}
-        </AppText>
-      )}
-      {isFirstSession && track?.isConfirmed === false && (
-        <Section title="New track">
-          <AppText>
-            {track.finishGate === null
-              ? 'Is the start/finish line on the map where the real one is?'
-              : 'Are the start and finish on the map where the real ones are?'}{' '}
-            Your times depend on it.
-          </AppText>
-          <ButtonRow>
-            <Button label="Move line" onPress={() => router.navigate(`/tracks/${track.id}/edit`)} />
-            <Button label="Yes, name track" onPress={() => setIsNaming(true)} />
-          </ButtonRow>
-        </Section>
-      )}
-      {track !== null && isNaming && <TrackNameDialog track={track} onClose={() => setIsNaming(false)} />}
-    </>
+    <Section title="New track">
+      <AppText>
+        {track.finishGate === null
+          ? 'Is the start/finish line on the map where the real one is?'
+          : 'Are the start and finish on the map where the real ones are?'}{' '}
+        Your times depend on it.
+      </AppText>
+      <ButtonRow>
+        <Button label="Move line" onPress={() => router.navigate(`/tracks/${track.id}/edit`)} />
+        <Button label="Yes, name track" onPress={() => setIsNaming(true)} />
+      </ButtonRow>
+      {isNaming && <TrackNameDialog track={track} onClose={() => setIsNaming(false)} />}
+    </Section>
   );
 }
 

@@ -76,6 +76,7 @@ describe('import', () => {
 
   test.each([
     ['ride.vbo', formatVbo(RIDE, 'racebox'), 'Test Ring'],
+    ['wet_race.nmea', formatNmea(RIDE), 'wet race'],
     [`${'x'.repeat(59)}🏍.nmea`, formatNmea(RIDE), 'x'.repeat(59)],
   ])('times the laps of %s, which records none', async (fileName, text, name) => {
     const session = await importText(await createTestApp(), text, { fileName });
