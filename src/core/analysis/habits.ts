@@ -47,7 +47,7 @@ export interface Habit {
 export type Strength =
   /** Faster than the reference on `lapCount` laps. */
   | { kind: 'gain'; turn: Turn; lapCount: number; measuredLapCount: number; meanGainMs: number }
-  /** The turn with braking whose time varies the least. `rangeMs` is from its fastest pass to its slowest. */
+  /** The turn with braking whose time varies the least. `rangeMs` covers its passes, and is at least their uncertainty. */
   | { kind: 'consistency'; turn: Turn; measuredLapCount: number; rangeMs: number }
   /** The later half of the laps against the earlier half. */
   | { kind: 'progress'; turn: Turn; lapCount: number; meanGainMs: number };
@@ -180,7 +180,8 @@ export function listStrengths(laps: readonly AnalyzedLap[], reference: Reference
     const isBraked = measuredLaps.every(({ passes }) => passes[turn.order].measures?.braking);
     if (!isBraked || measuredLaps.length < MIN_SPREAD_LAP_COUNT) return [];
     const durationsMs = listDurationsMs(measuredLaps, turn);
-    const rangeMs = Math.max(...durationsMs) - Math.min(...durationsMs);
+    const uncertaintiesMs = measuredLaps.map(({ passes }) => 2 * (passes[turn.order].measures?.sigma.durationMs ?? 0));
+    const rangeMs = Math.max(Math.max(...durationsMs) - Math.min(...durationsMs), ...uncertaintiesMs);
     return { kind: 'consistency' as const, turn, measuredLapCount: measuredLaps.length, rangeMs };
   });
   return [

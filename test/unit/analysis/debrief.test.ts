@@ -91,6 +91,12 @@ test('a loss within the trajectory’s uncertainty is omitted', () => {
   expect(listFindings(offsetColumn(log, 'positionSigmaM', () => 25)).flat()).toHaveLength(0);
 });
 
+test('the steadiest turn is never said to be steadier than the GPS can measure', () => {
+  const findRangeMs = (lapLog) => buildDebrief(analyzeLog(lapLog)).strengths.at(-1).rangeMs;
+  expect(findRangeMs(log)).toBeLessThan(150);
+  expect(findRangeMs(offsetColumn(log, 'positionSigmaM', () => 10))).toBeGreaterThan(400);
+});
+
 test('an excluded lap is never the reference', () => {
   const laps = log.laps.map((lap) => (lap.index === 2 ? lap : { ...lap, kind: 'excluded' }));
   expect(listFindings(log, laps).flat()).toHaveLength(0);
