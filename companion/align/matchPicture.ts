@@ -28,8 +28,10 @@ const MAX_CANDIDATE_COUNT = 4;
 const UNAMBIGUOUS_FIT = { maxResidual: 0.08, minTurnCount: 1.7, minDurationMs: 55_000, minCostRatio: 4 };
 /** Two laps drift apart, so the bound on the spread grows with the footage. Slow turns are timed less exactly. */
 const SPREAD_BOUND = { durationFraction: 0.001, maxMs: 95, slowTurnDistanceM: 0.7 };
-/** Noise has no preferred form, whereas a similar lap differs mostly in timing. A smaller spread is a frame's jitter. */
-const TIMING_BOUND = { maxFraction: 0.11, negligibleSpreadMs: 25 };
+/** Noise has no preferred form, whereas a similar lap differs mostly in timing. A small spread proves neither. */
+const TIMING_BOUND = { maxFraction: 0.11, negligibleSpreadMs: 25, negligibleDistanceM: 0.35 };
+/** One turn has no spread to measure, so its shape alone must identify it. */
+const MAX_SINGLE_TURN_RESIDUAL = 0.005;
 /** The session must explain most of the footage's turning, unless they overlap for longer than a lap. */
 const COVERAGE_BOUND = { minFraction: 0.85, sufficientDurationMs: 180_000 };
 /** Another session cannot stay aligned for this long, so longer footage may have twice the residual and the spread. */
@@ -215,12 +217,15 @@ function isUnambiguousFit(fit: PictureFit): boolean {
     SPREAD_BOUND.durationFraction * durationMs,
     (1000 * SPREAD_BOUND.slowTurnDistanceM) / fit.turnSpeedMps,
   );
+  const negligibleSpreadMs = Math.max(
+    TIMING_BOUND.negligibleSpreadMs,
+    (1000 * TIMING_BOUND.negligibleDistanceM) / fit.turnSpeedMps,
+  );
   return (
     residual <= tolerance * UNAMBIGUOUS_FIT.maxResidual &&
     spreadMs <= tolerance * Math.min(maxSpreadMs, SPREAD_BOUND.maxMs) &&
-    (spreadMs <= tolerance * TIMING_BOUND.negligibleSpreadMs ||
-      fit.timingFraction <= tolerance * TIMING_BOUND.maxFraction) &&
-    turnCount >= UNAMBIGUOUS_FIT.minTurnCount &&
+    (spreadMs <= tolerance * negligibleSpreadMs || fit.timingFraction <= tolerance * TIMING_BOUND.maxFraction) &&
+    (turnCount >= UNAMBIGUOUS_FIT.minTurnCount || residual <= MAX_SINGLE_TURN_RESIDUAL) &&
     durationMs >=
       (fit.coverage >= COVERAGE_BOUND.minFraction ? UNAMBIGUOUS_FIT.minDurationMs : COVERAGE_BOUND.sufficientDurationMs)
   );
