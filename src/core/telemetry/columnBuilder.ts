@@ -28,6 +28,12 @@ export class ColumnBuilder {
     for (let index = 0; index < this.length; index++) this.values[index] = this.values[2 * index];
   }
 
+  /** Releases the unused capacity. */
+  trimCapacity(): void {
+    this.capacity = Math.max(1, this.length);
+    this.values = this.values.slice(0, this.capacity);
+  }
+
   /** NaN when the column is empty. */
   getLastValue(): number {
     return this.length === 0 ? NaN : this.values[this.length - 1];

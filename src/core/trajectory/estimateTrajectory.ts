@@ -11,7 +11,7 @@ import { ACCURACY_PER_SIGMA, completeHighRateFixes, type HighRateFixes } from '.
 import { createLineMatcher } from './lineMatcher';
 import { convertToHeadingDeg, MAX_HIGH_RATE_INTERVAL_MS } from './observations';
 import { smoothRows, type FindMeanLine, type SmoothedRows } from './smoothRows';
-import { joinTrajectories, splitFixes } from './splitFixes';
+import { downsamplePart, joinTrajectories, splitFixes } from './splitFixes';
 
 /** The median spread of the laps omits those that are too distant to match, so it understates the drift. */
 const DRIFT_PER_SPREAD = 1.5;
@@ -172,7 +172,8 @@ export function* estimateTrajectory(log: TelemetryLog): Computation<Trajectory> 
   const trajectories: Trajectory[] = [];
   for (const [index, fixes] of parts.entries()) {
     const estimation = estimatePart({ ...log, fixes }, isAccuracyKnown);
-    trajectories.push(yield* scaleComputation(estimation, index / parts.length, (index + 1) / parts.length));
+    const trajectory = yield* scaleComputation(estimation, index / parts.length, (index + 1) / parts.length);
+    trajectories.push(downsamplePart(trajectory, parts));
   }
   return joinTrajectories(trajectories);
 }

@@ -39,9 +39,10 @@ export class KalmanSmoother extends KalmanFilter {
   /** The outputs are the first `outputCount` states. */
   private readonly outputCount: number;
   private readonly derivatives: number[];
-  private tape = new Float64Array(INITIAL_TAPE_CAPACITY);
+  private tape: Float64Array = new Float64Array(INITIAL_TAPE_CAPACITY);
   private tapeCapacity = INITIAL_TAPE_CAPACITY;
   private tapeLength = 0;
+  private readonly freeTapes: Float64Array[] = [];
 
   constructor(stateCount: number, outputCount: number) {
     super(stateCount);
@@ -106,9 +107,16 @@ export class KalmanSmoother extends KalmanFilter {
 
   /** Returns the operations since the previous call. */
   takeTape(): Float64Array {
-    const tape = this.tape.slice(0, this.tapeLength);
+    const tape = this.tape.subarray(0, this.tapeLength);
+    this.tape = this.freeTapes.pop() ?? new Float64Array(this.tapeCapacity);
+    this.tapeCapacity = this.tape.length;
     this.tapeLength = 0;
     return tape;
+  }
+
+  /** Lets a later tape overwrite `tape`. An engine frees unused buffers late. */
+  releaseTape(tape: Float64Array): void {
+    this.freeTapes.push(new Float64Array(tape.buffer));
   }
 
   /** Returns a function that takes consecutive tapes, latest first, and visits their marks in reverse order. */
@@ -196,7 +204,7 @@ export class KalmanSmoother extends KalmanFilter {
     const offset = this.tapeLength;
     this.tapeLength += operandCount + 1;
     if (this.tapeLength > this.tapeCapacity) {
-      const grownTape = new Float64Array((this.tapeCapacity *= 2));
+      const grownTape = new Float64Array((this.tapeCapacity += INITIAL_TAPE_CAPACITY));
       grownTape.set(this.tape);
       this.tape = grownTape;
     }

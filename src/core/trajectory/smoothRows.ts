@@ -117,7 +117,7 @@ export function* smoothRows(
         reverseTape(tapes[index].tape, index < lookaheadCount ? null : writeRow);
         yield (progress += index < lookaheadCount ? 0 : tapes[index].rowCount / totalCount / 2);
       }
-      tapes.length = lookaheadCount;
+      for (const { tape } of tapes.splice(lookaheadCount)) smoother.releaseTape(tape);
     }
   }
   return rows;

@@ -6,6 +6,8 @@ import { MAX_BRIDGED_GAP_MS } from './observations';
 const PART_DURATION_MS = { min: 2 * 3_600_000, max: 3 * 3_600_000 } as const;
 /** A part has rows for the time between its fixes too. */
 const MAX_GAP_MS = 600_000;
+/** The trajectory of a longer log is downsampled to the row count of one part. */
+const MAX_FULL_RATE_DURATION_MS = 8.5 * 3_600_000;
 
 /** One past the last fix of the part. A full part ends before a gap or at its slowest fix, where no lap is timed. */
 function findEndIndex({ timeMs, speedKmh }: FixColumns, startIndex: number): number {
@@ -32,6 +34,19 @@ export function splitFixes(fixes: FixColumns): FixColumns[] {
     startIndex = endIndex;
   }
   return parts;
+}
+
+/** The trajectory of one of `parts`, at the rate that their total duration allows. */
+export function downsamplePart(trajectory: Trajectory, parts: readonly FixColumns[]): Trajectory {
+  const durationMs = parts.reduce((sum, { timeMs }) => sum + timeMs[timeMs.length - 1] - timeMs[0], 0);
+  if (durationMs <= MAX_FULL_RATE_DURATION_MS) return trajectory;
+  const stride = Math.ceil(durationMs / PART_DURATION_MS.max);
+  const result = { ...trajectory };
+  for (const name of Object.keys(result) as (keyof Trajectory)[]) {
+    const column = trajectory[name];
+    result[name] = new Float64Array(Math.ceil(column.length / stride)).map((_, index) => column[index * stride]);
+  }
+  return result;
 }
 
 /** Each part ends where the next one begins. It empties `parts` column by column, so that no row is in memory twice. */

@@ -13,7 +13,7 @@ import { computeLapUncertaintyMs } from '../../../src/core/telemetry/trajectory'
 import { formatLapDuration } from '../../../src/core/timing/lapText';
 import { estimateLog } from '../../../src/core/trajectory/estimateLog';
 import { hasPoorReception } from '../../../src/core/trajectory/gpsQuality';
-import { splitFixes } from '../../../src/core/trajectory/splitFixes';
+import { downsamplePart, splitFixes } from '../../../src/core/trajectory/splitFixes';
 import { buildLog, generateFixes } from '../timing/syntheticRide';
 
 const { ride: trueRide, crossingTimesMs } = generateRide({ seed: 4, lapCount: 1 });
@@ -133,6 +133,15 @@ describe('a long log', () => {
     const timeMs = new Float64Array(1900).map((_, index) => 10_000 * index);
     const speedKmh = timeMs.map((fixMs) => (fixMs === 2.5 * HOUR_MS ? 0 : 100));
     expect(splitFixes({ timeMs, speedKmh }).map((part) => part.timeMs.at(-1))).toEqual([2.5 * HOUR_MS, timeMs.at(-1)]);
+  });
+
+  test.each([
+    [8, 100],
+    [24, 800],
+  ])('of %i hours has a row every %i ms', (hourCount, intervalMs) => {
+    const trajectory = { timeMs: new Float64Array(20).map((_, index) => 100 * index) };
+    const parts = [{ timeMs: Float64Array.of(0, hourCount * HOUR_MS) }];
+    expect(downsamplePart(trajectory, parts).timeMs[1]).toBe(intervalMs);
   });
 
   test('has the same uncertainty after 12 hours as at its start', () => {

@@ -190,6 +190,7 @@ export function createSrtReader(maxValueCount = Infinity): SrtReader {
     },
     finishLog() {
       isLastBlockWhole = scanner.finishInput();
+      for (const column of allColumns) column.trimCapacity();
       const channels: TelemetryLog['channels'] = {};
       for (const { channel, column } of channelColumns) {
         if (column.length > 0) column.setLength(timeMs.length);

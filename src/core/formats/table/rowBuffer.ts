@@ -2,6 +2,8 @@ import { assertRowCount } from '../limits';
 
 const INITIAL_CAPACITY = 1024;
 const MAX_COLUMN_COUNT = 64;
+/** The columns that are derived later, such as the trajectory's, do not depend on how few the file has. */
+const MIN_COUNTED_COLUMN_COUNT = 12;
 const MAX_DAMAGE_COUNT = 10_000;
 
 /** What a reader could not keep of a file. */
@@ -31,6 +33,7 @@ export class RowBuffer {
   private readonly columns: Float64Array[] = [];
   private readonly quantities: (string | undefined)[] = [];
   private readonly maxValueCount: number;
+  private maxRowCount = Infinity;
   private rowsPerGroup = 1;
   private groupRowCount = 0;
 
@@ -42,6 +45,7 @@ export class RowBuffer {
   /** Returns the column's index in `row`. Its earlier values are NaN. */
   addColumn(quantity: string | undefined): number {
     this.columns.push(new Float64Array(this.capacity).fill(NaN, 0, this.length));
+    this.maxRowCount = Math.floor(this.maxValueCount / Math.max(MIN_COUNTED_COLUMN_COUNT, this.columns.length));
     return this.quantities.push(quantity) - 1;
   }
 
@@ -55,7 +59,7 @@ export class RowBuffer {
     }
     storeRow(columns, this.length, row);
     assertRowCount(++this.length + this.losses.mergedRowCount);
-    if (this.length * columns.length > this.maxValueCount) this.halveRate();
+    if (this.length > this.maxRowCount) this.halveRate();
   }
 
   /** Records an unreadable row before the next one. */
@@ -72,10 +76,7 @@ export class RowBuffer {
   }
 
   private growColumns(): void {
-    this.capacity = Math.min(
-      4 * this.capacity,
-      Math.max(this.length, Math.ceil(this.maxValueCount / this.columns.length)) + 1,
-    );
+    this.capacity = Math.min(4 * this.capacity, Math.max(this.length, this.maxRowCount) + 1);
     this.columns.forEach((values, index) => (this.columns[index] = new Float64Array(this.capacity)).set(values));
   }
 
