@@ -13,15 +13,14 @@ const [LAP_TIMER] = createGauges(ENCODER_PRESETS['480p'], ['lapTimer'], {});
 /** Runs in the page. The lap timer's pixels in the frame of `url` at each of `timesS`, which are clamped to its end. */
 async function decodeLapTimer({ url, timesS, bounds: { x, y, width, height } }) {
   const video = Object.assign(document.createElement('video'), { src: url });
-  await new Promise((resolve) => (video.onloadeddata = resolve));
+  // A paused video presents one frame after loading and one per seek. `seeked` can fire before it is ready to draw.
+  const waitForFrame = () => new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  await waitForFrame();
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   const frames = [];
   for (const timeS of timesS) {
-    const targetS = Math.min(timeS, video.duration - 0.01);
-    video.currentTime = targetS;
-    // `seeked` does not guarantee that the frame is ready to draw.
-    const waitForFrame = () => new Promise((resolve) => video.requestVideoFrameCallback((_, frame) => resolve(frame)));
-    while (Math.abs((await waitForFrame()).mediaTime - targetS) > 0.1);
+    video.currentTime = Math.min(timeS, video.duration - 0.01);
+    await waitForFrame();
     context.drawImage(video, -x, -y);
     frames.push(context.getImageData(0, 0, width, height).data);
   }
