@@ -24,7 +24,7 @@ function mixChapters(footage: Footage, range: TimeRange, firstInputIndex: number
     const startMs = range.startMs - chapter.startMs;
     const chapterRange = clipRange(chapter, startMs, startMs + range.durationMs);
     if (chapterRange === null || chapter.audioStreams.length === 0) return [];
-    const input = buildFootageInput({ ...chapter, chapters: [chapter], warnings: [] }, chapterRange);
+    const input = buildFootageInput({ ...chapter, chapters: [{ ...chapter, startMs: 0 }], warnings: [] }, chapterRange);
     return [{ args: input.args, delayMs: Math.max(0, chapter.startMs + input.originMs - originMs) }];
   });
   if (inputs.length === 0) return { inputArgs: [], filterChains: [], outputArgs: [] };

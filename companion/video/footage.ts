@@ -32,8 +32,7 @@ export async function assertFilesExist(filePaths: readonly string[]): Promise<vo
   for (const filePath of filePaths) await nameFileInErrors(filePath, () => access(filePath));
 }
 
-function buildChapterArgs(chapters: readonly Chapter[]): string[] {
-  if (chapters.length === 1) return buildFileArgs(chapters[0].filePath);
+function buildConcatArgs(chapters: readonly Chapter[]): string[] {
   // Without the video's durations, each boundary would add the excess of the audio.
   const entries = chapters.map(
     ({ filePath, durationMs }) =>
@@ -63,10 +62,12 @@ export function buildFootageInput(footage: Footage, range?: TimeRange): { args: 
   const { startMs, durationMs } = range ?? { startMs: 0, durationMs: footage.durationMs };
   const originMs = startMs > 0 ? startMs : -footage.firstFrameMs;
   const endMs = startMs + durationMs;
+  // The concat demuxer can fail to seek beyond its first file, and ffmpeg then decodes everything before `startMs`.
+  const chapters = footage.chapters.filter((_, index) => !(footage.chapters[index + 1]?.startMs <= startMs));
   const args = [
-    ...(startMs > 0 ? buildSeekArgs(footage, startMs) : []),
+    ...(startMs > 0 ? buildSeekArgs(footage, startMs - chapters[0].startMs) : []),
     ...(endMs < footage.durationMs ? ['-t', formatFfmpegTime(endMs - originMs)] : []),
-    ...buildChapterArgs(footage.chapters),
+    ...(footage.chapters.length === 1 ? buildFileArgs(chapters[0].filePath) : buildConcatArgs(chapters)),
   ];
   return { args, originMs };
 }
@@ -113,7 +114,7 @@ export async function openFootage(videoPaths: readonly string[]): Promise<Footag
   const { firstFrameMs } =
     chapters.length === 1
       ? chapters[0]
-      : await nameFileInErrors(filePaths[0], () => probeVideo(buildChapterArgs(chapters)));
+      : await nameFileInErrors(filePaths[0], () => probeVideo(buildConcatArgs(chapters)));
   return { ...chapters[0], firstFrameMs, durationMs, chapters, warnings };
 }
 

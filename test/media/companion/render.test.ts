@@ -7,6 +7,7 @@ import { gaugeSettingsSchema } from '../../../companion/gauges/gaugeLayers';
 import { buildGaugeScene } from '../../../companion/render/gaugeScene';
 import { renderScene } from '../../../companion/render/renderScene';
 import { openFootage } from '../../../companion/video/footage';
+import { buildLumaFilter, decodeLumaFrames } from '../../../companion/video/lumaFrames';
 import { createGauges } from '../../../src/core/graphics/gauges/gaugeLayout';
 import { GAUGE_COLORS } from '../../../src/core/graphics/gauges/gaugeStyle';
 import { countDifferentPixels, decodeFrame, probeStreams, readDisplayedSpeed } from './support/frames';
@@ -238,6 +239,25 @@ describe('footage', () => {
     });
     expect((await probeStreams(lapPath)).video.nb_frames).toBe('90');
     expect([await readDisplayedSpeed(lapPath, 0), await readDisplayedSpeed(lapPath, 1600)]).toEqual([85, 125]);
+  });
+
+  test.each([4600, 7600])('a range from %d ms of a later chapter does not read the first', async (chapterMs) => {
+    const chapterPaths = [
+      await writeVideo('early.mp4'),
+      await writeVideo('late.mp4', { durationS: 9, args: ['-g', '25'] }),
+    ];
+    const footage = await openFootage(chapterPaths);
+    rmSync(chapterPaths[0]);
+    const timesMs = [];
+    const size = { width: 2, height: 2 };
+    const output = {
+      size,
+      filters: buildLumaFilter(size, 'area'),
+      handleFrame: (_, timeMs) => void timesMs.push(timeMs),
+    };
+    await decodeLumaFrames(footage, [output], { range: { startMs: 1990 + chapterMs, durationMs: Infinity } });
+    expect(timesMs[0]).toBeCloseTo(2000 + chapterMs, 0);
+    expect(timesMs).toHaveLength((9000 - chapterMs) / 40);
   });
 
   test.each([
