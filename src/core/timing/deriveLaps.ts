@@ -13,7 +13,8 @@ import { TIMING_METHODS, type LapEdits, type TimingMethod } from '../telemetry/l
 import type { EstimatedLog } from '../telemetry/trajectory';
 import { replayFixes, replayLog } from './gates/timeLaps';
 import { keepLiveNumbers } from './lapNumbers';
-import { applyUncertainty } from './lapUncertainty';
+import { isLapUncertain } from './lapText';
+import { applyResolution, applyUncertainty } from './lapUncertainty';
 import { buildLapPath } from './paths/lapPath';
 import { TRACK_HALF_WIDTH_M } from './paths/routeComparison';
 import { buildPressedLaps, classifyPressedLaps, isTimedManually } from './pressedLaps';
@@ -56,12 +57,12 @@ function* timeByGps(log: EstimatedLog, track: TrackDraft | TrackGates | null): C
 
 /** An SRT file has its own kinds. */
 function* readFileTiming(
-  { format, trajectory, laps, gate }: EstimatedLog,
+  { format, timeMs, trajectory, laps, gate }: EstimatedLog,
   gates: TrackGates | null,
 ): Computation<MethodTiming> {
   return {
     gate: gate ?? (gates && roundGate({ ...gates.gate, halfWidthM: TRACK_HALF_WIDTH_M })),
-    laps: format === 'srt' ? laps : yield* classifyLoggerLaps(trajectory, laps, gates),
+    laps: format === 'srt' ? laps : yield* classifyLoggerLaps(trajectory, applyResolution(laps, timeMs), gates),
     runningLap: null,
   };
 }
@@ -92,10 +93,12 @@ export function* deriveLaps(
     if (timings[name].laps.length > 0)
       lapsByMethod[name] = timings[name].laps.map((lap) => applyExclusions(lap, edits.excludedIntervals));
   }
+  const isFileCoarse = timings.file.laps.some(isLapUncertain) && !log.laps.some(isLapUncertain);
   const preferences = [
     edits.timingMethod,
-    'file',
+    isFileCoarse ? null : 'file',
     isTimedManually(timings.pressed.laps, gps.laps) ? 'pressed' : 'gps',
+    'file',
   ] as const;
   const method = preferences.find((name) => name !== null && name in lapsByMethod) ?? null;
   const laps = lapsByMethod[method ?? 'gps'] ?? [];

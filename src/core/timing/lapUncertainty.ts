@@ -5,6 +5,7 @@ import { KMH_PER_MPS, RAD_PER_DEG } from '../telemetry/units';
 import { createGateLine } from './gates/gateLine';
 import { isGpsPoor } from './gates/lapClassifier';
 import { getTimingFix } from './gates/timingPoint';
+import { isLapUncertain } from './lapText';
 
 const MAX_TIMED_UNCERTAINTY_MS = 3000;
 /** An offset lasts at most this long on either side of a pass. */
@@ -13,6 +14,8 @@ const FIX_INTERVAL_MS = 900;
 /** A poor phone's noise alone gives steps of about this size, and the estimator's sigma already covers it. */
 const NOISE_STEP_M = 10;
 const MIN_PASS_SPEED_MPS = 5;
+/** A lap's times are integers, and a row's need not be. */
+const MAX_ROUNDING_ERROR_MS = 1;
 
 /** How far each fix around a pass leads the integral of the estimated velocity, in the direction of the pass. */
 function listLeads({ fixes, trajectory }: EstimatedLog, passIndex: number): { timeMs: number; leadM: number }[] {
@@ -82,4 +85,15 @@ export function applyUncertainty(lap: Lap, log: EstimatedLog): Lap {
     passesMs.some((passMs) => hasPoorFix(log, passMs, uncertaintyMs ?? 0)) ||
     (uncertaintyMs ?? 0) > MAX_TIMED_UNCERTAINTY_MS;
   return { ...lap, uncertaintyMs, kind: isPoor && lap.kind === 'timed' ? 'poorGps' : lap.kind };
+}
+
+/** A lap number column changes at a row, so in a sparse file each of its laps is uncertain by the time between rows. */
+export function applyResolution(laps: readonly Lap[], rowTimesMs: Float64Array): readonly Lap[] {
+  function getRowIntervalMs(timeMs: number): number {
+    const row = findFloorIndex(rowTimesMs, timeMs + MAX_ROUNDING_ERROR_MS);
+    return timeMs - rowTimesMs[row] <= MAX_ROUNDING_ERROR_MS ? rowTimesMs[row] - rowTimesMs[row - 1] : NaN;
+  }
+  const intervalsMs = laps.map((lap) => getRowIntervalMs(getLapEndMs(lap)));
+  if (!intervalsMs.every((uncertaintyMs) => isLapUncertain({ uncertaintyMs }))) return laps;
+  return laps.map((lap, index) => ({ ...lap, uncertaintyMs: Math.ceil(intervalsMs[index]) }));
 }

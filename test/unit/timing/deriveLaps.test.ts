@@ -60,6 +60,14 @@ describe('a logger’s file', () => {
     expect([timing.method, ...listKinds(timing)]).toEqual(['file', 'partial', 'partial', 'timed', 'timed']);
   });
 
+  test('is timed from its positions when its laps are rounded to its rows at 1 Hz', () => {
+    const rowTimesMs = [0, 1, 2, 3].map((lapCount) => 1000 * Math.ceil(getTimeMs(lapCount) / 1000));
+    const laps = buildLaps(...[1, 2, 3].map((index) => rowTimesMs.slice(index - 1)));
+    const { method, bestLap, lapsByMethod } = timeSession(buildLog(generateFixes(), { laps }));
+    expect([method, lapsByMethod.file[0].uncertaintyMs]).toEqual(['gps', 1000]);
+    expect(bestLap.durationMs).toBeCloseTo(LAP_MS, -1);
+  });
+
   test('has its lap from the pit lane marked as an out lap', () => {
     const fixes = generateFixes({ startM: -30, getSpeedMps: (distanceM) => Math.min(30, Math.max(8, distanceM / 5)) });
     const { laps } = timeSession(buildLog(fixes), [], { gate: placeGate(), finishGate: null });
