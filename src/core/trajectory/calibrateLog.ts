@@ -3,7 +3,7 @@ import type { Computation } from '../runtime/computation';
 import { CHANNELS, type LogChannel } from '../telemetry/channels';
 import type { LocalProjection } from '../telemetry/geodesy';
 import { resampleColumn } from '../telemetry/logInterpolation';
-import { MAX_RECORDED_AGE_MS, SAMPLE_INTERVAL_MS } from '../telemetry/sample';
+import { MAX_FIX_GAP_MS, MAX_RECORDED_AGE_MS, SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import { findFloorIndex, type FixColumns, type TelemetryLog } from '../telemetry/telemetryLog';
 import { Calibrator, type Calibration } from './calibrator';
 import { MAX_HIGH_RATE_INTERVAL_MS, ObservationList, type Observation, type ObservedFix } from './observations';
@@ -24,6 +24,8 @@ export interface CalibratedLog {
   history: SensorHistory;
   projection: LocalProjection;
   segments: Segment[];
+  /** 1 for each row between two observations that are more than MAX_FIX_GAP_MS apart. */
+  isInDropout: Uint8Array;
   getCalibration: (timeMs: number) => Calibration;
 }
 
@@ -47,6 +49,7 @@ export function* calibrateLog({ timeMs, channels, fixes }: TelemetryLog): Comput
   const history = new SensorHistory(originMs, rowCount);
   const observations = new ObservationList(readFix(fixes, 0));
   const segments: Segment[] = [];
+  const isInDropout = new Uint8Array(rowCount);
   /** One entry per run of fixes from one kind of receiver. */
   const receivers: { timesMs: number[]; calibrations: Calibration[] }[] = [];
   let calibrator = new Calibrator(history, false);
@@ -56,6 +59,8 @@ export function* calibrateLog({ timeMs, channels, fixes }: TelemetryLog): Comput
     if (observation === null) return;
     const segment = segments.at(-1);
     if (segment !== undefined && observation.intervalS > 0) {
+      if (1000 * observation.intervalS > MAX_FIX_GAP_MS)
+        isInDropout.fill(1, history.getRow(segment.last.timeMs), history.getRow(observation.timeMs));
       segment.last = observation;
     } else {
       segments.push({ first: observation, last: observation });
@@ -103,6 +108,7 @@ export function* calibrateLog({ timeMs, channels, fixes }: TelemetryLog): Comput
     history,
     projection: observations.projection,
     segments,
+    isInDropout,
     getCalibration(rowTimeMs) {
       const { timesMs, calibrations } = receivers[Math.max(0, findFloorIndex(receiverStartsMs, rowTimeMs))];
       return calibrations[findFloorIndex(timesMs, rowTimeMs + CALIBRATION_LOOKAHEAD_MS)];

@@ -16,7 +16,7 @@ import { downsamplePart, joinTrajectories, splitFixes } from './splitFixes';
 /** The median spread of the laps omits those that are too distant to match, so it understates the drift. */
 const DRIFT_PER_SPREAD = 1.5;
 /** Laps that still disagree after the correction have errors outside the model. Fitted to a phone with 20 m of scatter. */
-const SIGMA_DOUBLING_SPREAD_M = 1.8;
+const SIGMA_DOUBLING_SPREAD_M = 2.2;
 const ROWS_PER_STEP = 3000;
 /** The time between two fixes has rows if its largest sigma exceeds the receiver's by at most this. */
 const MAX_ADDED_SIGMA_M = { interval: 25, dropout: 8 } as const;
@@ -37,7 +37,7 @@ interface SmoothedLog {
 /** The second pass is linearized about the first, and adds the mean line of the laps. */
 function* smoothLog(log: CalibratedLog): Computation<SmoothedLog> {
   const previous = yield* scaleComputation(smoothRows(log, { hasSigmas: false }), 0, 0.38);
-  const matcher = yield* scaleComputation(createLineMatcher(previous), 0.38, 0.4);
+  const matcher = yield* scaleComputation(createLineMatcher(previous, log.isInDropout), 0.38, 0.4);
   const minDriftSigmaM = DRIFT_PER_SPREAD * matcher.spreadM;
   function getCalibration(timeMs: number): Calibration {
     const calibration = log.getCalibration(timeMs);
@@ -52,7 +52,8 @@ function* smoothLog(log: CalibratedLog): Computation<SmoothedLog> {
     0.4,
     0.98,
   );
-  const { spreadM } = matcher.spreadM === 0 ? matcher : yield* scaleComputation(createLineMatcher(rows), 0.98, 1);
+  const { spreadM } =
+    matcher.spreadM === 0 ? matcher : yield* scaleComputation(createLineMatcher(rows, log.isInDropout), 0.98, 1);
   return { rows, sigmaFactor: 1 + spreadM / SIGMA_DOUBLING_SPREAD_M };
 }
 

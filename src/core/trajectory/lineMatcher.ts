@@ -38,9 +38,12 @@ function getCellKey(eastM: number, northM: number): number {
 /**
  * Matches a ride against itself. A row's offset from the mean line of all passes is GPS error plus a choice of line,
  * which makes that line a measurement across the direction of travel. The filter carries it through the corners into
- * the direction of travel.
+ * the direction of travel. A pass in a dropout is not matched: the laps under one bridge share their error.
  */
-export function* createLineMatcher({ eastM, northM, headingRad, speedMps }: SmoothedRows): Computation<LineMatcher> {
+export function* createLineMatcher(
+  { eastM, northM, headingRad, speedMps }: SmoothedRows,
+  isInDropout: Uint8Array,
+): Computation<LineMatcher> {
   /** The first row of each pass through a cell. */
   const cells = new Map<number, number[]>();
   for (let row = 0; row < eastM.length; row += 2) {
@@ -81,6 +84,7 @@ export function* createLineMatcher({ eastM, northM, headingRad, speedMps }: Smoo
       const offsetM = (eastM[other] - eastM[row]) * cosine - (northM[other] - northM[row]) * sine;
       const isMatch =
         Math.abs(stepRows) <= 1 &&
+        isInDropout[other] === 0 &&
         Math.abs(offsetM) < maxOffsetM &&
         Math.cos(headingRad[other] - headingRad[row]) > MIN_HEADING_COSINE &&
         Math.abs(Math.log(speedMps[other] / speedMps[row])) < Math.log(MAX_SPEED_RATIO);
