@@ -58,6 +58,7 @@ export function createSessionExporter({
   ): Promise<LoadedExport> {
     const { session, log, track } = await sessionLibrary.loadSession(sessionId, scaleProgress(onProgress, 0, 0.5));
     if (session.damage === 'unreadable') throw new Error(`Session ${sessionId} has no readable sample`);
+    await clock.yieldToEventLoop();
     const { listFixTimesMs, buildDocument, ...fileType } = LOG_WRITERS[format];
     return {
       log,

@@ -106,6 +106,7 @@ export function trimToTrack(log: EstimatedLog, tracks: readonly Pick<Track, 'cen
   }
   const trackMask = buildFixMask(tracks.map(({ centerline }) => centerline));
   const fixMask = trackMask.includes(1) ? trackMask : buildFixMask([listLapPositions(log)]);
+  if (!fixMask.includes(0)) return null;
   const sampleMask = buildRowMask(log.timeMs, log.fixes, fixMask);
   const removedMs = sampleMask.reduce(
     (totalMs, isKept, index) =>
