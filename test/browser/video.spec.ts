@@ -13,15 +13,23 @@ const [LAP_TIMER] = createGauges(ENCODER_PRESETS['480p'], ['lapTimer'], {});
 /** Runs in the page. The lap timer's pixels in the frame of `url` at each of `timesS`, which are clamped to its end. */
 async function decodeLapTimer({ url, timesS, bounds: { x, y, width, height } }) {
   const video = Object.assign(document.createElement('video'), { src: url });
-  // A paused video presents one frame after loading and one per seek. `seeked` can fire before it is ready to draw.
-  const waitForFrame = () => new Promise((resolve) => video.requestVideoFrameCallback(resolve));
-  await waitForFrame();
+  // Polls, because a detached video can miss `requestVideoFrameCallback`, and `seeked` can precede the frame.
+  async function waitUntil(isReady) {
+    while (!isReady()) await scheduler.postTask(() => undefined, { delay: 10 });
+  }
+  await waitUntil(() => video.readyState >= video.HAVE_CURRENT_DATA);
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   const frames = [];
   for (const timeS of timesS) {
     video.currentTime = Math.min(timeS, video.duration - 0.01);
-    await waitForFrame();
-    context.drawImage(video, -x, -y);
+    await waitUntil(() => {
+      if (video.seeking || video.readyState < video.HAVE_CURRENT_DATA) return false;
+      const frame = new VideoFrame(video);
+      const isAtTarget = Math.abs(frame.timestamp / 1e6 - video.currentTime) < 0.2;
+      context.drawImage(frame, -x, -y);
+      frame.close();
+      return isAtTarget;
+    });
     frames.push(context.getImageData(0, 0, width, height).data);
   }
   return { frames, durationS: video.duration };
