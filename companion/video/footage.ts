@@ -46,7 +46,7 @@ function buildConcatArgs(chapters: readonly Chapter[]): string[] {
  * A seek in a container without an index lands between keyframes, and decoding resumes at the next one. It therefore
  * seeks earlier, and those frames get negative timestamps, which ffmpeg drops.
  */
-function buildSeekArgs({ hasIndex, firstFrameMs, frameRateHz }: Footage, timeMs: number): string[] {
+function buildSeekArgs({ hasIndex, firstFrameMs, frameRateHz }: VideoProperties, timeMs: number): string[] {
   if (hasIndex) return ['-ss', formatFfmpegTime(firstFrameMs + timeMs)];
   const prerollS = Math.ceil(MAX_KEYFRAME_INTERVAL_FRAME_COUNT / frameRateHz);
   return [
@@ -62,12 +62,14 @@ export function buildFootageInput(footage: Footage, range?: TimeRange): { args: 
   const { startMs, durationMs } = range ?? { startMs: 0, durationMs: footage.durationMs };
   const originMs = startMs > 0 ? startMs : -footage.firstFrameMs;
   const endMs = startMs + durationMs;
-  // The concat demuxer can fail to seek beyond its first file, and ffmpeg then decodes everything before `startMs`.
+  // The concat demuxer cannot seek in footage without audio, and ffmpeg then decodes it from the list's start.
   const chapters = footage.chapters.filter((_, index) => !(footage.chapters[index + 1]?.startMs <= startMs));
+  const [first] = chapters;
+  const isInOneChapter = chapters.length === 1 || (startMs > 0 && endMs <= chapters[1].startMs);
   const args = [
-    ...(startMs > 0 ? buildSeekArgs(footage, startMs - chapters[0].startMs) : []),
+    ...(startMs > 0 ? buildSeekArgs(isInOneChapter ? first : footage, startMs - first.startMs) : []),
     ...(endMs < footage.durationMs ? ['-t', formatFfmpegTime(endMs - originMs)] : []),
-    ...(footage.chapters.length === 1 ? buildFileArgs(chapters[0].filePath) : buildConcatArgs(chapters)),
+    ...(isInOneChapter ? buildFileArgs(first.filePath) : buildConcatArgs(chapters)),
   ];
   return { args, originMs };
 }
