@@ -17,7 +17,7 @@ export interface Measurements<Log extends TelemetryLog = TelemetryLog> {
 }
 
 interface ReadOptions {
-  clock: Clock;
+  clock: Pick<Clock, 'yieldToEventLoop'>;
   fileStore: FileStore;
   onProgress?: ReportProgress;
 }
