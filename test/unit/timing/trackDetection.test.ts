@@ -8,12 +8,15 @@ import { offsetPositions, removeFixes } from '../../../dev/ride/gpsFaults';
 import { applyPhoneModel, PHONE_MODELS } from '../../../dev/ride/phoneModel';
 import { extractFixColumns, recordRideLog } from '../../../dev/ride/recordRideLog';
 import { addChicane, BUILT_IN_CORNERS } from '../../../dev/ride/track';
+import { runToCompletion } from '../../../src/core/runtime/computation';
 import { measureDistanceM } from '../../../src/core/telemetry/geodesy';
 import { findBestLap, isWholeLap } from '../../../src/core/telemetry/lap';
 import { createLapTracker } from '../../../src/core/timing/gates/lapTracker';
+import { readSpan } from '../../../src/core/timing/gates/readSpan';
 import { timeLaps } from '../../../src/core/timing/gates/timeLaps';
 import { getTimingFix } from '../../../src/core/timing/gates/timingPoint';
 import { findRace, markSlowDownLap } from '../../../src/core/timing/race';
+import { buildTrackDraft } from '../../../src/core/timing/tracks/buildTrackDraft';
 import { buildTrackGeometry } from '../../../src/core/timing/tracks/trackGeometry';
 import { buildLog, createOval, generateFixes, placeGate } from './syntheticRide';
 
@@ -206,4 +209,19 @@ describe('a race', () => {
     expect(laps[3].kind).toBe('in');
     expect([findRace(laps), findBestLap(laps)]).toEqual([findRace(session.laps), session.bestLap]);
   });
+});
+
+test.each([0, 1e-5, 1e-4])('a lap along a straight line that bends by %d° of longitude gives no loop', (bendDeg) => {
+  const buildColumn = (getValue) => Float64Array.from({ length: 41 }, (_, index) => getValue(index));
+  const fixes = {
+    timeMs: buildColumn((index) => 1000 * index),
+    latitudeDeg: buildColumn((index) => 45 + 2e-4 * index),
+    longitudeDeg: buildColumn((index) => 9 + bendDeg * Math.sin((Math.PI * index) / 40)),
+    speedKmh: buildColumn(() => 80),
+    headingDeg: buildColumn(() => 0),
+    altitudeM: buildColumn(() => NaN),
+    accuracyM: buildColumn(() => NaN),
+  };
+  const { path } = readSpan(fixes, { startMs: 2000, durationMs: 36_000 });
+  expect(runToCompletion(buildTrackDraft([path], PRACTICE_GATES))).toBeNull();
 });

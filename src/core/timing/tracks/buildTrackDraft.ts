@@ -20,6 +20,8 @@ type MaskedPath = LapPath & Pick<RoutePath, 'isMeasured'>;
 /** To about 1 cm. */
 const roundCoordinate = (valueDeg: number): number => Math.round(valueDeg * 1e7) / 1e7;
 
+const hasValidLength = ({ lengthM }: LapPath): boolean => lengthM >= MIN_LENGTH_M && lengthM <= MAX_LENGTH_M / 2;
+
 /** Spreads the drift between a lap's start and its end over the whole lap. */
 function closeLoop(path: LapPath): LapPath {
   const [eastM, northM] = [path.eastM, path.northM].map((column) =>
@@ -95,14 +97,13 @@ export function* buildTrackDraft(
   { gate, finishGate, isStandingStart = false }: TrackGates,
 ): Computation<TrackDraft | null> {
   const representative = findRepresentativePath(paths);
-  if (
-    representative === undefined ||
-    !(representative.lengthM >= MIN_LENGTH_M && representative.lengthM <= MAX_LENGTH_M / 2)
-  )
-    return null;
+  if (representative === undefined || !hasValidLength(representative)) return null;
   const isClosed = finishGate === null;
   let line: MaskedPath = isClosed ? { ...representative, ...closeLoop(representative) } : representative;
-  for (let pass = 0; pass < PASS_COUNT; pass++) line = yield* computeMedianLine(line, paths, isClosed);
+  for (let pass = 0; pass < PASS_COUNT && hasValidLength(line); pass++)
+    line = yield* computeMedianLine(line, paths, isClosed);
+  // Closing a path that is not a loop can collapse it to a point.
+  if (!hasValidLength(line)) return null;
   yield 0;
   const stepCount = computeStepCount(line.lengthM);
   const path = { ...resamplePath(line, stepCount), isClosed };
