@@ -5,6 +5,8 @@ export default defineConfig({
     setupFiles: ['test/support/seedProperties.ts'],
     // No test mocks a module, so files can share a worker's module cache.
     isolate: false,
+    // The default leaves one of two cores idle.
+    maxWorkers: '100%',
     projects: [
       { extends: true, test: { name: 'unit', include: ['test/unit/**/*.test.ts'], testTimeout: 60_000 } },
       {
