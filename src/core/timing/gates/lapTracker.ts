@@ -105,7 +105,11 @@ export function createLapTracker(options: LapTrackerOptions = {}): LapTracker {
     const points = history.listPoints(-Infinity);
     for (let index = 0; index < points.length; index++)
       candidate.timer.pushStep(points[index - 1] ?? points[0], points[index]);
-    candidates = [...candidates.filter((other) => other.track !== null || computeScore(other) > 0), candidate];
+    // Each return from the pits detects the loop again, so only the newest inactive candidate is retained.
+    const scoredCandidates = candidates.filter((other) => other.track !== null || computeScore(other) > 0);
+    const newest = scoredCandidates.findLast((other) => other.track === null && other !== active);
+    const isRetained = (other: Candidate): boolean => other.track !== null || other === active || other === newest;
+    candidates = [...scoredCandidates.filter(isRetained), candidate];
     if (active === null || computeScore(active) === 0) active = candidate;
   }
 
