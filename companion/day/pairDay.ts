@@ -20,7 +20,7 @@ import { buildGaugeScene, type FilmedSession, type SceneOptions } from '../rende
 import { findFilmedRange } from '../render/renderRange';
 import { findChapterPaths } from '../video/chapterNames';
 import { listChapterPaths, openFootage, type Footage } from '../video/footage';
-import { getResidual, hasRival, type SessionMatch } from './rivalMatches';
+import { getResidual, hasCompetingMatch, type SessionMatch } from './competingMatches';
 
 type DayPair = FilmedSession & Omit<SessionMatch, 'session'>;
 
@@ -73,7 +73,7 @@ async function pairFootage(
   for (const isExhaustive of [false, true]) {
     matches = [];
     for (const session of sessions) matches.push(...(await listMatches(session, isExhaustive)));
-    const pairs = matches.filter((match) => match.isAligned && !hasRival(match, matches));
+    const pairs = matches.filter((match) => match.isAligned && !hasCompetingMatch(match, matches));
     if (pairs.length > 0) return { pairs, doubtful: [] };
   }
   return { pairs: [], doubtful: matches.sort((a, b) => getResidual(a) - getResidual(b)) };

@@ -81,7 +81,7 @@ export function fuseDistances(matchedM: Float64Array, odometerM: Float64Array, i
 
 /**
  * `positionSigmaM`, raised around a position jump: an advance of `riddenM` that `odometerM` lacks, or the reverse.
- * `fuseDistances` spreads such a jump over the neighboring turns, where it would pass for a shorter line.
+ * `fuseDistances` spreads such a jump over the neighboring turns, where it would be measured as a shorter line.
  */
 export function raiseSigmaAtJumps(
   positionSigmaM: Float64Array,

@@ -49,7 +49,7 @@ function predictPassMs(estimate: GnssFix, gate: GatePlacement): number {
 
 /**
  * A phone reports a pass about a second late, and a video frame cannot be corrected afterwards. `listGates` returns the
- * gates that the tracker is watching.
+ * candidate gates of the tracker.
  */
 export function createPassPredictor(
   { getTiming, getSpeedMps }: GpsLapFeed,

@@ -30,7 +30,7 @@ function areExclusive(first: SessionMatch, second: SessionMatch): boolean {
 }
 
 /** A consistent rider's laps resemble those of another session, even one whose own match is not certain. */
-export function hasRival(match: SessionMatch, matches: readonly SessionMatch[]): boolean {
+export function hasCompetingMatch(match: SessionMatch, matches: readonly SessionMatch[]): boolean {
   return matches.some(
     (other) => areExclusive(match, other) && getResidual(other) < MIN_RESIDUAL_RATIO * getResidual(match),
   );

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { hasRival } from '../../../companion/day/rivalMatches';
+import { hasCompetingMatch } from '../../../companion/day/competingMatches';
 
 function buildMatch({ startEpochMs = 3_600_000, offsetMs = 100_000, method = 'motion', correlation = 0.999 }) {
   return { session: { log: { startEpochMs, durationMs: 600_000 } }, mapping: { offsetMs }, method, correlation };
@@ -14,7 +14,7 @@ test.each([
   ['is in a later part of the video', { offsetMs: -550_000 }, false],
   ['is in an earlier part of the video', { offsetMs: 750_000 }, false],
   ['is the same ride on another logger', { startEpochMs: 41_000, offsetMs: 60_000 }, false],
-])('a session that %s (%o) is a rival: %s', (_, otherOptions, expected) => {
+])('a session that %s (%o) is a competing match: %s', (_, otherOptions, expected) => {
   const match = buildMatch({ startEpochMs: 0 });
-  expect(hasRival(match, [match, buildMatch(otherOptions)])).toBe(expected);
+  expect(hasCompetingMatch(match, [match, buildMatch(otherOptions)])).toBe(expected);
 });
