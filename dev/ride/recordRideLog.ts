@@ -4,8 +4,8 @@ import { buildLeanZero } from '../../src/core/lean/leanZero';
 import { LOG_CHANNELS } from '../../src/core/telemetry/channels';
 import { createLatestValues } from '../../src/core/telemetry/latestValues';
 import type { Vector3 } from '../../src/core/telemetry/motion';
-import { SAMPLE_INTERVAL_MS, type GnssFix } from '../../src/core/telemetry/sample';
-import type { FixColumns, TelemetryLog } from '../../src/core/telemetry/telemetryLog';
+import { SAMPLE_INTERVAL_MS } from '../../src/core/telemetry/sample';
+import { getFix, type FixColumns, type TelemetryLog } from '../../src/core/telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../src/core/telemetry/units';
 import { LiveEstimator } from '../../src/core/trajectory/liveEstimator';
 import { readMotionSample } from './readMotionSample';
@@ -30,14 +30,6 @@ export function extractFixColumns(ride: Ride): FixColumns {
 export function hasHighRateFixes(ride: Ride): boolean {
   const { timeMs } = extractFixColumns(ride);
   return (timeMs[timeMs.length - 1] - timeMs[0]) / timeMs.length <= MAX_TRUE_FIX_INTERVAL_MS;
-}
-
-function readFix(fixes: FixColumns, index: number): GnssFix {
-  const entries = Object.entries(fixes).map(([name, column]: [string, Float64Array]) => [
-    name,
-    Number.isNaN(column[index]) ? null : column[index],
-  ]);
-  return { source: 'phone', ...Object.fromEntries(entries) } as GnssFix;
 }
 
 /**
@@ -70,7 +62,7 @@ export function recordRideLog(
       );
     }
     for (; fixes.timeMs[fixIndex] + latencyMs < tickMs; fixIndex++) {
-      const fix = readFix(fixes, fixIndex);
+      const fix = getFix(fixes, fixIndex, 'phone');
       latestValues.setFix(fix, fix.timeMs + latencyMs);
       estimator.pushFix(fix);
     }

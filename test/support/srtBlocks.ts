@@ -1,12 +1,17 @@
-import { createSrtAppender, type RecordingStart, type SrtBlock } from '../../src/core/formats/srt/srtWriter';
+import {
+  appendSrtBlock,
+  createSrtLayout,
+  type RecordingStart,
+  type SrtBlock,
+} from '../../src/core/formats/srt/srtWriter';
 import { TextBuffer } from '../../src/core/formats/textBuffer';
 
-/** Like `createSrtAppender`, for one block's text at a time. */
+/** Like `appendSrtBlock`, for one block's text at a time. */
 export function createSrtFormatter(start: RecordingStart): (block: SrtBlock) => string {
-  const appendBlock = createSrtAppender(start);
+  const layout = createSrtLayout(start);
   const buffer = new TextBuffer();
   return (block) => {
-    appendBlock(buffer, block);
+    appendSrtBlock(buffer, layout, block);
     return buffer.takeText();
   };
 }

@@ -15,12 +15,23 @@ export function numberLaps(laps: readonly LapRecord[]): Lap[] {
   }));
 }
 
-/** Returns a function that finds the lap in progress. It must be called with increasing times. */
-export function createRunningLapFinder(log: TelemetryLog): (timeMs: number) => RunningLap | null {
-  const laps = log.runningLaps?.length ? log.runningLaps : log.laps.map((lap) => ({ ...lap, endMs: getLapEndMs(lap) }));
-  let lapIndex = 0;
-  return (timeMs) => {
-    while (lapIndex < laps.length && laps[lapIndex].endMs <= timeMs) lapIndex++;
-    return lapIndex < laps.length && laps[lapIndex].startMs <= timeMs ? laps[lapIndex] : null;
+export interface LapCursor {
+  readonly laps: readonly (RunningLap & { endMs: number })[];
+  lapIndex: number;
+}
+
+export function createLapCursor({ laps, runningLaps }: TelemetryLog): LapCursor {
+  return {
+    laps: runningLaps?.length
+      ? runningLaps
+      : laps.map((lap) => ({ index: lap.index, startMs: lap.startMs, endMs: getLapEndMs(lap) })),
+    lapIndex: 0,
   };
+}
+
+/** The lap in progress. Must be called with increasing times. */
+export function findRunningLap(cursor: LapCursor, timeMs: number): RunningLap | null {
+  const { laps } = cursor;
+  while (cursor.lapIndex < laps.length && laps[cursor.lapIndex].endMs <= timeMs) cursor.lapIndex++;
+  return cursor.lapIndex < laps.length && laps[cursor.lapIndex].startMs <= timeMs ? laps[cursor.lapIndex] : null;
 }

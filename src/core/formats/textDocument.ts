@@ -16,12 +16,15 @@ export interface TextDocument {
   tail: string;
 }
 
-export function createRecordEncoder(
-  appendRecord: (buffer: TextBuffer, index: number) => void,
+type AppendRecord<Source> = (buffer: TextBuffer, source: Source, index: number) => void;
+
+export function createRecordEncoder<Source>(
+  appendRecord: AppendRecord<Source>,
+  source: NoInfer<Source>,
 ): TextDocument['encodeRecords'] {
   return (startIndex, endIndex) => {
     sharedBuffer.clearContent();
-    for (let index = startIndex; index < endIndex; index++) appendRecord(sharedBuffer, index);
+    for (let index = startIndex; index < endIndex; index++) appendRecord(sharedBuffer, source, index);
     return sharedBuffer.takeBytes();
   };
 }

@@ -1,4 +1,4 @@
-import { defineField, encodeLiteral, type Literal, type TextBuffer } from './textBuffer';
+import { defineField, encodeLiteral, type TextBuffer } from './textBuffer';
 
 export const MS_PER_DAY = 86_400_000;
 
@@ -26,15 +26,15 @@ export function appendClockTime(
   buffer.appendDigits(decimalSeparator, timeMs - totalSeconds * 1000, 3);
 }
 
-/** Returns a function that gives the UTC date as `YYYY-MM-DD` between two texts. It caches the last day. */
-export function createDateFormatter(prefix: string, suffix: string): (epochMs: number) => Literal {
-  let formattedDayIndex = NaN;
-  let dateText = encodeLiteral('');
-  return (epochMs) => {
-    const dayIndex = Math.floor(epochMs / MS_PER_DAY);
-    if (dayIndex !== formattedDayIndex)
-      dateText = encodeLiteral(prefix + new Date(dayIndex * MS_PER_DAY).toISOString().split('T')[0] + suffix);
-    formattedDayIndex = dayIndex;
-    return dateText;
-  };
+/** Consecutive rows nearly always have the same date. */
+let cachedDate = { dayIndex: 0, text: encodeLiteral('1970-01-01') };
+
+/** Appends the UTC date as `YYYY-MM-DD`, `separator`, and the clock time. */
+export function appendDateTime(buffer: TextBuffer, epochMs: number, separator: string): void {
+  const dayIndex = Math.floor(epochMs / MS_PER_DAY);
+  if (dayIndex !== cachedDate.dayIndex)
+    cachedDate = { dayIndex, text: encodeLiteral(new Date(dayIndex * MS_PER_DAY).toISOString().split('T')[0]) };
+  buffer.appendLiteral(cachedDate.text);
+  buffer.appendText(separator);
+  appendClockTime(buffer, epochMs - dayIndex * MS_PER_DAY);
 }

@@ -1,4 +1,4 @@
-import { createSrtAppender, type RecordingStart } from '../formats/srt/srtWriter';
+import { appendSrtBlock, createSrtLayout, type RecordingStart } from '../formats/srt/srtWriter';
 import { TextBuffer } from '../formats/textBuffer';
 import { getLapEndMs, type Lap, type RunningLap } from '../telemetry/lap';
 import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
@@ -23,7 +23,7 @@ interface HeldSample extends Sample {
 }
 
 export function createBlockSequencer(originMs: number, start: RecordingStart): BlockSequencer {
-  const appendBlock = createSrtAppender(start);
+  const layout = createSrtLayout(start);
   const buffer = new TextBuffer();
   const pendingLaps: Lap[] = [];
   const pendingFlashesMs: number[] = [];
@@ -35,7 +35,7 @@ export function createBlockSequencer(originMs: number, start: RecordingStart): B
     const isLapDue = pendingLaps.length > 0 && (isFinal || getLapEndMs(pendingLaps[0]) < timeMs);
     const isFlashDue =
       pendingFlashesMs.length > 0 && (isFinal || pendingFlashesMs[0] < timeMs + SAMPLE_INTERVAL_MS / 2);
-    appendBlock(buffer, {
+    appendSrtBlock(buffer, layout, {
       index: blockCount++,
       values,
       fixAgeMs: values.fix === null ? null : originMs + timeMs - values.fix.timeMs,

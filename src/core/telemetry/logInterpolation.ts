@@ -35,33 +35,55 @@ export function interpolateColumn(
   return timeMs - beforeMs < SAMPLE_INTERVAL_MS ? values[beforeIndex] : null;
 }
 
-/** Calls with increasing times need no binary search. */
-function createColumnInterpolator(
+/** A channel's values, and the row of the last interpolation. */
+export interface ColumnCursor {
+  readonly channel: LogChannel;
+  readonly timesMs: Float64Array;
+  readonly values: Float64Array | undefined;
+  readonly maxGapMs: number;
+  readonly isStep: boolean;
+  index: number;
+}
+
+type InterpolatedLog = TelemetryLog & { trajectory?: FixColumns };
+
+function createColumnCursor(
   timesMs: Float64Array,
   values: Float64Array | undefined,
   channel: LogChannel,
-): Interpolator<number> {
-  if (values === undefined) return () => null;
+): ColumnCursor {
   const { maxGapMs, interpolation } = CHANNELS[channel];
-  let index = 0;
-  return (timeMs) => {
-    if (timesMs[index] <= timeMs && timeMs < timesMs[index + MAX_SCANNED_ROW_COUNT])
-      while (timesMs[index + 1] <= timeMs) index++;
-    else index = findFloorIndex(timesMs, timeMs);
-    return interpolateColumn(timesMs, values, timeMs, maxGapMs, interpolation === 'step', index);
-  };
+  return { channel, timesMs, values, maxGapMs, isStep: interpolation === 'step', index: 0 };
 }
 
-/** Speed comes from the trajectory, else from the fixes at their own times, because samples can repeat a late fix. */
-export function createChannelInterpolator(
-  log: TelemetryLog & { trajectory?: FixColumns },
-  channel: LogChannel,
-): Interpolator<number> {
-  const fixes = log.trajectory ?? log.fixes;
-  const interpolateSamples = createColumnInterpolator(log.timeMs, log.channels[channel], channel);
-  if (channel !== 'speedKmh' || !hasAnyValue(fixes.speedKmh)) return interpolateSamples;
-  const interpolateFixes = createColumnInterpolator(fixes.timeMs, fixes.speedKmh, channel);
-  return (timeMs) => interpolateFixes(timeMs) ?? interpolateSamples(timeMs);
+export function createChannelCursor(log: TelemetryLog, channel: LogChannel): ColumnCursor {
+  return createColumnCursor(log.timeMs, log.channels[channel], channel);
+}
+
+/** The speed of the trajectory, else of the fixes. It precedes the samples' speed, which can repeat a late fix. */
+export function createFixSpeedCursor(log: InterpolatedLog): ColumnCursor {
+  const { timeMs, speedKmh } = log.trajectory ?? log.fixes;
+  return createColumnCursor(timeMs, hasAnyValue(speedKmh) ? speedKmh : undefined, 'speedKmh');
+}
+
+/** Like `interpolateColumn`. Calls with increasing times need no binary search. */
+export function interpolateAt(cursor: ColumnCursor, timeMs: number): number | null {
+  const { timesMs, values } = cursor;
+  if (values === undefined) return null;
+  let { index } = cursor;
+  if (timesMs[index] <= timeMs && timeMs < timesMs[index + MAX_SCANNED_ROW_COUNT])
+    while (timesMs[index + 1] <= timeMs) index++;
+  else index = findFloorIndex(timesMs, timeMs);
+  cursor.index = index;
+  if (timesMs[index] === timeMs && !Number.isNaN(values[index])) return values[index];
+  return interpolateColumn(timesMs, values, timeMs, cursor.maxGapMs, cursor.isStep, index);
+}
+
+export function createChannelInterpolator(log: InterpolatedLog, channel: LogChannel): Interpolator<number> {
+  const sampleCursor = createChannelCursor(log, channel);
+  if (channel !== 'speedKmh') return (timeMs) => interpolateAt(sampleCursor, timeMs);
+  const fixCursor = createFixSpeedCursor(log);
+  return (timeMs) => interpolateAt(fixCursor, timeMs) ?? interpolateAt(sampleCursor, timeMs);
 }
 
 /** A cubic Hermite spline minus its chord, along one axis. The tangents are velocity × the chord's duration. */

@@ -1,5 +1,7 @@
+import { convertToFiniteOrNull } from '../runtime/finiteNumber';
 import { CHANNELS, PUBLIC_CHANNELS, type LogChannel, type PublicChannel } from './channels';
 import type { Gate, Lap, RunningLap } from './lap';
+import type { GnssFix } from './sample';
 
 /** What a log can contain, as Session detail and `companion inspect` list it. */
 export type ChannelName = 'position' | 'altitudeM' | PublicChannel;
@@ -35,6 +37,19 @@ export interface TelemetryLog {
   runningLaps?: (RunningLap & { endMs: number })[];
   flashTimesMs: number[];
   gate: Gate | null;
+}
+
+export function getFix(fixes: FixColumns, index: number, source: GnssFix['source']): GnssFix {
+  return {
+    timeMs: fixes.timeMs[index],
+    latitudeDeg: fixes.latitudeDeg[index],
+    longitudeDeg: fixes.longitudeDeg[index],
+    altitudeM: convertToFiniteOrNull(fixes.altitudeM[index]),
+    speedKmh: convertToFiniteOrNull(fixes.speedKmh[index]),
+    headingDeg: convertToFiniteOrNull(fixes.headingDeg[index]),
+    accuracyM: convertToFiniteOrNull(fixes.accuracyM[index]),
+    source,
+  };
 }
 
 export function hasAnyValue(column: Float64Array): boolean {

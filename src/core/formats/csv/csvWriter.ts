@@ -3,8 +3,8 @@ import Papa from 'papaparse';
 import { CHANNELS } from '../../telemetry/channels';
 import { hasAnyValue, type FixColumns, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { listExportedChannels } from '../exportedChannels';
-import { createFixSchedule } from '../fixSchedule';
-import { createRunningLapFinder } from '../lapRecord';
+import { createFixSchedule, scheduleFix, type FixSchedule } from '../fixSchedule';
+import { createLapCursor, findRunningLap, type LapCursor } from '../lapRecord';
 import { formatMetadataLines } from '../table/metadata';
 import { defineField, type TextBuffer } from '../textBuffer';
 import { createRecordEncoder, type TextDocument } from '../textDocument';
@@ -16,6 +16,15 @@ interface ValueColumn {
   csvLabel: string;
   values: Float64Array;
   decimalCount: number;
+}
+
+/** A log, and the position that writing has reached in it. */
+interface CsvExport {
+  log: TelemetryLog;
+  fixColumns: ValueColumn[];
+  channelColumns: ValueColumn[];
+  fixSchedule: FixSchedule;
+  lapCursor: LapCursor;
 }
 
 function listFixColumns(fixes: FixColumns): ValueColumn[] {
@@ -40,6 +49,24 @@ function appendCells(buffer: TextBuffer, columns: readonly ValueColumn[], rowInd
   }
 }
 
+function appendRecord(buffer: TextBuffer, source: CsvExport, index: number): void {
+  const { log, fixSchedule } = source;
+  const { fixes, startEpochMs } = log;
+  const timeMs = log.timeMs[index];
+  const previousFixIndex = fixSchedule.fixIndex;
+  const fixIndex = scheduleFix(fixSchedule, timeMs);
+  const fixSpeedKmh = fixIndex < 0 ? NaN : fixes.speedKmh[fixIndex];
+  buffer.appendField(TIME_CELL, timeMs / 1000);
+  if (startEpochMs !== null) appendCell(buffer, (startEpochMs + timeMs) / 1000, 3);
+  appendCell(buffer, findRunningLap(source.lapCursor, timeMs)?.index ?? 0, 0);
+  buffer.appendText(fixIndex > previousFixIndex ? ',1' : ',0');
+  appendCell(buffer, fixIndex < 0 ? 0 : (timeMs - fixes.timeMs[fixIndex]) / 1000, 3);
+  appendCells(buffer, source.fixColumns, fixIndex);
+  appendCell(buffer, Number.isNaN(fixSpeedKmh) ? (log.channels.speedKmh?.[index] ?? NaN) : fixSpeedKmh, 2);
+  appendCells(buffer, source.channelColumns, index);
+  buffer.appendText('\n');
+}
+
 /** Each line is one cell that starts with "#", whatever delimiter a spreadsheet expects, so none becomes a formula. */
 function formatComments(lines: readonly string[]): string {
   const rows = lines.map((line) => [`# ${line}`]);
@@ -50,33 +77,19 @@ function formatComments(lines: readonly string[]): string {
 export function buildCsvDocument(log: TelemetryLog, sessionName: string): TextDocument {
   const { fixes, startEpochMs } = log;
   const fixColumns = listFixColumns(fixes);
-  const channelColumns = listExportedChannels(log);
+  const channelColumns = listExportedChannels(log).map(({ csvLabel, values, decimalCount }) => ({
+    csvLabel,
+    values,
+    decimalCount,
+  }));
   const labels = [
     ...['Time', ...(startEpochMs === null ? [] : ['UTC Time']), 'Lap', 'GPS_Update', 'GPS_Delay'],
     ...fixColumns.map(({ csvLabel }) => csvLabel),
     CHANNELS.speedKmh.csvLabel,
     ...channelColumns.map(({ csvLabel }) => csvLabel),
   ];
-  const scheduleFix = createFixSchedule(fixes, Infinity);
-  const findRunningLap = createRunningLapFinder(log);
-  let previousFixIndex = -1;
-
-  function appendRecord(buffer: TextBuffer, index: number): void {
-    const timeMs = log.timeMs[index];
-    const fixIndex = scheduleFix(timeMs);
-    const fixSpeedKmh = fixIndex < 0 ? NaN : fixes.speedKmh[fixIndex];
-    buffer.appendField(TIME_CELL, timeMs / 1000);
-    if (startEpochMs !== null) appendCell(buffer, (startEpochMs + timeMs) / 1000, 3);
-    appendCell(buffer, findRunningLap(timeMs)?.index ?? 0, 0);
-    appendCell(buffer, Number(fixIndex !== previousFixIndex && fixIndex >= 0), 0);
-    appendCell(buffer, fixIndex < 0 ? 0 : (timeMs - fixes.timeMs[fixIndex]) / 1000, 3);
-    appendCells(buffer, fixColumns, fixIndex);
-    appendCell(buffer, Number.isNaN(fixSpeedKmh) ? (log.channels.speedKmh?.[index] ?? NaN) : fixSpeedKmh, 2);
-    appendCells(buffer, channelColumns, index);
-    buffer.appendText('\n');
-    previousFixIndex = fixIndex;
-  }
-
   const head = `${formatComments(formatMetadataLines(log, sessionName))}\n${labels.join(',')}\n`;
-  return { head, recordCount: log.timeMs.length, encodeRecords: createRecordEncoder(appendRecord), tail: '' };
+  const fixSchedule = createFixSchedule(fixes, Infinity);
+  const source = { log, fixColumns, channelColumns, fixSchedule, lapCursor: createLapCursor(log) };
+  return { head, recordCount: log.timeMs.length, encodeRecords: createRecordEncoder(appendRecord, source), tail: '' };
 }

@@ -1,14 +1,20 @@
 import type { GeoPoint } from '../../telemetry/geodesy';
-import { createChannelInterpolator } from '../../telemetry/logInterpolation';
+import { createChannelCursor, interpolateAt, type ColumnCursor } from '../../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
-import type { TelemetryLog } from '../../telemetry/telemetryLog';
+import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
 import { assertHasFixes, listExportedChannels } from '../exportedChannels';
 import { formatFixed } from '../numberText';
 import { flattenName, formatMetadataLines } from '../table/metadata';
 import { defineField, encodeLiteral, type NumberField, type TextBuffer } from '../textBuffer';
 import { createRecordEncoder, type TextDocument } from '../textDocument';
-import { appendClockTime, createDateFormatter, getTimeOfDayMs } from '../timeText';
+import { appendDateTime } from '../timeText';
+
+interface GpxExport {
+  startEpochMs: number;
+  fixes: FixColumns;
+  channels: { element: NumberField; cursor: ColumnCursor }[];
+}
 
 function escapeXml(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
@@ -24,6 +30,7 @@ function defineElement(name: string, decimalCount: number): NumberField {
 
 const LATITUDE = defineField('<trkpt lat="', 7, '"');
 const LONGITUDE = defineField(' lon="', 7, '">');
+const TIME_START = encodeLiteral('<time>');
 const TIME_END = encodeLiteral('Z</time>');
 const POINT_END = encodeLiteral('</trkpt>\n');
 const ALTITUDE = defineElement('ele', 1);
@@ -43,40 +50,38 @@ function formatHead(log: TelemetryLog, sessionName: string): string {
   ].join('\n');
 }
 
+function appendRecord(buffer: TextBuffer, { startEpochMs, fixes, channels }: GpxExport, index: number): void {
+  const timeMs = fixes.timeMs[index];
+  if (index > 0 && timeMs - fixes.timeMs[index - 1] > MAX_FIX_GAP_MS) buffer.appendText('</trkseg>\n<trkseg>\n');
+  buffer.appendField(LATITUDE, fixes.latitudeDeg[index]);
+  buffer.appendField(LONGITUDE, fixes.longitudeDeg[index]);
+  buffer.appendField(ALTITUDE, fixes.altitudeM[index]);
+  buffer.appendLiteral(TIME_START);
+  appendDateTime(buffer, startEpochMs + timeMs, 'T');
+  buffer.appendLiteral(TIME_END);
+  // The schema excludes 360.
+  buffer.appendField(HEADING, (Math.round(fixes.headingDeg[index] * 10) % 3600) / 10);
+  buffer.appendField(SPEED, fixes.speedKmh[index] / KMH_PER_MPS);
+  buffer.appendField(ACCURACY, fixes.accuracyM[index]);
+  for (let channelIndex = 0; channelIndex < channels.length; channelIndex++)
+    buffer.appendField(channels[channelIndex].element, interpolateAt(channels[channelIndex].cursor, timeMs));
+  buffer.appendLiteral(POINT_END);
+}
+
 /** One point per fix, in GPX 1.0, because version 1.1 has no element for speed or course. */
 export function buildGpxDocument(log: TelemetryLog, sessionName: string): TextDocument {
   assertHasFixes(log, 'GPX');
   const { fixes } = log;
-  const formatDate = createDateFormatter('<time>', 'T');
   const channels = listExportedChannels(log).map(({ channel, identifier, decimalCount }) => ({
     element: defineElement(`ts:${identifier}`, decimalCount),
-    interpolate: createChannelInterpolator(log, channel),
+    cursor: createChannelCursor(log, channel),
   }));
-
-  function appendRecord(buffer: TextBuffer, index: number): void {
-    const timeMs = fixes.timeMs[index];
-    const epochMs = (log.startEpochMs ?? 0) + timeMs;
-    if (index > 0 && timeMs - fixes.timeMs[index - 1] > MAX_FIX_GAP_MS) buffer.appendText('</trkseg>\n<trkseg>\n');
-    buffer.appendField(LATITUDE, fixes.latitudeDeg[index]);
-    buffer.appendField(LONGITUDE, fixes.longitudeDeg[index]);
-    buffer.appendField(ALTITUDE, fixes.altitudeM[index]);
-    buffer.appendLiteral(formatDate(epochMs));
-    appendClockTime(buffer, getTimeOfDayMs(epochMs));
-    buffer.appendLiteral(TIME_END);
-    // The schema excludes 360.
-    buffer.appendField(HEADING, (Math.round(fixes.headingDeg[index] * 10) % 3600) / 10);
-    buffer.appendField(SPEED, fixes.speedKmh[index] / KMH_PER_MPS);
-    buffer.appendField(ACCURACY, fixes.accuracyM[index]);
-    for (let channelIndex = 0; channelIndex < channels.length; channelIndex++)
-      buffer.appendField(channels[channelIndex].element, channels[channelIndex].interpolate(timeMs));
-    buffer.appendLiteral(POINT_END);
-  }
 
   const tail = '</trkseg>\n</trk>\n</gpx>\n';
   return {
     head: formatHead(log, sessionName),
     recordCount: fixes.timeMs.length,
-    encodeRecords: createRecordEncoder(appendRecord),
+    encodeRecords: createRecordEncoder(appendRecord, { startEpochMs: log.startEpochMs ?? 0, fixes, channels }),
     tail,
   };
 }

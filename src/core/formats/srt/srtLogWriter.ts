@@ -1,33 +1,35 @@
 import { PUBLIC_CHANNELS } from '../../telemetry/channels';
 import { ABSENT_VALUES } from '../../telemetry/latestValues';
 import { getLapEndMs, type Lap } from '../../telemetry/lap';
-import { createChannelInterpolator } from '../../telemetry/logInterpolation';
-import { SAMPLE_INTERVAL_MS, type GnssFix } from '../../telemetry/sample';
-import { findFloorIndex, type FixColumns, type TelemetryLog } from '../../telemetry/telemetryLog';
-import { createFixSchedule } from '../fixSchedule';
-import { createRunningLapFinder } from '../lapRecord';
+import {
+  createChannelCursor,
+  createFixSpeedCursor,
+  interpolateAt,
+  type ColumnCursor,
+} from '../../telemetry/logInterpolation';
+import { SAMPLE_INTERVAL_MS, type ChannelValues } from '../../telemetry/sample';
+import { findFloorIndex, getFix, type FixColumns, type TelemetryLog } from '../../telemetry/telemetryLog';
+import { createFixSchedule, scheduleFix, type FixSchedule } from '../fixSchedule';
+import { createLapCursor, findRunningLap, type LapCursor } from '../lapRecord';
 import type { TextBuffer } from '../textBuffer';
 import { createRecordEncoder, type TextDocument } from '../textDocument';
-import { createSrtAppender } from './srtWriter';
+import { appendSrtBlock, createSrtLayout, type SrtLayout } from './srtWriter';
 
 /** A little over one block, so that 10 Hz fixes with jitter all get a block. */
 const MAX_FIX_WAIT_MS = 120;
 
-function replaceNaNWithNull(value: number): number | null {
-  return Number.isNaN(value) ? null : value;
-}
-
-function getFix(fixes: FixColumns, index: number): GnssFix {
-  return {
-    timeMs: fixes.timeMs[index],
-    latitudeDeg: fixes.latitudeDeg[index],
-    longitudeDeg: fixes.longitudeDeg[index],
-    altitudeM: replaceNaNWithNull(fixes.altitudeM[index]),
-    speedKmh: replaceNaNWithNull(fixes.speedKmh[index]),
-    headingDeg: replaceNaNWithNull(fixes.headingDeg[index]),
-    accuracyM: replaceNaNWithNull(fixes.accuracyM[index]),
-    source: 'external',
-  };
+/** A log, and the position that writing has reached in it. */
+interface SrtExport {
+  fixes: FixColumns;
+  layout: SrtLayout;
+  fixSchedule: FixSchedule;
+  lapCursor: LapCursor;
+  fixSpeedCursor: ColumnCursor;
+  channelCursors: ColumnCursor[];
+  lapByBlock: Map<number, Lap>;
+  flashMsByBlock: Map<number, number>;
+  /** Reused for each block. */
+  values: ChannelValues;
 }
 
 /** A record goes in the first free block after its lap's end, or in an earlier one where the file ends too soon. */
@@ -49,43 +51,43 @@ export function listBlockTimesMs({ timeMs, durationMs }: TelemetryLog): Float64A
   return new Float64Array(Math.ceil(endMs / SAMPLE_INTERVAL_MS)).map((_, index) => index * SAMPLE_INTERVAL_MS);
 }
 
+function appendRecord(buffer: TextBuffer, source: SrtExport, index: number): void {
+  const { values, channelCursors } = source;
+  const timeMs = index * SAMPLE_INTERVAL_MS;
+  const fixIndex = scheduleFix(source.fixSchedule, timeMs);
+  const fix = fixIndex < 0 ? null : getFix(source.fixes, fixIndex, 'external');
+  values.fix = fix;
+  for (let channelIndex = 0; channelIndex < channelCursors.length; channelIndex++)
+    values[channelCursors[channelIndex].channel] = interpolateAt(channelCursors[channelIndex], timeMs);
+  values.speedKmh = fix?.speedKmh ?? interpolateAt(source.fixSpeedCursor, timeMs) ?? values.speedKmh;
+  appendSrtBlock(buffer, source.layout, {
+    index,
+    values,
+    fixAgeMs: fix && timeMs - fix.timeMs,
+    runningLap: findRunningLap(source.lapCursor, timeMs),
+    closedLap: source.lapByBlock.get(index) ?? null,
+    flashMs: source.flashMsByBlock.get(index) ?? null,
+  });
+}
+
 /** Resamples a log's channels to 100 ms blocks. Positions are not resampled: each keeps its time in `fix_age_ms`. */
 export function buildSrtDocument(log: TelemetryLog): TextDocument {
   const blockTimesMs = listBlockTimesMs(log);
   const blockCount = blockTimesMs.length;
   const start = { startEpochMs: log.startEpochMs ?? 0, utcOffsetMin: log.utcOffsetMin ?? 0 };
-  const scheduleFix = createFixSchedule(log.fixes, MAX_FIX_WAIT_MS);
-  const findRunningLap = createRunningLapFinder(log);
-  const lapByBlock = assignRecordBlocks(blockTimesMs, [...log.laps, ...(log.replacedLaps ?? [])]);
-  const flashMsByBlock = new Map(
-    log.flashTimesMs.map((flashMs) => [Math.min(blockCount - 1, Math.round(flashMs / SAMPLE_INTERVAL_MS)), flashMs]),
-  );
   const channels = PUBLIC_CHANNELS.filter((channel) => channel === 'speedKmh' || log.channels[channel] !== undefined);
-  const interpolators = channels.map((channel) => createChannelInterpolator(log, channel));
-  const appendBlock = createSrtAppender(start, {
-    gate: log.gate,
-    durationMs: blockCount * SAMPLE_INTERVAL_MS,
-    channels,
+  const encodeRecords = createRecordEncoder(appendRecord, {
+    fixes: log.fixes,
+    layout: createSrtLayout(start, { gate: log.gate, durationMs: blockCount * SAMPLE_INTERVAL_MS, channels }),
+    fixSchedule: createFixSchedule(log.fixes, MAX_FIX_WAIT_MS),
+    lapCursor: createLapCursor(log),
+    fixSpeedCursor: createFixSpeedCursor(log),
+    channelCursors: channels.map((channel) => createChannelCursor(log, channel)),
+    lapByBlock: assignRecordBlocks(blockTimesMs, [...log.laps, ...(log.replacedLaps ?? [])]),
+    flashMsByBlock: new Map(
+      log.flashTimesMs.map((flashMs) => [Math.min(blockCount - 1, Math.round(flashMs / SAMPLE_INTERVAL_MS)), flashMs]),
+    ),
+    values: { ...ABSENT_VALUES },
   });
-  const values = { ...ABSENT_VALUES };
-
-  function appendRecord(buffer: TextBuffer, index: number): void {
-    const timeMs = blockTimesMs[index];
-    const fixIndex = scheduleFix(timeMs);
-    const fix = fixIndex < 0 ? null : getFix(log.fixes, fixIndex);
-    values.fix = fix;
-    for (let channelIndex = 0; channelIndex < channels.length; channelIndex++)
-      values[channels[channelIndex]] = interpolators[channelIndex](timeMs);
-    values.speedKmh = fix?.speedKmh ?? values.speedKmh;
-    appendBlock(buffer, {
-      index,
-      values,
-      fixAgeMs: fix && timeMs - fix.timeMs,
-      runningLap: findRunningLap(timeMs),
-      closedLap: lapByBlock.get(index) ?? null,
-      flashMs: flashMsByBlock.get(index) ?? null,
-    });
-  }
-
-  return { head: '', recordCount: blockCount, encodeRecords: createRecordEncoder(appendRecord), tail: '' };
+  return { head: '', recordCount: blockCount, encodeRecords, tail: '' };
 }

@@ -2,7 +2,7 @@ import { CHANNELS, LOG_CHANNELS, type LogChannel } from '../../telemetry/channel
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap, type RunningLap } from '../../telemetry/lap';
 import { SAMPLE_INTERVAL_MS, type ChannelValues } from '../../telemetry/sample';
 import { defineField, encodeLiteral, type NumberField, type TextBuffer } from '../textBuffer';
-import { appendClockTime, createDateFormatter, getTimeOfDayMs } from '../timeText';
+import { appendClockTime, appendDateTime } from '../timeText';
 import { roundCoordinate } from './srtRounding';
 
 export const SRT_MIME_TYPE = 'application/x-subrip';
@@ -93,52 +93,64 @@ interface FileDetails {
   channels?: readonly LogChannel[];
 }
 
-/** Returns a function that appends one recording's blocks, which it must be given in order. */
-export function createSrtAppender(
+/** What the blocks of one recording share. */
+export interface SrtLayout extends Omit<FileDetails, 'channels'> {
+  localStartMs: number;
+  utcOffsetMin: number;
+  leadingPairs: ChannelPair[];
+  trailingPairs: ChannelPair[];
+  firstAltitudeM: number | null;
+}
+
+export function createSrtLayout(
   { startEpochMs, utcOffsetMin }: RecordingStart,
   { gate, durationMs, channels = LOG_CHANNELS }: FileDetails = {},
-): (buffer: TextBuffer, block: SrtBlock) => void {
-  const localStartMs = startEpochMs + utcOffsetMin * 60_000;
-  const formatDate = createDateFormatter('', ' ');
-  const leadingPairs = LEADING_CHANNELS.map(defineChannelPair);
-  const trailingPairs = channels.filter((channel) => !LEADING_CHANNELS.includes(channel)).map(defineChannelPair);
-  let firstAltitudeM: number | undefined;
-
-  function appendPositionPairs(buffer: TextBuffer, { fix }: ChannelValues): void {
-    if (fix === null) return;
-    buffer.appendField(LATITUDE, roundCoordinate(fix.latitudeDeg));
-    buffer.appendField(LONGITUDE, roundCoordinate(fix.longitudeDeg));
-    if (fix.altitudeM === null) return;
-    firstAltitudeM ??= fix.altitudeM;
-    buffer.appendField(RELATIVE_ALTITUDE, fix.altitudeM - firstAltitudeM);
-    buffer.appendField(ALTITUDE, fix.altitudeM);
-  }
-
-  return (buffer, block) => {
-    const { index, values, flashMs } = block;
-    const timeMs = index * SAMPLE_INTERVAL_MS;
-    buffer.appendField(BLOCK_NUMBER, index + 1);
-    appendClockTime(buffer, timeMs, COMMA);
-    buffer.appendLiteral(ARROW);
-    appendClockTime(buffer, timeMs + SAMPLE_INTERVAL_MS, COMMA);
-    buffer.appendField(FRAME_COUNT, index + 1);
-    buffer.appendLiteral(formatDate(localStartMs + timeMs));
-    appendClockTime(buffer, getTimeOfDayMs(localStartMs + timeMs));
-    buffer.appendText('\n');
-    appendPositionPairs(buffer, values);
-    appendChannelPairs(buffer, leadingPairs, values);
-    appendLapPairs(buffer, timeMs, block);
-    appendChannelPairs(buffer, trailingPairs, values);
-    buffer.appendField(SPEED_2D, values.speedKmh);
-    if (index === 0) {
-      buffer.appendField(definePair('utc_offset_min'), utcOffsetMin);
-      buffer.appendField(definePair('duration_ms'), durationMs);
-    }
-    buffer.appendField(HEADING, values.fix?.headingDeg);
-    buffer.appendField(FIX_AGE, block.fixAgeMs);
-    buffer.appendField(FIX_ACCURACY, values.fix?.accuracyM);
-    if (flashMs !== null) buffer.appendText(`[flash: 1] [flash_ms: ${flashMs}] `);
-    if (index === 0 && gate) appendGatePairs(buffer, gate);
-    buffer.appendLiteral(BLOCK_END);
+): SrtLayout {
+  return {
+    gate,
+    durationMs,
+    localStartMs: startEpochMs + utcOffsetMin * 60_000,
+    utcOffsetMin,
+    leadingPairs: LEADING_CHANNELS.map(defineChannelPair),
+    trailingPairs: channels.filter((channel) => !LEADING_CHANNELS.includes(channel)).map(defineChannelPair),
+    firstAltitudeM: null,
   };
+}
+
+function appendPositionPairs(buffer: TextBuffer, layout: SrtLayout, { fix }: ChannelValues): void {
+  if (fix === null) return;
+  buffer.appendField(LATITUDE, roundCoordinate(fix.latitudeDeg));
+  buffer.appendField(LONGITUDE, roundCoordinate(fix.longitudeDeg));
+  if (fix.altitudeM === null) return;
+  layout.firstAltitudeM ??= fix.altitudeM;
+  buffer.appendField(RELATIVE_ALTITUDE, fix.altitudeM - layout.firstAltitudeM);
+  buffer.appendField(ALTITUDE, fix.altitudeM);
+}
+
+/** Must be called with a recording's blocks in order. */
+export function appendSrtBlock(buffer: TextBuffer, layout: SrtLayout, block: SrtBlock): void {
+  const { index, values, flashMs } = block;
+  const timeMs = index * SAMPLE_INTERVAL_MS;
+  buffer.appendField(BLOCK_NUMBER, index + 1);
+  appendClockTime(buffer, timeMs, COMMA);
+  buffer.appendLiteral(ARROW);
+  appendClockTime(buffer, timeMs + SAMPLE_INTERVAL_MS, COMMA);
+  buffer.appendField(FRAME_COUNT, index + 1);
+  appendDateTime(buffer, layout.localStartMs + timeMs, ' ');
+  buffer.appendText('\n');
+  appendPositionPairs(buffer, layout, values);
+  appendChannelPairs(buffer, layout.leadingPairs, values);
+  appendLapPairs(buffer, timeMs, block);
+  appendChannelPairs(buffer, layout.trailingPairs, values);
+  buffer.appendField(SPEED_2D, values.speedKmh);
+  if (index === 0) {
+    buffer.appendField(definePair('utc_offset_min'), layout.utcOffsetMin);
+    buffer.appendField(definePair('duration_ms'), layout.durationMs);
+  }
+  buffer.appendField(HEADING, values.fix?.headingDeg);
+  buffer.appendField(FIX_AGE, block.fixAgeMs);
+  buffer.appendField(FIX_ACCURACY, values.fix?.accuracyM);
+  if (flashMs !== null) buffer.appendText(`[flash: 1] [flash_ms: ${flashMs}] `);
+  if (index === 0 && layout.gate) appendGatePairs(buffer, layout.gate);
+  buffer.appendLiteral(BLOCK_END);
 }

@@ -1,3 +1,4 @@
+import { convertToFiniteOrNull } from '../../runtime/finiteNumber';
 import { formatLocalIsoTime, padInteger } from '../../telemetry/formatting';
 import { isValidPosition, type GeoPoint } from '../../telemetry/geodesy';
 import { LAP_KINDS, LAP_SOURCES, type Gate, type Lap } from '../../telemetry/lap';
@@ -80,7 +81,7 @@ function parseRecordingMetadata(entries: MetadataEntries): RecordingMetadata | n
   const [latitudeDeg, longitudeDeg, headingDeg, halfWidthM] = listNumbers(entries.get('gate'));
   const hasGate = isValidPosition(latitudeDeg, longitudeDeg) && headingDeg >= 0 && halfWidthM > 0;
   return {
-    startEpochMs: Number.isNaN(startEpochMs) ? null : startEpochMs,
+    startEpochMs: convertToFiniteOrNull(startEpochMs),
     utcOffsetMin: Number.isNaN(startEpochMs) ? null : parseUtcOffsetMin(startText),
     durationMs,
     lastFixMs: listTimesMs(entries.get('last fix'))[0] ?? durationMs,

@@ -1,9 +1,13 @@
-import { ColumnBuilder } from '../../telemetry/columnBuilder';
 import { createLocalProjection, type GeoPoint } from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
-import { createChannelInterpolator, interpolatePosition } from '../../telemetry/logInterpolation';
+import {
+  createChannelCursor,
+  interpolateAt,
+  interpolatePosition,
+  type ColumnCursor,
+} from '../../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS, SAMPLE_INTERVAL_MS } from '../../telemetry/sample';
-import { hasAnyValue, type TelemetryLog } from '../../telemetry/telemetryLog';
+import { hasAnyValue, type FixColumns, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { RAD_PER_DEG } from '../../telemetry/units';
 import { interpolateFixValue } from '../estimatedFixes';
 import { assertHasFixes, listExportedChannels } from '../exportedChannels';
@@ -16,6 +20,8 @@ import { MINUTES_PER_DEG_EAST, MINUTES_PER_DEG_NORTH } from './vboGate';
 /** Phones report no satellite count, and VBO readers interpret a count of 0 as "no fix". */
 const NOMINAL_SATELLITE_CELL = encodeLiteral('010 ');
 const NO_SEPARATOR = encodeLiteral('');
+const FIX_ROW_END = encodeLiteral(' 1\r\n');
+const INTERPOLATED_ROW_END = encodeLiteral(' 0\r\n');
 /** VBOX loggers pad with zeros. */
 const LATITUDE = defineField('', 6, '', 4);
 const LONGITUDE = defineField('', 6, '', 5);
@@ -25,8 +31,16 @@ interface VboColumn {
   columnName: string;
   /** Includes the space before the cell. */
   field: NumberField;
-  /** `fraction` is where the row lies between fix `fixIndex` and the next. An absent value is written as "NaN". */
-  getValue: (timeMs: number, fixIndex: number, fraction: number) => number;
+}
+
+/** A log, and the position that writing has reached in it. */
+interface VboExport {
+  startEpochMs: number;
+  fixes: FixColumns;
+  rowTimesMs: Float64Array;
+  fixColumns: { column: VboColumn; values: Float64Array }[];
+  channelColumns: { column: VboColumn; cursor: ColumnCursor }[];
+  fixIndex: number;
 }
 
 /** Includes the space before the cell. */
@@ -62,61 +76,62 @@ function formatStartLine(gate: Gate): string {
 /** Every fix, and the samples between fixes, so that lean and engine channels keep their rate beside 1 Hz GPS. */
 function listRowTimesMs({ timeMs: sampleTimesMs, fixes }: TelemetryLog): Float64Array {
   const minIntervalMs = SAMPLE_INTERVAL_MS / 2;
-  const rowTimesMs = new ColumnBuilder();
-  let sampleIndex = 0;
-  fixes.timeMs.forEach((fixTimeMs) => {
-    const intervalMs = fixTimeMs - rowTimesMs.getLastValue();
+  const rowTimesMs = new Float64Array(sampleTimesMs.length + fixes.timeMs.length);
+  let [rowCount, sampleIndex, lastRowMs] = [0, 0, NaN];
+  for (let fixIndex = 0; fixIndex < fixes.timeMs.length; fixIndex++) {
+    const fixTimeMs = fixes.timeMs[fixIndex];
+    const intervalMs = fixTimeMs - lastRowMs;
     const hasRowsBetween = intervalMs > SAMPLE_INTERVAL_MS + minIntervalMs && intervalMs <= MAX_FIX_GAP_MS;
-    for (
-      ;
-      sampleIndex < sampleTimesMs.length && sampleTimesMs[sampleIndex] < fixTimeMs - minIntervalMs;
-      sampleIndex++
-    ) {
+    for (; sampleTimesMs[sampleIndex] < fixTimeMs - minIntervalMs; sampleIndex++) {
       const timeMs = sampleTimesMs[sampleIndex];
-      if (hasRowsBetween && timeMs - rowTimesMs.getLastValue() >= minIntervalMs) rowTimesMs.pushValue(timeMs);
+      if (hasRowsBetween && timeMs - lastRowMs >= minIntervalMs) rowTimesMs[rowCount++] = lastRowMs = timeMs;
     }
-    rowTimesMs.pushValue(fixTimeMs);
-  });
-  return rowTimesMs.getValues();
+    rowTimesMs[rowCount++] = lastRowMs = fixTimeMs;
+  }
+  return rowTimesMs.subarray(0, rowCount);
 }
 
-/** The columns after the position. */
-function listColumns(log: TelemetryLog): VboColumn[] {
-  const { speedKmh, headingDeg, altitudeM, accuracyM } = log.fixes;
-  const fixColumns: [Float64Array, headerName: string, decimalCount: number, minDigitCount: number][] = [
-    [speedKmh, 'velocity kmh', 3, 3],
-    [headingDeg, 'heading', 2, 3],
-    [altitudeM, 'height', 2, 5],
-    [accuracyM, 'accuracy', 1, 1],
-  ];
-  const defineColumn = (
-    headerName: string,
-    decimalCount: number,
-    getValue: VboColumn['getValue'],
-    minDigitCount = 1,
-  ): VboColumn => ({
-    headerName,
-    columnName: headerName.split(' ')[0],
-    field: defineField(' ', decimalCount, '', minDigitCount),
-    getValue,
-  });
+function defineColumn(headerName: string, decimalCount: number, minDigitCount = 1): VboColumn {
+  return { headerName, columnName: headerName.split(' ')[0], field: defineField(' ', decimalCount, '', minDigitCount) };
+}
+
+/** The fix's columns after the position. */
+function listFixColumns({ speedKmh, headingDeg, altitudeM, accuracyM }: FixColumns): VboExport['fixColumns'] {
   return [
-    ...fixColumns
-      .filter(([values]) => hasAnyValue(values))
-      .map(([values, headerName, decimalCount, minDigitCount]) =>
-        defineColumn(
-          headerName,
-          decimalCount,
-          (_, fixIndex, fraction) => interpolateFixValue(values, fixIndex, fraction, values === headingDeg),
-          minDigitCount,
-        ),
-      ),
-    ...listExportedChannels(log).map(({ channel, identifier, decimalCount }) => {
-      const interpolate = createChannelInterpolator(log, channel);
-      return defineColumn(identifier, decimalCount, (timeMs) => interpolate(timeMs) ?? NaN);
-    }),
-    defineColumn('gps_update', 0, (_timeMs, _fixIndex, fraction) => Number(fraction === 0)),
-  ];
+    { column: defineColumn('velocity kmh', 3, 3), values: speedKmh },
+    { column: defineColumn('heading', 2, 3), values: headingDeg },
+    { column: defineColumn('height', 2, 5), values: altitudeM },
+    { column: defineColumn('accuracy', 1), values: accuracyM },
+  ].filter(({ values }) => hasAnyValue(values));
+}
+
+function appendCell(buffer: TextBuffer, { field }: VboColumn, value: number): void {
+  if (Number.isNaN(value)) buffer.appendText(' NaN');
+  else buffer.appendField(field, value);
+}
+
+function appendRecord(buffer: TextBuffer, source: VboExport, index: number): void {
+  const { fixes, fixColumns, channelColumns } = source;
+  const timeMs = source.rowTimesMs[index];
+  if (fixes.timeMs[source.fixIndex + 1] <= timeMs) source.fixIndex++;
+  const { fixIndex } = source;
+  const fixAgeMs = timeMs - fixes.timeMs[fixIndex];
+  const fraction = fixAgeMs && fixAgeMs / (fixes.timeMs[fixIndex + 1] - fixes.timeMs[fixIndex]);
+  const fixPosition = { latitudeDeg: fixes.latitudeDeg[fixIndex], longitudeDeg: fixes.longitudeDeg[fixIndex] };
+  const position = (fraction > 0 && interpolatePosition(fixes, timeMs)) || fixPosition;
+  buffer.appendLiteral(NOMINAL_SATELLITE_CELL);
+  appendClockTime(buffer, getTimeOfDayMs(source.startEpochMs + timeMs), POINT, NO_SEPARATOR);
+  appendLatitude(buffer, position);
+  appendLongitude(buffer, position);
+  for (let columnIndex = 0; columnIndex < fixColumns.length; columnIndex++) {
+    const { column, values } = fixColumns[columnIndex];
+    appendCell(buffer, column, interpolateFixValue(values, fixIndex, fraction, values === fixes.headingDeg));
+  }
+  for (let columnIndex = 0; columnIndex < channelColumns.length; columnIndex++) {
+    const { column, cursor } = channelColumns[columnIndex];
+    appendCell(buffer, column, interpolateAt(cursor, timeMs) ?? NaN);
+  }
+  buffer.appendLiteral(fraction === 0 ? FIX_ROW_END : INTERPOLATED_ROW_END);
 }
 
 function formatHead(log: TelemetryLog, sessionName: string, columns: readonly VboColumn[]): string {
@@ -138,33 +153,17 @@ export function buildVboDocument(log: TelemetryLog, sessionName: string): TextDo
   assertHasFixes(log, 'VBO');
   const { fixes } = log;
   const rowTimesMs = listRowTimesMs(log);
-  const columns = listColumns(log);
-  let fixIndex = 0;
-
-  function appendRecord(buffer: TextBuffer, index: number): void {
-    const timeMs = rowTimesMs[index];
-    if (fixes.timeMs[fixIndex + 1] <= timeMs) fixIndex++;
-    const fixAgeMs = timeMs - fixes.timeMs[fixIndex];
-    const fraction = fixAgeMs && fixAgeMs / (fixes.timeMs[fixIndex + 1] - fixes.timeMs[fixIndex]);
-    const fixPosition = { latitudeDeg: fixes.latitudeDeg[fixIndex], longitudeDeg: fixes.longitudeDeg[fixIndex] };
-    const position = (fraction > 0 && interpolatePosition(fixes, timeMs)) || fixPosition;
-    buffer.appendLiteral(NOMINAL_SATELLITE_CELL);
-    appendClockTime(buffer, getTimeOfDayMs((log.startEpochMs ?? 0) + timeMs), POINT, NO_SEPARATOR);
-    appendLatitude(buffer, position);
-    appendLongitude(buffer, position);
-    for (let columnIndex = 0; columnIndex < columns.length; columnIndex++) {
-      const { field, getValue } = columns[columnIndex];
-      const value = getValue(timeMs, fixIndex, fraction);
-      if (Number.isNaN(value)) buffer.appendText(' NaN');
-      else buffer.appendField(field, value);
-    }
-    buffer.appendText('\r\n');
-  }
-
+  const fixColumns = listFixColumns(fixes);
+  const channelColumns = listExportedChannels(log).map(({ channel, identifier, decimalCount }) => ({
+    column: defineColumn(identifier, decimalCount),
+    cursor: createChannelCursor(log, channel),
+  }));
+  const columns = [...fixColumns, ...channelColumns].map(({ column }) => column);
+  const source = { startEpochMs: log.startEpochMs ?? 0, fixes, rowTimesMs, fixColumns, channelColumns, fixIndex: 0 };
   return {
-    head: formatHead(log, sessionName, columns),
+    head: formatHead(log, sessionName, [...columns, defineColumn('gps_update', 0)]),
     recordCount: rowTimesMs.length,
-    encodeRecords: createRecordEncoder(appendRecord),
+    encodeRecords: createRecordEncoder(appendRecord, source),
     tail: '',
   };
 }
