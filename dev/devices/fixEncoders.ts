@@ -1,4 +1,4 @@
-import { encodeLatin1 } from '../../src/core/bluetooth/latin1';
+import { computeNmeaChecksum } from '../../src/core/gnss/nmeaDecoder';
 import type { RawFix } from '../../src/core/gnss/ports';
 import {
   computeRaceBoxChecksum,
@@ -39,8 +39,7 @@ export function encodeRaceBoxFrame(fix: RawFix): Uint8Array {
 
 /** Adds `$`, the checksum and CRLF. */
 export function formatNmeaSentence(body: string): string {
-  const checksum = encodeLatin1(body).reduce((result, byte) => result ^ byte, 0);
-  return `$${body}*${checksum.toString(16).toUpperCase().padStart(2, '0')}\r\n`;
+  return `$${body}*${computeNmeaChecksum(body).toString(16).toUpperCase().padStart(2, '0')}\r\n`;
 }
 
 function formatCoordinate(valueDeg: number, degreeDigitCount: number, hemispheres: 'NS' | 'EW'): string {

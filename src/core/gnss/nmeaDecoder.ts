@@ -1,5 +1,6 @@
-import { GPS, type GGA, type RMC } from 'gps';
+import { GPS } from 'gps';
 
+import { convertToFiniteOrNull } from '../runtime/finiteNumber';
 import { isValidPosition } from '../telemetry/geodesy';
 import type { RawFix } from './ports';
 
@@ -24,11 +25,14 @@ interface NmeaDecoder {
   getSentenceCount: () => number;
 }
 
+type RmcSentence = ReturnType<typeof GPS.parsers.RMC>;
+type GgaSentence = ReturnType<typeof GPS.parsers.GGA>;
+
 /** The sentences that share one measurement time. */
 interface Epoch {
   timeOfDayMs: number;
-  rmc: RMC | null;
-  gga: GGA | null;
+  rmc: RmcSentence | null;
+  gga: GgaSentence | null;
   isEmitted: boolean;
 }
 
@@ -53,12 +57,27 @@ function createSentenceSplitter(onSentence: (text: string) => void): NmeaDecoder
   };
 }
 
-function parsePositionSentence(text: string): RMC | GGA | null {
+/** `body` is the text between `$` and `*`. */
+export function computeNmeaChecksum(body: string): number {
+  let checksum = 0;
+  for (let index = 0, { length } = body; index < length; index++) checksum ^= body.charCodeAt(index);
+  return checksum;
+}
+
+/** `GPS.Parse` copies each result into an object of a new V8 hidden class, which takes three times as long. */
+function parseSentence<Sentence>(
+  text: string,
+  parseFields: (text: string, fields: string[]) => Sentence,
+): Sentence | null {
+  const body = text.slice(1, -3);
+  const checksumText = text.slice(-2);
+  if (!/^[\da-f]{2}$/i.test(checksumText) || computeNmeaChecksum(body) !== parseInt(checksumText, 16)) return null;
+  const fields = body.split(',');
+  fields.push(checksumText);
   try {
-    const sentence = GPS.Parse(text);
-    return sentence !== false && sentence.valid ? (sentence as RMC | GGA) : null;
+    return parseFields(text, fields);
   } catch {
-    // GPS.Parse throws on a wrong field count or an unknown enumeration value.
+    // It throws on a wrong field count or an unknown enumeration value.
     return null;
   }
 }
@@ -69,17 +88,13 @@ function subtractTimesOfDay(laterMs: number, earlierMs: number): number {
   return differenceMs - Math.round(differenceMs / MS_PER_DAY) * MS_PER_DAY;
 }
 
-function convertToFiniteOrNull(value: number | null | undefined): number | null {
-  return typeof value === 'number' && Number.isFinite(value) ? value : null;
-}
-
 /**
  * Decodes NMEA 0183 from a receiver or a log file. RMC and GGA of any talker are joined by time, in either order.
  * Only RMC has a date, so positions before the first valid RMC are skipped.
  */
 export function createNmeaDecoder(onFix: (fix: RawFix) => void): NmeaDecoder {
   let epoch: Epoch | null = null;
-  let lastGga: { sentence: GGA; timeOfDayMs: number } | null = null;
+  let lastGga: { sentence: GgaSentence; timeOfDayMs: number } | null = null;
   let isGgaExpected = true;
   let lastFixEpochMs = NaN;
   let sentenceCount = 0;
@@ -113,7 +128,7 @@ export function createNmeaDecoder(onFix: (fix: RawFix) => void): NmeaDecoder {
     onFix(fix);
   }
 
-  function handleSentence(sentence: RMC | GGA): void {
+  function handleSentence(sentence: RmcSentence | GgaSentence): void {
     sentenceCount++;
     const timeOfDayMs = (sentence.time?.getTime() ?? NaN) % MS_PER_DAY;
     if (Number.isNaN(timeOfDayMs)) return;
@@ -122,7 +137,7 @@ export function createNmeaDecoder(onFix: (fix: RawFix) => void): NmeaDecoder {
       isGgaExpected = epoch?.gga !== null;
       epoch = { timeOfDayMs, rmc: null, gga: null, isEmitted: false };
     }
-    if (sentence.type === 'RMC') {
+    if ('status' in sentence) {
       epoch.rmc = sentence;
     } else {
       epoch.gga = sentence;
@@ -132,8 +147,9 @@ export function createNmeaDecoder(onFix: (fix: RawFix) => void): NmeaDecoder {
   }
 
   function pushSentence(text: string): boolean {
-    if (!text.startsWith('RMC', 3) && !text.startsWith('GGA', 3)) return true;
-    const sentence = parsePositionSentence(text);
+    const type = text.slice(3, 6);
+    if (type !== 'RMC' && type !== 'GGA') return true;
+    const sentence = type === 'RMC' ? parseSentence(text, GPS.parsers.RMC) : parseSentence(text, GPS.parsers.GGA);
     if (sentence !== null) handleSentence(sentence);
     return sentence !== null;
   }
