@@ -1,7 +1,6 @@
 /** A double holds every integer of this many digits. */
 const MAX_EXACT_DIGIT_COUNT = 15;
 const POWERS_OF_TEN = Array.from({ length: MAX_EXACT_DIGIT_COUNT + 1 }, (_, exponent) => Number(`1e${exponent}`));
-const CARRIAGE_RETURN = 13;
 const PLUS = 43;
 const MINUS = 45;
 const DOT = 46;
@@ -14,23 +13,26 @@ function parseFiniteNumber(text: string): number {
 
 /** Like `Number`, at several times its speed for a plain decimal. Blank text and an infinite value give NaN. */
 export function parseDecimal(text: string): number {
-  const length = text.length;
+  const { length } = text;
   if (length === 0) return NaN;
-  const firstCode = text.charCodeAt(0);
   let mantissa = 0;
-  let digitCount = 0;
-  let integerDigitCount = -1;
-  for (let index = firstCode === MINUS || firstCode === PLUS ? 1 : 0; index < length; index++) {
+  let digitCount = length;
+  let decimalCount = -1;
+  let isNegative = false;
+  for (let index = 0; index < length; index++) {
     const code = text.charCodeAt(index);
     if (code >= DIGIT_ZERO && code <= DIGIT_ZERO + 9) {
       mantissa = mantissa * 10 + (code - DIGIT_ZERO);
-      digitCount++;
-    } else if (code === DOT && integerDigitCount < 0) integerDigitCount = digitCount;
-    else if (code !== CARRIAGE_RETURN || index < length - 1) return parseFiniteNumber(text);
+      continue;
+    }
+    digitCount--;
+    if (code === DOT && decimalCount < 0) decimalCount = length - 1 - index;
+    else if (index === 0 && (code === MINUS || code === PLUS)) isNegative = code === MINUS;
+    else return parseFiniteNumber(text);
   }
   if (digitCount === 0 || digitCount > MAX_EXACT_DIGIT_COUNT) return parseFiniteNumber(text);
-  const value = integerDigitCount < 0 ? mantissa : mantissa / POWERS_OF_TEN[digitCount - integerDigitCount];
-  return firstCode === MINUS ? -value : value;
+  const value = decimalCount < 0 ? mantissa : mantissa / POWERS_OF_TEN[decimalCount];
+  return isNegative ? -value : value;
 }
 
 /**

@@ -1,4 +1,3 @@
-import { concatenateBytes } from '../runtime/concatenateBytes';
 import { FormatError } from './formatError';
 
 const LINE_FEED = 10;
@@ -17,10 +16,15 @@ interface TextChunker {
  */
 export function createTextChunker(findLastBoundary: (bytes: Uint8Array) => number): TextChunker {
   const decoder = new TextDecoder();
-  let pendingBytes: Uint8Array = new Uint8Array(0);
+  let buffer = new Uint8Array(0);
+  let pendingBytes = buffer;
   return {
     decodeChunk(chunk) {
-      const bytes = concatenateBytes(pendingBytes, chunk);
+      const byteCount = pendingBytes.length + chunk.length;
+      if (byteCount > buffer.length) buffer = new Uint8Array(2 * byteCount);
+      buffer.set(pendingBytes);
+      buffer.set(chunk, pendingBytes.length);
+      const bytes = buffer.subarray(0, byteCount);
       const endOffset = findLastBoundary(bytes) + 1;
       pendingBytes = bytes.subarray(endOffset);
       if (pendingBytes.length > MAX_PENDING_BYTES) {

@@ -61,13 +61,13 @@ let cachedMinute = { text: '1970-01-01T00:00:', epochMs: 0 };
 
 /** Returns epoch milliseconds, or NaN. Unlike `Date.parse`, it reads a time without a zone as UTC. */
 export function parseIsoTimeMs(text: string): number {
-  if (text.slice(0, cachedMinute.text.length) !== cachedMinute.text) {
+  if (text.indexOf(cachedMinute.text) !== 0) {
     const match = ISO_MINUTE_PATTERN.exec(text);
     if (match === null) return NaN;
     const [, year, month, day, hour, minute] = match.map(Number);
     cachedMinute = { text: match[0], epochMs: computeDateMs(year, month, day) + (hour * 60 + minute) * 60_000 };
   }
-  const seconds = text.endsWith('Z') ? parseDecimal(text.slice(cachedMinute.text.length, -1)) : NaN;
+  const seconds = text[text.length - 1] === 'Z' ? parseDecimal(text.slice(cachedMinute.text.length, -1)) : NaN;
   if (seconds >= 0 && seconds < 60) return cachedMinute.epochMs + Math.round(seconds * 1000);
   const match = ISO_SECOND_PATTERN.exec(text.slice(cachedMinute.text.length));
   if (match === null) return NaN;

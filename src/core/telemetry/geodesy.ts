@@ -30,13 +30,19 @@ export function isValidPosition(latitudeDeg: number, longitudeDeg: number): bool
   return Math.abs(latitudeDeg) <= 90 && Math.abs(longitudeDeg) <= 180 && (latitudeDeg !== 0 || longitudeDeg !== 0);
 }
 
-export function createLocalProjection(origin: GeoPoint): LocalProjection {
-  const latitudeRad = origin.latitudeDeg * RAD_PER_DEG;
+export function computeMetersPerDeg(latitudeDeg: number): { eastMPerDeg: number; northMPerDeg: number } {
+  const latitudeRad = latitudeDeg * RAD_PER_DEG;
   const curvatureTerm = 1 - WGS84_ECCENTRICITY_SQUARED * Math.sin(latitudeRad) ** 2;
   const primeVerticalRadiusM = WGS84_SEMI_MAJOR_AXIS_M / Math.sqrt(curvatureTerm);
   const meridianRadiusM = (primeVerticalRadiusM * (1 - WGS84_ECCENTRICITY_SQUARED)) / curvatureTerm;
-  const eastMPerDeg = primeVerticalRadiusM * Math.cos(latitudeRad) * RAD_PER_DEG;
-  const northMPerDeg = meridianRadiusM * RAD_PER_DEG;
+  return {
+    eastMPerDeg: primeVerticalRadiusM * Math.cos(latitudeRad) * RAD_PER_DEG,
+    northMPerDeg: meridianRadiusM * RAD_PER_DEG,
+  };
+}
+
+export function createLocalProjection(origin: GeoPoint): LocalProjection {
+  const { eastMPerDeg, northMPerDeg } = computeMetersPerDeg(origin.latitudeDeg);
   return {
     getEastM: (longitudeDeg) => wrapAngleDeg(longitudeDeg - origin.longitudeDeg) * eastMPerDeg,
     getNorthM: (latitudeDeg) => (latitudeDeg - origin.latitudeDeg) * northMPerDeg,

@@ -7,10 +7,20 @@ const POINT_GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
 const COMMA_DECIMAL_PATTERN = /^[+-]?\d*,\d+(e[+-]?\d+)?$/i;
 const POINT_DECIMAL_PATTERN = /^[+-]?\d*\.\d+(e[+-]?\d+)?$/i;
 
-/** Returns NaN for an absent value, and undefined for a cell that is invalid or ambiguous. */
-type CellParser = (cell: string) => number | undefined;
-
 type DecimalMark = 'point' | 'comma' | 'both' | 'unknown';
+
+export interface NumberNotation {
+  decimalMark: DecimalMark;
+  /** Matches the numbers whose value depends on a mark that the column does not show. */
+  ambiguousPattern: RegExp | null;
+}
+
+export interface TimeNotation {
+  msPerUnit: number;
+  /** The last cell that was not a number, which a column of dates repeats. */
+  previousText: string | null;
+  previousMs: number;
+}
 
 /** Handles padding, the typographic minus sign, and grouping by spaces or apostrophes. */
 function removeTypography(cell: string): string {
@@ -44,33 +54,33 @@ function normalizeNumber(text: string, decimalMark: DecimalMark): string | null 
   return decimalMark === 'point' ? text.replace(/,/g, '') : null;
 }
 
-function createNumberParser(decimalMark: DecimalMark): CellParser {
-  return (cell) => {
-    if (cell === '') return NaN;
-    if (decimalMark !== 'comma') {
-      const value = parseDecimal(cell);
-      if (!Number.isNaN(value)) return value;
-    }
-    const text = removeTypography(cell);
-    if (ABSENT_PATTERN.test(text)) return NaN;
-    const value = Number(normalizeNumber(text, decimalMark) ?? NaN);
-    return Number.isFinite(value) ? value : undefined;
-  };
+/** Returns NaN for an absent value, and undefined for a cell that is invalid or ambiguous. */
+export function parseNumberCell(cell: string, { decimalMark, ambiguousPattern }: NumberNotation): number | undefined {
+  if (cell === '') return NaN;
+  if (ambiguousPattern?.test(cell.trim())) return undefined;
+  if (decimalMark !== 'comma') {
+    const value = parseDecimal(cell);
+    if (!Number.isNaN(value)) return value;
+  }
+  const text = removeTypography(cell);
+  if (ABSENT_PATTERN.test(text)) return NaN;
+  const value = Number(normalizeNumber(text, decimalMark) ?? NaN);
+  return Number.isFinite(value) ? value : undefined;
 }
 
-/** Returns a parser for each column. The columns' first cells determine whether "4,120" is 4120 or 4.12. */
-export function createNumberParsers(sampleColumns: readonly string[][]): CellParser[] {
+/** Returns each column's notation. The columns' first cells determine whether "4,120" is 4120 or 4.12. */
+export function findNumberNotations(sampleColumns: readonly string[][]): NumberNotation[] {
   const columnMarks = sampleColumns.map(findDecimalMarks);
   const pointCount = columnMarks.filter(({ hasPoint }) => hasPoint).length;
   const commaCount = columnMarks.filter(({ hasComma }) => hasComma).length;
-  if (commaCount === 0) return columnMarks.map(() => createNumberParser(pointCount > 0 ? 'point' : 'unknown'));
-  if (pointCount === 0) return columnMarks.map(() => createNumberParser('comma'));
-  // A spreadsheet leaves the mark unchanged in a column that it parsed as text.
-  const parseNumber = createNumberParser('both');
-  const ambiguousPattern = pointCount < commaCount ? POINT_GROUPED_PATTERN : COMMA_GROUPED_PATTERN;
-  return columnMarks.map(({ hasPoint, hasComma }) =>
-    hasPoint || hasComma ? parseNumber : (cell) => (ambiguousPattern.test(cell.trim()) ? undefined : parseNumber(cell)),
-  );
+  const marks: DecimalMark[] = commaCount > 0 ? ['comma', 'both'] : ['unknown', 'point'];
+  const decimalMark = marks[Number(pointCount > 0)];
+  const groupedPattern = pointCount < commaCount ? POINT_GROUPED_PATTERN : COMMA_GROUPED_PATTERN;
+  return columnMarks.map(({ hasPoint, hasComma }) => ({
+    decimalMark,
+    // A spreadsheet leaves the mark unchanged in a column that it parsed as text.
+    ambiguousPattern: decimalMark === 'both' && !hasPoint && !hasComma ? groupedPattern : null,
+  }));
 }
 
 function parseTimeTextMs(text: string): number {
@@ -79,18 +89,15 @@ function parseTimeTextMs(text: string): number {
   return Number.isNaN(timeMs) ? (parseDateTime(text)?.epochMs ?? NaN) : timeMs;
 }
 
-/** Also reads a date, a date and time, or a clock time, which it returns in the column's unit of `msPerUnit`. */
-export function createTimeParser(parseNumber: CellParser, msPerUnit: number): CellParser {
-  let [previousText, previousMs] = ['', NaN];
-  return (cell) => {
-    if (cell !== previousText) {
-      const value = cell.includes(':') ? undefined : parseNumber(cell);
-      if (value !== undefined) return value;
-      const timeMs = parseTimeTextMs(cell.trim());
-      if (Number.isNaN(timeMs)) return undefined;
-      previousText = cell;
-      previousMs = timeMs;
-    }
-    return previousMs / msPerUnit;
-  };
+/** Like `parseNumberCell`, but also reads a date, a date and time, or a clock time, in the column's unit. */
+export function parseTimeCell(cell: string, notation: NumberNotation, time: TimeNotation): number | undefined {
+  const value = cell.includes(':') || cell === time.previousText ? undefined : parseNumberCell(cell, notation);
+  if (value !== undefined) return value;
+  const isoTimeMs = parseIsoTimeMs(cell);
+  if (!Number.isNaN(isoTimeMs)) return isoTimeMs / time.msPerUnit;
+  if (cell !== time.previousText) {
+    time.previousText = cell;
+    time.previousMs = parseTimeTextMs(cell.trim());
+  }
+  return Number.isNaN(time.previousMs) ? undefined : time.previousMs / time.msPerUnit;
 }

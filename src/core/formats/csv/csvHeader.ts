@@ -16,7 +16,7 @@ export interface CsvColumn {
 export type SelectColumns<Column extends CsvColumn> = (labels: string[]) => Column[] | null;
 
 export interface CsvHeader<Column extends CsvColumn> {
-  /** For the header's delimiter. */
+  delimiter: string;
   parseRows: ParseRows;
   names: string[];
   columns: Column[];
@@ -37,6 +37,8 @@ function createRowParser(delimiter: string): ParseRows {
     return { rows: data, isQuoteOpen: errors.some(({ code }) => code === 'MissingQuotes') };
   };
 }
+
+const ROW_PARSERS = DELIMITERS.map((delimiter) => ({ delimiter, parseRows: createRowParser(delimiter) }));
 
 /** A spreadsheet's error value, such as "#DIV/0!", is not a comment. */
 export function isComment(row: readonly string[]): boolean {
@@ -63,6 +65,13 @@ function startsWithLetter(cell: string): boolean {
   return /^\W{0,4}[a-z]/i.test(cell);
 }
 
+/** A line that starts with a digit is no header, so only the samples after the last other line are needed. */
+function trimDataLines(headText: string): string {
+  const lines = headText.split('\n');
+  const lastCandidateIndex = lines.findLastIndex((line) => /^(?!"?\d)./.test(line));
+  return lines.slice(0, lastCandidateIndex + 1 + MAX_ANNOTATION_ROW_COUNT + SAMPLE_ROW_COUNT).join('\n');
+}
+
 /**
  * Finds the delimiter with which a row of `headText`, the file's first lines, is a header. A summary table can precede
  * the samples, so the row with the most columns is chosen.
@@ -71,9 +80,9 @@ export function findHeader<Column extends CsvColumn>(
   headText: string,
   selectColumns: SelectColumns<Column>,
 ): CsvHeader<Column> | null {
-  for (const delimiter of DELIMITERS) {
-    const parseRows = createRowParser(delimiter);
-    const { rows } = parseRows(headText);
+  const text = trimDataLines(headText);
+  for (const { delimiter, parseRows } of ROW_PARSERS) {
+    const { rows } = parseRows(text);
     let header: CsvHeader<Column> | null = null;
     for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
       const names = rows[rowIndex];
@@ -90,7 +99,7 @@ export function findHeader<Column extends CsvColumn>(
         .filter((row) => !isComment(row));
       const sampleColumns = columns.map(({ cellIndex }) => dataRows.map((row) => row[cellIndex] ?? ''));
       if (columns.length > (header?.columns.length ?? 0))
-        header = { parseRows, names, columns, rowIndex, firstDataRowIndex, sampleColumns };
+        header = { delimiter, parseRows, names, columns, rowIndex, firstDataRowIndex, sampleColumns };
     }
     if (header !== null) return header;
   }

@@ -1,8 +1,9 @@
 import { FormatError } from '../formatError';
 import { assertLineCount } from '../limits';
+import { parseRegularRows } from '../regularRows';
 import { createLineChunker, DAMAGED_LINE } from '../textChunker';
 import { findHeader, type CsvColumn, type SelectColumns } from './csvHeader';
-import { createRowCollector, type CsvTable, type RowCollector } from './rowCollector';
+import { createRowCollector, finishRows, pushRows, type CsvTable, type RowCollector } from './rowCollector';
 
 /** The header must be within this many bytes of the start. */
 const HEAD_LENGTH = 128 * 1024;
@@ -47,20 +48,26 @@ export function createCsvTableReader<Column extends CsvColumn>(
 
   /** Collects the pending rows up to the last line end, and returns the cells after it. */
   function collectRows(rowCollector: RowCollector<Column>, isFinal: boolean): string[] {
-    const { parseRows, pushRow, getRowCount } = rowCollector;
+    const { delimiter, parseRows } = rowCollector.header;
+    const regular = parseRegularRows(pendingText, delimiter);
+    pushRows(rowCollector, regular.rows);
+    pendingText = regular.remainder;
     const { rows, isQuoteOpen } = parseRows(pendingText);
     // A quoted cell can hold line ends, so later lines can still close it.
     if (isQuoteOpen && !isFinal && pendingText.length <= MAX_PENDING_LENGTH) return [];
     pendingText = '';
     const lastRow = rows.pop() ?? [];
-    for (let index = 0; index < rows.length; index++) pushRow(rows[index]);
-    assertLineCount(getRowCount());
+    pushRows(rowCollector, rows);
+    assertLineCount(rowCollector.rowCount);
     if (!isQuoteOpen) return lastRow;
     // The open cell holds the rest of the text. Its lines after the first are whole rows.
     const openCell = lastRow[lastRow.length - 1];
     if (!openCell.includes('\n')) return [DAMAGED_LINE];
     if (++openQuoteCount > MAX_OPEN_QUOTE_COUNT) {
-      throw new FormatError('invalidContent', `row ${getRowCount() + 1} has a quotation mark that is never closed`);
+      throw new FormatError(
+        'invalidContent',
+        `row ${rowCollector.rowCount + 1} has a quotation mark that is never closed`,
+      );
     }
     pendingText = DAMAGED_LINE + openCell.slice(openCell.indexOf('\n'));
     return collectRows(rowCollector, isFinal);
@@ -79,7 +86,7 @@ export function createCsvTableReader<Column extends CsvColumn>(
       queuedTexts.push(chunker.decodeRemainder());
       collector ??= readHeader();
       pendingText += queuedTexts.join('');
-      return collector.finishTable(collectRows(collector, true));
+      return finishRows(collector, collectRows(collector, true));
     },
   };
 }

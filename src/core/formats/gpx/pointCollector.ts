@@ -2,21 +2,24 @@ import { FormatError } from '../formatError';
 import { parseDecimal } from '../numberText';
 import { findColumns, type LabeledColumn } from '../table/columnLabels';
 import { CELSIUS, METERS, MILLISECONDS } from '../table/quantities';
-import type { RowBuffer } from '../table/rowBuffer';
+import { addColumn, attachValues, commitRow, type RowBuffer } from '../table/rowBuffer';
 import type { RawColumn } from '../table/sampleTable';
 import { parseIsoTimeMs } from '../timeParsers';
 
 const IMPLIED_UNITS = { time: MILLISECONDS, length: METERS, temperature: CELSIUS };
 /** Bounds the memory for a file with an unlimited number of distinct element names. */
 const MAX_NAME_COUNT = 1000;
-const TIME_INDEX = 0;
+const [TIME_INDEX, LATITUDE_INDEX, LONGITUDE_INDEX] = [0, 1, 2];
 
 /** Builds rows from track points. A point's children and extensions are matched by name, like a table's columns. */
-interface PointCollector {
-  startPoint: (latitudeText: string, longitudeText: string) => void;
-  setValue: (qualifiedName: string, text: string) => void;
-  endPoint: () => void;
-  finishColumns: () => RawColumn[];
+export interface PointCollector {
+  readonly rows: RowBuffer;
+  readonly columns: LabeledColumn[];
+  /** −1 for a name that is not read. */
+  readonly columnIndexByName: Map<string, number>;
+  /** The last point's elements. Comparing a name with the expected one is faster than hashing it. */
+  readonly elements: { qualifiedName: string; columnIndex: number }[];
+  elementIndex: number;
 }
 
 export function removePrefix(qualifiedName: string): string {
@@ -27,50 +30,57 @@ function isAbsent(text: string): boolean {
   return /^\s*(NaN\s*)?$/.test(text);
 }
 
+/** The first name that matches a quantity takes precedence. Only <time> is a time. */
+function addName({ rows, columns, columnIndexByName }: PointCollector, qualifiedName: string): number {
+  const name = removePrefix(qualifiedName);
+  const match = findColumns([name], IMPLIED_UNITS).find(
+    ({ quantity, unit }) =>
+      (unit !== MILLISECONDS || name === 'time') && columns.every((column) => column.quantity !== quantity),
+  );
+  const columnIndex = match === undefined ? (columnIndexByName.get(name) ?? -1) : addColumn(rows, match.quantity);
+  if (match !== undefined) columns.push(match);
+  if (match !== undefined || columnIndexByName.size < MAX_NAME_COUNT)
+    columnIndexByName.set(name, columnIndex).set(qualifiedName, columnIndex);
+  return columnIndex;
+}
+
 export function createPointCollector(rows: RowBuffer): PointCollector {
-  const columns: LabeledColumn[] = [];
-  /** −1 for a name that is not read. */
-  const columnIndexByName = new Map<string, number>();
+  const points: PointCollector = { rows, columns: [], columnIndexByName: new Map(), elements: [], elementIndex: 0 };
+  for (const name of ['time', 'lat', 'lon']) addName(points, name);
+  return points;
+}
 
-  /** The first name that matches a quantity takes precedence. Only <time> is a time. */
-  function addName(qualifiedName: string): number {
-    const name = removePrefix(qualifiedName);
-    const match = findColumns([name], IMPLIED_UNITS).find(
-      ({ quantity, unit }) =>
-        (unit !== MILLISECONDS || name === 'time') && columns.every((column) => column.quantity !== quantity),
-    );
-    const columnIndex = match === undefined ? (columnIndexByName.get(name) ?? -1) : rows.addColumn(match.quantity);
-    if (match !== undefined) columns.push(match);
-    if (match !== undefined || columnIndexByName.size < MAX_NAME_COUNT)
-      columnIndexByName.set(name, columnIndex).set(qualifiedName, columnIndex);
-    return columnIndex;
+function setValue(rows: RowBuffer, columnIndex: number, text: string): void {
+  const value = columnIndex === TIME_INDEX ? parseIsoTimeMs(text.trim()) : parseDecimal(text);
+  if (Number.isNaN(value) && !isAbsent(text)) rows.losses.invalidValueCount++;
+  rows.row[columnIndex] = value;
+}
+
+export function startPoint(points: PointCollector, latitudeText: string, longitudeText: string): void {
+  const { rows, columns } = points;
+  for (let index = 0, { length } = columns; index < length; index++) rows.row[index] = NaN;
+  points.elementIndex = 0;
+  setValue(rows, LATITUDE_INDEX, latitudeText);
+  setValue(rows, LONGITUDE_INDEX, longitudeText);
+}
+
+export function readPointElement(points: PointCollector, qualifiedName: string, text: string): void {
+  const { rows, elements } = points;
+  const elementIndex = points.elementIndex++ % MAX_NAME_COUNT;
+  if (elements[elementIndex]?.qualifiedName !== qualifiedName) {
+    const knownIndex = points.columnIndexByName.get(qualifiedName);
+    if (knownIndex === undefined && isAbsent(text)) return;
+    elements[elementIndex] = { qualifiedName, columnIndex: knownIndex ?? addName(points, qualifiedName) };
   }
+  const { columnIndex } = elements[elementIndex];
+  if (columnIndex >= 0 && Number.isNaN(rows.row[columnIndex])) setValue(rows, columnIndex, text);
+}
 
-  function setValue(qualifiedName: string, text: string): void {
-    const columnIndex = columnIndexByName.get(qualifiedName) ?? (isAbsent(text) ? -1 : addName(qualifiedName));
-    if (columnIndex < 0 || !Number.isNaN(rows.row[columnIndex])) return;
-    const value = columnIndex === TIME_INDEX ? parseIsoTimeMs(text.trim()) : parseDecimal(text);
-    if (Number.isNaN(value) && !isAbsent(text)) rows.losses.invalidValueCount++;
-    rows.row[columnIndex] = value;
-  }
+export function endPoint({ rows }: PointCollector): void {
+  if (!Number.isNaN(rows.row[TIME_INDEX])) commitRow(rows);
+}
 
-  addName('time');
-  return {
-    startPoint(latitudeText, longitudeText) {
-      for (let index = 0; index < columns.length; index++) rows.row[index] = NaN;
-      setValue('lat', latitudeText);
-      setValue('lon', longitudeText);
-    },
-    setValue,
-    endPoint() {
-      if (!Number.isNaN(rows.row[TIME_INDEX])) rows.commitRow();
-    },
-    finishColumns() {
-      if (rows.length > 0) return rows.attachValues(columns);
-      throw new FormatError(
-        'noSamples',
-        'the GPX file has no track point with a time in ISO 8601: it is not a recording',
-      );
-    },
-  };
+export function finishColumns({ rows, columns }: PointCollector): RawColumn[] {
+  if (rows.length > 0) return attachValues(rows, columns);
+  throw new FormatError('noSamples', 'the GPX file has no track point with a time in ISO 8601: it is not a recording');
 }

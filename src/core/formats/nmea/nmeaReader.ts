@@ -2,7 +2,7 @@ import { createNmeaDecoder } from '../../gnss/nmeaDecoder';
 import { FormatError } from '../formatError';
 import type { LogReader } from '../logReader';
 import { OWN_UNIT } from '../table/quantities';
-import { RowBuffer } from '../table/rowBuffer';
+import { attachValues, commitRow, createRowBuffer, skipDamagedRow } from '../table/rowBuffer';
 import { buildTelemetryFile } from '../table/telemetryFile';
 import { createLineChunker } from '../textChunker';
 
@@ -13,24 +13,25 @@ const MAX_SEPARATOR_LENGTH = 200;
 
 export function createNmeaReader(maxValueCount: number): LogReader {
   const chunker = createLineChunker();
-  const rows = new RowBuffer(COLUMNS, maxValueCount);
+  const rows = createRowBuffer(COLUMNS, maxValueCount);
   const decoder = createNmeaDecoder((fix) => {
     for (let index = 0; index < FIELDS.length; index++) rows.row[index] = fix[FIELDS[index]] ?? NaN;
     rows.row[FIELDS.length] = fix.epochMs;
-    rows.commitRow();
+    commitRow(rows);
   });
 
   function skipDamage(): void {
     decoder.flush();
-    rows.skipDamagedRow();
+    skipDamagedRow(rows);
   }
 
   function readText(text: string): void {
-    const pieces = text.split('$');
-    for (let index = 0; index < pieces.length; index++) {
-      const piece = pieces[index];
-      const sentenceLength = index === 0 ? 0 : piece.indexOf('*') + 3;
-      if (index > 0 && (sentenceLength < 3 || !decoder.pushSentence(`$${piece.slice(0, sentenceLength)}`)))
+    for (let startOffset = 0; startOffset < text.length;) {
+      const nextOffset = text.indexOf('$', startOffset + 1);
+      const piece = text.slice(startOffset, nextOffset < 0 ? undefined : nextOffset);
+      startOffset += piece.length;
+      const sentenceLength = piece[0] === '$' ? piece.indexOf('*') + 3 : 0;
+      if (sentenceLength > 0 && (sentenceLength < 3 || !decoder.pushSentence(piece.slice(0, sentenceLength))))
         skipDamage();
       else if (piece.length - sentenceLength > MAX_SEPARATOR_LENGTH || piece.includes('\0', sentenceLength))
         skipDamage();
@@ -45,7 +46,7 @@ export function createNmeaReader(maxValueCount: number): LogReader {
       if (rows.length === 0) {
         throw new FormatError('noSamples', 'the NMEA log has no RMC sentence with a fix and a valid checksum');
       }
-      const columns = rows.attachValues(COLUMNS);
+      const columns = attachValues(rows, COLUMNS);
       return buildTelemetryFile({ format: 'nmea', columns, losses: rows.losses, entries: new Map() }, yieldToEventLoop);
     },
   };

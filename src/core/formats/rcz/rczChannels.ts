@@ -1,7 +1,7 @@
 import type { Computation } from '../../runtime/computation';
 import type { ZipEntry } from '../../runtime/zipArchive';
 import { KILOPASCALS, MILLISECONDS, MPS, OWN_UNIT, type Quantity, type Unit } from '../table/quantities';
-import type { RowBuffer } from '../table/rowBuffer';
+import { addColumn, attachValues, commitRow, type RowBuffer } from '../table/rowBuffer';
 import type { RawColumn } from '../table/sampleTable';
 
 /** `DIRECTORY/channel_TYPE_DEVICE_STREAM_CHANNEL_ENCODING`. The channels of a stream share its times, which are channel 1. */
@@ -133,7 +133,7 @@ export function* mergeChannels(contentByPath: Map<string, Uint8Array>, rows: Row
     const stream = streamByName.get(file.streamName) ?? { channels: [], nextIndex: 0 };
     streamByName.set(file.streamName, stream);
     for (const layout of file.layouts) {
-      if (!layouts.includes(layout)) layouts[rows.addColumn(layout.quantity)] = layout;
+      if (!layouts.includes(layout)) layouts[addColumn(rows, layout.quantity)] = layout;
       const channel = { ...layout, view: new DataView(bytes.buffer), columnIndex: layouts.indexOf(layout) };
       stream.channels.splice(layout === TIME_LAYOUT ? 0 : stream.channels.length, 0, channel);
     }
@@ -148,12 +148,12 @@ export function* mergeChannels(contentByPath: Map<string, Uint8Array>, rows: Row
       earliestStream = stream;
       earliestMs = timeMs;
     }
-    if (earliestStream === undefined) return rows.attachValues(layouts);
+    if (earliestStream === undefined) return attachValues(rows, layouts);
     rows.row.fill(NaN);
     for (const channel of earliestStream.channels)
       rows.row[channel.columnIndex] = readValueAt(channel, earliestStream.nextIndex);
     earliestStream.nextIndex++;
-    rows.commitRow();
+    commitRow(rows);
     if (rowCount % ROWS_PER_STEP === 0) yield 1;
   }
 }

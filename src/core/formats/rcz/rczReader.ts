@@ -12,7 +12,7 @@ import type { ArchiveReader, ProgressOptions, TelemetryFile } from '../logReader
 import { isPlausibleGate } from '../plausibleEvents';
 import { orientGate } from '../table/loggedGate';
 import { flattenName } from '../table/metadata';
-import { RowBuffer } from '../table/rowBuffer';
+import { createRowBuffer } from '../table/rowBuffer';
 import { buildTelemetryFile } from '../table/telemetryFile';
 import { alignHeadingDeg } from '../vbo/vboGate';
 import { COORDINATE_UNITS_PER_DEG, mergeChannels, selectChannelEntries, type SampledEntry } from './rczChannels';
@@ -144,7 +144,7 @@ async function readSession(
   const { primaryGpsDeviceIndex } = parseDocument(documents, 'sessionfragment.json', fragmentSchema);
   const channelEntries = selectChannelEntries(entries, primaryGpsDeviceIndex);
   const channels = await extractEntries(file, channelEntries, MAX_CHANNEL_BYTES, options);
-  const rows = new RowBuffer([], maxValueCount);
+  const rows = createRowBuffer([], maxValueCount);
   const columns = await runInSteps(mergeChannels(channels, rows), clock, options.onProgress);
   channels.clear();
   const timesMs = columns.find(({ quantity }) => quantity === 'timeMs')?.values ?? [];

@@ -1,6 +1,12 @@
 import { clampValue } from '../../runtime/clampValue';
 import { findMedian } from '../../runtime/statistics';
-import { computeHeadingDeg, createLocalProjection, measureDistanceM, type GeoPoint } from '../../telemetry/geodesy';
+import {
+  computeHeadingDeg,
+  computeMetersPerDeg,
+  measureDistanceM,
+  wrapAngleDeg,
+  type GeoPoint,
+} from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
 import { interpolatePosition } from '../../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
@@ -13,28 +19,29 @@ const MAX_PASS_DISTANCE_M = 30;
 /** Passes within about this distance of a point have equal weight. */
 const RACING_LINE_SPREAD_M = 3;
 
-/** The index of each value whose step from the previous one touches the range. */
-function listStepsInRange(values: Float64Array, minValue: number, maxValue: number): number[] {
-  const indexes: number[] = [];
-  for (let index = 1, { length } = values; index < length; index++) {
-    const previous = values[index - 1];
-    const value = values[index];
-    if ((previous >= minValue || value >= minValue) && (previous <= maxValue || value <= maxValue)) indexes.push(index);
-  }
-  return indexes;
+/** A gate at `point` in the direction of the fast passes nearest to it. Null without a pass in range. */
+export function orientGate({ timeMs, latitudeDeg, longitudeDeg }: FixColumns, point: GeoPoint): Gate | null {
+  const headingDeg = findPassHeadingDeg(timeMs, latitudeDeg, longitudeDeg, point.latitudeDeg, point.longitudeDeg);
+  return headingDeg === null ? null : { ...point, headingDeg, halfWidthM: DEFAULT_HALF_WIDTH_M };
 }
 
-/** A gate at `point` in the direction of the fast passes nearest to it. Null without a pass in range. */
-export function orientGate(fixes: FixColumns, point: GeoPoint): Gate | null {
-  const { timeMs, latitudeDeg, longitudeDeg } = fixes;
-  const { getEastM, getNorthM, getGeoPoint } = createLocalProjection(point);
-  const [southDeg, northDeg] = [-1, 1].map((sign) => getGeoPoint(0, sign * MAX_PASS_DISTANCE_M).latitudeDeg);
+function findPassHeadingDeg(
+  timeMs: Float64Array,
+  latitudeDeg: Float64Array,
+  longitudeDeg: Float64Array,
+  pointLatitudeDeg: number,
+  pointLongitudeDeg: number,
+): number | null {
+  const { eastMPerDeg, northMPerDeg } = computeMetersPerDeg(pointLatitudeDeg);
   let [eastSum, northSum] = [0, 0];
-  for (const index of listStepsInRange(latitudeDeg, southDeg, northDeg)) {
-    const eastM = getEastM(longitudeDeg[index - 1]);
-    const northM = getNorthM(latitudeDeg[index - 1]);
-    const eastStepM = getEastM(longitudeDeg[index]) - eastM;
-    const northStepM = getNorthM(latitudeDeg[index]) - northM;
+  for (let index = 1, { length } = timeMs; index < length; index++) {
+    const northM = (latitudeDeg[index - 1] - pointLatitudeDeg) * northMPerDeg;
+    const endNorthM = (latitudeDeg[index] - pointLatitudeDeg) * northMPerDeg;
+    if (northM > MAX_PASS_DISTANCE_M && endNorthM > MAX_PASS_DISTANCE_M) continue;
+    if (northM < -MAX_PASS_DISTANCE_M && endNorthM < -MAX_PASS_DISTANCE_M) continue;
+    const eastM = wrapAngleDeg(longitudeDeg[index - 1] - pointLongitudeDeg) * eastMPerDeg;
+    const eastStepM = wrapAngleDeg(longitudeDeg[index] - pointLongitudeDeg) * eastMPerDeg - eastM;
+    const northStepM = endNorthM - northM;
     const squaredStep = eastStepM * eastStepM + northStepM * northStepM;
     const nearestFraction = clampValue(-(eastM * eastStepM + northM * northStepM) / squaredStep, 0, 1);
     const squaredDistance = (eastM + nearestFraction * eastStepM) ** 2 + (northM + nearestFraction * northStepM) ** 2;
@@ -45,8 +52,7 @@ export function orientGate(fixes: FixColumns, point: GeoPoint): Gate | null {
       northSum += weight * northStepM;
     }
   }
-  if (eastSum === 0 && northSum === 0) return null;
-  return { ...point, headingDeg: computeHeadingDeg(eastSum, northSum), halfWidthM: DEFAULT_HALF_WIDTH_M };
+  return eastSum === 0 && northSum === 0 ? null : computeHeadingDeg(eastSum, northSum);
 }
 
 /** Null for a point-to-point run, which ends away from its start. */

@@ -1,6 +1,6 @@
 import { MAX_SPEED_KMH } from '../../telemetry/fixRanges';
 import { clampValue } from '../../runtime/clampValue';
-import { computeHeadingDeg, createLocalProjection } from '../../telemetry/geodesy';
+import { computeHeadingDeg, computeMetersPerDeg, wrapAngleDeg } from '../../telemetry/geodesy';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import { GRAVITY_MPS2, KMH_PER_MPS } from '../../telemetry/units';
@@ -28,13 +28,14 @@ export function projectPath(fixes: Pick<FixColumns, 'timeMs' | 'latitudeDeg' | '
   const eastM = new Float64Array(timeMs.length);
   const northM = new Float64Array(timeMs.length);
   let originIndex = 0;
-  let projection = createLocalProjection({ latitudeDeg: latitudeDeg[0], longitudeDeg: longitudeDeg[0] });
+  let scale = computeMetersPerDeg(latitudeDeg[0]);
   for (let index = 1; index < timeMs.length; index++) {
-    eastM[index] = eastM[originIndex] + projection.getEastM(longitudeDeg[index]);
-    northM[index] = northM[originIndex] + projection.getNorthM(latitudeDeg[index]);
+    eastM[index] =
+      eastM[originIndex] + wrapAngleDeg(longitudeDeg[index] - longitudeDeg[originIndex]) * scale.eastMPerDeg;
+    northM[index] = northM[originIndex] + (latitudeDeg[index] - latitudeDeg[originIndex]) * scale.northMPerDeg;
     if (Math.abs(northM[index] - northM[originIndex]) > MAX_PROJECTED_NORTH_M) {
       originIndex = index;
-      projection = createLocalProjection({ latitudeDeg: latitudeDeg[index], longitudeDeg: longitudeDeg[index] });
+      scale = computeMetersPerDeg(latitudeDeg[index]);
     }
   }
   return { timeMs, eastM, northM };
@@ -75,11 +76,10 @@ export function deriveMotion(path: Path): Motion {
   const speedKmh = new Float64Array(fixCount).fill(NaN);
   const headingDeg = new Float64Array(fixCount).fill(NaN);
   let maxStepCount = 0;
-  for (let index = 0; index < fixCount; index++) {
-    let from = index;
-    let to = index;
-    while (from > 0 && timeMs[index] - timeMs[from] < HALF_CHORD_MS && timeMs[from] - timeMs[from - 1] <= maxIntervalMs)
-      from--;
+  for (let index = 0, from = 0, to = 0; index < fixCount; index++) {
+    if (index > 0 && timeMs[index] - timeMs[index - 1] > maxIntervalMs) from = index;
+    while (from < index && timeMs[index] - timeMs[from + 1] >= HALF_CHORD_MS) from++;
+    if (to < index) to = index;
     while (
       to < fixCount - 1 &&
       timeMs[to] - timeMs[index] < HALF_CHORD_MS &&

@@ -90,7 +90,8 @@ export const TIME_QUANTITIES: readonly Quantity[] = ['timeMs', 'elapsedTimeMs', 
 
 /** Replaces each value outside the range with NaN, in place. */
 export function clearValuesOutside(values: Float64Array, [minValue, maxValue]: Range): void {
-  for (let index = 0; index < values.length; index++) {
-    if (values[index] < minValue || values[index] > maxValue) values[index] = NaN;
+  for (let index = 0, { length } = values; index < length; index++) {
+    const value = values[index];
+    if (value < minValue || value > maxValue) values[index] = NaN;
   }
 }

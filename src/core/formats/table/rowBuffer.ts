@@ -1,6 +1,7 @@
 import { assertRowCount } from '../limits';
 
 const INITIAL_CAPACITY = 1024;
+const GROWTH_FACTOR = 4;
 const MAX_COLUMN_COUNT = 64;
 /** The columns that are derived later, such as the trajectory's, do not depend on how few the file has. */
 const MIN_COUNTED_COLUMN_COUNT = 12;
@@ -15,104 +16,113 @@ export interface ReadLosses {
   mergedRowCount: number;
 }
 
-/** V8 discards a method's optimized code with the last instance, and keeps this function's. */
-function storeRow(columns: readonly Float64Array[], rowIndex: number, row: Float64Array): void {
-  for (let index = 0; index < columns.length; index++) columns[index][rowIndex] = row[index];
-}
-
 /**
  * Collects a file's rows as columns. Whenever they exceed `maxValueCount` values, it halves the row rate, and keeps the
  * rows that start a lap or have a new fix in preference to their neighbors.
  */
-export class RowBuffer {
+export interface RowBuffer {
   /** The next row. `commitRow` leaves it unchanged. */
-  readonly row = new Float64Array(MAX_COLUMN_COUNT).fill(NaN);
-  readonly losses: ReadLosses = { damageRowIndexes: [], invalidValueCount: 0, mergedRowCount: 0 };
-  length = 0;
-  private capacity = INITIAL_CAPACITY;
-  private readonly columns: Float64Array[] = [];
-  private readonly quantities: (string | undefined)[] = [];
-  private readonly maxValueCount: number;
-  private maxRowCount = Infinity;
-  private rowsPerGroup = 1;
-  private groupRowCount = 0;
+  readonly row: Float64Array;
+  readonly losses: ReadLosses;
+  readonly columns: Float64Array[];
+  readonly quantities: (string | undefined)[];
+  readonly maxValueCount: number;
+  length: number;
+  capacity: number;
+  maxRowCount: number;
+  rowsPerGroup: number;
+  groupRowCount: number;
+}
 
-  constructor(columns: readonly { quantity?: string }[], maxValueCount: number) {
-    this.maxValueCount = maxValueCount;
-    for (const { quantity } of columns) this.addColumn(quantity);
-  }
+export function createRowBuffer(columns: readonly { quantity?: string }[], maxValueCount: number): RowBuffer {
+  const rows: RowBuffer = {
+    row: new Float64Array(MAX_COLUMN_COUNT).fill(NaN),
+    losses: { damageRowIndexes: [], invalidValueCount: 0, mergedRowCount: 0 },
+    columns: [],
+    quantities: [],
+    maxValueCount,
+    length: 0,
+    capacity: INITIAL_CAPACITY,
+    maxRowCount: Infinity,
+    rowsPerGroup: 1,
+    groupRowCount: 0,
+  };
+  for (const { quantity } of columns) addColumn(rows, quantity);
+  return rows;
+}
 
-  /** Returns the column's index in `row`. Its earlier values are NaN. */
-  addColumn(quantity: string | undefined): number {
-    this.columns.push(new Float64Array(this.capacity).fill(NaN, 0, this.length));
-    this.maxRowCount = Math.floor(this.maxValueCount / Math.max(MIN_COUNTED_COLUMN_COUNT, this.columns.length));
-    return this.quantities.push(quantity) - 1;
-  }
+/** Returns the column's index in `rows.row`. Its earlier values are NaN. */
+export function addColumn(rows: RowBuffer, quantity: string | undefined): number {
+  rows.columns.push(new Float64Array(rows.capacity).fill(NaN, 0, rows.length));
+  rows.maxRowCount = Math.floor(rows.maxValueCount / Math.max(MIN_COUNTED_COLUMN_COUNT, rows.columns.length));
+  return rows.quantities.push(quantity) - 1;
+}
 
-  commitRow(): void {
-    const { columns, row } = this;
-    if (this.length === this.capacity) this.growColumns();
-    // The newest row is merged only when another follows, so that the file's last time is kept.
-    if (this.rowsPerGroup > 1 && this.groupRowCount++ % this.rowsPerGroup > 0) {
-      this.mergeRowPair(this.length - 2, this.length - 2);
-      this.length--;
-    }
-    storeRow(columns, this.length, row);
-    assertRowCount(++this.length + this.losses.mergedRowCount);
-    if (this.length > this.maxRowCount) this.halveRate();
+export function commitRow(rows: RowBuffer): void {
+  const { columns, row } = rows;
+  if (rows.length === rows.capacity) growColumns(rows);
+  // The newest row is merged only when another follows, so that the file's last time is kept.
+  if (rows.rowsPerGroup > 1 && rows.groupRowCount++ % rows.rowsPerGroup > 0) {
+    mergeRowPair(rows, rows.length - 2, rows.length - 2);
+    rows.length--;
   }
+  const rowIndex = rows.length++;
+  for (let index = 0; index < columns.length; index++) columns[index][rowIndex] = row[index];
+  assertRowCount(rows.length + rows.losses.mergedRowCount);
+  if (rows.length > rows.maxRowCount) halveRate(rows);
+}
 
-  /** Records an unreadable row before the next one. */
-  skipDamagedRow(): void {
-    const { damageRowIndexes } = this.losses;
-    const damageCount = damageRowIndexes.length;
-    if (damageRowIndexes[damageCount - 1] !== this.length && damageCount < MAX_DAMAGE_COUNT)
-      damageRowIndexes.push(this.length);
-  }
+/** Records an unreadable row before the next one. */
+export function skipDamagedRow({ losses: { damageRowIndexes }, length }: RowBuffer): void {
+  const damageCount = damageRowIndexes.length;
+  if (damageRowIndexes[damageCount - 1] !== length && damageCount < MAX_DAMAGE_COUNT) damageRowIndexes.push(length);
+}
 
-  /** Adds its values, without a copy, to each of `columns`. */
-  attachValues<Column>(columns: readonly Column[]): (Column & { values: Float64Array })[] {
-    return columns.map((column, index) => ({ ...column, values: this.columns[index].subarray(0, this.length) }));
-  }
+/** Adds its values, without a copy, to each of `columns`. */
+export function attachValues<Column>(
+  rows: RowBuffer,
+  columns: readonly Column[],
+): (Column & { values: Float64Array })[] {
+  return columns.map((column, index) => ({ ...column, values: rows.columns[index].subarray(0, rows.length) }));
+}
 
-  private growColumns(): void {
-    this.capacity = Math.min(4 * this.capacity, Math.max(this.length, this.maxRowCount) + 1);
-    this.columns.forEach((values, index) => (this.columns[index] = new Float64Array(this.capacity)).set(values));
-  }
+function growColumns(rows: RowBuffer): void {
+  rows.capacity = Math.min(GROWTH_FACTOR * rows.capacity, Math.max(rows.length, rows.maxRowCount) + 1);
+  rows.columns.forEach((values, index) => (rows.columns[index] = new Float64Array(rows.capacity)).set(values));
+}
 
-  private findColumn(quantity: string): Float64Array | undefined {
-    const columnIndex = this.quantities.indexOf(quantity);
-    return columnIndex < 0 ? undefined : this.columns[columnIndex];
-  }
+function findColumn({ columns, quantities }: RowBuffer, quantity: string): Float64Array | undefined {
+  const columnIndex = quantities.indexOf(quantity);
+  return columnIndex < 0 ? undefined : columns[columnIndex];
+}
 
-  private getPriority(rowIndex: number): number {
-    const lapNumbers = this.findColumn('lapNumber');
-    const isLapStart =
-      lapNumbers !== undefined && lapNumbers[rowIndex] >= 0 && lapNumbers[rowIndex] !== lapNumbers[rowIndex - 1];
-    const hasFix =
-      !Number.isNaN(this.findColumn('latitudeDeg')?.[rowIndex]) && this.findColumn('isNewFix')?.[rowIndex] !== 0;
-    return 2 * Number(isLapStart) + Number(hasFix);
-  }
+function getPriority(rows: RowBuffer, rowIndex: number): number {
+  const lapNumbers = findColumn(rows, 'lapNumber');
+  const isLapStart =
+    lapNumbers !== undefined && lapNumbers[rowIndex] >= 0 && lapNumbers[rowIndex] !== lapNumbers[rowIndex - 1];
+  const hasFix =
+    !Number.isNaN(findColumn(rows, 'latitudeDeg')?.[rowIndex]) && findColumn(rows, 'isNewFix')?.[rowIndex] !== 0;
+  return 2 * Number(isLapStart) + Number(hasFix);
+}
 
-  /** The row of lower priority supplies the other's absent values, but no position, which belongs to its own time. */
-  private mergeRowPair(firstIndex: number, targetIndex: number): void {
-    const keptOffset = Number(this.getPriority(firstIndex + 1) > this.getPriority(firstIndex));
-    const latitudesDeg = this.findColumn('latitudeDeg');
-    for (const values of this.columns) {
-      const value = values[firstIndex + keptOffset];
-      values[targetIndex] =
-        Number.isNaN(value) && values !== latitudesDeg ? values[firstIndex + 1 - keptOffset] : value;
-    }
-    this.losses.mergedRowCount++;
+/** The row of lower priority supplies the other's absent values, but no position, which belongs to its own time. */
+function mergeRowPair(rows: RowBuffer, firstIndex: number, targetIndex: number): void {
+  const keptOffset = Number(getPriority(rows, firstIndex + 1) > getPriority(rows, firstIndex));
+  const latitudesDeg = findColumn(rows, 'latitudeDeg');
+  for (let index = 0; index < rows.columns.length; index++) {
+    const values = rows.columns[index];
+    const value = values[firstIndex + keptOffset];
+    values[targetIndex] = Number.isNaN(value) && values !== latitudesDeg ? values[firstIndex + 1 - keptOffset] : value;
   }
+  rows.losses.mergedRowCount++;
+}
 
-  private halveRate(): void {
-    const pairCount = (this.length - 1) >> 1;
-    for (let index = 0; index < pairCount; index++) this.mergeRowPair(2 * index, index);
-    for (const values of this.columns) values.copyWithin(pairCount, 2 * pairCount, this.length);
-    this.length -= pairCount;
-    this.losses.damageRowIndexes = this.losses.damageRowIndexes.map((rowIndex) => (rowIndex + 1) >> 1);
-    this.rowsPerGroup *= 2;
-    this.groupRowCount = 0;
-  }
+function halveRate(rows: RowBuffer): void {
+  const pairCount = (rows.length - 1) >> 1;
+  for (let index = 0; index < pairCount; index++) mergeRowPair(rows, 2 * index, index);
+  for (const values of rows.columns) values.copyWithin(pairCount, 2 * pairCount, rows.length);
+  rows.length -= pairCount;
+  rows.losses.damageRowIndexes = rows.losses.damageRowIndexes.map((rowIndex) => (rowIndex + 1) >> 1);
+  rows.rowsPerGroup *= 2;
+  rows.groupRowCount = 0;
 }

@@ -4,13 +4,22 @@ import type { YieldToEventLoop } from '../logReader';
 import { MS_PER_DAY } from '../timeText';
 import { repairSecondsField, repairTruncatedSeconds, unwrapMidnight } from './clockJitter';
 import { removeClockSteps } from './clockSteps';
-import { QUANTITIES, TIME_QUANTITIES, UNSTATED_FRACTION, type Quantity, type Unit } from './quantities';
+import {
+  clearValuesOutside,
+  QUANTITIES,
+  TIME_QUANTITIES,
+  UNSTATED_FRACTION,
+  type Quantity,
+  type Unit,
+} from './quantities';
 import { orderRows } from './rowOrder';
 
 /** 1990. A smaller time counts from the start of the log or of the day. */
 const MIN_EPOCH_MS = 631_152_000_000;
 /** More rows than this per timestamp mean that the timestamps were rounded. */
 const MAX_ROWS_PER_TIME = 60;
+/** Every clock error that can be corrected causes a longer step, or one that is not positive. */
+const MAX_REGULAR_STEP_MS = 1500;
 
 /** A column as its file has it. NaN is an absent value. */
 export interface RawColumn {
@@ -37,14 +46,16 @@ export interface SampleTable {
 
 /** Converts `values` to our unit in place. */
 export function convertColumn(values: Float64Array, quantity: Quantity, { scale, zero = 0 }: Unit): void {
-  const [minValue, maxValue] = QUANTITIES[quantity].range;
-  const isTime = QUANTITIES[quantity].dimension === 'time';
-  for (let index = 0; index < values.length; index++) {
-    let value = (values[index] - zero) * scale;
+  const { range, dimension } = QUANTITIES[quantity];
+  const { length } = values;
+  if (dimension === 'time') {
     // Only a Unix time in milliseconds is this large, regardless of its label.
-    if (isTime) value = Math.round(values[index] >= MIN_EPOCH_MS ? values[index] : value);
-    values[index] = value >= minValue && value <= maxValue ? value : NaN;
+    for (let index = 0; index < length; index++)
+      values[index] = Math.round(values[index] >= MIN_EPOCH_MS ? values[index] : values[index] * scale);
+  } else if (scale !== 1 || zero !== 0) {
+    for (let index = 0; index < length; index++) values[index] = (values[index] - zero) * scale;
   }
+  clearValuesOutside(values, range);
 }
 
 /** Loggers write 0 in every row for a sensor that is not connected. A time, and a speed at rest, can really be 0. */
@@ -105,21 +116,51 @@ function mergeRows(values: Float64Array, axisMs: Float64Array, rowIndexes: Uint3
   return mergedValues.subarray(0, rowCount);
 }
 
-function isIncreasing(timesMs: Float64Array): boolean {
-  for (let index = 1; index < timesMs.length; index++) if (!(timesMs[index] > timesMs[index - 1])) return false;
+function isIncreasing(timesMs: Float64Array, maxStepMs = Infinity): boolean {
+  for (let index = 1, { length } = timesMs; index < length; index++) {
+    const stepMs = timesMs[index] - timesMs[index - 1];
+    if (!(stepMs > 0 && stepMs <= maxStepMs)) return false;
+  }
   return true;
+}
+
+/** Selects the time axis, and corrects its clock errors in place. `rowIndexes` is null when the rows are in order. */
+async function prepareTimeAxis(
+  timeColumns: readonly Float64Array[],
+  { latitudeDeg: latitudesDeg, longitudeDeg: longitudesDeg }: QuantityColumns,
+  isOwnExport: boolean,
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<{ axisMs: Float64Array; clockStepTimesMs: number[]; rowIndexes: Uint32Array | null }> {
+  if (timeColumns.length > 0 && isIncreasing(timeColumns[0], MAX_REGULAR_STEP_MS))
+    return { axisMs: timeColumns[0], clockStepTimesMs: [], rowIndexes: null };
+  const axisMs = selectTimeAxis(timeColumns);
+  const positions = latitudesDeg && longitudesDeg && { timesMs: axisMs, latitudesDeg, longitudesDeg };
+  if (!isIncreasing(axisMs)) {
+    unwrapMidnight(axisMs);
+    repairSecondsField(axisMs);
+  }
+  if (positions && !isOwnExport) repairTruncatedSeconds(positions);
+  await yieldToEventLoop();
+  const clockStepTimesMs = positions ? removeClockSteps(positions) : [];
+  await yieldToEventLoop();
+  const rowIndexes = orderRows(axisMs);
+  const isInOrder = rowIndexes.length === axisMs.length && isIncreasing(axisMs);
+  return { axisMs, clockStepTimesMs, rowIndexes: isInOrder ? null : rowIndexes };
 }
 
 /** A logger without a fix has no UTC time yet, so the first row that has one counts. A date alone starts at midnight. */
 function findAxisEpochMs(
   timeColumns: Float64Array[],
   datesMs: Float64Array | undefined,
-  rowIndexes: Uint32Array,
+  rowIndexes: Uint32Array | null,
 ): number | null {
   const [axisMs] = timeColumns;
   for (const timesMs of timeColumns) {
-    const rowIndex = rowIndexes.find((index) => timesMs[index] >= MIN_EPOCH_MS);
-    if (rowIndex === undefined) continue;
+    const rowIndex =
+      rowIndexes === null
+        ? timesMs.findIndex((timeMs) => timeMs >= MIN_EPOCH_MS)
+        : (rowIndexes.find((index) => timesMs[index] >= MIN_EPOCH_MS) ?? -1);
+    if (rowIndex < 0) continue;
     const isDateOnly = timesMs !== axisMs && timesMs === datesMs && timesMs[rowIndex] % MS_PER_DAY === 0;
     return timesMs[rowIndex] - (isDateOnly ? 0 : axisMs[rowIndex]);
   }
@@ -137,20 +178,14 @@ export async function buildSampleTable(
     yieldToEventLoop,
   );
   const timeColumns = TIME_QUANTITIES.map((quantity) => columns[quantity]).filter((column) => column !== undefined);
-  const axisMs = selectTimeAxis(timeColumns);
-  const { latitudeDeg: latitudesDeg, longitudeDeg: longitudesDeg } = columns;
-  const positions = latitudesDeg && longitudesDeg && { timesMs: axisMs, latitudesDeg, longitudesDeg };
-  if (!isIncreasing(axisMs)) {
-    unwrapMidnight(axisMs);
-    repairSecondsField(axisMs);
-  }
-  if (positions && !isOwnExport) repairTruncatedSeconds(positions);
-  const clockStepTimesMs = positions ? removeClockSteps(positions) : [];
-  await yieldToEventLoop();
-  const rowIndexes = orderRows(axisMs);
-  const isInOrder = rowIndexes.length === axisMs.length && isIncreasing(axisMs);
+  const { axisMs, clockStepTimesMs, rowIndexes } = await prepareTimeAxis(
+    timeColumns,
+    columns,
+    isOwnExport,
+    yieldToEventLoop,
+  );
   const orderColumn = (values: Float64Array): Float64Array =>
-    isInOrder ? values : mergeRows(values, axisMs, rowIndexes);
+    rowIndexes === null ? values : mergeRows(values, axisMs, rowIndexes);
   const orderedColumns: QuantityColumns = {};
   for (const [quantity, values] of Object.entries(columns)) {
     if (!timeColumns.includes(values)) orderedColumns[quantity as Quantity] = orderColumn(values);

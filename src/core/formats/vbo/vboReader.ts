@@ -2,10 +2,18 @@ import { FormatError } from '../formatError';
 import { assertLineCount } from '../limits';
 import type { LogReader } from '../logReader';
 import { parseDecimalCells } from '../numberText';
+import { parseRegularRows } from '../regularRows';
 import { findColumns, type LabeledColumn } from '../table/columnLabels';
 import { addMetadataLine, parseMetadata, type MetadataEntries } from '../table/metadata';
 import { CELSIUS, KMH, METERS, MILLISECONDS, type Quantity, type Unit } from '../table/quantities';
-import { RowBuffer } from '../table/rowBuffer';
+import {
+  addColumn,
+  attachValues,
+  commitRow,
+  createRowBuffer,
+  skipDamagedRow,
+  type RowBuffer,
+} from '../table/rowBuffer';
 import { buildTelemetryFile } from '../table/telemetryFile';
 import { createLineChunker } from '../textChunker';
 import { MS_PER_DAY } from '../timeText';
@@ -25,6 +33,19 @@ const HEADER_UNIT_PATTERN = / (kmh|km\/h|kph|mph|knots|kts|m\/s|ft|feet)$/;
 
 /** The lines before `[data]`, by lowercase section name. */
 type Sections = Map<string, string[]>;
+
+/** The part of a file that has been read. */
+interface VboContent {
+  readonly sections: Sections;
+  sectionName: string;
+  preambleLength: number;
+  lineCount: number;
+  readonly rows: RowBuffer;
+  columns: LabeledColumn[];
+  readonly cellIndexes: number[];
+  previousCellCount: number;
+  expectedCellCount: number;
+}
 
 /** `[column names]` gives the order. Units are in `[header]`, and in `[channel units]` for the last columns. */
 function selectColumns(sections: Sections): LabeledColumn[] {
@@ -75,71 +96,85 @@ function parseStartLine(sections: Sections): number[] | undefined {
   return line?.split(/\s+/).slice(1, 5).map(Number);
 }
 
-/** Omits empty cells. Splitting at a pattern would take several times as long. */
-function splitCells(line: string): string[] {
-  const cells = line.split(' ');
-  if (cells[cells.length - 1] === '\r') cells.pop();
+function omitEmptyCells(cells: string[]): string[] {
+  if (cells[cells.length - 1] === '') cells.pop();
   for (let index = 0; index < cells.length; index++)
     if (cells[index].length === 0) return cells.filter((cell) => cell.length > 0);
   return cells;
 }
 
+function readDataRow(content: VboContent, cells: string[]): void {
+  const { rows, cellIndexes } = content;
+  if (cellIndexes.length === 0) {
+    content.columns = selectColumns(content.sections);
+    for (const { quantity, cellIndex } of content.columns) cellIndexes[addColumn(rows, quantity)] = cellIndex;
+  }
+  const isComplete = parseDecimalCells(cells, cellIndexes, rows.row);
+  const hasTime = !Number.isNaN(rows.row[0]);
+  // A power loss leaves a truncated line, or two lines joined. A new cell count is valid from its second line.
+  if (hasTime && (cells.length === content.previousCellCount || rows.length === 0))
+    content.expectedCellCount = cells.length;
+  content.previousCellCount = cells.length;
+  if (!hasTime || cells.length !== content.expectedCellCount) return skipDamagedRow(rows);
+  for (let index = 1; !isComplete && index < cellIndexes.length; index++) {
+    const cell = cells[cellIndexes[index]] ?? '';
+    if (Number.isNaN(rows.row[index]) && !/^[+-]?nan$/i.test(cell)) rows.losses.invalidValueCount++;
+  }
+  commitRow(rows);
+}
+
+function readPreambleLine(content: VboContent, line: string): void {
+  const { sections, sectionName } = content;
+  if (line[0] === '[' && line.endsWith(']')) content.sectionName = line.slice(1, -1).toLowerCase();
+  else if (sectionName === 'data') skipDamagedRow(content.rows);
+  else if ((content.preambleLength += sectionName.length + line.length) > MAX_PREAMBLE_LENGTH) return;
+  else if (sections.has(sectionName)) sections.get(sectionName)?.push(line);
+  else sections.set(sectionName, [line]);
+}
+
+/** Each of `lines` is split at every space. */
+function readLines(content: VboContent, lines: readonly string[][]): void {
+  assertLineCount((content.lineCount += lines.length));
+  for (let index = 0; index < lines.length; index++) {
+    const cells = omitEmptyCells(lines[index]);
+    if (cells.length === 0) continue;
+    if (content.sectionName === 'data' && cells[0][0] !== '[') readDataRow(content, cells);
+    else readPreambleLine(content, lines[index].join(' ').trim());
+  }
+}
+
+function readText(content: VboContent, text: string): void {
+  const spacedText = text.includes('\t') ? text.replace(/\t/g, ' ') : text;
+  const { rows, remainder } = parseRegularRows(spacedText, ' ');
+  readLines(content, rows);
+  if (remainder !== '')
+    readLines(
+      content,
+      remainder.split(/\r?\n/).map((line) => line.split(' ')),
+    );
+}
+
 /** Reads Racelogic's VBOX text format, as VBOX loggers, RaceBox, RaceChrono and Trackside write it. */
 export function createVboReader(maxValueCount: number): LogReader {
   const chunker = createLineChunker();
-  const sections: Sections = new Map();
-  let sectionName = '';
-  const rows = new RowBuffer([], maxValueCount);
-  let columns: LabeledColumn[] = [];
-  let cellIndexes: number[] = [];
-  let [previousCellCount, expectedCellCount] = [0, 0];
-  let lineCount = 0;
-  let preambleLength = 0;
-
-  function readDataRow(cells: string[]): void {
-    if (columns.length === 0) {
-      columns = selectColumns(sections);
-      cellIndexes = columns.map(({ cellIndex }) => cellIndex);
-      for (const { quantity } of columns) rows.addColumn(quantity);
-    }
-    // A power loss leaves a truncated line, or two lines joined. A new cell count is valid from its second line.
-    const isComplete = parseDecimalCells(cells, cellIndexes, rows.row);
-    const hasTime = !Number.isNaN(rows.row[0]);
-    if (hasTime && (cells.length === previousCellCount || rows.length === 0)) expectedCellCount = cells.length;
-    previousCellCount = cells.length;
-    if (!hasTime || cells.length !== expectedCellCount) return rows.skipDamagedRow();
-    for (let index = 1; !isComplete && index < cellIndexes.length; index++) {
-      const cell = cells[cellIndexes[index]] ?? '';
-      if (Number.isNaN(rows.row[index]) && !/^[+-]?nan\r?$/i.test(cell)) rows.losses.invalidValueCount++;
-    }
-    rows.commitRow();
-  }
-
-  function readPreambleLine(line: string): void {
-    if (line[0] === '[' && line.endsWith(']')) sectionName = line.slice(1, -1).toLowerCase();
-    else if (sectionName === 'data') rows.skipDamagedRow();
-    else if ((preambleLength += sectionName.length + line.length) > MAX_PREAMBLE_LENGTH) return;
-    else if (sections.has(sectionName)) sections.get(sectionName)?.push(line);
-    else sections.set(sectionName, [line]);
-  }
-
-  function readLines(text: string): void {
-    const lines = (text.includes('\t') ? text.replace(/\t/g, ' ') : text).split('\n');
-    assertLineCount((lineCount += lines.length - 1));
-    for (let index = 0; index < lines.length; index++) {
-      const cells = splitCells(lines[index]);
-      if (cells.length === 0) continue;
-      if (sectionName === 'data' && cells[0][0] !== '[') readDataRow(cells);
-      else readPreambleLine(lines[index].trim());
-    }
-  }
-
+  const content: VboContent = {
+    sections: new Map(),
+    sectionName: '',
+    preambleLength: 0,
+    lineCount: 0,
+    rows: createRowBuffer([], maxValueCount),
+    columns: [],
+    cellIndexes: [],
+    previousCellCount: 0,
+    expectedCellCount: 0,
+  };
   return {
-    pushChunk: (chunk) => readLines(chunker.decodeChunk(chunk)),
+    pushChunk: (chunk) => readText(content, chunker.decodeChunk(chunk)),
     finishFile(yieldToEventLoop) {
-      readLines(chunker.decodeRemainder());
+      readText(content, chunker.decodeRemainder());
+      const { sections, rows, columns } = content;
       if (rows.length === 0) throw new FormatError('noSamples', 'the VBO file has no valid row in a [data] section');
-      const rawColumns = rows.attachValues(columns);
+      const rawColumns = attachValues(rows, columns);
       const entries = listMetadataEntries(sections);
       unwrapTimesOfDay(rawColumns[0].values, parseMetadata(entries).headerTime?.epochMs ?? 0);
       const startLine = parseStartLine(sections);
