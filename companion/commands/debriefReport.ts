@@ -55,7 +55,7 @@ export async function buildDebriefReport(filePath: string, referencePath?: strin
   if (!session.track || !analysis) throw new Error(`${filePath}: the file has no whole lap of a track`);
   const referenceLaps =
     referencePath === undefined ? undefined : await readReferenceLaps(referencePath, session.track, analysis);
-  const debrief = buildDebrief(analysis, referenceLaps);
+  const debrief = referenceLaps ? runToCompletion(buildDebrief(analysis, referenceLaps)) : analysis.debrief;
   const { habits, strengths, findingsByLap } = debrief;
   return {
     habits: habits.map((habit) => ({

@@ -30,6 +30,7 @@ import {
   findChartIndex,
 } from '../../../src/core/graphics/distanceChart';
 import { clampValue } from '../../../src/core/runtime/clampValue';
+import { runToCompletion } from '../../../src/core/runtime/computation';
 import { getLapEndMs } from '../../../src/core/telemetry/lap';
 import { SPEED_UNIT_LABELS } from '../../../src/core/telemetry/units';
 import { getTelemetryMs, getVideoMs } from '../../align/timeMapping';
@@ -111,7 +112,7 @@ function Debrief({
   Pick<Comparison, 'chosenReference'> & { onOpenTurn: (turn: Turn, finding?: Finding) => void }): ReactNode {
   const { speedUnit } = useGaugeSettings();
   const debrief = useMemo(
-    () => buildDebrief(analysis, chosenReference === null ? undefined : [chosenReference]),
+    () => (chosenReference === null ? analysis.debrief : runToCompletion(buildDebrief(analysis, [chosenReference]))),
     [analysis, chosenReference],
   );
   const { habits, strengths, findingsByLap } = debrief;

@@ -1,11 +1,19 @@
-import { buildReference, listFindings, type AnalyzedLap, type Finding } from './findings';
+import { scaleComputation, type Computation } from '../runtime/computation';
+import { buildReference, LAPS_PER_STEP, listFindings, type AnalyzedLap, type Finding } from './findings';
 import { listHabitChanges, listHabits, listStrengths, type Habit, type HabitChange, type Strength } from './habits';
 import { listPaceLaps } from './lapTable';
-import type { SessionAnalysis } from './sessionAnalysis';
-import type { Turn } from './trackGrid';
+import type { SegmentedGrid, Turn } from './trackGrid';
 
 /** As many as a rider can work on in one session. */
 export const MAIN_TURN_COUNT = 3;
+
+export interface AnalyzedSession {
+  grid: SegmentedGrid;
+  /** The laps that cover the track, in order. There is at least one. */
+  laps: AnalyzedLap[];
+  /** Those that habits and consistency are measured on. */
+  paceLaps: AnalyzedLap[];
+}
 
 export interface Debrief {
   /** The one that costs the most per lap first. */
@@ -17,15 +25,20 @@ export interface Debrief {
   referenceLaps: readonly AnalyzedLap[];
 }
 
-/** Measures the session against the fastest pass through each turn among `referenceLaps`, by default its own. */
-export function buildDebrief(analysis: SessionAnalysis, referenceLaps?: readonly AnalyzedLap[]): Debrief {
-  const reference = referenceLaps ? buildReference(analysis.grid.turns, referenceLaps) : analysis.bestPasses;
-  return {
-    habits: listHabits(analysis.paceLaps, reference),
-    strengths: listStrengths(analysis.paceLaps, reference),
-    findingsByLap: new Map(analysis.laps.map((lap) => [lap, listFindings(lap, reference)])),
-    referenceLaps: referenceLaps ?? analysis.laps.filter(({ lap }) => lap.kind === 'timed'),
-  };
+/** Measures the session against the fastest pass through each turn among `referenceLaps`. */
+export function* buildDebrief(
+  { grid, laps, paceLaps }: AnalyzedSession,
+  referenceLaps: readonly AnalyzedLap[],
+): Computation<Debrief> {
+  const reference = buildReference(grid.turns, referenceLaps);
+  const habits = yield* scaleComputation(listHabits(paceLaps, reference), 0, 0.5);
+  const findingsByLap: Debrief['findingsByLap'] = new Map();
+  for (const [index, lap] of laps.entries()) {
+    if (index % LAPS_PER_STEP === 0) yield (1 + index / laps.length) / 2;
+    findingsByLap.set(lap, listFindings(lap, reference));
+  }
+  yield 1;
+  return { habits, strengths: listStrengths(paceLaps, reference), findingsByLap, referenceLaps };
 }
 
 export function hasReference({ referenceLaps }: Debrief, lap: AnalyzedLap): boolean {
@@ -39,8 +52,11 @@ export function listMainTurns({ habits, findingsByLap }: Debrief, lap: AnalyzedL
 }
 
 /** How the main habits of an earlier session changed. `earlierLaps` are its `timed` laps, on the grid of `analysis`. */
-export function listChangesSince(analysis: SessionAnalysis, earlierLaps: readonly AnalyzedLap[]): HabitChange[] {
+export function* listChangesSince(
+  analysis: AnalyzedSession,
+  earlierLaps: readonly AnalyzedLap[],
+): Computation<HabitChange[]> {
   const paceLaps = listPaceLaps(earlierLaps);
-  const habits = listHabits(paceLaps, buildReference(analysis.grid.turns, earlierLaps));
+  const habits = yield* listHabits(paceLaps, buildReference(analysis.grid.turns, earlierLaps));
   return listHabitChanges(habits.slice(0, MAIN_TURN_COUNT), paceLaps, analysis.paceLaps);
 }

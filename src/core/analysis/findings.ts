@@ -7,6 +7,8 @@ import type { TurnPass } from './turnPasses';
 const MIN_LOSS_Z_SCORE = 3;
 /** The resolution at which losses are shown. */
 const MIN_LOSS_MS = 100;
+/** One step of a Computation finds the losses of this many laps. */
+export const LAPS_PER_STEP = 25;
 
 export interface AnalyzedLap extends LapTrace {
   /** Parallel to the grid's turns. */

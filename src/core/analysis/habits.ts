@@ -1,6 +1,7 @@
+import type { Computation } from '../runtime/computation';
 import { computeMean } from '../runtime/statistics';
 import type { Difference, Measure } from './differences';
-import { findLoss, isSignificant, type AnalyzedLap, type Finding, type Reference } from './findings';
+import { findLoss, isSignificant, LAPS_PER_STEP, type AnalyzedLap, type Finding, type Reference } from './findings';
 import { MIN_SPREAD_LAP_COUNT } from './lapTable';
 import type { Turn } from './trackGrid';
 
@@ -132,11 +133,14 @@ export function getMedianFinding({ findings }: Habit): Finding {
 }
 
 /** At most one for each turn, ranked by the time that it costs per lap. */
-export function listHabits(laps: readonly AnalyzedLap[], reference: Reference): Habit[] {
-  return reference
-    .flatMap((entry) => findHabit(laps, entry) ?? [])
-    .filter((habit) => computeCostMs(habit) >= MIN_COST_MS)
-    .sort((a, b) => computeCostMs(b) - computeCostMs(a));
+export function* listHabits(laps: readonly AnalyzedLap[], reference: Reference): Computation<Habit[]> {
+  const habits: Habit[] = [];
+  for (const [index, entry] of reference.entries()) {
+    if (laps.length > LAPS_PER_STEP) yield index / reference.length;
+    const habit = findHabit(laps, entry);
+    if (habit !== null && computeCostMs(habit) >= MIN_COST_MS) habits.push(habit);
+  }
+  return habits.sort((a, b) => computeCostMs(b) - computeCostMs(a));
 }
 
 /** The mean time through `turn` of `laps` minus that of `earlierLaps`, or 0 within its uncertainty. */

@@ -1,9 +1,10 @@
-import type { Computation } from '../runtime/computation';
+import { scaleComputation, type Computation } from '../runtime/computation';
 import { findBestLap, type Lap } from '../telemetry/lap';
 import type { EstimatedLog } from '../telemetry/trajectory';
 import type { TrackDraft } from '../timing/tracks/track';
 import { buildTrackGeometry } from '../timing/tracks/trackGeometry';
-import { buildReference, listFindings, sumLossesMs, type AnalyzedLap, type Reference } from './findings';
+import { buildDebrief, type AnalyzedSession, type Debrief } from './debrief';
+import { sumLossesMs, type AnalyzedLap } from './findings';
 import {
   estimateSectorUncertaintyMs,
   findBestSectorTimes,
@@ -20,18 +21,13 @@ import { measureTurnPasses } from './turnPasses';
 const MEAN_LAP_COUNT = 8;
 const TRACING_PROGRESS_FRACTION = 0.8;
 
-export interface SessionAnalysis {
-  grid: SegmentedGrid;
-  /** The laps that cover the track, in order. There is at least one. */
-  laps: AnalyzedLap[];
-  /** Those that habits and consistency are measured on. */
-  paceLaps: AnalyzedLap[];
+export interface SessionAnalysis extends AnalyzedSession {
   /** One for each of the session's laps. */
   rows: LapRow[];
   bestSectorTimesMs: number[];
   bestLap: Lap | null;
-  /** The fastest pass through each turn on a `timed` lap. */
-  bestPasses: Reference;
+  /** Against the fastest pass through each turn on a `timed` lap. */
+  debrief: Debrief;
   /** The best lap without its findings. A sum of best sectors would also collect each one's lowest error. */
   optimalLapMs: number | null;
 }
@@ -88,21 +84,18 @@ export function* analyzeSession(
   }
 
   const bestLap = findBestLap(laps);
-  const bestPasses = buildReference(
-    grid.turns,
-    analyzedLaps.filter(({ lap }) => lap.kind === 'timed'),
-  );
+  const session = { grid, laps: analyzedLaps, paceLaps: listPaceLaps(analyzedLaps) };
+  const timedLaps = analyzedLaps.filter(({ lap }) => lap.kind === 'timed');
+  const debrief = yield* scaleComputation(buildDebrief(session, timedLaps), 1, 1);
   const analyzedBestLap = analyzedLaps.find(({ lap }) => lap === bestLap);
   return {
-    grid,
-    laps: analyzedLaps,
-    paceLaps: listPaceLaps(analyzedLaps),
+    ...session,
     rows,
     bestSectorTimesMs: findBestSectorTimes(grid, rows),
     bestLap,
-    bestPasses,
+    debrief,
     optimalLapMs: analyzedBestLap
-      ? analyzedBestLap.lap.durationMs - sumLossesMs(listFindings(analyzedBestLap, bestPasses))
+      ? analyzedBestLap.lap.durationMs - sumLossesMs(debrief.findingsByLap.get(analyzedBestLap) ?? [])
       : null,
   };
 }

@@ -9,11 +9,13 @@ import { compareLaps } from '../../core/analysis/lapComparison';
 import type { SessionAnalysis } from '../../core/analysis/sessionAnalysis';
 import type { Turn } from '../../core/analysis/trackGrid';
 import type { Session } from '../../core/recording/session';
+import { runInSteps } from '../../core/runtime/computation';
 import { AppText } from '../components/AppText';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useServices } from '../servicesContext';
+import { useLoadedValue } from '../sessions/useLoadedValue';
 import { ComparisonVideo } from '../video/ComparisonVideo';
 import { ComparisonCharts } from './ComparisonCharts';
 import { ComparisonControls } from './ComparisonControls';
@@ -56,10 +58,13 @@ export function AnalysisView({ session, trackId, analysis }: AnalysisViewProps):
     () => grid.turns.find(({ order }) => tab === 'compare' && order === turnOrder),
     [grid, tab, turnOrder],
   );
-  const debrief = useMemo(
-    () => (referenceLaps === null || referenceLaps.value?.length ? buildDebrief(analysis, referenceLaps?.value) : null),
-    [analysis, referenceLaps],
+  const otherLaps = referenceLaps?.value;
+  const loadDebrief = useMemo(
+    () => (otherLaps?.length ? () => runInSteps(buildDebrief(analysis, otherLaps), clock) : null),
+    [analysis, clock, otherLaps],
   );
+  const { value: otherDebrief } = useLoadedValue(loadDebrief);
+  const debrief = referenceLaps === null ? analysis.debrief : otherDebrief;
   const mainTurns = useMemo(
     () => (debrief ? listMainTurns(debrief, selected, chosenLap === null) : []),
     [debrief, selected, chosenLap],

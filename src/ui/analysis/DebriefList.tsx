@@ -4,13 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { formatCount } from '../../core/analysis/analysisText';
-import {
-  buildDebrief,
-  hasReference,
-  listChangesSince,
-  MAIN_TURN_COUNT,
-  type Debrief,
-} from '../../core/analysis/debrief';
+import { hasReference, listChangesSince, MAIN_TURN_COUNT, type Debrief } from '../../core/analysis/debrief';
 import {
   describeFinding,
   describeHabit,
@@ -30,6 +24,7 @@ import { getDeltaColor } from '../../core/graphics/palette';
 import type { Session } from '../../core/recording/session';
 import { formatSessionDate } from '../../core/season/sessionDays';
 import { formatOptimalLap } from '../../core/timing/lapText';
+import { runInSteps } from '../../core/runtime/computation';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
@@ -86,7 +81,7 @@ function FindingRow({
 
 /** The first row of a session's debrief, which it opens. */
 export function FirstFinding({ sessionId, analysis }: { sessionId: string; analysis: SessionAnalysis }): ReactNode {
-  const { habits, findingsByLap } = useMemo(() => buildDebrief(analysis), [analysis]);
+  const { habits, findingsByLap } = analysis.debrief;
   const openDebrief = (): void => router.navigate(`/sessions/${sessionId}/analysis`);
   if (habits.length > 0) return <HabitRow habit={habits[0]} onPress={openDebrief} />;
   const finding = [...findingsByLap].find(([{ lap }]) => lap === analysis.bestLap)?.[1].at(0);
@@ -150,15 +145,18 @@ function StrengthSection({ debrief: { strengths }, onOpenTurn }: DebriefListProp
 }
 
 function ChangeSection({ analysis, previousSession, onOpenTurn }: DebriefListProps): ReactNode {
-  const { sessionAnalyzer } = useServices();
+  const { clock, sessionAnalyzer } = useServices();
   const { speedUnit } = useUnits();
   const previousId = previousSession?.id;
   const loadChanges = useMemo(
     () =>
       previousId === undefined
         ? null
-        : async () => listChangesSince(analysis, await sessionAnalyzer.loadLaps(analysis.grid, [previousId], null)),
-    [analysis, previousId, sessionAnalyzer],
+        : async () => {
+            const earlierLaps = await sessionAnalyzer.loadLaps(analysis.grid, [previousId], null);
+            return runInSteps(listChangesSince(analysis, earlierLaps), clock);
+          },
+    [analysis, clock, previousId, sessionAnalyzer],
   );
   const { value: changes = [] } = useLoadedValue(loadChanges);
   if (previousSession === null || changes.length === 0) return null;

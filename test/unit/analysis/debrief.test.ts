@@ -13,6 +13,7 @@ import {
 import { listDifferences } from '../../../src/core/analysis/differences';
 import { sumLossesMs } from '../../../src/core/analysis/findings';
 import { listTurnLosses } from '../../../src/core/analysis/lapComparison';
+import { runToCompletion } from '../../../src/core/runtime/computation';
 import {
   analyzeLap,
   analyzeLog,
@@ -39,7 +40,7 @@ const habitLog = buildLog(
 const habitAnalysis = analyzeLog(habitLog);
 
 function listFindings(lapLog, laps = lapLog.laps) {
-  return [...buildDebrief(analyzeLog(lapLog, laps)).findingsByLap.values()];
+  return [...analyzeLog(lapLog, laps).debrief.findingsByLap.values()];
 }
 
 function expectKnownLosses([firstLap, slowLap, thirdLap]) {
@@ -92,7 +93,7 @@ test('a loss within the trajectory’s uncertainty is omitted', () => {
 });
 
 test('the steadiest turn is never said to be steadier than the GPS can measure', () => {
-  const findRangeMs = (lapLog) => buildDebrief(analyzeLog(lapLog)).strengths.at(-1).rangeMs;
+  const findRangeMs = (lapLog) => analyzeLog(lapLog).debrief.strengths.at(-1).rangeMs;
   expect(findRangeMs(log)).toBeLessThan(150);
   expect(findRangeMs(offsetColumn(log, 'positionSigmaM', () => 10))).toBeGreaterThan(400);
 });
@@ -180,7 +181,7 @@ test('a throttle that opens under hard braking is no pickup', () => {
 });
 
 test('a loss that recurs is a habit, and a larger single loss is not', () => {
-  const { habits, strengths } = buildDebrief(habitAnalysis);
+  const { habits, strengths } = habitAnalysis.debrief;
   expect(habits.map(({ turn }) => turn.number)).toEqual([3]);
   expect(describeHabit(habits[0], 'kmh')).toMatch(
     /^You were about [67] km\/h slower at your slowest point on 3 of 5 laps, 0\.[34] s each\.$/,
@@ -194,20 +195,23 @@ test('one much larger loss is not a part of a habit', () => {
   const passes = firstLap.passes.map((pass, order) =>
     order === 2 ? { ...pass, durationMs: pass.durationMs + 3000 } : pass,
   );
-  const [habit] = buildDebrief({ ...habitAnalysis, paceLaps: [{ ...firstLap, passes }, ...otherLaps] }).habits;
+  const session = { ...habitAnalysis, paceLaps: [{ ...firstLap, passes }, ...otherLaps] };
+  const [habit] = runToCompletion(buildDebrief(session, habitAnalysis.debrief.referenceLaps)).habits;
   expect(describeHabit(habit, 'kmh')).toMatch(/on 2 of 5 laps, 0\.[34] s each/);
 });
 
 test('the optimal lap is the best lap without its findings', () => {
   const ownAnalysis = analyzeLog(habitLog, habitLog.laps.slice(2, 4));
-  const [findings] = buildDebrief(ownAnalysis).findingsByLap.values();
+  const [findings] = ownAnalysis.debrief.findingsByLap.values();
   expect(ownAnalysis.bestLap.durationMs - ownAnalysis.optimalLapMs).toBe(sumLossesMs(findings));
   expect(describeLapLosses(findings)).toMatch(/^0\.[34] s to find in 1 turn$/);
   expect(analysis.optimalLapMs).toBe(analysis.bestLap.durationMs);
 });
 
 test('against another session’s lap, the debrief has both the losses and the gains', () => {
-  const { habits, strengths } = buildDebrief(habitAnalysis, [analyzeLap(habitAnalysis.grid, log, log.laps[1])]);
+  const { habits, strengths } = runToCompletion(
+    buildDebrief(habitAnalysis, [analyzeLap(habitAnalysis.grid, log, log.laps[1])]),
+  );
   expect(habits.map(({ turn }) => turn.number)).toEqual([3]);
   expect(strengths[0].turn.number).toBe(2);
   expect(describeStrength(strengths[0])).toMatch(/^You were \d\.\d s faster on all 5 laps\.$/);
@@ -215,7 +219,8 @@ test('against another session’s lap, the debrief has both the losses and the g
 
 test('an earlier session’s habit is measured again against the same reference pass', () => {
   const earlierLaps = habitLog.laps.map((lap) => analyzeLap(analysis.grid, habitLog, lap));
-  expect(listChangesSince(analysis, earlierLaps).map((change) => describeHabitChange(change, 'kmh'))).toEqual([
+  const changes = runToCompletion(listChangesSince(analysis, earlierLaps));
+  expect(changes.map((change) => describeHabitChange(change, 'kmh'))).toEqual([
     expect.stringMatching(
       /on 3 of 5 laps last time, and on none of 3 laps now\. On average, the turn takes 0\.2 s less\.$/,
     ),

@@ -5,7 +5,6 @@ import { expect, test } from 'vitest';
 
 import { runInTemporaryDirectory } from '../../../bench/harness/temporaryDirectory';
 import { buildDebriefReport, formatDebriefReport } from '../../../companion/commands/debriefReport';
-import { buildDebrief } from '../../../src/core/analysis/debrief';
 import { buildResultImage, RESULT_IMAGE_SIZES } from '../../../src/core/analysis/resultImage';
 import { createTestApp } from '../../support/testApp';
 import { analyzeLog, buildLog, offsetColumn, RIDE } from './analysisFixtures';
@@ -14,10 +13,8 @@ test('the companion finds in the shared file what the app finds in the session',
   const app = await createTestApp({ ride: RIDE.ride });
   const { sessionLibrary, sessionAnalyzer } = app.services;
   const session = await app.recordSession(RIDE.ride.t_ms.at(-1));
-  const { findingsByLap } = buildDebrief(
-    await sessionAnalyzer.analyzeLoadedSession(await sessionLibrary.loadSession(session.id)),
-  );
-  const expectedFindings = [...findingsByLap.values()].flat();
+  const { debrief } = await sessionAnalyzer.analyzeLoadedSession(await sessionLibrary.loadSession(session.id));
+  const expectedFindings = [...debrief.findingsByLap.values()].flat();
   const text = await app.shareText(session);
   await runInTemporaryDirectory(async (directory) => {
     const [filePath, otherPath] = ['ride.SRT', 'other.SRT'].map((fileName) => path.join(directory, fileName));
