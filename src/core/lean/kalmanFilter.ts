@@ -15,20 +15,25 @@ export function clipInnovation(innovation: number, innovationVariance: number): 
 /**
  * The algebra of an extended Kalman filter, one scalar equation at a time, so that no matrix is inverted.
  * The caller writes an equation's partial derivatives into `jacobian`; applying the equation clears it again.
- * The arrays are plain, because Hermes indexes them faster than typed arrays.
  */
 export class KalmanFilter {
   readonly state: number[];
-  readonly jacobian: number[];
-  protected readonly covariance: number[][];
+  readonly jacobian: Float64Array;
+  /** On Hermes, a typed array is faster to write than a plain one, but reading its length is a call. */
+  protected readonly stateCount: number;
+  protected readonly covariance: Float64Array[];
   /** Covariance of each state with the current equation's value: P·Jᵀ. */
-  protected readonly crossCovariance: number[];
+  protected readonly crossCovariance: Float64Array;
+  /** The states with a nonzero derivative in the current equation. */
+  private readonly termIndexes: number[];
 
   constructor(stateCount: number) {
     this.state = createZeros(stateCount);
-    this.jacobian = createZeros(stateCount);
-    this.crossCovariance = createZeros(stateCount);
-    this.covariance = this.state.map(() => createZeros(stateCount));
+    this.jacobian = new Float64Array(stateCount);
+    this.stateCount = stateCount;
+    this.crossCovariance = new Float64Array(stateCount);
+    this.termIndexes = createZeros(stateCount);
+    this.covariance = this.state.map(() => new Float64Array(stateCount));
   }
 
   getVariance(stateIndex: number): number {
@@ -47,10 +52,8 @@ export class KalmanFilter {
 
   copyFrom(source: KalmanFilter): void {
     for (let rowIndex = 0; rowIndex < this.state.length; rowIndex++) {
-      const row = this.covariance[rowIndex];
-      const sourceRow = source.covariance[rowIndex];
       this.state[rowIndex] = source.state[rowIndex];
-      for (let index = 0; index < row.length; index++) row[index] = sourceRow[index];
+      this.covariance[rowIndex].set(source.covariance[rowIndex]);
     }
   }
 
@@ -75,7 +78,7 @@ export class KalmanFilter {
     const firstRow = covariance[firstIndex];
     const secondRow = covariance[secondIndex];
     const variance = row[targetIndex] + firstFactor * row[firstIndex] + secondFactor * row[secondIndex];
-    for (let index = row.length - 1; index >= 0; index--)
+    for (let index = this.stateCount - 1; index >= 0; index--)
       covariance[index][targetIndex] = row[index] += firstFactor * firstRow[index] + secondFactor * secondRow[index];
     row[targetIndex] = variance + firstFactor * row[firstIndex] + secondFactor * row[secondIndex];
   }
@@ -84,7 +87,7 @@ export class KalmanFilter {
   decayState(stateIndex: number, factor: number, sigma: number): void {
     const { covariance } = this;
     const row = covariance[stateIndex];
-    for (let index = row.length - 1; index >= 0; index--) covariance[index][stateIndex] = row[index] *= factor;
+    for (let index = this.stateCount - 1; index >= 0; index--) covariance[index][stateIndex] = row[index] *= factor;
     row[stateIndex] = row[stateIndex] * factor + sigma * sigma * (1 - factor * factor);
     this.state[stateIndex] *= factor;
   }
@@ -94,7 +97,7 @@ export class KalmanFilter {
     const { covariance, crossCovariance } = this;
     const rateVariance = this.consumeJacobian();
     const row = covariance[stateIndex];
-    for (let index = 0; index < row.length; index++) {
+    for (let index = 0; index < this.stateCount; index++) {
       const change = crossCovariance[index] * durationS;
       row[index] += change;
       covariance[index][stateIndex] += change;
@@ -124,17 +127,24 @@ export class KalmanFilter {
 
   /** Computes `crossCovariance`, clears `jacobian`, and returns J·P·Jᵀ. */
   consumeJacobian(): number {
-    const { jacobian, covariance, crossCovariance } = this;
-    const stateCount = jacobian.length;
-    for (let index = 0; index < stateCount; index++) crossCovariance[index] = 0;
-    for (let rowIndex = 0; rowIndex < stateCount; rowIndex++) {
-      const derivative = jacobian[rowIndex];
-      if (derivative === 0) continue;
-      const row = covariance[rowIndex];
-      for (let index = 0; index < stateCount; index++) crossCovariance[index] += derivative * row[index];
+    const { jacobian, covariance, crossCovariance, termIndexes, stateCount } = this;
+    let termCount = 0;
+    for (let index = 0; index < stateCount; index++) if (jacobian[index] !== 0) termIndexes[termCount++] = index;
+    // Two terms per pass, because an array access is most of the time on Hermes.
+    for (let term = 0; term === 0 || term < termCount; term += 2) {
+      const firstIndex = termIndexes[term];
+      const secondIndex = term + 1 < termCount ? termIndexes[term + 1] : firstIndex;
+      const firstRow = covariance[firstIndex];
+      const secondRow = covariance[secondIndex];
+      const firstFactor = jacobian[firstIndex];
+      const secondFactor = secondIndex === firstIndex ? 0 : jacobian[secondIndex];
+      for (let index = 0; index < stateCount; index++)
+        crossCovariance[index] =
+          (term === 0 ? 0 : crossCovariance[index]) + firstFactor * firstRow[index] + secondFactor * secondRow[index];
     }
     let variance = 0;
-    for (let index = 0; index < stateCount; index++) {
+    for (let term = 0; term < termCount; term++) {
+      const index = termIndexes[term];
       variance += jacobian[index] * crossCovariance[index];
       jacobian[index] = 0;
     }

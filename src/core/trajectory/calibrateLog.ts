@@ -76,7 +76,8 @@ export function* calibrateLog({ timeMs, channels, fixes }: TelemetryLog): Comput
 
   for (let startRow = 0; startRow < rowCount; startRow += ROWS_PER_STEP) {
     const length = Math.min(ROWS_PER_STEP, rowCount - startRow);
-    const rowTimesMs = new Float64Array(length).map((_, index) => history.getTimeMs(startRow + index));
+    const rowTimesMs = new Float64Array(length);
+    for (let index = 0; index < length; index++) rowTimesMs[index] = history.getTimeMs(startRow + index);
     const readRows = (channel: LogChannel): Float64Array =>
       resampleColumn(timeMs, channels[channel], rowTimesMs, CHANNELS[channel].maxGapMs);
     const [accelX, accelY, accelZ] = [readRows('accelXMps2'), readRows('accelYMps2'), readRows('accelZMps2')];

@@ -13,14 +13,15 @@ const BASE = KalmanFilter.prototype;
 /** The state is the adjoint vector λ, and the covariance is the adjoint matrix Λ. */
 class Adjoint extends KalmanFilter {
   /** Λ ← (I − KH)ᵀ·Λ·(I − KH) + Hᵀ·H / S, after `consumeJacobian` on K. `weight` is Kᵀ·Λ·K + 1 / S. */
-  addMeasurement(derivatives: readonly number[], weight: number): void {
-    const { covariance, crossCovariance } = this;
-    for (let rowIndex = 0; rowIndex < derivatives.length; rowIndex++) {
+  addMeasurement(derivatives: Float64Array, weight: number): void {
+    const { covariance, crossCovariance, stateCount } = this;
+    for (let rowIndex = 0; rowIndex < stateCount; rowIndex++) {
       const derivative = derivatives[rowIndex];
       if (derivative === 0) continue;
-      for (let index = 0; index < derivatives.length; index++) {
+      const row = covariance[rowIndex];
+      for (let index = 0; index < stateCount; index++) {
         const change = derivative * ((weight * derivatives[index]) / 2 - crossCovariance[index]);
-        covariance[rowIndex][index] += change;
+        row[index] += change;
         covariance[index][rowIndex] += change;
       }
     }
@@ -38,7 +39,7 @@ export type VisitMark = (row: number, outputs: number[], getVariance: (weights: 
 export class KalmanSmoother extends KalmanFilter {
   /** The outputs are the first `outputCount` states. */
   private readonly outputCount: number;
-  private readonly derivatives: number[];
+  private readonly derivatives: Float64Array;
   private tape: Float64Array = new Float64Array(INITIAL_TAPE_CAPACITY);
   private tapeCapacity = INITIAL_TAPE_CAPACITY;
   private tapeLength = 0;
@@ -47,7 +48,7 @@ export class KalmanSmoother extends KalmanFilter {
   constructor(stateCount: number, outputCount: number) {
     super(stateCount);
     this.outputCount = outputCount;
-    this.derivatives = createZeros(stateCount);
+    this.derivatives = new Float64Array(stateCount);
   }
 
   override resetState(stateIndex: number, value: number, sigma: number): void {
@@ -78,8 +79,7 @@ export class KalmanSmoother extends KalmanFilter {
   }
 
   override consumeJacobian(): number {
-    const { derivatives, jacobian } = this;
-    for (let index = 0; index < jacobian.length; index++) derivatives[index] = jacobian[index];
+    this.derivatives.set(this.jacobian);
     return BASE.consumeJacobian.call(this);
   }
 
@@ -125,13 +125,14 @@ export class KalmanSmoother extends KalmanFilter {
     const stateCount = this.state.length;
     const adjoint = new Adjoint(stateCount);
     const { state, jacobian } = adjoint;
-    const [outputs, derivatives] = [createZeros(outputCount), createZeros(stateCount)];
+    const outputs = createZeros(outputCount);
     let tape: Float64Array = new Float64Array(0);
     let offset = 0;
 
     function reverseCoupling(targetIndex: number, sourceIndex: number, factor: number): void {
+      if (factor === 0) return;
       state[sourceIndex] += factor * state[targetIndex];
-      if (hasVariance && factor !== 0) adjoint.coupleStates(sourceIndex, targetIndex, factor, targetIndex, 0);
+      if (hasVariance) adjoint.coupleStates(sourceIndex, targetIndex, factor, targetIndex, 0);
     }
 
     function reverseMeasurement(): void {
@@ -140,13 +141,14 @@ export class KalmanSmoother extends KalmanFilter {
       for (let index = 0; index < stateCount; index++) {
         const crossCovariance = tape[offset + stateCount + index];
         residual -= crossCovariance * state[index];
-        jacobian[index] = crossCovariance / variance;
+        if (hasVariance) jacobian[index] = crossCovariance / variance;
       }
       for (let index = 0; index < stateCount; index++) {
-        derivatives[index] = tape[offset + index];
-        state[index] += (derivatives[index] * residual) / variance;
+        const derivative = tape[offset + index];
+        if (derivative !== 0) state[index] += (derivative * residual) / variance;
       }
-      if (hasVariance) adjoint.addMeasurement(derivatives, adjoint.consumeJacobian() + 1 / variance);
+      if (hasVariance)
+        adjoint.addMeasurement(tape.subarray(offset, offset + stateCount), adjoint.consumeJacobian() + 1 / variance);
     }
 
     function computeOutputs(): number[] {

@@ -22,6 +22,10 @@ export interface SensorFit {
   explainedFraction: number;
 }
 
+function createMatrices(): Float64Array[] {
+  return Array.from({ length: LAG_COUNT }, () => new Float64Array(MATRIX_SIZE * MATRIX_SIZE));
+}
+
 /**
  * Regresses the changes of a GPS value on the integrals of a sensor, once per candidate lag, with exponential
  * forgetting. The gains hold the sensor's axis, scale and bias, and tend to 0 for a sensor that measures only noise.
@@ -30,7 +34,8 @@ export class LaggedRegression {
   private readonly history: IntegralHistory;
   private readonly ridgeWeight: number;
   /** Per lag, the lower triangle of the sum of terms · termsᵀ. */
-  private readonly moments = Array.from({ length: LAG_COUNT }, () => createZeros(MATRIX_SIZE * MATRIX_SIZE));
+  private readonly moments = createMatrices();
+  private readonly reducedMatrices = createMatrices();
   private readonly terms = createZeros(MATRIX_SIZE);
   private spanCount = 0;
 
@@ -51,8 +56,9 @@ export class LaggedRegression {
       const lagRows = MIN_LAG_ROWS + lagIndex * LAG_STEP_ROWS;
       history.integrateRows(startRow - lagRows, endRow - lagRows, terms);
       for (let row = 0; row < MATRIX_SIZE; row++) {
+        const term = terms[row];
         for (let column = 0, index = row * MATRIX_SIZE; column <= row; column++, index++)
-          moments[index] = moments[index] * decay + terms[row] * terms[column];
+          moments[index] = moments[index] * decay + term * terms[column];
       }
     });
   }
@@ -60,8 +66,8 @@ export class LaggedRegression {
   /** Null while there are too few spans. */
   fitSensor(): SensorFit | null {
     if (this.spanCount < MIN_SPAN_COUNT) return null;
-    const reducedMatrices = this.moments.map((moments) => this.eliminateTerms(moments));
-    const residuals = reducedMatrices.map((matrix) => matrix[matrix.length - 1]);
+    const { reducedMatrices } = this;
+    const residuals = this.moments.map((moments, index) => this.eliminateTerms(moments, reducedMatrices[index]));
     const bestIndex = clampValue(residuals.indexOf(Math.min(...residuals)), 1, LAG_COUNT - 2);
     const [before, best, after] = residuals.slice(bestIndex - 1, bestIndex + 2);
     const curvature = before - 2 * best + after;
@@ -76,9 +82,9 @@ export class LaggedRegression {
     };
   }
 
-  /** Gaussian elimination on the lower triangle. The last entry becomes the residual sum of squares. */
-  private eliminateTerms(moments: readonly number[]): number[] {
-    const matrix = moments.slice();
+  /** Gaussian elimination on the lower triangle, into `matrix`. Returns the residual sum of squares. */
+  private eliminateTerms(moments: Float64Array, matrix: Float64Array): number {
+    matrix.set(moments);
     for (let pivot = 0; pivot < TERM_COUNT; pivot++) {
       const pivotIndex = pivot * MATRIX_SIZE + pivot;
       if (pivot < TERM_COUNT - 1) matrix[pivotIndex] += this.ridgeWeight;
@@ -88,11 +94,11 @@ export class LaggedRegression {
           matrix[row * MATRIX_SIZE + column] -= factor * matrix[column * MATRIX_SIZE + pivot];
       }
     }
-    return matrix;
+    return matrix[MATRIX_SIZE * MATRIX_SIZE - 1];
   }
 }
 
-function substituteGains(matrix: readonly number[]): number[] {
+function substituteGains(matrix: Float64Array): number[] {
   const gains = createZeros(TERM_COUNT);
   for (let pivot = TERM_COUNT - 1; pivot >= 0; pivot--) {
     let sum = matrix[TERM_COUNT * MATRIX_SIZE + pivot];

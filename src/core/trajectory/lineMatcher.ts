@@ -55,18 +55,17 @@ export function* createLineMatcher(
     else if (row - entryRows[entryRows.length - 1] > MIN_PASS_INTERVAL_ROWS / 4) entryRows.push(row);
   }
 
-  function listCandidateRows(row: number): number[] {
-    return [0, 1, 2, 3]
-      .flatMap((corner) => {
-        const key = getCellKey(
-          eastM[row] + ((corner & 1) - 0.5) * CELL_SIZE_M,
-          northM[row] + ((corner >> 1) - 0.5) * CELL_SIZE_M,
-        );
-        const entryRows = cells.get(key) ?? [];
-        const index = findFloorIndex(entryRows, row);
-        return entryRows.slice(Math.max(0, index - MAX_PASS_COUNT), index + MAX_PASS_COUNT);
-      })
-      .sort((first, second) => first - second);
+  function listCandidateRows(row: number): Int32Array {
+    const rowLists = [0, 1, 2, 3].map((corner) => {
+      const key = getCellKey(
+        eastM[row] + ((corner & 1) - 0.5) * CELL_SIZE_M,
+        northM[row] + ((corner >> 1) - 0.5) * CELL_SIZE_M,
+      );
+      const entryRows = cells.get(key) ?? [];
+      const index = findFloorIndex(entryRows, row);
+      return entryRows.slice(Math.max(0, index - MAX_PASS_COUNT), index + MAX_PASS_COUNT);
+    });
+    return new Int32Array(rowLists[0].concat(rowLists[1], rowLists[2], rowLists[3])).sort();
   }
 
   /** The mean and variance of the offsets of all passes from `row`, positive to the right. */
@@ -74,7 +73,9 @@ export function* createLineMatcher(
     if (!(speedMps[row] >= MIN_SPEED_MPS)) return null;
     const [sine, cosine] = [Math.sin(headingRad[row]), Math.cos(headingRad[row])];
     let [sumM, squareSumM2, passCount, matchedRow] = [0, 0, 1, -Infinity];
-    for (let other of listCandidateRows(row)) {
+    const candidateRows = listCandidateRows(row);
+    for (let index = 0, { length } = candidateRows; index < length; index++) {
+      let other = candidateRows[index];
       if (Math.min(Math.abs(other - row), other - matchedRow) < MIN_PASS_INTERVAL_ROWS) continue;
       let stepRows = Infinity;
       for (let iteration = 0; iteration < 4 && stepRows !== 0; iteration++) {

@@ -14,8 +14,8 @@ export class IntegralHistory {
   /** Per row: the three integrals, and the number of absent rows. */
   private readonly sums: Float64Array;
   private readonly capacity: number;
-  private readonly totals = [0, 0, 0, 0];
-  private readonly lastVector = [NaN, NaN, NaN];
+  private readonly totals = { x: 0, y: 0, z: 0, absentCount: 0 };
+  private readonly lastVector = { x: NaN, y: NaN, z: NaN };
   private repeatedRowCount = 0;
   private rowCount = 0;
 
@@ -29,14 +29,16 @@ export class IntegralHistory {
     const { totals, lastVector, sums } = this;
     this.repeatedRowCount = Number.isNaN(x + y + z) ? this.repeatedRowCount + 1 : 0;
     if (this.repeatedRowCount === 0 || this.repeatedRowCount > MAX_REPEATED_ROW_COUNT) {
-      lastVector[0] = x;
-      lastVector[1] = y;
-      lastVector[2] = z;
+      lastVector.x = x;
+      lastVector.y = y;
+      lastVector.z = z;
     }
-    if (Number.isNaN(lastVector[0] + lastVector[1] + lastVector[2])) totals[3]++;
-    else for (let axis = 0; axis < 3; axis++) totals[axis] += lastVector[axis] * ROW_DURATION_S;
+    const isAbsent = Number.isNaN(lastVector.x + lastVector.y + lastVector.z);
     const offset = 4 * (this.rowCount++ % this.capacity);
-    for (let index = 0; index < 4; index++) sums[offset + index] = totals[index];
+    sums[offset] = totals.x += isAbsent ? 0 : lastVector.x * ROW_DURATION_S;
+    sums[offset + 1] = totals.y += isAbsent ? 0 : lastVector.y * ROW_DURATION_S;
+    sums[offset + 2] = totals.z += isAbsent ? 0 : lastVector.z * ROW_DURATION_S;
+    sums[offset + 3] = totals.absentCount += isAbsent ? 1 : 0;
   }
 
   /** Writes the integrals between two fractional rows, and the duration, to `result`. False when a row is absent. */
@@ -78,6 +80,7 @@ export class SensorHistory {
   /** The terms of the heading rate: the yaw rate, the part that lean adds, and the roll rate that leaks into both. */
   readonly rotation: IntegralHistory;
   rowCount = 0;
+  hasRpm = false;
   private readonly originMs: number;
   private readonly rpm: Float64Array;
   private readonly obdSpeedMps: Float64Array;
@@ -119,6 +122,7 @@ export class SensorHistory {
     this.rotation.pushRow(-yawRate, leanTerm, computeDot(gyroRadPerSec, axes.forward));
     const index = this.rowCount++ % this.rpm.length;
     this.rpm[index] = rpm;
+    this.hasRpm ||= rpm > 0;
     this.obdSpeedMps[index] = speedObdKmh / KMH_PER_MPS;
   }
 }

@@ -5,7 +5,7 @@ import { KalmanSmoother, type VisitMark } from './kalmanSmoother';
 import { applyLine, type LineMeasurement } from './positionAiding';
 import { ROW_DURATION_S } from './sensorHistory';
 import { TrajectoryFilter } from './trajectoryFilter';
-import { EAST, HEADING, NORTH, OUTPUT_COUNT, SPEED, STATE_COUNT } from './trajectoryModel';
+import { EAST, HEADING, NORTH, OUTPUT_COUNT, SPEED, SPEED_PER_RPM, STATE_COUNT } from './trajectoryModel';
 
 /** Every second row is interpolated, which halves the time and adds under 0.1 km/h and 5 cm. */
 const ROWS_PER_STEP = 2;
@@ -91,7 +91,7 @@ export function* smoothRows(
   const rows = createSmoothedRows(totalCount);
   let progress = 0;
   for (const { first, last } of segments) {
-    const smoother = new KalmanSmoother(STATE_COUNT, OUTPUT_COUNT);
+    const smoother = new KalmanSmoother(history.hasRpm ? STATE_COUNT : SPEED_PER_RPM, OUTPUT_COUNT);
     const filter = new TrajectoryFilter(smoother, history, getCalibration(first.timeMs), first, ROWS_PER_STEP);
     // The fixes of the second after the last observation were skipped, and still need rows.
     const endRow = Math.min(history.rowCount - 1, Math.ceil(history.getRow(last.timeMs + 1000))) + ROWS_PER_STEP;

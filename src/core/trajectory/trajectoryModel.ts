@@ -24,7 +24,7 @@ const TURN_RATE_BIAS = 7;
 /** The receiver's slow and fast position errors. Add EAST or NORTH. */
 export const DRIFT = 8;
 export const SCATTER = 10;
-/** m/s per 1000 rpm. */
+/** m/s per 1000 rpm. It is the last state, so that the filter of a log without rpm can omit it. */
 export const SPEED_PER_RPM = 12;
 export const STATE_COUNT = 13;
 
