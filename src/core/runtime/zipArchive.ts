@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import { Deflate, Inflate, Z_FULL_FLUSH } from 'pako';
+import { Deflate, Inflate, Z_FULL_FLUSH, Z_NO_FLUSH } from 'pako';
 
 import type { Clock } from './clock';
 import { concatenateBytes } from './concatenateBytes';
@@ -11,9 +11,8 @@ const MAX_ARCHIVE_BYTES = 0xffff_ffff;
 const MAX_ENTRY_COUNT = 0xffff;
 const MAX_DIRECTORY_BYTES = 16_000_000;
 /** Each takes under three frames on a phone. Deflate expands a chunk at most 1,032 times. */
-const CHUNK_BYTES = { deflate: 32 * 1024, inflate: 4 * 1024, skip: 1024 * 1024 } as const;
-/** Only the legacy hash can use a small table, which is faster to clear. */
-const DEFLATE_OPTIONS = { raw: true, level: 1, legacyHash: true, memLevel: 6 } as const;
+const CHUNK_BYTES = { deflate: 31 * 1024, inflate: 4 * 1024, skip: 1024 * 1024 } as const;
+const DEFLATE_OPTIONS = { raw: true, level: 1 } as const;
 
 const END_RECORD = { signature: 0x06054b50, sizeBytes: 22, maxCommentBytes: 0xffff } as const;
 const DIRECTORY_HEADER = { signature: 0x02014b50, sizeBytes: 46 } as const;
@@ -105,11 +104,11 @@ export async function writeZipArchive(
       entry.compressedBytes += bytes.length;
       writeBytes(bytes);
     };
-    for (let chunk; (chunk = reader.readBytes(CHUNK_BYTES.deflate)).length > 0;) {
+    for (let index = 0, chunk; (chunk = reader.readBytes(CHUNK_BYTES.deflate)).length > 0; index++) {
       entry.sizeBytes += chunk.length;
       entry.crc = CRC32.buf(chunk, entry.crc);
-      // A full flush restarts the window, which takes a fraction of the time of sliding it.
-      deflate.push(chunk, Z_FULL_FLUSH);
+      // Two chunks fill the window. A full flush restarts it, which takes a fraction of the time of sliding it.
+      deflate.push(chunk, index % 2 === 1 ? Z_FULL_FLUSH : Z_NO_FLUSH);
       onBytes(chunk.length);
       await clock.yieldToEventLoop();
     }
