@@ -65,10 +65,12 @@ export function createFixLogReader(): { pushChunk: (chunk: Uint8Array) => void; 
 export function fillFixGaps(loggedFixes: FixColumns, blockFixes: FixColumns): FixColumns {
   if (loggedFixes.timeMs.length === 0) return blockFixes;
   const addedIndexes: number[] = [];
-  blockFixes.timeMs.forEach((timeMs, index) => {
-    const ageMs = timeMs - (loggedFixes.timeMs[findFloorIndex(loggedFixes.timeMs, timeMs)] ?? 0);
-    if (ageMs > MAX_BLOCK_FIX_AGE_MS) addedIndexes.push(index);
-  });
+  for (let index = 0; index < blockFixes.timeMs.length; index++) {
+    const loggedMs = loggedFixes.timeMs[findFloorIndex(loggedFixes.timeMs, blockFixes.timeMs[index])] ?? 0;
+    const lastCoveredIndex = findFloorIndex(blockFixes.timeMs, loggedMs + MAX_BLOCK_FIX_AGE_MS);
+    if (lastCoveredIndex < index) addedIndexes.push(index);
+    else index = lastCoveredIndex;
+  }
   if (addedIndexes.length === 0) return loggedFixes;
   const rows = [
     ...Array.from(loggedFixes.timeMs, (_, index) => ({ fixes: loggedFixes, index })),

@@ -1,9 +1,11 @@
 import { decode, encode, ExtensionCodec } from '@msgpack/msgpack';
 
-import type { FileReader } from '../runtime/fileStore';
+import type { Computation } from '../runtime/computation';
+import type { FileReader, FileWriter } from '../runtime/fileStore';
 
 /** A type's index is its code in the file. MessagePack has its own type for Uint8Array. */
 const ARRAY_TYPES = [Float64Array, Float32Array, Int32Array];
+const BYTES_PER_STEP = 2_000_000;
 
 function encodeSize({ length }: Uint8Array): Uint8Array {
   return new Uint8Array(Uint32Array.of(length).buffer);
@@ -36,27 +38,55 @@ export function encodeColumnFile(value: unknown): Uint8Array[] {
   return [encodeSize(document), document, ...columns];
 }
 
+/** Visits the parts of a file in order, and yields after each BYTES_PER_STEP. */
+function* forEachPart(sizesBytes: readonly number[], visitPart: (index: number) => void): Computation<void> {
+  for (let index = 0, stepBytes = 0; index < sizesBytes.length; index++) {
+    visitPart(index);
+    if ((stepBytes += sizesBytes[index]) < BYTES_PER_STEP) continue;
+    stepBytes = 0;
+    yield index / sizesBytes.length;
+  }
+}
+
+/** `parts` are from `encodeColumnFile`. */
+export function writeColumnFile(writer: FileWriter, parts: readonly Uint8Array[]): Computation<void> {
+  return forEachPart(
+    parts.map(({ length }) => length),
+    (index) => writer.writeBytes(parts[index]),
+  );
+}
+
+/** Calls `decodeColumn` for each typed array, in file order. */
+function decodeDocument(
+  document: Uint8Array,
+  decodeColumn: (ArrayType: (typeof ARRAY_TYPES)[number], sizeBytes: number) => unknown,
+): unknown {
+  const extensionCodec = new ExtensionCodec();
+  ARRAY_TYPES.forEach((ArrayType, type) =>
+    extensionCodec.register({ type, encode: () => null, decode: (size) => decodeColumn(ArrayType, decodeSize(size)) }),
+  );
+  return decode(document, { extensionCodec });
+}
+
 /** Throws for a file whose parts do not add up to `sizeBytes`. Closes `reader`. */
-export function readColumnFile(reader: FileReader, sizeBytes: number): unknown {
+export function* readColumnFile(reader: FileReader, sizeBytes: number): Computation<unknown> {
   let remainingBytes = sizeBytes;
-  function readPart(byteCount: number): Uint8Array<ArrayBuffer> {
+  /** The result covers its whole buffer. */
+  function readPart(byteCount: number): Uint8Array {
     const bytes = reader.readBytes(Math.min(byteCount, remainingBytes));
     if (bytes.length < byteCount) throw new Error(`A part has ${bytes.length} of ${byteCount} bytes`);
     remainingBytes -= byteCount;
-    return bytes.slice();
+    return bytes.buffer.byteLength === byteCount ? bytes : new Uint8Array(bytes);
   }
-  const extensionCodec = new ExtensionCodec();
-  ARRAY_TYPES.forEach((ArrayType, type) =>
-    extensionCodec.register({
-      type,
-      encode: () => null,
-      decode: (size) => new ArrayType(readPart(decodeSize(size)).buffer),
-    }),
-  );
   try {
-    const value = decode(readPart(decodeSize(readPart(Uint32Array.BYTES_PER_ELEMENT))), { extensionCodec });
+    const document = readPart(decodeSize(readPart(Uint32Array.BYTES_PER_ELEMENT)));
+    const sizesBytes: number[] = [];
+    decodeDocument(document, (_ArrayType, columnBytes) => sizesBytes.push(columnBytes));
+    const columns: Uint8Array[] = [];
+    yield* forEachPart(sizesBytes, (index) => columns.push(readPart(sizesBytes[index])));
     if (remainingBytes > 0) throw new Error(`${remainingBytes} bytes follow the last part`);
-    return value;
+    let columnIndex = 0;
+    return decodeDocument(document, (ArrayType) => new ArrayType(columns[columnIndex++].buffer as ArrayBuffer));
   } finally {
     reader.close();
   }

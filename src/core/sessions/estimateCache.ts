@@ -14,7 +14,7 @@ import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { EstimatedLog } from '../telemetry/trajectory';
 import { estimateLog } from '../trajectory/estimateLog';
 import type { Vehicles } from '../vehicles/vehicles';
-import { encodeColumnFile, readColumnFile } from './columnFile';
+import { encodeColumnFile, readColumnFile, writeColumnFile } from './columnFile';
 import { readMeasurements, type Measurements } from './measurements';
 
 /** Increment it when a reader, the estimator or lap timing changes its result. Every session is then derived again. */
@@ -46,11 +46,11 @@ interface EstimateCacheDependencies {
 export function createEstimateLoader({ clock, fileStore, vehicles, logger }: EstimateCacheDependencies): LoadEstimate {
   let recentEntries: CacheEntry[] = [];
 
-  function readCacheFile(cachePath: string, key: string): CacheEntry | null {
+  async function readCacheFile(cachePath: string, key: string): Promise<CacheEntry | null> {
     try {
       const sizeBytes = fileStore.getFileSize(cachePath);
       if (sizeBytes === null) return null;
-      const entry = readColumnFile(fileStore.openReader(cachePath), sizeBytes) as CacheEntry;
+      const entry = (await runInSteps(readColumnFile(fileStore.openReader(cachePath), sizeBytes), clock)) as CacheEntry;
       return entry.key === key ? entry : null;
     } catch (error) {
       logger.warn(`Reading ${cachePath} failed`, error);
@@ -65,9 +65,7 @@ export function createEstimateLoader({ clock, fileStore, vehicles, logger }: Est
         fileStore,
         parts.reduce((sum, { length }) => sum + length, 0),
       );
-      await replaceFile(fileStore, cachePath, (writer) =>
-        Promise.resolve(parts.forEach((part) => writer.writeBytes(part))),
-      );
+      await replaceFile(fileStore, cachePath, (writer) => runInSteps(writeColumnFile(writer, parts), clock));
     } catch (error) {
       logger.warn(`Writing ${cachePath} failed`, error);
     }
@@ -77,7 +75,7 @@ export function createEstimateLoader({ clock, fileStore, vehicles, logger }: Est
     const sizesBytes = [fileName, FIX_LOG_FILE_NAME].map((name) => fileStore.getFileSize(getSessionFilePath(id, name)));
     const key = [DERIVATION_VERSION, id, startedAt, utcOffsetMin, ...sizesBytes].join();
     const cachePath = `${getSessionCacheDirectory(id)}/estimate.bin`;
-    let entry = recentEntries.find((recentEntry) => recentEntry.key === key) ?? readCacheFile(cachePath, key);
+    let entry = recentEntries.find((recentEntry) => recentEntry.key === key) ?? (await readCacheFile(cachePath, key));
     if (entry === null) {
       const readOptions = { clock, fileStore, onProgress: scaleProgress(onProgress, 0, 0.4) };
       const { log, isDamaged } = parsedLog
