@@ -8,7 +8,9 @@ export function readFrameTimesMs({ fileStore }, filePath) {
   let box = { type: '', endOffset: 0 };
   while (box.type !== 'moov') box = locateBox(file, box.endOffset, fileStore.getFileSize(filePath));
   const [{ offsets }] = runToCompletion(parseMovieBox(readBox(file, box)));
-  const timesMs = offsets.map((offset) => readUint64(createView(file.readBytesAt(offset, 8)), 0));
+  const timesMs = offsets
+    .slice(0, offsets.length)
+    .map((offset) => readUint64(createView(file.readBytesAt(offset, 8)), 0));
   file.close();
   return timesMs;
 }

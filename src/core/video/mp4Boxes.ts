@@ -7,7 +7,7 @@ export type Box = Uint8Array;
 export const BOX_HEADER_BYTES = 8;
 /** With a 64-bit size. */
 export const LARGE_BOX_HEADER_BYTES = 16;
-const UINT32_RANGE = 2 ** 32;
+export const UINT32_RANGE = 2 ** 32;
 
 export function createView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

@@ -11,7 +11,7 @@ import {
   splitUint64,
 } from './mp4Boxes';
 import { readFragments } from './mp4Fragments';
-import { buildMovieBox, countSamplesBefore, parseMovieBox, sliceTracks, type MediaTracks } from './mp4Index';
+import { buildMovieBox, countSamplesBefore, parseMovieBox, sliceTracks, type IndexedTrack } from './mp4Index';
 
 const FILE_TYPE_BOX = buildBox('ftyp', 'isom', [0x200], 'isom', 'mp41');
 const COPY_CHUNK_BYTES = 2 * 1024 * 1024;
@@ -31,7 +31,7 @@ function buildMediaDataHeader(boxSizeBytes: number): Uint8Array {
 }
 
 /** Returns null unless `indexVideoFile` has finished on this file. */
-function* readIndex(file: RandomAccessFile, fileSizeBytes: number): Computation<MediaTracks | null> {
+function* readIndex(file: RandomAccessFile, fileSizeBytes: number): Computation<readonly IndexedTrack[] | null> {
   const mediaData = locateBox(file, FILE_TYPE_BOX.length, fileSizeBytes);
   if (mediaData?.type !== 'mdat') return null;
   const movie = locateBox(file, mediaData.endOffset, fileSizeBytes);
@@ -47,7 +47,7 @@ function* readIndex(file: RandomAccessFile, fileSizeBytes: number): Computation<
 export async function indexVideoFile(
   { fileStore, clock }: Mp4Dependencies,
   filePath: string,
-): Promise<MediaTracks | null> {
+): Promise<readonly IndexedTrack[] | null> {
   const fileSizeBytes = fileStore.getFileSize(filePath);
   if (fileSizeBytes === null) return null;
   const file = fileStore.openRandomAccess(filePath);

@@ -8,6 +8,7 @@ import {
   listChildBoxes,
   readUint64,
   splitUint64,
+  UINT32_RANGE,
   type Box,
 } from './mp4Boxes';
 
@@ -33,7 +34,15 @@ export interface MediaTrack {
 /** The video comes first, and starts at time 0. */
 export type MediaTracks = readonly MediaTrack[];
 
-export function getDurationMs({ times, timescale }: MediaTrack): number {
+/** A table of a file's index. Only a slice of it is ever decoded. */
+interface SampleTable {
+  length: number;
+  slice: (startIndex: number, endIndex: number) => number[];
+}
+
+export type IndexedTrack = Omit<MediaTrack, 'offsets' | 'sizes'> & Record<'offsets' | 'sizes', SampleTable>;
+
+export function getDurationMs({ times, timescale }: IndexedTrack): number {
   return (times[times.length - 1] * 1000) / timescale;
 }
 
@@ -55,7 +64,7 @@ export function createEmptyTrack(sourceBox: Box): MediaTrack {
 }
 
 /** The number of samples that start before `time`, in ticks. */
-export function countSamplesBefore({ times, sizes }: MediaTrack, time: number): number {
+export function countSamplesBefore({ times, sizes }: IndexedTrack, time: number): number {
   let low = 0;
   for (let high = sizes.length; low < high;) {
     const middle = (low + high) >> 1;
@@ -65,15 +74,20 @@ export function countSamplesBefore({ times, sizes }: MediaTrack, time: number): 
   return low;
 }
 
-function* forEachIndex(count: number, visitIndex: (index: number) => void): Computation<void> {
-  for (let index = 0; index < count; index++) {
-    visitIndex(index);
-    if (index % ENTRIES_PER_STEP === ENTRIES_PER_STEP - 1) yield 0;
+/** Splits the indexes below `count` into steps. */
+function* forEachRange(count: number, visitRange: (startIndex: number, endIndex: number) => void): Computation<void> {
+  for (let startIndex = 0; startIndex < count; startIndex += ENTRIES_PER_STEP) {
+    if (startIndex > 0) yield 0;
+    visitRange(startIndex, Math.min(count, startIndex + ENTRIES_PER_STEP));
   }
 }
 
 /** The video frames from `startIndex` up to `endIndex` and the audio that starts during them, moved to time 0. */
-export function* sliceTracks(tracks: MediaTracks, startIndex: number, endIndex: number): Computation<MediaTracks> {
+export function* sliceTracks(
+  tracks: readonly IndexedTrack[],
+  startIndex: number,
+  endIndex: number,
+): Computation<MediaTracks> {
   const [video] = tracks;
   const slicedTracks: MediaTrack[] = [];
   for (const track of tracks) {
@@ -84,13 +98,17 @@ export function* sliceTracks(tracks: MediaTracks, startIndex: number, endIndex: 
     const end = track === video ? endIndex : countSamplesBefore(track, convertTime(endIndex));
     if (start === end) continue;
     // The first audio sample is lengthened to start with the video.
-    const times = [0];
-    yield* forEachIndex(end - start, (index) => times.push(track.times[start + index + 1] - originTime));
+    const [times, offsets, sizes]: number[][] = [[0], [], []];
+    yield* forEachRange(end - start, (from, to) => {
+      for (let index = from; index < to; index++) times.push(track.times[start + index + 1] - originTime);
+      offsets.push(...track.offsets.slice(start + from, start + to));
+      sizes.push(...track.sizes.slice(start + from, start + to));
+    });
     slicedTracks.push({
       ...track,
       times,
-      offsets: track.offsets.slice(start, end),
-      sizes: track.sizes.slice(start, end),
+      offsets,
+      sizes,
       keyframeIndices: track.keyframeIndices
         .filter((index) => index >= start && index < end)
         .map((index) => index - start),
@@ -99,34 +117,37 @@ export function* sliceTracks(tracks: MediaTracks, startIndex: number, endIndex: 
   return slicedTracks;
 }
 
-/** `getWord` receives an entry's index, and the index of the word in that entry. */
+/** An entry of 8 bytes holds a 64-bit value. */
 function* buildTable(
   entryCount: number,
-  wordsPerEntry: number,
-  getWord: (entryIndex: number, wordIndex: number) => number,
+  entryBytes: 4 | 8,
+  getValue: (index: number) => number,
 ): Computation<Uint8Array> {
-  const table = new Uint8Array(4 + entryCount * wordsPerEntry * 4);
+  const table = new Uint8Array(4 + entryCount * entryBytes);
   const view = createView(table);
   view.setUint32(0, entryCount);
-  yield* forEachIndex(entryCount * wordsPerEntry, (index) =>
-    view.setUint32(4 + index * 4, getWord(Math.floor(index / wordsPerEntry), index % wordsPerEntry)),
-  );
+  yield* forEachRange(entryCount, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const value = getValue(index);
+      if (entryBytes === 8) view.setUint32(4 + index * 8, value / UINT32_RANGE);
+      view.setUint32((index + 1) * entryBytes, value);
+    }
+  });
   return table;
 }
 
 /** Each sample is its own chunk and its own `stts` entry, which `parseMovieBox` relies on. */
 function* buildSampleTableBox(track: MediaTrack, offsetShift: number): Computation<Box> {
   const { times, offsets, sizes, keyframeIndices } = track;
-  const durations = yield* buildTable(sizes.length, 2, (index, word) =>
-    word === 0 ? 1 : times[index + 1] - times[index],
-  );
-  const keyframes = yield* buildTable(keyframeIndices.length, 1, (index) => keyframeIndices[index] + 1);
-  const sampleSizes = yield* buildTable(sizes.length, 1, (index) => sizes[index]);
-  const chunkOffsets = yield* buildTable(
+  // The high word is the entry's sample count, 1.
+  const durations = yield* buildTable(
     sizes.length,
-    2,
-    (index, word) => splitUint64(offsets[index] + offsetShift)[word],
+    8,
+    (index) => UINT32_RANGE + ((times[index + 1] - times[index]) >>> 0),
   );
+  const keyframes = yield* buildTable(keyframeIndices.length, 4, (index) => keyframeIndices[index] + 1);
+  const sampleSizes = yield* buildTable(sizes.length, 4, (index) => sizes[index]);
+  const chunkOffsets = yield* buildTable(sizes.length, 8, (index) => offsets[index] + offsetShift);
   return buildBox(
     'stbl',
     getDescendantBox(track.sourceBox, 'mdia', 'minf', 'stbl', 'stsd'),
@@ -168,23 +189,38 @@ export function* buildMovieBox(tracks: MediaTracks, offsetShift: number): Comput
   return buildBox('moov', header, ...trackBoxes);
 }
 
-/** The inverse of `buildMovieBox`. */
-export function* parseMovieBox(movieBox: Box): Computation<MediaTracks> {
-  const tracks = filterChildBoxes(movieBox, 'trak').map(createEmptyTrack);
-  for (const { sourceBox, isVideo, times, offsets, sizes, keyframeIndices } of tracks) {
-    const viewTable = (type: string): DataView => createView(getDescendantBox(sourceBox, 'mdia', 'minf', 'stbl', type));
-    const [durations, sampleSizes, chunkOffsets] = ['stts', 'stsz', 'co64'].map(viewTable);
-    times.push(0);
-    yield* forEachIndex(durations.getUint32(12), (index) => {
-      times.push(times[index] + durations.getUint32(20 + index * 8));
-      sizes.push(sampleSizes.getUint32(20 + index * 4));
-      offsets.push(readUint64(chunkOffsets, 16 + index * 8));
-    });
-    if (!isVideo) continue;
+function* parseTrackBox(trackBox: Box): Computation<IndexedTrack> {
+  const track = createEmptyTrack(trackBox);
+  const { times, keyframeIndices } = track;
+  const viewTable = (type: string): DataView => createView(getDescendantBox(trackBox, 'mdia', 'minf', 'stbl', type));
+  const [durations, sampleSizes, chunkOffsets] = ['stts', 'stsz', 'co64'].map(viewTable);
+  const sampleCount = durations.getUint32(12);
+  times.length = sampleCount + 1;
+  times[0] = 0;
+  yield* forEachRange(sampleCount, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++)
+      times[index + 1] = times[index] + durations.getUint32(20 + index * 8);
+  });
+  if (track.isVideo) {
     const keyframes = viewTable('stss');
-    yield* forEachIndex(keyframes.getUint32(12), (index) =>
-      keyframeIndices.push(keyframes.getUint32(16 + index * 4) - 1),
-    );
+    for (let offset = 16; offset < keyframes.byteLength; offset += 4)
+      keyframeIndices.push(keyframes.getUint32(offset) - 1);
   }
+  const createTable = (readEntry: (index: number) => number): SampleTable => ({
+    length: sampleCount,
+    slice: (startIndex, endIndex) =>
+      Array.from({ length: endIndex - startIndex }, (_, index) => readEntry(startIndex + index)),
+  });
+  return {
+    ...track,
+    sizes: createTable((index) => sampleSizes.getUint32(20 + index * 4)),
+    offsets: createTable((index) => readUint64(chunkOffsets, 16 + index * 8)),
+  };
+}
+
+/** The inverse of `buildMovieBox`. */
+export function* parseMovieBox(movieBox: Box): Computation<IndexedTrack[]> {
+  const tracks: IndexedTrack[] = [];
+  for (const trackBox of filterChildBoxes(movieBox, 'trak')) tracks.push(yield* parseTrackBox(trackBox));
   return tracks;
 }
