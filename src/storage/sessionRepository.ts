@@ -5,6 +5,8 @@ import { runTransaction, type SqlDatabase, type SqlValue } from './sqlDatabase';
 
 const LAP_FIELDS = ['index', 'startMs', 'durationMs', 'uncertaintyMs', 'kind', 'source'] satisfies (keyof Lap)[];
 const LAP_COLUMNS_SQL = LAP_FIELDS.map((field) => `laps."${field}" AS "${field}"`).join(', ');
+/** Keeps a statement's parameter count below SQLite's limit. */
+const ROWS_PER_STATEMENT = 100;
 
 /** The laps that count for a personal best. Parameters: trackId, vehicleId. */
 const PERSONAL_LAPS_SQL = `FROM sessions JOIN laps ON sessionId = id
@@ -15,13 +17,17 @@ export function createSessionRepository(database: SqlDatabase): SessionRepositor
   const { executeSql } = database;
   const changes = createEmitter<string>();
 
-  /** Columns have the names of the row's fields. Only those names enter the SQL text; every value is a parameter. */
-  function insertRow(tableName: string, row: Record<string, SqlValue>): void {
-    const columns = Object.keys(row).map((field) => `"${field}"`);
-    executeSql(
-      `INSERT INTO ${tableName} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
-      Object.values(row),
-    );
+  /** Columns have the names of the rows' fields. Only those names enter the SQL text; every value is a parameter. */
+  function insertRows(tableName: string, rows: Record<string, SqlValue>[]): void {
+    for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STATEMENT) {
+      const batch = rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT);
+      const columns = Object.keys(batch[0]).map((field) => `"${field}"`);
+      const rowSql = `(${columns.map(() => '?').join()})`;
+      executeSql(
+        `INSERT INTO ${tableName} (${columns.join()}) VALUES ${batch.map(() => rowSql).join()}`,
+        batch.flatMap((row) => Object.values(row)),
+      );
+    }
   }
 
   const deleteRow = (sessionId: string): void => void executeSql('DELETE FROM sessions WHERE id = ?', [sessionId]);
@@ -29,13 +35,15 @@ export function createSessionRepository(database: SqlDatabase): SessionRepositor
   return {
     saveSession(session, laps) {
       const bestLap = findBestLap(laps);
+      const lapRows = laps.map((lap) => ({
+        ...Object.fromEntries(LAP_FIELDS.map((field) => [field, lap[field]])),
+        sessionId: session.id,
+        isBest: Number(lap === bestLap),
+      }));
       runTransaction(database, () => {
         deleteRow(session.id);
-        insertRow('sessions', { ...session });
-        for (const lap of laps) {
-          const fields = Object.fromEntries(LAP_FIELDS.map((field) => [field, lap[field]]));
-          insertRow('laps', { ...fields, sessionId: session.id, isBest: Number(lap === bestLap) });
-        }
+        insertRows('sessions', [{ ...session }]);
+        insertRows('laps', lapRows);
       });
       changes.emit(session.id);
     },

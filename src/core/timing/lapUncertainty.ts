@@ -26,11 +26,15 @@ function listLeads({ fixes, trajectory }: EstimatedLog, passIndex: number): { ti
   const leads = [];
   let index = Math.max(0, findFloorIndex(timeMs, timeMs[passIndex] - WINDOW_HALF_WIDTH_MS));
   let [fixIndex, integralM] = [findFloorIndex(fixes.timeMs, timeMs[index]) + 1, 0];
+  let speedMps = getSpeedMps(index);
   while (fixes.timeMs[fixIndex] <= timeMs[passIndex] + WINDOW_HALF_WIDTH_MS) {
     const fix = getTimingFix(fixes, fixIndex);
-    for (; timeMs[index + 1] <= fix.timeMs; index++)
-      integralM += ((getSpeedMps(index) + getSpeedMps(index + 1)) * (timeMs[index + 1] - timeMs[index])) / 2000;
-    const leadM = line.getAlongM(fix) - integralM - (getSpeedMps(index) * (fix.timeMs - timeMs[index])) / 1000;
+    for (; timeMs[index + 1] <= fix.timeMs; index++) {
+      const nextSpeedMps = getSpeedMps(index + 1);
+      integralM += ((speedMps + nextSpeedMps) * (timeMs[index + 1] - timeMs[index])) / 2000;
+      speedMps = nextSpeedMps;
+    }
+    const leadM = line.getAlongM(fix) - integralM - (speedMps * (fix.timeMs - timeMs[index])) / 1000;
     leads.push({ timeMs: fix.timeMs, leadM });
     fixIndex = findFloorIndex(fixes.timeMs, fix.timeMs + FIX_INTERVAL_MS) + 1;
   }

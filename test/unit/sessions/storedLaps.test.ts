@@ -4,7 +4,7 @@ import { createMemoryDatabase } from '../../../dev/node/headlessSimulator';
 import { NATIVE_GPS_DELIVERY, PHONE_GPS_DELIVERY } from '../../../dev/simulator/fakeLocation';
 import { formatAimCsv } from '../../support/loggerFiles';
 import { getLoggedRide } from '../../support/telemetryFiles';
-import { parseSrt } from '../../support/testApp';
+import { createTestApp, parseSrt } from '../../support/testApp';
 import { createOvalApp, getStoredLaps, TRACK } from '../timing/ovalApp';
 import { createOval, placeGate } from '../timing/syntheticRide';
 
@@ -176,4 +176,19 @@ test('an import keeps the logger’s lap times when the gate is saved, and also 
   expect(method).toBe('file');
   expect(listValues(lapsByMethod.file, 'durationMs')).toEqual(listValues(timing.laps, 'durationMs'));
   expect(listValues(timing.laps, 'startMs')).not.toContain(lapsByMethod.gps[0].startMs);
+});
+
+test('a row keeps more laps than one statement inserts', async () => {
+  const app = await createTestApp();
+  const session = await app.recordSession(1000);
+  const laps = Array.from({ length: 250 }, (_, index) => ({
+    index: index + 1,
+    startMs: index * 30_000,
+    durationMs: 30_000 - index,
+    uncertaintyMs: null,
+    kind: 'timed',
+    source: 'automatic',
+  }));
+  app.services.sessions.saveSession(session, laps);
+  expect(app.services.sessions.listLaps(session.id)).toEqual(laps);
 });
