@@ -26,6 +26,8 @@ export interface GnssFix extends GnssMeasurement {
   /** Standard deviations. Only a fix that the trajectory filter estimated has them. */
   positionSigmaM?: number;
   speedSigmaMps?: number;
+  /** True for a fix on a spline across a dropout. */
+  isInterpolated?: boolean;
 }
 
 /** The latest value of each channel. Null is absent; 0 is a measurement. */

@@ -111,6 +111,18 @@ describe('a lap keeps the number that it had on the Console', () => {
     expect(timing.laps.map(({ index, kind }) => `${index} ${kind}`)).toEqual(['1 out', '2 timed', '3 timed']);
   });
 
+  test('and its launch, when only the Console had one and the line has not moved', () => {
+    const [first] = deriveAfter([], LOG).laps;
+    const standingLap = {
+      ...first,
+      startMs: first.startMs - 3000,
+      durationMs: first.durationMs + 3000,
+      kind: 'standing',
+    };
+    expect(deriveAfter([standingLap], LOG).laps[0]).toEqual(standingLap);
+    expect(deriveAfter([{ ...standingLap, durationMs: first.durationMs }], LOG).laps[0]).toEqual(first);
+  });
+
   test('unless that would remove a whole lap', () => {
     expect(listKinds(deriveAfter(buildLoggerLaps(1, 2, 3), LOG))).toEqual(['timed', 'timed', 'timed']);
   });

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { createLocalProjection } from '../../../src/core/telemetry/geodesy';
+import { createLocalProjection, measureDistanceM } from '../../../src/core/telemetry/geodesy';
 import { bridgeDropout } from '../../../src/core/trajectory/dropoutBridge';
 
 const { getGeoPoint, getEastM } = createLocalProjection({ latitudeDeg: 47, longitudeDeg: 2 });
@@ -26,4 +26,29 @@ test.each([
   ['a dropout that outlasts the predictions', buildFix(12_000)],
 ])('%s is not bridged', (_name, fix) => {
   expect(bridgeDropout(buildFix(0), PREDICTIONS, fix)).toEqual([]);
+});
+
+describe('a corner that the predictions did not follow', () => {
+  /** A right turn with a radius of 40 m, at 20 m/s. */
+  function buildCornerFix(timeMs, positionSigmaM = 7) {
+    const angleRad = timeMs / 2000;
+    const position = getGeoPoint(40 * (1 - Math.cos(angleRad)), 40 * Math.sin(angleRad));
+    return { timeMs, ...position, speedKmh: 72, headingDeg: (180 * angleRad) / Math.PI, positionSigmaM };
+  }
+
+  test('is filled with a spline, whose fixes are marked and less certain', () => {
+    const fixes = bridgeDropout(buildCornerFix(0), PREDICTIONS, buildCornerFix(4000));
+    expect(fixes).toMatchObject([1000, 2000, 3000].map((timeMs) => ({ timeMs, isInterpolated: true })));
+    for (const fix of fixes) {
+      expect(measureDistanceM(fix, buildCornerFix(fix.timeMs))).toBeLessThan(2);
+      expect(fix.positionSigmaM).toBeGreaterThan(9);
+    }
+  });
+
+  test.each([
+    ['the fixes are much more accurate than a spline', buildCornerFix(4000, 2)],
+    ['the speeds contradict the length of the spline', { ...buildCornerFix(4000), ...getGeoPoint(130, 30) }],
+  ])('is not bridged when %s', (_name, fix) => {
+    expect(bridgeDropout(buildCornerFix(0), PREDICTIONS, fix)).toEqual([]);
+  });
 });

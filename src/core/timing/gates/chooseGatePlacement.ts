@@ -20,6 +20,12 @@ const MAX_ACCESS_POINT_COUNT = 150;
 const GRID = { maxOffsetM: 10, distanceM: 40 } as const;
 /** Of the loop's top speed. At a slower point, a position error causes too large a time error. */
 const MIN_SPEED_FRACTION = 0.45;
+/** In a scattered path, a direction is measured over this multiple of the mean residual on each side of a point. */
+const BASELINE_RESIDUAL_FACTOR = 4;
+/** A gate is at least this far from a gap, which can recur on every lap, and from a corner. */
+const GATE_MARGIN_M = 30;
+/** Within the margin. In a tighter corner, fixes at 1 Hz can miss a gate or cross it obliquely. */
+const MAX_BEND_DEG = 30;
 const MAX_CANDIDATE_COUNT = 40;
 
 interface DirectedPoint {
@@ -27,21 +33,32 @@ interface DirectedPoint {
   headingDeg: number;
   speedMps: number;
   isMeasured: boolean;
+  isStraight: boolean;
+}
+
+/** The nearest points before and after `index` that are at least `distanceM` of riding from it, else the first and the last. */
+function findNeighbors(points: readonly TimingPoint[], index: number, distanceM: number): [TimingPoint, TimingPoint] {
+  const { totalDistanceM } = points[index];
+  let [beforeIndex, afterIndex] = [index - 1, index + 1];
+  while (beforeIndex > 0 && totalDistanceM - points[beforeIndex].totalDistanceM < distanceM) beforeIndex--;
+  while (afterIndex < points.length - 1 && points[afterIndex].totalDistanceM - totalDistanceM < distanceM) afterIndex++;
+  return [points[beforeIndex], points[afterIndex]];
 }
 
 function listDirectedPoints(allPoints: readonly TimingPoint[]): DirectedPoint[] {
   const points = decimatePoints(allPoints, POINT_SPACING_M);
   return points.slice(1, -1).map((point, index) => {
-    const [previous, next] = [points[index], points[index + 2]];
+    const baselineM = point.isScattered ? BASELINE_RESIDUAL_FACTOR * point.meanResidualM : 0;
+    const [previous, next] = findNeighbors(points, index + 1, baselineM);
+    const [start, end] = findNeighbors(points, index + 1, Math.max(GATE_MARGIN_M, baselineM));
     return {
       point,
       headingDeg: computeBearingDeg(previous, next),
       // The least of three speeds ignores a single wrong one.
       speedMps: Math.min(previous.speedMps, point.speedMps, next.speedMps),
-      isMeasured:
-        isContinuous(points[index - 2] ?? previous, points[index + 4] ?? next) &&
-        previous.shift === null &&
-        next.shift === null,
+      isMeasured: isContinuous(start, end) && previous.shift === null && next.shift === null,
+      isStraight:
+        Math.abs(wrapAngleDeg(computeBearingDeg(point, end) - computeBearingDeg(start, point))) <= MAX_BEND_DEG,
     };
   });
 }
@@ -99,7 +116,8 @@ interface LoopContext {
 /**
  * Puts the gate where tracks have their line: just after the grid, or level with the point where the ride joined or
  * left the pit lane, so that no flying lap is lost. Without either, it is at the fastest point.
- * It avoids slow points, GPS gaps, and a crossover or a neighboring straight that would go through the same gate.
+ * It avoids slow points, GPS gaps, corners, and a crossover or a neighboring straight that would go
+ * through the same gate.
  */
 export function chooseGatePlacement(
   loopPoints: readonly TimingPoint[],
@@ -138,6 +156,10 @@ export function chooseGatePlacement(
         measureAlongM(point.totalDistanceM, other.point.totalDistanceM) > SAME_PASS_M &&
         Math.abs(wrapAngleDeg(other.headingDeg - headingDeg)) < 90,
     );
-  const { point, headingDeg } = candidates.slice(0, MAX_CANDIDATE_COUNT).find(hasClearance) ?? candidates[0];
+  const bestCandidates = candidates.slice(0, MAX_CANDIDATE_COUNT);
+  const { point, headingDeg } =
+    bestCandidates.filter(({ isStraight }) => isStraight).find(hasClearance) ??
+    bestCandidates.find(hasClearance) ??
+    candidates[0];
   return { latitudeDeg: point.latitudeDeg, longitudeDeg: point.longitudeDeg, headingDeg };
 }

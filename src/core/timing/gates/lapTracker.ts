@@ -39,6 +39,7 @@ export interface LapTracker {
   getTrack: () => Track | null;
   /** As they were placed, before centering. Only a detected loop has `fastestGate`, which is at its fastest point. */
   getGates: () => (TrackGates & { fastestGate?: GatePlacement | null }) | null;
+  getRoute: GateTimer['getRoute'];
   history: PointHistory;
 }
 
@@ -154,6 +155,7 @@ export function createLapTracker(options: LapTrackerOptions = {}): LapTracker {
     getTiming: () => active?.timer.getTiming() ?? null,
     getTrack: () => (active === null || active.isRecognized === false ? null : active.track),
     getGates: () => active?.timer.gates ?? null,
+    getRoute: () => active?.timer.getRoute() ?? null,
     history,
   };
 }

@@ -48,7 +48,9 @@ export function createOutlierFilter(pushPoint: (point: TimingPoint) => void): (f
     if (previous !== null && isStale(previous, fix)) return;
     projection ??= createLocalProjection(fix);
     const point = buildTimingPoint(fix, previous, projection);
-    if (previous === null || !isImplausible(previous, point)) {
+    // In a tight corner, the longer step across a dropped fix can itself resemble a shift.
+    const isPendingNeeded = pendingPoint !== null && point.shiftCount > pendingPoint.shiftCount;
+    if (previous === null || !(isPendingNeeded || isImplausible(previous, point))) {
       acceptPoint(point);
     } else if (pendingPoint === null) {
       pendingPoint = point;

@@ -38,6 +38,8 @@ function buildRoutePath(path: LapPath, points: readonly TimingPoint[], startMs: 
     odometerM[index] = before.totalDistanceM + fraction * (after.totalDistanceM - before.totalDistanceM);
     isMeasured[index] = Number(
       isContinuous(before, after) &&
+        !before.isInterpolated &&
+        !after.isInterpolated &&
         !before.shift?.isDistinct &&
         !after.shift?.isDistinct &&
         after.scatterM <= maxScatterM,

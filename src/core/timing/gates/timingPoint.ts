@@ -31,6 +31,7 @@ export interface TimingFix extends GeoPoint {
   accuracyM: number;
   /** Only an estimated trajectory has it. */
   positionSigmaM?: number;
+  isInterpolated?: boolean;
 }
 
 export type PlanarPoint = Record<'eastM' | 'northM', number>;
@@ -57,6 +58,8 @@ export interface TimingPoint extends GeoPoint {
   scatterM: number;
   /** True when the position cannot distinguish the pit lane from the racing line. */
   isScattered: boolean;
+  /** A point on a spline across a dropout can time a pass, but is no evidence of a route or a shift. */
+  isInterpolated: boolean;
   /** A sudden position offset that has not been reversed yet. That of a poor receiver is not distinct from its noise. */
   shift: (PlanarPoint & { timeMs: number; isDistinct: boolean }) | null;
   topSpeedMps: number;
@@ -103,6 +106,7 @@ export function buildTimingPoint(
     meanResidualM: fix.accuracyM || 0,
     scatterM: 0,
     isScattered: false,
+    isInterpolated: fix.isInterpolated === true,
     shift: null,
     topSpeedMps: 0,
     totalDistanceM: 0,
@@ -172,7 +176,9 @@ function applyStep(previous: TimingPoint, point: TimingPoint): void {
   const isGap = intervalMs > MAX_FIX_GAP_MS;
   const explainedM = Math.max(previous.speedMps, point.speedMps || 0) * intervalS;
   const isJump = !isGap && stepM > explainedM + JUMP_MARGIN_M;
-  const isShift = updateShift(previous, point, intervalS, isGap || isJump) || isJump;
+  const isShift =
+    updateShift(previous, point, intervalS, isGap || isJump || previous.isInterpolated || point.isInterpolated) ||
+    isJump;
   if (!isShift && !isGap) updateVelocity(previous, point, intervalS);
   const hasSpeed = !Number.isNaN(point.speedMps);
   if (!hasSpeed)

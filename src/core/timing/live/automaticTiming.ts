@@ -15,6 +15,7 @@ import type { Track, TrackGates, TrackRepository } from '../tracks/track';
 import { createGpsLapFeed } from './gpsLaps';
 import { createLaunchOnsets } from './launchOnsets';
 import { createLiveDelta, NO_DELTA, type LiveDeltaState, type LoadReferencePaths } from './liveDelta';
+import { selectLiveGates } from './liveGates';
 import { createPassPredictor, type PassPredictor } from './passPredictor';
 
 /** Times laps from the fixes, on the monotonic clock, and passes them to the lap timer. No press affects it. */
@@ -82,9 +83,13 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
     /** The live filter's speeds since the tracker's latest point. */
     const recentSpeeds: { timeMs: number; speedMps: number }[] = [];
 
+    function publishLaps(): void {
+      lapTimer.setGpsLaps(lapFeed.getLaps());
+      gatesStore.setState(selectLiveGates(tracker), true);
+    }
+
     function handleFix(fix: GnssFix): void {
-      if (lapFeed.pushFix(fix)) lapTimer.setGpsLaps(lapFeed.getLaps());
-      gatesStore.setState(tracker.getGates(), true);
+      if (lapFeed.pushFix(fix)) publishLaps();
     }
 
     function handleSample({ timeMs, values: { fix, speedKmh } }: Sample): void {
@@ -98,7 +103,7 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
     }
 
     getPredictedLap = passPredictor.getLap;
-    lapTimer.setGpsLaps(lapFeed.getLaps());
+    publishLaps();
     return combineSubscriptions(
       onFix((fix) => runIsolated(logger, 'Timing a fix', () => handleFix(fix))),
       sampler.displayStore.subscribe((sample) => runIsolated(logger, 'Updating the delta', () => handleSample(sample))),
@@ -130,13 +135,11 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
     acquire: references.acquire,
     timeRecording({ updateDocument }) {
       restartAtRest();
-      return combineSubscriptions(
-        gatesStore.subscribe(
-          (gates) => gates && updateDocument({ liveGates: { gate: gates.gate, finishGate: gates.finishGate } }),
-        ),
-        references.acquire(),
-        restartAtRest,
-      );
+      const release = references.acquire();
+      const saveGates = (gates: TrackGates | null): void =>
+        updateDocument({ liveGates: gates && { gate: gates.gate, finishGate: gates.finishGate } });
+      saveGates(gatesStore.getState());
+      return combineSubscriptions(gatesStore.subscribe(saveGates), release, restartAtRest);
     },
     getPredictedLap: () => getPredictedLap?.() ?? null,
     clearLaps: () => (isActiveStore.getState() ? setActive(true) : lapTimer.setGpsLaps(NO_GPS_LAPS)),

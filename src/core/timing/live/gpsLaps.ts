@@ -30,11 +30,14 @@ export interface GpsLapFeed {
   getLatestPoint: () => TimingPoint | null;
   /** Of the last point up to `timeMs`. 0 in a gap. */
   getSpeedMps: (timeMs: number) => number;
+  /** The distance of the running lap up to the latest point and `advanceM` beyond, per length of the route. NaN while unknown. */
+  getLapFraction: (advanceM: number) => number;
   /** True from a pit stop until the next pass of the gate. The lap cannot count, so it is not shown as running. */
   isLapAbandoned: () => boolean;
 }
 
-function convertFix({ timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, accuracyM }: GnssFix): TimingFix {
+function convertFix(fix: GnssFix): TimingFix {
+  const { timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, accuracyM, isInterpolated } = fix;
   return {
     timeMs,
     latitudeDeg,
@@ -42,6 +45,7 @@ function convertFix({ timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, a
     speedKmh: speedKmh ?? NaN,
     headingDeg: headingDeg ?? NaN,
     accuracyM: accuracyM ?? NaN,
+    isInterpolated,
   };
 }
 
@@ -54,10 +58,12 @@ export function createGpsLapFeed(tracker: LapTracker, findOnsetMs: LaunchOnsets[
   let latestPoint: TimingPoint | null = null;
   let pendingPathEndMs = Infinity;
   let stoppedBeforeLapMs = 0;
+  let distanceBeforeLapM = NaN;
 
   const isLapAbandoned = (): boolean => (latestPoint?.totalStoppedMs ?? 0) - stoppedBeforeLapMs >= MIN_PIT_STOP_MS;
-  const getSpeedMps = (timeMs: number): number =>
-    tracker.history.listPoints(timeMs - MAX_FIX_GAP_MS, timeMs).at(-1)?.speedMps ?? 0;
+  const findPoint = (timeMs: number): TimingPoint | undefined =>
+    tracker.history.listPoints(timeMs - MAX_FIX_GAP_MS, timeMs).at(-1);
+  const getSpeedMps = (timeMs: number): number => findPoint(timeMs)?.speedMps ?? 0;
 
   function buildPath(lap: Lap): LapPath | null {
     const key = `${lap.startMs} ${lap.durationMs}`;
@@ -97,8 +103,11 @@ export function createGpsLapFeed(tracker: LapTracker, findOnsetMs: LaunchOnsets[
       if (latestPoint === null) return false;
       const newTiming = tracker.getTiming();
       if (newTiming !== previousTiming) timing = newTiming && refineTiming(newTiming, fix);
-      if (newTiming?.runningLap?.startMs !== previousTiming?.runningLap?.startMs)
+      const startMs = newTiming?.runningLap?.startMs;
+      if (startMs !== previousTiming?.runningLap?.startMs) {
         stoppedBeforeLapMs = latestPoint.totalStoppedMs;
+        distanceBeforeLapM = findPoint(startMs ?? -Infinity)?.totalDistanceM ?? NaN;
+      }
       const hasNewPath = latestPoint.timeMs >= pendingPathEndMs;
       if (hasNewPath) pendingPathEndMs = Infinity;
       return hasNewPath || newTiming !== previousTiming || isLapAbandoned() !== wasLapAbandoned;
@@ -111,6 +120,8 @@ export function createGpsLapFeed(tracker: LapTracker, findOnsetMs: LaunchOnsets[
     getTiming: () => timing,
     getLatestPoint: () => latestPoint,
     getSpeedMps,
+    getLapFraction: (advanceM) =>
+      ((latestPoint?.totalDistanceM ?? NaN) + advanceM - distanceBeforeLapM) / (tracker.getRoute()?.lengthM ?? NaN),
     isLapAbandoned,
   };
 }

@@ -17,6 +17,8 @@ const MAX_PASS_AGE_MS = 500;
 /** A pass that the tracker has not timed this long afterwards did not count. */
 const CONFIRMATION_TIMEOUT_MS = 1500;
 const OFFSET_SIGMA_FACTOR = 2;
+/** Earlier in a lap, the estimate crosses the gate's line on a neighboring part of the track. */
+const MIN_LAP_FRACTION = 0.9;
 
 /** The lap as it is at the present moment. `endMs` is set once a run has passed its finish. */
 export interface PredictedLap {
@@ -52,19 +54,24 @@ function predictPassMs(estimate: GnssFix, gate: GatePlacement): number {
  * candidate gates of the tracker.
  */
 export function createPassPredictor(
-  { getTiming, getSpeedMps }: GpsLapFeed,
+  { getTiming, getSpeedMps, getLapFraction }: GpsLapFeed,
   listGates: () => TrackGates[],
 ): PassPredictor {
   let prediction: { lap: PredictedLap; passMs: number; timing: GateTiming | null } | null = null;
 
-  function predictLap(estimate: GnssFix, { gate, finishGate, isStandingStart }: TrackGates): PredictedLap | null {
+  function predictLap(
+    estimate: GnssFix,
+    timedUntilMs: number,
+    { gate, finishGate, isStandingStart }: TrackGates,
+  ): PredictedLap | null {
     const { laps = [], runningLap = null } = getTiming() ?? {};
     const isFinish = finishGate !== null && runningLap !== null;
     const passMs = isFinish || !isStandingStart ? predictPassMs(estimate, isFinish ? finishGate : gate) : NaN;
     if (!(passMs - (runningLap?.startMs ?? -Infinity) > CONFIRMATION_TIMEOUT_MS)) return null;
+    const speedMps = (estimate.speedKmh ?? 0) / KMH_PER_MPS;
+    if (getLapFraction((speedMps * (passMs - timedUntilMs)) / 1000) < MIN_LAP_FRACTION) return null;
     if (isFinish) return { ...runningLap, endMs: passMs };
     // The tracker may not count a pass at the pit exit.
-    const speedMps = (estimate.speedKmh ?? 0) / KMH_PER_MPS;
     if (runningLap === null)
       return speedMps > MAX_PIT_LANE_SPEED_MPS ? { index: laps.length + 1, startMs: passMs } : null;
     const isOutLap = laps.length === 0 && getSpeedMps(runningLap.startMs) < PIT_SPEED_FRACTION * speedMps;
@@ -76,7 +83,7 @@ export function createPassPredictor(
       if (prediction !== null && timedUntilMs > prediction.passMs + CONFIRMATION_TIMEOUT_MS) prediction = null;
       if (prediction !== null || estimate === null) return;
       for (const gates of listGates()) {
-        const lap = predictLap(estimate, gates);
+        const lap = predictLap(estimate, timedUntilMs, gates);
         if (lap !== null) prediction = { lap, passMs: lap.endMs ?? lap.startMs, timing: getTiming() };
       }
     },

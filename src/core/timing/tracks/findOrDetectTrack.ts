@@ -27,6 +27,11 @@ interface GatedLaps {
 
 const countWholeLaps = (tracker: LapTracker): number => tracker.getTiming()?.laps.filter(isWholeLap).length ?? 0;
 
+/** True when a detected gate with these laps should be replaced. */
+export function hasFewWholeLaps(laps: readonly Lap[]): boolean {
+  return laps.filter(isWholeLap).length <= MIN_WHOLE_LAP_FRACTION * laps.length;
+}
+
 function getGatedLaps(tracker: LapTracker): GatedLaps | null {
   const gates = tracker.getGates();
   return gates && { gates, laps: tracker.getTiming()?.laps ?? [] };
@@ -54,8 +59,7 @@ function proposeGate({ getGates, getTiming, history: { listPoints } }: LapTracke
   const lastLap = laps.findLast(isWholeLap);
   if (!gates?.fastestGate) return null;
   // An out lap and an in lap have a whole lap only at a gate away from the pits, and reception can be poor near them.
-  if (measureDistanceM(gates.gate, gates.fastestGate) > 0)
-    return laps.filter(isWholeLap).length <= MIN_WHOLE_LAP_FRACTION * laps.length ? gates.fastestGate : null;
+  if (measureDistanceM(gates.gate, gates.fastestGate) > 0) return hasFewWholeLaps(laps) ? gates.fastestGate : null;
   if (lastLap === undefined) return null;
   const endMs = getLapEndMs(lastLap);
   const gate = chooseGatePlacement(listPoints(lastLap.startMs, endMs), {
