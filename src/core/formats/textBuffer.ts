@@ -45,17 +45,24 @@ function writeLiteral(view: DataView, offset: number, { words, length }: Literal
   return offset + length;
 }
 
+/** Writes the last `digitCount` of the 4 digits of `integer`, and overwrites the bytes after them. */
+function writeQuad(view: DataView, offset: number, integer: number, digitCount: number): number {
+  const highPair = (integer / 100) | 0;
+  const digits = DIGIT_PAIRS[highPair] | (DIGIT_PAIRS[integer - highPair * 100] << 16);
+  view.setInt32(offset, digits >> (32 - 8 * digitCount), true);
+  return offset + digitCount;
+}
+
 /** Writes a 32-bit integer of 0 or more, and of at most `digitCount` digits, padded with zeros. */
 function writeDigits(view: DataView, offset: number, integer: number, digitCount: number): number {
-  let remainder = integer | 0;
-  let pairOffset = offset + digitCount - 2;
-  for (; pairOffset >= offset; pairOffset -= 2) {
-    const quotient = (remainder / 100) | 0;
-    view.setUint16(pairOffset, DIGIT_PAIRS[remainder - quotient * 100], true);
-    remainder = quotient;
-  }
-  if (pairOffset + 1 === offset) view.setUint8(offset, DIGIT_ZERO + remainder);
-  return offset + digitCount;
+  return digitCount <= 4
+    ? writeQuad(view, offset, integer | 0, digitCount)
+    : writeQuads(view, offset, integer | 0, digitCount);
+}
+
+function writeQuads(view: DataView, offset: number, integer: number, digitCount: number): number {
+  const quotient = (integer / 10_000) | 0;
+  return writeQuad(view, writeDigits(view, offset, quotient, digitCount - 4), integer - quotient * 10_000, 4);
 }
 
 /** Builds ASCII text as bytes, which is several times as fast as concatenating and encoding strings. */
@@ -115,9 +122,14 @@ export class TextBuffer {
     this.length = 0;
   }
 
+  /** A view of the content, which is valid until the buffer changes. */
+  getBytes(): Uint8Array {
+    return new Uint8Array(this.view.buffer, 0, this.length);
+  }
+
   /** Returns a copy of the content, and empties the buffer. */
   takeBytes(): Uint8Array {
-    const bytes = new Uint8Array(this.view.buffer.slice(0, this.length));
+    const bytes = this.getBytes().slice();
     this.clearContent();
     return bytes;
   }

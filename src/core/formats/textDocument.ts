@@ -11,7 +11,7 @@ const sharedBuffer = new TextBuffer();
 export interface TextDocument {
   head: string;
   recordCount: number;
-  /** Must be called with consecutive ranges. */
+  /** Must be called with consecutive ranges. The result is valid until the next call for any document. */
   encodeRecords: (startIndex: number, endIndex: number) => Uint8Array;
   tail: string;
 }
@@ -25,7 +25,7 @@ export function createRecordEncoder<Source>(
   return (startIndex, endIndex) => {
     sharedBuffer.clearContent();
     for (let index = startIndex; index < endIndex; index++) appendRecord(sharedBuffer, source, index);
-    return sharedBuffer.takeBytes();
+    return sharedBuffer.getBytes();
   };
 }
 

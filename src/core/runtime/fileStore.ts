@@ -7,7 +7,7 @@ export const CACHE_DIRECTORY = 'cache';
 export const CHUNK_BYTES = 32 * 1024;
 
 export interface FileWriter {
-  /** Throws on a full disk, possibly after writing a prefix of `bytes`. */
+  /** Throws on a full disk, possibly after writing a prefix of `bytes`. The caller may reuse `bytes`. */
   writeBytes: (bytes: Uint8Array) => void;
   close: () => void;
 }

@@ -13,11 +13,13 @@ export interface GpxParser {
 let idleParser: GpxParser | undefined;
 
 function createParser(content: GpxContent): GpxParser {
-  const parser = { sax: new EasySax(), content };
-  const appendText = (text: string): string => (parser.content.elementText += text);
+  const parser = { sax: new EasySax({ autoEntity: false }), content };
   parser.sax.on('startNode', (name, getAttributes) => openElement(parser.content, name, getAttributes));
-  parser.sax.on('textNode', appendText);
-  parser.sax.on('cdata', appendText);
+  parser.sax.on('textNode', (text) => {
+    const { content } = parser;
+    content.elementText += content.pointDepth > 0 ? text : EasySax.entityDecode(text);
+  });
+  parser.sax.on('cdata', (text) => (parser.content.elementText += text));
   parser.sax.on('endNode', (name) => closeElement(parser.content, name));
   return parser;
 }

@@ -2,6 +2,7 @@ import { MAX_SPEED_KMH } from '../../telemetry/fixRanges';
 import { isValidPosition, measureDistanceM, type GeoPoint } from '../../telemetry/geodesy';
 import { findMaxValue, type FixColumns } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
+import type { YieldToEventLoop } from '../logReader';
 import { measureChordM, projectPath, type Path } from './path';
 import type { SampleTable } from './sampleTable';
 
@@ -23,8 +24,9 @@ export function pickValues(values: Float64Array | undefined, rowIndexes: Uint32A
   return pickedValues;
 }
 
-function getFixTimeMs({ timeMs, columns }: SampleTable, rowIndex: number): number {
-  return timeMs[rowIndex] - (columns.fixAgeMs?.[rowIndex] || 0);
+/** The time at which each row's position was measured. */
+function listPositionTimesMs({ timeMs, columns: { fixAgeMs } }: SampleTable): Float64Array {
+  return fixAgeMs === undefined ? timeMs.slice() : timeMs.map((rowMs, index) => rowMs - (fixAgeMs[index] || 0));
 }
 
 interface Fixes {
@@ -33,12 +35,9 @@ interface Fixes {
   path: Path;
 }
 
-function pickFixes(table: SampleTable, rowIndexes: Uint32Array): Fixes {
-  const timeMs = pickValues(table.timeMs, rowIndexes).slice();
-  if (table.columns.fixAgeMs !== undefined)
-    for (let index = 0; index < timeMs.length; index++) timeMs[index] = getFixTimeMs(table, rowIndexes[index]);
+function pickFixes(table: SampleTable, positionTimesMs: Float64Array, rowIndexes: Uint32Array): Fixes {
   const positions = {
-    timeMs,
+    timeMs: pickValues(positionTimesMs, rowIndexes),
     latitudeDeg: pickValues(table.columns.latitudeDeg, rowIndexes),
     longitudeDeg: pickValues(table.columns.longitudeDeg, rowIndexes),
   };
@@ -62,7 +61,7 @@ function isInterpolated(
   );
 }
 
-function findNewPositionRows(table: SampleTable): Uint32Array {
+function findNewPositionRows(table: SampleTable, positionTimesMs: Float64Array): Uint32Array {
   const { latitudeDeg, longitudeDeg, isNewFix, speedKmh } = table.columns;
   if (latitudeDeg === undefined || longitudeDeg === undefined) return new Uint32Array(0);
   const rowIndexes = new Uint32Array(latitudeDeg.length);
@@ -78,14 +77,14 @@ function findNewPositionRows(table: SampleTable): Uint32Array {
   /** False when the step to the last fix was too fast to end at rest, as where a receiver holds its position in a tunnel. */
   function canHaveStopped(): boolean {
     if (fixCount < 2) return true;
-    const intervalS = (lastTimeMs - getFixTimeMs(table, rowIndexes[fixCount - 2])) / 1000;
+    const intervalS = (positionTimesMs[lastRowIndex] - positionTimesMs[rowIndexes[fixCount - 2]]) / 1000;
     const speedMps = measureDistanceM(getPoint(rowIndexes[fixCount - 2]), getPoint(lastRowIndex)) / intervalS;
     return speedMps <= SPEED_NOISE_MPS + (MAX_BRAKING_MPS2 * intervalS) / 2;
   }
 
   for (let rowIndex = 0; rowIndex < latitudeDeg.length; rowIndex++) {
     if (Number.isNaN(isNewFix?.[rowIndex]) || !isValidPosition(latitudeDeg[rowIndex], longitudeDeg[rowIndex])) continue;
-    const timeMs = getFixTimeMs(table, rowIndex);
+    const timeMs = positionTimesMs[rowIndex];
     const isHeld =
       isNewFix === undefined &&
       latitudeDeg[rowIndex] === latitudeDeg[lastRowIndex] &&
@@ -119,9 +118,12 @@ function findLongestSequence(path: Path): { startIndex: number; fixCount: number
 }
 
 /** Returns the rows that hold a new fix, without positions that no vehicle could have reached. */
-export function findFixes(table: SampleTable): Fixes {
-  const rowIndexes = findNewPositionRows(table);
-  const fixes = pickFixes(table, rowIndexes);
+export async function findFixes(table: SampleTable, yieldToEventLoop: YieldToEventLoop): Promise<Fixes> {
+  const positionTimesMs = listPositionTimesMs(table);
+  const rowIndexes = findNewPositionRows(table, positionTimesMs);
+  await yieldToEventLoop();
+  const fixes = pickFixes(table, positionTimesMs, rowIndexes);
+  await yieldToEventLoop();
   const { path } = fixes;
   const { startIndex, fixCount } = findLongestSequence(path);
   if (fixCount === rowIndexes.length) return fixes;
@@ -136,6 +138,7 @@ export function findFixes(table: SampleTable): Fixes {
   }
   return pickFixes(
     table,
+    positionTimesMs,
     rowIndexes.filter((_, index) => isAccepted[index] === 1),
   );
 }

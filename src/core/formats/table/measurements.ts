@@ -71,7 +71,7 @@ export async function extractMeasurements(
   yieldToEventLoop: YieldToEventLoop,
 ): Promise<Measurements> {
   const { columns } = table;
-  const { fixRows, positions, path } = findFixes(table);
+  const { fixRows, positions, path } = await findFixes(table, yieldToEventLoop);
   await yieldToEventLoop();
   let motion: Motion | undefined;
   const getMotion = (): Motion => (motion ??= deriveMotion(path));
