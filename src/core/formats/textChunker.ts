@@ -1,3 +1,4 @@
+import { createByteJoiner } from '../runtime/concatenateBytes';
 import { FormatError } from './formatError';
 
 const LINE_FEED = 10;
@@ -16,15 +17,11 @@ interface TextChunker {
  */
 export function createTextChunker(findLastBoundary: (bytes: Uint8Array) => number): TextChunker {
   const decoder = new TextDecoder();
-  let buffer = new Uint8Array(0);
-  let pendingBytes = buffer;
+  const joinBytes = createByteJoiner();
+  let pendingBytes: Uint8Array = new Uint8Array(0);
   return {
     decodeChunk(chunk) {
-      const byteCount = pendingBytes.length + chunk.length;
-      if (byteCount > buffer.length) buffer = new Uint8Array(2 * byteCount);
-      buffer.set(pendingBytes);
-      buffer.set(chunk, pendingBytes.length);
-      const bytes = buffer.subarray(0, byteCount);
+      const bytes = joinBytes(pendingBytes, chunk);
       const endOffset = findLastBoundary(bytes) + 1;
       pendingBytes = bytes.subarray(endOffset);
       if (pendingBytes.length > MAX_PENDING_BYTES) {

@@ -1,4 +1,4 @@
-import { concatenateBytes } from '../../runtime/concatenateBytes';
+import { concatenateBytes, createByteJoiner } from '../../runtime/concatenateBytes';
 import {
   KEY_HASH_MASK,
   KEY_HASH_MULTIPLIER,
@@ -152,6 +152,7 @@ function scanBlockText(bytes: Uint8Array, startOffset: number, values: Float64Ar
  */
 export function createSrtScanner({ handleBlock, handleFirstBlockText }: SrtScannerHandlers): SrtScanner {
   const values = new Float64Array(SRT_VALUE_COUNT + 1);
+  const joinBytes = createByteJoiner();
   let partialLine: Uint8Array = new Uint8Array(0);
   let blockCount = 0;
   let isBlockOpen = false;
@@ -187,7 +188,7 @@ export function createSrtScanner({ handleBlock, handleFirstBlockText }: SrtScann
     while (lastLineEnd >= 0 && !isLineEnd(chunk[lastLineEnd])) lastLineEnd--;
     if (lastLineEnd >= 0) {
       // The copy is a plain Uint8Array, which keeps scanLines monomorphic when `chunk` is a Node Buffer.
-      scanLines(concatenateBytes(partialLine, chunk.subarray(0, lastLineEnd + 1)));
+      scanLines(joinBytes(partialLine, chunk.subarray(0, lastLineEnd + 1)));
       partialLine = new Uint8Array(0);
     }
     const remainder = chunk.subarray(lastLineEnd + 1, lastLineEnd + 1 + MAX_LINE_BYTES - partialLine.length);
