@@ -31,6 +31,27 @@ test('imports several files with one summary', async ({ app, page }) => {
   await expect(app.getText('Incomplete')).toBeVisible();
 });
 
+test('Cancel during an import stores nothing, and the file can be imported again', async ({ app }) => {
+  await app.pressControl('Sessions');
+  await app.evaluate(() => {
+    const { clock } = devHost.simulator.platform;
+    const { yieldToEventLoop } = clock;
+    const resumption = new Promise((resolve) => (globalThis.resumeImport = resolve));
+    clock.yieldToEventLoop = () => resumption.then(yieldToEventLoop);
+  });
+  await app.pickFiles('Import', { 'June.rcz': formatRcz(RIDE), 'June.csv': formatRaceBoxCsv(RIDE) });
+  await app.pressControl('Start import');
+  await expect(app.getText('File 1 of 2')).toBeVisible();
+  await app.pressControl('Cancel');
+  await app.evaluate(() => globalThis.resumeImport());
+  await expect(app.getText('2 files skipped because you cancelled')).toBeVisible();
+  await app.pressControl('OK');
+
+  await app.pickFiles('Import', { 'June.rcz': formatRcz(RIDE) });
+  await app.pressControl('Start import');
+  await expect(app.getText('Me · My motorcycle')).toBeVisible();
+});
+
 test('a file that another app opens is imported for a friend, reassigned, and shared without the trip home', async ({
   app,
   page,

@@ -169,3 +169,13 @@ describe.each([
     );
   });
 });
+
+test.each(['<!-- <a>', '<![CDATA[ <a>', '</a>', '<gpx>'])(
+  'a GPX file that ends in %s does not affect later or concurrent files',
+  async (suffix) => {
+    const text = formatGpx(RIDE);
+    const expectedLog = await readLog(text);
+    expect(await readLog(text + suffix)).toEqual(expectedLog);
+    expect(await Promise.all([readLog(text), readLog(text)])).toEqual([expectedLog, expectedLog]);
+  },
+);

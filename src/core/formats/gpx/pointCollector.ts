@@ -57,8 +57,8 @@ function setValue(rows: RowBuffer, columnIndex: number, text: string): void {
 }
 
 export function startPoint(points: PointCollector, latitudeText: string, longitudeText: string): void {
-  const { rows, columns } = points;
-  for (let index = 0, { length } = columns; index < length; index++) rows.row[index] = NaN;
+  const { rows } = points;
+  rows.row.fill(NaN);
   points.elementIndex = 0;
   setValue(rows, LATITUDE_INDEX, latitudeText);
   setValue(rows, LONGITUDE_INDEX, longitudeText);
