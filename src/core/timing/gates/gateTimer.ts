@@ -72,7 +72,7 @@ export function createGateTimer(gates: TrackGates, history: PointHistory, option
   let timing = buildTiming();
 
   function addEvent(boundary: LapBoundary, isFinish: boolean, runUpM = 0): void {
-    events = [...events.slice(-MAX_PENDING_EVENT_COUNT), { ...boundary, isFinish, departureCount, runUpM }];
+    events = [...events.slice(-MAX_PENDING_EVENT_COUNT), { isFinish, departureCount, runUpM, ...boundary }];
     events.sort((first, second) => first.timeMs - second.timeMs);
     departureOrigin ??= boundary.after;
     hasNewEvent = true;
