@@ -36,7 +36,9 @@ export function createFixTimeMapper(source: GnssSource): FixTimeMapper {
   /** Every offset here is monotonic time minus epoch time. */
   let offsetMs = NaN;
   let knownWallOffsetMs = NaN;
+  /** A ring buffer. */
   let arrivalOffsetsMs: number[] = [];
+  let arrivalCount = 0;
   let estimateReason: EstimateReason | null = 'clockStep';
   let lateSinceMs: number | null = null;
   let fixCountSinceWallStep = 0;
@@ -94,9 +96,10 @@ export function createFixTimeMapper(source: GnssSource): FixTimeMapper {
       followWallClockStep(arrivalOffsetMs, wallOffsetMs);
       if (detectSourceClockStep(arrivalOffsetMs - offsetMs, arrival.monotonicMs)) {
         arrivalOffsetsMs = [];
+        arrivalCount = 0;
         estimateReason = 'clockStep';
       }
-      if (arrivalOffsetsMs.push(arrivalOffsetMs) > ARRIVAL_WINDOW_SIZE) arrivalOffsetsMs.shift();
+      arrivalOffsetsMs[arrivalCount++ % ARRIVAL_WINDOW_SIZE] = arrivalOffsetMs;
       if (estimateReason !== null) {
         // On resume a lap may be running, so an offset that is still plausible is kept.
         const latencyMs = Math.min(...arrivalOffsetsMs) - offsetMs;

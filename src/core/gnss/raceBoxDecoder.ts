@@ -38,9 +38,12 @@ interface RaceBoxDecoder {
 export function computeRaceBoxChecksum(frame: Uint8Array): number {
   let sumA = 0;
   let sumB = 0;
-  for (let index = 2; index < RACEBOX_FRAME_BYTES - 2; index++) {
-    sumA += frame[index];
-    sumB += sumA;
+  // The 84 bytes are summed four at a time, because the loop's own overhead dominates on Hermes.
+  for (let index = 2; index < RACEBOX_FRAME_BYTES - 2; index += 4) {
+    sumB += sumA += frame[index];
+    sumB += sumA += frame[index + 1];
+    sumB += sumA += frame[index + 2];
+    sumB += sumA += frame[index + 3];
   }
   return (sumA & 0xff) | ((sumB & 0xff) << 8);
 }
@@ -80,6 +83,11 @@ export function createRaceBoxDecoder(onFix: (fix: RawFix) => void): RaceBoxDecod
   let length = 0;
   let frameCount = 0;
 
+  function hasHeader(): boolean {
+    for (let index = 0; index < headerLength; index++) if (frame[index] !== RACEBOX_HEADER[index]) return false;
+    return true;
+  }
+
   function completeFrame(): void {
     length = 0;
     // After a lost notification, the next frame starts inside this one.
@@ -92,6 +100,11 @@ export function createRaceBoxDecoder(onFix: (fix: RawFix) => void): RaceBoxDecod
   }
 
   function pushBytes(bytes: Uint8Array): void {
+    if (length === 0 && bytes.length === RACEBOX_FRAME_BYTES) {
+      // The usual notification is one whole frame.
+      frame.set(bytes);
+      if (hasHeader()) return completeFrame();
+    }
     let offset = 0;
     while (offset < bytes.length) {
       if (length < headerLength) {

@@ -112,7 +112,7 @@ export class LeanEstimator {
     const { model, averager } = this;
     const rollSinceStepRad =
       this.isRiding && model.isForwardKnown
-        ? computeDot(averager.rotationRad, model.axes.forward) -
+        ? averager.getRotationRad(model.axes.forward) -
           this.rollBiasRadPerSec * averager.durationS +
           this.rollRateRadPerSec * leadS
         : 0;

@@ -1,5 +1,5 @@
 import type { MotionSample, Vector3 } from '../telemetry/motion';
-import { computeDot, scaleVector } from './vector';
+import { computeSquaredNorm } from './vector';
 
 /** Time-weighted means of consecutive samples. */
 export interface MotionStep {
@@ -19,37 +19,47 @@ const MAX_ACCEL_MPS2 = 550;
 export function isValidMotionSample({ sensorTimeMs, accelMps2, gyroRadPerSec }: MotionSample): boolean {
   return (
     Number.isFinite(sensorTimeMs) &&
-    computeDot(gyroRadPerSec, gyroRadPerSec) < MAX_RATE_RAD_PER_SEC * MAX_RATE_RAD_PER_SEC &&
-    computeDot(accelMps2, accelMps2) < MAX_ACCEL_MPS2 * MAX_ACCEL_MPS2
+    computeSquaredNorm(gyroRadPerSec) < MAX_RATE_RAD_PER_SEC * MAX_RATE_RAD_PER_SEC &&
+    computeSquaredNorm(accelMps2) < MAX_ACCEL_MPS2 * MAX_ACCEL_MPS2
   );
 }
 
 /** Integrates every sample, so that vibration cancels instead of aliasing into a lower step rate. */
 export class MotionAverager {
   durationS = 0;
-  /** The gyroscope's integral since the last step. */
-  rotationRad: [number, number, number] = [0, 0, 0];
-  private velocityMps: [number, number, number] = [0, 0, 0];
+  /** The integrals since the last step. On Hermes, a field is several times faster to update than an array element. */
+  private xRad = 0;
+  private yRad = 0;
+  private zRad = 0;
+  private xMps = 0;
+  private yMps = 0;
+  private zMps = 0;
 
   addSample({ accelMps2, gyroRadPerSec }: MotionSample, intervalS: number): void {
-    const { rotationRad, velocityMps } = this;
     this.durationS += intervalS;
-    for (let axis = 0; axis < 3; axis++) {
-      rotationRad[axis] += gyroRadPerSec[axis] * intervalS;
-      velocityMps[axis] += accelMps2[axis] * intervalS;
-    }
+    this.xRad += gyroRadPerSec[0] * intervalS;
+    this.yRad += gyroRadPerSec[1] * intervalS;
+    this.zRad += gyroRadPerSec[2] * intervalS;
+    this.xMps += accelMps2[0] * intervalS;
+    this.yMps += accelMps2[1] * intervalS;
+    this.zMps += accelMps2[2] * intervalS;
+  }
+
+  /** Since the last step. */
+  getRotationRad(unitAxis: Vector3): number {
+    return this.xRad * unitAxis[0] + this.yRad * unitAxis[1] + this.zRad * unitAxis[2];
   }
 
   takeStep(): MotionStep {
     const { durationS } = this;
-    const accelMps2 = scaleVector(this.velocityMps, 1 / durationS);
-    const gyroRadPerSec = scaleVector(this.rotationRad, 1 / durationS);
+    const factor = 1 / durationS;
+    const accelMps2: Vector3 = [this.xMps * factor, this.yMps * factor, this.zMps * factor];
+    const gyroRadPerSec: Vector3 = [this.xRad * factor, this.yRad * factor, this.zRad * factor];
     this.clearSamples();
     return { durationS, accelMps2, gyroRadPerSec };
   }
 
   clearSamples(): void {
-    this.durationS = 0;
-    for (let axis = 0; axis < 3; axis++) this.rotationRad[axis] = this.velocityMps[axis] = 0;
+    this.durationS = this.xRad = this.yRad = this.zRad = this.xMps = this.yMps = this.zMps = 0;
   }
 }

@@ -10,8 +10,13 @@ export function computeCross(a: Vector3, b: Vector3): Vector3 {
   return [a[1] * b[2] - a[2] * b[1], a[2] * b[0] - a[0] * b[2], a[0] * b[1] - a[1] * b[0]];
 }
 
+/** An object pattern, because an array pattern runs an iterator on Hermes. */
+export function computeSquaredNorm({ 0: x, 1: y, 2: z }: Vector3): number {
+  return x * x + y * y + z * z;
+}
+
 export function computeNorm(vector: Vector3): number {
-  return Math.sqrt(computeDot(vector, vector));
+  return Math.sqrt(computeSquaredNorm(vector));
 }
 
 export function computeAngleRad(a: Vector3, b: Vector3): number {

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../runtime/subscription';
 import { createErrorReply, isResetMessage, parseReply, type Reply } from './replyParser';
 
 const PROMPT = 0x3e;
+const ASCII_CHARACTERS = Array.from({ length: 0x80 }, (_, code) => String.fromCharCode(code));
 /** Eight ECUs with headers and spaces need about 320 characters. */
 const MAX_REPLY_LENGTH = 1024;
 
@@ -14,6 +15,7 @@ const COMMAND_TIMEOUTS_MS: Partial<Record<string, number>> = { ATZ: 3000, '0100'
 const RESPONSE_PENDING_TIMEOUT_MS = 5000;
 /** After a timeout the prompt is awaited this much longer, because a write before it aborts the request. */
 const LATE_PROMPT_TIMEOUT_MS = 1000;
+const MIN_DEADLINE_MS = DEFAULT_TIMEOUT_MS + LATE_PROMPT_TIMEOUT_MS;
 
 /** The ELM327 request-response protocol: one command at a time, each answered by text that ends in a prompt. */
 export interface CommandChannel {
@@ -50,23 +52,25 @@ function computeTimeoutMs(command: string, text: string): number {
 }
 
 export function createCommandChannel({ clock, writeBytes, onIdleReset }: CommandChannelOptions): CommandChannel {
+  const bytesByCommand = new Map<string, Uint8Array>();
   let pending: PendingCommand | null = null;
   let receivedText = '';
+  /** One timer serves consecutive commands, because a timer for each is two calls to the OS. */
   let cancelTimer: Unsubscribe | undefined;
   let isClosed = false;
 
   function completeCommand({ onReply }: PendingCommand, reply: Reply): void {
-    cancelTimer?.();
     pending = null;
     onReply(reply);
   }
 
   function checkTimeout(): void {
+    cancelTimer = undefined;
     if (pending === null) return;
     const deadlineMs = pending.sentAtMs + computeTimeoutMs(pending.command, receivedText) + LATE_PROMPT_TIMEOUT_MS;
     const remainingMs = deadlineMs - clock.getMonotonicMs();
     if (remainingMs >= 1) {
-      cancelTimer = clock.setTimer(checkTimeout, remainingMs);
+      cancelTimer = clock.setTimer(checkTimeout, Math.min(remainingMs, MIN_DEADLINE_MS));
     } else {
       receivedText = '';
       completeCommand(pending, createErrorReply(pending.timeoutError));
@@ -91,20 +95,22 @@ export function createCommandChannel({ clock, writeBytes, onIdleReset }: Command
       if (isClosed) return;
       if (pending !== null) throw new Error(`Cannot send ${command} while ${pending.command} is outstanding`);
       pending = { command, sentAtMs: clock.getMonotonicMs(), onReply, timeoutError: 'timeout' };
-      cancelTimer = clock.setTimer(checkTimeout, DEFAULT_TIMEOUT_MS + LATE_PROMPT_TIMEOUT_MS);
-      writeBytes(encodeLatin1(`${command}\r`));
+      cancelTimer ??= clock.setTimer(checkTimeout, MIN_DEADLINE_MS);
+      let bytes = bytesByCommand.get(command);
+      if (bytes === undefined) bytesByCommand.set(command, (bytes = encodeLatin1(`${command}\r`)));
+      writeBytes(bytes);
     },
     pushBytes(bytes) {
       // The callback sends the next command, so it runs only after every byte that preceded that command is consumed.
       let reply: Reply | null = null;
-      for (let index = 0; index < bytes.length; index++) {
+      for (let index = 0, byteCount = bytes.length; index < byteCount; index++) {
         const byte = bytes[index];
         if (byte === PROMPT) {
           if (pending !== null && reply === null) reply = matchReply(pending, receivedText);
           else if (isResetMessage(receivedText) && pending?.command !== 'ATZ') reply = createErrorReply('adapterReset');
           receivedText = '';
         } else if (byte > 0 && byte < 0x80 && receivedText.length < MAX_REPLY_LENGTH) {
-          receivedText += String.fromCharCode(byte);
+          receivedText += ASCII_CHARACTERS[byte];
         }
       }
       if (reply === null || isClosed) return;

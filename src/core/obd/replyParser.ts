@@ -44,6 +44,14 @@ interface PidValue {
   rawValue: number;
 }
 
+/** The usual reply to a command: one ECU's values in the order of the request, without echo, header or spaces. */
+interface ReplyLayout {
+  pattern: RegExp;
+  fields: { channel: ObdChannel; startOffset: number; endOffset: number }[];
+}
+
+/** Null for a command that requests no channel. */
+const layoutsByCommand = new Map<string, ReplyLayout | null>();
 const CHANNELS_BY_PID = new Map(OBD_CHANNELS.map((channel) => [CHANNEL_PIDS[channel].pid, channel]));
 const PROGRESS_PATTERN = /SEARCHING\.*|BUSINIT:?\.*(?:OK)?/g;
 /** 11-bit CAN, 29-bit CAN, and K-line with its checksum. Another app can program an adapter to print headers. */
@@ -146,8 +154,37 @@ function parseAtReply(command: string, text: string, compactText: string): Reply
   return command === 'ATZ' ? createErrorReply('unexpectedReply') : { kind: 'acknowledgement' };
 }
 
+function buildLayout(command: string): ReplyLayout | null {
+  if (!command.startsWith('01')) return null;
+  const fields: ReplyLayout['fields'] = [];
+  let source = '^41';
+  for (let offset = 2; offset + 2 <= command.length; offset += 2) {
+    const pid = command.slice(offset, offset + 2);
+    const channel = CHANNELS_BY_PID.get(pid);
+    if (channel === undefined) return null;
+    const digitCount = 2 * getDataByteCount(pid);
+    const startOffset = (fields.at(-1)?.endOffset ?? 2) + 2;
+    fields.push({ channel, startOffset, endOffset: startOffset + digitCount });
+    source += `${pid}[0-9A-F]{${digitCount}}`;
+  }
+  return { pattern: new RegExp(`${source}\\r+$`), fields };
+}
+
+/** A fast path for up to 100 replies a second. Null for any text but the usual reply. */
+function parseUsualReply(command: string, text: string): Reply | null {
+  let layout = layoutsByCommand.get(command);
+  if (layout === undefined) layoutsByCommand.set(command, (layout = buildLayout(command)));
+  if (!layout?.pattern.test(text)) return null;
+  const values: ObdValues = {};
+  for (const { channel, startOffset, endOffset } of layout.fields)
+    values[channel] = CHANNEL_PIDS[channel].decodeValue(parseInt(text.slice(startOffset, endOffset), 16));
+  return { kind: 'values', values, responseCount: 1 };
+}
+
 /** Interprets the text before a prompt. Echo, spaces and either line ending are accepted whatever was configured. */
 export function parseReply(command: string, text: string): Reply {
+  const usualReply = parseUsualReply(command, text);
+  if (usualReply !== null) return usualReply;
   const compactText = text.replace(/ /g, '').toUpperCase();
   return command.startsWith('AT') ? parseAtReply(command, text, compactText) : parseObdReply(command, compactText);
 }

@@ -1,7 +1,8 @@
 export function clampValue(value: number, minValue: number, maxValue: number): number {
-  return Math.min(maxValue, Math.max(minValue, value));
+  // On Hermes, the comparisons are much faster than the two calls.
+  return value > minValue && value < maxValue ? value : Math.min(maxValue, Math.max(minValue, value));
 }
 
 export function clampMagnitude(value: number, maxMagnitude: number): number {
-  return clampValue(value, -maxMagnitude, maxMagnitude);
+  return value < maxMagnitude && value > -maxMagnitude ? value : clampValue(value, -maxMagnitude, maxMagnitude);
 }

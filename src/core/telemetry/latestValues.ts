@@ -40,7 +40,19 @@ export function createLatestValues(): LatestValues {
   const fix = createReading<GnssFix>();
   const gpsSpeedKmh = createReading<number>();
   /** Only the channels that have a producer, so that the others add no work per tick. */
-  const readings = new Map<SensorChannel, Reading<number>>();
+  const sources: { channel: SensorChannel; reading: Reading<number>; maxAgesMs: Record<AgePolicy, number> }[] = [];
+  const readings: Partial<Record<SensorChannel, Reading<number>>> = {};
+
+  function addSource(channel: SensorChannel): Reading<number> {
+    const { maxGapMs } = CHANNELS[channel];
+    const reading = createReading<number>();
+    sources.push({
+      channel,
+      reading,
+      maxAgesMs: { recorded: Math.min(maxGapMs, MAX_RECORDED_AGE_MS), displayed: maxGapMs },
+    });
+    return reading;
+  }
 
   return {
     setFix(newFix, nowMs) {
@@ -48,17 +60,13 @@ export function createLatestValues(): LatestValues {
       if (newFix.speedKmh !== null) updateReading(gpsSpeedKmh, newFix.speedKmh, nowMs);
     },
     setChannel(channel, value, nowMs) {
-      let reading = readings.get(channel);
-      if (reading === undefined) readings.set(channel, (reading = createReading()));
-      updateReading(reading, Number.isFinite(value) ? value : null, nowMs);
+      updateReading((readings[channel] ??= addSource(channel)), Number.isFinite(value) ? value : null, nowMs);
     },
     readValues(nowMs, policy) {
       const isRecorded = policy === 'recorded';
       const values = { ...ABSENT_VALUES };
-      readings.forEach((reading, channel) => {
-        const maxAgeMs = Math.min(CHANNELS[channel].maxGapMs, isRecorded ? MAX_RECORDED_AGE_MS : Infinity);
-        values[channel] = getUnexpiredValue(reading, nowMs, maxAgeMs);
-      });
+      for (const { channel, reading, maxAgesMs } of sources)
+        values[channel] = getUnexpiredValue(reading, nowMs, isRecorded ? maxAgesMs.recorded : maxAgesMs.displayed);
       const maxFixAgeMs = isRecorded ? MAX_RECORDED_AGE_MS : MAX_FIX_GAP_MS;
       const isObdSpeedUsed =
         nowMs - gpsSpeedKmh.receivedAtMs > MAX_FIX_GAP_MS && values.speedObdKmh !== SATURATED_OBD_SPEED_KMH;

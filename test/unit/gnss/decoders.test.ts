@@ -80,6 +80,15 @@ test.each([
   expect(decoder.getFrameCount()).toBe(1);
 });
 
+test.each([88, 40])(
+  'RaceBox notifications of one frame length decode alike after a first one of %i bytes',
+  (byteCount) => {
+    const stream = Buffer.concat(FIXES.map(encodeRaceBoxFrame));
+    const chunks = [stream.subarray(0, byteCount), ...splitBytes(stream.subarray(byteCount), [88])];
+    expect(decodeChunks(createRaceBoxDecoder, chunks)).toEqual(FIXES.map(matchFix));
+  },
+);
+
 describe('NMEA sentences', () => {
   const sentencePairs = FIXES.map(formatNmeaFix);
   const decodeSentences = (sentences) => decodeChunks(createNmeaDecoder, sentences.map(encodeLatin1));

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { createHeadlessClock } from '../../../dev/node/headlessSimulator';
 import { encodeLatin1 } from '../../../src/core/bluetooth/latin1';
 import { createCommandChannel } from '../../../src/core/obd/commandChannel';
+import { parseReply } from '../../../src/core/obd/replyParser';
 import { getCompleteValues } from '../../../src/core/obd/requestForms';
 import { chunkSizesArbitrary, splitBytes } from '../../support/splitBytes';
 
@@ -87,4 +88,31 @@ test('a second command is refused while one is outstanding', () => {
   const { channel } = exchangeCommand('010C', []);
   channel.sendCommand('010C', () => {});
   expect(() => channel.sendCommand('010D', () => {})).toThrow('while 010C is outstanding');
+});
+
+test('the fast path and the general parser agree on a compact reply', () => {
+  const commandArbitrary = fc.constantFrom('010C', '010C1', '010C11', '010C112', '0105', '0100', 'ATZ');
+  const textArbitrary = fc.stringMatching(/^41(0C[0-9A-F]{4}(11[0-9A-F]{1,3})?|05[0-9A-F]{1,3}|00[0-9A-F]{8})?\r\r$/);
+  fc.assert(
+    fc.property(commandArbitrary, textArbitrary, (command, text) => {
+      expect(parseReply(command, text)).toEqual(parseReply(command, ` ${text}`));
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test.each([
+  ['010C', 1500, '410C2EE0\r\r>'],
+  ['0100', 2500, '410000180000\r\r>'],
+])('after %s is answered in %i ms, the next command times out at its own deadline', (command, delayMs, text) => {
+  const clock = createHeadlessClock();
+  const channel = createCommandChannel({ clock, writeBytes() {} });
+  const replies = [];
+  channel.sendCommand(command, () => channel.sendCommand('010C', (reply) => replies.push(reply)));
+  clock.advanceBy(delayMs);
+  channel.pushBytes(encodeLatin1(text));
+  clock.advanceBy(1999);
+  expect(replies).toEqual([]);
+  clock.advanceBy(1);
+  expect(replies).toEqual([{ kind: 'error', error: 'timeout' }]);
 });

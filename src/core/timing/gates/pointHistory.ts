@@ -59,18 +59,15 @@ export function createPointHistory(): PointHistory {
   return {
     pushPoint(point) {
       // The latest point is always present, but the next replaces it while it is too close to the one before.
+      const count = points.length;
       const isStopped =
-        point.totalDistanceM === points[points.length - 2]?.totalDistanceM &&
-        point.timeMs - timesMs[timesMs.length - 2] <= MAX_FIX_GAP_MS;
-      if (
-        timesMs[timesMs.length - 1] - timesMs[timesMs.length - 2] <
-        MIN_INTERVAL_MS[isStopped ? 'stopped' : 'moving']
-      ) {
-        points.pop();
-        timesMs.pop();
-      }
-      timesMs.push(point.timeMs);
-      if (points.push(point) < KEPT_POINT_COUNT + TRIM_BATCH_SIZE) return;
+        point.totalDistanceM === points[count - 2]?.totalDistanceM &&
+        point.timeMs - timesMs[count - 2] <= MAX_FIX_GAP_MS;
+      const minIntervalMs = isStopped ? MIN_INTERVAL_MS.stopped : MIN_INTERVAL_MS.moving;
+      const index = timesMs[count - 1] - timesMs[count - 2] < minIntervalMs ? count - 1 : count;
+      timesMs[index] = point.timeMs;
+      points[index] = point;
+      if (points.length < KEPT_POINT_COUNT + TRIM_BATCH_SIZE) return;
       points.splice(0, TRIM_BATCH_SIZE);
       timesMs.splice(0, TRIM_BATCH_SIZE);
     },

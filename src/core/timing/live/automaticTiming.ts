@@ -78,7 +78,10 @@ export function createAutomaticTiming(dependencies: AutomaticTimingDependencies)
     });
     const passPredictor = createPassPredictor(lapFeed, () => {
       const timing = getTiming();
-      return timing === null ? nearbyTracks : [{ ...tracker.getGates(), ...timing }];
+      if (timing === null) return nearbyTracks;
+      return [
+        { gate: timing.gate, finishGate: timing.finishGate, isStandingStart: tracker.getGates()?.isStandingStart },
+      ];
     });
     /** The live filter's speeds since the tracker's latest point. */
     const recentSpeeds: { timeMs: number; speedMps: number }[] = [];

@@ -34,9 +34,12 @@ export interface PassPredictor {
   getLap: () => PredictedLap | null;
 }
 
+const linesByGate = new WeakMap<GatePlacement, ReturnType<typeof createGateLine>>();
+
 /** The time at which `estimate` passes `gate`, if that is before the next tick or has just been. Else NaN. */
 function predictPassMs(estimate: GnssFix, gate: GatePlacement): number {
-  const line = createGateLine(gate);
+  let line = linesByGate.get(gate);
+  if (line === undefined) linesByGate.set(gate, (line = createGateLine(gate)));
   const speedMps = (estimate.speedKmh ?? 0) / KMH_PER_MPS;
   const ageMs = (1000 * line.getAlongM(estimate)) / speedMps;
   const maxOffsetM = (gate.halfWidthM ?? TRACK_HALF_WIDTH_M) + OFFSET_SIGMA_FACTOR * (estimate.positionSigmaM ?? 0);
