@@ -8,6 +8,7 @@ import {
   TRACK_HALF_WIDTH_M,
   type RoutePath,
 } from '../paths/routeComparison';
+import type { GainRating } from '../paths/sectionGains';
 import type { GatePass } from './gateLine';
 import { addToRouteGroup, compareGroups, createRouteGroup, type RouteGroup } from './routeGroups';
 import { MIN_ERRATIC_SCATTER_M } from './timingPoint';
@@ -62,6 +63,8 @@ interface LapEntry extends LapSpan {
   /** From its speeds against another lap's. */
   paceKind: LapKind;
   group: RouteGroup | null;
+  /** `kind` applies while the rating is implausible. */
+  gain: { rating: GainRating; kind: LapKind } | null;
   scatterM: number;
 }
 
@@ -111,9 +114,13 @@ function classifyWithoutReference(span: LapSpan, path: RoutePath | null): LapKin
 }
 
 function updatePaceKind({ entry, path }: PacedLap, reference: PacedLap): void {
-  const { pitLaneMs, unmeasuredGainMs } = compareRoutes(path, reference.path);
-  entry.paceKind =
-    pitLaneMs >= MIN_PIT_LANE_MS ? 'pit' : unmeasuredGainMs > 0 && !isShifted(entry) ? 'gpsGap' : 'timed';
+  entry.paceKind = compareRoutes(path, reference.path).pitLaneMs >= MIN_PIT_LANE_MS ? 'pit' : 'timed';
+}
+
+function rateGain({ entry, path }: PacedLap, group: RouteGroup): LapEntry['gain'] {
+  const { isScattered } = entry.end.after;
+  const kind = path.isMeasured.includes(0) ? 'gpsGap' : isScattered ? 'poorGps' : 'partial';
+  return { rating: group.rateGains(path, isScattered), kind };
 }
 
 function classifyRoute(group: RouteGroup, mainGroup: RouteGroup): LapKind {
@@ -148,7 +155,7 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
     const [startsInPits, endsInPits] = [start, end].map((pass) => !isRun && isInPitLane(pass, fastestPass));
     if (endsInPits) return startsInPits ? 'pit' : 'in';
     if (startsInPits) return start.isLaunch && ownKind === 'timed' ? 'standing' : 'out';
-    return ownKind === 'timed' && !(areShiftsNoise && paceKind === 'gpsGap') ? paceKind : ownKind;
+    return ownKind === 'timed' ? paceKind : ownKind;
   }
 
   /** A tie goes to the longer route, so that a shortcut is never selected as the track. */
@@ -180,6 +187,9 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
       (lap.entry.paceKind === 'timed' && lap.path.durationMs < fastestLap.path.durationMs)
     )
       fastestLaps.set(group, lap);
+    // A shortcut in a dropout can resemble a detour, so each lap that counts on the main route is rated on it.
+    const ratedGroup = mainGroup && classifyRoute(group, mainGroup) === 'timed' ? mainGroup : group;
+    if (lap.entry.paceKind === 'timed') lap.entry.gain = rateGain(lap, ratedGroup);
   }
 
   return {
@@ -195,6 +205,7 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
         ownKind: classifyWithoutReference(span, isRun ? null : path),
         paceKind: 'timed',
         group: null,
+        gain: null,
         scatterM: path?.scatterM ?? scatterM,
       };
       if (path !== null && classifyWithoutRoute(entry) === 'timed') addToGroup({ entry, path });
@@ -209,6 +220,7 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
         if (isErratic && kind !== 'standing') kind = classifyByDuration(entry, medianMs);
         else if (kind === 'timed' && mainGroup !== undefined)
           kind = entry.group === null ? 'gpsGap' : classifyRoute(entry.group, mainGroup);
+        if (kind === 'timed' && !isErratic && entry.gain?.rating.isImplausible) kind = entry.gain.kind;
         const isPoor =
           hasPoorPosition(entry.start) || hasPoorPosition(entry.end) || (!areShiftsNoise && isShifted(entry));
         return kind === 'timed' && isPoor ? 'poorGps' : kind;

@@ -1,5 +1,6 @@
 import { findMedianLap } from '../../telemetry/lap';
 import { compareRoutes, type RouteComparison, type RoutePath } from '../paths/routeComparison';
+import { createGainRater, type RateGains } from '../paths/sectionGains';
 
 /** These bound the work per lap and the memory. */
 const MAX_COMPARED_GROUP_COUNT = 3;
@@ -12,12 +13,13 @@ export interface RouteGroup {
   isTrack: boolean;
   samples: RoutePath[];
   lapCount: number;
+  rateGains: RateGains;
   /** Against the reference of the session's main group. */
   cachedComparison?: { key: RouteGroup; lapCount: number; relation: RouteComparison['relation'] };
 }
 
 export function createRouteGroup(reference: RoutePath, isTrack: boolean): RouteGroup {
-  return { reference, isTrack, samples: [], lapCount: 0 };
+  return { reference, isTrack, samples: [], lapCount: 0, rateGains: createGainRater(reference) };
 }
 
 /** Prefers laps that are measured throughout. */

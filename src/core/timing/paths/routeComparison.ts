@@ -22,7 +22,7 @@ const TOLERANCE_FACTORS = { median: 5, firstQuintile: 20 } as const;
 const MAX_TOLERANCE = { distanceM: 25, lengthFraction: 0.03 } as const;
 /** A GPS offset is at most this much beyond the tolerance, plus the position error. */
 const MAX_GPS_OFFSET_M = 60;
-const MAX_ERROR_PER_SCATTER = 3;
+export const MAX_ERROR_PER_SCATTER = 3;
 /** Less, or less than the tolerance, is within the error of a phone's positions. */
 const MIN_GAIN_M = 20;
 /** Whole laps differ by up to 4 % in length. */
@@ -31,8 +31,6 @@ const LENGTH_TOLERANCE = 0.07;
 const NOISE_LENGTH_FACTOR = 5;
 /** The relative error of a distance that was estimated across a GPS gap. */
 const GAP_DISTANCE_ERROR = 0.4;
-/** The relative difference between two laps' times for one section, at the same overall pace. A long one can include traffic. */
-const SECTION_TIME_TOLERANCE = { short: 0.1, long: 0.2, minLongMs: 15_000 } as const;
 const REPEAT_CHECK_FRACTIONS = [0.15, 0.25, 0.35];
 /** Of the path's length, so that the neighboring lanes of a very small track are not one. */
 const MAX_REPEAT_OFFSET_FRACTION = 0.01;
@@ -51,8 +49,6 @@ export interface RouteComparison {
   relation: 'same' | 'shorter' | 'longer' | 'different';
   /** The time spent beside the reference at a pit lane's speed. 0 for a reference without times. */
   pitLaneMs: number;
-  /** The most time gained, beyond what riding explains, where either path is not measured. */
-  unmeasuredGainMs: number;
 }
 
 /** Consecutive points that are away from the reference or not measured, between two that are on it. */
@@ -133,12 +129,11 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
   const positionErrorM = MAX_ERROR_PER_SCATTER * Math.max(path.scatterM, reference.scatterM);
   const toleranceM = Math.max(positionErrorM, computeToleranceM(match, reference.lengthM));
   const deviations = listDeviations(path, match, isMeasured, toleranceM);
-  let [gainM, gainCount, totalUnmeasuredM, pitLaneMs, unmeasuredGainMs] = [0, 0, 0, 0, 0];
+  let [gainM, gainCount, totalUnmeasuredM, pitLaneMs] = [0, 0, 0, 0];
   for (const { startIndex, endIndex, unmeasuredM } of deviations) {
-    const measureReference = (name: 'distanceM' | 'odometerM' | 'elapsedMs'): number =>
-      measureChange(reference, reference[name], match.distanceM[startIndex], match.distanceM[endIndex]);
+    const [startM, endM] = [match.distanceM[startIndex], match.distanceM[endIndex]];
     const [positionGainM, odometerGainM] = (['distanceM', 'odometerM'] as const).map(
-      (name) => measureReference(name) - path[name][endIndex] + path[name][startIndex],
+      (name) => measureChange(reference, reference[name], startM, endM) - path[name][endIndex] + path[name][startIndex],
     );
     const sectionGainM = combineGainsM(positionGainM, odometerGainM, GAP_DISTANCE_ERROR * unmeasuredM);
     gainM += sectionGainM;
@@ -157,19 +152,6 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
       )
         pitLaneMs += path.elapsedMs[1];
     }
-    if (unmeasuredM === 0) continue;
-    const [sectionMs, referenceMs] = [
-      path.elapsedMs[endIndex] - path.elapsedMs[startIndex],
-      measureReference('elapsedMs'),
-    ];
-    const paceRatio = Math.min(1, (path.durationMs - sectionMs) / (reference.durationMs - referenceMs));
-    const tolerance = SECTION_TIME_TOLERANCE[sectionMs < SECTION_TIME_TOLERANCE.minLongMs ? 'short' : 'long'];
-    const stepErrorM = Math.max(0, odometerGainM - positionGainM);
-    const positionErrorMs = ((toleranceM + stepErrorM) * path.durationMs) / path.lengthM;
-    unmeasuredGainMs = Math.max(
-      unmeasuredGainMs,
-      (paceRatio - tolerance) * referenceMs - sectionMs - positionErrorMs || 0,
-    );
   }
   const lengthErrorM =
     LENGTH_TOLERANCE * reference.lengthM +
@@ -182,10 +164,10 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
   gainM =
     combineGainsM(reference.lengthM - path.lengthM, totalGainM, lengthErrorM) ||
     (Math.abs(gainM) >= minGainM && !isMismatch ? gainM : 0);
-  if (gainM !== 0) return { relation: gainM > 0 ? 'shorter' : 'longer', pitLaneMs: 0, unmeasuredGainMs: 0 };
+  if (gainM !== 0) return { relation: gainM > 0 ? 'shorter' : 'longer', pitLaneMs: 0 };
   const isDifferent = deviations.some(({ maxOffsetM }) => maxOffsetM > toleranceM + MAX_GPS_OFFSET_M + positionErrorM);
   const relation = isDifferent ? 'different' : findCutChicane(path, reference, referenceIndexes, isMeasured);
-  return { relation, pitLaneMs, unmeasuredGainMs };
+  return { relation, pitLaneMs };
 }
 
 /** True for a path that goes around more than once: its second half then passes every point of its first. */
