@@ -72,7 +72,8 @@ export function getChannelLabel(name: ChannelName): string {
 export function findMaxValue(column: Float64Array | undefined): number | null {
   if (column === undefined) return null;
   let maxValue = -Infinity;
-  for (let index = 0; index < column.length; index++) if (column[index] > maxValue) maxValue = column[index];
+  for (let index = 0, { length } = column; index < length; index++)
+    if (column[index] > maxValue) maxValue = column[index];
   return maxValue === -Infinity ? null : maxValue;
 }
 

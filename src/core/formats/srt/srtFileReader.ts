@@ -2,14 +2,15 @@ import { createChannelInterpolator } from '../../telemetry/logInterpolation';
 import { hasAnyValue, listChannelNames, type TelemetryLog } from '../../telemetry/telemetryLog';
 import { FormatError } from '../formatError';
 import { assertRowCount } from '../limits';
-import type { LogReader } from '../logReader';
+import type { LogReader, YieldToEventLoop } from '../logReader';
 import { deriveMotion, projectPath } from '../table/path';
 import { createSrtReader } from './srtReader';
 
 /** Most DJI cameras write positions without a speed. */
-function addDerivedMotion(log: TelemetryLog): TelemetryLog {
+async function addDerivedMotion(log: TelemetryLog, yieldToEventLoop: YieldToEventLoop): Promise<TelemetryLog> {
   if (log.channels.speedKmh !== undefined) return log;
-  const fixes = { ...log.fixes, ...deriveMotion(projectPath(log.fixes)) };
+  const path = await projectPath(log.fixes, yieldToEventLoop);
+  const fixes = { ...log.fixes, ...(await deriveMotion(path, yieldToEventLoop)) };
   const interpolateSpeed = createChannelInterpolator({ ...log, fixes }, 'speedKmh');
   const speedKmh = log.timeMs.map((timeMs) => interpolateSpeed(timeMs) ?? NaN);
   return hasAnyValue(speedKmh) ? { ...log, fixes, channels: { speedKmh, ...log.channels } } : log;
@@ -23,14 +24,14 @@ export function createSrtFileReader(maxValueCount: number): LogReader {
       pushChunk(chunk);
       assertRowCount(getBlockCount());
     },
-    finishFile() {
+    async finishFile(yieldToEventLoop) {
       const log = finishLog();
       const contentCount = listChannelNames(log).length + log.laps.length + log.flashTimesMs.length;
       if (log.timeMs.length === 0 || (log.startEpochMs === null && contentCount === 0)) {
         throw new FormatError('unknownFormat', 'the SRT file has no telemetry blocks');
       }
       return {
-        log: addDerivedMotion(log),
+        log: await addDerivedMotion(log, yieldToEventLoop),
         missingParts: listMissingParts(),
         name: null,
         isStartLocal: log.utcOffsetMin === null,

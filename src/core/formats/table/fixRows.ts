@@ -1,9 +1,10 @@
 import { MAX_SPEED_KMH } from '../../telemetry/fixRanges';
 import { isValidPosition, measureDistanceM, type GeoPoint } from '../../telemetry/geodesy';
-import { findMaxValue, type FixColumns } from '../../telemetry/telemetryLog';
+import { findMaxValue } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
 import type { YieldToEventLoop } from '../logReader';
-import { measureChordM, projectPath, type Path } from './path';
+import { measureChordM, projectPath, type Path, type Positions } from './path';
+import { visitRowBlocks } from './rowBlocks';
 import type { SampleTable } from './sampleTable';
 
 /** An unchanged position is a held value, unless the speed in any unit is below this or it is this old. */
@@ -31,17 +32,22 @@ function listPositionTimesMs({ timeMs, columns: { fixAgeMs } }: SampleTable): Fl
 
 interface Fixes {
   fixRows: Uint32Array;
-  positions: Pick<FixColumns, 'timeMs' | 'latitudeDeg' | 'longitudeDeg'>;
+  positions: Positions;
   path: Path;
 }
 
-function pickFixes(table: SampleTable, positionTimesMs: Float64Array, rowIndexes: Uint32Array): Fixes {
+async function pickFixes(
+  table: SampleTable,
+  positionTimesMs: Float64Array,
+  rowIndexes: Uint32Array,
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<Fixes> {
   const positions = {
     timeMs: pickValues(positionTimesMs, rowIndexes),
     latitudeDeg: pickValues(table.columns.latitudeDeg, rowIndexes),
     longitudeDeg: pickValues(table.columns.longitudeDeg, rowIndexes),
   };
-  return { fixRows: rowIndexes, positions, path: projectPath(positions) };
+  return { fixRows: rowIndexes, positions, path: await projectPath(positions, yieldToEventLoop) };
 }
 
 /**
@@ -61,14 +67,22 @@ function isInterpolated(
   );
 }
 
-function findNewPositionRows(table: SampleTable, positionTimesMs: Float64Array): Uint32Array {
+/** The first `fixCount` of `rowIndexes` are the rows so far that have a new position. */
+interface PositionSearch {
+  readonly table: SampleTable;
+  readonly positionTimesMs: Float64Array;
+  readonly rateHz: number;
+  readonly rowIndexes: Uint32Array;
+  fixCount: number;
+}
+
+function addNewPositionRows(search: PositionSearch, startIndex: number, endIndex: number): void {
+  const { table, positionTimesMs, rateHz, rowIndexes } = search;
   const { latitudeDeg, longitudeDeg, isNewFix, speedKmh } = table.columns;
-  if (latitudeDeg === undefined || longitudeDeg === undefined) return new Uint32Array(0);
-  const rowIndexes = new Uint32Array(latitudeDeg.length);
-  const rateHz = findMaxValue(table.columns.fixRateHz) ?? Infinity;
-  let fixCount = 0;
-  let lastTimeMs = -Infinity;
-  let lastRowIndex = 0;
+  if (latitudeDeg === undefined || longitudeDeg === undefined) return;
+  let { fixCount } = search;
+  let lastRowIndex = fixCount > 0 ? rowIndexes[fixCount - 1] : 0;
+  let lastTimeMs = fixCount > 0 ? positionTimesMs[lastRowIndex] : -Infinity;
   const getPoint = (rowIndex: number): GeoPoint => ({
     latitudeDeg: latitudeDeg[rowIndex],
     longitudeDeg: longitudeDeg[rowIndex],
@@ -82,7 +96,7 @@ function findNewPositionRows(table: SampleTable, positionTimesMs: Float64Array):
     return speedMps <= SPEED_NOISE_MPS + (MAX_BRAKING_MPS2 * intervalS) / 2;
   }
 
-  for (let rowIndex = 0; rowIndex < latitudeDeg.length; rowIndex++) {
+  for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex++) {
     if (Number.isNaN(isNewFix?.[rowIndex]) || !isValidPosition(latitudeDeg[rowIndex], longitudeDeg[rowIndex])) continue;
     const timeMs = positionTimesMs[rowIndex];
     const isHeld =
@@ -97,7 +111,7 @@ function findNewPositionRows(table: SampleTable, positionTimesMs: Float64Array):
     lastRowIndex = rowIndex;
     lastTimeMs = timeMs;
   }
-  return rowIndexes.subarray(0, fixCount);
+  search.fixCount = fixCount;
 }
 
 function isReachable(path: Path, fromIndex: number, toIndex: number): boolean {
@@ -105,27 +119,42 @@ function isReachable(path: Path, fromIndex: number, toIndex: number): boolean {
   return measureChordM(path, fromIndex, toIndex) <= (MAX_SPEED_KMH / KMH_PER_MPS) * intervalS + MAX_POSITION_ERROR_M;
 }
 
+function listUnreachableFixes(path: Path, startIndex: number, endIndex: number): number[] {
+  const indexes: number[] = [];
+  for (let index = Math.max(1, startIndex); index < endIndex; index++)
+    if (!isReachable(path, index - 1, index)) indexes.push(index);
+  return indexes;
+}
+
 /** The longest sequence of fixes without an impossible step. */
-function findLongestSequence(path: Path): { startIndex: number; fixCount: number } {
-  const longest = { startIndex: 0, fixCount: 0 };
+async function findLongestSequence(
+  path: Path,
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<{ startIndex: number; fixCount: number }> {
+  let longest = { startIndex: 0, fixCount: 0 };
   let startIndex = 0;
-  for (let index = 1; index <= path.timeMs.length; index++) {
-    if (index < path.timeMs.length && isReachable(path, index - 1, index)) continue;
-    if (index - startIndex > longest.fixCount) Object.assign(longest, { startIndex, fixCount: index - startIndex });
-    startIndex = index;
+  function endSequence(endIndex: number): void {
+    if (endIndex - startIndex > longest.fixCount) longest = { startIndex, fixCount: endIndex - startIndex };
+    startIndex = endIndex;
   }
+  await visitRowBlocks(path.timeMs.length, yieldToEventLoop, (...range) =>
+    listUnreachableFixes(path, ...range).forEach(endSequence),
+  );
+  endSequence(path.timeMs.length);
   return longest;
 }
 
 /** Returns the rows that hold a new fix, without positions that no vehicle could have reached. */
 export async function findFixes(table: SampleTable, yieldToEventLoop: YieldToEventLoop): Promise<Fixes> {
   const positionTimesMs = listPositionTimesMs(table);
-  const rowIndexes = findNewPositionRows(table, positionTimesMs);
-  await yieldToEventLoop();
-  const fixes = pickFixes(table, positionTimesMs, rowIndexes);
-  await yieldToEventLoop();
+  const rowCount = positionTimesMs.length;
+  const rateHz = findMaxValue(table.columns.fixRateHz) ?? Infinity;
+  const search = { table, positionTimesMs, rateHz, rowIndexes: new Uint32Array(rowCount), fixCount: 0 };
+  await visitRowBlocks(rowCount, yieldToEventLoop, (...range) => addNewPositionRows(search, ...range));
+  const rowIndexes = search.rowIndexes.subarray(0, search.fixCount);
+  const fixes = await pickFixes(table, positionTimesMs, rowIndexes, yieldToEventLoop);
   const { path } = fixes;
-  const { startIndex, fixCount } = findLongestSequence(path);
+  const { startIndex, fixCount } = await findLongestSequence(path, yieldToEventLoop);
   if (fixCount === rowIndexes.length) return fixes;
   const isAccepted = new Uint8Array(rowIndexes.length);
   for (const step of [1, -1]) {
@@ -140,5 +169,6 @@ export async function findFixes(table: SampleTable, yieldToEventLoop: YieldToEve
     table,
     positionTimesMs,
     rowIndexes.filter((_, index) => isAccepted[index] === 1),
+    yieldToEventLoop,
   );
 }

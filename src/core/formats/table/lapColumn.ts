@@ -23,17 +23,18 @@ interface LapRows {
  * are no lap. A single different number between equal ones is a wrong value.
  */
 function groupLapRows(lapNumbers: Float64Array): LapRows[] {
+  const { length } = lapNumbers;
   let [valueCount, isolatedCount] = [0, 0];
-  for (let index = 0; index < lapNumbers.length; index++) {
+  for (let index = 0; index < length; index++) {
     if (Number.isNaN(lapNumbers[index])) continue;
     valueCount++;
     if (Number.isNaN(lapNumbers[index + 1])) isolatedCount++;
   }
   const isSparse = isolatedCount > valueCount / 2;
   const groups: LapRows[] = [];
-  for (let firstIndex = 0, endIndex = 1; firstIndex < lapNumbers.length; firstIndex = endIndex++) {
+  for (let firstIndex = 0, endIndex = 1; firstIndex < length; firstIndex = endIndex++) {
     const value = lapNumbers[firstIndex];
-    while (endIndex < lapNumbers.length && Object.is(lapNumbers[endIndex], value)) endIndex++;
+    while (endIndex < length && Object.is(lapNumbers[endIndex], value)) endIndex++;
     const group: LapRows | undefined = groups[groups.length - 1];
     const [isSingle, isEnclosed] = [endIndex - firstIndex === 1, lapNumbers[endIndex] === group?.lapNumber];
     const isContinued = Number.isNaN(value) ? isSparse || isSingle || isEnclosed : isSingle && isEnclosed;

@@ -2,6 +2,7 @@ import { getLapEndMs, type LapInterval, type LapKind } from '../../telemetry/lap
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import type { LapRecord } from '../lapRecord';
+import type { YieldToEventLoop } from '../logReader';
 import { listColumnLaps } from './lapColumn';
 import type { Metadata } from './metadata';
 import { measureChordM, type Path } from './path';
@@ -42,7 +43,7 @@ function measureLap(path: Path, lap: StatedLap): MeasuredLap {
   let distanceM = 0;
   let hasGap = false;
   let index = Math.max(0, findFloorIndex(timeMs, startMs - 1));
-  for (; index + 1 < timeMs.length && timeMs[index] < endMs; index++) {
+  for (const { length } = timeMs; index + 1 < length && timeMs[index] < endMs; index++) {
     distanceM += measureChordM(path, index, index + 1);
     const isAtLine = timeMs[index] < startMs || timeMs[index + 1] >= endMs;
     if (timeMs[index + 1] - timeMs[index] > (isAtLine ? MAX_FIX_GAP_MS : MAX_INNER_GAP_MS)) hasGap = true;
@@ -72,16 +73,18 @@ function classifyLoggedLap(lap: MeasuredLap, typicalLap: MeasuredLap, clockStepT
  * The complete laps that another logger recorded, on the table's time axis, and the count of those that it lists after
  * the last row. A false trigger gives no best lap.
  */
-export function listLoggedLaps(
+export async function listLoggedLaps(
   table: SampleTable,
   metadata: Metadata,
   path: Path,
-  statedLaps?: readonly StatedLap[],
-): { laps: LapRecord[]; missingLapCount: number } {
+  statedLaps: readonly StatedLap[] | undefined,
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<{ laps: LapRecord[]; missingLapCount: number }> {
   const lastRowMs = table.timeMs[table.timeMs.length - 1];
   const intervals = (statedLaps ?? listIntervals(table, metadata, path)).filter(
     ({ durationMs }) => durationMs >= MIN_LAP_MS,
   );
+  await yieldToEventLoop();
   const laps = intervals
     .filter((lap) => getLapEndMs(lap) <= lastRowMs + MAX_FIX_GAP_MS)
     .map((lap) => measureLap(path, lap));

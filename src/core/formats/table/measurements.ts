@@ -20,10 +20,13 @@ export interface Measurements extends Pick<TelemetryLog, 'channels' | 'fixes'> {
 }
 
 /** Converts the speed and the altitude in place when their labels had no unit. */
-function resolveUnits({ columns, statedUnits }: SampleTable, findSpeedUnit: () => Unit | undefined): void {
+async function resolveUnits(
+  { columns, statedUnits }: SampleTable,
+  findSpeedUnit: () => Promise<Unit | undefined>,
+): Promise<void> {
   let speedUnit = statedUnits.speedKmh;
   if (columns.speedKmh !== undefined && speedUnit === null) {
-    speedUnit = findMaxValue(columns.speedKmh) === 0 ? KMH : findSpeedUnit();
+    speedUnit = findMaxValue(columns.speedKmh) === 0 ? KMH : await findSpeedUnit();
     if (speedUnit === undefined) {
       const cause = 'the unit of the speed column is ambiguous, and the positions do not show it';
       throw new FormatError('ambiguousUnit', `${cause}: name it "Speed (km/h)", "Speed (mph)" or "Speed (m/s)"`);
@@ -37,14 +40,12 @@ function resolveUnits({ columns, statedUnits }: SampleTable, findSpeedUnit: () =
 }
 
 /** Phones write −1 for no heading. AiM writes ±180°, and interpolates across that wrap when travelling south. */
-function normalizeHeadings(headingsDeg: Float64Array, getMotion: () => Motion): Float64Array {
-  let isSigned = false;
-  for (let index = 0; index < headingsDeg.length; index++) isSigned ||= headingsDeg[index] < -1;
-  if (!isSigned) {
+async function normalizeHeadings(headingsDeg: Float64Array, getMotion: () => Promise<Motion>): Promise<Float64Array> {
+  if (!headingsDeg.some((headingDeg) => headingDeg < -1)) {
     clearValuesOutside(headingsDeg, FIX_RANGES.headingDeg);
     return headingsDeg;
   }
-  const derivedHeadingsDeg = getMotion().headingDeg;
+  const derivedHeadingsDeg = (await getMotion()).headingDeg;
   return headingsDeg.map((headingDeg, index) => {
     const derivedDeg = derivedHeadingsDeg[index];
     const isAcrossWrap =
@@ -72,21 +73,23 @@ export async function extractMeasurements(
 ): Promise<Measurements> {
   const { columns } = table;
   const { fixRows, positions, path } = await findFixes(table, yieldToEventLoop);
-  await yieldToEventLoop();
-  let motion: Motion | undefined;
-  const getMotion = (): Motion => (motion ??= deriveMotion(path));
+  let motion: Promise<Motion> | undefined;
+  const getMotion = (): Promise<Motion> => (motion ??= deriveMotion(path, yieldToEventLoop));
   const pickAtFixes = (values: Float64Array | undefined): Float64Array => pickValues(values, fixRows);
-  if (findMaxValue(columns.speedKmh) === 0 && (findMaxValue(getMotion().speedKmh) ?? 0) > MAX_DRIFT_SPEED_KMH)
+  if (findMaxValue(columns.speedKmh) === 0 && (findMaxValue((await getMotion()).speedKmh) ?? 0) > MAX_DRIFT_SPEED_KMH)
     delete columns.speedKmh;
-  resolveUnits(table, () => inferSpeedUnit(pickAtFixes(columns.speedKmh), getMotion().speedKmh) ?? defaultSpeedUnit);
+  await resolveUnits(
+    table,
+    async () => inferSpeedUnit(pickAtFixes(columns.speedKmh), (await getMotion()).speedKmh) ?? defaultSpeedUnit,
+  );
   await yieldToEventLoop();
 
   const fixes = {
     ...positions,
-    speedKmh: columns.speedKmh ? pickAtFixes(columns.speedKmh) : getMotion().speedKmh,
+    speedKmh: columns.speedKmh ? pickAtFixes(columns.speedKmh) : (await getMotion()).speedKmh,
     headingDeg: columns.headingDeg
-      ? normalizeHeadings(pickAtFixes(columns.headingDeg), getMotion)
-      : getMotion().headingDeg,
+      ? await normalizeHeadings(pickAtFixes(columns.headingDeg), getMotion)
+      : (await getMotion()).headingDeg,
     altitudeM: pickAtFixes(columns.altitudeM),
     accuracyM: pickAtFixes(columns.accuracyM),
   };

@@ -4,6 +4,8 @@ import { computeHeadingDeg, computeMetersPerDeg, wrapAngleDeg } from '../../tele
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns } from '../../telemetry/telemetryLog';
 import { GRAVITY_MPS2, KMH_PER_MPS } from '../../telemetry/units';
+import type { YieldToEventLoop } from '../logReader';
+import { visitRowBlocks } from './rowBlocks';
 
 /** Within this distance north or south of its origin, a local projection's scale is right to about 0.1 %. */
 const MAX_PROJECTED_NORTH_M = 5000;
@@ -23,13 +25,19 @@ export interface Path {
 
 export type Motion = Pick<FixColumns, 'speedKmh' | 'headingDeg'>;
 
-export function projectPath(fixes: Pick<FixColumns, 'timeMs' | 'latitudeDeg' | 'longitudeDeg'>): Path {
-  const { timeMs, latitudeDeg, longitudeDeg } = fixes;
-  const eastM = new Float64Array(timeMs.length);
-  const northM = new Float64Array(timeMs.length);
-  let originIndex = 0;
-  let scale = computeMetersPerDeg(latitudeDeg[0]);
-  for (let index = 1; index < timeMs.length; index++) {
+export type Positions = Pick<FixColumns, 'timeMs' | 'latitudeDeg' | 'longitudeDeg'>;
+
+/** Returns the index of the projection's origin after the block. */
+function projectBlock(
+  { latitudeDeg, longitudeDeg }: Positions,
+  { eastM, northM }: Path,
+  firstOriginIndex: number,
+  startIndex: number,
+  endIndex: number,
+): number {
+  let originIndex = firstOriginIndex;
+  let scale = computeMetersPerDeg(latitudeDeg[originIndex]);
+  for (let index = startIndex; index < endIndex; index++) {
     eastM[index] =
       eastM[originIndex] + wrapAngleDeg(longitudeDeg[index] - longitudeDeg[originIndex]) * scale.eastMPerDeg;
     northM[index] = northM[originIndex] + (latitudeDeg[index] - latitudeDeg[originIndex]) * scale.northMPerDeg;
@@ -38,7 +46,17 @@ export function projectPath(fixes: Pick<FixColumns, 'timeMs' | 'latitudeDeg' | '
       scale = computeMetersPerDeg(latitudeDeg[index]);
     }
   }
-  return { timeMs, eastM, northM };
+  return originIndex;
+}
+
+export async function projectPath(positions: Positions, yieldToEventLoop: YieldToEventLoop): Promise<Path> {
+  const { timeMs } = positions;
+  const path = { timeMs, eastM: new Float64Array(timeMs.length), northM: new Float64Array(timeMs.length) };
+  let originIndex = 0;
+  await visitRowBlocks(timeMs.length, yieldToEventLoop, (startIndex, endIndex) => {
+    originIndex = projectBlock(positions, path, originIndex, startIndex, endIndex);
+  });
+  return path;
 }
 
 export function measureChordM({ eastM, northM }: Path, fromIndex: number, toIndex: number): number {
@@ -51,10 +69,10 @@ export function measureChordM({ eastM, northM }: Path, fromIndex: number, toInde
  * An error in a position or a time appears as a speed that takes an impossible acceleration both to reach and, within
  * `maxRowCount` rows, to lose again. The edge of a gap can replace one of the two. Sets such speeds to NaN.
  */
-function removeSpeedSpikes(timeMs: Float64Array, speedKmh: Float64Array, maxRowCount: number): Float64Array {
+function removeSpeedSpikes(timeMs: Float64Array, speedKmh: Float64Array, maxRowCount: number): void {
   let [riseIndex, edgeIndex] = [-Infinity, 0];
   let previousKmh = speedKmh[0];
-  for (let index = 1; index <= timeMs.length; index++) {
+  for (let index = 1, { length } = timeMs; index <= length; index++) {
     const stepKmh = speedKmh[index] - previousKmh;
     const maxStepKmh = SPEED_NOISE_KMH + MAX_ACCELERATION_KMH_PER_MS * (timeMs[index] - timeMs[index - 1]);
     const isAfterRise = index - riseIndex <= maxRowCount;
@@ -64,19 +82,29 @@ function removeSpeedSpikes(timeMs: Float64Array, speedKmh: Float64Array, maxRowC
     else if (stepKmh < -maxStepKmh && index - edgeIndex <= maxRowCount) speedKmh.fill(NaN, edgeIndex, index);
     if (Number.isNaN(stepKmh)) edgeIndex = index;
   }
-  return speedKmh;
 }
 
-/** Speed and heading from the chord around each fix. No chord spans a gap in the fixes. */
-export function deriveMotion(path: Path): Motion {
+/** The last fix's chord, and the most steps that any chord has spanned. */
+interface ChordWindow {
+  from: number;
+  to: number;
+  maxStepCount: number;
+}
+
+function deriveBlockMotion(
+  path: Path,
+  motion: Motion,
+  chord: ChordWindow,
+  startIndex: number,
+  endIndex: number,
+): ChordWindow {
   const { timeMs, eastM, northM } = path;
+  const { speedKmh, headingDeg } = motion;
   const fixCount = timeMs.length;
   const meanIntervalMs = (timeMs[fixCount - 1] - timeMs[0]) / (fixCount - 1);
   const maxIntervalMs = clampValue(3 * meanIntervalMs, MAX_FIX_GAP_MS, MAX_SPARSE_INTERVAL_MS);
-  const speedKmh = new Float64Array(fixCount).fill(NaN);
-  const headingDeg = new Float64Array(fixCount).fill(NaN);
-  let maxStepCount = 0;
-  for (let index = 0, from = 0, to = 0; index < fixCount; index++) {
+  let { from, to, maxStepCount } = chord;
+  for (let index = startIndex; index < endIndex; index++) {
     if (index > 0 && timeMs[index] - timeMs[index - 1] > maxIntervalMs) from = index;
     while (from < index && timeMs[index] - timeMs[from + 1] >= HALF_CHORD_MS) from++;
     if (to < index) to = index;
@@ -94,5 +122,18 @@ export function deriveMotion(path: Path): Motion {
       headingDeg[index] = computeHeadingDeg(eastM[to] - eastM[from], northM[to] - northM[from]);
     }
   }
-  return { speedKmh: removeSpeedSpikes(timeMs, speedKmh, maxStepCount + 1), headingDeg };
+  return { from, to, maxStepCount };
+}
+
+/** Speed and heading from the chord around each fix. No chord spans a gap in the fixes. */
+export async function deriveMotion(path: Path, yieldToEventLoop: YieldToEventLoop): Promise<Motion> {
+  const fixCount = path.timeMs.length;
+  const motion = { speedKmh: new Float64Array(fixCount).fill(NaN), headingDeg: new Float64Array(fixCount).fill(NaN) };
+  let chord: ChordWindow = { from: 0, to: 0, maxStepCount: 0 };
+  await visitRowBlocks(fixCount, yieldToEventLoop, (startIndex, endIndex) => {
+    chord = deriveBlockMotion(path, motion, chord, startIndex, endIndex);
+  });
+  removeSpeedSpikes(path.timeMs, motion.speedKmh, chord.maxStepCount + 1);
+  await yieldToEventLoop();
+  return motion;
 }

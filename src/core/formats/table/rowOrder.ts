@@ -77,7 +77,7 @@ export function orderRows(timesMs: Float64Array): Uint32Array {
   const rowIndexes = new Uint32Array(timesMs.length);
   let rowCount = 0;
   let isSorted = true;
-  for (let rowIndex = 0; rowIndex < timesMs.length; rowIndex++) {
+  for (let rowIndex = 0, { length } = timesMs; rowIndex < length; rowIndex++) {
     if (Number.isNaN(timesMs[rowIndex])) continue;
     if (rowCount > 0 && timesMs[rowIndex] < timesMs[rowIndexes[rowCount - 1]]) isSorted = false;
     rowIndexes[rowCount++] = rowIndex;

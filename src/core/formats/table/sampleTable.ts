@@ -134,6 +134,7 @@ async function prepareTimeAxis(
   if (timeColumns.length > 0 && isIncreasing(timeColumns[0], MAX_REGULAR_STEP_MS))
     return { axisMs: timeColumns[0], clockStepTimesMs: [], rowIndexes: null };
   const axisMs = selectTimeAxis(timeColumns);
+  await yieldToEventLoop();
   const positions = latitudesDeg && longitudesDeg && { timesMs: axisMs, latitudesDeg, longitudesDeg };
   if (!isIncreasing(axisMs)) {
     unwrapMidnight(axisMs);
@@ -144,6 +145,7 @@ async function prepareTimeAxis(
   const clockStepTimesMs = positions ? removeClockSteps(positions) : [];
   await yieldToEventLoop();
   const rowIndexes = orderRows(axisMs);
+  await yieldToEventLoop();
   const isInOrder = rowIndexes.length === axisMs.length && isIncreasing(axisMs);
   return { axisMs, clockStepTimesMs, rowIndexes: isInOrder ? null : rowIndexes };
 }

@@ -76,13 +76,15 @@ function buildOwnTimeline(
   };
 }
 
-function buildLoggerTimeline(
+async function buildLoggerTimeline(
   table: SampleTable,
   metadata: Metadata,
   { fixes, path }: Measurements,
   { findGate, statedLaps }: FileContent,
-): Timeline {
-  const { laps, missingLapCount } = listLoggedLaps(table, metadata, path, statedLaps);
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<Timeline> {
+  const { laps, missingLapCount } = await listLoggedLaps(table, metadata, path, statedLaps, yieldToEventLoop);
+  await yieldToEventLoop();
   const statedGate = findGate?.(fixes) ?? (metadata.gatePoint && orientGate(fixes, metadata.gatePoint));
   return {
     startMs: table.timeMs[0],
@@ -146,7 +148,7 @@ function listMissingParts({ timeMs, fileTimesMs }: SampleTable, timeline: Timeli
 }
 
 function shiftTimes(timesMs: Float64Array, offsetMs: number): Float64Array {
-  for (let index = 0; index < timesMs.length; index++) timesMs[index] += offsetMs;
+  for (let index = 0, { length } = timesMs; index < length; index++) timesMs[index] += offsetMs;
   return timesMs;
 }
 
@@ -168,7 +170,8 @@ export async function buildTelemetryFile(
   }
   const timeline = isOwnExport
     ? buildOwnTimeline(table, recording, format)
-    : buildLoggerTimeline(table, metadata, measurements, content);
+    : await buildLoggerTimeline(table, metadata, measurements, content, yieldToEventLoop);
+  await yieldToEventLoop();
   const { startMs, endMs, laps, flashTimesMs, gate } = timeline;
   const startTime = findStartTime(table, metadata, startMs, content.timeTexts);
   return {
