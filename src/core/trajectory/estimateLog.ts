@@ -65,6 +65,7 @@ export function* estimateLog(log: TelemetryLog, knownGearRatios: readonly number
   const trajectory = yield* scaleComputation(estimateTrajectory(log), 0, 0.92);
   const channels = yield* scaleComputation(deriveMotionChannels(log, trajectory), 0.92, 0.97);
   channels.leanDeg = correctLean(log, channels);
+  yield 0.97;
   const gearRatios = yield* scaleComputation(learnGearRatios(log.timeMs, channels, knownGearRatios), 0.97, 0.98);
   // A logger's own gear is kept. That of a recording is from the live speed and the earlier ratios.
   if (channels.gear === undefined || channels.accelXMps2 !== undefined)

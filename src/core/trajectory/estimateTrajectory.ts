@@ -168,7 +168,7 @@ function* estimatePart(log: TelemetryLog, isAccuracyKnown: boolean): Computation
 export function* estimateTrajectory(log: TelemetryLog): Computation<Trajectory> {
   // Only a file that Trackside wrote from a trajectory has a fix at the exact time of each block.
   const isAccuracyKnown = log.format === 'srt' && log.fixes.timeMs.every((fixMs) => fixMs % SAMPLE_INTERVAL_MS === 0);
-  const parts = splitFixes(log.fixes);
+  const parts = yield* splitFixes(log.fixes);
   if (parts.length <= 1) return yield* estimatePart(log, isAccuracyKnown);
   const trajectories: Trajectory[] = [];
   for (const [index, fixes] of parts.entries()) {
@@ -176,5 +176,5 @@ export function* estimateTrajectory(log: TelemetryLog): Computation<Trajectory> 
     const trajectory = yield* scaleComputation(estimation, index / parts.length, (index + 1) / parts.length);
     trajectories.push(downsamplePart(trajectory, parts));
   }
-  return joinTrajectories(trajectories);
+  return yield* joinTrajectories(trajectories);
 }

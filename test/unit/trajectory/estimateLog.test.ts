@@ -132,7 +132,8 @@ describe('a long log', () => {
   test('is split at its slowest fix into parts of at most 3 hours', () => {
     const timeMs = new Float64Array(1900).map((_, index) => 10_000 * index);
     const speedKmh = timeMs.map((fixMs) => (fixMs === 2.5 * HOUR_MS ? 0 : 100));
-    expect(splitFixes({ timeMs, speedKmh }).map((part) => part.timeMs.at(-1))).toEqual([2.5 * HOUR_MS, timeMs.at(-1)]);
+    const parts = runToCompletion(splitFixes({ timeMs, speedKmh }));
+    expect(parts.map((part) => part.timeMs.at(-1))).toEqual([2.5 * HOUR_MS, timeMs.at(-1)]);
   });
 
   test.each([
