@@ -78,6 +78,26 @@ describe('at 1 Hz', () => {
     expect(gate.headingDeg).toBeCloseTo(90, -1);
   });
 
+  test('the path of a lap omits the noise of scattered fixes', () => {
+    const fixes = generateFixes({ getErrorM: (_, timeMs) => [0, timeMs % 2000 === 0 ? 5 : -5] });
+    const { tracker } = trackFixes(
+      fixes.map((fix) => ({ ...fix, accuracyM: 8 })),
+      { gate: placeGate() },
+    );
+    const path = tracker.history.buildPath(tracker.getTiming().laps[1]);
+    const straightNorthM = path.northM.filter((_, index) => path.distanceM[index] > 30 && path.distanceM[index] < 150);
+    expect(Math.max(...straightNorthM) - Math.min(...straightNorthM)).toBeCloseTo(0, 0);
+  });
+
+  test.each([
+    [undefined, 'poorGps'],
+    [7, 'timed'],
+  ])('with a calibrated sigma of %s, a lap that ends 24 m beside the gate is %s', (positionSigmaM, expectedKind) => {
+    const getErrorM = (distanceM) => [0, -24 * Math.min(1, Math.max(0, distanceM / OVAL.lengthM - 2))];
+    const fixes = generateFixes({ getErrorM }).map((fix) => ({ ...fix, positionSigmaM }));
+    expect(trackFixes(fixes, { gate: placeGate() }).tracker.getTiming().laps[2].kind).toBe(expectedKind);
+  });
+
   test('the step across a dropped fix in a corner is no shift, although the headings lag', () => {
     const fixes = generateFixes({ track: TRACK, startM: 0, endM: 300, getSpeedMps: () => 18 });
     const laggingFixes = fixes.map((fix, index) => ({

@@ -11,6 +11,8 @@ import { isContinuous, type TimingPoint } from './timingPoint';
 const MIN_INTERVAL_MS = { moving: 100, stopped: 1200 } as const;
 /** A point is not measured when its scatter exceeds both this and this multiple of the lap's median. */
 const MAX_SCATTER = { distanceM: 6, medianFactor: 2.5 } as const;
+/** An estimated trajectory is already smooth, and stays below this. */
+const MIN_SMOOTHED_RESIDUAL_M = 2;
 /** At least 15 minutes, which is longer than a lap of any permanent track. */
 const KEPT_POINT_COUNT = 9000;
 const TRIM_BATCH_SIZE = 1000;
@@ -48,6 +50,18 @@ function buildRoutePath(path: LapPath, points: readonly TimingPoint[], startMs: 
   return { ...path, odometerM, isMeasured, scatterM };
 }
 
+/** Averages a noisy point with the chord of its neighbors, because the noise can resemble a chicane. */
+function smoothCoordinate(points: readonly TimingPoint[], name: 'latitudeDeg' | 'longitudeDeg'): number[] {
+  return points.map((point, index) => {
+    const isNoisy = point.isScattered && point.meanResidualM >= MIN_SMOOTHED_RESIDUAL_M;
+    if (!isNoisy || index === 0 || index === points.length - 1) return point[name];
+    const [previous, next] = [points[index - 1], points[index + 1]];
+    if (!isContinuous(previous, next)) return point[name];
+    const fraction = (point.timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
+    return (point[name] + previous[name] + fraction * (next[name] - previous[name])) / 2;
+  });
+}
+
 export function createPointHistory(): PointHistory {
   const points: TimingPoint[] = [];
   const timesMs: number[] = [];
@@ -81,8 +95,8 @@ export function createPointHistory(): PointHistory {
       );
       const fixes = {
         timeMs: lapPoints.map(({ timeMs }) => timeMs),
-        latitudeDeg: lapPoints.map(({ latitudeDeg }) => latitudeDeg),
-        longitudeDeg: lapPoints.map(({ longitudeDeg }) => longitudeDeg),
+        latitudeDeg: smoothCoordinate(lapPoints, 'latitudeDeg'),
+        longitudeDeg: smoothCoordinate(lapPoints, 'longitudeDeg'),
         speedKmh: lapPoints.map(({ speedMps }) => speedMps * KMH_PER_MPS),
       };
       const path = buildLapPath(fixes, lap);

@@ -31,6 +31,8 @@ export interface TimingFix extends GeoPoint {
   accuracyM: number;
   /** Only an estimated trajectory has it. */
   positionSigmaM?: number;
+  /** Of a live fix, from the filter's calibration. A stated accuracy is often smaller. */
+  calibratedSigmaM?: number;
   isInterpolated?: boolean;
 }
 
@@ -120,7 +122,11 @@ export function buildTimingPoint(
   if (previous !== null) applyStep(previous, point);
   point.scatterM =
     (fix.positionSigmaM ?? NaN) ||
-    Math.max(SCATTER_FACTORS.residual * point.meanResidualM, SCATTER_FACTORS.accuracy * fix.accuracyM || 0);
+    Math.max(
+      SCATTER_FACTORS.residual * point.meanResidualM,
+      SCATTER_FACTORS.accuracy * fix.accuracyM || 0,
+      fix.calibratedSigmaM ?? 0,
+    );
   point.isScattered = point.scatterM >= MIN_POOR_SCATTER_M[origin];
   return point;
 }

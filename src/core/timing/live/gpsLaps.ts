@@ -37,7 +37,7 @@ export interface GpsLapFeed {
 }
 
 function convertFix(fix: GnssFix): TimingFix {
-  const { timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, accuracyM, isInterpolated } = fix;
+  const { timeMs, latitudeDeg, longitudeDeg, speedKmh, headingDeg, accuracyM, positionSigmaM, isInterpolated } = fix;
   return {
     timeMs,
     latitudeDeg,
@@ -45,6 +45,7 @@ function convertFix(fix: GnssFix): TimingFix {
     speedKmh: speedKmh ?? NaN,
     headingDeg: headingDeg ?? NaN,
     accuracyM: accuracyM ?? NaN,
+    calibratedSigmaM: positionSigmaM,
     isInterpolated,
   };
 }
