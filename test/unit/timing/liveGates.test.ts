@@ -98,6 +98,29 @@ describe('at 1 Hz', () => {
     expect(trackFixes(fixes, { gate: placeGate() }).tracker.getTiming().laps[2].kind).toBe(expectedKind);
   });
 
+  test('a scattered pass on a neighboring part of the track splits no lap', () => {
+    const spiralM = 2 * Math.PI * 30;
+    /** After the gate, the third lap spirals back across the line 30 m to the left, and then rejoins the oval. */
+    function getPosition(distanceM) {
+      const fromGateM = distanceM - 2 * OVAL.lengthM;
+      if (fromGateM < 0) return OVAL.getPosition(distanceM);
+      if (fromGateM < spiralM)
+        return [30 * Math.sin(fromGateM / 30), 30 * (1 - Math.cos(fromGateM / 30) + fromGateM / spiralM)];
+      const [eastM, northM] = OVAL.getPosition(fromGateM - spiralM);
+      return [eastM, northM + 30 * Math.max(0, 2 - fromGateM / spiralM)];
+    }
+    const fixes = generateFixes({
+      track: { ...OVAL, getPosition },
+      endM: 3 * OVAL.lengthM + spiralM + 100,
+      getSpeedMps: () => 15,
+    });
+    const { tracker } = trackFixes(
+      fixes.map((fix) => ({ ...fix, positionSigmaM: 9 })),
+      { gate: placeGate() },
+    );
+    expect(tracker.getTiming().laps).toHaveLength(3);
+  });
+
   test('the step across a dropped fix in a corner is no shift, although the headings lag', () => {
     const fixes = generateFixes({ track: TRACK, startM: 0, endM: 300, getSpeedMps: () => 18 });
     const laggingFixes = fixes.map((fix, index) => ({

@@ -12,6 +12,8 @@ import { computeSeparationM, type TimingPoint } from './timingPoint';
 /** Two passes make a lap only with this much riding between them, which also went this far from the first. */
 const MIN_LAP_LENGTH_M = 100;
 const MIN_DEPARTURE_M = 20;
+/** Of the route's length. An earlier scattered pass beside the last one is on a neighboring part of the track. */
+const MIN_SCATTERED_LAP_FRACTION = 0.25;
 /** A race's grid lies within this distance of the line. */
 const MAX_GRID_DISTANCE_M = 300;
 /** Of the distance ridden. A race starts on a straight, unlike most restarts after a spin. */
@@ -107,10 +109,15 @@ export function createGateTimer(gates: TrackGates, history: PointHistory, option
     events = events.slice(events.indexOf(end));
   }
 
+  function getMinLapLengthM(lapStart: GateEvent, end: GateEvent): number {
+    const isAmbiguous = end.after.isScattered && Math.abs(end.offsetM - lapStart.offsetM) > TRACK_HALF_WIDTH_M;
+    return Math.max(MIN_LAP_LENGTH_M, isAmbiguous ? MIN_SCATTERED_LAP_FRACTION * (route?.lengthM ?? 0) : 0);
+  }
+
   function applyLoopEvent(event: GateEvent): void {
     if (start !== null && !event.isLaunch) {
       const lengthM = event.totalDistanceM - start.totalDistanceM - start.runUpM;
-      if (event.departureCount <= start.departureCount || lengthM < MIN_LAP_LENGTH_M) return;
+      if (event.departureCount <= start.departureCount || lengthM < getMinLapLengthM(start, event)) return;
       closeLap(start, event);
     }
     start = event;
