@@ -1,9 +1,9 @@
 import { findMedian } from '../../runtime/statistics';
 import type { LapKind } from '../../telemetry/lap';
 import {
-  compareRoutes,
   getOdometerLengthM,
   hasRepeatedRoute,
+  measurePitLaneMs,
   MIN_RACING_SPEED_FRACTION,
   TRACK_HALF_WIDTH_M,
   type RoutePath,
@@ -114,7 +114,7 @@ function classifyWithoutReference(span: LapSpan, path: RoutePath | null): LapKin
 }
 
 function updatePaceKind({ entry, path }: PacedLap, reference: PacedLap): void {
-  entry.paceKind = compareRoutes(path, reference.path).pitLaneMs >= MIN_PIT_LANE_MS ? 'pit' : 'timed';
+  entry.paceKind = measurePitLaneMs(path, reference.path) >= MIN_PIT_LANE_MS ? 'pit' : 'timed';
 }
 
 function rateGain({ entry, path }: PacedLap, group: RouteGroup): LapEntry['gain'] {

@@ -1,5 +1,5 @@
 import { findMedianLap } from '../../telemetry/lap';
-import { compareRoutes, type RouteComparison, type RoutePath } from '../paths/routeComparison';
+import { compareRoutes, type RoutePath, type RouteRelation } from '../paths/routeComparison';
 import { createGainRater, type RateGains } from '../paths/sectionGains';
 
 /** These bound the work per lap and the memory. */
@@ -15,7 +15,7 @@ export interface RouteGroup {
   lapCount: number;
   rateGains: RateGains;
   /** Against the reference of the session's main group. */
-  cachedComparison?: { key: RouteGroup; lapCount: number; relation: RouteComparison['relation'] };
+  cachedComparison?: { key: RouteGroup; lapCount: number; relation: RouteRelation };
 }
 
 export function createRouteGroup(reference: RoutePath, isTrack: boolean): RouteGroup {
@@ -33,7 +33,7 @@ export function addToRouteGroup(groups: RouteGroup[], path: RoutePath): RouteGro
     .sort((first, second) => Number(second.isTrack) - Number(first.isTrack) || second.lapCount - first.lapCount)
     .slice(0, MAX_COMPARED_GROUP_COUNT);
   let group = [...new Set([...largestGroups, ...groups.slice(-1)])].find(
-    ({ reference }) => compareRoutes(path, reference).relation === 'same',
+    ({ reference }) => compareRoutes(path, reference) === 'same',
   );
   if (group === undefined) groups.push((group = createRouteGroup(path, false)));
   group.lapCount++;
@@ -44,14 +44,14 @@ export function addToRouteGroup(groups: RouteGroup[], path: RoutePath): RouteGro
   return group;
 }
 
-export function compareGroups(group: RouteGroup, mainGroup: RouteGroup): RouteComparison['relation'] {
+export function compareGroups(group: RouteGroup, mainGroup: RouteGroup): RouteRelation {
   if (group === mainGroup) return 'same';
   const lapCount = group.samples.length + Math.min(3, mainGroup.samples.length);
   if (group.cachedComparison?.key !== mainGroup || group.cachedComparison.lapCount !== lapCount)
     group.cachedComparison = {
       key: mainGroup,
       lapCount,
-      relation: compareRoutes(group.reference, mainGroup.reference).relation,
+      relation: compareRoutes(group.reference, mainGroup.reference),
     };
   return group.cachedComparison.relation;
 }

@@ -54,21 +54,20 @@ export function findCutChicane(
   const minExcursionDeg = Math.max(MIN_EXCURSION.angleDeg, MIN_EXCURSION.noiseFactor * noiseDeg);
   const windowM = clampValue(WINDOW.lengthFraction * path.lengthM, WINDOW.minM, WINDOW.maxM);
   const stepM = Math.max(WINDOW_STEP_FRACTION * windowM, path.lengthM / pathDeg.length);
+  function isCut(cutDeg: Float64Array, fullDeg: Float64Array, startM: number): boolean {
+    const endM = startM + windowM;
+    const excursionDeg = measureExcursionDeg(fullDeg, findSegmentIndex(path, startM), findSegmentIndex(path, endM));
+    if (!(excursionDeg >= minExcursionDeg)) return false;
+    const [outerStart, outerEnd] = [findSegmentIndex(path, startM - stepM), findSegmentIndex(path, endM + stepM)];
+    return (
+      !isMeasured.subarray(outerStart, outerEnd + 2).includes(0) &&
+      measureExcursionDeg(cutDeg, outerStart, outerEnd) < MAX_CUT_FRACTION * excursionDeg
+    );
+  }
   let isLonger = false;
   for (let startM = 0; startM + windowM < path.lengthM + stepM; startM += stepM) {
-    const [outerStart, start, end, outerEnd] = [-stepM, 0, windowM, windowM + stepM].map((fromStartM) =>
-      findSegmentIndex(path, startM + fromStartM),
-    );
-    if (isMeasured.subarray(outerStart, outerEnd + 2).includes(0)) continue;
-    const isCut = (cutDeg: Float64Array, fullDeg: Float64Array): boolean => {
-      const excursionDeg = measureExcursionDeg(fullDeg, start, end);
-      return (
-        excursionDeg >= minExcursionDeg &&
-        measureExcursionDeg(cutDeg, outerStart, outerEnd) < MAX_CUT_FRACTION * excursionDeg
-      );
-    };
-    if (isCut(pathDeg, referenceDeg)) return 'shorter';
-    isLonger ||= isCut(referenceDeg, pathDeg);
+    if (isCut(pathDeg, referenceDeg, startM)) return 'shorter';
+    isLonger ||= isCut(referenceDeg, pathDeg, startM);
   }
   return isLonger ? 'longer' : 'same';
 }

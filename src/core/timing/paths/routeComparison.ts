@@ -44,12 +44,8 @@ export interface RoutePath extends LapPath {
   scatterM: number;
 }
 
-export interface RouteComparison {
-  /** `shorter` includes a cut chicane. `different` leaves the reference without a change of length. */
-  relation: 'same' | 'shorter' | 'longer' | 'different';
-  /** The time spent beside the reference at a pit lane's speed. 0 for a reference without times. */
-  pitLaneMs: number;
-}
+/** `shorter` includes a cut chicane. `different` leaves the reference without a change of length. */
+export type RouteRelation = 'same' | 'shorter' | 'longer' | 'different';
 
 /** Consecutive points that are away from the reference or not measured, between two that are on it. */
 interface Deviation {
@@ -57,6 +53,17 @@ interface Deviation {
   endIndex: number;
   maxOffsetM: number;
   unmeasuredM: number;
+}
+
+/** A path matched to a reference. The columns are parallel to the path. */
+interface RouteAlignment {
+  match: PathMatch;
+  referenceIndexes: Float64Array;
+  /** 1 where both are measured. */
+  isMeasured: Uint8Array;
+  positionErrorM: number;
+  toleranceM: number;
+  deviations: Deviation[];
 }
 
 export function getOdometerLengthM({ odometerM }: RoutePath): number {
@@ -119,8 +126,8 @@ function listDeviations(
   return deviations;
 }
 
-/** Compares two laps or runs. The tolerance follows their overall agreement, so it suits any receiver. */
-export function compareRoutes(path: RoutePath, reference: RoutePath): RouteComparison {
+/** The tolerance follows the paths' overall agreement, so it suits any receiver. */
+function alignRoutes(path: RoutePath, reference: RoutePath): RouteAlignment {
   const match = matchPath(path, reference);
   const referenceIndexes = match.distanceM.map((distanceM) =>
     findSegmentIndex(reference, wrapDistanceM(reference, distanceM)),
@@ -129,7 +136,16 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
   const positionErrorM = MAX_ERROR_PER_SCATTER * Math.max(path.scatterM, reference.scatterM);
   const toleranceM = Math.max(positionErrorM, computeToleranceM(match, reference.lengthM));
   const deviations = listDeviations(path, match, isMeasured, toleranceM);
-  let [gainM, gainCount, totalUnmeasuredM, pitLaneMs] = [0, 0, 0, 0];
+  return { match, referenceIndexes, isMeasured, positionErrorM, toleranceM, deviations };
+}
+
+/** How much shorter `path` is than the reference. 0 for a difference that is within the errors. */
+function measureGainM(
+  path: RoutePath,
+  reference: RoutePath,
+  { match, toleranceM, deviations }: RouteAlignment,
+): number {
+  let [gainM, gainCount, totalUnmeasuredM] = [0, 0, 0];
   for (const { startIndex, endIndex, unmeasuredM } of deviations) {
     const [startM, endM] = [match.distanceM[startIndex], match.distanceM[endIndex]];
     const [positionGainM, odometerGainM] = (['distanceM', 'odometerM'] as const).map(
@@ -139,7 +155,38 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
     gainM += sectionGainM;
     gainCount += Number(sectionGainM !== 0);
     totalUnmeasuredM += unmeasuredM;
-    if (reference.durationMs === 0) continue;
+  }
+  const lengthErrorM =
+    LENGTH_TOLERANCE * reference.lengthM +
+    GAP_DISTANCE_ERROR * totalUnmeasuredM +
+    NOISE_LENGTH_FACTOR * (toleranceM - TRACK_HALF_WIDTH_M);
+  const totalGainM = getOdometerLengthM(reference) - getOdometerLengthM(path);
+  // A large gain that the whole lap does not show is a match to the wrong part of the reference.
+  const isMismatch = Math.abs(gainM) - Math.sign(gainM) * totalGainM > lengthErrorM;
+  const minGainM = Math.max(MIN_GAIN_M, toleranceM * Math.sqrt(gainCount));
+  return (
+    combineGainsM(reference.lengthM - path.lengthM, totalGainM, lengthErrorM) ||
+    (Math.abs(gainM) >= minGainM && !isMismatch ? gainM : 0)
+  );
+}
+
+/** Compares two laps or runs. */
+export function compareRoutes(path: RoutePath, reference: RoutePath): RouteRelation {
+  const alignment = alignRoutes(path, reference);
+  const gainM = measureGainM(path, reference, alignment);
+  if (gainM !== 0) return gainM > 0 ? 'shorter' : 'longer';
+  const { referenceIndexes, isMeasured, positionErrorM, toleranceM, deviations } = alignment;
+  const isDifferent = deviations.some(({ maxOffsetM }) => maxOffsetM > toleranceM + MAX_GPS_OFFSET_M + positionErrorM);
+  return isDifferent ? 'different' : findCutChicane(path, reference, referenceIndexes, isMeasured);
+}
+
+/** The time that `path` spends beside the `reference` lap at a pit lane's speed. 0 for a shorter or longer route. */
+export function measurePitLaneMs(path: RoutePath, reference: RoutePath): number {
+  const alignment = alignRoutes(path, reference);
+  if (measureGainM(path, reference, alignment) !== 0) return 0;
+  const { match, referenceIndexes, isMeasured, positionErrorM, deviations } = alignment;
+  let pitLaneMs = 0;
+  for (const { startIndex, endIndex } of deviations) {
     for (let index = startIndex; index < endIndex; index++) {
       const maxSpeedMps = Math.min(
         MAX_PIT_LANE_SPEED_MPS,
@@ -153,21 +200,7 @@ export function compareRoutes(path: RoutePath, reference: RoutePath): RouteCompa
         pitLaneMs += path.elapsedMs[1];
     }
   }
-  const lengthErrorM =
-    LENGTH_TOLERANCE * reference.lengthM +
-    GAP_DISTANCE_ERROR * totalUnmeasuredM +
-    NOISE_LENGTH_FACTOR * (toleranceM - TRACK_HALF_WIDTH_M);
-  const totalGainM = getOdometerLengthM(reference) - getOdometerLengthM(path);
-  // A large gain that the whole lap does not show is a match to the wrong part of the reference.
-  const isMismatch = Math.abs(gainM) - Math.sign(gainM) * totalGainM > lengthErrorM;
-  const minGainM = Math.max(MIN_GAIN_M, toleranceM * Math.sqrt(gainCount));
-  gainM =
-    combineGainsM(reference.lengthM - path.lengthM, totalGainM, lengthErrorM) ||
-    (Math.abs(gainM) >= minGainM && !isMismatch ? gainM : 0);
-  if (gainM !== 0) return { relation: gainM > 0 ? 'shorter' : 'longer', pitLaneMs: 0 };
-  const isDifferent = deviations.some(({ maxOffsetM }) => maxOffsetM > toleranceM + MAX_GPS_OFFSET_M + positionErrorM);
-  const relation = isDifferent ? 'different' : findCutChicane(path, reference, referenceIndexes, isMeasured);
-  return { relation, pitLaneMs };
+  return pitLaneMs;
 }
 
 /** True for a path that goes around more than once: its second half then passes every point of its first. */

@@ -50,7 +50,7 @@ export function isRouteOfTrack(route: RoutePath, track: TrackDraft): boolean {
   if (measureDistanceM(getPlacementAtDistance(route, 0), track.gate) > route.lengthM) return false;
   const trackRoute = buildTrackRoute(track);
   if (trackRoute === null) return passesSparsePoints(route, track);
-  return route === trackRoute || compareRoutes(route, trackRoute).relation === 'same';
+  return route === trackRoute || compareRoutes(route, trackRoute) === 'same';
 }
 
 /** True when the two are one track in one direction, wherever a loop's gate is. */
