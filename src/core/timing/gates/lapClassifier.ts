@@ -129,7 +129,8 @@ function classifyRoute(group: RouteGroup, mainGroup: RouteGroup): LapKind {
   if (relation === 'different' || group.lapCount >= MIN_OTHER_TRACK_LAP_COUNT) return 'otherTrack';
   if (relation === 'shorter') return 'partial';
   const lengthRatio = getOdometerLengthM(group.reference) / getOdometerLengthM(mainGroup.reference);
-  return lengthRatio > 1 + MAX_EXTRA_LENGTH_FRACTION ? 'otherTrack' : 'timed';
+  if (lengthRatio > 1 + MAX_EXTRA_LENGTH_FRACTION) return 'otherTrack';
+  return relation === 'longerWithCut' ? 'partial' : 'timed';
 }
 
 const getDurationMs = ({ start, end }: LapSpan): number => end.timeMs - start.timeMs;
@@ -171,7 +172,9 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
     });
     const maxWeight = Math.max(...weights.values());
     const tiedGroups = [...weights.keys()].filter((group) => weights.get(group) === maxWeight);
-    return tiedGroups.find((group) => compareGroups(group, tiedGroups[0]) === 'longer') ?? tiedGroups.at(0);
+    const isLonger = (group: RouteGroup): boolean =>
+      ['longer', 'longerWithCut'].includes(compareGroups(group, tiedGroups[0]));
+    return tiedGroups.find(isLonger) ?? tiedGroups.at(0);
   }
 
   /** A lap is compared with the fastest one of its route, or while it is the only one, with that of the main route. */

@@ -44,8 +44,11 @@ export interface RoutePath extends LapPath {
   scatterM: number;
 }
 
-/** `shorter` includes a cut chicane. `different` leaves the reference without a change of length. */
-export type RouteRelation = 'same' | 'shorter' | 'longer' | 'different';
+/**
+ * `shorter` includes a cut chicane, and `longerWithCut` has one as well as a detour. `different` leaves the reference
+ * without a change of length.
+ */
+export type RouteRelation = 'same' | 'shorter' | 'longer' | 'longerWithCut' | 'different';
 
 /** Consecutive points that are away from the reference or not measured, between two that are on it. */
 interface Deviation {
@@ -174,10 +177,12 @@ function measureGainM(
 export function compareRoutes(path: RoutePath, reference: RoutePath): RouteRelation {
   const alignment = alignRoutes(path, reference);
   const gainM = measureGainM(path, reference, alignment);
-  if (gainM !== 0) return gainM > 0 ? 'shorter' : 'longer';
+  if (gainM > 0) return 'shorter';
   const { referenceIndexes, isMeasured, positionErrorM, toleranceM, deviations } = alignment;
+  const chicaneRelation = findCutChicane(path, reference, referenceIndexes, isMeasured);
+  if (gainM < 0) return chicaneRelation === 'shorter' ? 'longerWithCut' : 'longer';
   const isDifferent = deviations.some(({ maxOffsetM }) => maxOffsetM > toleranceM + MAX_GPS_OFFSET_M + positionErrorM);
-  return isDifferent ? 'different' : findCutChicane(path, reference, referenceIndexes, isMeasured);
+  return isDifferent ? 'different' : chicaneRelation;
 }
 
 /** The time that `path` spends beside the `reference` lap at a pit lane's speed. 0 for a shorter or longer route. */

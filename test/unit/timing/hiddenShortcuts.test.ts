@@ -69,3 +69,10 @@ test.each([707, 1875])('a chicane that is cut in a dropout without motion data g
   expect(ride.description).toMatch(/shortcut 1 .* dropouts at 43\d{3} .* no motion/);
   expect(scoreFaultyRide(ride, [])).toMatchObject({ falseLapCount: 0, timedCount: 2 });
 });
+
+test('a cut chicane gives no best when a position offset lengthens the same lap', () => {
+  const tracks = [];
+  const scores = [11_250, 11_254].map((seed) => scoreFaultyRide(generateFaultyRide(seed), tracks));
+  expect(scores.map(({ falseLapCount }) => falseLapCount)).toEqual([0, 0]);
+  expect(scores[1].timedCount).toBeGreaterThan(0);
+});
