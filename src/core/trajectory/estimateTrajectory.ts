@@ -5,13 +5,14 @@ import { clampMagnitude, clampValue } from '../runtime/clampValue';
 import type { TelemetryLog } from '../telemetry/telemetryLog';
 import type { Trajectory } from '../telemetry/trajectory';
 import { KMH_PER_MPS } from '../telemetry/units';
+import { createBufferPool, type BufferPool } from './bufferPool';
 import { calibrateLog, type CalibratedLog } from './calibrateLog';
 import type { Calibration } from './calibrator';
 import { ACCURACY_PER_SIGMA, completeHighRateFixes, type HighRateFixes } from './highRateFixes';
 import { createLineMatcher } from './lineMatcher';
 import { convertToHeadingDeg, MAX_HIGH_RATE_INTERVAL_MS } from './observations';
 import { smoothRows, type FindMeanLine, type SmoothedRows } from './smoothRows';
-import { downsamplePart, joinTrajectories, splitFixes } from './splitFixes';
+import { estimateInParts, splitFixes } from './splitFixes';
 
 /** The median spread of the laps omits those that are too distant to match, so it understates the drift. */
 const DRIFT_PER_SPREAD = 1.5;
@@ -35,8 +36,8 @@ interface SmoothedLog {
 }
 
 /** The second pass is linearized about the first, and adds the mean line of the laps. */
-function* smoothLog(log: CalibratedLog): Computation<SmoothedLog> {
-  const previous = yield* scaleComputation(smoothRows(log, { hasSigmas: false }), 0, 0.38);
+function* smoothLog(log: CalibratedLog, pool: BufferPool): Computation<SmoothedLog> {
+  const previous = yield* scaleComputation(smoothRows(log, { hasSigmas: false, pool }), 0, 0.38);
   const matcher = yield* scaleComputation(createLineMatcher(previous, log.isInDropout), 0.38, 0.4);
   const minDriftSigmaM = DRIFT_PER_SPREAD * matcher.spreadM;
   function getCalibration(timeMs: number): Calibration {
@@ -48,7 +49,7 @@ function* smoothLog(log: CalibratedLog): Computation<SmoothedLog> {
   const findMeanLine: FindMeanLine = (row, { isHighRate, driftSigmaM, scatterSigmaM }) =>
     isHighRate ? null : matcher.findMeanLine(row, driftSigmaM + scatterSigmaM / 4);
   const rows = yield* scaleComputation(
-    smoothRows({ ...log, getCalibration }, { hasSigmas: true, previous, findMeanLine }),
+    smoothRows({ ...log, getCalibration }, { hasSigmas: true, pool, previous, findMeanLine }),
     0.4,
     0.98,
   );
@@ -62,11 +63,12 @@ function* mergeRows(
   { trajectory: fixes, jumpIndexes }: HighRateFixes,
   { history, projection, getCalibration }: CalibratedLog,
   { rows, sigmaFactor }: SmoothedLog,
+  pool: BufferPool,
 ): Computation<Trajectory> {
   const { timeMs: timesMs, altitudeM } = fixes;
   const names = Object.keys(fixes) as (keyof Trajectory)[];
   const result = { ...fixes };
-  for (const name of names) result[name] = new Float64Array(timesMs.length + history.rowCount);
+  for (const name of names) result[name] = pool.acquireColumn(name, timesMs.length + history.rowCount);
   let [count, nextYieldCount, isRejected] = [0, 0, false];
   /** The fixes from this index on are not copied yet. */
   let runStartIndex = 0;
@@ -157,24 +159,19 @@ function* mergeRows(
   return result;
 }
 
-function* estimatePart(log: TelemetryLog, isAccuracyKnown: boolean): Computation<Trajectory> {
+function* estimatePart(log: TelemetryLog, isAccuracyKnown: boolean, pool: BufferPool): Computation<Trajectory> {
   const fixes = yield* scaleComputation(completeHighRateFixes(log.fixes, isAccuracyKnown), 0, 0.05);
   if (fixes.isUninterrupted) return fixes.trajectory;
   const calibratedLog = yield* scaleComputation(calibrateLog(log), 0.05, 0.25);
-  const smoothedLog = yield* scaleComputation(smoothLog(calibratedLog), 0.25, 0.95);
-  return yield* scaleComputation(mergeRows(fixes, calibratedLog, smoothedLog), 0.95, 1);
+  const smoothedLog = yield* scaleComputation(smoothLog(calibratedLog, pool), 0.25, 0.95);
+  return yield* scaleComputation(mergeRows(fixes, calibratedLog, smoothedLog, pool), 0.95, 1);
 }
 
 export function* estimateTrajectory(log: TelemetryLog): Computation<Trajectory> {
   // Only a file that Trackside wrote from a trajectory has a fix at the exact time of each block.
   const isAccuracyKnown = log.format === 'srt' && log.fixes.timeMs.every((fixMs) => fixMs % SAMPLE_INTERVAL_MS === 0);
   const parts = yield* splitFixes(log.fixes);
-  if (parts.length <= 1) return yield* estimatePart(log, isAccuracyKnown);
-  const trajectories: Trajectory[] = [];
-  for (const [index, fixes] of parts.entries()) {
-    const estimation = estimatePart({ ...log, fixes }, isAccuracyKnown);
-    const trajectory = yield* scaleComputation(estimation, index / parts.length, (index + 1) / parts.length);
-    trajectories.push(downsamplePart(trajectory, parts));
-  }
-  return yield* joinTrajectories(trajectories);
+  const pool = createBufferPool();
+  if (parts.length <= 1) return yield* estimatePart(log, isAccuracyKnown, pool);
+  return yield* estimateInParts(parts, (fixes) => estimatePart({ ...log, fixes }, isAccuracyKnown, pool));
 }

@@ -43,10 +43,12 @@ export class KalmanSmoother extends KalmanFilter {
   private tape: Float64Array = new Float64Array(INITIAL_TAPE_CAPACITY);
   private tapeCapacity = INITIAL_TAPE_CAPACITY;
   private tapeLength = 0;
-  private readonly freeTapes: Float64Array[] = [];
+  private readonly freeTapes: Float64Array[];
 
-  constructor(stateCount: number, outputCount: number) {
+  /** Consecutive smoothers can share `freeTapes`. */
+  constructor(stateCount: number, outputCount: number, freeTapes: Float64Array[]) {
     super(stateCount);
+    this.freeTapes = freeTapes;
     this.outputCount = outputCount;
     this.derivatives = new Float64Array(stateCount);
   }

@@ -1,4 +1,5 @@
 import type { Computation } from '../runtime/computation';
+import type { BufferPool } from './bufferPool';
 import type { CalibratedLog } from './calibrateLog';
 import type { Calibration } from './calibrator';
 import { KalmanSmoother, type VisitMark } from './kalmanSmoother';
@@ -29,8 +30,9 @@ export type SmoothedRows = Record<
 /** The mean line of the laps that pass a row's position. */
 export type FindMeanLine = (row: number, calibration: Calibration) => LineMeasurement | null;
 
-function createSmoothedRows(rowCount: number): SmoothedRows {
-  const createColumn = (): Float64Array => new Float64Array(rowCount).fill(NaN);
+function createSmoothedRows(rowCount: number, pool: BufferPool, passName: string): SmoothedRows {
+  let columnCount = 0;
+  const createColumn = (): Float64Array => pool.acquireColumn(passName + columnCount++, rowCount).fill(NaN);
   return {
     eastM: createColumn(),
     northM: createColumn(),
@@ -77,6 +79,7 @@ function createRowWriter(rows: SmoothedRows, hasSigmas: boolean, eastScale: numb
 
 interface PassOptions {
   hasSigmas: boolean;
+  pool: BufferPool;
   /** The motion model is linearized about this earlier result, and not about the filter's own prediction. */
   previous?: SmoothedRows;
   findMeanLine?: FindMeanLine;
@@ -85,13 +88,13 @@ interface PassOptions {
 /** One forward and backward pass. Apart from the result, its memory does not grow with the ride. */
 export function* smoothRows(
   { history, segments, getCalibration }: CalibratedLog,
-  { hasSigmas, previous, findMeanLine }: PassOptions,
+  { hasSigmas, pool, previous, findMeanLine }: PassOptions,
 ): Computation<SmoothedRows> {
   const totalCount = history.rowCount + ROWS_PER_STEP;
-  const rows = createSmoothedRows(totalCount);
+  const rows = createSmoothedRows(totalCount, pool, previous === undefined ? 'firstPass' : 'secondPass');
   let progress = 0;
   for (const { first, last } of segments) {
-    const smoother = new KalmanSmoother(history.hasRpm ? STATE_COUNT : SPEED_PER_RPM, OUTPUT_COUNT);
+    const smoother = new KalmanSmoother(history.hasRpm ? STATE_COUNT : SPEED_PER_RPM, OUTPUT_COUNT, pool.freeTapes);
     const filter = new TrajectoryFilter(smoother, history, getCalibration(first.timeMs), first, ROWS_PER_STEP);
     // The fixes of the second after the last observation were skipped, and still need rows.
     const endRow = Math.min(history.rowCount - 1, Math.ceil(history.getRow(last.timeMs + 1000))) + ROWS_PER_STEP;

@@ -1,14 +1,17 @@
-import type { Computation } from '../runtime/computation';
+import { scaleComputation, type Computation } from '../runtime/computation';
+import { SAMPLE_INTERVAL_MS } from '../telemetry/sample';
 import { findFloorIndex, type FixColumns } from '../telemetry/telemetryLog';
 import type { Trajectory } from '../telemetry/trajectory';
 import { MAX_BRIDGED_GAP_MS } from './observations';
 
 /** The smoother needs about 7 MB per hour, apart from its result. */
-const PART_DURATION_MS = { min: 2 * 3_600_000, max: 3 * 3_600_000 } as const;
+const PART_DURATION_MS = { min: 3_600_000, max: 2 * 3_600_000 } as const;
 /** A part has rows for the time between its fixes too. */
 const MAX_GAP_MS = 600_000;
-/** The trajectory of a longer log is downsampled to the row count of one part. */
+/** The trajectory of a longer log is downsampled to the row count of DOWNSAMPLED_DURATION_MS. */
 const MAX_FULL_RATE_DURATION_MS = 8.5 * 3_600_000;
+const DOWNSAMPLED_DURATION_MS = 3 * 3_600_000;
+const CAPACITY_MARGIN = 1.02;
 const FIXES_PER_STEP = 50_000;
 
 /** One past the last fix of the part. A full part ends before a gap or at its slowest fix, where no lap is timed. */
@@ -39,36 +42,53 @@ export function* splitFixes(fixes: FixColumns): Computation<FixColumns[]> {
   return parts;
 }
 
-/** The trajectory of one of `parts`, at the rate that their total duration allows. */
-export function downsamplePart(trajectory: Trajectory, parts: readonly FixColumns[]): Trajectory {
-  const durationMs = parts.reduce((sum, { timeMs }) => sum + timeMs[timeMs.length - 1] - timeMs[0], 0);
-  if (durationMs <= MAX_FULL_RATE_DURATION_MS) return trajectory;
-  const stride = Math.ceil(durationMs / PART_DURATION_MS.max);
-  const result = { ...trajectory };
-  for (const name of Object.keys(result) as (keyof Trajectory)[]) {
-    const column = trajectory[name];
-    result[name] = new Float64Array(Math.ceil(column.length / stride)).map((_, index) => column[index * stride]);
-  }
-  return result;
+/** The first `rowCount` rows of `columns` are every `stride`th row of the parts so far. */
+interface JoinedTrajectory {
+  readonly columns: Partial<Trajectory>;
+  readonly stride: number;
+  rowCount: number;
 }
 
-/** Each part ends where the next one begins. It empties `parts` column by column, so that no row is in memory twice. */
-export function* joinTrajectories(parts: readonly Trajectory[]): Computation<Trajectory> {
-  const counts = parts.map(({ timeMs }, index) => {
-    const nextStartMs = parts.at(index + 1)?.timeMs[0] ?? Infinity;
-    return 1 + findFloorIndex(timeMs, nextStartMs - 1);
-  });
-  const totalCount = counts.reduce((sum, count) => sum + count, 0);
-  const result = { ...parts[0] };
-  for (const name of Object.keys(result) as (keyof Trajectory)[]) {
-    result[name] = new Float64Array(totalCount);
-    let offset = 0;
-    parts.forEach((part, index) => {
-      result[name].set(part[name].subarray(0, counts[index]), offset);
-      part[name] = new Float64Array();
-      offset += counts[index];
-    });
+function measureDurationMs({ timeMs }: FixColumns): number {
+  return timeMs[timeMs.length - 1] - timeMs[0];
+}
+
+/** A part replaces any earlier rows from its start. `remainingMs` is the duration of the later parts. */
+function* appendPart(joined: JoinedTrajectory, part: Trajectory, remainingMs: number): Computation<void> {
+  const { columns, stride } = joined;
+  const startMs = part.timeMs[0] ?? Infinity;
+  const offset = 1 + findFloorIndex(columns.timeMs?.subarray(0, joined.rowCount) ?? [], startMs - 1);
+  const count = Math.ceil(part.timeMs.length / stride);
+  const intervalMs = Math.max(measureDurationMs(part) / count || 0, stride * SAMPLE_INTERVAL_MS);
+  const capacity = Math.ceil(CAPACITY_MARGIN * (offset + count + remainingMs / intervalMs));
+  for (const name of Object.keys(part) as (keyof Trajectory)[]) {
+    const [values, earlierColumn = new Float64Array()] = [part[name], columns[name]];
+    const column = (columns[name] = earlierColumn.length < offset + count ? new Float64Array(capacity) : earlierColumn);
+    if (column !== earlierColumn) column.set(earlierColumn);
+    if (stride === 1) column.set(values, offset);
+    else for (let index = 0; index < count; index++) column[offset + index] = values[index * stride];
     yield 1;
   }
+  joined.rowCount = offset + count;
+}
+
+/** Joins the trajectories of `parts`, at the rate that their total duration allows. Only one is in memory at a time. */
+export function* estimateInParts(
+  parts: readonly FixColumns[],
+  estimatePart: (fixes: FixColumns) => Computation<Trajectory>,
+): Computation<Trajectory> {
+  const durationMs = parts.reduce((sum, fixes) => sum + measureDurationMs(fixes), 0);
+  const stride = durationMs <= MAX_FULL_RATE_DURATION_MS ? 1 : Math.ceil(durationMs / DOWNSAMPLED_DURATION_MS);
+  const joined: JoinedTrajectory = { columns: {}, stride, rowCount: 0 };
+  let remainingMs = durationMs;
+  for (const [index, fixes] of parts.entries()) {
+    const endFraction = (index + 1) / parts.length;
+    const trajectory = yield* scaleComputation(estimatePart(fixes), index / parts.length, endFraction);
+    remainingMs -= measureDurationMs(fixes);
+    yield* scaleComputation(appendPart(joined, trajectory, remainingMs), endFraction, endFraction);
+  }
+  const result = joined.columns as Trajectory;
+  for (const name of Object.keys(result) as (keyof Trajectory)[])
+    result[name] = result[name].subarray(0, joined.rowCount);
   return result;
 }

@@ -13,7 +13,7 @@ import { computeLapUncertaintyMs } from '../../../src/core/telemetry/trajectory'
 import { formatLapDuration } from '../../../src/core/timing/lapText';
 import { estimateLog } from '../../../src/core/trajectory/estimateLog';
 import { hasPoorReception } from '../../../src/core/trajectory/gpsQuality';
-import { downsamplePart, splitFixes } from '../../../src/core/trajectory/splitFixes';
+import { estimateInParts, splitFixes } from '../../../src/core/trajectory/splitFixes';
 import { buildLog, generateFixes } from '../timing/syntheticRide';
 
 const { ride: trueRide, crossingTimesMs } = generateRide({ seed: 4, lapCount: 1 });
@@ -129,11 +129,11 @@ test('an exact receiver at 1 Hz keeps its speeds', () => {
 describe('a long log', () => {
   const HOUR_MS = 3_600_000;
 
-  test('is split at its slowest fix into parts of at most 3 hours', () => {
-    const timeMs = new Float64Array(1900).map((_, index) => 10_000 * index);
-    const speedKmh = timeMs.map((fixMs) => (fixMs === 2.5 * HOUR_MS ? 0 : 100));
+  test('is split at its slowest fix into parts of at most 2 hours', () => {
+    const timeMs = new Float64Array(1200).map((_, index) => 10_000 * index);
+    const speedKmh = timeMs.map((fixMs) => (fixMs === 1.5 * HOUR_MS ? 0 : 100));
     const parts = runToCompletion(splitFixes({ timeMs, speedKmh }));
-    expect(parts.map((part) => part.timeMs.at(-1))).toEqual([2.5 * HOUR_MS, timeMs.at(-1)]);
+    expect(parts.map((part) => part.timeMs.at(-1))).toEqual([1.5 * HOUR_MS, timeMs.at(-1)]);
   });
 
   test.each([
@@ -142,7 +142,11 @@ describe('a long log', () => {
   ])('of %i hours has a row every %i ms', (hourCount, intervalMs) => {
     const trajectory = { timeMs: new Float64Array(20).map((_, index) => 100 * index) };
     const parts = [{ timeMs: Float64Array.of(0, hourCount * HOUR_MS) }];
-    expect(downsamplePart(trajectory, parts).timeMs[1]).toBe(intervalMs);
+    const estimation = estimateInParts(parts, function* () {
+      yield 1;
+      return trajectory;
+    });
+    expect(runToCompletion(estimation).timeMs[1]).toBe(intervalMs);
   });
 
   test('has the same uncertainty after 12 hours as at its start', () => {
