@@ -5,8 +5,8 @@ import type { FileReader, ReadableFile } from '../../src/core/runtime/fileStore'
 export function openFileReader(filePath: string): FileReader {
   const descriptor = openSync(filePath, 'r');
   return {
-    readBytes(maxByteCount) {
-      const bytes = new Uint8Array(maxByteCount);
+    readBytes(maxByteCount, reusableBytes) {
+      const bytes = reusableBytes?.length === maxByteCount ? reusableBytes : new Uint8Array(maxByteCount);
       return bytes.subarray(0, readSync(descriptor, bytes));
     },
     close: () => closeSync(descriptor),

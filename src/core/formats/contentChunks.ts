@@ -44,7 +44,7 @@ export function* readContentChunks({
     const decodeGzip = GZIP_SIGNATURE.every((byte, index) => bytes[index] === byte) ? createGzipDecoder() : null;
     const stepBytes = decodeGzip === null ? CHUNK_BYTES : COMPRESSED_CHUNK_BYTES;
     let [inputBytes, outputBytes] = [0, 0];
-    for (; bytes.length > 0; bytes = reader.readBytes(CHUNK_BYTES)) {
+    for (; bytes.length > 0; bytes = reader.readBytes(CHUNK_BYTES, bytes)) {
       for (let offset = 0; offset < bytes.length; offset += stepBytes) {
         const input = bytes.subarray(offset, offset + stepBytes);
         const fraction = Math.min(1, (inputBytes += input.length) / sizeBytes);

@@ -32,7 +32,7 @@ export interface ProgressOptions {
 
 /** Both methods can throw a FormatError. */
 export interface LogReader {
-  /** A chunk can end at any byte. */
+  /** A chunk can end at any byte, and is not retained. */
   pushChunk: (chunk: Uint8Array) => void;
   finishFile: (yieldToEventLoop: YieldToEventLoop) => TelemetryFile | Promise<TelemetryFile>;
 }

@@ -34,7 +34,7 @@ function createWholeRowCopier(writer: FileWriter): (chunk: Uint8Array) => void {
     if (rowsEndOffset === 0) return;
     writer.writeBytes(incompleteRow);
     writer.writeBytes(chunk.subarray(0, rowsEndOffset));
-    incompleteRow = chunk.subarray(rowsEndOffset);
+    incompleteRow = chunk.slice(rowsEndOffset);
   };
 }
 

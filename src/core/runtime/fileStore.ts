@@ -13,8 +13,11 @@ export interface FileWriter {
 }
 
 export interface FileReader {
-  /** Returns an array that the caller may retain. It is empty at the end of the file. */
-  readBytes: (maxByteCount: number) => Uint8Array;
+  /**
+   * Returns an array that the caller may retain. It is empty at the end of the file.
+   * The reader may overwrite `reusableBytes`, which is one of its earlier results.
+   */
+  readBytes: (maxByteCount: number, reusableBytes?: Uint8Array) => Uint8Array;
   close: () => void;
 }
 
@@ -57,7 +60,7 @@ export interface FileStore {
   getFreeBytes: () => number | null;
 }
 
-/** Passes each chunk to `consumeChunk`, yields to the event loop between chunks, and closes `reader`. */
+/** Passes each chunk to `consumeChunk`, which must not retain it. Yields between chunks, and closes `reader`. */
 export async function readChunks(
   reader: FileReader,
   clock: Pick<Clock, 'yieldToEventLoop'>,
@@ -65,7 +68,7 @@ export async function readChunks(
 ): Promise<void> {
   try {
     let offsetBytes = 0;
-    for (let chunk = reader.readBytes(CHUNK_BYTES); chunk.length > 0; chunk = reader.readBytes(CHUNK_BYTES)) {
+    for (let chunk = reader.readBytes(CHUNK_BYTES); chunk.length > 0; chunk = reader.readBytes(CHUNK_BYTES, chunk)) {
       if (offsetBytes > 0) await clock.yieldToEventLoop();
       consumeChunk(chunk, offsetBytes);
       offsetBytes += chunk.length;
