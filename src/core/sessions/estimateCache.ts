@@ -18,7 +18,7 @@ import { encodeColumnFile, readColumnFile, writeColumnFile } from './columnFile'
 import { readMeasurements, type Measurements } from './measurements';
 
 /** Increment it when a reader, the estimator or lap timing changes its result. Every session is then derived again. */
-export const DERIVATION_VERSION = 1;
+export const DERIVATION_VERSION = 2;
 
 /** The open session, and the one that it is compared with. */
 const MEMORY_ENTRY_COUNT = 2;

@@ -58,6 +58,8 @@ export interface LapClassifier {
 }
 
 interface LapEntry extends LapSpan {
+  hasPoorPosition: boolean;
+  isShifted: boolean;
   /** From the lap alone. */
   ownKind: LapKind;
   /** From its speeds against another lap's. */
@@ -78,8 +80,8 @@ export function isGpsPoor(accuracyM: number, speedMps: number): boolean {
   return accuracyM > MAX_GOOD_ACCURACY_M && accuracyM / speedMps > MAX_TIME_UNCERTAINTY_S;
 }
 
-function isInPitLane(pass: PassPace, racingPass: PassPace): boolean {
-  const isOffLine = Math.abs(pass.offsetM - racingPass.offsetM) > TRACK_HALF_WIDTH_M;
+function isInPitLane(pass: LapBoundary, racingPass: PassPace): boolean {
+  const isOffLine = !pass.after.isScattered && Math.abs(pass.offsetM - racingPass.offsetM) > TRACK_HALF_WIDTH_M;
   return pass.speedMps < (isOffLine ? MIN_RACING_SPEED_FRACTION : PIT_SPEED_FRACTION) * racingPass.speedMps;
 }
 
@@ -153,8 +155,8 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
 
   function classifyWithoutRoute({ start, end, ownKind, paceKind }: LapEntry): LapKind {
     if (start.isInGap || end.isInGap) return 'gpsGap';
-    const [startsInPits, endsInPits] = [start, end].map((pass) => !isRun && isInPitLane(pass, fastestPass));
-    if (endsInPits) return startsInPits ? 'pit' : 'in';
+    const startsInPits = !isRun && isInPitLane(start, fastestPass);
+    if (!isRun && isInPitLane(end, fastestPass)) return startsInPits ? 'pit' : 'in';
     if (startsInPits) return start.isLaunch && ownKind === 'timed' ? 'standing' : 'out';
     return ownKind === 'timed' ? paceKind : ownKind;
   }
@@ -204,7 +206,11 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
       areShiftsNoise =
         scatterM >= POOR_RECEIVER.scatterM && shiftCount >= Math.max(POOR_RECEIVER.shiftCount, entries.length);
       const entry: LapEntry = {
-        ...span,
+        // A spread would give each entry its own shape in V8, which slows every later pass over the entries.
+        start: span.start,
+        end: span.end,
+        hasPoorPosition: hasPoorPosition(span.start) || hasPoorPosition(span.end),
+        isShifted: isShifted(span),
         ownKind: classifyWithoutReference(span, isRun ? null : path),
         paceKind: 'timed',
         group: null,
@@ -217,15 +223,14 @@ export function createLapClassifier(isRun: boolean, { trackRoute, routeDecay = 1
     classifyLaps() {
       const mainGroup = findMainGroup();
       const isErratic = findMedian(entries.map(({ scatterM }) => scatterM)) >= MIN_ERRATIC_SCATTER_M;
-      const medianMs = findMedian(entries.map(getDurationMs));
+      const medianMs = isErratic ? findMedian(entries.map(getDurationMs)) : NaN;
       const kinds = entries.map((entry) => {
         let kind = classifyWithoutRoute(entry);
         if (isErratic && kind !== 'standing') kind = classifyByDuration(entry, medianMs);
         else if (kind === 'timed' && mainGroup !== undefined)
           kind = entry.group === null ? 'gpsGap' : classifyRoute(entry.group, mainGroup);
         if (kind === 'timed' && !isErratic && entry.gain?.rating.isImplausible) kind = entry.gain.kind;
-        const isPoor =
-          hasPoorPosition(entry.start) || hasPoorPosition(entry.end) || (!areShiftsNoise && isShifted(entry));
+        const isPoor = entry.hasPoorPosition || (!areShiftsNoise && entry.isShifted);
         return kind === 'timed' && isPoor ? 'poorGps' : kind;
       });
       return { kinds, route: mainGroup?.reference ?? null };
