@@ -24,6 +24,8 @@ export interface PointHistory {
   listPoints: (startMs: number, endMs?: number) => TimingPoint[];
   /** Null for a lap that began before the oldest point. */
   buildPath: (lap: LapInterval) => RoutePath | null;
+  /** Keeps only the points that the path of a lap from `startMs` on needs. */
+  discardPoints: (startMs: number) => void;
 }
 
 function buildRoutePath(path: LapPath, points: readonly TimingPoint[], startMs: number): RoutePath {
@@ -70,6 +72,14 @@ export function createPointHistory(): PointHistory {
     return points.slice(findFloorIndex(timesMs, startMs) + 1, findFloorIndex(timesMs, endMs) + 1);
   }
 
+  /** Two fixes beyond each end of a lap shape the curve there. */
+  const findStartIndex = (startMs: number): number => Math.max(0, findFloorIndex(timesMs, startMs) - 1);
+
+  function removeOldest(count: number): void {
+    points.splice(0, count);
+    timesMs.splice(0, count);
+  }
+
   return {
     pushPoint(point) {
       // The latest point is always present, but the next replaces it while it is too close to the one before.
@@ -81,18 +91,13 @@ export function createPointHistory(): PointHistory {
       const index = timesMs[count - 1] - timesMs[count - 2] < minIntervalMs ? count - 1 : count;
       timesMs[index] = point.timeMs;
       points[index] = point;
-      if (points.length < KEPT_POINT_COUNT + TRIM_BATCH_SIZE) return;
-      points.splice(0, TRIM_BATCH_SIZE);
-      timesMs.splice(0, TRIM_BATCH_SIZE);
+      if (points.length >= KEPT_POINT_COUNT + TRIM_BATCH_SIZE) removeOldest(TRIM_BATCH_SIZE);
     },
+    discardPoints: (startMs) => removeOldest(findStartIndex(startMs)),
     listPoints,
     buildPath(lap) {
       if (!(timesMs[0] <= lap.startMs)) return null;
-      // Two fixes beyond each end shape the curve there.
-      const lapPoints = points.slice(
-        Math.max(0, findFloorIndex(timesMs, lap.startMs) - 1),
-        findFloorIndex(timesMs, getLapEndMs(lap)) + 3,
-      );
+      const lapPoints = points.slice(findStartIndex(lap.startMs), findFloorIndex(timesMs, getLapEndMs(lap)) + 3);
       const fixes = {
         timeMs: lapPoints.map(({ timeMs }) => timeMs),
         latitudeDeg: smoothCoordinate(lapPoints, 'latitudeDeg'),

@@ -1,5 +1,5 @@
 import { runToCompletion, scaleComputation, type Computation } from '../../runtime/computation';
-import { isWholeLap, type GatePlacement } from '../../telemetry/lap';
+import { getLapEndMs, isWholeLap, type GatePlacement } from '../../telemetry/lap';
 import type { EstimatedLog } from '../../telemetry/trajectory';
 import type { GateTiming } from './gateTimer';
 import { createLapTracker, type LapTracker, type LapTrackerOptions } from './lapTracker';
@@ -13,6 +13,9 @@ export function* replayFixes(fixes: TimingColumns, options: LapTrackerOptions): 
   const fixCount = fixes.timeMs.length;
   for (let startIndex = 0; startIndex < fixCount;) {
     startIndex = pushFixes(tracker, fixes, startIndex);
+    // Only detection reads the points of closed laps, and retaining them is most of the garbage collector's work.
+    const lastLap = options.gate && tracker.getTiming()?.laps.at(-1);
+    if (lastLap) tracker.history.discardPoints(getLapEndMs(lastLap));
     yield startIndex / fixCount;
   }
   return tracker;

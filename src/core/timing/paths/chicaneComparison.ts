@@ -13,14 +13,34 @@ const NOISE_QUANTILE = 0.8;
 /** A cut keeps less than this fraction of the excursion. */
 const MAX_CUT_FRACTION = 0.3;
 
-function getHeadingDeg({ eastM, northM }: LapPath, index: number): number {
-  return computeHeadingDeg(eastM[index + 1] - eastM[index], northM[index + 1] - northM[index]);
+const headingCache = new WeakMap<LapPath, Float64Array>();
+
+/** One for each segment. A reference is compared with every lap, so the result is cached. */
+function listHeadingsDeg(path: LapPath): Float64Array {
+  const cachedDeg = headingCache.get(path);
+  if (cachedDeg !== undefined) return cachedDeg;
+  const { eastM, northM } = path;
+  const headingsDeg = new Float64Array(eastM.length - 1);
+  for (let index = headingsDeg.length - 1; index >= 0; index--)
+    headingsDeg[index] = computeHeadingDeg(eastM[index + 1] - eastM[index], northM[index + 1] - northM[index]);
+  headingCache.set(path, headingsDeg);
+  return headingsDeg;
 }
 
-function unwrapHeadings(headingsDeg: Float64Array): Float64Array {
-  for (let index = 1; index < headingsDeg.length; index++)
-    headingsDeg[index] = headingsDeg[index - 1] + wrapAngleDeg(headingsDeg[index] - headingsDeg[index - 1]);
-  return headingsDeg;
+/** The unwrapped headings of the path's segments, and those of the reference where they match. */
+function listMatchedHeadingsDeg(path: LapPath, reference: LapPath, referenceIndexes: Int32Array): Float64Array[] {
+  const pathDeg = listHeadingsDeg(path).slice();
+  const [segmentsDeg, referenceDeg] = [listHeadingsDeg(reference), new Float64Array(pathDeg.length)];
+  referenceDeg[0] = segmentsDeg[referenceIndexes[0]];
+  for (let index = 1, { length } = pathDeg; index < length; index++) {
+    pathDeg[index] = unwrapHeadingDeg(pathDeg[index], pathDeg[index - 1]);
+    referenceDeg[index] = unwrapHeadingDeg(segmentsDeg[referenceIndexes[index]], referenceDeg[index - 1]);
+  }
+  return [pathDeg, referenceDeg];
+}
+
+function unwrapHeadingDeg(headingDeg: number, previousDeg: number): number {
+  return previousDeg + wrapAngleDeg(headingDeg - previousDeg);
 }
 
 /** The largest angle by which the heading turns one way and then back. */
@@ -43,31 +63,33 @@ function measureExcursionDeg(headingsDeg: Float64Array, startIndex: number, endI
 export function findCutChicane(
   path: LapPath,
   reference: LapPath,
-  referenceIndexes: Float64Array,
+  referenceIndexes: Int32Array,
   isMeasured: Uint8Array,
 ): 'same' | 'shorter' | 'longer' {
-  const segmentIndexes = referenceIndexes.subarray(0, -1);
-  const pathDeg = unwrapHeadings(segmentIndexes.map((_, index) => getHeadingDeg(path, index)));
-  const referenceDeg = unwrapHeadings(segmentIndexes.map((index) => getHeadingDeg(reference, index)));
-  const differencesDeg = pathDeg.map((headingDeg, index) => Math.abs(wrapAngleDeg(headingDeg - referenceDeg[index])));
-  const noiseDeg = findQuantile(differencesDeg, NOISE_QUANTILE);
-  const minExcursionDeg = Math.max(MIN_EXCURSION.angleDeg, MIN_EXCURSION.noiseFactor * noiseDeg);
+  const [pathDeg, referenceDeg] = listMatchedHeadingsDeg(path, reference, referenceIndexes);
+  let [outerStart, start, end, outerEnd] = [0, 0, 0, 0];
+  let noiseDeg: number | undefined;
+  function isCut(cutDeg: Float64Array, fullDeg: Float64Array): boolean {
+    const excursionDeg = measureExcursionDeg(fullDeg, start, end);
+    if (!(excursionDeg >= MIN_EXCURSION.angleDeg)) return false;
+    if (!(measureExcursionDeg(cutDeg, outerStart, outerEnd) < MAX_CUT_FRACTION * excursionDeg)) return false;
+    if (isMeasured.subarray(outerStart, outerEnd + 2).includes(0)) return false;
+    noiseDeg ??= findQuantile(
+      pathDeg.map((headingDeg, index) => Math.abs(wrapAngleDeg(headingDeg - referenceDeg[index]))),
+      NOISE_QUANTILE,
+    );
+    return excursionDeg >= MIN_EXCURSION.noiseFactor * noiseDeg;
+  }
   const windowM = clampValue(WINDOW.lengthFraction * path.lengthM, WINDOW.minM, WINDOW.maxM);
   const stepM = Math.max(WINDOW_STEP_FRACTION * windowM, path.lengthM / pathDeg.length);
-  function isCut(cutDeg: Float64Array, fullDeg: Float64Array, startM: number): boolean {
-    const endM = startM + windowM;
-    const excursionDeg = measureExcursionDeg(fullDeg, findSegmentIndex(path, startM), findSegmentIndex(path, endM));
-    if (!(excursionDeg >= minExcursionDeg)) return false;
-    const [outerStart, outerEnd] = [findSegmentIndex(path, startM - stepM), findSegmentIndex(path, endM + stepM)];
-    return (
-      !isMeasured.subarray(outerStart, outerEnd + 2).includes(0) &&
-      measureExcursionDeg(cutDeg, outerStart, outerEnd) < MAX_CUT_FRACTION * excursionDeg
-    );
-  }
   let isLonger = false;
   for (let startM = 0; startM + windowM < path.lengthM + stepM; startM += stepM) {
-    if (isCut(pathDeg, referenceDeg, startM)) return 'shorter';
-    isLonger ||= isCut(referenceDeg, pathDeg, startM);
+    outerStart = findSegmentIndex(path, startM - stepM);
+    start = findSegmentIndex(path, startM);
+    end = findSegmentIndex(path, startM + windowM);
+    outerEnd = findSegmentIndex(path, startM + (windowM + stepM));
+    if (isCut(pathDeg, referenceDeg)) return 'shorter';
+    isLonger ||= isCut(referenceDeg, pathDeg);
   }
   return isLonger ? 'longer' : 'same';
 }

@@ -10,6 +10,7 @@ import { KMH_PER_MPS } from '../../telemetry/units';
 const POINT_INTERVAL_MS = 200;
 /** The ends of a closed path are at most this far apart: a distance plus a fraction of its length. */
 const MAX_END_SEPARATION = { distanceM: 25, lengthFraction: 0.01 } as const;
+const MAX_SCANNED_SEGMENT_COUNT = 8;
 
 /** The part of `FixColumns` that a path needs. */
 export type PathFixes = Record<'timeMs' | 'latitudeDeg' | 'longitudeDeg' | 'speedKmh', ArrayLike<number>>;
@@ -131,6 +132,16 @@ export function resamplePath(path: LapPath, stepCount: number, startM = 0, lengt
 /** The index of the point that starts the segment containing `distanceM`. */
 export function findSegmentIndex(path: LapPath, distanceM: number): number {
   return clampValue(findFloorIndex(path.distanceM, distanceM), 0, path.distanceM.length - 2);
+}
+
+/** Equals `findSegmentIndex`, and is faster when the result is at or shortly after `nearIndex`. */
+export function findNearSegmentIndex(path: LapPath, distanceM: number, nearIndex: number): number {
+  const distancesM = path.distanceM;
+  if (!(distancesM[nearIndex] <= distanceM && distanceM < distancesM[nearIndex + MAX_SCANNED_SEGMENT_COUNT]))
+    return findSegmentIndex(path, distanceM);
+  let index = nearIndex;
+  while (distancesM[index + 1] <= distanceM) index++;
+  return index;
 }
 
 /** Interpolates one of the path's columns at `distanceM`, which is clamped to the path. */

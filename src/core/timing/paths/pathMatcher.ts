@@ -2,7 +2,7 @@ import { clampMagnitude } from '../../runtime/clampValue';
 import { computeHeadingDeg } from '../../telemetry/geodesy';
 import type { GatePlacement } from '../../telemetry/lap';
 import { RAD_PER_DEG } from '../../telemetry/units';
-import { findSegmentIndex, type LapPath } from './lapPath';
+import { findNearSegmentIndex, type LapPath } from './lapPath';
 
 /** A position further than this from a lap's line is not on the same section of track. */
 export const MAX_LINE_OFFSET_M = 30;
@@ -29,6 +29,8 @@ export class PathMatcher {
   offsetM = 0;
   /** Of the last search's best point. */
   private cost = 0;
+  /** The first segment of the last search. */
+  private startIndex = 0;
   private readonly path: LapPath;
 
   constructor(path: LapPath, startDistanceM = 0) {
@@ -67,10 +69,15 @@ export class PathMatcher {
   ): number {
     const { eastM, northM, distanceM, lengthM, isClosed } = this.path;
     const segmentCount = distanceM.length - 1;
-    const headingEast = Math.sin(headingDeg * RAD_PER_DEG);
-    const headingNorth = Math.cos(headingDeg * RAD_PER_DEG);
+    const hasHeading = !Number.isNaN(headingDeg);
+    const headingEast = hasHeading ? Math.sin(headingDeg * RAD_PER_DEG) : NaN;
+    const headingNorth = hasHeading ? Math.cos(headingDeg * RAD_PER_DEG) : NaN;
     let loopStartM = isClosed ? Math.floor((centerM - halfLengthM) / lengthM) * lengthM : 0;
-    let index = findSegmentIndex(this.path, centerM - halfLengthM - loopStartM);
+    let index = (this.startIndex = findNearSegmentIndex(
+      this.path,
+      centerM - halfLengthM - loopStartM,
+      this.startIndex,
+    ));
     const maxOverrunM = continuityWeight > 0 ? MAX_OVERRUN_M : 0;
     let bestCost = Infinity;
     let bestSquaredOffset = Infinity;
@@ -131,11 +138,14 @@ export function matchPath(path: LapPath, reference: LapPath): PathMatch {
   const origin = path.projection.getGeoPoint(0, 0);
   const originEastM = reference.projection.getEastM(origin.longitudeDeg);
   const originNorthM = reference.projection.getNorthM(origin.latitudeDeg);
-  const eastM = path.eastM.map((valueM) => valueM + originEastM);
-  const northM = path.northM.map((valueM) => valueM + originNorthM);
-  const [distanceM, offsetM] = [new Float64Array(eastM.length), new Float64Array(eastM.length)];
+  const pointCount = path.eastM.length;
+  const [eastM, northM, distanceM, offsetM] = Array.from({ length: 4 }, () => new Float64Array(pointCount));
   const [follower, searcher] = [new PathMatcher(reference), new PathMatcher(reference)];
-  for (let index = 0; index < eastM.length; index++) {
+  for (let index = 0; index < pointCount; index++) {
+    eastM[index] = path.eastM[index] + originEastM;
+    northM[index] = path.northM[index] + originNorthM;
+  }
+  for (let index = 0; index < pointCount; index++) {
     follower.followPosition(
       eastM[index],
       northM[index],

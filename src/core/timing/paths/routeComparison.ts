@@ -1,7 +1,8 @@
 import { clampValue } from '../../runtime/clampValue';
+import { findQuantile } from '../../runtime/statistics';
 import { findCutChicane } from './chicaneComparison';
 import {
-  findSegmentIndex,
+  findNearSegmentIndex,
   getPlacementAtDistance,
   interpolateAtDistance,
   wrapDistanceM,
@@ -61,7 +62,7 @@ interface Deviation {
 /** A path matched to a reference. The columns are parallel to the path. */
 interface RouteAlignment {
   match: PathMatch;
-  referenceIndexes: Float64Array;
+  referenceIndexes: Int32Array;
   /** 1 where both are measured. */
   isMeasured: Uint8Array;
   positionErrorM: number;
@@ -97,10 +98,9 @@ function combineGainsM(positionGainM: number, odometerGainM: number, errorM: num
 
 /** How far a path can be from the reference without deviating from it. */
 function computeToleranceM({ offsetM }: PathMatch, lengthM: number): number {
-  const sortedM = offsetM.slice().sort();
   const toleranceM = Math.min(
-    TOLERANCE_FACTORS.median * sortedM[sortedM.length >> 1],
-    TOLERANCE_FACTORS.firstQuintile * sortedM[Math.floor(sortedM.length / 5)],
+    TOLERANCE_FACTORS.median * findQuantile(offsetM, 0.5),
+    TOLERANCE_FACTORS.firstQuintile * findQuantile(offsetM, 0.2),
   );
   return clampValue(
     toleranceM,
@@ -129,13 +129,26 @@ function listDeviations(
   return deviations;
 }
 
+/** For each point, the reference's segment, and whether both are measured. */
+function matchSegments(
+  path: RoutePath,
+  reference: RoutePath,
+  { distanceM }: PathMatch,
+): Pick<RouteAlignment, 'referenceIndexes' | 'isMeasured'> {
+  const pointCount = distanceM.length;
+  const [referenceIndexes, isMeasured] = [new Int32Array(pointCount), new Uint8Array(pointCount)];
+  for (let index = 0, segmentIndex = 0; index < pointCount; index++) {
+    segmentIndex = findNearSegmentIndex(reference, wrapDistanceM(reference, distanceM[index]), segmentIndex);
+    referenceIndexes[index] = segmentIndex;
+    isMeasured[index] = path.isMeasured[index] & reference.isMeasured[segmentIndex];
+  }
+  return { referenceIndexes, isMeasured };
+}
+
 /** The tolerance follows the paths' overall agreement, so it suits any receiver. */
 function alignRoutes(path: RoutePath, reference: RoutePath): RouteAlignment {
   const match = matchPath(path, reference);
-  const referenceIndexes = match.distanceM.map((distanceM) =>
-    findSegmentIndex(reference, wrapDistanceM(reference, distanceM)),
-  );
-  const isMeasured = path.isMeasured.map((value, index) => value & reference.isMeasured[referenceIndexes[index]]);
+  const { referenceIndexes, isMeasured } = matchSegments(path, reference, match);
   const positionErrorM = MAX_ERROR_PER_SCATTER * Math.max(path.scatterM, reference.scatterM);
   const toleranceM = Math.max(positionErrorM, computeToleranceM(match, reference.lengthM));
   const deviations = listDeviations(path, match, isMeasured, toleranceM);
