@@ -15,19 +15,30 @@ interface TrimmedLog {
   removedMs: number;
 }
 
-type ContainsPosition = (latitudeDeg: number, longitudeDeg: number) => boolean;
-
-function createAreaTest(outline: readonly GeoPoint[]): ContainsPosition {
-  const { getEastM, getNorthM } = createLocalProjection(outline[0]);
-  const [containsEast, containsNorth] = [
-    outline.map(({ longitudeDeg }) => getEastM(longitudeDeg)),
-    outline.map(({ latitudeDeg }) => getNorthM(latitudeDeg)),
-  ].map((offsetsM) => {
-    const minM = offsetsM.reduce((a, b) => Math.min(a, b)) - PADDOCK_MARGIN_M;
-    const maxM = offsetsM.reduce((a, b) => Math.max(a, b)) + PADDOCK_MARGIN_M;
-    return (offsetM: number) => offsetM >= minM && offsetM <= maxM;
-  });
-  return (latitudeDeg, longitudeDeg) => containsNorth(getNorthM(latitudeDeg)) && containsEast(getEastM(longitudeDeg));
+/** Sets `mask` to 1 for each fix near the bounding box of `outline`. */
+function markFixesInArea(
+  { latitudeDeg, longitudeDeg }: FixColumns,
+  outline: readonly GeoPoint[],
+  mask: Uint8Array,
+): void {
+  const { getEastM, getNorthM, getGeoPoint } = createLocalProjection(outline[0]);
+  const [[westM, eastM], [southM, northM]] = [
+    outline.map((point) => getEastM(point.longitudeDeg)),
+    outline.map((point) => getNorthM(point.latitudeDeg)),
+  ].map((offsetsM) => [
+    offsetsM.reduce((a, b) => Math.min(a, b)) - PADDOCK_MARGIN_M,
+    offsetsM.reduce((a, b) => Math.max(a, b)) + PADDOCK_MARGIN_M,
+  ]);
+  const { latitudeDeg: southDeg, longitudeDeg: westDeg } = getGeoPoint(westM, southM);
+  const { latitudeDeg: northDeg, longitudeDeg: eastDeg } = getGeoPoint(eastM, northM);
+  const spansAntimeridian = westDeg > eastDeg;
+  for (let index = 0, { length } = mask; index < length; index++) {
+    const latitude = latitudeDeg[index];
+    const longitude = longitudeDeg[index];
+    if (latitude < southDeg || latitude > northDeg) continue;
+    if (spansAntimeridian ? longitude >= westDeg || longitude <= eastDeg : longitude >= westDeg && longitude <= eastDeg)
+      mask[index] = 1;
+  }
 }
 
 /** The median lap's positions: neither a double press nor a lap that continued into the trip home is the median. */
@@ -97,12 +108,10 @@ function extractLog(log: EstimatedLog, sampleMask: Uint8Array, fixMask: Uint8Arr
  * remove, and when the log never reaches a track.
  */
 export function trimToTrack(log: EstimatedLog, tracks: readonly Pick<Track, 'centerline'>[]): TrimmedLog | null {
-  const { latitudeDeg, longitudeDeg } = log.fixes;
   function buildFixMask(outlines: readonly (readonly GeoPoint[])[]): Uint8Array {
-    const areaTests = outlines.filter(({ length }) => length > 0).map(createAreaTest);
-    return new Uint8Array(latitudeDeg.length).map((_, index) =>
-      Number(areaTests.some((containsPosition) => containsPosition(latitudeDeg[index], longitudeDeg[index]))),
-    );
+    const mask = new Uint8Array(log.fixes.timeMs.length);
+    for (const outline of outlines) if (outline.length > 0) markFixesInArea(log.fixes, outline, mask);
+    return mask;
   }
   const trackMask = buildFixMask(tracks.map(({ centerline }) => centerline));
   const fixMask = trackMask.includes(1) ? trackMask : buildFixMask([listLapPositions(log)]);

@@ -57,6 +57,7 @@ export function createSrtReader(maxValueCount = Infinity): SrtReader {
   const channelColumns = LOG_CHANNELS.map((channel) => ({
     channel,
     valueIndex: getChannelValueIndex(channel),
+    range: CHANNELS[channel].range,
     column: new ColumnBuilder(),
   }));
   const fixes = {
@@ -145,11 +146,12 @@ export function createSrtReader(maxValueCount = Infinity): SrtReader {
       halveRate();
     timeMs.pushValue(startMs);
     for (let index = 0; index < channelColumns.length; index++) {
-      const { column, valueIndex } = channelColumns[index];
+      const { column, valueIndex, range } = channelColumns[index];
+      const value = values[valueIndex];
       // A column is padded only up to its last value, so that an absent channel takes no memory.
-      if (Number.isNaN(values[valueIndex])) continue;
+      if (!(value >= range[0] && value <= range[1])) continue;
       if (column.length !== timeMs.length - 1) column.setLength(timeMs.length - 1);
-      column.pushValue(values[valueIndex]);
+      column.pushValue(value);
     }
     readFix(startMs, values);
   }
@@ -194,7 +196,6 @@ export function createSrtReader(maxValueCount = Infinity): SrtReader {
       const channels: TelemetryLog['channels'] = {};
       for (const { channel, column } of channelColumns) {
         if (column.length > 0) column.setLength(timeMs.length);
-        clearValuesOutside(column.getValues(), CHANNELS[channel].range);
         if (hasAnyValue(column.getValues())) channels[channel] = column.getValues();
       }
       for (const [field, range] of Object.entries(FIX_RANGES)) {
