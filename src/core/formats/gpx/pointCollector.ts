@@ -66,7 +66,8 @@ export function startPoint(points: PointCollector, latitudeText: string, longitu
 
 export function readPointElement(points: PointCollector, qualifiedName: string, text: string): void {
   const { rows, elements } = points;
-  const elementIndex = points.elementIndex++ % MAX_NAME_COUNT;
+  const elementIndex = points.elementIndex;
+  if (elementIndex < MAX_NAME_COUNT) points.elementIndex++;
   if (elements[elementIndex]?.qualifiedName !== qualifiedName) {
     const knownIndex = points.columnIndexByName.get(qualifiedName);
     if (knownIndex === undefined && isAbsent(text)) return;

@@ -1,8 +1,7 @@
-import { getLapEndMs, type GatePlacement, type LapInterval } from '../../telemetry/lap';
+import { getLapEndMs, type LapInterval } from '../../telemetry/lap';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import { findFloorIndex } from '../../telemetry/telemetryLog';
 import type { RoutePath } from '../paths/routeComparison';
-import { createGateLine } from './gateLine';
 import type { LapBoundary, LapSpan } from './lapClassifier';
 import { createOutlierFilter } from './outlierFilter';
 import { createPointHistory } from './pointHistory';
@@ -10,16 +9,14 @@ import { getTimingFix, MIN_MOVING_SPEED_MPS, type TimingColumns } from './timing
 
 /** The fixes of this much time before a lap show whether it starts in a position shift. */
 const LEAD_IN_MS = 25_000;
+const MAX_CACHED_SPAN_COUNT = 50;
 
-/**
- * Measures a lap whose times are given, as the tracker measures its own. Offsets are from `gate`, or 0 without one.
- * Null for a lap without fixes around both of its ends.
- */
-export function readSpan(
-  fixes: TimingColumns,
-  lap: LapInterval,
-  gate?: GatePlacement,
-): (LapSpan & { path: RoutePath | null }) | null {
+type MeasuredSpan = LapSpan & { path: RoutePath | null };
+
+/** An import reads each lap of its file to classify it, to build the track, and to derive the laps. */
+const spansByFixes = new WeakMap<TimingColumns, Map<string, MeasuredSpan | null>>();
+
+function measureSpan(fixes: TimingColumns, lap: LapInterval): MeasuredSpan | null {
   const history = createPointHistory();
   const pushFix = createOutlierFilter(history.pushPoint);
   let fixIndex = findFloorIndex(fixes.timeMs, lap.startMs - LEAD_IN_MS) + 1;
@@ -31,12 +28,11 @@ export function readSpan(
     const afterIndex = 1 + points.slice(1, -1).filter((point) => point.timeMs < timeMs).length;
     const [before, after] = [points[afterIndex - 1], points[afterIndex]];
     const { speedMps, totalDistanceM } = after;
-    const offsetM = gate === undefined ? 0 : createGateLine(gate).getOffsetM(after);
     return {
       before,
       after,
       timeMs,
-      offsetM,
+      offsetM: 0,
       speedMps,
       totalDistanceM,
       isInGap: after.totalGapMs > before.totalGapMs,
@@ -49,4 +45,16 @@ export function readSpan(
   // An export of one lap can begin just after the line.
   const startMs = Math.max(lap.startMs, start.before.timeMs);
   return { start, end, path: history.buildPath({ startMs, durationMs: end.timeMs - startMs }) };
+}
+
+/**
+ * Measures a lap whose times are given, as the tracker measures its own, but with offsets of 0. Null for a lap without
+ * fixes around both of its ends.
+ */
+export function readSpan(fixes: TimingColumns, lap: LapInterval): MeasuredSpan | null {
+  const spans = spansByFixes.get(fixes) ?? new Map<string, MeasuredSpan | null>();
+  const key = `${lap.startMs} ${lap.durationMs}`;
+  const span = spans.get(key) ?? measureSpan(fixes, lap);
+  if (spans.size < MAX_CACHED_SPAN_COUNT) spansByFixes.set(fixes, spans.set(key, span));
+  return span;
 }

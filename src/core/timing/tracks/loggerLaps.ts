@@ -1,7 +1,7 @@
 import { runToCompletion, type Computation } from '../../runtime/computation';
 import { findMedianLap, getLapEndMs, isWholeLap, type Lap } from '../../telemetry/lap';
 import type { TelemetryLog } from '../../telemetry/telemetryLog';
-import { startsAtGate } from '../gates/gateLine';
+import { createGateLine, startsAtGate } from '../gates/gateLine';
 import { createLapClassifier } from '../gates/lapClassifier';
 import { readSpan } from '../gates/readSpan';
 import type { TimingColumns } from '../gates/timingPoint';
@@ -42,17 +42,16 @@ export function* classifyLoggerLaps(
 ): Computation<Lap[]> {
   if (gates === null) return [...laps];
   const { gate, finishGate } = gates;
+  const { getOffsetM } = createGateLine(gate);
   const classifier = createLapClassifier(finishGate !== null, {});
   const isCounted = ({ kind, source }: Lap): boolean => kind === 'timed' && source === 'automatic';
   const kindIndexes = new Map<Lap, number>();
   for (const lap of laps.filter(isCounted)) {
-    const span = readSpan(fixes, lap, gate);
+    const span = readSpan(fixes, lap);
     if (span === null) continue;
+    const [start, end] = [span.start, span.end].map((pass) => ({ ...pass, offsetM: getOffsetM(pass.after) }));
     // A logger's first lap begins wherever it was switched on, which is not a launch.
-    classifier.pushLap(
-      { start: { ...span.start, isLaunch: finishGate !== null && span.start.isLaunch }, end: span.end },
-      span.path,
-    );
+    classifier.pushLap({ start: { ...start, isLaunch: finishGate !== null && start.isLaunch }, end }, span.path);
     kindIndexes.set(lap, kindIndexes.size);
     yield kindIndexes.size / laps.length;
   }
