@@ -10,6 +10,8 @@ const IMPLIED_UNITS = { time: MILLISECONDS, length: METERS, temperature: CELSIUS
 /** Bounds the memory for a file with an unlimited number of distinct element names. */
 const MAX_NAME_COUNT = 1000;
 const [TIME_INDEX, LATITUDE_INDEX, LONGITUDE_INDEX] = [0, 1, 2];
+/** On Hermes, each use of a global is a lookup. */
+const { isNaN } = Number;
 
 /** Builds rows from track points. A point's children and extensions are matched by name, like a table's columns. */
 export interface PointCollector {
@@ -52,7 +54,7 @@ export function createPointCollector(rows: RowBuffer): PointCollector {
 
 function setValue(rows: RowBuffer, columnIndex: number, text: string): void {
   const value = columnIndex === TIME_INDEX ? parseIsoTimeMs(text.trim()) : parseDecimal(text);
-  if (Number.isNaN(value) && !isAbsent(text)) rows.losses.invalidValueCount++;
+  if (isNaN(value) && !isAbsent(text)) rows.losses.invalidValueCount++;
   rows.row[columnIndex] = value;
 }
 
@@ -68,17 +70,18 @@ export function readPointElement(points: PointCollector, qualifiedName: string, 
   const { rows, elements } = points;
   const elementIndex = points.elementIndex;
   if (elementIndex < MAX_NAME_COUNT) points.elementIndex++;
-  if (elements[elementIndex]?.qualifiedName !== qualifiedName) {
+  let element = elements[elementIndex];
+  if (element?.qualifiedName !== qualifiedName) {
     const knownIndex = points.columnIndexByName.get(qualifiedName);
     if (knownIndex === undefined && isAbsent(text)) return;
-    elements[elementIndex] = { qualifiedName, columnIndex: knownIndex ?? addName(points, qualifiedName) };
+    element = elements[elementIndex] = { qualifiedName, columnIndex: knownIndex ?? addName(points, qualifiedName) };
   }
-  const { columnIndex } = elements[elementIndex];
-  if (columnIndex >= 0 && Number.isNaN(rows.row[columnIndex])) setValue(rows, columnIndex, text);
+  const { columnIndex } = element;
+  if (columnIndex >= 0 && isNaN(rows.row[columnIndex])) setValue(rows, columnIndex, text);
 }
 
 export function endPoint({ rows }: PointCollector): void {
-  if (!Number.isNaN(rows.row[TIME_INDEX])) commitRow(rows);
+  if (!isNaN(rows.row[TIME_INDEX])) commitRow(rows);
 }
 
 export function finishColumns({ rows, columns }: PointCollector): RawColumn[] {

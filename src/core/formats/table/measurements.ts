@@ -64,7 +64,7 @@ function scatterValues(values: Float64Array, rowIndexes: Uint32Array, rowCount: 
 
 /**
  * Splits a table into fixes and channels, on its own time axis. A missing speed or heading comes from the positions.
- * `defaultSpeedUnit` applies to a speed without a unit when the positions do not show it.
+ * `defaultSpeedUnit` applies to a speed without a unit in our own export, and when the positions do not show it.
  */
 export async function extractMeasurements(
   table: SampleTable,
@@ -80,7 +80,10 @@ export async function extractMeasurements(
     delete columns.speedKmh;
   await resolveUnits(
     table,
-    async () => inferSpeedUnit(pickAtFixes(columns.speedKmh), (await getMotion()).speedKmh) ?? defaultSpeedUnit,
+    async () =>
+      (isOwnExport ? defaultSpeedUnit : undefined) ??
+      inferSpeedUnit(pickAtFixes(columns.speedKmh), (await getMotion()).speedKmh) ??
+      defaultSpeedUnit,
   );
   await yieldToEventLoop();
 
