@@ -1,4 +1,5 @@
 import type { Ride } from '../../src/core/formats/ride';
+import { convertToFiniteOrNull } from '../../src/core/runtime/finiteNumber';
 import { createLocalProjection, wrapAngleDeg } from '../../src/core/telemetry/geodesy';
 import type { GnssMeasurement } from '../../src/core/telemetry/sample';
 import { findFloorIndex } from '../../src/core/telemetry/telemetryLog';
@@ -107,7 +108,7 @@ export function createPhoneReceiver(
     return {
       ...fix,
       ...createLocalProjection(fix).getGeoPoint(driftM[0] + scatterM[0], driftM[1] + scatterM[1]),
-      speedKmh: Number.isNaN(speedKmh) ? null : speedKmh,
+      speedKmh: convertToFiniteOrNull(speedKmh),
       headingDeg: Number.isNaN(headingDeg) ? null : (headingDeg + 720) % 360,
       accuracyM: model.statedAccuracyM,
     };

@@ -9,10 +9,10 @@ const parserByLayout = new Map<string, Parser>();
 
 function getParser(delimiter: string, lineEnd: string, quote: string, cellCount: number): Parser {
   const layout = delimiter + lineEnd + quote + cellCount;
+  const cachedParser = parserByLayout.get(layout);
+  if (cachedParser !== undefined) return cachedParser;
   const cols = Array<SchemaColumn>(cellCount).fill(TEXT_COLUMN);
-  const parser =
-    parserByLayout.get(layout) ??
-    initParser({ col: delimiter, row: lineEnd, encl: quote, esc: quote, trim: false, cols });
+  const parser = initParser({ col: delimiter, row: lineEnd, encl: quote, esc: quote, trim: false, cols });
   parserByLayout.set(layout, parser);
   return parser;
 }

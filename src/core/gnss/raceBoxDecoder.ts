@@ -101,7 +101,7 @@ export function createRaceBoxDecoder(onFix: (fix: RawFix) => void): RaceBoxDecod
 
   function pushBytes(bytes: Uint8Array): void {
     if (length === 0 && bytes.length === RACEBOX_FRAME_BYTES) {
-      // The usual notification is one whole frame.
+      // Fast path for a notification that is one whole frame.
       frame.set(bytes);
       if (hasHeader()) return completeFrame();
     }

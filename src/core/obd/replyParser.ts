@@ -44,7 +44,7 @@ interface PidValue {
   rawValue: number;
 }
 
-/** The usual reply to a command: one ECU's values in the order of the request, without echo, header or spaces. */
+/** The compact reply to a command: one ECU's values in the order of the request, without echo, header or spaces. */
 interface ReplyLayout {
   pattern: RegExp;
   fields: { channel: ObdChannel; startOffset: number; endOffset: number }[];
@@ -170,8 +170,8 @@ function buildLayout(command: string): ReplyLayout | null {
   return { pattern: new RegExp(`${source}\\r+$`), fields };
 }
 
-/** A fast path for up to 100 replies a second. Null for any text but the usual reply. */
-function parseUsualReply(command: string, text: string): Reply | null {
+/** A fast path for up to 100 replies a second. Null for any text but the compact reply. */
+function parseCompactReply(command: string, text: string): Reply | null {
   let layout = layoutsByCommand.get(command);
   if (layout === undefined) layoutsByCommand.set(command, (layout = buildLayout(command)));
   if (!layout?.pattern.test(text)) return null;
@@ -183,8 +183,8 @@ function parseUsualReply(command: string, text: string): Reply | null {
 
 /** Interprets the text before a prompt. Echo, spaces and either line ending are accepted whatever was configured. */
 export function parseReply(command: string, text: string): Reply {
-  const usualReply = parseUsualReply(command, text);
-  if (usualReply !== null) return usualReply;
+  const compactReply = parseCompactReply(command, text);
+  if (compactReply !== null) return compactReply;
   const compactText = text.replace(/ /g, '').toUpperCase();
   return command.startsWith('AT') ? parseAtReply(command, text, compactText) : parseObdReply(command, compactText);
 }

@@ -1,3 +1,4 @@
+import { convertToFiniteOrNull } from '../runtime/finiteNumber';
 import { CHANNELS, LOG_CHANNELS, type SensorChannel } from './channels';
 import { MAX_FIX_GAP_MS, MAX_RECORDED_AGE_MS, type ChannelValues, type GnssFix } from './sample';
 
@@ -60,7 +61,7 @@ export function createLatestValues(): LatestValues {
       if (newFix.speedKmh !== null) updateReading(gpsSpeedKmh, newFix.speedKmh, nowMs);
     },
     setChannel(channel, value, nowMs) {
-      updateReading((readings[channel] ??= addSource(channel)), Number.isFinite(value) ? value : null, nowMs);
+      updateReading((readings[channel] ??= addSource(channel)), convertToFiniteOrNull(value), nowMs);
     },
     readValues(nowMs, policy) {
       const isRecorded = policy === 'recorded';

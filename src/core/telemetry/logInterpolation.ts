@@ -67,7 +67,7 @@ export function createFixSpeedCursor(log: InterpolatedLog): ColumnCursor {
 }
 
 /** Like `interpolateColumn`. Calls with increasing times need no binary search. */
-export function interpolateAt(cursor: ColumnCursor, timeMs: number): number | null {
+export function interpolateCursorValue(cursor: ColumnCursor, timeMs: number): number | null {
   const { timesMs, values } = cursor;
   if (values === undefined) return null;
   let { index } = cursor;
@@ -81,9 +81,9 @@ export function interpolateAt(cursor: ColumnCursor, timeMs: number): number | nu
 
 export function createChannelInterpolator(log: InterpolatedLog, channel: LogChannel): Interpolator<number> {
   const sampleCursor = createChannelCursor(log, channel);
-  if (channel !== 'speedKmh') return (timeMs) => interpolateAt(sampleCursor, timeMs);
+  if (channel !== 'speedKmh') return (timeMs) => interpolateCursorValue(sampleCursor, timeMs);
   const fixCursor = createFixSpeedCursor(log);
-  return (timeMs) => interpolateAt(fixCursor, timeMs) ?? interpolateAt(sampleCursor, timeMs);
+  return (timeMs) => interpolateCursorValue(fixCursor, timeMs) ?? interpolateCursorValue(sampleCursor, timeMs);
 }
 
 /** A cubic Hermite spline minus its chord, along one axis. The tangents are velocity × the chord's duration. */

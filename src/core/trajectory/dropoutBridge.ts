@@ -50,11 +50,11 @@ function interpolateFixes(before: GnssFix, after: GnssFix): GnssFix[] | null {
   const splineSigmaM = (SPLINE_SIGMA_MPS2 * (durationMs / 1000) ** 2) / 8;
   if (splineSigmaM > MAX_SPLINE_SIGMA_FACTOR * positionSigmaM) return null;
   const { getEastM, getNorthM, getGeoPoint } = createLocalProjection(before);
-  const getReachM = (fix: GnssFix): number => (getSpeedMps(fix) * durationMs) / 1000;
+  const getTangentLengthM = (fix: GnssFix): number => (getSpeedMps(fix) * durationMs) / 1000;
 
   function interpolateAxisM(fraction: number, chordM: number, getComponent: (angleRad: number) => number): number {
     const [startM, endM] = [before, after].map(
-      (fix) => getReachM(fix) * getComponent((fix.headingDeg ?? NaN) * RAD_PER_DEG),
+      (fix) => getTangentLengthM(fix) * getComponent((fix.headingDeg ?? NaN) * RAD_PER_DEG),
     );
     return fraction * chordM + computeSplineOffset(fraction, chordM, startM, endM);
   }
@@ -75,7 +75,9 @@ function interpolateFixes(before: GnssFix, after: GnssFix): GnssFix[] | null {
     (sum, fix, index) => sum + measureDistanceM(fixes[index - 1] ?? before, fix),
     0,
   );
-  return Math.abs(lengthM - (getReachM(before) + getReachM(after)) / 2) <= getMaxErrorM(after) ? fixes : null;
+  return Math.abs(lengthM - (getTangentLengthM(before) + getTangentLengthM(after)) / 2) <= getMaxErrorM(after)
+    ? fixes
+    : null;
 }
 
 /**

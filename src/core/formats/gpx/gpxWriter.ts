@@ -1,5 +1,5 @@
 import type { GeoPoint } from '../../telemetry/geodesy';
-import { createChannelCursor, interpolateAt, type ColumnCursor } from '../../telemetry/logInterpolation';
+import { createChannelCursor, interpolateCursorValue, type ColumnCursor } from '../../telemetry/logInterpolation';
 import { MAX_FIX_GAP_MS } from '../../telemetry/sample';
 import type { FixColumns, TelemetryLog } from '../../telemetry/telemetryLog';
 import { KMH_PER_MPS } from '../../telemetry/units';
@@ -64,7 +64,7 @@ function appendRecord(buffer: TextBuffer, { startEpochMs, fixes, channels }: Gpx
   buffer.appendField(SPEED, fixes.speedKmh[index] / KMH_PER_MPS);
   buffer.appendField(ACCURACY, fixes.accuracyM[index]);
   for (let channelIndex = 0; channelIndex < channels.length; channelIndex++)
-    buffer.appendField(channels[channelIndex].element, interpolateAt(channels[channelIndex].cursor, timeMs));
+    buffer.appendField(channels[channelIndex].element, interpolateCursorValue(channels[channelIndex].cursor, timeMs));
   buffer.appendLiteral(POINT_END);
 }
 

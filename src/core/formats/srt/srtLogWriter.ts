@@ -4,7 +4,7 @@ import { getLapEndMs, type Lap } from '../../telemetry/lap';
 import {
   createChannelCursor,
   createFixSpeedCursor,
-  interpolateAt,
+  interpolateCursorValue,
   type ColumnCursor,
 } from '../../telemetry/logInterpolation';
 import { SAMPLE_INTERVAL_MS, type ChannelValues } from '../../telemetry/sample';
@@ -58,8 +58,8 @@ function appendRecord(buffer: TextBuffer, source: SrtExport, index: number): voi
   const fix = fixIndex < 0 ? null : getFix(source.fixes, fixIndex, 'external');
   values.fix = fix;
   for (let channelIndex = 0; channelIndex < channelCursors.length; channelIndex++)
-    values[channelCursors[channelIndex].channel] = interpolateAt(channelCursors[channelIndex], timeMs);
-  values.speedKmh = fix?.speedKmh ?? interpolateAt(source.fixSpeedCursor, timeMs) ?? values.speedKmh;
+    values[channelCursors[channelIndex].channel] = interpolateCursorValue(channelCursors[channelIndex], timeMs);
+  values.speedKmh = fix?.speedKmh ?? interpolateCursorValue(source.fixSpeedCursor, timeMs) ?? values.speedKmh;
   appendSrtBlock(buffer, source.layout, {
     index,
     values,

@@ -2,7 +2,7 @@ import { createLocalProjection, type GeoPoint } from '../../telemetry/geodesy';
 import type { Gate } from '../../telemetry/lap';
 import {
   createChannelCursor,
-  interpolateAt,
+  interpolateCursorValue,
   interpolatePosition,
   type ColumnCursor,
 } from '../../telemetry/logInterpolation';
@@ -129,7 +129,7 @@ function appendRecord(buffer: TextBuffer, source: VboExport, index: number): voi
   }
   for (let columnIndex = 0; columnIndex < channelColumns.length; columnIndex++) {
     const { column, cursor } = channelColumns[columnIndex];
-    appendCell(buffer, column, interpolateAt(cursor, timeMs) ?? NaN);
+    appendCell(buffer, column, interpolateCursorValue(cursor, timeMs) ?? NaN);
   }
   buffer.appendLiteral(fraction === 0 ? FIX_ROW_END : INTERPOLATED_ROW_END);
 }
